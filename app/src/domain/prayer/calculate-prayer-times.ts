@@ -1,0 +1,85 @@
+import { millisecondsInDay, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
+
+import { fromEpochDay, toEpochDay, type CivilDate } from '../calendar/civil-date';
+import { isRamadan } from '../calendar/hijri';
+import { getUtcOffsetMinutes } from '../calendar/time-zone';
+import { limitOffsets } from './limit-offsets';
+import { calculateMethodTimes, type Neighborhood } from './method-times';
+import { getMethodParameters, type PrayerSettings } from './prayer-settings';
+import { mapPrayerTimeNames, type PrayerLocation, type PrayerTimes } from './prayer-times';
+import { calculateSolarDay, getMeanNoonUtcMinute } from './solar-day';
+
+/** Returns the times of `date`, a date in the location's time zone. Results are memoized. */
+export type PrayerCalculator = (date: CivilDate) => PrayerTimes;
+
+function memoizeByDay<Day>(calculateDay: (epochDay: number) => Day): (epochDay: number) => Day {
+  const cache = new Map<number, Day>();
+  return (epochDay) => {
+    const day = cache.get(epochDay) ?? calculateDay(epochDay);
+    cache.set(epochDay, day);
+    return day;
+  };
+}
+
+function getNeighborhood<Day>(getDay: (epochDay: number) => Day, epochDay: number): Neighborhood<Day> {
+  return { previous: getDay(epochDay - 1), current: getDay(epochDay), next: getDay(epochDay + 1) };
+}
+
+/** Returns the UTC day of the solar noon of the local day `epochDay`. They differ near the date line. */
+function toSolarEpochDay(epochDay: number, { longitude, timeZone }: PrayerLocation): number {
+  const utcOffset = getUtcOffsetMinutes(new Date(epochDay * millisecondsInDay), timeZone);
+  return epochDay - Math.floor((getMeanNoonUtcMinute(longitude) + utcOffset) / minutesInDay);
+}
+
+function toDate(epochMinutes: number): Date {
+  return new Date(epochMinutes * millisecondsInMinute);
+}
+
+/** Creates a calculator for many dates. Adjacent dates share their solar calculations. */
+export function createPrayerCalculator(location: PrayerLocation, settings: PrayerSettings): PrayerCalculator {
+  const { latitude, longitude } = location;
+  if (!(Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180)) {
+    throw new RangeError(
+      `latitude must be within ±90 and longitude within ±180, received ${latitude}, ${longitude}`,
+    );
+  }
+  const method = getMethodParameters(settings);
+  const rules = { method, highLatitudeRule: settings.highLatitudeRule };
+
+  const getSolarDay = memoizeByDay((epochDay) =>
+    calculateSolarDay(epochDay, location, method, settings.madhab),
+  );
+
+  const getMethodTimes = memoizeByDay((epochDay) => {
+    const solarDays = getNeighborhood(getSolarDay, toSolarEpochDay(epochDay, location));
+    return calculateMethodTimes(solarDays, rules, isRamadan(fromEpochDay(epochDay), settings.hijriOffset));
+  });
+
+  const getPrayerTimes = memoizeByDay((epochDay): PrayerTimes => {
+    const days = getNeighborhood(getMethodTimes, epochDay);
+    const { epochMinutes, estimatedTimeNames } = days.current;
+    const appliedOffsets = limitOffsets(settings.offsets, days);
+    const suhoorEnd = epochMinutes.fajr + Math.min(0, appliedOffsets.fajr);
+    return {
+      ...mapPrayerTimeNames((name) => toDate(epochMinutes[name] + appliedOffsets[name])),
+      date: fromEpochDay(epochDay),
+      isRamadan: days.current.isRamadan,
+      suhoorEnd: toDate(suhoorEnd),
+      imsak: toDate(suhoorEnd - settings.imsakMarginMinutes),
+      appliedOffsets,
+      estimatedTimeNames,
+      isEstimated: estimatedTimeNames.length > 0,
+    };
+  });
+
+  return (date) => getPrayerTimes(toEpochDay(date));
+}
+
+/** `date` is YYYY-MM-DD in `location.timeZone`. For several dates, use `createPrayerCalculator`. */
+export function calculatePrayerTimes(
+  date: CivilDate,
+  location: PrayerLocation,
+  settings: PrayerSettings,
+): PrayerTimes {
+  return createPrayerCalculator(location, settings)(date);
+}

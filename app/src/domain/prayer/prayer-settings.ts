@@ -1,0 +1,66 @@
+import { z } from 'zod';
+
+import { MAX_HIJRI_OFFSET_DAYS } from '../calendar/hijri';
+import { PRESET_METHOD_IDS, PRESET_METHODS, type MethodParameters, type PresetMethodId } from './methods';
+import { mapPrayerTimeNames } from './prayer-times';
+
+export const MAX_OFFSET_MINUTES = 30;
+export const MAX_IMSAK_MARGIN_MINUTES = 30;
+export const CUSTOM_ANGLE_RANGE = { min: 10, max: 21 };
+export const MADHABS = ['shafi', 'hanafi'] as const;
+export const HIGH_LATITUDE_RULES = ['angle', 'seventh', 'middle'] as const;
+
+const offsetSchema = z.int().min(-MAX_OFFSET_MINUTES).max(MAX_OFFSET_MINUTES);
+const angleSchema = z.number().min(CUSTOM_ANGLE_RANGE.min).max(CUSTOM_ANGLE_RANGE.max);
+
+export const prayerSettingsSchema = z.object({
+  method: z.enum([...PRESET_METHOD_IDS, 'Custom']),
+  /** Used when `method` is "Custom". */
+  customAngles: z.object({ fajr: angleSchema, isha: angleSchema }),
+  madhab: z.enum(MADHABS),
+  highLatitudeRule: z.enum(HIGH_LATITUDE_RULES),
+  offsets: z.object(mapPrayerTimeNames(() => offsetSchema)),
+  hijriOffset: z.int().min(-MAX_HIJRI_OFFSET_DAYS).max(MAX_HIJRI_OFFSET_DAYS),
+  imsakMarginMinutes: z.int().min(0).max(MAX_IMSAK_MARGIN_MINUTES),
+});
+
+export type PrayerSettings = z.infer<typeof prayerSettingsSchema>;
+
+const METHOD_BY_COUNTRY: Record<string, PresetMethodId> = {
+  AE: 'Dubai',
+  AF: 'Karachi',
+  BD: 'Karachi',
+  CA: 'ISNA',
+  EG: 'Egyptian',
+  GB: 'MoonsightingCommittee',
+  ID: 'Kemenag',
+  IN: 'Karachi',
+  KW: 'Kuwait',
+  MA: 'Morocco',
+  MY: 'JAKIM',
+  PK: 'Karachi',
+  QA: 'Qatar',
+  SA: 'UmmAlQura',
+  SG: 'Singapore',
+  TR: 'Turkey',
+  US: 'ISNA',
+};
+
+/** `countryCode` is ISO 3166-1 alpha-2. A country without its own method gets MWL. */
+export function getDefaultPrayerSettings(countryCode: string): PrayerSettings {
+  const method = METHOD_BY_COUNTRY[countryCode.trim().toUpperCase()] ?? 'MWL';
+  return {
+    method,
+    customAngles: { fajr: 18, isha: 17 },
+    madhab: method === 'Karachi' ? 'hanafi' : 'shafi',
+    highLatitudeRule: 'angle',
+    offsets: mapPrayerTimeNames(() => 0),
+    hijriOffset: 0,
+    imsakMarginMinutes: 10,
+  };
+}
+
+export function getMethodParameters({ method, customAngles }: PrayerSettings): MethodParameters {
+  if (method !== 'Custom') return PRESET_METHODS[method];
+  return { ...PRESET_METHODS.MWL, fajrAngle: customAngles.fajr, isha: { angle: customAngles.isha } };
+}

@@ -1,0 +1,42 @@
+import type { CivilDate } from '../calendar/civil-date';
+import type { Coordinates } from '../location/coordinates';
+
+/** The six daily times in chronological order. */
+export const PRAYER_TIME_NAMES = ['fajr', 'sunrise', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
+
+/** The five obligatory prayers. */
+export const PRAYER_NAMES = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
+
+export type PrayerTimeName = (typeof PRAYER_TIME_NAMES)[number];
+export type PrayerName = (typeof PRAYER_NAMES)[number];
+
+export interface PrayerLocation extends Coordinates {
+  timeZone: string;
+}
+
+/** The times of one date. Each is a whole minute, and they increase strictly through the next Fajr. */
+export interface PrayerTimes extends Record<PrayerTimeName, Date> {
+  date: CivilDate;
+  isRamadan: boolean;
+  /** The earlier of `fajr` and Fajr without the user's offset. */
+  suhoorEnd: Date;
+  imsak: Date;
+  /** The user's offsets in minutes, after the limits of `limitOffsets`. */
+  appliedOffsets: Record<PrayerTimeName, number>;
+  /** The times that come from a high-latitude convention instead of the sun's position. */
+  estimatedTimeNames: PrayerTimeName[];
+  isEstimated: boolean;
+}
+
+export function mapPrayerTimeNames<Value>(
+  getValue: (name: PrayerTimeName) => Value,
+): Record<PrayerTimeName, Value> {
+  return {
+    fajr: getValue('fajr'),
+    sunrise: getValue('sunrise'),
+    dhuhr: getValue('dhuhr'),
+    asr: getValue('asr'),
+    maghrib: getValue('maghrib'),
+    isha: getValue('isha'),
+  };
+}

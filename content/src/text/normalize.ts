@@ -1,0 +1,51 @@
+const EASTERN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+
+/** Combining marks, Quranic annotation signs, tatweel, apostrophes and invisible formatting characters. */
+const IGNORED_CHARACTERS = /[\p{M}\p{Cf}\u0640\u06d6-\u06ed\u02b9-\u02bf'`‘’]/gu;
+const SEPARATORS = /[^\p{L}\p{N}]+/gu;
+
+/** Letters that NFKD does not decompose, with the letter that people type in their place. */
+const LETTER_EQUIVALENTS: Record<string, string> = {
+  ٱ: 'ا',
+  ى: 'ي',
+  ی: 'ي',
+  ة: 'ه',
+  ہ: 'ه',
+  ھ: 'ه',
+  ک: 'ك',
+  ı: 'i',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  ə: 'a',
+  æ: 'ae',
+  œ: 'oe',
+  ß: 'ss',
+};
+const EQUIVALENT_LETTERS = new RegExp(`[${Object.keys(LETTER_EQUIVALENTS).join('')}]`, 'g');
+
+/** Replaces Arabic-Indic and Persian digits in `text` with ASCII digits. */
+export function normalizeDigits(text: string): string {
+  // Both Unicode ranges start at a multiple of 16.
+  return text.replace(EASTERN_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
+/** Replaces ASCII digits in `text` with Arabic-Indic digits. */
+export function toArabicIndicDigits(text: string): string {
+  return text.replace(/\d/g, (digit) => String.fromCharCode(0x0660 + Number(digit)));
+}
+
+/**
+ * Returns the comparison form of `text`: lower case, ASCII digits, no diacritics, one form of each
+ * Arabic letter, and one space between words. The result is never displayed.
+ */
+export function normalizeSearchText(text: string): string {
+  return normalizeDigits(text)
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(IGNORED_CHARACTERS, '')
+    .replace(EQUIVALENT_LETTERS, (letter) => LETTER_EQUIVALENTS[letter] ?? letter)
+    .replace(SEPARATORS, ' ')
+    .trim();
+}

@@ -1,0 +1,9 @@
+import { verifyEdgeCases } from './verify-edge-cases';
+import { verifyHijriMonths } from './verify-hijri-months';
+import { verifyQibla } from './verify-qibla';
+import { verifyTimetables } from './verify-timetables';
+
+const failures = [...verifyTimetables(), ...verifyEdgeCases(), ...verifyHijriMonths(), ...verifyQibla()];
+for (const failure of failures) console.error(failure);
+console.log(`failures: ${failures.length}`);
+process.exitCode = failures.length === 0 ? 0 : 1;
