@@ -1,0 +1,29 @@
+// Lets Expo load the TypeScript config plugins.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.remembrance.prayer';
+
+const config: ExpoConfig = {
+  name: 'Remembrance',
+  slug: 'remembrance',
+  scheme: 'remembrance',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  locales: { en: './locales/en.json', ar: './locales/ar.json' },
+  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  android: { package: APPLICATION_ID },
+  plugins: [
+    './plugins/with-device.ts',
+    './plugins/with-appearance.ts',
+    './plugins/with-alerts.ts',
+    './plugins/with-media.ts',
+    './plugins/with-widgets.ts',
+    './plugins/with-backup.ts',
+  ],
+};
+
+export default config;

@@ -1,0 +1,5 @@
+import type { ConfigPlugin } from 'expo/config-plugins';
+
+const withWidgets: ConfigPlugin = (config) => config;
+
+export default withWidgets;

@@ -1,0 +1,108 @@
+import lookUpTimeZone from '@photostructure/tz-lookup';
+import { findNearestCity } from '@remembrance/content/cities/cities';
+import { useAtomValue, useSetAtom } from 'jotai/react';
+import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { getUtcOffsetMinutes, isSupportedTimeZone } from '../../domain/calendar/time-zone';
+import { calculateDistanceKm, type Coordinates } from '../../domain/location/coordinates';
+import { parseCoordinate } from '../../domain/location/parse-coordinate';
+import { createCoordinatesLocation, type UserLocation } from '../../domain/location/user-location';
+import { nowAtom } from '../../state/core/device';
+import { setLocationAtom } from '../../state/location/location';
+import { useLocale } from '../../state/settings/locale';
+import { Button } from '../../ui/controls/button';
+import { TextField } from '../../ui/controls/text-field';
+import { ListRow } from '../../ui/lists/list-row';
+import { ListSection } from '../../ui/lists/list-section';
+import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
+import { ScreenHeader } from '../../ui/screen/screen-header';
+import { DiscardGuard, useLeaveForm } from '../../ui/sheets/discard-guard';
+import { Text } from '../../ui/text/text';
+
+const AXES = ['latitude', 'longitude'] as const;
+
+/** tz-lookup is imprecise near borders, so a position this close to a city takes the city's zone. */
+const CITY_TIME_ZONE_RADIUS_KM = 10;
+
+function resolveLocation(position: Coordinates): UserLocation {
+  const city = findNearestCity(position.latitude, position.longitude);
+  const timeZone = lookUpTimeZone(position.latitude, position.longitude);
+  const usesCityTimeZone =
+    calculateDistanceKm(position, city) < CITY_TIME_ZONE_RADIUS_KM || !isSupportedTimeZone(timeZone);
+  return createCoordinatesLocation(position, city, usesCityTimeZone ? city.timeZone : timeZone);
+}
+
+export function CoordinatesScreen(): ReactNode {
+  const { t, language, formatUtcOffset } = useLocale();
+  const leaveForm = useLeaveForm();
+  const setLocation = useSetAtom(setLocationAtom);
+  const now = useAtomValue(nowAtom);
+  const [texts, setTexts] = useState({ latitude: '', longitude: '' });
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+
+  const results = {
+    latitude: parseCoordinate(texts.latitude, 'latitude'),
+    longitude: parseCoordinate(texts.longitude, 'longitude'),
+  };
+  const latitude = results.latitude.value;
+  const longitude = results.longitude.value;
+  const location = useMemo(
+    () =>
+      latitude === undefined || longitude === undefined ? null : resolveLocation({ latitude, longitude }),
+    [latitude, longitude],
+  );
+
+  const saveLocation = (): void => {
+    setWasSubmitted(true);
+    if (location === null) return;
+    setLocation(location);
+    leaveForm();
+  };
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('location.coordinates.title')} />
+      <ScreenScrollView>
+        <Text color="textSecondary">{t('location.coordinates.introduction')}</Text>
+        {AXES.map((axis) => {
+          const { error } = results[axis];
+          const isErrorVisible = error !== undefined && (wasSubmitted || error === 'outOfRange');
+          return (
+            <TextField
+              key={axis}
+              label={t(`location.coordinates.${axis}.label`)}
+              hint={t(`location.coordinates.${axis}.hint`)}
+              error={isErrorVisible ? t(`location.coordinates.${axis}.${error}`) : undefined}
+              value={texts[axis]}
+              onChangeText={(text) => setTexts({ ...texts, [axis]: text })}
+              // The numeric keypads of iOS have no minus sign.
+              keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}
+              autoCorrect={false}
+              maxLength={30}
+            />
+          );
+        })}
+        {location && (
+          <ListSection footer={t('location.coordinates.timeZoneHint')}>
+            <ListRow
+              icon={MapPinIcon}
+              title={t('location.coordinates.near', { city: location.cityName[language] })}
+            />
+            <ListRow
+              icon={ClockIcon}
+              title={t('location.timeZone.title')}
+              value={formatUtcOffset(getUtcOffsetMinutes(now, location.timeZone))}
+            />
+          </ListSection>
+        )}
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button label={t('common.save')} onPress={saveLocation} />
+      </ScreenFooter>
+      <DiscardGuard hasChanges={texts.latitude !== '' || texts.longitude !== ''} />
+    </Screen>
+  );
+}

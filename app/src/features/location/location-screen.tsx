@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { useRootNavigation } from '../../routes/root-routes';
+import { useLocale } from '../../state/settings/locale';
+import { Screen } from '../../ui/screen/screen';
+import { ScreenHeader } from '../../ui/screen/screen-header';
+import { CurrentLocation } from './current-location';
+import { LocationPicker } from './location-picker';
+
+export function LocationScreen(): ReactNode {
+  const { t } = useLocale();
+  const navigation = useRootNavigation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('location.title')} />
+      <LocationPicker onPicked={navigation.goBack}>
+        <CurrentLocation />
+      </LocationPicker>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useSetAtom } from 'jotai/react';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LANGUAGES } from '../../domain/settings/display-settings';
+import { changeLanguageAtom, useLocale } from '../../state/settings/locale';
+import { updateDisplaySettingsAtom } from '../../state/settings/settings';
+import { Button } from '../../ui/controls/button';
+import { ChoiceRow } from '../../ui/lists/choice-row';
+import { ListSection } from '../../ui/lists/list-section';
+import { Skyline } from '../../ui/ornaments/skyline';
+import { StarDivider } from '../../ui/ornaments/star-divider';
+import { SkyScreen } from '../../ui/screen/sky-screen';
+import { Text } from '../../ui/text/text';
+import { GAP } from '../../ui/tokens/layout';
+import { StepIndicator } from './step-indicator';
+
+export function LanguageStep({ onComplete }: { onComplete: () => void }): ReactNode {
+  const { t, language } = useLocale();
+  const updateSettings = useSetAtom(updateDisplaySettingsAtom);
+  const changeLanguage = useSetAtom(changeLanguageAtom);
+
+  // A choice is previewed at once; the reload that a new direction needs waits for the confirmation.
+  const confirmLanguage = (): void => {
+    onComplete();
+    void changeLanguage(language);
+  };
+
+  const header = (
+    <View style={styles.header}>
+      <Text role="heading" variant="title" scale={1.25} maxScale={1} color="onArtwork" align="center">
+        {t('common.appName')}
+      </Text>
+      <StarDivider color="onArtworkAccent" />
+      <Text color="onArtwork" align="center" maxScale={1.4}>
+        {t('onboarding.tagline')}
+      </Text>
+    </View>
+  );
+
+  return (
+    <SkyScreen skyName="fajr" artwork={<Skyline name="fajr" />} header={header}>
+      <View style={styles.choices}>
+        <Text role="heading" variant="heading" align="center">
+          {t('onboarding.chooseLanguage')}
+        </Text>
+        <ListSection>
+          {LANGUAGES.map((option) => (
+            <ChoiceRow
+              key={option}
+              title={t(`settings.language.names.${option}`)}
+              isSelected={option === language}
+              onSelect={() => updateSettings({ language: option })}
+            />
+          ))}
+        </ListSection>
+      </View>
+      <StepIndicator step="language" />
+      <Button label={t('common.continue')} onPress={confirmLanguage} />
+    </SkyScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 10, paddingHorizontal: 28, paddingTop: 72, paddingBottom: 190 },
+  choices: { flexGrow: 1, gap: 16, paddingTop: GAP },
+});

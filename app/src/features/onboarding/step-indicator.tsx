@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useLocale } from '../../state/settings/locale';
+import { ONBOARDING_STEPS, type OnboardingStep } from '../../state/settings/settings';
+import { createStylesHook } from '../../ui/theme';
+
+export function StepIndicator({ step }: { step: OnboardingStep }): ReactNode {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const label = t('onboarding.step', {
+    step: ONBOARDING_STEPS.indexOf(step) + 1,
+    total: ONBOARDING_STEPS.length,
+  });
+  return (
+    <View accessible role="img" aria-label={label} style={styles.dots}>
+      {ONBOARDING_STEPS.map((name) => (
+        <View key={name} style={[styles.dot, name === step && styles.currentDot]} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  dots: { flexDirection: 'row', justifyContent: 'center', gap: 6, paddingVertical: 4 },
+  dot: { width: 7, height: 7, borderRadius: 4, backgroundColor: colors.border },
+  currentDot: { width: 22, backgroundColor: colors.primary },
+}));

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { PrayerTimeName, PrayerTimes } from '../../domain/prayer/prayer-times';
+import { useLocale } from '../../state/settings/locale';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon } from '../../ui/icons/icon';
+import { PRAYER_ICONS } from '../../ui/icons/prayer-icons';
+import { Text } from '../../ui/text/text';
+import { createStylesHook } from '../../ui/theme';
+import { CONTROL_RADIUS, GAP } from '../../ui/tokens/layout';
+
+const STATUS_COLORS = { past: 'textSecondary', next: 'accentText', upcoming: 'text' } as const;
+
+export type PrayerRowStatus = keyof typeof STATUS_COLORS;
+
+interface PrayerRowProps {
+  name: PrayerTimeName;
+  times: PrayerTimes;
+  isTomorrow: boolean;
+  timeZone: string;
+  status: PrayerRowStatus;
+  trailing: ReactNode;
+  onPress: () => void;
+}
+
+export function PrayerRow({
+  name,
+  times,
+  isTomorrow,
+  timeZone,
+  status,
+  trailing,
+  onPress,
+}: PrayerRowProps): ReactNode {
+  const { t, formatTime, formatTimeParts, formatDetails } = useLocale();
+  const styles = useStyles();
+  const title = t(`prayer.names.${name}`);
+  const { clock, dayPeriod } = formatTimeParts(times[name], timeZone);
+  const notes = [
+    isTomorrow && t('calendar.tomorrow'),
+    times.estimatedTimeNames.includes(name) && t('prayer.estimated'),
+  ].filter((note) => note !== false);
+  const label = [
+    title,
+    formatTime(times[name], timeZone),
+    ...notes,
+    ...(status === 'next' ? [t('prayer.next')] : []),
+  ];
+  const textProps = {
+    color: STATUS_COLORS[status],
+    weight: status === 'past' ? 'regular' : 'medium',
+    maxScale: 1.4,
+  } as const;
+  return (
+    <Touchable
+      aria-label={label.join(', ')}
+      onPress={onPress}
+      style={[styles.row, status === 'next' && styles.nextRow]}
+    >
+      <Icon icon={PRAYER_ICONS[name]} weight="duotone" color={textProps.color} />
+      <View style={styles.titles}>
+        <Text variant="headline" {...textProps}>
+          {title}
+        </Text>
+        {notes.length > 0 && (
+          <Text variant="label" {...textProps} weight="regular">
+            {formatDetails(notes)}
+          </Text>
+        )}
+      </View>
+      <View style={styles.time}>
+        <Text variant="headline" {...textProps}>
+          {clock}
+        </Text>
+        <Text variant="label" {...textProps}>
+          {dayPeriod}
+        </Text>
+      </View>
+      <View style={styles.trailing}>{trailing}</View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    paddingHorizontal: 14,
+    paddingVertical: 4,
+    borderRadius: CONTROL_RADIUS,
+  },
+  nextRow: { backgroundColor: colors.accentContainer },
+  titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
+  time: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
+  trailing: { minWidth: 22, alignItems: 'flex-end' },
+}));

@@ -1,0 +1,130 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { addCivilDays } from '../../domain/calendar/civil-date';
+import { getNightTimes } from '../../domain/prayer/night-times';
+import { PRAYER_TIME_NAMES, type PrayerName, type PrayerTimeName } from '../../domain/prayer/prayer-times';
+import type { PrayerSchedule } from '../../state/prayer/prayer-times';
+import { useLocale } from '../../state/settings/locale';
+import { Button } from '../../ui/controls/button';
+import { Banner } from '../../ui/feedback/banner';
+import { SkyScreen } from '../../ui/screen/sky-screen';
+import { Sheet } from '../../ui/sheets/sheet';
+import { Card } from '../../ui/surfaces/card';
+import { StatRow } from '../../ui/surfaces/stat-row';
+import { GAP } from '../../ui/tokens/layout';
+import { DaySwitcher } from './day-switcher';
+import { OffsetEditor } from './offset-editor';
+import { PrayerHeader } from './prayer-header';
+import { PrayerRow, type PrayerRowStatus } from './prayer-row';
+import { SunArc } from './sun-arc';
+
+interface PrayerScreenProps {
+  schedule: PrayerSchedule;
+  /** Returns the icon at the end of a prayer's row. */
+  renderAlertIcon?: (name: PrayerName) => ReactNode;
+  /** Returns the settings that a prayer's sheet shows below the offset. */
+  renderAlertSettings?: (name: PrayerName) => ReactNode;
+  footer?: ReactNode;
+}
+
+export function PrayerScreen({
+  schedule,
+  renderAlertIcon,
+  renderAlertSettings,
+  footer,
+}: PrayerScreenProps): ReactNode {
+  const { t, formatTime } = useLocale();
+  const [dayOffset, setDayOffset] = useState(0);
+  const [sheet, setSheet] = useState<{ name: PrayerTimeName; isVisible: boolean }>({
+    name: 'fajr',
+    isVisible: false,
+  });
+
+  const { calculateTimes, todayTimes, period } = schedule;
+  const { timeZone } = schedule.location;
+  const times = calculateTimes(addCivilDays(todayTimes.date, dayOffset));
+  // Before Fajr, the current night began on the previous date.
+  const night = getNightTimes(dayOffset === 0 ? period.previous.date : times.date, calculateTimes);
+  const createStat = (label: string, time: Date): { label: string; value: string } => ({
+    label,
+    value: formatTime(time, timeZone),
+  });
+
+  /** Today's list shows the next prayer's coming time, even when another date lists it. */
+  const getRowTimes = (name: PrayerTimeName): typeof times =>
+    dayOffset === 0 && name === period.next.name ? calculateTimes(period.next.date) : times;
+
+  const getRowStatus = (name: PrayerTimeName): PrayerRowStatus => {
+    if (dayOffset !== 0) return 'upcoming';
+    if (name === period.next.name) return 'next';
+    return times[name] <= calculateTimes(period.previous.date)[period.name] ? 'past' : 'upcoming';
+  };
+
+  return (
+    <SkyScreen
+      skyName={period.name}
+      artwork={<SunArc times={todayTimes} />}
+      header={<PrayerHeader schedule={schedule} />}
+    >
+      <DaySwitcher
+        date={times.date}
+        isToday={dayOffset === 0}
+        onStep={(dayCount) => setDayOffset(dayOffset + dayCount)}
+      />
+      <View style={styles.rows}>
+        {PRAYER_TIME_NAMES.map((name) => (
+          <PrayerRow
+            key={name}
+            name={name}
+            times={getRowTimes(name)}
+            isTomorrow={getRowTimes(name).date > times.date}
+            timeZone={timeZone}
+            status={getRowStatus(name)}
+            trailing={name !== 'sunrise' && renderAlertIcon?.(name)}
+            onPress={() => setSheet({ name, isVisible: true })}
+          />
+        ))}
+      </View>
+      <Card style={styles.card}>
+        {times.isRamadan && (
+          <StatRow
+            variant="headline"
+            stats={[
+              createStat(t('prayer.imsak'), times.imsak),
+              createStat(t('prayer.suhoorEnd'), times.suhoorEnd),
+            ]}
+          />
+        )}
+        <StatRow
+          variant="headline"
+          stats={[
+            createStat(t('prayer.midnight'), night.midnight),
+            createStat(t('prayer.lastThird'), night.lastThird),
+          ]}
+        />
+      </Card>
+      {times.isEstimated && <Banner message={t('prayer.estimatedNotice')} />}
+      {dayOffset === 0 ? (
+        footer
+      ) : (
+        <Button variant="secondary" label={t('prayer.backToToday')} onPress={() => setDayOffset(0)} />
+      )}
+
+      <Sheet
+        isVisible={sheet.isVisible}
+        title={t(`prayer.names.${sheet.name}`)}
+        subtitle={formatTime(getRowTimes(sheet.name)[sheet.name], timeZone)}
+        onClose={() => setSheet({ ...sheet, isVisible: false })}
+      >
+        <OffsetEditor name={sheet.name} times={getRowTimes(sheet.name)} timeZone={timeZone} />
+        {sheet.name !== 'sunrise' && renderAlertSettings?.(sheet.name)}
+      </Sheet>
+    </SkyScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { marginHorizontal: -8, marginTop: -8, marginBottom: -4 },
+  card: { gap: GAP, paddingVertical: 10 },
+});

@@ -1,0 +1,43 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useSecondsUntil } from '../../state/core/use-seconds-until';
+import { useLocale } from '../../state/settings/locale';
+import { Text } from '../../ui/text/text';
+import { createStylesHook } from '../../ui/theme';
+
+/** Each character has a fixed width, because the font's digits are proportional and would shift each second. */
+export function SecondsCountdown({ title, target }: { title: string; target: Date }): ReactNode {
+  const { formatClockDuration, formatSpokenDuration } = useLocale();
+  const styles = useStyles();
+  const seconds = useSecondsUntil(target, useIsFocused());
+  return (
+    <View accessible role="timer" aria-label={`${title} ${formatSpokenDuration(Math.ceil(seconds / 60))}`}>
+      <Text color="onArtwork" align="center" maxScale={1.3}>
+        {title}
+      </Text>
+      <View style={styles.characters}>
+        {[...formatClockDuration(seconds)].map((character, index) => (
+          <Text
+            key={index}
+            variant="display"
+            scale={0.7}
+            maxScale={1}
+            color="onArtwork"
+            align="center"
+            style={character === ':' ? styles.colon : styles.digit}
+          >
+            {character}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(() => ({
+  characters: { direction: 'ltr', flexDirection: 'row', justifyContent: 'center' },
+  digit: { width: 27 },
+  colon: { width: 12 },
+}));

@@ -1,0 +1,64 @@
+import { useAtomValue, useSetAtom } from 'jotai/react';
+import { SunHorizonIcon } from 'phosphor-react-native/src/icons/SunHorizon';
+import type { ReactNode } from 'react';
+
+import { HIGH_LATITUDE_RULES, MADHABS } from '../../domain/prayer/prayer-settings';
+import { useRootNavigation } from '../../routes/root-routes';
+import { useLocale } from '../../state/settings/locale';
+import { prayerSettingsAtom, updatePrayerSettingsAtom } from '../../state/settings/settings';
+import { ChoiceRow } from '../../ui/lists/choice-row';
+import { ListRow } from '../../ui/lists/list-row';
+import { ListSection } from '../../ui/lists/list-section';
+import { Screen, ScreenScrollView } from '../../ui/screen/screen';
+import { ScreenHeader } from '../../ui/screen/screen-header';
+import { TimesPreview } from './times-preview';
+import { useTimesDescription } from './use-times-description';
+
+export function CalculationScreen(): ReactNode {
+  const { t } = useLocale();
+  const navigation = useRootNavigation();
+  const settings = useAtomValue(prayerSettingsAtom);
+  const updateSettings = useSetAtom(updatePrayerSettingsAtom);
+  const describeTimes = useTimesDescription();
+  return (
+    <Screen>
+      <ScreenHeader title={t('settings.calculation.title')} />
+      <ScreenScrollView>
+        <TimesPreview />
+        <ListSection>
+          <ListRow
+            icon={SunHorizonIcon}
+            title={t('settings.calculation.method')}
+            subtitle={t(`settings.methods.${settings.method}`)}
+            onPress={() => navigation.navigate('MethodSettings')}
+          />
+        </ListSection>
+        <ListSection title={t('settings.calculation.madhab')}>
+          {MADHABS.map((madhab) => (
+            <ChoiceRow
+              key={madhab}
+              title={t(`settings.calculation.madhabs.${madhab}`)}
+              subtitle={describeTimes({ madhab }, ['asr'])}
+              isSelected={madhab === settings.madhab}
+              onSelect={() => updateSettings({ madhab })}
+            />
+          ))}
+        </ListSection>
+        <ListSection
+          title={t('settings.calculation.highLatitudeRule')}
+          footer={t('settings.calculation.highLatitudeHint')}
+        >
+          {HIGH_LATITUDE_RULES.map((highLatitudeRule) => (
+            <ChoiceRow
+              key={highLatitudeRule}
+              title={t(`settings.calculation.highLatitudeRules.${highLatitudeRule}`)}
+              subtitle={describeTimes({ highLatitudeRule }, ['fajr', 'isha'])}
+              isSelected={highLatitudeRule === settings.highLatitudeRule}
+              onSelect={() => updateSettings({ highLatitudeRule })}
+            />
+          ))}
+        </ListSection>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

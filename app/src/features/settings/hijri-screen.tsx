@@ -1,0 +1,66 @@
+import { useAtomValue, useSetAtom } from 'jotai/react';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MAX_HIJRI_OFFSET_DAYS } from '../../domain/calendar/hijri';
+import { hijriTodayAtom, todayAtom } from '../../state/prayer/today';
+import { useLocale } from '../../state/settings/locale';
+import {
+  displaySettingsAtom,
+  hijriOffsetAtom,
+  updateDisplaySettingsAtom,
+  updatePrayerSettingsAtom,
+} from '../../state/settings/settings';
+import { ListSection } from '../../ui/lists/list-section';
+import { StepperRow } from '../../ui/lists/stepper-row';
+import { SwitchRow } from '../../ui/lists/switch-row';
+import { StarDivider } from '../../ui/ornaments/star-divider';
+import { Screen, ScreenScrollView } from '../../ui/screen/screen';
+import { ScreenHeader } from '../../ui/screen/screen-header';
+import { HighlightCard } from '../../ui/surfaces/highlight-card';
+import { Text } from '../../ui/text/text';
+
+export function HijriScreen(): ReactNode {
+  const { t, formatHijriDate, formatWeekdayAndDate, formatSignedNumber } = useLocale();
+  const hijriToday = useAtomValue(hijriTodayAtom);
+  const today = useAtomValue(todayAtom);
+  const hijriOffset = useAtomValue(hijriOffsetAtom);
+  const { isHijriDateVisible } = useAtomValue(displaySettingsAtom);
+  const updatePrayerSettings = useSetAtom(updatePrayerSettingsAtom);
+  const updateDisplaySettings = useSetAtom(updateDisplaySettingsAtom);
+  return (
+    <Screen>
+      <ScreenHeader title={t('settings.hijri.title')} />
+      <ScreenScrollView>
+        <HighlightCard style={styles.preview}>
+          <Text variant="heading" color="onArtwork" align="center" aria-live="polite">
+            {formatHijriDate(hijriToday)}
+          </Text>
+          <StarDivider color="onArtworkAccent" />
+          <Text color="onArtworkSecondary" align="center" maxScale={1.5}>
+            {formatWeekdayAndDate(today)}
+          </Text>
+        </HighlightCard>
+        <ListSection footer={t('settings.hijri.offsetHint')}>
+          <StepperRow
+            title={t('settings.hijri.offset')}
+            value={hijriOffset}
+            valueText={formatSignedNumber(hijriOffset)}
+            min={-MAX_HIJRI_OFFSET_DAYS}
+            max={MAX_HIJRI_OFFSET_DAYS}
+            onChange={(dayCount) => updatePrayerSettings({ hijriOffset: dayCount })}
+          />
+        </ListSection>
+        <ListSection>
+          <SwitchRow
+            title={t('settings.hijri.visible')}
+            value={isHijriDateVisible}
+            onChange={(isVisible) => updateDisplaySettings({ isHijriDateVisible: isVisible })}
+          />
+        </ListSection>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ preview: { gap: 6, paddingVertical: 28 } });

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { useLocale } from '../../state/settings/locale';
+import { Card } from '../../ui/surfaces/card';
+import { TimeStrip } from '../../ui/surfaces/time-strip';
+import { Text } from '../../ui/text/text';
+import { createStylesHook } from '../../ui/theme';
+import { GAP } from '../../ui/tokens/layout';
+import type { TimetableRow } from './format-timetable';
+
+/** One day of the timetable at a text size that the grid cannot hold. */
+export function DayCard({ row, isToday }: { row: TimetableRow; isToday: boolean }): ReactNode {
+  const { t, formatDetails } = useLocale();
+  const styles = useStyles();
+  return (
+    <Card style={[styles.card, row.isFriday && styles.friday, isToday && styles.today]}>
+      <Text weight="medium" align="center" maxScale={1.5}>
+        {formatDetails([`${isToday ? t('calendar.today') : row.weekday} ${row.dayNumber}`, row.otherDate])}
+      </Text>
+      <TimeStrip items={row.cells} />
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  card: { marginHorizontal: GAP, marginTop: 8, padding: 8 },
+  friday: { backgroundColor: colors.surfaceVariant },
+  today: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+}));

@@ -1,0 +1,100 @@
+import type { CalendarMonth } from '../../domain/calendar/calendar-month';
+import { FRIDAY, getWeekday, toDateParts, type CivilDate } from '../../domain/calendar/civil-date';
+import { PRAYER_TIME_NAMES, type PrayerTimeName, type PrayerTimes } from '../../domain/prayer/prayer-times';
+import type { TimetableDay } from '../../domain/prayer/timetable';
+import type { Locale } from '../../i18n/locale';
+
+type ColumnName = PrayerTimeName | 'imsak';
+
+export interface TimetableCell {
+  label: string;
+  time: string;
+  /** True for the times that start and end a fast. */
+  isHighlighted: boolean;
+}
+
+export interface TimetableRow {
+  date: CivilDate;
+  dayNumber: string;
+  weekday: string;
+  /** The date in the calendar that the month does not use. */
+  otherDate: string;
+  isFriday: boolean;
+  cells: TimetableCell[];
+}
+
+export interface FormattedTimetable {
+  title: string;
+  subtitle: string;
+  columnTitles: string[];
+  rows: TimetableRow[];
+  hasEstimates: boolean;
+}
+
+function isFastBoundary(column: ColumnName, times: PrayerTimes): boolean {
+  // A Fajr that the user moved later is not the start of the fast.
+  const startColumn = times.fajr > times.suhoorEnd ? 'imsak' : 'fajr';
+  return times.isRamadan && (column === startColumn || column === 'maghrib');
+}
+
+export function formatTimetable(
+  month: CalendarMonth,
+  days: TimetableDay[],
+  timeZone: string,
+  locale: Locale,
+): FormattedTimetable {
+  const { t } = locale;
+  const isHijri = month.calendar === 'hijri';
+  const ramadanDayCount = days.filter(({ times }) => times.isRamadan).length;
+
+  const columnNames: readonly ColumnName[] =
+    ramadanDayCount > 0 ? ['imsak', ...PRAYER_TIME_NAMES] : PRAYER_TIME_NAMES;
+  const columns = columnNames.map((name) => ({
+    name,
+    label: name === 'imsak' ? t('prayer.imsak') : t(`prayer.names.${name}`),
+  }));
+  const shortTitles: Partial<Record<ColumnName, string>> = {
+    sunrise: t('timetable.sunrise'),
+    maghrib: ramadanDayCount === days.length ? t('timetable.iftar') : undefined,
+  };
+
+  const formatCellTime = (name: ColumnName, times: PrayerTimes): string => {
+    if (name === 'imsak' && !times.isRamadan) return '–';
+    const isEstimated = times.estimatedTimeNames.includes(name === 'imsak' ? 'fajr' : name);
+    return locale.formatTimeParts(times[name], timeZone).clock + (isEstimated ? '*' : '');
+  };
+
+  const rows = days.map(({ hijriDate, times }): TimetableRow => {
+    const weekday = getWeekday(times.date);
+    return {
+      date: times.date,
+      dayNumber: locale.formatDigits(isHijri ? hijriDate.day : toDateParts(times.date).day),
+      weekday: locale.formatWeekday(weekday, 'short'),
+      otherDate: isHijri
+        ? locale.formatDayAndMonth(times.date, 'short')
+        : locale.formatHijriDayAndMonth(hijriDate, 'short'),
+      isFriday: weekday === FRIDAY,
+      cells: columns.map(({ name, label }) => ({
+        label,
+        time: formatCellTime(name, times),
+        isHighlighted: isFastBoundary(name, times),
+      })),
+    };
+  });
+
+  const rangeStart = days
+    .slice(0, 1)
+    .map((day) =>
+      isHijri ? locale.formatDayAndMonth(day.times.date) : locale.formatHijriDayAndMonth(day.hijriDate),
+    );
+  const rangeEnd = days
+    .slice(-1)
+    .map((day) => (isHijri ? locale.formatDate(day.times.date) : locale.formatHijriDate(day.hijriDate)));
+  return {
+    title: locale.formatMonth(month),
+    subtitle: [...rangeStart, ...rangeEnd].join(' – '),
+    columnTitles: columns.map(({ name, label }) => shortTitles[name] ?? label),
+    rows,
+    hasEstimates: days.some(({ times }) => times.isEstimated),
+  };
+}

@@ -1,0 +1,133 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useLocale } from '../../state/settings/locale';
+import { Text } from '../../ui/text/text';
+import { createStylesHook } from '../../ui/theme';
+import type { TimetableRow } from './format-timetable';
+
+/** The screen width at which the grid's text has its nominal size. */
+const REFERENCE_WIDTH = 390;
+
+/** The grid's text size follows the screen width, because its columns cannot wrap. */
+function useGridTextProps(): { scale: number; maxScale: number; numberOfLines: number } {
+  return {
+    scale: Math.min(1.1, useWindowDimensions().width / REFERENCE_WIDTH),
+    maxScale: 1,
+    numberOfLines: 1,
+  };
+}
+
+export function GridHeader({ columnTitles }: { columnTitles: string[] }): ReactNode {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const textProps = useGridTextProps();
+  const scale = textProps.scale * (columnTitles.length > 6 ? 0.88 : 1);
+  return (
+    <View aria-hidden style={[styles.row, styles.header]}>
+      <Text variant="label" color="textSecondary" {...textProps} scale={scale} style={styles.dayCell}>
+        {t('timetable.day')}
+      </Text>
+      {columnTitles.map((title) => (
+        <Text
+          key={title}
+          variant="label"
+          color="textSecondary"
+          align="center"
+          {...textProps}
+          scale={scale}
+          style={styles.timeCell}
+        >
+          {title}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+export function GridRow({
+  row,
+  isToday = false,
+  isCompact = false,
+}: {
+  row: TimetableRow;
+  isToday?: boolean;
+  isCompact?: boolean;
+}): ReactNode {
+  const { t, formatWeekdayAndDate } = useLocale();
+  const styles = useStyles();
+  const textProps = useGridTextProps();
+  const timeScale = textProps.scale * (row.cells.some(({ time }) => time.length > 5) ? 0.88 : 0.98);
+  const color = isToday ? 'onPrimary' : 'text';
+  const dateLabels = [...(isToday ? [t('calendar.today')] : []), formatWeekdayAndDate(row.date)];
+  const label = [...dateLabels, ...row.cells.map((cell) => `${cell.label} ${cell.time}`)].join(', ');
+  return (
+    <View
+      accessible
+      aria-label={label}
+      style={[
+        styles.row,
+        !isCompact && styles.tallRow,
+        row.isFriday && styles.friday,
+        isToday && styles.today,
+      ]}
+    >
+      <View style={[styles.dayCell, styles.dates]}>
+        <Text
+          variant="caption"
+          weight="medium"
+          color={color}
+          {...textProps}
+          style={{ width: 19 * textProps.scale }}
+        >
+          {row.dayNumber}
+        </Text>
+        <View>
+          {[row.weekday, row.otherDate].map((text) => (
+            <Text
+              key={text}
+              variant="label"
+              color={isToday ? color : 'textSecondary'}
+              {...textProps}
+              scale={textProps.scale * 0.9}
+            >
+              {text}
+            </Text>
+          ))}
+        </View>
+      </View>
+      {row.cells.map(({ label: cellLabel, time, isHighlighted }) => (
+        <Text
+          key={cellLabel}
+          variant="caption"
+          weight={isHighlighted ? 'semibold' : 'regular'}
+          color={isHighlighted && !isToday ? 'accentText' : color}
+          align="center"
+          {...textProps}
+          scale={timeScale}
+          style={styles.timeCell}
+        >
+          {time}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, colorScheme }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: 8,
+    paddingEnd: 2,
+    paddingVertical: 2,
+    borderRadius: 12,
+  },
+  tallRow: { minHeight: 42 },
+  header: { paddingVertical: 6 },
+  friday: { backgroundColor: colorScheme === 'dark' ? colors.surface : colors.surfaceVariant },
+  today: { backgroundColor: colors.primary },
+  dayCell: { width: '19%' },
+  dates: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  timeCell: { flex: 1 },
+}));

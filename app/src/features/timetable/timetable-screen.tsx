@@ -1,0 +1,126 @@
+import { useAtomValue } from 'jotai/react';
+import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent, type ScrollViewInstance } from 'react-native';
+
+import {
+  addCalendarMonths,
+  getCalendarMonth,
+  type CalendarSystem,
+} from '../../domain/calendar/calendar-month';
+import { createTimetable } from '../../domain/prayer/timetable';
+import type { PrayerSchedule } from '../../state/prayer/prayer-times';
+import { foreignTimeZoneLabelAtom } from '../../state/prayer/today';
+import { useLocale } from '../../state/settings/locale';
+import { hijriOffsetAtom } from '../../state/settings/settings';
+import { IconButton } from '../../ui/controls/icon-button';
+import { PeriodSwitcher } from '../../ui/controls/period-switcher';
+import { SegmentedControl } from '../../ui/controls/segmented-control';
+import { Screen } from '../../ui/screen/screen';
+import { ScreenHeader } from '../../ui/screen/screen-header';
+import { HighlightCard } from '../../ui/surfaces/highlight-card';
+import { Text } from '../../ui/text/text';
+import { useTheme } from '../../ui/theme';
+import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { DayCard } from './day-card';
+import { formatTimetable } from './format-timetable';
+import { GridHeader, GridRow } from './timetable-grid';
+import { TimetableShareSheet } from './timetable-share-sheet';
+
+const CALENDARS = ['gregorian', 'hijri'] as const;
+const GRID_ROW_COUNT_ABOVE_TODAY = 3;
+
+interface TimetableScreenProps {
+  schedule: PrayerSchedule;
+  /** The default is the Hijri calendar in Ramadan and the Gregorian otherwise. */
+  initialCalendar?: CalendarSystem;
+}
+
+export function TimetableScreen({
+  schedule: { location, todayTimes, calculateTimes },
+  initialCalendar,
+}: TimetableScreenProps): ReactNode {
+  const locale = useLocale();
+  const { t, language } = locale;
+  const { hasLargeText } = useTheme();
+  const hijriOffset = useAtomValue(hijriOffsetAtom);
+  const timeZoneLabel = useAtomValue(foreignTimeZoneLabelAtom);
+  const scrollView = useRef<ScrollViewInstance>(null);
+  const [isSharing, setIsSharing] = useState(false);
+  const [month, setMonth] = useState(() => {
+    const calendar =
+      CALENDARS.find((name) => name === initialCalendar) ?? (todayTimes.isRamadan ? 'hijri' : 'gregorian');
+    return getCalendarMonth(todayTimes.date, calendar, hijriOffset);
+  });
+
+  const timetable = useMemo(
+    () =>
+      formatTimetable(month, createTimetable(month, hijriOffset, calculateTimes), location.timeZone, locale),
+    [month, hijriOffset, calculateTimes, location.timeZone, locale],
+  );
+  const locationLabel = timeZoneLabel ?? location.cityName[language];
+  const Row = hasLargeText ? DayCard : GridRow;
+
+  const scrollToRow = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    const precedingHeight = hasLargeText ? 0 : GRID_ROW_COUNT_ABOVE_TODAY * layout.height;
+    scrollView.current?.scrollTo({ y: Math.max(0, layout.y - precedingHeight), animated: false });
+  };
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('timetable.title')}
+        subtitle={locationLabel}
+        actions={
+          <IconButton icon={ExportIcon} label={t('timetable.share')} onPress={() => setIsSharing(true)} />
+        }
+      />
+      <View style={styles.controls}>
+        <SegmentedControl
+          label={t('timetable.calendar')}
+          options={CALENDARS.map((calendar) => ({ value: calendar, label: t(`timetable.${calendar}`) }))}
+          value={month.calendar}
+          onChange={(calendar) => setMonth(getCalendarMonth(todayTimes.date, calendar, hijriOffset))}
+        />
+        <HighlightCard style={styles.monthCard}>
+          <PeriodSwitcher
+            title={timetable.title}
+            subtitle={timetable.subtitle}
+            previousLabel={t('timetable.previousMonth')}
+            nextLabel={t('timetable.nextMonth')}
+            onStep={(monthCount) => setMonth(addCalendarMonths(month, monthCount))}
+            isOnArtwork
+          />
+        </HighlightCard>
+      </View>
+      <View style={styles.grid}>
+        {!hasLargeText && <GridHeader columnTitles={timetable.columnTitles} />}
+        <ScrollView key={timetable.title} ref={scrollView} showsVerticalScrollIndicator={false}>
+          {timetable.rows.map((row) => (
+            <View key={row.date} onLayout={row.date === todayTimes.date ? scrollToRow : undefined}>
+              <Row row={row} isToday={row.date === todayTimes.date} />
+            </View>
+          ))}
+        </ScrollView>
+        {timetable.hasEstimates && (
+          <Text variant="label" color="textSecondary" maxScale={1.2} style={styles.legend}>
+            {t('timetable.estimatedLegend')}
+          </Text>
+        )}
+      </View>
+      <TimetableShareSheet
+        isVisible={isSharing}
+        timetable={timetable}
+        locationLabel={locationLabel}
+        onClose={() => setIsSharing(false)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: GAP, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
+  monthCard: { paddingVertical: 10, paddingHorizontal: 4 },
+  grid: { flex: 1, paddingHorizontal: 8 },
+  legend: { paddingHorizontal: GAP, paddingVertical: 6 },
+});

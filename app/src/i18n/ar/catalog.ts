@@ -1,0 +1,32 @@
+import type { ArabicCatalog } from '../catalog-types';
+import type { englishCatalog } from '../en/catalog';
+import * as adhkar from './adhkar';
+import * as alerts from './alerts';
+import * as appearance from './appearance';
+import * as backup from './backup';
+import * as cards from './cards';
+import * as common from './common';
+import * as location from './location';
+import * as prayer from './prayer';
+import * as quran from './quran';
+import * as ramadan from './ramadan';
+import * as recitation from './recitation';
+import * as settings from './settings';
+import * as widgets from './widgets';
+
+/** Model-translated. Literal numbers use ASCII digits, which `createTranslator` converts. */
+export const arabicCatalog: ArabicCatalog<typeof englishCatalog> = {
+  ...adhkar,
+  ...alerts,
+  ...appearance,
+  ...backup,
+  ...cards,
+  ...common,
+  ...location,
+  ...prayer,
+  ...quran,
+  ...ramadan,
+  ...recitation,
+  ...settings,
+  ...widgets,
+};

@@ -1,0 +1,81 @@
+import type { ArabicCatalog } from '../catalog-types';
+import type * as english from '../en/prayer';
+
+export const prayer: ArabicCatalog<typeof english.prayer> = {
+  names: {
+    fajr: 'الفجر',
+    sunrise: 'الشروق',
+    dhuhr: 'الظهر',
+    asr: 'العصر',
+    maghrib: 'المغرب',
+    isha: 'العشاء',
+  },
+  imsak: 'الإمساك',
+  suhoorEnd: 'نهاية السحور',
+  midnight: 'منتصف الليل',
+  lastThird: 'الثلث الأخير',
+  lastThirdAt: 'الثلث الأخير {{time}}',
+  countdown: '{{prayer}} بعد',
+  todayDate: 'اليوم، {{date}}',
+  previousDay: 'اليوم السابق',
+  nextDay: 'اليوم التالي',
+  backToToday: 'العودة إلى اليوم',
+  next: 'الصلاة القادمة',
+  estimated: 'تقديري',
+  estimatedNotice:
+    'لا تظهر كل علامات الأوقات هنا في هذا اليوم، فبعض المواقيت تقديرية. اتبع مسجدك إن اختلف توقيته.',
+  noLocationTitle: 'أين تصلّي؟',
+  noLocationMessage: 'اختر مدينتك لتعرف مواقيت الصلاة واتجاه القبلة.',
+  chooseLocation: 'اختر الموقع',
+  offset: {
+    title: 'تعديل الوقت',
+    calculated: 'الوقت المحسوب: {{time}}',
+    limitedByOrder: 'اقتصر التعديل في هذا اليوم على {{minutes}} د حفاظًا على ترتيب {{prayer}} و{{neighbor}}.',
+    limitedByRamadan: 'لا يُقدَّم المغرب في رمضان، لأنه وقت الإفطار.',
+    earlyMaghrib: 'هذا الوقت قبل المغرب المحسوب. إن كنت صائمًا فانتظر حتى {{time}}.',
+    lateFajr: 'يبقى آخر السحور عند الفجر المحسوب، {{time}}.',
+  },
+};
+
+export const timetable: ArabicCatalog<typeof english.timetable> = {
+  title: 'جدول المواقيت',
+  open: 'مواقيت الشهر',
+  calendar: 'التقويم',
+  gregorian: 'ميلادي',
+  hijri: 'هجري',
+  previousMonth: 'الشهر السابق',
+  nextMonth: 'الشهر التالي',
+  day: 'اليوم',
+  sunrise: 'الشروق',
+  iftar: 'الإفطار',
+  estimatedLegend: '* وقت تقديري، لأن علامته لا تظهر هنا في ذلك اليوم.',
+  share: 'مشاركة الجدول',
+};
+
+export const qibla: ArabicCatalog<typeof english.qibla> = {
+  title: 'القبلة',
+  turnRight: 'استدر يمينًا {{degrees}}°',
+  turnLeft: 'استدر يسارًا {{degrees}}°',
+  aligned: 'أنت باتجاه القبلة',
+  holdFlat: 'أمسك الهاتف أفقيًا',
+  waiting: 'جارٍ تحديد الشمال…',
+  staticBearing: '{{degrees}}° من الشمال',
+  staticHint: 'استقبل الشمال ثم استدر مع عقارب الساعة',
+  noCompass: 'لا توجد بوصلة في هذا الهاتف. وجّه أعلاه نحو الشمال يدلّك السهم على القبلة.',
+  calibrate: 'قراءة البوصلة غير دقيقة. حرّك الهاتف على شكل ∞ بعيدًا عن المعادن.',
+  degrees: '{{degrees}}°',
+  bearing: 'من الشمال الحقيقي',
+  kilometers: '{{distance}} كم',
+  distance: 'إلى الكعبة',
+  cardinalPoints: { north: 'شمال', east: 'شرق', south: 'جنوب', west: 'غرب' },
+  atKaabaTitle: 'أنت عند الكعبة المشرفة',
+  atKaabaMessage: 'استقبل عين الكعبة.',
+  antipodeTitle: 'كل الجهات تؤدي إلى الكعبة',
+  antipodeMessage: 'أنت في النقطة المقابلة لها تمامًا من الأرض.',
+  nearKaabaTitle: 'أنت قريب من الكعبة',
+  nearKaabaMessage: 'تختلف القبلة هنا من شارع إلى آخر، فلا بد من موقعك الدقيق.',
+  setExactPosition: 'حدّد موقعك بدقة',
+  about: 'عن البوصلة',
+  aboutMessage:
+    'يشير السهم إلى أقصر طريق إلى الكعبة قياسًا من الشمال الحقيقي. تتأثر بوصلة الهاتف بالأغطية المغناطيسية والسيارات والمباني الحديدية، فإن شككت فقارنها بمحراب أقرب مسجد.',
+};

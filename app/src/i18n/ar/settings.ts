@@ -1,0 +1,60 @@
+import type { ArabicCatalog } from '../catalog-types';
+import type * as english from '../en/settings';
+
+export const settings: ArabicCatalog<typeof english.settings> = {
+  sections: { prayer: 'الصلاة', app: 'التطبيق' },
+  calculation: {
+    title: 'مواقيت الصلاة',
+    preview: 'اليوم في {{city}}',
+    method: 'طريقة الحساب',
+    countryMethod: 'المقترحة في {{country}}',
+    otherMethods: 'طرق أخرى',
+    madhab: 'وقت العصر',
+    madhabs: { shafi: 'الشافعي والمالكي والحنبلي', hanafi: 'الحنفي' },
+    highLatitudeRule: 'حين يقصر الليل كثيرًا',
+    highLatitudeHint:
+      'قد لا يغيب الشفق صيفًا في البلاد البعيدة عن خط الاستواء، فيُقدَّر الفجر والعشاء بهذه القاعدة.',
+    highLatitudeRules: { angle: 'بحسب زاوية الشفق', seventh: 'سُبع الليل', middle: 'منتصف الليل' },
+    fajrAngle: 'زاوية الفجر',
+    ishaAngle: 'زاوية العشاء',
+    angleHint: 'بالدرجات تحت الأفق',
+    angleError: 'أدخل زاوية من {{min}} إلى {{max}}.',
+  },
+  methods: {
+    MWL: 'رابطة العالم الإسلامي',
+    UmmAlQura: 'تقويم أم القرى',
+    Egyptian: 'الهيئة المصرية العامة للمساحة',
+    Karachi: 'جامعة العلوم الإسلامية بكراتشي',
+    ISNA: 'الجمعية الإسلامية لأمريكا الشمالية',
+    MoonsightingCommittee: 'لجنة رؤية الهلال',
+    Dubai: 'الإمارات العربية المتحدة',
+    Kuwait: 'الكويت',
+    Qatar: 'قطر',
+    Turkey: 'رئاسة الشؤون الدينية التركية',
+    Morocco: 'وزارة الأوقاف المغربية',
+    Kemenag: 'وزارة الشؤون الدينية الإندونيسية',
+    JAKIM: 'إدارة التنمية الإسلامية الماليزية',
+    Singapore: 'المجلس الإسلامي في سنغافورة',
+    Custom: 'زوايا مخصّصة',
+  },
+  hijri: {
+    title: 'التاريخ الهجري',
+    offset: 'التعديل بالأيام',
+    offsetHint: 'اضبطه على رؤية الهلال في بلدك. يتبعه جدول المواقيت وأيام رمضان.',
+    visible: 'إظهاره في الرئيسية',
+  },
+  language: {
+    title: 'اللغة ونظام الوقت',
+    label: 'اللغة',
+    names: { en: 'English', ar: 'العربية' },
+    digits: 'الأرقام',
+    timeFormat: 'نظام الوقت',
+    timeFormats: { system: 'تلقائي', '12': '12 ساعة', '24': '24 ساعة' },
+  },
+};
+
+export const onboarding: ArabicCatalog<typeof english.onboarding> = {
+  step: 'الخطوة {{step}} من {{total}}',
+  tagline: 'أذكارك ومواقيت صلاتك ومصحفك، دون إنترنت وبلا إعلانات ولا تتبّع.',
+  chooseLanguage: 'اختر لغتك',
+};

@@ -1,0 +1,62 @@
+export const settings = {
+  sections: { prayer: 'Prayer', app: 'App' },
+  calculation: {
+    title: 'Prayer times',
+    preview: 'Today in {{city}}',
+    method: 'Calculation method',
+    countryMethod: 'Suggested for {{country}}',
+    otherMethods: 'Other methods',
+    madhab: 'Asr',
+    madhabs: { shafi: 'Shafi‘i, Maliki, Hanbali', hanafi: 'Hanafi' },
+    highLatitudeRule: 'When nights are very short',
+    highLatitudeHint:
+      'Far from the equator, twilight can last all night in summer. This rule then sets Fajr and Isha.',
+    highLatitudeRules: {
+      angle: 'By twilight angle',
+      seventh: 'A seventh of the night',
+      middle: 'Middle of the night',
+    },
+    fajrAngle: 'Fajr angle',
+    ishaAngle: 'Isha angle',
+    angleHint: 'Degrees below the horizon',
+    angleError: 'Enter an angle from {{min}} to {{max}}.',
+  },
+  methods: {
+    MWL: 'Muslim World League',
+    UmmAlQura: 'Umm al-Qura',
+    Egyptian: 'Egyptian Survey Authority',
+    Karachi: 'University of Islamic Sciences, Karachi',
+    ISNA: 'Islamic Society of North America',
+    MoonsightingCommittee: 'Moonsighting Committee',
+    Dubai: 'United Arab Emirates',
+    Kuwait: 'Kuwait',
+    Qatar: 'Qatar',
+    Turkey: 'Diyanet, Türkiye',
+    Morocco: 'Ministry of Habous, Morocco',
+    Kemenag: 'Kemenag, Indonesia',
+    JAKIM: 'JAKIM, Malaysia',
+    Singapore: 'MUIS, Singapore',
+    Custom: 'Custom angles',
+  },
+  hijri: {
+    title: 'Hijri date',
+    offset: 'Adjust by days',
+    offsetHint:
+      'Match the moon sighting of your country. The timetable and the days of Ramadan follow this date.',
+    visible: 'Show on Home',
+  },
+  language: {
+    title: 'Language and time format',
+    label: 'Language',
+    names: { en: 'English', ar: 'العربية' },
+    digits: 'Digits',
+    timeFormat: 'Time format',
+    timeFormats: { system: 'Automatic', '12': '12-hour', '24': '24-hour' },
+  },
+} as const;
+
+export const onboarding = {
+  step: 'Step {{step}} of {{total}}',
+  tagline: 'Adhkar, prayer times and the Quran. Offline, with no ads and no tracking.',
+  chooseLanguage: 'Choose your language',
+} as const;

@@ -1,0 +1,33 @@
+const ARABIC_INDIC_CHARACTERS: Record<string, string> = {
+  ...Object.fromEntries([...'٠١٢٣٤٥٦٧٨٩'].entries()),
+  ',': '٬',
+  '.': '٫',
+};
+
+export interface NumberFormatters {
+  /** Converts the ASCII digits in `value` without grouping: a year, a hadith number, "2:255". */
+  formatDigits: (value: string | number) => string;
+  /** Groups thousands and rounds to at most `maxFractionDigits` (default 2). */
+  formatNumber: (value: number, maxFractionDigits?: number) => string;
+  /** Writes "+5", "−5" or "0". */
+  formatSignedNumber: (value: number) => string;
+}
+
+export function createNumberFormatters(usesArabicIndicDigits: boolean): NumberFormatters {
+  const localizeCharacters = (text: string, pattern: RegExp): string =>
+    usesArabicIndicDigits
+      ? text.replace(pattern, (character) => ARABIC_INDIC_CHARACTERS[character] ?? character)
+      : text;
+
+  const formatNumber = (value: number, maxFractionDigits = 2): string => {
+    const rounded = String(Number(value.toFixed(maxFractionDigits)));
+    const grouped = rounded.replace(/\d+/, (integerPart) => integerPart.replace(/\B(?=(\d{3})+$)/g, ','));
+    return localizeCharacters(grouped.replace('-', '−'), /[\d,.]/g);
+  };
+
+  return {
+    formatDigits: (value) => localizeCharacters(String(value), /\d/g),
+    formatNumber,
+    formatSignedNumber: (value) => (value > 0 ? '+' : '') + formatNumber(value),
+  };
+}

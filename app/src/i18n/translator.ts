@@ -1,0 +1,59 @@
+// Hermes has no Intl.PluralRules; without it i18next uses English plural forms for Arabic.
+import 'intl-pluralrules';
+
+import { createInstance, type FormatterModule, type TFunction } from 'i18next';
+
+import type { Language } from '../domain/settings/display-settings';
+import { arabicCatalog } from './ar/catalog';
+import { englishCatalog } from './en/catalog';
+import type { NumberFormatters } from './number-formatters';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof englishCatalog };
+  }
+}
+
+export type Translator = TFunction;
+
+/** Returns `catalog` with `formatDigits` applied to the literal numbers of its messages. */
+function localizeDigits(catalog: object, formatDigits: NumberFormatters['formatDigits']): object {
+  const entries = Object.entries(catalog).map(([key, value]: [string, string | object]) => [
+    key,
+    typeof value === 'string'
+      ? value.replace(/\b\d+(\.\d+)?\b/g, (literal) => formatDigits(literal))
+      : localizeDigits(value, formatDigits),
+  ]);
+  return Object.fromEntries(entries);
+}
+
+/** Returns `t` for `language`. Every interpolated number passes through `formatNumber`. */
+export function createTranslator(
+  language: Language,
+  { formatNumber, formatDigits }: NumberFormatters,
+): Translator {
+  const numberFormatter: FormatterModule = {
+    type: 'formatter',
+    init: () => undefined,
+    add: () => undefined,
+    addCached: () => undefined,
+    format: (value) => (typeof value === 'number' ? formatNumber(value) : value),
+  };
+  const instance = createInstance().use(numberFormatter);
+  void instance.init({
+    lng: language,
+    fallbackLng: false,
+    initAsync: false,
+    resources: {
+      [language]: {
+        translation: language === 'ar' ? localizeDigits(arabicCatalog, formatDigits) : englishCatalog,
+      },
+    },
+    // Translations are rendered as native text, never as HTML.
+    interpolation: { escapeValue: false, alwaysFormat: true },
+    saveMissing: true,
+    missingKeyHandler: (_languages, _namespace, key) =>
+      console.error(`Missing translation: key=${key} language=${language}`),
+  });
+  return instance.t;
+}

@@ -1,0 +1,5 @@
+import type { AlertServices } from '../../services/alert-services';
+
+export function createNativeAlertServices(): AlertServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { AppearanceServices } from '../../services/appearance-services';
+
+export function createNativeAppearanceServices(): AppearanceServices {
+  return {};
+}

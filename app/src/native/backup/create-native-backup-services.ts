@@ -1,0 +1,5 @@
+import type { BackupServices } from '../../services/backup-services';
+
+export function createNativeBackupServices(_apiUrl: string | undefined): BackupServices {
+  return {};
+}

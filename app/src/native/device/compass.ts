@@ -1,0 +1,26 @@
+import { Accelerometer, Magnetometer } from 'expo-sensors';
+import { Platform } from 'react-native';
+
+import type { Vector } from '../../domain/qibla/heading';
+import type { Compass } from '../../services/device-services';
+
+const UPDATE_INTERVAL_MS = 100;
+
+/** Reads the raw sensors, because the heading of expo-location requires the location permission. */
+export const compass: Compass = {
+  isAvailable: async () => (await Magnetometer.isAvailableAsync()) && Accelerometer.isAvailableAsync(),
+  subscribe(listener) {
+    // At rest and face up, the accelerometer reads z = -1 on iOS and z = +1 on Android.
+    const sign = Platform.OS === 'ios' ? -1 : 1;
+    let up: Vector = { x: 0, y: 0, z: 1 };
+    Accelerometer.setUpdateInterval(UPDATE_INTERVAL_MS);
+    Magnetometer.setUpdateInterval(UPDATE_INTERVAL_MS);
+    const subscriptions = [
+      Accelerometer.addListener(({ x, y, z }) => {
+        up = { x: sign * x, y: sign * y, z: sign * z };
+      }),
+      Magnetometer.addListener(({ x, y, z }) => listener({ magneticField: { x, y, z }, up })),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  },
+};

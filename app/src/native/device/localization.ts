@@ -1,0 +1,24 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+import { isSupportedTimeZone, toFixedOffsetZone } from '../../domain/calendar/time-zone';
+import type { Clock, DeviceLocale } from '../../services/device-services';
+
+export const clock: Clock = {
+  getNow: () => new Date(),
+  getTimeZone() {
+    const { timeZone } = getCalendars()[0];
+    // The system can report no zone, or a name such as "GMT+03:00" that Intl rejects.
+    return timeZone && isSupportedTimeZone(timeZone)
+      ? timeZone
+      : toFixedOffsetZone(-new Date().getTimezoneOffset());
+  },
+  scheduleTimeout(callback, delayMs) {
+    const timeoutId = setTimeout(callback, delayMs);
+    return () => clearTimeout(timeoutId);
+  },
+};
+
+export const deviceLocale: DeviceLocale = {
+  getLanguageCodes: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
+  uses24HourClock: () => getCalendars()[0].uses24hourClock ?? false,
+};

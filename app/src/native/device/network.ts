@@ -1,0 +1,12 @@
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+
+import type { Network } from '../../services/device-services';
+
+/** An unknown state counts as online, so that the request is attempted. */
+export const network: Network = {
+  isOnline: async () => (await getNetworkStateAsync()).isConnected !== false,
+  subscribe(listener) {
+    const subscription = addNetworkStateListener(({ isConnected }) => listener(isConnected !== false));
+    return () => subscription.remove();
+  },
+};

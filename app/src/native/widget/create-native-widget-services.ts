@@ -1,0 +1,5 @@
+import type { WidgetServices } from '../../services/widget-services';
+
+export function createNativeWidgetServices(): WidgetServices {
+  return {};
+}

@@ -1,0 +1,17 @@
+import { useSetAtom } from 'jotai/react';
+import type { ReactNode } from 'react';
+
+import { LocationStep } from '../features/location/location-step';
+import { LanguageStep } from '../features/onboarding/language-step';
+import { StepScreen } from '../features/onboarding/step-screen';
+import { onboardingStepAtom, type OnboardingStep } from '../state/settings/settings';
+
+export function OnboardingFlow({ step }: { step: OnboardingStep }): ReactNode {
+  const setStep = useSetAtom(onboardingStepAtom);
+  if (step === 'language') return <LanguageStep onComplete={() => setStep('location')} />;
+  return (
+    <StepScreen step={step}>
+      <LocationStep onComplete={() => setStep('complete')} />
+    </StepScreen>
+  );
+}

@@ -1,0 +1,56 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useAtomValue } from 'jotai/react';
+import { useMemo, type ComponentType, type ReactNode } from 'react';
+
+import type { RootRoutes, StackRoutes } from '../routes/root-routes';
+import { onboardingStepAtom } from '../state/settings/settings';
+import { useTheme } from '../ui/theme';
+import { LINKING } from './linking';
+import { OnboardingFlow } from './onboarding-flow';
+import { STACK_SCREENS } from './stack-screens';
+import { TabNavigator } from './tab-navigator';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+function TabsRoute(): ReactNode {
+  const onboardingStep = useAtomValue(onboardingStepAtom);
+  return onboardingStep === 'complete' ? <TabNavigator /> : <OnboardingFlow step={onboardingStep} />;
+}
+
+function useNavigationTheme(): Theme {
+  const { colors, colorScheme } = useTheme();
+  return useMemo(() => {
+    const { primary, background, surface, text, border, accent } = colors;
+    return {
+      ...DefaultTheme,
+      dark: colorScheme === 'dark',
+      colors: { primary, background, card: surface, text, border, notification: accent },
+    };
+  }, [colors, colorScheme]);
+}
+
+/** With `startsAtHome`, ignores the deep link that launched the app. */
+export function RootNavigator({ startsAtHome }: { startsAtHome: boolean }): ReactNode {
+  const { isRightToLeft } = useTheme();
+  return (
+    <NavigationContainer
+      linking={LINKING}
+      initialState={startsAtHome ? { routes: [{ name: 'Tabs' }] } : undefined}
+      theme={useNavigationTheme()}
+      direction={isRightToLeft ? 'rtl' : 'ltr'}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabsRoute} />
+        {Object.entries(STACK_SCREENS).map(([name, { component, options }]) => (
+          <Stack.Screen
+            key={name}
+            name={name as keyof StackRoutes}
+            component={component as ComponentType}
+            options={options}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

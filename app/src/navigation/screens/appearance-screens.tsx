@@ -1,0 +1,7 @@
+import { AppearanceScreen } from '../../features/appearance/appearance-screen';
+import type { AppearanceRoutes } from '../../routes/appearance-routes';
+import type { ScreenDefinitions } from '../screen-definitions';
+
+export const APPEARANCE_SCREENS: ScreenDefinitions<AppearanceRoutes> = {
+  Appearance: { component: AppearanceScreen, link: 'settings/appearance' },
+};

@@ -1,0 +1,4 @@
+import type { WidgetRoutes } from '../../routes/widget-routes';
+import type { ScreenDefinitions } from '../screen-definitions';
+
+export const WIDGET_SCREENS: ScreenDefinitions<WidgetRoutes> = {};

@@ -1,0 +1,25 @@
+import type { StackRoutes } from '../routes/root-routes';
+import type { ScreenDefinitions } from './screen-definitions';
+import { ADHKAR_SCREENS } from './screens/adhkar-screens';
+import { ALERT_SCREENS } from './screens/alert-screens';
+import { APPEARANCE_SCREENS } from './screens/appearance-screens';
+import { BACKUP_SCREENS } from './screens/backup-screens';
+import { CARD_SCREENS } from './screens/card-screens';
+import { PRAYER_SCREENS } from './screens/prayer-screens';
+import { QURAN_SCREENS } from './screens/quran-screens';
+import { RAMADAN_SCREENS } from './screens/ramadan-screens';
+import { RECITATION_SCREENS } from './screens/recitation-screens';
+import { WIDGET_SCREENS } from './screens/widget-screens';
+
+export const STACK_SCREENS: ScreenDefinitions<StackRoutes> = {
+  ...ADHKAR_SCREENS,
+  ...ALERT_SCREENS,
+  ...APPEARANCE_SCREENS,
+  ...BACKUP_SCREENS,
+  ...CARD_SCREENS,
+  ...PRAYER_SCREENS,
+  ...QURAN_SCREENS,
+  ...RAMADAN_SCREENS,
+  ...RECITATION_SCREENS,
+  ...WIDGET_SCREENS,
+};

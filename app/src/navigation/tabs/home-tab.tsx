@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { SuggestedAdhkarCard } from '../../features/adhkar/suggested-adhkar-card';
+import { DailyCardSection } from '../../features/cards/daily-card-section';
+import { HomeScreen } from '../../features/home/home-screen';
+import { HomeTiles } from '../../features/home/home-tiles';
+import { KhatmahHomeCard } from '../../features/khatmah/khatmah-home-card';
+import { QuranShortcuts } from '../../features/quran/quran-shortcuts';
+import { OccasionSection } from '../../features/ramadan/occasion-section';
+
+export function HomeTab(): ReactNode {
+  return (
+    <HomeScreen>
+      <OccasionSection />
+      <SuggestedAdhkarCard />
+      <QuranShortcuts />
+      <HomeTiles />
+      <KhatmahHomeCard />
+      <DailyCardSection />
+    </HomeScreen>
+  );
+}

@@ -1,0 +1,37 @@
+import { useAtomValue } from 'jotai/react';
+import { useMemo, type ReactNode } from 'react';
+import { useColorScheme, View } from 'react-native';
+
+import { useLocale } from '../state/settings/locale';
+import { displaySettingsAtom } from '../state/settings/settings';
+import { ThemeProvider } from '../ui/theme';
+import { BASE_COLORS } from '../ui/tokens/colors';
+import { createControlLabels } from './control-labels';
+
+/** Builds the theme from the user's settings. */
+export function AppThemeProvider({ children }: { children: ReactNode }): ReactNode {
+  const { t, isRightToLeft } = useLocale();
+  const { theme, textScalePercent } = useAtomValue(displaySettingsAtom);
+  const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = theme === 'system' ? systemColorScheme : theme;
+  const labels = useMemo(() => createControlLabels(t), [t]);
+  return (
+    <ThemeProvider
+      colorScheme={colorScheme}
+      isRightToLeft={isRightToLeft}
+      appTextScale={textScalePercent / 100}
+      labels={labels}
+    >
+      {/* `direction` mirrors the layout at once; I18nManager follows only after a reload. */}
+      <View
+        style={{
+          flex: 1,
+          direction: isRightToLeft ? 'rtl' : 'ltr',
+          backgroundColor: BASE_COLORS[colorScheme].background,
+        }}
+      >
+        {children}
+      </View>
+    </ThemeProvider>
+  );
+}

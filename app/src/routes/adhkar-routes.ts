@@ -1,0 +1,1 @@
+export type AdhkarRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type AlertRoutes = Record<never, never>;

@@ -1,0 +1,3 @@
+export type AppearanceRoutes = {
+  Appearance: undefined;
+};

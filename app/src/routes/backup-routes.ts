@@ -1,0 +1,1 @@
+export type BackupRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type CardRoutes = Record<never, never>;

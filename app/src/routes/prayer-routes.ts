@@ -1,0 +1,13 @@
+import type { CalendarSystem } from '../domain/calendar/calendar-month';
+
+export type PrayerRoutes = {
+  Timetable: { calendar?: CalendarSystem } | undefined;
+  Qibla: undefined;
+  Location: undefined;
+  Coordinates: undefined;
+  TimeZone: undefined;
+  CalculationSettings: undefined;
+  MethodSettings: undefined;
+  HijriSettings: undefined;
+  LanguageSettings: undefined;
+};

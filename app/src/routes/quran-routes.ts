@@ -1,0 +1,1 @@
+export type QuranRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type RamadanRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type RecitationRoutes = Record<never, never>;

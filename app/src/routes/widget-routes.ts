@@ -1,0 +1,1 @@
+export type WidgetRoutes = Record<never, never>;

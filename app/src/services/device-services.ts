@@ -1,0 +1,118 @@
+import type { Coordinates } from '../domain/location/coordinates';
+import type { CompassSample } from '../domain/qibla/heading';
+
+export type Unsubscribe = () => void;
+
+export type StorageEntry = [key: string, value: string];
+
+export interface KeyValueStorage {
+  /** Returns the entries whose key starts with `keyPrefix`. */
+  readEntries(keyPrefix: string): Promise<StorageEntry[]>;
+  writeEntries(entries: StorageEntry[]): Promise<void>;
+  removeEntries(keys: string[]): Promise<void>;
+}
+
+export interface Clock {
+  getNow(): Date;
+  getTimeZone(): string;
+  /** Returns a function that cancels the timeout. */
+  scheduleTimeout(callback: () => void, delayMs: number): Unsubscribe;
+}
+
+export interface AppLifecycle {
+  isForeground(): boolean;
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface DeviceLocale {
+  /** ISO 639 codes in the user's order of preference. */
+  getLanguageCodes(): string[];
+  uses24HourClock(): boolean;
+}
+
+export interface LayoutDirection {
+  /** Sets the direction of native views from the next start of the JavaScript runtime. */
+  setRightToLeft(isRightToLeft: boolean): void;
+  /** Restarts the JavaScript runtime if it was started with the other direction. */
+  reloadIfChanged(isRightToLeft: boolean): Promise<void>;
+}
+
+export type PositionError = 'permissionDenied' | 'servicesDisabled' | 'timeout' | 'unavailable';
+export type PositionResult =
+  { position: Coordinates; error?: undefined } | { position?: undefined; error: PositionError };
+
+export interface Geolocation {
+  /** Shows the permission dialog only if `canRequestPermission` is true. Never rejects. */
+  getPosition(options: { canRequestPermission: boolean }): Promise<PositionResult>;
+}
+
+export interface Compass {
+  isAvailable(): Promise<boolean>;
+  subscribe(listener: (sample: CompassSample) => void): Unsubscribe;
+}
+
+export type HapticPattern = 'selection' | 'tap' | 'success';
+
+export interface Haptics {
+  playPattern(pattern: HapticPattern): void;
+}
+
+export interface Toast {
+  /** iOS shows `message` on one line, so it must be short. */
+  showMessage(message: string, kind: 'success' | 'error'): void;
+}
+
+export interface ViewImageOptions {
+  /** Without an extension. */
+  fileName: string;
+  /** In pixels. The default is the view's size at the screen's density. */
+  size?: { width: number; height: number };
+}
+
+export interface ShareSheet {
+  shareText(text: string): Promise<void>;
+  /** Shares a PNG of `view`, the instance of a mounted View with `collapsable={false}`. */
+  shareViewImage(view: object, options: ViewImageOptions): Promise<void>;
+}
+
+export interface Clipboard {
+  copyText(text: string): Promise<void>;
+}
+
+export interface ScreenWakeLock {
+  /** Keeps the screen on until the returned function is called. */
+  acquireLock(): Unsubscribe;
+}
+
+export interface Network {
+  isOnline(): Promise<boolean>;
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface SystemLinks {
+  openAppSettings(): Promise<void>;
+  openUrl(url: string): Promise<void>;
+}
+
+export interface IdGenerator {
+  createId(): string;
+}
+
+/** The device services that several features share. */
+export interface DeviceServices {
+  storage: KeyValueStorage;
+  clock: Clock;
+  appLifecycle: AppLifecycle;
+  deviceLocale: DeviceLocale;
+  layoutDirection: LayoutDirection;
+  geolocation: Geolocation;
+  compass: Compass;
+  haptics: Haptics;
+  toast: Toast;
+  shareSheet: ShareSheet;
+  clipboard: Clipboard;
+  screenWakeLock: ScreenWakeLock;
+  network: Network;
+  systemLinks: SystemLinks;
+  idGenerator: IdGenerator;
+}

@@ -1,0 +1,17 @@
+import type { Store } from 'jotai/vanilla';
+
+import type { StoredDefinition } from '../storage/stored-atoms';
+import { createInjectedAtom } from './injected-atom';
+
+export type RefreshReason = 'launch' | 'foreground' | 'background';
+
+/** What one feature contributes to the store. */
+export interface StateModule {
+  storedDefinitions: StoredDefinition[];
+  /** Starts subscriptions, which last as long as the store. Runs before the first frame, so it must be fast. */
+  startSubscriptions?: (store: Store) => void;
+  /** Runs after launch, on each return to the foreground, and in the background task, which awaits it. */
+  refreshState?: (store: Store, reason: RefreshReason) => Promise<void>;
+}
+
+export const stateModulesAtom = createInjectedAtom<StateModule[]>('stateModulesAtom');

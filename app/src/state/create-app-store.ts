@@ -1,0 +1,61 @@
+import { createStore, type Store } from 'jotai/vanilla';
+
+import type { Services } from '../services/services';
+import { readDeviceStateAtom } from './core/device';
+import { servicesAtom } from './core/services';
+import { stateModulesAtom, type RefreshReason } from './core/state-module';
+import { STATE_MODULES } from './state-modules';
+import { DATA_KEY_PREFIX, hasUnsavedChangesAtom, Repository, repositoryAtom } from './storage/repository';
+import { WriteQueue } from './storage/write-queue';
+
+/** Runs `refreshState` of every module, then stores the result. One module's failure does not stop another. */
+export async function refreshAppStore(store: Store, reason: RefreshReason): Promise<void> {
+  store.set(readDeviceStateAtom);
+  const results = await Promise.allSettled(
+    STATE_MODULES.map(async (module) => module.refreshState?.(store, reason)),
+  );
+  for (const result of results) {
+    if (result.status === 'rejected')
+      console.error(`refreshState failed for reason=${reason}`, result.reason);
+  }
+  await store.get(repositoryAtom).flushWrites();
+}
+
+/** Loads the stored data and starts every module. Rejects, having written nothing, if storage is unreadable. */
+export async function createAppStore(services: Services): Promise<Store> {
+  const entries = await services.storage.readEntries(DATA_KEY_PREFIX);
+
+  const store = createStore();
+  const writeQueue = new WriteQueue(services.storage, services.clock, (isSaved) =>
+    store.set(hasUnsavedChangesAtom, !isSaved),
+  );
+  store.set(servicesAtom, services);
+  store.set(stateModulesAtom, STATE_MODULES);
+  store.set(repositoryAtom, new Repository(entries, writeQueue));
+
+  for (const module of STATE_MODULES) module.startSubscriptions?.(store);
+  services.appLifecycle.subscribe((isForeground) => {
+    if (isForeground) void refreshAppStore(store, 'foreground');
+    else void writeQueue.flushWrites();
+  });
+  // The timeout lets the first frame render before the refresh.
+  services.clock.scheduleTimeout(() => void refreshAppStore(store, 'launch'), 0);
+  return store;
+}
+
+export type StoreLoader = () => Promise<Store>;
+
+/**
+ * Returns a loader that shares one store between the screens and background tasks, because two stores would
+ * overwrite each other's writes. After a failure, the next call loads again.
+ */
+export function createStoreLoader(services: Services): StoreLoader {
+  let storePromise: Promise<Store> | undefined;
+  return () => {
+    storePromise ??= createAppStore(services).catch((error: unknown) => {
+      storePromise = undefined;
+      throw error;
+    });
+    return storePromise;
+  };
+}

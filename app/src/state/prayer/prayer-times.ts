@@ -1,0 +1,48 @@
+import { atom } from 'jotai/vanilla';
+import { selectAtom } from 'jotai/vanilla/utils';
+
+import type { UserLocation } from '../../domain/location/user-location';
+import { createPrayerCalculator, type PrayerCalculator } from '../../domain/prayer/calculate-prayer-times';
+import { getPrayerPeriod, type PrayerPeriod } from '../../domain/prayer/prayer-period';
+import type { PrayerTimes } from '../../domain/prayer/prayer-times';
+import { nowAtom } from '../core/device';
+import { locationAtom } from '../location/location';
+import { prayerSettingsAtom } from '../settings/settings';
+import { todayAtom } from './today';
+
+/** Null without a location. Its identity changes only with the location or the prayer settings. */
+export const prayerCalculatorAtom = atom((get) => {
+  const location = get(locationAtom);
+  return location && createPrayerCalculator(location, get(prayerSettingsAtom));
+});
+
+export interface PrayerSchedule {
+  location: UserLocation;
+  calculateTimes: PrayerCalculator;
+  todayTimes: PrayerTimes;
+  period: PrayerPeriod;
+}
+
+const scheduleAtCurrentMinuteAtom = atom((get): PrayerSchedule | null => {
+  const location = get(locationAtom);
+  const calculateTimes = get(prayerCalculatorAtom);
+  if (location === null || calculateTimes === null) return null;
+  const period = getPrayerPeriod(get(nowAtom), location.timeZone, calculateTimes);
+  return { location, calculateTimes, todayTimes: calculateTimes(get(todayAtom)), period };
+});
+
+function isSameSchedule(first: PrayerSchedule | null, second: PrayerSchedule | null): boolean {
+  // The calculator memoizes its results, so equal times are identical objects.
+  return (
+    first?.todayTimes === second?.todayTimes &&
+    first?.period.name === second?.period.name &&
+    first?.period.next.time === second?.period.next.time
+  );
+}
+
+/** Null without a location. Changes at midnight, at each of the six times, and with the calculator. */
+export const prayerScheduleAtom = selectAtom(
+  scheduleAtCurrentMinuteAtom,
+  (schedule) => schedule,
+  isSameSchedule,
+);

@@ -1,0 +1,3 @@
+import type { StateModule } from '../core/state-module';
+
+export const recitationModule: StateModule = { storedDefinitions: [] };

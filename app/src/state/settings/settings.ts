@@ -1,0 +1,59 @@
+import { atom } from 'jotai/vanilla';
+import { z } from 'zod';
+
+import {
+  getDefaultPrayerSettings,
+  prayerSettingsSchema,
+  type PrayerSettings,
+} from '../../domain/prayer/prayer-settings';
+import type { PrayerTimeName } from '../../domain/prayer/prayer-times';
+import {
+  DEFAULT_DISPLAY_SETTINGS,
+  displaySettingsSchema,
+  type DisplaySettings,
+} from '../../domain/settings/display-settings';
+import { createStoredAtom } from '../storage/stored-atoms';
+
+export const displaySettingsAtom = createStoredAtom({
+  key: 'displaySettings',
+  version: 1,
+  schema: displaySettingsSchema,
+  defaultValue: DEFAULT_DISPLAY_SETTINGS,
+  isBackedUp: true,
+});
+
+export const updateDisplaySettingsAtom = atom(null, (_get, set, changes: Partial<DisplaySettings>) =>
+  set(displaySettingsAtom, (settings) => ({ ...settings, ...changes })),
+);
+
+/** The settings before the first location selects those of its country. */
+export const INITIAL_PRAYER_SETTINGS = getDefaultPrayerSettings('');
+
+export const prayerSettingsAtom = createStoredAtom({
+  key: 'prayerSettings',
+  version: 1,
+  schema: prayerSettingsSchema,
+  defaultValue: INITIAL_PRAYER_SETTINGS,
+  isBackedUp: true,
+});
+
+export const updatePrayerSettingsAtom = atom(null, (_get, set, changes: Partial<PrayerSettings>) =>
+  set(prayerSettingsAtom, (settings) => ({ ...settings, ...changes })),
+);
+
+export const setPrayerOffsetAtom = atom(null, (get, set, name: PrayerTimeName, minutes: number) =>
+  set(updatePrayerSettingsAtom, { offsets: { ...get(prayerSettingsAtom).offsets, [name]: minutes } }),
+);
+
+export const hijriOffsetAtom = atom((get) => get(prayerSettingsAtom).hijriOffset);
+
+export const ONBOARDING_STEPS = ['language', 'location', 'notifications'] as const;
+export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
+
+export const onboardingStepAtom = createStoredAtom<OnboardingStep | 'complete'>({
+  key: 'onboardingStep',
+  version: 1,
+  schema: z.enum([...ONBOARDING_STEPS, 'complete']),
+  defaultValue: 'language',
+  isBackedUp: false,
+});

@@ -1,0 +1,31 @@
+import { adhkarModule } from './adhkar/adhkar-module';
+import { alertsModule } from './alerts/alerts-module';
+import { appearanceModule } from './appearance/appearance-module';
+import { backupModule } from './backup/backup-module';
+import { cardsModule } from './cards/cards-module';
+import { deviceModule } from './core/device';
+import type { StateModule } from './core/state-module';
+import { khatmahModule } from './khatmah/khatmah-module';
+import { locationModule } from './location/location-module';
+import { quranModule } from './quran/quran-module';
+import { recitationModule } from './recitation/recitation-module';
+import { settingsModule } from './settings/settings-module';
+import { tasbihModule } from './tasbih/tasbih-module';
+import { widgetsModule } from './widgets/widgets-module';
+
+/** In start order. `deviceModule` is first because it sets the time that the others read. */
+export const STATE_MODULES: StateModule[] = [
+  deviceModule,
+  settingsModule,
+  locationModule,
+  appearanceModule,
+  adhkarModule,
+  tasbihModule,
+  quranModule,
+  khatmahModule,
+  recitationModule,
+  cardsModule,
+  alertsModule,
+  widgetsModule,
+  backupModule,
+];

@@ -1,0 +1,96 @@
+import { atom, type Atom, type SetStateAction, type Setter, type WritableAtom } from 'jotai/vanilla';
+
+import type { StoredFormat } from '../../domain/storage/stored-format';
+import { createAtomFamily } from '../core/atom-family';
+import { repositoryAtom } from './repository';
+
+export interface StoredDefinition {
+  /** A value is stored at `key`; each record of a collection at `key/<id>`. */
+  key: string;
+  kind: 'value' | 'collection';
+  format: StoredFormat<unknown>;
+  isBackedUp: boolean;
+}
+
+type StoredOptions<Value> = StoredFormat<Value> & Pick<StoredDefinition, 'key' | 'isBackedUp'>;
+
+export type StoredAtom<Value> = WritableAtom<Value, [SetStateAction<Value>], void>;
+
+function createKeyAtom<Value>(
+  key: string,
+  format: StoredFormat<Value>,
+  onChange?: (set: Setter, previousValue: Value, value: Value) => void,
+): StoredAtom<Value> {
+  const revisionAtom = atom(0);
+  return atom(
+    (get) => {
+      get(revisionAtom);
+      return get(repositoryAtom).readValue(key, format);
+    },
+    (get, set, update) => {
+      const repository = get(repositoryAtom);
+      const previousValue = repository.readValue(key, format);
+      const value = update instanceof Function ? update(previousValue) : update;
+      if (Object.is(value, previousValue)) return;
+      repository.writeValue(key, format, value);
+      set(revisionAtom, (revision) => revision + 1);
+      onChange?.(set, previousValue, value);
+    },
+  );
+}
+
+/** Creates an atom whose JSON value is stored under one key. List its `definition` in a state module. */
+export function createStoredAtom<Value>({
+  key,
+  isBackedUp,
+  ...format
+}: StoredOptions<Value>): StoredAtom<Value> & { definition: StoredDefinition } {
+  const definition: StoredDefinition = { key, kind: 'value', format, isBackedUp };
+  return Object.assign(createKeyAtom(key, format), { definition });
+}
+
+export interface StoredCollection<Value> {
+  definition: StoredDefinition;
+  /** The atom's value is undefined for an absent record. Setting undefined deletes the record. */
+  getRecordAtom: (id: string) => StoredAtom<Value | undefined>;
+  /** Sorted, and changed only by an addition or deletion. An invalid record is listed and reads undefined. */
+  idsAtom: Atom<string[]>;
+  recordsAtom: Atom<Value[]>;
+}
+
+/** Creates a collection with one storage key per record, so the cost of a write is independent of its size. */
+export function createStoredCollection<Value>({
+  key,
+  isBackedUp,
+  schema,
+  ...options
+}: Omit<StoredOptions<Value>, 'defaultValue'>): StoredCollection<Value> {
+  const format: StoredFormat<Value | undefined> = {
+    ...options,
+    schema: schema.optional(),
+    defaultValue: undefined,
+  };
+  const keyPrefix = `${key}/`;
+  const membershipRevisionAtom = atom(0);
+
+  const getRecordAtom = createAtomFamily((id: string) =>
+    createKeyAtom(keyPrefix + id, format, (set, previousValue, value) => {
+      if (previousValue === undefined || value === undefined)
+        set(membershipRevisionAtom, (revision) => revision + 1);
+    }),
+  );
+
+  const idsAtom = atom((get) => {
+    get(membershipRevisionAtom);
+    const recordKeys = get(repositoryAtom).listKeys(keyPrefix);
+    return recordKeys.map((recordKey) => recordKey.slice(keyPrefix.length)).sort();
+  });
+
+  const recordsAtom = atom((get) =>
+    get(idsAtom)
+      .map((id) => get(getRecordAtom(id)))
+      .filter((record) => record !== undefined),
+  );
+
+  return { definition: { key, kind: 'collection', format, isBackedUp }, getRecordAtom, idsAtom, recordsAtom };
+}

@@ -1,0 +1,53 @@
+import type { Clock, KeyValueStorage, StorageEntry, Unsubscribe } from '../../services/device-services';
+
+export const WRITE_RETRY_DELAY_MS = 10_000;
+
+/** Writes to storage one batch at a time. A failed batch stays pending and is retried. */
+export class WriteQueue {
+  /** A null text removes the key. */
+  private readonly pendingTexts = new Map<string, string | null>();
+  private lastFlush = Promise.resolve(true);
+  private isFlushQueued = false;
+  private cancelRetry: Unsubscribe | undefined;
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly clock: Clock,
+    private readonly onResult: (isSaved: boolean) => void,
+  ) {}
+
+  enqueueWrite(key: string, text: string | null): void {
+    this.pendingTexts.set(key, text);
+    void this.flushWrites();
+  }
+
+  /** Resolves to true when every write enqueued so far is stored, or to false after a failure. */
+  flushWrites(): Promise<boolean> {
+    if (!this.isFlushQueued) {
+      this.isFlushQueued = true;
+      this.lastFlush = this.lastFlush.then(() => this.writeBatch());
+    }
+    return this.lastFlush;
+  }
+
+  private async writeBatch(): Promise<boolean> {
+    this.isFlushQueued = false;
+    this.cancelRetry?.();
+    const batch = [...this.pendingTexts];
+    const entries = batch.filter((entry): entry is StorageEntry => entry[1] !== null);
+    const removedKeys = batch.filter(([, text]) => text === null).map(([key]) => key);
+    try {
+      if (entries.length > 0) await this.storage.writeEntries(entries);
+      if (removedKeys.length > 0) await this.storage.removeEntries(removedKeys);
+    } catch {
+      this.cancelRetry = this.clock.scheduleTimeout(() => void this.flushWrites(), WRITE_RETRY_DELAY_MS);
+      this.onResult(false);
+      return false;
+    }
+    for (const [key, text] of batch) {
+      if (this.pendingTexts.get(key) === text) this.pendingTexts.delete(key);
+    }
+    this.onResult(true);
+    return true;
+  }
+}

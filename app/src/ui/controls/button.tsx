@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Icon, type IconComponent } from '../icons/icon';
+import { Text } from '../text/text';
+import { useTheme } from '../theme';
+import type { ColorName } from '../tokens/colors';
+import { BUTTON_HEIGHT } from '../tokens/layout';
+import { Touchable } from './touchable';
+
+const VARIANTS = {
+  primary: { background: 'primary', foreground: 'onPrimary' },
+  secondary: { background: 'primaryContainer', foreground: 'primary' },
+  destructive: { background: 'errorContainer', foreground: 'error' },
+  plain: { background: null, foreground: 'primary' },
+} as const satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconComponent;
+  isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isDisabled,
+  isBusy,
+  style,
+}: ButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const { background, foreground } = VARIANTS[variant];
+  return (
+    <Touchable
+      onPress={isBusy ? undefined : () => onPress()}
+      disabled={isDisabled}
+      aria-label={label}
+      aria-busy={isBusy}
+      style={[styles.button, background && { backgroundColor: colors[background] }, style]}
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[foreground]} />
+      ) : (
+        icon && <Icon icon={icon} size={20} color={foreground} />
+      )}
+      <Text variant="headline" scale={0.95} color={foreground} align="center" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: BUTTON_HEIGHT,
+    borderRadius: BUTTON_HEIGHT / 2,
+    paddingHorizontal: 22,
+    paddingVertical: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+  },
+  label: { flexShrink: 1 },
+});

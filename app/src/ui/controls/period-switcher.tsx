@@ -1,0 +1,66 @@
+import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../text/text';
+import { IconButton } from './icon-button';
+
+interface PeriodSwitcherProps {
+  title: string;
+  subtitle: string;
+  previousLabel: string;
+  nextLabel: string;
+  onStep: (step: -1 | 1) => void;
+  isOnArtwork?: boolean;
+}
+
+/** The title of a day or month between previous and next buttons. */
+export function PeriodSwitcher({
+  title,
+  subtitle,
+  previousLabel,
+  nextLabel,
+  onStep,
+  isOnArtwork,
+}: PeriodSwitcherProps): ReactNode {
+  const color = isOnArtwork ? 'onArtwork' : 'text';
+  return (
+    <View style={styles.switcher}>
+      <IconButton
+        icon={CaretLeftIcon}
+        size={18}
+        color={color}
+        isDirectional
+        label={previousLabel}
+        onPress={() => onStep(-1)}
+      />
+      <View accessible aria-live="polite" style={styles.titles}>
+        <Text variant="headline" scale={0.95} color={color} align="center" maxScale={1.4}>
+          {title}
+        </Text>
+        <Text
+          variant="caption"
+          color={isOnArtwork ? 'onArtworkSecondary' : 'textSecondary'}
+          align="center"
+          maxScale={1.4}
+        >
+          {subtitle}
+        </Text>
+      </View>
+      <IconButton
+        icon={CaretRightIcon}
+        size={18}
+        color={color}
+        isDirectional
+        label={nextLabel}
+        onPress={() => onStep(1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  switcher: { flexDirection: 'row', alignItems: 'center' },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,60 @@
+import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '../text/text';
+import { createStylesHook, useTheme } from '../theme';
+import { MIN_TARGET_SIZE } from '../tokens/layout';
+import { IconButton } from './icon-button';
+
+export interface StepperProps {
+  /** Names the value for screen readers. The buttons are "Decrease: <label>" and "Increase: <label>". */
+  label: string;
+  value: number;
+  valueText: string;
+  min: number;
+  max: number;
+  step?: number;
+  onChange: (value: number) => void;
+}
+
+export function Stepper({ label, value, valueText, min, max, step = 1, onChange }: StepperProps): ReactNode {
+  const { labels } = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon={MinusIcon}
+        size={18}
+        weight="bold"
+        color="primary"
+        label={`${labels.decrease}: ${label}`}
+        isDisabled={value <= min}
+        onPress={() => onChange(Math.max(min, value - step))}
+      />
+      <Text weight="medium" align="center" maxScale={1.5} aria-live="polite" style={styles.value}>
+        {valueText}
+      </Text>
+      <IconButton
+        icon={PlusIcon}
+        size={18}
+        weight="bold"
+        color="primary"
+        label={`${labels.increase}: ${label}`}
+        isDisabled={value >= max}
+        onPress={() => onChange(Math.min(max, value + step))}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: MIN_TARGET_SIZE / 2,
+    backgroundColor: colors.primaryContainer,
+  },
+  value: { minWidth: 52 },
+}));

@@ -1,0 +1,58 @@
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Touchable } from '../controls/touchable';
+import { Icon } from '../icons/icon';
+import { Text } from '../text/text';
+import { ROW_STYLE, RowContent, type RowContentProps } from './row-content';
+
+interface ListRowProps extends RowContentProps {
+  /** A short text at the end of the row. */
+  value?: string;
+  onPress?: () => void;
+  /** The default is true for a pressable row without `trailing`. */
+  hasCaret?: boolean;
+  /** A control with its own press target. */
+  trailing?: ReactNode;
+}
+
+export function ListRow({
+  value,
+  onPress,
+  trailing,
+  hasCaret = onPress !== undefined && trailing === undefined,
+  ...contentProps
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      <RowContent {...contentProps} />
+      {value !== undefined && (
+        <Text variant="caption" color="textSecondary" align="end" maxScale={1.5} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {hasCaret && <Icon icon={CaretRightIcon} size={16} color="textSecondary" isDirectional />}
+    </>
+  );
+  return (
+    <View style={styles.container}>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={styles.row}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.row}>
+          {content}
+        </View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  row: { ...ROW_STYLE, flex: 1 },
+  value: { maxWidth: '45%' },
+});

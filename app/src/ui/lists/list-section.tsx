@@ -1,0 +1,58 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '../surfaces/card';
+import { Text } from '../text/text';
+import { createStylesHook } from '../theme';
+import { BORDER_WIDTH } from '../tokens/layout';
+
+export function SectionTitle({ title }: { title: string }): ReactNode {
+  return (
+    <Text role="heading" variant="caption" weight="medium" color="textSecondary" style={useStyles().title}>
+      {title}
+    </Text>
+  );
+}
+
+export function Separator(): ReactNode {
+  return <View style={useStyles().separator} />;
+}
+
+/** A card of rows with a separator between its children. */
+export function ListSection({
+  title,
+  footer,
+  children,
+}: {
+  title?: string;
+  footer?: string;
+  children: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.section}>
+      {title !== undefined && <SectionTitle title={title} />}
+      <Card style={styles.card}>
+        {Children.toArray(children).map((child, index) => (
+          <Fragment key={isValidElement(child) ? child.key : index}>
+            {index > 0 && <Separator />}
+            {child}
+          </Fragment>
+        ))}
+      </Card>
+      {footer !== undefined && (
+        <Text variant="caption" color="textSecondary" style={styles.footer}>
+          {footer}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  section: { gap: 7 },
+  title: { paddingHorizontal: 4, paddingTop: 6 },
+  footer: { paddingHorizontal: 4 },
+  card: { paddingVertical: 0, paddingHorizontal: 14 },
+  separator: { height: BORDER_WIDTH, backgroundColor: colors.border },
+}));

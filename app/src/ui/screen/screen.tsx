@@ -1,0 +1,62 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '../theme';
+import { GAP, SCREEN_MARGIN } from '../tokens/layout';
+
+interface ScreenProps {
+  /** The content draws dark artwork under the status bar and applies the top inset itself. */
+  hasArtworkHeader?: boolean;
+  children: ReactNode;
+}
+
+/** The root of every screen: background, safe areas, status bar style and keyboard avoidance. */
+export function Screen({ hasArtworkHeader = false, children }: ScreenProps): ReactNode {
+  const { colors, colorScheme } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const padding = {
+    paddingTop: hasArtworkHeader ? 0 : insets.top,
+    paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+  };
+  return (
+    // Android draws edge to edge and does not resize the window for the keyboard, so both platforms pad.
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
+      {isFocused && <StatusBar style={hasArtworkHeader || colorScheme === 'dark' ? 'light' : 'dark'} />}
+      <View style={[styles.fill, padding]}>{children}</View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The scrolling body of a screen, with the standard margin and gap. */
+export function ScreenScrollView({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      {...props}
+    />
+  );
+}
+
+/** Holds a screen's primary button below the scrolling body and above the keyboard. */
+export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.footer}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: GAP,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 4,
+    paddingBottom: SCREEN_MARGIN,
+  },
+  footer: { gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingVertical: GAP },
+});

@@ -1,0 +1,132 @@
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../controls/icon-button';
+import { Text } from '../text/text';
+import { createStylesHook, useTheme } from '../theme';
+import { BORDER_WIDTH, GAP, SCREEN_MARGIN, SHEET_RADIUS } from '../tokens/layout';
+import { useSheetMotion } from './use-sheet-motion';
+
+export interface SheetProps {
+  isVisible: boolean;
+  title: string;
+  subtitle?: string;
+  /** Requests that `isVisible` become false. */
+  onClose: () => void;
+  /** Called once the sheet is gone. iOS presents no other sheet, picker or share sheet before then. */
+  onDismissed?: () => void;
+  /** Stays visible below the scrolling `children`. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+function SheetPanel({
+  title,
+  subtitle,
+  onClose,
+  footer,
+  children,
+}: Omit<SheetProps, 'isVisible' | 'onDismissed'>): ReactNode {
+  const { labels } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { translateY, dragHandlers } = useSheetMotion(onClose);
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={onClose}
+        style={[styles.backdrop, { minHeight: insets.top + GAP }]}
+      />
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, { paddingBottom: Math.max(insets.bottom, GAP), transform: [{ translateY }] }]}
+      >
+        <View {...dragHandlers}>
+          <View style={styles.handle} />
+          <View style={styles.header}>
+            <View style={styles.titles}>
+              <Text role="heading" variant="heading" scale={0.92} maxScale={1.3}>
+                {title}
+              </Text>
+              {subtitle !== undefined && (
+                <Text variant="caption" color="textSecondary" maxScale={1.3}>
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+            <IconButton icon={XIcon} size={20} color="textSecondary" label={labels.close} onPress={onClose} />
+          </View>
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A modal bottom sheet. It closes by its button, the backdrop, a downward drag or Android's back button. */
+export function Sheet({ isVisible, onDismissed, ...panelProps }: SheetProps): ReactNode {
+  const wasVisible = useRef(false);
+  const notifyDismissed = useEffectEvent(() => onDismissed?.());
+  useEffect(() => {
+    // Modal has no onDismiss event on Android.
+    if (Platform.OS === 'android' && wasVisible.current && !isVisible) notifyDismissed();
+    wasVisible.current = isVisible;
+  }, [isVisible]);
+
+  return (
+    <Modal
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={panelProps.onClose}
+      onDismiss={onDismissed}
+    >
+      <SheetPanel {...panelProps} />
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, isRightToLeft }) => ({
+  overlay: { flex: 1, direction: isRightToLeft ? 'rtl' : 'ltr', backgroundColor: colors.scrim },
+  backdrop: { flexGrow: 1 },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: SHEET_RADIUS,
+    borderTopRightRadius: SHEET_RADIUS,
+    borderTopWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: 8,
+    borderRadius: 2,
+    backgroundColor: colors.border,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: SCREEN_MARGIN + 4,
+    paddingEnd: GAP,
+    paddingVertical: 6,
+  },
+  titles: { flex: 1 },
+  content: { gap: GAP, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 8 },
+  footer: { gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
+}));

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText } from 'react-native';
+
+import { ARABIC_TEXT_VARIANTS } from '../tokens/typography';
+import { useTextStyle, type TextProps } from './text';
+
+export interface ArabicTextProps extends Omit<TextProps, 'variant' | 'weight' | 'direction'> {
+  /** "quran" is for the Uthmani display text only: its font draws punctuation as discs. */
+  variant?: keyof typeof ARABIC_TEXT_VARIANTS;
+}
+
+/** Vowelled Arabic, right to left in either interface language. */
+export function ArabicText({
+  variant = 'dhikr',
+  color,
+  align,
+  scale,
+  maxScale,
+  style,
+  ...props
+}: ArabicTextProps): ReactNode {
+  const textStyle = useTextStyle(ARABIC_TEXT_VARIANTS[variant], {
+    color,
+    align,
+    direction: 'rtl',
+    scale,
+    maxScale,
+  });
+  return (
+    <NativeText allowFontScaling={false} accessibilityLanguage="ar" style={[textStyle, style]} {...props} />
+  );
+}

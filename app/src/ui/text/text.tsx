@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+
+import { useTheme } from '../theme';
+import type { ColorName } from '../tokens/colors';
+import { FONT_FAMILIES, TEXT_VARIANTS } from '../tokens/typography';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TEXT_VARIANTS;
+  weight?: 'light' | 'regular' | 'medium' | 'semibold';
+  color?: ColorName;
+  /** Relative to `direction`. */
+  align?: 'start' | 'center' | 'end';
+  /** The direction of the text's own language. The default is the layout's. */
+  direction?: 'ltr' | 'rtl';
+  /** Multiplies the variant's size. */
+  scale?: number;
+  /** Limits the user's text scale where the space is fixed. */
+  maxScale?: number;
+}
+
+interface TextMetrics {
+  font: keyof typeof FONT_FAMILIES;
+  fontSize: number;
+  lineHeight: number;
+  maxScale: number;
+}
+
+type TextStyleOptions = Pick<TextProps, 'weight' | 'color' | 'align' | 'direction' | 'scale' | 'maxScale'>;
+
+export function useTextStyle(
+  metrics: TextMetrics,
+  { weight, color = 'text', align = 'start', direction, scale = 1, maxScale }: TextStyleOptions,
+): TextStyle {
+  const { colors, textScale, isRightToLeft } = useTheme();
+  const sizeFactor = scale * Math.min(textScale, maxScale ?? metrics.maxScale);
+  return {
+    color: colors[color],
+    fontFamily: FONT_FAMILIES[weight ?? metrics.font],
+    fontSize: metrics.fontSize * sizeFactor,
+    lineHeight: Math.round(metrics.lineHeight * sizeFactor),
+    // On a phone, "start" and "end" follow the layout direction of the text node, which `direction` sets.
+    textAlign: align,
+    direction,
+    writingDirection: direction ?? (isRightToLeft ? 'rtl' : 'ltr'),
+  };
+}
+
+/** Interface text. It applies the system text scale itself, so that the in-app scale shares its limit. */
+export function Text({
+  variant = 'body',
+  weight,
+  color,
+  align,
+  direction,
+  scale,
+  maxScale,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const textStyle = useTextStyle(TEXT_VARIANTS[variant], {
+    weight,
+    color,
+    align,
+    direction,
+    scale,
+    maxScale,
+  });
+  return <NativeText allowFontScaling={false} style={[textStyle, style]} {...props} />;
+}

@@ -1,0 +1,74 @@
+export type ColorScheme = 'light' | 'dark';
+
+export interface AccentColors {
+  accent: string;
+  accentContainer: string;
+  accentText: string;
+}
+
+export const DEFAULT_ACCENT: Record<ColorScheme, AccentColors> = {
+  light: { accent: '#B5862F', accentContainer: '#F6EBD2', accentText: '#7D5A14' },
+  dark: { accent: '#D9B56C', accentContainer: '#2B2718', accentText: '#E7C98A' },
+};
+
+/** For content over a sky or the highlight gradient, which are dark in both schemes. */
+const ARTWORK_COLORS = {
+  onArtwork: '#FFFFFF',
+  onArtworkSecondary: '#E4EFEA',
+  onArtworkAccent: '#EFD496',
+  artworkOverlay: '#FFFFFF24',
+  scrim: '#050A0899',
+} as const;
+
+export const BASE_COLORS = {
+  light: {
+    ...ARTWORK_COLORS,
+    background: '#FAF6EE',
+    surface: '#FFFFFF',
+    surfaceVariant: '#F0EADC',
+    border: '#E6DFCF',
+    outline: '#8A918A',
+    text: '#18241F',
+    textSecondary: '#5C6862',
+    primary: '#0F5C4B',
+    onPrimary: '#FFFFFF',
+    primaryContainer: '#E1EEE7',
+    error: '#B3392B',
+    errorContainer: '#FBE9E4',
+  },
+  dark: {
+    ...ARTWORK_COLORS,
+    background: '#0C1412',
+    surface: '#16211E',
+    surfaceVariant: '#111A18',
+    border: '#25332F',
+    outline: '#66756F',
+    text: '#EEF0E8',
+    textSecondary: '#9CAAA3',
+    primary: '#6FCBAE',
+    onPrimary: '#06231B',
+    primaryContainer: '#15302A',
+    error: '#F0917F',
+    errorContainer: '#331B17',
+  },
+} as const;
+
+export type ColorName = keyof (typeof BASE_COLORS)['light'] | keyof AccentColors;
+export type Colors = Record<ColorName, string>;
+
+export const HIGHLIGHT_GRADIENT = ['#0C4337', '#146652'] as const;
+
+/** The colors at SKY_STOP_OFFSETS, from top to bottom, for each prayer period. */
+export const SKY_GRADIENTS = {
+  fajr: ['#1B2550', '#53487F', '#E3A08C'],
+  sunrise: ['#1F5C8F', '#3A78A6', '#F5D9A8'],
+  dhuhr: ['#155A96', '#2A74AE', '#A9D6EA'],
+  asr: ['#1D4E6B', '#8A6468', '#F2B067'],
+  maghrib: ['#2A2152', '#84406A', '#EE8A5B'],
+  isha: ['#070D1F', '#111F40', '#27446B'],
+} as const;
+
+export const SKY_STOP_OFFSETS = [0, 0.62, 1] as const;
+export const SUN_COLOR = '#FFE6B0';
+
+export type SkyName = keyof typeof SKY_GRADIENTS;

@@ -1,0 +1,11 @@
+export const SCREEN_MARGIN = 20;
+export const GAP = 12;
+export const CARD_PADDING = 16;
+export const CARD_RADIUS = 20;
+export const CONTROL_RADIUS = 16;
+export const SHEET_RADIUS = 28;
+export const ROW_HEIGHT = 56;
+export const BUTTON_HEIGHT = 52;
+export const MIN_TARGET_SIZE = 44;
+export const BORDER_WIDTH = 1;
+export const MOTION_DURATION_MS = 220;

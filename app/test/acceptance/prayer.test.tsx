@@ -1,0 +1,159 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  enterText,
+  openTab,
+  pressButton,
+  pressByRole,
+  relaunchApp,
+  renderApp,
+  runAndSettle,
+} from '../render-app';
+
+const PRAYER_ROW = /^(Fajr|Sunrise|Dhuhr|Asr|Maghrib|Isha), \d/;
+
+describe('acceptance checks', () => {
+  it('1: shows six times and a countdown after an offline first launch with a manual city', async () => {
+    await renderApp({ isFirstLaunch: true, fakes: { network: { isConnected: false } } });
+
+    await pressButton('Continue');
+    await enterText('Search for a city', 'cairo');
+    await pressButton(/^Cairo/);
+    await openTab('Prayer');
+
+    expect(screen.getAllByRole('button', { name: PRAYER_ROW })).toHaveLength(6);
+    expect(screen.getByRole('timer', { name: 'Maghrib in 1 hour, 4 minutes' })).toBeOnTheScreen();
+  });
+
+  it('2: moves Asr later when the madhab changes to Hanafi under Umm al-Qura', async () => {
+    const riyadh = { latitude: 24.6877, longitude: 46.7219 };
+    await renderApp({
+      city: null,
+      link: 'prayer',
+      deviceTimeZone: 'Asia/Riyadh',
+      fakes: { geolocation: { position: riyadh } },
+    });
+    await pressButton('Choose location');
+    await pressButton(/Use my location/);
+    expect(screen.getByText('Umm al-Qura')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Asr, 3:02 PM/ })).toBeOnTheScreen();
+
+    await openTab('More');
+    await pressButton(/^Prayer times/);
+    await pressByRole('radio', /^Hanafi/);
+    await pressButton('Back');
+    await openTab('Prayer');
+
+    expect(screen.getByRole('button', { name: /^Asr, 3:46 PM/ })).toBeOnTheScreen();
+  });
+
+  it('9: advances the Hijri date on Home by an offset of +1', async () => {
+    await renderApp({ link: 'settings/hijri' });
+
+    await pressButton('Increase: Adjust by days');
+    await pressButton('Back');
+
+    expect(screen.getByText('2 Sha‘ban 1448')).toBeOnTheScreen();
+  });
+
+  it('9: hides the Hijri date on Home when its visibility is off', async () => {
+    await renderApp({ link: 'settings/hijri' });
+
+    await pressByRole('switch', 'Show on Home');
+    await pressButton('Back');
+
+    expect(screen.getByText('Saturday, 9 January')).toBeOnTheScreen();
+    expect(screen.queryByText(/Sha‘ban/)).toBeNull();
+  });
+});
+
+describe('today', () => {
+  it('uses the date of the city when the device is in another time zone', async () => {
+    await renderApp({ city: 'Jakarta', deviceTimeZone: 'America/Los_Angeles', now: '2027-01-09T02:00:00Z' });
+
+    expect(screen.getByText('Saturday, 9 January')).toBeOnTheScreen();
+    expect(screen.getByText('Jakarta time (UTC+7)')).toBeOnTheScreen();
+  });
+
+  it('counts down to an Isha after midnight', async () => {
+    await renderApp({ city: 'Reykjavik', now: '2027-06-22T00:20:00Z', link: 'prayer' });
+
+    expect(screen.getByRole('button', { name: /^Isha, 12:53 AM, Estimated, Next prayer/ })).toBeOnTheScreen();
+  });
+
+  it('moves to the next prayer at the minute that the current one starts', async () => {
+    const { services } = await renderApp({ now: '2027-01-09T15:12:59Z' });
+
+    await runAndSettle(() => services.clock.advanceBy(1000));
+
+    expect(screen.getByRole('timer', { name: /^Isha in/ })).toBeOnTheScreen();
+  });
+
+  it('changes the date at midnight', async () => {
+    const { services } = await renderApp({ now: '2027-01-09T21:59:30Z' });
+
+    await runAndSettle(() => services.clock.advanceBy(30_000));
+
+    expect(screen.getByText('Sunday, 10 January')).toBeOnTheScreen();
+  });
+
+  it('shows the current date on return to the foreground', async () => {
+    const { services } = await renderApp();
+
+    services.clock.setNow('2027-01-12T08:00:00Z');
+    await runAndSettle(() => services.appLifecycle.setForeground(true));
+
+    expect(screen.getByText('Tuesday, 12 January')).toBeOnTheScreen();
+  });
+
+  it('shows the times of another day', async () => {
+    await renderApp({ link: 'prayer' });
+
+    await pressButton('Next day');
+
+    expect(screen.getByRole('button', { name: /^Isha, 6:35 PM/ })).toBeOnTheScreen();
+  });
+
+  it('labels the times of a polar night as estimated', async () => {
+    await renderApp({ city: 'Tromso', now: '2027-12-21T18:00:00Z', link: 'prayer' });
+
+    expect(screen.getByRole('button', { name: /^Maghrib, .*Estimated/ })).toBeOnTheScreen();
+  });
+});
+
+describe('offsets', () => {
+  it('keeps an offset after a relaunch', async () => {
+    const { services } = await renderApp({ link: 'prayer' });
+    await pressButton(/^Isha, 6:34 PM/);
+    await pressButton('Increase: Adjust time');
+
+    await relaunchApp(services, { link: 'prayer' });
+
+    expect(screen.getByRole('button', { name: /^Isha, 6:35 PM/ })).toBeOnTheScreen();
+  });
+
+  it('explains an offset that is limited to keep two prayers in order', async () => {
+    await renderApp({
+      city: 'Jakarta',
+      now: '2027-03-21T03:00:00Z',
+      link: 'prayer',
+      prayerSettings: { method: 'ISNA', offsets: { maghrib: 30, isha: -30 } },
+    });
+
+    await pressButton(/^Maghrib, /);
+
+    expect(screen.getByText(/so that Maghrib and Isha stay in order/)).toBeOnTheScreen();
+  });
+
+  it('explains that Maghrib is not moved earlier in Ramadan', async () => {
+    await renderApp({
+      now: '2027-02-10T10:00:00Z',
+      link: 'prayer',
+      prayerSettings: { offsets: { maghrib: -10 } },
+    });
+
+    await pressButton(/^Maghrib, /);
+
+    expect(screen.getByText(/In Ramadan, Maghrib is never moved earlier/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,23 @@
+/* global jest */
+// react-native-gesture-handler 3.3 calls getUIRuntimeHolder, which only the worklets mock implements.
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// The preset's Modal never calls onDismiss, which iOS does after hiding it.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { Component, createElement } = require('react');
+  class Modal extends Component {
+    componentDidUpdate(previousProps) {
+      if (previousProps.visible && !this.props.visible) this.props.onDismiss?.();
+    }
+
+    render() {
+      return this.props.visible ? createElement('Modal', this.props) : null;
+    }
+  }
+  return { __esModule: true, default: Modal };
+});

@@ -1,0 +1,60 @@
+import type {
+  AppLifecycle,
+  DeviceLocale,
+  LayoutDirection,
+  Network,
+} from '../../../app/src/services/device-services';
+import { ListenerSet } from '../listener-set';
+
+export class FakeAppLifecycle extends ListenerSet<boolean> implements AppLifecycle {
+  isActive = true;
+
+  isForeground(): boolean {
+    return this.isActive;
+  }
+
+  setForeground(isForeground: boolean): void {
+    this.isActive = isForeground;
+    this.notifyListeners(isForeground);
+  }
+}
+
+export class FakeNetwork extends ListenerSet<boolean> implements Network {
+  isConnected = true;
+
+  async isOnline(): Promise<boolean> {
+    return this.isConnected;
+  }
+
+  setOnline(isOnline: boolean): void {
+    this.isConnected = isOnline;
+    this.notifyListeners(isOnline);
+  }
+}
+
+export class FakeDeviceLocale implements DeviceLocale {
+  languageCodes = ['en'];
+  has24HourClock = false;
+
+  getLanguageCodes(): string[] {
+    return this.languageCodes;
+  }
+
+  uses24HourClock(): boolean {
+    return this.has24HourClock;
+  }
+}
+
+export class FakeLayoutDirection extends ListenerSet<boolean> implements LayoutDirection {
+  isRightToLeft = false;
+  reloadRequestCount = 0;
+
+  setRightToLeft(isRightToLeft: boolean): void {
+    this.isRightToLeft = isRightToLeft;
+    this.notifyListeners(isRightToLeft);
+  }
+
+  async reloadIfChanged(): Promise<void> {
+    this.reloadRequestCount++;
+  }
+}

@@ -1,0 +1,45 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '../app/src/root/app';
+import { createStoreLoader } from '../app/src/state/create-app-store';
+import type { FakeServices } from './fakes/create-fake-services';
+import { connectBackupServices } from './preview/connect-backup-services';
+import { connectMediaServices } from './preview/connect-media-services';
+import { createPreviewServices } from './preview/create-preview-services';
+import { DirectionRoot } from './preview/direction-root';
+import { MAX_PHONE_WIDTH, PhoneFrame } from './preview/phone-frame';
+import { readScenario } from './preview/read-scenario';
+import { showToast } from './preview/show-toast';
+import type { Scenario } from './scenario';
+
+declare global {
+  interface Window {
+    /** Set by a browser test before the page loads. */
+    scenario?: Scenario;
+    /** For the browser console and browser tests: `fakes.network.setOnline(false)`. */
+    fakes: FakeServices;
+  }
+}
+
+function startPreview(): void {
+  const scenario = window.scenario ?? readScenario(window.location.search);
+  const fakes = createPreviewServices(scenario);
+  window.fakes = fakes;
+  fakes.toast.subscribe(showToast);
+  fakes.shareSheet.subscribe(() => showToast('A phone opens its share sheet here.'));
+
+  const apiUrl = scenario ? scenario.apiUrl : process.env.EXPO_PUBLIC_API_URL;
+  const backendServices = apiUrl && {
+    ...connectBackupServices(apiUrl, fakes),
+    ...connectMediaServices(apiUrl, fakes),
+  };
+  const loadStore = createStoreLoader({ ...fakes, ...backendServices });
+  registerRootComponent(() => (
+    <DirectionRoot layoutDirection={fakes.layoutDirection}>
+      <App loadStore={loadStore} deviceLocale={fakes.deviceLocale} />
+    </DirectionRoot>
+  ));
+}
+
+if (window.innerWidth > MAX_PHONE_WIDTH) registerRootComponent(PhoneFrame);
+else startPreview();

@@ -1,0 +1,32 @@
+import type { FakeServices } from '../fakes/create-fake-services';
+import { createScenarioServices, type Scenario } from '../scenario';
+
+const CLOCK_INTERVAL_MS = 100;
+
+/** Creates fakes that follow the browser's clock and language, and keep their storage across reloads. */
+function createLiveServices(): FakeServices {
+  const services = createScenarioServices({
+    isFirstLaunch: true,
+    now: new Date().toISOString(),
+    deviceTimeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  });
+  const { clock, storage, deviceLocale } = services;
+  setInterval(() => clock.advanceBy(Date.now() - clock.getNow().getTime()), CLOCK_INTERVAL_MS);
+  deviceLocale.languageCodes = navigator.languages.map((tag) => new Intl.Locale(tag).language);
+  storage.entries = new Map(Object.entries(localStorage));
+  storage.changes.subscribe((key) => {
+    const text = storage.entries.get(key);
+    if (text === undefined) localStorage.removeItem(key);
+    else localStorage.setItem(key, text);
+  });
+  return services;
+}
+
+/** With a `scenario`, the clock is fixed and nothing is kept across reloads. */
+export function createPreviewServices(scenario: Scenario | null): FakeServices {
+  const services = scenario ? createScenarioServices(scenario) : createLiveServices();
+  window.addEventListener('online', () => services.network.setOnline(true));
+  window.addEventListener('offline', () => services.network.setOnline(false));
+  document.addEventListener('visibilitychange', () => services.appLifecycle.setForeground(!document.hidden));
+  return services;
+}

@@ -1,0 +1,44 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from '../scripts/find-chromium';
+import type { VariantOptions } from './support/fixtures';
+
+const EXPORT_URL = 'http://127.0.0.1:8090';
+
+/** Set PREVIEW_URL to test a running `npm run dev` instead of a new production export. */
+const previewUrl = process.env.PREVIEW_URL;
+
+const PHONE = { viewport: { width: 390, height: 844 } };
+const SMALL_PHONE = { viewport: { width: 320, height: 568 }, textScalePercent: 200 };
+
+export default defineConfig<VariantOptions>({
+  outputDir: '../test-results',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'dot',
+  use: {
+    baseURL: previewUrl ?? EXPORT_URL,
+    actionTimeout: 20_000,
+    deviceScaleFactor: 2,
+    hasTouch: true,
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'flows', testDir: 'flows', use: PHONE },
+    { name: 'en', testDir: 'scenes', use: PHONE },
+    { name: 'ar', testDir: 'scenes', use: { ...PHONE, language: 'ar' } },
+    { name: 'en-small', testDir: 'scenes', use: SMALL_PHONE },
+    { name: 'ar-small', testDir: 'scenes', use: { ...SMALL_PHONE, language: 'ar' } },
+  ],
+  webServer: previewUrl
+    ? undefined
+    : {
+        command: 'npm run export -w dev && tsx e2e/support/serve-export.ts',
+        cwd: '..',
+        url: EXPORT_URL,
+        timeout: 600_000,
+      },
+});

@@ -1,0 +1,50 @@
+import { defineScene } from '../support/define-scene';
+
+const PERIOD_TIMES = {
+  fajr: '03:40',
+  sunrise: '06:00',
+  dhuhr: '10:30',
+  asr: '14:09',
+  maghrib: '15:30',
+  isha: '20:32',
+};
+const RAMADAN = { now: '2027-02-10T10:30:00Z' };
+const POLAR_NIGHT = { city: 'Tromso', now: '2027-12-21T09:00:00Z' };
+
+for (const [period, time] of Object.entries(PERIOD_TIMES)) {
+  defineScene(`home-${period}`, ({ openApp }) => openApp('', { now: `2027-01-09T${time}:18Z` }));
+}
+defineScene('home-no-location', ({ openApp }) => openApp('', { city: null }));
+defineScene('home-other-time-zone', ({ openApp }) =>
+  openApp('', { city: 'Kuala Lumpur', deviceTimeZone: 'America/Los_Angeles' }),
+);
+
+defineScene('prayer-today', ({ openApp }) => openApp('prayer'));
+defineScene('prayer-ramadan-night', ({ openApp }) => openApp('prayer', { now: '2027-02-10T20:00:00Z' }));
+defineScene('prayer-estimated', ({ openApp }) => openApp('prayer', POLAR_NIGHT));
+defineScene('prayer-no-location', ({ openApp }) => openApp('prayer', { city: null }));
+defineScene('prayer-offset-limited', async ({ openApp, pressControl, t }) => {
+  await openApp('prayer', { ...RAMADAN, prayerSettings: { offsets: { maghrib: -10 } } });
+  await pressControl(t('prayer.names.maghrib'));
+});
+
+defineScene('timetable-gregorian', ({ openApp }) => openApp('timetable'));
+defineScene('timetable-ramadan', ({ openApp }) => openApp('timetable', RAMADAN));
+defineScene('timetable-estimated', ({ openApp }) =>
+  openApp('timetable', { ...POLAR_NIGHT, displaySettings: { timeFormat: '24' } }),
+);
+defineScene('timetable-share', async ({ openApp, pressControl, t }) => {
+  await openApp('timetable', RAMADAN);
+  await pressControl(t('timetable.share'));
+});
+
+defineScene('qibla-calibration', ({ openApp }) =>
+  openApp('qibla', { fakes: { compass: { intensityMicrotesla: 90 } } }),
+);
+defineScene('qibla-aligned', ({ openApp }) =>
+  openApp('qibla', { fakes: { compass: { magneticHeading: 131 } } }),
+);
+defineScene('qibla-no-compass', ({ openApp }) =>
+  openApp('qibla', { fakes: { compass: { hasSensor: false } } }),
+);
+defineScene('qibla-near-kaaba', ({ openApp }) => openApp('qibla', { city: 'Makkah' }));

@@ -1,0 +1,50 @@
+import { defineScene } from '../support/define-scene';
+
+defineScene('onboarding-language', ({ openApp }) => openApp('', { isFirstLaunch: true }));
+defineScene('onboarding-location', async ({ openApp, pressControl, t }) => {
+  await openApp('', { isFirstLaunch: true });
+  await pressControl(t('common.continue'));
+});
+
+defineScene('location-denied', async ({ openApp, pressControl, t }) => {
+  await openApp('location', { fakes: { geolocation: { error: 'permissionDenied' } } });
+  await pressControl(t('location.useGps'));
+});
+defineScene('location-results', async ({ openApp, page, language }) => {
+  await openApp('location');
+  await page.getByRole('searchbox').fill(language === 'ar' ? 'الم' : 'san');
+});
+defineScene('location-no-result', async ({ openApp, page }) => {
+  await openApp('location');
+  await page.getByRole('searchbox').fill('qqqq');
+});
+defineScene('location-coordinates-invalid', async ({ openApp, page, pressControl, t }) => {
+  await openApp('location/coordinates');
+  await page.getByLabel(t('location.coordinates.latitude.label')).fill('91');
+  await pressControl(t('common.save'));
+});
+defineScene('location-coordinates-discard', async ({ openApp, page, pressControl, t }) => {
+  await openApp('location/coordinates');
+  await page.getByLabel(t('location.coordinates.latitude.label')).fill('30,05');
+  await page.getByLabel(t('location.coordinates.longitude.label')).fill('31.24');
+  await pressControl(t('common.back'));
+});
+defineScene('location-time-zone', ({ openApp }) => openApp('location/time-zone'));
+
+defineScene('settings-more', ({ openApp }) => openApp('more'));
+defineScene('settings-prayer-times', ({ openApp }) => openApp('settings/prayer-times'));
+defineScene('settings-method', ({ openApp }) => openApp('settings/method'));
+defineScene('settings-custom-angles', async ({ openApp, pressControl, t }) => {
+  await openApp('settings/method');
+  await pressControl(t('settings.methods.Custom'), 'radio');
+});
+defineScene('settings-hijri', ({ openApp }) => openApp('settings/hijri'));
+defineScene('settings-language', ({ openApp }) => openApp('settings/language'));
+
+defineScene('storage-full', async ({ openApp, pressControl, t }) => {
+  await openApp('settings/hijri', { fakes: { storage: { isFull: true } } });
+  await pressControl(t('settings.hijri.visible'), 'switch');
+});
+defineScene('storage-unreadable', ({ openApp }) =>
+  openApp('', { fakes: { storage: { isUnreadable: true } } }),
+);
