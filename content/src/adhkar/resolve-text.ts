@@ -1,0 +1,52 @@
+import { hasOpeningBasmala } from '../quran/surahs';
+import { getBasmala, getStandardText, getTranslation, getTransliteration, listVerses } from '../quran/verses';
+import { toArabicIndicDigits } from '../text/normalize';
+import type { Dhikr, DhikrText, QuranPassage } from '../types/adhkar';
+
+/** The standard edition puts a space before a pause mark, which belongs to the preceding word. */
+const WORD_SEPARATOR = / (?![\u06d6-\u06dc])/;
+const WHOLE_VERSE = { text: 1, meaning: 1, transliteration: 1 };
+
+function sliceFromWord(text: string, wordNumber: number): string {
+  return text
+    .split(WORD_SEPARATOR)
+    .slice(wordNumber - 1)
+    .join(' ');
+}
+
+function resolvePassage({ surah, firstAyah, lastAyah, firstWord }: QuranPassage): DhikrText {
+  const verses = listVerses(surah, firstAyah, lastAyah).map(({ ayah, text }) => {
+    const start = ayah === firstAyah && firstWord !== undefined ? firstWord : WHOLE_VERSE;
+    return {
+      ayah,
+      text: sliceFromWord(text, start.text),
+      plainText: sliceFromWord(getStandardText(surah, ayah), start.text),
+      meaning: sliceFromWord(getTranslation(surah, ayah), start.meaning),
+      transliteration: sliceFromWord(getTransliteration(surah, ayah), start.transliteration),
+    };
+  });
+  const hasBasmala = firstAyah === 1 && firstWord === undefined && hasOpeningBasmala(surah);
+  const text = verses.map((verse) => `${verse.text}\u00a0${toArabicIndicDigits(`${verse.ayah}`)}`).join(' ');
+  const plainText = verses
+    .map((verse) => `${verse.plainText}\u00a0(${toArabicIndicDigits(`${verse.ayah}`)})`)
+    .join(' ');
+  const meaning = verses.map((verse) => verse.meaning).join(' ');
+  return {
+    text: hasBasmala ? `${getBasmala()}\n${text}` : text,
+    plainText: hasBasmala ? `${getStandardText(1, 1)}\n${plainText}` : plainText,
+    // A passage that starts at firstWord is inside a quotation, so its quotation marks may be unpaired.
+    meaning: firstWord === undefined ? meaning : meaning.replace(/"/g, ''),
+    transliteration: verses.map((verse) => verse.transliteration).join('. '),
+    quran: {
+      basmala: hasBasmala ? getBasmala() : null,
+      verses: verses.map((verse) => ({ surah, ayah: verse.ayah, text: verse.text })),
+    },
+  };
+}
+
+/** Returns the texts of `dhikr`. A Quran entry loads its surah. */
+export function resolveDhikrText(dhikr: Dhikr): DhikrText {
+  if (dhikr.kind === 'quran') return resolvePassage(dhikr.passage);
+  const { text, meaning, transliteration } = dhikr;
+  return { text, plainText: text, meaning, transliteration, quran: null };
+}
