@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+export const MAX_BACKUP_BYTES = 16 * 1024 * 1024;
+
+/** The only part of a backup document that the server reads. */
+export const versionedDocumentSchema = z.object({ schemaVersion: z.int32().nonnegative() });
+
+export const previousBackupQuerySchema = z.object({
+  index: z.coerce.number().pipe(z.int32().nonnegative()).default(0),
+});
+
+/** `writeTimes[index]` is the time at which the previous backup with that index was written. */
+export const backupHistorySchema = z.object({ writeTimes: z.array(z.iso.datetime()) });
+
+export type BackupHistory = z.infer<typeof backupHistorySchema>;

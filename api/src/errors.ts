@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+/** The HTTP status of each error code. */
+export const API_ERROR_STATUSES = {
+  invalidRequest: 400,
+  wrongCode: 401,
+  expiredCode: 401,
+  notSignedIn: 401,
+  notFound: 404,
+  newerVersion: 409,
+  etagMismatch: 412,
+  tooLarge: 413,
+  preconditionRequired: 428,
+  rateLimited: 429,
+  internalError: 500,
+  databaseUnavailable: 503,
+  mailUnavailable: 503,
+} as const;
+
+export type ApiErrorCode = keyof typeof API_ERROR_STATUSES;
+
+export const errorResponseSchema = z.object({
+  code: z.enum(Object.keys(API_ERROR_STATUSES) as ApiErrorCode[]),
+  message: z.string(),
+});
+
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;

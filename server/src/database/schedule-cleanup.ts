@@ -1,0 +1,20 @@
+import type { FastifyInstance } from 'fastify';
+
+import { DatabaseUnavailableError, type Queryable } from './database';
+
+const CLEANUP_INTERVAL_MS = 3_600_000;
+
+/** Deletes the rows that no rate limit counts any more. */
+export async function deleteExpiredRows(database: Queryable): Promise<void> {
+  await database.query(`DELETE FROM sign_in_challenges WHERE created_at < now() - interval '24 hours'`);
+  await database.query('DELETE FROM rate_limits WHERE expires_at < now()');
+}
+
+export function scheduleCleanup(server: FastifyInstance, database: Queryable): void {
+  const interval = setInterval(() => {
+    deleteExpiredRows(database).catch((error: unknown) => {
+      if (!(error instanceof DatabaseUnavailableError)) server.log.error({ err: error }, 'Cleanup failed');
+    });
+  }, CLEANUP_INTERVAL_MS);
+  server.addHook('onClose', async () => clearInterval(interval));
+}
