@@ -1,8 +1,5 @@
 import { buildCities } from './cities/build-cities';
-import { copyGeneratedFile, resolvePackageFile } from './files';
+import { buildQuran } from './quran/build-quran';
 
 buildCities();
-copyGeneratedFile(
-  resolvePackageFile('@ghoran/text', 'dist/fonts/uthmanic-hafs/uthmanic-hafs-v22.ttf'),
-  'fonts/uthmanic-hafs.ttf',
-);
+buildQuran();

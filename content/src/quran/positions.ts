@@ -1,0 +1,56 @@
+import type { VerseReference } from '../types/quran';
+import { getNumberedItem } from './get-numbered-item';
+import { VERSE_COUNT } from './quran-format';
+import { listSurahs, loadQuranMetadata } from './surahs';
+
+/** Returns the one-based number of the section that contains `verseIndex`, by binary search. */
+function findSectionNumber(startIndexes: number[], verseIndex: number): number {
+  let low = 0;
+  let high = startIndexes.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (Number(startIndexes[middle]) <= verseIndex) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+export function isValidReference({ surah, ayah }: VerseReference): boolean {
+  return Number.isInteger(ayah) && ayah >= 1 && ayah <= (listSurahs()[surah - 1]?.verseCount ?? 0);
+}
+
+/** Returns the zero-based position of the verse in the whole Quran. */
+export function toVerseIndex({ surah, ayah }: VerseReference): number {
+  return getNumberedItem(loadQuranMetadata().surahStartIndexes, surah, 'surah') + ayah - 1;
+}
+
+export function toVerseReference(verseIndex: number): VerseReference {
+  const surah = findSectionNumber(loadQuranMetadata().surahStartIndexes, verseIndex);
+  return { surah, ayah: verseIndex - toVerseIndex({ surah, ayah: 1 }) + 1 };
+}
+
+/** Returns the next or previous verse, across surahs, or null at either end of the Quran. */
+export function getAdjacentVerse(reference: VerseReference, offset: 1 | -1): VerseReference | null {
+  const verseIndex = toVerseIndex(reference) + offset;
+  return verseIndex >= 0 && verseIndex < VERSE_COUNT ? toVerseReference(verseIndex) : null;
+}
+
+export function getPageNumber(reference: VerseReference): number {
+  return findSectionNumber(loadQuranMetadata().pageStartIndexes, toVerseIndex(reference));
+}
+
+export function getJuzNumber(reference: VerseReference): number {
+  return findSectionNumber(loadQuranMetadata().juzStartIndexes, toVerseIndex(reference));
+}
+
+export function getPageStart(page: number): VerseReference {
+  return toVerseReference(getNumberedItem(loadQuranMetadata().pageStartIndexes, page, 'page'));
+}
+
+export function getJuzStart(juz: number): VerseReference {
+  return toVerseReference(getNumberedItem(loadQuranMetadata().juzStartIndexes, juz, 'juz'));
+}
+
+export function isSajdaVerse(reference: VerseReference): boolean {
+  return loadQuranMetadata().sajdaIndexes.includes(toVerseIndex(reference));
+}

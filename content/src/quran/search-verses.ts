@@ -1,0 +1,116 @@
+import { normalizeSearchText } from '../text/normalize';
+import type { TextRange, VerseMatch } from '../types/quran';
+import { toVerseIndex, toVerseReference } from './positions';
+import type { ModernSpellings } from './quran-format';
+import { getTranslation, getVerse } from './verses';
+
+/** The longest verse has about 1,200 characters in Arabic and 1,400 in English. */
+export const MAX_QUERY_LENGTH = 2000;
+
+const ARABIC_WORDS = /[\u0621-\u064a]+/g;
+const ENGLISH_WORDS = /[a-z]+/g;
+
+/** Dagger alif, alif wasla and the Quranic annotation signs, which no modern spelling needs. */
+const UTHMANI_MARKS = /[\u0653-\u065e\u0670\u0671\u06d6-\u06ed]/;
+
+/** Normalized spellings that people type, each with the spelling of the search text. */
+const TYPED_SPELLINGS = [
+  ['سموات', 'سماوات'],
+  ['رحمان', 'رحمن'],
+  ['داود', 'داوود'],
+  ['اسحق', 'اسحاق'],
+  ['رووف', 'رءوف'],
+  ['مسوول', 'مسيول'],
+] as const;
+
+function loadSearchTexts(field: VerseMatch['field']): string[] {
+  return field === 'text'
+    ? require('../../generated/quran/search/arabic.json')
+    : require('../../generated/quran/search/english.json');
+}
+
+/** Returns the verses whose `field` matches every regular expression in `patternSources`. */
+function findMatches(field: VerseMatch['field'], patternSources: string[]): VerseMatch[] {
+  const patterns = [...new Set(patternSources)].map(
+    (source) => new RegExp(source, field === 'text' ? '' : 'i'),
+  );
+  const matches: VerseMatch[] = [];
+  loadSearchTexts(field).forEach((text, verseIndex) => {
+    if (patterns.every((pattern) => pattern.test(text)))
+      matches.push({ ...toVerseReference(verseIndex), field, patterns });
+  });
+  return matches;
+}
+
+/** Matches `wordPatterns` as a phrase or, if no verse has that phrase, in any order. */
+function findWords(
+  field: VerseMatch['field'],
+  wordPatterns: string[],
+  separatorPattern: string,
+): VerseMatch[] {
+  const phraseMatches = findMatches(field, [wordPatterns.join(separatorPattern)]);
+  return phraseMatches.length > 0 || wordPatterns.length === 1
+    ? phraseMatches
+    : findMatches(field, wordPatterns);
+}
+
+function toModernWordPattern(word: string): string {
+  return TYPED_SPELLINGS.reduce((result, [typed, indexed]) => result.replace(typed, indexed), word);
+}
+
+function toUthmaniWordPattern(word: string): string {
+  const modernSpellings: ModernSpellings = require('../../generated/quran/search/modern-spellings.json');
+  return `(?:${[toModernWordPattern(word), ...(modernSpellings[word] ?? [])].join('|')})`;
+}
+
+/** Uthmani spellings apply only where needed, because some are also modern words with another meaning. */
+function searchArabic(words: string[], hasUthmaniMarks: boolean): VerseMatch[] {
+  // The space is optional because spellings differ in where they join words.
+  const modernMatches = hasUthmaniMarks ? [] : findWords('text', words.map(toModernWordPattern), ' ?');
+  return modernMatches.length > 0 ? modernMatches : findWords('text', words.map(toUthmaniWordPattern), ' ?');
+}
+
+/** Each word matches the start of a word, with or without apostrophes: "quran" finds "Qur'an". */
+function searchEnglish(words: string[]): VerseMatch[] {
+  return findWords(
+    'translation',
+    words.map((word) => `\\b${[...word].join("'?")}`),
+    '\\W+',
+  );
+}
+
+/** Returns every verse whose Arabic text or English translation matches `query`, in mushaf order. */
+export function searchVerses(query: string): VerseMatch[] {
+  if (query.length > MAX_QUERY_LENGTH) return [];
+  const normalizedQuery = normalizeSearchText(query);
+  const arabicWords = normalizedQuery.match(ARABIC_WORDS);
+  if (arabicWords) return searchArabic(arabicWords, UTHMANI_MARKS.test(query));
+  const englishWords = normalizedQuery.match(ENGLISH_WORDS);
+  return englishWords ? searchEnglish(englishWords) : [];
+}
+
+function findRanges(text: string, patterns: RegExp[]): TextRange[] {
+  const anyPattern = new RegExp(patterns.map((pattern) => pattern.source).join('|'), 'gi');
+  return [...text.matchAll(anyPattern)].map((match) => ({
+    start: match.index,
+    end: match.index + match[0].length,
+  }));
+}
+
+/**
+ * Returns the ordered, disjoint ranges of `match` in the display text or translation. Arabic ranges are whole
+ * words, because a style change inside a word breaks its joining on phones.
+ */
+export function listMatchRanges(match: VerseMatch): TextRange[] {
+  const { surah, ayah, field, patterns } = match;
+  if (field === 'translation') return findRanges(getTranslation(surah, ayah), patterns);
+
+  const searchText = String(loadSearchTexts('text')[toVerseIndex(match)]);
+  const searchRanges = findRanges(searchText, patterns);
+  const isWordMatched = findRanges(searchText, [/[^ ]+/]).map((word) =>
+    searchRanges.some((range) => range.start < word.end && word.start < range.end),
+  );
+  return findRanges(getVerse(surah, ayah).text, [/[^ ]+/])
+    .map(({ start, end }, index) => ({ start, end: isWordMatched[index + 1] ? end + 1 : end }))
+    .filter((_, index) => isWordMatched[index]);
+}

@@ -1,0 +1,60 @@
+export interface VerseReference {
+  surah: number;
+  ayah: number;
+}
+
+export interface Verse extends VerseReference {
+  /** KFGQPC encoding, without the verse number. Only the Uthmanic Hafs font renders it correctly. */
+  text: string;
+}
+
+export interface Surah {
+  number: number;
+  /** Without the word "Surah". */
+  name: { en: string; ar: string };
+  /** The English meaning of the name. */
+  meaning: string;
+  verseCount: number;
+  revelation: 'meccan' | 'medinan';
+}
+
+export type TafsirId = 'muyassar' | 'jalalayn';
+
+/** One commentary on the verses from `firstAyah` to `lastAyah`. */
+export interface TafsirEntry {
+  tafsirId: TafsirId;
+  firstAyah: number;
+  lastAyah: number;
+  text: string;
+}
+
+/** The words of one verse on one mushaf line. */
+export interface LineSegment extends VerseReference {
+  words: string[];
+  isVerseStart: boolean;
+  isVerseEnd: boolean;
+}
+
+export interface TextLine {
+  kind: 'text';
+  segments: LineSegment[];
+  isCentered: boolean;
+  /** The number of words and verse ornaments. */
+  tokenCount: number;
+  /** The sum of their widths, in multiples of the font size. */
+  widthEm: number;
+}
+
+export type MushafLine = { kind: 'banner' | 'basmala'; surah: number } | TextLine;
+
+/** UTF-16 offsets; `end` is exclusive. */
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
+export interface VerseMatch extends VerseReference {
+  field: 'text' | 'translation';
+  /** What matched, for `listMatchRanges`. */
+  patterns: RegExp[];
+}
