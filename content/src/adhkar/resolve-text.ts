@@ -3,8 +3,8 @@ import { getBasmala, getStandardText, getTranslation, getTransliteration, listVe
 import { toArabicIndicDigits } from '../text/normalize';
 import type { Dhikr, DhikrText, QuranPassage } from '../types/adhkar';
 
-/** The standard edition puts a space before a pause mark, which belongs to the preceding word. */
-const WORD_SEPARATOR = / (?![\u06d6-\u06dc])/;
+/** The standard edition has a space after a hizb sign and before a pause mark; neither is a word. */
+const WORD_SEPARATOR = /(?<!\u06de) (?![\u06d6-\u06dc])/;
 const WHOLE_VERSE = { text: 1, meaning: 1, transliteration: 1 };
 
 function sliceFromWord(text: string, wordNumber: number): string {
