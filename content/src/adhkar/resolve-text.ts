@@ -5,9 +5,11 @@ import type { Dhikr, DhikrText, QuranPassage } from '../types/adhkar';
 
 /** The standard edition has a space after a hizb sign and before a pause mark; neither is a word. */
 const WORD_SEPARATOR = /(?<!\u06de) (?![\u06d6-\u06dc])/;
+const QUOTATION_MARKS = /"|^'|'(?=[" ]*$)/g;
 const WHOLE_VERSE = { text: 1, meaning: 1, transliteration: 1 };
 
-function sliceFromWord(text: string, wordNumber: number): string {
+/** Returns `text` from its word `wordNumber`, counted from 1. */
+export function sliceFromWord(text: string, wordNumber: number): string {
   return text
     .split(WORD_SEPARATOR)
     .slice(wordNumber - 1)
@@ -35,7 +37,7 @@ function resolvePassage({ surah, firstAyah, lastAyah, firstWord }: QuranPassage)
     text: hasBasmala ? `${getBasmala()}\n${text}` : text,
     plainText: hasBasmala ? `${getStandardText(1, 1)}\n${plainText}` : plainText,
     // A passage that starts at firstWord is inside a quotation, so its quotation marks may be unpaired.
-    meaning: firstWord === undefined ? meaning : meaning.replace(/"/g, ''),
+    meaning: firstWord === undefined ? meaning : meaning.replace(QUOTATION_MARKS, '').trim(),
     transliteration: verses.map((verse) => verse.transliteration).join('. '),
     quran: {
       basmala: hasBasmala ? getBasmala() : null,

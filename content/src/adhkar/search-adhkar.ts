@@ -1,17 +1,95 @@
+import { getSearchText } from '../quran/search-verses';
+import { getSurah } from '../quran/surahs';
+import { listVerses } from '../quran/verses';
 import { normalizeSearchText } from '../text/normalize';
-import type { Dhikr } from '../types/adhkar';
+import type { Dhikr, QuranPassage } from '../types/adhkar';
 import { listAllAdhkar } from './catalog';
-import { resolveDhikrText } from './resolve-text';
+import { resolveDhikrText, sliceFromWord } from './resolve-text';
 
-export function createQueryMatcher(query: string): (text: string) => boolean {
-  const key = normalizeSearchText(query);
-  return (text) => key !== '' && normalizeSearchText(text).includes(key);
+const MAX_QUERY_LENGTH = 2000;
+
+/** A shorter folded query occurs by chance across word boundaries. */
+const MIN_FOLDED_QUERY_LENGTH = 6;
+
+/** Spaces, and the letters that Arabic spellings of one word differ in: alif and standalone hamza. */
+const FOLDED_CHARACTERS = /[ \u0627\u0621]/g;
+
+interface SearchDocument {
+  /** Normalized, with a leading space. */
+  title: string;
+  /** The normalized title and body, with a leading space. */
+  text: string;
+  foldedText: string;
 }
 
+type DocumentTest = (document: SearchDocument) => boolean;
+
+let searchIndex: (SearchDocument & { dhikr: Dhikr })[] | undefined;
+
+/** Equates spellings such as "subhaan allah" and "subhanallah", or "kareem" and "karim". */
+function foldSpelling(normalizedText: string): string {
+  return normalizedText
+    .replace(FOLDED_CHARACTERS, '')
+    .replace(/ee/g, 'i')
+    .replace(/oo/g, 'u')
+    .replace(/([a-z])\1+/g, '$1');
+}
+
+function createDocument(title: string, body: string): SearchDocument {
+  const text = ` ${normalizeSearchText(`${title} ${body}`)}`;
+  return { title: ` ${normalizeSearchText(title)}`, text, foldedText: foldSpelling(text) };
+}
+
+/** Latin text matches at the start of a word. Arabic matches anywhere, because particles join their word. */
+function toSubstring(normalizedText: string): string {
+  return /^[a-z]/.test(normalizedText) ? ` ${normalizedText}` : normalizedText;
+}
+
+/** Returns the ways in which a document can match `query`, best first. */
+function createDocumentTests(query: string): DocumentTest[] {
+  const normalizedQuery = query.length > MAX_QUERY_LENGTH ? '' : normalizeSearchText(query);
+  if (normalizedQuery === '') return [];
+  const phrase = toSubstring(normalizedQuery);
+  const words = normalizedQuery.split(' ').map(toSubstring);
+  const foldedQuery = foldSpelling(normalizedQuery);
+  return [
+    ({ title }) => title.includes(phrase),
+    ({ text }) => text.includes(phrase),
+    ({ foldedText }) => foldedQuery.length >= MIN_FOLDED_QUERY_LENGTH && foldedText.includes(foldedQuery),
+    ({ text }) => words.every((word) => text.includes(word)),
+  ];
+}
+
+/** Returns the names of the surah, and `passage` in modern spelling. */
+function listPassageSearchTexts({ surah, firstAyah, lastAyah, firstWord }: QuranPassage): string[] {
+  const { name } = getSurah(surah);
+  const verseTexts = listVerses(surah, firstAyah, lastAyah).map(({ ayah }) => getSearchText(surah, ayah));
+  return [name.en, name.ar, sliceFromWord(verseTexts.join(' '), firstWord?.text ?? 1)];
+}
+
+function createDhikrDocument(dhikr: Dhikr): SearchDocument {
+  const { plainText, meaning, transliteration } = resolveDhikrText(dhikr);
+  const passageTexts = dhikr.kind === 'quran' ? listPassageSearchTexts(dhikr.passage) : [];
+  const body = [plainText, meaning, transliteration, ...passageTexts].join(' ');
+  return createDocument(`${dhikr.title.en} ${dhikr.title.ar}`, body);
+}
+
+/** Returns a predicate that applies the matching rules of `searchAdhkar` to a text outside the catalog. */
+export function createQueryMatcher(query: string): (text: string) => boolean {
+  const tests = createDocumentTests(query);
+  return (text) => {
+    const document = createDocument('', text);
+    return tests.some((test) => test(document));
+  };
+}
+
+/** Returns every entry whose title, Arabic, meaning or transliteration matches `query`, best first. */
 export function searchAdhkar(query: string): Dhikr[] {
-  const matchesQuery = createQueryMatcher(query);
-  return listAllAdhkar().filter((dhikr) => {
-    const { plainText, meaning, transliteration } = resolveDhikrText(dhikr);
-    return [dhikr.title.en, dhikr.title.ar, plainText, meaning, transliteration].some(matchesQuery);
-  });
+  const tests = createDocumentTests(query);
+  if (tests.length === 0) return [];
+  const documents = (searchIndex ??= listAllAdhkar().map((dhikr) => ({
+    ...createDhikrDocument(dhikr),
+    dhikr,
+  })));
+  return [...new Set(tests.flatMap((test) => documents.filter(test)))].map(({ dhikr }) => dhikr);
 }

@@ -35,8 +35,8 @@ export const SIX_BOOK_IDS = ['bukhari', 'muslim', 'abudawud', 'tirmidhi', 'nasai
 
 export type SixBookId = (typeof SIX_BOOK_IDS)[number];
 export type CollectionId = SixBookId | 'hisn-al-muslim';
-export type Grade = 'sahih' | 'hasan-sahih' | 'hasan' | 'sahih-isnad' | 'hasan-isnad' | WeakGrade;
-export type WeakGrade = 'daif' | 'daif-isnad' | 'mawdu';
+export type Grade =
+  'sahih' | 'hasan-sahih' | 'hasan' | 'sahih-isnad' | 'hasan-isnad' | 'daif' | 'daif-isnad' | 'mawdu';
 export type GraderId =
   | 'bukhari'
   | 'muslim'

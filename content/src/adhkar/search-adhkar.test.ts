@@ -1,0 +1,69 @@
+import fc from 'fast-check';
+
+import { listAllAdhkar } from './catalog';
+import { resolveDhikrText } from './resolve-text';
+import { createQueryMatcher, searchAdhkar } from './search-adhkar';
+
+const searchIds = (query) => searchAdhkar(query).map(({ id }) => id);
+
+describe('searchAdhkar', () => {
+  it.each([
+    ['vowelled Arabic', 'ذَهَبَ الظَّمَأُ', 'iftar'],
+    ['Arabic without vowels or hamza', 'ذهب الظما', 'iftar'],
+    ['another spelling of an Arabic word', 'فاطر السماوات والأرض', 'morning-evil-of-the-self'],
+    ['a Quran passage in modern spelling', 'مقيم الصلاة', 'quranic-supplications-prayer'],
+    ['a surah name', 'الكهف', 'quranic-supplications-cave'],
+    ['an English meaning in any case', ' THIRST has gone ', 'iftar'],
+    ['words in any order', 'veins thirst', 'iftar'],
+    ['a transliteration', 'raditu billahi', 'morning-contentment'],
+    ['a transliteration with other word breaks', 'alhamdulillah', 'praise-alhamdulillah'],
+    ['a transliteration with doubled vowels', 'subhaan allaah', 'praise-subhanallah'],
+  ])('finds %s', (_, query, expectedId) => {
+    expect(searchIds(query)).toContain(expectedId);
+  });
+
+  it('ranks a title match above a text match', () => {
+    expect(searchAdhkar('debt')[0].title.en).toContain('debt');
+  });
+
+  it('does not match an English query inside a word', () => {
+    expect(searchIds('hirst')).toEqual([]);
+  });
+
+  it('does not match the words of a verse that precede firstWord', () => {
+    expect(searchIds('ومنهم من يقول')).not.toContain('quranic-supplications-both-worlds');
+  });
+
+  it.each([
+    ['an empty query', ''],
+    ['only punctuation', ' .*( ، '],
+    ['a query over 2,000 characters', 'allah '.repeat(400)],
+  ])('returns nothing for %s', (_, query) => {
+    expect(searchAdhkar(query)).toEqual([]);
+  });
+
+  it('finds an entry once by any four consecutive words of its texts', () => {
+    const entries = fc.constantFrom(...listAllAdhkar());
+    const fields = fc.constantFrom('plainText', 'meaning', 'transliteration');
+    fc.assert(
+      fc.property(entries, fields, fc.nat(), (dhikr, field, offset) => {
+        const words = resolveDhikrText(dhikr)[field].split(' ');
+        const start = offset % Math.max(1, words.length - 3);
+
+        const ids = searchIds(words.slice(start, start + 4).join(' '));
+
+        expect(ids.filter((id) => id === dhikr.id)).toHaveLength(1);
+      }),
+    );
+  });
+});
+
+describe('createQueryMatcher', () => {
+  it('matches mixed text regardless of diacritics and case', () => {
+    expect(createQueryMatcher('يسر exam')('Before the EXAM: رَبِّ يَسِّرْ')).toBe(true);
+  });
+
+  it('rejects a text that lacks a query word', () => {
+    expect(createQueryMatcher('exam travel')('Before the exam')).toBe(false);
+  });
+});

@@ -1,0 +1,52 @@
+import { SIX_BOOK_IDS, type DhikrSource, type SixBookId } from '@remembrance/content/types/adhkar';
+
+import { readReferenceJson } from '../read-reference';
+
+export interface Narration {
+  collection: SixBookId;
+  number: number;
+  text: string;
+  grades: { name: string; grade: string }[];
+}
+
+export interface HisnEntry {
+  text: string;
+  /** The book's footnote. */
+  source: string;
+}
+
+export interface AdhkarReference {
+  narrations: Narration[];
+  hisnEntries: HisnEntry[];
+}
+
+interface HadithRow extends Pick<Narration, 'text' | 'grades'> {
+  hadithnumber: number;
+  arabicnumber?: number | string;
+}
+
+function readNarrations(collection: SixBookId): Narration[] {
+  const { hadiths } = readReferenceJson<{ hadiths: HadithRow[] }>(`hadith/ara-${collection}.min.json`);
+  return hadiths.map(({ hadithnumber, arabicnumber, text, grades }) => ({
+    collection,
+    // Muslim's standard number is arabicnumber. A fraction distinguishes the narrations of one number.
+    number: Math.trunc(Number(collection === 'muslim' ? arabicnumber : hadithnumber)),
+    text,
+    grades,
+  }));
+}
+
+export function readAdhkarReference(): AdhkarReference {
+  return {
+    narrations: SIX_BOOK_IDS.flatMap(readNarrations),
+    hisnEntries: readReferenceJson('adhkar/hisn-al-muslim.json'),
+  };
+}
+
+/** Returns the narrations with the collection and number of `source`; none for Hisn al-Muslim. */
+export function findNarrations(reference: AdhkarReference, source: DhikrSource): Narration[] {
+  if (source.collection === 'hisn-al-muslim') return [];
+  return reference.narrations.filter(
+    ({ collection, number }) => number === source.number && collection === source.collection,
+  );
+}
