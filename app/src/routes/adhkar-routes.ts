@@ -1,1 +1,15 @@
-export type AdhkarRoutes = Record<never, never>;
+import type { CategoryId } from '../domain/adhkar/categories';
+
+export type AdhkarRoutes = {
+  /** Opens at `dhikrId`, or at the first unfinished dhikr. */
+  AdhkarCategory: { categoryId: string; dhikrId?: string };
+  AdhkarSearch: undefined;
+  /** Opens at `dhikrId`. */
+  AdhkarOrder: { categoryId: CategoryId; dhikrId?: string };
+  /** Edits `dhikrId`, or adds an entry to My Adhkar. */
+  DhikrForm: { dhikrId?: string } | undefined;
+  Ruqyah: undefined;
+  Tasbih: { phraseId?: string } | undefined;
+  /** Edits `phraseId`, or adds a phrase. */
+  TasbihPhraseForm: { phraseId?: string } | undefined;
+};

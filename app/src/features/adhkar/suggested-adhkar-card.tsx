@@ -1,5 +1,51 @@
+import { useAtomValue } from 'jotai/react';
+import { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useRootNavigation } from '../../routes/root-routes';
+import { getProgressAtom } from '../../state/adhkar/progress';
+import { suggestedCategoryIdAtom } from '../../state/adhkar/suggestion';
+import { useLocale } from '../../state/settings/locale';
+import { Touchable } from '../../ui/controls/touchable';
+import { ProgressRing } from '../../ui/feedback/progress-ring';
+import { Icon } from '../../ui/icons/icon';
+import { HighlightCard } from '../../ui/surfaces/highlight-card';
+import { Text } from '../../ui/text/text';
+import { CATEGORY_ICONS } from './category-icons';
+import { formatProgress } from './format-progress';
+
+/** Leads from Home to the category for this time of day. */
 export function SuggestedAdhkarCard(): ReactNode {
-  return null;
+  const { t } = useLocale();
+  const navigation = useRootNavigation();
+  const categoryId = useAtomValue(suggestedCategoryIdAtom);
+  const progress = useAtomValue(getProgressAtom(categoryId));
+  const { doneCount, totalCount, fraction, isComplete } = progress;
+  return (
+    <Touchable onPress={() => navigation.navigate('AdhkarCategory', { categoryId })}>
+      <HighlightCard style={styles.card}>
+        <ProgressRing progress={fraction} size={46} color="onArtworkAccent" trackColor="artworkOverlay">
+          <Icon icon={isComplete ? CheckIcon : CATEGORY_ICONS[categoryId]} color="onArtwork" />
+        </ProgressRing>
+        <View style={styles.texts}>
+          <Text variant="headline" color="onArtwork" maxScale={1.5}>
+            {t(`adhkar.titles.${categoryId}`)}
+          </Text>
+          <Text variant="caption" color="onArtworkSecondary" maxScale={1.5}>
+            {doneCount > 0 && !isComplete
+              ? t('adhkar.progress.remaining', { remaining: totalCount - doneCount, total: totalCount })
+              : formatProgress(progress, t)}
+          </Text>
+        </View>
+        <Icon icon={ArrowRightIcon} size={20} color="onArtwork" isDirectional />
+      </HighlightCard>
+    </Touchable>
+  );
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 14 },
+  texts: { flex: 1 },
+});

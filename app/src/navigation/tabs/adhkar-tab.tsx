@@ -1,14 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { useLocale } from '../../state/settings/locale';
-import { Screen } from '../../ui/screen/screen';
-import { TabHeader } from '../../ui/screen/screen-header';
+import { AdhkarListScreen } from '../../features/adhkar/list/adhkar-list-screen';
 
 export function AdhkarTab(): ReactNode {
-  const { t } = useLocale();
-  return (
-    <Screen>
-      <TabHeader title={t('common.tabs.Adhkar')} />
-    </Screen>
-  );
+  return <AdhkarListScreen />;
 }

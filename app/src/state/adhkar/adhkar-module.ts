@@ -1,3 +1,17 @@
 import type { StateModule } from '../core/state-module';
+import { deleteExpiredCountersAtom } from './counts';
+import { storedReaderSettingsAtom } from './reader-settings';
+import { counters, orders, overrides, personalEntries } from './records';
 
-export const adhkarModule: StateModule = { storedDefinitions: [] };
+export const adhkarModule: StateModule = {
+  storedDefinitions: [
+    personalEntries.definition,
+    overrides.definition,
+    orders.definition,
+    counters.definition,
+    storedReaderSettingsAtom.definition,
+  ],
+  async refreshState(store) {
+    store.set(deleteExpiredCountersAtom);
+  },
+};

@@ -1,3 +1,7 @@
 import type { StateModule } from '../core/state-module';
+import { selectedPhraseIdAtom, storedPhrasesAtom } from './phrases';
+import { tallies } from './tallies';
 
-export const tasbihModule: StateModule = { storedDefinitions: [] };
+export const tasbihModule: StateModule = {
+  storedDefinitions: [storedPhrasesAtom.definition, selectedPhraseIdAtom.definition, tallies.definition],
+};

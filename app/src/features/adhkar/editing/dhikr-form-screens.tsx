@@ -1,0 +1,60 @@
+import { useAtomValue, useSetAtom } from 'jotai/react';
+import { useState, type ReactNode } from 'react';
+
+import { PERSONAL_CATEGORY_ID } from '../../../domain/adhkar/categories';
+import { MAX_PERSONAL_ENTRY_COUNT, type EditableFields } from '../../../domain/adhkar/dhikr-records';
+import { useRootNavigation } from '../../../routes/root-routes';
+import { addEntryAtom, canAddEntryAtom, updateDhikrAtom } from '../../../state/adhkar/edits';
+import { getDhikrAtom, getPlainText } from '../../../state/adhkar/resolved-adhkar';
+import { useLocale } from '../../../state/settings/locale';
+import { EmptyState } from '../../../ui/feedback/empty-state';
+import { Screen, ScreenScrollView } from '../../../ui/screen/screen';
+import { ScreenHeader } from '../../../ui/screen/screen-header';
+import { CATEGORY_ICONS } from '../category-icons';
+import { MissingTargetScreen } from '../missing-target-screen';
+import { DhikrForm } from './dhikr-form';
+
+const EMPTY_FIELDS: EditableFields = { text: '', repeatTarget: 1, color: null, note: '' };
+
+export function AddDhikrScreen(): ReactNode {
+  const { t } = useLocale();
+  const navigation = useRootNavigation();
+  const addEntry = useSetAtom(addEntryAtom);
+  // Keeps the initial value, so that saving the last allowed entry does not replace the closing form.
+  const [canAddEntry] = useState(useAtomValue(canAddEntryAtom));
+  return (
+    <Screen>
+      <ScreenHeader title={t('adhkar.form.addTitle')} />
+      {canAddEntry ? (
+        <DhikrForm initialFields={EMPTY_FIELDS} onSave={addEntry} />
+      ) : (
+        <ScreenScrollView>
+          <EmptyState
+            icon={CATEGORY_ICONS[PERSONAL_CATEGORY_ID]}
+            title={t('adhkar.mine.fullTitle')}
+            message={t('adhkar.mine.fullMessage', { max: MAX_PERSONAL_ENTRY_COUNT })}
+            action={{ label: t('common.close'), onPress: navigation.goBack }}
+          />
+        </ScreenScrollView>
+      )}
+    </Screen>
+  );
+}
+
+export function EditDhikrScreen({ dhikrId }: { dhikrId: string }): ReactNode {
+  const { t } = useLocale();
+  const dhikr = useAtomValue(getDhikrAtom(dhikrId));
+  const updateDhikr = useSetAtom(updateDhikrAtom);
+  if (dhikr === null) return <MissingTargetScreen />;
+  const { repeatTarget, color, note } = dhikr;
+  return (
+    <Screen>
+      <ScreenHeader title={t('adhkar.form.editTitle')} subtitle={t(`adhkar.titles.${dhikr.categoryId}`)} />
+      <DhikrForm
+        initialFields={{ text: getPlainText(dhikr), repeatTarget, color, note }}
+        notice={dhikr.userText === null ? t('adhkar.form.citationNotice') : undefined}
+        onSave={(fields) => updateDhikr(dhikr, fields)}
+      />
+    </Screen>
+  );
+}

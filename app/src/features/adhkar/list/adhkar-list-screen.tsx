@@ -1,0 +1,64 @@
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PERSONAL_CATEGORY_ID } from '../../../domain/adhkar/categories';
+import { useRootNavigation } from '../../../routes/root-routes';
+import { useLocale } from '../../../state/settings/locale';
+import { IconButton } from '../../../ui/controls/icon-button';
+import { BeadsIcon } from '../../../ui/icons/beads-icon';
+import { ListRow } from '../../../ui/lists/list-row';
+import { ListSection } from '../../../ui/lists/list-section';
+import { Screen, ScreenScrollView } from '../../../ui/screen/screen';
+import { TabHeader } from '../../../ui/screen/screen-header';
+import { CategoryRow } from './category-row';
+import { CategoryTile, TILE_CATEGORY_IDS } from './category-tile';
+
+const GROUPS = [
+  { name: 'day', categoryIds: ['waking', 'home', 'food', 'travel', 'daily-life'] },
+  {
+    name: 'supplications',
+    categoryIds: ['praise', 'quranic-supplications', 'supplications', 'ruqyah-quran', 'ruqyah-sunnah'],
+  },
+  { name: 'prayer', categoryIds: ['ablution', 'adhan', 'mosque', 'in-prayer', 'istikhara'] },
+  { name: 'occasions', categoryIds: ['distress', 'illness', 'funeral', 'weather', 'fasting', 'hajj-umrah'] },
+] as const;
+
+export function AdhkarListScreen(): ReactNode {
+  const { t } = useLocale();
+  const navigation = useRootNavigation();
+  return (
+    <Screen>
+      <TabHeader
+        title={t('common.tabs.Adhkar')}
+        actions={
+          <IconButton
+            icon={MagnifyingGlassIcon}
+            label={t('adhkar.search.title')}
+            onPress={() => navigation.navigate('AdhkarSearch')}
+          />
+        }
+      />
+      <ScreenScrollView>
+        <View style={styles.tiles}>
+          {TILE_CATEGORY_IDS.map((categoryId) => (
+            <CategoryTile key={categoryId} categoryId={categoryId} />
+          ))}
+        </View>
+        <ListSection>
+          <CategoryRow categoryId={PERSONAL_CATEGORY_ID} />
+          <ListRow icon={BeadsIcon} title={t('tasbih.title')} onPress={() => navigation.navigate('Tasbih')} />
+        </ListSection>
+        {GROUPS.map(({ name, categoryIds }) => (
+          <ListSection key={name} title={t(`adhkar.groups.${name}`)}>
+            {categoryIds.map((categoryId) => (
+              <CategoryRow key={categoryId} categoryId={categoryId} />
+            ))}
+          </ListSection>
+        ))}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 } });

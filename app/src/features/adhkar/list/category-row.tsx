@@ -1,0 +1,31 @@
+import { useAtomValue } from 'jotai/react';
+import type { ReactNode } from 'react';
+
+import type { CategoryId } from '../../../domain/adhkar/categories';
+import { useRootNavigation } from '../../../routes/root-routes';
+import { getProgressAtom } from '../../../state/adhkar/progress';
+import { useLocale } from '../../../state/settings/locale';
+import { ListRow } from '../../../ui/lists/list-row';
+import { CATEGORY_ICONS } from '../category-icons';
+import { formatProgress } from '../format-progress';
+
+export function CategoryRow({
+  categoryId,
+  subtitle,
+}: {
+  categoryId: CategoryId;
+  subtitle?: string;
+}): ReactNode {
+  const { t, formatNumber } = useLocale();
+  const navigation = useRootNavigation();
+  const progress = useAtomValue(getProgressAtom(categoryId));
+  return (
+    <ListRow
+      icon={CATEGORY_ICONS[categoryId]}
+      title={t(`adhkar.titles.${categoryId}`)}
+      subtitle={subtitle}
+      value={progress.doneCount === 0 ? formatNumber(progress.totalCount) : formatProgress(progress, t)}
+      onPress={() => navigation.navigate('AdhkarCategory', { categoryId })}
+    />
+  );
+}

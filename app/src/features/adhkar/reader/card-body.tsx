@@ -1,0 +1,90 @@
+import { useAtomValue } from 'jotai/react';
+import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
+import { ScalesIcon } from 'phosphor-react-native/src/icons/Scales';
+import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
+import { getTextDirection } from '../../../domain/adhkar/text-direction';
+import { formatDispute } from '../../../state/adhkar/format-citation';
+import { readerSettingsAtom } from '../../../state/adhkar/reader-settings';
+import { useLocale } from '../../../state/settings/locale';
+import { Icon, type IconComponent } from '../../../ui/icons/icon';
+import { Text } from '../../../ui/text/text';
+import { createStylesHook } from '../../../ui/theme';
+import { CatalogText, UserText } from './recited-text';
+
+function Remark({ icon, text }: { icon: IconComponent; text: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.remark}>
+      <Icon icon={icon} size={18} weight="duotone" color="accentText" />
+      <Text
+        variant="caption"
+        color="textSecondary"
+        direction={getTextDirection(text)}
+        maxScale={1.6}
+        style={styles.remarkText}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** The texts of a card. They do not depend on the count, so a tap does not render them again. */
+export const CardBody = memo(function CardBody({ dhikr }: { dhikr: ResolvedDhikr }): ReactNode {
+  const locale = useLocale();
+  const styles = useStyles();
+  const { showsVirtue } = useAtomValue(readerSettingsAtom);
+  const { original, userText, note } = dhikr;
+  return (
+    <View style={styles.body}>
+      {original && (
+        <View>
+          <Text
+            role="heading"
+            variant="caption"
+            weight="medium"
+            color="primary"
+            align="center"
+            maxScale={1.6}
+          >
+            {original.title[locale.language]}
+          </Text>
+          {original.instruction && (
+            <Text variant="caption" color="textSecondary" align="center" maxScale={1.6}>
+              {original.instruction[locale.language]}
+            </Text>
+          )}
+        </View>
+      )}
+      {userText === null ? (
+        <>
+          <CatalogText original={original} />
+          {showsVirtue && original.virtue && (
+            <Remark icon={SparkleIcon} text={original.virtue[locale.language]} />
+          )}
+          {original.dispute && <Remark icon={ScalesIcon} text={formatDispute(original.dispute, locale)} />}
+        </>
+      ) : (
+        <UserText text={userText} />
+      )}
+      {note !== '' && <Remark icon={NotePencilIcon} text={note} />}
+    </View>
+  );
+});
+
+const useStyles = createStylesHook(({ colors }) => ({
+  body: { gap: 8 },
+  remark: {
+    flexDirection: 'row',
+    gap: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+    borderRadius: 12,
+    backgroundColor: colors.background,
+  },
+  remarkText: { flex: 1 },
+}));

@@ -1,0 +1,60 @@
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
+import { useLocale } from '../../../state/settings/locale';
+import { Touchable } from '../../../ui/controls/touchable';
+import { Icon } from '../../../ui/icons/icon';
+import { createStylesHook } from '../../../ui/theme';
+import { CARD_PADDING, CARD_RADIUS, GAP } from '../../../ui/tokens/layout';
+import { DhikrExcerpt } from '../dhikr-excerpt';
+import { formatDhikrName } from '../format-dhikr';
+import { useCardColors } from './use-card-colors';
+
+export const COLLAPSED_CARD_HEIGHT = 60;
+
+interface CollapsedCardProps {
+  dhikr: ResolvedDhikr;
+  onExpand: () => void;
+  onOpenMenu: () => void;
+}
+
+/** A finished dhikr. */
+export function CollapsedCard({ dhikr, onExpand, onOpenMenu }: CollapsedCardProps): ReactNode {
+  const locale = useLocale();
+  const styles = useStyles();
+  const { strong } = useCardColors(dhikr.color);
+  return (
+    <Touchable
+      aria-label={locale.t('adhkar.reader.doneLabel', { name: formatDhikrName(dhikr, locale) })}
+      aria-valuetext={locale.t('adhkar.progress.partial', {
+        done: dhikr.repeatTarget,
+        total: dhikr.repeatTarget,
+      })}
+      aria-expanded={false}
+      onPress={onExpand}
+      onLongPress={onOpenMenu}
+      style={styles.card}
+    >
+      <View style={[styles.check, { backgroundColor: strong }]}>
+        <Icon icon={CheckIcon} size={13} weight="bold" color="onPrimary" />
+      </View>
+      <DhikrExcerpt dhikr={dhikr} color="textSecondary" style={styles.excerpt} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  card: {
+    height: COLLAPSED_CARD_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    paddingHorizontal: CARD_PADDING,
+    borderRadius: CARD_RADIUS,
+    backgroundColor: colors.surfaceVariant,
+  },
+  check: { width: 22, height: 22, borderRadius: 11, alignItems: 'center', justifyContent: 'center' },
+  excerpt: { flex: 1 },
+}));

@@ -1,0 +1,74 @@
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
+import { useLocale } from '../../../state/settings/locale';
+import { Icon } from '../../../ui/icons/icon';
+import { Text } from '../../../ui/text/text';
+import { createStylesHook } from '../../../ui/theme';
+import { CARD_RADIUS } from '../../../ui/tokens/layout';
+import { formatDhikrName } from '../format-dhikr';
+import { useCardColors } from './use-card-colors';
+
+interface CounterBarProps {
+  dhikr: ResolvedDhikr;
+  count: number;
+  onPress: () => void;
+  onLongPress: () => void;
+}
+
+/** Shows the count, and is the button through which a screen reader counts. */
+export function CounterBar({ dhikr, count, onPress, onLongPress }: CounterBarProps): ReactNode {
+  const locale = useLocale();
+  const { t, formatNumber } = locale;
+  const styles = useStyles();
+  const { strong } = useCardColors(dhikr.color);
+  const isDone = count === dhikr.repeatTarget;
+  return (
+    <Pressable
+      role="button"
+      aria-label={t(isDone ? 'adhkar.reader.doneLabel' : 'adhkar.reader.countLabel', {
+        name: formatDhikrName(dhikr, locale),
+      })}
+      aria-valuetext={t('adhkar.progress.partial', { done: count, total: dhikr.repeatTarget })}
+      aria-live="polite"
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={({ pressed }) => [styles.bar, { backgroundColor: strong }, pressed && styles.pressed]}
+    >
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: `${(count / dhikr.repeatTarget) * 100}%` }]} />
+      </View>
+      {isDone && <Icon icon={CheckCircleIcon} weight="fill" color="onPrimary" />}
+      <Text color="onPrimary" maxScale={1.3} style={styles.label}>
+        {t(isDone ? 'common.done' : 'adhkar.reader.tapToCount')}
+      </Text>
+      <View style={styles.figures}>
+        <Text variant="title" weight="medium" color="onPrimary" maxScale={1.1}>
+          {formatNumber(count)}
+        </Text>
+        <Text color="onPrimary" maxScale={1.3}>
+          {t('adhkar.reader.ofTarget', { target: dhikr.repeatTarget })}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, colorScheme }) => ({
+  bar: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 20,
+    borderRadius: CARD_RADIUS,
+    overflow: 'hidden',
+  },
+  pressed: { opacity: 0.85 },
+  track: { position: 'absolute', inset: 0, flexDirection: 'row' },
+  fill: { backgroundColor: colors.onArtwork, opacity: colorScheme === 'dark' ? 0.35 : 0.13 },
+  label: { flex: 1 },
+  figures: { flexDirection: 'row', alignItems: 'baseline', gap: 5 },
+}));

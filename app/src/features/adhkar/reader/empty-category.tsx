@@ -1,0 +1,37 @@
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import type { ReactNode } from 'react';
+
+import { PERSONAL_CATEGORY_ID, type CategoryId } from '../../../domain/adhkar/categories';
+import { useLocale } from '../../../state/settings/locale';
+import { EmptyState } from '../../../ui/feedback/empty-state';
+import { ScreenScrollView } from '../../../ui/screen/screen';
+import { CATEGORY_ICONS } from '../category-icons';
+
+interface EmptyCategoryProps {
+  categoryId: CategoryId;
+  onAdd: () => void;
+  onRestore: () => void;
+}
+
+export function EmptyCategory({ categoryId, onAdd, onRestore }: EmptyCategoryProps): ReactNode {
+  const { t } = useLocale();
+  return (
+    <ScreenScrollView>
+      {categoryId === PERSONAL_CATEGORY_ID ? (
+        <EmptyState
+          icon={CATEGORY_ICONS[categoryId]}
+          title={t('adhkar.mine.emptyTitle')}
+          message={t('adhkar.mine.emptyMessage')}
+          action={{ icon: PlusIcon, label: t('adhkar.mine.add'), onPress: onAdd }}
+        />
+      ) : (
+        <EmptyState
+          icon={CATEGORY_ICONS[categoryId]}
+          title={t('adhkar.reader.allDeletedTitle')}
+          message={t('adhkar.reader.allDeletedMessage')}
+          action={{ label: t('adhkar.menu.restoreDefaults'), onPress: onRestore }}
+        />
+      )}
+    </ScreenScrollView>
+  );
+}

@@ -1,0 +1,128 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useAtomValue, useSetAtom } from 'jotai/react';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PERSONAL_CATEGORY_ID, type CategoryId } from '../../../domain/adhkar/categories';
+import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
+import { useRootNavigation } from '../../../routes/root-routes';
+import { resetCountsAtom } from '../../../state/adhkar/counts';
+import { getCategoryAdhkarAtom } from '../../../state/adhkar/resolved-adhkar';
+import { useScreenWakeLock } from '../../../state/core/use-screen-wake-lock';
+import { useLocale } from '../../../state/settings/locale';
+import { Button } from '../../../ui/controls/button';
+import { Banner } from '../../../ui/feedback/banner';
+import { UndoBar, type UndoableChange } from '../../../ui/feedback/undo-bar';
+import { Screen, ScreenFooter } from '../../../ui/screen/screen';
+import { GAP, SCREEN_MARGIN } from '../../../ui/tokens/layout';
+import { CategoryMenu } from './category-menu';
+import { CompletionState } from './completion-state';
+import { DhikrList } from './dhikr-list';
+import { DhikrMenu } from './dhikr-menu';
+import { EmptyCategory } from './empty-category';
+import { ReaderHeader } from './reader-header';
+import { ReaderOptionsSheet } from './reader-options-sheet';
+import { RestoreDefaultsSheet } from './restore-defaults-sheet';
+
+type SheetName = 'options' | 'categoryMenu' | 'dhikrMenu' | 'restore';
+
+export function ReaderScreen({
+  categoryId,
+  dhikrId,
+}: {
+  categoryId: CategoryId;
+  dhikrId?: string;
+}): ReactNode {
+  const { t } = useLocale();
+  const navigation = useRootNavigation();
+  const adhkar = useAtomValue(getCategoryAdhkarAtom(categoryId));
+  const resetCounts = useSetAtom(resetCountsAtom);
+  const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null);
+  const [menuDhikr, setMenuDhikr] = useState<ResolvedDhikr | null>(null);
+  const [undoableChange, setUndoableChange] = useState<UndoableChange | null>(null);
+  const [resetCount, setResetCount] = useState(0);
+  const [isLinkBroken, setIsLinkBroken] = useState(
+    () => dhikrId !== undefined && !adhkar.some(({ id }) => id === dhikrId),
+  );
+  useScreenWakeLock(useIsFocused());
+
+  const closeSheet = (): void => setVisibleSheet(null);
+  const dismissUndoBar = (): void => setUndoableChange(null);
+  const confirmRestore = (): void => setVisibleSheet('restore');
+  const openAddForm = (): void => navigation.navigate('DhikrForm');
+  const openDhikrMenu = useCallback((dhikr: ResolvedDhikr) => {
+    setMenuDhikr(dhikr);
+    setVisibleSheet('dhikrMenu');
+  }, []);
+  const resetCategory = (): void => {
+    setUndoableChange({ message: t('adhkar.reader.countersReset'), undoChange: resetCounts(categoryId) });
+    setResetCount(resetCount + 1);
+  };
+
+  return (
+    <Screen>
+      <ReaderHeader
+        categoryId={categoryId}
+        adhkar={adhkar}
+        onOpenOptions={() => setVisibleSheet('options')}
+        onOpenMenu={() => setVisibleSheet('categoryMenu')}
+      />
+      {isLinkBroken && (
+        <View style={styles.banner}>
+          <Banner
+            message={t('adhkar.reader.missingDhikr')}
+            action={{ label: t('common.close'), onPress: () => setIsLinkBroken(false) }}
+          />
+        </View>
+      )}
+      {adhkar.length === 0 ? (
+        <EmptyCategory categoryId={categoryId} onAdd={openAddForm} onRestore={confirmRestore} />
+      ) : (
+        <DhikrList
+          // A reset mounts a new list, which starts at its first card.
+          key={resetCount}
+          adhkar={adhkar}
+          linkedDhikrId={resetCount === 0 ? dhikrId : undefined}
+          footer={<CompletionState categoryId={categoryId} onReset={resetCategory} />}
+          onOpenMenu={openDhikrMenu}
+        />
+      )}
+      {undoableChange && (
+        <UndoBar change={undoableChange} undoLabel={t('common.undo')} onDismiss={dismissUndoBar} />
+      )}
+      {categoryId === PERSONAL_CATEGORY_ID && adhkar.length > 0 && (
+        <ScreenFooter>
+          <Button variant="secondary" icon={PlusIcon} label={t('adhkar.mine.add')} onPress={openAddForm} />
+        </ScreenFooter>
+      )}
+
+      <ReaderOptionsSheet isVisible={visibleSheet === 'options'} onClose={closeSheet} />
+      <CategoryMenu
+        categoryId={categoryId}
+        isVisible={visibleSheet === 'categoryMenu'}
+        onClose={closeSheet}
+        onReset={resetCategory}
+        onRestore={confirmRestore}
+      />
+      {menuDhikr && (
+        <DhikrMenu
+          dhikr={menuDhikr}
+          isVisible={visibleSheet === 'dhikrMenu'}
+          onClose={closeSheet}
+          onDeleted={setUndoableChange}
+        />
+      )}
+      {categoryId !== PERSONAL_CATEGORY_ID && (
+        <RestoreDefaultsSheet
+          categoryId={categoryId}
+          isVisible={visibleSheet === 'restore'}
+          onClose={closeSheet}
+          onRestored={dismissUndoBar}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: GAP } });

@@ -1,0 +1,63 @@
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getTextDirection } from '../../domain/adhkar/text-direction';
+import type { TasbihPhrase } from '../../domain/tasbih/phrase';
+import { useRootNavigation } from '../../routes/root-routes';
+import { useLocale } from '../../state/settings/locale';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ArabicText } from '../../ui/text/arabic-text';
+import { Text } from '../../ui/text/text';
+
+/** A longer phrase is smaller, which leaves room for the beads. */
+function getTextScale(text: string): number {
+  if (text.length <= 32) return 1.6;
+  return text.length <= 90 ? 1.15 : 0.85;
+}
+
+export function PhraseHeading({ phrase: { id, text, meaning } }: { phrase: TasbihPhrase }): ReactNode {
+  const { t, language } = useLocale();
+  const navigation = useRootNavigation();
+  const scale = getTextScale(text);
+  return (
+    <View style={styles.heading}>
+      {getTextDirection(text) === 'rtl' ? (
+        <ArabicText align="center" scale={scale} maxScale={1.1}>
+          {text}
+        </ArabicText>
+      ) : (
+        <Text
+          variant="heading"
+          weight="regular"
+          direction="ltr"
+          align="center"
+          scale={scale * 0.9}
+          maxScale={1.2}
+        >
+          {text}
+        </Text>
+      )}
+      <View style={styles.meaningRow}>
+        {language === 'en' && meaning !== null && (
+          <Text color="textSecondary" align="center" maxScale={1.4} style={styles.meaning}>
+            {meaning}
+          </Text>
+        )}
+        <IconButton
+          icon={PencilSimpleIcon}
+          size={18}
+          color="textSecondary"
+          label={t('tasbih.editPhrase')}
+          onPress={() => navigation.navigate('TasbihPhraseForm', { phraseId: id })}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignSelf: 'stretch' },
+  meaningRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  meaning: { flexShrink: 1, marginStart: 14 },
+});

@@ -1,0 +1,55 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useAtomValue, useSetAtom } from 'jotai/react';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { useLayoutEffect, type ReactNode } from 'react';
+
+import type { RouteProps } from '../../routes/root-routes';
+import { useScreenWakeLock } from '../../state/core/use-screen-wake-lock';
+import { useLocale } from '../../state/settings/locale';
+import { restorePhrasesAtom, selectedPhraseAtom, selectPhraseAtom } from '../../state/tasbih/phrases';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { BeadsIcon } from '../../ui/icons/beads-icon';
+import { Screen, ScreenScrollView } from '../../ui/screen/screen';
+import { ScreenHeader } from '../../ui/screen/screen-header';
+import { LatticeBackdrop } from './lattice-backdrop';
+import { PhraseActions } from './phrase-actions';
+import { TasbihCounter } from './tasbih-counter';
+
+export function TasbihScreen({ navigation, route: { params } }: RouteProps<'Tasbih'>): ReactNode {
+  const { t } = useLocale();
+  const phrase = useAtomValue(selectedPhraseAtom);
+  const selectPhrase = useSetAtom(selectPhraseAtom);
+  const restorePhrases = useSetAtom(restorePhrasesAtom);
+  useScreenWakeLock(useIsFocused());
+  useLayoutEffect(() => {
+    if (params?.phraseId !== undefined) selectPhrase(params.phraseId);
+  }, [params, selectPhrase]);
+
+  return (
+    <Screen>
+      <LatticeBackdrop />
+      <ScreenHeader
+        title={t('tasbih.title')}
+        actionCount={2}
+        actions={phrase && <PhraseActions phrase={phrase} />}
+      />
+      {phrase ? (
+        <TasbihCounter phrase={phrase} />
+      ) : (
+        <ScreenScrollView>
+          <EmptyState
+            icon={BeadsIcon}
+            title={t('tasbih.emptyTitle')}
+            message={t('tasbih.emptyMessage')}
+            action={{
+              icon: PlusIcon,
+              label: t('tasbih.addPhrase'),
+              onPress: () => navigation.navigate('TasbihPhraseForm'),
+            }}
+            secondaryAction={{ label: t('tasbih.restorePhrases'), onPress: restorePhrases }}
+          />
+        </ScreenScrollView>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { formatSource, GRADE_NAMES, GRADER_NAMES } from '@remembrance/content/adhkar/source-names';
+import { getSurah } from '@remembrance/content/quran/surahs';
+import type {
+  Dhikr,
+  DhikrSource,
+  GraderId,
+  GradingDispute,
+  QuranPassage,
+} from '@remembrance/content/types/adhkar';
+
+import type { Locale } from '../../i18n/locale';
+
+function formatPassage(
+  { surah, firstAyah, lastAyah }: QuranPassage,
+  { t, language, formatDigits }: Locale,
+): string {
+  const verses = formatDigits(firstAyah === lastAyah ? firstAyah : `${firstAyah}–${lastAyah}`);
+  return t('adhkar.citation.passage', { name: getSurah(surah).name[language], surah, verses });
+}
+
+function formatGradedSource(source: DhikrSource, { t, language, formatDigits }: Locale): string {
+  const reference = formatDigits(formatSource(source, language));
+  if (source.collection === 'hisn-al-muslim') return reference;
+  if (source.grader === source.collection) return t('adhkar.citation.sahihCollection', { reference });
+  return t('adhkar.citation.graded', {
+    reference,
+    grade: GRADE_NAMES[source.grade][language],
+    grader: GRADER_NAMES[source.grader][language],
+  });
+}
+
+/** Returns the verse reference and every hadith source of `dhikr`, each with its grade and grader. */
+export function formatCitation(dhikr: Dhikr, locale: Locale): string {
+  return locale.formatDetails([
+    ...(dhikr.kind === 'quran' ? [formatPassage(dhikr.passage, locale)] : []),
+    ...dhikr.sources.map((source) => formatGradedSource(source, locale)),
+  ]);
+}
+
+export function formatDispute({ acceptedBy, weakenedBy }: GradingDispute, { t, language }: Locale): string {
+  const formatNames = (graderIds: GraderId[]): string =>
+    graderIds.map((id) => GRADER_NAMES[id][language]).join(t('adhkar.citation.nameSeparator'));
+  return t('adhkar.citation.dispute', {
+    acceptedBy: formatNames(acceptedBy),
+    weakenedBy: formatNames(weakenedBy),
+  });
+}

@@ -1,0 +1,35 @@
+import { counterSchema } from '../../domain/adhkar/counter';
+import { orderSchema, overrideSchema, personalEntrySchema } from '../../domain/adhkar/dhikr-records';
+import { createStoredCollection } from '../storage/stored-atoms';
+
+/** One record per entry of My Adhkar. */
+export const personalEntries = createStoredCollection({
+  key: 'adhkarEntries',
+  version: 1,
+  schema: personalEntrySchema,
+  isBackedUp: true,
+});
+
+/** One record per edited or deleted catalog entry. */
+export const overrides = createStoredCollection({
+  key: 'adhkarOverrides',
+  version: 1,
+  schema: overrideSchema,
+  isBackedUp: true,
+});
+
+/** One record per reordered category. */
+export const orders = createStoredCollection({
+  key: 'adhkarOrders',
+  version: 1,
+  schema: orderSchema,
+  isBackedUp: true,
+});
+
+/** One record per counted dhikr. */
+export const counters = createStoredCollection({
+  key: 'adhkarCounters',
+  version: 1,
+  schema: counterSchema,
+  isBackedUp: false,
+});

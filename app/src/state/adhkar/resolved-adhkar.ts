@@ -1,0 +1,57 @@
+import { findDhikr, listAdhkar } from '@remembrance/content/adhkar/catalog';
+import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
+import type { Dhikr } from '@remembrance/content/types/adhkar';
+import { atom, type Getter } from 'jotai/vanilla';
+
+import { PERSONAL_CATEGORY_ID, type CategoryId } from '../../domain/adhkar/categories';
+import type { PersonalEntry } from '../../domain/adhkar/dhikr-records';
+import { applyOrder } from '../../domain/adhkar/order';
+import {
+  resolveCatalogEntry,
+  resolvePersonalEntry,
+  type ResolvedDhikr,
+} from '../../domain/adhkar/resolved-dhikr';
+import { createAtomFamily } from '../core/atom-family';
+import { orders, overrides, personalEntries } from './records';
+
+function applyOverride(get: Getter, original: Dhikr): ResolvedDhikr | null {
+  return resolveCatalogEntry(original, get(overrides.getRecordAtom(original.id)));
+}
+
+function resolveWithOrigin(id: string, entry: PersonalEntry): ResolvedDhikr {
+  return resolvePersonalEntry(id, entry, entry.origin && findDhikr(entry.origin.id));
+}
+
+function listInDefaultOrder(get: Getter, categoryId: CategoryId): ResolvedDhikr[] {
+  if (categoryId !== PERSONAL_CATEGORY_ID)
+    return listAdhkar(categoryId).flatMap((original) => applyOverride(get, original) ?? []);
+  return get(personalEntries.idsAtom)
+    .flatMap((id) => {
+      const entry = get(personalEntries.getRecordAtom(id));
+      return entry === undefined ? [] : [{ id, entry }];
+    })
+    .sort((first, second) => first.entry.sequenceNumber - second.entry.sequenceNumber)
+    .map(({ id, entry }) => resolveWithOrigin(id, entry));
+}
+
+/** The adhkar of a category in the user's order, without the deleted ones. */
+export const getCategoryAdhkarAtom = createAtomFamily((categoryId: CategoryId) => {
+  // A separate atom keeps the identity of each dhikr through a change of order.
+  const defaultOrderAtom = atom((get) => listInDefaultOrder(get, categoryId));
+  return atom((get) => applyOrder(get(defaultOrderAtom), get(orders.getRecordAtom(categoryId))));
+});
+
+/** The atom's value is null for an unknown or deleted `id`. */
+export const getDhikrAtom = createAtomFamily((id: string) =>
+  atom((get): ResolvedDhikr | null => {
+    const entry = get(personalEntries.getRecordAtom(id));
+    if (entry !== undefined) return resolveWithOrigin(id, entry);
+    const original = findDhikr(id);
+    return original && applyOverride(get, original);
+  }),
+);
+
+/** Returns the recited words in standard Unicode. A Quran entry loads its surah. */
+export function getPlainText(dhikr: ResolvedDhikr): string {
+  return dhikr.userText === null ? resolveDhikrText(dhikr.original).plainText : dhikr.userText;
+}

@@ -1,0 +1,96 @@
+import { findDhikr } from '@remembrance/content/adhkar/catalog';
+import { DEFAULT_TASBIH_IDS } from '@remembrance/content/adhkar/entry-ids';
+import { atom } from 'jotai/vanilla';
+import { z } from 'zod';
+
+import {
+  DEFAULT_PHRASE_TARGET,
+  MAX_PHRASE_COUNT,
+  storedPhrasesSchema,
+  type PhraseFields,
+  type StoredPhrase,
+  type TasbihPhrase,
+} from '../../domain/tasbih/phrase';
+import { createAtomFamily } from '../core/atom-family';
+import { servicesAtom } from '../core/services';
+import { createStoredAtom } from '../storage/stored-atoms';
+import { tallies } from './tallies';
+
+const DEFAULT_PHRASES = DEFAULT_TASBIH_IDS.map((id): StoredPhrase => ({
+  id,
+  text: null,
+  target: DEFAULT_PHRASE_TARGET,
+}));
+
+export const storedPhrasesAtom = createStoredAtom({
+  key: 'tasbihPhrases',
+  version: 1,
+  schema: storedPhrasesSchema,
+  defaultValue: DEFAULT_PHRASES,
+  isBackedUp: true,
+});
+
+export const selectedPhraseIdAtom = createStoredAtom({
+  key: 'selectedTasbihPhraseId',
+  version: 1,
+  schema: z.string().nullable(),
+  defaultValue: null,
+  isBackedUp: false,
+});
+
+function findCatalogWording(id: string): Pick<TasbihPhrase, 'text' | 'meaning'> | null {
+  const dhikr = findDhikr(id);
+  return dhikr?.kind === 'hadith' ? { text: dhikr.text, meaning: dhikr.meaning } : null;
+}
+
+export const tasbihPhrasesAtom = atom((get) =>
+  get(storedPhrasesAtom).flatMap(({ id, text, target }): TasbihPhrase[] => {
+    const wording = text === null ? findCatalogWording(id) : { text, meaning: null };
+    return wording === null ? [] : [{ id, target, ...wording }];
+  }),
+);
+
+/** The atom's value is null for an unknown or deleted `id`. */
+export const getTasbihPhraseAtom = createAtomFamily((id: string) =>
+  atom((get) => get(tasbihPhrasesAtom).find((phrase) => phrase.id === id) ?? null),
+);
+
+/** Null only when every phrase is deleted. */
+export const selectedPhraseAtom = atom((get) => {
+  const phrases = get(tasbihPhrasesAtom);
+  return phrases.find(({ id }) => id === get(selectedPhraseIdAtom)) ?? phrases[0] ?? null;
+});
+
+export const canAddPhraseAtom = atom((get) => get(storedPhrasesAtom).length < MAX_PHRASE_COUNT);
+
+/** Ignores an unknown `id`, which a deep link can contain. */
+export const selectPhraseAtom = atom(null, (get, set, id: string) => {
+  if (get(getTasbihPhraseAtom(id)) !== null) set(selectedPhraseIdAtom, id);
+});
+
+export const addPhraseAtom = atom(null, (get, set, fields: PhraseFields) => {
+  const id = get(servicesAtom).idGenerator.createId();
+  set(storedPhrasesAtom, (phrases) => [...phrases, { id, ...fields }]);
+  set(selectedPhraseIdAtom, id);
+});
+
+export const updatePhraseAtom = atom(null, (_get, set, id: string, { text, target }: PhraseFields) => {
+  const updatedPhrase = { id, text: text === findCatalogWording(id)?.text ? null : text, target };
+  set(storedPhrasesAtom, (phrases) => phrases.map((phrase) => (phrase.id === id ? updatedPhrase : phrase)));
+});
+
+export const deletePhraseAtom = atom(null, (_get, set, id: string) => {
+  set(storedPhrasesAtom, (phrases) => phrases.filter((phrase) => phrase.id !== id));
+  set(tallies.getRecordAtom(id), undefined);
+});
+
+/** The deleted built-in phrases that fit within MAX_PHRASE_COUNT. */
+export const restorablePhrasesAtom = atom((get) => {
+  const phrases = get(storedPhrasesAtom);
+  const deletedPhrases = DEFAULT_PHRASES.filter(({ id }) => !phrases.some((phrase) => phrase.id === id));
+  return deletedPhrases.slice(0, MAX_PHRASE_COUNT - phrases.length);
+});
+
+export const restorePhrasesAtom = atom(null, (get, set) =>
+  set(storedPhrasesAtom, [...get(storedPhrasesAtom), ...get(restorablePhrasesAtom)]),
+);

@@ -1,0 +1,34 @@
+import { atom } from 'jotai/vanilla';
+
+import type { TasbihPhrase } from '../../domain/tasbih/phrase';
+import { addToTally, EMPTY_TALLY, tallySchema } from '../../domain/tasbih/tally';
+import { createAtomFamily } from '../core/atom-family';
+import { servicesAtom } from '../core/services';
+import { createStoredCollection } from '../storage/stored-atoms';
+
+/** One record per phrase ID. */
+export const tallies = createStoredCollection({
+  key: 'tasbihTallies',
+  version: 1,
+  schema: tallySchema,
+  isBackedUp: true,
+});
+
+export const getTallyAtom = createAtomFamily((phraseId: string) =>
+  atom((get) => get(tallies.getRecordAtom(phraseId)) ?? EMPTY_TALLY),
+);
+
+export const incrementTallyAtom = atom(null, (get, set, { id, target }: TasbihPhrase) => {
+  const tally = addToTally(get(getTallyAtom(id)), 1);
+  set(tallies.getRecordAtom(id), tally);
+  get(servicesAtom).haptics.playPattern(tally.sessionCount % target === 0 ? 'success' : 'tap');
+});
+
+export const decrementTallyAtom = atom(null, (get, set, phraseId: string) => {
+  const tally = get(getTallyAtom(phraseId));
+  if (tally.sessionCount > 0) set(tallies.getRecordAtom(phraseId), addToTally(tally, -1));
+});
+
+export const resetSessionAtom = atom(null, (get, set, phraseId: string) =>
+  set(tallies.getRecordAtom(phraseId), { ...get(getTallyAtom(phraseId)), sessionCount: 0 }),
+);

@@ -1,0 +1,102 @@
+import { getDhikr, listAdhkar } from '@remembrance/content/adhkar/catalog';
+import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
+
+import { createCounterValue, createDoneValues, createEntryValues } from '../../app/test/adhkar-fixtures';
+import { defineScene } from '../support/define-scene';
+
+const FORGIVENESS_TEXT = resolveDhikrText(getDhikr('praise-astaghfirullah')).text;
+
+const IN_PROGRESS = {
+  storedValues: {
+    ...createDoneValues('morning'),
+    ...createDoneValues('evening', 'evening-no-harm'),
+    ...createCounterValue('evening-no-harm', 2),
+  },
+};
+
+const PERSONAL_ENTRIES = createEntryValues([
+  {
+    text: `${FORGIVENESS_TEXT}\nFor my parents (after Fajr).`,
+    repeatTarget: 10,
+    color: 'purple',
+    note: 'Grandmother taught me this one.',
+    origin: { id: 'praise-astaghfirullah', isEdited: true },
+  },
+  { text: 'Give thanks for three things today', repeatTarget: 3, color: 'green' },
+]);
+
+const TASBIH_SESSION = {
+  storedValues: { 'tasbihTallies/praise-subhanallah': { sessionCount: 87, lifetimeCount: 12_408 } },
+};
+
+defineScene('adhkar-list', ({ openApp }) => openApp('adhkar', IN_PROGRESS));
+defineScene('adhkar-ruqyah', ({ openApp }) => openApp('ruqyah'));
+defineScene('adhkar-search-results', async ({ openApp, page, language }) => {
+  await openApp('adhkar/search');
+  await page.getByRole('searchbox').fill(language === 'ar' ? 'الاستغفار' : 'forgiveness');
+});
+defineScene('adhkar-search-no-result', async ({ openApp, page }) => {
+  await openApp('adhkar/search');
+  await page.getByRole('searchbox').fill('qqqq');
+});
+
+defineScene('adhkar-reader', ({ openApp }) => openApp('adhkar/evening', IN_PROGRESS));
+defineScene('adhkar-reader-quran', ({ openApp }) => openApp('adhkar/morning?dhikrId=morning-al-ikhlas'));
+defineScene('adhkar-reader-disputed', ({ openApp }) => openApp('adhkar/morning?dhikrId=morning-hasbiyallah'));
+defineScene('adhkar-reader-complete', ({ openApp }) => openApp('adhkar/morning', IN_PROGRESS));
+defineScene('adhkar-reader-options', async ({ openApp, pressControl, t }) => {
+  await openApp('adhkar/morning?dhikrId=deleted');
+  await pressControl(t('adhkar.options.title'));
+});
+defineScene('adhkar-card-menu', async ({ openApp, pressControl, t }) => {
+  await openApp('adhkar/praise');
+  await pressControl(t('adhkar.reader.cardMenu', { name: '' }));
+});
+defineScene('adhkar-restore', async ({ openApp, pressControl, t }) => {
+  const overrides = listAdhkar('adhan').map(({ id }) => [`adhkarOverrides/${id}`, { isDeleted: true }]);
+  await openApp('adhkar/adhan', { storedValues: Object.fromEntries(overrides) });
+  await pressControl(t('adhkar.menu.restoreDefaults'));
+});
+defineScene('adhkar-order', async ({ openApp, page, pressControl, t }) => {
+  await openApp('adhkar/morning');
+  await pressControl(t('adhkar.reader.categoryMenu'));
+  await pressControl(t('adhkar.menu.reorder'));
+  await page.getByText(t('adhkar.order.hint')).waitFor();
+});
+defineScene('adhkar-unknown-link', ({ openApp }) => openApp('adhkar/unknown'));
+
+defineScene('adhkar-mine', ({ openApp }) =>
+  openApp('adhkar/mine', { storedValues: { ...PERSONAL_ENTRIES, ...createCounterValue('entry-0', 4) } }),
+);
+defineScene('adhkar-mine-empty-undo', async ({ openApp, page, pressControl, t }) => {
+  await openApp('adhkar/mine', { storedValues: createEntryValues([{}]) });
+  await pressControl(t('adhkar.reader.cardMenu', { name: '' }));
+  await pressControl(t('common.delete'));
+  await page.getByText(t('adhkar.mine.emptyTitle')).waitFor();
+});
+defineScene('adhkar-form-invalid', async ({ openApp, page, pressControl, t }) => {
+  await openApp('adhkar/mine');
+  await pressControl(t('adhkar.mine.add'));
+  await page.getByLabel(t('adhkar.form.target')).fill('0');
+  await pressControl(t('common.save'));
+});
+defineScene('adhkar-form-edit', async ({ openApp, page, pressControl, t }) => {
+  await openApp('adhkar/praise');
+  await pressControl(t('adhkar.reader.cardMenu', { name: '' }));
+  await pressControl(t('common.edit'));
+  await page.getByRole('radio', { name: t('adhkar.colors.blue') }).click();
+});
+
+defineScene('tasbih', ({ openApp }) => openApp('tasbih', TASBIH_SESSION));
+defineScene('tasbih-long-phrase', ({ openApp }) => openApp('tasbih?phraseId=praise-salawat'));
+defineScene('tasbih-phrases', async ({ openApp, page, pressControl, t }) => {
+  await openApp('tasbih', TASBIH_SESSION);
+  await pressControl(t('tasbih.menu'));
+  await pressControl(t('tasbih.allPhrases'));
+  await page.getByRole('heading', { name: t('tasbih.allPhrases') }).waitFor();
+});
+defineScene('tasbih-form', async ({ openApp, pressControl, t }) => {
+  await openApp('tasbih');
+  await pressControl(t('tasbih.editPhrase'));
+});
+defineScene('tasbih-empty', ({ openApp }) => openApp('tasbih', { storedValues: { tasbihPhrases: [] } }));
