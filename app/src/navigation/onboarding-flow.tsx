@@ -1,6 +1,7 @@
 import { useSetAtom } from 'jotai/react';
 import type { ReactNode } from 'react';
 
+import { NotificationsStep } from '../features/alerts/notifications-step';
 import { LocationStep } from '../features/location/location-step';
 import { LanguageStep } from '../features/onboarding/language-step';
 import { StepScreen } from '../features/onboarding/step-screen';
@@ -11,7 +12,11 @@ export function OnboardingFlow({ step }: { step: OnboardingStep }): ReactNode {
   if (step === 'language') return <LanguageStep onComplete={() => setStep('location')} />;
   return (
     <StepScreen step={step}>
-      <LocationStep onComplete={() => setStep('complete')} />
+      {step === 'location' ? (
+        <LocationStep onComplete={() => setStep('notifications')} />
+      ) : (
+        <NotificationsStep onComplete={() => setStep('complete')} />
+      )}
     </StepScreen>
   );
 }

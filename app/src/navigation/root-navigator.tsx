@@ -1,15 +1,22 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAtomValue } from 'jotai/react';
-import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
 
 import type { RootRoutes, StackRoutes } from '../routes/root-routes';
 import { onboardingStepAtom } from '../state/settings/settings';
 import { useTheme } from '../ui/theme';
 import { LINKING } from './linking';
 import { OnboardingFlow } from './onboarding-flow';
+import { PickerProvider } from './picker-provider';
 import { STACK_SCREENS } from './stack-screens';
 import { TabNavigator } from './tab-navigator';
+import { useNotificationLinks } from './use-notification-links';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
@@ -33,24 +40,31 @@ function useNavigationTheme(): Theme {
 /** With `startsAtHome`, ignores the deep link that launched the app. */
 export function RootNavigator({ startsAtHome }: { startsAtHome: boolean }): ReactNode {
   const { isRightToLeft } = useTheme();
+  const navigationRef = useNavigationContainerRef<RootRoutes>();
+  const [isReady, setIsReady] = useState(false);
+  useNotificationLinks(navigationRef, isReady);
   return (
     <NavigationContainer
+      ref={navigationRef}
+      onReady={() => setIsReady(true)}
       linking={LINKING}
       initialState={startsAtHome ? { routes: [{ name: 'Tabs' }] } : undefined}
       theme={useNavigationTheme()}
       direction={isRightToLeft ? 'rtl' : 'ltr'}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={TabsRoute} />
-        {Object.entries(STACK_SCREENS).map(([name, { component, options }]) => (
-          <Stack.Screen
-            key={name}
-            name={name as keyof StackRoutes}
-            component={component as ComponentType}
-            options={options}
-          />
-        ))}
-      </Stack.Navigator>
+      <PickerProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={TabsRoute} />
+          {Object.entries(STACK_SCREENS).map(([name, { component, options }]) => (
+            <Stack.Screen
+              key={name}
+              name={name as keyof StackRoutes}
+              component={component as ComponentType}
+              options={options}
+            />
+          ))}
+        </Stack.Navigator>
+      </PickerProvider>
     </NavigationContainer>
   );
 }

@@ -1,4 +1,47 @@
+import type { ReactNode } from 'react';
+
+import { parseAdhanLink } from '../../domain/adhan/adhan-link';
+import { AdhanScreen } from '../../features/alerts/adhan-screen';
+import { AdhanSettingsScreen } from '../../features/alerts/adhan-settings-screen';
+import { AlertStatusScreen } from '../../features/alerts/alert-status-screen';
+import { ReminderFormScreen } from '../../features/alerts/reminder-form-screen';
+import { ReminderTargetScreen } from '../../features/alerts/reminder-target-screen';
+import { RemindersScreen } from '../../features/alerts/reminders-screen';
+import { LocationGate } from '../../features/location/location-gate';
+import { OffsetEditor } from '../../features/prayer/offset-editor';
 import type { AlertRoutes } from '../../routes/alert-routes';
+import type { RouteProps } from '../../routes/root-routes';
+import { useLocale } from '../../state/settings/locale';
+import { ScreenHeader } from '../../ui/screen/screen-header';
 import type { ScreenDefinitions } from '../screen-definitions';
 
-export const ALERT_SCREENS: ScreenDefinitions<AlertRoutes> = {};
+function AdhanSettingsRoute(): ReactNode {
+  const { t } = useLocale();
+  return (
+    <LocationGate header={<ScreenHeader title={t('adhan.title')} />}>
+      {(schedule) => (
+        <AdhanSettingsScreen
+          schedule={schedule}
+          renderOffsetEditor={(prayer) => (
+            <OffsetEditor name={prayer} times={schedule.todayTimes} timeZone={schedule.location.timeZone} />
+          )}
+        />
+      )}
+    </LocationGate>
+  );
+}
+
+function AdhanRoute({ route }: RouteProps<'Adhan'>): ReactNode {
+  const adhanCall = parseAdhanLink(route.params);
+  // The key restarts the screen when the next prayer's notification opens over it.
+  return adhanCall ? <AdhanScreen key={route.params.timestamp} {...adhanCall} /> : <AdhanSettingsRoute />;
+}
+
+export const ALERT_SCREENS: ScreenDefinitions<AlertRoutes> = {
+  Reminders: { component: RemindersScreen, link: 'reminders' },
+  ReminderForm: { component: ReminderFormScreen },
+  ReminderTarget: { component: ReminderTargetScreen },
+  AdhanSettings: { component: AdhanSettingsRoute, link: 'settings/adhan' },
+  Adhan: { component: AdhanRoute, link: 'adhan/:prayer/:timestamp' },
+  AlertStatus: { component: AlertStatusScreen, link: 'alert-status' },
+};

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { DEFAULT_TONE_ID, TONE_IDS } from '../alerts/tones';
+import { PRAYER_NAMES, type PrayerName } from '../prayer/prayer-times';
+
+export const ADHAN_MODES = ['adhan', 'tone', 'silent', 'off'] as const;
+export const ADVANCE_REMINDER_RANGE = { min: 0, max: 60, step: 5 };
+
+export type AdhanMode = (typeof ADHAN_MODES)[number];
+
+const adhanSettingSchema = z.object({
+  mode: z.enum(ADHAN_MODES),
+  /** Null, or a voice that this build lacks, selects the prayer's first voice. */
+  voiceId: z.string().max(100).nullable(),
+  toneId: z.enum(TONE_IDS),
+  /** On Android, the notification plays the whole recording instead of its clip. */
+  fullLength: z.boolean(),
+  /** The minutes between the advance reminder and the prayer, or 0 for no reminder. */
+  advanceMinutes: z.int().min(ADVANCE_REMINDER_RANGE.min).max(ADVANCE_REMINDER_RANGE.max),
+});
+
+export const adhanSettingsSchema = z.record(z.enum(PRAYER_NAMES), adhanSettingSchema);
+
+export type AdhanSetting = z.infer<typeof adhanSettingSchema>;
+export type AdhanSettings = Record<PrayerName, AdhanSetting>;
+
+const DEFAULT_SETTING: AdhanSetting = {
+  mode: 'adhan',
+  voiceId: null,
+  toneId: DEFAULT_TONE_ID,
+  fullLength: true,
+  advanceMinutes: 0,
+};
+
+export const DEFAULT_ADHAN_SETTINGS: AdhanSettings = {
+  fajr: DEFAULT_SETTING,
+  dhuhr: DEFAULT_SETTING,
+  asr: DEFAULT_SETTING,
+  maghrib: DEFAULT_SETTING,
+  isha: DEFAULT_SETTING,
+};

@@ -1,0 +1,38 @@
+import type { NotificationRequest } from './notification-request';
+
+export const TEST_NOTIFICATION_ID = 'test';
+
+/** The state of the device that Android reads when it sets an alarm, and never reads again. */
+export interface SchedulingEnvironment {
+  deviceTimeZone: string;
+  allowsExactAlarms: boolean;
+}
+
+/** 32-bit FNV-1a. */
+function hashText(text: string): string {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index++)
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  return (hash >>> 0).toString(36);
+}
+
+/**
+ * Returns "<timestamp>_<seriesKey>_<hash>", with "repeating" as the timestamp of a repeating trigger. Any change
+ * that needs a new request changes the ID, so the pending IDs alone show what is out of date.
+ */
+export function createNotificationId(
+  seriesKey: string,
+  { title, body, link, channel, isUrgent, trigger }: Omit<NotificationRequest, 'id'>,
+  { deviceTimeZone, allowsExactAlarms }: SchedulingEnvironment,
+): string {
+  const fields = [title, body, link, channel.id, isUrgent, allowsExactAlarms].join('\n');
+  return trigger.type === 'date'
+    ? `${trigger.time.getTime()}_${seriesKey}_${hashText(fields)}`
+    : `repeating_${seriesKey}_${hashText(fields + JSON.stringify(trigger) + deviceTimeZone)}`;
+}
+
+/** Returns the timestamp in the ID of a date trigger, or null for any other `id`. */
+export function parseNotificationTimestamp(id: string): number | null {
+  const timestamp = Number.parseInt(id, 10);
+  return Number.isNaN(timestamp) ? null : timestamp;
+}

@@ -1,0 +1,118 @@
+import { getDhikr } from '@remembrance/content/adhkar/catalog';
+import { AFTER_ADHAN_ID } from '@remembrance/content/adhkar/entry-ids';
+import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
+import { getAdhanFileNames } from '@remembrance/content/media/adhan-file-names';
+import { useAtomValue } from 'jotai/react';
+import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
+import { StopIcon } from 'phosphor-react-native/src/icons/Stop';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { shouldAutoplayAdhan, type AdhanCall } from '../../domain/adhan/adhan-link';
+import { getToneFileName } from '../../domain/alerts/tones';
+import { adhanMuteEndAtom, isMutedAt } from '../../state/adhan/adhan-mute';
+import { adhanSettingsAtom, getPrayerVoiceAtom } from '../../state/adhan/adhan-settings';
+import { formatCitation } from '../../state/adhkar/format-citation';
+import { useBundledSound } from '../../state/alerts/use-bundled-sound';
+import { useServices } from '../../state/core/services';
+import { useLocale } from '../../state/settings/locale';
+import { Button } from '../../ui/controls/button';
+import { Banner } from '../../ui/feedback/banner';
+import { Skyline } from '../../ui/ornaments/skyline';
+import { StarDivider } from '../../ui/ornaments/star-divider';
+import { ScreenHeader } from '../../ui/screen/screen-header';
+import { SkyScreen } from '../../ui/screen/sky-screen';
+import { Card } from '../../ui/surfaces/card';
+import { ArabicText } from '../../ui/text/arabic-text';
+import { Text } from '../../ui/text/text';
+import { useTheme } from '../../ui/theme';
+import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { useFormatOccurrence } from './use-format-occurrence';
+
+function AdhanPlayButton({ prayer, time }: AdhanCall): ReactNode {
+  const { t } = useLocale();
+  const { clock } = useServices();
+  const { mode, toneId } = useAtomValue(adhanSettingsAtom)[prayer];
+  const voice = useAtomValue(getPrayerVoiceAtom(prayer));
+  const muteEnd = useAtomValue(adhanMuteEndAtom);
+  const { isPlaying, playSound, stopSound } = useBundledSound(
+    voice ? getAdhanFileNames(voice.id).full : getToneFileName(toneId),
+    t('adhan.label', { prayer: t(`prayer.names.${prayer}`) }),
+  );
+
+  const autoplayAdhan = useEffectEvent(() => {
+    if (mode === 'adhan' && !isMutedAt(time, muteEnd) && shouldAutoplayAdhan(time, clock.getNow()))
+      playSound();
+  });
+  useEffect(() => autoplayAdhan(), []);
+
+  return (
+    <>
+      {isPlaying ? (
+        <Button icon={StopIcon} label={t('adhan.stop')} onPress={stopSound} />
+      ) : (
+        <Button variant="secondary" icon={PlayIcon} label={t('adhan.play')} onPress={playSound} />
+      )}
+      {voice === null && <Banner message={t('adhan.noVoices')} />}
+    </>
+  );
+}
+
+function SupplicationCard(): ReactNode {
+  const locale = useLocale();
+  const { t, language } = locale;
+  const dhikr = getDhikr(AFTER_ADHAN_ID);
+  const { text, meaning } = resolveDhikrText(dhikr);
+  return (
+    <Card style={styles.supplication}>
+      <Text role="heading" variant="caption" weight="medium" color="accentText" align="center">
+        {t('adhan.supplication')}
+      </Text>
+      <ArabicText align="center">{text}</ArabicText>
+      <StarDivider />
+      {language === 'en' && (
+        <Text color="textSecondary" align="center">
+          {meaning}
+        </Text>
+      )}
+      <Text variant="caption" color="textSecondary" align="center">
+        {formatCitation(dhikr, locale)}
+      </Text>
+    </Card>
+  );
+}
+
+/** The destination of an adhan notification. */
+export function AdhanScreen({ prayer, time }: AdhanCall): ReactNode {
+  const { t } = useLocale();
+  const { hasLargeText } = useTheme();
+  const formatOccurrence = useFormatOccurrence();
+  const header = (
+    <>
+      <ScreenHeader title={t('adhan.title')} isOnArtwork />
+      <View style={[styles.titles, !hasLargeText && styles.tallTitles]}>
+        <Text role="heading" variant="title" scale={1.35} maxScale={1} color="onArtwork">
+          {t(`prayer.names.${prayer}`)}
+        </Text>
+        <Text color="onArtwork" maxScale={1.3}>
+          {formatOccurrence(time)}
+        </Text>
+      </View>
+    </>
+  );
+  return (
+    <SkyScreen skyName={prayer} artwork={<Skyline name={prayer} />} header={header}>
+      <View style={styles.controls}>
+        <AdhanPlayButton prayer={prayer} time={time} />
+      </View>
+      <SupplicationCard />
+    </SkyScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { paddingHorizontal: SCREEN_MARGIN + 4, paddingTop: 8, paddingBottom: 64 },
+  tallTitles: { paddingBottom: 112 },
+  controls: { gap: GAP, paddingTop: 8 },
+  supplication: { gap: 10 },
+});

@@ -1,0 +1,106 @@
+import { useAtomValue, useSetAtom } from 'jotai/react';
+import { BellRingingIcon } from 'phosphor-react-native/src/icons/BellRinging';
+import { BellSlashIcon } from 'phosphor-react-native/src/icons/BellSlash';
+import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getCivilDate } from '../../domain/calendar/local-time';
+import type { NotificationPlan } from '../../domain/notifications/plan-notifications';
+import { activeMuteEndAtom } from '../../state/adhan/adhan-mute';
+import { alertPermissionsAtom } from '../../state/alerts/alert-permissions';
+import { alertProblemAtom, nextAlertAtom } from '../../state/alerts/alert-status';
+import { sendTestAlertAtom } from '../../state/alerts/test-alert';
+import { appliedPlanAtom } from '../../state/notifications/notification-plan';
+import { timeZoneAtom } from '../../state/prayer/today';
+import { useLocale } from '../../state/settings/locale';
+import { Button } from '../../ui/controls/button';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { Icon } from '../../ui/icons/icon';
+import { ListRow } from '../../ui/lists/list-row';
+import { ListSection } from '../../ui/lists/list-section';
+import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
+import { ScreenHeader } from '../../ui/screen/screen-header';
+import { HighlightCard } from '../../ui/surfaces/highlight-card';
+import { Text } from '../../ui/text/text';
+import { MuteBanner } from './mute-banner';
+import { PermissionBanner } from './permission-banner';
+import { PhoneChecks } from './phone-checks';
+import { useFormatOccurrence } from './use-format-occurrence';
+
+function StatusSummary(): ReactNode {
+  const { t } = useLocale();
+  const formatOccurrence = useFormatOccurrence();
+  const problem = useAtomValue(alertProblemAtom);
+  const nextAlert = useAtomValue(nextAlertAtom);
+
+  if (problem === 'schedulingFailed') return <PermissionBanner />;
+  if (problem === 'denied' || problem === 'requestable') {
+    return <EmptyState isCompact icon={BellSlashIcon} title={t(`alerts.problems.${problem}.title`)} />;
+  }
+  if (nextAlert === null)
+    return (
+      <EmptyState
+        isCompact
+        icon={BellSlashIcon}
+        title={t('alerts.noneTitle')}
+        message={t('alerts.noneMessage')}
+      />
+    );
+  return (
+    <HighlightCard accessible style={styles.summary}>
+      <Icon icon={BellRingingIcon} size={32} weight="duotone" color="onArtworkAccent" />
+      <Text variant="caption" color="onArtworkAccent" align="center">
+        {t('alerts.status.nextAlert')}
+      </Text>
+      <Text variant="heading" color="onArtwork" align="center">
+        {nextAlert.series.label}
+      </Text>
+      <Text color="onArtworkSecondary" align="center" maxScale={1.5}>
+        {formatOccurrence(nextAlert.time, nextAlert.series.recurrence.type)}
+      </Text>
+    </HighlightCard>
+  );
+}
+
+function ScheduleEnd({ plan }: { plan: NotificationPlan }): ReactNode {
+  const { t, formatWeekdayAndDate } = useLocale();
+  const timeZone = useAtomValue(timeZoneAtom);
+  const endTime = plan.lastAdhanTime ?? plan.lastAlertTime;
+  return (
+    <ListSection footer={endTime ? t('alerts.status.scheduleHint') : undefined}>
+      <ListRow
+        icon={CalendarCheckIcon}
+        title={t('alerts.status.scheduledUntil')}
+        subtitle={endTime ? formatWeekdayAndDate(getCivilDate(endTime, timeZone)) : t('alerts.status.noEnd')}
+      />
+    </ListSection>
+  );
+}
+
+export function AlertStatusScreen(): ReactNode {
+  const { t } = useLocale();
+  const permissions = useAtomValue(alertPermissionsAtom);
+  const plan = useAtomValue(appliedPlanAtom);
+  const hasNextAlert = useAtomValue(nextAlertAtom) !== null;
+  const muteEnd = useAtomValue(activeMuteEndAtom);
+  const sendTestAlert = useSetAtom(sendTestAlertAtom);
+  return (
+    <Screen>
+      <ScreenHeader title={t('alerts.status.title')} />
+      <ScreenScrollView>
+        <StatusSummary />
+        {muteEnd && <MuteBanner muteEnd={muteEnd} />}
+        {permissions && <PhoneChecks permissions={permissions} />}
+        {plan && hasNextAlert && <ScheduleEnd plan={plan} />}
+      </ScreenScrollView>
+      {permissions?.notifications === 'granted' && (
+        <ScreenFooter>
+          <Button label={t('alerts.test.send')} onPress={() => void sendTestAlert()} />
+        </ScreenFooter>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { alignItems: 'center', gap: 2, paddingVertical: 22 } });

@@ -1,0 +1,53 @@
+import { daysInWeek } from 'date-fns/constants';
+
+import type { Reminder, ReminderSchedule } from '../../domain/reminders/reminder';
+import type { Locale } from '../../i18n/locale';
+
+function formatWeekdays(weekdays: number[], { t, formatWeekday }: Locale): string {
+  if (weekdays.length === daysInWeek) return t('reminders.schedule.everyDay');
+  const isSingleDay = weekdays.length === 1;
+  const names = weekdays
+    .map((weekday) => formatWeekday(weekday, isSingleDay ? 'long' : 'short'))
+    .join(t('reminders.schedule.weekdaySeparator'));
+  return isSingleDay ? t('reminders.schedule.everyWeekday', { weekday: names }) : names;
+}
+
+function listTimingDetails(
+  schedule: Exclude<ReminderSchedule, { type: 'time' }>,
+  { t, formatMinuteOfDay, formatSpokenDuration }: Locale,
+): string[] {
+  if (schedule.type === 'interval') {
+    const { intervalMinutes, startMinute, endMinute } = schedule;
+    return [
+      intervalMinutes === 60
+        ? t('reminders.schedule.hourly')
+        : t('reminders.schedule.interval', { duration: formatSpokenDuration(intervalMinutes) }),
+      t('reminders.schedule.window', {
+        start: formatMinuteOfDay(startMinute),
+        end: formatMinuteOfDay(endMinute),
+      }),
+    ];
+  }
+  if (schedule.type === 'night') {
+    return schedule.leadMinutes === 0
+      ? []
+      : [t('reminders.schedule.early', { duration: formatSpokenDuration(schedule.leadMinutes) })];
+  }
+  const duration = formatSpokenDuration(Math.abs(schedule.offsetMinutes));
+  const isBefore = schedule.offsetMinutes < 0;
+  return [
+    t(isBefore ? 'reminders.schedule.before' : 'reminders.schedule.after', {
+      duration,
+      prayer: t(`prayer.names.${schedule.prayer}`),
+    }),
+  ];
+}
+
+/** Writes "Every Friday at 10:00 AM" or "20 minutes after Fajr". Empty for a nightly alarm without an offset. */
+export function formatSchedule({ schedule, weekdays }: Reminder, locale: Locale): string {
+  const days = formatWeekdays(weekdays, locale);
+  if (schedule.type === 'time')
+    return locale.t('alerts.dayAtTime', { day: days, time: locale.formatMinuteOfDay(schedule.minuteOfDay) });
+  const details = listTimingDetails(schedule, locale);
+  return locale.formatDetails(weekdays.length === daysInWeek ? details : [...details, days]);
+}

@@ -1,0 +1,78 @@
+import { useAtomValue, useSetAtom } from 'jotai/react';
+import { AlarmIcon } from 'phosphor-react-native/src/icons/Alarm';
+import { BellRingingIcon } from 'phosphor-react-native/src/icons/BellRinging';
+import { useState, type ReactNode } from 'react';
+
+import { adhanSettingsAtom, setAllAdhanModesAtom } from '../../state/adhan/adhan-settings';
+import {
+  requestExactAlarmsAtom,
+  requestNotificationPermissionAtom,
+} from '../../state/alerts/alert-permissions';
+import { alertProblemAtom } from '../../state/alerts/alert-status';
+import { useLocale } from '../../state/settings/locale';
+import { Button } from '../../ui/controls/button';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
+import { Text } from '../../ui/text/text';
+import { AdhanModePicker } from './adhan-mode-picker';
+
+function ExactAlarmsRequest({ onComplete }: { onComplete: () => void }): ReactNode {
+  const { t } = useLocale();
+  const requestExactAlarms = useSetAtom(requestExactAlarmsAtom);
+  return (
+    <>
+      <ScreenScrollView>
+        <EmptyState
+          icon={AlarmIcon}
+          title={t('alerts.onboarding.exactTitle')}
+          message={t('alerts.onboarding.exactMessage')}
+        />
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button
+          label={t('alerts.onboarding.allowExactAlarms')}
+          onPress={() => void requestExactAlarms().finally(onComplete)}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
+
+/** The notifications step of the first launch. On Android it continues with the exact-alarm permission. */
+export function NotificationsStep({ onComplete }: { onComplete: () => void }): ReactNode {
+  const { t } = useLocale();
+  const isRequestable = useAtomValue(alertProblemAtom) === 'requestable';
+  const { mode } = useAtomValue(adhanSettingsAtom).fajr;
+  const setAllModes = useSetAtom(setAllAdhanModesAtom);
+  const requestPermission = useSetAtom(requestNotificationPermissionAtom);
+  const [needsExactAlarms, setNeedsExactAlarms] = useState(false);
+
+  const confirmStep = async (): Promise<void> => {
+    const { notifications, allowsExactAlarms } = await requestPermission();
+    if (notifications === 'granted' && !allowsExactAlarms) setNeedsExactAlarms(true);
+    else onComplete();
+  };
+
+  if (needsExactAlarms) return <ExactAlarmsRequest onComplete={onComplete} />;
+  return (
+    <>
+      <ScreenScrollView>
+        <EmptyState
+          icon={BellRingingIcon}
+          title={t('alerts.onboarding.title')}
+          message={t('alerts.onboarding.message')}
+        />
+        <AdhanModePicker label={t('alerts.onboarding.mode')} value={mode} onChange={setAllModes} />
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('alerts.onboarding.hint')}
+        </Text>
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button
+          label={t(isRequestable ? 'alerts.onboarding.allowNotifications' : 'common.continue')}
+          onPress={() => void confirmStep()}
+        />
+      </ScreenFooter>
+    </>
+  );
+}

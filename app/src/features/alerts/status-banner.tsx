@@ -1,0 +1,38 @@
+import { useAtomValue, useSetAtom } from 'jotai/react';
+import type { ReactNode } from 'react';
+
+import { activeMuteEndAtom } from '../../state/adhan/adhan-mute';
+import { alertProblemAtom, nextAlertAtom } from '../../state/alerts/alert-status';
+import { sendTestAlertAtom } from '../../state/alerts/test-alert';
+import { deviceTimeZoneAtom } from '../../state/core/device';
+import { timeZoneAtom } from '../../state/prayer/today';
+import { useLocale } from '../../state/settings/locale';
+import { Banner } from '../../ui/feedback/banner';
+import { MuteBanner } from './mute-banner';
+import { PermissionBanner } from './permission-banner';
+
+/** Shows a problem or a mute if there is one, otherwise the next alert. */
+export function StatusBanner(): ReactNode {
+  const { t, formatTime, formatDetails } = useLocale();
+  const problem = useAtomValue(alertProblemAtom);
+  const muteEnd = useAtomValue(activeMuteEndAtom);
+  const nextAlert = useAtomValue(nextAlertAtom);
+  const timeZone = useAtomValue(
+    nextAlert?.series.recurrence.type === 'clock' ? deviceTimeZoneAtom : timeZoneAtom,
+  );
+  const sendTestAlert = useSetAtom(sendTestAlertAtom);
+
+  if (problem !== null) return <PermissionBanner />;
+  if (muteEnd !== null) return <MuteBanner muteEnd={muteEnd} />;
+  if (nextAlert === null) return <Banner title={t('alerts.noneTitle')} message={t('alerts.noneMessage')} />;
+  return (
+    <Banner
+      tone="success"
+      title={t('alerts.ready')}
+      message={t('alerts.next', {
+        details: formatDetails([nextAlert.series.label, formatTime(nextAlert.time, timeZone)]),
+      })}
+      action={{ label: t('alerts.test.action'), onPress: () => void sendTestAlert() }}
+    />
+  );
+}

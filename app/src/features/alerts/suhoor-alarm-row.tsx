@@ -1,0 +1,65 @@
+import { useAtomValue, useSetAtom } from 'jotai/react';
+import { AlarmIcon } from 'phosphor-react-native/src/icons/Alarm';
+import { useState, type ReactNode } from 'react';
+
+import { SUHOOR_LEAD_RANGE } from '../../domain/alerts/suhoor-alarm';
+import { REMINDER_SOUND_IDS } from '../../domain/alerts/tones';
+import { suhoorAlarmAtom, updateSuhoorAlarmAtom } from '../../state/alerts/suhoor-alarm';
+import { useLocale } from '../../state/settings/locale';
+import { Switch } from '../../ui/controls/switch';
+import { ListRow } from '../../ui/lists/list-row';
+import { ListSection } from '../../ui/lists/list-section';
+import { StepperRow } from '../../ui/lists/stepper-row';
+import { SwitchRow } from '../../ui/lists/switch-row';
+import { Sheet } from '../../ui/sheets/sheet';
+import { ToneRow } from './sound-row';
+
+export function SuhoorSoundRow(): ReactNode {
+  const { t } = useLocale();
+  const alarm = useAtomValue(suhoorAlarmAtom);
+  const updateAlarm = useSetAtom(updateSuhoorAlarmAtom);
+  return (
+    <ToneRow
+      title={t('alerts.sound')}
+      soundIds={REMINDER_SOUND_IDS}
+      value={alarm.soundId}
+      onChange={(soundId) => updateAlarm({ soundId })}
+    />
+  );
+}
+
+export function SuhoorAlarmRow(): ReactNode {
+  const { t, formatSpokenDuration } = useLocale();
+  const alarm = useAtomValue(suhoorAlarmAtom);
+  const updateAlarm = useSetAtom(updateSuhoorAlarmAtom);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const title = t('alerts.suhoor.title');
+  const switchProps = {
+    value: alarm.isEnabled,
+    onChange: (isEnabled: boolean): void => updateAlarm({ isEnabled }),
+  };
+  return (
+    <>
+      <ListRow
+        icon={AlarmIcon}
+        title={title}
+        subtitle={t('alerts.suhoor.schedule', { duration: formatSpokenDuration(alarm.leadMinutes) })}
+        onPress={() => setIsSheetVisible(true)}
+        trailing={<Switch label={title} {...switchProps} />}
+      />
+      <Sheet isVisible={isSheetVisible} title={title} onClose={() => setIsSheetVisible(false)}>
+        <ListSection footer={t('alerts.suhoor.hint')}>
+          <SwitchRow title={t('reminders.form.enabled')} {...switchProps} />
+          <StepperRow
+            {...SUHOOR_LEAD_RANGE}
+            title={t('alerts.suhoor.lead')}
+            value={alarm.leadMinutes}
+            valueText={t('calendar.minutesShort', { minutes: alarm.leadMinutes })}
+            onChange={(leadMinutes) => updateAlarm({ leadMinutes })}
+          />
+          <SuhoorSoundRow />
+        </ListSection>
+      </Sheet>
+    </>
+  );
+}

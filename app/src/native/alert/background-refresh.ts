@@ -1,0 +1,19 @@
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+
+const TASK_NAME = 'refresh-app-state';
+const MINIMUM_INTERVAL_MINUTES = 6 * 60;
+
+/** Call while the entry module loads: the system starts the task without mounting a component. */
+export function registerBackgroundRefresh(refreshState: () => Promise<void>): Promise<void> {
+  defineTask(TASK_NAME, async () => {
+    try {
+      await refreshState();
+      return BackgroundTaskResult.Success;
+    } catch (error) {
+      console.error(`Background task "${TASK_NAME}" failed`, error);
+      return BackgroundTaskResult.Failed;
+    }
+  });
+  return registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES });
+}

@@ -1,0 +1,39 @@
+import { addHours } from 'date-fns/addHours';
+import { atom } from 'jotai/vanilla';
+import { z } from 'zod';
+
+import type { CivilDate } from '../../domain/calendar/civil-date';
+import { toInstant } from '../../domain/calendar/local-time';
+import { nowAtom } from '../core/device';
+import { timeZoneAtom } from '../prayer/today';
+import { createStoredAtom } from '../storage/stored-atoms';
+
+/** An ISO instant. Prayer alerts before it are scheduled without sound, so the mute ends with the app closed. */
+export const adhanMuteEndAtom = createStoredAtom({
+  key: 'adhanMuteEnd',
+  version: 1,
+  schema: z.iso.datetime().nullable(),
+  defaultValue: null,
+  isBackedUp: false,
+});
+
+export function isMutedAt(time: Date, muteEnd: string | null): boolean {
+  return muteEnd !== null && time < new Date(muteEnd);
+}
+
+/** The end of the mute while it lasts, otherwise null. */
+export const activeMuteEndAtom = atom((get) => {
+  const muteEnd = get(adhanMuteEndAtom);
+  return muteEnd !== null && isMutedAt(get(nowAtom), muteEnd) ? new Date(muteEnd) : null;
+});
+
+export const muteForHourAtom = atom(null, (get, set) =>
+  set(adhanMuteEndAtom, addHours(get(nowAtom), 1).toISOString()),
+);
+
+/** Mutes until the start of `date`, so the Fajr adhan of `date` sounds. */
+export const muteUntilDateAtom = atom(null, (get, set, date: CivilDate) =>
+  set(adhanMuteEndAtom, toInstant(date, 0, get(timeZoneAtom)).toISOString()),
+);
+
+export const unmuteAdhanAtom = atom(null, (_get, set) => set(adhanMuteEndAtom, null));

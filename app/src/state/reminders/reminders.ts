@@ -1,0 +1,36 @@
+import { atom } from 'jotai/vanilla';
+
+import { BUILT_IN_REMINDERS, isBuiltInReminder } from '../../domain/reminders/default-reminders';
+import { MAX_USER_REMINDER_COUNT, reminderSchema, type Reminder } from '../../domain/reminders/reminder';
+import { requestNotificationPermissionAtom } from '../alerts/alert-permissions';
+import { createStoredCollection } from '../storage/stored-atoms';
+
+export const reminderCollection = createStoredCollection({
+  key: 'reminders',
+  version: 1,
+  schema: reminderSchema,
+  isBackedUp: true,
+});
+
+export const builtInRemindersAtom = atom((get) =>
+  BUILT_IN_REMINDERS.map((reminder) => get(reminderCollection.getRecordAtom(reminder.id)) ?? reminder),
+);
+
+export const userRemindersAtom = atom((get) =>
+  get(reminderCollection.recordsAtom)
+    .filter(({ id }) => !isBuiltInReminder(id))
+    .sort((first, second) => first.createdAt - second.createdAt),
+);
+
+export const remindersAtom = atom((get) => [...get(builtInRemindersAtom), ...get(userRemindersAtom)]);
+
+export const canAddReminderAtom = atom((get) => get(userRemindersAtom).length < MAX_USER_REMINDER_COUNT);
+
+export const saveReminderAtom = atom(null, (_get, set, reminder: Reminder) => {
+  set(reminderCollection.getRecordAtom(reminder.id), { ...reminder, name: reminder.name.trim() });
+  if (reminder.isEnabled) void set(requestNotificationPermissionAtom);
+});
+
+export const deleteReminderAtom = atom(null, (_get, set, id: string) =>
+  set(reminderCollection.getRecordAtom(id), undefined),
+);

@@ -1,0 +1,67 @@
+import { createContext, use, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Touchable } from '../controls/touchable';
+import { Text } from '../text/text';
+import { createStylesHook } from '../theme';
+import { ROW_STYLE, RowContent, type RowContentProps } from './row-content';
+
+export interface PickerRequest {
+  mode: 'date' | 'time';
+  label: string;
+  /** Its UTC fields are the displayed date and time. */
+  value: Date;
+  minimumValue?: Date;
+  onChange: (value: Date) => void;
+  onClose: () => void;
+}
+
+/** Provides the function that renders the platform's picker. */
+export const PickerRendererContext = createContext<(request: PickerRequest) => ReactNode>(() => null);
+
+interface DateTimeRowProps extends RowContentProps, Omit<PickerRequest, 'label' | 'onClose'> {
+  valueText: string;
+}
+
+/** A row that opens the platform's picker: below the row on iOS, in a dialog on Android. */
+export function DateTimeRow({
+  mode,
+  value,
+  minimumValue,
+  valueText,
+  onChange,
+  ...contentProps
+}: DateTimeRowProps): ReactNode {
+  const styles = useStyles();
+  const renderPicker = use(PickerRendererContext);
+  const [isOpen, setIsOpen] = useState(false);
+  const label = contentProps.title;
+  return (
+    <View>
+      <Touchable
+        aria-label={`${label}, ${valueText}`}
+        aria-expanded={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+        style={ROW_STYLE}
+      >
+        <RowContent {...contentProps} />
+        <View style={styles.value}>
+          <Text weight="medium" color="primary" maxScale={1.4}>
+            {valueText}
+          </Text>
+        </View>
+      </Touchable>
+      {isOpen &&
+        renderPicker({ mode, label, value, minimumValue, onChange, onClose: () => setIsOpen(false) })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  value: {
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+    borderRadius: 12,
+    backgroundColor: colors.primaryContainer,
+  },
+}));
