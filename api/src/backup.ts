@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export const MAX_BACKUP_BYTES = 16 * 1024 * 1024;
+/** Fits the app's largest valid data: every text at its maximum length, in a script of 3 bytes a character. */
+export const MAX_BACKUP_BYTES = 24 * 1024 * 1024;
 
 /** The only part of a backup document that the server reads. */
 export const versionedDocumentSchema = z.object({ schemaVersion: z.int32().nonnegative() });

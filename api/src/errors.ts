@@ -7,6 +7,7 @@ export const API_ERROR_STATUSES = {
   expiredCode: 401,
   notSignedIn: 401,
   notFound: 404,
+  noBackup: 404,
   newerVersion: 409,
   etagMismatch: 412,
   tooLarge: 413,

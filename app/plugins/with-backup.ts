@@ -1,5 +1,96 @@
-import type { ConfigPlugin } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withGradleProperties,
+  withInfoPlist,
+  withPlugins,
+  XML,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
+import path from 'node:path';
 
-const withBackup: ConfigPlugin = (config) => config;
+import { RECITATIONS_DIRECTORY } from '../src/domain/downloads/download-paths';
+
+/** The default is 6 MB. A restore also needs room for its journal and the rollback copy. */
+const ANDROID_STORAGE_LIMIT_MB = 50;
+
+/** AsyncStorage is in the database domain. The token's key stays in the Keystore, so a copy would be unreadable. */
+const ANDROID_BACKUP_RULES = {
+  include: ['database', 'sharedpref', 'file'].map((domain) => ({ $: { domain, path: '.' } })),
+  exclude: [
+    { $: { domain: 'sharedpref', path: 'SecureStore.xml' } },
+    { $: { domain: 'file', path: RECITATIONS_DIRECTORY } },
+  ],
+};
+
+const ANDROID_RULE_RESOURCES = {
+  backup_rules: { 'full-backup-content': ANDROID_BACKUP_RULES },
+  data_extraction_rules: {
+    'data-extraction-rules': {
+      'cloud-backup': ANDROID_BACKUP_RULES,
+      'device-transfer': ANDROID_BACKUP_RULES,
+    },
+  },
+};
+
+/** Expo CLI sets NODE_ENV for every release bundle. EAS_BUILD_PROFILE stops an EAS build before it compiles. */
+export function validateApiUrl(environment: Record<string, string | undefined>): void {
+  const { NODE_ENV, EAS_BUILD_PROFILE = 'development', EXPO_PUBLIC_API_URL: apiUrl = '' } = environment;
+  const isReleaseBuild = NODE_ENV === 'production' || EAS_BUILD_PROFILE !== 'development';
+  if (isReleaseBuild && URL.parse(apiUrl)?.protocol !== 'https:') {
+    throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL in a release build, received "${apiUrl}"`);
+  }
+}
+
+const withIosBackup: ConfigPlugin = (config) =>
+  withInfoPlist(config, (mod) => {
+    mod.modResults.RCTAsyncStorageExcludeFromBackup = false;
+    return mod;
+  });
+
+const withAndroidRuleFiles: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
+    'android',
+    async (mod) => {
+      const resourceDirectory = path.join(mod.modRequest.platformProjectRoot, 'app/src/main/res/xml');
+      for (const [name, xml] of Object.entries(ANDROID_RULE_RESOURCES)) {
+        await XML.writeXMLAsync({ path: path.join(resourceDirectory, `${name}.xml`), xml });
+      }
+      return mod;
+    },
+  ]);
+
+const withAndroidBackup: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (mod) => {
+    Object.assign(AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$, {
+      // Android 11 and earlier read the first attribute, later versions the second.
+      'android:fullBackupContent': '@xml/backup_rules',
+      'android:dataExtractionRules': '@xml/data_extraction_rules',
+    });
+    return mod;
+  });
+
+const withAndroidStorageLimit: ConfigPlugin = (config) =>
+  withGradleProperties(config, (mod) => {
+    mod.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      mod.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(ANDROID_STORAGE_LIMIT_MB),
+    );
+    return mod;
+  });
+
+/** Puts the user's data, but no audio or token, in the phone's own backup and device transfer. */
+const withBackup: ConfigPlugin = (config) => {
+  validateApiUrl(process.env);
+  return withPlugins(config, [
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    withIosBackup,
+    withAndroidRuleFiles,
+    withAndroidBackup,
+    withAndroidStorageLimit,
+  ]);
+};
 
 export default withBackup;

@@ -1,1 +1,6 @@
-export type BackupRoutes = Record<never, never>;
+export type BackupRoutes = {
+  Backup: undefined;
+  BackupEmail: undefined;
+  BackupCode: undefined;
+  BackupRestore: undefined;
+};

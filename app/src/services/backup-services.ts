@@ -1,1 +1,65 @@
-export type BackupServices = object;
+import type { Language } from '../domain/settings/display-settings';
+
+export { CODE_LENGTH, CODE_LIFETIME_MINUTES, CODE_RESEND_INTERVAL_SECONDS } from '@remembrance/api/sign-in';
+
+export interface RemoteBackup {
+  text: string;
+  etag: string;
+}
+
+/** Every method rejects with a BackupError. */
+export interface BackupStore {
+  readBackup(token: string): Promise<RemoteBackup | null>;
+  /** Stores `text` if the stored document has `expectedEtag`, or for null if there is none. Returns the new ETag. */
+  writeBackup(token: string, text: string, expectedEtag: string | null): Promise<string>;
+  /** Returns the ISO instant at which each previous backup was written, oldest first. */
+  listPreviousBackups(token: string): Promise<string[]>;
+  readPreviousBackup(token: string, index: number): Promise<RemoteBackup | null>;
+}
+
+/** Every method rejects with a BackupError. */
+export interface BackupAccount {
+  /** Mails a code and returns the id of its challenge. */
+  requestCode(email: string, language: Language): Promise<string>;
+  /** Returns this device's token. */
+  createSession(challengeId: string, code: string): Promise<string>;
+  deleteSession(token: string): Promise<void>;
+  deleteAccount(token: string): Promise<void>;
+}
+
+export interface BackupSession {
+  token: string;
+  /** For display. The server does not store it. */
+  email: string;
+}
+
+/** Secure storage, which can outlast an uninstall on iOS. */
+export interface SessionStore {
+  readSession(): Promise<BackupSession | null>;
+  writeSession(session: BackupSession): Promise<void>;
+  removeSession(): Promise<void>;
+}
+
+export interface PickedFile {
+  byteCount: number;
+  readBytes(): Promise<Uint8Array>;
+}
+
+export interface BackupFiles {
+  /** Opens the share sheet with a JSON file. */
+  shareFile(fileName: string, text: string): Promise<void>;
+  /** Resolves to null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+}
+
+export interface TextHasher {
+  hashText(text: string): Promise<string>;
+}
+
+export interface BackupServices {
+  backupStore: BackupStore;
+  backupAccount: BackupAccount;
+  sessionStore: SessionStore;
+  backupFiles: BackupFiles;
+  textHasher: TextHasher;
+}

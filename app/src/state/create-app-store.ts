@@ -5,6 +5,8 @@ import { readDeviceStateAtom } from './core/device';
 import { servicesAtom } from './core/services';
 import { stateModulesAtom, type RefreshReason } from './core/state-module';
 import { STATE_MODULES } from './state-modules';
+import { applyCommittedChangesAtom, journalAtom } from './storage/atomic-write';
+import { Journal } from './storage/journal';
 import { DATA_KEY_PREFIX, hasUnsavedChangesAtom, Repository, repositoryAtom } from './storage/repository';
 import { WriteQueue } from './storage/write-queue';
 
@@ -23,15 +25,21 @@ export async function refreshAppStore(store: Store, reason: RefreshReason): Prom
 
 /** Loads the stored data and starts every module. Rejects, having written nothing, if storage is unreadable. */
 export async function createAppStore(services: Services): Promise<Store> {
-  const entries = await services.storage.readEntries(DATA_KEY_PREFIX);
-
   const store = createStore();
   const writeQueue = new WriteQueue(services.storage, services.clock, (isSaved) =>
     store.set(hasUnsavedChangesAtom, !isSaved),
   );
+  const journal = new Journal(services.storage, writeQueue);
+  const [entries, interruptedChanges] = await Promise.all([
+    services.storage.readEntries(DATA_KEY_PREFIX),
+    journal.readInterruptedChanges(),
+  ]);
+
   store.set(servicesAtom, services);
   store.set(stateModulesAtom, STATE_MODULES);
   store.set(repositoryAtom, new Repository(entries, writeQueue));
+  store.set(journalAtom, journal);
+  if (interruptedChanges !== null) await store.set(applyCommittedChangesAtom, interruptedChanges);
 
   for (const module of STATE_MODULES) module.startSubscriptions?.(store);
   services.appLifecycle.subscribe((isForeground) => {

@@ -1,7 +1,70 @@
+import type {
+  BackupFiles,
+  BackupServices,
+  BackupSession,
+  PickedFile,
+  SessionStore,
+} from '../../../app/src/services/backup-services';
 import type { FakeDeviceServices } from '../device/fake-device-services';
+import { FakeBackupAccount } from './fake-backup-account';
+import { FakeBackupStore } from './fake-backup-store';
 
-export type FakeBackupServices = object;
+export class FakeSessionStore implements SessionStore {
+  session: BackupSession | null = null;
+  isLocked = false;
 
-export function createFakeBackupServices(_device: FakeDeviceServices): FakeBackupServices {
-  return {};
+  async readSession(): Promise<BackupSession | null> {
+    if (this.isLocked) throw new Error('Read failed: isLocked is true');
+    return this.session;
+  }
+
+  async writeSession(session: BackupSession): Promise<void> {
+    this.session = session;
+  }
+
+  async removeSession(): Promise<void> {
+    this.session = null;
+  }
+}
+
+export class FakeBackupFiles implements BackupFiles {
+  readonly sharedFiles: { fileName: string; text: string }[] = [];
+  /** The content of the file that the user picks. Null cancels the picker. */
+  pickedText: string | null = null;
+
+  async shareFile(fileName: string, text: string): Promise<void> {
+    this.sharedFiles.push({ fileName, text });
+  }
+
+  async pickFile(): Promise<PickedFile | null> {
+    if (this.pickedText === null) return null;
+    const bytes = new TextEncoder().encode(this.pickedText);
+    return { byteCount: bytes.length, readBytes: async () => bytes };
+  }
+}
+
+/** 32-bit FNV-1a. `crypto.subtle` resolves from another thread, which would make tests wait on real time. */
+async function hashText(text: string): Promise<string> {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index++)
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  return String(hash);
+}
+
+export interface FakeBackupServices extends BackupServices {
+  backupStore: FakeBackupStore;
+  backupAccount: FakeBackupAccount;
+  sessionStore: FakeSessionStore;
+  backupFiles: FakeBackupFiles;
+}
+
+export function createFakeBackupServices({ clock }: FakeDeviceServices): FakeBackupServices {
+  const backupStore = new FakeBackupStore(clock);
+  return {
+    backupStore,
+    backupAccount: new FakeBackupAccount(backupStore),
+    sessionStore: new FakeSessionStore(),
+    backupFiles: new FakeBackupFiles(),
+    textHasher: { hashText },
+  };
 }

@@ -1,5 +1,17 @@
-import type { BackupServices } from '../../services/backup-services';
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
-export function createNativeBackupServices(_apiUrl: string | undefined): BackupServices {
-  return {};
+import type { BackupServices } from '../../services/backup-services';
+import { createHttpBackupAccount } from '../../services/http-backup-account';
+import { createHttpBackupStore } from '../../services/http-backup-store';
+import { backupFiles } from './backup-files';
+import { sessionStore } from './session-store';
+
+export function createNativeBackupServices(apiUrl: string | undefined): BackupServices {
+  return {
+    backupStore: createHttpBackupStore(apiUrl),
+    backupAccount: createHttpBackupAccount(apiUrl),
+    sessionStore,
+    backupFiles,
+    textHasher: { hashText: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text) },
+  };
 }

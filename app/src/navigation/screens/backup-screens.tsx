@@ -1,4 +1,13 @@
+import { BackupScreen } from '../../features/backup/backup-screen';
+import { CodeScreen } from '../../features/backup/code-screen';
+import { EmailScreen } from '../../features/backup/email-screen';
+import { RestoreScreen } from '../../features/backup/restore-screen';
 import type { BackupRoutes } from '../../routes/backup-routes';
 import type { ScreenDefinitions } from '../screen-definitions';
 
-export const BACKUP_SCREENS: ScreenDefinitions<BackupRoutes> = {};
+export const BACKUP_SCREENS: ScreenDefinitions<BackupRoutes> = {
+  Backup: { component: BackupScreen, link: 'backup' },
+  BackupEmail: { component: EmailScreen },
+  BackupCode: { component: CodeScreen },
+  BackupRestore: { component: RestoreScreen },
+};

@@ -3,6 +3,7 @@ import { atom } from 'jotai/vanilla';
 import { decodeStoredValue, encodeStoredValue, type StoredFormat } from '../../domain/storage/stored-format';
 import type { StorageEntry } from '../../services/device-services';
 import { createInjectedAtom } from '../core/injected-atom';
+import type { StorageChange } from './storage-changes';
 import type { WriteQueue } from './write-queue';
 
 export const DATA_KEY_PREFIX = 'data/';
@@ -13,6 +14,8 @@ export const RECOVERY_KEY_PREFIX = 'recovery/';
  * Keys are given without DATA_KEY_PREFIX.
  */
 export class Repository {
+  /** The recovery copies made since launch, by full storage key. Their writes may still be pending. */
+  readonly recoveryTexts = new Map<string, string>();
   private readonly texts: Map<string, string>;
   private readonly values = new Map<string, unknown>();
 
@@ -30,7 +33,10 @@ export class Repository {
     if (text === undefined) return format.defaultValue;
 
     const { value, isIntact } = decodeStoredValue(text, format);
-    if (!isIntact) this.writeQueue.enqueueWrite(RECOVERY_KEY_PREFIX + key, text);
+    if (!isIntact) {
+      this.recoveryTexts.set(RECOVERY_KEY_PREFIX + key, text);
+      this.writeQueue.enqueueWrite(RECOVERY_KEY_PREFIX + key, text);
+    }
     this.values.set(key, value);
     return value;
   }
@@ -47,6 +53,26 @@ export class Repository {
       this.values.set(key, value);
     }
     this.writeQueue.enqueueWrite(DATA_KEY_PREFIX + key, text);
+  }
+
+  /** Returns every stored text without validating it. */
+  listEntries(): StorageEntry[] {
+    return [...this.texts];
+  }
+
+  /** Returns a copy with `changes`, which have full storage keys, applied in memory only. */
+  copyWithChanges(changes: StorageChange[]): Repository {
+    const texts = new Map<string, string | null>();
+    for (const [key, text] of this.texts) texts.set(DATA_KEY_PREFIX + key, text);
+    for (const [key, text] of changes) if (key.startsWith(DATA_KEY_PREFIX)) texts.set(key, text);
+
+    const entries = [...texts].filter((entry): entry is StorageEntry => entry[1] !== null);
+    const copy = new Repository(entries, this.writeQueue);
+    // An unchanged value keeps its identity, so its subscribers are not notified.
+    for (const [key, value] of this.values) {
+      if (copy.texts.get(key) === this.texts.get(key)) copy.values.set(key, value);
+    }
+    return copy;
   }
 
   listKeys(keyPrefix: string): string[] {

@@ -1,0 +1,74 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { normalizeCodeInput } from '../../domain/backup/sign-in-input';
+import { Text } from '../../ui/text/text';
+import { createStylesHook, useTheme } from '../../ui/theme';
+import { BORDER_WIDTH, BUTTON_HEIGHT } from '../../ui/tokens/layout';
+
+interface CodeInputProps {
+  label: string;
+  code: string;
+  codeLength: number;
+  isInvalid: boolean;
+  onChange: (code: string) => void;
+}
+
+/** One cell per digit, under a single invisible input, so that paste, autofill and screen readers work. */
+export function CodeInput({ label, code, codeLength, isInvalid, onChange }: CodeInputProps): ReactNode {
+  const styles = useStyles();
+  const { colorScheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View>
+      <View aria-hidden style={styles.cells}>
+        {Array.from({ length: codeLength }, (_, index) => (
+          <View
+            key={index}
+            style={[
+              styles.cell,
+              index === codeLength / 2 && styles.secondGroup,
+              isFocused && index === code.length && styles.activeCell,
+              isInvalid && styles.invalidCell,
+            ]}
+          >
+            <Text variant="heading" align="center" maxScale={1.3}>
+              {code[index]}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {/* No maxLength: it would cut a pasted code that contains spaces. */}
+      <TextInput
+        aria-label={label}
+        value={code}
+        onChangeText={(text) => onChange(normalizeCodeInput(text, codeLength))}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        keyboardAppearance={colorScheme}
+        style={[StyleSheet.absoluteFill, styles.input]}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  cells: { flexDirection: 'row', direction: 'ltr', gap: 5 },
+  cell: {
+    flex: 1,
+    height: BUTTON_HEIGHT,
+    justifyContent: 'center',
+    borderRadius: 12,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  secondGroup: { marginLeft: 8 },
+  activeCell: { borderWidth: 2, borderColor: colors.primary },
+  invalidCell: { borderColor: colors.error },
+  // iOS sends no touches to a view with an opacity below 0.01. The small font keeps the caret after the last digit.
+  input: { opacity: 0.02, fontSize: 1 },
+}));

@@ -1,0 +1,126 @@
+import { useAtomValue } from 'jotai/react';
+import { EnvelopeOpenIcon } from 'phosphor-react-native/src/icons/EnvelopeOpen';
+import { useState, type ReactNode } from 'react';
+
+import { useRootNavigation } from '../../routes/root-routes';
+import {
+  challengeAtom,
+  CODE_LENGTH,
+  CODE_LIFETIME_MINUTES,
+  requestCodeAtom,
+  signInAtom,
+  type SignInChallenge,
+} from '../../state/backup/account';
+import { useServices } from '../../state/core/services';
+import { useSecondsUntil } from '../../state/core/use-seconds-until';
+import { useLocale } from '../../state/settings/locale';
+import { Button } from '../../ui/controls/button';
+import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
+import { ScreenHeader } from '../../ui/screen/screen-header';
+import { Text } from '../../ui/text/text';
+import { CodeInput } from './code-input';
+import { IllustratedHeading } from './illustrated-heading';
+import { useActionRunner } from './use-action-runner';
+import { useBackupFormatters } from './use-backup-formatters';
+
+interface ResendControlProps {
+  resendAt: Date;
+  isBusy: boolean;
+  onPress: () => void;
+}
+
+function ResendControl({ resendAt, ...buttonProps }: ResendControlProps): ReactNode {
+  const { t, formatClockDuration } = useLocale();
+  const remainingSeconds = useSecondsUntil(resendAt, true);
+  if (remainingSeconds === 0)
+    return <Button variant="plain" label={t('backup.code.resend')} {...buttonProps} />;
+  return (
+    <Text variant="caption" weight="medium" color="accentText" align="center" maxScale={1.5}>
+      {t('backup.code.resendIn', { time: formatClockDuration(remainingSeconds) })}
+    </Text>
+  );
+}
+
+function CodeForm({ challenge }: { challenge: SignInChallenge }): ReactNode {
+  const { t } = useLocale();
+  const { popTo } = useRootNavigation();
+  const { toast } = useServices();
+  const { formatError } = useBackupFormatters();
+  const { runningAction, error, clearError, runAction } = useActionRunner();
+  const [code, setCode] = useState('');
+  const isRejected = error?.code === 'wrongCode' || error?.code === 'expiredCode';
+  const visibleCode = isRejected ? '' : code;
+
+  const submitCode = async (submittedCode: string): Promise<void> => {
+    setCode(submittedCode);
+    if (await runAction(signInAtom, challenge, submittedCode)) popTo('Backup');
+  };
+
+  const changeCode = (nextCode: string): void => {
+    setCode(nextCode);
+    clearError();
+    if (nextCode.length === CODE_LENGTH) void submitCode(nextCode);
+  };
+
+  const resendCode = async (): Promise<void> => {
+    setCode('');
+    if (await runAction(requestCodeAtom, challenge.email))
+      toast.showMessage(t('backup.code.resent'), 'success');
+  };
+
+  return (
+    <>
+      <ScreenScrollView>
+        <IllustratedHeading
+          icon={EnvelopeOpenIcon}
+          title={t('backup.code.heading')}
+          message={t('backup.code.message', { length: CODE_LENGTH })}
+        >
+          <Text weight="medium" align="center" direction="ltr" maxScale={1.3}>
+            {challenge.email}
+          </Text>
+        </IllustratedHeading>
+        <CodeInput
+          label={t('backup.code.label')}
+          code={visibleCode}
+          codeLength={CODE_LENGTH}
+          isInvalid={isRejected}
+          onChange={changeCode}
+        />
+        <Text
+          variant="caption"
+          role={error && 'alert'}
+          aria-live="polite"
+          color={error ? 'error' : 'textSecondary'}
+          align="center"
+          maxScale={1.5}
+        >
+          {error ? formatError(error) : t('backup.code.hint', { minutes: CODE_LIFETIME_MINUTES })}
+        </Text>
+        <ResendControl
+          resendAt={challenge.resendAt}
+          isBusy={runningAction === requestCodeAtom}
+          onPress={resendCode}
+        />
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button
+          label={t('backup.code.submit')}
+          isBusy={runningAction === signInAtom}
+          onPress={() => submitCode(visibleCode)}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
+
+export function CodeScreen(): ReactNode {
+  const { t } = useLocale();
+  const challenge = useAtomValue(challengeAtom);
+  return (
+    <Screen>
+      <ScreenHeader title={t('backup.email.title')} />
+      {challenge && <CodeForm challenge={challenge} />}
+    </Screen>
+  );
+}

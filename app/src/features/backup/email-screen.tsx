@@ -1,0 +1,71 @@
+import { useAtomValue } from 'jotai/react';
+import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
+import { useState, type ReactNode } from 'react';
+import type { TextStyle } from 'react-native';
+
+import { isBackupUnavailable } from '../../domain/backup/backup-error';
+import { useRootNavigation } from '../../routes/root-routes';
+import { challengeAtom, requestCodeAtom } from '../../state/backup/account';
+import { useLocale } from '../../state/settings/locale';
+import { Button } from '../../ui/controls/button';
+import { TextField } from '../../ui/controls/text-field';
+import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
+import { ScreenHeader } from '../../ui/screen/screen-header';
+import { ErrorBanner } from './error-banner';
+import { IllustratedHeading } from './illustrated-heading';
+import { useActionRunner } from './use-action-runner';
+import { useBackupFormatters } from './use-backup-formatters';
+
+/** In a right-to-left field, the "@" or "." just typed would jump to the other end of the address. */
+const EMAIL_INPUT_STYLE: TextStyle = { textAlign: 'left', direction: 'ltr', writingDirection: 'ltr' };
+
+export function EmailScreen(): ReactNode {
+  const { t } = useLocale();
+  const { navigate } = useRootNavigation();
+  const { formatError } = useBackupFormatters();
+  const { runningAction, error, clearError, runAction } = useActionRunner();
+  const challenge = useAtomValue(challengeAtom);
+  const [email, setEmail] = useState(challenge?.email ?? '');
+
+  const requestCode = async (): Promise<void> => {
+    if (await runAction(requestCodeAtom, email)) navigate('BackupCode');
+  };
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('backup.email.title')} />
+      <ScreenScrollView>
+        {error && isBackupUnavailable(error) ? (
+          <ErrorBanner error={error} />
+        ) : (
+          <IllustratedHeading
+            icon={EnvelopeSimpleIcon}
+            title={t('backup.email.heading')}
+            message={t('backup.email.message')}
+          />
+        )}
+        <TextField
+          label={t('backup.email.label')}
+          hint={t('backup.email.hint')}
+          error={error && !isBackupUnavailable(error) ? formatError(error) : undefined}
+          value={email}
+          onChangeText={(text) => {
+            setEmail(text);
+            clearError();
+          }}
+          onSubmitEditing={requestCode}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus
+          enterKeyHint="send"
+          style={EMAIL_INPUT_STYLE}
+        />
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button label={t('backup.email.send')} isBusy={runningAction !== null} onPress={requestCode} />
+      </ScreenFooter>
+    </Screen>
+  );
+}

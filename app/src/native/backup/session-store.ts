@@ -1,0 +1,25 @@
+import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+} from 'expo-secure-store';
+import { z } from 'zod';
+
+import type { SessionStore } from '../../services/backup-services';
+
+const SESSION_KEY = 'backupSession';
+
+/** The background task can read the item while the phone is locked, and no other phone receives it. */
+const KEYCHAIN_OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+const sessionSchema = z.object({ token: z.string(), email: z.string() });
+
+export const sessionStore: SessionStore = {
+  async readSession() {
+    const text = await getItemAsync(SESSION_KEY, KEYCHAIN_OPTIONS);
+    return text === null ? null : sessionSchema.parse(JSON.parse(text));
+  },
+  writeSession: (session) => setItemAsync(SESSION_KEY, JSON.stringify(session), KEYCHAIN_OPTIONS),
+  removeSession: () => deleteItemAsync(SESSION_KEY, KEYCHAIN_OPTIONS),
+};

@@ -1,0 +1,53 @@
+import { errorResponseSchema } from '@remembrance/api/errors';
+import type { z } from 'zod';
+
+import { BackupError } from '../domain/backup/backup-error';
+import { sendHttpRequest, type HttpRequest, type HttpResponse } from './http-request';
+
+const DEFAULT_TIMEOUT_MS = 30_000;
+
+export interface BackupRequest extends Partial<HttpRequest> {
+  path: string;
+  token?: string;
+}
+
+/** A body in another format comes from a proxy whose upstream server is down. */
+export function parseResponseBody<Body>({ body }: HttpResponse, schema: z.ZodType<Body>): Body {
+  try {
+    return schema.parse(JSON.parse(body));
+  } catch (cause) {
+    throw new BackupError('serverUnavailable', { cause });
+  }
+}
+
+function toResponseError(response: HttpResponse): BackupError {
+  const { code, message } = parseResponseBody(response, errorResponseSchema);
+  switch (code) {
+    case 'invalidRequest':
+    case 'preconditionRequired':
+    case 'notFound':
+    case 'internalError':
+    case 'databaseUnavailable':
+      return new BackupError('serverUnavailable', { cause: message });
+    default:
+      return new BackupError(code, { retryAfterSeconds: Number(response.headers.get('retry-after')) });
+  }
+}
+
+/** Resolves for a 2xx response. Rejects with a BackupError otherwise. */
+export async function sendBackupRequest(
+  apiUrl: string | undefined,
+  { path, token, timeoutMs = DEFAULT_TIMEOUT_MS, ...request }: BackupRequest,
+): Promise<HttpResponse> {
+  if (!apiUrl) throw new BackupError('notConfigured');
+  const headers = { ...request.headers };
+  if (token !== undefined) headers.Authorization = `Bearer ${token}`;
+  if (request.body !== undefined) headers['Content-Type'] = 'application/json';
+
+  const url = apiUrl.replace(/\/$/, '') + path;
+  const response = await sendHttpRequest(url, { ...request, headers, timeoutMs }).catch((cause: unknown) => {
+    throw new BackupError('unreachable', { cause });
+  });
+  if (response.status >= 300) throw toResponseError(response);
+  return response;
+}

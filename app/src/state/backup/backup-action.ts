@@ -1,0 +1,51 @@
+import { atom, type Getter, type Setter, type WritableAtom } from 'jotai/vanilla';
+
+import { BackupError, toBackupError } from '../../domain/backup/backup-error';
+import { isOnlineAtom } from '../core/device';
+import { servicesAtom } from '../core/services';
+import { backupErrorAtom, resetSessionAtom } from './backup-state';
+
+export type ActionResult<Value> =
+  { value: Value; error?: undefined } | { value?: undefined; error: BackupError };
+
+export type BackupAction<Parameters extends unknown[], Value> = WritableAtom<
+  null,
+  Parameters,
+  Promise<ActionResult<Value>>
+>;
+
+const lastExclusiveRunAtom = atom<{ completion?: Promise<unknown> }>({});
+
+/** Runs `operation` after every earlier one, so that an upload never overlaps a restore or a change of account. */
+export function runExclusively<Value>(
+  get: Getter,
+  set: Setter,
+  operation: () => Promise<Value>,
+): Promise<Value> {
+  const completion = Promise.allSettled([get(lastExclusiveRunAtom).completion]).then(operation);
+  set(lastExclusiveRunAtom, { completion });
+  return completion;
+}
+
+async function discardRevokedSession(get: Getter, set: Setter, error: BackupError): Promise<void> {
+  set(resetSessionAtom, null);
+  set(backupErrorAtom, error);
+  // If the removal fails, the server rejects the token again after the next launch.
+  await Promise.allSettled([get(servicesAtom).sessionStore.removeSession()]);
+}
+
+/** Creates an action that resolves to the value or the error of `operation`, and never rejects. */
+export function createBackupAction<Parameters extends unknown[], Value>(
+  operation: (get: Getter, set: Setter, ...parameters: Parameters) => Promise<Value>,
+): BackupAction<Parameters, Value> {
+  return atom(null, async (get, set, ...parameters): Promise<ActionResult<Value>> => {
+    try {
+      return { value: await operation(get, set, ...parameters) };
+    } catch (cause) {
+      const error = toBackupError(cause);
+      if (error.code === 'notSignedIn') await discardRevokedSession(get, set, error);
+      const isOffline = error.code === 'unreachable' && !get(isOnlineAtom);
+      return { error: isOffline ? new BackupError('offline', { cause }) : error };
+    }
+  });
+}

@@ -1,0 +1,73 @@
+import { AndroidConfig, XML } from 'expo/config-plugins';
+
+import { validateApiUrl } from '../../plugins/with-backup';
+import { readAndroidManifest, readAppFile, readInfoPlist, resolveAppPath } from './prebuild-output';
+
+async function readApplicationAttributes() {
+  return AndroidConfig.Manifest.getMainApplicationOrThrow(await readAndroidManifest()).$;
+}
+
+async function readRuleResource(attributeName) {
+  const resourcePath = (await readApplicationAttributes())[attributeName].replace('@', '');
+  return XML.readXMLAsync({ path: resolveAppPath(`android/app/src/main/res/${resourcePath}.xml`) });
+}
+
+const listRules = (elements) => elements.map(({ $ }) => `${$.domain}:${$.path}`);
+
+describe('iOS', () => {
+  it('includes AsyncStorage in the device backup', () => {
+    expect(readInfoPlist().RCTAsyncStorageExcludeFromBackup).toBe(false);
+  });
+
+  it('does not ask for Face ID', () => {
+    expect(readInfoPlist().NSFaceIDUsageDescription).toBeUndefined();
+  });
+});
+
+describe('Android', () => {
+  it('allows the device backup', async () => {
+    expect((await readApplicationAttributes())['android:allowBackup']).toBe('true');
+  });
+
+  it.each([
+    ['a backup on Android 11', 'android:fullBackupContent', (xml) => xml['full-backup-content']],
+    [
+      'a cloud backup',
+      'android:dataExtractionRules',
+      (xml) => xml['data-extraction-rules']['cloud-backup'][0],
+    ],
+    [
+      'a device transfer',
+      'android:dataExtractionRules',
+      (xml) => xml['data-extraction-rules']['device-transfer'][0],
+    ],
+  ])('puts the data, but no token or audio, in %s', async (_name, attributeName, selectRules) => {
+    const rules = selectRules(await readRuleResource(attributeName));
+
+    expect(listRules(rules.include)).toEqual(['database:.', 'sharedpref:.', 'file:.']);
+    expect(listRules(rules.exclude)).toEqual(['sharedpref:SecureStore.xml', 'file:recitations']);
+  });
+
+  it('raises the AsyncStorage limit to 50 MB', () => {
+    expect(readAppFile('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=50$/m);
+  });
+});
+
+describe('validateApiUrl', () => {
+  it.each([
+    { NODE_ENV: 'production' },
+    { EAS_BUILD_PROFILE: 'production' },
+    { EAS_BUILD_PROFILE: 'preview', EXPO_PUBLIC_API_URL: 'http://api.example.com' },
+    { NODE_ENV: 'production', EXPO_PUBLIC_API_URL: 'api.example.com' },
+  ])('fails the build for %j', (environment) => {
+    expect(() => validateApiUrl(environment)).toThrow('EXPO_PUBLIC_API_URL must be an https:// URL');
+  });
+
+  it.each([
+    { NODE_ENV: 'production', EXPO_PUBLIC_API_URL: 'https://api.example.com' },
+    { NODE_ENV: 'development', EXPO_PUBLIC_API_URL: 'http://127.0.0.1:3000' },
+    { EAS_BUILD_PROFILE: 'development' },
+  ])('accepts %j', (environment) => {
+    expect(() => validateApiUrl(environment)).not.toThrow();
+  });
+});
