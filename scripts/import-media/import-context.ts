@@ -1,0 +1,10 @@
+import type { DownloadOptions } from './download-file';
+
+export interface ImportContext extends DownloadOptions {
+  mediaDirectory: string;
+  /** Receives the sounds that the phone build bundles. */
+  soundsDirectory: string;
+  /** Keeps unfinished downloads between runs. */
+  downloadDirectory: string;
+  logLine: (line: string) => void;
+}
