@@ -1,1 +1,5 @@
-export type RecitationRoutes = Record<never, never>;
+export type RecitationRoutes = {
+  Player: undefined;
+  Reciters: undefined;
+  ReciterDownloads: { reciterId: string };
+};

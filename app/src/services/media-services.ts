@@ -1,1 +1,76 @@
-export type MediaServices = object;
+import type { DailyFeed } from '@remembrance/api/daily-feed';
+
+import type { AudioOptions, AudioQueue, AudioStatus } from '../domain/player/audio-queue';
+import type { Reciter, RecordingReference } from '../domain/recitation/reciter';
+import type { VerseTimings } from '../domain/recitation/verse-timings';
+import type { Unsubscribe } from './device-services';
+
+// The app stores these two responses for offline use, and validates the copies with the same schemas.
+export { reciterSchema, verseTimingsSchema } from '@remembrance/api/media-catalog';
+
+/** The backend's public files. A promise rejects on a timeout, an error status or an invalid response. */
+export interface MediaSource {
+  listReciters(): Promise<Reciter[]>;
+  fetchVerseTimings(reference: RecordingReference): Promise<VerseTimings>;
+  fetchDailyFeed(): Promise<DailyFeed>;
+  /** `mediaKey` is a path below /media/: "bg/12.jpg". */
+  getMediaUrl(mediaKey: string): string;
+  getRecitationUrl(reference: RecordingReference): string;
+}
+
+/** Plays one queue at a time, in the background too. Without a queue, only `playQueue` has an effect. */
+export interface AudioPlayer {
+  /** `onStatus` is not called after `stopPlayback` or the next `playQueue`. */
+  playQueue(queue: AudioQueue, onStatus: (status: AudioStatus) => void): void;
+  pausePlayback(): void;
+  resumePlayback(): void;
+  /** No later status has a position from before the seek. */
+  seekTo(positionMs: number): void;
+  setOptions(options: AudioOptions): void;
+  /** Discards the queue and its lock-screen controls. */
+  stopPlayback(): void;
+}
+
+export type DownloadEvent =
+  | { type: 'progress'; taskId: string; receivedByteCount: number }
+  | { type: 'done' | 'failed'; taskId: string };
+
+export interface DownloaderTask {
+  taskId: string;
+  state: 'running' | 'paused' | 'done';
+  receivedByteCount: number;
+}
+
+/** The operating system's download queue, which runs while JavaScript does not. */
+export interface Downloader {
+  startTask(task: { taskId: string; url: string; destinationUri: string }): void;
+  pauseTask(taskId: string): void;
+  resumeTask(taskId: string): void;
+  stopTask(taskId: string): void;
+  /** Includes the tasks of earlier launches, whose events reach the listeners from then on. */
+  listTasks(): Promise<DownloaderTask[]>;
+  subscribe(listener: (event: DownloadEvent) => void): Unsubscribe;
+}
+
+/** Files by their path relative to the document directory. A write throws when the storage is full. */
+export interface MediaFiles {
+  getFileUri(path: string): string;
+  /** Returns the paths of the files in `directory`, or none if it is absent. */
+  listPaths(directory: string): string[];
+  /** Returns null for an absent file, as `readText` does. */
+  getByteCount(path: string): number | null;
+  readText(path: string): string | null;
+  writeText(path: string, text: string): void;
+  createDirectory(directory: string): void;
+  moveFile(sourcePath: string, destinationPath: string): void;
+  /** Has no effect on an absent file. */
+  deleteFile(path: string): void;
+  getFreeByteCount(): number;
+}
+
+export interface MediaServices {
+  mediaSource: MediaSource;
+  audioPlayer: AudioPlayer;
+  downloader: Downloader;
+  mediaFiles: MediaFiles;
+}

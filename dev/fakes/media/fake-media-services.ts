@@ -1,7 +1,35 @@
 import type { FakeDeviceServices } from '../device/fake-device-services';
+import { FakeAudioPlayer } from './fake-audio-player';
+import { FakeDownloader } from './fake-downloader';
+import { FakeMediaFiles } from './fake-media-files';
+import { FakeMediaSource, getFakeRecordingSize, parseRecordingUri } from './fake-media-source';
 
-export type FakeMediaServices = object;
+const BUNDLED_SOUND_DURATION_MS = 180_000;
 
-export function createFakeMediaServices(_device: FakeDeviceServices): FakeMediaServices {
-  return {};
+export interface FakeMediaServices {
+  mediaSource: FakeMediaSource;
+  mediaFiles: FakeMediaFiles;
+  downloader: FakeDownloader;
+  audioPlayer: FakeAudioPlayer;
+}
+
+export function createFakeMediaServices({ clock, network }: FakeDeviceServices): FakeMediaServices {
+  const mediaSource = new FakeMediaSource(network);
+  const mediaFiles = new FakeMediaFiles();
+
+  const getDurationMs = (uri: string): number | null => {
+    const surah = parseRecordingUri(uri)?.surah;
+    if (surah === undefined) return BUNDLED_SOUND_DURATION_MS;
+    const canLoad = uri.startsWith('file:')
+      ? mediaFiles.getPath(uri) in mediaFiles.files
+      : mediaSource.canServeSurah(surah);
+    return canLoad ? getFakeRecordingSize(surah).durationMs : null;
+  };
+
+  return {
+    mediaSource,
+    mediaFiles,
+    downloader: new FakeDownloader(mediaFiles),
+    audioPlayer: new FakeAudioPlayer(clock, getDurationMs),
+  };
 }

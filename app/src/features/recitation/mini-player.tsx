@@ -1,5 +1,88 @@
+import { useAtomValue, useSetAtom } from 'jotai/react';
+import { SkipForwardIcon } from 'phosphor-react-native/src/icons/SkipForward';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 
+import { useRootNavigation } from '../../routes/root-routes';
+import { formatSurahTitle } from '../../state/recitation/format-surah-title';
+import {
+  playbackErrorAtom,
+  playbackStateAtom,
+  positionSecondsAtom,
+  trackAtom,
+  verseRepeatAtom,
+} from '../../state/recitation/playback';
+import { closePlayerAtom } from '../../state/recitation/playback-actions';
+import { playNextSurahAtom } from '../../state/recitation/player-controls';
+import { useLocale } from '../../state/settings/locale';
+import { IconButton } from '../../ui/controls/icon-button';
+import { ProgressBar } from '../../ui/feedback/progress-bar';
+import { formatPass, formatRepeatedVerses } from './format-verse-repeat';
+import { PlayButton } from './play-button';
+import { PlaybackBar } from './playback-bar';
+
+function PositionLine({ durationMs }: { durationMs: number }): ReactNode {
+  const { t } = useLocale();
+  const positionSeconds = useAtomValue(positionSecondsAtom);
+  return (
+    <ProgressBar
+      label={t('player.position')}
+      progress={(positionSeconds * 1000) / durationMs}
+      height={3}
+      color="onArtworkAccent"
+      trackColor="artworkOverlay"
+    />
+  );
+}
+
 export function MiniPlayer(): ReactNode {
-  return null;
+  const locale = useLocale();
+  const { t, language, formatDetails } = locale;
+  const { navigate } = useRootNavigation();
+  const track = useAtomValue(trackAtom);
+  const state = useAtomValue(playbackStateAtom);
+  const error = useAtomValue(playbackErrorAtom);
+  const repeat = useAtomValue(verseRepeatAtom);
+  const playNextSurah = useSetAtom(playNextSurahAtom);
+  const closePlayer = useSetAtom(closePlayerAtom);
+  if (track === null) return null;
+
+  const title = formatSurahTitle(track.surah, locale);
+  const description = repeat
+    ? formatDetails([formatRepeatedVerses(repeat, locale), formatPass(repeat, locale)])
+    : track.reciterName[language];
+  const subtitle = error ? t(`recitation.errors.${error}`) : description;
+  return (
+    <PlaybackBar
+      label={t('player.open', { details: formatDetails([title, subtitle]) })}
+      title={title}
+      subtitle={subtitle}
+      hasError={error !== null}
+      onPress={() => navigate('Player', undefined, { pop: true })}
+      progress={error === null && track.durationMs > 0 && <PositionLine durationMs={track.durationMs} />}
+      controls={
+        <>
+          <PlayButton />
+          {state === 'paused' ? (
+            <IconButton
+              icon={XIcon}
+              size={22}
+              color="onArtwork"
+              label={t('player.close')}
+              onPress={closePlayer}
+            />
+          ) : (
+            <IconButton
+              icon={SkipForwardIcon}
+              size={22}
+              weight="fill"
+              color="onArtwork"
+              label={t('player.next')}
+              onPress={playNextSurah}
+            />
+          )}
+        </>
+      }
+    />
+  );
 }

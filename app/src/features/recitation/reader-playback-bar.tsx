@@ -1,5 +1,10 @@
+import { useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 
-export function ReaderPlaybackBar(_props: { surah: number; ayah: number }): ReactNode {
-  return null;
+import { isPlayerInUseAtom } from '../../state/recitation/playback';
+import { MiniPlayer } from './mini-player';
+
+/** The mini-player of the reader. A position remembered from earlier does not take height from the page. */
+export function ReaderPlaybackBar(): ReactNode {
+  return useAtomValue(isPlayerInUseAtom) ? <MiniPlayer /> : null;
 }

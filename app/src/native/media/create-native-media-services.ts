@@ -1,5 +1,15 @@
+import { createHttpMediaSource } from '../../services/http-media-source';
 import type { MediaServices } from '../../services/media-services';
+import { createAudioPlayer } from './audio-player';
+import { createDownloader } from './downloader';
+import { mediaFiles } from './media-files';
 
-export function createNativeMediaServices(_apiUrl: string | undefined): MediaServices {
-  return {};
+export function createNativeMediaServices(apiUrl: string | undefined): MediaServices {
+  return {
+    // Without an origin every request fails, as with an unreachable server.
+    mediaSource: createHttpMediaSource(apiUrl ?? ''),
+    audioPlayer: createAudioPlayer(),
+    downloader: createDownloader(),
+    mediaFiles,
+  };
 }

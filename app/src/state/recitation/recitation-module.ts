@@ -1,3 +1,50 @@
-import type { StateModule } from '../core/state-module';
+import { millisecondsInDay } from 'date-fns/constants';
+import { atom } from 'jotai/vanilla';
 
-export const recitationModule: StateModule = { storedDefinitions: [] };
+import { isForegroundAtom, isOnlineAtom, nowAtom } from '../core/device';
+import { servicesAtom } from '../core/services';
+import type { StateModule } from '../core/state-module';
+import { retryInterruptedDownloadsAtom } from '../downloads/download-actions';
+import { handleDownloadEventAtom } from '../downloads/download-tasks';
+import { downloadCollection, invalidateFilePathsAtom } from '../downloads/downloads';
+import { storeMissingTimingsAtom } from '../downloads/offline-timings';
+import { reconcileDownloadsAtom } from '../downloads/reconcile-downloads';
+import { audioOptionsAtom, hasQueueAtom, savedPositionMsAtom, trackAtom } from './playback';
+import { recitationSettingsAtom } from './recitation-settings';
+import { catalogAtom, catalogTimestampAtom, refreshCatalogAtom } from './reciters';
+
+const CATALOG_MAX_AGE_MS = millisecondsInDay;
+
+const applyAudioOptionsAtom = atom(null, (get) => {
+  if (get(hasQueueAtom)) get(servicesAtom).audioPlayer.setOptions(get(audioOptionsAtom));
+});
+
+const handleConnectionChangeAtom = atom(null, (get, set) => {
+  if (get(isOnlineAtom) && get(isForegroundAtom)) set(retryInterruptedDownloadsAtom);
+});
+
+export const recitationModule: StateModule = {
+  storedDefinitions: [
+    recitationSettingsAtom.definition,
+    catalogAtom.definition,
+    catalogTimestampAtom.definition,
+    trackAtom.definition,
+    savedPositionMsAtom.definition,
+    downloadCollection.definition,
+  ],
+  startSubscriptions(store) {
+    store.get(servicesAtom).downloader.subscribe((event) => store.set(handleDownloadEventAtom, event));
+    store.sub(audioOptionsAtom, () => store.set(applyAudioOptionsAtom));
+    store.sub(isOnlineAtom, () => store.set(handleConnectionChangeAtom));
+  },
+  async refreshState(store) {
+    store.set(invalidateFilePathsAtom);
+    await store.set(reconcileDownloadsAtom);
+    if (!store.get(isForegroundAtom) || !(await store.get(servicesAtom).network.isOnline())) return;
+
+    store.set(retryInterruptedDownloadsAtom);
+    const catalogAgeMs = Math.abs(store.get(nowAtom).getTime() - store.get(catalogTimestampAtom));
+    if (catalogAgeMs >= CATALOG_MAX_AGE_MS) await store.set(refreshCatalogAtom);
+    await store.set(storeMissingTimingsAtom);
+  },
+};

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import type { RecordingReference } from '../recitation/reciter';
+
+/** Downloads leave this much free, so that the phone can still store the user's data. */
+export const RESERVED_BYTE_COUNT = 50_000_000;
+
+/** An unfinished download. A finished one has no record: its file is the evidence. */
+export const downloadSchema = z.object({
+  reciterId: z.string(),
+  surah: z.int(),
+  byteCount: z.int().positive(),
+  /** Unique to one attempt, so that a late event of an earlier attempt matches no record. */
+  taskId: z.string(),
+  status: z.enum(['active', 'paused', 'unavailable', 'storageFull']),
+});
+
+export type Download = z.infer<typeof downloadSchema>;
+
+export type DownloadRequest = Pick<Download, 'reciterId' | 'surah' | 'byteCount'>;
+
+export type DownloadStatus = Download['status'] | 'remote' | 'ready';
+
+export function isFailedStatus(status: DownloadStatus): status is 'unavailable' | 'storageFull' {
+  return status === 'unavailable' || status === 'storageFull';
+}
+
+export function getDownloadId({ reciterId, surah }: RecordingReference): string {
+  return `${reciterId}.${surah}`;
+}
+
+export function createTaskId(reference: RecordingReference, attemptId: string): string {
+  return `${getDownloadId(reference)}.${attemptId}`;
+}
+
+export function getDownloadIdOfTask(taskId: string): string {
+  return taskId.slice(0, taskId.lastIndexOf('.'));
+}
+
+export function hasSpaceFor(byteCount: number, freeByteCount: number): boolean {
+  return byteCount + RESERVED_BYTE_COUNT <= freeByteCount;
+}

@@ -1,0 +1,65 @@
+import { useAtomValue, useSetAtom } from 'jotai/react';
+import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
+import type { ReactNode } from 'react';
+
+import { hasSpaceFor, type DownloadRequest } from '../../domain/downloads/download';
+import { sumByteCounts } from '../../domain/recitation/reciter';
+import { startDownloadsAtom } from '../../state/downloads/download-actions';
+import { storageUsageAtom } from '../../state/downloads/download-summary';
+import { useLocale } from '../../state/settings/locale';
+import { Button } from '../../ui/controls/button';
+import { Banner } from '../../ui/feedback/banner';
+import { Sheet } from '../../ui/sheets/sheet';
+import { useDeferredAction } from '../../ui/sheets/use-deferred-action';
+import { Card } from '../../ui/surfaces/card';
+import { StatRow } from '../../ui/surfaces/stat-row';
+import { formatByteCount } from './format-byte-count';
+
+interface DownloadAllSheetProps {
+  requests: DownloadRequest[];
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+/** Shows the size of `requests` beside the free space before it starts them. */
+export function DownloadAllSheet({ requests, isVisible, onClose }: DownloadAllSheetProps): ReactNode {
+  const locale = useLocale();
+  const { t, formatNumber } = locale;
+  const { freeByteCount } = useAtomValue(storageUsageAtom);
+  const startDownloads = useSetAtom(startDownloadsAtom);
+  const { closeThenRun, runDeferredAction } = useDeferredAction(onClose);
+  const byteCount = sumByteCounts(requests);
+  const hasSpace = hasSpaceFor(byteCount, freeByteCount);
+  const size = formatByteCount(byteCount, locale);
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={t('downloads.confirmDownload.title', { size })}
+      onClose={onClose}
+      onDismissed={runDeferredAction}
+      footer={
+        <Button
+          icon={DownloadSimpleIcon}
+          label={t('downloads.confirmDownload.confirm')}
+          isDisabled={!hasSpace}
+          onPress={() => closeThenRun(() => startDownloads(requests))}
+        />
+      }
+    >
+      <Banner
+        tone={hasSpace ? 'notice' : 'error'}
+        message={t(hasSpace ? 'downloads.confirmDownload.message' : 'downloads.confirmDownload.noSpace')}
+      />
+      <Card>
+        <StatRow
+          variant="headline"
+          stats={[
+            { label: t('downloads.confirmDownload.surahs'), value: formatNumber(requests.length) },
+            { label: t('downloads.confirmDownload.size'), value: size },
+            { label: t('downloads.confirmDownload.free'), value: formatByteCount(freeByteCount, locale) },
+          ]}
+        />
+      </Card>
+    </Sheet>
+  );
+}

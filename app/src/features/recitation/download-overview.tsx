@@ -1,0 +1,119 @@
+import { useAtomValue, useSetAtom } from 'jotai/react';
+import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
+import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
+import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { DownloadRequest } from '../../domain/downloads/download';
+import { sumByteCounts } from '../../domain/recitation/reciter';
+import {
+  pauseDownloadsAtom,
+  removeDownloadsAtom,
+  resumeDownloadsAtom,
+} from '../../state/downloads/download-actions';
+import { getDownloadRequestsAtom, getDownloadSummaryAtom } from '../../state/downloads/download-summary';
+import { useLocale } from '../../state/settings/locale';
+import { Button } from '../../ui/controls/button';
+import { Chip } from '../../ui/controls/chip';
+import { ProgressBar } from '../../ui/feedback/progress-bar';
+import { HighlightCard } from '../../ui/surfaces/highlight-card';
+import { Text } from '../../ui/text/text';
+import { GAP } from '../../ui/tokens/layout';
+import { DownloadAllSheet } from './download-all-sheet';
+import { formatByteCount } from './format-byte-count';
+
+function ProgressCard({ ready, requests }: Record<'ready' | 'requests', DownloadRequest[]>): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
+  const readyByteCount = sumByteCounts(ready);
+  const totalByteCount = sumByteCounts(requests);
+  const total = formatByteCount(totalByteCount, locale);
+  const hasDownloads = ready.length > 0;
+  const title = hasDownloads
+    ? t('downloads.readyOfTotal', { ready: ready.length, total: requests.length })
+    : t('downloads.surahCount', { count: requests.length });
+  return (
+    <HighlightCard>
+      <Text variant="caption" color="onArtworkAccent" maxScale={1.4}>
+        {t('downloads.listenOffline')}
+      </Text>
+      <Text variant="heading" color="onArtwork" maxScale={1.2}>
+        {title}
+      </Text>
+      <Text variant="caption" color="onArtworkSecondary" maxScale={1.4}>
+        {hasDownloads
+          ? t('downloads.sizeOfTotal', { size: formatByteCount(readyByteCount, locale), total })
+          : total}
+      </Text>
+      <View style={styles.progress}>
+        <ProgressBar
+          label={title}
+          progress={readyByteCount / totalByteCount}
+          color="onArtworkAccent"
+          trackColor="artworkOverlay"
+        />
+      </View>
+    </HighlightCard>
+  );
+}
+
+/** How much of a reciter is downloaded, and the actions that apply to all surahs. */
+export function DownloadOverview({ reciterId }: { reciterId: string }): ReactNode {
+  const { t } = useLocale();
+  const requests = useAtomValue(getDownloadRequestsAtom(reciterId));
+  const { remote, active, paused, failed, ready } = useAtomValue(getDownloadSummaryAtom(reciterId));
+  const pauseDownloads = useSetAtom(pauseDownloadsAtom);
+  const resumeDownloads = useSetAtom(resumeDownloadsAtom);
+  const removeDownloads = useSetAtom(removeDownloadsAtom);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  const missing = [...failed, ...remote];
+  const bulkActions = [
+    { targets: active, icon: PauseIcon, label: t('downloads.pauseAll'), runAction: pauseDownloads },
+    { targets: paused, icon: ArrowDownIcon, label: t('downloads.resumeAll'), runAction: resumeDownloads },
+    {
+      targets: [...active, ...paused, ...failed],
+      icon: XIcon,
+      label: t('downloads.cancelAll'),
+      runAction: removeDownloads,
+    },
+  ].filter(({ targets }) => targets.length > 1);
+  return (
+    <View style={styles.overview}>
+      <ProgressCard ready={ready} requests={requests} />
+      {missing.length > 0 && (
+        <Button
+          icon={DownloadSimpleIcon}
+          label={t(missing.length === requests.length ? 'downloads.downloadAll' : 'downloads.downloadRest')}
+          onPress={() => setIsSheetVisible(true)}
+        />
+      )}
+      {bulkActions.length > 0 && (
+        <View style={styles.chips}>
+          {bulkActions.map(({ targets, runAction, ...chipProps }) => (
+            <Chip
+              key={chipProps.label}
+              {...chipProps}
+              onPress={() => runAction(targets)}
+              style={styles.chip}
+            />
+          ))}
+        </View>
+      )}
+      <DownloadAllSheet
+        requests={missing}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: GAP, paddingTop: 4, paddingBottom: 8 },
+  progress: { marginTop: GAP },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  chip: { flexGrow: 1 },
+});

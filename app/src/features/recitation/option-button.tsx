@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon, type IconComponent } from '../../ui/icons/icon';
+import { Text } from '../../ui/text/text';
+import { createStylesHook } from '../../ui/theme';
+import { CONTROL_RADIUS } from '../../ui/tokens/layout';
+
+interface OptionButtonProps {
+  icon: IconComponent;
+  title: string;
+  /** Replaces the title and highlights the button while the option differs from its default. */
+  value?: string;
+  onPress: () => void;
+}
+
+/** Opens one setting of the full player. */
+export function OptionButton({ icon, title, value, onPress }: OptionButtonProps): ReactNode {
+  const styles = useStyles();
+  const isSet = value !== undefined;
+  return (
+    <Touchable
+      aria-label={isSet ? `${title}: ${value}` : title}
+      onPress={() => onPress()}
+      style={[styles.button, isSet && styles.highlighted]}
+    >
+      <Icon icon={icon} size={24} color={isSet ? 'onArtworkAccent' : 'onArtwork'} />
+      <Text
+        variant="caption"
+        color={isSet ? 'onArtworkAccent' : 'onArtworkSecondary'}
+        align="center"
+        maxScale={1.3}
+      >
+        {value ?? title}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 4,
+    paddingVertical: 10,
+    paddingHorizontal: 4,
+    borderRadius: CONTROL_RADIUS,
+  },
+  highlighted: { backgroundColor: colors.artworkOverlay },
+}));

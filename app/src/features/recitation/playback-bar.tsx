@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Touchable } from '../../ui/controls/touchable';
+import { Text } from '../../ui/text/text';
+import { createStylesHook } from '../../ui/theme';
+import { HIGHLIGHT_GRADIENT } from '../../ui/tokens/colors';
+import { CONTROL_RADIUS, ROW_HEIGHT } from '../../ui/tokens/layout';
+
+interface PlaybackBarProps {
+  label: string;
+  title: string;
+  subtitle: string;
+  hasError?: boolean;
+  onPress: () => void;
+  controls: ReactNode;
+  /** Drawn along the bottom edge. */
+  progress?: ReactNode;
+}
+
+/** The green bar above the tab bar and below the reader. It takes its own space, so it covers no content. */
+export function PlaybackBar({
+  label,
+  title,
+  subtitle,
+  hasError,
+  onPress,
+  controls,
+  progress,
+}: PlaybackBarProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <Touchable aria-label={label} onPress={() => onPress()} style={styles.texts}>
+        <Text weight="medium" color="onArtwork" maxScale={1.2} numberOfLines={1}>
+          {title}
+        </Text>
+        <Text
+          variant="caption"
+          color={hasError ? 'onArtworkAccent' : 'onArtworkSecondary'}
+          maxScale={1.2}
+          numberOfLines={hasError ? undefined : 1}
+          aria-live={hasError ? 'polite' : 'off'}
+        >
+          {subtitle}
+        </Text>
+      </Touchable>
+      <View style={styles.controls}>{controls}</View>
+      <View aria-hidden style={styles.progress}>
+        {progress}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(() => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: 10,
+    marginTop: 4,
+    marginBottom: 8,
+    borderRadius: CONTROL_RADIUS,
+    overflow: 'hidden',
+    backgroundColor: HIGHLIGHT_GRADIENT[0],
+  },
+  texts: { flex: 1, minHeight: ROW_HEIGHT, justifyContent: 'center', paddingStart: 16, paddingVertical: 7 },
+  controls: { direction: 'ltr', flexDirection: 'row', paddingHorizontal: 6 },
+  progress: { direction: 'ltr', position: 'absolute', bottom: 0, width: '100%', pointerEvents: 'none' },
+}));

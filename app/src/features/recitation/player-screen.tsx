@@ -1,0 +1,121 @@
+import { getSurah } from '@remembrance/content/quran/surahs';
+import { useAtomValue } from 'jotai/react';
+import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
+import { HeadphonesIcon } from 'phosphor-react-native/src/icons/Headphones';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { RecitationTrack } from '../../domain/recitation/recitation-track';
+import { useRootNavigation } from '../../routes/root-routes';
+import { getDownloadRequestsAtom } from '../../state/downloads/download-summary';
+import { trackAtom } from '../../state/recitation/playback';
+import { currentAyahAtom } from '../../state/recitation/playing-verse';
+import { useLocale } from '../../state/settings/locale';
+import { IconButton } from '../../ui/controls/icon-button';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { Gradient } from '../../ui/ornaments/gradient';
+import { StarPattern } from '../../ui/ornaments/star-pattern';
+import { Screen, ScreenScrollView } from '../../ui/screen/screen';
+import { ScreenHeader } from '../../ui/screen/screen-header';
+import { useTheme } from '../../ui/theme';
+import { HIGHLIGHT_GRADIENT } from '../../ui/tokens/colors';
+import { DownloadButton } from './download-button';
+import { RepeatOption } from './repeat-option';
+import { SeekBar } from './seek-bar';
+import { SleepTimerOption } from './sleep-timer-option';
+import { SpeedOption } from './speed-option';
+import { SurahMedallion } from './surah-medallion';
+import { TrackDetails } from './track-details';
+import { TransportControls } from './transport-controls';
+
+const BACKDROP_COLORS = [HIGHLIGHT_GRADIENT[1], HIGHLIGHT_GRADIENT[0]];
+/** The height of the header, the details and the controls. The medallion takes what is left. */
+const CONTROLS_HEIGHT = 470;
+const MIN_MEDALLION_SIZE = 120;
+
+function HeaderActions({ track: { reciterId, surah } }: { track: RecitationTrack }): ReactNode {
+  const { t } = useLocale();
+  const { navigate } = useRootNavigation();
+  const ayah = useAtomValue(currentAyahAtom) ?? 1;
+  const request = useAtomValue(getDownloadRequestsAtom(reciterId)).find(
+    (candidate) => candidate.surah === surah,
+  );
+  return (
+    <>
+      {request && <DownloadButton request={request} isOnArtwork />}
+      <IconButton
+        icon={BookOpenIcon}
+        color="onArtwork"
+        label={t('player.readAlong')}
+        onPress={() => navigate('QuranReader', { surah, ayah }, { pop: true })}
+      />
+    </>
+  );
+}
+
+function EmptyPlayer(): ReactNode {
+  const { t } = useLocale();
+  const navigation = useRootNavigation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('player.title')} />
+      <ScreenScrollView>
+        <EmptyState
+          icon={HeadphonesIcon}
+          title={t('player.emptyTitle')}
+          message={t('player.emptyMessage')}
+          action={{ label: t('player.chooseReciter'), onPress: () => navigation.replace('Reciters') }}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+export function PlayerScreen(): ReactNode {
+  const { t } = useLocale();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const track = useAtomValue(trackAtom);
+  if (track === null) return <EmptyPlayer />;
+
+  const medallionSize = Math.min(width * 0.78, height - insets.top - insets.bottom - CONTROLS_HEIGHT);
+  return (
+    <Screen hasArtworkHeader>
+      <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+        <Gradient colors={BACKDROP_COLORS} offsets={[0, 0.6]} />
+        <StarPattern color={colors.onArtworkAccent} opacity={0.06} tileSize={78} />
+      </View>
+      <View style={{ paddingTop: insets.top }}>
+        <ScreenHeader
+          isOnArtwork
+          title={t('player.title')}
+          actionCount={2}
+          actions={<HeaderActions track={track} />}
+        />
+      </View>
+      <ScreenScrollView alwaysBounceVertical={false}>
+        <View style={styles.artwork}>
+          {medallionSize >= MIN_MEDALLION_SIZE && (
+            <SurahMedallion arabicName={getSurah(track.surah).name.ar} size={medallionSize} />
+          )}
+          <TrackDetails track={track} />
+        </View>
+        <SeekBar durationMs={track.durationMs} />
+        <TransportControls />
+        <View style={styles.options}>
+          <SpeedOption />
+          <RepeatOption surah={track.surah} />
+          <SleepTimerOption />
+        </View>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: HIGHLIGHT_GRADIENT[0] },
+  artwork: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly', gap: 12 },
+  options: { flexDirection: 'row', gap: 8, marginTop: 8 },
+});

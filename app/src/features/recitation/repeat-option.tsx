@@ -1,0 +1,73 @@
+import { useAtomValue, useSetAtom } from 'jotai/react';
+import { RepeatIcon } from 'phosphor-react-native/src/icons/Repeat';
+import { useState, type ReactNode } from 'react';
+
+import { verseRepeatAtom } from '../../state/recitation/playback';
+import { setRepeatsSurahAtom } from '../../state/recitation/player-controls';
+import { currentAyahAtom } from '../../state/recitation/playing-verse';
+import { recitationSettingsAtom } from '../../state/recitation/recitation-settings';
+import { verseTimingsAtom } from '../../state/recitation/verse-timings';
+import { useLocale } from '../../state/settings/locale';
+import { ChoiceSheet } from './choice-sheet';
+import { formatPass, formatRepeatedVerses } from './format-verse-repeat';
+import { OptionButton } from './option-button';
+import { VerseRepeatSheet } from './verse-repeat-sheet';
+
+type RepeatMode = 'off' | 'surah' | 'verses';
+
+export function RepeatOption({ surah }: { surah: number }): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
+  const { repeatsSurah } = useAtomValue(recitationSettingsAtom);
+  const verseRepeat = useAtomValue(verseRepeatAtom);
+  const hasTimings = useAtomValue(verseTimingsAtom) !== null;
+  const currentAyah = useAtomValue(currentAyahAtom);
+  const setRepeatsSurah = useSetAtom(setRepeatsSurahAtom);
+  const [visibleSheet, setVisibleSheet] = useState<'mode' | 'verses' | null>(null);
+  // Fixed when the sheet opens, because playback continues behind it.
+  const [initialVerse, setInitialVerse] = useState({ surah, ayah: 1 });
+
+  const selectMode = (mode: RepeatMode): void => {
+    if (mode === 'verses') {
+      setInitialVerse({ surah, ayah: currentAyah ?? 1 });
+      setVisibleSheet('verses');
+    } else {
+      setRepeatsSurah(mode === 'surah');
+    }
+  };
+
+  const options: { value: RepeatMode; title: string; subtitle?: string }[] = [
+    { value: 'off', title: t('player.repeat.off'), subtitle: t('player.repeat.offHint') },
+    { value: 'surah', title: t('player.repeat.surah') },
+    {
+      value: 'verses',
+      title: t('player.repeat.verses'),
+      subtitle: verseRepeat ? formatRepeatedVerses(verseRepeat, locale) : t('player.repeat.versesHint'),
+    },
+  ];
+  const surahMode = repeatsSurah ? 'surah' : 'off';
+  const surahModeText = repeatsSurah ? t('player.repeat.surah') : undefined;
+  return (
+    <>
+      <OptionButton
+        icon={RepeatIcon}
+        title={t('player.repeat.title')}
+        value={verseRepeat ? formatPass(verseRepeat, locale) : surahModeText}
+        onPress={() => setVisibleSheet('mode')}
+      />
+      <ChoiceSheet
+        isVisible={visibleSheet === 'mode'}
+        title={t('player.repeat.title')}
+        options={options.filter(({ value }) => hasTimings || value !== 'verses')}
+        selectedValue={verseRepeat ? 'verses' : surahMode}
+        onSelect={selectMode}
+        onClose={() => setVisibleSheet(null)}
+      />
+      <VerseRepeatSheet
+        {...initialVerse}
+        isVisible={visibleSheet === 'verses'}
+        onClose={() => setVisibleSheet(null)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { useAtomValue } from 'jotai/react';
+import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
+import type { ReactNode } from 'react';
+
+import { sumByteCounts } from '../../domain/recitation/reciter';
+import { useRootNavigation } from '../../routes/root-routes';
+import { storageUsageAtom } from '../../state/downloads/download-summary';
+import { useLocale } from '../../state/settings/locale';
+import { ListRow } from '../../ui/lists/list-row';
+import { ListSection } from '../../ui/lists/list-section';
+import { formatByteCount } from './format-byte-count';
+
+/** The reciters that have downloads, and the storage that they use. */
+export function StorageSection(): ReactNode {
+  const locale = useLocale();
+  const { t, language, formatDetails } = locale;
+  const { navigate } = useRootNavigation();
+  const { reciters, usedByteCount, freeByteCount } = useAtomValue(storageUsageAtom);
+  if (reciters.length === 0) return null;
+  return (
+    <ListSection
+      title={t('downloads.onThisPhone')}
+      footer={t('downloads.storage', {
+        used: formatByteCount(usedByteCount, locale),
+        free: formatByteCount(freeByteCount, locale),
+      })}
+    >
+      {reciters.map(({ id, name, recordings }) => (
+        <ListRow
+          key={id}
+          icon={DownloadSimpleIcon}
+          title={name[language]}
+          subtitle={formatDetails([
+            t('downloads.surahCount', { count: recordings.length }),
+            formatByteCount(sumByteCounts(recordings), locale),
+          ])}
+          onPress={() => navigate('ReciterDownloads', { reciterId: id })}
+        />
+      ))}
+    </ListSection>
+  );
+}

@@ -1,0 +1,83 @@
+import { getSurah } from '@remembrance/content/quran/surahs';
+import { useAtomValue } from 'jotai/react';
+import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { RecitationTrack } from '../../domain/recitation/recitation-track';
+import { useRootNavigation } from '../../routes/root-routes';
+import { formatSurahTitle } from '../../state/recitation/format-surah-title';
+import { playbackErrorAtom, playbackStateAtom } from '../../state/recitation/playback';
+import { currentAyahAtom } from '../../state/recitation/playing-verse';
+import { useLocale } from '../../state/settings/locale';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon } from '../../ui/icons/icon';
+import { Text } from '../../ui/text/text';
+import { createStylesHook } from '../../ui/theme';
+import { MIN_TARGET_SIZE } from '../../ui/tokens/layout';
+
+function useStatusText(verseCount: number): string {
+  const { t } = useLocale();
+  const error = useAtomValue(playbackErrorAtom);
+  const state = useAtomValue(playbackStateAtom);
+  const ayah = useAtomValue(currentAyahAtom);
+  if (error !== null) return t(`recitation.errors.${error}`);
+  if (state === 'buffering') return t('recitation.loading');
+  if (ayah === null) return t('quran.verseCount', { count: verseCount });
+  return t('quran.reader.versePosition', { ayah, verseCount });
+}
+
+/** The surah, the verse or state of its playback, and the reciter. */
+export function TrackDetails({ track }: { track: RecitationTrack }): ReactNode {
+  const locale = useLocale();
+  const { t, language } = locale;
+  const { navigate } = useRootNavigation();
+  const styles = useStyles();
+  const { verseCount } = getSurah(track.surah);
+  const statusText = useStatusText(verseCount);
+  const hasError = useAtomValue(playbackErrorAtom) !== null;
+  const reciterName = track.reciterName[language];
+  return (
+    <View style={styles.details}>
+      <Text role="heading" variant="title" color="onArtwork" align="center" maxScale={1.1}>
+        {formatSurahTitle(track.surah, locale)}
+      </Text>
+      <Text
+        role={hasError ? 'alert' : undefined}
+        aria-live={hasError ? 'polite' : 'off'}
+        color="onArtworkAccent"
+        align="center"
+        maxScale={1.3}
+      >
+        {statusText}
+      </Text>
+      <Touchable
+        aria-label={t('recitation.changeReciter', { name: reciterName })}
+        onPress={() => navigate('Reciters')}
+        style={styles.reciter}
+      >
+        <Text color="onArtwork" align="center" maxScale={1.3} style={styles.reciterName}>
+          {reciterName}
+        </Text>
+        <Icon icon={CaretDownIcon} size={16} color="onArtwork" />
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  details: { alignItems: 'center' },
+  reciter: {
+    minHeight: MIN_TARGET_SIZE,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    marginTop: 14,
+    paddingHorizontal: 18,
+    paddingVertical: 4,
+    borderRadius: MIN_TARGET_SIZE / 2,
+    backgroundColor: colors.artworkOverlay,
+  },
+  reciterName: { flexShrink: 1 },
+}));

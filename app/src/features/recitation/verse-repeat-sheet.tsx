@@ -1,0 +1,105 @@
+import { getSurah } from '@remembrance/content/quran/surahs';
+import type { VerseReference } from '@remembrance/content/types/quran';
+import { useSetAtom } from 'jotai/react';
+import { RepeatIcon } from 'phosphor-react-native/src/icons/Repeat';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PASS_COUNTS, type VerseRepeatRequest } from '../../domain/recitation/verse-repeat';
+import { formatSurahTitle } from '../../state/recitation/format-surah-title';
+import { repeatVersesAtom } from '../../state/recitation/playback-actions';
+import { useLocale } from '../../state/settings/locale';
+import { Button } from '../../ui/controls/button';
+import { Chip } from '../../ui/controls/chip';
+import { ListSection, SectionTitle } from '../../ui/lists/list-section';
+import { StepperRow } from '../../ui/lists/stepper-row';
+import { Sheet } from '../../ui/sheets/sheet';
+import { useDeferredAction } from '../../ui/sheets/use-deferred-action';
+
+const DEFAULT_PASS_COUNT = 3;
+
+interface VerseRepeatSheetProps extends VerseReference {
+  isVisible: boolean;
+  onClose: () => void;
+  /** Called after the sheet is dismissed. */
+  onStarted?: () => void;
+}
+
+/** Chooses a range, which starts as the one verse `ayah`, and how often to play it. */
+export function VerseRepeatSheet({
+  surah,
+  ayah,
+  isVisible,
+  onClose,
+  onStarted,
+}: VerseRepeatSheetProps): ReactNode {
+  const locale = useLocale();
+  const { t, formatNumber } = locale;
+  const repeatVerses = useSetAtom(repeatVersesAtom);
+  const { closeThenRun, runDeferredAction } = useDeferredAction(onClose);
+  const [editedRequest, setEditedRequest] = useState<VerseRepeatRequest | null>(null);
+  const request = editedRequest ?? { firstAyah: ayah, lastAyah: ayah, passCount: DEFAULT_PASS_COUNT };
+  const { firstAyah, lastAyah } = request;
+  const { verseCount } = getSurah(surah);
+
+  const startRepeating = (): void => {
+    repeatVerses(surah, request);
+    closeThenRun(() => onStarted?.());
+  };
+  const handleDismissed = (): void => {
+    setEditedRequest(null);
+    runDeferredAction();
+  };
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={t('player.repeat.versesTitle')}
+      subtitle={formatSurahTitle(surah, locale)}
+      onClose={onClose}
+      onDismissed={handleDismissed}
+      footer={<Button icon={RepeatIcon} label={t('player.repeat.start')} onPress={startRepeating} />}
+    >
+      <ListSection>
+        <StepperRow
+          title={t('player.repeat.firstAyah')}
+          value={firstAyah}
+          valueText={formatNumber(firstAyah)}
+          min={1}
+          max={verseCount}
+          onChange={(value) =>
+            setEditedRequest({ ...request, firstAyah: value, lastAyah: Math.max(value, lastAyah) })
+          }
+        />
+        <StepperRow
+          title={t('player.repeat.lastAyah')}
+          value={lastAyah}
+          valueText={formatNumber(lastAyah)}
+          min={1}
+          max={verseCount}
+          onChange={(value) =>
+            setEditedRequest({ ...request, firstAyah: Math.min(value, firstAyah), lastAyah: value })
+          }
+        />
+      </ListSection>
+      <SectionTitle title={t('player.repeat.passCount')} />
+      <View role="radiogroup" aria-label={t('player.repeat.passCount')} style={styles.chips}>
+        {PASS_COUNTS.map((passCount) => (
+          <Chip
+            key={passCount}
+            role="radio"
+            label={passCount === Infinity ? t('player.repeat.endless') : formatNumber(passCount)}
+            isSelected={passCount === request.passCount}
+            onPress={() => setEditedRequest({ ...request, passCount })}
+            style={styles.chip}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  chip: { flexGrow: 1 },
+});

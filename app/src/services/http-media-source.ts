@@ -1,0 +1,41 @@
+import { DAILY_FEED_KEY, dailyFeedSchema, MAX_DAILY_FEED_BYTES } from '@remembrance/api/daily-feed';
+import {
+  CATALOG_KEY,
+  getRecitationKey,
+  getTimingsKey,
+  mediaCatalogSchema,
+  verseTimingsSchema,
+} from '@remembrance/api/media-catalog';
+
+import { sendHttpRequest } from './http-request';
+import type { MediaSource } from './media-services';
+
+export const MEDIA_REQUEST_TIMEOUT_MS = 15_000;
+
+/** About 250 complete reciters. */
+const MAX_CATALOG_BYTES = 2 * 1024 * 1024;
+const MAX_TIMINGS_BYTES = 64 * 1024;
+
+/** Reads the files below `apiUrl`/media/. No request has a token or any other identity. */
+export function createHttpMediaSource(apiUrl: string): MediaSource {
+  const getMediaUrl = (mediaKey: string): string => `${apiUrl.replace(/\/$/, '')}/media/${mediaKey}`;
+
+  const fetchJson = async (mediaKey: string, maxByteCount: number): Promise<unknown> => {
+    const url = getMediaUrl(mediaKey);
+    const { status, body } = await sendHttpRequest(url, { timeoutMs: MEDIA_REQUEST_TIMEOUT_MS });
+    if (status !== 200) throw new Error(`GET ${url} returned status ${status}`);
+    if (new TextEncoder().encode(body).length > maxByteCount)
+      throw new RangeError(`GET ${url} returned more than ${maxByteCount} bytes`);
+    return JSON.parse(body);
+  };
+
+  return {
+    getMediaUrl,
+    getRecitationUrl: ({ reciterId, surah }) => getMediaUrl(getRecitationKey(reciterId, surah)),
+    listReciters: async () =>
+      mediaCatalogSchema.parse(await fetchJson(CATALOG_KEY, MAX_CATALOG_BYTES)).reciters,
+    fetchVerseTimings: async ({ reciterId, surah }) =>
+      verseTimingsSchema.parse(await fetchJson(getTimingsKey(reciterId, surah), MAX_TIMINGS_BYTES)),
+    fetchDailyFeed: async () => dailyFeedSchema.parse(await fetchJson(DAILY_FEED_KEY, MAX_DAILY_FEED_BYTES)),
+  };
+}

@@ -1,0 +1,84 @@
+import { atom, type Getter } from 'jotai/vanilla';
+
+import {
+  hasSpaceFor,
+  isFailedStatus,
+  type Download,
+  type DownloadRequest,
+} from '../../domain/downloads/download';
+import { getAudioPath, getTimingsPath } from '../../domain/downloads/download-paths';
+import { sumByteCounts, type RecordingReference } from '../../domain/recitation/reciter';
+import { servicesAtom } from '../core/services';
+import { discardTaskAtom, showStorageFullAtom, startTaskAtom } from './download-tasks';
+import {
+  downloadCollection,
+  getDownloadAtom,
+  getDownloadStatusAtom,
+  invalidateFilePathsAtom,
+} from './downloads';
+import { storeMissingTimingsAtom } from './offline-timings';
+import { reconcileDownloadsAtom } from './reconcile-downloads';
+
+function listDownloads(get: Getter, references: RecordingReference[]): Download[] {
+  return references.flatMap((reference) => get(getDownloadAtom(reference)) ?? []);
+}
+
+/**
+ * Starts those of `requests` that are new or have failed, or none if they do not all fit. The operating system
+ * gets them all at once, because suspended JavaScript cannot advance a queue.
+ */
+export const startDownloadsAtom = atom(null, (get, set, requests: DownloadRequest[]) => {
+  const newRequests = requests.filter((request) => {
+    const status = get(getDownloadStatusAtom(request));
+    return status === 'remote' || isFailedStatus(status);
+  });
+  if (newRequests.length === 0) return;
+
+  const activeDownloads = get(downloadCollection.recordsAtom).filter(({ status }) => status === 'active');
+  const freeByteCount = get(servicesAtom).mediaFiles.getFreeByteCount();
+  if (!hasSpaceFor(sumByteCounts([...newRequests, ...activeDownloads]), freeByteCount)) {
+    set(showStorageFullAtom);
+    return;
+  }
+  for (const request of newRequests) set(startTaskAtom, request);
+  void set(storeMissingTimingsAtom);
+});
+
+export const pauseDownloadsAtom = atom(null, (get, set, references: RecordingReference[]) => {
+  for (const download of listDownloads(get, references)) {
+    if (download.status !== 'active') continue;
+    set(getDownloadAtom(download), { ...download, status: 'paused' });
+    get(servicesAtom).downloader.pauseTask(download.taskId);
+  }
+});
+
+export const resumeDownloadsAtom = atom(null, (get, set, references: RecordingReference[]) => {
+  for (const download of listDownloads(get, references)) {
+    if (download.status === 'paused') set(getDownloadAtom(download), { ...download, status: 'active' });
+  }
+  // Resumes each task, or restarts it if the operating system has dropped it.
+  void set(reconcileDownloadsAtom);
+});
+
+/** Cancels the unfinished downloads among `references` and deletes the finished ones. */
+export const removeDownloadsAtom = atom(null, (get, set, references: RecordingReference[]) => {
+  const { mediaFiles } = get(servicesAtom);
+  for (const download of listDownloads(get, references)) {
+    set(discardTaskAtom, download.taskId);
+    set(getDownloadAtom(download), undefined);
+  }
+  for (const reference of references) {
+    mediaFiles.deleteFile(getAudioPath(reference));
+    mediaFiles.deleteFile(getTimingsPath(reference));
+  }
+  set(invalidateFilePathsAtom);
+});
+
+/** Retries the downloads that the network or the server interrupted. */
+export const retryInterruptedDownloadsAtom = atom(null, (get, set) => {
+  const downloads = get(downloadCollection.recordsAtom);
+  set(
+    startDownloadsAtom,
+    downloads.filter(({ status }) => status === 'unavailable'),
+  );
+});

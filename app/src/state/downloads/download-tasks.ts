@@ -1,0 +1,108 @@
+import { atom, type Getter } from 'jotai/vanilla';
+
+import {
+  createTaskId,
+  getDownloadIdOfTask,
+  hasSpaceFor,
+  isFailedStatus,
+  type Download,
+  type DownloadRequest,
+} from '../../domain/downloads/download';
+import {
+  getAudioPath,
+  getPartialPath,
+  getReciterDirectory,
+  PARTIAL_DIRECTORY,
+} from '../../domain/downloads/download-paths';
+import type { DownloadEvent } from '../../services/media-services';
+import { servicesAtom } from '../core/services';
+import { localeAtom } from '../settings/locale';
+import {
+  downloadCollection,
+  getDownloadAtom,
+  getReceivedByteCountAtom,
+  invalidateFilePathsAtom,
+} from './downloads';
+
+/** Stops the task and deletes its partial file. */
+export const discardTaskAtom = atom(null, (get, _set, taskId: string) => {
+  const { downloader, mediaFiles } = get(servicesAtom);
+  downloader.stopTask(taskId);
+  mediaFiles.deleteFile(getPartialPath(taskId));
+});
+
+export const showStorageFullAtom = atom(null, (get) =>
+  get(servicesAtom).toast.showMessage(get(localeAtom).t('downloads.status.storageFull'), 'error'),
+);
+
+const markFailedAtom = atom(null, (_get, set, download: Download, status: Download['status']) => {
+  set(discardTaskAtom, download.taskId);
+  set(getDownloadAtom(download), { ...download, status });
+});
+
+/** The downloader has no error code for a full storage, so the free space decides the cause. */
+const failDownloadAtom = atom(null, (get, set, download: Download) => {
+  const remainingByteCount = download.byteCount - get(getReceivedByteCountAtom(download));
+  if (hasSpaceFor(remainingByteCount, get(servicesAtom).mediaFiles.getFreeByteCount())) {
+    set(markFailedAtom, download, 'unavailable');
+    return;
+  }
+  // The other active downloads would fail in turn, each with its own toast.
+  for (const other of get(downloadCollection.recordsAtom)) {
+    if (other.taskId === download.taskId || other.status === 'active')
+      set(markFailedAtom, other, 'storageFull');
+  }
+  set(showStorageFullAtom);
+});
+
+/** Starts a new attempt from the first byte, in place of any earlier one. */
+export const startTaskAtom = atom(null, (get, set, request: DownloadRequest) => {
+  const { downloader, mediaFiles, mediaSource, idGenerator } = get(servicesAtom);
+  const earlierDownload = get(getDownloadAtom(request));
+  if (earlierDownload) set(discardTaskAtom, earlierDownload.taskId);
+
+  const taskId = createTaskId(request, idGenerator.createId());
+  const download: Download = { ...request, taskId, status: 'active' };
+  set(getDownloadAtom(download), download);
+  set(getReceivedByteCountAtom(download), 0);
+  try {
+    mediaFiles.createDirectory(PARTIAL_DIRECTORY);
+    const destinationUri = mediaFiles.getFileUri(getPartialPath(taskId));
+    downloader.startTask({ taskId, url: mediaSource.getRecitationUrl(download), destinationUri });
+  } catch {
+    set(failDownloadAtom, download);
+  }
+});
+
+/** Gives the partial file its final name if it has every byte. Fails the download otherwise. */
+export const completeDownloadAtom = atom(null, (get, set, download: Download) => {
+  const { mediaFiles } = get(servicesAtom);
+  const partialPath = getPartialPath(download.taskId);
+  if (mediaFiles.getByteCount(partialPath) !== download.byteCount) {
+    set(failDownloadAtom, download);
+    return;
+  }
+  try {
+    mediaFiles.createDirectory(getReciterDirectory(download.reciterId));
+    mediaFiles.moveFile(partialPath, getAudioPath(download));
+  } catch {
+    set(failDownloadAtom, download);
+    return;
+  }
+  set(getDownloadAtom(download), undefined);
+  set(invalidateFilePathsAtom);
+});
+
+/** Returns the active or paused download whose current attempt is `taskId`. */
+export function findDownloadOfTask(get: Getter, taskId: string): Download | undefined {
+  const download = get(downloadCollection.getRecordAtom(getDownloadIdOfTask(taskId)));
+  return download?.taskId === taskId && !isFailedStatus(download.status) ? download : undefined;
+}
+
+export const handleDownloadEventAtom = atom(null, (get, set, event: DownloadEvent) => {
+  const download = findDownloadOfTask(get, event.taskId);
+  if (download === undefined) set(discardTaskAtom, event.taskId);
+  else if (event.type === 'progress') set(getReceivedByteCountAtom(download), event.receivedByteCount);
+  else if (event.type === 'done') set(completeDownloadAtom, download);
+  else set(failDownloadAtom, download);
+});

@@ -1,0 +1,38 @@
+import { atom } from 'jotai/vanilla';
+
+import type { Reciter } from '../../domain/recitation/reciter';
+import { isOnlineAtom } from '../core/device';
+import { servicesAtom } from '../core/services';
+import { isDownloaded } from '../downloads/downloads';
+import { playingSoundIdAtom, playSoundAtom, stopSoundAtom } from '../player/sound';
+import { localeAtom } from '../settings/locale';
+import { loadErrorAtom } from './playback';
+import { createAudioTrack } from './recitation-queue';
+
+const SOUND_ID_PREFIX = 'reciterPreview:';
+
+export const previewedReciterIdAtom = atom((get) => {
+  const soundId = get(playingSoundIdAtom);
+  return soundId?.startsWith(SOUND_ID_PREFIX) ? soundId.slice(SOUND_ID_PREFIX.length) : null;
+});
+
+/** Plays the reciter's first surah or, without a connection, the first one that is downloaded. */
+export const playPreviewAtom = atom(null, (get, set, reciter: Reciter) => {
+  const recording = reciter.recordings.find(
+    ({ surah }) => get(isOnlineAtom) || isDownloaded(get, { reciterId: reciter.id, surah }),
+  );
+  if (recording === undefined) {
+    const message = get(localeAtom).t(`recitation.shortErrors.${get(loadErrorAtom)}`);
+    get(servicesAtom).toast.showMessage(message, 'error');
+    return;
+  }
+  set(playSoundAtom, {
+    id: SOUND_ID_PREFIX + reciter.id,
+    ...createAudioTrack(get, reciter, recording.surah),
+  });
+});
+
+/** Has no effect on an adhan. */
+export const stopPreviewAtom = atom(null, (get, set) => {
+  if (get(previewedReciterIdAtom) !== null) set(stopSoundAtom);
+});

@@ -1,0 +1,65 @@
+import type { Downloader, DownloaderTask, DownloadEvent } from '../../../app/src/services/media-services';
+import { ListenerSet } from '../listener-set';
+import type { FakeMediaFiles } from './fake-media-files';
+import { getFakeRecordingSize, parseRecordingUri } from './fake-media-source';
+
+type TaskRequest = Parameters<Downloader['startTask']>[0];
+export type FakeTask = DownloaderTask & TaskRequest;
+
+/** A download queue whose tasks advance only when told to. A stopped task leaves its partial file behind. */
+export class FakeDownloader extends ListenerSet<DownloadEvent> implements Downloader {
+  tasks: FakeTask[] = [];
+
+  constructor(private readonly mediaFiles: FakeMediaFiles) {
+    super();
+  }
+
+  startTask(request: TaskRequest): FakeTask {
+    const task: FakeTask = { ...request, state: 'running', receivedByteCount: 0 };
+    this.tasks.push(task);
+    return task;
+  }
+
+  pauseTask(taskId: string): void {
+    this.setTaskState(taskId, 'paused');
+  }
+
+  resumeTask(taskId: string): void {
+    this.setTaskState(taskId, 'running');
+  }
+
+  stopTask(taskId: string): void {
+    this.tasks = this.tasks.filter((task) => task.taskId !== taskId);
+  }
+
+  async listTasks(): Promise<DownloaderTask[]> {
+    return this.tasks.map((task) => ({ ...task }));
+  }
+
+  receiveBytes(task: FakeTask, receivedByteCount: number): void {
+    task.receivedByteCount = receivedByteCount;
+    this.mediaFiles.files[this.mediaFiles.getPath(task.destinationUri)] = { byteCount: receivedByteCount };
+    this.notifyListeners({ type: 'progress', taskId: task.taskId, receivedByteCount });
+  }
+
+  endTask({ taskId }: FakeTask, type: 'done' | 'failed'): void {
+    this.stopTask(taskId);
+    this.notifyListeners({ type, taskId });
+  }
+
+  /** Advances to `fraction` of the recording of FakeMediaSource. A `fraction` of 1 completes the task. */
+  advanceTask(task: FakeTask, fraction: number): void {
+    const { byteCount } = getFakeRecordingSize(Number(parseRecordingUri(task.url)?.surah));
+    this.receiveBytes(task, Math.floor(byteCount * fraction));
+    if (fraction === 1) this.endTask(task, 'done');
+  }
+
+  completeRunningTasks(): void {
+    for (const task of this.tasks.filter(({ state }) => state === 'running')) this.advanceTask(task, 1);
+  }
+
+  private setTaskState(taskId: string, state: FakeTask['state']): void {
+    const task = this.tasks.find((candidate) => candidate.taskId === taskId);
+    if (task) task.state = state;
+  }
+}

@@ -1,0 +1,92 @@
+import { MANIFEST_RECITERS } from '@remembrance/content/media/media-manifest';
+
+import { getAudioPath } from '../../app/src/domain/downloads/download-paths';
+import { getFakeRecordingSize } from '../../dev/fakes/media/fake-media-source';
+import type { Scenario } from '../../dev/scenario';
+import { defineScene, type SceneContext } from '../support/define-scene';
+
+const { id: reciterId, name: reciterName } = MANIFEST_RECITERS[1];
+const OFFLINE = { network: { isConnected: false } };
+
+const SAVED_PLAYBACK = {
+  recitationSettings: { reciterId, rate: 1, repeatsSurah: false },
+  recitationTrack: { reciterId, reciterName, surah: 67, durationMs: 300_000 },
+  recitationPositionMs: 74_000,
+};
+
+function createFiles(surahs: number[]) {
+  return Object.fromEntries(
+    surahs.map((surah) => [getAudioPath({ reciterId, surah }), getFakeRecordingSize(surah)]),
+  );
+}
+
+async function startPlayback({ openApp, page, t }: SceneContext, link: string, fakes?: Scenario['fakes']) {
+  await openApp(link, { storedValues: SAVED_PLAYBACK, fakes });
+  await page.getByRole('button', { name: t('player.play'), exact: true }).click();
+}
+
+defineScene('recitation-mini-player', (context) => startPlayback(context, 'quran'));
+defineScene('recitation-mini-player-offline', (context) => startPlayback(context, 'quran', OFFLINE));
+
+defineScene('recitation-player', async (context) => {
+  await startPlayback(context, 'player');
+  await context.pressControl(context.t('player.sleep.title'));
+  await context.pressControl(context.t('calendar.minuteCount', { count: 30 }), 'radio');
+  await context.page.getByRole('dialog').waitFor({ state: 'detached' });
+});
+defineScene('recitation-player-buffering', (context) =>
+  startPlayback(context, 'player', { audioPlayer: { isStalled: true } }),
+);
+defineScene('recitation-player-unavailable', (context) =>
+  startPlayback(context, 'player', { mediaSource: { missingSurahs: [67] } }),
+);
+defineScene('recitation-player-empty', ({ openApp }) => openApp('player'));
+defineScene('recitation-speed', async (context) => {
+  await startPlayback(context, 'player');
+  await context.pressControl(context.t('player.speed.title'));
+});
+defineScene('recitation-sleep-timer', async (context) => {
+  await startPlayback(context, 'player');
+  await context.pressControl(context.t('player.sleep.title'));
+});
+defineScene('recitation-repeat-verses', async (context) => {
+  await startPlayback(context, 'player');
+  await context.pressControl(context.t('player.repeat.title'));
+  await context.pressControl(context.t('player.repeat.verses'), 'radio');
+  await context.page.getByRole('button', { name: context.t('player.repeat.start') }).waitFor();
+});
+
+defineScene('recitation-reciters', async ({ openApp, pressControl, t, language }) => {
+  await openApp('reciters', {
+    storedValues: SAVED_PLAYBACK,
+    fakes: { mediaFiles: { files: createFiles([1, 2, 36, 67]) } },
+  });
+  await pressControl(t('recitation.playPreview', { name: MANIFEST_RECITERS[0].name[language] }));
+});
+defineScene('recitation-reciters-offline', ({ openApp }) => openApp('reciters', { fakes: OFFLINE }));
+
+defineScene('recitation-downloads', ({ openApp }) => openApp(`reciters/${reciterId}`));
+defineScene('recitation-downloads-unreachable', ({ openApp }) =>
+  openApp(`reciters/${reciterId}`, { fakes: { mediaSource: { isReachable: false } } }),
+);
+defineScene('recitation-downloads-no-space', async ({ openApp, pressControl, t }) => {
+  await openApp(`reciters/${reciterId}`, { fakes: { mediaFiles: { freeByteCount: 420_000_000 } } });
+  await pressControl(t('downloads.downloadAll'));
+});
+defineScene('recitation-downloads-progress', async ({ openApp, pressControl, page, t }) => {
+  await openApp(`reciters/${reciterId}`);
+  await pressControl(t('downloads.downloadAll'));
+  await page.getByRole('button', { name: t('downloads.confirmDownload.confirm'), exact: true }).click();
+  await page.waitForFunction(() => window.fakes.downloader.tasks.length > 0);
+  await page.evaluate(() => {
+    const { downloader } = window.fakes;
+    const tasks = [...downloader.tasks];
+    [1, 1, 0.62, 0.3].forEach((fraction, index) => downloader.advanceTask(tasks[index], fraction));
+    downloader.endTask(tasks[4], 'failed');
+  });
+  await pressControl(new RegExp(t('downloads.actions.pause', { name: '.+' })));
+});
+defineScene('recitation-downloads-delete', async ({ openApp, pressControl, t }) => {
+  await openApp(`reciters/${reciterId}`, { fakes: { mediaFiles: { files: createFiles([1, 2]) } } });
+  await pressControl(t('downloads.deleteAll'));
+});
