@@ -2,22 +2,28 @@ import { useAtomValue } from 'jotai/react';
 import { useMemo, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 
+import { appearanceAtom } from '../state/appearance/appearance';
+import { wallpaperAtom } from '../state/appearance/wallpaper';
 import { useLocale } from '../state/settings/locale';
 import { displaySettingsAtom } from '../state/settings/settings';
 import { ThemeProvider } from '../ui/theme';
-import { BASE_COLORS } from '../ui/tokens/colors';
+import { ACCENTS, BASE_COLORS } from '../ui/tokens/colors';
 import { createControlLabels } from './control-labels';
 
 /** Builds the theme from the user's settings. */
 export function AppThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const { t, isRightToLeft } = useLocale();
   const { theme, textScalePercent } = useAtomValue(displaySettingsAtom);
+  const { accentId } = useAtomValue(appearanceAtom);
+  const wallpaper = useAtomValue(wallpaperAtom);
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = theme === 'system' ? systemColorScheme : theme;
   const labels = useMemo(() => createControlLabels(t), [t]);
   return (
     <ThemeProvider
       colorScheme={colorScheme}
+      accentColors={ACCENTS[accentId]}
+      wallpaper={wallpaper}
       isRightToLeft={isRightToLeft}
       appTextScale={textScalePercent / 100}
       labels={labels}

@@ -1,3 +1,5 @@
 export type AppearanceRoutes = {
   Appearance: undefined;
+  About: undefined;
+  Sources: undefined;
 };

@@ -1,1 +1,8 @@
-export type CardRoutes = Record<never, never>;
+import type { Card } from '@remembrance/content/types/cards';
+
+export type CardRoutes = {
+  AssortedCards: undefined;
+  DailyCards: undefined;
+  /** `id` identifies a built-in, edited or personal dhikr. */
+  ShareCard: Card | { kind: 'dhikr'; id: string };
+};

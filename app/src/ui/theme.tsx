@@ -1,6 +1,7 @@
 import { createContext, use, useMemo, type ReactNode } from 'react';
 import { useWindowDimensions, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 
+import type { BACKGROUND_IMAGES } from './backgrounds/background-images';
 import {
   BASE_COLORS,
   DEFAULT_ACCENT,
@@ -8,6 +9,7 @@ import {
   type Colors,
   type ColorScheme,
 } from './tokens/colors';
+import { adaptColorsToWallpaper } from './tokens/contrast';
 import { MAX_TEXT_SCALE } from './tokens/typography';
 
 /** From this text scale, rows that hold two texts side by side stack them. */
@@ -27,9 +29,12 @@ export interface ControlLabels {
   keepEditing: string;
 }
 
+type Wallpaper = { kind: 'builtIn'; id: keyof typeof BACKGROUND_IMAGES } | { kind: 'photo'; uri: string };
+
 interface ThemeOptions {
   colorScheme: ColorScheme;
   accentColors?: Record<ColorScheme, AccentColors>;
+  wallpaper?: Wallpaper | null;
   isRightToLeft: boolean;
   /** The in-app text size, which multiplies the system's. */
   appTextScale: number;
@@ -47,6 +52,7 @@ const ThemeContext = createContext<Theme | null>(null);
 export function ThemeProvider({
   colorScheme,
   accentColors = DEFAULT_ACCENT,
+  wallpaper,
   isRightToLeft,
   appTextScale,
   labels,
@@ -55,11 +61,13 @@ export function ThemeProvider({
   const { fontScale } = useWindowDimensions();
   const theme = useMemo((): Theme => {
     const textScale = Math.min(fontScale * appTextScale, MAX_TEXT_SCALE);
-    const colors = { ...BASE_COLORS[colorScheme], ...accentColors[colorScheme] };
+    const plainColors = { ...BASE_COLORS[colorScheme], ...accentColors[colorScheme] };
+    const colors = wallpaper ? adaptColorsToWallpaper(plainColors, colorScheme) : plainColors;
     const hasLargeText = textScale >= LARGE_TEXT_SCALE;
     return {
       colorScheme,
       accentColors,
+      wallpaper,
       isRightToLeft,
       appTextScale,
       labels,
@@ -67,7 +75,7 @@ export function ThemeProvider({
       textScale,
       hasLargeText,
     };
-  }, [colorScheme, accentColors, isRightToLeft, appTextScale, labels, fontScale]);
+  }, [colorScheme, accentColors, wallpaper, isRightToLeft, appTextScale, labels, fontScale]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

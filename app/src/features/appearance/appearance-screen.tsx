@@ -9,6 +9,9 @@ import { ListSection, SectionTitle } from '../../ui/lists/list-section';
 import { StepperRow } from '../../ui/lists/stepper-row';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
+import { AccentSection } from './accent-section';
+import { BackgroundSection } from './background-section';
+import { IconSection } from './icon-section';
 
 export function AppearanceScreen(): ReactNode {
   const { t } = useLocale();
@@ -34,6 +37,9 @@ export function AppearanceScreen(): ReactNode {
             onChange={(textScalePercent) => updateSettings({ textScalePercent })}
           />
         </ListSection>
+        <AccentSection />
+        <IconSection />
+        <BackgroundSection />
       </ScreenScrollView>
     </Screen>
   );

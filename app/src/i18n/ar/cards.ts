@@ -1,4 +1,30 @@
 import type { ArabicCatalog } from '../catalog-types';
 import type * as english from '../en/cards';
 
-export const cards: ArabicCatalog<typeof english.cards> = {};
+export const cards: ArabicCatalog<typeof english.cards> = {
+  title: 'منوعات',
+  dailyTitle: 'بطاقات اليوم',
+  dailyAndLiked: 'بطاقات اليوم والمفضلة',
+  moreToday: 'بقية بطاقات اليوم',
+  tabs: { today: 'اليوم', liked: 'المفضلة' },
+  kinds: { verse: 'آية', dhikr: 'ذكر', dua: 'دعاء', status: 'رسالة' },
+  dailyKinds: { verse: 'آية اليوم', dhikr: 'ذكر اليوم', dua: 'دعاء اليوم', status: 'رسالة اليوم' },
+  like: 'أضف إلى المفضلة',
+  unlike: 'أزل من المفضلة',
+  noLikesTitle: 'لا بطاقات في المفضلة بعد',
+  noLikesMessage: 'اضغط القلب في أي بطاقة لتجدها هنا.',
+  browse: 'تصفّح البطاقات',
+  notification: 'نبّهني إلى البطاقات الجديدة',
+  notificationHint: 'مرة في اليوم على الأكثر، وفي النهار فقط.',
+  position: '{{cardNumber}} من {{cardCount}}',
+  previous: 'البطاقة السابقة',
+  next: 'البطاقة التالية',
+  background: 'خلفية البطاقة',
+  feedImage: 'صورة هذه البطاقة',
+  format: 'مقاس الصورة',
+  formats: { square: 'مربّعة', story: 'طولية' },
+  translation: 'الترجمة',
+  shareText: 'مشاركة النص',
+  copyText: 'نسخ النص',
+  dhikrDeleted: 'حُذف هذا الذكر',
+};

@@ -1,3 +1,19 @@
+import { isAfter } from 'date-fns/isAfter';
 import { atom } from 'jotai/vanilla';
 
-export const dailyContentNotificationTimeAtom = atom((): Date | null => null);
+import { nowAtom } from '../core/device';
+import { cardSettingsAtom } from './card-settings';
+import { feedStatusAtom } from './daily-feed';
+
+/** A string, so that its dependents do not change with each minute. */
+const pendingTimeAtom = atom((get) => {
+  const { notificationTime } = get(feedStatusAtom);
+  const isPending = notificationTime !== null && isAfter(notificationTime, get(nowAtom));
+  return isPending && get(cardSettingsAtom).isNotificationEnabled ? notificationTime : null;
+});
+
+/** The time of the pending "new daily content" notification, or null. */
+export const dailyContentNotificationTimeAtom = atom((get) => {
+  const time = get(pendingTimeAtom);
+  return time === null ? null : new Date(time);
+});

@@ -5,6 +5,7 @@ import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { WallpaperImage } from '../backgrounds/wallpaper-image';
 import { useTheme } from '../theme';
 import { GAP, SCREEN_MARGIN } from '../tokens/layout';
 
@@ -28,6 +29,7 @@ export function Screen({ hasArtworkHeader = false, children }: ScreenProps): Rea
     // Android draws edge to edge and does not resize the window for the keyboard, so both platforms pad.
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
       {isFocused && <StatusBar style={hasArtworkHeader || colorScheme === 'dark' ? 'light' : 'dark'} />}
+      {!hasArtworkHeader && <WallpaperImage />}
       <View style={[styles.fill, padding]}>{children}</View>
     </KeyboardAvoidingView>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { WallpaperImage } from '../backgrounds/wallpaper-image';
 import { Sky } from '../ornaments/sky';
 import { createStylesHook } from '../theme';
 import { SKY_GRADIENTS, type SkyName } from '../tokens/colors';
@@ -29,7 +30,10 @@ export function SkyScreen({ skyName, artwork, header, children }: SkyScreenProps
           {artwork}
           {header}
         </View>
-        <View style={styles.body}>{children}</View>
+        <View style={styles.body}>
+          <WallpaperImage />
+          {children}
+        </View>
       </ScrollView>
     </Screen>
   );
@@ -47,6 +51,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingBottom: SCREEN_MARGIN,
     borderTopLeftRadius: SHEET_RADIUS,
     borderTopRightRadius: SHEET_RADIUS,
+    overflow: 'hidden',
     backgroundColor: colors.background,
   },
 }));

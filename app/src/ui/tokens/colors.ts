@@ -11,12 +11,57 @@ export const DEFAULT_ACCENT: Record<ColorScheme, AccentColors> = {
   dark: { accent: '#D9B56C', accentContainer: '#2B2718', accentText: '#E7C98A' },
 };
 
+function createAccent(accent: string, accentContainer: string, accentText: string): AccentColors {
+  return { accent, accentContainer, accentText };
+}
+
+export const ACCENTS = {
+  gold: DEFAULT_ACCENT,
+  copper: {
+    light: createAccent('#BE6A38', '#FAE6D8', '#8C4318'),
+    dark: createAccent('#E39A6B', '#30221A', '#F0B791'),
+  },
+  ruby: {
+    light: createAccent('#B8404E', '#FAE3E3', '#952534'),
+    dark: createAccent('#E9808A', '#321C1F', '#F5AAB0'),
+  },
+  rose: {
+    light: createAccent('#C25C8A', '#FAE4EC', '#96305F'),
+    dark: createAccent('#E996BA', '#301E27', '#F4B6D1'),
+  },
+  violet: {
+    light: createAccent('#8760BE', '#EEE6F8', '#643C9C'),
+    dark: createAccent('#B99BE8', '#262137', '#D0BAF4'),
+  },
+  indigo: {
+    light: createAccent('#5567BE', '#E5E8F8', '#3A4A9E'),
+    dark: createAccent('#96A5EE', '#1C233A', '#B7C1F6'),
+  },
+  azure: {
+    light: createAccent('#2D82BC', '#DEEDF7', '#175C8C'),
+    dark: createAccent('#74B9E8', '#142836', '#A0D0F2'),
+  },
+  turquoise: {
+    light: createAccent('#1B8F93', '#D9F0EE', '#0B6468'),
+    dark: createAccent('#5CCBCE', '#112D2E', '#8EDEDF'),
+  },
+  olive: {
+    light: createAccent('#788A2E', '#EBEFD5', '#515F14'),
+    dark: createAccent('#B4C46E', '#232A17', '#CBD892'),
+  },
+  slate: {
+    light: createAccent('#6B7886', '#E7EAEC', '#46525F'),
+    dark: createAccent('#A8B5C2', '#21292D', '#C6D0DA'),
+  },
+};
+
 /** For content over a sky or the highlight gradient, which are dark in both schemes. */
 const ARTWORK_COLORS = {
   onArtwork: '#FFFFFF',
   onArtworkSecondary: '#E4EFEA',
   onArtworkAccent: '#EFD496',
   artworkOverlay: '#FFFFFF24',
+  artworkPanel: '#07100EE6',
   scrim: '#050A0899',
 } as const;
 

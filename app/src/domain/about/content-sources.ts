@@ -1,0 +1,32 @@
+/** The sources that About credits, by section. Where `licence` is null, the translated credit states the terms. */
+export const CONTENT_SOURCES = {
+  quran: [
+    { id: 'quranText', licence: null, url: 'https://qurancomplex.gov.sa' },
+    { id: 'searchText', licence: 'CC BY 3.0', url: 'https://tanzil.net' },
+    { id: 'sharedText', licence: 'MIT', url: 'https://qul.tarteel.ai' },
+    { id: 'translation', licence: null, url: 'https://tanzil.net/trans' },
+    { id: 'tafsir', licence: null, url: 'https://tanzil.net/trans' },
+    { id: 'mushafLayout', licence: 'ISC', url: 'https://github.com/tarekeldeeb/quran-madina-html' },
+    { id: 'quranIndex', licence: 'MIT', url: 'https://quran-center.github.io/quran-meta' },
+  ],
+  adhkar: [
+    { id: 'hadith', licence: null, url: 'https://github.com/fawazahmed0/hadith-api' },
+    { id: 'selection', licence: null, url: null },
+    { id: 'meanings', licence: null, url: null },
+  ],
+  prayer: [
+    { id: 'prayerTimes', licence: 'MIT', url: 'https://github.com/batoulapps/adhan-js' },
+    { id: 'hijriCalendar', licence: 'Apache 2.0', url: 'https://github.com/adobe/react-spectrum' },
+    { id: 'cities', licence: 'CC BY 4.0', url: 'https://www.geonames.org' },
+    { id: 'timeZones', licence: 'CC0, ODbL', url: 'https://github.com/photostructure/tz-lookup' },
+    { id: 'magneticModel', licence: 'MIT', url: 'https://github.com/dpyeates/magvar' },
+  ],
+  design: [
+    { id: 'fonts', licence: 'SIL OFL 1.1', url: 'https://openfontlicense.org' },
+    { id: 'icons', licence: 'MIT', url: 'https://phosphoricons.com' },
+    { id: 'artwork', licence: null, url: null },
+    { id: 'software', licence: 'MIT, ISC, Apache 2.0', url: 'https://github.com/expo/expo' },
+  ],
+} as const;
+
+export const SOURCE_SECTION_IDS = ['quran', 'adhkar', 'prayer', 'design'] as const;

@@ -1,0 +1,66 @@
+import { ADHAN_VOICES, MANIFEST_RECITERS } from '@remembrance/content/media/media-manifest';
+import type { ReactNode } from 'react';
+
+import { CONTENT_SOURCES, SOURCE_SECTION_IDS } from '../../domain/about/content-sources';
+import { useServices } from '../../state/core/services';
+import { useLocale } from '../../state/settings/locale';
+import { ListRow } from '../../ui/lists/list-row';
+import { ListSection } from '../../ui/lists/list-section';
+import { Screen, ScreenScrollView } from '../../ui/screen/screen';
+import { ScreenHeader } from '../../ui/screen/screen-header';
+
+interface SourceRowProps {
+  title: string;
+  credit: string;
+  licence: string | null;
+  url: string | null;
+}
+
+function SourceRow({ title, credit, licence, url }: SourceRowProps): ReactNode {
+  const { t } = useLocale();
+  const { systemLinks } = useServices();
+  return (
+    <ListRow
+      title={title}
+      subtitle={licence === null ? credit : `${credit}\n${t('about.sources.licence', { licence })}`}
+      onPress={url === null ? undefined : () => void systemLinks.openUrl(url)}
+    />
+  );
+}
+
+export function SourcesScreen(): ReactNode {
+  const { t, language } = useLocale();
+  return (
+    <Screen>
+      <ScreenHeader title={t('about.sources.title')} />
+      <ScreenScrollView>
+        {SOURCE_SECTION_IDS.map((sectionId) => (
+          <ListSection key={sectionId} title={t(`about.sources.sections.${sectionId}`)}>
+            {CONTENT_SOURCES[sectionId].map(({ id, licence, url }) => (
+              <SourceRow
+                key={id}
+                title={t(`about.sources.${id}.title`)}
+                credit={t(`about.sources.${id}.credit`)}
+                licence={licence}
+                url={url}
+              />
+            ))}
+          </ListSection>
+        ))}
+        <ListSection title={t('about.sources.sections.adhan')} footer={t('about.sources.adhanNote')}>
+          {ADHAN_VOICES.map(({ id, name, credit, licence, creditUrl }) => (
+            <SourceRow key={id} title={name[language]} credit={credit} licence={licence} url={creditUrl} />
+          ))}
+        </ListSection>
+        <ListSection
+          title={t('about.sources.sections.recitation')}
+          footer={t('about.sources.recitationNote')}
+        >
+          {MANIFEST_RECITERS.map(({ id, name, credit, creditUrl }) => (
+            <SourceRow key={id} title={name[language]} credit={credit} licence={null} url={creditUrl} />
+          ))}
+        </ListSection>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { Card } from '@remembrance/content/types/cards';
+import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { describeCard } from '../../state/cards/describe-card';
+import { useLocale } from '../../state/settings/locale';
+import { createStylesHook, useTheme } from '../../ui/theme';
+import { CARD_PADDING, CARD_RADIUS, GAP } from '../../ui/tokens/layout';
+import { ArtworkCardText } from './card-text';
+import { FittedBox } from './fitted-box';
+import { PORTRAIT_SIZE, TEXT_AREAS } from './text-areas';
+
+/** The words of a full-screen card, fitted to the artwork's text area. Large text scrolls in a panel instead. */
+export function AssortedCard({ card }: { card: Card }): ReactNode {
+  const locale = useLocale();
+  const { hasLargeText, textScale } = useTheme();
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const textProps = { description: describeCard(card, locale), showsMeaning: locale.language === 'en' };
+
+  if (hasLargeText) {
+    return (
+      <ScrollView contentContainerStyle={styles.scrollContent}>
+        <View style={styles.panel}>
+          <ArtworkCardText {...textProps} scale={0.85} />
+        </View>
+      </ScrollView>
+    );
+  }
+
+  const artworkScale = Math.max(width / PORTRAIT_SIZE.width, height / PORTRAIT_SIZE.height);
+  return (
+    <View style={styles.centered}>
+      <FittedBox
+        width={TEXT_AREAS.portrait.width * artworkScale}
+        height={TEXT_AREAS.portrait.height * artworkScale}
+        maxScale={textScale * 1.1}
+      >
+        {(scale) => <ArtworkCardText {...textProps} scale={scale} maxScale={1} />}
+      </FittedBox>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  centered: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  scrollContent: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: GAP },
+  panel: { padding: CARD_PADDING, borderRadius: CARD_RADIUS, backgroundColor: colors.artworkPanel },
+}));

@@ -1,0 +1,109 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { splitByDirection } from '../../domain/adhkar/text-direction';
+import type { CardDescription } from '../../state/cards/describe-card';
+import { StarDivider } from '../../ui/ornaments/star-divider';
+import { ArabicText } from '../../ui/text/arabic-text';
+import { QuranPassage } from '../../ui/text/quran-passage';
+import { Text, type TextProps } from '../../ui/text/text';
+
+const DIVIDER_HEIGHT = 20;
+
+/** Arabic of up to SHORT_TEXT_LENGTH characters is enlarged, by at most MAX_ARABIC_SCALE. */
+const SHORT_TEXT_LENGTH = 90;
+const MAX_ARABIC_SCALE = 1.8;
+
+interface CardTextProps {
+  description: CardDescription;
+  showsMeaning: boolean;
+}
+
+type WordingProps = Pick<TextProps, 'color' | 'scale' | 'maxScale'> & Pick<CardTextProps, 'description'>;
+
+function Wording({ description, ...styleProps }: WordingProps): ReactNode {
+  const { quran } = description;
+  const textProps = { ...styleProps, align: 'center' } as const;
+  if (quran === null) {
+    return splitByDirection(description.text).map(({ text, direction }, index) =>
+      direction === 'rtl' ? (
+        <ArabicText key={index} {...textProps}>
+          {text}
+        </ArabicText>
+      ) : (
+        <Text key={index} variant="heading" weight="regular" direction="ltr" {...textProps}>
+          {text}
+        </Text>
+      ),
+    );
+  }
+  return (
+    <>
+      {quran.basmala !== null && (
+        <ArabicText variant="quran" {...textProps}>
+          {quran.basmala}
+        </ArabicText>
+      )}
+      <QuranPassage
+        verses={quran.verses}
+        ornamentColor={textProps.color === 'onArtwork' ? 'onArtworkAccent' : 'accent'}
+        {...textProps}
+      />
+    </>
+  );
+}
+
+/** A card's words on a surface, at the user's text size. */
+export function SurfaceCardText({ description, showsMeaning }: CardTextProps): ReactNode {
+  return (
+    <View>
+      <Wording description={description} scale={0.92} />
+      {showsMeaning && description.meaning !== null ? (
+        <Text color="textSecondary" align="center" direction="ltr">
+          {description.meaning}
+        </Text>
+      ) : (
+        <StarDivider />
+      )}
+    </View>
+  );
+}
+
+/** A card's words and source over artwork. `maxScale` limits the effect of the user's text size. */
+export function ArtworkCardText({
+  description,
+  showsMeaning,
+  scale,
+  maxScale,
+}: CardTextProps & { scale: number; maxScale?: number }): ReactNode {
+  const { text, citation } = description;
+  const meaning = showsMeaning ? description.meaning : null;
+  const arabicScale = Math.min(MAX_ARABIC_SCALE, Math.max(1, Math.cbrt(SHORT_TEXT_LENGTH / text.length)));
+  return (
+    <View style={{ gap: 6 * scale }}>
+      <Wording description={description} color="onArtwork" scale={scale * arabicScale} maxScale={maxScale} />
+      <View style={{ height: DIVIDER_HEIGHT * scale, justifyContent: 'center' }}>
+        <View style={{ transform: [{ scale }] }}>
+          <StarDivider color="onArtworkAccent" />
+        </View>
+      </View>
+      {meaning !== null && (
+        <Text
+          color="onArtworkSecondary"
+          weight="light"
+          align="center"
+          direction="ltr"
+          scale={scale}
+          maxScale={maxScale}
+        >
+          {meaning}
+        </Text>
+      )}
+      {citation !== null && (
+        <Text variant="caption" color="onArtworkAccent" align="center" scale={scale} maxScale={maxScale}>
+          {citation}
+        </Text>
+      )}
+    </View>
+  );
+}

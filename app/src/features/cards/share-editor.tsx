@@ -1,0 +1,149 @@
+import { useAtomValue, useSetAtom } from 'jotai/react';
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
+import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewInstance } from 'react-native';
+
+import type { BackgroundId } from '../../domain/appearance/appearance';
+import { IMAGE_FORMATS, IMAGE_SIZES } from '../../domain/cards/card-settings';
+import { cardSettingsAtom, updateCardSettingsAtom } from '../../state/cards/card-settings';
+import { formatSharedText, type CardDescription } from '../../state/cards/describe-card';
+import { copyTextAtom, shareTextAtom, shareViewImageAtom } from '../../state/core/sharing';
+import { useLocale } from '../../state/settings/locale';
+import { Button } from '../../ui/controls/button';
+import { Chip } from '../../ui/controls/chip';
+import { IconButton } from '../../ui/controls/icon-button';
+import { SegmentedControl } from '../../ui/controls/segmented-control';
+import { ThumbnailOption } from '../../ui/controls/thumbnail-option';
+import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
+import { ScreenHeader } from '../../ui/screen/screen-header';
+import { SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { BackgroundOptions } from './background-options';
+import { CardImage } from './card-image';
+import { useFeedImageUrl } from './use-feed-image-url';
+
+const MAX_PREVIEW_HEIGHT_FRACTION = 0.5;
+
+export function ShareEditor({
+  description,
+  imageKey,
+}: {
+  description: CardDescription;
+  imageKey?: string;
+}): ReactNode {
+  const { t, language } = useLocale();
+  const { width, height } = useWindowDimensions();
+  const { backgroundId, imageFormat } = useAtomValue(cardSettingsAtom);
+  const updateSettings = useSetAtom(updateCardSettingsAtom);
+  const shareViewImage = useSetAtom(shareViewImageAtom);
+  const shareText = useSetAtom(shareTextAtom);
+  const copyText = useSetAtom(copyTextAtom);
+  const feedImageUrl = useFeedImageUrl(imageKey);
+  const [usesFeedImage, setUsesFeedImage] = useState(feedImageUrl !== undefined);
+  const [showsMeaning, setShowsMeaning] = useState(language === 'en');
+  const [isSharing, setIsSharing] = useState(false);
+  const imageView = useRef<ViewInstance>(null);
+
+  const size = IMAGE_SIZES[imageFormat];
+  const fullWidthHeight = ((width - 2 * SCREEN_MARGIN) * size.height) / size.width;
+  const text = formatSharedText(description, showsMeaning);
+
+  const selectBackground = (id: BackgroundId): void => {
+    updateSettings({ backgroundId: id });
+    setUsesFeedImage(false);
+  };
+
+  const shareImage = async (): Promise<void> => {
+    if (imageView.current === null) return;
+    setIsSharing(true);
+    await shareViewImage(imageView.current, { fileName: 'card', size });
+    setIsSharing(false);
+  };
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('common.share')}
+        actions={
+          <IconButton icon={CopyIcon} label={t('cards.copyText')} onPress={() => void copyText(text)} />
+        }
+      />
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <View style={styles.preview}>
+          <CardImage
+            ref={imageView}
+            description={description}
+            showsMeaning={showsMeaning}
+            format={imageFormat}
+            backgroundId={backgroundId}
+            feedImageUrl={usesFeedImage ? feedImageUrl : undefined}
+            previewHeight={Math.min(fullWidthHeight, height * MAX_PREVIEW_HEIGHT_FRACTION)}
+          />
+        </View>
+        <View role="radiogroup" aria-label={t('cards.background')} style={styles.strip}>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.stripContent}
+          >
+            {feedImageUrl !== undefined && (
+              <ThumbnailOption
+                label={t('cards.feedImage')}
+                source={{ uri: feedImageUrl }}
+                isSelected={usesFeedImage}
+                onSelect={() => setUsesFeedImage(true)}
+                style={styles.thumbnail}
+              />
+            )}
+            <BackgroundOptions
+              variant="square"
+              selectedId={usesFeedImage ? null : backgroundId}
+              onSelect={selectBackground}
+              optionStyle={styles.thumbnail}
+            />
+          </ScrollView>
+        </View>
+        <View style={styles.options}>
+          <View style={styles.formats}>
+            <SegmentedControl
+              label={t('cards.format')}
+              options={IMAGE_FORMATS.map((value) => ({ value, label: t(`cards.formats.${value}`) }))}
+              value={imageFormat}
+              onChange={(format) => updateSettings({ imageFormat: format })}
+            />
+          </View>
+          {description.meaning !== null && (
+            <Chip
+              role="checkbox"
+              icon={showsMeaning ? CheckIcon : PlusIcon}
+              label={t('cards.translation')}
+              isSelected={showsMeaning}
+              onPress={() => setShowsMeaning(!showsMeaning)}
+            />
+          )}
+        </View>
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button
+          icon={ExportIcon}
+          label={t('common.shareImage')}
+          isBusy={isSharing}
+          onPress={() => void shareImage()}
+        />
+        <Button variant="plain" label={t('cards.shareText')} onPress={() => void shareText(text)} />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: 4 },
+  preview: { flexGrow: 1, justifyContent: 'center' },
+  strip: { marginHorizontal: -SCREEN_MARGIN },
+  stripContent: { paddingHorizontal: SCREEN_MARGIN },
+  thumbnail: { width: 68, height: 68 },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  formats: { flexGrow: 1, flexBasis: 180 },
+});

@@ -1,0 +1,59 @@
+import { addDays } from 'date-fns/addDays';
+import { isAfter } from 'date-fns/isAfter';
+import { atom } from 'jotai/vanilla';
+import { z } from 'zod';
+
+import { cardSchema } from '../../domain/cards/card';
+import { chooseNotificationTime } from '../../domain/cards/notification-time';
+import { deviceTimeZoneAtom } from '../core/device';
+import { servicesAtom } from '../core/services';
+import { createStoredAtom, createStoredCollection } from '../storage/stored-atoms';
+import { hasCardContent } from './describe-card';
+
+/** One record per date, so reading today's cards does not validate the rest of the feed. */
+export const feedCards = createStoredCollection({
+  key: 'feedCards',
+  version: 1,
+  schema: z.array(cardSchema),
+  isBackedUp: false,
+});
+
+export const feedStatusAtom = createStoredAtom({
+  key: 'feedStatus',
+  version: 1,
+  schema: z.object({
+    publishedAt: z.iso.datetime().nullable(),
+    notificationTime: z.iso.datetime().nullable(),
+  }),
+  defaultValue: { publishedAt: null, notificationTime: null },
+  isBackedUp: false,
+});
+
+/** Replaces the stored feed with a newer valid one. Anything else, including a failure, changes nothing. */
+export const refreshDailyFeedAtom = atom(null, async (get, set) => {
+  const { mediaSource, clock } = get(servicesAtom);
+  const feed = await mediaSource.fetchDailyFeed().catch(() => null);
+  if (feed === null) return;
+
+  const now = clock.getNow();
+  const status = get(feedStatusAtom);
+  const isNewer = status.publishedAt === null || isAfter(feed.publishedAt, status.publishedAt);
+  // Accepting a publishedAt in the future would block every feed until then.
+  const isPostdated = isAfter(feed.publishedAt, addDays(now, 1));
+  if (!isNewer || isPostdated || !feed.cards.every(hasCardContent)) return;
+
+  for (const date of get(feedCards.idsAtom)) set(feedCards.getRecordAtom(date), undefined);
+  for (const { date, ...card } of feed.cards)
+    set(feedCards.getRecordAtom(date), (cards = []) => [...cards, card]);
+
+  const notificationTime = chooseNotificationTime({
+    now,
+    timeZone: get(deviceTimeZoneAtom),
+    feedDates: get(feedCards.idsAtom),
+    previousTime: status.notificationTime === null ? null : new Date(status.notificationTime),
+  });
+  set(feedStatusAtom, {
+    publishedAt: feed.publishedAt,
+    notificationTime: notificationTime?.toISOString() ?? null,
+  });
+});

@@ -1,0 +1,64 @@
+import { findDhikr, getDhikr } from '@remembrance/content/adhkar/catalog';
+import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
+import { isValidReference } from '@remembrance/content/quran/positions';
+import { getSurah } from '@remembrance/content/quran/surahs';
+import { getStandardText, getTranslation, getVerse } from '@remembrance/content/quran/verses';
+import type { Card, CatalogCard, VerseCard } from '@remembrance/content/types/cards';
+
+import type { Locale } from '../../i18n/locale';
+import type { DhikrDescription } from '../adhkar/dhikr-descriptions';
+import { formatCitation } from '../adhkar/format-citation';
+
+export type CardDescription = Pick<DhikrDescription, 'text' | 'quran' | 'meaning' | 'citation'>;
+
+/** False for a reference, from a feed or a backup, to a verse or an entry that the app does not have. */
+export function hasCardContent(card: Card): boolean {
+  if (card.kind === 'verse') return isValidReference(card);
+  return !('catalogId' in card) || findDhikr(card.catalogId) !== null;
+}
+
+function describeVerse({ surah, ayah }: VerseCard, { t, language }: Locale): CardDescription {
+  return {
+    // Each edition is a separate file. The getters defer loading those that the screen does not show.
+    get text() {
+      return `﴿${getStandardText(surah, ayah)}﴾`;
+    },
+    get meaning() {
+      return getTranslation(surah, ayah);
+    },
+    quran: { basmala: null, verses: [getVerse(surah, ayah)] },
+    citation: t('quran.verseTitle', { name: getSurah(surah).name[language], surah, ayah }),
+  };
+}
+
+function describeCatalogEntry({ catalogId }: CatalogCard, locale: Locale): CardDescription {
+  const dhikr = getDhikr(catalogId);
+  const { plainText, quran, meaning } = resolveDhikrText(dhikr);
+  // The other sources support an occasion or a count, which a card does not show.
+  const wordingSources = dhikr.kind === 'quran' ? [] : dhikr.sources.slice(0, 1);
+  return {
+    text: plainText,
+    quran,
+    meaning,
+    citation: formatCitation({ ...dhikr, sources: wordingSources }, locale),
+  };
+}
+
+/** Throws unless `hasCardContent(card)`. */
+export function describeCard(card: Card, locale: Locale): CardDescription {
+  if (card.kind === 'verse') return describeVerse(card, locale);
+  if ('catalogId' in card) return describeCatalogEntry(card, locale);
+  return {
+    text: card.text,
+    quran: null,
+    meaning: card.translation ?? null,
+    citation: card.source?.[locale.language] ?? null,
+  };
+}
+
+export function formatSharedText(
+  { text, meaning, citation }: CardDescription,
+  includesMeaning: boolean,
+): string {
+  return [text, includesMeaning && meaning, citation && `[${citation}]`].filter(Boolean).join('\n');
+}
