@@ -1,1 +1,8 @@
-export type QuranRoutes = Record<never, never>;
+import type { VerseReference } from '@remembrance/content/types/quran';
+
+export type QuranRoutes = {
+  QuranReader: { surah: number; ayah?: number };
+  Khatmah: undefined;
+  /** The reader in which turned pages count toward the khatmah. */
+  KhatmahReader: VerseReference;
+};

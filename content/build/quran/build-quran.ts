@@ -17,12 +17,17 @@ function readTafsir(tafsirId: TafsirId, { surahs }: QuranMetadata, simpleTexts: 
   );
 }
 
+/** Removes the source's markup, and writes ayn as an apostrophe where the source has "AA". */
+function toPlainTransliteration(text: string): string {
+  return text.replace(/<\/?\w+>/g, '').replace(/AA(?!A)/g, "'");
+}
+
 function readEditions(metadata: QuranMetadata, simpleTexts: string[]): Record<EditionName, string[]> {
   return {
     display: readSourceJson(SOURCES.displayText),
     standard: readSourceJson<{ text: string }[]>(SOURCES.standardText).map((verse) => verse.text),
     translation: readSourceJson(SOURCES.translation),
-    transliteration: readSourceJson(SOURCES.transliteration).map((text) => text.replace(/<\/?[ub]>/gi, '')),
+    transliteration: readSourceJson(SOURCES.transliteration).map(toPlainTransliteration),
     muyassar: readTafsir('muyassar', metadata, simpleTexts),
     jalalayn: readTafsir('jalalayn', metadata, simpleTexts),
   };

@@ -1,13 +1,7 @@
 import { getListsOfRiwaya, surahNamesEn } from 'quran-meta';
 
-import {
-  JUZ_COUNT,
-  PAGE_COUNT,
-  SURAH_COUNT,
-  VERSE_COUNT,
-  type QuranMetadata,
-} from '../../src/quran/quran-format';
-import type { Surah } from '../../src/types/quran';
+import { JUZ_COUNT, SURAH_COUNT, VERSE_COUNT, type QuranMetadata } from '../../src/quran/quran-format';
+import { PAGE_COUNT, type Surah } from '../../src/types/quran';
 import { assertCount, readSourceJson, resolveVerifiedSource, SOURCES } from './sources';
 
 const SAJDA_COUNT = 15;

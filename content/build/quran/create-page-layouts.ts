@@ -1,12 +1,14 @@
-import { openSync, type Font } from 'fontkit';
+import { create as createFont, type Font } from 'fontkit';
+import { readFileSync } from 'node:fs';
 
 import {
+  isOpeningPage,
   LINES_PER_PAGE,
-  PAGE_COUNT,
   splitMushafWords,
   VERSE_COUNT,
   type LineLayout,
 } from '../../src/quran/quran-format';
+import { PAGE_COUNT } from '../../src/types/quran';
 import { assertCount, readSourceJson, resolveVerifiedSource, SOURCES } from './sources';
 
 const OPENING_PAGE_LINE_COUNT = 8;
@@ -34,7 +36,7 @@ interface Run {
 
 /** Returns a function that gives the width in em of each word of a verse, and then of its ornament. */
 function createVerseMeasurer(): (text: string) => number[] {
-  const font = openSync(resolveVerifiedSource(SOURCES.font)) as Font;
+  const font = createFont(readFileSync(resolveVerifiedSource(SOURCES.font))) as Font;
   const widths = new Map<string, number>();
   const measureToken = (token: string): number => {
     const width = widths.get(token) ?? font.layout(token).advanceWidth / font.unitsPerEm;
@@ -69,7 +71,11 @@ function listVerseRuns({ p: page, r: runs }: SourceEntry, verseKey: string, toke
     return {
       page,
       line: run.l,
-      layout: [run.s === CENTERED_LINE_STRETCH ? 'centered' : 'justified', tokenCount, widthEm],
+      layout: [
+        isOpeningPage(page) || run.s === CENTERED_LINE_STRETCH ? 'centered' : 'justified',
+        tokenCount,
+        widthEm,
+      ],
     };
   });
   assertCount(`tokens in ${verseKey}`, tokenIndex, tokenWidths.length);
@@ -113,7 +119,11 @@ export function createPageLayouts(displayTexts: string[], pageStartIndexes: numb
   return Array.from({ length: PAGE_COUNT }, (_, pageIndex) => {
     const page = pageIndex + 1;
     const lines = mergeRuns(runs.filter((run) => run.page === page));
-    assertCount(`lines on page ${page}`, lines.length, page <= 2 ? OPENING_PAGE_LINE_COUNT : LINES_PER_PAGE);
+    assertCount(
+      `lines on page ${page}`,
+      lines.length,
+      isOpeningPage(page) ? OPENING_PAGE_LINE_COUNT : LINES_PER_PAGE,
+    );
     assertCount(`verses before page ${page}`, versePages.indexOf(page), Number(pageStartIndexes[pageIndex]));
     return lines;
   });

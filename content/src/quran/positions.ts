@@ -1,4 +1,4 @@
-import type { VerseReference } from '../types/quran';
+import { PAGE_COUNT, type VerseReference } from '../types/quran';
 import { getNumberedItem } from './get-numbered-item';
 import { VERSE_COUNT } from './quran-format';
 import { listSurahs, loadQuranMetadata } from './surahs';
@@ -17,6 +17,10 @@ function findSectionNumber(startIndexes: number[], verseIndex: number): number {
 
 export function isValidReference({ surah, ayah }: VerseReference): boolean {
   return Number.isInteger(ayah) && ayah >= 1 && ayah <= (listSurahs()[surah - 1]?.verseCount ?? 0);
+}
+
+export function isValidPage(page: number): boolean {
+  return page >= 1 && page <= PAGE_COUNT;
 }
 
 /** Returns the zero-based position of the verse in the whole Quran. */

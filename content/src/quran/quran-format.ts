@@ -3,7 +3,6 @@ import type { Surah, TafsirId, VerseReference } from '../types/quran';
 export const SURAH_COUNT = 114;
 export const VERSE_COUNT = 6236;
 export const JUZ_COUNT = 30;
-export const PAGE_COUNT = 604;
 export const LINES_PER_PAGE = 15;
 export const AYAT_AL_KURSI: VerseReference = { surah: 2, ayah: 255 };
 
@@ -26,6 +25,11 @@ export interface QuranMetadata {
 export type LineLayout =
   | [kind: 'banner' | 'basmala', surah: number]
   | [kind: 'justified' | 'centered', tokenCount: number, widthEm: number];
+
+/** The first two pages are illuminated, and have eight centered lines. */
+export function isOpeningPage(page: number): boolean {
+  return page <= 2;
+}
 
 /** Splits display text into words. The hizb mark (U+06DE) stays with the word after it. */
 export function splitMushafWords(text: string): string[] {

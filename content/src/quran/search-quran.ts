@@ -1,14 +1,15 @@
 import { normalizeSearchText } from '../text/normalize';
 import type { Surah, VerseMatch, VerseReference } from '../types/quran';
-import { getPageStart, isValidReference } from './positions';
-import { AYAT_AL_KURSI, PAGE_COUNT } from './quran-format';
+import { getPageStart, isValidPage, isValidReference } from './positions';
+import { AYAT_AL_KURSI } from './quran-format';
 import { searchSurahs, toNameKey } from './search-surahs';
 import { MAX_QUERY_LENGTH, searchVerses } from './search-verses';
 import { listSurahs } from './surahs';
 
 const SURAH_PREFIX = /^(?:s(?:u|oo)ra[ht]?|سوره) /;
 const PAGE_QUERY = /^(?:page|صفحه|الصفحه) (\d+)$/;
-const VERSE_QUERY = /^(.+?) (?:(?:verse|ayah?|ayat|ايه|الايه) )?(\d+)$/;
+/** The surah is the last number before the verse ("al baqarah 2 255"), or else a name. */
+const VERSE_QUERY = /^(?:\D+ (?=\d+ \d+$))?(.+?) (?:(?:verse|ayah?|ayat|ايه|الايه) )?(\d+)$/;
 const AYAT_AL_KURSI_KEY = /^(?:aia[ht]?[aiu]l|aiat|ايه|ايت)?(?:(?:al)?kursi|الكرسي)$/;
 
 /** The query has a number that is out of range. */
@@ -37,9 +38,7 @@ function resolveNumbers(normalizedQuery: string): Partial<QuranSearchResult> | n
   const [, pageText] = PAGE_QUERY.exec(normalizedQuery) ?? [];
   if (pageText !== undefined) {
     const page = Number(pageText);
-    return page >= 1 && page <= PAGE_COUNT
-      ? { reference: getPageStart(page) }
-      : { rangeViolation: { kind: 'page' } };
+    return isValidPage(page) ? { reference: getPageStart(page) } : { rangeViolation: { kind: 'page' } };
   }
 
   const [, surahText = normalizedQuery, ayahText] = VERSE_QUERY.exec(normalizedQuery) ?? [];

@@ -29,6 +29,11 @@ function loadSearchTexts(field: VerseMatch['field']): string[] {
     : require('../../generated/quran/search/english.json');
 }
 
+/** Returns the verse in normalized modern spelling, with one word for each word of its display text. */
+export function getSearchText(surah: number, ayah: number): string {
+  return String(loadSearchTexts('text')[toVerseIndex({ surah, ayah })]);
+}
+
 /** Returns the verses whose `field` matches every regular expression in `patternSources`. */
 function findMatches(field: VerseMatch['field'], patternSources: string[]): VerseMatch[] {
   const patterns = [...new Set(patternSources)].map(
@@ -105,7 +110,7 @@ export function listMatchRanges(match: VerseMatch): TextRange[] {
   const { surah, ayah, field, patterns } = match;
   if (field === 'translation') return findRanges(getTranslation(surah, ayah), patterns);
 
-  const searchText = String(loadSearchTexts('text')[toVerseIndex(match)]);
+  const searchText = getSearchText(surah, ayah);
   const searchRanges = findRanges(searchText, patterns);
   const isWordMatched = findRanges(searchText, [/[^ ]+/]).map((word) =>
     searchRanges.some((range) => range.start < word.end && word.start < range.end),

@@ -1,8 +1,6 @@
 import type { TafsirEntry, TafsirId } from '../types/quran';
 import { getEditionEntry, loadSurahEntries } from './editions';
 
-export const TAFSIR_IDS = ['muyassar', 'jalalayn'] as const satisfies TafsirId[];
-
 const FALLBACK_TAFSIR_IDS: Record<TafsirId, TafsirId> = { muyassar: 'jalalayn', jalalayn: 'muyassar' };
 
 /**

@@ -1,3 +1,6 @@
+/** The pages of the Madinah mushaf. */
+export const PAGE_COUNT = 604;
+
 export interface VerseReference {
   surah: number;
   ayah: number;

@@ -1,5 +1,9 @@
+import { useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 
+import { isKhatmahCurrentAtom } from '../../state/khatmah/khatmah';
+import { KhatmahCard } from './khatmah-card';
+
 export function KhatmahHomeCard(): ReactNode {
-  return null;
+  return useAtomValue(isKhatmahCurrentAtom) ? <KhatmahCard /> : null;
 }

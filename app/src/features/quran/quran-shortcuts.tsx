@@ -1,5 +1,47 @@
+import { AYAT_AL_KURSI } from '@remembrance/content/quran/quran-format';
+import { getSurah } from '@remembrance/content/quran/surahs';
+import { useAtomValue } from 'jotai/react';
+import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FRIDAY, getWeekday } from '../../domain/calendar/civil-date';
+import { useRootNavigation } from '../../routes/root-routes';
+import { todayAtom } from '../../state/prayer/today';
+import { useLocale } from '../../state/settings/locale';
+import { Chip } from '../../ui/controls/chip';
+
+const AL_KAHF = 18;
+const YASIN = 36;
+const AL_MULK = 67;
 
 export function QuranShortcuts(): ReactNode {
-  return null;
+  const { t, language } = useLocale();
+  const navigation = useRootNavigation();
+  const isFriday = getWeekday(useAtomValue(todayAtom)) === FRIDAY;
+  const surahs = isFriday ? [AL_KAHF, YASIN, AL_MULK] : [YASIN, AL_MULK];
+  const shortcuts = [
+    ...surahs.map((surah) => ({ label: getSurah(surah).name[language], params: { surah } })),
+    { label: t('quran.ayatAlKursi'), params: AYAT_AL_KURSI },
+  ];
+  return (
+    <View style={styles.row}>
+      {shortcuts.map(({ label, params }) => (
+        <Chip
+          key={label}
+          icon={BookOpenIcon}
+          label={label}
+          isSelected={params.surah === AL_KAHF}
+          onPress={() => navigation.navigate('QuranReader', params)}
+          style={[styles.chip, isFriday && styles.halfRow]}
+        />
+      ))}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  chip: { flexGrow: 1, paddingHorizontal: 8 },
+  halfRow: { minWidth: '46%' },
+});

@@ -1,4 +1,52 @@
+import { useSetAtom } from 'jotai/react';
+import type { ReactNode } from 'react';
+
+import { PermissionBanner } from '../../features/alerts/permission-banner';
+import { KhatmahReaderBar } from '../../features/khatmah/khatmah-reader-bar';
+import { KhatmahScreen } from '../../features/khatmah/khatmah-screen';
+import { QuranReader, type QuranReaderProps } from '../../features/quran/quran-reader';
+import { ReaderScreen } from '../../features/quran/reader-screen';
+import { ReaderPlaybackBar } from '../../features/recitation/reader-playback-bar';
+import { VersePlaybackActions } from '../../features/recitation/verse-playback-actions';
 import type { QuranRoutes } from '../../routes/quran-routes';
+import type { RouteProps } from '../../routes/root-routes';
+import { recordPageReadAtom } from '../../state/khatmah/khatmah';
 import type { ScreenDefinitions } from '../screen-definitions';
 
-export const QURAN_SCREENS: ScreenDefinitions<QuranRoutes> = {};
+const PLAYBACK_PROPS: Pick<QuranReaderProps, 'playbackBar' | 'renderPlaybackActions'> = {
+  playbackBar: <ReaderPlaybackBar />,
+  renderPlaybackActions: (verse, onStarted) => <VersePlaybackActions {...verse} onStarted={onStarted} />,
+};
+
+/** From iOS 26, a swipe anywhere goes back, in the same direction as turning to the next mushaf page. */
+const READER_OPTIONS = { fullScreenGestureEnabled: false };
+
+function QuranReaderRoute({ route }: RouteProps<'QuranReader'>): ReactNode {
+  return <ReaderScreen params={route.params} {...PLAYBACK_PROPS} />;
+}
+
+function KhatmahRoute(): ReactNode {
+  return <KhatmahScreen permissionBanner={<PermissionBanner />} />;
+}
+
+function KhatmahReaderRoute({ route }: RouteProps<'KhatmahReader'>): ReactNode {
+  const recordPageRead = useSetAtom(recordPageReadAtom);
+  return (
+    <QuranReader
+      initialVerse={route.params}
+      onPageRead={recordPageRead}
+      renderPlanBar={(position, onJump) => <KhatmahReaderBar position={position} onJump={onJump} />}
+      {...PLAYBACK_PROPS}
+    />
+  );
+}
+
+export const QURAN_SCREENS: ScreenDefinitions<QuranRoutes> = {
+  QuranReader: {
+    component: QuranReaderRoute,
+    link: { path: 'quran/:surah/:ayah?', parse: { surah: Number, ayah: Number } },
+    options: READER_OPTIONS,
+  },
+  Khatmah: { component: KhatmahRoute, link: 'khatmah' },
+  KhatmahReader: { component: KhatmahReaderRoute, options: READER_OPTIONS },
+};

@@ -1,14 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { useLocale } from '../../state/settings/locale';
-import { Screen } from '../../ui/screen/screen';
-import { TabHeader } from '../../ui/screen/screen-header';
+import { KhatmahCard } from '../../features/khatmah/khatmah-card';
+import { QuranScreen } from '../../features/quran/quran-screen';
 
 export function QuranTab(): ReactNode {
-  const { t } = useLocale();
-  return (
-    <Screen>
-      <TabHeader title={t('common.tabs.Quran')} />
-    </Screen>
-  );
+  return <QuranScreen khatmahCard={<KhatmahCard />} />;
 }

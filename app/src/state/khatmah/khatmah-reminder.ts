@@ -1,3 +1,20 @@
+import { minutesInDay } from 'date-fns/constants';
 import { atom } from 'jotai/vanilla';
+import { z } from 'zod';
 
-export const khatmahReminderMinuteAtom = atom((): number | null => null);
+import { createStoredAtom } from '../storage/stored-atoms';
+import { khatmahProgressAtom } from './khatmah';
+
+export const khatmahReminderAtom = createStoredAtom({
+  key: 'khatmahReminder',
+  version: 1,
+  schema: z.object({ isEnabled: z.boolean(), minuteOfDay: z.int().min(0).lt(minutesInDay) }),
+  defaultValue: { isEnabled: false, minuteOfDay: 20 * 60 },
+  isBackedUp: true,
+});
+
+/** The time of the daily reminder, or null unless it is enabled and a plan is in progress. */
+export const khatmahReminderMinuteAtom = atom((get): number | null => {
+  const { isEnabled, minuteOfDay } = get(khatmahReminderAtom);
+  return isEnabled && get(khatmahProgressAtom)?.isComplete === false ? minuteOfDay : null;
+});

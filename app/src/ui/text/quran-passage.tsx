@@ -19,7 +19,11 @@ export function formatVerseOrnament(ayah: number): string {
 }
 
 /** Verses as one paragraph in the Quran font. A no-break space keeps each ornament with its last word. */
-export function QuranPassage({ verses, ornamentColor = 'accent', ...props }: QuranPassageProps): ReactNode {
+export function QuranPassage({
+  verses,
+  ornamentColor = 'accentText',
+  ...props
+}: QuranPassageProps): ReactNode {
   const { colors } = useTheme();
   return (
     <ArabicText variant="quran" {...props}>

@@ -1,0 +1,71 @@
+import { getPageStart } from '@remembrance/content/quran/positions';
+import { useAtomValue } from 'jotai/react';
+import { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
+import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
+import type { ReactNode } from 'react';
+
+import { useRootNavigation } from '../../routes/root-routes';
+import { khatmahProgressAtom } from '../../state/khatmah/khatmah';
+import { useLocale } from '../../state/settings/locale';
+import { IconButton } from '../../ui/controls/icon-button';
+import { Touchable } from '../../ui/controls/touchable';
+import { ListRow } from '../../ui/lists/list-row';
+import { ListSection } from '../../ui/lists/list-section';
+import { ROW_STYLE, RowContent } from '../../ui/lists/row-content';
+import { Card } from '../../ui/surfaces/card';
+import { createStylesHook, useTheme } from '../../ui/theme';
+import { formatTodayStatus } from './format-khatmah';
+import { KhatmahRing } from './khatmah-ring';
+
+/** The plan's progress with a button to continue, or an invitation to start a plan. */
+export function KhatmahCard(): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
+  const { hasLargeText } = useTheme();
+  const styles = useStyles();
+  const navigation = useRootNavigation();
+  const progress = useAtomValue(khatmahProgressAtom);
+  const openPlan = (): void => navigation.navigate('Khatmah');
+
+  if (progress === null) {
+    return (
+      <ListSection>
+        <ListRow
+          icon={CalendarCheckIcon}
+          title={t('khatmah.title')}
+          subtitle={t('khatmah.invitation')}
+          onPress={openPlan}
+        />
+      </ListSection>
+    );
+  }
+  const { isComplete, nextPage, readPageCount } = progress;
+  return (
+    <Card style={styles.card}>
+      <Touchable onPress={openPlan} style={styles.summary}>
+        {!hasLargeText && <KhatmahRing variant="row" readPageCount={readPageCount} />}
+        <RowContent
+          title={t(isComplete ? 'khatmah.completeTitle' : 'khatmah.title')}
+          subtitle={isComplete ? t('khatmah.completeWish') : formatTodayStatus(locale, progress)}
+        />
+      </Touchable>
+      {!isComplete && (
+        <IconButton
+          icon={ArrowRightIcon}
+          size={20}
+          color="primary"
+          isDirectional
+          label={t('khatmah.continue', { page: nextPage })}
+          onPress={() => navigation.navigate('KhatmahReader', getPageStart(nextPage))}
+          style={styles.continueButton}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 3, paddingHorizontal: 14 },
+  summary: { ...ROW_STYLE, flex: 1 },
+  continueButton: { backgroundColor: colors.primaryContainer },
+}));

@@ -1,0 +1,33 @@
+import { PAGE_COUNT } from '@remembrance/content/types/quran';
+import type { ReactNode } from 'react';
+
+import { useLocale } from '../../state/settings/locale';
+import { ProgressRing } from '../../ui/feedback/progress-ring';
+import { Text } from '../../ui/text/text';
+
+const VARIANTS = {
+  row: { ring: { size: 46 }, text: { variant: 'label', weight: 'medium', color: 'primary' } },
+  artwork: {
+    ring: { size: 132, strokeWidth: 7, color: 'onArtworkAccent', trackColor: 'artworkOverlay' },
+    text: { variant: 'title', weight: 'regular', color: 'onArtwork' },
+  },
+} as const;
+
+/** The share of the Quran that is read. It shows 100% only after the last page. */
+export function KhatmahRing({
+  readPageCount,
+  variant,
+}: {
+  readPageCount: number;
+  variant: keyof typeof VARIANTS;
+}): ReactNode {
+  const { t } = useLocale();
+  const { ring, text } = VARIANTS[variant];
+  return (
+    <ProgressRing {...ring} progress={readPageCount / PAGE_COUNT}>
+      <Text {...text} maxScale={1}>
+        {t('quran.reader.percent', { percent: Math.floor((100 * readPageCount) / PAGE_COUNT) })}
+      </Text>
+    </ProgressRing>
+  );
+}

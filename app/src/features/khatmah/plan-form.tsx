@@ -1,0 +1,125 @@
+import { useAtomValue, useSetAtom } from 'jotai/react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { parseIntegerInput } from '../../domain/input/parse-number-input';
+import {
+  calculateProgress,
+  createPlan,
+  createRamadanGoal,
+  khatmahGoalSchema,
+  MAX_KHATMAH_DAY_COUNT,
+  type KhatmahGoal,
+  type KhatmahProgress,
+} from '../../domain/khatmah/khatmah-plan';
+import { startKhatmahAtom } from '../../state/khatmah/khatmah';
+import { todayAtom } from '../../state/prayer/today';
+import { useLocale } from '../../state/settings/locale';
+import { hijriOffsetAtom } from '../../state/settings/settings';
+import { Button } from '../../ui/controls/button';
+import { Chip } from '../../ui/controls/chip';
+import { TextField } from '../../ui/controls/text-field';
+import { ChoiceRow } from '../../ui/lists/choice-row';
+import { ListSection } from '../../ui/lists/list-section';
+import { StarDivider } from '../../ui/ornaments/star-divider';
+import { ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
+import { HighlightCard } from '../../ui/surfaces/highlight-card';
+import { Text } from '../../ui/text/text';
+import { GAP } from '../../ui/tokens/layout';
+
+const DEFAULT_DAY_COUNT = 30;
+const SUGGESTED_DAY_COUNTS = [7, 15, DEFAULT_DAY_COUNT, 60];
+
+/** `preview` is null while the typed number of days is invalid. */
+function PlanPreview({ preview }: { preview: KhatmahProgress | null }): ReactNode {
+  const { t, formatDate } = useLocale();
+  return (
+    <HighlightCard accessible aria-live="polite" style={styles.preview}>
+      <Text variant="caption" color="onArtworkAccent" align="center" maxScale={1.5}>
+        {t('khatmah.dailyPortion')}
+      </Text>
+      <Text variant="title" weight="medium" color="onArtwork" align="center">
+        {preview ? t('khatmah.pageCount', { count: preview.portion.pageCount }) : '–'}
+      </Text>
+      <StarDivider color="onArtworkAccent" />
+      <Text variant="caption" color="onArtworkSecondary" align="center" maxScale={1.5}>
+        {preview ? t('khatmah.endDate', { date: formatDate(preview.endDate) }) : t('khatmah.invitation')}
+      </Text>
+    </HighlightCard>
+  );
+}
+
+export function PlanForm({ reminderSection }: { reminderSection: ReactNode }): ReactNode {
+  const { t, formatDigits } = useLocale();
+  const today = useAtomValue(todayAtom);
+  const hijriOffset = useAtomValue(hijriOffsetAtom);
+  const startKhatmah = useSetAtom(startKhatmahAtom);
+  const [kind, setKind] = useState<KhatmahGoal['kind']>('days');
+  const [dayCountText, setDayCountText] = useState(formatDigits(DEFAULT_DAY_COUNT));
+
+  const dayCount = parseIntegerInput(dayCountText);
+  const ramadanGoal = createRamadanGoal(today, hijriOffset);
+  const goal = kind === 'ramadan' ? ramadanGoal : khatmahGoalSchema.safeParse({ kind, dayCount }).data;
+  const previewGoal = (value: KhatmahGoal): KhatmahProgress =>
+    calculateProgress(createPlan(value, today), today, hijriOffset);
+
+  return (
+    <>
+      <ScreenScrollView>
+        <PlanPreview preview={goal ? previewGoal(goal) : null} />
+        <ListSection title={t('khatmah.goal')} footer={t('khatmah.missedDayNote')}>
+          <ChoiceRow
+            title={t('khatmah.byRamadan')}
+            subtitle={t('khatmah.dayCount', { count: previewGoal(ramadanGoal).remainingDayCount })}
+            isSelected={kind === 'ramadan'}
+            onSelect={() => setKind('ramadan')}
+          />
+          <View>
+            <ChoiceRow
+              title={t('khatmah.inDays')}
+              isSelected={kind === 'days'}
+              onSelect={() => setKind('days')}
+            />
+            {kind === 'days' && (
+              <View style={styles.dayCount}>
+                <View style={styles.chips}>
+                  {SUGGESTED_DAY_COUNTS.map((count) => (
+                    <Chip
+                      key={count}
+                      role="radio"
+                      label={t('khatmah.dayCount', { count })}
+                      isSelected={count === dayCount}
+                      onPress={() => setDayCountText(formatDigits(count))}
+                      style={styles.chip}
+                    />
+                  ))}
+                </View>
+                <TextField
+                  label={t('khatmah.dayCountLabel')}
+                  value={dayCountText}
+                  onChangeText={setDayCountText}
+                  inputMode="numeric"
+                  selectTextOnFocus
+                  error={
+                    goal ? undefined : t('quran.reader.numberRange', { min: 1, max: MAX_KHATMAH_DAY_COUNT })
+                  }
+                />
+              </View>
+            )}
+          </View>
+        </ListSection>
+        {reminderSection}
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button label={t('khatmah.start')} isDisabled={!goal} onPress={() => goal && startKhatmah(goal)} />
+      </ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { gap: 4, paddingVertical: 18 },
+  dayCount: { gap: GAP, paddingBottom: 14 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  chip: { flexGrow: 1, paddingHorizontal: 8 },
+});

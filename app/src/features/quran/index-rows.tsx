@@ -1,0 +1,97 @@
+import { getJuzStart, getPageNumber } from '@remembrance/content/quran/positions';
+import type { Surah } from '@remembrance/content/types/quran';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { QuranRoutes } from '../../routes/quran-routes';
+import { useRootNavigation } from '../../routes/root-routes';
+import { useLocale } from '../../state/settings/locale';
+import { Touchable } from '../../ui/controls/touchable';
+import { ROW_STYLE } from '../../ui/lists/row-content';
+import { StarBadge } from '../../ui/ornaments/star-badge';
+import { ArabicText } from '../../ui/text/arabic-text';
+import { Text } from '../../ui/text/text';
+import { createStylesHook, useTheme } from '../../ui/theme';
+import { BORDER_WIDTH, SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { formatSurahDetails, formatVerseTitle } from './format-verse';
+
+interface IndexRowProps {
+  itemNumber: number;
+  title: string;
+  details: string;
+  /** Replaces the page number at the end of the row. */
+  arabicTitle?: string;
+  target: QuranRoutes['QuranReader'];
+}
+
+function IndexRow({ itemNumber, title, details, arabicTitle, target }: IndexRowProps): ReactNode {
+  const { t, formatDigits } = useLocale();
+  const { hasLargeText } = useTheme();
+  const styles = useStyles();
+  const navigation = useRootNavigation();
+  const trailingText =
+    arabicTitle === undefined ? (
+      <Text variant="caption" color="primary">
+        {t('quran.page', { page: getPageNumber({ ayah: 1, ...target }) })}
+      </Text>
+    ) : (
+      <ArabicText color="primary" scale={0.88} maxScale={1}>
+        {arabicTitle}
+      </ArabicText>
+    );
+  return (
+    <Touchable
+      aria-label={`${title}, ${details}`}
+      onPress={() => navigation.navigate('QuranReader', target)}
+      style={styles.row}
+    >
+      <StarBadge label={formatDigits(itemNumber)} />
+      <View style={styles.texts}>
+        <Text weight="medium" scale={1.05} maxScale={1.7}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textSecondary" maxScale={1.7}>
+          {details}
+        </Text>
+      </View>
+      {!hasLargeText && trailingText}
+    </Touchable>
+  );
+}
+
+export function SurahRow({ surah }: { surah: Surah }): ReactNode {
+  const locale = useLocale();
+  return (
+    <IndexRow
+      itemNumber={surah.number}
+      title={surah.name[locale.language]}
+      details={formatSurahDetails(locale, surah)}
+      arabicTitle={locale.language === 'en' ? surah.name.ar : undefined}
+      target={{ surah: surah.number }}
+    />
+  );
+}
+
+export function JuzRow({ juz }: { juz: number }): ReactNode {
+  const locale = useLocale();
+  const firstVerse = getJuzStart(juz);
+  return (
+    <IndexRow
+      itemNumber={juz}
+      title={locale.t('quran.juz', { juz })}
+      details={formatVerseTitle(locale, firstVerse)}
+      target={firstVerse}
+    />
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: {
+    ...ROW_STYLE,
+    minHeight: 65,
+    marginHorizontal: SCREEN_MARGIN,
+    borderBottomWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+  },
+  texts: { flex: 1 },
+}));

@@ -1,0 +1,44 @@
+import type { Surah, VerseMatch, VerseReference } from '@remembrance/content/types/quran';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { JuzRow, SurahRow } from './index-rows';
+import { VersePreviewRow } from './verse-preview-row';
+
+export type QuranListItem =
+  | { kind: 'surah'; surah: Surah }
+  | { kind: 'juz'; juz: number }
+  | { kind: 'verse'; verse: VerseReference; match?: VerseMatch };
+
+interface QuranListProps extends Pick<
+  FlashListProps<QuranListItem>,
+  'ListHeaderComponent' | 'ListEmptyComponent'
+> {
+  items: QuranListItem[];
+}
+
+function renderItem({ item }: { item: QuranListItem }): ReactElement {
+  if (item.kind === 'surah') return <SurahRow surah={item.surah} />;
+  if (item.kind === 'juz') return <JuzRow juz={item.juz} />;
+  return <VersePreviewRow verse={item.verse} match={item.match} />;
+}
+
+/** A list whose rows open the reader. */
+export function QuranList({ items, ...listProps }: QuranListProps): ReactNode {
+  return (
+    <FlashList
+      data={items}
+      getItemType={(item) => item.kind}
+      renderItem={renderItem}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: SCREEN_MARGIN } });

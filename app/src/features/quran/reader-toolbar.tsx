@@ -1,0 +1,156 @@
+import { getPageNumber, getPageStart, isValidPage } from '@remembrance/content/quran/positions';
+import { getSurah } from '@remembrance/content/quran/surahs';
+import { PAGE_COUNT } from '@remembrance/content/types/quran';
+import { useAtomValue, useSetAtom } from 'jotai/react';
+import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
+import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { CaretUpDownIcon } from 'phosphor-react-native/src/icons/CaretUpDown';
+import { PlayCircleIcon } from 'phosphor-react-native/src/icons/PlayCircle';
+import { RowsIcon } from 'phosphor-react-native/src/icons/Rows';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { parseIntegerInput } from '../../domain/input/parse-number-input';
+import { readerSettingsAtom, updateReaderSettingsAtom } from '../../state/quran/reader-settings';
+import { playSurahAtom } from '../../state/recitation/playback-actions';
+import { useLocale } from '../../state/settings/locale';
+import { IconButton } from '../../ui/controls/icon-button';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon } from '../../ui/icons/icon';
+import { StarBadge } from '../../ui/ornaments/star-badge';
+import { NumberSheet } from '../../ui/sheets/number-sheet';
+import { Text } from '../../ui/text/text';
+import { createStylesHook } from '../../ui/theme';
+import { BORDER_WIDTH, MIN_TARGET_SIZE } from '../../ui/tokens/layout';
+import type { ReaderViewProps } from './use-reader-position';
+
+type ReaderToolbarProps = Pick<ReaderViewProps, 'position' | 'onMove'>;
+
+interface JumpButtonProps {
+  title: string;
+  fieldLabel: string;
+  max: number;
+  onJump: (value: number) => void;
+  children: ReactNode;
+}
+
+function JumpButton({ title, fieldLabel, max, onJump, children }: JumpButtonProps): ReactNode {
+  const { t } = useLocale();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  return (
+    <>
+      <Touchable aria-label={title} onPress={() => setIsSheetVisible(true)} style={useStyles().jumpButton}>
+        {children}
+      </Touchable>
+      <NumberSheet
+        isVisible={isSheetVisible}
+        title={title}
+        label={fieldLabel}
+        rangeMessage={t('quran.reader.numberRange', { min: 1, max })}
+        submitLabel={t('quran.reader.go')}
+        min={1}
+        max={max}
+        parseNumber={parseIntegerInput}
+        onSubmit={onJump}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+function VerseControls({ position: { surah, ayah }, onMove }: ReaderToolbarProps): ReactNode {
+  const { t } = useLocale();
+  const { verseCount } = getSurah(surah);
+  return (
+    <JumpButton
+      title={t('quran.reader.goToVerse')}
+      fieldLabel={t('quran.reader.verseNumber')}
+      max={verseCount}
+      onJump={(value) => onMove({ surah, ayah: value }, 'jump')}
+    >
+      <Text variant="caption" color="textSecondary" maxScale={1.4}>
+        {t('quran.reader.versePosition', { ayah, verseCount })}
+      </Text>
+      <Icon icon={CaretUpDownIcon} size={14} color="textSecondary" />
+    </JumpButton>
+  );
+}
+
+/** The next page is on the left in both languages. */
+function PageControls({ position, onMove }: ReaderToolbarProps): ReactNode {
+  const { t, formatDigits } = useLocale();
+  const styles = useStyles();
+  const page = getPageNumber(position);
+  const renderTurnButton = (offset: 1 | -1): ReactNode => (
+    <IconButton
+      icon={offset === 1 ? CaretLeftIcon : CaretRightIcon}
+      size={18}
+      color="textSecondary"
+      label={t(offset === 1 ? 'quran.reader.nextPage' : 'quran.reader.previousPage')}
+      isDisabled={!isValidPage(page + offset)}
+      onPress={() => onMove(getPageStart(page + offset), 'step')}
+    />
+  );
+  return (
+    <View style={styles.pageControls}>
+      {renderTurnButton(1)}
+      <JumpButton
+        title={t('quran.reader.goToPage')}
+        fieldLabel={t('quran.reader.pageNumber')}
+        max={PAGE_COUNT}
+        onJump={(value) => onMove(getPageStart(value), 'jump')}
+      >
+        <StarBadge label={formatDigits(page)} size={38} />
+      </JumpButton>
+      {renderTurnButton(-1)}
+    </View>
+  );
+}
+
+export function ReaderToolbar(props: ReaderToolbarProps): ReactNode {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const isMushaf = useAtomValue(readerSettingsAtom).mode === 'mushaf';
+  const otherMode = isMushaf ? 'verses' : 'mushaf';
+  const updateSettings = useSetAtom(updateReaderSettingsAtom);
+  const playSurah = useSetAtom(playSurahAtom);
+  return (
+    <View style={[styles.toolbar, !isMushaf && styles.bordered]}>
+      <IconButton
+        icon={isMushaf ? RowsIcon : BookOpenIcon}
+        color="primary"
+        label={t(`quran.reader.switchTo.${otherMode}`)}
+        onPress={() => updateSettings({ mode: otherMode })}
+      />
+      {isMushaf ? <PageControls {...props} /> : <VerseControls {...props} />}
+      <IconButton
+        icon={PlayCircleIcon}
+        size={34}
+        weight="fill"
+        color="primary"
+        label={t('quran.reader.listen')}
+        onPress={() => playSurah(props.position.surah, props.position.ayah)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, isRightToLeft }) => ({
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: 10,
+    paddingVertical: 2,
+  },
+  bordered: { borderTopWidth: BORDER_WIDTH, borderColor: colors.border },
+  pageControls: { flexDirection: isRightToLeft ? 'row-reverse' : 'row', alignItems: 'center' },
+  jumpButton: {
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+  },
+}));

@@ -1,0 +1,69 @@
+import {
+  searchQuran,
+  type QuranSearchResult,
+  type RangeViolation,
+} from '@remembrance/content/quran/search-quran';
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Locale } from '../../i18n/locale';
+import { useLocale } from '../../state/settings/locale';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { ScreenScrollView } from '../../ui/screen/screen';
+import { Text } from '../../ui/text/text';
+import { SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { QuranList, type QuranListItem } from './quran-list';
+
+function formatEmptyMessage({ t, language }: Locale, violation: RangeViolation | null): string {
+  if (violation === null) return t('quran.search.emptyMessage');
+  if (violation.kind !== 'ayah') return t(`quran.search.${violation.kind}Range`);
+  const { name, verseCount } = violation.surah;
+  return t('quran.search.ayahRange', {
+    name: name[language],
+    verses: t('quran.verseCount', { count: verseCount }),
+  });
+}
+
+function toListItems({ surahs, reference, verses }: QuranSearchResult): QuranListItem[] {
+  return [
+    ...surahs.map((surah) => ({ kind: 'surah', surah }) as const),
+    ...(reference ? [{ kind: 'verse', verse: reference } as const] : []),
+    ...verses.map((match) => ({ kind: 'verse', verse: match, match }) as const),
+  ];
+}
+
+export function SearchResults({ query, onClear }: { query: string; onClear: () => void }): ReactNode {
+  const locale = useLocale();
+  const result = useMemo(() => searchQuran(query), [query]);
+  const items = useMemo(() => toListItems(result), [result]);
+
+  if (items.length === 0) {
+    return (
+      <ScreenScrollView>
+        <EmptyState
+          isCompact
+          icon={MagnifyingGlassIcon}
+          title={locale.t('quran.search.emptyTitle')}
+          message={formatEmptyMessage(locale, result.rangeViolation)}
+          secondaryAction={{ label: locale.t('quran.search.clear'), onPress: onClear }}
+        />
+      </ScreenScrollView>
+    );
+  }
+  return (
+    <QuranList
+      key={query}
+      items={items}
+      ListHeaderComponent={
+        <Text variant="caption" weight="medium" color="textSecondary" aria-live="polite" style={styles.count}>
+          {locale.t('quran.search.resultCount', { count: items.length })}
+        </Text>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { paddingHorizontal: SCREEN_MARGIN + 4, paddingTop: 4 },
+});

@@ -1,0 +1,21 @@
+import type { VerseReference } from '@remembrance/content/types/quran';
+import { useAtomValue } from 'jotai/react';
+import { atom } from 'jotai/vanilla';
+import { useMemo } from 'react';
+
+import { isSameVerse } from '../../domain/quran/verse-reference';
+import { playingVerseAtom } from '../../state/recitation/playing-verse';
+import { useTheme } from '../../ui/theme';
+
+/**
+ * Returns the background color of a selected or playing verse, otherwise undefined. When the recitation
+ * advances, only the two affected verses render again.
+ */
+export function useVerseHighlight({ surah, ayah }: VerseReference, isSelected: boolean): string | undefined {
+  const { colors } = useTheme();
+  const isPlaying = useAtomValue(
+    useMemo(() => atom((get) => isSameVerse(get(playingVerseAtom), { surah, ayah })), [surah, ayah]),
+  );
+  if (isPlaying) return colors.accentContainer;
+  return isSelected ? colors.primaryContainer : undefined;
+}

@@ -1,0 +1,81 @@
+import { listMatchRanges } from '@remembrance/content/quran/search-verses';
+import { getTranslation, getVerse } from '@remembrance/content/quran/verses';
+import type { TextRange, VerseMatch, VerseReference } from '@remembrance/content/types/quran';
+import { useAtomValue } from 'jotai/react';
+import { Fragment, type ReactNode } from 'react';
+import { Text as NativeText, View } from 'react-native';
+
+import { useRootNavigation } from '../../routes/root-routes';
+import { showsTranslationAtom } from '../../state/quran/reader-settings';
+import { useLocale } from '../../state/settings/locale';
+import { Touchable } from '../../ui/controls/touchable';
+import { useCardStyle } from '../../ui/surfaces/card';
+import { ArabicText } from '../../ui/text/arabic-text';
+import { Text } from '../../ui/text/text';
+import { createStylesHook } from '../../ui/theme';
+import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { BookmarkButton } from './bookmark-button';
+import { formatJuzAndPage, formatVerseTitle } from './format-verse';
+
+function HighlightedText({ text, ranges }: { text: string; ranges: TextRange[] }): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      {ranges.map(({ start, end }, index) => (
+        <Fragment key={start}>
+          {text.slice(ranges[index - 1]?.end ?? 0, start)}
+          <NativeText style={styles.match}>{text.slice(start, end)}</NativeText>
+        </Fragment>
+      ))}
+      {text.slice(ranges.at(-1)?.end ?? 0)}
+    </>
+  );
+}
+
+/** A bookmark or search result, which opens the reader at `verse`. */
+export function VersePreviewRow({ verse, match }: { verse: VerseReference; match?: VerseMatch }): ReactNode {
+  const locale = useLocale();
+  const styles = useStyles();
+  const cardStyle = useCardStyle();
+  const navigation = useRootNavigation();
+  const showsTranslation = useAtomValue(showsTranslationAtom) || match?.field === 'translation';
+  const { surah, ayah } = verse;
+  const listRanges = (field: VerseMatch['field']): TextRange[] =>
+    match?.field === field ? listMatchRanges(match) : [];
+  return (
+    <View style={styles.row}>
+      <Touchable
+        onPress={() => navigation.navigate('QuranReader', { surah, ayah })}
+        style={[cardStyle, styles.card]}
+      >
+        <View style={styles.titles}>
+          <Text weight="medium" color="primary" maxScale={1.5}>
+            {formatVerseTitle(locale, verse)}
+          </Text>
+          <Text variant="caption" color="textSecondary" maxScale={1.5}>
+            {formatJuzAndPage(locale, verse)}
+          </Text>
+        </View>
+        <ArabicText variant="quran" scale={0.8}>
+          <HighlightedText text={getVerse(surah, ayah).text} ranges={listRanges('text')} />
+        </ArabicText>
+        {showsTranslation && (
+          <Text direction="ltr" color="textSecondary" scale={0.94} maxScale={1.6}>
+            <HighlightedText text={getTranslation(surah, ayah)} ranges={listRanges('translation')} />
+          </Text>
+        )}
+      </Touchable>
+      <View style={styles.bookmark}>
+        <BookmarkButton verse={verse} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: { marginHorizontal: SCREEN_MARGIN, marginTop: 10 },
+  card: { gap: 4, paddingTop: 12 },
+  titles: { paddingEnd: MIN_TARGET_SIZE },
+  bookmark: { position: 'absolute', top: 8, end: 6 },
+  match: { color: colors.accentText, backgroundColor: colors.accentContainer },
+}));

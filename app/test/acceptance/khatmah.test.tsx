@@ -1,0 +1,162 @@
+import { screen } from '@testing-library/react-native';
+
+import { DEFAULT_READER_SETTINGS } from '../../src/domain/quran/reader-settings';
+import { pickDateTime } from '../pick-date-time';
+import { enterText, pressButton, pressByRole, relaunchApp, renderApp, runAndSettle } from '../render-app';
+
+/** Starts the app on the plan screen, with a 30-day plan that began today. */
+function renderWithPlan(readPageCount, options = {}) {
+  const khatmahPlan = {
+    goal: { kind: 'days', dayCount: 30 },
+    startDate: '2027-01-09',
+    progressDate: '2027-01-09',
+    dayStartPageCount: 0,
+    readPageCount,
+  };
+  return renderApp({
+    link: 'khatmah',
+    ...options,
+    storedValues: {
+      khatmahPlan,
+      quranReaderSettings: { ...DEFAULT_READER_SETTINGS, mode: 'mushaf' },
+      ...options.storedValues,
+    },
+  });
+}
+
+async function listReminders({ clock, notificationCenter }) {
+  await runAndSettle(() => clock.advanceBy(5000));
+  return notificationCenter.listPending().filter(({ title }) => title === 'Your daily Quran reading');
+}
+
+describe('starting a plan', () => {
+  it('starts a plan for a typed number of days from the Quran tab', async () => {
+    await renderApp({ link: 'quran' });
+
+    await pressButton(/^Khatmah/);
+    await enterText('Number of days', '١٠');
+    await pressButton('Start khatmah');
+
+    expect(screen.getByText('Pages 1–61')).toBeOnTheScreen();
+  });
+
+  it('starts a plan that ends with Ramadan', async () => {
+    await renderApp({ link: 'khatmah' });
+
+    await pressByRole('radio', /^By the end of Ramadan/);
+    await pressButton('Start khatmah');
+
+    expect(screen.getByText('Finishes on 8 March 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Pages 1–11')).toBeOnTheScreen();
+  });
+
+  it('refuses zero days and states the range', async () => {
+    await renderApp({ link: 'khatmah' });
+
+    await enterText('Number of days', '0');
+
+    expect(screen.getByText('Enter a number from 1 to 604.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Start khatmah' })).toBeDisabled();
+  });
+
+  it('shows no card on Home without a plan', async () => {
+    await renderApp();
+
+    expect(screen.queryByText('Khatmah')).toBeNull();
+  });
+});
+
+describe('progress', () => {
+  it('continues from Home and keeps a turned page after a relaunch', async () => {
+    const { services } = await renderWithPlan(0, { link: '' });
+    await pressButton('Continue from page 1');
+    await pressButton('Next page');
+
+    await relaunchApp(services);
+
+    expect(screen.getByText('20 pages left today')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Continue from page 2' })).toBeOnTheScreen();
+  });
+
+  it('does not move when the same page is turned outside the plan', async () => {
+    await renderWithPlan(0, { link: 'quran/1' });
+
+    await pressButton('Next page');
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Continue from page 1' })).toBeOnTheScreen();
+  });
+
+  it('offers the way back after another page is looked up within the plan', async () => {
+    await renderWithPlan(0);
+    await pressButton('Continue from page 1');
+
+    await pressButton('Go to page');
+    await enterText('Page number', '42');
+    await pressButton('Go');
+    await pressButton('Next page');
+
+    expect(screen.getByRole('button', { name: 'Go to page 1' })).toBeOnTheScreen();
+  });
+
+  it('spreads ten missed days over the remaining twenty', async () => {
+    await renderWithPlan(0, { now: '2027-01-19T08:00:00Z' });
+
+    expect(screen.getByText('Pages 1–31')).toBeOnTheScreen();
+  });
+
+  it('records a portion read from a printed mushaf', async () => {
+    await renderWithPlan(0);
+
+    await pressButton('Mark today’s pages as read');
+
+    expect(screen.getByText('Today’s reading is done')).toBeOnTheScreen();
+  });
+
+  it('corrects the last page read', async () => {
+    await renderWithPlan(50);
+
+    await pressButton(/^Last page read/);
+    await enterText('Page number', '12');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: 'Continue from page 13' })).toBeOnTheScreen();
+  });
+
+  it('shows the completion state after the last page', async () => {
+    await renderWithPlan(603, { link: '' });
+
+    await pressButton('Continue from page 604');
+    await pressButton('Finish');
+
+    expect(screen.getByRole('heading', { name: 'Khatmah complete' })).toBeOnTheScreen();
+  });
+
+  it('ends the plan after confirmation', async () => {
+    await renderWithPlan(50);
+
+    await pressButton('End this plan');
+    await pressButton('End plan');
+
+    expect(screen.getByRole('button', { name: 'Start khatmah' })).toBeOnTheScreen();
+  });
+});
+
+describe('reminder', () => {
+  it('schedules a daily notification at the chosen time', async () => {
+    const { services } = await renderWithPlan(0);
+
+    await pressByRole('switch', 'Daily reminder');
+    await pickDateTime('Time', '21:30');
+
+    expect(await listReminders(services)).toMatchObject([{ trigger: { minuteOfDay: 21 * 60 + 30 } }]);
+  });
+
+  it('schedules none for a complete plan', async () => {
+    const { services } = await renderWithPlan(604, {
+      storedValues: { khatmahReminder: { isEnabled: true, minuteOfDay: 1200 } },
+    });
+
+    expect(await listReminders(services)).toEqual([]);
+  });
+});

@@ -1,0 +1,24 @@
+import { DEFAULT_READER_SETTINGS } from '../../app/src/domain/quran/reader-settings';
+import { defineScene } from '../support/define-scene';
+
+function createScenario(readPageCount: number) {
+  const khatmahPlan = {
+    goal: { kind: 'days', dayCount: 30 },
+    startDate: '2026-12-30',
+    progressDate: '2027-01-09',
+    dayStartPageCount: 204,
+    readPageCount,
+  };
+  return {
+    storedValues: { khatmahPlan, quranReaderSettings: { ...DEFAULT_READER_SETTINGS, mode: 'mushaf' } },
+  };
+}
+
+defineScene('khatmah-form', ({ openApp }) => openApp('khatmah'));
+defineScene('khatmah-card', ({ openApp }) => openApp('quran', createScenario(212)));
+defineScene('khatmah-plan', ({ openApp }) => openApp('khatmah', createScenario(212)));
+defineScene('khatmah-reader', async ({ openApp, pressControl, t }) => {
+  await openApp('khatmah', createScenario(212));
+  await pressControl(t('khatmah.continue', { page: 213 }));
+});
+defineScene('khatmah-complete', ({ openApp }) => openApp('khatmah', createScenario(604)));

@@ -1,0 +1,71 @@
+import { DEFAULT_READER_SETTINGS } from '../../app/src/domain/quran/reader-settings';
+import { defineScene } from '../support/define-scene';
+
+function createScenario(settings = {}) {
+  return {
+    storedValues: {
+      quranReaderSettings: { ...DEFAULT_READER_SETTINGS, ...settings },
+      quranLastReadVerse: { surah: 18, ayah: 28 },
+      quranBookmarks: [
+        { surah: 96, ayah: 18 },
+        { surah: 2, ayah: 152 },
+      ],
+    },
+  };
+}
+
+defineScene('quran-surahs', ({ openApp }) => openApp('quran', createScenario()));
+defineScene('quran-juz', async ({ openApp, pressControl, t }) => {
+  await openApp('quran');
+  await pressControl(t('quran.sections.juz'), 'radio');
+});
+for (const [name, scenario] of Object.entries({ bookmarks: createScenario(), 'bookmarks-empty': {} })) {
+  defineScene(`quran-${name}`, async ({ openApp, pressControl, t }) => {
+    await openApp('quran', scenario);
+    await pressControl(t('quran.sections.bookmarks'), 'radio');
+  });
+}
+
+const SEARCH_QUERIES = {
+  results: { en: 'the cave', ar: 'الكهف' },
+  'out-of-range': { en: '2:300', ar: '٢:٣٠٠' },
+};
+for (const [name, queries] of Object.entries(SEARCH_QUERIES)) {
+  defineScene(`quran-search-${name}`, async ({ openApp, page, language }) => {
+    await openApp('quran');
+    await page.getByRole('searchbox').fill(queries[language]);
+    await page.getByRole('radiogroup').waitFor({ state: 'detached' });
+  });
+}
+
+defineScene('quran-verses', ({ openApp }) => openApp('quran/67'));
+defineScene('quran-verses-surah-end', ({ openApp }) =>
+  openApp('quran/96/19', createScenario({ showsTransliteration: true })),
+);
+defineScene('quran-reader-settings', async ({ openApp, pressControl, t }) => {
+  await openApp('quran/2/255');
+  await pressControl(t('quran.reader.settings'));
+});
+defineScene('quran-jump-invalid', async ({ openApp, page, pressControl, t }) => {
+  await openApp('quran/1');
+  await pressControl(t('quran.reader.goToVerse'));
+  await page.getByLabel(t('quran.reader.verseNumber')).fill('8');
+  await pressControl(t('quran.reader.go'));
+});
+defineScene('quran-invalid-link', ({ openApp }) => openApp('quran/115'));
+
+const MUSHAF_PAGE_LINKS = { 1: '1', 2: '2', 50: '3/7', 187: '9', 604: '112' };
+for (const [page, link] of Object.entries(MUSHAF_PAGE_LINKS)) {
+  defineScene(`quran-mushaf-${page}`, ({ openApp }) =>
+    openApp(`quran/${link}`, createScenario({ mode: 'mushaf' })),
+  );
+}
+
+for (const [name, surah] of Object.entries({ tafsir: 67, 'tafsir-fallback': 38 })) {
+  defineScene(`quran-${name}`, async ({ openApp, pressControl, t }) => {
+    await openApp(`quran/${surah}`);
+    await pressControl(`${t('quran.verse', { ayah: 1 })},`);
+  });
+}
+
+defineScene('quran-shortcuts-friday', ({ openApp }) => openApp('', { now: '2027-01-15T08:00:00Z' }));

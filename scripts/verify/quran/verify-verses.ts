@@ -1,0 +1,43 @@
+import { VERSE_COUNT } from '@remembrance/content/quran/quran-format';
+import { searchVerses } from '@remembrance/content/quran/search-verses';
+import { getStandardText, getVerse } from '@remembrance/content/quran/verses';
+import { normalizeSearchText } from '@remembrance/content/text/normalize';
+
+import { readReferenceJson } from '../read-reference';
+
+/** A verse of the King Fahd Complex (KFGQPC). `aya_text` ends with the verse number. */
+interface ReferenceVerse {
+  sora: number;
+  aya_no: number;
+  aya_text: string;
+}
+
+/** Removes white space, tatweel and the verse number. Every letter and mark remains. */
+function removeLayoutCharacters(text: string): string {
+  return text.replace(/[\s\u0640\u0660-\u0669]/g, '');
+}
+
+function toLetters(text: string): string {
+  return normalizeSearchText(removeLayoutCharacters(text));
+}
+
+const CHECKS: Record<string, (verse: ReferenceVerse) => boolean> = {
+  'identical-verses': ({ sora, aya_no, aya_text }) =>
+    removeLayoutCharacters(getVerse(sora, aya_no).text) === removeLayoutCharacters(aya_text),
+  // The two encodings use different code points for their marks.
+  'shared-verses-with-identical-letters': ({ sora, aya_no, aya_text }) =>
+    toLetters(getStandardText(sora, aya_no)) === toLetters(aya_text),
+  'pasted-verses-found': ({ sora, aya_no, aya_text }) =>
+    searchVerses(aya_text).some(({ surah, ayah }) => surah === sora && ayah === aya_no),
+};
+
+export function verifyVerses(): string[] {
+  const verses = readReferenceJson<ReferenceVerse[]>('quran/hafsData_v18.json');
+  if (verses.length !== VERSE_COUNT)
+    return [`Expected ${VERSE_COUNT} reference verses, received ${verses.length}`];
+  return Object.entries(CHECKS).flatMap(([checkName, isCorrect]) => {
+    const failedVerses = verses.filter((verse) => !isCorrect(verse));
+    console.log(`${checkName}: ${verses.length - failedVerses.length}`);
+    return failedVerses.map(({ sora, aya_no }) => `${checkName} fails at ${sora}:${aya_no}`);
+  });
+}
