@@ -1,3 +1,6 @@
+import { searchCities } from '@remembrance/content/cities/search-cities';
+
+import { createCityLocation } from '../../app/src/domain/location/user-location';
 import { defineScene } from '../support/define-scene';
 
 defineScene('onboarding-language', ({ openApp }) => openApp('', { isFirstLaunch: true }));
@@ -48,3 +51,30 @@ defineScene('storage-full', async ({ openApp, pressControl, t }) => {
 defineScene('storage-unreadable', ({ openApp }) =>
   openApp('', { fakes: { storage: { isUnreadable: true } } }),
 );
+
+defineScene('travel-method-offer', ({ openApp }) =>
+  openApp('', {
+    city: 'Jeddah',
+    prayerSettings: { method: 'Egyptian', offsets: { isha: 5 } },
+    storedValues: { unofferedCountryCode: 'SA' },
+  }),
+);
+defineScene('travel-saved-cities', ({ openApp }) => {
+  const savedCities = ['Makkah', 'Istanbul'].map((name) => createCityLocation(searchCities(name)[0]));
+  return openApp('location', { storedValues: { savedCities } });
+});
+
+defineScene('mosque-entry', ({ openApp }) => openApp('settings/mosque'));
+defineScene('mosque-review', async ({ openApp, page, pressControl, t }) => {
+  await openApp('settings/mosque');
+  await page.getByRole('textbox', { name: t('prayer.names.fajr') }).fill('5:40');
+  await page.getByRole('textbox', { name: t('prayer.names.dhuhr') }).fill('1:30');
+  await page.getByRole('textbox', { name: t('prayer.names.isha') }).fill('6:40');
+  await pressControl(t('mosque.findMatch'));
+});
+defineScene('mosque-applied', async ({ openApp, page, pressControl, t }) => {
+  await openApp('settings/mosque');
+  await page.getByRole('textbox', { name: t('prayer.names.isha') }).fill('6:40');
+  await pressControl(t('mosque.findMatch'));
+  await pressControl(t('mosque.apply'));
+});

@@ -8,6 +8,7 @@ export type PrayerRoutes = {
   TimeZone: undefined;
   CalculationSettings: undefined;
   MethodSettings: undefined;
+  MosqueSettings: undefined;
   HijriSettings: undefined;
   LanguageSettings: undefined;
 };

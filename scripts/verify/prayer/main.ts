@@ -1,9 +1,16 @@
 import { verifyEdgeCases } from './verify-edge-cases';
+import { verifyFitting } from './verify-fitting';
 import { verifyHijriMonths } from './verify-hijri-months';
 import { verifyQibla } from './verify-qibla';
 import { verifyTimetables } from './verify-timetables';
 
-const failures = [...verifyTimetables(), ...verifyEdgeCases(), ...verifyHijriMonths(), ...verifyQibla()];
+const failures = [
+  ...verifyTimetables(),
+  ...verifyFitting(),
+  ...verifyEdgeCases(),
+  ...verifyHijriMonths(),
+  ...verifyQibla(),
+];
 for (const failure of failures) console.error(failure);
 console.log(`failures: ${failures.length}`);
 process.exitCode = failures.length === 0 ? 0 : 1;

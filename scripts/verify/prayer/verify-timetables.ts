@@ -1,5 +1,8 @@
 import { createPrayerCalculator } from '../../../app/src/domain/prayer/calculate-prayer-times';
-import { getDefaultPrayerSettings } from '../../../app/src/domain/prayer/prayer-settings';
+import {
+  getDefaultPrayerSettings,
+  type PrayerSettings,
+} from '../../../app/src/domain/prayer/prayer-settings';
 import { PRAYER_TIME_NAMES, type PrayerTimeName } from '../../../app/src/domain/prayer/prayer-times';
 import {
   calculateErrorMinutes,
@@ -7,15 +10,14 @@ import {
   type ReferenceTimetable,
 } from './reference-timetables';
 
-interface Comparison {
+export interface Comparison {
   timetable: ReferenceTimetable;
   date: string;
   name: PrayerTimeName;
   errorMinutes: number;
 }
 
-function compareTimetable(timetable: ReferenceTimetable): Comparison[] {
-  const settings = { ...getDefaultPrayerSettings(timetable.countryCode), madhab: timetable.madhab };
+export function compareTimetable(timetable: ReferenceTimetable, settings: PrayerSettings): Comparison[] {
   const calculateTimes = createPrayerCalculator(timetable, settings);
   return timetable.days.flatMap((day) =>
     PRAYER_TIME_NAMES.map((name) => {
@@ -30,16 +32,22 @@ function compareTimetable(timetable: ReferenceTimetable): Comparison[] {
   );
 }
 
+export function calculatePercentWithin(comparisons: Comparison[], minutes: number): number {
+  const matchCount = comparisons.filter(({ errorMinutes }) => Math.abs(errorMinutes) <= minutes).length;
+  return (100 * matchCount) / comparisons.length;
+}
+
 /** Prints the agreement with the published timetables, and returns the times outside their tolerance. */
 export function verifyTimetables(): string[] {
-  const comparisons = readReferenceTimetables().flatMap(compareTimetable);
-  const formatShareWithin = (minutes: number): string => {
-    const matchCount = comparisons.filter(({ errorMinutes }) => Math.abs(errorMinutes) <= minutes).length;
-    return ((100 * matchCount) / comparisons.length).toFixed(2);
-  };
+  const comparisons = readReferenceTimetables().flatMap((timetable) =>
+    compareTimetable(timetable, {
+      ...getDefaultPrayerSettings(timetable.countryCode),
+      madhab: timetable.madhab,
+    }),
+  );
   console.log(`timetable-days: ${comparisons.length / PRAYER_TIME_NAMES.length}`);
-  console.log(`exact-percent: ${formatShareWithin(0)}`);
-  console.log(`within-1-minute-percent: ${formatShareWithin(1)}`);
+  console.log(`exact-percent: ${calculatePercentWithin(comparisons, 0).toFixed(2)}`);
+  console.log(`within-1-minute-percent: ${calculatePercentWithin(comparisons, 1).toFixed(2)}`);
   console.log(
     `early-maghrib-days: ${comparisons.filter(({ name, errorMinutes }) => name === 'maghrib' && errorMinutes < 0).length}`,
   );

@@ -1,6 +1,7 @@
+import { closestTo } from 'date-fns/closestTo';
 import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
-import { fromEpochDay, toEpochDay, type CivilDate } from './civil-date';
+import { addCivilDays, fromEpochDay, toEpochDay, type CivilDate } from './civil-date';
 import { getUtcOffsetMinutes } from './time-zone';
 
 /** Returns the wall-clock minutes from 1970-01-01 00:00 to `instant` in `timeZone`. */
@@ -33,5 +34,18 @@ export function toInstant(date: CivilDate, minuteOfDay: number, timeZone: string
   return (
     candidates.find((instant) => toWallClockMinutes(instant, timeZone) === wallClockMinutes) ??
     withPreviousOffset
+  );
+}
+
+/** Returns the instant nearest to `reference` whose wall-clock time is one of `minutesOfDay`. */
+export function findNearestInstant(
+  minutesOfDay: number[],
+  reference: Date,
+  timeZone: string,
+): Date | undefined {
+  const dates = [-1, 0, 1].map((dayOffset) => addCivilDays(getCivilDate(reference, timeZone), dayOffset));
+  return closestTo(
+    reference,
+    dates.flatMap((date) => minutesOfDay.map((minuteOfDay) => toInstant(date, minuteOfDay, timeZone))),
   );
 }

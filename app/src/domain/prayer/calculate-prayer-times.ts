@@ -6,7 +6,7 @@ import { getUtcOffsetMinutes } from '../calendar/time-zone';
 import { limitOffsets } from './limit-offsets';
 import { calculateMethodTimes, type Neighborhood } from './method-times';
 import { getMethodParameters, type PrayerSettings } from './prayer-settings';
-import { mapPrayerTimeNames, type PrayerLocation, type PrayerTimes } from './prayer-times';
+import type { PrayerLocation, PrayerTimes } from './prayer-times';
 import { calculateSolarDay, getMeanNoonUtcMinute } from './solar-day';
 
 /** Returns the times of `date`, a date in the location's time zone. Results are memoized. */
@@ -61,7 +61,12 @@ export function createPrayerCalculator(location: PrayerLocation, settings: Praye
     const appliedOffsets = limitOffsets(settings.offsets, days);
     const suhoorEnd = epochMinutes.fajr + Math.min(0, appliedOffsets.fajr);
     return {
-      ...mapPrayerTimeNames((name) => toDate(epochMinutes[name] + appliedOffsets[name])),
+      fajr: toDate(epochMinutes.fajr + appliedOffsets.fajr),
+      sunrise: toDate(epochMinutes.sunrise + appliedOffsets.sunrise),
+      dhuhr: toDate(epochMinutes.dhuhr + appliedOffsets.dhuhr),
+      asr: toDate(epochMinutes.asr + appliedOffsets.asr),
+      maghrib: toDate(epochMinutes.maghrib + appliedOffsets.maghrib),
+      isha: toDate(epochMinutes.isha + appliedOffsets.isha),
       date: fromEpochDay(epochDay),
       isRamadan: days.current.isRamadan,
       suhoorEnd: toDate(suhoorEnd),

@@ -26,6 +26,8 @@ export interface MethodParameters {
   isha: { angle: number } | { intervalMinutes: number; ramadanIntervalMinutes: number };
   /** Bounds Fajr and Isha by the Moonsighting Committee's seasonal curves instead of `highLatitudeRule`. */
   usesSeasonalTwilight?: boolean;
+  /** Reproduces a published Fajr that differs from the exact one by up to 40 seconds with the season. */
+  usesEndOfDayDeclinationForFajr?: boolean;
   /**
    * Added before rounding. Maghrib is then rounded up and the other times to the nearest minute.
    * docs/prayer-times.md describes how the values were fitted to published timetables.
@@ -37,6 +39,7 @@ export const PRESET_METHODS: Record<PresetMethodId, MethodParameters> = {
   MWL: { fajrAngle: 18, isha: { angle: 17 }, adjustmentSeconds: { dhuhr: 60 } },
   UmmAlQura: {
     fajrAngle: 18.5,
+    usesEndOfDayDeclinationForFajr: true,
     isha: { intervalMinutes: 90, ramadanIntervalMinutes: 120 },
     adjustmentSeconds: { fajr: 30, sunrise: -30, dhuhr: 30, asr: 30, maghrib: 8 },
   },
@@ -68,7 +71,7 @@ export const PRESET_METHODS: Record<PresetMethodId, MethodParameters> = {
   Morocco: {
     fajrAngle: 19,
     isha: { angle: 17 },
-    adjustmentSeconds: { fajr: -25, sunrise: -225, dhuhr: 305, asr: 20, maghrib: 310, isha: 15 },
+    adjustmentSeconds: { fajr: -25, sunrise: -225, dhuhr: 305, asr: 20, maghrib: 305, isha: 15 },
   },
   Kemenag: {
     fajrAngle: 20,
@@ -78,7 +81,7 @@ export const PRESET_METHODS: Record<PresetMethodId, MethodParameters> = {
   JAKIM: {
     fajrAngle: 18,
     isha: { angle: 18 },
-    adjustmentSeconds: { fajr: 110, sunrise: -50, dhuhr: 165, asr: 105, maghrib: 130, isha: 120 },
+    adjustmentSeconds: { fajr: 110, sunrise: -50, dhuhr: 165, asr: 105, maghrib: 125, isha: 120 },
   },
   Singapore: {
     fajrAngle: 20,

@@ -5,6 +5,7 @@ import { PRESET_METHOD_IDS, PRESET_METHODS, type MethodParameters, type PresetMe
 import { mapPrayerTimeNames } from './prayer-times';
 
 export const MAX_OFFSET_MINUTES = 30;
+export const NO_OFFSETS = mapPrayerTimeNames(() => 0);
 export const MAX_IMSAK_MARGIN_MINUTES = 30;
 export const CUSTOM_ANGLE_RANGE = { min: 10, max: 21 };
 export const MADHABS = ['shafi', 'hanafi'] as const;
@@ -54,7 +55,7 @@ export function getDefaultPrayerSettings(countryCode: string): PrayerSettings {
     customAngles: { fajr: 18, isha: 17 },
     madhab: method === 'Karachi' ? 'hanafi' : 'shafi',
     highLatitudeRule: 'angle',
-    offsets: mapPrayerTimeNames(() => 0),
+    offsets: { ...NO_OFFSETS },
     hijriOffset: 0,
     imsakMarginMinutes: 10,
   };

@@ -5,8 +5,9 @@ import type { MethodParameters } from './methods';
 import type { PrayerSettings } from './prayer-settings';
 import type { PrayerLocation } from './prayer-times';
 import {
-  calculateAsrDelayMs,
+  calculateAsrAltitude,
   calculateDeclination,
+  calculateHourAngleMs,
   calculateMidnightDepression,
   clampLatitude,
 } from './solar-geometry';
@@ -59,7 +60,6 @@ export function calculateSolarDay(
     reachesFajrAngle ? method.fajrAngle : UNREACHABLE_ANGLE,
     reachesIshaAngle ? ishaAngle : UNREACHABLE_ANGLE,
   );
-  parameters.madhab = madhab;
   parameters.rounding = Rounding.None;
   // adhan reads the year, month and day in the device's time zone.
   const deviceDate = new Date(1970, 0, 1 + epochDay, 12);
@@ -68,9 +68,19 @@ export function calculateSolarDay(
   const transit = times.dhuhr.getTime();
   // adhan takes the noon shadow from the declination at 00:00 UTC. That agrees less with published
   // timetables, and with a low sun it puts Asr before Dhuhr or after sunset.
-  const asr = transit + calculateAsrDelayMs(latitude, declination, madhab === 'hanafi' ? 2 : 1);
+  const asrAltitude = calculateAsrAltitude(latitude, declination, madhab === 'hanafi' ? 2 : 1);
+  const asr = transit + calculateHourAngleMs(latitude, declination, asrAltitude);
+  const dawn =
+    method.usesEndOfDayDeclinationForFajr && reachesFajrAngle
+      ? transit -
+        calculateHourAngleMs(
+          latitude,
+          calculateDeclination(transit + millisecondsInDay / 2),
+          -method.fajrAngle,
+        )
+      : times.fajr.getTime();
   return {
-    dawn: times.fajr.getTime(),
+    dawn,
     sunrise: times.sunrise.getTime(),
     transit,
     asr,

@@ -30,14 +30,18 @@ export function calculateMidnightDepression(latitude: number, declination: numbe
   return 90 - Math.abs(latitude + declination);
 }
 
-/** Returns the time from transit until a shadow exceeds its noon length by `shadowRatio` heights. */
-export function calculateAsrDelayMs(latitude: number, declination: number, shadowRatio: number): number {
+/** Returns the time between transit and the sun's passing `altitude` degrees, at a constant `declination`. */
+export function calculateHourAngleMs(latitude: number, declination: number, altitude: number): number {
   const latitudeRadians = toRadians(latitude);
   const declinationRadians = toRadians(declination);
-  const altitude = Math.atan(1 / (shadowRatio + Math.tan(Math.abs(latitudeRadians - declinationRadians))));
   const hourAngle = Math.acos(
-    (Math.sin(altitude) - Math.sin(latitudeRadians) * Math.sin(declinationRadians)) /
+    (Math.sin(toRadians(altitude)) - Math.sin(latitudeRadians) * Math.sin(declinationRadians)) /
       (Math.cos(latitudeRadians) * Math.cos(declinationRadians)),
   );
   return (hourAngle / (2 * Math.PI)) * millisecondsInDay;
+}
+
+/** Returns the sun's altitude in degrees when a shadow exceeds its noon length by `shadowRatio` heights. */
+export function calculateAsrAltitude(latitude: number, declination: number, shadowRatio: number): number {
+  return toDegrees(Math.atan(1 / (shadowRatio + Math.tan(toRadians(Math.abs(latitude - declination))))));
 }

@@ -4,7 +4,6 @@ import { useAtomValue, useSetAtom } from 'jotai/react';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { useMemo, useState, type ReactNode } from 'react';
-import { Platform } from 'react-native';
 
 import { getUtcOffsetMinutes, isSupportedTimeZone } from '../../domain/calendar/time-zone';
 import { calculateDistanceKm, type Coordinates } from '../../domain/location/coordinates';
@@ -14,7 +13,7 @@ import { nowAtom } from '../../state/core/device';
 import { setLocationAtom } from '../../state/location/location';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
-import { TextField } from '../../ui/controls/text-field';
+import { PUNCTUATION_KEYBOARD_TYPE, TextField } from '../../ui/controls/text-field';
 import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
@@ -78,8 +77,7 @@ export function CoordinatesScreen(): ReactNode {
               error={isErrorVisible ? t(`location.coordinates.${axis}.${error}`) : undefined}
               value={texts[axis]}
               onChangeText={(text) => setTexts({ ...texts, [axis]: text })}
-              // The numeric keypads of iOS have no minus sign.
-              keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}
+              keyboardType={PUNCTUATION_KEYBOARD_TYPE}
               autoCorrect={false}
               maxLength={30}
             />

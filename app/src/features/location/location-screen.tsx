@@ -6,6 +6,7 @@ import { Screen } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { CurrentLocation } from './current-location';
 import { LocationPicker } from './location-picker';
+import { SavedCities } from './saved-cities';
 
 export function LocationScreen(): ReactNode {
   const { t } = useLocale();
@@ -15,6 +16,7 @@ export function LocationScreen(): ReactNode {
       <ScreenHeader title={t('location.title')} />
       <LocationPicker onPicked={navigation.goBack}>
         <CurrentLocation />
+        <SavedCities onSwitched={navigation.goBack} />
       </LocationPicker>
     </Screen>
   );

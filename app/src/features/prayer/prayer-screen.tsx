@@ -14,6 +14,7 @@ import { Card } from '../../ui/surfaces/card';
 import { StatRow } from '../../ui/surfaces/stat-row';
 import { GAP } from '../../ui/tokens/layout';
 import { DaySwitcher } from './day-switcher';
+import { MethodOfferCard } from './method-offer-card';
 import { OffsetEditor } from './offset-editor';
 import { PrayerHeader } from './prayer-header';
 import { PrayerRow, type PrayerRowStatus } from './prayer-row';
@@ -67,6 +68,7 @@ export function PrayerScreen({
       artwork={<SunArc times={todayTimes} />}
       header={<PrayerHeader schedule={schedule} />}
     >
+      <MethodOfferCard />
       <DaySwitcher
         date={times.date}
         isToday={dayOffset === 0}

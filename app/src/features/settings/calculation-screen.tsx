@@ -1,9 +1,11 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
+import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
 import { SunHorizonIcon } from 'phosphor-react-native/src/icons/SunHorizon';
 import type { ReactNode } from 'react';
 
 import { HIGH_LATITUDE_RULES, MADHABS } from '../../domain/prayer/prayer-settings';
 import { useRootNavigation } from '../../routes/root-routes';
+import { useTimesDescription } from '../../state/prayer/use-times-description';
 import { useLocale } from '../../state/settings/locale';
 import { prayerSettingsAtom, updatePrayerSettingsAtom } from '../../state/settings/settings';
 import { ChoiceRow } from '../../ui/lists/choice-row';
@@ -12,7 +14,6 @@ import { ListSection } from '../../ui/lists/list-section';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { TimesPreview } from './times-preview';
-import { useTimesDescription } from './use-times-description';
 
 export function CalculationScreen(): ReactNode {
   const { t } = useLocale();
@@ -31,6 +32,12 @@ export function CalculationScreen(): ReactNode {
             title={t('settings.calculation.method')}
             subtitle={t(`settings.methods.${settings.method}`)}
             onPress={() => navigation.navigate('MethodSettings')}
+          />
+          <ListRow
+            icon={MosqueIcon}
+            title={t('mosque.title')}
+            subtitle={t('mosque.subtitle')}
+            onPress={() => navigation.navigate('MosqueSettings')}
           />
         </ListSection>
         <ListSection title={t('settings.calculation.madhab')}>

@@ -3,12 +3,12 @@ import { useState, type ReactNode } from 'react';
 
 import { parseNumberInput } from '../../domain/input/parse-number-input';
 import { CUSTOM_ANGLE_RANGE } from '../../domain/prayer/prayer-settings';
+import { useTimesDescription } from '../../state/prayer/use-times-description';
 import { useLocale } from '../../state/settings/locale';
 import { prayerSettingsAtom, updatePrayerSettingsAtom } from '../../state/settings/settings';
 import { Button } from '../../ui/controls/button';
 import { TextField } from '../../ui/controls/text-field';
 import { Banner } from '../../ui/feedback/banner';
-import { useTimesDescription } from './use-times-description';
 
 function parseAngle(text: string): number | null {
   const angle = parseNumberInput(text.replace('°', ''));

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { PRESET_METHOD_IDS } from '../../domain/prayer/methods';
 import { getDefaultPrayerSettings, type PrayerSettings } from '../../domain/prayer/prayer-settings';
 import { locationAtom } from '../../state/location/location';
+import { useTimesDescription } from '../../state/prayer/use-times-description';
 import { useLocale } from '../../state/settings/locale';
 import { prayerSettingsAtom, updatePrayerSettingsAtom } from '../../state/settings/settings';
 import { ChoiceRow } from '../../ui/lists/choice-row';
@@ -13,7 +14,6 @@ import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { Sheet } from '../../ui/sheets/sheet';
 import { CustomAnglesForm } from './custom-angles-form';
-import { useTimesDescription } from './use-times-description';
 
 export function MethodScreen(): ReactNode {
   const { t, language } = useLocale();

@@ -1,12 +1,22 @@
 import { useAtomValue } from 'jotai/react';
+import { AlarmIcon } from 'phosphor-react-native/src/icons/Alarm';
+import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
 import { CalendarStarIcon } from 'phosphor-react-native/src/icons/CalendarStar';
+import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
+import { HeadphonesIcon } from 'phosphor-react-native/src/icons/Headphones';
+import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { MoonStarsIcon } from 'phosphor-react-native/src/icons/MoonStars';
 import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
 import { PaletteIcon } from 'phosphor-react-native/src/icons/Palette';
+import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
+import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
 import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import type { ReactNode } from 'react';
 
 import { useRootNavigation } from '../../routes/root-routes';
+import { backupStatusAtom } from '../../state/backup/backup-state';
 import { locationAtom } from '../../state/location/location';
 import { hijriTodayAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
@@ -22,11 +32,24 @@ export function MoreScreen(): ReactNode {
   const location = useAtomValue(locationAtom);
   const { method } = useAtomValue(prayerSettingsAtom);
   const hijriToday = useAtomValue(hijriTodayAtom);
+  const backupStatus = useAtomValue(backupStatusAtom);
   return (
     <Screen>
       <TabHeader title={t('common.tabs.More')} />
       <ScreenScrollView>
+        <ListSection title={t('settings.sections.worship')}>
+          <ListRow icon={AlarmIcon} title={t('reminders.title')} onPress={() => navigate('Reminders')} />
+          <ListRow icon={MoonStarsIcon} title={t('ramadan.title')} onPress={() => navigate('Ramadan')} />
+          <ListRow icon={BookOpenTextIcon} title={t('khatmah.title')} onPress={() => navigate('Khatmah')} />
+          <ListRow icon={HeadphonesIcon} title={t('recitation.title')} onPress={() => navigate('Reciters')} />
+          <ListRow icon={HeartIcon} title={t('cards.dailyTitle')} onPress={() => navigate('DailyCards')} />
+        </ListSection>
         <ListSection title={t('settings.sections.prayer')}>
+          <ListRow
+            icon={SpeakerHighIcon}
+            title={t('adhan.title')}
+            onPress={() => navigate('AdhanSettings')}
+          />
           <ListRow
             icon={MapPinIcon}
             title={t('location.title')}
@@ -53,6 +76,14 @@ export function MoreScreen(): ReactNode {
             title={t('settings.language.title')}
             onPress={() => navigate('LanguageSettings')}
           />
+          <ListRow icon={SquaresFourIcon} title={t('widgets.title')} onPress={() => navigate('Widgets')} />
+          <ListRow
+            icon={CloudArrowUpIcon}
+            title={t('backup.title')}
+            subtitle={t(`backup.status.${backupStatus}`)}
+            onPress={() => navigate('Backup')}
+          />
+          <ListRow icon={InfoIcon} title={t('about.title')} onPress={() => navigate('About')} />
         </ListSection>
       </ScreenScrollView>
     </Screen>

@@ -55,3 +55,12 @@ export const location: ArabicCatalog<typeof english.location> = {
     noResultMessage: 'جرّب اسم بلدك، أو فرق التوقيت مثل +3.',
   },
 };
+
+export const travel: ArabicCatalog<typeof english.travel> = {
+  savedCities: 'المدن المحفوظة',
+  removeCity: 'إزالة {{city}}',
+  offerTitle: 'هل تعتمد طريقة الحساب في {{country}}؟',
+  clearsOffsets: 'اعتمادها يلغي تعديلاتك بالدقائق.',
+  useMethod: 'اعتمدها',
+  keepMethod: 'أبقِ طريقتي',
+};

@@ -2,7 +2,7 @@ import type { ArabicCatalog } from '../catalog-types';
 import type * as english from '../en/settings';
 
 export const settings: ArabicCatalog<typeof english.settings> = {
-  sections: { prayer: 'الصلاة', app: 'التطبيق' },
+  sections: { worship: 'العبادة', prayer: 'الصلاة', app: 'التطبيق' },
   calculation: {
     title: 'مواقيت الصلاة',
     preview: 'اليوم في {{city}}',
@@ -57,4 +57,29 @@ export const onboarding: ArabicCatalog<typeof english.onboarding> = {
   step: 'الخطوة {{step}} من {{total}}',
   tagline: 'أذكارك ومواقيت صلاتك ومصحفك، دون إنترنت وبلا إعلانات ولا تتبّع.',
   chooseLanguage: 'اختر لغتك',
+};
+
+export const mosque: ArabicCatalog<typeof english.mosque> = {
+  title: 'مطابقة مسجدي',
+  subtitle: 'اضبط المواقيت على جدول مسجدك',
+  entryTitle: 'انقل مواقيت اليوم',
+  entryMessage: 'اكتب أوقات الأذان من جدول مسجدك، لا أوقات الإقامة. وما تتركه فارغًا يبقى على وقته.',
+  currentTime: 'حاليًا {{time}}',
+  invalidTime: 'اكتب وقتًا مثل {{example}}.',
+  findMatch: 'ابحث عن المطابقة',
+  shortensFast: 'هذا يُنقص الصيام {{duration}}',
+  fajrWarning:
+    'الفجر عند {{time}} متأخر عن حساب بلدك، وبه يتأخر آخر السحور. إن كان وقت الإقامة فلا تؤكده، ويبقى الفجر كما هو.',
+  maghribWarning:
+    'المغرب عند {{time}} متقدم على حساب بلدك، وبه يتقدم الإفطار. إن لم تؤكده بقي المغرب كما هو.',
+  confirmStart: 'أؤكد أن وقت {{prayer}} يدخل {{time}}',
+  unexplained:
+    'لا توجد طريقة حساب تجعل {{prayer}} هنا عند {{time}}، فبقي كما هو. تأكد أنه وقت الأذان وأن مدينتك صحيحة.',
+  before: 'قبل',
+  after: 'بعد',
+  comparison: '{{prayer}}: كان {{before}} ويصبح {{after}}',
+  editTimes: 'تعديل الأوقات',
+  apply: 'اعتمد هذه المواقيت',
+  appliedTitle: 'تم تحديث مواقيتك',
+  appliedMessage: 'يتبعها الأذان والجدول والأدوات. قارنها بجدول مسجدك مرة أخرى بعد أسابيع.',
 };

@@ -53,3 +53,12 @@ export const location = {
     noResultMessage: 'Try your country’s name, or an offset such as +3.',
   },
 } as const;
+
+export const travel = {
+  savedCities: 'Saved cities',
+  removeCity: 'Remove {{city}}',
+  offerTitle: 'Use the method for {{country}}?',
+  clearsOffsets: 'Switching also clears your minute adjustments.',
+  useMethod: 'Switch',
+  keepMethod: 'Keep mine',
+} as const;

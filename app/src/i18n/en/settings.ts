@@ -1,5 +1,5 @@
 export const settings = {
-  sections: { prayer: 'Prayer', app: 'App' },
+  sections: { worship: 'Worship', prayer: 'Prayer', app: 'App' },
   calculation: {
     title: 'Prayer times',
     preview: 'Today in {{city}}',
@@ -59,4 +59,31 @@ export const onboarding = {
   step: 'Step {{step}} of {{total}}',
   tagline: 'Adhkar, prayer times and the Quran. Offline, with no ads and no tracking.',
   chooseLanguage: 'Choose your language',
+} as const;
+
+export const mosque = {
+  title: 'Match my mosque',
+  subtitle: 'Follow your mosque’s timetable',
+  entryTitle: 'Copy today’s start times',
+  entryMessage:
+    'Use the adhan times on your mosque’s timetable, not the iqamah times. A prayer that you leave empty keeps its time.',
+  currentTime: 'Now {{time}}',
+  invalidTime: 'Enter a time such as {{example}}.',
+  findMatch: 'Find the match',
+  shortensFast: 'This shortens the fast by {{duration}}',
+  fajrWarning:
+    'Fajr at {{time}} is later than your country’s method, so suhoor would end later. If it is the iqamah time, leave it off and Fajr stays as it is.',
+  maghribWarning:
+    'Maghrib at {{time}} is earlier than your country’s method, so you would break the fast earlier. Leave it off and Maghrib stays as it is.',
+  confirmStart: '{{prayer}} really starts at {{time}}',
+  unexplained:
+    'No calculation gives {{prayer}} at {{time}} here, so it stays as it is. Check that it is the start time, and check your city.',
+  before: 'Before',
+  after: 'After',
+  comparison: '{{prayer}}: before {{before}}, after {{after}}',
+  editTimes: 'Edit the times',
+  apply: 'Use these times',
+  appliedTitle: 'Your times are updated',
+  appliedMessage:
+    'The adhan, timetable and widgets follow them. Compare with your mosque again in a few weeks.',
 } as const;

@@ -4,6 +4,7 @@ import { CoordinatesScreen } from '../../features/location/coordinates-screen';
 import { LocationGate } from '../../features/location/location-gate';
 import { LocationScreen } from '../../features/location/location-screen';
 import { TimeZoneScreen } from '../../features/location/time-zone-screen';
+import { MosqueScreen } from '../../features/mosque/mosque-screen';
 import { QiblaScreen } from '../../features/qibla/qibla-screen';
 import { CalculationScreen } from '../../features/settings/calculation-screen';
 import { HijriScreen } from '../../features/settings/hijri-screen';
@@ -43,6 +44,15 @@ function TimeZoneRoute(): ReactNode {
   );
 }
 
+function MosqueRoute(): ReactNode {
+  const { t } = useLocale();
+  return (
+    <LocationGate header={<ScreenHeader title={t('mosque.title')} />}>
+      {(schedule) => <MosqueScreen schedule={schedule} />}
+    </LocationGate>
+  );
+}
+
 export const PRAYER_SCREENS: ScreenDefinitions<PrayerRoutes> = {
   Timetable: { component: TimetableRoute, link: 'timetable' },
   Qibla: { component: QiblaRoute, link: 'qibla' },
@@ -51,6 +61,7 @@ export const PRAYER_SCREENS: ScreenDefinitions<PrayerRoutes> = {
   TimeZone: { component: TimeZoneRoute, link: 'location/time-zone' },
   CalculationSettings: { component: CalculationScreen, link: 'settings/prayer-times' },
   MethodSettings: { component: MethodScreen, link: 'settings/method' },
+  MosqueSettings: { component: MosqueRoute, link: 'settings/mosque' },
   HijriSettings: { component: HijriScreen, link: 'settings/hijri' },
   LanguageSettings: { component: LanguageScreen, link: 'settings/language' },
 };

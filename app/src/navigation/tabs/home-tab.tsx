@@ -5,12 +5,14 @@ import { DailyCardSection } from '../../features/cards/daily-card-section';
 import { HomeScreen } from '../../features/home/home-screen';
 import { HomeTiles } from '../../features/home/home-tiles';
 import { KhatmahHomeCard } from '../../features/khatmah/khatmah-home-card';
+import { MethodOfferCard } from '../../features/prayer/method-offer-card';
 import { QuranShortcuts } from '../../features/quran/quran-shortcuts';
 import { OccasionSection } from '../../features/ramadan/occasion-section';
 
 export function HomeTab(): ReactNode {
   return (
     <HomeScreen>
+      <MethodOfferCard />
       <OccasionSection />
       <SuggestedAdhkarCard />
       <QuranShortcuts />

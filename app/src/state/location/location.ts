@@ -19,6 +19,7 @@ import {
   updatePrayerSettingsAtom,
 } from '../settings/settings';
 import { createStoredAtom } from '../storage/stored-atoms';
+import { recordMoveAtom } from './travel';
 
 export type { PositionError };
 
@@ -46,6 +47,12 @@ export const locationAtom = atom((get): UserLocation | null => {
   return location?.followsDeviceTimeZone ? { ...location, timeZone: get(deviceTimeZoneAtom) } : location;
 });
 
+const storeLocationAtom = atom(null, (get, set, location: UserLocation) => {
+  set(recordMoveAtom, get(locationAtom), location);
+  set(gpsLocationAtom, location.mode === 'gps' ? location : null);
+  set(manualLocationAtom, location.mode === 'manual' ? location : null);
+});
+
 /** Sets the location. The first location also sets the method and madhab of its country. */
 export const setLocationAtom = atom(null, (get, set, location: UserLocation) => {
   const { method, madhab } = get(prayerSettingsAtom);
@@ -55,8 +62,7 @@ export const setLocationAtom = atom(null, (get, set, location: UserLocation) => 
     const countryDefaults = getDefaultPrayerSettings(location.countryCode);
     set(updatePrayerSettingsAtom, { method: countryDefaults.method, madhab: countryDefaults.madhab });
   }
-  set(gpsLocationAtom, location.mode === 'gps' ? location : null);
-  set(manualLocationAtom, location.mode === 'manual' ? location : null);
+  set(storeLocationAtom, location);
 });
 
 /** Sets the location from GPS, requesting the permission if needed. Resolves to the error, or null. */
@@ -97,7 +103,7 @@ export const refreshPositionAtom = atom(null, async (get, set) => {
   const { countryCode, timeZone, followsDeviceTimeZone } = previousLocation;
   // A time zone that the user chose applies until the country changes.
   set(
-    gpsLocationAtom,
+    storeLocationAtom,
     countryCode === location.countryCode ? { ...location, timeZone, followsDeviceTimeZone } : location,
   );
 });
@@ -106,7 +112,7 @@ export const refreshPositionAtom = atom(null, async (get, set) => {
 export const setTimeZoneAtom = atom(null, (get, set, timeZone: string | null) => {
   const location = get(locationAtom);
   if (location === null) return;
-  set(location.mode === 'gps' ? gpsLocationAtom : manualLocationAtom, {
+  set(storeLocationAtom, {
     ...location,
     timeZone: timeZone ?? get(deviceTimeZoneAtom),
     followsDeviceTimeZone: timeZone === null,

@@ -1,10 +1,13 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 
 import { Text } from '../text/text';
 import { createStylesHook, useTheme } from '../theme';
 import { BORDER_WIDTH, BUTTON_HEIGHT, CONTROL_RADIUS } from '../tokens/layout';
 import { useInputStyle } from './use-input-style';
+
+/** Digits with a minus sign and separators, which the numeric keypads of iOS lack. */
+export const PUNCTUATION_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;

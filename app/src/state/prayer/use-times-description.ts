@@ -3,10 +3,10 @@ import { useAtomValue } from 'jotai/react';
 import { calculatePrayerTimes } from '../../domain/prayer/calculate-prayer-times';
 import type { PrayerSettings } from '../../domain/prayer/prayer-settings';
 import type { PrayerName } from '../../domain/prayer/prayer-times';
-import { locationAtom } from '../../state/location/location';
-import { todayAtom } from '../../state/prayer/today';
-import { useLocale } from '../../state/settings/locale';
-import { prayerSettingsAtom } from '../../state/settings/settings';
+import { locationAtom } from '../location/location';
+import { todayAtom } from './today';
+import { useLocale } from '../settings/locale';
+import { prayerSettingsAtom } from '../settings/settings';
 
 type DescribeTimes = (changes: Partial<PrayerSettings>, names: PrayerName[]) => string | undefined;
 

@@ -1,0 +1,109 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import fc from 'fast-check';
+
+import { calculatePrayerTimes } from './calculate-prayer-times';
+import { fitPrayerSettings } from './fit-prayer-settings';
+import { PRESET_METHOD_IDS } from './methods';
+import { getDefaultPrayerSettings, MADHABS, NO_OFFSETS } from './prayer-settings';
+import { mapPrayerTimeNames, PRAYER_NAMES } from './prayer-times';
+
+const PARIS = { latitude: 48.85, longitude: 2.35, timeZone: 'Europe/Paris', countryCode: 'FR' };
+const DATE = '2027-01-09';
+const MWL = getDefaultPrayerSettings('FR');
+
+function calculateMosqueTimes(changes = {}, date = DATE) {
+  const times = calculatePrayerTimes(date, PARIS, { ...MWL, ...changes });
+  return Object.fromEntries(PRAYER_NAMES.map((name) => [name, times[name]]));
+}
+
+const CURRENT = calculateMosqueTimes();
+const fitTimes = (mosqueTimes, request = {}) =>
+  fitPrayerSettings({
+    date: DATE,
+    location: PARIS,
+    currentSettings: MWL,
+    mosqueTimes,
+    confirmedNames: [],
+    ...request,
+  });
+
+it('finds the method and madhab that need no offsets', () => {
+  const { settings } = fitTimes(calculateMosqueTimes({ method: 'Turkey', madhab: 'hanafi' }));
+
+  expect(settings).toMatchObject({ method: 'Turkey', madhab: 'hanafi', offsets: NO_OFFSETS });
+});
+
+it('prefers the method of the country on a tie', () => {
+  // The default custom angles equal those of MWL.
+  expect(fitTimes(CURRENT, { currentSettings: { ...MWL, method: 'Custom' } }).settings.method).toBe('MWL');
+});
+
+it('keeps the times that were not entered', () => {
+  const dhuhr = addMinutes(CURRENT.dhuhr, 4);
+
+  expect(calculateMosqueTimes(fitTimes({ dhuhr }).settings)).toEqual({ ...CURRENT, dhuhr });
+});
+
+it('accepts a Fajr that is 5 minutes later without confirmation', () => {
+  const fajr = addMinutes(CURRENT.fajr, 5);
+
+  expect(calculateMosqueTimes(fitTimes({ fajr }).settings).fajr).toEqual(fajr);
+});
+
+it.each([
+  ['fajr', 6],
+  ['maghrib', -1],
+])('leaves an unconfirmed %s that differs by %i minutes unchanged', (name, minutes) => {
+  const result = fitTimes({ ...CURRENT, [name]: addMinutes(CURRENT[name], minutes) });
+
+  expect(result.fastShortenings).toEqual([{ name, minutes: Math.abs(minutes) }]);
+  expect(calculateMosqueTimes(result.settings)).toEqual(CURRENT);
+});
+
+it('adopts a method with a later Fajr once Fajr is confirmed', () => {
+  expect(
+    fitTimes(calculateMosqueTimes({ method: 'ISNA' }), { confirmedNames: ['fajr'] }).settings.method,
+  ).toBe('ISNA');
+});
+
+it('does not delay the Fajr of another season to match Isha', () => {
+  const { settings } = fitTimes({ isha: addMinutes(calculateMosqueTimes({ method: 'ISNA' }).isha, -25) });
+
+  const summerDelayMs =
+    calculateMosqueTimes(settings, '2027-05-11').fajr - calculateMosqueTimes({}, '2027-05-11').fajr;
+  expect(summerDelayMs).toBeLessThanOrEqual(5 * 60_000);
+});
+
+it('names a time that no method explains and fits the others', () => {
+  const asr = addMinutes(CURRENT.asr, 3);
+
+  const result = fitTimes({ dhuhr: addMinutes(CURRENT.dhuhr, 60), asr });
+
+  expect(result.unexplainedNames).toEqual(['dhuhr']);
+  expect(calculateMosqueTimes(result.settings)).toEqual({ ...CURRENT, asr });
+});
+
+it('does not move Maghrib before sunset in Ramadan, even when confirmed', () => {
+  const date = '2027-02-20';
+  const maghrib = addMinutes(calculateMosqueTimes({}, date).maghrib, -3);
+
+  expect(fitTimes({ maghrib }, { date, confirmedNames: ['maghrib'] }).unexplainedNames).toEqual(['maghrib']);
+});
+
+it('reproduces the times of any method, madhab and offsets', () => {
+  const settings = fc.record({
+    method: fc.constantFrom(...PRESET_METHOD_IDS),
+    madhab: fc.constantFrom(...MADHABS),
+    offsets: fc.record(mapPrayerTimeNames(() => fc.integer({ min: -20, max: 20 }))),
+  });
+  fc.assert(
+    fc.property(settings, (changes) => {
+      const mosqueTimes = calculateMosqueTimes(changes);
+
+      expect(calculateMosqueTimes(fitTimes(mosqueTimes, { confirmedNames: PRAYER_NAMES }).settings)).toEqual(
+        mosqueTimes,
+      );
+    }),
+    { numRuns: 25 },
+  );
+});

@@ -1,0 +1,54 @@
+import fc from 'fast-check';
+import { z } from 'zod';
+
+import { decodeStoredValue } from './stored-format';
+
+const FORMAT = {
+  version: 2,
+  schema: z.object({
+    name: z.string(),
+    limits: z.object({ min: z.number(), max: z.number() }),
+    ids: z.array(z.int()),
+    counts: z.record(z.string(), z.int()),
+  }),
+  defaultValue: { name: '', limits: { min: 0, max: 9 }, ids: [], counts: {} },
+  migrate: ({ title, ...fields }) => ({ ...fields, name: title }),
+};
+const VALUE = { name: 'a', limits: { min: 1, max: 2 }, ids: [1, 2], counts: { a: 1 } };
+
+const decodeValue = (value, version = 2) => decodeStoredValue(JSON.stringify({ version, value }), FORMAT);
+
+it('returns a valid value intact', () => {
+  expect(decodeValue(VALUE)).toEqual({ value: VALUE, isIntact: true });
+});
+
+it('resets only the invalid field', () => {
+  expect(decodeValue({ ...VALUE, limits: { min: 1, max: 'x' } })).toEqual({
+    value: { ...VALUE, limits: { min: 1, max: 9 } },
+    isIntact: false,
+  });
+});
+
+it('removes only the invalid array element', () => {
+  expect(decodeValue({ ...VALUE, ids: [1, 'x', 2] }).value).toEqual(VALUE);
+});
+
+it('removes only the invalid record entry', () => {
+  expect(decodeValue({ ...VALUE, counts: { a: 1, b: null } }).value).toEqual(VALUE);
+});
+
+it('migrates a lower version', () => {
+  expect(decodeValue({ ...VALUE, name: undefined, title: 'a' }, 1)).toEqual({ value: VALUE, isIntact: true });
+});
+
+it('does not interpret a higher version', () => {
+  expect(decodeValue(VALUE, 3)).toEqual({ value: FORMAT.defaultValue, isIntact: false });
+});
+
+it('returns a valid value for any JSON in any field', () => {
+  fc.assert(
+    fc.property(fc.constantFrom(...Object.keys(VALUE)), fc.jsonValue(), (key, fieldValue) => {
+      expect(FORMAT.schema.safeParse(decodeValue({ ...VALUE, [key]: fieldValue }).value).success).toBe(true);
+    }),
+  );
+});
