@@ -8,6 +8,7 @@ import { connectMediaServices } from './preview/connect-media-services';
 import { createPreviewServices } from './preview/create-preview-services';
 import { DirectionRoot } from './preview/direction-root';
 import { MAX_PHONE_WIDTH, PhoneFrame } from './preview/phone-frame';
+import { createPreviewSounds } from './preview/preview-sounds';
 import { readScenario } from './preview/read-scenario';
 import { showToast } from './preview/show-toast';
 import type { Scenario } from './scenario';
@@ -30,10 +31,14 @@ function startPreview(): void {
 
   const apiUrl = scenario ? scenario.apiUrl : process.env.EXPO_PUBLIC_API_URL;
   const backendServices = apiUrl && {
-    ...connectBackupServices(apiUrl, fakes),
+    ...connectBackupServices(apiUrl),
     ...connectMediaServices(apiUrl, fakes),
   };
-  const loadStore = createStoreLoader({ ...fakes, ...backendServices });
+  const loadStore = createStoreLoader({
+    ...fakes,
+    bundledSounds: createPreviewSounds(fakes.bundledSounds),
+    ...backendServices,
+  });
   registerRootComponent(() => (
     <DirectionRoot layoutDirection={fakes.layoutDirection}>
       <App loadStore={loadStore} deviceLocale={fakes.deviceLocale} />

@@ -24,7 +24,10 @@ export default defineConfig<VariantOptions>({
     deviceScaleFactor: 2,
     hasTouch: true,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--disable-software-rasterizer'],
+    },
   },
   projects: [
     { name: 'flows', testDir: 'flows', use: PHONE },

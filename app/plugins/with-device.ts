@@ -1,4 +1,4 @@
-import { AndroidConfig, withPlugins, type ConfigPlugin } from 'expo/config-plugins';
+import { AndroidConfig, withInfoPlist, withPlugins, type ConfigPlugin } from 'expo/config-plugins';
 
 import englishStrings from '../locales/en.json';
 
@@ -10,9 +10,18 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'WRITE_EXTERNAL_STORAGE',
 ];
 
-/** Configures languages, foreground location and the compass sensors. */
+/** iOS terminates an app without this string when the user chooses "Save Image" in the share sheet. */
+const withImageSaving: ConfigPlugin = (config) =>
+  withInfoPlist(config, (plistConfig) => {
+    plistConfig.modResults.NSPhotoLibraryAddUsageDescription =
+      englishStrings.ios.NSPhotoLibraryAddUsageDescription;
+    return plistConfig;
+  });
+
+/** Configures languages, foreground location, the compass sensors and the share sheet. */
 const withDevice: ConfigPlugin = (config) =>
   withPlugins(config, [
+    withImageSaving,
     ['expo-localization', { supportedLocales: ['en', 'ar'] }],
     [
       'expo-location',

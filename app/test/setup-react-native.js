@@ -21,3 +21,5 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
   }
   return { __esModule: true, default: Modal };
 });
+
+require('@shopify/flash-list/jestSetup');

@@ -19,8 +19,12 @@ function prepareOutputPath(relativePath: string): string {
   return outputPath;
 }
 
+export function writeGeneratedText(relativePath: string, text: string): void {
+  writeFileSync(prepareOutputPath(relativePath), text);
+}
+
 export function writeGeneratedJson(relativePath: string, value: unknown): void {
-  writeFileSync(prepareOutputPath(relativePath), JSON.stringify(value));
+  writeGeneratedText(relativePath, JSON.stringify(value));
 }
 
 export function copyGeneratedFile(sourcePath: string, relativePath: string): void {

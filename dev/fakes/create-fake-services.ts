@@ -23,6 +23,6 @@ export function createFakeServices(): FakeServices {
     ...createFakeAppearanceServices(device),
     ...createFakeBackupServices(device),
     ...createFakeMediaServices(device),
-    ...createFakeWidgetServices(device),
+    ...createFakeWidgetServices(),
   };
 }

@@ -13,6 +13,8 @@ function waitForPaint(page: Page) {
     for (const animation of document.getAnimations()) {
       if (animation.effect?.getComputedTiming().endTime !== Infinity) animation.finish();
     }
+    // A lazy image on a hidden screen would never decode.
+    for (const image of document.images) image.loading = 'eager';
     await Promise.allSettled([...document.images].map((image) => image.decode()));
     await new Promise((resolve) =>
       requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 500 })),

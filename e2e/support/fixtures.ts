@@ -35,6 +35,8 @@ export const test = baseTest.extend<VariantOptions & AppFixtures>({
       if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
         errors.push(message.text());
     });
+    // Against `npm run dev`, a file change would otherwise reload the page during a test.
+    await page.routeWebSocket(/\/(hot|message)/, () => undefined);
     const session = await page.context().newCDPSession(page);
     const hasNotch = (viewport?.height ?? 0) > 700;
     await session.send('Emulation.setSafeAreaInsetsOverride', {

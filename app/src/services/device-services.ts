@@ -65,7 +65,7 @@ export interface Toast {
 export interface ViewImageOptions {
   /** Without an extension. */
   fileName: string;
-  /** In pixels. The default is the view's size at the screen's density. */
+  /** In pixels. Corrects rounding only: iOS crops and does not scale, so the view must have this size. */
   size?: { width: number; height: number };
 }
 

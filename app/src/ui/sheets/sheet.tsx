@@ -19,6 +19,8 @@ export interface SheetProps {
   onDismissed?: () => void;
   /** Stays visible below the scrolling `children`. */
   footer?: ReactNode;
+  /** A change remounts `children`, scrolled to the top. */
+  contentKey?: string;
   children?: ReactNode;
 }
 
@@ -27,6 +29,7 @@ function SheetPanel({
   subtitle,
   onClose,
   footer,
+  contentKey,
   children,
 }: Omit<SheetProps, 'isVisible' | 'onDismissed'>): ReactNode {
   const { labels } = useTheme();
@@ -63,6 +66,7 @@ function SheetPanel({
           </View>
         </View>
         <ScrollView
+          key={contentKey}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}

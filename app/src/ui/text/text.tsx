@@ -39,8 +39,8 @@ export function useTextStyle(
     fontFamily: FONT_FAMILIES[weight ?? metrics.font],
     fontSize: metrics.fontSize * sizeFactor,
     lineHeight: Math.round(metrics.lineHeight * sizeFactor),
-    // On a phone, "start" and "end" follow the layout direction of the text node, which `direction` sets.
-    textAlign: align,
+    // The default alignment is the start of the text node's layout direction, which `direction` sets.
+    textAlign: align === 'start' ? undefined : align,
     direction,
     writingDirection: direction ?? (isRightToLeft ? 'rtl' : 'ltr'),
   };

@@ -1,0 +1,39 @@
+import fc from 'fast-check';
+
+import { findNearestCity, getCity } from './cities';
+import { searchCities } from './search-cities';
+
+it.each([
+  ['mecca', 'Makkah', 'SA'],
+  ['Makkah', 'Makkah', 'SA'],
+  ['مكه', 'Makkah', 'SA'],
+  ['medina', 'Madinah', 'SA'],
+  ['المدينة', 'Madinah', 'SA'],
+  ['القاهره', 'Cairo', 'EG'],
+  ['اسكندرية', 'Alexandria', 'EG'],
+  [' ISTANBUL ', 'Istanbul', 'TR'],
+  ['sao paulo', 'São Paulo', 'BR'],
+  ['new york', 'New York City', 'US'],
+  ['lond', 'London', 'GB'],
+  ['cologne', 'Köln', 'DE'],
+  ['Tripoli, Lebanon', 'Tripoli', 'LB'],
+  ['london canada', 'London', 'CA'],
+])('ranks first for "%s" the city %s, %s', (query, name, countryCode) => {
+  expect(searchCities(query)[0]).toMatchObject({ name, countryCode });
+});
+
+it.each(['', '  ', '(', '.*', 'qqqq', 'a'.repeat(10_000)])('returns nothing for query %#', (query) => {
+  expect(searchCities(query)).toEqual([]);
+});
+
+it('finds any city by its own name', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 0, max: 26_415 }), (index) => {
+      expect(searchCities(getCity(index).name)).toContainEqual(getCity(index));
+    }),
+  );
+});
+
+it('finds the nearest city across the antimeridian', () => {
+  expect(findNearestCity(-16.5, -179.9).countryCode).toBe('FJ');
+});
