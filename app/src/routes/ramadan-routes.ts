@@ -1,1 +1,4 @@
-export type RamadanRoutes = Record<never, never>;
+export type RamadanRoutes = {
+  Ramadan: undefined;
+  RamadanTimetable: undefined;
+};

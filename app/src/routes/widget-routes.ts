@@ -1,1 +1,1 @@
-export type WidgetRoutes = Record<never, never>;
+export type WidgetRoutes = { Widgets: undefined };

@@ -1,7 +1,29 @@
-import type { FakeDeviceServices } from '../device/fake-device-services';
+import type { WidgetName, WidgetSnapshot } from '../../../app/src/domain/widgets/widget-snapshot';
+import type { HomeScreenWidgets } from '../../../app/src/services/widget-services';
 
-export type FakeWidgetServices = object;
+export class FakeWidgets implements HomeScreenWidgets {
+  platform: HomeScreenWidgets['platform'] = 'ios';
+  snapshot: WidgetSnapshot | null = null;
+  writeCount = 0;
+  launcherSupportsPinning = true;
+  readonly pinnedNames: WidgetName[] = [];
 
-export function createFakeWidgetServices(_device: FakeDeviceServices): FakeWidgetServices {
-  return {};
+  async writeSnapshot(snapshot: WidgetSnapshot): Promise<void> {
+    this.snapshot = snapshot;
+    this.writeCount += 1;
+  }
+
+  async requestPin(name: WidgetName): Promise<boolean> {
+    const isAccepted = this.platform === 'android' && this.launcherSupportsPinning;
+    if (isAccepted) this.pinnedNames.push(name);
+    return isAccepted;
+  }
+}
+
+export interface FakeWidgetServices {
+  widgets: FakeWidgets;
+}
+
+export function createFakeWidgetServices(): FakeWidgetServices {
+  return { widgets: new FakeWidgets() };
 }

@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getNightTimes } from '../../domain/prayer/night-times';
+import { getCountdownTarget, type CountdownTarget } from '../../domain/ramadan/countdown-target';
+import type { Locale } from '../../i18n/locale';
 import { nowAtom } from '../../state/core/device';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { useLocale } from '../../state/settings/locale';
@@ -22,24 +24,41 @@ function DurationPart({ value, unit }: { value: string; unit: string }): ReactNo
   );
 }
 
-export function NextPrayerCountdown({ schedule }: { schedule: PrayerSchedule }): ReactNode {
-  const { t, language, formatDigits, formatTime, formatSpokenDuration, formatDetails } = useLocale();
-  const now = useAtomValue(nowAtom);
-  const { period, location, calculateTimes } = schedule;
-  const { next } = period;
+/** Returns the one fact that is shown beside the target's time, or null. */
+function formatTargetNote(
+  now: Date,
+  target: CountdownTarget,
+  { period, location, calculateTimes }: PrayerSchedule,
+  { t, formatTime }: Locale,
+): string | null {
+  const { estimatedTimeNames, imsak } = calculateTimes(target.date);
+  if (estimatedTimeNames.includes(target.prayerName)) return t('prayer.estimated');
+  if (target.kind === 'suhoorEnd' && imsak < target.time) {
+    return t('ramadan.imsakAt', { time: formatTime(imsak, location.timeZone) });
+  }
+  const { lastThird } = getNightTimes(period.previous.date, calculateTimes);
+  if (period.name !== 'isha' || now >= lastThird) return null;
+  return t('prayer.lastThirdAt', { time: formatTime(lastThird, location.timeZone) });
+}
 
-  const totalMinutes = differenceInMinutes(next.time, now, { roundingMethod: 'ceil' });
+/** Counts down to the next prayer or, in Ramadan, to the end of suhoor or to iftar. */
+export function NextPrayerCountdown({ schedule }: { schedule: PrayerSchedule }): ReactNode {
+  const locale = useLocale();
+  const { t, language, formatDigits, formatTime, formatSpokenDuration, formatDetails } = locale;
+  const now = useAtomValue(nowAtom);
+  const target = getCountdownTarget(now, schedule.period, schedule.calculateTimes);
+
+  const totalMinutes = differenceInMinutes(target.time, now, { roundingMethod: 'ceil' });
   const hours = Math.floor(totalMinutes / 60);
   const minutes = String(totalMinutes % 60).padStart(hours > 0 && language === 'en' ? 2 : 1, '0');
-  const title = t('prayer.countdown', { prayer: t(`prayer.names.${next.name}`) });
-
-  const details = [formatTime(next.time, location.timeZone)];
-  const { lastThird } = getNightTimes(period.previous.date, calculateTimes);
-  if (calculateTimes(next.date).estimatedTimeNames.includes(next.name)) {
-    details.push(t('prayer.estimated'));
-  } else if (period.name === 'isha' && now < lastThird) {
-    details.push(t('prayer.lastThirdAt', { time: formatTime(lastThird, location.timeZone) }));
-  }
+  const title =
+    target.kind === 'prayer'
+      ? t('prayer.countdown', { prayer: t(`prayer.names.${target.prayerName}`) })
+      : t(`ramadan.countdown.${target.kind}`);
+  const details = [
+    formatTime(target.time, schedule.location.timeZone),
+    formatTargetNote(now, target, schedule, locale),
+  ].filter((detail) => detail !== null);
 
   return (
     <View

@@ -1,5 +1,19 @@
+import { useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 
+import { getOccasionNotice } from '../../domain/ramadan/occasion-notice';
+import { isIftarTimeAtom, islamicDayAtom } from '../../state/ramadan/islamic-day';
+import { hijriOffsetAtom } from '../../state/settings/settings';
+import { IftarCard } from './iftar-card';
+import { OccasionBanner } from './occasion-banner';
+
 export function OccasionSection(): ReactNode {
-  return null;
+  const isIftarTime = useAtomValue(isIftarTimeAtom);
+  const notice = getOccasionNotice(useAtomValue(islamicDayAtom), useAtomValue(hijriOffsetAtom));
+  return (
+    <>
+      {isIftarTime && <IftarCard />}
+      {notice && <OccasionBanner notice={notice} />}
+    </>
+  );
 }

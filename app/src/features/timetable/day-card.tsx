@@ -17,6 +17,11 @@ export function DayCard({ row, isToday }: { row: TimetableRow; isToday: boolean 
       <Text weight="medium" align="center" maxScale={1.5}>
         {formatDetails([`${isToday ? t('calendar.today') : row.weekday} ${row.dayNumber}`, row.otherDate])}
       </Text>
+      {row.occasion !== null && (
+        <Text variant="caption" color="accentText" align="center" maxScale={1.5}>
+          {row.occasion}
+        </Text>
+      )}
       <TimeStrip items={row.cells} />
     </Card>
   );

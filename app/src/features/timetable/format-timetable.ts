@@ -1,7 +1,14 @@
 import type { CalendarMonth } from '../../domain/calendar/calendar-month';
-import { FRIDAY, getWeekday, toDateParts, type CivilDate } from '../../domain/calendar/civil-date';
+import {
+  FRIDAY,
+  getWeekday,
+  toDateParts,
+  type CivilDate,
+  type DateParts,
+} from '../../domain/calendar/civil-date';
 import { PRAYER_TIME_NAMES, type PrayerTimeName, type PrayerTimes } from '../../domain/prayer/prayer-times';
 import type { TimetableDay } from '../../domain/prayer/timetable';
+import { getLastTenNightNumber, getOccasionName } from '../../domain/ramadan/occasions';
 import type { Locale } from '../../i18n/locale';
 
 type ColumnName = PrayerTimeName | 'imsak';
@@ -20,6 +27,7 @@ export interface TimetableRow {
   /** The date in the calendar that the month does not use. */
   otherDate: string;
   isFriday: boolean;
+  occasion: string | null;
   cells: TimetableCell[];
 }
 
@@ -35,6 +43,14 @@ function isFastBoundary(column: ColumnName, times: PrayerTimes): boolean {
   // A Fajr that the user moved later is not the start of the fast.
   const startColumn = times.fajr > times.suhoorEnd ? 'imsak' : 'fajr';
   return times.isRamadan && (column === startColumn || column === 'maghrib');
+}
+
+/** Names the occasion of `hijriDate`, or the one of the last ten nights that starts at its Maghrib. */
+function formatOccasion(hijriDate: DateParts, { t }: Locale): string | null {
+  const nightNumber = getLastTenNightNumber(hijriDate);
+  if (nightNumber !== null) return t('occasions.nightBegins', { number: nightNumber });
+  const name = getOccasionName(hijriDate);
+  return name && t(`occasions.names.${name}`);
 }
 
 export function formatTimetable(
@@ -74,6 +90,7 @@ export function formatTimetable(
         ? locale.formatDayAndMonth(times.date, 'short')
         : locale.formatHijriDayAndMonth(hijriDate, 'short'),
       isFriday: weekday === FRIDAY,
+      occasion: formatOccasion(hijriDate, locale),
       cells: columns.map(({ name, label }) => ({
         label,
         time: formatCellTime(name, times),

@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import { useLocale } from '../../state/settings/locale';
+import { createStarPath } from '../../ui/ornaments/star-path';
 import { Text } from '../../ui/text/text';
-import { createStylesHook } from '../../ui/theme';
+import { createStylesHook, useTheme } from '../../ui/theme';
+import type { ColorName } from '../../ui/tokens/colors';
 import type { TimetableRow } from './format-timetable';
 
 /** The screen width at which the grid's text has its nominal size. */
 const REFERENCE_WIDTH = 390;
+const STAR_PATH = createStarPath(5, 5, 5);
 
 /** The grid's text size follows the screen width, because its columns cannot wrap. */
 function useGridTextProps(): { scale: number; maxScale: number; numberOfLines: number } {
@@ -45,6 +49,21 @@ export function GridHeader({ columnTitles }: { columnTitles: string[] }): ReactN
   );
 }
 
+function OccasionMark({ label, color }: { label: string; color: ColorName }): ReactNode {
+  const { colors } = useTheme();
+  const textProps = useGridTextProps();
+  return (
+    <View style={useStyles().occasion}>
+      <Svg width={10} height={10}>
+        <Path d={STAR_PATH} fill={colors[color]} />
+      </Svg>
+      <Text variant="label" color={color} {...textProps}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
 export function GridRow({
   row,
   isToday = false,
@@ -60,7 +79,8 @@ export function GridRow({
   const timeScale = textProps.scale * (row.cells.some(({ time }) => time.length > 5) ? 0.88 : 0.98);
   const color = isToday ? 'onPrimary' : 'text';
   const dateLabels = [...(isToday ? [t('calendar.today')] : []), formatWeekdayAndDate(row.date)];
-  const label = [...dateLabels, ...row.cells.map((cell) => `${cell.label} ${cell.time}`)].join(', ');
+  const timeLabels = row.cells.map((cell) => `${cell.label} ${cell.time}`);
+  const label = [...dateLabels, ...timeLabels, ...(row.occasion === null ? [] : [row.occasion])].join(', ');
   return (
     <View
       accessible
@@ -69,6 +89,7 @@ export function GridRow({
         styles.row,
         !isCompact && styles.tallRow,
         row.isFriday && styles.friday,
+        row.occasion !== null && styles.occasionRow,
         isToday && styles.today,
       ]}
     >
@@ -96,20 +117,27 @@ export function GridRow({
           ))}
         </View>
       </View>
-      {row.cells.map(({ label: cellLabel, time, isHighlighted }) => (
-        <Text
-          key={cellLabel}
-          variant="caption"
-          weight={isHighlighted ? 'semibold' : 'regular'}
-          color={isHighlighted && !isToday ? 'accentText' : color}
-          align="center"
-          {...textProps}
-          scale={timeScale}
-          style={styles.timeCell}
-        >
-          {time}
-        </Text>
-      ))}
+      <View style={styles.details}>
+        <View style={styles.times}>
+          {row.cells.map(({ label: cellLabel, time, isHighlighted }) => (
+            <Text
+              key={cellLabel}
+              variant="caption"
+              weight={isHighlighted ? 'semibold' : 'regular'}
+              color={isHighlighted && !isToday ? 'accentText' : color}
+              align="center"
+              {...textProps}
+              scale={timeScale}
+              style={styles.timeCell}
+            >
+              {time}
+            </Text>
+          ))}
+        </View>
+        {row.occasion !== null && (
+          <OccasionMark label={row.occasion} color={isToday ? 'onPrimary' : 'accentText'} />
+        )}
+      </View>
     </View>
   );
 }
@@ -126,8 +154,12 @@ const useStyles = createStylesHook(({ colors, colorScheme }) => ({
   tallRow: { minHeight: 42 },
   header: { paddingVertical: 6 },
   friday: { backgroundColor: colorScheme === 'dark' ? colors.surface : colors.surfaceVariant },
+  occasionRow: { marginVertical: 1.5, paddingVertical: 5, backgroundColor: colors.accentContainer },
   today: { backgroundColor: colors.primary },
   dayCell: { width: '19%' },
   dates: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  details: { flex: 1 },
+  times: { flexDirection: 'row' },
   timeCell: { flex: 1 },
+  occasion: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 5 },
 }));

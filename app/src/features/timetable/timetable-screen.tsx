@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View, type LayoutChangeEvent, type ScrollViewIn
 import {
   addCalendarMonths,
   getCalendarMonth,
+  type CalendarMonth,
   type CalendarSystem,
 } from '../../domain/calendar/calendar-month';
 import { createTimetable } from '../../domain/prayer/timetable';
@@ -34,11 +35,14 @@ interface TimetableScreenProps {
   schedule: PrayerSchedule;
   /** The default is the Hijri calendar in Ramadan and the Gregorian otherwise. */
   initialCalendar?: CalendarSystem;
+  /** The default is the current month of `initialCalendar`. */
+  initialMonth?: CalendarMonth;
 }
 
 export function TimetableScreen({
   schedule: { location, todayTimes, calculateTimes },
   initialCalendar,
+  initialMonth,
 }: TimetableScreenProps): ReactNode {
   const locale = useLocale();
   const { t, language } = locale;
@@ -50,7 +54,7 @@ export function TimetableScreen({
   const [month, setMonth] = useState(() => {
     const calendar =
       CALENDARS.find((name) => name === initialCalendar) ?? (todayTimes.isRamadan ? 'hijri' : 'gregorian');
-    return getCalendarMonth(todayTimes.date, calendar, hijriOffset);
+    return initialMonth ?? getCalendarMonth(todayTimes.date, calendar, hijriOffset);
   });
 
   const timetable = useMemo(

@@ -1,4 +1,43 @@
 import type { ArabicCatalog } from '../catalog-types';
 import type * as english from '../en/widgets';
 
-export const widgets: ArabicCatalog<typeof english.widgets> = {};
+export const widgets: ArabicCatalog<typeof english.widgets> = {
+  title: 'أدوات الشاشة',
+  names: {
+    NextPrayerWidget: 'الصلاة القادمة',
+    PrayerTimesWidget: 'مواقيت اليوم',
+    RemembranceWidget: 'ذكر ودعاء',
+  },
+  descriptions: {
+    NextPrayerWidget: 'موعد الصلاة القادمة، والسحور والإفطار في رمضان.',
+    PrayerTimesWidget: 'الصلوات الخمس والشروق في نظرة واحدة.',
+    RemembranceWidget: 'ذكر قصير يتجدد كل ست ساعات.',
+  },
+  choose: 'الأداة',
+  prompts: {
+    setUp: 'افتح التطبيق لإكمال الإعداد',
+    chooseLocation: 'افتح التطبيق واختر مدينتك',
+    refresh: 'افتح التطبيق للتحديث',
+  },
+  prayerOnWeekday: '{{prayer}} يوم {{weekday}} {{time}}',
+  add: 'أضفها إلى الشاشة الرئيسية',
+  addFailed: 'أضفها باتباع الخطوات في هذه الصفحة',
+  howToAdd: 'طريقة الإضافة',
+  steps: {
+    ios: {
+      open: 'اضغط مطوّلًا على مساحة فارغة في الشاشة الرئيسية.',
+      browse: 'اختر «تحرير» ثم «إضافة أداة»، أو علامة + في الأجهزة الأقدم.',
+      choose: 'ابحث عن «{{appName}}» وأضف «{{widgetName}}».',
+    },
+    android: {
+      open: 'اضغط مطوّلًا على مساحة فارغة في الشاشة الرئيسية.',
+      browse: 'اختر «التطبيقات المصغّرة» أو «الأدوات».',
+      choose: 'ابحث عن «{{appName}}» واسحب «{{widgetName}}» إلى حيث تريد.',
+    },
+  },
+  notes: {
+    ios: 'يمكنك وضع «الصلاة القادمة» في شاشة القفل أيضًا. افتح التطبيق مرة كل أسبوعين على الأقل لتبقى الأدوات محدَّثة.',
+    android:
+      'يحدّث أندرويد الأدوات كل نصف ساعة تقريبًا، لذا يظهر التاريخ مع المواقيت. افتح التطبيق مرة كل أسبوعين على الأقل لتبقى محدَّثة.',
+  },
+};

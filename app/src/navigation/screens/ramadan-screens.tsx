@@ -1,4 +1,32 @@
+import { useAtomValue } from 'jotai/react';
+import type { ReactNode } from 'react';
+
+import { PermissionBanner } from '../../features/alerts/permission-banner';
+import { SuhoorSoundRow } from '../../features/alerts/suhoor-alarm-row';
+import { LocationGate } from '../../features/location/location-gate';
+import { RamadanScreen } from '../../features/ramadan/ramadan-screen';
+import { TimetableScreen } from '../../features/timetable/timetable-screen';
 import type { RamadanRoutes } from '../../routes/ramadan-routes';
+import { ramadanMonthAtom } from '../../state/ramadan/islamic-day';
+import { useLocale } from '../../state/settings/locale';
+import { ScreenHeader } from '../../ui/screen/screen-header';
 import type { ScreenDefinitions } from '../screen-definitions';
 
-export const RAMADAN_SCREENS: ScreenDefinitions<RamadanRoutes> = {};
+function RamadanRoute(): ReactNode {
+  return <RamadanScreen permissionBanner={<PermissionBanner />} soundRow={<SuhoorSoundRow />} />;
+}
+
+function RamadanTimetableRoute(): ReactNode {
+  const { t } = useLocale();
+  const { month } = useAtomValue(ramadanMonthAtom);
+  return (
+    <LocationGate header={<ScreenHeader title={t('ramadan.timetable')} />}>
+      {(schedule) => <TimetableScreen schedule={schedule} initialMonth={month} />}
+    </LocationGate>
+  );
+}
+
+export const RAMADAN_SCREENS: ScreenDefinitions<RamadanRoutes> = {
+  Ramadan: { component: RamadanRoute, link: 'ramadan' },
+  RamadanTimetable: { component: RamadanTimetableRoute, link: 'ramadan/timetable' },
+};

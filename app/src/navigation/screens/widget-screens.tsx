@@ -1,4 +1,7 @@
+import { WidgetsScreen } from '../../features/widgets/widgets-screen';
 import type { WidgetRoutes } from '../../routes/widget-routes';
 import type { ScreenDefinitions } from '../screen-definitions';
 
-export const WIDGET_SCREENS: ScreenDefinitions<WidgetRoutes> = {};
+export const WIDGET_SCREENS: ScreenDefinitions<WidgetRoutes> = {
+  Widgets: { component: WidgetsScreen, link: 'widgets' },
+};

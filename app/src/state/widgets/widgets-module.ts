@@ -1,3 +1,27 @@
-import type { StateModule } from '../core/state-module';
+import type { Store } from 'jotai/vanilla';
 
-export const widgetsModule: StateModule = { storedDefinitions: [] };
+import type { Unsubscribe } from '../../services/device-services';
+import { servicesAtom } from '../core/services';
+import type { StateModule } from '../core/state-module';
+import { widgetInputsAtom, widgetSnapshotAtom } from './widget-snapshot';
+
+async function writeSnapshot(store: Store): Promise<void> {
+  await store.get(servicesAtom).widgets.writeSnapshot(store.get(widgetSnapshotAtom));
+}
+
+export const widgetsModule: StateModule = {
+  storedDefinitions: [],
+  startSubscriptions(store) {
+    let cancelWrite: Unsubscribe | undefined;
+    store.sub(widgetInputsAtom, () => {
+      cancelWrite?.();
+      // The timeout lets the screen update first, and merges the changes of one action into one write.
+      cancelWrite = store.get(servicesAtom).clock.scheduleTimeout(() => {
+        writeSnapshot(store).catch((error: unknown) =>
+          console.error('writeSnapshot failed; the next refreshState retries it', error),
+        );
+      }, 0);
+    });
+  },
+  refreshState: writeSnapshot,
+};

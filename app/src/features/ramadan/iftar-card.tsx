@@ -1,0 +1,46 @@
+import { getDhikr } from '@remembrance/content/adhkar/catalog';
+import { IFTAR_ID } from '@remembrance/content/adhkar/entry-ids';
+import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
+import { formatSource } from '@remembrance/content/adhkar/source-names';
+import type { ReactNode } from 'react';
+
+import { useRootNavigation } from '../../routes/root-routes';
+import { useLocale } from '../../state/settings/locale';
+import { Touchable } from '../../ui/controls/touchable';
+import { useCardStyle } from '../../ui/surfaces/card';
+import { ArabicText } from '../../ui/text/arabic-text';
+import { Text } from '../../ui/text/text';
+import { createStylesHook } from '../../ui/theme';
+
+export function IftarCard(): ReactNode {
+  const { t, language, formatDetails, formatDigits } = useLocale();
+  const navigation = useRootNavigation();
+  const dhikr = getDhikr(IFTAR_ID);
+  const { text, meaning } = resolveDhikrText(dhikr);
+  const citations = dhikr.sources.map((source) => formatDigits(formatSource(source, language)));
+  return (
+    <Touchable
+      onPress={() =>
+        navigation.navigate('AdhkarCategory', { categoryId: dhikr.categoryId, dhikrId: dhikr.id })
+      }
+      style={[useCardStyle(), useStyles().card]}
+    >
+      <Text weight="medium" color="accentText" align="center" maxScale={1.6}>
+        {t('ramadan.iftarTime')}
+      </Text>
+      <ArabicText align="center" scale={0.92}>
+        {text}
+      </ArabicText>
+      {language === 'en' && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {meaning}
+        </Text>
+      )}
+      <Text variant="label" color="accentText" align="center" maxScale={1.6}>
+        {formatDetails([t('ramadan.iftarSupplication'), ...citations])}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({ card: { gap: 6, borderColor: colors.accent } }));

@@ -1,0 +1,19 @@
+import { CircleIcon } from 'phosphor-react-native/src/icons/Circle';
+import { MoonStarsIcon } from 'phosphor-react-native/src/icons/MoonStars';
+import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
+import { MountainsIcon } from 'phosphor-react-native/src/icons/Mountains';
+import { TentIcon } from 'phosphor-react-native/src/icons/Tent';
+import { WavesIcon } from 'phosphor-react-native/src/icons/Waves';
+
+import type { OccasionName } from '../../domain/ramadan/occasions';
+import type { IconComponent } from '../../ui/icons/icon';
+
+export const OCCASION_ICONS: Record<OccasionName, IconComponent> = {
+  ashura: WavesIcon,
+  ramadanStart: MoonStarsIcon,
+  eidAlFitr: MosqueIcon,
+  arafah: MountainsIcon,
+  eidAlAdha: MosqueIcon,
+  tashriq: TentIcon,
+  whiteDays: CircleIcon,
+};

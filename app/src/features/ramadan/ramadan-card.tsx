@@ -1,0 +1,95 @@
+import { useAtomValue } from 'jotai/react';
+import { MoonStarsIcon } from 'phosphor-react-native/src/icons/MoonStars';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { toEpochDay } from '../../domain/calendar/civil-date';
+import type { PrayerTimes } from '../../domain/prayer/prayer-times';
+import { timeZoneAtom, todayAtom } from '../../state/prayer/today';
+import { fastTimesAtom, islamicDayAtom, ramadanMonthAtom } from '../../state/ramadan/islamic-day';
+import { useLocale } from '../../state/settings/locale';
+import { ProgressBar } from '../../ui/feedback/progress-bar';
+import { Icon } from '../../ui/icons/icon';
+import { HighlightCard } from '../../ui/surfaces/highlight-card';
+import { TimeStrip } from '../../ui/surfaces/time-strip';
+import { Text } from '../../ui/text/text';
+import { HIGHLIGHT_GRADIENT } from '../../ui/tokens/colors';
+import { CONTROL_RADIUS, GAP } from '../../ui/tokens/layout';
+
+function FastTimes({ times }: { times: PrayerTimes }): ReactNode {
+  const { t, formatTime, formatWeekdayAndDate, formatDetails } = useLocale();
+  const timeZone = useAtomValue(timeZoneAtom);
+  const title = t('ramadan.fastOn', { date: formatWeekdayAndDate(times.date) });
+  const isEstimated = times.estimatedTimeNames.some((name) => name === 'fajr' || name === 'maghrib');
+  return (
+    <View style={styles.fastTimes}>
+      <Text variant="caption" color="onArtworkAccent" align="center" maxScale={1.5}>
+        {isEstimated ? formatDetails([title, t('prayer.estimated')]) : title}
+      </Text>
+      <TimeStrip
+        isOnArtwork
+        items={[
+          { label: t('prayer.imsak'), time: formatTime(times.imsak, timeZone) },
+          { label: t('ramadan.boundaries.suhoorEnd'), time: formatTime(times.suhoorEnd, timeZone) },
+          { label: t('ramadan.boundaries.iftar'), time: formatTime(times.maghrib, timeZone) },
+        ]}
+      />
+    </View>
+  );
+}
+
+/** The dates of the current or coming Ramadan, the position in it, and the times of the next fast. */
+export function RamadanCard(): ReactNode {
+  const { t, formatMonth, formatDayAndMonth, formatDate } = useLocale();
+  const { month, firstDate, lastDate, dayCount } = useAtomValue(ramadanMonthAtom);
+  const { date, isNight } = useAtomValue(islamicDayAtom);
+  const today = useAtomValue(todayAtom);
+  const fastTimes = useAtomValue(fastTimesAtom);
+
+  const day = toEpochDay(date) - toEpochDay(firstDate) + 1;
+  const hasBegun = day >= 1;
+  const status = hasBegun
+    ? t(isNight ? 'ramadan.nightOfMonth' : 'ramadan.dayOfMonth', { day, dayCount })
+    : t('ramadan.beginsIn', { count: toEpochDay(firstDate) - toEpochDay(today) });
+
+  return (
+    <HighlightCard style={styles.card}>
+      <View style={styles.heading}>
+        <Icon icon={MoonStarsIcon} size={34} weight="duotone" color="onArtworkAccent" />
+        <Text variant="title" color="onArtwork" align="center">
+          {formatMonth(month)}
+        </Text>
+        <Text variant="caption" color="onArtworkSecondary" align="center" maxScale={1.5}>
+          {`${formatDayAndMonth(firstDate)} – ${formatDate(lastDate)}`}
+        </Text>
+      </View>
+      <View style={styles.status}>
+        <Text weight="medium" color="onArtworkAccent" align="center" maxScale={1.5}>
+          {status}
+        </Text>
+        {hasBegun && (
+          <ProgressBar
+            label={status}
+            progress={day / dayCount}
+            color="onArtworkAccent"
+            trackColor="artworkOverlay"
+          />
+        )}
+      </View>
+      {fastTimes && <FastTimes times={fastTimes} />}
+    </HighlightCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: GAP },
+  heading: { alignItems: 'center' },
+  status: { gap: 8 },
+  fastTimes: {
+    paddingTop: 10,
+    paddingBottom: 4,
+    paddingHorizontal: 4,
+    borderRadius: CONTROL_RADIUS,
+    backgroundColor: HIGHLIGHT_GRADIENT[0],
+  },
+});

@@ -1,0 +1,60 @@
+import { useAtomValue } from 'jotai/react';
+import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
+import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { MoonIcon } from 'phosphor-react-native/src/icons/Moon';
+import type { ReactNode } from 'react';
+
+import { useRootNavigation } from '../../routes/root-routes';
+import { locationAtom } from '../../state/location/location';
+import { useLocale } from '../../state/settings/locale';
+import { Banner } from '../../ui/feedback/banner';
+import { ListRow } from '../../ui/lists/list-row';
+import { ListSection } from '../../ui/lists/list-section';
+import { Screen, ScreenScrollView } from '../../ui/screen/screen';
+import { ScreenHeader } from '../../ui/screen/screen-header';
+import { ComingOccasions } from './coming-occasions';
+import { RamadanCard } from './ramadan-card';
+import { SuhoorSection, type SuhoorAlarmSlots } from './suhoor-section';
+
+export function RamadanScreen(alarmSlots: SuhoorAlarmSlots): ReactNode {
+  const { t } = useLocale();
+  const navigation = useRootNavigation();
+  const location = useAtomValue(locationAtom);
+  return (
+    <Screen>
+      <ScreenHeader title={t('ramadan.title')} />
+      <ScreenScrollView>
+        <RamadanCard />
+        {location === null && (
+          <Banner
+            icon={MapPinIcon}
+            message={t('ramadan.noLocation')}
+            action={{ label: t('prayer.chooseLocation'), onPress: () => navigation.navigate('Location') }}
+          />
+        )}
+        <SuhoorSection {...alarmSlots} />
+        <ListSection>
+          <ListRow
+            icon={CalendarDotsIcon}
+            title={t('ramadan.timetable')}
+            onPress={() => navigation.navigate('RamadanTimetable')}
+          />
+          <ListRow
+            icon={BookOpenIcon}
+            title={t('ramadan.khatmah')}
+            subtitle={t('ramadan.khatmahHint')}
+            onPress={() => navigation.navigate('Khatmah')}
+          />
+          <ListRow
+            icon={MoonIcon}
+            title={t('ramadan.hijriDate')}
+            subtitle={t('ramadan.hijriDateHint')}
+            onPress={() => navigation.navigate('HijriSettings')}
+          />
+        </ListSection>
+        <ComingOccasions />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  registerWidgetTaskHandler,
+  requestPinWidget,
+  requestWidgetUpdate,
+  type WidgetInfo,
+  type WidgetRepresentation,
+} from 'react-native-android-widget';
+
+import {
+  getWidgetContent,
+  WIDGET_NAMES,
+  type WidgetName,
+  type WidgetSnapshot,
+} from '../../domain/widgets/widget-snapshot';
+import type { HomeScreenWidgets } from '../../services/widget-services';
+import { renderAndroidWidget } from '../../widgets/android/render-android-widget';
+
+/** Change the version with the shape of WidgetSnapshot: after an update, the handler can run before the app. */
+const SNAPSHOT_KEY = 'widgets/snapshot-v1';
+
+/** Resolves to null for a missing or unreadable snapshot, so that a prompt replaces the previous image. */
+async function readSnapshot(): Promise<WidgetSnapshot | null> {
+  try {
+    const text = await AsyncStorage.getItem(SNAPSHOT_KEY);
+    return text === null ? null : (JSON.parse(text) as WidgetSnapshot);
+  } catch {
+    return null;
+  }
+}
+
+function renderCurrentContent(snapshot: WidgetSnapshot | null, widgetInfo: WidgetInfo): WidgetRepresentation {
+  const content = getWidgetContent(snapshot, widgetInfo.widgetName as WidgetName, new Date());
+  return renderAndroidWidget(content, widgetInfo, snapshot?.isRightToLeft ?? false);
+}
+
+export const androidWidgets: HomeScreenWidgets = {
+  platform: 'android',
+  async writeSnapshot(snapshot) {
+    await AsyncStorage.setItem(SNAPSHOT_KEY, JSON.stringify(snapshot));
+    await Promise.all(
+      WIDGET_NAMES.map((widgetName) =>
+        requestWidgetUpdate({
+          widgetName,
+          renderWidget: (widgetInfo) => renderCurrentContent(snapshot, widgetInfo),
+        }),
+      ),
+    );
+  },
+  requestPin: (widgetName) => requestPinWidget({ widgetName }),
+};
+
+/** Registers the headless task that Android starts when a widget is added, resized or due for a refresh. */
+export function registerAndroidWidgetHandler(): void {
+  registerWidgetTaskHandler(async ({ widgetAction, widgetInfo, renderWidget }) => {
+    if (widgetAction !== 'WIDGET_DELETED')
+      renderWidget(renderCurrentContent(await readSnapshot(), widgetInfo));
+  });
+}

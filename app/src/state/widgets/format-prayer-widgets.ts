@@ -1,0 +1,102 @@
+import { getWeekday } from '../../domain/calendar/civil-date';
+import { toHijriDate } from '../../domain/calendar/hijri';
+import type { UserLocation } from '../../domain/location/user-location';
+import type { PrayerCalculator } from '../../domain/prayer/calculate-prayer-times';
+import { getPrayerPeriod } from '../../domain/prayer/prayer-period';
+import { PRAYER_TIME_NAMES } from '../../domain/prayer/prayer-times';
+import type { WidgetInterval } from '../../domain/widgets/widget-intervals';
+import {
+  APP_URL,
+  type NextPrayerContent,
+  type PrayerTimesContent,
+} from '../../domain/widgets/widget-snapshot';
+import type { Locale } from '../../i18n/locale';
+
+// Android can keep showing an entry after it has ended, so no text here is relative to the present: each names
+// its date, and none says "today", "tomorrow" or "next".
+
+export interface PrayerWidgetContext {
+  location: UserLocation;
+  calculateTimes: PrayerCalculator;
+  hijriOffset: number;
+  isHijriDateVisible: boolean;
+  locale: Locale;
+}
+
+export function formatPrayerTimesWidget(
+  { date, period: { next } }: WidgetInterval,
+  { location, calculateTimes, hijriOffset, isHijriDateVisible, locale }: PrayerWidgetContext,
+): PrayerTimesContent {
+  const { t } = locale;
+  const dayTimes = calculateTimes(date);
+  const times = PRAYER_TIME_NAMES.map((name) => ({
+    label: t(`prayer.names.${name}`),
+    time:
+      locale.formatTimeParts(dayTimes[name], location.timeZone).clock +
+      (dayTimes.estimatedTimeNames.includes(name) ? '*' : ''),
+    isHighlighted: next.date === date && next.name === name,
+  }));
+
+  const details = [location.cityName[locale.language]];
+  if (next.date !== date) {
+    details.push(
+      t('widgets.prayerOnWeekday', {
+        prayer: t(`prayer.names.${next.name}`),
+        weekday: locale.formatWeekday(getWeekday(next.date)),
+        time: locale.formatTime(next.time, location.timeZone),
+      }),
+    );
+  }
+  if (dayTimes.isEstimated) details.push(`* ${t('prayer.estimated')}`);
+
+  const dateText = locale.formatWeekdayAndDate(date);
+  return {
+    kind: 'prayerTimes',
+    url: `${APP_URL}prayer`,
+    accessibilityLabel: [dateText, ...times.map(({ label, time }) => `${label} ${time}`), ...details].join(
+      ', ',
+    ),
+    date: dateText,
+    hijriDate: isHijriDateVisible ? locale.formatHijriDate(toHijriDate(date, hijriOffset)) : '',
+    times,
+    footer: locale.formatDetails(details),
+  };
+}
+
+/** Returns the next prayer other than the target's. In the last interval of suhoor, it returns imsak instead. */
+function formatSecondTime(
+  { period: { next }, target }: WidgetInterval,
+  { location: { timeZone }, calculateTimes, locale: { t, formatTime } }: PrayerWidgetContext,
+): string {
+  const isTargetNext = next.name === target.prayerName;
+  const { imsak } = calculateTimes(target.date);
+  if (isTargetNext && target.kind === 'suhoorEnd' && imsak < target.time) {
+    return t('ramadan.imsakAt', { time: formatTime(imsak, timeZone) });
+  }
+  const prayer = isTargetNext ? getPrayerPeriod(next.time, timeZone, calculateTimes).next : next;
+  return `${t(`prayer.names.${prayer.name}`)} ${formatTime(prayer.time, timeZone)}`;
+}
+
+export function formatNextPrayerWidget(
+  interval: WidgetInterval,
+  context: PrayerWidgetContext,
+): NextPrayerContent {
+  const { kind, prayerName, time, date } = interval.target;
+  const { t, formatTime, formatWeekdayAndDate, formatDetails } = context.locale;
+  const name = kind === 'prayer' ? t(`prayer.names.${prayerName}`) : t(`ramadan.boundaries.${kind}`);
+  const isEstimated = context.calculateTimes(date).estimatedTimeNames.includes(prayerName);
+  const texts = {
+    title: isEstimated ? formatDetails([name, t('prayer.estimated')]) : name,
+    time: formatTime(time, context.location.timeZone),
+    date: formatWeekdayAndDate(date),
+    footer: formatSecondTime(interval, context),
+  };
+  return {
+    kind: 'nextPrayer',
+    url: APP_URL + (kind === 'prayer' ? 'prayer' : 'ramadan'),
+    accessibilityLabel: Object.values(texts).join(', '),
+    periodName: interval.period.name,
+    targetTimestamp: time.getTime(),
+    ...texts,
+  };
+}

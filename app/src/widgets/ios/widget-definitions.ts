@@ -1,0 +1,28 @@
+// The iOS build also evaluates this module, without npm packages, to embed the layout and its initial props.
+import { createWidget } from 'expo-widgets';
+
+import { INITIAL_PROMPT, WIDGET_NAMES, type WidgetContent } from '../../domain/widgets/widget-snapshot';
+import { getWidgetColors } from '../../ui/tokens/widget-colors';
+import { renderIosWidget, type IosWidgetProps } from './widget-layout';
+
+export function createIosWidgetProps(
+  content: WidgetContent,
+  { reversesRows, usesArabicIndicDigits }: { reversesRows: boolean; usesArabicIndicDigits: boolean },
+): IosWidgetProps {
+  return {
+    content,
+    colorsByScheme: { light: getWidgetColors(content, 'light'), dark: getWidgetColors(content, 'dark') },
+    reversesRows,
+    timerLocale: usesArabicIndicDigits ? 'ar_EG' : 'en_US',
+  };
+}
+
+const INITIAL_PROPS = createIosWidgetProps(INITIAL_PROMPT, {
+  reversesRows: false,
+  usesArabicIndicDigits: false,
+});
+
+export const IOS_WIDGETS = WIDGET_NAMES.map((name) => ({
+  name,
+  widget: createWidget(name, renderIosWidget, INITIAL_PROPS),
+}));

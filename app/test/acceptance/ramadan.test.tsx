@@ -1,0 +1,179 @@
+import { getDhikr } from '@remembrance/content/adhkar/catalog';
+import { IFTAR_ID } from '@remembrance/content/adhkar/entry-ids';
+import { screen } from '@testing-library/react-native';
+
+import { addCivilDays } from '../../src/domain/calendar/civil-date';
+import { getCivilDate } from '../../src/domain/calendar/local-time';
+import { getWidgetContent } from '../../src/domain/widgets/widget-snapshot';
+import { pressButton, pressByRole, relaunchApp, renderApp, runAndSettle } from '../render-app';
+
+const IFTAR_SUPPLICATION = getDhikr(IFTAR_ID).text;
+
+/** Cairo is at UTC+2 from November to April, and at UTC+3 in summer. */
+const toWinterInstant = (date, time) => `${date}T${time}:00+02:00`;
+
+const getCountdown = (name) => screen.getByRole('timer', { name });
+
+const readWidget = ({ widgets, clock }) =>
+  getWidgetContent(widgets.snapshot, 'NextPrayerWidget', clock.getNow());
+
+const listSuhoorAlarms = ({ notifications }) =>
+  notifications.listDelivered().filter(({ title }) => title === 'Time for suhoor');
+
+describe.each([
+  { hijriOffset: -1, eve: '2027-02-08', firstDay: '2027-02-09', lastDay: '2027-03-09', eid: '2027-03-10' },
+  { hijriOffset: 0, eve: '2027-02-07', firstDay: '2027-02-08', lastDay: '2027-03-08', eid: '2027-03-09' },
+  { hijriOffset: 1, eve: '2027-02-06', firstDay: '2027-02-07', lastDay: '2027-03-07', eid: '2027-03-08' },
+])('Ramadan 1448 with a Hijri offset of $hijriOffset', ({ hijriOffset, eve, firstDay, lastDay, eid }) => {
+  const renderAt = (date, time, options = {}) =>
+    renderApp({ now: toWinterInstant(date, time), prayerSettings: { hijriOffset }, ...options });
+
+  it('leads with Maghrib, not iftar, on the afternoon of the eve', async () => {
+    const { services } = await renderAt(eve, '17:00');
+
+    expect(getCountdown(/^Maghrib in/)).toBeOnTheScreen();
+    expect(readWidget(services).title).toBe('Maghrib');
+  });
+
+  it('leads with suhoor from the Maghrib of the eve, without the iftar supplication', async () => {
+    const { services } = await renderAt(eve, '18:00');
+
+    expect(getCountdown(/^Suhoor ends in/)).toBeOnTheScreen();
+    expect(readWidget(services).title).toBe('Suhoor ends');
+    expect(screen.queryByText(IFTAR_SUPPLICATION)).toBeNull();
+  });
+
+  it('leads with iftar on the morning of a fasting day', async () => {
+    const { services } = await renderAt(firstDay, '09:00');
+
+    expect(getCountdown(/^Iftar in 8 hours/)).toBeOnTheScreen();
+    expect(readWidget(services).title).toBe('Iftar');
+  });
+
+  it('offers the iftar supplication, and no further suhoor, at the Maghrib of the last day', async () => {
+    const { services } = await renderAt(lastDay, '17:55');
+    expect(getCountdown(/^Iftar in/)).toBeOnTheScreen();
+
+    await runAndSettle(() => services.clock.advanceBy(10 * 60_000));
+
+    expect(screen.getByText(IFTAR_SUPPLICATION)).toBeOnTheScreen();
+    expect(getCountdown(/^Isha in/)).toBeOnTheScreen();
+  });
+
+  it('announces Eid and leads with Fajr before midnight on its eve', async () => {
+    const { services } = await renderAt(lastDay, '23:30');
+
+    expect(screen.getByLabelText(/^Eid al-Fitr, Tomorrow · No fasting/)).toBeOnTheScreen();
+    expect(getCountdown(/^Fajr in/)).toBeOnTheScreen();
+    expect(readWidget(services).title).toBe('Fajr');
+  });
+
+  it('marks Eid and leads with no iftar on it', async () => {
+    const { services } = await renderAt(eid, '16:00');
+
+    expect(screen.getByLabelText(/^Eid al-Fitr, Today · No fasting/)).toBeOnTheScreen();
+    expect(getCountdown(/^Maghrib in/)).toBeOnTheScreen();
+    expect(readWidget(services).title).toBe('Maghrib');
+  });
+
+  it('sounds the suhoor alarm on each of the 29 fasting days and on no other', async () => {
+    const { services } = await renderAt('2027-02-04', '12:00', {
+      link: 'ramadan',
+      fakes: { notifications: { platform: 'android' } },
+    });
+
+    await pressByRole('switch', 'Suhoor alarm');
+    services.clock.setNow('2027-03-13T00:00:00Z');
+
+    const alarmDates = listSuhoorAlarms(services).map(({ time }) => getCivilDate(time, 'Africa/Cairo'));
+    expect(alarmDates).toEqual(Array.from({ length: 29 }, (_, index) => addCivilDays(firstDay, index)));
+  });
+});
+
+describe('suhoor', () => {
+  const FIRST_NIGHT = toWinterInstant('2027-02-07', '23:59');
+
+  it('keeps its countdown across the first midnight', async () => {
+    const { services } = await renderApp({ now: FIRST_NIGHT });
+
+    await runAndSettle(() => services.clock.advanceBy(60_000));
+
+    expect(getCountdown('Suhoor ends in 5 hours, 13 minutes, 5:13 AM, Imsak 5:03 AM')).toBeOnTheScreen();
+  });
+
+  it('ends at the calculated Fajr when the user has moved Fajr later', async () => {
+    const { services } = await renderApp({
+      now: toWinterInstant('2027-02-08', '05:13'),
+      prayerSettings: { offsets: { fajr: 20 } },
+    });
+
+    expect(getCountdown(/^Iftar in/)).toBeOnTheScreen();
+    expect(readWidget(services)).toMatchObject({ title: 'Iftar', footer: 'Fajr 5:33 AM' });
+  });
+
+  it('moves imsak, but not its end, with the imsak margin', async () => {
+    await renderApp({ now: FIRST_NIGHT, link: 'ramadan' });
+
+    await pressButton('Increase: Imsak margin');
+    await pressButton('Back');
+
+    expect(getCountdown(/5:13 AM, Imsak 5:02 AM$/)).toBeOnTheScreen();
+  });
+
+  it('sounds its alarm at the time that the screen shows', async () => {
+    const { services } = await renderApp({ now: FIRST_NIGHT, link: 'ramadan' });
+
+    await pressByRole('switch', 'Suhoor alarm');
+    await pressButton('Increase: Before Fajr');
+    services.clock.setNow(toWinterInstant('2027-02-08', '12:00'));
+
+    expect(screen.getByText('Alarm at 4:23 AM')).toBeOnTheScreen();
+    expect(listSuhoorAlarms(services).map(({ time }) => time)).toEqual([
+      new Date(toWinterInstant('2027-02-08', '04:23')),
+    ]);
+  });
+
+  it('keeps its alarm on after a relaunch', async () => {
+    const { services } = await renderApp({ link: 'ramadan' });
+    await pressByRole('switch', 'Suhoor alarm');
+
+    await relaunchApp(services, { link: 'ramadan' });
+
+    expect(screen.getByRole('switch', { name: 'Suhoor alarm' })).toBeChecked();
+  });
+});
+
+describe('occasions on Home', () => {
+  it.each([
+    ['2027-02-27T15:00:00+02:00', 'Night 21 begins at Maghrib, The last ten nights'],
+    ['2027-02-27T18:00:00+02:00', 'Night 21 of Ramadan, The last ten nights'],
+    ['2027-02-28T02:00:00+02:00', 'Night 21 of Ramadan, The last ten nights'],
+    ['2027-05-15T10:00:00+03:00', 'Day of Arafah, Today · Fasting is recommended, except on Hajj'],
+    ['2027-05-15T21:00:00+03:00', 'Eid al-Adha, Tomorrow · No fasting. Eid Mubarak!'],
+    ['2027-05-19T10:00:00+03:00', 'Days of Tashriq, Today · No fasting on these days'],
+    ['2027-05-20T10:00:00+03:00', 'White days, Today · Fasting is recommended'],
+    ['2027-06-15T10:00:00+03:00', 'Ashura, Today · Fasting is recommended'],
+  ])('marks %s as "%s"', async (now, expectedLabel) => {
+    await renderApp({ now });
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+});
+
+describe('occasions in the timetable', () => {
+  it('marks nights 21 to 29 of the coming Ramadan, from the row of 20 Ramadan', async () => {
+    await renderApp({ link: 'ramadan' });
+
+    await pressButton('Ramadan timetable');
+
+    expect(screen.getByLabelText(/^Saturday, 27 February, .*Night 21 begins at Maghrib$/)).toBeOnTheScreen();
+    expect(screen.getAllByText(/^Night \d+ begins/)).toHaveLength(9);
+  });
+
+  it('marks 13 Dhul-Hijjah as a day of Tashriq, not a white day', async () => {
+    await renderApp({ now: '2027-05-10T10:00:00Z', link: 'timetable?calendar=hijri' });
+
+    expect(screen.getByLabelText(/^Wednesday, 19 May, .*Days of Tashriq$/)).toBeOnTheScreen();
+    expect(screen.getAllByText('White days')).toHaveLength(2);
+  });
+});

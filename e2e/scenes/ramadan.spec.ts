@@ -1,0 +1,39 @@
+import { defineScene } from '../support/define-scene';
+
+const HOME_TIMES = {
+  'first-night': '2027-02-07T19:30:00Z',
+  fasting: '2027-02-27T13:40:00Z',
+  iftar: '2027-02-10T15:42:00Z',
+  'last-iftar': '2027-03-08T16:05:00Z',
+  arafah: '2027-05-15T08:00:00Z',
+};
+
+for (const [state, now] of Object.entries(HOME_TIMES)) {
+  defineScene(`ramadan-home-${state}`, ({ openApp }) => openApp('', { now }));
+}
+
+defineScene('ramadan-coming', ({ openApp }) => openApp('ramadan'));
+defineScene('ramadan-no-location', ({ openApp }) => openApp('ramadan', { city: null }));
+defineScene('ramadan-alarm', async ({ openApp, pressControl, t }) => {
+  await openApp('ramadan', { now: HOME_TIMES.fasting });
+  await pressControl(t('ramadan.alarm'), 'switch');
+});
+defineScene('ramadan-alarm-denied', async ({ openApp, pressControl, page, t }) => {
+  await openApp('ramadan', {
+    now: HOME_TIMES['first-night'],
+    fakes: { alertPermissions: { notifications: 'denied' } },
+  });
+  await pressControl(t('ramadan.alarm'), 'switch');
+  await page.getByRole('button', { name: t('common.openSettings') }).scrollIntoViewIfNeeded();
+});
+defineScene('ramadan-occasions', async ({ openApp, page, t }) => {
+  await openApp('ramadan');
+  await page.getByText(t('occasions.comingFooter')).scrollIntoViewIfNeeded();
+});
+
+defineScene('ramadan-timetable-last-ten', ({ openApp }) =>
+  openApp('ramadan/timetable', { now: HOME_TIMES.fasting }),
+);
+defineScene('ramadan-timetable-hajj', ({ openApp }) =>
+  openApp('timetable?calendar=hijri', { now: HOME_TIMES.arafah }),
+);
