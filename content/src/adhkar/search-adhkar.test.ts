@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { listAllAdhkar } from './catalog';
 import { resolveDhikrText } from './resolve-text';
-import { createQueryMatcher, searchAdhkar } from './search-adhkar';
+import { createQueryMatcher, createSearchDocument, searchAdhkar } from './search-adhkar';
 
 const searchIds = (query) => searchAdhkar(query).map(({ id }) => id);
 
@@ -61,6 +61,10 @@ describe('searchAdhkar', () => {
 describe('createQueryMatcher', () => {
   it('matches mixed text regardless of diacritics and case', () => {
     expect(createQueryMatcher('يسر exam')('Before the EXAM: رَبِّ يَسِّرْ')).toBe(true);
+  });
+
+  it('matches a search document', () => {
+    expect(createQueryMatcher('exam')(createSearchDocument('Before the exam'))).toBe(true);
   });
 
   it('rejects a text that lacks a query word', () => {

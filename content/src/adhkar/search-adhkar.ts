@@ -35,7 +35,8 @@ function foldSpelling(normalizedText: string): string {
     .replace(/([a-z])\1+/g, '$1');
 }
 
-function createDocument(title: string, body: string): SearchDocument {
+/** Normalizes a text once, for any number of queries. */
+export function createSearchDocument(body: string, title = ''): SearchDocument {
   const text = ` ${normalizeSearchText(`${title} ${body}`)}`;
   return { title: ` ${normalizeSearchText(title)}`, text, foldedText: foldSpelling(text) };
 }
@@ -71,14 +72,14 @@ function createDhikrDocument(dhikr: Dhikr): SearchDocument {
   const { plainText, meaning, transliteration } = resolveDhikrText(dhikr);
   const passageTexts = dhikr.kind === 'quran' ? listPassageSearchTexts(dhikr.passage) : [];
   const body = [plainText, meaning, transliteration, ...passageTexts].join(' ');
-  return createDocument(`${dhikr.title.en} ${dhikr.title.ar}`, body);
+  return createSearchDocument(body, `${dhikr.title.en} ${dhikr.title.ar}`);
 }
 
 /** Returns a predicate that applies the matching rules of `searchAdhkar` to a text outside the catalog. */
-export function createQueryMatcher(query: string): (text: string) => boolean {
+export function createQueryMatcher(query: string): (text: string | SearchDocument) => boolean {
   const tests = createDocumentTests(query);
   return (text) => {
-    const document = createDocument('', text);
+    const document = typeof text === 'string' ? createSearchDocument(text) : text;
     return tests.some((test) => test(document));
   };
 }
