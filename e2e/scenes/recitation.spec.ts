@@ -90,3 +90,12 @@ defineScene('recitation-downloads-delete', async ({ openApp, pressControl, t }) 
   await openApp(`reciters/${reciterId}`, { fakes: { mediaFiles: { files: createFiles([1, 2]) } } });
   await pressControl(t('downloads.deleteAll'));
 });
+
+defineScene('recitation-reader-repeating', async ({ openApp, pressControl, page, t }) => {
+  await openApp('quran/67/1');
+  await pressControl(new RegExp(`^${t('quran.verse', { ayah: 1 })}[,،]`));
+  await pressControl(t('player.repeat.versesTitle'));
+  await page.getByRole('button', { name: t('player.repeat.start') }).click();
+  await page.getByRole('dialog').first().waitFor({ state: 'detached' });
+  await page.getByRole('button', { name: t('player.pause') }).waitFor();
+});

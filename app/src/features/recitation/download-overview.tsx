@@ -85,6 +85,7 @@ export function DownloadOverview({ reciterId }: { reciterId: string }): ReactNod
       <ProgressCard ready={ready} requests={requests} />
       {missing.length > 0 && (
         <Button
+          variant={active.length > 1 ? 'secondary' : 'primary'}
           icon={DownloadSimpleIcon}
           label={t(missing.length === requests.length ? 'downloads.downloadAll' : 'downloads.downloadRest')}
           onPress={() => setIsSheetVisible(true)}

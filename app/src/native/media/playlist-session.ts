@@ -19,6 +19,8 @@ export class PlaylistSession {
   private status: AudioStatus;
   /** iOS ignores a seek until the track has loaded, so the first seek and play wait for that. */
   private hasStarted = false;
+  /** True from a request to play until there is sound. Both platforms report that interval as a pause. */
+  private isAboutToPlay = true;
   private hasTrackLoaded = false;
   private pendingSeekCount = 0;
   private isCheckingSkippedTrack = false;
@@ -45,6 +47,7 @@ export class PlaylistSession {
   }
 
   resumePlayback(): void {
+    this.isAboutToPlay = true;
     this.reportStatus({ state: 'buffering' });
     if (this.hasStarted) this.playlist.play();
   }
@@ -72,6 +75,7 @@ export class PlaylistSession {
 
   private reportStatus(changes: Partial<AudioStatus>): void {
     this.status = { ...this.status, ...changes };
+    if (this.status.state === 'playing') this.isAboutToPlay = false;
     if (!this.isReleased) this.onStatus(this.status);
   }
 
@@ -126,8 +130,7 @@ export class PlaylistSession {
   private resolveState({ didJustFinish, playing, isBuffering }: AudioPlaylistStatus): AudioStatus['state'] {
     if (didJustFinish) return 'ended';
     if (playing && !isBuffering) return 'playing';
-    // Neither platform reports whether a silent player is about to play, so only a playing one changes state.
-    if (this.status.state !== 'playing') return this.status.state;
+    if (this.isAboutToPlay || this.status.state === 'paused') return this.status.state;
     return isBuffering ? 'buffering' : 'paused';
   }
 

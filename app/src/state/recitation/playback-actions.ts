@@ -11,6 +11,7 @@ import {
   pauseRecitationAtom,
   playbackErrorAtom,
   playbackStateAtom,
+  positionMsAtom,
   savePositionAtom,
   trackAtom,
   verseRepeatAtom,
@@ -30,6 +31,13 @@ interface OpenSurahRequest {
 }
 
 const latestRequestAtom = atom<OpenSurahRequest | null>(null);
+
+/** The latest request if it failed before its verse could be located, so that a retry can repeat it. */
+export const unresolvedRequestAtom = atom((get) => {
+  const request = get(latestRequestAtom);
+  const hasFailedAtStart = get(playbackErrorAtom) !== null && get(positionMsAtom) === 0;
+  return hasFailedAtStart && request?.surah === get(trackAtom)?.surah ? request : null;
+});
 
 const moveToVerseAtom = atom(null, (get, set, { ayah = 1, repeat }: OpenSurahRequest) => {
   const timings = get(verseTimingsAtom);

@@ -11,7 +11,7 @@ import {
   trackAtom,
   verseRepeatAtom,
 } from './playback';
-import { openSurahAtom, playSurahAtom } from './playback-actions';
+import { openSurahAtom, playSurahAtom, unresolvedRequestAtom } from './playback-actions';
 import { currentAyahAtom } from './playing-verse';
 import { updateRecitationSettingsAtom } from './recitation-settings';
 import { selectedReciterAtom } from './reciters';
@@ -27,7 +27,13 @@ const reopenSurahAtom = atom(null, (get, set, shouldPlay: boolean) => {
   const isSameReciter = track.reciterId === get(selectedReciterAtom).id;
   const start = isSameReciter ? { positionMs: get(positionMsAtom) } : { ayah: get(currentAyahAtom) ?? 1 };
   const repeat = get(verseRepeatAtom) ?? undefined;
-  void set(openSurahAtom, { surah: track.surah, shouldPlay, repeat, ...start });
+  void set(openSurahAtom, {
+    surah: track.surah,
+    repeat,
+    ...start,
+    ...get(unresolvedRequestAtom),
+    shouldPlay,
+  });
 });
 
 /** Continues after a pause, a restart of the app, an adhan or an error. */

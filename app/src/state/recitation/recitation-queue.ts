@@ -1,4 +1,4 @@
-import { atom, type Getter } from 'jotai/vanilla';
+import { atom, type Getter, type Setter } from 'jotai/vanilla';
 
 import type { AudioStatus, AudioTrack } from '../../domain/player/audio-queue';
 import { createRecitationTrack } from '../../domain/recitation/recitation-track';
@@ -46,8 +46,8 @@ const applyVerseRepeatAtom = atom(null, (get, set, change: PositionChange) => {
   if (repeat === null || !hasFinishedPass(repeat, change)) return;
   const nextRepeat = advancePass(repeat);
   set(verseRepeatAtom, nextRepeat);
-  if (nextRepeat === null) set(pauseRecitationAtom);
   set(seekRecitationAtom, repeat.startMs);
+  if (nextRepeat === null) set(pauseRecitationAtom);
 });
 
 const applyStatusAtom = atom(null, (get, set, reciter: Reciter, status: AudioStatus) => {
@@ -82,7 +82,7 @@ const reportErrorAtom = atom(null, (get, set) => {
  * Plays the track from its position. The queue has every surah of the reciter, so the player advances and skips
  * without JavaScript.
  */
-export const startQueueAtom = atom(null, (get, set): void => {
+function startQueue(get: Getter, set: Setter): void {
   const track = get(trackAtom);
   if (track === null) return;
   set(invalidateFilePathsAtom);
@@ -98,7 +98,8 @@ export const startQueueAtom = atom(null, (get, set): void => {
     set(invalidateFilePathsAtom);
     // The surah has another source if it was downloaded or deleted after the queue was built.
     const hasOtherSource = getAudioUri(get, get(trackAtom) ?? track) !== failedUri;
-    set(hasOtherSource ? startQueueAtom : reportErrorAtom);
+    if (hasOtherSource) startQueue(get, set);
+    else set(reportErrorAtom);
   };
   set(
     acquirePlayerAtom,
@@ -115,4 +116,6 @@ export const startQueueAtom = atom(null, (get, set): void => {
     },
   );
   set(hasQueueAtom, true);
-});
+}
+
+export const startQueueAtom = atom(null, startQueue);

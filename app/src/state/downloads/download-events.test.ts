@@ -1,0 +1,132 @@
+import fc from 'fast-check';
+
+import { getFakeRecordingSize } from '../../../../dev/fakes/media/fake-media-source';
+import { createTestStore, flushPromises } from '../../../test/create-test-store';
+import { getAudioPath, PARTIAL_DIRECTORY } from '../../domain/downloads/download-paths';
+import {
+  pauseDownloadsAtom,
+  removeDownloadsAtom,
+  resumeDownloadsAtom,
+  startDownloadsAtom,
+} from './download-actions';
+import { getDownloadStatusAtom } from './downloads';
+
+const REQUESTS = [113, 114].map((surah) => ({
+  reciterId: 'alafasy',
+  surah,
+  byteCount: getFakeRecordingSize(surah).byteCount,
+}));
+const USER_ACTIONS = {
+  start: startDownloadsAtom,
+  pause: pauseDownloadsAtom,
+  resume: resumeDownloadsAtom,
+  cancel: removeDownloadsAtom,
+};
+
+const indexArbitrary = fc.nat(7);
+const stepArbitrary = fc.oneof(
+  {
+    weight: 4,
+    arbitrary: fc.record({
+      action: fc.constantFrom('start', 'start', 'pause', 'resume', 'cancel'),
+      index: indexArbitrary,
+    }),
+  },
+  {
+    weight: 4,
+    arbitrary: fc.record({
+      transfer: fc.constantFrom('progress', 'done', 'failed'),
+      fraction: fc.constantFrom(0.4, 1),
+      index: indexArbitrary,
+      isLate: fc.boolean(),
+    }),
+  },
+  { weight: 1, arbitrary: fc.record({ relaunch: fc.constantFrom('kept', 'paused', 'dropped', 'finished') }) },
+  { weight: 2, arbitrary: fc.constant({ flushesPromises: true }) },
+);
+
+/** A phone on which the user, the system's downloader and relaunches act in any order. */
+class SimulatedPhone {
+  /** Includes the tasks that have ended, whose callbacks can still arrive. */
+  startedTasks = new Set();
+
+  async launchApp(fakes = {}) {
+    const scenario = { city: null, fakes: { mediaSource: { isReachable: false }, ...fakes } };
+    Object.assign(this, await createTestStore(scenario));
+  }
+
+  async runStep(step) {
+    if (step.action) this.store.set(USER_ACTIONS[step.action], [REQUESTS[step.index % REQUESTS.length]]);
+    if (step.transfer) this.emitTransferEvent(step);
+    if (step.relaunch) await this.relaunchApp(step.relaunch);
+    if (step.flushesPromises) await flushPromises();
+    for (const task of this.services.downloader.tasks) this.startedTasks.add(task);
+  }
+
+  emitTransferEvent({ transfer, fraction, index, isLate }) {
+    const { downloader } = this.services;
+    const tasks = isLate ? [...this.startedTasks] : downloader.tasks;
+    const task = tasks[index % tasks.length];
+    if (task === undefined) return;
+    downloader.receiveBytes(task, this.getExpectedByteCount(task) * fraction);
+    if (transfer !== 'progress') downloader.endTask(task, transfer);
+  }
+
+  /** Ends the app at once, so that writes which are still pending are lost. */
+  relaunchApp(taskOutcome) {
+    const { storage, downloader, mediaFiles } = this.services;
+    const files = { ...mediaFiles.files };
+    for (const task of taskOutcome === 'finished' ? downloader.tasks : [])
+      files[mediaFiles.getPath(task.destinationUri)] = { byteCount: this.getExpectedByteCount(task) };
+    const tasksByOutcome = {
+      kept: downloader.tasks.map((task) => ({ ...task })),
+      paused: downloader.tasks.map((task) => ({ ...task, state: 'paused' })),
+    };
+    return this.launchApp({
+      storage: { entries: new Map(storage.entries) },
+      mediaFiles: { files },
+      downloader: { tasks: tasksByOutcome[taskOutcome] ?? [] },
+    });
+  }
+
+  getExpectedByteCount({ url }) {
+    return REQUESTS.find(({ surah }) => url.endsWith(`${surah}.mp3`)).byteCount;
+  }
+
+  listRequests(status) {
+    return REQUESTS.filter((request) => this.store.get(getDownloadStatusAtom(request)) === status);
+  }
+}
+
+function assertForAnySteps(checkPhone) {
+  return fc.assert(
+    fc.asyncProperty(fc.array(stepArbitrary, { minLength: 4, maxLength: 24, size: 'max' }), async (steps) => {
+      const phone = new SimulatedPhone();
+      await phone.launchApp();
+      await checkPhone(phone, steps);
+    }),
+  );
+}
+
+it('never marks a partial file as ready', () =>
+  assertForAnySteps(async (phone, steps) => {
+    for (const step of steps) {
+      await phone.runStep(step);
+      for (const request of phone.listRequests('ready'))
+        expect(phone.services.mediaFiles.getByteCount(getAudioPath(request))).toBe(request.byteCount);
+    }
+  }));
+
+it('leaves no download stuck, and no task or partial file behind', () =>
+  assertForAnySteps(async (phone, steps) => {
+    for (const step of steps) await phone.runStep(step);
+    const { downloader, mediaFiles } = phone.services;
+    const unfinishedRequests = [...phone.listRequests('active'), ...phone.listRequests('paused')];
+
+    if (phone.listRequests('paused').length > 0) phone.store.set(resumeDownloadsAtom, REQUESTS);
+    await flushPromises();
+    downloader.completeRunningTasks();
+
+    expect(phone.listRequests('ready')).toEqual(expect.arrayContaining(unfinishedRequests));
+    expect([downloader.tasks, mediaFiles.listPaths(PARTIAL_DIRECTORY)]).toEqual([[], []]);
+  }));

@@ -1,0 +1,167 @@
+import type { Scenario } from '../../../../dev/scenario';
+import { createTestPlayer } from '../../../test/create-test-player';
+import { flushPromises } from '../../../test/create-test-store';
+import { refreshAppStore } from '../create-app-store';
+import { recitersAtom, refreshCatalogAtom } from '../recitation/reciters';
+import {
+  pauseDownloadsAtom,
+  removeDownloadsAtom,
+  resumeDownloadsAtom,
+  startDownloadsAtom,
+} from './download-actions';
+import { getDownloadRequestsAtom } from './download-summary';
+import { getDownloadStatusAtom, getReceivedByteCountAtom } from './downloads';
+
+const MULK = { reciterId: 'alafasy', surah: 67, byteCount: 4_800_000 };
+
+async function launchApp(fakes?: Scenario['fakes']) {
+  const app = await createTestPlayer({ fakes });
+  return { ...app, getStatus: () => app.store.get(getDownloadStatusAtom(MULK)) };
+}
+
+/** Returns an app that has half of Al-Mulk. */
+async function startDownload() {
+  const app = await launchApp();
+  await app.runAction(startDownloadsAtom, [MULK]);
+  const [task] = app.downloader.tasks;
+  app.downloader.advanceTask(task, 0.5);
+  const relaunchApp = (tasks = app.downloader.tasks, mediaFiles = {}) =>
+    launchApp({
+      storage: { entries: app.storage.entries },
+      downloader: { tasks },
+      mediaFiles: { files: app.mediaFiles.files, ...mediaFiles },
+    });
+  return {
+    ...app,
+    task,
+    relaunchApp,
+    listPartialPaths: () => app.mediaFiles.listPaths('recitations/_partial'),
+  };
+}
+
+it('hands all 114 surahs to the system at once', async () => {
+  const { store, downloader, runAction } = await startDownload();
+
+  await runAction(startDownloadsAtom, store.get(getDownloadRequestsAtom('alafasy')));
+
+  expect(downloader.tasks).toHaveLength(114);
+});
+
+it('resumes a paused download with the bytes that it has', async () => {
+  const { downloader, task, runAction } = await startDownload();
+  await runAction(pauseDownloadsAtom, [MULK]);
+
+  await runAction(resumeDownloadsAtom, [MULK]);
+
+  expect(downloader.tasks).toMatchObject([
+    { taskId: task.taskId, state: 'running', receivedByteCount: 2_400_000 },
+  ]);
+});
+
+it('fails a download that ends with too few bytes', async () => {
+  const { downloader, task, getStatus } = await startDownload();
+
+  downloader.endTask(task, 'done');
+
+  expect(getStatus()).toBe('unavailable');
+});
+
+it('leaves no task or file after a cancellation', async () => {
+  const { downloader, mediaFiles, runAction } = await startDownload();
+
+  await runAction(removeDownloadsAtom, [MULK]);
+
+  expect([downloader.tasks, mediaFiles.files]).toEqual([[], {}]);
+});
+
+it('retries an interrupted download when the connection returns', async () => {
+  const { downloader, network, task, getStatus } = await startDownload();
+  network.setOnline(false);
+  downloader.endTask(task, 'failed');
+
+  network.setOnline(true);
+
+  expect(getStatus()).toBe('active');
+});
+
+it('returns a missing file to "remote"', async () => {
+  const { store, downloader, mediaFiles, getStatus } = await startDownload();
+  downloader.completeRunningTasks();
+  expect(getStatus()).toBe('ready');
+
+  mediaFiles.files = {};
+  await refreshAppStore(store, 'foreground');
+
+  expect(getStatus()).toBe('remote');
+});
+
+it('keeps a downloaded recording that the server no longer lists', async () => {
+  const { store, downloader, mediaSource, runAction } = await startDownload();
+  downloader.completeRunningTasks();
+  mediaSource.listReciters = async () => [];
+
+  await runAction(refreshCatalogAtom);
+
+  expect(store.get(recitersAtom)).toMatchObject([{ id: 'alafasy', recordings: [{ surah: 67 }] }]);
+});
+
+describe('with a full storage', () => {
+  it('refuses a download that does not fit', async () => {
+    const { downloader, toast, runAction } = await launchApp({ mediaFiles: { freeByteCount: 52_000_000 } });
+
+    await runAction(startDownloadsAtom, [MULK]);
+
+    expect([downloader.tasks, toast.messages]).toEqual([[], ['Not enough space']]);
+  });
+
+  it('shows one toast and removes the partial files when a batch fails', async () => {
+    const { store, downloader, mediaFiles, toast, runAction, listPartialPaths } = await startDownload();
+    await runAction(startDownloadsAtom, store.get(getDownloadRequestsAtom('alafasy')));
+
+    mediaFiles.freeByteCount = 0;
+    for (const task of [...downloader.tasks]) downloader.endTask(task, 'failed');
+
+    expect([toast.messages, listPartialPaths()]).toEqual([['Not enough space'], []]);
+  });
+});
+
+describe('after a relaunch', () => {
+  it('shows the progress of a task that is still running', async () => {
+    const { store } = await (await startDownload()).relaunchApp();
+
+    expect(store.get(getReceivedByteCountAtom(MULK))).toBe(2_400_000);
+  });
+
+  it('resumes a task that the system paused', async () => {
+    const { task, relaunchApp } = await startDownload();
+
+    const { downloader } = await relaunchApp([{ ...task, state: 'paused' }]);
+
+    expect(downloader.tasks).toMatchObject([{ taskId: task.taskId, state: 'running' }]);
+  });
+
+  it('restarts a task that the system dropped', async () => {
+    const { downloader } = await (await startDownload()).relaunchApp([]);
+
+    expect(downloader.tasks).toMatchObject([{ state: 'running', receivedByteCount: 0 }]);
+  });
+
+  it('completes a download that finished while the app was closed', async () => {
+    const { mediaFiles, relaunchApp, listPartialPaths } = await startDownload();
+    mediaFiles.files[listPartialPaths()[0]] = { byteCount: MULK.byteCount };
+
+    const { getStatus } = await relaunchApp([]);
+
+    expect(getStatus()).toBe('ready');
+  });
+
+  it('finds its files in a document directory that has moved', async () => {
+    const { downloader, relaunchApp } = await startDownload();
+    downloader.completeRunningTasks();
+    await flushPromises();
+
+    const { getStatus } = await relaunchApp([], { documentUri: 'file:///moved/' });
+
+    expect(getStatus()).toBe('ready');
+  });
+});

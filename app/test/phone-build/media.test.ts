@@ -1,0 +1,58 @@
+import { readAndroidManifest, readAppFile, readInfoPlist } from './prebuild-output';
+
+function readSwiftClass(className: string) {
+  const source = readAppFile('ios/Remembrance/AppDelegate.swift');
+  return new RegExp(`^class ${className}\\b.*?^}`, 'ms').exec(source)[0];
+}
+
+async function readAndroidPermissions() {
+  const { manifest } = await readAndroidManifest();
+  return manifest['uses-permission']
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name']);
+}
+
+describe('iOS', () => {
+  it('declares background audio', () => {
+    expect(readInfoPlist().UIBackgroundModes).toContain('audio');
+  });
+
+  it('has no microphone purpose string', () => {
+    expect(readInfoPlist()).not.toHaveProperty('NSMicrophoneUsageDescription');
+  });
+
+  it('handles background download events in AppDelegate, the only class that iOS calls', () => {
+    expect(readSwiftClass('AppDelegate')).toContain(
+      'RNBackgroundDownloader.setCompletionHandlerWithIdentifier',
+    );
+    expect(readSwiftClass('ReactNativeDelegate')).not.toContain('handleEventsForBackgroundURLSession');
+  });
+
+  it('exposes the downloader to Swift', () => {
+    expect(readAppFile('ios/Remembrance/Remembrance-Bridging-Header.h')).toContain(
+      '#import <RNBackgroundDownloader.h>',
+    );
+  });
+
+  it('excludes the downloads from the device backup', () => {
+    expect(readSwiftClass('AppDelegate')).toMatch(/"recitations".*isExcludedFromBackup = true/s);
+  });
+});
+
+describe('Android', () => {
+  it('declares the media playback service and its permission', async () => {
+    const { manifest } = await readAndroidManifest();
+
+    expect(manifest.application[0].service.map(({ $ }) => $)).toContainEqual(
+      expect.objectContaining({
+        'android:name': 'expo.modules.audio.service.AudioControlsService',
+        'android:foregroundServiceType': 'mediaPlayback',
+      }),
+    );
+    expect(await readAndroidPermissions()).toContain('android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK');
+  });
+
+  it('has no microphone permission', async () => {
+    expect(await readAndroidPermissions()).not.toContain('android.permission.RECORD_AUDIO');
+  });
+});
