@@ -14,7 +14,7 @@ const MIN_FOLDED_QUERY_LENGTH = 6;
 /** Spaces, and the letters that Arabic spellings of one word differ in: alif and standalone hamza. */
 const FOLDED_CHARACTERS = /[ \u0627\u0621]/g;
 
-interface SearchDocument {
+export interface SearchDocument {
   /** Normalized, with a leading space. */
   title: string;
   /** The normalized title and body, with a leading space. */
@@ -76,12 +76,9 @@ function createDhikrDocument(dhikr: Dhikr): SearchDocument {
 }
 
 /** Returns a predicate that applies the matching rules of `searchAdhkar` to a text outside the catalog. */
-export function createQueryMatcher(query: string): (text: string | SearchDocument) => boolean {
+export function createQueryMatcher(query: string): DocumentTest {
   const tests = createDocumentTests(query);
-  return (text) => {
-    const document = typeof text === 'string' ? createSearchDocument(text) : text;
-    return tests.some((test) => test(document));
-  };
+  return (document) => tests.some((test) => test(document));
 }
 
 /** Returns every entry whose title, Arabic, meaning or transliteration matches `query`, best first. */
