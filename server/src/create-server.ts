@@ -12,7 +12,7 @@ import { applyMigrations } from './database/apply-migrations';
 import { Database, DatabaseUnavailableError } from './database/database';
 import { scheduleCleanup } from './database/schedule-cleanup';
 import { registerErrorHandlers } from './http/error-handlers';
-import { LOG_SERIALIZERS } from './http/log-serializers';
+import { LOG_SERIALIZERS, SingleLineLogController } from './http/logging';
 import { registerMediaRoutes } from './media/media-routes';
 
 /** For every route but PUT /v1/backup. */
@@ -36,6 +36,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   const { databaseUrl, authSecret, mediaDirectory, mailer, trustedProxies, corsOrigin, logger } = options;
   const server = fastify({
     logger: { ...logger, serializers: LOG_SERIALIZERS },
+    logController: new SingleLineLogController(),
     trustProxy: trustedProxies ?? false,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -6,6 +6,8 @@ import {
 } from '@remembrance/api/backup';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import assert from 'node:assert';
+import { isUtf8 } from 'node:buffer';
 import { hash } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
 
@@ -23,10 +25,15 @@ import {
 
 function parseBackup(document: Buffer): NewBackup {
   try {
-    const { schemaVersion } = versionedDocumentSchema.parse(JSON.parse(document.toString()));
+    assert(isUtf8(document));
+    // JSON syntax is ASCII, so Latin-1 gives the same structure without the cost of decoding Arabic text.
+    const { schemaVersion } = versionedDocumentSchema.parse(JSON.parse(document.toString('latin1')));
     return { document, schemaVersion, etag: `"${hash('sha256', document)}"` };
   } catch {
-    throw new ApiError('invalidRequest', 'The body must be a JSON object with an integer schemaVersion');
+    throw new ApiError(
+      'invalidRequest',
+      'The body must be a UTF-8 JSON object with an integer schemaVersion',
+    );
   }
 }
 
@@ -38,7 +45,7 @@ function getExpectedEtag(headers: IncomingHttpHeaders): string | null {
 }
 
 function sendBackup(reply: FastifyReply, backup: StoredBackup | undefined): FastifyReply {
-  if (backup === undefined) throw new ApiError('notFound', 'The account has no such backup');
+  if (backup === undefined) throw new ApiError('noBackup', 'The account has no such backup');
   return reply.type('application/json; charset=utf-8').header('etag', backup.etag).send(backup.document);
 }
 

@@ -5,7 +5,7 @@ import { ApiError } from '../http/api-error';
 const DISPLACED_RETENTION_DAYS = 30;
 
 /** Bounds an account's storage: a write keeps the oldest displaced document and this many of the latest. */
-export const RECENT_DISPLACED_COUNT = 8;
+const RECENT_DISPLACED_COUNT = 8;
 
 export interface StoredBackup {
   etag: string;

@@ -26,6 +26,8 @@ export function registerErrorHandlers(server: FastifyInstance): void {
       return sendError(reply, { code: 'tooLarge', message });
     }
     if (error.statusCode !== undefined && error.statusCode < API_ERROR_STATUSES.internalError) {
+      // A 416 from @fastify/static carries its Content-Range in `headers`.
+      if ('headers' in error) reply.headers(error.headers as Record<string, string>);
       return sendError(reply, { code: 'invalidRequest', message: error.message }, error.statusCode);
     }
     request.log.error({ err: error }, 'Request failed');

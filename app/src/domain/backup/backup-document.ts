@@ -12,7 +12,7 @@ const FORMAT_NAME = 'remembrance-backup';
 const headerSchema = z.object({ format: z.literal(FORMAT_NAME), schemaVersion: z.int().positive() });
 
 const bodySchema = z.object({
-  createdAt: z.iso.datetime(),
+  createdAt: z.iso.datetime({ offset: true }).transform((instant) => new Date(instant).toISOString()),
   writeId: z.string().optional(),
   entries: z.record(z.string(), z.object({ version: z.int().positive(), value: z.unknown() })),
 });

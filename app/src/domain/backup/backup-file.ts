@@ -3,7 +3,7 @@ import { parseBackup, type FormatFinder, type ParsedBackup } from './backup-docu
 import { BackupError } from './backup-error';
 
 /** Leaves room for the indentation that an editor adds to the largest document. */
-export const MAX_BACKUP_FILE_BYTES = 32 * 1024 * 1024;
+export const MAX_BACKUP_FILE_BYTES = 40 * 1024 * 1024;
 
 export function getBackupFileName(date: CivilDate): string {
   return `remembrance-backup-${date}.json`;

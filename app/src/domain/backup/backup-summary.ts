@@ -1,4 +1,12 @@
-export const BACKUP_ITEM_KINDS = ['adhkar', 'reminders', 'bookmarks', 'khatmahs', 'likes', 'cities'] as const;
+export const BACKUP_ITEM_KINDS = [
+  'adhkar',
+  'reminders',
+  'tasbihCount',
+  'bookmarks',
+  'khatmahPages',
+  'likes',
+  'cities',
+] as const;
 
 export type BackupItemKind = (typeof BACKUP_ITEM_KINDS)[number];
 

@@ -69,6 +69,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   secondGroup: { marginLeft: 8 },
   activeCell: { borderWidth: 2, borderColor: colors.primary },
   invalidCell: { borderColor: colors.error },
-  // iOS sends no touches to a view with an opacity below 0.01. The small font keeps the caret after the last digit.
-  input: { opacity: 0.02, fontSize: 1 },
+  // iOS hides a fully transparent view from touches and VoiceOver. The small font keeps the caret after the last digit.
+  input: { opacity: 0.1, color: colors.surface, fontSize: 1 },
 }));

@@ -4,6 +4,7 @@ import { BookmarkSimpleIcon } from 'phosphor-react-native/src/icons/BookmarkSimp
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { NotebookIcon } from 'phosphor-react-native/src/icons/Notebook';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,10 +19,11 @@ import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
 
 const ITEM_ICONS: Record<BackupItemKind, IconComponent> = {
-  adhkar: BeadsIcon,
+  adhkar: NotebookIcon,
   reminders: BellIcon,
+  tasbihCount: BeadsIcon,
   bookmarks: BookmarkSimpleIcon,
-  khatmahs: BookOpenIcon,
+  khatmahPages: BookOpenIcon,
   likes: HeartIcon,
   cities: MapPinIcon,
 };
@@ -92,8 +94,8 @@ export function ItemComparison({ backupCounts }: { backupCounts: ItemCounts }): 
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 42, paddingVertical: 6, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  row: { minHeight: 40, paddingVertical: 6, flexDirection: 'row', alignItems: 'center', gap: 8 },
   name: { flex: 1 },
-  count: { width: 72 },
+  count: { minWidth: 72 },
   description: { paddingVertical: 10 },
 });

@@ -62,8 +62,9 @@ export const backup: ArabicCatalog<typeof english.backup> = {
     items: {
       adhkar: 'أذكاري',
       reminders: 'التذكيرات',
+      tasbihCount: 'مجموع التسبيح',
       bookmarks: 'العلامات',
-      khatmahs: 'الختمة',
+      khatmahPages: 'صفحات الختمة',
       likes: 'الإعجابات',
       cities: 'المدن المحفوظة',
     },

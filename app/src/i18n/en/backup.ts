@@ -9,7 +9,7 @@ export const backup = {
   },
   dateAndTime: '{{date}}, {{time}}',
   lastBackup: 'Last backup',
-  neverBackedUp: 'None from this phone yet',
+  neverBackedUp: 'None from this phone',
   backUpNow: 'Back up now',
   backedUp: 'Backed up',
   automaticHint:
@@ -17,12 +17,12 @@ export const backup = {
   unavailable: 'Backup unavailable',
   introduction: {
     title: 'Keep what you have saved',
-    message: 'A daily backup brings it all back on a new phone.',
+    message: 'Back up daily, restore on any phone.',
     signIn: 'Sign in with email',
     storedTitle: 'In your backup',
     stored: 'Your adhkar, reminders, bookmarks, khatmah, likes, chosen places and settings',
     excludedTitle: 'Never in your backup',
-    excluded: 'Your GPS position, photos and downloaded audio',
+    excluded: 'Your GPS position, photos and audio',
   },
   email: {
     title: 'Sign in',
@@ -62,8 +62,9 @@ export const backup = {
     items: {
       adhkar: 'My Adhkar',
       reminders: 'Reminders',
+      tasbihCount: 'Tasbih total',
       bookmarks: 'Bookmarks',
-      khatmahs: 'Khatmah',
+      khatmahPages: 'Khatmah pages',
       likes: 'Liked cards',
       cities: 'Saved cities',
     },
@@ -117,7 +118,7 @@ export const backup = {
     mailUnavailable: 'The code could not be sent. Check the address, or try again later.',
     rateLimited: 'Too many tries. Try again in {{duration}}.',
     incompleteCode: 'Enter all the digits of the code.',
-    wrongCode: 'That code is not right. Check the latest email and try again.',
+    wrongCode: 'That code is not right. Check the latest email.',
     expiredCode: 'This code has expired or was tried too many times. Send a new one.',
     etagMismatch: 'Another phone has just changed the backup. Try again.',
     noBackup: 'This account has no backup yet.',

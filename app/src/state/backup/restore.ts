@@ -30,7 +30,8 @@ function encodeRecords(records: BackupRecord[]): StorageEntry[] {
 }
 
 async function createSyncState(get: Getter, candidate: RestoreCandidate): Promise<SyncState> {
-  // Data from any other source replaces the account's document only when the user says so.
+  if (candidate.source === 'previous') return get(syncStateAtom);
+  // Data from outside the account replaces the account's document only when the user says so.
   if (candidate.source !== 'current') return INITIAL_SYNC_STATE;
   return {
     etag: candidate.etag,

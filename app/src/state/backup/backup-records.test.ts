@@ -1,0 +1,135 @@
+import { MAX_BACKUP_BYTES } from '@remembrance/api/backup';
+import { listAllAdhkar } from '@remembrance/content/adhkar/catalog';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { createEntryValues } from '../../../test/adhkar-fixtures';
+import { USER_VALUES } from '../../../test/backup-fixtures';
+import { createAccount, launchPhone } from '../../../test/backup-phone';
+import {
+  MAX_LONG_TEXT_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_PERSONAL_ENTRY_COUNT,
+} from '../../domain/adhkar/dhikr-records';
+import { BACKUP_SCHEMA_VERSION } from '../../domain/backup/backup-document';
+import { locateDeviceAtom } from '../location/location';
+import { STATE_MODULES } from '../state-modules';
+import { loadCurrentBackupAtom } from './restore-sources';
+
+/** `<key>@<version>` by BACKUP_SCHEMA_VERSION. A released list never changes: add the next version's. */
+const BACKED_UP_KEYS = {
+  1: [
+    'adhanSettings@1',
+    'adhkarEntries@1',
+    'adhkarOrders@1',
+    'adhkarOverrides@1',
+    'adhkarReaderSettings@1',
+    'appearance@1',
+    'cardSettings@1',
+    'displaySettings@1',
+    'khatmahPlan@1',
+    'khatmahReminder@1',
+    'likedCards@1',
+    'manualLocation@1',
+    'prayerSettings@1',
+    'quranBookmarks@1',
+    'quranLastReadVerse@1',
+    'quranReaderSettings@1',
+    'recitationSettings@1',
+    'reminders@1',
+    'savedCities@1',
+    'suhoorAlarm@1',
+    'tasbihPhrases@1',
+    'tasbihTallies@1',
+  ],
+};
+
+const EXCLUDED_KEYS_BY_REASON = {
+  derivedFromGps: ['gpsLocation', 'unofferedCountryCode'],
+  specificToDevice: ['backupSyncState', 'downloads', 'onboardingStep', 'rollbackCreatedAt'],
+  cachedFromServer: ['feedCards', 'feedStatus', 'reciterCatalog', 'reciterCatalogTimestamp'],
+  transient: [
+    'adhanMuteEnd',
+    'adhkarCounters',
+    'assortedCardIndex',
+    'recitationPositionMs',
+    'recitationTrack',
+    'selectedTasbihPhraseId',
+  ],
+};
+
+describe('the stored keys', () => {
+  const definitions = STATE_MODULES.flatMap((module) => module.storedDefinitions);
+
+  it('are backed up exactly as listed for the current schema version', () => {
+    const keys = definitions
+      .filter(({ isBackedUp }) => isBackedUp)
+      .map(({ key, format }) => `${key}@${format.version}`);
+
+    expect(keys.sort()).toEqual(BACKED_UP_KEYS[BACKUP_SCHEMA_VERSION]);
+  });
+
+  it('are otherwise excluded for a stated reason', () => {
+    const keys = definitions.filter(({ isBackedUp }) => !isBackedUp).map(({ key }) => key);
+
+    expect(keys.sort()).toEqual(Object.values(EXCLUDED_KEYS_BY_REASON).flat().sort());
+  });
+
+  it('are each listed in a state module', () => {
+    const stateDirectory = path.join(__dirname, '..');
+    const declaredKeys = readdirSync(stateDirectory, { recursive: true })
+      .filter((fileName) => /(?<!\.test)\.tsx?$/.test(fileName))
+      .flatMap((fileName) => [
+        ...readFileSync(path.join(stateDirectory, fileName), 'utf8').matchAll(
+          /= createStored\w+.*?key: '(\w+)'/gs,
+        ),
+      ])
+      .map((match) => match[1]);
+
+    expect(definitions.map(({ key }) => key).sort()).toEqual(declaredKeys.sort());
+  });
+});
+
+it('uploads no GPS position, token or email address', async () => {
+  const account = createAccount();
+  const { store, services, backUpNow } = await launchPhone({ account, storedValues: USER_VALUES });
+  await store.set(locateDeviceAtom);
+
+  await backUpNow();
+
+  const secrets = Object.values({ ...services.geolocation.position, ...services.sessionStore.session });
+  expect(secrets.filter((secret) => account.backups.at(-1).text.includes(secret))).toEqual([]);
+});
+
+describe('the largest valid adhkar', () => {
+  /** For bookmarks, likes, reminders, tasbih phrases and settings. */
+  const OTHER_DATA_BYTES = 2 * 1024 * 1024;
+  const ANDROID_ROW_LIMIT_BYTES = 2 * 1024 * 1024;
+  const THREE_BYTE_CHARACTER = 'অ';
+  const account = createAccount();
+
+  beforeAll(async () => {
+    const fields = {
+      text: THREE_BYTE_CHARACTER.repeat(MAX_LONG_TEXT_LENGTH),
+      note: THREE_BYTE_CHARACTER.repeat(MAX_NOTE_LENGTH),
+    };
+    const overrides = listAllAdhkar().map(({ id }) => [`adhkarOverrides/${id}`, fields]);
+    const entries = createEntryValues(Array(MAX_PERSONAL_ENTRY_COUNT).fill(fields));
+    await launchPhone({ account, storedValues: { ...entries, ...Object.fromEntries(overrides) } });
+  });
+
+  it('fit the limit of the server with room for the other data', () => {
+    expect(Buffer.byteLength(account.backups[0].text) + OTHER_DATA_BYTES).toBeLessThan(MAX_BACKUP_BYTES);
+  });
+
+  it('are restored without a storage value past the row limit of Android', async () => {
+    const phone = await launchPhone({ account });
+    const writeEntries = jest.spyOn(phone.services.storage, 'writeEntries');
+
+    await phone.restoreFrom(loadCurrentBackupAtom);
+
+    const byteCounts = writeEntries.mock.calls.flat(2).map(([, text]) => Buffer.byteLength(text));
+    expect(phone.listEntryTexts()).toHaveLength(MAX_PERSONAL_ENTRY_COUNT);
+    expect(Math.max(...byteCounts)).toBeLessThan(ANDROID_ROW_LIMIT_BYTES);
+  });
+});

@@ -1,0 +1,59 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
+import { FakeBackupStore } from '../../dev/fakes/backup/fake-backup-store';
+import { createScenarioServices, type Scenario } from '../../dev/scenario';
+import { personalEntries } from '../src/state/adhkar/records';
+import { backUpNowAtom } from '../src/state/backup/back-up';
+import { backupStatusAtom } from '../src/state/backup/backup-state';
+import { restoreBackupAtom } from '../src/state/backup/restore';
+import { createAppStore, refreshAppStore } from '../src/state/create-app-store';
+import { createEntryValues } from './adhkar-fixtures';
+import { createRemoteBackups, SESSION } from './backup-fixtures';
+import { flushPromises } from './create-test-store';
+
+/** Creates the backups of an account that several phones can share. */
+export function createAccount(...texts: string[]) {
+  return Object.assign(new FakeBackupStore({ getNow: () => new Date() }), createRemoteBackups(...texts));
+}
+
+/** Launches a phone, which is signed in if it has an `account`. */
+export async function launchPhone({ account, ...scenario }: Scenario & { account?: FakeBackupStore } = {}) {
+  const services = createScenarioServices(scenario);
+  if (account) {
+    services.backupStore = account;
+    services.sessionStore.session ??= { ...SESSION, token: crypto.randomUUID() };
+  }
+  const store = await createAppStore(services);
+  await flushPromises();
+
+  return {
+    store,
+    services,
+    getStatus: () => store.get(backupStatusAtom),
+    listEntryTexts: () => store.get(personalEntries.recordsAtom).map((entry) => entry.text),
+    addEntry(text: string) {
+      store.set(personalEntries.getRecordAtom(text), Object.values(createEntryValues([{ text }]))[0]);
+    },
+    backUpNow: (approvedEtag?: string) => store.set(backUpNowAtom, approvedEtag),
+    runBackgroundTaskAfter(hourCount: number) {
+      services.clock.setNow(new Date(services.clock.getNow().getTime() + hourCount * millisecondsInHour));
+      return refreshAppStore(store, 'background');
+    },
+    /** Restores the backup that `loadAtom` loads. Resolves to the error code, or undefined. */
+    async restoreFrom(loadAtom, ...parameters) {
+      const loadResult = await store.set(loadAtom, ...parameters);
+      const { error } = loadResult.error ? loadResult : await store.set(restoreBackupAtom, loadResult.value);
+      await flushPromises();
+      return error?.code;
+    },
+    /** Launches again with the same session and time, on a copy of `entries`. */
+    async relaunchApp(entries = services.storage.entries) {
+      await flushPromises();
+      return launchPhone({
+        account,
+        now: services.clock.getNow().toISOString(),
+        fakes: { storage: { entries: new Map(entries) }, sessionStore: services.sessionStore },
+      });
+    },
+  };
+}
