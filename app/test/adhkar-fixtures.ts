@@ -22,7 +22,10 @@ export function createCounterValue(dhikrId: string, count: number, periodKey = T
 }
 
 /** Returns `storedValues` in which the entries of `categoryId` before `endId`, or all of them, are done. */
-export function createDoneValues(categoryId: AdhkarCategoryId, endId?: string) {
+export function createDoneValues(
+  categoryId: AdhkarCategoryId,
+  { endId, periodKey }: { endId?: string; periodKey?: string } = {},
+) {
   const adhkar = listAdhkar(categoryId);
   const doneAdhkar =
     endId === undefined
@@ -31,5 +34,8 @@ export function createDoneValues(categoryId: AdhkarCategoryId, endId?: string) {
           0,
           adhkar.findIndex(({ id }) => id === endId),
         );
-  return Object.assign({}, ...doneAdhkar.map(({ id, repeatTarget }) => createCounterValue(id, repeatTarget)));
+  return Object.assign(
+    {},
+    ...doneAdhkar.map(({ id, repeatTarget }) => createCounterValue(id, repeatTarget, periodKey)),
+  );
 }

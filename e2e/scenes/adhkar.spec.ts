@@ -9,7 +9,7 @@ const FORGIVENESS_TEXT = resolveDhikrText(getDhikr('praise-astaghfirullah')).tex
 const IN_PROGRESS = {
   storedValues: {
     ...createDoneValues('morning'),
-    ...createDoneValues('evening', 'evening-no-harm'),
+    ...createDoneValues('evening', { endId: 'evening-no-harm' }),
     ...createCounterValue('evening-no-harm', 2),
   },
 };

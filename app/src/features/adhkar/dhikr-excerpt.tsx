@@ -7,7 +7,7 @@ import { getPlainText } from '../../state/adhkar/resolved-adhkar';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { Text, type TextProps } from '../../ui/text/text';
 
-/** More than two lines hold. The limit saves the layout of a long text. */
+/** Exceeds two lines. The rest of a long text is not laid out. */
 const MAX_WORD_COUNT = 30;
 
 interface DhikrExcerptProps extends Pick<TextProps, 'color' | 'numberOfLines' | 'style'> {

@@ -1,7 +1,7 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View, type LayoutChangeEvent, type ScrollViewInstance } from 'react-native';
 
 import { useRootNavigation } from '../../routes/root-routes';
 import { useLocale } from '../../state/settings/locale';
@@ -18,17 +18,34 @@ export function PhraseChips({ selectedId }: { selectedId: string }): ReactNode {
   const navigation = useRootNavigation();
   const phrases = useAtomValue(tasbihPhrasesAtom);
   const selectPhrase = useSetAtom(selectPhraseAtom);
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const [pressedId, setPressedId] = useState<string | null>(null);
+  // A phrase that a link, the form or the list selected can be outside the visible chips.
+  const revealedId = selectedId === pressedId ? null : selectedId;
+  const revealChip = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
+    scrollViewRef.current?.scrollTo({ x: layout.x - SCREEN_MARGIN, animated: false });
+
   return (
     <View style={styles.row}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
         {phrases.map(({ id, text }) => (
-          <Chip
-            key={id}
-            role="radio"
-            label={formatPhraseLabel(text)}
-            isSelected={id === selectedId}
-            onPress={() => selectPhrase(id)}
-          />
+          // onLayout fires only for a new layout, so the chip to reveal is mounted again.
+          <View key={`${id}/${id === revealedId}`} onLayout={id === revealedId ? revealChip : undefined}>
+            <Chip
+              role="radio"
+              label={formatPhraseLabel(text)}
+              isSelected={id === selectedId}
+              onPress={() => {
+                setPressedId(id);
+                selectPhrase(id);
+              }}
+            />
+          </View>
         ))}
       </ScrollView>
       <IconButton

@@ -30,11 +30,15 @@ function formatGradedSource(source: DhikrSource, { t, language, formatDigits }: 
 }
 
 /** Returns the verse reference and every hadith source of `dhikr`, each with its grade and grader. */
-export function formatCitation(dhikr: Dhikr, locale: Locale): string {
-  return locale.formatDetails([
+export function listCitations(dhikr: Dhikr, locale: Locale): string[] {
+  return [
     ...(dhikr.kind === 'quran' ? [formatPassage(dhikr.passage, locale)] : []),
     ...dhikr.sources.map((source) => formatGradedSource(source, locale)),
-  ]);
+  ];
+}
+
+export function formatCitation(dhikr: Dhikr, locale: Locale): string {
+  return locale.formatDetails(listCitations(dhikr, locale));
 }
 
 export function formatDispute({ acceptedBy, weakenedBy }: GradingDispute, { t, language }: Locale): string {

@@ -1,36 +1,36 @@
-import { createQueryMatcher, searchAdhkar } from '@remembrance/content/adhkar/search-adhkar';
-import { atom, type Atom } from 'jotai/vanilla';
+import {
+  createQueryMatcher,
+  createSearchDocument,
+  searchAdhkar,
+} from '@remembrance/content/adhkar/search-adhkar';
+import { atom } from 'jotai/vanilla';
 
 import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
 import { categoriesAtom, type Category } from './categories';
-import { overrides, personalEntries } from './records';
-import { getDhikrAtom } from './resolved-adhkar';
+import { getCategoryAdhkarAtom } from './resolved-adhkar';
 
-export interface SearchResults {
-  categories: Category[];
-  adhkar: ResolvedDhikr[];
-}
-
-/** The text and note that the user wrote, for each personal or edited dhikr. */
-const userTextsAtom = atom((get) =>
-  [...get(personalEntries.idsAtom), ...get(overrides.idsAtom)]
-    .flatMap((id) => get(getDhikrAtom(id)) ?? [])
-    .map((dhikr) => ({ dhikr, text: `${dhikr.userText ?? ''} ${dhikr.note}` })),
-);
+type SearchFunction = (query: string) => { categories: Category[]; adhkar: ResolvedDhikr[] };
 
 /** Searches what the reader shows: no deleted entry, and the user's wording in place of the catalog's. */
-export function createSearchAtom(query: string): Atom<SearchResults> {
-  return atom((get) => {
+export const searchFunctionAtom = atom((get): SearchFunction => {
+  const categories = get(categoriesAtom);
+  const adhkar = categories.flatMap(({ id }) => get(getCategoryAdhkarAtom(id)));
+  const uneditedById = new Map(
+    adhkar.filter(({ userText }) => userText === null).map((dhikr) => [dhikr.id, dhikr]),
+  );
+  const userDocuments = adhkar
+    .filter(({ userText, note }) => userText !== null || note !== '')
+    .map((dhikr) => ({ dhikr, document: createSearchDocument(`${dhikr.userText ?? ''} ${dhikr.note}`) }));
+
+  return (query) => {
     const matchesQuery = createQueryMatcher(query);
-    const userMatches = get(userTextsAtom)
-      .filter(({ text }) => matchesQuery(text))
+    const userMatches = userDocuments
+      .filter(({ document }) => matchesQuery(document))
       .map(({ dhikr }) => dhikr);
-    const catalogMatches = searchAdhkar(query)
-      .flatMap(({ id }) => get(getDhikrAtom(id)) ?? [])
-      .filter(({ userText }) => userText === null);
+    const catalogMatches = searchAdhkar(query).flatMap(({ id }) => uneditedById.get(id) ?? []);
     return {
-      categories: get(categoriesAtom).filter(({ title }) => matchesQuery(title)),
+      categories: categories.filter(({ title }) => matchesQuery(createSearchDocument(title))),
       adhkar: [...new Set([...userMatches, ...catalogMatches])],
     };
-  });
-}
+  };
+});

@@ -25,7 +25,7 @@ const useStyles = createStylesHook(({ textScale }) => {
   const arabicFontSize = 22 * Math.min(textScale, 1.3);
   return {
     // A long text scrolls inside the field, which keeps the caret above the keyboard.
-    input: { minHeight: 156, maxHeight: 200 },
+    input: { minHeight: 136, maxHeight: 200 },
     ltr: { textAlign: 'left' },
     rtl: {
       textAlign: 'right',

@@ -1,13 +1,13 @@
 import { useAtomValue } from 'jotai/react';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
 import { useRootNavigation } from '../../../routes/root-routes';
 import { describeDhikr } from '../../../state/adhkar/dhikr-descriptions';
 import { readerSettingsAtom } from '../../../state/adhkar/reader-settings';
-import { createSearchAtom } from '../../../state/adhkar/search';
+import { searchFunctionAtom } from '../../../state/adhkar/search';
 import { useLocale } from '../../../state/settings/locale';
 import { Touchable } from '../../../ui/controls/touchable';
 import { EmptyState } from '../../../ui/feedback/empty-state';
@@ -45,7 +45,8 @@ function SearchResult({ dhikr }: { dhikr: ResolvedDhikr }): ReactNode {
 
 export const SearchResultList = memo(function SearchResultList({ query }: { query: string }): ReactNode {
   const { t } = useLocale();
-  const { categories, adhkar } = useAtomValue(useMemo(() => createSearchAtom(query), [query]));
+  const searchAdhkar = useAtomValue(searchFunctionAtom);
+  const { categories, adhkar } = searchAdhkar(query);
   if (categories.length === 0 && adhkar.length === 0) {
     return (
       <ScreenScrollView>

@@ -1,6 +1,5 @@
 import { useSetAtom } from 'jotai/react';
 import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
-import { BookBookmarkIcon } from 'phosphor-react-native/src/icons/BookBookmark';
 import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { memo, type ReactNode } from 'react';
@@ -8,7 +7,7 @@ import { View } from 'react-native';
 
 import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
 import { decrementCountAtom } from '../../../state/adhkar/counts';
-import { formatCitation } from '../../../state/adhkar/format-citation';
+import { listCitations } from '../../../state/adhkar/format-citation';
 import { useLocale } from '../../../state/settings/locale';
 import { IconButton } from '../../../ui/controls/icon-button';
 import { Icon } from '../../../ui/icons/icon';
@@ -38,9 +37,9 @@ export const CardToolbar = memo(function CardToolbar({
     <View style={styles.toolbar}>
       {dhikr.original && (
         <View style={styles.source}>
-          <Icon icon={isEdited ? PencilSimpleIcon : BookBookmarkIcon} size={16} color="textSecondary" />
-          <Text variant="caption" color="textSecondary" scale={0.93} maxScale={1.6} style={styles.sourceText}>
-            {isEdited ? t('adhkar.reader.edited') : formatCitation(dhikr.original, locale)}
+          {isEdited && <Icon icon={PencilSimpleIcon} size={16} color="textSecondary" />}
+          <Text variant="caption" color="textSecondary" scale={0.9} maxScale={1.6} style={styles.sourceText}>
+            {isEdited ? t('adhkar.reader.edited') : listCitations(dhikr.original, locale).join('\n')}
           </Text>
         </View>
       )}
@@ -78,7 +77,8 @@ const useStyles = createStylesHook(({ hasLargeText }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingVertical: 4,
+    paddingStart: 2,
+    paddingVertical: 6,
   },
   sourceText: { flex: 1 },
 }));

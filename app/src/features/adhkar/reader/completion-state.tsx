@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai/react';
-import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactNode } from 'react';
 
 import type { CategoryId } from '../../../domain/adhkar/categories';
@@ -21,7 +21,7 @@ export function CompletionState({ categoryId, onReset }: CompletionStateProps): 
   if (!isComplete) return null;
   return (
     <EmptyState
-      icon={SealCheckIcon}
+      icon={CheckCircleIcon}
       title={t('adhkar.reader.completeTitle')}
       message={t('adhkar.reader.completeMessage')}
       action={{ label: t('common.done'), onPress: navigation.goBack }}

@@ -33,7 +33,7 @@ export const DhikrCard = memo(function DhikrCard({
 }: DhikrCardProps): ReactNode {
   const styles = useStyles();
   const cardStyle = useCardStyle();
-  const { tint } = useCardColors(dhikr.color);
+  const { strong, tint } = useCardColors(dhikr.color);
   const count = useCount(dhikr);
   const incrementCount = useSetAtom(incrementCountAtom);
   const [doneLayout, setDoneLayout] = useRecyclingState<DoneLayout>(isLinked ? 'expanded' : 'collapsed', [
@@ -65,7 +65,7 @@ export const DhikrCard = memo(function DhikrCard({
         cardStyle,
         styles.card,
         { backgroundColor: tint },
-        count > 0 && styles.started,
+        count > 0 && (dhikr.color === null ? styles.started : { borderColor: strong }),
         pressed && styles.pressed,
         isDone && styles.done,
       ]}

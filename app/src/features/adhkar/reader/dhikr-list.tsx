@@ -1,7 +1,12 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+  type ScrollToIndexParams,
+} from '@shopify/flash-list';
 import { useStore } from 'jotai/react';
 import type { Getter } from 'jotai/vanilla';
-import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
@@ -22,27 +27,27 @@ function getInitialPosition(
   get: Getter,
   adhkar: ResolvedDhikr[],
   linkedDhikrId?: string,
-): { index: number; viewOffset: number } {
+): ScrollToIndexParams {
   const linkedIndex = adhkar.findIndex(({ id }) => id === linkedDhikrId);
-  if (linkedIndex !== -1) return { index: linkedIndex, viewOffset: 0 };
+  if (linkedIndex !== -1) return { index: linkedIndex, animated: false };
   const index = findUnfinishedIndex(get, adhkar, 0);
-  if (index === -1) return { index: adhkar.length - 1, viewOffset: 0 };
-  return { index, viewOffset: index === 0 ? 0 : CURRENT_CARD_OFFSET };
+  if (index === -1) return { index: adhkar.length - 1, animated: false };
+  return { index, animated: false, viewOffset: index === 0 ? 0 : CURRENT_CARD_OFFSET };
 }
 
 export function DhikrList({ adhkar, linkedDhikrId, footer, onOpenMenu }: DhikrListProps): ReactNode {
   const store = useStore();
   const listRef = useRef<FlashListRef<ResolvedDhikr>>(null);
-  const [initialPosition] = useState(() => getInitialPosition(store.get, adhkar, linkedDhikrId));
   const { advancePastDhikr, correctScrollOffset } = useAutoAdvance(listRef);
 
+  // Shows a card that was added, restored or moved.
   const previousAdhkarRef = useRef(adhkar);
   useEffect(() => {
     const previousAdhkar = previousAdhkarRef.current;
     previousAdhkarRef.current = adhkar;
-    const isEntryAppended =
-      adhkar.length === previousAdhkar.length + 1 && adhkar.at(-2)?.id === previousAdhkar.at(-1)?.id;
-    if (isEntryAppended) void listRef.current?.scrollToIndex({ index: adhkar.length - 1, animated: false });
+    if (adhkar.length < previousAdhkar.length) return;
+    const index = adhkar.findIndex(({ id }, dhikrIndex) => id !== previousAdhkar[dhikrIndex]?.id);
+    if (index !== -1) void listRef.current?.scrollToIndex({ index, animated: false });
   }, [adhkar]);
 
   const renderCard = useCallback<ListRenderItem<ResolvedDhikr>>(
@@ -65,10 +70,11 @@ export function DhikrList({ adhkar, linkedDhikrId, footer, onOpenMenu }: DhikrLi
       data={adhkar}
       keyExtractor={({ id }) => id}
       renderItem={renderCard}
-      initialScrollIndex={initialPosition.index}
-      initialScrollIndexParams={initialPosition}
+      // initialScrollIndex opens at a later card when cards are much taller than FlashList's first estimate.
+      onLoad={() => void listRef.current?.scrollToIndex(getInitialPosition(store.get, adhkar, linkedDhikrId))}
       onCommitLayoutEffect={correctScrollOffset}
       ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.cell}
     />
   );
 }

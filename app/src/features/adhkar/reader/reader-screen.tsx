@@ -41,24 +41,26 @@ export function ReaderScreen({
   const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null);
   const [menuDhikr, setMenuDhikr] = useState<ResolvedDhikr | null>(null);
   const [undoableChange, setUndoableChange] = useState<UndoableChange | null>(null);
-  const [resetCount, setResetCount] = useState(0);
+  const [listKey, setListKey] = useState(0);
   const [isLinkBroken, setIsLinkBroken] = useState(
     () => dhikrId !== undefined && !adhkar.some(({ id }) => id === dhikrId),
   );
   useScreenWakeLock(useIsFocused());
 
   const closeSheet = (): void => setVisibleSheet(null);
-  const dismissUndoBar = (): void => setUndoableChange(null);
   const confirmRestore = (): void => setVisibleSheet('restore');
   const openAddForm = (): void => navigation.navigate('DhikrForm');
   const openDhikrMenu = useCallback((dhikr: ResolvedDhikr) => {
     setMenuDhikr(dhikr);
     setVisibleSheet('dhikrMenu');
   }, []);
-  const resetCategory = (): void => {
-    setUndoableChange({ message: t('adhkar.reader.countersReset'), undoChange: resetCounts(categoryId) });
-    setResetCount(resetCount + 1);
+  /** Mounts a new list, which opens at the first unfinished card. */
+  const restartList = (change: UndoableChange | null): void => {
+    setUndoableChange(change);
+    setListKey(listKey + 1);
   };
+  const resetCategory = (): void =>
+    restartList({ message: t('adhkar.reader.countersReset'), undoChange: resetCounts(categoryId) });
 
   return (
     <Screen>
@@ -80,16 +82,19 @@ export function ReaderScreen({
         <EmptyCategory categoryId={categoryId} onAdd={openAddForm} onRestore={confirmRestore} />
       ) : (
         <DhikrList
-          // A reset mounts a new list, which starts at its first card.
-          key={resetCount}
+          key={listKey}
           adhkar={adhkar}
-          linkedDhikrId={resetCount === 0 ? dhikrId : undefined}
+          linkedDhikrId={listKey === 0 ? dhikrId : undefined}
           footer={<CompletionState categoryId={categoryId} onReset={resetCategory} />}
           onOpenMenu={openDhikrMenu}
         />
       )}
       {undoableChange && (
-        <UndoBar change={undoableChange} undoLabel={t('common.undo')} onDismiss={dismissUndoBar} />
+        <UndoBar
+          change={undoableChange}
+          undoLabel={t('common.undo')}
+          onDismiss={() => setUndoableChange(null)}
+        />
       )}
       {categoryId === PERSONAL_CATEGORY_ID && adhkar.length > 0 && (
         <ScreenFooter>
@@ -118,7 +123,7 @@ export function ReaderScreen({
           categoryId={categoryId}
           isVisible={visibleSheet === 'restore'}
           onClose={closeSheet}
-          onRestored={dismissUndoBar}
+          onRestored={() => restartList(null)}
         />
       )}
     </Screen>

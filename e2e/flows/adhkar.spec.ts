@@ -1,0 +1,55 @@
+import type { Page } from '@playwright/test';
+import { getDhikr, listAdhkar } from '@remembrance/content/adhkar/catalog';
+
+import { expect, test } from '../support/fixtures';
+
+/** The lowest position of a card's title when the card is at the top of the list, or follows a collapsed one. */
+const FIRST_TITLE_Y = 145;
+const SECOND_TITLE_Y = 217;
+
+async function expectTitleNear(page: Page, dhikrId: string, maxY: number) {
+  const title = page.getByRole('heading', { name: getDhikr(dhikrId).title.en, exact: true });
+  await expect(async () => {
+    const y = (await title.boundingBox({ timeout: 1000 }))?.y;
+    expect(y).toBeGreaterThan(maxY - 20);
+    expect(y).toBeLessThan(maxY);
+  }).toPass({ timeout: 10_000 });
+}
+
+test('a link opens the reader at its dhikr', async ({ openApp, page }) => {
+  await openApp('adhkar/morning?dhikrId=morning-hasbiyallah');
+
+  await expectTitleNear(page, 'morning-hasbiyallah', FIRST_TITLE_Y);
+});
+
+test('a tap on the text finishes a card, and the next card moves below its collapsed row', async ({
+  openApp,
+  page,
+}) => {
+  await openApp('adhkar/morning');
+
+  await page.getByRole('heading', { name: 'Ayat al-Kursi' }).tap();
+  await page.evaluate('fakes.clock.advanceBy(1000)');
+
+  await expect(page.getByRole('button', { name: 'Done: Ayat al-Kursi', expanded: false })).toBeInViewport();
+  await expectTitleNear(page, 'morning-al-ikhlas', SECOND_TITLE_Y);
+});
+
+test('a drag changes the order of the reader', async ({ openApp, page, pressControl }) => {
+  const [first, second] = listAdhkar('morning');
+  await openApp('adhkar/morning');
+  await pressControl('Category options');
+  await pressControl('Reorder');
+  const row = page.getByLabel(first!.title.en, { exact: true });
+  await row.hover();
+  const { x, y } = (await row.boundingBox())!;
+
+  await page.mouse.move(x - 22, y + 30);
+  await page.mouse.down();
+  await page.waitForFunction('fakes.haptics.playedPatterns.length > 0');
+  await page.mouse.move(x - 22, y + 220, { steps: 12 });
+  await page.mouse.up();
+  await pressControl('Done');
+
+  await expectTitleNear(page, second!.id, FIRST_TITLE_Y);
+});
