@@ -16,6 +16,14 @@ export function sliceFromWord(text: string, wordNumber: number): string {
     .join(' ');
 }
 
+/** Removes the punctuation that ties `meaning` to a quotation or sentence outside its passage. */
+function trimOuterPunctuation(meaning: string, startsInsideVerse: boolean): string {
+  const hasUnpairedQuotationMark = meaning.split('"').length % 2 === 0;
+  const unquotedMeaning =
+    startsInsideVerse || hasUnpairedQuotationMark ? meaning.replace(QUOTATION_MARKS, '').trim() : meaning;
+  return unquotedMeaning.replace(/,$/, '.');
+}
+
 function resolvePassage({ surah, firstAyah, lastAyah, firstWord }: QuranPassage): DhikrText {
   const verses = listVerses(surah, firstAyah, lastAyah).map(({ ayah, text }) => {
     const start = ayah === firstAyah && firstWord !== undefined ? firstWord : WHOLE_VERSE;
@@ -32,13 +40,16 @@ function resolvePassage({ surah, firstAyah, lastAyah, firstWord }: QuranPassage)
   const plainText = verses
     .map((verse) => `${verse.plainText}\u00a0(${toArabicIndicDigits(`${verse.ayah}`)})`)
     .join(' ');
-  const meaning = verses.map((verse) => verse.meaning).join(' ');
+  const meaning = trimOuterPunctuation(
+    verses.map((verse) => verse.meaning).join(' '),
+    firstWord !== undefined,
+  );
+  const transliteration = verses.map((verse) => verse.transliteration).join('. ');
   return {
     text: hasBasmala ? `${getBasmala()}\n${text}` : text,
     plainText: hasBasmala ? `${getStandardText(1, 1)}\n${plainText}` : plainText,
-    // A passage that starts at firstWord is inside a quotation, so its quotation marks may be unpaired.
-    meaning: firstWord === undefined ? meaning : meaning.replace(QUOTATION_MARKS, '').trim(),
-    transliteration: verses.map((verse) => verse.transliteration).join('. '),
+    meaning: hasBasmala ? `${getTranslation(1, 1)}\n${meaning}` : meaning,
+    transliteration: hasBasmala ? `${getTransliteration(1, 1)}\n${transliteration}` : transliteration,
     quran: {
       basmala: hasBasmala ? getBasmala() : null,
       verses: verses.map((verse) => ({ surah, ayah: verse.ayah, text: verse.text })),

@@ -80,7 +80,7 @@ export interface QuranPassage {
   surah: number;
   firstAyah: number;
   lastAyah: number;
-  /** If the recitation starts inside `firstAyah`, the 1-based number of its first word in each edition. */
+  /** If an edition starts inside `firstAyah`, the 1-based number of the first word in each edition. */
   firstWord?: { text: number; meaning: number; transliteration: number };
 }
 
@@ -91,6 +91,8 @@ interface DhikrFields {
   /** A short name or the occasion. */
   title: BilingualText;
   repeatTarget: number;
+  /** The prayers that an after-prayer entry is limited to. Without it, the entry follows every prayer. */
+  prayers?: ('fajr' | 'maghrib')[];
   instruction?: BilingualText;
   virtue?: BilingualText;
   /**
