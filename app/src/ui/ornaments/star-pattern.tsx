@@ -10,14 +10,10 @@ interface StarPatternProps {
   tileSize?: number;
 }
 
-/** Returns one tile: a central star, a star on each corner, and a line from the central star to each edge. */
+/** Returns one tile of the star-and-cross lattice: a star that touches each edge, around a sharper star. */
 function createTilePath(size: number): string {
   const center = size / 2;
-  const radius = size * 0.27;
-  const lineLength = center - radius;
-  const cornerStars = [0, size].flatMap((x) => [0, size].map((y) => createStarPath(x, y, radius)));
-  const lines = `M${center} 0v${lineLength}M${center} ${size}v${-lineLength}M0 ${center}h${lineLength}M${size} ${center}h${-lineLength}`;
-  return [createStarPath(center, center, radius, 0.54), ...cornerStars, lines].join('');
+  return createStarPath(center, center, center) + createStarPath(center, center, size * 0.29, 0.54);
 }
 
 /** Fills its parent with the star lattice. */
