@@ -1,3 +1,4 @@
+import { hashText } from '../text/hash-text';
 import type { NotificationRequest } from './notification-request';
 
 export const TEST_NOTIFICATION_ID = 'test';
@@ -6,14 +7,6 @@ export const TEST_NOTIFICATION_ID = 'test';
 export interface SchedulingEnvironment {
   deviceTimeZone: string;
   allowsExactAlarms: boolean;
-}
-
-/** 32-bit FNV-1a. */
-function hashText(text: string): string {
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < text.length; index++)
-    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
-  return (hash >>> 0).toString(36);
 }
 
 /**

@@ -3,8 +3,8 @@ import { AFTER_ADHAN_ID } from '@remembrance/content/adhkar/entry-ids';
 import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
 import { getAdhanFileNames } from '@remembrance/content/media/adhan-file-names';
 import { useAtomValue } from 'jotai/react';
-import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
-import { StopIcon } from 'phosphor-react-native/src/icons/Stop';
+import { PlayCircleIcon } from 'phosphor-react-native/src/icons/PlayCircle';
+import { StopCircleIcon } from 'phosphor-react-native/src/icons/StopCircle';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -49,9 +49,9 @@ function AdhanPlayButton({ prayer, time }: AdhanCall): ReactNode {
   return (
     <>
       {isPlaying ? (
-        <Button icon={StopIcon} label={t('adhan.stop')} onPress={stopSound} />
+        <Button icon={StopCircleIcon} label={t('adhan.stop')} onPress={stopSound} />
       ) : (
-        <Button variant="secondary" icon={PlayIcon} label={t('adhan.play')} onPress={playSound} />
+        <Button variant="secondary" icon={PlayCircleIcon} label={t('adhan.play')} onPress={playSound} />
       )}
       {voice === null && <Banner message={t('adhan.noVoices')} />}
     </>

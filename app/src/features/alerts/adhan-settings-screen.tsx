@@ -17,7 +17,7 @@ import { StatusBanner } from './status-banner';
 import { StatusLink } from './status-link';
 
 function PrayerSummaryRow({ prayer, onPress }: { prayer: PrayerName; onPress: () => void }): ReactNode {
-  const { t, language, formatDetails, formatSpokenDuration } = useLocale();
+  const { t, language, formatSpokenDuration } = useLocale();
   const { mode, toneId, advanceMinutes } = useAtomValue(adhanSettingsAtom)[prayer];
   const voice = useAtomValue(getPrayerVoiceAtom(prayer));
 
@@ -31,7 +31,7 @@ function PrayerSummaryRow({ prayer, onPress }: { prayer: PrayerName; onPress: ()
     <ListRow
       icon={PRAYER_ICONS[prayer]}
       title={t(`prayer.names.${prayer}`)}
-      subtitle={details.length > 0 ? formatDetails(details) : undefined}
+      subtitle={details.length > 0 ? details.join('\n') : undefined}
       value={t(`adhan.modes.${mode}`)}
       onPress={onPress}
     />

@@ -12,10 +12,13 @@ function formatWeekdays(weekdays: number[], { t, formatWeekday }: Locale): strin
   return isSingleDay ? t('reminders.schedule.everyWeekday', { weekday: names }) : names;
 }
 
-function listTimingDetails(
-  schedule: Exclude<ReminderSchedule, { type: 'time' }>,
-  { t, formatMinuteOfDay, formatSpokenDuration }: Locale,
-): string[] {
+/** Writes "8 AM" for "8:00 AM". A 24-hour time is unchanged. */
+function formatShortTime(minuteOfDay: number, { formatMinuteOfDay, formatDigits }: Locale): string {
+  return formatMinuteOfDay(minuteOfDay).replace(formatDigits(':00 '), ' ');
+}
+
+function listTimingDetails(schedule: Exclude<ReminderSchedule, { type: 'time' }>, locale: Locale): string[] {
+  const { t, formatSpokenDuration } = locale;
   if (schedule.type === 'interval') {
     const { intervalMinutes, startMinute, endMinute } = schedule;
     return [
@@ -23,8 +26,8 @@ function listTimingDetails(
         ? t('reminders.schedule.hourly')
         : t('reminders.schedule.interval', { duration: formatSpokenDuration(intervalMinutes) }),
       t('reminders.schedule.window', {
-        start: formatMinuteOfDay(startMinute),
-        end: formatMinuteOfDay(endMinute),
+        start: formatShortTime(startMinute, locale),
+        end: formatShortTime(endMinute, locale),
       }),
     ];
   }

@@ -1,56 +1,84 @@
-import { useAtomValue } from 'jotai/react';
+import { useAtomValue, useSetAtom } from 'jotai/react';
 import { BellSlashIcon } from 'phosphor-react-native/src/icons/BellSlash';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { SpeakerSlashIcon } from 'phosphor-react-native/src/icons/SpeakerSlash';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { getCivilDate } from '../../domain/calendar/local-time';
 import { useRootNavigation } from '../../routes/root-routes';
 import { activeMuteEndAtom } from '../../state/adhan/adhan-mute';
 import { adhanSettingsAtom } from '../../state/adhan/adhan-settings';
-import { alertProblemAtom } from '../../state/alerts/alert-status';
+import { alertProblemAtom, fixAlertProblemAtom } from '../../state/alerts/alert-status';
 import { appliedPlanAtom } from '../../state/notifications/notification-plan';
 import { timeZoneAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon, type IconComponent } from '../../ui/icons/icon';
 import { Text } from '../../ui/text/text';
-import { MIN_TARGET_SIZE } from '../../ui/tokens/layout';
-import { MuteBanner } from './mute-banner';
-import { PermissionBanner } from './permission-banner';
+import { createStylesHook } from '../../ui/theme';
+import { CONTROL_RADIUS, GAP, MIN_TARGET_SIZE } from '../../ui/tokens/layout';
 
-/** Says on the Prayer tab until when the adhan is scheduled, or why it will not sound. */
-export function PrayerAlertFooter(): ReactNode {
-  const { t, formatDayAndMonth } = useLocale();
-  const navigation = useRootNavigation();
-  const problem = useAtomValue(alertProblemAtom);
-  const muteEnd = useAtomValue(activeMuteEndAtom);
-  const lastAdhanTime = useAtomValue(appliedPlanAtom)?.lastAdhanTime;
-  const timeZone = useAtomValue(timeZoneAtom);
-  const hasAdhan = Object.values(useAtomValue(adhanSettingsAtom)).some(({ mode }) => mode !== 'off');
+interface FooterLinkProps {
+  icon: IconComponent;
+  text: string;
+  isError?: boolean;
+  onPress: () => void;
+}
 
-  const renderLink = (icon: IconComponent, text: string): ReactNode => (
-    <Touchable onPress={() => navigation.navigate('AdhanSettings')} style={styles.link}>
-      <Icon icon={icon} size={18} weight="fill" color="primary" />
-      <Text variant="caption" color="textSecondary" maxScale={1.5} style={styles.text}>
+function FooterLink({ icon, text, isError, onPress }: FooterLinkProps): ReactNode {
+  const styles = useStyles();
+  const color = isError ? 'error' : 'textSecondary';
+  return (
+    <Touchable onPress={onPress} style={[styles.link, isError && styles.error]}>
+      <Icon icon={icon} size={18} weight="fill" color={isError ? 'error' : 'primary'} />
+      <Text
+        variant="caption"
+        weight={isError ? 'medium' : 'regular'}
+        color={color}
+        maxScale={1.5}
+        style={styles.text}
+      >
         {text}
       </Text>
-      <Icon icon={CaretRightIcon} size={12} color="textSecondary" isDirectional />
+      <Icon icon={CaretRightIcon} size={12} color={color} isDirectional />
     </Touchable>
-  );
-
-  if (!hasAdhan) return renderLink(BellSlashIcon, t('adhan.allOff'));
-  if (problem !== null) return <PermissionBanner />;
-  if (muteEnd !== null) return <MuteBanner muteEnd={muteEnd} />;
-  if (!lastAdhanTime) return null;
-  return renderLink(
-    CheckCircleIcon,
-    t('adhan.scheduledUntil', { date: formatDayAndMonth(getCivilDate(lastAdhanTime, timeZone)) }),
   );
 }
 
-const styles = StyleSheet.create({
+/** Says on the Prayer tab until when the adhan is scheduled, or why it will not sound. */
+export function PrayerAlertFooter(): ReactNode {
+  const { t, formatDayAndMonth, formatDetails } = useLocale();
+  const navigation = useRootNavigation();
+  const problem = useAtomValue(alertProblemAtom);
+  const fixProblem = useSetAtom(fixAlertProblemAtom);
+  const isMuted = useAtomValue(activeMuteEndAtom) !== null;
+  const lastAdhanTime = useAtomValue(appliedPlanAtom)?.lastAdhanTime;
+  const timeZone = useAtomValue(timeZoneAtom);
+  const hasAdhan = Object.values(useAtomValue(adhanSettingsAtom)).some(({ mode }) => mode !== 'off');
+  const openSettings = (): void => navigation.navigate('AdhanSettings');
+
+  if (!hasAdhan) return <FooterLink icon={BellSlashIcon} text={t('adhan.allOff')} onPress={openSettings} />;
+  if (problem !== null) {
+    const text = formatDetails([
+      t(`alerts.problems.${problem}.title`),
+      t(`alerts.problems.${problem}.action`),
+    ]);
+    return (
+      <FooterLink isError icon={WarningCircleIcon} text={text} onPress={() => void fixProblem(problem)} />
+    );
+  }
+  if (isMuted)
+    return <FooterLink icon={SpeakerSlashIcon} text={t('adhan.mute.active')} onPress={openSettings} />;
+  if (!lastAdhanTime) return null;
+  const date = formatDayAndMonth(getCivilDate(lastAdhanTime, timeZone));
+  return (
+    <FooterLink icon={CheckCircleIcon} text={t('adhan.scheduledUntil', { date })} onPress={openSettings} />
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
   link: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
@@ -58,6 +86,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     marginTop: -6,
+    paddingHorizontal: GAP,
+    paddingVertical: 4,
+    borderRadius: CONTROL_RADIUS,
   },
+  error: { backgroundColor: colors.errorContainer },
   text: { flexShrink: 1 },
-});
+}));

@@ -20,7 +20,12 @@ import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
-import { TARGET_KIND_ICONS } from './reminder-icons';
+import { getTargetIcon, TARGET_KIND_ICONS } from './reminder-icons';
+
+interface TargetItem {
+  id: string;
+  meaning?: string | null;
+}
 
 /** Returns a function that passes a target back to the form. */
 function useSelectTarget(): (target: ReminderTarget) => void {
@@ -67,6 +72,7 @@ function DhikrCategoryList(): ReactNode {
       {categories.map(({ id, title }) => (
         <ListRow
           key={id}
+          icon={getTargetIcon({ kind: 'category', id })}
           title={title}
           onPress={() => navigation.push('ReminderTarget', { kind: 'dhikr', categoryId: id })}
         />
@@ -75,16 +81,25 @@ function DhikrCategoryList(): ReactNode {
   );
 }
 
-function ItemRow({ kind, id }: { kind: ItemKind; id: string }): ReactNode {
+function ItemRow({ kind, item: { id, meaning } }: { kind: ItemKind; item: TargetItem }): ReactNode {
+  const { language } = useLocale();
   const selectTarget = useSelectTarget();
   const target = useMemo(() => ({ kind, id }), [kind, id]);
   const description = useTargetDescription(target);
   return (
-    description && <ListRow title={description.title} hasCaret={false} onPress={() => selectTarget(target)} />
+    description && (
+      <ListRow
+        icon={getTargetIcon(target)}
+        title={description.title}
+        subtitle={kind === 'tasbih' && language === 'en' && meaning ? meaning : undefined}
+        hasCaret={false}
+        onPress={() => selectTarget(target)}
+      />
+    )
   );
 }
 
-function ItemList({ kind, itemsAtom }: { kind: ItemKind; itemsAtom: Atom<{ id: string }[]> }): ReactNode {
+function ItemList({ kind, itemsAtom }: { kind: ItemKind; itemsAtom: Atom<TargetItem[]> }): ReactNode {
   const { t } = useLocale();
   const navigation = useRootNavigation();
   const items = useAtomValue(itemsAtom);
@@ -99,8 +114,8 @@ function ItemList({ kind, itemsAtom }: { kind: ItemKind; itemsAtom: Atom<{ id: s
   }
   return (
     <ListSection>
-      {items.map(({ id }) => (
-        <ItemRow key={id} kind={kind} id={id} />
+      {items.map((item) => (
+        <ItemRow key={item.id} kind={kind} item={item} />
       ))}
     </ListSection>
   );

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { SUHOOR_LEAD_RANGE } from '../../domain/alerts/suhoor-alarm';
 import { REMINDER_SOUND_IDS } from '../../domain/alerts/tones';
+import { nextSuhoorAlarmTimeAtom } from '../../state/alerts/alert-status';
 import { suhoorAlarmAtom, updateSuhoorAlarmAtom } from '../../state/alerts/suhoor-alarm';
 import { useLocale } from '../../state/settings/locale';
 import { Switch } from '../../ui/controls/switch';
@@ -13,6 +14,7 @@ import { StepperRow } from '../../ui/lists/stepper-row';
 import { SwitchRow } from '../../ui/lists/switch-row';
 import { Sheet } from '../../ui/sheets/sheet';
 import { ToneRow } from './sound-row';
+import { useFormatOccurrence } from './use-format-occurrence';
 
 export function SuhoorSoundRow(): ReactNode {
   const { t } = useLocale();
@@ -32,8 +34,17 @@ export function SuhoorAlarmRow(): ReactNode {
   const { t, formatSpokenDuration } = useLocale();
   const alarm = useAtomValue(suhoorAlarmAtom);
   const updateAlarm = useSetAtom(updateSuhoorAlarmAtom);
+  const nextTime = useAtomValue(nextSuhoorAlarmTimeAtom);
+  const formatOccurrence = useFormatOccurrence();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const title = t('alerts.suhoor.title');
+  const lines = [
+    t('reminders.schedule.before', {
+      duration: formatSpokenDuration(alarm.leadMinutes),
+      prayer: t('prayer.names.fajr'),
+    }),
+    nextTime ? t('alerts.next', { details: formatOccurrence(nextTime) }) : t('alerts.suhoor.ramadanOnly'),
+  ];
   const switchProps = {
     value: alarm.isEnabled,
     onChange: (isEnabled: boolean): void => updateAlarm({ isEnabled }),
@@ -43,7 +54,7 @@ export function SuhoorAlarmRow(): ReactNode {
       <ListRow
         icon={AlarmIcon}
         title={title}
-        subtitle={t('alerts.suhoor.schedule', { duration: formatSpokenDuration(alarm.leadMinutes) })}
+        subtitle={lines.join('\n')}
         onPress={() => setIsSheetVisible(true)}
         trailing={<Switch label={title} {...switchProps} />}
       />

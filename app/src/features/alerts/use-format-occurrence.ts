@@ -7,9 +7,9 @@ import { deviceTimeZoneAtom, nowAtom } from '../../state/core/device';
 import { timeZoneAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
 
-/** Returns a function that writes "Today at 5:12 PM", "Tomorrow at 5:20 AM" or "Friday, 15 January at 10:00 AM". */
+/** Returns a function that writes "Today at 5:12 PM", "Tomorrow at 5:20 AM" or "15 January at 10:00 AM". */
 export function useFormatOccurrence(): (time: Date, recurrenceType?: Recurrence['type']) => string {
-  const { t, formatTime, formatWeekdayAndDate } = useLocale();
+  const { t, formatTime, formatDayAndMonth } = useLocale();
   const now = useAtomValue(nowAtom);
   const locationTimeZone = useAtomValue(timeZoneAtom);
   const deviceTimeZone = useAtomValue(deviceTimeZoneAtom);
@@ -20,7 +20,7 @@ export function useFormatOccurrence(): (time: Date, recurrenceType?: Recurrence[
     const date = getCivilDate(time, timeZone);
     const relativeDays = { [today]: t('calendar.today'), [addCivilDays(today, 1)]: t('calendar.tomorrow') };
     return t('alerts.dayAtTime', {
-      day: relativeDays[date] ?? formatWeekdayAndDate(date),
+      day: relativeDays[date] ?? formatDayAndMonth(date),
       time: formatTime(time, timeZone),
     });
   };

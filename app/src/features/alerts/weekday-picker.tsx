@@ -17,6 +17,7 @@ interface WeekdayPickerProps {
 export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): ReactNode {
   const { t, formatWeekday } = useLocale();
   const styles = useStyles();
+  const isEveryDay = weekdays.length === ALL_WEEKDAYS.length;
   const toggleWeekday = (toggledWeekday: number): void =>
     onChange(
       ALL_WEEKDAYS.filter((weekday) =>
@@ -24,8 +25,15 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
       ),
     );
   return (
-    <View style={styles.section}>
-      <SectionTitle title={t('reminders.form.days')} />
+    <View>
+      <View style={styles.header}>
+        <SectionTitle title={t('reminders.form.days')} />
+        <Touchable onPress={() => onChange(isEveryDay ? [] : ALL_WEEKDAYS)} style={styles.toggleAll}>
+          <Text variant="caption" weight="medium" color="primary">
+            {t(isEveryDay ? 'common.clear' : 'reminders.schedule.everyDay')}
+          </Text>
+        </Touchable>
+      </View>
       <View style={styles.weekdays}>
         {ALL_WEEKDAYS.map((weekday) => {
           const isSelected = weekdays.includes(weekday);
@@ -56,7 +64,15 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
 }
 
 const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
-  section: { gap: 7 },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginTop: -8 },
+  toggleAll: {
+    minHeight: MIN_TARGET_SIZE,
+    minWidth: MIN_TARGET_SIZE,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingHorizontal: 4,
+    paddingTop: 6,
+  },
   weekdays: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
   weekday: {
     flexGrow: hasLargeText ? 0 : 1,

@@ -90,7 +90,7 @@ export const alerts: ArabicCatalog<typeof english.alerts> = {
   },
   suhoor: {
     title: 'منبّه السحور',
-    schedule: 'في رمضان، قبل الفجر بـ{{duration}}',
+    ramadanOnly: 'في رمضان فقط',
     lead: 'قبل الفجر',
     hint: 'يعمل في أيام صيام رمضان فقط.',
     notificationTitle: 'حان وقت السحور',

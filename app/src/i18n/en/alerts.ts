@@ -92,7 +92,7 @@ export const alerts = {
   },
   suhoor: {
     title: 'Suhoor alarm',
-    schedule: 'In Ramadan, {{duration}} before Fajr',
+    ramadanOnly: 'In Ramadan only',
     lead: 'Before Fajr',
     hint: 'It sounds on the fasting days of Ramadan only.',
     notificationTitle: 'Time for suhoor',
@@ -134,7 +134,7 @@ export const adhan = {
     resumeDate: 'Sound returns on',
     confirm: 'Mute',
     active: 'The adhan is muted',
-    end: 'Sound returns: {{time}}',
+    end: 'Ends: {{time}}',
     unmute: 'Unmute',
   },
   scheduledUntil: 'Adhan is scheduled until {{date}}',
@@ -148,8 +148,8 @@ export const reminders = {
   title: 'Reminders',
   add: 'Add reminder',
   sections: { adhkar: 'Adhkar', night: 'Night', user: 'My reminders' },
-  emptyTitle: 'No reminders of your own yet',
-  emptyMessage: 'Add one for any dhikr, supplication or habit.',
+  emptyTitle: 'No reminders yet',
+  emptyMessage: 'Add your own for any dhikr or habit.',
   kinds: {
     custom: 'Anything you name',
     istighfar: 'Seeking forgiveness',
@@ -181,7 +181,7 @@ export const reminders = {
   },
   needsLocation: 'Choose your location in the Prayer tab first',
   deletedTarget: 'Deleted item',
-  paused: 'Paused, because its item was deleted',
+  paused: 'Paused: its item was deleted',
   truncated: 'Open the app often to keep this one going',
   form: {
     newTitle: 'New reminder',

@@ -12,6 +12,7 @@ import { bundledSounds } from './bundled-sounds';
 import { AndroidDateTimePicker } from './date-time-picker';
 import { notificationCenter } from './notification-center';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications'),
   scheduleNotificationAsync: jest.fn(),

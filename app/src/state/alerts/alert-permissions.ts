@@ -14,6 +14,8 @@ export const refreshAlertPermissionsAtom = atom(null, async (get, set): Promise<
 
 /** Shows the system's dialog, unless the permission is already granted or permanently denied. */
 export const requestNotificationPermissionAtom = atom(null, async (get, set): Promise<AlertPermissions> => {
+  const permissions = await set(refreshAlertPermissionsAtom);
+  if (permissions.notifications !== 'requestable') return permissions;
   await get(servicesAtom).alertPermissions.requestNotifications();
   return set(refreshAlertPermissionsAtom);
 });

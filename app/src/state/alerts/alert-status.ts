@@ -2,9 +2,10 @@ import { atom } from 'jotai/vanilla';
 
 import { isSoundBlocked } from '../../domain/alerts/alert-permissions';
 import { findNextAlert } from '../../domain/notifications/alert-series';
+import { getNextOccurrence } from '../../domain/notifications/recurrence';
 import { deviceTimeZoneAtom, nowAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
-import { alertSeriesAtom } from '../notifications/alert-series';
+import { alertSeriesAtom, suhoorSeriesAtom } from '../notifications/alert-series';
 import { appliedPlanAtom, hasSchedulingFailedAtom } from '../notifications/notification-plan';
 import { reconcileNotificationsAtom } from '../notifications/reconcile-notifications';
 import {
@@ -30,6 +31,11 @@ export const fixAlertProblemAtom = atom(null, async (get, set, problem: AlertPro
   else if (problem === 'inexactAlarms') await set(requestExactAlarmsAtom);
   else if (problem === 'schedulingFailed') await set(reconcileNotificationsAtom);
   else await get(servicesAtom).systemLinks.openAppSettings();
+});
+
+export const nextSuhoorAlarmTimeAtom = atom((get) => {
+  const series = get(suhoorSeriesAtom);
+  return series && getNextOccurrence(series.recurrence, get(nowAtom), get(deviceTimeZoneAtom));
 });
 
 export const nextAlertAtom = atom((get) =>

@@ -16,7 +16,7 @@ import { localeAtom } from '../settings/locale';
 
 const FEATURE_LINKS = { khatmah: 'khatmah', dailyContent: 'cards/today' };
 
-const suhoorSeriesAtom = atom((get): AlertSeries | null => {
+export const suhoorSeriesAtom = atom((get): AlertSeries | null => {
   const { isEnabled, leadMinutes, soundId } = get(suhoorAlarmAtom);
   const calculateTimes = get(prayerCalculatorAtom);
   if (!isEnabled || calculateTimes === null) return null;

@@ -1,0 +1,210 @@
+import { screen } from '@testing-library/react-native';
+
+import { ALL_SOUND_FILE_NAMES, createStoredReminders } from '../../../dev/fakes/alert/alert-scenarios';
+import type { FakeServices } from '../../../dev/fakes/create-fake-services';
+import { createBackupText } from '../backup-fixtures';
+import { pickDateTime } from '../pick-date-time';
+import { enterText, pressButton, pressByRole, renderApp, runAndSettle } from '../render-app';
+
+const bundledSounds = { fileNames: ALL_SOUND_FILE_NAMES };
+const DENIED = { alertPermissions: { notifications: 'denied' } } as const;
+const MAGHRIB = '2027-01-09T17:13:00+02:00';
+const MAGHRIB_LINK = `adhan/maghrib/${Date.parse(MAGHRIB)}`;
+
+/** Moves the clock to `time` with the app suspended, and returns the deliveries whose title starts with `title`. */
+function deliverUntil({ clock, notifications }: FakeServices, time: string, title: string) {
+  clock.setNow(time);
+  return notifications.listDelivered().filter((notification) => notification.title.startsWith(title));
+}
+
+describe('acceptance checks', () => {
+  it('7: sounds Fajr 2 minutes after its computed time with the second voice', async () => {
+    const { services } = await renderApp({
+      link: 'prayer',
+      now: '2027-01-09T03:00:00+02:00',
+      fakes: { bundledSounds },
+    });
+
+    await pressButton(/^Fajr, 5:20 AM/);
+    await pressButton('Increase: Adjust time');
+    await pressButton('Increase: Adjust time');
+    await pressButton(/^Voice/);
+    await pressByRole('radio', /^Malmö/);
+
+    expect(deliverUntil(services, '2027-01-09T06:00:00+02:00', 'Fajr')).toMatchObject([
+      {
+        title: 'Fajr · 5:22 AM',
+        time: new Date('2027-01-09T05:22:00+02:00'),
+        channel: { soundFileName: 'adhan_malmo_fajr_clip.wav' },
+      },
+    ]);
+  });
+
+  it('8: delivers a custom reminder on Fridays at 10:00 only', async () => {
+    const { services } = await renderApp({ link: 'reminders' });
+
+    await pressButton('Add reminder');
+    await enterText('Name', 'Read Al-Kahf');
+    await pickDateTime('Time', '10:00');
+    await pressButton('Clear');
+    await pressByRole('checkbox', 'Friday');
+    await pressButton('Save');
+
+    expect(screen.getByText(/Next: 15 January at 10:00 AM/)).toBeOnTheScreen();
+    expect(deliverUntil(services, '2027-01-24T00:00:00Z', 'Read Al-Kahf').map(({ time }) => time)).toEqual([
+      new Date('2027-01-15T10:00:00+02:00'),
+      new Date('2027-01-22T10:00:00+02:00'),
+    ]);
+  });
+});
+
+describe('permissions', () => {
+  it('asks for notifications, then exact alarms, at the first launch on Android', async () => {
+    const { services } = await renderApp({
+      storedValues: { onboardingStep: 'notifications' },
+      fakes: {
+        notifications: { platform: 'android' },
+        alertPermissions: { notifications: 'requestable', allowsExactAlarms: false },
+      },
+    });
+
+    await pressButton('Allow notifications');
+    await pressButton('Allow exact alarms');
+
+    expect(services.alertPermissions.allowsExactAlarms).toBe(true);
+    expect(deliverUntil(services, MAGHRIB, 'Maghrib')).toHaveLength(1);
+  });
+
+  it.each(['prayer', 'reminders'])(
+    'offers the system settings at "%s" when notifications are denied',
+    async (link) => {
+      const { services } = await renderApp({ link, fakes: DENIED });
+
+      await pressButton(/Open settings/);
+
+      expect(services.systemLinks.settingsOpenCount).toBe(1);
+    },
+  );
+
+  it('delivers a test alert with the sound of an adhan', async () => {
+    const { services } = await renderApp({ link: 'alert-status', fakes: { bundledSounds } });
+
+    await pressButton('Send a test alert');
+
+    expect(deliverUntil(services, '2027-01-09T14:09:23Z', 'Test alert')).toMatchObject([
+      { channel: { soundFileName: 'adhan_doha_fajr_clip.wav' } },
+    ]);
+  });
+});
+
+describe('adhan settings', () => {
+  it('stops a preview when its sheet closes', async () => {
+    const { services } = await renderApp({ link: 'settings/adhan', fakes: { bundledSounds } });
+    await pressButton(/^Isha/);
+    await pressButton(/^Voice/);
+    await pressButton('Play Madinah');
+    expect(services.audioPlayer.currentTrack?.uri).toContain('adhan_madinah_full.mp3');
+
+    await pressButton('Done');
+
+    expect(services.audioPlayer.currentTrack).toBeFalsy();
+  });
+
+  it('mutes until a date, whose adhans sound again', async () => {
+    const { services } = await renderApp({ link: 'settings/adhan' });
+
+    await pressButton('Until a date');
+    await pickDateTime('Sound returns on', '2027-01-12');
+    await pressButton('Mute');
+
+    const deliveries = deliverUntil(services, '2027-01-12T12:00:00Z', 'Fajr');
+    expect(deliveries.map(({ channel }) => channel.soundFileName)).toEqual([null, null, 'tone_calm.wav']);
+  });
+});
+
+describe('an opened adhan notification', () => {
+  const fakes = { bundledSounds, notifications: { launchLink: MAGHRIB_LINK } };
+
+  it('plays the full adhan after a cold start', async () => {
+    const { services } = await renderApp({ now: MAGHRIB, fakes });
+
+    expect(await screen.findByText('Supplication after the adhan')).toBeOnTheScreen();
+    expect(services.audioPlayer.currentTrack?.uri).toContain('adhan_makkah_full.mp3');
+  });
+
+  it('starts no adhan hours later', async () => {
+    const { services } = await renderApp({ now: '2027-01-09T21:00:00+02:00', fakes });
+
+    expect(await screen.findByRole('button', { name: 'Play the adhan' })).toBeOnTheScreen();
+    expect(services.audioPlayer.currentTrack).toBeFalsy();
+  });
+
+  it('shows the adhan settings for an invalid link', async () => {
+    await renderApp({ link: 'adhan/sunrise/soon' });
+
+    expect(screen.getByText('Mute the adhan')).toBeOnTheScreen();
+  });
+});
+
+describe('reminders', () => {
+  it('opens the dhikr that was chosen in the form', async () => {
+    const { services } = await renderApp({ link: 'reminders' });
+    await pressButton('Add reminder');
+    await enterText('Name', 'Wasilah');
+    await pressButton('Anything you name');
+    await pressButton('One dhikr or supplication');
+    await pressButton('Hearing the adhan');
+    await pressButton(/^After the adhan/);
+    await pressButton('Save');
+
+    const [delivery] = deliverUntil(services, '2027-01-10T12:00:00Z', 'Wasilah');
+    await runAndSettle(() => services.notifications.openNotification(delivery!));
+
+    expect(await screen.findByText(/Lord of this perfect call/)).toBeOnTheScreen();
+  });
+
+  it('says when a reminder is too frequent for the phone', async () => {
+    const schedule = { type: 'interval', intervalMinutes: 30, startMinute: 480, endMinute: 1320 } as const;
+    await renderApp({ link: 'reminders', storedValues: createStoredReminders({ istighfar: { schedule } }) });
+    await pressButton(/^Seeking forgiveness/);
+    expect(screen.queryByText(/^Too frequent/)).toBeNull();
+
+    await pressButton('Decrease: Every');
+
+    expect(screen.getByText(/^Too frequent/)).toBeOnTheScreen();
+  });
+
+  it('cancels the notifications of a deleted reminder', async () => {
+    const { services } = await renderApp({
+      link: 'reminders',
+      storedValues: createStoredReminders({ Charity: {} }),
+    });
+
+    await pressButton(/^Charity/);
+    await pressButton('Delete reminder');
+    await pressButton('Delete');
+
+    expect(deliverUntil(services, '2027-01-12T00:00:00Z', 'Charity')).toEqual([]);
+  });
+
+  it('pauses a reminder whose target was deleted', async () => {
+    const storedValues = createStoredReminders({ Orphan: { target: { kind: 'tasbih', id: 'deleted' } } });
+
+    const { services } = await renderApp({ link: 'reminders', storedValues });
+
+    expect(screen.getByText('Paused: its item was deleted')).toBeOnTheScreen();
+    expect(deliverUntil(services, '2027-01-12T00:00:00Z', 'Orphan')).toEqual([]);
+  });
+
+  it('delivers the reminders of a restored backup', async () => {
+    const { services } = await renderApp({
+      link: 'backup',
+      fakes: { backupFiles: { pickedText: createBackupText() } },
+    });
+
+    await pressButton(/^Import from a file/);
+    await pressButton('Restore to this phone');
+
+    expect(deliverUntil(services, '2027-01-16T00:00:00Z', 'Read Al-Kahf')).not.toEqual([]);
+  });
+});
