@@ -1,5 +1,4 @@
 import { statSync } from 'node:fs';
-import path from 'node:path';
 import { z } from 'zod';
 
 const MIN_AUTH_SECRET_LENGTH = 32;
@@ -19,9 +18,7 @@ const settingsSchema = z.object({
     MIN_AUTH_SECRET_LENGTH,
     `must have at least ${MIN_AUTH_SECRET_LENGTH} characters`,
   ),
-  MEDIA_DIRECTORY: requiredText
-    .refine(isDirectory, 'must be an existing directory')
-    .transform((directory) => path.resolve(directory)),
+  MEDIA_DIRECTORY: requiredText.refine(isDirectory, 'must be an existing directory'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number(`must be an integer from 0 to ${MAX_PORT}`).int().min(0).max(MAX_PORT).default(3000),
   TRUSTED_PROXIES: z.string().optional(),

@@ -12,9 +12,9 @@ export async function registerMediaRoutes(
   scope: FastifyInstance,
   { mediaDirectory }: { mediaDirectory: string },
 ): Promise<void> {
-  const mutablePaths = new Set(MUTABLE_FILES.map((file) => path.join(mediaDirectory, file)));
+  const mutablePaths = new Set(MUTABLE_FILES.map((file) => path.resolve(mediaDirectory, file)));
   await scope.register(fastifyStatic, {
-    root: mediaDirectory,
+    root: path.resolve(mediaDirectory),
     prefix: '/media/',
     index: false,
     dotfiles: 'ignore',

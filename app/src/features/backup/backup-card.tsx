@@ -32,7 +32,7 @@ export function BackupCard({ icon, label, title, message }: BackupCardProps): Re
           <Text variant="caption" color="onArtworkAccent" maxScale={1.5}>
             {label}
           </Text>
-          <Text variant="heading" scale={0.92} color="onArtwork">
+          <Text variant="heading" scale={0.92} maxScale={1.25} color="onArtwork">
             {title}
           </Text>
         </View>

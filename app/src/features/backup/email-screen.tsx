@@ -11,6 +11,7 @@ import { Button } from '../../ui/controls/button';
 import { TextField } from '../../ui/controls/text-field';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
+import { useTheme } from '../../ui/theme';
 import { ErrorBanner } from './error-banner';
 import { IllustratedHeading } from './illustrated-heading';
 import { useActionRunner } from './use-action-runner';
@@ -21,11 +22,13 @@ const EMAIL_INPUT_STYLE: TextStyle = { textAlign: 'left', direction: 'ltr', writ
 
 export function EmailScreen(): ReactNode {
   const { t } = useLocale();
+  const { hasLargeText } = useTheme();
   const { navigate } = useRootNavigation();
   const { formatError } = useBackupFormatters();
   const { runningAction, error, clearError, runAction } = useActionRunner();
   const challenge = useAtomValue(challengeAtom);
   const [email, setEmail] = useState(challenge?.email ?? '');
+  const isUnavailable = error !== undefined && isBackupUnavailable(error);
 
   const requestCode = async (): Promise<void> => {
     if (await runAction(requestCodeAtom, email)) navigate('BackupCode');
@@ -35,9 +38,9 @@ export function EmailScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={t('backup.email.title')} />
       <ScreenScrollView>
-        {error && isBackupUnavailable(error) ? (
-          <ErrorBanner error={error} />
-        ) : (
+        {isUnavailable && <ErrorBanner error={error} />}
+        {/* With a banner or large text, the heading would push the field under the keyboard. */}
+        {!isUnavailable && !hasLargeText && (
           <IllustratedHeading
             icon={EnvelopeSimpleIcon}
             title={t('backup.email.heading')}
@@ -47,7 +50,7 @@ export function EmailScreen(): ReactNode {
         <TextField
           label={t('backup.email.label')}
           hint={t('backup.email.hint')}
-          error={error && !isBackupUnavailable(error) ? formatError(error) : undefined}
+          error={error && !isUnavailable ? formatError(error) : undefined}
           value={email}
           onChangeText={(text) => {
             setEmail(text);

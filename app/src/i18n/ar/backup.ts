@@ -57,7 +57,7 @@ export const backup: ArabicCatalog<typeof english.backup> = {
     contents: 'المحتوى',
     backup: 'النسخة',
     phone: 'الهاتف',
-    row: '{{name}}: {{backupCount}} في النسخة، و{{phoneCount}} في هذا الهاتف',
+    row: '{{name}}: في النسخة {{backupCount}}، وفي هذا الهاتف {{phoneCount}}',
     footer: 'وتشمل النسخة أيضًا المظهر وإعدادات الصلاة والأذان وتعديلاتك على أذكار التطبيق.',
     items: {
       adhkar: 'أذكاري',
