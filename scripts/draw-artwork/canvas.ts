@@ -6,7 +6,7 @@ export interface Canvas {
   height: number;
   /** The center of a moon or another ornament above the text. */
   ornamentY: number;
-  /** The band that holds a card's text. It stays dark and free of dots, which would read as diacritics. */
+  /** The band around the app's TEXT_AREAS. It stays dark and free of dots, which would read as diacritics. */
   textTop: number;
   textBottom: number;
   horizonY: number;
@@ -20,7 +20,7 @@ export interface Canvas {
 export const PORTRAIT_CANVAS: Canvas = {
   height: 2160,
   ornamentY: 440,
-  textTop: 650,
+  textTop: 630,
   textBottom: 1580,
   horizonY: 1880,
   frame: { inset: 100, top: 300, bottom: 1840 },
@@ -33,6 +33,6 @@ export const SQUARE_CANVAS: Canvas = {
   textTop: 260,
   textBottom: 820,
   horizonY: 985,
-  frame: { inset: 76, top: 44, bottom: 1000 },
+  frame: { inset: 76, top: 72, bottom: 1000 },
   scale: 0.56,
 };

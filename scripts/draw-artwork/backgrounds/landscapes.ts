@@ -79,7 +79,7 @@ export function drawOasis(canvas: Canvas): string {
   );
   return [
     drawSky(canvas, ['#061C28', '#0A3340', '#124A50', '#2C5F58', '#B39A5E', '#FBCB7C']),
-    drawStars(canvas, 170, 12),
+    drawStars(canvas, 170, 15),
     drawMoon(270, ornamentY, 26 + 36 * scale),
     drawClouds(textBottom + 40, horizonY - 60 * scale, '#FFDDA0', 3),
     drawSun(CENTER_X, horizonY - 30 * scale, 66 * scale),
@@ -95,19 +95,12 @@ export function drawMountains(canvas: Canvas): string {
   const { horizonY, scale } = canvas;
   const ridges = repeatMarkup(5, (index) => {
     const color = mixColors('#6F8FAA', '#0A1E30', (index / 4) ** 0.75);
-    return drawRidge(index * 76 - 150, color, mixColors(color, '#E9D6C4', 0.55 - index * 0.12), 11 + index);
+    return drawRidge(index * 72 - 120, color, mixColors(color, '#E9D6C4', 0.55 - index * 0.12), 11 + index);
   });
   return [
-    drawSky({ ...canvas, horizonY: horizonY - 20 * scale }, [
-      '#0B2038',
-      '#143556',
-      '#22496C',
-      '#3B5A7A',
-      '#D2AE9E',
-      '#FBE0B4',
-    ]),
+    drawSky(canvas, ['#0B2038', '#143556', '#22496C', '#3B5A7A', '#D2AE9E', '#FBE0B4']),
     drawStars(canvas, 120, 14),
-    drawSun(380, horizonY - 176 * scale, 46 * scale),
+    drawSun(380, horizonY - 146 * scale, 46 * scale),
     positionAtHorizon(canvas, ridges),
   ].join('');
 }

@@ -210,14 +210,14 @@ export function drawCrescent(canvas: Canvas): string {
 export function drawLanterns(canvas: Canvas): string {
   const { ornamentY, scale } = canvas;
   const lanterns = [
-    { x: 345, drop: -50, size: 0.62 },
-    { x: 745, drop: -20, size: 0.7 },
-    { x: 175, drop: 50, size: 1.05 },
-    { x: 912, drop: 70, size: 0.95 },
+    { x: 345, drop: -60, size: 0.62 },
+    { x: 745, drop: -45, size: 0.7 },
+    { x: 175, drop: 10, size: 1.05 },
+    { x: 912, drop: 30, size: 0.95 },
   ];
   const stars = [
     { x: 62, drop: 260 },
-    { x: 272, drop: 150 },
+    { x: 272, drop: 130 },
     { x: 826, drop: -130 },
     { x: 1020, drop: 240 },
   ];

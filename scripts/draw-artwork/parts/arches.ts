@@ -2,7 +2,7 @@ import { CENTER_X, WIDTH, type Canvas } from '../canvas';
 import { clipGroup, GOLD, repeatMarkup, strokePath } from './svg';
 
 function getArchRise({ frame, textTop }: Canvas): number {
-  return textTop - frame.top + 110;
+  return textTop - frame.top + 100;
 }
 
 /** Returns an ogee arch `padding` pixels inside the canvas's frame. */

@@ -12,7 +12,7 @@ import {
 } from './svg';
 
 /** The offsets of a sky's colors from the top edge to the horizon. Only the last two lie below the text. */
-const SKY_OFFSETS = [0, 0.42, 0.68, 0.82, 0.92, 1];
+const SKY_OFFSETS = [0, 0.42, 0.68, 0.84, 0.93, 1];
 
 /** A crescent of radius 100 that opens to the upper right. */
 export const CRESCENT_PATH = 'M-10 -99.5A100 100 0 1 0 97 24.3A83 83 0 1 1 -10 -99.5Z';

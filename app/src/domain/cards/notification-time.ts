@@ -31,10 +31,12 @@ export function chooseNotificationTime({
 }: NotificationTimeOptions): Date | null {
   const earliestTime = addMinutes(now, DELAY_MINUTES);
   const isPending = previousTime !== null && previousTime > now;
-  const previousDate = previousTime && getCivilDate(previousTime, timeZone);
+  const today = getCivilDate(now, timeZone);
+  // A time on a later date may have replaced one that was delivered today.
+  const isTodayUsed = previousTime !== null && getCivilDate(previousTime, timeZone) >= today;
   const date = [...feedDates]
     .sort()
-    .filter((feedDate) => isPending || feedDate !== previousDate)
+    .filter((feedDate) => !isTodayUsed || feedDate !== today)
     .find((feedDate) => earliestTime <= toInstant(feedDate, LAST_MINUTE_OF_DAY, timeZone));
   if (date === undefined) return previousTime;
   const time = max([earliestTime, toInstant(date, FIRST_MINUTE_OF_DAY, timeZone)]);

@@ -27,7 +27,7 @@ const PRIVACY_TOPICS = [
 ] as const;
 
 export function AboutScreen(): ReactNode {
-  const { t } = useLocale();
+  const { t, formatDigits } = useLocale();
   const { navigate } = useRootNavigation();
   const { appInfo } = useServices();
   const iconId = useAtomValue(installedIconIdAtom);
@@ -43,7 +43,7 @@ export function AboutScreen(): ReactNode {
             {t('common.appName')}
           </Text>
           <Text variant="caption" color="textSecondary" align="center">
-            {t('about.version', { version: appInfo.version })}
+            {t('about.version', { version: formatDigits(appInfo.version) })}
           </Text>
         </View>
         <ListSection>

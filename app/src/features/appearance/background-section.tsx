@@ -53,6 +53,23 @@ export function BackgroundSection(): ReactNode {
   return (
     <OptionSection title={t('appearance.background.title')}>
       {pickStatus === 'failed' && <Banner tone="error" message={t('appearance.background.photoFailed')} />}
+      {wallpaper?.kind === 'photo' && (
+        <View style={styles.photoActions}>
+          <Button
+            variant="secondary"
+            label={t('appearance.background.changePhoto')}
+            isBusy={pickStatus === 'picking'}
+            onPress={pickPhoto}
+            style={styles.photoAction}
+          />
+          <Button
+            variant="plain"
+            label={t('appearance.background.removePhoto')}
+            onPress={removePhoto}
+            style={styles.photoAction}
+          />
+        </View>
+      )}
       <OptionGroup label={t('appearance.background.title')}>
         <ThumbnailOption
           label={t('appearance.background.none')}
@@ -86,22 +103,12 @@ export function BackgroundSection(): ReactNode {
           />
         ))}
       </OptionGroup>
-      {wallpaper?.kind === 'photo' && (
-        <View style={styles.photoActions}>
-          <Button
-            variant="secondary"
-            label={t('appearance.background.changePhoto')}
-            isBusy={pickStatus === 'picking'}
-            onPress={pickPhoto}
-          />
-          <Button variant="plain" label={t('appearance.background.removePhoto')} onPress={removePhoto} />
-        </View>
-      )}
     </OptionSection>
   );
 }
 
 const styles = StyleSheet.create({
   option: { width: '25%', aspectRatio: 0.64 },
-  photoActions: { paddingHorizontal: 4 },
+  photoActions: { flexDirection: 'row', flexWrap: 'wrap', padding: 4 },
+  photoAction: { flexGrow: 1 },
 });

@@ -5,13 +5,13 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { describeCard } from '../../state/cards/describe-card';
 import { useLocale } from '../../state/settings/locale';
 import { createStylesHook, useTheme } from '../../ui/theme';
-import { CARD_PADDING, CARD_RADIUS, GAP } from '../../ui/tokens/layout';
+import { BORDER_WIDTH, CARD_PADDING, CARD_RADIUS, GAP } from '../../ui/tokens/layout';
 import { ArtworkCardText } from './card-text';
 import { FittedBox } from './fitted-box';
 import { PORTRAIT_SIZE, TEXT_AREAS } from './text-areas';
 
 /** The words of a full-screen card, fitted to the artwork's text area. Large text scrolls in a panel instead. */
-export function AssortedCard({ card }: { card: Card }): ReactNode {
+export function AssortedCard({ card, panelColor }: { card: Card; panelColor: string }): ReactNode {
   const locale = useLocale();
   const { hasLargeText, textScale } = useTheme();
   const styles = useStyles();
@@ -21,7 +21,7 @@ export function AssortedCard({ card }: { card: Card }): ReactNode {
   if (hasLargeText) {
     return (
       <ScrollView contentContainerStyle={styles.scrollContent}>
-        <View style={styles.panel}>
+        <View style={[styles.panel, { backgroundColor: panelColor }]}>
           <ArtworkCardText {...textProps} scale={0.85} />
         </View>
       </ScrollView>
@@ -45,5 +45,10 @@ export function AssortedCard({ card }: { card: Card }): ReactNode {
 const useStyles = createStylesHook(({ colors }) => ({
   centered: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   scrollContent: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: GAP },
-  panel: { padding: CARD_PADDING, borderRadius: CARD_RADIUS, backgroundColor: colors.artworkPanel },
+  panel: {
+    padding: CARD_PADDING,
+    borderRadius: CARD_RADIUS,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.onArtworkAccent,
+  },
 }));

@@ -49,6 +49,7 @@ export function AssortedCardsScreen(): ReactNode {
   const stepCard = useSetAtom(stepAssortedCardAtom);
   const settings = useAtomValue(cardSettingsAtom);
   const updateSettings = useSetAtom(updateCardSettingsAtom);
+  const background = BACKGROUND_IMAGES[settings.backgroundId];
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { swipeHandlers, translateX, opacity } = useCardSwipe(stepCard);
 
@@ -76,7 +77,7 @@ export function AssortedCardsScreen(): ReactNode {
 
   return (
     <Screen hasArtworkHeader>
-      <CardBackground artwork={BACKGROUND_IMAGES[settings.backgroundId].portrait} />
+      <CardBackground artwork={background.portrait} />
       <View style={{ paddingTop: insets.top }}>
         <HeaderScrim />
         <ScreenHeader
@@ -89,7 +90,7 @@ export function AssortedCardsScreen(): ReactNode {
       </View>
       <View testID="card-swipe-area" style={styles.swipeArea} {...swipeHandlers}>
         <Animated.View style={[styles.card, { opacity, transform: [{ translateX }] }]}>
-          <AssortedCard key={cardNumber} card={card} />
+          <AssortedCard key={cardNumber} card={card} panelColor={background.baseColor} />
         </Animated.View>
       </View>
       <AssortedToolbar card={card} onStep={stepCard} />

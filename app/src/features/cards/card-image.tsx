@@ -6,7 +6,7 @@ import { IMAGE_SIZES, type ImageFormat } from '../../domain/cards/card-settings'
 import type { CardDescription } from '../../state/cards/describe-card';
 import { BACKGROUND_IMAGES } from '../../ui/backgrounds/background-images';
 import { createStylesHook } from '../../ui/theme';
-import { CARD_RADIUS } from '../../ui/tokens/layout';
+import { BORDER_WIDTH, CARD_RADIUS } from '../../ui/tokens/layout';
 import { CardBackground } from './card-background';
 import { ArtworkCardText } from './card-text';
 import { FittedBox } from './fitted-box';
@@ -14,8 +14,8 @@ import { TEXT_AREAS } from './text-areas';
 
 /** A text of more than `maxLength` characters would be tiny in the text area, so it gets a larger panel. */
 const LAYOUTS = {
-  square: { variant: 'square', maxLength: 400, pixelsPerPoint: 2.7, panel: { width: 980, height: 980 } },
-  story: { variant: 'portrait', maxLength: 720, pixelsPerPoint: 3, panel: { width: 980, height: 1460 } },
+  square: { variant: 'square', maxLength: 480, pixelsPerPoint: 2.7, panel: { width: 992, height: 992 } },
+  story: { variant: 'portrait', maxLength: 1100, pixelsPerPoint: 3, panel: { width: 980, height: 1640 } },
 } as const;
 
 const PANEL_PADDING_PIXELS = 48;
@@ -49,6 +49,7 @@ export function CardImage({
   const { variant, maxLength, pixelsPerPoint, panel } = LAYOUTS[format];
   const width = toPoints(IMAGE_SIZES[format].width);
   const height = toPoints(IMAGE_SIZES[format].height);
+  const background = BACKGROUND_IMAGES[backgroundId];
   const previewScale = previewHeight / height;
 
   const meaningLength = showsMeaning ? (description.meaning?.length ?? 0) : 0;
@@ -60,8 +61,11 @@ export function CardImage({
     <View style={[styles.preview, styles.centered, { width: width * previewScale, height: previewHeight }]}>
       <View style={{ width, height, transform: [{ scale: previewScale }] }}>
         <View ref={ref} testID="card-image" collapsable={false} style={[styles.centered, { width, height }]}>
-          <CardBackground artwork={BACKGROUND_IMAGES[backgroundId][variant]} feedImageUrl={feedImageUrl} />
-          <View accessible style={[hasPanel && styles.panel, { padding }]}>
+          <CardBackground artwork={background[variant]} feedImageUrl={feedImageUrl} />
+          <View
+            accessible
+            style={hasPanel && [styles.panel, { padding, backgroundColor: background.baseColor }]}
+          >
             <FittedBox
               key={`${format}-${showsMeaning}`}
               width={toPoints(area.width) - 2 * padding}
@@ -87,10 +91,5 @@ export function CardImage({
 const useStyles = createStylesHook(({ colors }) => ({
   centered: { alignItems: 'center', justifyContent: 'center' },
   preview: { alignSelf: 'center', borderRadius: CARD_RADIUS, overflow: 'hidden' },
-  panel: {
-    borderRadius: 12,
-    borderWidth: 0.7,
-    borderColor: colors.onArtworkAccent,
-    backgroundColor: colors.artworkPanel,
-  },
+  panel: { borderRadius: 12, borderWidth: BORDER_WIDTH, borderColor: colors.onArtworkAccent },
 }));

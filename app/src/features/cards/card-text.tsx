@@ -8,6 +8,7 @@ import { ArabicText } from '../../ui/text/arabic-text';
 import { QuranPassage } from '../../ui/text/quran-passage';
 import { Text, type TextProps } from '../../ui/text/text';
 
+const TEXT_GAP = 6;
 const DIVIDER_HEIGHT = 20;
 
 /** Arabic of up to SHORT_TEXT_LENGTH characters is enlarged, by at most MAX_ARABIC_SCALE. */
@@ -56,8 +57,8 @@ function Wording({ description, ...styleProps }: WordingProps): ReactNode {
 /** A card's words on a surface, at the user's text size. */
 export function SurfaceCardText({ description, showsMeaning }: CardTextProps): ReactNode {
   return (
-    <View>
-      <Wording description={description} scale={0.92} />
+    <View style={{ gap: TEXT_GAP }}>
+      <Wording description={description} scale={0.88} />
       {showsMeaning && description.meaning !== null ? (
         <Text color="textSecondary" align="center" direction="ltr">
           {description.meaning}
@@ -80,7 +81,7 @@ export function ArtworkCardText({
   const meaning = showsMeaning ? description.meaning : null;
   const arabicScale = Math.min(MAX_ARABIC_SCALE, Math.max(1, Math.cbrt(SHORT_TEXT_LENGTH / text.length)));
   return (
-    <View style={{ gap: 6 * scale }}>
+    <View style={{ gap: TEXT_GAP * scale }}>
       <Wording description={description} color="onArtwork" scale={scale * arabicScale} maxScale={maxScale} />
       <View style={{ height: DIVIDER_HEIGHT * scale, justifyContent: 'center' }}>
         <View style={{ transform: [{ scale }] }}>

@@ -27,7 +27,7 @@ export const appearance: ArabicCatalog<typeof english.appearance> = {
     title: 'الخلفية',
     none: 'بلا خلفية',
     photo: 'صورتي',
-    changePhoto: 'اختر صورة أخرى',
+    changePhoto: 'تغيير الصورة',
     removePhoto: 'إزالة الصورة',
     photoFailed: 'تعذّر فتح الصورة. تحقّق من إذن الصور ومن مساحة الهاتف، أو اختر إحدى الخلفيات أدناه.',
     names: {

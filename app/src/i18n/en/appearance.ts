@@ -24,7 +24,7 @@ export const appearance = {
     title: 'Background',
     none: 'None',
     photo: 'My photo',
-    changePhoto: 'Choose another photo',
+    changePhoto: 'Change photo',
     removePhoto: 'Remove photo',
     photoFailed:
       'That photo could not be opened. Check your phone’s photo access and free space, or choose a background below.',

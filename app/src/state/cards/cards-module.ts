@@ -1,4 +1,5 @@
 import type { StateModule } from '../core/state-module';
+import { reconcileNotificationsAtom } from '../notifications/reconcile-notifications';
 import { assortedCardIndexAtom } from './assorted-cards';
 import { cardSettingsAtom } from './card-settings';
 import { feedCards, feedStatusAtom, refreshDailyFeedAtom } from './daily-feed';
@@ -12,5 +13,8 @@ export const cardsModule: StateModule = {
     feedCards.definition,
     feedStatusAtom.definition,
   ],
-  refreshState: (store) => store.set(refreshDailyFeedAtom),
+  async refreshState(store) {
+    // The background task must not end before the notification is scheduled.
+    if (await store.set(refreshDailyFeedAtom)) await store.set(reconcileNotificationsAtom);
+  },
 };

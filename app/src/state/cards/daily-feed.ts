@@ -29,18 +29,18 @@ export const feedStatusAtom = createStoredAtom({
   isBackedUp: false,
 });
 
-/** Replaces the stored feed with a newer valid one. Anything else, including a failure, changes nothing. */
+/** Resolves to true if a newer valid feed replaced the stored one. A failure changes nothing. */
 export const refreshDailyFeedAtom = atom(null, async (get, set) => {
   const { mediaSource, clock } = get(servicesAtom);
   const feed = await mediaSource.fetchDailyFeed().catch(() => null);
-  if (feed === null) return;
+  if (feed === null) return false;
 
   const now = clock.getNow();
   const status = get(feedStatusAtom);
   const isNewer = status.publishedAt === null || isAfter(feed.publishedAt, status.publishedAt);
   // Accepting a publishedAt in the future would block every feed until then.
   const isPostdated = isAfter(feed.publishedAt, addDays(now, 1));
-  if (!isNewer || isPostdated || !feed.cards.every(hasCardContent)) return;
+  if (!isNewer || isPostdated || !feed.cards.every(hasCardContent)) return false;
 
   for (const date of get(feedCards.idsAtom)) set(feedCards.getRecordAtom(date), undefined);
   for (const { date, ...card } of feed.cards)
@@ -56,4 +56,5 @@ export const refreshDailyFeedAtom = atom(null, async (get, set) => {
     publishedAt: feed.publishedAt,
     notificationTime: notificationTime?.toISOString() ?? null,
   });
+  return true;
 });

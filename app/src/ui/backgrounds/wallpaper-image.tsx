@@ -14,7 +14,9 @@ export function WallpaperImage(): ReactNode {
   const isPhoto = wallpaper.kind === 'photo';
   return (
     <View aria-hidden style={styles.wallpaper}>
+      {/* The key removes the other scheme's picture at once, instead of when its replacement has loaded. */}
       <Image
+        key={colorScheme}
         testID="wallpaper"
         source={isPhoto ? { uri: wallpaper.uri } : BACKGROUND_IMAGES[wallpaper.id][colorScheme]}
         cachePolicy="memory"

@@ -12,11 +12,17 @@ import { GAP, SCREEN_MARGIN } from '../tokens/layout';
 interface ScreenProps {
   /** The content draws dark artwork under the status bar and applies the top inset itself. */
   hasArtworkHeader?: boolean;
+  /** Omits the user's wallpaper, for Quran text that lies directly on the background. */
+  hasPlainBackground?: boolean;
   children: ReactNode;
 }
 
 /** The root of every screen: background, safe areas, status bar style and keyboard avoidance. */
-export function Screen({ hasArtworkHeader = false, children }: ScreenProps): ReactNode {
+export function Screen({
+  hasArtworkHeader = false,
+  hasPlainBackground = false,
+  children,
+}: ScreenProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -29,7 +35,7 @@ export function Screen({ hasArtworkHeader = false, children }: ScreenProps): Rea
     // Android draws edge to edge and does not resize the window for the keyboard, so both platforms pad.
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
       {isFocused && <StatusBar style={hasArtworkHeader || colorScheme === 'dark' ? 'light' : 'dark'} />}
-      {!hasArtworkHeader && <WallpaperImage />}
+      {!hasArtworkHeader && !hasPlainBackground && <WallpaperImage />}
       <View style={[styles.fill, padding]}>{children}</View>
     </KeyboardAvoidingView>
   );
