@@ -24,9 +24,9 @@ function renderWithPlan(readPageCount, options = {}) {
   });
 }
 
-async function listReminders({ clock, notificationCenter }) {
+async function listReminders({ clock, notifications }) {
   await runAndSettle(() => clock.advanceBy(5000));
-  return notificationCenter.listPending().filter(({ title }) => title === 'Your daily Quran reading');
+  return notifications.listPending().filter(({ title }) => title === 'Your daily Quran reading');
 }
 
 describe('starting a plan', () => {

@@ -4,32 +4,28 @@ import { copyGeneratedFile, writeGeneratedJson, writeGeneratedText } from '../fi
 import { createMetadata } from './create-metadata';
 import { createPageLayouts } from './create-page-layouts';
 import { createSearchIndex } from './create-search-index';
+import { readTransliteration } from './read-transliteration';
 import { assertCount, readSourceJson, resolveVerifiedSource, SOURCES } from './sources';
 import { isDefectiveEntry } from './tafsir-defects';
 
 /** Returns the entries of `tafsirId`, with an empty string for each defective one. */
-function readTafsir(tafsirId: TafsirId, { surahs }: QuranMetadata, simpleTexts: string[]): string[] {
-  const verseKeys = surahs.flatMap(({ number, verseCount }) =>
-    Array.from({ length: verseCount }, (_, index) => `${number}:${index + 1}`),
-  );
+function readTafsir(tafsirId: TafsirId, verseKeys: string[], simpleTexts: string[]): string[] {
   return readSourceJson(SOURCES[tafsirId]).map((entry, index) =>
     isDefectiveEntry(tafsirId, entry, String(verseKeys[index]), String(simpleTexts[index])) ? '' : entry,
   );
 }
 
-/** Removes the source's markup, and writes ayn as an apostrophe where the source has "AA". */
-function toPlainTransliteration(text: string): string {
-  return text.replace(/<\/?\w+>/g, '').replace(/AA(?!A)/g, "'");
-}
-
-function readEditions(metadata: QuranMetadata, simpleTexts: string[]): Record<EditionName, string[]> {
+function readEditions({ surahs }: QuranMetadata, simpleTexts: string[]): Record<EditionName, string[]> {
+  const verseKeys = surahs.flatMap(({ number, verseCount }) =>
+    Array.from({ length: verseCount }, (_, index) => `${number}:${index + 1}`),
+  );
   return {
     display: readSourceJson(SOURCES.displayText),
     standard: readSourceJson<{ text: string }[]>(SOURCES.standardText).map((verse) => verse.text),
     translation: readSourceJson(SOURCES.translation),
-    transliteration: readSourceJson(SOURCES.transliteration).map(toPlainTransliteration),
-    muyassar: readTafsir('muyassar', metadata, simpleTexts),
-    jalalayn: readTafsir('jalalayn', metadata, simpleTexts),
+    transliteration: readTransliteration(verseKeys),
+    muyassar: readTafsir('muyassar', verseKeys, simpleTexts),
+    jalalayn: readTafsir('jalalayn', verseKeys, simpleTexts),
   };
 }
 

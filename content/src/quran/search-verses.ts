@@ -21,6 +21,7 @@ const TYPED_SPELLINGS = [
   ['اسحق', 'اسحاق'],
   ['رووف', 'رءوف'],
   ['مسوول', 'مسيول'],
+  ['فادرتم', 'فاداراتم'],
 ] as const;
 
 function loadSearchTexts(field: VerseMatch['field']): string[] {

@@ -40,6 +40,10 @@ it.each([
   expect(() => getVerse(surah, ayah)).toThrow(`${parameterName} must be an integer`);
 });
 
+it('corrects the misprinted last word of the transliteration', () => {
+  expect(getTransliteration(114, 6)).toBe('Mina aljinnati waalnnasi');
+});
+
 it('converts between a verse index and its reference', () => {
   fc.assert(
     fc.property(fc.nat(6235), (verseIndex) => {

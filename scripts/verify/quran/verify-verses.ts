@@ -17,8 +17,9 @@ function removeLayoutCharacters(text: string): string {
   return text.replace(/[\s\u0640\u0660-\u0669]/g, '');
 }
 
+/** Omits the seatless hamza, which in 2:72 is a letter in one encoding and a combining mark in the other. */
 function toLetters(text: string): string {
-  return normalizeSearchText(removeLayoutCharacters(text));
+  return normalizeSearchText(removeLayoutCharacters(text)).replaceAll('ء', '');
 }
 
 const CHECKS: Record<string, (verse: ReferenceVerse) => boolean> = {

@@ -14,6 +14,9 @@ const MIN_LINE_SCALE = 0.86;
 const MAX_LINE_SCALE = 1.12;
 const MEDIAN_LINE_WIDTH_EM = 16.2;
 
+/** Widens the gaps of a centered line to about those of a justified one. */
+const CENTERED_WIDTH_RATIO = 1.06;
+
 function calculateSpacedWidthEm({ widthEm, tokenCount }: TextLine): number {
   return widthEm + SPACE_WIDTH_EM * (tokenCount - 1);
 }
@@ -33,5 +36,7 @@ export interface LineFit {
 export function fitLine(line: TextLine, fontSize: number, pageWidth: number): LineFit {
   const naturalWidth = calculateSpacedWidthEm(line) * fontSize;
   const scaleX = Math.min(pageWidth / naturalWidth, line.isCentered ? 1 : MAX_LINE_SCALE);
-  return { width: line.isCentered ? naturalWidth : pageWidth / scaleX, scaleX };
+  const fullWidth = pageWidth / scaleX;
+  const width = line.isCentered ? Math.min(naturalWidth * CENTERED_WIDTH_RATIO, fullWidth) : fullWidth;
+  return { width, scaleX };
 }

@@ -1,5 +1,5 @@
 import { listPageLines } from '@remembrance/content/quran/mushaf-pages';
-import { isOpeningPage, LINES_PER_PAGE } from '@remembrance/content/quran/quran-format';
+import { isOpeningPage } from '@remembrance/content/quran/quran-format';
 import { getBasmala } from '@remembrance/content/quran/verses';
 import { Fragment, memo, useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -32,7 +32,7 @@ export const MushafPage = memo(function MushafPage({
   const lineWidth = width - 2 * (PAGE_MARGIN + (isOpeningPage(page) ? FRAME_INSET : 0));
   const fontSize = calculatePageFontSize(lines, lineWidth);
   const lineHeight = Math.min(
-    Math.max(height / LINES_PER_PAGE, fontSize * MIN_LINE_HEIGHT_EM),
+    Math.max(height / lines.length, fontSize * MIN_LINE_HEIGHT_EM),
     fontSize * MAX_LINE_HEIGHT_EM,
   );
   const metrics = { fontSize, lineWidth, lineHeight };

@@ -52,7 +52,7 @@ export function QuranReader({
   };
 
   return (
-    <Screen>
+    <Screen hasPlainBackground>
       <ReaderHeader position={position} />
       {renderPlanBar?.(position, (verse) => moveToVerse(verse, 'jump'))}
       {mode === 'mushaf' ? <MushafPager {...viewProps} /> : <VerseList key={position.surah} {...viewProps} />}

@@ -8,12 +8,14 @@ import { IconButton } from '../../ui/controls/icon-button';
 import { SearchField } from '../../ui/controls/search-field';
 import { Screen } from '../../ui/screen/screen';
 import { TabHeader } from '../../ui/screen/screen-header';
+import { useTheme } from '../../ui/theme';
 import { SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { QuranIndex } from './quran-index';
 import { SearchResults } from './search-results';
 
 export function QuranScreen({ khatmahCard }: { khatmahCard: ReactNode }): ReactNode {
   const { t } = useLocale();
+  const { hasLargeText } = useTheme();
   const navigation = useRootNavigation();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
@@ -30,7 +32,11 @@ export function QuranScreen({ khatmahCard }: { khatmahCard: ReactNode }): ReactN
         }
       />
       <View style={styles.search}>
-        <SearchField placeholder={t('quran.search.placeholder')} value={query} onChangeText={setQuery} />
+        <SearchField
+          placeholder={t(hasLargeText ? 'quran.search.shortPlaceholder' : 'quran.search.placeholder')}
+          value={query}
+          onChangeText={setQuery}
+        />
       </View>
       {deferredQuery === '' ? (
         <QuranIndex khatmahCard={khatmahCard} />

@@ -9,6 +9,7 @@ import { ArabicText } from '../../ui/text/arabic-text';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { BORDER_WIDTH } from '../../ui/tokens/layout';
 
+const MAX_TITLE_SCALE = 0.92;
 const CARTOUCHE_WIDTH = 210;
 const CARTOUCHE_HEIGHT = 62;
 const CARTOUCHE_PATH =
@@ -48,7 +49,7 @@ export function SurahBanner({
           strokeWidth={BORDER_WIDTH / scale}
         />
       </Svg>
-      <ArabicText variant="quran" align="center" scale={scale * 0.92} maxScale={1}>
+      <ArabicText variant="quran" align="center" scale={Math.min(scale * 1.1, MAX_TITLE_SCALE)} maxScale={1}>
         {`سورة ${name.ar}`}
       </ArabicText>
     </View>

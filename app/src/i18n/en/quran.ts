@@ -19,10 +19,11 @@ export const quran = {
     add: 'Bookmark {{verse}}',
     remove: 'Remove the bookmark at {{verse}}',
     emptyTitle: 'No bookmarks yet',
-    emptyMessage: 'Tap a verse as you read, and bookmark it to find it here.',
+    emptyMessage: 'Tap a verse as you read to bookmark it.',
   },
   search: {
     placeholder: 'Surah, verse or 2:255',
+    shortPlaceholder: 'Surah or verse',
     resultCount_one: '{{count}} result',
     resultCount_other: '{{count}} results',
     emptyTitle: 'Nothing found',
