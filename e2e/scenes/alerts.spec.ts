@@ -1,4 +1,5 @@
 import { DEFAULT_ADHAN_SETTINGS } from '../../app/src/domain/adhan/adhan-settings';
+import { MAX_USER_REMINDER_COUNT } from '../../app/src/domain/reminders/reminder';
 import { ALL_SOUND_FILE_NAMES, createStoredReminders } from '../../dev/fakes/alert/alert-scenarios';
 import { defineScene, type SceneContext } from '../support/define-scene';
 
@@ -129,6 +130,11 @@ defineScene('alerts-form-prayer', async (context) => {
 defineScene('alerts-form-night', async (context) => {
   await openReminders(context);
   await context.pressControl(context.t('reminders.kinds.lastThird'));
+});
+defineScene('alerts-form-limit', async ({ openApp, pressControl, t }) => {
+  const entries = Array.from({ length: MAX_USER_REMINDER_COUNT }, (_, index) => [`reminder-${index}`, {}]);
+  await openApp('reminders', { storedValues: createStoredReminders(Object.fromEntries(entries)) });
+  await pressControl(t('reminders.add'));
 });
 defineScene('alerts-target-kinds', async (context) => {
   await openNewForm(context);

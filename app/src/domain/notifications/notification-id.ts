@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { hashText } from '../text/hash-text';
 import type { NotificationRequest } from './notification-request';
 
@@ -19,9 +21,12 @@ export function createNotificationId(
   { deviceTimeZone, allowsExactAlarms }: SchedulingEnvironment,
 ): string {
   const fields = [title, body, link, channel.id, isUrgent, allowsExactAlarms].join('\n');
-  return trigger.type === 'date'
-    ? `${trigger.time.getTime()}_${seriesKey}_${hashText(fields)}`
-    : `repeating_${seriesKey}_${hashText(fields + JSON.stringify(trigger) + deviceTimeZone)}`;
+  if (trigger.type !== 'date') {
+    return `repeating_${seriesKey}_${hashText(fields + JSON.stringify(trigger) + deviceTimeZone)}`;
+  }
+  const timestamp = trigger.time.getTime();
+  // The whole minute makes an adhan that is delayed by seconds count as due from its prayer time.
+  return `${timestamp - (timestamp % millisecondsInMinute)}_${seriesKey}_${hashText(fields + timestamp)}`;
 }
 
 /** Returns the timestamp in the ID of a date trigger, or null for any other `id`. */

@@ -1,6 +1,7 @@
 import { addHours } from 'date-fns/addHours';
+import { addSeconds } from 'date-fns/addSeconds';
 
-import { getCivilDate, toInstant } from '../calendar/local-time';
+import { getCivilDate, getMinuteOfDay, toInstant } from '../calendar/local-time';
 import { isUrgentSeries, type AlertSeries } from './alert-series';
 import { allocateSlots, listTruncatedSeriesKeys, MAX_DAY_COUNT, type SlotAllocation } from './allocate-slots';
 import { createNotificationId, type SchedulingEnvironment } from './notification-id';
@@ -8,6 +9,8 @@ import type { NotificationContent, NotificationRequest, NotificationTrigger } fr
 
 /** 10:20 is in the daytime, far from every adhan, and between the times of interval reminders. */
 const NOTICE_MINUTE_OF_DAY = 10 * 60 + 20;
+/** A notification stops the sound of the previous one, so an adhan or alarm follows a reminder of its minute. */
+const COLLISION_DELAY_SECONDS = 5;
 
 export interface PlanInput extends SchedulingEnvironment {
   seriesList: AlertSeries[];
@@ -44,6 +47,20 @@ function getNoticeTime(
   return noticeTime > now ? noticeTime : endTime;
 }
 
+/** Returns a function that tests whether a reminder may sound at a time. It ignores weekdays. */
+function createCollisionTest(
+  { repeating, included }: SlotAllocation,
+  deviceTimeZone: string,
+): (time: Date) => boolean {
+  const minutesOfDay = new Set(
+    repeating.flatMap(({ triggers }) => triggers.map(({ minuteOfDay }) => minuteOfDay)),
+  );
+  const timestamps = new Set(
+    included.filter(({ series }) => !isUrgentSeries(series)).map(({ time }) => time.getTime()),
+  );
+  return (time) => timestamps.has(time.getTime()) || minutesOfDay.has(getMinuteOfDay(time, deviceTimeZone));
+}
+
 function getSortTimestamp({ trigger }: NotificationRequest): number {
   return trigger.type === 'date' ? trigger.time.getTime() : 0;
 }
@@ -68,8 +85,12 @@ export function planNotifications(input: PlanInput): NotificationPlan {
     for (const trigger of triggers)
       addRequest(series.key, series.createContent(now), trigger, isUrgentSeries(series));
   }
+  const collidesWithReminder = createCollisionTest(allocation, input.deviceTimeZone);
   for (const { series, time } of included) {
-    addRequest(series.key, series.createContent(time), { type: 'date', time }, isUrgentSeries(series));
+    const isUrgent = isUrgentSeries(series);
+    const triggerTime =
+      isUrgent && collidesWithReminder(time) ? addSeconds(time, COLLISION_DELAY_SECONDS) : time;
+    addRequest(series.key, series.createContent(time), { type: 'date', time: triggerTime }, isUrgent);
   }
   const noticeTime = getNoticeTime(input, allocation);
   if (noticeTime !== null) addRequest('notice', finalNotice, { type: 'date', time: noticeTime }, false);

@@ -8,8 +8,9 @@ import { StopCircleIcon } from 'phosphor-react-native/src/icons/StopCircle';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { shouldAutoplayAdhan, type AdhanCall } from '../../domain/adhan/adhan-link';
+import { parseAdhanLink, shouldAutoplayAdhan, type AdhanCall } from '../../domain/adhan/adhan-link';
 import { getToneFileName } from '../../domain/alerts/tones';
+import type { AlertRoutes } from '../../routes/alert-routes';
 import { adhanMuteEndAtom, isMutedAt } from '../../state/adhan/adhan-mute';
 import { adhanSettingsAtom, getPrayerVoiceAtom } from '../../state/adhan/adhan-settings';
 import { formatCitation } from '../../state/adhkar/format-citation';
@@ -82,11 +83,21 @@ function SupplicationCard(): ReactNode {
   );
 }
 
+interface AdhanScreenProps {
+  linkParameters: AlertRoutes['Adhan'];
+  /** Rendered if `linkParameters` are invalid. */
+  fallback: ReactNode;
+}
+
 /** The destination of an adhan notification. */
-export function AdhanScreen({ prayer, time }: AdhanCall): ReactNode {
+export function AdhanScreen({ linkParameters, fallback }: AdhanScreenProps): ReactNode {
   const { t } = useLocale();
   const { hasLargeText } = useTheme();
   const formatOccurrence = useFormatOccurrence();
+  const adhanCall = parseAdhanLink(linkParameters);
+  if (adhanCall === null) return fallback;
+
+  const { prayer, time } = adhanCall;
   const header = (
     <>
       <ScreenHeader title={t('adhan.title')} isOnArtwork />

@@ -23,7 +23,7 @@ import { SoundRow, ToneRow } from './sound-row';
 
 /** The mode, sound and advance reminder of one prayer. */
 export function PrayerAlertSettings({ prayer }: { prayer: PrayerName }): ReactNode {
-  const { t, language, formatDetails } = useLocale();
+  const { t, language } = useLocale();
   const { platform } = useServices().notifications;
   const { mode, toneId, fullLength, advanceMinutes } = useAtomValue(adhanSettingsAtom)[prayer];
   const voice = useAtomValue(getPrayerVoiceAtom(prayer));
@@ -35,7 +35,7 @@ export function PrayerAlertSettings({ prayer }: { prayer: PrayerName }): ReactNo
   const voiceOptions = voices.map(({ id, name, credit, licence }) => ({
     id,
     title: name[language],
-    subtitle: formatDetails([credit, licence]),
+    subtitle: `${credit}, ${licence}`,
     fileName: getAdhanFileNames(id).full,
   }));
 

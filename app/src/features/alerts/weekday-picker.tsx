@@ -76,7 +76,8 @@ const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
   weekdays: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
   weekday: {
     flexGrow: hasLargeText ? 0 : 1,
-    flexBasis: hasLargeText ? '23%' : 0,
+    minWidth: hasLargeText ? '23%' : '11%',
+    paddingHorizontal: 4,
     minHeight: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

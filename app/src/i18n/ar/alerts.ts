@@ -208,7 +208,7 @@ export const reminders: ArabicCatalog<typeof english.reminders> = {
     nightLead: 'أيقظني قبله',
     days: 'الأيام',
     nightDaysHint: 'يعمل المنبّه في الليلة التي تلي نهار كل يوم تختاره.',
-    enabled: 'مفعّل',
+    enabled: 'تشغيل التنبيه',
     tooFrequentTitle: 'تكراره أكثر مما يتسع له الهاتف',
     tooFrequentMessage:
       'حدّ التنبيهات في هاتفك {{limit}}، والأولوية للأذان. سيتوقف هذا التذكير ما لم تفتح التطبيق باستمرار. باعد بين مراته أو أوقف تذكيرًا آخر.',

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { parseAdhanLink } from '../../domain/adhan/adhan-link';
 import { AdhanScreen } from '../../features/alerts/adhan-screen';
 import { AdhanSettingsScreen } from '../../features/alerts/adhan-settings-screen';
 import { AlertStatusScreen } from '../../features/alerts/alert-status-screen';
@@ -32,9 +31,14 @@ function AdhanSettingsRoute(): ReactNode {
 }
 
 function AdhanRoute({ route }: RouteProps<'Adhan'>): ReactNode {
-  const adhanCall = parseAdhanLink(route.params);
   // The key restarts the screen when the next prayer's notification opens over it.
-  return adhanCall ? <AdhanScreen key={route.params.timestamp} {...adhanCall} /> : <AdhanSettingsRoute />;
+  return (
+    <AdhanScreen
+      key={route.params.timestamp}
+      linkParameters={route.params}
+      fallback={<AdhanSettingsRoute />}
+    />
+  );
 }
 
 export const ALERT_SCREENS: ScreenDefinitions<AlertRoutes> = {

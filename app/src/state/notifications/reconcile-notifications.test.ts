@@ -80,6 +80,32 @@ describe('difference', () => {
   });
 });
 
+describe('a reminder at the minute of an adhan', () => {
+  const storedValues = createStoredReminders({
+    Daily: { schedule: { type: 'time', minuteOfDay: 17 * 60 + 13 } },
+  });
+
+  it('sounds 5 seconds before the adhan, so that it cannot interrupt it', async () => {
+    const { services } = await createTestStore({ storedValues });
+
+    services.clock.setNow('2027-01-09T17:14:00+02:00');
+
+    expect(services.notifications.listDelivered()).toMatchObject([
+      { title: 'Daily', time: new Date('2027-01-09T17:13:00+02:00') },
+      { title: 'Maghrib · 5:13 PM', time: new Date('2027-01-09T17:13:05+02:00') },
+    ]);
+  });
+
+  it('does not lose the adhan to a run within those seconds', async () => {
+    const { store, services } = await createTestStore({ storedValues });
+
+    services.clock.setNow('2027-01-09T17:13:02+02:00');
+    await store.set(reconcileNotificationsAtom);
+
+    expect(services.notifications.listPending().map(({ title }) => title)).toContain('Maghrib · 5:13 PM');
+  });
+});
+
 describe('inputs', () => {
   it('leaves no alert of the old city', async () => {
     const { store, services } = await createTestStore({
