@@ -98,7 +98,7 @@ describe('player', () => {
     await pressButton('Start repeating');
     await pressButton('Back');
 
-    expect(screen.getByText('Verses 1–2 · 1 of 3')).toBeOnTheScreen();
+    expect(screen.getByText('Verses 1–2 · Round 1 of 3')).toBeOnTheScreen();
   });
 
   it('renders only the position line of the reader on a playback tick', async () => {

@@ -55,7 +55,7 @@ export const player: ArabicCatalog<typeof english.player> = {
     passCount: 'عدد المرات',
     endless: 'بلا حد',
     start: 'ابدأ التكرار',
-    passOfTotal: '{{pass}} من {{total}}',
+    passOfTotal: 'المرة {{pass}} من {{total}}',
     passNumber: 'المرة {{pass}}',
   },
   sleep: {

@@ -52,7 +52,7 @@ export const player = {
     passCount: 'Times',
     endless: 'No limit',
     start: 'Start repeating',
-    passOfTotal: '{{pass}} of {{total}}',
+    passOfTotal: 'Round {{pass}} of {{total}}',
     passNumber: 'Round {{pass}}',
   },
   sleep: {
