@@ -46,6 +46,12 @@ export function useTextStyle(
   };
 }
 
+/** The dots of a final ya lie below the line box, where a text view clips. This enlarges the view only. */
+function createDescenderStyle({ fontSize = 0 }: TextStyle): TextStyle {
+  const overhang = Math.ceil(fontSize * 0.2);
+  return { paddingBottom: overhang, marginBottom: -overhang };
+}
+
 /** Interface text. It applies the system text scale itself, so that the in-app scale shares its limit. */
 export function Text({
   variant = 'body',
@@ -66,5 +72,6 @@ export function Text({
     scale,
     maxScale,
   });
-  return <NativeText allowFontScaling={false} style={[textStyle, style]} {...props} />;
+  const descenderStyle = textStyle.writingDirection === 'rtl' && createDescenderStyle(textStyle);
+  return <NativeText allowFontScaling={false} style={[textStyle, descenderStyle, style]} {...props} />;
 }
