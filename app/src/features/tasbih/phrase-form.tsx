@@ -23,7 +23,7 @@ export function PhraseForm({ initialFields, onSave }: PhraseFormProps): ReactNod
   const leaveForm = useLeaveForm();
   const [text, setText] = useState(initialFields.text);
   const [targetInput, setTargetInput] = useState(formatDigits(initialFields.target));
-  const [saveStatus, setSaveStatus] = useState<'unsent' | 'rejected' | 'saved'>('unsent');
+  const [saveStatus, setSaveStatus] = useState<'editing' | 'rejected' | 'saved'>('editing');
   const target = parseTarget(targetInput);
 
   const submitForm = (): void => {

@@ -129,7 +129,7 @@ export const adhkar: ArabicCatalog<typeof english.adhkar> = {
     add: 'إضافة ذكر',
     copied: 'نُسخ إلى أذكاري',
     fullTitle: 'امتلأ قسم أذكاري',
-    fullMessage: 'يتّسع لـ{{max}} ذكر. احذف ذكرًا لتضيف غيره.',
+    fullMessage: 'الحد الأقصى {{max}} ذكر. احذف ذكرًا لتضيف غيره.',
   },
   form: {
     addTitle: 'ذكر جديد',
@@ -189,6 +189,6 @@ export const tasbih: ArabicCatalog<typeof english.tasbih> = {
   emptyTitle: 'لا تسابيح بعد',
   emptyMessage: 'أضف الذكر الذي تريد عدّه.',
   fullTitle: 'امتلأت قائمة التسابيح',
-  fullMessage: 'تتّسع لـ{{max}} تسبيحة. احذف واحدة لتضيف غيرها.',
+  fullMessage: 'الحد الأقصى {{max}} تسبيحة. احذف واحدة لتضيف غيرها.',
   form: { addTitle: 'تسبيحة جديدة', text: 'نص التسبيحة', target: 'العدد في كل دورة' },
 };

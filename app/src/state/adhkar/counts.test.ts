@@ -1,3 +1,4 @@
+import { listAdhkar } from '@remembrance/content/adhkar/catalog';
 import fc from 'fast-check';
 
 import type { Scenario } from '../../../../dev/scenario';
@@ -121,6 +122,18 @@ it('keeps the progress equal to the number of finished entries through any taps 
       expect(store.get(getProgressAtom('mine')).doneCount).toBe(doneIndexes.size);
     }),
   );
+});
+
+it.each([
+  ['06:00', 0],
+  ['13:00', 2],
+  ['17:30', 1],
+])('at %s leaves %i adhkar of other prayers out of the after-prayer progress', async (time, omittedCount) => {
+  const { store } = await createTestStore({ now: toCairoInstant(`09T${time}`) });
+
+  const { totalCount } = store.get(getProgressAtom('after-prayer'));
+
+  expect(totalCount).toBe(listAdhkar('after-prayer').length - omittedCount);
 });
 
 describe('the suggested category', () => {

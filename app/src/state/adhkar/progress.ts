@@ -3,6 +3,7 @@ import { atom, type Atom, type Getter } from 'jotai/vanilla';
 import type { CategoryId } from '../../domain/adhkar/categories';
 import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
 import { createAtomFamily } from '../core/atom-family';
+import { prayerScheduleAtom } from '../prayer/prayer-times';
 import { isDhikrDone } from './counts';
 import { getCategoryAdhkarAtom } from './resolved-adhkar';
 
@@ -16,6 +17,18 @@ export interface CategoryProgress {
   isComplete: boolean;
 }
 
+/** False for an after-prayer dhikr of other prayers than the last one. */
+function isDhikrDue(get: Getter, { categoryId, original }: ResolvedDhikr): boolean {
+  if (categoryId !== 'after-prayer' || original?.prayers === undefined) return true;
+  const lastPrayer = get(prayerScheduleAtom)?.period.previous;
+  return lastPrayer === undefined || original.prayers.some((name) => name === lastPrayer.name);
+}
+
+/** The adhkar that make up the progress of a category. */
+export const getDueAdhkarAtom = createAtomFamily((categoryId: CategoryId) =>
+  atom((get) => get(getCategoryAdhkarAtom(categoryId)).filter((dhikr) => isDhikrDue(get, dhikr))),
+);
+
 /** Counts through a tree of atoms, so that a tap recomputes one path and not all of `adhkar`. */
 function createDoneCountAtom(adhkar: ResolvedDhikr[]): Atom<number> {
   if (adhkar.length <= BRANCH_COUNT)
@@ -28,7 +41,7 @@ function createDoneCountAtom(adhkar: ResolvedDhikr[]): Atom<number> {
 }
 
 export const getProgressAtom = createAtomFamily((categoryId: CategoryId) => {
-  const adhkarAtom = getCategoryAdhkarAtom(categoryId);
+  const adhkarAtom = getDueAdhkarAtom(categoryId);
   const treeAtom = atom((get) => createDoneCountAtom(get(adhkarAtom)));
   return atom((get): CategoryProgress => {
     const doneCount = get(get(treeAtom));
@@ -38,7 +51,9 @@ export const getProgressAtom = createAtomFamily((categoryId: CategoryId) => {
   });
 });
 
-/** Returns the index of the first unfinished dhikr at or after `startIndex`, or -1. */
+/** Returns the index of the first due and unfinished dhikr at or after `startIndex`, or -1. */
 export function findUnfinishedIndex(get: Getter, adhkar: ResolvedDhikr[], startIndex: number): number {
-  return adhkar.findIndex((dhikr, index) => index >= startIndex && !isDhikrDone(get, dhikr));
+  return adhkar.findIndex(
+    (dhikr, index) => index >= startIndex && isDhikrDue(get, dhikr) && !isDhikrDone(get, dhikr),
+  );
 }

@@ -28,7 +28,7 @@ export function DhikrForm({ initialFields, notice, onSave }: DhikrFormProps): Re
   const leaveForm = useLeaveForm();
   const initialInput = { ...initialFields, repeatTarget: formatDigits(initialFields.repeatTarget) };
   const [input, setInput] = useState<DhikrInput>(initialInput);
-  const [saveStatus, setSaveStatus] = useState<'unsent' | 'rejected' | 'saved'>('unsent');
+  const [saveStatus, setSaveStatus] = useState<'editing' | 'rejected' | 'saved'>('editing');
   const textRef = useRef<TextInputInstance>(null);
   const targetRef = useRef<TextInputInstance>(null);
   const noteRef = useRef<TextInputInstance>(null);

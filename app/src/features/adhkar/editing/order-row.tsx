@@ -34,7 +34,14 @@ export const OrderRow = memo(function OrderRow({ dhikr, index, isLast, onMove }:
       </Sortable.Handle>
       <View accessible aria-label={name} style={styles.texts}>
         {dhikr.original && (
-          <Text variant="caption" weight="medium" color="primary" maxScale={1.3} numberOfLines={1}>
+          <Text
+            variant="caption"
+            weight="medium"
+            color="primary"
+            maxScale={1.3}
+            numberOfLines={1}
+            style={styles.name}
+          >
             {name}
           </Text>
         )}
@@ -66,5 +73,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  texts: { flex: 1, gap: 2, paddingTop: 4 },
+  texts: { flex: 1, paddingTop: 4 },
+  name: { paddingBottom: 3 },
 });

@@ -19,12 +19,13 @@ export function CategoryRow({
   const { t, formatNumber } = useLocale();
   const navigation = useRootNavigation();
   const progress = useAtomValue(getProgressAtom(categoryId));
+  const status = progress.doneCount === 0 ? formatNumber(progress.totalCount) : formatProgress(progress, t);
   return (
     <ListRow
       icon={CATEGORY_ICONS[categoryId]}
       title={t(`adhkar.titles.${categoryId}`)}
       subtitle={subtitle}
-      value={progress.doneCount === 0 ? formatNumber(progress.totalCount) : formatProgress(progress, t)}
+      value={progress.totalCount === 0 ? undefined : status}
       onPress={() => navigation.navigate('AdhkarCategory', { categoryId })}
     />
   );

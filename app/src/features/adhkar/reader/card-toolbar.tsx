@@ -43,15 +43,18 @@ export const CardToolbar = memo(function CardToolbar({
           </Text>
         </View>
       )}
-      <IconButton
-        icon={ArrowUUpLeftIcon}
-        size={20}
-        color="textSecondary"
-        isDirectional
-        label={t('adhkar.reader.undoCountLabel', { name })}
-        isDisabled={!canUndo}
-        onPress={() => decrementCount(dhikr)}
-      />
+      {/* A touch on the disabled button would otherwise reach the card and count. */}
+      <View onStartShouldSetResponder={() => true}>
+        <IconButton
+          icon={ArrowUUpLeftIcon}
+          size={20}
+          color="textSecondary"
+          isDirectional
+          label={t('adhkar.reader.undoCountLabel', { name })}
+          isDisabled={!canUndo}
+          onPress={() => decrementCount(dhikr)}
+        />
+      </View>
       <IconButton
         icon={DotsThreeIcon}
         weight="bold"

@@ -6,10 +6,12 @@ import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
 import { useLocale } from '../../../state/settings/locale';
 import { Icon } from '../../../ui/icons/icon';
 import { Text } from '../../../ui/text/text';
-import { createStylesHook } from '../../../ui/theme';
+import { createStylesHook, useTheme } from '../../../ui/theme';
 import { CARD_RADIUS } from '../../../ui/tokens/layout';
 import { formatDhikrName } from '../format-dhikr';
 import { useCardColors } from './use-card-colors';
+
+const TINT_ALPHA_HEX = '2E';
 
 interface CounterBarProps {
   dhikr: ResolvedDhikr;
@@ -24,6 +26,10 @@ export function CounterBar({ dhikr, count, onPress, onLongPress }: CounterBarPro
   const { t, formatNumber } = locale;
   const styles = useStyles();
   const { strong } = useCardColors(dhikr.color);
+  // The dark theme tints the bar, because a solid light color is too bright at night.
+  const isTinted = useTheme().colorScheme === 'dark';
+  const foreground = isTinted ? 'text' : 'onPrimary';
+  const backgroundColor = isTinted ? strong + TINT_ALPHA_HEX : strong;
   const isDone = count === dhikr.repeatTarget;
   return (
     <Pressable
@@ -35,20 +41,26 @@ export function CounterBar({ dhikr, count, onPress, onLongPress }: CounterBarPro
       aria-live="polite"
       onPress={onPress}
       onLongPress={onLongPress}
-      style={({ pressed }) => [styles.bar, { backgroundColor: strong }, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.bar, { backgroundColor }, pressed && styles.pressed]}
     >
       <View style={styles.track}>
-        <View style={[styles.fill, { width: `${(count / dhikr.repeatTarget) * 100}%` }]} />
+        <View
+          style={[
+            styles.fill,
+            isTinted && { backgroundColor: strong, opacity: 0.26 },
+            { width: `${(count / dhikr.repeatTarget) * 100}%` },
+          ]}
+        />
       </View>
-      {isDone && <Icon icon={CheckCircleIcon} weight="fill" color="onPrimary" />}
-      <Text color="onPrimary" maxScale={1.3} style={styles.label}>
+      {isDone && <Icon icon={CheckCircleIcon} weight="fill" color={foreground} />}
+      <Text color={foreground} maxScale={1.3} style={styles.label}>
         {t(isDone ? 'common.done' : 'adhkar.reader.tapToCount')}
       </Text>
       <View style={styles.figures}>
-        <Text variant="title" weight="medium" color="onPrimary" maxScale={1.1}>
+        <Text variant="title" weight="medium" color={foreground} maxScale={1.1}>
           {formatNumber(count)}
         </Text>
-        <Text color="onPrimary" maxScale={1.3}>
+        <Text color={foreground} maxScale={1.3}>
           {t('adhkar.reader.ofTarget', { target: dhikr.repeatTarget })}
         </Text>
       </View>
@@ -56,7 +68,7 @@ export function CounterBar({ dhikr, count, onPress, onLongPress }: CounterBarPro
   );
 }
 
-const useStyles = createStylesHook(({ colors, colorScheme }) => ({
+const useStyles = createStylesHook(({ colors }) => ({
   bar: {
     minHeight: 60,
     flexDirection: 'row',
@@ -68,7 +80,7 @@ const useStyles = createStylesHook(({ colors, colorScheme }) => ({
   },
   pressed: { opacity: 0.85 },
   track: { position: 'absolute', inset: 0, flexDirection: 'row' },
-  fill: { backgroundColor: colors.onArtwork, opacity: colorScheme === 'dark' ? 0.35 : 0.13 },
+  fill: { backgroundColor: colors.onArtwork, opacity: 0.13 },
   label: { flex: 1 },
   figures: { flexDirection: 'row', alignItems: 'baseline', gap: 5 },
 }));

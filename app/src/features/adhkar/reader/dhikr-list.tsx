@@ -1,11 +1,5 @@
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItem,
-  type ScrollToIndexParams,
-} from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useStore } from 'jotai/react';
-import type { Getter } from 'jotai/vanilla';
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,23 +16,19 @@ interface DhikrListProps {
   onOpenMenu: (dhikr: ResolvedDhikr) => void;
 }
 
-/** Returns the position of the linked dhikr, else of the first unfinished one, else of the last. */
-function getInitialPosition(
-  get: Getter,
-  adhkar: ResolvedDhikr[],
-  linkedDhikrId?: string,
-): ScrollToIndexParams {
-  const linkedIndex = adhkar.findIndex(({ id }) => id === linkedDhikrId);
-  if (linkedIndex !== -1) return { index: linkedIndex, animated: false };
-  const index = findUnfinishedIndex(get, adhkar, 0);
-  if (index === -1) return { index: adhkar.length - 1, animated: false };
-  return { index, animated: false, viewOffset: index === 0 ? 0 : CURRENT_CARD_OFFSET };
-}
-
 export function DhikrList({ adhkar, linkedDhikrId, footer, onOpenMenu }: DhikrListProps): ReactNode {
   const store = useStore();
   const listRef = useRef<FlashListRef<ResolvedDhikr>>(null);
   const { advancePastDhikr, correctScrollOffset } = useAutoAdvance(listRef);
+
+  // The initialScrollIndex prop opens at a later card when cards are much taller than FlashList's estimate.
+  const scrollToInitialCard = (): void => {
+    const linkedIndex = adhkar.findIndex(({ id }) => id === linkedDhikrId);
+    const index = linkedIndex === -1 ? findUnfinishedIndex(store.get, adhkar, 0) : linkedIndex;
+    const viewOffset = index === linkedIndex || index === 0 ? 0 : CURRENT_CARD_OFFSET;
+    if (index === -1) listRef.current?.scrollToEnd({ animated: false });
+    else void listRef.current?.scrollToIndex({ index, viewOffset, animated: false });
+  };
 
   // Shows a card that was added, restored or moved.
   const previousAdhkarRef = useRef(adhkar);
@@ -70,8 +60,7 @@ export function DhikrList({ adhkar, linkedDhikrId, footer, onOpenMenu }: DhikrLi
       data={adhkar}
       keyExtractor={({ id }) => id}
       renderItem={renderCard}
-      // initialScrollIndex opens at a later card when cards are much taller than FlashList's first estimate.
-      onLoad={() => void listRef.current?.scrollToIndex(getInitialPosition(store.get, adhkar, linkedDhikrId))}
+      onLoad={scrollToInitialCard}
       onCommitLayoutEffect={correctScrollOffset}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.cell}

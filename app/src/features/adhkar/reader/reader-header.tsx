@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import type { CategoryId } from '../../../domain/adhkar/categories';
 import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
-import { getProgressAtom } from '../../../state/adhkar/progress';
+import { getDueAdhkarAtom, getProgressAtom } from '../../../state/adhkar/progress';
 import { useCount } from '../../../state/adhkar/use-count';
 import { useLocale } from '../../../state/settings/locale';
 import { IconButton } from '../../../ui/controls/icon-button';
@@ -31,27 +31,20 @@ const Segment = memo(function Segment({ dhikr }: { dhikr: ResolvedDhikr }): Reac
 
 interface ReaderHeaderProps {
   categoryId: CategoryId;
-  adhkar: ResolvedDhikr[];
   onOpenOptions: () => void;
   onOpenMenu: () => void;
 }
 
 /** The title and the progress of a category. */
-export function ReaderHeader({
-  categoryId,
-  adhkar,
-  onOpenOptions,
-  onOpenMenu,
-}: ReaderHeaderProps): ReactNode {
+export function ReaderHeader({ categoryId, onOpenOptions, onOpenMenu }: ReaderHeaderProps): ReactNode {
   const { t } = useLocale();
   const styles = useStyles();
   const { doneCount, totalCount, fraction } = useAtomValue(getProgressAtom(categoryId));
-  const title = t(`adhkar.titles.${categoryId}`);
-  if (totalCount === 0) return <ScreenHeader title={title} />;
+  const adhkar = useAtomValue(getDueAdhkarAtom(categoryId));
   return (
     <>
       <ScreenHeader
-        title={title}
+        title={t(`adhkar.titles.${categoryId}`)}
         subtitle={
           doneCount === 0
             ? t('adhkar.progress.total', { count: totalCount })

@@ -15,6 +15,7 @@ import { Button } from '../../../ui/controls/button';
 import { Banner } from '../../../ui/feedback/banner';
 import { UndoBar, type UndoableChange } from '../../../ui/feedback/undo-bar';
 import { Screen, ScreenFooter } from '../../../ui/screen/screen';
+import { ScreenHeader } from '../../../ui/screen/screen-header';
 import { GAP, SCREEN_MARGIN } from '../../../ui/tokens/layout';
 import { CategoryMenu } from './category-menu';
 import { CompletionState } from './completion-state';
@@ -64,12 +65,16 @@ export function ReaderScreen({
 
   return (
     <Screen>
-      <ReaderHeader
-        categoryId={categoryId}
-        adhkar={adhkar}
-        onOpenOptions={() => setVisibleSheet('options')}
-        onOpenMenu={() => setVisibleSheet('categoryMenu')}
-      />
+      {adhkar.length === 0 ? (
+        <ScreenHeader title={t(`adhkar.titles.${categoryId}`)} />
+      ) : (
+        <ReaderHeader
+          categoryId={categoryId}
+
+          onOpenOptions={() => setVisibleSheet('options')}
+          onOpenMenu={() => setVisibleSheet('categoryMenu')}
+        />
+      )}
       {isLinkBroken && (
         <View style={styles.banner}>
           <Banner

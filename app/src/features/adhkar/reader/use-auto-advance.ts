@@ -36,7 +36,8 @@ export function useAutoAdvance(listRef: RefObject<FlashListRef<ResolvedDhikr> | 
     (dhikr: ResolvedDhikr, collapseCard: () => void) => {
       const scrollAndCollapse = async (): Promise<void> => {
         const adhkar = store.get(getCategoryAdhkarAtom(dhikr.categoryId));
-        const index = findUnfinishedIndex(store.get, adhkar, adhkar.indexOf(dhikr));
+        const finishedIndex = adhkar.indexOf(dhikr);
+        const index = findUnfinishedIndex(store.get, adhkar, finishedIndex);
         if (index === -1) {
           collapseCard();
           listRef.current?.scrollToEnd({ animated: !isMotionReduced });
@@ -46,7 +47,9 @@ export function useAutoAdvance(listRef: RefObject<FlashListRef<ResolvedDhikr> | 
             viewOffset: CURRENT_CARD_OFFSET,
             animated: !isMotionReduced,
           });
-          anchorIndexRef.current = index;
+          // FlashList itself corrects for a card that is above the viewport.
+          const isCardVisible = (listRef.current?.getFirstVisibleIndex() ?? 0) <= finishedIndex;
+          if (isCardVisible) anchorIndexRef.current = index;
           collapseCard();
         }
       };
