@@ -8,8 +8,17 @@ const HOME_TIMES = {
   arafah: '2027-05-15T08:00:00Z',
 };
 
-for (const [state, now] of Object.entries(HOME_TIMES)) {
-  defineScene(`ramadan-home-${state}`, ({ openApp }) => openApp('', { now }));
+for (const [state, textKey] of [
+  ['first-night', 'occasions.names.ramadanStart'],
+  ['fasting', 'occasions.lastTenNights'],
+  ['iftar', 'ramadan.iftarTime'],
+  ['last-iftar', 'occasions.names.eidAlFitr'],
+  ['arafah', 'occasions.names.arafah'],
+] as const) {
+  defineScene(`ramadan-home-${state}`, async ({ openApp, page, t }) => {
+    await openApp('', { now: HOME_TIMES[state] });
+    await page.getByText(t(textKey), { exact: true }).scrollIntoViewIfNeeded();
+  });
 }
 
 defineScene('ramadan-coming', ({ openApp }) => openApp('ramadan'));

@@ -25,14 +25,14 @@ describe('the Widgets screen', () => {
     await renderApp({ link: 'widgets' });
 
     expect(screen.getByText(/Tap Edit, then Add Widget/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Add to home screen' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Add widget' })).toBeNull();
   });
 
   it('asks the Android launcher to add the selected widget', async () => {
     const { services } = await renderApp({ link: 'widgets', fakes: { widgets: { platform: 'android' } } });
 
     await pressByRole('radio', 'Dhikr');
-    await pressButton('Add to home screen');
+    await pressButton('Add widget');
 
     expect(services.widgets.pinnedNames).toEqual(['RemembranceWidget']);
   });
@@ -43,7 +43,7 @@ describe('the Widgets screen', () => {
       fakes: { widgets: { platform: 'android', launcherSupportsPinning: false } },
     });
 
-    await pressButton('Add to home screen');
+    await pressButton('Add widget');
 
     expect(services.toast.messages).toEqual(['Add it with the steps on this page']);
   });

@@ -14,7 +14,7 @@ import { useTheme } from '../../ui/theme';
 import { OCCASION_ICONS } from './occasion-icons';
 
 export function ComingOccasions(): ReactNode {
-  const { t, formatWeekdayAndDate, formatDayAndMonth, formatDetails } = useLocale();
+  const { t, formatWeekdayAndDate, formatDayAndMonth } = useLocale();
   const { hasLargeText } = useTheme();
   const today = useAtomValue(todayAtom);
   const hijriOffset = useAtomValue(hijriOffsetAtom);
@@ -43,7 +43,7 @@ export function ComingOccasions(): ReactNode {
         const dayCount = toEpochDay(firstDate) - toEpochDay(today);
         const remainingDays = dayCount > 0 ? t('occasions.inDays', { count: dayCount }) : t('calendar.today');
         return hasLargeText ? (
-          <ListRow key={title} title={title} subtitle={formatDetails([dates, remainingDays])} />
+          <ListRow key={title} title={title} subtitle={`${dates}\n${remainingDays}`} />
         ) : (
           <ListRow key={title} icon={icon} title={title} subtitle={dates} value={remainingDays} />
         );

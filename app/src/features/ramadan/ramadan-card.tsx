@@ -56,7 +56,7 @@ export function RamadanCard(): ReactNode {
     <HighlightCard style={styles.card}>
       <View style={styles.heading}>
         <Icon icon={MoonStarsIcon} size={34} weight="duotone" color="onArtworkAccent" />
-        <Text variant="title" color="onArtwork" align="center">
+        <Text variant="title" color="onArtwork" align="center" maxScale={1.1}>
           {formatMonth(month)}
         </Text>
         <Text variant="caption" color="onArtworkSecondary" align="center" maxScale={1.5}>

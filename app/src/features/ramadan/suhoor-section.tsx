@@ -34,7 +34,7 @@ export function SuhoorSection({ permissionBanner, soundRow }: SuhoorAlarmSlots):
           title={t('ramadan.alarm')}
           subtitle={t('ramadan.alarmHint')}
           value={isEnabled}
-          onChange={(value) => void updateSuhoorAlarm({ isEnabled: value })}
+          onChange={(value) => updateSuhoorAlarm({ isEnabled: value })}
         />
         {isEnabled && (
           <StepperRow
@@ -48,7 +48,7 @@ export function SuhoorSection({ permissionBanner, soundRow }: SuhoorAlarmSlots):
             value={leadMinutes}
             valueText={t('calendar.minutesShort', { minutes: leadMinutes })}
             {...SUHOOR_LEAD_RANGE}
-            onChange={(value) => void updateSuhoorAlarm({ leadMinutes: value })}
+            onChange={(value) => updateSuhoorAlarm({ leadMinutes: value })}
           />
         )}
         {isEnabled && soundRow}

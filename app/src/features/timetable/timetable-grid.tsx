@@ -13,6 +13,9 @@ import type { TimetableRow } from './format-timetable';
 const REFERENCE_WIDTH = 390;
 const STAR_PATH = createStarPath(5, 5, 5);
 
+/** A row with an occasion is taller. */
+export const GRID_ROW_HEIGHT = 42;
+
 /** The grid's text size follows the screen width, because its columns cannot wrap. */
 function useGridTextProps(): { scale: number; maxScale: number; numberOfLines: number } {
   return {
@@ -151,7 +154,7 @@ const useStyles = createStylesHook(({ colors, colorScheme }) => ({
     paddingVertical: 2,
     borderRadius: 12,
   },
-  tallRow: { minHeight: 42 },
+  tallRow: { minHeight: GRID_ROW_HEIGHT },
   header: { paddingVertical: 6 },
   friday: { backgroundColor: colorScheme === 'dark' ? colors.surface : colors.surfaceVariant },
   occasionRow: { marginVertical: 1.5, paddingVertical: 5, backgroundColor: colors.accentContainer },

@@ -25,7 +25,7 @@ import { useTheme } from '../../ui/theme';
 import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { DayCard } from './day-card';
 import { formatTimetable } from './format-timetable';
-import { GridHeader, GridRow } from './timetable-grid';
+import { GRID_ROW_HEIGHT, GridHeader, GridRow } from './timetable-grid';
 import { TimetableShareSheet } from './timetable-share-sheet';
 
 const CALENDARS = ['gregorian', 'hijri'] as const;
@@ -66,7 +66,7 @@ export function TimetableScreen({
   const Row = hasLargeText ? DayCard : GridRow;
 
   const scrollToRow = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-    const precedingHeight = hasLargeText ? 0 : GRID_ROW_COUNT_ABOVE_TODAY * layout.height;
+    const precedingHeight = hasLargeText ? 0 : GRID_ROW_COUNT_ABOVE_TODAY * GRID_ROW_HEIGHT;
     scrollView.current?.scrollTo({ y: Math.max(0, layout.y - precedingHeight), animated: false });
   };
 

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { WidgetContent } from '../../domain/widgets/widget-snapshot';
 import { StarPattern } from '../../ui/ornaments/star-pattern';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { GAP, SHEET_RADIUS } from '../../ui/tokens/layout';
 import { WidgetPreview } from './widget-preview';
+
+/** The screen width from which two app icons fit beside a square widget. */
+const TWO_ICON_MIN_WIDTH = 360;
 
 function AppIconRow({ iconCount }: { iconCount: number }): ReactNode {
   const styles = useStyles();
@@ -27,6 +30,7 @@ export function HomeScreenIllustration({
   isSquare: boolean;
 }): ReactNode {
   const { colors } = useTheme();
+  const sideIconCount = useWindowDimensions().width >= TWO_ICON_MIN_WIDTH ? 2 : 1;
   const styles = useStyles();
   return (
     <View style={styles.wallpaper}>
@@ -35,8 +39,8 @@ export function HomeScreenIllustration({
         <WidgetPreview content={content} isSquare={isSquare} />
         {isSquare && (
           <View style={styles.iconGrid}>
-            <AppIconRow iconCount={2} />
-            <AppIconRow iconCount={2} />
+            <AppIconRow iconCount={sideIconCount} />
+            <AppIconRow iconCount={sideIconCount} />
           </View>
         )}
       </View>

@@ -66,6 +66,7 @@ function PrayerTimesPreview({
   content: PrayerTimesContent;
   colors: WidgetColors;
 }): ReactNode {
+  const timeSize = content.times.some(({ time }) => time.length > '00:00'.length) ? 11 : 14;
   return (
     <View style={styles.prayerTimes}>
       <View style={styles.dates}>
@@ -85,7 +86,11 @@ function PrayerTimesPreview({
             <PreviewText size={10} hexColor={isHighlighted ? colors.accent : colors.textSecondary}>
               {label}
             </PreviewText>
-            <PreviewText size={14} weight="medium" hexColor={isHighlighted ? colors.accent : colors.text}>
+            <PreviewText
+              size={timeSize}
+              weight="medium"
+              hexColor={isHighlighted ? colors.accent : colors.text}
+            >
               {time}
             </PreviewText>
           </View>
@@ -168,10 +173,11 @@ const styles = StyleSheet.create({
   dates: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    columnGap: 8,
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: 6,
   },
   timeCells: { flexDirection: 'row' },
-  timeCell: { flexGrow: 1, gap: 2, paddingVertical: 9, borderRadius: 14 },
+  timeCell: { flexGrow: 1, minWidth: '16%', gap: 2, paddingVertical: 9, borderRadius: 14 },
 });

@@ -17,7 +17,7 @@ export const widgets = {
     refresh: 'Open the app to refresh',
   },
   prayerOnWeekday: '{{prayer}} on {{weekday}} {{time}}',
-  add: 'Add to home screen',
+  add: 'Add widget',
   addFailed: 'Add it with the steps on this page',
   howToAdd: 'How to add it',
   steps: {
@@ -35,6 +35,6 @@ export const widgets = {
   notes: {
     ios: 'Next prayer also fits the Lock Screen. Open the app at least every two weeks to keep widgets current.',
     android:
-      'Android refreshes widgets about every half hour, so they show dates. Open the app every two weeks to keep them current.',
+      'Widgets refresh about every half hour. Open the app at least every two weeks to keep them current.',
   },
 } as const;

@@ -3,14 +3,19 @@ import { formatSource } from '@remembrance/content/adhkar/source-names';
 import type { HadithDhikr } from '@remembrance/content/types/adhkar';
 
 import type { CivilDate } from '../../domain/calendar/civil-date';
+import { mapPrayerTimeNames } from '../../domain/prayer/prayer-times';
 import { isWidgetDhikr, scheduleWidgetAdhkar } from '../../domain/widgets/widget-adhkar';
-import { getExpiryTimestamp, listWidgetIntervals } from '../../domain/widgets/widget-intervals';
+import {
+  getExpiryTimestamp,
+  listWidgetIntervals,
+  type WidgetInterval,
+} from '../../domain/widgets/widget-intervals';
 import {
   APP_URL,
   createPrompt,
   type RemembranceContent,
+  type WidgetContent,
   type WidgetEntry,
-  type WidgetName,
   type WidgetSnapshot,
 } from '../../domain/widgets/widget-snapshot';
 import type { Locale } from '../../i18n/locale';
@@ -22,6 +27,8 @@ import {
 
 /** Their adhkar suit any hour. */
 const WIDGET_CATEGORY_IDS = ['praise', 'supplications'] as const;
+
+type Timelines = WidgetSnapshot['timelines'];
 
 export interface WidgetInputs {
   isOnboardingComplete: boolean;
@@ -45,55 +52,56 @@ function formatRemembranceWidget(dhikr: HadithDhikr, { language, formatDigits }:
   };
 }
 
-function createTimelines(inputs: WidgetInputs): Record<WidgetName, WidgetEntry[]> {
-  const { isOnboardingComplete, today, timeZone, locale, prayerContext } = inputs;
-  const { t } = locale;
-  if (!isOnboardingComplete) {
-    const timeline = [{ startTimestamp: 0, content: createPrompt(t('widgets.prompts.setUp')) }];
-    return { NextPrayerWidget: timeline, PrayerTimesWidget: timeline, RemembranceWidget: timeline };
-  }
+function createExpiryEntry({ today, timeZone, locale }: WidgetInputs): WidgetEntry {
+  return {
+    startTimestamp: getExpiryTimestamp(today, timeZone),
+    content: createPrompt(locale.t('widgets.prompts.refresh')),
+  };
+}
 
-  const appendExpiry = (entries: WidgetEntry[]): WidgetEntry[] => [
-    ...entries,
-    {
-      startTimestamp: getExpiryTimestamp(today, timeZone),
-      content: createPrompt(t('widgets.prompts.refresh')),
-    },
-  ];
-
+function createRemembranceTimeline(inputs: WidgetInputs): WidgetEntry[] {
   const adhkar = WIDGET_CATEGORY_IDS.flatMap(listAdhkar).filter(isWidgetDhikr);
-  const remembranceTimeline = appendExpiry(
-    scheduleWidgetAdhkar(adhkar, today, timeZone).map(({ startTimestamp, dhikr }) => ({
+  const entries = scheduleWidgetAdhkar(adhkar, inputs.today, inputs.timeZone).map(
+    ({ startTimestamp, dhikr }) => ({
       startTimestamp,
-      content: formatRemembranceWidget(dhikr, locale),
-    })),
+      content: formatRemembranceWidget(dhikr, inputs.locale),
+    }),
   );
+  return [...entries, createExpiryEntry(inputs)];
+}
+
+function createPrayerTimelines(inputs: WidgetInputs): Omit<Timelines, 'RemembranceWidget'> {
+  const { today, timeZone, locale, prayerContext } = inputs;
   if (prayerContext === null) {
-    const timeline = [
-      { startTimestamp: 0, content: createPrompt(t('widgets.prompts.chooseLocation'), 'location') },
-    ];
-    return {
-      NextPrayerWidget: timeline,
-      PrayerTimesWidget: timeline,
-      RemembranceWidget: remembranceTimeline,
-    };
+    const content = createPrompt(locale.t('widgets.prompts.chooseLocation'), 'location');
+    const timeline = [{ startTimestamp: 0, content }];
+    return { NextPrayerWidget: timeline, PrayerTimesWidget: timeline };
   }
 
   const intervals = listWidgetIntervals(today, timeZone, prayerContext.calculateTimes);
-  const createPrayerTimeline = (
-    formatContent: typeof formatNextPrayerWidget | typeof formatPrayerTimesWidget,
-  ): WidgetEntry[] =>
-    appendExpiry(
-      intervals.map((interval) => ({
-        startTimestamp: interval.startTimestamp,
-        content: formatContent(interval, prayerContext),
-      })),
-    );
-  return {
-    NextPrayerWidget: createPrayerTimeline(formatNextPrayerWidget),
-    PrayerTimesWidget: createPrayerTimeline(formatPrayerTimesWidget),
-    RemembranceWidget: remembranceTimeline,
+  const context = {
+    ...prayerContext,
+    labels: mapPrayerTimeNames((name) => locale.t(`prayer.names.${name}`)),
   };
+  const createTimeline = (formatContent: (interval: WidgetInterval) => WidgetContent): WidgetEntry[] => [
+    ...intervals.map((interval) => ({
+      startTimestamp: interval.startTimestamp,
+      content: formatContent(interval),
+    })),
+    createExpiryEntry(inputs),
+  ];
+  return {
+    NextPrayerWidget: createTimeline((interval) => formatNextPrayerWidget(interval, context)),
+    PrayerTimesWidget: createTimeline((interval) => formatPrayerTimesWidget(interval, context)),
+  };
+}
+
+function createTimelines(inputs: WidgetInputs): Timelines {
+  if (inputs.isOnboardingComplete) {
+    return { ...createPrayerTimelines(inputs), RemembranceWidget: createRemembranceTimeline(inputs) };
+  }
+  const timeline = [{ startTimestamp: 0, content: createPrompt(inputs.locale.t('widgets.prompts.setUp')) }];
+  return { NextPrayerWidget: timeline, PrayerTimesWidget: timeline, RemembranceWidget: timeline };
 }
 
 export function createWidgetSnapshot(inputs: WidgetInputs): WidgetSnapshot {

@@ -3,7 +3,7 @@ import { toHijriDate } from '../../domain/calendar/hijri';
 import type { UserLocation } from '../../domain/location/user-location';
 import type { PrayerCalculator } from '../../domain/prayer/calculate-prayer-times';
 import { getPrayerPeriod } from '../../domain/prayer/prayer-period';
-import { PRAYER_TIME_NAMES } from '../../domain/prayer/prayer-times';
+import { PRAYER_TIME_NAMES, type PrayerTimeName } from '../../domain/prayer/prayer-times';
 import type { WidgetInterval } from '../../domain/widgets/widget-intervals';
 import {
   APP_URL,
@@ -23,14 +23,19 @@ export interface PrayerWidgetContext {
   locale: Locale;
 }
 
+interface FormatContext extends PrayerWidgetContext {
+  /** Translated once for a whole snapshot, because `t` dominates the time to create one. */
+  labels: Record<PrayerTimeName, string>;
+}
+
 export function formatPrayerTimesWidget(
   { date, period: { next } }: WidgetInterval,
-  { location, calculateTimes, hijriOffset, isHijriDateVisible, locale }: PrayerWidgetContext,
+  { location, calculateTimes, hijriOffset, isHijriDateVisible, locale, labels }: FormatContext,
 ): PrayerTimesContent {
   const { t } = locale;
   const dayTimes = calculateTimes(date);
   const times = PRAYER_TIME_NAMES.map((name) => ({
-    label: t(`prayer.names.${name}`),
+    label: labels[name],
     time:
       locale.formatTimeParts(dayTimes[name], location.timeZone).clock +
       (dayTimes.estimatedTimeNames.includes(name) ? '*' : ''),
@@ -41,7 +46,7 @@ export function formatPrayerTimesWidget(
   if (next.date !== date) {
     details.push(
       t('widgets.prayerOnWeekday', {
-        prayer: t(`prayer.names.${next.name}`),
+        prayer: labels[next.name],
         weekday: locale.formatWeekday(getWeekday(next.date)),
         time: locale.formatTime(next.time, location.timeZone),
       }),
@@ -66,7 +71,7 @@ export function formatPrayerTimesWidget(
 /** Returns the next prayer other than the target's. In the last interval of suhoor, it returns imsak instead. */
 function formatSecondTime(
   { period: { next }, target }: WidgetInterval,
-  { location: { timeZone }, calculateTimes, locale: { t, formatTime } }: PrayerWidgetContext,
+  { location: { timeZone }, calculateTimes, locale: { t, formatTime }, labels }: FormatContext,
 ): string {
   const isTargetNext = next.name === target.prayerName;
   const { imsak } = calculateTimes(target.date);
@@ -74,16 +79,13 @@ function formatSecondTime(
     return t('ramadan.imsakAt', { time: formatTime(imsak, timeZone) });
   }
   const prayer = isTargetNext ? getPrayerPeriod(next.time, timeZone, calculateTimes).next : next;
-  return `${t(`prayer.names.${prayer.name}`)} ${formatTime(prayer.time, timeZone)}`;
+  return `${labels[prayer.name]} ${formatTime(prayer.time, timeZone)}`;
 }
 
-export function formatNextPrayerWidget(
-  interval: WidgetInterval,
-  context: PrayerWidgetContext,
-): NextPrayerContent {
+export function formatNextPrayerWidget(interval: WidgetInterval, context: FormatContext): NextPrayerContent {
   const { kind, prayerName, time, date } = interval.target;
   const { t, formatTime, formatWeekdayAndDate, formatDetails } = context.locale;
-  const name = kind === 'prayer' ? t(`prayer.names.${prayerName}`) : t(`ramadan.boundaries.${kind}`);
+  const name = kind === 'prayer' ? context.labels[prayerName] : t(`ramadan.boundaries.${kind}`);
   const isEstimated = context.calculateTimes(date).estimatedTimeNames.includes(prayerName);
   const texts = {
     title: isEstimated ? formatDetails([name, t('prayer.estimated')]) : name,
