@@ -19,7 +19,7 @@ import {
   runAndSettle,
 } from '../render-app';
 
-const SEARCH_LABEL = 'Surah, verse or 2:255';
+const SEARCH_LABEL = /^Surah(,| or) verse/;
 const VERSE_ROW = /^Verse \d+,/;
 const queryAllContaining = (text) => screen.queryAllByText(text, { exact: false });
 

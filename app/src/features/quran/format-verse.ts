@@ -37,9 +37,10 @@ export function formatVerseQuotation(
   ].join('\n');
 }
 
-/** Writes "The Cow · 286 verses". The Arabic name needs no meaning, so it gets the place of revelation. */
+/** Writes "The Cow · 286 verses". A name that needs no meaning gets the place of revelation. */
 export function formatSurahDetails({ t, language, formatDetails }: Locale, surah: Surah): string {
-  const description = language === 'en' ? surah.meaning : t(`quran.revelation.${surah.revelation}`);
+  const needsMeaning = language === 'en' && surah.meaning !== surah.name.en;
+  const description = needsMeaning ? surah.meaning : t(`quran.revelation.${surah.revelation}`);
   return formatDetails([description, t('quran.verseCount', { count: surah.verseCount })]);
 }
 
