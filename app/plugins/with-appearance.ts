@@ -1,5 +1,13 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withAndroidManifest, withPlugins, type ConfigPlugin } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withPlugins,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
+import { copyFile } from 'node:fs/promises';
+import path from 'node:path';
 
 import englishStrings from '../locales/en.json';
 import {
@@ -47,6 +55,23 @@ const withAliasUrlFilters: ConfigPlugin = (config) =>
     return manifestConfig;
   });
 
+/** expo-alternate-app-icons re-encodes each icon with an alpha channel, which App Store icons must not have. */
+const withOpaqueIosIcons: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
+    'ios',
+    async (iosConfig) => {
+      const { projectRoot, platformProjectRoot, projectName } = iosConfig.modRequest;
+      for (const { name, ios: imagePath } of ALTERNATE_ICONS) {
+        const iconSetDirectory = `${platformProjectRoot}/${projectName}/Images.xcassets/${name}.appiconset`;
+        await copyFile(
+          path.join(projectRoot, imagePath),
+          path.join(iconSetDirectory, path.basename(imagePath)),
+        );
+      }
+      return iosConfig;
+    },
+  ]);
+
 /** Configures the icons, the splash screen and the photo picker. */
 const withAppearance: ConfigPlugin = (config) =>
   withPlugins(
@@ -56,8 +81,9 @@ const withAppearance: ConfigPlugin = (config) =>
       android: { ...config.android, adaptiveIcon: createAdaptiveIcon(DEFAULT_APP_ICON_ID) },
     },
     [
-      // Manifest mods run in reverse order, so this one sees the aliases that the next one adds.
+      // Mods run in reverse order, so these two see the output of the third.
       withAliasUrlFilters,
+      withOpaqueIosIcons,
       ['expo-alternate-app-icons', ALTERNATE_ICONS],
       [
         'expo-splash-screen',

@@ -1,9 +1,13 @@
+import path from 'node:path';
+
 import { getCardId } from '../../app/src/domain/cards/card';
 import { DEFAULT_CARD_SETTINGS, type CardSettings } from '../../app/src/domain/cards/card-settings';
+import { listCards } from '../../content/src/cards/card-pools';
 import type { Card } from '../../content/src/types/cards';
 import { defineScene, type SceneContext } from '../support/define-scene';
 import { expect } from '../support/fixtures';
 
+const PALE_IMAGE_PATH = path.join(__dirname, '../../app/assets/backgrounds/rosette-light.webp');
 const SHORTEST_DHIKR: Card = { kind: 'dhikr', catalogId: 'praise-allahu-akbar' };
 
 const storeLike = (card: Card) => ({
@@ -55,6 +59,14 @@ defineScene('cards-liked-empty', async ({ openApp, pressControl, t }) => {
 });
 
 defineScene('cards-assorted', ({ openApp }) => openApp('cards'));
+defineScene('cards-assorted-long', ({ openApp }) =>
+  openApp('cards', {
+    storedValues: {
+      assortedCardIndex: 61,
+      cardSettings: { ...DEFAULT_CARD_SETTINGS, backgroundId: 'rosette' },
+    },
+  }),
+);
 defineScene('cards-backgrounds', async ({ openApp, pressControl, t }) => {
   await openApp('cards');
   await pressControl(t('cards.background'));
@@ -67,3 +79,14 @@ defineShareScene(
   { backgroundId: 'dawn', imageFormat: 'story' },
 );
 defineShareScene('longest', { kind: 'verse', surah: 2, ayah: 282 }, {});
+
+defineScene('cards-share-feed-image', async (context) => {
+  const { page, openApp, pressControl, t } = context;
+  await page.route('**/media/bg/*', (route) => route.fulfill({ path: PALE_IMAGE_PATH }));
+  const card = { ...listCards('friday')[3], date: '2027-01-09', imageKey: 'bg/pale.webp' };
+  await openApp('', {
+    fakes: { mediaSource: { dailyFeed: { publishedAt: '2027-01-09T00:00:00Z', cards: [card] } } },
+  });
+  await pressControl(t('common.share'));
+  await expectTextToFit(context);
+});

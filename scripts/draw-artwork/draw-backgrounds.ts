@@ -10,15 +10,8 @@ import {
   drawStarlight,
   drawSunsetDunes,
 } from './backgrounds/landscapes';
-import {
-  drawCrescent,
-  drawLanterns,
-  drawLattice,
-  drawManuscript,
-  drawMihrab,
-  drawRosettes,
-  drawZellige,
-} from './backgrounds/ornamental';
+import { drawLattice, drawManuscript, drawMihrab, drawRosettes, drawZellige } from './backgrounds/ornamental';
+import { drawCrescent, drawLanterns } from './backgrounds/ramadan';
 import { PORTRAIT_CANVAS, SQUARE_CANVAS, WIDTH, type Canvas } from './canvas';
 import type { Drawing } from './drawing';
 import { definePaint } from './parts/svg';

@@ -1,11 +1,13 @@
 import { AndroidConfig } from 'expo/config-plugins';
-import { existsSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 
 import { BASE_COLORS } from '../../src/ui/tokens/colors';
 import { readAndroidManifest, readAppFile, readInfoPlist, resolveAppPath } from './prebuild-output';
 
 const ALTERNATE_NAMES = ['Night', 'Ivory', 'Dusk'];
 const ANDROID_RESOURCES = 'android/app/src/main/res';
+const PNG_COLOR_TYPE_OFFSET = 25;
+const PNG_COLOR_TYPE_RGB = 2;
 const IOS_ASSETS = 'ios/Remembrance/Images.xcassets';
 
 async function readAliasFilters(iconName: string) {
@@ -62,11 +64,13 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
-  it.each(['AppIcon', ...ALTERNATE_NAMES])('has the image of the %s icon set', (name) => {
+  it.each(['AppIcon', ...ALTERNATE_NAMES])('has an image without alpha in the %s icon set', (name) => {
     const directory = `${IOS_ASSETS}/${name}.appiconset`;
     const { images } = JSON.parse(readAppFile(`${directory}/Contents.json`));
 
-    expect(existsSync(resolveAppPath(`${directory}/${images[0].filename}`))).toBe(true);
+    const image = readFileSync(resolveAppPath(`${directory}/${images[0].filename}`));
+
+    expect(image[PNG_COLOR_TYPE_OFFSET]).toBe(PNG_COLOR_TYPE_RGB);
   });
 
   it('compiles the alternate icons', () => {

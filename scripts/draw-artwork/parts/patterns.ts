@@ -1,5 +1,6 @@
+import { mixColors } from '../../../app/src/ui/tokens/contrast';
 import { CENTER_X } from '../canvas';
-import { definePaint, fillPath, repeatMarkup, strokePath, type Paint } from './svg';
+import { definePaint, fillPath, GOLD, repeatMarkup, strokePath, type Paint } from './svg';
 
 /** A regular polygon of a tiling. `rotation` is the direction of one edge's midpoint, in degrees. */
 interface Polygon {
@@ -17,7 +18,7 @@ interface Tiling {
   polygons: Polygon[];
 }
 
-export interface PatternColors {
+interface PatternColors {
   ground: string;
   largeStar: string;
   smallStar: string;
@@ -95,4 +96,15 @@ export function createStarPattern(tiling: Tiling, colors: PatternColors, lineWid
   ];
   const bounds = `x="${CENTER_X - width / 2}" width="${width}" height="${height}"`;
   return definePaint('pattern', `${bounds} patternUnits="userSpaceOnUse"`, content.join(''));
+}
+
+/** Returns tints of `ground`, with lines that are gold at `lineOpacity`. */
+export function createTonalColors(ground: string, tint: string, lineOpacity: number): PatternColors {
+  return {
+    ground,
+    largeStar: mixColors(ground, tint, 0.8),
+    smallStar: mixColors(ground, tint, 0.45),
+    core: ground,
+    line: mixColors(ground, GOLD, lineOpacity),
+  };
 }

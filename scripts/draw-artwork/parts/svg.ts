@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { WIDTH } from '../canvas';
+import { WIDTH, type Canvas } from '../canvas';
 
 export const GOLD = '#E2BE74';
 export const GOLD_SHADES = ['#F7E3A8', '#DDB565', '#B98A3A'];
@@ -99,4 +99,8 @@ export function createRandom(seed: number): (min: number, max: number) => number
     state = (state * 48_271) % modulus;
     return min + ((max - min) * state) / modulus;
   };
+}
+
+export function fillCanvas({ height }: Canvas, paint: Paint): string {
+  return fillPath(createBandPath(0, height), paint);
 }

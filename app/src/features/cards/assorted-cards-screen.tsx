@@ -32,7 +32,7 @@ function HeaderScrim(): ReactNode {
       <SvgFill
         renderPaint={(paintId) => (
           <LinearGradient id={paintId} x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0.55} stopColor={color} stopOpacity={0.6} />
+            <Stop offset={0.6} stopColor={color} stopOpacity={0.72} />
             <Stop offset={1} stopColor={color} stopOpacity={0} />
           </LinearGradient>
         )}

@@ -15,6 +15,9 @@ const DIVIDER_HEIGHT = 20;
 const SHORT_TEXT_LENGTH = 90;
 const MAX_ARABIC_SCALE = 1.8;
 
+/** A text of more lines becomes one paragraph, because it could not be fitted at a legible size. */
+const MAX_LINE_COUNT = 12;
+
 interface CardTextProps {
   description: CardDescription;
   showsMeaning: boolean;
@@ -26,16 +29,18 @@ function Wording({ description, ...styleProps }: WordingProps): ReactNode {
   const { quran } = description;
   const textProps = { ...styleProps, align: 'center' } as const;
   if (quran === null) {
-    return splitByDirection(description.text).map(({ text, direction }, index) =>
-      direction === 'rtl' ? (
-        <ArabicText key={index} {...textProps}>
-          {text}
-        </ArabicText>
-      ) : (
-        <Text key={index} variant="heading" weight="regular" direction="ltr" {...textProps}>
-          {text}
-        </Text>
-      ),
+    const lines = description.text.split('\n');
+    return splitByDirection(lines.join(lines.length > MAX_LINE_COUNT ? ' ' : '\n')).map(
+      ({ text, direction }, index) =>
+        direction === 'rtl' ? (
+          <ArabicText key={index} {...textProps}>
+            {text}
+          </ArabicText>
+        ) : (
+          <Text key={index} variant="heading" weight="regular" direction="ltr" {...textProps}>
+            {text}
+          </Text>
+        ),
     );
   }
   return (
