@@ -30,7 +30,9 @@ export function toEpochDay(date: CivilDate): number {
 }
 
 export function fromEpochDay(epochDay: number): CivilDate {
-  return new Date(epochDay * millisecondsInDay).toISOString().slice(0, 10);
+  const midnight = new Date(epochDay * millisecondsInDay);
+  const month = String(midnight.getUTCMonth() + 1).padStart(2, '0');
+  return `${midnight.getUTCFullYear()}-${month}-${String(midnight.getUTCDate()).padStart(2, '0')}`;
 }
 
 export function addCivilDays(date: CivilDate, dayCount: number): CivilDate {

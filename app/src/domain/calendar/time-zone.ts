@@ -21,6 +21,12 @@ const TIME_ZONE_ALIASES: Record<string, string> = {
   'Pacific/Kanton': 'Pacific/Enderbury',
 };
 
+/**
+ * Intl calls are slow, so the offset is sampled at this interval, and read exactly only between two samples that
+ * differ. No zone changes its offset and changes it back within the interval.
+ */
+const SAMPLE_INTERVAL_MS = 4 * millisecondsInDay;
+
 type OffsetResolver = (timestamp: number) => number;
 
 const offsetResolvers = new Map<string, OffsetResolver>();
@@ -60,18 +66,20 @@ function createOffsetResolver(timeZone: string): OffsetResolver {
     return () => (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
   }
 
-  // Intl calls are slow, so the offset is read once per UTC day, except on a day with a transition.
   const format = createZoneFormat(timeZone);
-  const midnightOffsets = new Map<number, number>();
-  const getMidnightOffset = (epochDay: number): number => {
-    const offset = midnightOffsets.get(epochDay) ?? readOffsetMinutes(format, epochDay * millisecondsInDay);
-    midnightOffsets.set(epochDay, offset);
+  const sampledOffsets = new Map<number, number>();
+  const getSampledOffset = (sampleIndex: number): number => {
+    let offset = sampledOffsets.get(sampleIndex);
+    if (offset === undefined) {
+      offset = readOffsetMinutes(format, sampleIndex * SAMPLE_INTERVAL_MS);
+      sampledOffsets.set(sampleIndex, offset);
+    }
     return offset;
   };
   return (timestamp) => {
-    const epochDay = Math.floor(timestamp / millisecondsInDay);
-    const offset = getMidnightOffset(epochDay);
-    return offset === getMidnightOffset(epochDay + 1) ? offset : readOffsetMinutes(format, timestamp);
+    const sampleIndex = Math.floor(timestamp / SAMPLE_INTERVAL_MS);
+    const offset = getSampledOffset(sampleIndex);
+    return offset === getSampledOffset(sampleIndex + 1) ? offset : readOffsetMinutes(format, timestamp);
   };
 }
 

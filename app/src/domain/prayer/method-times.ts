@@ -18,35 +18,36 @@ export interface MethodTimes {
   isRamadan: boolean;
 }
 
+function toAdjustedMinutes({ method }: TwilightRules, name: PrayerTimeName, timestamp: number): number {
+  return (timestamp + (method.adjustmentSeconds[name] ?? 0) * millisecondsInSecond) / millisecondsInMinute;
+}
+
 export function calculateMethodTimes(
   { previous, current, next }: Neighborhood<SolarDay>,
   rules: TwilightRules,
   isRamadan: boolean,
 ): MethodTimes {
-  const toAdjustedMinutes = (name: PrayerTimeName, timestamp: number): number =>
-    (timestamp + (rules.method.adjustmentSeconds[name] ?? 0) * millisecondsInSecond) / millisecondsInMinute;
-
   // Maghrib ends the fast, so it is rounded up. adhan truncates to seconds, hence floor + 1.
-  const maghrib = Math.floor(toAdjustedMinutes('maghrib', current.sunset)) + 1;
+  const maghrib = Math.floor(toAdjustedMinutes(rules, 'maghrib', current.sunset)) + 1;
   const fajr = calculateFajr(previous, current, rules);
   const isha = calculateIsha(current, next, rules, { maghrib: maghrib * millisecondsInMinute, isRamadan });
 
-  const isEstimated = (name: PrayerTimeName): boolean =>
-    (name !== 'dhuhr' && current.isLatitudeClamped) ||
-    (name === 'fajr' && fajr.isEstimated) ||
-    (name === 'isha' && isha.isEstimated);
-
   return {
     epochMinutes: {
-      fajr: Math.round(toAdjustedMinutes('fajr', fajr.timestamp)),
-      sunrise: Math.round(toAdjustedMinutes('sunrise', current.sunrise)),
-      dhuhr: Math.round(toAdjustedMinutes('dhuhr', current.transit)),
-      asr: Math.round(toAdjustedMinutes('asr', current.asr)),
+      fajr: Math.round(toAdjustedMinutes(rules, 'fajr', fajr.timestamp)),
+      sunrise: Math.round(toAdjustedMinutes(rules, 'sunrise', current.sunrise)),
+      dhuhr: Math.round(toAdjustedMinutes(rules, 'dhuhr', current.transit)),
+      asr: Math.round(toAdjustedMinutes(rules, 'asr', current.asr)),
       maghrib,
       // An estimated Isha does not start before its portion of the night has passed.
-      isha: (isha.isEstimated ? Math.ceil : Math.round)(toAdjustedMinutes('isha', isha.timestamp)),
+      isha: (isha.isEstimated ? Math.ceil : Math.round)(toAdjustedMinutes(rules, 'isha', isha.timestamp)),
     },
-    estimatedTimeNames: PRAYER_TIME_NAMES.filter(isEstimated),
+    estimatedTimeNames: PRAYER_TIME_NAMES.filter(
+      (name) =>
+        (name !== 'dhuhr' && current.isLatitudeClamped) ||
+        (name === 'fajr' && fajr.isEstimated) ||
+        (name === 'isha' && isha.isEstimated),
+    ),
     isRamadan,
   };
 }

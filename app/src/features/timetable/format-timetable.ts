@@ -40,9 +40,10 @@ export interface FormattedTimetable {
 }
 
 function isFastBoundary(column: ColumnName, times: PrayerTimes): boolean {
+  if (!times.isRamadan) return false;
   // A Fajr that the user moved later is not the start of the fast.
   const startColumn = times.fajr > times.suhoorEnd ? 'imsak' : 'fajr';
-  return times.isRamadan && (column === startColumn || column === 'maghrib');
+  return column === startColumn || column === 'maghrib';
 }
 
 /** Names the occasion of `hijriDate`, or the one of the last ten nights that starts at its Maghrib. */
