@@ -1,11 +1,14 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Dimensions, Linking } from 'react-native';
 
 import type { FakeServices } from '../../dev/fakes/create-fake-services';
 import { createScenarioServices, type Scenario } from '../../dev/scenario';
 import { App } from '../src/root/app';
 import type { Services } from '../src/services/services';
 import { createStoreLoader } from '../src/state/create-app-store';
+
+// The preset's window is 750 points wide with a font scale of 2.
+Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } });
 
 export interface RenderOptions extends Scenario {
   /** The path of the deep link that launches the app: "qibla". */

@@ -162,7 +162,7 @@ describe('offsets', () => {
 
 describe('timetable', () => {
   it('uses the new UTC offset in the row of the day that DST starts', async () => {
-    await renderApp({ city: 'London', now: '2027-03-01T12:00:00Z', link: 'timetable' });
+    await renderApp({ city: 'London', now: '2027-03-20T12:00:00Z', link: 'timetable' });
 
     expect(screen.getByLabelText(/27 March.*Dhuhr 12:1\d/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/28 March.*Dhuhr 1:1\d/)).toBeOnTheScreen();

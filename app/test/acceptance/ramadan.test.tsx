@@ -1,7 +1,6 @@
 import { getDhikr } from '@remembrance/content/adhkar/catalog';
 import { IFTAR_ID } from '@remembrance/content/adhkar/entry-ids';
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { addCivilDays } from '../../src/domain/calendar/civil-date';
 import { getCivilDate } from '../../src/domain/calendar/local-time';
@@ -162,9 +161,6 @@ describe('occasions on Home', () => {
 });
 
 describe('occasions in the timetable', () => {
-  // The preset's font scale of 2 replaces the grid with cards.
-  beforeAll(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } }));
-
   it('marks nights 21 to 29 of the coming Ramadan, from the row of 20 Ramadan', async () => {
     await renderApp({ link: 'ramadan' });
 
