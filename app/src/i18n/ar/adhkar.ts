@@ -150,7 +150,7 @@ export const adhkar: ArabicCatalog<typeof english.adhkar> = {
     passage: 'سورة {{name}} {{verses}}',
     sahihCollection: 'صحيح {{reference}}',
     graded: '{{reference}} ({{grader}}: {{grade}})',
-    dispute: 'حديث مختلف في ثبوته: قَبِله {{acceptedBy}}، وضعّفه {{weakenedBy}}.',
+    dispute: 'حديث مختلف في ثبوته: قَبِله {{acceptedBy}}، ولم يقبله {{weakenedBy}}.',
     nameSeparator: ' و',
   },
   ruqyahGuide: {

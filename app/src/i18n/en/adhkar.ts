@@ -147,7 +147,7 @@ export const adhkar = {
     passage: '{{name}} {{surah}}:{{verses}}',
     sahihCollection: 'Sahih {{reference}}',
     graded: '{{reference}} ({{grade}}, {{grader}})',
-    dispute: 'The grading is disputed. Accepted by {{acceptedBy}}. Graded weak by {{weakenedBy}}.',
+    dispute: 'The grading is disputed. Accepted by {{acceptedBy}}. Rejected by {{weakenedBy}}.',
     nameSeparator: ', ',
   },
   ruqyahGuide: {

@@ -117,6 +117,16 @@ describe('My Adhkar', () => {
     expect(listMyAdhkar(store).map(getPlainText)).toEqual(texts);
   });
 
+  it('returns an entry to its position when its deletion is undone', async () => {
+    const { store } = await createTestStore({ storedValues: createEntryValues([{}, {}]) });
+    const undoDeletion = store.set(deleteDhikrAtom, readDhikr(store, 'entry-0'));
+    expect(listMyAdhkar(store).map(getPlainText)).toEqual(['Entry 1']);
+
+    undoDeletion();
+
+    expect(listMyAdhkar(store).map(getPlainText)).toEqual(['Entry 0', 'Entry 1']);
+  });
+
   it('refuses entry 1,001', async () => {
     const { store, services } = await createTestStore({
       storedValues: createEntryValues(Array(1000).fill({})),
