@@ -72,9 +72,7 @@ describe('acceptance checks', () => {
   });
 
   it('6: returns a deleted card in the original order after "Restore defaults"', async () => {
-    const expectedNames = listAdhkar('morning')
-      .slice(0, 4)
-      .map(({ title }) => title.en);
+    const expectedNames = ['Ayat al-Kursi', 'Surah al-Ikhlas', 'Surah al-Falaq', 'Surah an-Nas'];
     await renderCard('morning-al-ikhlas');
 
     await chooseCardAction(getTitle('morning-al-ikhlas'), 'Delete');
