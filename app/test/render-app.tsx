@@ -53,12 +53,7 @@ export async function pressByRole(role: string, name: string | RegExp) {
 }
 
 export const pressButton = (name: string | RegExp) => pressByRole('button', name);
-
-export async function openTab(name: string) {
-  await fireEvent.press(await screen.findByRole('tab', { name }));
-  // The tab view updates its state 32 ms after a transition.
-  await runAndSettle(() => new Promise((resolve) => setTimeout(resolve, 60)));
-}
+export const openTab = (name: string) => pressByRole('tab', name);
 
 export async function enterText(label: string | RegExp, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);

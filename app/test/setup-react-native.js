@@ -23,3 +23,9 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
 });
 
 require('@shopify/flash-list/jestSetup');
+
+// The tab view sets its state from a 32 ms timer after it mounts, which no test can wrap in act().
+const logError = console.error;
+console.error = (message, ...values) => {
+  if (!(values[0] === 'BottomTabView' && message.includes('act(...)'))) logError(message, ...values);
+};

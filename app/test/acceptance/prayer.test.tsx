@@ -10,8 +10,19 @@ import {
   renderApp,
   runAndSettle,
 } from '../render-app';
+import storageFixture from '../released-formats/storage-v1.json';
 
 const PRAYER_ROW = /^(Fajr|Sunrise|Dhuhr|Asr|Maghrib|Isha), \d/;
+
+// The module cache lasts for the whole file, so this test comes first.
+it('loads no city data at startup', async () => {
+  const manualLocation = storageFixture['data/manualLocation'].value;
+
+  await renderApp({ city: null, storedValues: { manualLocation } });
+
+  expect(screen.getByRole('button', { name: 'Change location: Cairo' })).toBeOnTheScreen();
+  expect(Object.keys(require.cache).filter((filePath) => filePath.includes('generated/cities'))).toEqual([]);
+});
 
 describe('acceptance checks', () => {
   it('1: shows six times and a countdown after an offline first launch with a manual city', async () => {
@@ -89,6 +100,19 @@ describe('today', () => {
     await runAndSettle(() => services.clock.advanceBy(1000));
 
     expect(screen.getByRole('timer', { name: /^Isha in/ })).toBeOnTheScreen();
+  });
+
+  it('re-renders only the countdown on a tick', async () => {
+    const { services } = await renderApp({ link: 'prayer' });
+    // A host element receives a new props object each time its parent renders.
+    const propsBefore = new Map(screen.getAllByText(/./).map((element) => [element, element.props]));
+
+    await runAndSettle(() => services.clock.advanceBy(1000));
+
+    const renderedTexts = screen
+      .getAllByText(/./)
+      .filter((element) => element.props !== propsBefore.get(element));
+    expect(renderedTexts.flatMap((element) => element.children).join('')).toBe('Maghrib in1:03:41');
   });
 
   it('changes the date at midnight', async () => {

@@ -1,0 +1,51 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { decodeStoredValue } from '../../src/domain/storage/stored-format';
+import { collectBackupRecords } from '../../src/state/backup/backup-records';
+import { restoreBackupAtom } from '../../src/state/backup/restore';
+import { loadBackupFileAtom } from '../../src/state/backup/restore-sources';
+import { STATE_MODULES } from '../../src/state/state-modules';
+import { DATA_KEY_PREFIX, repositoryAtom } from '../../src/state/storage/repository';
+import { createTestStore } from '../create-test-store';
+
+// Never edit a fixture: users' phones hold these formats. After a migration, change the expected values here.
+const readFixture = (fileName: string) => readFileSync(path.join(__dirname, fileName), 'utf8');
+
+const definitions = STATE_MODULES.flatMap((module) => module.storedDefinitions);
+const findFormat = (key: string) =>
+  definitions.find((definition) => definition.key === key.split('/')[0]).format;
+
+describe('version 1', () => {
+  const storedEntries = Object.entries(JSON.parse(readFixture('storage-v1.json')));
+
+  it.each(storedEntries)('opens the stored value %s whole', (storageKey, envelope) => {
+    const format = findFormat(storageKey.slice(DATA_KEY_PREFIX.length));
+
+    expect(decodeStoredValue(JSON.stringify(envelope), format)).toEqual({
+      value: envelope.value,
+      isIntact: true,
+    });
+  });
+
+  it('starts from the stored values without a recovery copy', async () => {
+    const entries = new Map(storedEntries.map(([key, envelope]) => [key, JSON.stringify(envelope)]));
+
+    const { store } = await createTestStore({ fakes: { storage: { entries } } });
+
+    expect(store.get(repositoryAtom).recoveryTexts.size).toBe(0);
+  });
+
+  it('restores every entry of the backup document', async () => {
+    const pickedText = readFixture('backup-v1.json');
+    const { store } = await createTestStore({ isFirstLaunch: true, fakes: { backupFiles: { pickedText } } });
+
+    await store.set(restoreBackupAtom, (await store.set(loadBackupFileAtom)).value);
+
+    const restoredEntries = collectBackupRecords(store.get).map(({ key, value }) => [
+      key,
+      { version: 1, value },
+    ]);
+    expect(Object.fromEntries(restoredEntries)).toEqual(JSON.parse(pickedText).entries);
+  });
+});
