@@ -3,7 +3,8 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from '../scripts/find-chromium';
 import type { VariantOptions } from './support/fixtures';
 
-const EXPORT_URL = 'http://127.0.0.1:8090';
+const EXPORT_PORT = 8090;
+const EXPORT_URL = `http://127.0.0.1:${EXPORT_PORT}`;
 
 /** Set PREVIEW_URL to test a running `npm run dev` instead of a new production export. */
 const previewUrl = process.env.PREVIEW_URL;
@@ -39,7 +40,7 @@ export default defineConfig<VariantOptions>({
   webServer: previewUrl
     ? undefined
     : {
-        command: 'npm run export -w dev && tsx e2e/support/serve-export.ts',
+        command: `npm run export -w dev && tsx e2e/support/start-preview.ts ${EXPORT_PORT}`,
         cwd: '..',
         url: EXPORT_URL,
         timeout: 600_000,

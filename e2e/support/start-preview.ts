@@ -1,0 +1,3 @@
+import { serveExport } from '../../dev/preview/serve-export';
+
+void serveExport(Number(process.argv[2]));
