@@ -223,9 +223,8 @@ describe('navigation', () => {
     await renderApp({ link: 'adhkar' });
 
     const titles = Object.values(messages.titles);
-    expect(screen.getAllByRole('button', { name: new RegExp(`^(${titles.join('|')})`) })).toHaveLength(
-      titles.length,
-    );
+    const name = new RegExp(`^(${titles.join('|')})`);
+    expect(screen.getAllByRole('button', { name })).toHaveLength(titles.length);
   });
 
   it('opens a search result in its reader', async () => {
