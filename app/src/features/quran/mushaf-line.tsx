@@ -8,7 +8,7 @@ import { isSameVerse } from '../../domain/quran/verse-reference';
 import { useIsBookmarked } from '../../state/quran/bookmarks';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
-import { formatVerseOrnament } from '../../ui/text/quran-passage';
+import { formatVerseOrnament } from '../../ui/text/verse-ornament';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import type { ColorName } from '../../ui/tokens/colors';
 import { FONT_FAMILIES } from '../../ui/tokens/typography';

@@ -4,18 +4,12 @@ import { Text as NativeText } from 'react-native';
 import { useTheme } from '../theme';
 import type { ColorName } from '../tokens/colors';
 import { ArabicText, type ArabicTextProps } from './arabic-text';
-
-const ARABIC_INDIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
+import { formatVerseOrnament } from './verse-ornament';
 
 interface QuranPassageProps extends Omit<ArabicTextProps, 'variant' | 'children'> {
   /** `text` is the display text, without the verse number. */
   verses: readonly { ayah: number; text: string }[];
   ornamentColor?: ColorName;
-}
-
-/** Returns the digits that the Quran font draws as the ornament of verse `ayah`. */
-export function formatVerseOrnament(ayah: number): string {
-  return String(ayah).replace(/\d/g, (digit) => ARABIC_INDIC_DIGITS.charAt(Number(digit)));
 }
 
 /** Verses as one paragraph in the Quran font. A no-break space keeps each ornament with its last word. */
@@ -25,8 +19,10 @@ export function QuranPassage({
   ...props
 }: QuranPassageProps): ReactNode {
   const { colors } = useTheme();
+  // A screen reader would speak an ornament's code point as Arabic letters.
+  const label = verses.map(({ ayah, text }) => `${text} ${ayah}`).join(' ');
   return (
-    <ArabicText variant="quran" {...props}>
+    <ArabicText variant="quran" aria-label={label} {...props}>
       {verses.map(({ ayah, text }, index) => (
         <Fragment key={index}>
           {`${index === 0 ? '' : ' '}${text}\u00a0`}
