@@ -4,7 +4,7 @@ import { screen, within } from '@testing-library/react-native';
 import { BACKGROUND_IMAGES } from '../../src/ui/backgrounds/background-images';
 import { ACCENTS, BASE_COLORS } from '../../src/ui/tokens/colors';
 import { adaptColorsToWallpaper } from '../../src/ui/tokens/contrast';
-import { pressButton, pressByRole, renderApp } from '../render-app';
+import { openTab, pressButton, pressByRole, renderApp } from '../render-app';
 import { restoreOnNewPhone } from '../restore-on-new-phone';
 
 const LINK = 'settings/appearance';
@@ -39,6 +39,36 @@ describe('theme and accent', () => {
     await openAppearance();
 
     expect(['Accent colour', 'App icon', 'Background'].map(countOptions)).toEqual([10, 4, 16]);
+  });
+});
+
+describe('the status bar', () => {
+  const getTopScreenStyle = () =>
+    screen.container
+      .queryAll(({ type }) => type === 'RNSScreen')
+      .findLast(({ props }) => props.statusBarStyle)?.props.statusBarStyle;
+
+  it('is light over the sky of Home in the light theme', async () => {
+    await renderApp();
+
+    expect(getTopScreenStyle()).toBe('light');
+  });
+
+  it('turns dark on a tab without a sky', async () => {
+    await renderApp();
+
+    await openTab('More');
+
+    expect(getTopScreenStyle()).toBe('dark');
+  });
+
+  it('turns light on a pushed screen with the dark theme', async () => {
+    await openAppearance();
+    expect(getTopScreenStyle()).toBe('dark');
+
+    await chooseOption('Dark');
+
+    expect(getTopScreenStyle()).toBe('light');
   });
 });
 

@@ -1,7 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
-import { use, type ReactNode } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { use, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,6 +16,16 @@ interface ScreenProps {
   children: ReactNode;
 }
 
+/** iOS takes the style from the native stack's top screen, and ignores the StatusBar component. */
+function useStatusBarStyle(statusBarStyle: 'light' | 'dark'): void {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    // The tabs share one screen of their parent stack.
+    if (isFocused) (navigation.getParent() ?? navigation).setOptions({ statusBarStyle });
+  }, [navigation, isFocused, statusBarStyle]);
+}
+
 /** The root of every screen: background, safe areas, status bar style and keyboard avoidance. */
 export function Screen({
   hasArtworkHeader = false,
@@ -25,7 +34,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
+  useStatusBarStyle(hasArtworkHeader || colorScheme === 'dark' ? 'light' : 'dark');
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const padding = {
     paddingTop: hasArtworkHeader ? 0 : insets.top,
@@ -34,7 +43,6 @@ export function Screen({
   return (
     // Android draws edge to edge and does not resize the window for the keyboard, so both platforms pad.
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
-      {isFocused && <StatusBar style={hasArtworkHeader || colorScheme === 'dark' ? 'light' : 'dark'} />}
       {!hasArtworkHeader && !hasPlainBackground && <WallpaperImage />}
       <View style={[styles.fill, padding]}>{children}</View>
     </KeyboardAvoidingView>
