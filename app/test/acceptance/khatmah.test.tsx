@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { DEFAULT_READER_SETTINGS } from '../../src/domain/quran/reader-settings';
 import { pickDateTime } from '../pick-date-time';
 import { enterText, pressButton, pressByRole, relaunchApp, renderApp, runAndSettle } from '../render-app';
+import { restoreOnNewPhone } from '../restore-on-new-phone';
 
 /** Starts the app on the plan screen, with a 30-day plan that began today. */
 function renderWithPlan(readPageCount, options = {}) {
@@ -139,6 +141,44 @@ describe('progress', () => {
     await pressButton('End plan');
 
     expect(screen.getByRole('button', { name: 'Start khatmah' })).toBeOnTheScreen();
+  });
+});
+
+describe('a screen reader', () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+  beforeEach(() => announce.mockClear());
+
+  it('hears the error of a field', async () => {
+    await renderApp({ link: 'khatmah' });
+
+    await enterText('Number of days', '0');
+
+    expect(announce).toHaveBeenLastCalledWith('Enter a number from 1 to 604.');
+  });
+
+  it('hears the remaining pages only when they change', async () => {
+    await renderWithPlan(0);
+
+    await pressButton('Continue from page 1');
+    await pressButton('Next page');
+
+    expect(announce.mock.calls).toEqual([['20 pages left today']]);
+  });
+});
+
+describe('a restore', () => {
+  it('returns the plan', async () => {
+    await restoreOnNewPhone(await renderWithPlan(50));
+
+    expect(screen.getByRole('button', { name: 'Continue from page 51' })).toBeOnTheScreen();
+  });
+
+  it('schedules the reminder again', async () => {
+    const storedValues = { khatmahReminder: { isEnabled: true, minuteOfDay: 1290 } };
+
+    const { services } = await restoreOnNewPhone(await renderWithPlan(50, { storedValues }));
+
+    expect(await listReminders(services)).toMatchObject([{ trigger: { minuteOfDay: 1290 } }]);
   });
 });
 

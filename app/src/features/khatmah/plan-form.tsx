@@ -34,11 +34,11 @@ const SUGGESTED_DAY_COUNTS = [7, 15, DEFAULT_DAY_COUNT, 60];
 function PlanPreview({ preview }: { preview: KhatmahProgress | null }): ReactNode {
   const { t, formatDate } = useLocale();
   return (
-    <HighlightCard accessible aria-live="polite" style={styles.preview}>
+    <HighlightCard accessible style={styles.preview}>
       <Text variant="caption" color="onArtworkAccent" align="center" maxScale={1.5}>
         {t('khatmah.dailyPortion')}
       </Text>
-      <Text variant="title" weight="medium" color="onArtwork" align="center">
+      <Text variant="title" weight="medium" color="onArtwork" align="center" aria-live="polite">
         {preview ? t('khatmah.pageCount', { count: preview.portion.pageCount }) : '–'}
       </Text>
       <StarDivider color="onArtworkAccent" />

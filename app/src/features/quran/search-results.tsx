@@ -56,7 +56,7 @@ export function SearchResults({ query, onClear }: { query: string; onClear: () =
       key={query}
       items={items}
       ListHeaderComponent={
-        <Text variant="caption" weight="medium" color="textSecondary" aria-live="polite" style={styles.count}>
+        <Text variant="caption" weight="medium" color="textSecondary" style={styles.count}>
           {locale.t('quran.search.resultCount', { count: items.length })}
         </Text>
       }

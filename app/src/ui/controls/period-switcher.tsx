@@ -35,8 +35,8 @@ export function PeriodSwitcher({
         label={previousLabel}
         onPress={() => onStep(-1)}
       />
-      <View accessible aria-live="polite" style={styles.titles}>
-        <Text variant="headline" scale={0.95} color={color} align="center" maxScale={1.4}>
+      <View accessible style={styles.titles}>
+        <Text variant="headline" scale={0.95} color={color} align="center" maxScale={1.4} aria-live="polite">
           {title}
         </Text>
         <Text

@@ -9,6 +9,7 @@ import { Icon, type IconComponent } from '../icons/icon';
 import { Text } from '../text/text';
 import { useTheme } from '../theme';
 import { CONTROL_RADIUS, GAP, MIN_TARGET_SIZE } from '../tokens/layout';
+import { Announcement } from './announcement';
 
 const TONES = {
   success: { background: 'primaryContainer', foreground: 'primary', defaultIcon: CheckCircleIcon },
@@ -47,7 +48,7 @@ export function Banner({ tone = 'notice', icon, title, message, action }: Banner
         <Icon icon={icon ?? defaultIcon} weight={icon ? 'regular' : 'fill'} color={foreground} />
       )}
       <View style={styles.texts}>
-        <View accessible role={tone === 'error' ? 'alert' : undefined} aria-live="polite">
+        <View accessible role={tone === 'error' ? 'alert' : undefined}>
           {title !== undefined && (
             <Text weight="medium" maxScale={1.6}>
               {title}
@@ -60,6 +61,10 @@ export function Banner({ tone = 'notice', icon, title, message, action }: Banner
         {!isActionInline && actionButton}
       </View>
       {isActionInline && actionButton}
+      <Announcement
+        message={title === undefined ? message : `${title}. ${message}`}
+        isAlert={tone === 'error'}
+      />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
+import { Announcement } from '../feedback/announcement';
 import { useTheme } from '../theme';
 import type { ColorName } from '../tokens/colors';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../tokens/typography';
@@ -73,5 +74,14 @@ export function Text({
     maxScale,
   });
   const descenderStyle = textStyle.writingDirection === 'rtl' && createDescenderStyle(textStyle);
-  return <NativeText allowFontScaling={false} style={[textStyle, descenderStyle, style]} {...props} />;
+  const isAlert = props.role === 'alert';
+  const isAnnounced = isAlert || props['aria-live'] === 'polite';
+  return (
+    <>
+      <NativeText allowFontScaling={false} style={[textStyle, descenderStyle, style]} {...props} />
+      {isAnnounced && typeof props.children === 'string' && (
+        <Announcement message={props.children} isAlert={isAlert} />
+      )}
+    </>
+  );
 }
