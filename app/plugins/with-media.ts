@@ -1,4 +1,6 @@
-import { withAppDelegate, withPlugins, type ConfigPlugin } from 'expo/config-plugins';
+import { withAppDelegate, withDangerousMod, withPlugins, type ConfigPlugin } from 'expo/config-plugins';
+import { appendFileSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 
 import { RECITATIONS_DIRECTORY } from '../src/domain/downloads/download-paths';
 
@@ -12,6 +14,18 @@ const BACKUP_EXCLUSION_STATEMENTS = `
     recitationsValues.isExcludedFromBackup = true
     try? FileManager.default.createDirectory(at: recitationsUrl, withIntermediateDirectories: true)
     try? recitationsUrl.setResourceValues(recitationsValues)
+
+`;
+
+/**
+ * The downloader releases its URLSession on a notification that React Native no longer posts. After a reload, the old
+ * module would stay the delegate of the one background session, and JavaScript would get no download event.
+ */
+const RELOAD_OBSERVER_STATEMENT = `    _ = NotificationCenter.default.addObserver(
+      forName: Notification.Name("RCTTriggerReloadCommandNotification"), object: nil, queue: nil
+    ) { _ in
+      NotificationCenter.default.post(name: Notification.Name("RCTJavaScriptWillStartLoadingNotification"), object: nil)
+    }
 
 `;
 
@@ -37,10 +51,27 @@ const withDownloadsInAppDelegate: ConfigPlugin = (config) =>
       throw new Error(`AppDelegate.swift must contain "${LAUNCH_RETURN_STATEMENT.trim()}"`);
     modConfig.modResults.contents = contents.replace(
       LAUNCH_RETURN_STATEMENT,
-      BACKUP_EXCLUSION_STATEMENTS + LAUNCH_RETURN_STATEMENT + BACKGROUND_SESSION_METHOD,
+      BACKUP_EXCLUSION_STATEMENTS +
+        RELOAD_OBSERVER_STATEMENT +
+        LAUNCH_RETURN_STATEMENT +
+        BACKGROUND_SESSION_METHOD,
     );
     return modConfig;
   });
+
+/** The downloader stores its paused tasks by reflection, and has no rule that keeps R8 from changing their classes. */
+const DOWNLOADER_KEEP_RULE = '-keep class com.eko.** { *; }';
+
+const withDownloaderKeepRule: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
+    'android',
+    (modConfig) => {
+      const rulesPath = path.join(modConfig.modRequest.platformProjectRoot, 'app/proguard-rules.pro');
+      if (!readFileSync(rulesPath, 'utf8').includes(DOWNLOADER_KEEP_RULE))
+        appendFileSync(rulesPath, `\n${DOWNLOADER_KEEP_RULE}\n`);
+      return modConfig;
+    },
+  ]);
 
 /** Configures background playback, without a microphone, and background downloads. */
 const withMedia: ConfigPlugin = (config) =>
@@ -53,6 +84,7 @@ const withMedia: ConfigPlugin = (config) =>
     // The downloader's plugin adds its method to the wrong class unless the file already has one. Mods run in
     // reverse order, so this one precedes it.
     withDownloadsInAppDelegate,
+    withDownloaderKeepRule,
   ]);
 
 export default withMedia;

@@ -31,9 +31,11 @@ export interface AudioPlayer {
   stopPlayback(): void;
 }
 
+/** "interrupted" is a connection or file error, which can leave a partial file to continue from. */
+export type DownloadOutcome = 'done' | 'interrupted' | 'failed';
+
 export type DownloadEvent =
-  | { type: 'progress'; taskId: string; receivedByteCount: number }
-  | { type: 'done' | 'failed'; taskId: string };
+  { type: 'progress'; taskId: string; receivedByteCount: number } | { type: DownloadOutcome; taskId: string };
 
 export interface DownloaderTask {
   taskId: string;
@@ -45,6 +47,8 @@ export interface DownloaderTask {
 export interface Downloader {
   startTask(task: { taskId: string; url: string; destinationUri: string }): void;
   pauseTask(taskId: string): void;
+  /** Pauses a task that receives nothing, unless the operating system reconnects it by itself. */
+  pauseStalledTask(taskId: string): void;
   resumeTask(taskId: string): void;
   stopTask(taskId: string): void;
   /** Includes the tasks of earlier launches, whose events reach the listeners from then on. */

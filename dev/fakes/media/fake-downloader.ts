@@ -1,10 +1,18 @@
-import type { Downloader, DownloaderTask, DownloadEvent } from '../../../app/src/services/media-services';
+import type {
+  Downloader,
+  DownloaderTask,
+  DownloadEvent,
+  DownloadOutcome,
+} from '../../../app/src/services/media-services';
 import { ListenerSet } from '../listener-set';
 import type { FakeMediaFiles } from './fake-media-files';
 import { getFakeRecordingSize, parseRecordingUri } from './fake-media-source';
 
 type TaskRequest = Parameters<Downloader['startTask']>[0];
-export type FakeTask = DownloaderTask & TaskRequest;
+export interface FakeTask extends DownloaderTask, TaskRequest {
+  /** Listed as running but receives nothing until it is paused, as after a socket timeout on Android. */
+  isStalled?: boolean;
+}
 
 /** A download queue whose tasks advance only when told to. A stopped task leaves its partial file behind. */
 export class FakeDownloader extends ListenerSet<DownloadEvent> implements Downloader {
@@ -21,11 +29,19 @@ export class FakeDownloader extends ListenerSet<DownloadEvent> implements Downlo
   }
 
   pauseTask(taskId: string): void {
-    this.setTaskState(taskId, 'paused');
+    const task = this.findTask(taskId);
+    if (task) Object.assign(task, { state: 'paused', isStalled: false });
+  }
+
+  pauseStalledTask(taskId: string): void {
+    this.pauseTask(taskId);
   }
 
   resumeTask(taskId: string): void {
-    this.setTaskState(taskId, 'running');
+    const task = this.findTask(taskId);
+    if (task === undefined) return;
+    task.state = 'running';
+    task.receivedByteCount = this.mediaFiles.getByteCount(this.mediaFiles.getPath(task.destinationUri)) ?? 0;
   }
 
   stopTask(taskId: string): void {
@@ -42,7 +58,7 @@ export class FakeDownloader extends ListenerSet<DownloadEvent> implements Downlo
     this.notifyListeners({ type: 'progress', taskId: task.taskId, receivedByteCount });
   }
 
-  endTask({ taskId }: FakeTask, type: 'done' | 'failed'): void {
+  endTask({ taskId }: FakeTask, type: DownloadOutcome): void {
     this.stopTask(taskId);
     this.notifyListeners({ type, taskId });
   }
@@ -55,11 +71,11 @@ export class FakeDownloader extends ListenerSet<DownloadEvent> implements Downlo
   }
 
   completeRunningTasks(): void {
-    for (const task of this.tasks.filter(({ state }) => state === 'running')) this.advanceTask(task, 1);
+    for (const task of this.tasks.filter(({ state, isStalled }) => state === 'running' && !isStalled))
+      this.advanceTask(task, 1);
   }
 
-  private setTaskState(taskId: string, state: FakeTask['state']): void {
-    const task = this.tasks.find((candidate) => candidate.taskId === taskId);
-    if (task) task.state = state;
+  private findTask(taskId: string): FakeTask | undefined {
+    return this.tasks.find((task) => task.taskId === taskId);
   }
 }

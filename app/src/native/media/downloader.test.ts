@@ -1,5 +1,5 @@
 import { cleanup } from '@kesha-antonov/react-native-background-downloader';
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 import { createDownloader } from './downloader';
 
@@ -33,7 +33,10 @@ function createTestDownloader(existingTasks = []) {
   return { downloader, nativeModule, events };
 }
 
-afterEach(cleanup);
+afterEach(() => {
+  cleanup();
+  jest.restoreAllMocks();
+});
 
 it('starts a task with a plain destination path', () => {
   const { downloader, nativeModule } = createTestDownloader();
@@ -65,6 +68,40 @@ it.each([
 
   expect(events).toEqual([{ type: expectedType, taskId: TASK.taskId }]);
   expect(nativeModule.completeHandler).toHaveBeenCalledWith(TASK.taskId);
+});
+
+it.each([
+  [-1, 'interrupted'],
+  [404, 'failed'],
+])('reports error code %d as "%s"', (errorCode, expectedType) => {
+  const { downloader, events } = createTestDownloader();
+  downloader.startTask(TASK);
+
+  DeviceEventEmitter.emit('downloadFailed', { id: TASK.taskId, errorCode });
+
+  expect(events).toEqual([{ type: expectedType, taskId: TASK.taskId }]);
+});
+
+it('stops a failed task', () => {
+  const { downloader, nativeModule } = createTestDownloader();
+  downloader.startTask(TASK);
+
+  DeviceEventEmitter.emit('downloadFailed', { id: TASK.taskId, errorCode: -1 });
+
+  expect(nativeModule.stopTask).toHaveBeenCalledWith(TASK.taskId);
+});
+
+it.each([
+  ['android', 1],
+  ['ios', 0],
+])('pauses a stalled task on %s %d times', (platform, expectedCallCount) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  const { downloader, nativeModule } = createTestDownloader();
+  downloader.startTask(TASK);
+
+  downloader.pauseStalledTask(TASK.taskId);
+
+  expect(nativeModule.pauseTask).toHaveBeenCalledTimes(expectedCallCount);
 });
 
 it.each([

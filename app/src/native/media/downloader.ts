@@ -3,10 +3,19 @@ import {
   createDownloadTask,
   getExistingDownloadTasks,
 } from '@kesha-antonov/react-native-background-downloader';
+import { Platform } from 'react-native';
 
-import type { Downloader, DownloaderTask, DownloadEvent } from '../../services/media-services';
+import type {
+  Downloader,
+  DownloaderTask,
+  DownloadEvent,
+  DownloadOutcome,
+} from '../../services/media-services';
 
 type NativeTask = ReturnType<typeof createDownloadTask>;
+
+/** Android's `errorCode` for an exception. For a refused request it is the HTTP status. */
+const EXCEPTION_ERROR_CODE = -1;
 
 function getTaskState({ state }: NativeTask): DownloaderTask['state'] {
   if (state === 'DONE') return 'done';
@@ -18,7 +27,7 @@ export function createDownloader(): Downloader {
   const listeners = new Set<(event: DownloadEvent) => void>();
   const emitEvent = (event: DownloadEvent): void => listeners.forEach((listener) => listener(event));
 
-  const endTask = (taskId: string, type: 'done' | 'failed'): void => {
+  const endTask = (taskId: string, type: DownloadOutcome): void => {
     tasks.delete(taskId);
     emitEvent({ type, taskId });
     // iOS can suspend the app as soon as this is called.
@@ -33,13 +42,20 @@ export function createDownloader(): Downloader {
         emitEvent({ type: 'progress', taskId, receivedByteCount: bytesDownloaded }),
       )
       .done(() => endTask(taskId, 'done'))
-      .error(() => endTask(taskId, 'failed'));
+      .error(({ errorCode }) => {
+        // Android 13 and earlier list a failed task as running until it is stopped.
+        void task.stop();
+        endTask(taskId, errorCode === EXCEPTION_ERROR_CODE ? 'interrupted' : 'failed');
+      });
   };
 
   return {
     startTask: ({ taskId, url, destinationUri }) =>
       attachTask(createDownloadTask({ id: taskId, url, destination: decodeURI(destinationUri) })).start(),
     pauseTask: (taskId) => void tasks.get(taskId)?.pause(),
+    pauseStalledTask(taskId) {
+      if (Platform.OS === 'android') void tasks.get(taskId)?.pause();
+    },
     resumeTask: (taskId) => void tasks.get(taskId)?.resume(),
     stopTask(taskId) {
       void tasks.get(taskId)?.stop();

@@ -11,6 +11,7 @@ import { sumByteCounts, type RecordingReference } from '../../domain/recitation/
 import { servicesAtom } from '../core/services';
 import { discardTaskAtom, showStorageFullAtom, startTaskAtom } from './download-tasks';
 import {
+  activeDownloadsAtom,
   downloadCollection,
   getDownloadAtom,
   getDownloadStatusAtom,
@@ -34,9 +35,8 @@ export const startDownloadsAtom = atom(null, (get, set, requests: DownloadReques
   });
   if (newRequests.length === 0) return;
 
-  const activeDownloads = get(downloadCollection.recordsAtom).filter(({ status }) => status === 'active');
   const freeByteCount = get(servicesAtom).mediaFiles.getFreeByteCount();
-  if (!hasSpaceFor(sumByteCounts([...newRequests, ...activeDownloads]), freeByteCount)) {
+  if (!hasSpaceFor(sumByteCounts([...newRequests, ...get(activeDownloadsAtom)]), freeByteCount)) {
     set(showStorageFullAtom);
     return;
   }
@@ -74,8 +74,8 @@ export const removeDownloadsAtom = atom(null, (get, set, references: RecordingRe
   set(invalidateFilePathsAtom);
 });
 
-/** Retries the downloads that the network or the server interrupted. */
-export const retryInterruptedDownloadsAtom = atom(null, (get, set) => {
+/** Retries the downloads that failed because of the network or the server. */
+export const retryUnavailableDownloadsAtom = atom(null, (get, set) => {
   const downloads = get(downloadCollection.recordsAtom);
   set(
     startDownloadsAtom,

@@ -35,7 +35,7 @@ const stepArbitrary = fc.oneof(
   {
     weight: 4,
     arbitrary: fc.record({
-      transfer: fc.constantFrom('progress', 'done', 'failed'),
+      transfer: fc.constantFrom('progress', 'done', 'failed', 'interrupted'),
       fraction: fc.constantFrom(0.4, 1),
       index: indexArbitrary,
       isLate: fc.boolean(),
@@ -120,11 +120,15 @@ it('never marks a partial file as ready', () =>
 it('leaves no download stuck, and no task or partial file behind', () =>
   assertForAnySteps(async (phone, steps) => {
     for (const step of steps) await phone.runStep(step);
-    const { downloader, mediaFiles } = phone.services;
+    const { clock, downloader, mediaFiles } = phone.services;
     const unfinishedRequests = [...phone.listRequests('active'), ...phone.listRequests('paused')];
 
     if (phone.listRequests('paused').length > 0) phone.store.set(resumeDownloadsAtom, REQUESTS);
-    await flushPromises();
+    // One check restores a dropped task, and the next resumes it.
+    for (const durationMs of [0, 10_000, 10_000]) {
+      clock.advanceBy(durationMs);
+      await flushPromises();
+    }
     downloader.completeRunningTasks();
 
     expect(phone.listRequests('ready')).toEqual(expect.arrayContaining(unfinishedRequests));

@@ -40,10 +40,36 @@ const markFailedAtom = atom(null, (_get, set, download: Download, status: Downlo
   set(getDownloadAtom(download), { ...download, status });
 });
 
+function hasSpaceToFinish(get: Getter, download: Download): boolean {
+  const remainingByteCount = download.byteCount - get(getReceivedByteCountAtom(download));
+  return hasSpaceFor(remainingByteCount, get(servicesAtom).mediaFiles.getFreeByteCount());
+}
+
+/** Always false on iOS, which writes the partial file only when it has every byte. */
+export function canContinuePartialFile(get: Getter, download: Download): boolean {
+  const byteCount = get(servicesAtom).mediaFiles.getByteCount(getPartialPath(download.taskId)) ?? 0;
+  return byteCount > 0 && byteCount < download.byteCount && hasSpaceToFinish(get, download);
+}
+
+function submitTask(get: Getter, download: Download): void {
+  const { downloader, mediaFiles, mediaSource } = get(servicesAtom);
+  const { taskId } = download;
+  const destinationUri = mediaFiles.getFileUri(getPartialPath(taskId));
+  downloader.startTask({ taskId, url: mediaSource.getRecitationUrl(download), destinationUri });
+}
+
+/**
+ * Recreates the ended task of `download` as a paused one. The downloader takes no start offset, but resumes a paused
+ * task from the length of its file. A task that starts before the pause empties that file, which is also valid.
+ */
+export function restorePausedTask(get: Getter, download: Download): void {
+  submitTask(get, download);
+  get(servicesAtom).downloader.pauseTask(download.taskId);
+}
+
 /** The downloader has no error code for a full storage, so the free space decides the cause. */
 const failDownloadAtom = atom(null, (get, set, download: Download) => {
-  const remainingByteCount = download.byteCount - get(getReceivedByteCountAtom(download));
-  if (hasSpaceFor(remainingByteCount, get(servicesAtom).mediaFiles.getFreeByteCount())) {
+  if (hasSpaceToFinish(get, download)) {
     set(markFailedAtom, download, 'unavailable');
     return;
   }
@@ -57,7 +83,7 @@ const failDownloadAtom = atom(null, (get, set, download: Download) => {
 
 /** Starts a new attempt from the first byte, in place of any earlier one. */
 export const startTaskAtom = atom(null, (get, set, request: DownloadRequest) => {
-  const { downloader, mediaFiles, mediaSource, idGenerator } = get(servicesAtom);
+  const { mediaFiles, idGenerator } = get(servicesAtom);
   const earlierDownload = get(getDownloadAtom(request));
   if (earlierDownload) set(discardTaskAtom, earlierDownload.taskId);
 
@@ -67,8 +93,7 @@ export const startTaskAtom = atom(null, (get, set, request: DownloadRequest) => 
   set(getReceivedByteCountAtom(download), 0);
   try {
     mediaFiles.createDirectory(PARTIAL_DIRECTORY);
-    const destinationUri = mediaFiles.getFileUri(getPartialPath(taskId));
-    downloader.startTask({ taskId, url: mediaSource.getRecitationUrl(download), destinationUri });
+    submitTask(get, download);
   } catch {
     set(failDownloadAtom, download);
   }
@@ -104,5 +129,6 @@ export const handleDownloadEventAtom = atom(null, (get, set, event: DownloadEven
   if (download === undefined) set(discardTaskAtom, event.taskId);
   else if (event.type === 'progress') set(getReceivedByteCountAtom(download), event.receivedByteCount);
   else if (event.type === 'done') set(completeDownloadAtom, download);
-  else set(failDownloadAtom, download);
+  // A download that can continue stays active, and the next reconciliation restores its task.
+  else if (event.type === 'failed' || !canContinuePartialFile(get, download)) set(failDownloadAtom, download);
 });

@@ -74,7 +74,7 @@ it('leaves no task or file after a cancellation', async () => {
   expect([downloader.tasks, mediaFiles.files]).toEqual([[], {}]);
 });
 
-it('retries an interrupted download when the connection returns', async () => {
+it('retries a failed download when the connection returns', async () => {
   const { downloader, network, task, getStatus } = await startDownload();
   network.setOnline(false);
   downloader.endTask(task, 'failed');
@@ -105,6 +105,58 @@ it('keeps a downloaded recording that the server no longer lists', async () => {
   expect(store.get(recitersAtom)).toMatchObject([{ id: 'alafasy', recordings: [{ surah: 67 }] }]);
 });
 
+describe('after a lost connection', () => {
+  it('continues from the bytes that it has', async () => {
+    const { downloader, task, advanceSeconds } = await startDownload();
+    downloader.endTask(task, 'interrupted');
+
+    await advanceSeconds(10);
+    await advanceSeconds(10);
+
+    expect(downloader.tasks).toMatchObject([{ state: 'running', receivedByteCount: 2_400_000 }]);
+  });
+
+  it('starts no task in the background', async () => {
+    const { appLifecycle, downloader, task, advanceSeconds } = await startDownload();
+    appLifecycle.setForeground(false);
+    downloader.endTask(task, 'interrupted');
+
+    await advanceSeconds(60);
+
+    expect(downloader.tasks).toEqual([]);
+  });
+
+  it('fails a download that has no bytes', async () => {
+    const { downloader, runAction, getStatus } = await launchApp();
+    await runAction(startDownloadsAtom, [MULK]);
+
+    downloader.endTask(downloader.tasks[0], 'interrupted');
+
+    expect(getStatus()).toBe('unavailable');
+  });
+
+  it('reconnects a task that stalled without an event', async () => {
+    const { downloader, task, advanceSeconds, getStatus } = await startDownload();
+    task.isStalled = true;
+
+    await advanceSeconds(60);
+    downloader.completeRunningTasks();
+
+    expect(getStatus()).toBe('ready');
+  });
+});
+
+it('does not reconnect a slow task', async () => {
+  const { downloader, task, advanceSeconds } = await startDownload();
+  const pauseStalledTask = jest.spyOn(downloader, 'pauseStalledTask');
+
+  await advanceSeconds(40);
+  downloader.advanceTask(task, 0.6);
+  await advanceSeconds(40);
+
+  expect(pauseStalledTask).not.toHaveBeenCalled();
+});
+
 describe('with a full storage', () => {
   it('refuses a download that does not fit', async () => {
     const { downloader, toast, runAction } = await launchApp({ mediaFiles: { freeByteCount: 52_000_000 } });
@@ -119,7 +171,7 @@ describe('with a full storage', () => {
     await runAction(startDownloadsAtom, store.get(getDownloadRequestsAtom('alafasy')));
 
     mediaFiles.freeByteCount = 0;
-    for (const task of [...downloader.tasks]) downloader.endTask(task, 'failed');
+    for (const task of [...downloader.tasks]) downloader.endTask(task, 'interrupted');
 
     expect([toast.messages, listPartialPaths()]).toEqual([['Not enough space'], []]);
   });
@@ -140,8 +192,16 @@ describe('after a relaunch', () => {
     expect(downloader.tasks).toMatchObject([{ taskId: task.taskId, state: 'running' }]);
   });
 
-  it('restarts a task that the system dropped', async () => {
-    const { downloader } = await (await startDownload()).relaunchApp([]);
+  it('continues a dropped task from its partial file', async () => {
+    const { downloader, advanceSeconds } = await (await startDownload()).relaunchApp([]);
+
+    await advanceSeconds(10);
+
+    expect(downloader.tasks).toMatchObject([{ state: 'running', receivedByteCount: 2_400_000 }]);
+  });
+
+  it('restarts a dropped task that has no partial file', async () => {
+    const { downloader } = await (await startDownload()).relaunchApp([], { files: {} });
 
     expect(downloader.tasks).toMatchObject([{ state: 'running', receivedByteCount: 0 }]);
   });

@@ -21,6 +21,10 @@ export const downloadCollection = createStoredCollection({
   isBackedUp: false,
 });
 
+export const activeDownloadsAtom = atom((get) =>
+  get(downloadCollection.recordsAtom).filter(({ status }) => status === 'active'),
+);
+
 export function getDownloadAtom(reference: RecordingReference): StoredAtom<Download | undefined> {
   return downloadCollection.getRecordAtom(getDownloadId(reference));
 }

@@ -5,7 +5,14 @@ import { getPartialPath, PARTIAL_DIRECTORY } from '../../domain/downloads/downlo
 import type { DownloaderTask } from '../../services/media-services';
 import { isForegroundAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
-import { completeDownloadAtom, discardTaskAtom, findDownloadOfTask, startTaskAtom } from './download-tasks';
+import {
+  canContinuePartialFile,
+  completeDownloadAtom,
+  discardTaskAtom,
+  findDownloadOfTask,
+  restorePausedTask,
+  startTaskAtom,
+} from './download-tasks';
 import { downloadCollection, getDownloadAtom, getReceivedByteCountAtom, isDownloaded } from './downloads';
 
 /** Handles a download whose task finished, failed or was dropped while JavaScript was not running. */
@@ -15,12 +22,16 @@ const recoverDownloadAtom = atom(null, (get, set, download: Download) => {
   if (isDownloaded(get, download)) set(getDownloadAtom(download), undefined);
   else if (byteCount === download.byteCount) set(completeDownloadAtom, download);
   // Android refuses to start a transfer from the background.
-  else if (download.status === 'active' && get(isForegroundAtom)) set(startTaskAtom, download);
+  else if (download.status === 'active' && get(isForegroundAtom)) {
+    if (canContinuePartialFile(get, download)) restorePausedTask(get, download);
+    else set(startTaskAtom, download);
+  }
 });
 
 const synchronizeTaskAtom = atom(null, (get, set, download: Download, task: DownloaderTask) => {
   const { downloader } = get(servicesAtom);
-  set(getReceivedByteCountAtom(download), task.receivedByteCount);
+  // A restored task reports no bytes until it has resumed.
+  if (task.receivedByteCount > 0) set(getReceivedByteCountAtom(download), task.receivedByteCount);
   if (download.status === 'paused' && task.state === 'running') downloader.pauseTask(task.taskId);
   if (download.status === 'active' && task.state === 'paused' && get(isForegroundAtom))
     downloader.resumeTask(task.taskId);

@@ -4,8 +4,9 @@ import { atom } from 'jotai/vanilla';
 import { isForegroundAtom, isOnlineAtom, nowAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
 import type { StateModule } from '../core/state-module';
-import { retryInterruptedDownloadsAtom } from '../downloads/download-actions';
+import { retryUnavailableDownloadsAtom } from '../downloads/download-actions';
 import { handleDownloadEventAtom } from '../downloads/download-tasks';
+import { startDownloadWatchdog } from '../downloads/download-watchdog';
 import { downloadCollection, invalidateFilePathsAtom } from '../downloads/downloads';
 import { storeMissingTimingsAtom } from '../downloads/offline-timings';
 import { reconcileDownloadsAtom } from '../downloads/reconcile-downloads';
@@ -20,7 +21,7 @@ const applyAudioOptionsAtom = atom(null, (get) => {
 });
 
 const handleConnectionChangeAtom = atom(null, (get, set) => {
-  if (get(isOnlineAtom) && get(isForegroundAtom)) set(retryInterruptedDownloadsAtom);
+  if (get(isOnlineAtom) && get(isForegroundAtom)) set(retryUnavailableDownloadsAtom);
 });
 
 export const recitationModule: StateModule = {
@@ -33,16 +34,19 @@ export const recitationModule: StateModule = {
     downloadCollection.definition,
   ],
   startSubscriptions(store) {
-    store.get(servicesAtom).downloader.subscribe((event) => store.set(handleDownloadEventAtom, event));
+    const { clock, downloader } = store.get(servicesAtom);
+    downloader.subscribe((event) => store.set(handleDownloadEventAtom, event));
     store.sub(audioOptionsAtom, () => store.set(applyAudioOptionsAtom));
     store.sub(isOnlineAtom, () => store.set(handleConnectionChangeAtom));
+    // The watchdog reads the whole queue, so it waits for the first frame.
+    clock.scheduleTimeout(() => startDownloadWatchdog(store), 0);
   },
   async refreshState(store) {
     store.set(invalidateFilePathsAtom);
     await store.set(reconcileDownloadsAtom);
     if (!store.get(isForegroundAtom) || !(await store.get(servicesAtom).network.isOnline())) return;
 
-    store.set(retryInterruptedDownloadsAtom);
+    store.set(retryUnavailableDownloadsAtom);
     const catalogAgeMs = Math.abs(store.get(nowAtom).getTime() - store.get(catalogTimestampAtom));
     if (catalogAgeMs >= CATALOG_MAX_AGE_MS) await store.set(refreshCatalogAtom);
     await store.set(storeMissingTimingsAtom);
