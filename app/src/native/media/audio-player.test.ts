@@ -66,7 +66,7 @@ it('sets an audio mode that plays in the background and pauses for calls', () =>
   expect(setAudioModeAsync).toHaveBeenCalledWith({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
-    interruptionMode: 'doNotMix',
+    interruptionMode: 'doNotMixPersistent',
   });
 });
 
@@ -152,6 +152,14 @@ it('reports the target position during a seek', async () => {
   await emitStatus({ playing: true, currentTime: 50 });
 
   expect(statuses.at(-1).positionMs).toBe(3000);
+});
+
+it('reports a seek that precedes loading', () => {
+  const { player, statuses } = playQueue();
+
+  player.seekTo(3000);
+
+  expect(statuses).toMatchObject([{ state: 'buffering', positionMs: 3000 }]);
 });
 
 it('fails when iOS skips the start track', async () => {

@@ -3,11 +3,11 @@ import { setAudioModeAsync, type AudioMode } from 'expo-audio';
 import type { AudioPlayer } from '../../services/media-services';
 import { PlaylistSession } from './playlist-session';
 
-/** "doNotMix" pauses for a call, and the lock-screen controls require it. */
+/** Pauses for a call and allows lock-screen controls. With "doNotMix", each pause would resume another app's music. */
 const AUDIO_MODE: Partial<AudioMode> = {
   playsInSilentMode: true,
   shouldPlayInBackground: true,
-  interruptionMode: 'doNotMix',
+  interruptionMode: 'doNotMixPersistent',
 };
 
 /** Uses a new playlist for each queue, because an Android playlist cannot recover from an error. */

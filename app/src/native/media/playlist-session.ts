@@ -53,8 +53,11 @@ export class PlaylistSession {
   }
 
   async seekTo(positionMs: number): Promise<void> {
+    if (!this.hasStarted) {
+      this.reportStatus({ positionMs });
+      return;
+    }
     this.status = { ...this.status, positionMs };
-    if (!this.hasStarted) return;
     this.pendingSeekCount++;
     await this.playlist.seekTo(positionMs / 1000).catch(() => this.reportStatus({ state: 'failed' }));
     this.pendingSeekCount--;

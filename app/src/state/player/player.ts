@@ -28,6 +28,7 @@ export const releasePlayerAtom = atom(null, (get, set) => {
 export const acquirePlayerAtom = atom(null, (get, set, queue: AudioQueue, owner: PlayerOwner) => {
   const { audioPlayer, clock } = get(servicesAtom);
   let cancelTimeout: Unsubscribe | undefined;
+  let latestStatus: AudioStatus;
 
   const clearBufferingTimeout = (): void => {
     cancelTimeout?.();
@@ -35,8 +36,9 @@ export const acquirePlayerAtom = atom(null, (get, set, queue: AudioQueue, owner:
   };
 
   const handleStatus = (status: AudioStatus): void => {
+    latestStatus = status;
     if (status.state === 'buffering') {
-      const reportFailure = (): void => handleStatus({ ...status, state: 'failed' });
+      const reportFailure = (): void => handleStatus({ ...latestStatus, state: 'failed' });
       cancelTimeout ??= clock.scheduleTimeout(reportFailure, BUFFERING_TIMEOUT_MS);
     } else {
       clearBufferingTimeout();

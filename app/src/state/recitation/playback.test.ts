@@ -71,6 +71,18 @@ describe('errors', () => {
     expect(store.get(playbackErrorAtom)).toBe('unavailable');
   });
 
+  it('stays at the surah that was chosen during the buffering', async () => {
+    const { store, audioPlayer, runAction, advanceSeconds } = await createTestPlayer({
+      fakes: { audioPlayer: { isStalled: true } },
+    });
+    await runAction(playSurahAtom, 67);
+    audioPlayer.skipTrack();
+
+    await advanceSeconds(BUFFERING_TIMEOUT_MS / 1000);
+
+    expect(store.get(trackAtom).surah).toBe(68);
+  });
+
   it('fetches the catalog on a retry when the first launch could not', async () => {
     const { store, mediaSource, runAction } = await createTestPlayer({
       fakes: { mediaSource: { isReachable: false } },
