@@ -14,10 +14,14 @@ function isAwaitingDelivery(id: string, now: Date): boolean {
 }
 
 /**
- * Returns the `pendingIds` to cancel, soonest first. A notification that is due but not yet delivered is in no
- * plan, and cancelling it would lose that adhan.
+ * Returns the `pendingIds` to cancel in the order of a plan: repeating triggers, then by soonest. A notification
+ * that is due but not yet delivered is in no plan, and cancelling it would lose that adhan.
  */
 export function listObsoleteIds(pendingIds: string[], requests: NotificationRequest[], now: Date): string[] {
   const plannedIds = new Set(requests.map(({ id }) => id));
-  return pendingIds.filter((id) => !plannedIds.has(id) && !isAwaitingDelivery(id, now)).sort();
+  return pendingIds
+    .filter((id) => !plannedIds.has(id) && !isAwaitingDelivery(id, now))
+    .sort(
+      (first, second) => (parseNotificationTimestamp(first) ?? 0) - (parseNotificationTimestamp(second) ?? 0),
+    );
 }
