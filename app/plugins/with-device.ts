@@ -4,10 +4,35 @@ import englishStrings from '../locales/en.json';
 
 /** Declared by the template or by a library, for features that the app does not use. */
 const UNUSED_ANDROID_PERMISSIONS = [
-  'ACTIVITY_RECOGNITION',
-  'SYSTEM_ALERT_WINDOW',
-  'READ_EXTERNAL_STORAGE',
-  'WRITE_EXTERNAL_STORAGE',
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.ACTIVITY_RECOGNITION',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  // androidx.biometric, from expo-secure-store
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  // Install Referrer, from expo-application
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // Firebase Messaging, from expo-notifications
+  'com.google.android.c2dm.permission.RECEIVE',
+  // ShortcutBadger, from expo-notifications
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
 /** iOS terminates an app without this string when the user chooses "Save Image" in the share sheet. */
@@ -33,10 +58,7 @@ const withDevice: ConfigPlugin = (config) =>
       },
     ],
     ['expo-sensors', { motionPermission: false }],
-    [
-      AndroidConfig.Permissions.withBlockedPermissions,
-      UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
-    ],
+    [AndroidConfig.Permissions.withBlockedPermissions, UNUSED_ANDROID_PERMISSIONS],
   ]);
 
 export default withDevice;
