@@ -21,4 +21,13 @@ defineScene('khatmah-reader', async ({ openApp, pressControl, t }) => {
   await openApp('khatmah', createScenario(212));
   await pressControl(t('khatmah.continue', { page: 213 }));
 });
+defineScene('khatmah-reminder', async ({ openApp, pressControl, page, t }) => {
+  await openApp('khatmah', createScenario(212));
+  await pressControl(t('khatmah.reminder'), 'switch');
+  await page.getByRole('button', { name: t('khatmah.end') }).scrollIntoViewIfNeeded();
+});
+defineScene('khatmah-end', async ({ openApp, pressControl, t }) => {
+  await openApp('khatmah', createScenario(212));
+  await pressControl(t('khatmah.end'));
+});
 defineScene('khatmah-complete', ({ openApp }) => openApp('khatmah', createScenario(604)));

@@ -2,7 +2,8 @@ import { PAGE_COUNT } from '@remembrance/content/types/quran';
 import { z } from 'zod';
 
 import { addCivilDays, toEpochDay, type CivilDate } from '../calendar/civil-date';
-import { fromHijriDate, RAMADAN, toHijriDate } from '../calendar/hijri';
+import { fromHijriDate, RAMADAN } from '../calendar/hijri';
+import { getRamadanMonth } from '../ramadan/ramadan-month';
 
 /** One page a day. */
 export const MAX_KHATMAH_DAY_COUNT = PAGE_COUNT;
@@ -42,8 +43,7 @@ export interface KhatmahProgress {
 
 /** Returns the goal of the current Ramadan or, after it, of the next. */
 export function createRamadanGoal(today: CivilDate, hijriOffset: number): KhatmahGoal {
-  const { year, month } = toHijriDate(today, hijriOffset);
-  return { kind: 'ramadan', hijriYear: month > RAMADAN ? year + 1 : year };
+  return { kind: 'ramadan', hijriYear: getRamadanMonth(today, hijriOffset).month.year };
 }
 
 export function createPlan(goal: KhatmahGoal, today: CivilDate): KhatmahPlan {
