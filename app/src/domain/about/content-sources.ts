@@ -3,7 +3,7 @@ export const CONTENT_SOURCES = {
   quran: [
     { id: 'quranText', licence: null, url: 'https://qurancomplex.gov.sa' },
     { id: 'searchText', licence: 'CC BY 3.0', url: 'https://tanzil.net' },
-    { id: 'sharedText', licence: 'MIT', url: 'https://qul.tarteel.ai' },
+    { id: 'sharedText', licence: null, url: 'https://qul.tarteel.ai' },
     { id: 'translation', licence: null, url: 'https://tanzil.net/trans' },
     { id: 'tafsir', licence: null, url: 'https://tanzil.net/trans' },
     { id: 'mushafLayout', licence: 'ISC', url: 'https://github.com/tarekeldeeb/quran-madina-html' },
