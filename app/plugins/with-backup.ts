@@ -12,6 +12,8 @@ import path from 'node:path';
 
 import { RECITATIONS_DIRECTORY } from '../src/domain/downloads/download-paths';
 
+import { validateApiUrl } from './validate-api-url';
+
 /** The default is 6 MB. A restore also needs room for its journal and the rollback copy. */
 const ANDROID_STORAGE_LIMIT_MB = 50;
 
@@ -33,15 +35,6 @@ const ANDROID_RULE_RESOURCES = {
     },
   },
 };
-
-/** Expo CLI sets NODE_ENV for every release bundle. EAS_BUILD_PROFILE stops an EAS build before it compiles. */
-export function validateApiUrl(environment: Record<string, string | undefined>): void {
-  const { NODE_ENV, EAS_BUILD_PROFILE = 'development', EXPO_PUBLIC_API_URL: apiUrl = '' } = environment;
-  const isReleaseBuild = NODE_ENV === 'production' || EAS_BUILD_PROFILE !== 'development';
-  if (isReleaseBuild && URL.parse(apiUrl)?.protocol !== 'https:') {
-    throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL in a release build, received "${apiUrl}"`);
-  }
-}
 
 const withIosBackup: ConfigPlugin = (config) =>
   withInfoPlist(config, (mod) => {
@@ -83,7 +76,9 @@ const withAndroidStorageLimit: ConfigPlugin = (config) =>
 
 /** Puts the user's data, but no audio or token, in the phone's own backup and device transfer. */
 const withBackup: ConfigPlugin = (config) => {
-  validateApiUrl(process.env);
+  // Stops an EAS build before it compiles. metro.config.js checks every other release bundle.
+  if ((process.env.EAS_BUILD_PROFILE ?? 'development') !== 'development')
+    validateApiUrl(process.env.EXPO_PUBLIC_API_URL);
   return withPlugins(config, [
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     withIosBackup,
