@@ -1,8 +1,9 @@
+import { FlashList } from '@shopify/flash-list';
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getCardId } from '../../domain/cards/card';
 import { useRootNavigation } from '../../routes/root-routes';
@@ -54,23 +55,32 @@ function LikedCards(): ReactNode {
   const { t } = useLocale();
   const { navigate } = useRootNavigation();
   const cards = useAtomValue(likedCardListAtom);
-  return (
-    <FlatList
-      data={cards}
-      keyExtractor={getCardId}
-      renderItem={({ item }) => <CardItem card={item} title={t(`cards.kinds.${item.kind}`)} />}
-      contentContainerStyle={styles.list}
-      ListEmptyComponent={
+  if (cards.length === 0) {
+    const action = {
+      label: t('cards.browse'),
+      onPress: () => navigate('AssortedCards', undefined, { pop: true }),
+    };
+    return (
+      <ScreenScrollView>
         <EmptyState
           icon={HeartIcon}
           title={t('cards.noLikesTitle')}
           message={t('cards.noLikesMessage')}
-          action={{
-            label: t('cards.browse'),
-            onPress: () => navigate('AssortedCards', undefined, { pop: true }),
-          }}
+          action={action}
         />
-      }
+      </ScreenScrollView>
+    );
+  }
+  return (
+    <FlashList
+      data={cards}
+      keyExtractor={getCardId}
+      renderItem={({ item }) => (
+        <View style={styles.item}>
+          <CardItem card={item} title={t(`cards.kinds.${item.kind}`)} />
+        </View>
+      )}
+      contentContainerStyle={styles.list}
     />
   );
 }
@@ -97,5 +107,6 @@ export function DailyCardsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   tabs: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 8 },
-  list: { flexGrow: 1, gap: GAP, padding: SCREEN_MARGIN, paddingTop: 4 },
+  list: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 4 },
+  item: { paddingBottom: GAP },
 });
