@@ -97,8 +97,20 @@ defineScene('alerts-status-android', ({ openApp }) =>
     },
   }),
 );
+defineScene('alerts-status-scheduling-failed', ({ openApp }) =>
+  openApp('alert-status', { fakes: { notifications: { isFailing: true } } }),
+);
+defineScene('alerts-status-sound-blocked', ({ openApp }) =>
+  openApp('alert-status', { fakes: { alertPermissions: { allowsSound: false } } }),
+);
 
 defineScene('alerts-reminders', openReminders);
+defineScene('alerts-reminders-no-location', ({ openApp }) =>
+  openApp('reminders', {
+    city: null,
+    storedValues: createStoredReminders({ morning: {}, 'last-third': {} }),
+  }),
+);
 defineScene('alerts-reminders-own', async (context) => {
   await openReminders(context);
   await context.page.getByText(context.t('alerts.status.title')).scrollIntoViewIfNeeded();
@@ -126,6 +138,11 @@ defineScene('alerts-form-too-frequent', async ({ openApp, pressControl, page, t 
 defineScene('alerts-form-prayer', async (context) => {
   await openReminders(context);
   await context.pressControl(/Call my parents|الاتصال بالوالدين/);
+});
+defineScene('alerts-form-delete', async (context) => {
+  await openReminders(context);
+  await context.pressControl(/Read Al-Kahf|قراءة سورة الكهف/);
+  await context.pressControl(context.t('reminders.form.delete'));
 });
 defineScene('alerts-form-night', async (context) => {
   await openReminders(context);

@@ -49,6 +49,10 @@ defineScene('recitation-sleep-timer', async (context) => {
   await startPlayback(context, 'player');
   await context.pressControl(context.t('player.sleep.title'));
 });
+defineScene('recitation-repeat-mode', async (context) => {
+  await startPlayback(context, 'player');
+  await context.pressControl(context.t('player.repeat.title'));
+});
 defineScene('recitation-repeat-verses', async (context) => {
   await startPlayback(context, 'player');
   await context.pressControl(context.t('player.repeat.title'));
@@ -69,6 +73,10 @@ defineScene('recitation-downloads', ({ openApp }) => openApp(`reciters/${reciter
 defineScene('recitation-downloads-unreachable', ({ openApp }) =>
   openApp(`reciters/${reciterId}`, { fakes: { mediaSource: { isReachable: false } } }),
 );
+defineScene('recitation-downloads-confirm', async ({ openApp, pressControl, t }) => {
+  await openApp(`reciters/${reciterId}`);
+  await pressControl(t('downloads.downloadAll'));
+});
 defineScene('recitation-downloads-no-space', async ({ openApp, pressControl, t }) => {
   await openApp(`reciters/${reciterId}`, { fakes: { mediaFiles: { freeByteCount: 420_000_000 } } });
   await pressControl(t('downloads.downloadAll'));
@@ -98,4 +106,16 @@ defineScene('recitation-reader-repeating', async ({ openApp, pressControl, page,
   await page.getByRole('button', { name: t('player.repeat.start') }).click();
   await page.getByRole('dialog').first().waitFor({ state: 'detached' });
   await page.getByRole('button', { name: t('player.pause') }).waitFor();
+});
+// Verse 12 ends page 562, and each verse of the fake server lasts 10 seconds.
+defineScene('recitation-mushaf-following', async ({ openApp, pressControl, page, t }) => {
+  await openApp('quran/67/12');
+  await pressControl(t('quran.reader.switchTo.mushaf'));
+  await pressControl(t('quran.reader.listen'));
+  await page.getByRole('button', { name: t('player.pause') }).waitFor();
+  await page.evaluate(() => window.fakes.clock.advanceBy(30_000));
+  await page
+    .getByRole('link', { name: new RegExp(`^${t('quran.verse', { ayah: 15 })}[,،]`) })
+    .first()
+    .waitFor();
 });

@@ -97,6 +97,27 @@ describe('permissions', () => {
   });
 });
 
+it.each(['reminders', 'alert-status'])(
+  'says at "%s" that no adhan sounds without a location',
+  async (link) => {
+    await renderApp({ link, city: null, storedValues: createStoredReminders({ sleep: {} }) });
+
+    expect(screen.getByText('The adhan needs your location')).toBeOnTheScreen();
+  },
+);
+
+describe("a prayer's row", () => {
+  it.each([
+    ['Adhan', 'by default', {}],
+    ['Silent', 'during a mute', { storedValues: { adhanMuteEnd: '2027-01-10T00:00:00.000Z' } }],
+    ['Off', 'without the permission', { fakes: DENIED }],
+  ])('is labelled "%s" %s', async (expectedMode, _description, scenario) => {
+    await renderApp({ link: 'prayer', ...scenario });
+
+    expect(screen.getByRole('button', { name: `Isha, 6:34 PM, Alert: ${expectedMode}` })).toBeOnTheScreen();
+  });
+});
+
 describe('adhan settings', () => {
   it('stops a preview when its sheet closes', async () => {
     const { services } = await renderApp({ link: 'settings/adhan', fakes: { bundledSounds } });

@@ -9,12 +9,23 @@ export const DEFAULT_SCHEDULES = {
   prayer: { type: 'prayer', prayer: 'fajr', offsetMinutes: 20 },
 } satisfies Record<string, ReminderSchedule>;
 
+const CATEGORY_SCHEDULES = new Map<string, ReminderSchedule>([
+  ['morning', DEFAULT_SCHEDULES.prayer],
+  ['evening', { type: 'prayer', prayer: 'asr', offsetMinutes: 30 }],
+  ['sleep', { type: 'time', minuteOfDay: 22 * 60 + 30 }],
+]);
+
+export function getDefaultSchedule(target: ReminderTarget): ReminderSchedule {
+  const categorySchedule = target.kind === 'category' ? CATEGORY_SCHEDULES.get(target.id) : undefined;
+  return categorySchedule ?? DEFAULT_SCHEDULES.time;
+}
+
 export function createReminder(id: string, target: ReminderTarget, createdAt: number): Reminder {
   return {
     id,
     name: '',
     target,
-    schedule: DEFAULT_SCHEDULES.time,
+    schedule: getDefaultSchedule(target),
     weekdays: ALL_WEEKDAYS,
     soundId: DEFAULT_TONE_ID,
     isEnabled: true,
@@ -22,24 +33,20 @@ export function createReminder(id: string, target: ReminderTarget, createdAt: nu
   };
 }
 
-function createBuiltInReminder(id: string, target: ReminderTarget, schedule: ReminderSchedule): Reminder {
+function createBuiltInReminder(
+  id: string,
+  target: ReminderTarget,
+  schedule: ReminderSchedule = getDefaultSchedule(target),
+): Reminder {
   const soundId = schedule.type === 'night' ? WAKING_TONE_ID : DEFAULT_TONE_ID;
   return { ...createReminder(id, target, 0), schedule, soundId, isEnabled: false };
 }
 
 /** Always listed, and off until the user turns them on. A stored reminder with the same `id` replaces one. */
 export const BUILT_IN_REMINDERS: Reminder[] = [
-  createBuiltInReminder('morning', { kind: 'category', id: 'morning' }, DEFAULT_SCHEDULES.prayer),
-  createBuiltInReminder(
-    'evening',
-    { kind: 'category', id: 'evening' },
-    { type: 'prayer', prayer: 'asr', offsetMinutes: 30 },
-  ),
-  createBuiltInReminder(
-    'sleep',
-    { kind: 'category', id: 'sleep' },
-    { type: 'time', minuteOfDay: 22 * 60 + 30 },
-  ),
+  createBuiltInReminder('morning', { kind: 'category', id: 'morning' }),
+  createBuiltInReminder('evening', { kind: 'category', id: 'evening' }),
+  createBuiltInReminder('sleep', { kind: 'category', id: 'sleep' }),
   createBuiltInReminder('istighfar', { kind: 'istighfar' }, DEFAULT_SCHEDULES.interval),
   createBuiltInReminder('salawat', { kind: 'salawat' }, { type: 'time', minuteOfDay: 11 * 60 }),
   createBuiltInReminder('glorification', { kind: 'glorification' }, DEFAULT_SCHEDULES.time),

@@ -22,3 +22,11 @@ it.each<[string, Partial<Reminder>, object]>([
 ])('%s', (_title, changes, expectedErrors) => {
   expect(validateReminder({ ...VALID_REMINDER, ...changes })).toEqual(expectedErrors);
 });
+
+it.each([
+  ['evening', { type: 'prayer', prayer: 'asr', offsetMinutes: 30 }],
+  ['sleep', { type: 'time', minuteOfDay: 22 * 60 + 30 }],
+  ['travel', { type: 'time', minuteOfDay: 9 * 60 }],
+])('starts a reminder for the category "%s" at a fitting time', (id, expectedSchedule) => {
+  expect(createReminder('id', { kind: 'category', id }, 0).schedule).toEqual(expectedSchedule);
+});

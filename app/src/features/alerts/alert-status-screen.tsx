@@ -11,6 +11,7 @@ import { activeMuteEndAtom } from '../../state/adhan/adhan-mute';
 import { alertPermissionsAtom } from '../../state/alerts/alert-permissions';
 import { alertProblemAtom, nextAlertAtom } from '../../state/alerts/alert-status';
 import { sendTestAlertAtom } from '../../state/alerts/test-alert';
+import { locationAtom } from '../../state/location/location';
 import { appliedPlanAtom } from '../../state/notifications/notification-plan';
 import { timeZoneAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
@@ -23,6 +24,7 @@ import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { HighlightCard } from '../../ui/surfaces/highlight-card';
 import { Text } from '../../ui/text/text';
+import { LocationBanner } from './location-banner';
 import { MuteBanner } from './mute-banner';
 import { PermissionBanner } from './permission-banner';
 import { PhoneChecks } from './phone-checks';
@@ -32,12 +34,14 @@ function StatusSummary(): ReactNode {
   const { t } = useLocale();
   const formatOccurrence = useFormatOccurrence();
   const problem = useAtomValue(alertProblemAtom);
+  const hasLocation = useAtomValue(locationAtom) !== null;
   const nextAlert = useAtomValue(nextAlertAtom);
 
   if (problem === 'schedulingFailed') return <PermissionBanner />;
   if (problem === 'denied' || problem === 'requestable') {
     return <EmptyState isCompact icon={BellSlashIcon} title={t(`alerts.problems.${problem}.title`)} />;
   }
+  if (!hasLocation) return <LocationBanner />;
   if (nextAlert === null)
     return (
       <EmptyState
@@ -49,7 +53,12 @@ function StatusSummary(): ReactNode {
     );
   return (
     <HighlightCard accessible style={styles.summary}>
-      <Icon icon={BellRingingIcon} size={32} weight="duotone" color="onArtworkAccent" />
+      <Icon
+        icon={problem === 'soundBlocked' ? BellSlashIcon : BellRingingIcon}
+        size={32}
+        weight="duotone"
+        color="onArtworkAccent"
+      />
       <Text variant="caption" color="onArtworkAccent" align="center">
         {t('alerts.status.nextAlert')}
       </Text>

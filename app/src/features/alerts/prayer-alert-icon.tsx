@@ -2,20 +2,16 @@ import { useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 
 import type { PrayerName } from '../../domain/prayer/prayer-times';
-import { activeMuteEndAtom } from '../../state/adhan/adhan-mute';
 import { adhanSettingsAtom } from '../../state/adhan/adhan-settings';
-import { alertProblemAtom } from '../../state/alerts/alert-status';
 import { Icon } from '../../ui/icons/icon';
 import { ADHAN_MODE_ICONS } from './adhan-mode-picker';
+import { usePrayerAlertMode } from './use-prayer-alert-mode';
 
-/** Shows what a prayer's alert does at present: its mode, unless a mute or a missing permission overrides it. */
+/** Shows what a prayer's alert does at present. */
 export function PrayerAlertIcon({ prayer }: { prayer: PrayerName }): ReactNode {
-  const { mode } = useAtomValue(adhanSettingsAtom)[prayer];
-  const problem = useAtomValue(alertProblemAtom);
-  const isMuted = useAtomValue(activeMuteEndAtom) !== null;
-
-  if (mode === 'off') return <Icon icon={ADHAN_MODE_ICONS.off} color="textSecondary" />;
-  if (problem === 'denied' || problem === 'requestable')
-    return <Icon icon={ADHAN_MODE_ICONS.off} color="error" />;
-  return <Icon icon={ADHAN_MODE_ICONS[isMuted ? 'silent' : mode]} color="textSecondary" />;
+  const chosenMode = useAtomValue(adhanSettingsAtom)[prayer].mode;
+  const getAlertMode = usePrayerAlertMode();
+  const mode = getAlertMode(prayer);
+  const isBlocked = mode === 'off' && chosenMode !== 'off';
+  return <Icon icon={ADHAN_MODE_ICONS[mode]} color={isBlocked ? 'error' : 'textSecondary'} />;
 }

@@ -2,7 +2,7 @@ import { useSetAtom } from 'jotai/react';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState, type ReactNode } from 'react';
 
-import { isBuiltInReminder } from '../../domain/reminders/default-reminders';
+import { getDefaultSchedule, isBuiltInReminder } from '../../domain/reminders/default-reminders';
 import { validateReminder, type Reminder, type ReminderTarget } from '../../domain/reminders/reminder';
 import { useServices } from '../../state/core/services';
 import { deleteReminderAtom, saveReminderAtom } from '../../state/reminders/reminders';
@@ -32,7 +32,8 @@ export function ReminderForm({ initialReminder, target, isNew }: ReminderFormPro
   const [changes, setChanges] = useState<Partial<Reminder>>({});
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const reminder = { ...initialReminder, ...changes, target };
+  const schedule = isNew ? getDefaultSchedule(target) : initialReminder.schedule;
+  const reminder = { ...initialReminder, schedule, ...changes, target };
   const errors = validateReminder(reminder);
 
   const submitForm = (): void => {

@@ -5,9 +5,11 @@ import { activeMuteEndAtom } from '../../state/adhan/adhan-mute';
 import { alertProblemAtom, nextAlertAtom } from '../../state/alerts/alert-status';
 import { sendTestAlertAtom } from '../../state/alerts/test-alert';
 import { deviceTimeZoneAtom } from '../../state/core/device';
+import { locationAtom } from '../../state/location/location';
 import { timeZoneAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
 import { Banner } from '../../ui/feedback/banner';
+import { LocationBanner } from './location-banner';
 import { MuteBanner } from './mute-banner';
 import { PermissionBanner } from './permission-banner';
 
@@ -15,6 +17,7 @@ import { PermissionBanner } from './permission-banner';
 export function StatusBanner(): ReactNode {
   const { t, formatTime, formatDetails } = useLocale();
   const problem = useAtomValue(alertProblemAtom);
+  const hasLocation = useAtomValue(locationAtom) !== null;
   const muteEnd = useAtomValue(activeMuteEndAtom);
   const nextAlert = useAtomValue(nextAlertAtom);
   const timeZone = useAtomValue(
@@ -23,6 +26,7 @@ export function StatusBanner(): ReactNode {
   const sendTestAlert = useSetAtom(sendTestAlertAtom);
 
   if (problem !== null) return <PermissionBanner />;
+  if (!hasLocation) return <LocationBanner />;
   if (muteEnd !== null) return <MuteBanner muteEnd={muteEnd} />;
   if (nextAlert === null) return <Banner title={t('alerts.noneTitle')} message={t('alerts.noneMessage')} />;
   return (

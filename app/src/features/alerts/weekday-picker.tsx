@@ -30,7 +30,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
         <SectionTitle title={t('reminders.form.days')} />
         <Touchable onPress={() => onChange(isEveryDay ? [] : ALL_WEEKDAYS)} style={styles.toggleAll}>
           <Text variant="caption" weight="medium" color="primary">
-            {t(isEveryDay ? 'common.clear' : 'reminders.schedule.everyDay')}
+            {t(isEveryDay ? 'common.clear' : 'reminders.form.selectAllDays')}
           </Text>
         </Touchable>
       </View>

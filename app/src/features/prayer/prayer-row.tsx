@@ -21,6 +21,8 @@ interface PrayerRowProps {
   timeZone: string;
   status: PrayerRowStatus;
   trailing: ReactNode;
+  /** Describes `trailing` to a screen reader. */
+  trailingLabel?: string;
   onPress: () => void;
 }
 
@@ -31,6 +33,7 @@ export function PrayerRow({
   timeZone,
   status,
   trailing,
+  trailingLabel,
   onPress,
 }: PrayerRowProps): ReactNode {
   const { t, formatTime, formatTimeParts, formatDetails } = useLocale();
@@ -45,8 +48,9 @@ export function PrayerRow({
     title,
     formatTime(times[name], timeZone),
     ...notes,
-    ...(status === 'next' ? [t('prayer.next')] : []),
-  ];
+    status === 'next' && t('prayer.next'),
+    trailingLabel,
+  ].filter(Boolean);
   const textProps = {
     color: STATUS_COLORS[status],
     weight: status === 'past' ? 'regular' : 'medium',

@@ -23,15 +23,18 @@ import { SunArc } from './sun-arc';
 interface PrayerScreenProps {
   schedule: PrayerSchedule;
   /** Returns the icon at the end of a prayer's row. */
-  renderAlertIcon?: (name: PrayerName) => ReactNode;
+  renderAlertIcon: (name: PrayerName) => ReactNode;
+  /** Returns that icon's meaning for a screen reader. */
+  getAlertLabel: (name: PrayerName) => string;
   /** Returns the settings that a prayer's sheet shows below the offset. */
-  renderAlertSettings?: (name: PrayerName) => ReactNode;
-  footer?: ReactNode;
+  renderAlertSettings: (name: PrayerName) => ReactNode;
+  footer: ReactNode;
 }
 
 export function PrayerScreen({
   schedule,
   renderAlertIcon,
+  getAlertLabel,
   renderAlertSettings,
   footer,
 }: PrayerScreenProps): ReactNode {
@@ -83,7 +86,8 @@ export function PrayerScreen({
             isTomorrow={getRowTimes(name).date > times.date}
             timeZone={timeZone}
             status={getRowStatus(name)}
-            trailing={name !== 'sunrise' && renderAlertIcon?.(name)}
+            trailing={name !== 'sunrise' && renderAlertIcon(name)}
+            trailingLabel={name === 'sunrise' ? undefined : getAlertLabel(name)}
             onPress={() => setSheet({ name, isVisible: true })}
           />
         ))}
@@ -120,7 +124,7 @@ export function PrayerScreen({
         onClose={() => setSheet({ ...sheet, isVisible: false })}
       >
         <OffsetEditor name={sheet.name} times={getRowTimes(sheet.name)} timeZone={timeZone} />
-        {sheet.name !== 'sunrise' && renderAlertSettings?.(sheet.name)}
+        {sheet.name !== 'sunrise' && renderAlertSettings(sheet.name)}
       </Sheet>
     </SkyScreen>
   );

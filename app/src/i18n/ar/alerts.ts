@@ -26,6 +26,8 @@ export const alerts: ArabicCatalog<typeof english.alerts> = {
   ready: 'التنبيهات جاهزة',
   noneTitle: 'لا تنبيهات قادمة',
   noneMessage: 'فعّل الأذان أو أحد التذكيرات.',
+  noLocationTitle: 'حدّد موقعك ليُرفع الأذان',
+  noLocationMessage: 'من دونه لا تصلك إلا التذكيرات ذات الوقت الثابت.',
   problems: {
     requestable: {
       title: 'لم تسمح بالإشعارات بعد',
@@ -110,6 +112,7 @@ export const adhan: ArabicCatalog<typeof english.adhan> = {
   notificationBody: 'حان الآن موعد صلاة {{prayer}} بتوقيت {{city}}.',
   prayers: 'الصلوات',
   mode: 'التنبيه',
+  modeLabel: 'التنبيه: {{mode}}',
   modes: { adhan: 'أذان', tone: 'نغمة', silent: 'صامت', off: 'متوقف' },
   voice: 'صوت الأذان',
   noVoices: 'لا تتضمن هذه النسخة تسجيلات الأذان، فتُسمع نغمة بدلًا منه.',
@@ -206,6 +209,7 @@ export const reminders: ArabicCatalog<typeof english.reminders> = {
     after: 'بعد',
     offset: 'المدة',
     nightLead: 'أيقظني قبله',
+    selectAllDays: 'تحديد الكل',
     days: 'الأيام',
     nightDaysHint: 'يعمل المنبّه في الليلة التي تلي نهار كل يوم تختاره.',
     enabled: 'تشغيل التنبيه',

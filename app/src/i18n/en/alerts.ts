@@ -23,6 +23,8 @@ export const alerts = {
   ready: 'Alerts are ready',
   noneTitle: 'No alert is coming up',
   noneMessage: 'Turn on an adhan or a reminder.',
+  noLocationTitle: 'The adhan needs your location',
+  noLocationMessage: 'Until you choose it, only reminders at a fixed time will sound.',
   problems: {
     requestable: {
       title: 'Notifications are not allowed yet',
@@ -112,6 +114,7 @@ export const adhan = {
   notificationBody: 'It is time for {{prayer}} in {{city}}.',
   prayers: 'Prayers',
   mode: 'Alert',
+  modeLabel: 'Alert: {{mode}}',
   modes: { adhan: 'Adhan', tone: 'Tone', silent: 'Silent', off: 'Off' },
   voice: 'Voice',
   noVoices: 'This build has no adhan recordings, so a tone plays instead.',
@@ -204,6 +207,7 @@ export const reminders = {
     after: 'After',
     offset: 'Minutes',
     nightLead: 'Wake me earlier',
+    selectAllDays: 'Select all',
     days: 'Days',
     nightDaysHint: 'The alarm sounds in the night that follows each chosen day.',
     enabled: 'Turned on',
