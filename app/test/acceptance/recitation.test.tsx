@@ -70,13 +70,13 @@ describe('player', () => {
   it('shows the position of a screen reader’s seek after a restart', async () => {
     const { services } = await playFatihah();
     await pressButton(/^Open player/);
-    await fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    await fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 
     await relaunchApp(services, { link: 'player' });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '0:10 of 1:10' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '0:10 of 1:10' });
   });
 
   it('offers no verse repetition for a reciter without timings', async () => {

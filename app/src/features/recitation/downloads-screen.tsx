@@ -69,7 +69,7 @@ export function DownloadsScreen({ route }: RouteProps<'ReciterDownloads'>): Reac
           renderItem={({ item }) => <DownloadRow request={item} onDelete={confirmDeletion} />}
           ListHeaderComponent={<DownloadOverview reciterId={reciter.id} />}
           ItemSeparatorComponent={Separator}
-          windowSize={7}
+          windowSize={3}
           contentContainerStyle={styles.list}
         />
       )}

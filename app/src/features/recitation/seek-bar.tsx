@@ -33,7 +33,8 @@ export function SeekBar({ durationMs }: { durationMs: number }): ReactNode {
     <View style={styles.container}>
       <View
         accessible
-        role="slider"
+        // iOS gives no adjustable trait to role="slider".
+        accessibilityRole="adjustable"
         aria-label={t('player.position')}
         aria-valuetext={t('player.positionValue', { position, duration })}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
