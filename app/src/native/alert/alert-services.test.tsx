@@ -213,7 +213,7 @@ describe('background refresh', () => {
 
   it('registers the task with an interval in minutes', async () => {
     expect(await runTask(async () => undefined)).toBe(BackgroundTaskResult.Success);
-    expect(registerTaskAsync).toHaveBeenCalledWith('refresh-app-state', { minimumInterval: 360 });
+    expect(registerTaskAsync).toHaveBeenCalledWith('refresh-app-state', { minimumInterval: 180 });
   });
 
   it('reports a failed refresh to the system', async () => {

@@ -2,7 +2,7 @@ import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
 const TASK_NAME = 'refresh-app-state';
-const MINIMUM_INTERVAL_MINUTES = 6 * 60;
+const MINIMUM_INTERVAL_MINUTES = 3 * 60;
 
 /** Call while the entry module loads: the system starts the task without mounting a component. */
 export function registerBackgroundRefresh(refreshState: () => Promise<void>): Promise<void> {

@@ -14,8 +14,8 @@ import { reminderCollection } from '../reminders/reminders';
 import { alertPermissionsAtom } from './alert-permissions';
 import { suhoorAlarmAtom } from './suhoor-alarm';
 
-/** Android drops an app's new notifications while about 50 of its old ones are listed. */
-const DELIVERED_RETENTION_HOURS = 24;
+/** Android drops new notifications while about 50 are listed. A reminder adds up to 4 an hour. */
+const DELIVERED_RETENTION_HOURS = 3;
 
 function subscribeToPlanInputs(store: Store): void {
   const reconcileNotifications = (): void => void store.set(reconcileNotificationsAtom);

@@ -212,10 +212,10 @@ describe('Android', () => {
     expect(store.get(alertProblemAtom)).toBe('soundBlocked');
   });
 
-  it('dismisses the notifications delivered more than a day ago', async () => {
+  it('dismisses the notifications delivered more than 3 hours ago', async () => {
     const { services } = await createTestStore({ now: '2027-01-09T12:00:00Z' });
 
-    expect(services.notifications.dismissalTime).toEqual(new Date('2027-01-08T12:00:00Z'));
+    expect(services.notifications.dismissalTime).toEqual(new Date('2027-01-09T09:00:00Z'));
   });
 });
 
