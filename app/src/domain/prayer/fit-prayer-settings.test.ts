@@ -8,6 +8,8 @@ import { getDefaultPrayerSettings, MADHABS, NO_OFFSETS } from './prayer-settings
 import { mapPrayerTimeNames, PRAYER_NAMES } from './prayer-times';
 
 const PARIS = { latitude: 48.85, longitude: 2.35, timeZone: 'Europe/Paris', countryCode: 'FR' };
+const MADRID = { latitude: 40.42, longitude: -3.7, timeZone: 'Europe/Madrid', countryCode: 'ES' };
+const STOCKHOLM = { latitude: 59.33, longitude: 18.07, timeZone: 'Europe/Stockholm', countryCode: 'SE' };
 const DATE = '2027-01-09';
 const MWL = getDefaultPrayerSettings('FR');
 
@@ -72,6 +74,54 @@ it('does not delay the Fajr of another season to match Isha', () => {
   const summerDelayMs =
     calculateMosqueTimes(settings, '2027-05-11').fajr - calculateMosqueTimes({}, '2027-05-11').fajr;
   expect(summerDelayMs).toBeLessThanOrEqual(5 * 60_000);
+});
+
+it('does not delay the suhoor of another season to match an unconfirmed Fajr', () => {
+  const date = '2027-06-20';
+  const { fajr, isha } = calculatePrayerTimes(date, STOCKHOLM, MWL);
+  const getWinterSuhoorEnd = (settings) => calculatePrayerTimes('2028-02-10', STOCKHOLM, settings).suhoorEnd;
+
+  const { settings } = fitTimes(
+    { fajr: addMinutes(fajr, 5), isha: addMinutes(isha, -10) },
+    { date, location: STOCKHOLM },
+  );
+
+  expect(getWinterSuhoorEnd(settings) - getWinterSuhoorEnd(MWL)).toBeLessThanOrEqual(5 * 60_000);
+});
+
+it('adopts a method with a later Fajr in another season when it matches all five times', () => {
+  const mosqueTimes = calculatePrayerTimes(DATE, MADRID, { ...MWL, method: 'MoonsightingCommittee' });
+
+  const { settings } = fitTimes(mosqueTimes, { location: MADRID });
+
+  expect(settings.method).toBe('MoonsightingCommittee');
+});
+
+it('keeps the end of suhoor when Fajr is not entered', () => {
+  const currentSettings = { ...MWL, method: 'ISNA' };
+  const before = calculatePrayerTimes(DATE, PARIS, currentSettings);
+
+  const { settings } = fitTimes(
+    {
+      dhuhr: addMinutes(before.dhuhr, 15),
+      asr: addMinutes(before.asr, 15),
+      maghrib: addMinutes(before.maghrib, 7),
+      isha: addMinutes(before.isha, 15),
+    },
+    { currentSettings },
+  );
+
+  expect(calculatePrayerTimes(DATE, PARIS, settings).suhoorEnd).toEqual(before.suhoorEnd);
+});
+
+it('keeps the Maghrib of Ramadan when only Dhuhr and Asr differ', () => {
+  const ramadanDate = '2027-02-20';
+
+  const { settings } = fitTimes({ dhuhr: addMinutes(CURRENT.dhuhr, 4), asr: addMinutes(CURRENT.asr, 4) });
+
+  expect(calculateMosqueTimes(settings, ramadanDate).maghrib).toEqual(
+    calculateMosqueTimes({}, ramadanDate).maghrib,
+  );
 });
 
 it('names a time that no method explains and fits the others', () => {

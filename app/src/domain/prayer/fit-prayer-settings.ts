@@ -21,8 +21,14 @@ import {
 /** A Fajr that is later than the country's method by more than this may be an iqamah time. */
 const MAX_UNCONFIRMED_FAJR_DELAY_MINUTES = 5;
 
-/** Methods diverge with the seasons, so an unchanged Fajr is also compared on these later days. */
-const SEASON_DAY_OFFSETS = [61, 122, 183, 244, 305];
+/** Methods diverge with the seasons, so the end of suhoor is compared on these days after the fitted one. */
+const SEASON_DAY_OFFSETS = [0, 61, 122, 183, 244, 305];
+
+/** Offsets up to this total are rounding differences, so the method is the mosque's own. */
+const MAX_ROUNDING_TOTAL_MINUTES = 5;
+
+/** Ramadan ignores a negative Maghrib offset, so a lower one puts iftar well after the mosque's. */
+const MIN_PREFERRED_MAGHRIB_OFFSET = -2;
 
 export type MosqueTimes = Partial<Record<PrayerName, Date>>;
 
@@ -52,16 +58,18 @@ export interface FitResult {
 interface Candidate {
   settings: PrayerSettings;
   totalOffsetMinutes: number;
+  delaysIftar: boolean;
   unmatchedNames: PrayerName[];
 }
 
-function findFastShortenings({ date, location, currentSettings, mosqueTimes }: FitRequest): FastShortening[] {
+function getCountrySettings({ location, currentSettings }: FitRequest): PrayerSettings {
   const { method } = getDefaultPrayerSettings(location.countryCode);
-  const { fajr, maghrib } = calculatePrayerTimes(date, location, {
-    ...currentSettings,
-    method,
-    offsets: NO_OFFSETS,
-  });
+  return { ...currentSettings, method, offsets: NO_OFFSETS };
+}
+
+function findFastShortenings(request: FitRequest): FastShortening[] {
+  const { date, location, mosqueTimes } = request;
+  const { fajr, maghrib } = calculatePrayerTimes(date, location, getCountrySettings(request));
   const shortenings: FastShortening[] = [
     { name: 'fajr', minutes: differenceInMinutes(mosqueTimes.fajr ?? fajr, fajr) },
     { name: 'maghrib', minutes: differenceInMinutes(maghrib, mosqueTimes.maghrib ?? maghrib) },
@@ -88,22 +96,40 @@ function createCandidate(
   return {
     settings,
     totalOffsetMinutes: PRAYER_NAMES.reduce((total, name) => total + Math.abs(offsets[name]), 0),
+    delaysIftar: offsets.maghrib < MIN_PREFERRED_MAGHRIB_OFFSET,
     unmatchedNames: PRAYER_NAMES.filter((name) => differenceInMinutes(times[name], targetTimes[name]) !== 0),
   };
 }
 
-function delaysFajrInAnotherSeason(
-  { date, location, currentSettings }: FitRequest,
+/** Returns, for each season, the minutes by which suhoor ends later under `settings` than under `baseline`. */
+function listSuhoorDelays(
+  { date, location }: FitRequest,
   settings: PrayerSettings,
-): boolean {
-  return SEASON_DAY_OFFSETS.some((dayOffset) => {
-    const laterDate = addCivilDays(date, dayOffset);
-    const delayMinutes = differenceInMinutes(
-      calculatePrayerTimes(laterDate, location, settings).fajr,
-      calculatePrayerTimes(laterDate, location, currentSettings).fajr,
+  baseline: PrayerSettings,
+): number[] {
+  return SEASON_DAY_OFFSETS.map((dayOffset) => {
+    const seasonDate = addCivilDays(date, dayOffset);
+    return differenceInMinutes(
+      calculatePrayerTimes(seasonDate, location, settings).suhoorEnd,
+      calculatePrayerTimes(seasonDate, location, baseline).suhoorEnd,
     );
-    return delayMinutes > MAX_UNCONFIRMED_FAJR_DELAY_MINUTES;
   });
+}
+
+/** Returns false if, in any season, `candidate` moves the end of suhoor further than the entered times justify. */
+function hasAcceptableSuhoor(request: FitRequest, candidate: Candidate, isFajrFitted: boolean): boolean {
+  if (!isFajrFitted) {
+    return listSuhoorDelays(request, candidate.settings, request.currentSettings).every(
+      (minutes) => Math.abs(minutes) <= MAX_UNCONFIRMED_FAJR_DELAY_MINUTES,
+    );
+  }
+  return (
+    request.confirmedNames.includes('fajr') ||
+    candidate.totalOffsetMinutes <= MAX_ROUNDING_TOTAL_MINUTES ||
+    listSuhoorDelays(request, candidate.settings, getCountrySettings(request)).every(
+      (minutes) => minutes <= MAX_UNCONFIRMED_FAJR_DELAY_MINUTES,
+    )
+  );
 }
 
 /** Fits the entered times of `names` while every other prayer keeps its current time. */
@@ -132,9 +158,10 @@ function fitTimes(
     .sort(
       (first, second) =>
         first.unmatchedNames.length - second.unmatchedNames.length ||
+        Number(first.delaysIftar) - Number(second.delaysIftar) ||
         first.totalOffsetMinutes - second.totalOffsetMinutes,
     )
-    .find(({ settings }) => names.includes('fajr') || !delaysFajrInAnotherSeason(request, settings));
+    .find((candidate) => hasAcceptableSuhoor(request, candidate, names.includes('fajr')));
 
   if (best === undefined) return { settings: currentSettings, unexplainedNames: names };
   if (best.unmatchedNames.length === 0) return { settings: best.settings, unexplainedNames: [] };
