@@ -20,6 +20,14 @@ const MIN_POPULATION_FOR_LATIN_ALIASES = 100_000;
 /** Keyed by "<country code>/<GeoNames name>". */
 const DISPLAY_NAMES: Record<'en' | 'ar', Record<string, string>> = displayNames;
 
+/** Common spellings that GeoNames lacks, with the keys of DISPLAY_NAMES. */
+const ADDITIONAL_ALIASES: Record<string, string[]> = {
+  'SA/Al Hufūf': ['Al Ahsa', 'الأحساء'],
+  'SA/Jizan': ['جيزان'],
+  'SA/Medina': ['Medinah'],
+  'TR/Istanbul': ['استانبول'],
+};
+
 interface NamedCity extends GeoNamesCity {
   arabicName: string;
 }
@@ -30,7 +38,7 @@ function applyDisplayNames(city: GeoNamesCity): NamedCity {
     ...city,
     name: DISPLAY_NAMES.en[key] ?? city.name,
     arabicName: DISPLAY_NAMES.ar[key] ?? chooseArabicName(city.name, city.alternateNames) ?? '',
-    alternateNames: [city.name, ...city.alternateNames],
+    alternateNames: [city.name, ...city.alternateNames, ...(ADDITIONAL_ALIASES[key] ?? [])],
   };
 }
 

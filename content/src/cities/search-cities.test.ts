@@ -18,13 +18,25 @@ it.each([
   ['cologne', 'Köln', 'DE'],
   ['Tripoli, Lebanon', 'Tripoli', 'LB'],
   ['london canada', 'London', 'CA'],
+  ['Medinah', 'Madinah', 'SA'],
+  ['استانبول', 'Istanbul', 'TR'],
+  ['الاحساء', 'Al Hufūf', 'SA'],
+  ['الرياض السعودية', 'Riyadh', 'SA'],
+  ['London, UK', 'London', 'GB'],
+  ['Birmingham USA', 'Birmingham', 'US'],
+  ['Dubai UAE', 'Dubai', 'AE'],
+  ['Houston Texas', 'Houston', 'US'],
+  ['San Jose California', 'San Jose', 'US'],
 ])('ranks first for "%s" the city %s, %s', (query, name, countryCode) => {
   expect(searchCities(query)[0]).toMatchObject({ name, countryCode });
 });
 
-it.each(['', '  ', '(', '.*', 'qqqq', 'a'.repeat(10_000)])('returns nothing for query %#', (query) => {
-  expect(searchCities(query)).toEqual([]);
-});
+it.each(['', '  ', '(', '.*', 'qqqq', 'new qqqq', 'a'.repeat(10_000)])(
+  'returns nothing for query %#',
+  (query) => {
+    expect(searchCities(query)).toEqual([]);
+  },
+);
 
 it('finds any city by its own name', () => {
   fc.assert(
