@@ -1,6 +1,6 @@
 import { searchCities } from '@remembrance/content/cities/search-cities';
 
-import { createCityLocation } from '../../app/src/domain/location/user-location';
+import { createCityLocation, createGpsLocation } from '../../app/src/domain/location/user-location';
 import { defineScene } from '../support/define-scene';
 
 defineScene('onboarding-language', ({ openApp }) => openApp('', { isFirstLaunch: true }));
@@ -59,6 +59,15 @@ defineScene('travel-method-offer', ({ openApp }) =>
     storedValues: { unofferedCountryCode: 'SA' },
   }),
 );
+for (const [name, link] of Object.entries({ home: '', qibla: 'qibla' })) {
+  defineScene(`travel-stale-position-${name}`, ({ openApp }) => {
+    const [city] = searchCities('Cairo');
+    return openApp(link, {
+      storedValues: { gpsLocation: createGpsLocation(city, city, city.timeZone) },
+      fakes: { geolocation: { error: 'permissionDenied' } },
+    });
+  });
+}
 defineScene('travel-saved-cities', ({ openApp }) => {
   const savedCities = ['Makkah', 'Istanbul'].map((name) => createCityLocation(searchCities(name)[0]));
   return openApp('location', { storedValues: { savedCities } });

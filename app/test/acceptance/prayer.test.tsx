@@ -41,7 +41,8 @@ describe('acceptance checks', () => {
   it('2: moves Asr later when the madhab changes to Hanafi under Umm al-Qura', async () => {
     const riyadh = { latitude: 24.6877, longitude: 46.7219 };
     await renderApp({
-      city: null,
+      isFirstLaunch: true,
+      storedValues: { onboardingStep: 'complete' },
       link: 'prayer',
       deviceTimeZone: 'Asia/Riyadh',
       fakes: { geolocation: { position: riyadh } },
@@ -262,6 +263,29 @@ describe('Qibla', () => {
     await pressButton('Qibla');
 
     expect(screen.getByText('You are at the Kaaba')).toBeOnTheScreen();
+  });
+
+  it('shows no direction in Makkah without a current GPS fix', async () => {
+    const { services } = await renderApp({
+      link: 'location',
+      fakes: { geolocation: { position: { latitude: 21.4405, longitude: 39.8262 } } },
+    });
+    await pressButton(/Use my location/);
+
+    services.geolocation.error = 'timeout';
+    await pressButton('Qibla');
+
+    expect(screen.getByText('You are close to the Kaaba')).toBeOnTheScreen();
+  });
+
+  it('asks about the city after the location permission is revoked', async () => {
+    const { services } = await renderApp({ link: 'location' });
+    await pressButton(/Use my location/);
+
+    services.geolocation.error = 'permissionDenied';
+    await pressButton('Qibla');
+
+    expect(screen.getByText('Are you still in Cairo?')).toBeOnTheScreen();
   });
 });
 

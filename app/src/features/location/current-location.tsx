@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { getUtcOffsetMinutes } from '../../domain/calendar/time-zone';
 import { useRootNavigation } from '../../routes/root-routes';
 import { nowAtom } from '../../state/core/device';
-import { locationAtom } from '../../state/location/location';
+import { latestFixAtom, locationAtom } from '../../state/location/location';
 import { useLocale } from '../../state/settings/locale';
 import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
@@ -18,13 +18,15 @@ export function CurrentLocation(): ReactNode {
   const navigation = useRootNavigation();
   const location = useAtomValue(locationAtom);
   const now = useAtomValue(nowAtom);
+  const latestFix = useAtomValue(latestFixAtom);
   if (location === null) return null;
+  const gpsStatus = t(latestFix?.error ? 'location.lastKnownPosition' : 'location.followsGps');
   return (
     <ListSection title={t('location.current')}>
       <ListRow
         icon={MapPinIcon}
         title={location.cityName[language]}
-        subtitle={location.mode === 'gps' ? t('location.followsGps') : formatCoordinates(location, locale)}
+        subtitle={location.mode === 'gps' ? gpsStatus : formatCoordinates(location, locale)}
       />
       <ListRow
         icon={ClockIcon}

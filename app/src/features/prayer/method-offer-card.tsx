@@ -4,7 +4,7 @@ import { AirplaneLandingIcon } from 'phosphor-react-native/src/icons/AirplaneLan
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { answerMethodOfferAtom, methodOfferAtom } from '../../state/location/travel';
+import { answerMethodOfferAtom, methodOfferAtom } from '../../state/location/method-offer';
 import { useTimesDescription } from '../../state/prayer/use-times-description';
 import { useLocale } from '../../state/settings/locale';
 import { prayerSettingsAtom } from '../../state/settings/settings';

@@ -18,6 +18,7 @@ import { MethodOfferCard } from './method-offer-card';
 import { OffsetEditor } from './offset-editor';
 import { PrayerHeader } from './prayer-header';
 import { PrayerRow, type PrayerRowStatus } from './prayer-row';
+import { StalePositionBanner } from './stale-position-banner';
 import { SunArc } from './sun-arc';
 
 interface PrayerScreenProps {
@@ -71,6 +72,7 @@ export function PrayerScreen({
       artwork={<SunArc times={todayTimes} />}
       header={<PrayerHeader schedule={schedule} />}
     >
+      <StalePositionBanner />
       <MethodOfferCard />
       <DaySwitcher
         date={times.date}

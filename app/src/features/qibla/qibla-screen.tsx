@@ -7,9 +7,10 @@ import { useEffect, useState, type ReactNode } from 'react';
 import type { UserLocation } from '../../domain/location/user-location';
 import { calculateQibla } from '../../domain/qibla/qibla';
 import { useRootNavigation } from '../../routes/root-routes';
-import { latestPositionAtom, refreshPositionAtom } from '../../state/location/location';
+import { isPositionStaleAtom, latestFixAtom, refreshPositionAtom } from '../../state/location/location';
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
+import { Banner } from '../../ui/feedback/banner';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { KaabaIcon } from '../../ui/icons/kaaba-icon';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
@@ -22,12 +23,13 @@ import { QiblaCompass } from './qibla-compass';
 function QiblaContent({ location }: { location: UserLocation }): ReactNode {
   const { t } = useLocale();
   const navigation = useRootNavigation();
-  const latestPosition = useAtomValue(latestPositionAtom);
+  const latestPosition = useAtomValue(latestFixAtom)?.position;
   // In Makkah, a move too short to change the prayer times can reverse the Qibla.
   const position = location.mode === 'gps' ? (latestPosition ?? location) : location;
   const { bearingDegrees, distanceKm, needsPrecisePosition } = calculateQibla(position);
+  const isApproximate = location.mode === 'gps' ? latestPosition === undefined : location.isCityCenter;
 
-  if (needsPrecisePosition && location.isCityCenter) {
+  if (needsPrecisePosition && isApproximate) {
     const action = {
       label: t('qibla.setExactPosition'),
       icon: CrosshairIcon,
@@ -60,6 +62,7 @@ function QiblaContent({ location }: { location: UserLocation }): ReactNode {
 export function QiblaScreen({ location }: { location: UserLocation }): ReactNode {
   const { t, language } = useLocale();
   const [isAboutVisible, setIsAboutVisible] = useState(false);
+  const isPositionStale = useAtomValue(isPositionStaleAtom);
   const refreshPosition = useSetAtom(refreshPositionAtom);
   useEffect(() => void refreshPosition(), [refreshPosition]);
 
@@ -73,6 +76,12 @@ export function QiblaScreen({ location }: { location: UserLocation }): ReactNode
         }
       />
       <ScreenScrollView>
+        {isPositionStale && (
+          <Banner
+            title={t('location.stale.title', { city: location.cityName[language] })}
+            message={t('location.stale.message')}
+          />
+        )}
         <QiblaContent location={location} />
       </ScreenScrollView>
       <Sheet isVisible={isAboutVisible} title={t('qibla.about')} onClose={() => setIsAboutVisible(false)}>

@@ -11,6 +11,8 @@ export const location: ArabicCatalog<typeof english.location> = {
   enterCoordinates: 'أدخل الإحداثيات',
   current: 'الموقع الحالي',
   followsGps: 'يتحدّث تلقائيًا مع تنقّلك',
+  lastKnownPosition: 'آخر موقع معروف',
+  stale: { title: 'هل ما زلت في {{city}}؟', message: 'تعذّر تحديث موقعك.', update: 'تحديث' },
   suggestions: 'مدن في منطقتك الزمنية',
   noResultTitle: 'لم نجد هذه المدينة',
   noResultMessage: 'جرّب كتابة أخرى للاسم أو أقرب مدينة كبيرة.',

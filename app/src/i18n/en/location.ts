@@ -8,6 +8,12 @@ export const location = {
   enterCoordinates: 'Enter coordinates',
   current: 'Current location',
   followsGps: 'Follows you by GPS',
+  lastKnownPosition: 'Last known position',
+  stale: {
+    title: 'Are you still in {{city}}?',
+    message: 'Your position could not be updated.',
+    update: 'Update',
+  },
   suggestions: 'Cities in your time zone',
   noResultTitle: 'No city found',
   noResultMessage: 'Try another spelling or the nearest larger town.',

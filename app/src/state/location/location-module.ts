@@ -1,6 +1,8 @@
+import { getDefaultPrayerSettings } from '../../domain/prayer/prayer-settings';
 import { isForegroundAtom } from '../core/device';
 import type { StateModule } from '../core/state-module';
-import { gpsLocationAtom, manualLocationAtom, refreshPositionAtom } from './location';
+import { INITIAL_PRAYER_SETTINGS, prayerSettingsAtom } from '../settings/settings';
+import { gpsLocationAtom, locationAtom, manualLocationAtom, refreshPositionAtom } from './location';
 import { savedCitiesAtom, unofferedCountryCodeAtom } from './travel';
 
 export const locationModule: StateModule = {
@@ -10,6 +12,17 @@ export const locationModule: StateModule = {
     savedCitiesAtom.definition,
     unofferedCountryCodeAtom.definition,
   ],
+  startSubscriptions(store) {
+    // A location has no settings when they are unreadable, or absent from a restored backup.
+    const replaceMissingSettings = (): void => {
+      const location = store.get(locationAtom);
+      if (location !== null && store.get(prayerSettingsAtom) === INITIAL_PRAYER_SETTINGS) {
+        store.set(prayerSettingsAtom, getDefaultPrayerSettings(location.countryCode));
+      }
+    };
+    replaceMissingSettings();
+    store.sub(prayerSettingsAtom, replaceMissingSettings);
+  },
   async refreshState(store) {
     // The app has the foreground location permission only.
     if (store.get(isForegroundAtom)) await store.set(refreshPositionAtom);

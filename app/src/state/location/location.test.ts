@@ -1,17 +1,30 @@
 import { searchCities } from '@remembrance/content/cities/search-cities';
 
+import { createScenarioServices } from '../../../../dev/scenario';
 import { createTestStore, flushPromises } from '../../../test/create-test-store';
 import { createCityLocation } from '../../domain/location/user-location';
+import { getDefaultPrayerSettings } from '../../domain/prayer/prayer-settings';
 import { prayerSettingsAtom } from '../settings/settings';
-import { locateDeviceAtom, locationAtom, setLocationAtom, setTimeZoneAtom } from './location';
-import { methodOfferAtom, savedCitiesAtom } from './travel';
+import {
+  isPositionStaleAtom,
+  locateDeviceAtom,
+  locationAtom,
+  setLocationAtom,
+  setTimeZoneAtom,
+} from './location';
+import { methodOfferAtom } from './method-offer';
+import { savedCitiesAtom } from './travel';
 
 const CAIRO = { latitude: 30.0561, longitude: 31.2394 };
 const JEDDAH = { latitude: 21.49, longitude: 39.19 };
 
+function chooseCity(store, name: string) {
+  store.set(setLocationAtom, createCityLocation(searchCities(name)[0]));
+}
+
 async function createGpsStore() {
   const { store, services } = await createTestStore({
-    city: null,
+    isFirstLaunch: true,
     fakes: { geolocation: { position: CAIRO } },
   });
   await store.set(locateDeviceAtom);
@@ -89,8 +102,84 @@ it('keeps a city that is chosen while a GPS fix is pending', async () => {
   const { store } = await createTestStore();
 
   const locating = store.set(locateDeviceAtom);
-  store.set(setLocationAtom, createCityLocation(searchCities('Rabat')[0]));
+  chooseCity(store, 'Rabat');
   await locating;
 
   expect(store.get(locationAtom).cityName.en).toBe('Rabat');
+});
+
+describe('a failed GPS fix', () => {
+  it.each([
+    { error: 'permissionDenied', deviceTimeZone: 'Africa/Cairo', isStale: true },
+    { error: 'servicesDisabled', deviceTimeZone: 'Asia/Riyadh', isStale: true },
+    { error: 'servicesDisabled', deviceTimeZone: 'Africa/Cairo', isStale: false },
+  ])('with $error in $deviceTimeZone gives isStale=$isStale', async ({ error, deviceTimeZone, isStale }) => {
+    const { store, services, reopenAt } = await createGpsStore();
+
+    services.geolocation.error = error;
+    services.clock.timeZone = deviceTimeZone;
+    await reopenAt(JEDDAH);
+
+    expect(store.get(isPositionStaleAtom)).toBe(isStale);
+  });
+
+  it('is not reported after a city is chosen', async () => {
+    const { store, services, reopenAt } = await createGpsStore();
+    services.geolocation.error = 'permissionDenied';
+    await reopenAt(JEDDAH);
+
+    chooseCity(store, 'Jeddah');
+
+    expect(store.get(isPositionStaleAtom)).toBe(false);
+  });
+});
+
+describe('the method of the country', () => {
+  const createLocationStepStore = (storedValues = {}) =>
+    createTestStore({ isFirstLaunch: true, storedValues: { onboardingStep: 'location', ...storedValues } });
+
+  it('follows a corrected city in the first launch', async () => {
+    const { store } = await createLocationStepStore();
+    chooseCity(store, 'Lahore');
+
+    chooseCity(store, 'Cairo');
+
+    expect(store.get(prayerSettingsAtom)).toEqual(getDefaultPrayerSettings('EG'));
+  });
+
+  it('does not replace settings that were restored in the first launch', async () => {
+    const prayerSettings = getDefaultPrayerSettings('PK');
+    const { store } = await createLocationStepStore({ prayerSettings });
+
+    chooseCity(store, 'London');
+
+    expect(store.get(prayerSettingsAtom)).toEqual(prayerSettings);
+  });
+
+  it('is only offered at the first location after a restore of MWL', async () => {
+    const { store } = await createTestStore({ city: null, prayerSettings: { method: 'MWL' } });
+
+    chooseCity(store, 'Chicago');
+
+    expect(store.get(prayerSettingsAtom).method).toBe('MWL');
+    expect(store.get(methodOfferAtom).settings.method).toBe('ISNA');
+  });
+
+  it('replaces unreadable prayer settings', async () => {
+    const { entries } = createScenarioServices({ city: 'Lahore' }).storage;
+    entries.set('data/prayerSettings', '{');
+
+    const { store } = await createTestStore({ fakes: { storage: { entries } } });
+
+    expect(store.get(prayerSettingsAtom)).toEqual(getDefaultPrayerSettings('PK'));
+  });
+
+  it('is not offered after a restore has moved the location out of that country', async () => {
+    const { store } = await createTestStore({
+      city: 'Istanbul',
+      storedValues: { unofferedCountryCode: 'SA' },
+    });
+
+    expect(store.get(methodOfferAtom)).toBeNull();
+  });
 });

@@ -1,7 +1,6 @@
 import { findNearestCity } from '@remembrance/content/cities/cities';
 import { atom } from 'jotai/vanilla';
 
-import type { Coordinates } from '../../domain/location/coordinates';
 import {
   createGpsLocation,
   exceedsRecalculationDistance,
@@ -9,7 +8,7 @@ import {
   type UserLocation,
 } from '../../domain/location/user-location';
 import { getDefaultPrayerSettings } from '../../domain/prayer/prayer-settings';
-import type { PositionError } from '../../services/device-services';
+import type { PositionError, PositionResult } from '../../services/device-services';
 import { deviceTimeZoneAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
 import {
@@ -38,8 +37,16 @@ export const gpsLocationAtom = createStoredAtom({
   isBackedUp: false,
 });
 
-/** The latest GPS fix, which can be up to 5 km from the location of the prayer times. */
-export const latestPositionAtom = atom<Coordinates | null>(null);
+/** The result of the latest GPS request. Its position can be up to 5 km from `gpsLocationAtom`. */
+export const latestFixAtom = atom<PositionResult | null>(null);
+
+/** True when GPS mode has lost its permission, or has no fix although the device's time zone has changed. */
+export const isPositionStaleAtom = atom((get) => {
+  const location = get(gpsLocationAtom);
+  const error = get(latestFixAtom)?.error;
+  if (location === null || error === undefined) return false;
+  return error === 'permissionDenied' || location.timeZone !== get(deviceTimeZoneAtom);
+});
 
 /** The location of the prayer times, or null until the user sets one. */
 export const locationAtom = atom((get): UserLocation | null => {
@@ -53,12 +60,19 @@ const storeLocationAtom = atom(null, (get, set, location: UserLocation) => {
   set(manualLocationAtom, location.mode === 'manual' ? location : null);
 });
 
+/** False for a method that the user has chosen or restored. The first launch may correct its own default. */
+const canApplyCountryMethodAtom = atom((get) => {
+  const settings = get(prayerSettingsAtom);
+  if (settings === INITIAL_PRAYER_SETTINGS) return true;
+  const location = get(locationAtom);
+  if (location === null || get(onboardingStepAtom) !== 'location') return false;
+  const { method, madhab } = getDefaultPrayerSettings(location.countryCode);
+  return settings.method === method && settings.madhab === madhab;
+});
+
 /** Sets the location. The first location also sets the method and madhab of its country. */
 export const setLocationAtom = atom(null, (get, set, location: UserLocation) => {
-  const { method, madhab } = get(prayerSettingsAtom);
-  const hasInitialMethod =
-    method === INITIAL_PRAYER_SETTINGS.method && madhab === INITIAL_PRAYER_SETTINGS.madhab;
-  if (get(onboardingStepAtom) === 'location' || (get(locationAtom) === null && hasInitialMethod)) {
+  if (get(canApplyCountryMethodAtom)) {
     const countryDefaults = getDefaultPrayerSettings(location.countryCode);
     set(updatePrayerSettingsAtom, { method: countryDefaults.method, madhab: countryDefaults.madhab });
   }
@@ -68,9 +82,10 @@ export const setLocationAtom = atom(null, (get, set, location: UserLocation) => 
 /** Sets the location from GPS, requesting the permission if needed. Resolves to the error, or null. */
 export const locateDeviceAtom = atom(null, async (get, set): Promise<PositionError | null> => {
   const manualLocation = get(manualLocationAtom);
-  const { position, error } = await get(servicesAtom).geolocation.getPosition({ canRequestPermission: true });
+  const fix = await get(servicesAtom).geolocation.getPosition({ canRequestPermission: true });
+  set(latestFixAtom, fix);
+  const { position, error } = fix;
   if (error) return error;
-  set(latestPositionAtom, position);
   // A city chosen while the fix was pending takes precedence.
   if (get(manualLocationAtom) === manualLocation) {
     set(
@@ -88,11 +103,12 @@ export const locateDeviceAtom = atom(null, async (get, set): Promise<PositionErr
 /** In GPS mode, reads the position without a dialog and follows a move of more than 5 km. */
 export const refreshPositionAtom = atom(null, async (get, set) => {
   if (get(gpsLocationAtom) === null) return;
-  const { position } = await get(servicesAtom).geolocation.getPosition({ canRequestPermission: false });
+  const fix = await get(servicesAtom).geolocation.getPosition({ canRequestPermission: false });
+  set(latestFixAtom, fix);
+  const { position } = fix;
   const previousLocation = get(gpsLocationAtom);
   if (position === undefined || previousLocation === null) return;
 
-  set(latestPositionAtom, position);
   if (!exceedsRecalculationDistance(previousLocation, position)) return;
 
   const location = createGpsLocation(

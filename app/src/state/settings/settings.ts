@@ -26,7 +26,7 @@ export const updateDisplaySettingsAtom = atom(null, (_get, set, changes: Partial
   set(displaySettingsAtom, (settings) => ({ ...settings, ...changes })),
 );
 
-/** The settings before the first location selects those of its country. */
+/** `prayerSettingsAtom` is this same object while no readable settings are stored. */
 export const INITIAL_PRAYER_SETTINGS = getDefaultPrayerSettings('');
 
 export const prayerSettingsAtom = createStoredAtom({
