@@ -124,7 +124,7 @@ describe('a conflicting backup', () => {
       'Liked cards: 1',
       'Saved cities: 1',
     ]) {
-      expect(screen.getByText(`${item} in the backup, 0 on this phone`)).toBeOnTheScreen();
+      expect(screen.getByLabelText(`${item} in the backup, 0 on this phone`)).toBeOnTheScreen();
     }
   });
 

@@ -21,7 +21,7 @@ export function BackupCard({ icon, label, title, message }: BackupCardProps): Re
   const styles = useStyles();
   const { hasLargeText } = useTheme();
   return (
-    <HighlightCard accessible aria-live="polite" style={styles.card}>
+    <HighlightCard accessible style={styles.card}>
       <View style={styles.header}>
         {!hasLargeText && (
           <View style={styles.badge}>
@@ -32,7 +32,7 @@ export function BackupCard({ icon, label, title, message }: BackupCardProps): Re
           <Text variant="caption" color="onArtworkAccent" maxScale={1.5}>
             {label}
           </Text>
-          <Text variant="heading" scale={0.92} maxScale={1.25} color="onArtwork">
+          <Text aria-live="polite" variant="heading" scale={0.92} maxScale={1.25} color="onArtwork">
             {title}
           </Text>
         </View>
