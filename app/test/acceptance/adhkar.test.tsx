@@ -158,6 +158,26 @@ describe('cards', () => {
     expect(services.shareSheet.sharedTexts[0]).toMatch(/^[^a-z]+Abu Dawud 5081.*disputed.*al-Albani/s);
   });
 
+  it('previews the image of a dhikr with its citation', async () => {
+    await renderCard('morning-no-harm');
+
+    await chooseCardAction(getTitle('morning-no-harm'), 'Share image');
+
+    expect(screen.getByTestId('card-image')).toHaveTextContent(getText('morning-no-harm'), { exact: false });
+    expect(screen.getByTestId('card-image')).toHaveTextContent(/Abu Dawud 5088/);
+  });
+
+  it('schedules a reminder that opens the dhikr', async () => {
+    const { services } = await renderCard('morning-no-harm');
+
+    await chooseCardAction(getTitle('morning-no-harm'), 'Remind me');
+    await pressButton('Save');
+    await runAndSettle(() => services.clock.advanceBy(5000));
+
+    const links = services.notifications.listPending().map(({ link }) => link);
+    expect(links).toContain('adhkar/morning?dhikrId=morning-no-harm');
+  });
+
   it('marks an edited text, and neither shows nor copies its citation', async () => {
     const { services } = await renderCard('morning-no-harm');
     expect(screen.getByText(/Abu Dawud 5088/)).toBeOnTheScreen();

@@ -98,6 +98,17 @@ it('restores a deleted built-in phrase without its totals', async () => {
   expect(screen.getAllByText('Target 33 · Lifetime 0')).toHaveLength(8);
 });
 
+it('schedules a reminder that opens the phrase', async () => {
+  const { services } = await renderSession();
+
+  await choosePhraseAction('Remind me');
+  await pressButton('Save');
+  await runAndSettle(() => services.clock.advanceBy(5000));
+
+  const links = services.notifications.listPending().map(({ link }) => link);
+  expect(links).toContain('tasbih?phraseId=praise-subhanallah');
+});
+
 it('refuses phrase 51', async () => {
   const tasbihPhrases = Array.from({ length: 50 }, (_, index) => ({
     id: `${index}`,

@@ -81,6 +81,8 @@ export function DhikrForm({ initialFields, notice, onSave }: DhikrFormProps): Re
           value={input.note}
           onChangeText={(note) => updateInput({ note })}
           multiline
+          // iOS scrolls a multiline field above the keyboard only if the field itself does not scroll.
+          scrollEnabled={false}
           style={styles.note}
           {...getTextFieldMessages(input.note, { maxLength: MAX_NOTE_LENGTH, reportsEmpty: false }, t)}
         />
@@ -93,4 +95,4 @@ export function DhikrForm({ initialFields, notice, onSave }: DhikrFormProps): Re
   );
 }
 
-const styles = StyleSheet.create({ note: { minHeight: 72, maxHeight: 140 } });
+const styles = StyleSheet.create({ note: { minHeight: 72 } });
