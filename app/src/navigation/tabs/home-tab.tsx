@@ -6,12 +6,14 @@ import { HomeScreen } from '../../features/home/home-screen';
 import { HomeTiles } from '../../features/home/home-tiles';
 import { KhatmahHomeCard } from '../../features/khatmah/khatmah-home-card';
 import { MethodOfferCard } from '../../features/prayer/method-offer-card';
+import { StalePositionBanner } from '../../features/prayer/stale-position-banner';
 import { QuranShortcuts } from '../../features/quran/quran-shortcuts';
 import { OccasionSection } from '../../features/ramadan/occasion-section';
 
 export function HomeTab(): ReactNode {
   return (
     <HomeScreen>
+      <StalePositionBanner />
       <MethodOfferCard />
       <OccasionSection />
       <SuggestedAdhkarCard />
