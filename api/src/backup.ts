@@ -6,6 +6,8 @@ export const MAX_BACKUP_BYTES = 32 * 1024 * 1024;
 /** The only part of a backup document that the server reads. */
 export const versionedDocumentSchema = z.object({ schemaVersion: z.int32().nonnegative() });
 
+export const writeBackupQuerySchema = z.object({ isConflicting: z.stringbool().default(false) });
+
 export const previousBackupQuerySchema = z.object({
   index: z.coerce.number().pipe(z.int32().nonnegative()).default(0),
 });

@@ -21,8 +21,7 @@ export function createFileBackupStore(filePath: string): BackupStore {
 
   return {
     readBackup: (token) => runOnFile((store) => store.readBackup(token)),
-    writeBackup: (token, text, expectedEtag) =>
-      runOnFile((store) => store.writeBackup(token, text, expectedEtag)),
+    writeBackup: (...parameters) => runOnFile((store) => store.writeBackup(...parameters)),
     listPreviousBackups: (token) => runOnFile((store) => store.listPreviousBackups(token)),
     readPreviousBackup: (token, index) => runOnFile((store) => store.readPreviousBackup(token, index)),
   };

@@ -94,6 +94,16 @@ for (const [storeName, createStore] of Object.entries(STORE_FACTORIES)) {
       assert.deepEqual(await readPreviousTexts(), [createDocument('write 1')]);
     });
 
+    it('also keeps a document that was replaced with isConflicting', async () => {
+      const firstEtag = await store.writeBackup(token, createDocument('first'), null);
+      const etag = await store.writeBackup(token, createDocument('second'), firstEtag, {
+        isConflicting: true,
+      });
+      await store.writeBackup(token, createDocument('third'), etag);
+
+      assert.deepEqual(await readPreviousTexts(), [createDocument('first'), createDocument('second')]);
+    });
+
     it('also keeps a document that another device displaced', async () => {
       await writeInOrder([token, otherToken, otherToken, otherToken]);
 

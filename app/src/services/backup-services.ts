@@ -7,11 +7,21 @@ export interface RemoteBackup {
   etag: string;
 }
 
+export interface WriteOptions {
+  /** The text does not descend from the stored document, so the store keeps that one for 30 days. */
+  isConflicting: boolean;
+}
+
 /** Every method rejects with a BackupError. */
 export interface BackupStore {
   readBackup(token: string): Promise<RemoteBackup | null>;
   /** Stores `text` if the stored document has `expectedEtag`, or for null if there is none. Returns the new ETag. */
-  writeBackup(token: string, text: string, expectedEtag: string | null): Promise<string>;
+  writeBackup(
+    token: string,
+    text: string,
+    expectedEtag: string | null,
+    options?: WriteOptions,
+  ): Promise<string>;
   /** Returns the ISO instant at which each previous backup was written, oldest first. */
   listPreviousBackups(token: string): Promise<string[]>;
   readPreviousBackup(token: string, index: number): Promise<RemoteBackup | null>;

@@ -29,11 +29,11 @@ export function createHttpBackupStore(apiUrl: string | undefined): BackupStore {
   return {
     readBackup: (token) => readDocument(token, '/v1/backup'),
     readPreviousBackup: (token, index) => readDocument(token, `/v1/backup/previous?index=${index}`),
-    async writeBackup(token, text, expectedEtag) {
+    async writeBackup(token, text, expectedEtag, options) {
       validateBackupSize(text);
       const response = await sendBackupRequest(apiUrl, {
         method: 'PUT',
-        path: '/v1/backup',
+        path: options?.isConflicting ? '/v1/backup?isConflicting=true' : '/v1/backup',
         token,
         headers: expectedEtag === null ? { 'If-None-Match': '*' } : { 'If-Match': expectedEtag },
         body: text,

@@ -1,7 +1,7 @@
 import { versionedDocumentSchema } from '@remembrance/api/backup';
 
 import { BackupError, type BackupErrorCode } from '../../../app/src/domain/backup/backup-error';
-import type { BackupStore, RemoteBackup } from '../../../app/src/services/backup-services';
+import type { BackupStore, RemoteBackup, WriteOptions } from '../../../app/src/services/backup-services';
 import { validateBackupSize } from '../../../app/src/services/backup-validation';
 import type { Clock } from '../../../app/src/services/device-services';
 
@@ -35,7 +35,12 @@ export class FakeBackupStore implements BackupStore {
     return toRemoteBackup(this.backups.at(-1));
   }
 
-  async writeBackup(token: string, text: string, expectedEtag: string | null): Promise<string> {
+  async writeBackup(
+    token: string,
+    text: string,
+    expectedEtag: string | null,
+    options?: WriteOptions,
+  ): Promise<string> {
     this.throwConfiguredError();
     validateBackupSize(text);
     const current = this.backups.at(-1);
@@ -45,7 +50,8 @@ export class FakeBackupStore implements BackupStore {
 
     const etag = `"${crypto.randomUUID()}"`;
     this.backups = this.backups.filter((backup) => backup.isDisplaced);
-    if (current) this.backups.push({ ...current, isDisplaced: current.token !== token });
+    if (current)
+      this.backups.push({ ...current, isDisplaced: current.token !== token || options?.isConflicting });
     this.backups.push({ text, etag, token, writtenAt: this.clock.getNow().toISOString() });
     if (this.dropsWriteResponses) throw new BackupError('unreachable');
     return etag;

@@ -2,6 +2,7 @@ import {
   MAX_BACKUP_BYTES,
   previousBackupQuerySchema,
   versionedDocumentSchema,
+  writeBackupQuerySchema,
   type BackupHistory,
 } from '@remembrance/api/backup';
 import type { FastifyInstance, FastifyReply } from 'fastify';
@@ -23,9 +24,9 @@ import {
   type StoredBackup,
 } from './backups';
 
-function parseBackup(document: Buffer): NewBackup {
+function parseBackup(document: unknown): NewBackup {
   try {
-    assert(isUtf8(document));
+    assert(Buffer.isBuffer(document) && isUtf8(document));
     // JSON syntax is ASCII, so Latin-1 gives the same structure without the cost of decoding Arabic text.
     const { schemaVersion } = versionedDocumentSchema.parse(JSON.parse(document.toString('latin1')));
     return { document, schemaVersion, etag: `"${hash('sha256', document)}"` };
@@ -65,15 +66,19 @@ export async function registerBackupRoutes(
     sendBackup(reply, await readCurrentBackup(database, getSession(request))),
   );
 
-  routes.put<{ Body: Buffer }>('/v1/backup', { bodyLimit: MAX_BACKUP_BYTES }, async (request, reply) => {
-    const expectedEtag = getExpectedEtag(request.headers);
-    const backup = parseBackup(request.body);
-    await writeBackup(database, getSession(request), backup, expectedEtag);
-    return reply
-      .status(expectedEtag === null ? 201 : 204)
-      .header('etag', backup.etag)
-      .send();
-  });
+  routes.put(
+    '/v1/backup',
+    { bodyLimit: MAX_BACKUP_BYTES, schema: { querystring: writeBackupQuerySchema } },
+    async (request, reply) => {
+      const expectedEtag = getExpectedEtag(request.headers);
+      const backup = parseBackup(request.body);
+      await writeBackup(database, getSession(request), backup, expectedEtag, request.query);
+      return reply
+        .status(expectedEtag === null ? 201 : 204)
+        .header('etag', backup.etag)
+        .send();
+    },
+  );
 
   routes.get(
     '/v1/backup/previous',

@@ -25,7 +25,7 @@ const CREATE_BACKUP_SQL = `
 export const REPLACE_BACKUP_SQL = `
   WITH replaced AS (
     UPDATE backups
-    SET retained_until = CASE WHEN session_id = $2 THEN now()
+    SET retained_until = CASE WHEN session_id = $2 AND NOT $7 THEN now()
                               ELSE now() + interval '${DISPLACED_RETENTION_DAYS} days' END
     WHERE account_id = $1 AND retained_until IS NULL AND etag = $6 AND schema_version <= $4
     RETURNING account_id
@@ -73,18 +73,22 @@ export async function listPreviousWriteTimes(database: Queryable, { accountId }:
   return (await database.query<{ writtenAt: Date }>(sql, [accountId])).rows.map((row) => row.writtenAt);
 }
 
-/** Stores `backup` if the current document has `expectedEtag`. Null expects that there is no document. */
+/**
+ * Stores `backup` if the current document has `expectedEtag`. Null expects that there is no document. With
+ * `isConflicting`, the replaced document is retained as if another device had written it.
+ */
 export async function writeBackup(
   database: Queryable,
   session: Session,
   { etag, schemaVersion, document }: NewBackup,
   expectedEtag: string | null,
+  { isConflicting }: { isConflicting: boolean },
 ): Promise<void> {
   const values = [session.accountId, session.id, etag, schemaVersion, document];
   const { rowCount } =
     expectedEtag === null
       ? await database.query(CREATE_BACKUP_SQL, values)
-      : await database.query(REPLACE_BACKUP_SQL, [...values, expectedEtag]);
+      : await database.query(REPLACE_BACKUP_SQL, [...values, expectedEtag, isConflicting]);
   if (rowCount === 1) return;
 
   const newerBackups = await database.query(

@@ -221,6 +221,17 @@ describe('replacing a conflicting backup', () => {
     expect(newPhone.listEntryTexts()).toEqual(['Original']);
   });
 
+  it('keeps the replaced one through later backups after a reinstall with a surviving token', async () => {
+    const phone = await (await launchBackedUpPhone()).phone.relaunchApp(new Map());
+    await phone.backUpNow(phone.store.get(conflictAtom).etag);
+    phone.addEntry('Added');
+    await phone.runBackgroundTaskAfter(24);
+
+    await phone.restoreFrom(loadPreviousBackupAtom, 0);
+
+    expect(phone.listEntryTexts()).toEqual(['Original']);
+  });
+
   it('asks again if the backup has changed since it was shown', async () => {
     const { account, phone } = await launchBackedUpPhone();
     const newPhone = await launchPhone({ account });

@@ -3,8 +3,8 @@ import { createBackupText, USER_VALUES } from '../../../test/backup-fixtures';
 import { launchPhone } from '../../../test/backup-phone';
 import { flushPromises } from '../../../test/create-test-store';
 import { DEFAULT_DISPLAY_SETTINGS } from '../../domain/settings/display-settings';
-import { locationAtom } from '../location/location';
-import { onboardingStepAtom } from '../settings/settings';
+import { locateDeviceAtom, locationAtom } from '../location/location';
+import { onboardingStepAtom, prayerSettingsAtom } from '../settings/settings';
 import { listBackedUpEntries } from './backup-records';
 import { loadBackupFileAtom, loadRollbackCopyAtom } from './restore-sources';
 
@@ -41,6 +41,21 @@ describe('a restore', () => {
     const { store } = await restoreFile(createBackupText({ manualLocation: null }));
 
     expect(store.get(locationAtom).cityName.en).toBe('Cairo');
+  });
+
+  it('leaves a phone in GPS mode when the backup has a city', async () => {
+    const phone = await launchPhoneWithFile(createBackupText({ manualLocation: ISTANBUL }));
+    await phone.store.set(locateDeviceAtom);
+
+    await phone.restoreFrom(loadBackupFileAtom);
+
+    expect(phone.store.get(locationAtom).mode).toBe('gps');
+  });
+
+  it('uses the method of the country when the backup has no prayer settings', async () => {
+    const { store } = await restoreFile(createBackupText({}));
+
+    expect(store.get(prayerSettingsAtom).method).toBe('Egyptian');
   });
 
   it('reschedules the notifications', async () => {

@@ -44,7 +44,8 @@ async function uploadSnapshot(
 
   try {
     const text = serializeBackup({ createdAt, writeId, records });
-    const etag = await backupStore.writeBackup(requireToken(get), text, expectedEtag);
+    const isConflicting = get(conflictAtom)?.etag === expectedEtag;
+    const etag = await backupStore.writeBackup(requireToken(get), text, expectedEtag, { isConflicting });
     set(syncStateAtom, { etag, dataHash, recoveryHash, pendingWriteId: null, lastBackupAt: createdAt });
     set(conflictAtom, null);
     return true;
