@@ -26,7 +26,6 @@ import { SkyScreen } from '../../ui/screen/sky-screen';
 import { Card } from '../../ui/surfaces/card';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { Text } from '../../ui/text/text';
-import { useTheme } from '../../ui/theme';
 import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { useFormatOccurrence } from './use-format-occurrence';
 
@@ -66,7 +65,7 @@ function SupplicationCard(): ReactNode {
   const { text, meaning } = resolveDhikrText(dhikr);
   return (
     <Card style={styles.supplication}>
-      <Text role="heading" variant="caption" weight="medium" color="accentText" align="center">
+      <Text role="heading" variant="caption" weight="medium" color="accentText" align="center" maxScale={1.5}>
         {t('adhan.supplication')}
       </Text>
       <ArabicText align="center">{text}</ArabicText>
@@ -92,7 +91,6 @@ interface AdhanScreenProps {
 /** The destination of an adhan notification. */
 export function AdhanScreen({ linkParameters, fallback }: AdhanScreenProps): ReactNode {
   const { t } = useLocale();
-  const { hasLargeText } = useTheme();
   const formatOccurrence = useFormatOccurrence();
   const adhanCall = parseAdhanLink(linkParameters);
   if (adhanCall === null) return fallback;
@@ -101,7 +99,7 @@ export function AdhanScreen({ linkParameters, fallback }: AdhanScreenProps): Rea
   const header = (
     <>
       <ScreenHeader title={t('adhan.title')} isOnArtwork />
-      <View style={[styles.titles, !hasLargeText && styles.tallTitles]}>
+      <View style={styles.titles}>
         <Text role="heading" variant="title" scale={1.35} maxScale={1} color="onArtwork">
           {t(`prayer.names.${prayer}`)}
         </Text>
@@ -122,8 +120,7 @@ export function AdhanScreen({ linkParameters, fallback }: AdhanScreenProps): Rea
 }
 
 const styles = StyleSheet.create({
-  titles: { paddingHorizontal: SCREEN_MARGIN + 4, paddingTop: 8, paddingBottom: 64 },
-  tallTitles: { paddingBottom: 112 },
+  titles: { paddingHorizontal: SCREEN_MARGIN + 4, paddingTop: 8, paddingBottom: 112 },
   controls: { gap: GAP, paddingTop: 8 },
   supplication: { gap: 10 },
 });

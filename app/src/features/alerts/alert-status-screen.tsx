@@ -16,8 +16,7 @@ import { appliedPlanAtom } from '../../state/notifications/notification-plan';
 import { timeZoneAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
-import { EmptyState } from '../../ui/feedback/empty-state';
-import { Icon } from '../../ui/icons/icon';
+import { Icon, type IconComponent } from '../../ui/icons/icon';
 import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
@@ -30,6 +29,32 @@ import { PermissionBanner } from './permission-banner';
 import { PhoneChecks } from './phone-checks';
 import { useFormatOccurrence } from './use-format-occurrence';
 
+interface SummaryCardProps {
+  icon: IconComponent;
+  caption?: string;
+  title: string;
+  message: string;
+}
+
+function SummaryCard({ icon, caption, title, message }: SummaryCardProps): ReactNode {
+  return (
+    <HighlightCard accessible style={styles.summary}>
+      <Icon icon={icon} size={32} weight="duotone" color="onArtworkAccent" />
+      {caption !== undefined && (
+        <Text variant="caption" color="onArtworkAccent" align="center" maxScale={1.5}>
+          {caption}
+        </Text>
+      )}
+      <Text variant="heading" color="onArtwork" align="center">
+        {title}
+      </Text>
+      <Text color="onArtworkSecondary" align="center" maxScale={1.5}>
+        {message}
+      </Text>
+    </HighlightCard>
+  );
+}
+
 function StatusSummary(): ReactNode {
   const { t } = useLocale();
   const formatOccurrence = useFormatOccurrence();
@@ -39,36 +64,26 @@ function StatusSummary(): ReactNode {
 
   if (problem === 'schedulingFailed') return <PermissionBanner />;
   if (problem === 'denied' || problem === 'requestable') {
-    return <EmptyState isCompact icon={BellSlashIcon} title={t(`alerts.problems.${problem}.title`)} />;
+    return (
+      <SummaryCard
+        icon={BellSlashIcon}
+        title={t(`alerts.problems.${problem}.title`)}
+        message={t('alerts.status.fixHint')}
+      />
+    );
   }
   if (!hasLocation) return <LocationBanner />;
   if (nextAlert === null)
     return (
-      <EmptyState
-        isCompact
-        icon={BellSlashIcon}
-        title={t('alerts.noneTitle')}
-        message={t('alerts.noneMessage')}
-      />
+      <SummaryCard icon={BellSlashIcon} title={t('alerts.noneTitle')} message={t('alerts.noneMessage')} />
     );
   return (
-    <HighlightCard accessible style={styles.summary}>
-      <Icon
-        icon={problem === 'soundBlocked' ? BellSlashIcon : BellRingingIcon}
-        size={32}
-        weight="duotone"
-        color="onArtworkAccent"
-      />
-      <Text variant="caption" color="onArtworkAccent" align="center">
-        {t('alerts.status.nextAlert')}
-      </Text>
-      <Text variant="heading" color="onArtwork" align="center">
-        {nextAlert.series.label}
-      </Text>
-      <Text color="onArtworkSecondary" align="center" maxScale={1.5}>
-        {formatOccurrence(nextAlert.time, nextAlert.series.recurrence.type)}
-      </Text>
-    </HighlightCard>
+    <SummaryCard
+      icon={problem === 'soundBlocked' ? BellSlashIcon : BellRingingIcon}
+      caption={t('alerts.status.nextAlert')}
+      title={nextAlert.series.label}
+      message={formatOccurrence(nextAlert.time, nextAlert.series.recurrence.type)}
+    />
   );
 }
 

@@ -3,18 +3,20 @@ import { daysInWeek } from 'date-fns/constants';
 import type { Reminder, ReminderSchedule } from '../../domain/reminders/reminder';
 import type { Locale } from '../../i18n/locale';
 
-function formatWeekdays(weekdays: number[], { t, formatWeekday }: Locale): string {
+function formatWeekdays(weekdays: number[], { t, language, formatWeekday }: Locale): string {
   if (weekdays.length === daysInWeek) return t('reminders.schedule.everyDay');
   const isSingleDay = weekdays.length === 1;
+  // The short Arabic names lack the definite article, which running text needs.
+  const width = isSingleDay || language === 'ar' ? 'long' : 'short';
   const names = weekdays
-    .map((weekday) => formatWeekday(weekday, isSingleDay ? 'long' : 'short'))
+    .map((weekday) => formatWeekday(weekday, width))
     .join(t('reminders.schedule.weekdaySeparator'));
   return isSingleDay ? t('reminders.schedule.everyWeekday', { weekday: names }) : names;
 }
 
 /** Writes "8 AM" for "8:00 AM". A 24-hour time is unchanged. */
 function formatShortTime(minuteOfDay: number, { formatMinuteOfDay, formatDigits }: Locale): string {
-  return formatMinuteOfDay(minuteOfDay).replace(formatDigits(':00 '), ' ');
+  return formatMinuteOfDay(minuteOfDay).replace(new RegExp(`${formatDigits(':00')}(?=\\s)`), '');
 }
 
 function listTimingDetails(schedule: Exclude<ReminderSchedule, { type: 'time' }>, locale: Locale): string[] {

@@ -1,7 +1,6 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
-import { AlarmIcon } from 'phosphor-react-native/src/icons/Alarm';
-import { BellRingingIcon } from 'phosphor-react-native/src/icons/BellRinging';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { adhanSettingsAtom, setAllAdhanModesAtom } from '../../state/adhan/adhan-settings';
 import {
@@ -11,10 +10,28 @@ import {
 import { alertProblemAtom } from '../../state/alerts/alert-status';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
-import { EmptyState } from '../../ui/feedback/empty-state';
 import { ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
 import { Text } from '../../ui/text/text';
+import { useTheme } from '../../ui/theme';
 import { AdhanModePicker } from './adhan-mode-picker';
+import { NotificationPreview } from './notification-preview';
+
+function StepIntroduction({ title, message }: { title: string; message: string }): ReactNode {
+  const { hasLargeText } = useTheme();
+  return (
+    <>
+      <View style={styles.texts}>
+        <Text role="heading" variant="title" maxScale={1.1}>
+          {title}
+        </Text>
+        <Text color="textSecondary" maxScale={1.6}>
+          {message}
+        </Text>
+      </View>
+      {!hasLargeText && <NotificationPreview />}
+    </>
+  );
+}
 
 function ExactAlarmsRequest({ onComplete }: { onComplete: () => void }): ReactNode {
   const { t } = useLocale();
@@ -22,8 +39,7 @@ function ExactAlarmsRequest({ onComplete }: { onComplete: () => void }): ReactNo
   return (
     <>
       <ScreenScrollView>
-        <EmptyState
-          icon={AlarmIcon}
+        <StepIntroduction
           title={t('alerts.onboarding.exactTitle')}
           message={t('alerts.onboarding.exactMessage')}
         />
@@ -57,11 +73,7 @@ export function NotificationsStep({ onComplete }: { onComplete: () => void }): R
   return (
     <>
       <ScreenScrollView>
-        <EmptyState
-          icon={BellRingingIcon}
-          title={t('alerts.onboarding.title')}
-          message={t('alerts.onboarding.message')}
-        />
+        <StepIntroduction title={t('alerts.onboarding.title')} message={t('alerts.onboarding.message')} />
         <AdhanModePicker label={t('alerts.onboarding.mode')} value={mode} onChange={setAllModes} />
         <Text variant="caption" color="textSecondary" align="center">
           {t('alerts.onboarding.hint')}
@@ -76,3 +88,5 @@ export function NotificationsStep({ onComplete }: { onComplete: () => void }): R
     </>
   );
 }
+
+const styles = StyleSheet.create({ texts: { gap: 4, paddingBottom: 4 } });

@@ -1,5 +1,9 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
+import { AlarmIcon } from 'phosphor-react-native/src/icons/Alarm';
+import { BatteryHighIcon } from 'phosphor-react-native/src/icons/BatteryHigh';
+import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +13,7 @@ import { alertProblemAtom, fixAlertProblemAtom, type AlertProblem } from '../../
 import { useServices } from '../../state/core/services';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
-import { Icon } from '../../ui/icons/icon';
+import { Icon, type IconComponent } from '../../ui/icons/icon';
 import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
 import { GAP, MIN_TARGET_SIZE } from '../../ui/tokens/layout';
@@ -20,15 +24,14 @@ interface CheckFailure {
   onFix: () => void;
 }
 
-function CheckRow({
-  title,
-  successText,
-  failure,
-}: {
+interface CheckRowProps {
+  icon: IconComponent;
   title: string;
   successText: string;
   failure: CheckFailure | null;
-}): ReactNode {
+}
+
+function CheckRow({ icon, title, successText, failure }: CheckRowProps): ReactNode {
   const statusIcon = (
     <Icon
       icon={failure ? WarningCircleIcon : CheckCircleIcon}
@@ -39,7 +42,7 @@ function CheckRow({
   );
   return (
     <View>
-      <ListRow title={title} subtitle={failure?.message ?? successText} trailing={statusIcon} />
+      <ListRow icon={icon} title={title} subtitle={failure?.message ?? successText} trailing={statusIcon} />
       {failure && (
         <Button
           variant="secondary"
@@ -77,12 +80,14 @@ export function PhoneChecks({ permissions }: { permissions: AlertPermissions }):
       footer={t(`alerts.volumeHints.${notifications.platform}`)}
     >
       <CheckRow
+        icon={BellIcon}
         title={t('alerts.status.notifications')}
         successText={t('alerts.status.allowed')}
         failure={permissions.notifications === 'granted' ? null : describeProblem(permissions.notifications)}
       />
       {permissions.notifications === 'granted' && (
         <CheckRow
+          icon={SpeakerHighIcon}
           title={t('alerts.status.sounds')}
           successText={t('alerts.status.allowed')}
           failure={currentProblem === 'soundBlocked' ? describeProblem('soundBlocked') : null}
@@ -90,6 +95,7 @@ export function PhoneChecks({ permissions }: { permissions: AlertPermissions }):
       )}
       {isAndroid && (
         <CheckRow
+          icon={AlarmIcon}
           title={t('alerts.status.exactAlarms')}
           successText={t('alerts.status.allowed')}
           failure={permissions.allowsExactAlarms ? null : describeProblem('inexactAlarms')}
@@ -97,6 +103,7 @@ export function PhoneChecks({ permissions }: { permissions: AlertPermissions }):
       )}
       {isAndroid && (
         <CheckRow
+          icon={BatteryHighIcon}
           title={t('alerts.status.battery')}
           successText={t('alerts.status.batteryUnrestricted')}
           failure={permissions.isBatteryOptimized ? batteryFailure : null}
@@ -107,5 +114,5 @@ export function PhoneChecks({ permissions }: { permissions: AlertPermissions }):
 }
 
 const styles = StyleSheet.create({
-  fixButton: { alignSelf: 'flex-start', minHeight: MIN_TARGET_SIZE, marginBottom: GAP },
+  fixButton: { minHeight: MIN_TARGET_SIZE, marginBottom: GAP },
 });

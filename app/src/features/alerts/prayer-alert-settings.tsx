@@ -32,10 +32,9 @@ export function PrayerAlertSettings({ prayer }: { prayer: PrayerName }): ReactNo
 
   const playsVoice = mode === 'adhan' && voice !== null;
   const lacksVoices = mode === 'adhan' && voice === null;
-  const voiceOptions = voices.map(({ id, name, credit, licence }) => ({
+  const voiceOptions = voices.map(({ id, name }) => ({
     id,
     title: name[language],
-    subtitle: `${credit}, ${licence}`,
     fileName: getAdhanFileNames(id).full,
   }));
 

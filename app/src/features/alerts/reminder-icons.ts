@@ -1,4 +1,3 @@
-import { BedIcon } from 'phosphor-react-native/src/icons/Bed';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { BookmarkSimpleIcon } from 'phosphor-react-native/src/icons/BookmarkSimple';
@@ -6,11 +5,11 @@ import { DropIcon } from 'phosphor-react-native/src/icons/Drop';
 import { MoonIcon } from 'phosphor-react-native/src/icons/Moon';
 import { MoonStarsIcon } from 'phosphor-react-native/src/icons/MoonStars';
 import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
-import { SunIcon } from 'phosphor-react-native/src/icons/Sun';
-import { SunHorizonIcon } from 'phosphor-react-native/src/icons/SunHorizon';
 
+import { isCategoryId } from '../../domain/adhkar/categories';
 import type { ReminderTarget } from '../../domain/reminders/reminder';
 import { BeadsIcon } from '../../ui/icons/beads-icon';
+import { CATEGORY_ICONS } from '../../ui/icons/category-icons';
 import type { IconComponent } from '../../ui/icons/icon';
 
 export const TARGET_KIND_ICONS: Record<ReminderTarget['kind'], IconComponent> = {
@@ -25,13 +24,8 @@ export const TARGET_KIND_ICONS: Record<ReminderTarget['kind'], IconComponent> = 
   custom: BellIcon,
 };
 
-const CATEGORY_ICONS = new Map([
-  ['morning', SunIcon],
-  ['evening', SunHorizonIcon],
-  ['sleep', BedIcon],
-]);
-
 export function getTargetIcon(target: ReminderTarget): IconComponent {
-  const categoryIcon = target.kind === 'category' ? CATEGORY_ICONS.get(target.id) : undefined;
-  return categoryIcon ?? TARGET_KIND_ICONS[target.kind];
+  return target.kind === 'category' && isCategoryId(target.id)
+    ? CATEGORY_ICONS[target.id]
+    : TARGET_KIND_ICONS[target.kind];
 }

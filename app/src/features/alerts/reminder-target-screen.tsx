@@ -2,67 +2,22 @@ import { useAtomValue } from 'jotai/react';
 import type { Atom } from 'jotai/vanilla';
 import { useMemo, type ReactNode } from 'react';
 
-import {
-  ITEM_KINDS,
-  PHRASE_KINDS,
-  type ItemKind,
-  type ReminderTarget,
-} from '../../domain/reminders/reminder';
+import type { ItemKind } from '../../domain/reminders/reminder';
 import type { AlertRoutes } from '../../routes/alert-routes';
 import { useRootNavigation, type RouteProps } from '../../routes/root-routes';
 import { categoriesAtom } from '../../state/adhkar/categories';
 import { getCategoryDescriptionsAtom } from '../../state/adhkar/dhikr-descriptions';
 import { useTargetDescription } from '../../state/reminders/reminder-targets';
 import { useLocale } from '../../state/settings/locale';
-import { tasbihPhrasesAtom } from '../../state/tasbih/phrases';
-import { EmptyState } from '../../ui/feedback/empty-state';
 import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
-import { getTargetIcon, TARGET_KIND_ICONS } from './reminder-icons';
-
-interface TargetItem {
-  id: string;
-  meaning?: string | null;
-}
-
-/** Returns a function that passes a target back to the form. */
-function useSelectTarget(): (target: ReminderTarget) => void {
-  const navigation = useRootNavigation();
-  return (target) => navigation.popTo('ReminderForm', { target }, { merge: true });
-}
-
-function KindList(): ReactNode {
-  const { t } = useLocale();
-  const navigation = useRootNavigation();
-  const selectTarget = useSelectTarget();
-  return (
-    <>
-      <ListSection>
-        {ITEM_KINDS.map((kind) => (
-          <ListRow
-            key={kind}
-            icon={TARGET_KIND_ICONS[kind]}
-            title={t(`reminders.kinds.${kind}`)}
-            onPress={() => navigation.push('ReminderTarget', { kind })}
-          />
-        ))}
-      </ListSection>
-      <ListSection>
-        {[...PHRASE_KINDS, 'custom' as const].map((kind) => (
-          <ListRow
-            key={kind}
-            icon={TARGET_KIND_ICONS[kind]}
-            title={t(`reminders.kinds.${kind}`)}
-            hasCaret={false}
-            onPress={() => selectTarget({ kind })}
-          />
-        ))}
-      </ListSection>
-    </>
-  );
-}
+import { EmptyTargetList } from './empty-target-list';
+import { getTargetIcon } from './reminder-icons';
+import { TargetKindList } from './target-kind-list';
+import { TargetPhraseList } from './target-phrase-list';
+import { useSelectTarget } from './use-select-target';
 
 function DhikrCategoryList(): ReactNode {
   const navigation = useRootNavigation();
@@ -81,8 +36,7 @@ function DhikrCategoryList(): ReactNode {
   );
 }
 
-function ItemRow({ kind, item: { id, meaning } }: { kind: ItemKind; item: TargetItem }): ReactNode {
-  const { language } = useLocale();
+function ItemRow({ kind, id }: { kind: ItemKind; id: string }): ReactNode {
   const selectTarget = useSelectTarget();
   const target = useMemo(() => ({ kind, id }), [kind, id]);
   const description = useTargetDescription(target);
@@ -91,7 +45,6 @@ function ItemRow({ kind, item: { id, meaning } }: { kind: ItemKind; item: Target
       <ListRow
         icon={getTargetIcon(target)}
         title={description.title}
-        subtitle={kind === 'tasbih' && language === 'en' && meaning ? meaning : undefined}
         hasCaret={false}
         onPress={() => selectTarget(target)}
       />
@@ -99,23 +52,13 @@ function ItemRow({ kind, item: { id, meaning } }: { kind: ItemKind; item: Target
   );
 }
 
-function ItemList({ kind, itemsAtom }: { kind: ItemKind; itemsAtom: Atom<TargetItem[]> }): ReactNode {
-  const { t } = useLocale();
-  const navigation = useRootNavigation();
+function ItemList({ kind, itemsAtom }: { kind: ItemKind; itemsAtom: Atom<{ id: string }[]> }): ReactNode {
   const items = useAtomValue(itemsAtom);
-  if (items.length === 0) {
-    return (
-      <EmptyState
-        icon={TARGET_KIND_ICONS[kind]}
-        title={t('reminders.form.noItems')}
-        action={{ label: t('reminders.form.chooseAnother'), onPress: navigation.goBack }}
-      />
-    );
-  }
+  if (items.length === 0) return <EmptyTargetList kind={kind} />;
   return (
     <ListSection>
-      {items.map((item) => (
-        <ItemRow key={item.id} kind={kind} item={item} />
+      {items.map(({ id }) => (
+        <ItemRow key={id} kind={kind} id={id} />
       ))}
     </ListSection>
   );
@@ -123,7 +66,7 @@ function ItemList({ kind, itemsAtom }: { kind: ItemKind; itemsAtom: Atom<TargetI
 
 function TargetOptions({ kind, categoryId }: NonNullable<AlertRoutes['ReminderTarget']>): ReactNode {
   if (kind === 'category') return <ItemList kind={kind} itemsAtom={categoriesAtom} />;
-  if (kind === 'tasbih') return <ItemList kind={kind} itemsAtom={tasbihPhrasesAtom} />;
+  if (kind === 'tasbih') return <TargetPhraseList />;
   if (categoryId === undefined) return <DhikrCategoryList />;
   return <ItemList kind={kind} itemsAtom={getCategoryDescriptionsAtom(categoryId)} />;
 }
@@ -138,7 +81,7 @@ export function ReminderTargetScreen({ route: { params } }: RouteProps<'Reminder
         title={t('reminders.form.target')}
         subtitle={category?.title ?? (params && t(`reminders.kinds.${params.kind}`))}
       />
-      <ScreenScrollView>{params ? <TargetOptions {...params} /> : <KindList />}</ScreenScrollView>
+      <ScreenScrollView>{params ? <TargetOptions {...params} /> : <TargetKindList />}</ScreenScrollView>
     </Screen>
   );
 }

@@ -79,7 +79,11 @@ function NightFields({ schedule, onChange }: ScheduleProps<ScheduleOfType<'night
       <StepperRow
         title={t('reminders.form.nightLead')}
         value={schedule.leadMinutes}
-        valueText={t('calendar.minutesShort', { minutes: schedule.leadMinutes })}
+        valueText={
+          schedule.leadMinutes === 0
+            ? t('reminders.form.noLead')
+            : t('calendar.minutesShort', { minutes: schedule.leadMinutes })
+        }
         min={0}
         max={MAX_REMINDER_OFFSET_MINUTES}
         step={REMINDER_OFFSET_STEP_MINUTES}

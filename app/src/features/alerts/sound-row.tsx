@@ -21,7 +21,7 @@ import { MIN_TARGET_SIZE } from '../../ui/tokens/layout';
 export interface SoundOption<Id> {
   id: Id;
   title: string;
-  subtitle: string;
+  subtitle?: string;
   /** The bundled file to preview, or null for silence. */
   fileName: string | null;
 }

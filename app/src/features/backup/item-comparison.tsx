@@ -17,6 +17,7 @@ import { Icon, type IconComponent } from '../../ui/icons/icon';
 import { ListSection } from '../../ui/lists/list-section';
 import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
+import type { ColorName } from '../../ui/tokens/colors';
 
 const ITEM_ICONS: Record<BackupItemKind, IconComponent> = {
   adhkar: NotebookIcon,
@@ -45,6 +46,20 @@ function HeaderRow(): ReactNode {
   );
 }
 
+function CountLine({ label, count, color }: { label: string; count: number; color: ColorName }): ReactNode {
+  const { formatNumber } = useLocale();
+  return (
+    <View style={styles.countLine}>
+      <Text color={color} maxScale={1.5} style={styles.name}>
+        {label}
+      </Text>
+      <Text weight="semibold" color={color} maxScale={1.5}>
+        {formatNumber(count)}
+      </Text>
+    </View>
+  );
+}
+
 interface ItemRowProps {
   kind: BackupItemKind;
   backupCount: number;
@@ -58,9 +73,13 @@ function ItemRow({ kind, backupCount, phoneCount }: ItemRowProps): ReactNode {
   const description = t('backup.summary.row', { name, backupCount, phoneCount });
   if (hasLargeText) {
     return (
-      <Text maxScale={1.5} style={styles.description}>
-        {description}
-      </Text>
+      <View accessible aria-label={description} style={styles.stackedRow}>
+        <Text weight="medium" maxScale={1.7}>
+          {name}
+        </Text>
+        <CountLine label={t('backup.summary.backup')} count={backupCount} color="primary" />
+        <CountLine label={t('backup.summary.phone')} count={phoneCount} color="textSecondary" />
+      </View>
     );
   }
   return (
@@ -70,7 +89,7 @@ function ItemRow({ kind, backupCount, phoneCount }: ItemRowProps): ReactNode {
       <Text weight="semibold" color="primary" align="center" style={styles.count}>
         {formatNumber(backupCount)}
       </Text>
-      <Text color="textSecondary" align="center" style={styles.count}>
+      <Text weight="semibold" color="textSecondary" align="center" style={styles.count}>
         {formatNumber(phoneCount)}
       </Text>
     </View>
@@ -97,5 +116,6 @@ const styles = StyleSheet.create({
   row: { minHeight: 40, paddingVertical: 6, flexDirection: 'row', alignItems: 'center', gap: 8 },
   name: { flex: 1 },
   count: { minWidth: 72 },
-  description: { paddingVertical: 10 },
+  stackedRow: { paddingVertical: 10 },
+  countLine: { flexDirection: 'row', gap: 8 },
 });
