@@ -101,10 +101,6 @@ export function isSupportedTimeZone(timeZone: string): boolean {
   }
 }
 
-export function isFixedOffsetZone(timeZone: string): boolean {
-  return FIXED_OFFSET_ZONE.test(timeZone);
-}
-
 /** Returns the identifier of the zone that is always `offsetMinutes` east of UTC. */
 export function toFixedOffsetZone(offsetMinutes: number): string {
   const hours = String(Math.floor(Math.abs(offsetMinutes) / 60)).padStart(2, '0');
