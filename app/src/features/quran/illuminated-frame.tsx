@@ -6,11 +6,18 @@ import { StarPattern } from '../../ui/ornaments/star-pattern';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { BORDER_WIDTH } from '../../ui/tokens/layout';
 
+const FRAME_MARGIN = 4;
 const BORDER_PADDING = 10;
 const PANEL_PADDING = 9;
+const PANEL_GAP = 8;
+const DIVIDER_HEIGHT = 14;
+const EDGE_WIDTH = BORDER_PADDING + PANEL_PADDING + 2 * BORDER_WIDTH;
 
-/** The width that the frame takes on each side of its content. */
-export const FRAME_INSET = BORDER_PADDING + PANEL_PADDING + 2 * BORDER_WIDTH;
+/** The space that the frame takes on each side of its content. */
+export const FRAME_INSETS = {
+  horizontal: EDGE_WIDTH,
+  vertical: FRAME_MARGIN + EDGE_WIDTH + DIVIDER_HEIGHT + PANEL_GAP,
+};
 
 /** The arched panel on the star lattice that surrounds the text of the two opening pages. */
 export function IlluminatedFrame({ children }: { children: ReactNode }): ReactNode {
@@ -32,7 +39,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   frame: {
     flexGrow: 1,
     justifyContent: 'center',
-    marginVertical: 4,
+    marginVertical: FRAME_MARGIN,
     padding: BORDER_PADDING,
     overflow: 'hidden',
     borderRadius: 10,
@@ -43,7 +50,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   panel: {
     flexGrow: 0.7,
     justifyContent: 'space-evenly',
-    gap: 8,
+    gap: PANEL_GAP,
     padding: PANEL_PADDING,
     borderRadius: 110,
     borderWidth: BORDER_WIDTH,

@@ -12,16 +12,11 @@ import { formatVerseOrnament } from '../../ui/text/verse-ornament';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import type { ColorName } from '../../ui/tokens/colors';
 import { FONT_FAMILIES } from '../../ui/tokens/typography';
+import type { LineMetrics } from './page-metrics';
 import { useVerseHighlight } from './use-verse-highlight';
 
 /** The font's tallest and lowest marks fit within this height. */
 const WORD_HEIGHT_EM = 2;
-
-export interface LineMetrics {
-  fontSize: number;
-  lineWidth: number;
-  lineHeight: number;
-}
 
 interface MushafLineProps {
   line: TextLine;

@@ -4,16 +4,15 @@ import { getBasmala } from '@remembrance/content/quran/verses';
 import { Fragment, memo, useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { calculatePageFontSize, PAGE_MARGIN } from '../../domain/quran/line-fit';
-import { FRAME_INSET, IlluminatedFrame } from './illuminated-frame';
+import { PAGE_MARGIN } from '../../domain/quran/line-fit';
+import { FRAME_INSETS, IlluminatedFrame } from './illuminated-frame';
 import { MushafLine, MushafText } from './mushaf-line';
+import { calculateLineMetrics } from './page-metrics';
 import { SurahBanner } from './surah-banner';
 import type { ReaderViewProps } from './use-reader-position';
 
-/** Below this height the marks of adjacent lines touch, so the page scrolls instead. */
-const MIN_LINE_HEIGHT_EM = 1.55;
-const MAX_LINE_HEIGHT_EM = 2.4;
 const BANNER_MARGIN = 2;
+const NO_INSETS = { horizontal: 0, vertical: 0 };
 
 interface MushafPageProps extends Pick<ReaderViewProps, 'selectedVerse' | 'onVersePress'> {
   page: number;
@@ -28,19 +27,27 @@ export const MushafPage = memo(function MushafPage({
   ...lineProps
 }: MushafPageProps): ReactNode {
   const lines = useMemo(() => listPageLines(page), [page]);
-  const Frame = isOpeningPage(page) ? IlluminatedFrame : Fragment;
-  const lineWidth = width - 2 * (PAGE_MARGIN + (isOpeningPage(page) ? FRAME_INSET : 0));
-  const fontSize = calculatePageFontSize(lines, lineWidth);
-  const lineHeight = Math.min(
-    Math.max(height / lines.length, fontSize * MIN_LINE_HEIGHT_EM),
-    fontSize * MAX_LINE_HEIGHT_EM,
+  const isFramed = isOpeningPage(page);
+  const Frame = isFramed ? IlluminatedFrame : Fragment;
+  const insets = isFramed ? FRAME_INSETS : NO_INSETS;
+  const metrics = calculateLineMetrics(
+    lines,
+    width - 2 * (PAGE_MARGIN + insets.horizontal),
+    height - 2 * insets.vertical,
   );
-  const metrics = { fontSize, lineWidth, lineHeight };
+  const { fontSize, lineWidth, lineHeight } = metrics;
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.page}>
       <Frame>
         {lines.map((line, index) => (
-          <View key={index} style={[styles.line, { height: lineHeight }]}>
+          <View
+            key={index}
+            style={[
+              styles.line,
+              { width: lineWidth, height: lineHeight },
+              isFramed && line.kind === 'banner' && styles.framedBanner,
+            ]}
+          >
             {line.kind === 'banner' && (
               <SurahBanner surah={line.surah} height={lineHeight - 2 * BANNER_MARGIN} />
             )}
@@ -55,5 +62,7 @@ export const MushafPage = memo(function MushafPage({
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: PAGE_MARGIN },
-  line: { alignItems: 'center', justifyContent: 'center' },
+  line: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  // Clears the rounded corners of the frame's panel.
+  framedBanner: { paddingHorizontal: 30 },
 });
