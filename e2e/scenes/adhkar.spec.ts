@@ -3,6 +3,7 @@ import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
 
 import { createCounterValue, createDoneValues, createEntryValues } from '../../app/test/adhkar-fixtures';
 import { defineScene } from '../support/define-scene';
+import { expect } from '../support/fixtures';
 
 const FORGIVENESS_TEXT = resolveDhikrText(getDhikr('praise-astaghfirullah')).text;
 
@@ -42,8 +43,21 @@ defineScene('adhkar-search-no-result', async ({ openApp, page }) => {
 
 defineScene('adhkar-reader', ({ openApp }) => openApp('adhkar/evening', IN_PROGRESS));
 defineScene('adhkar-reader-quran', ({ openApp }) => openApp('adhkar/morning?dhikrId=morning-al-ikhlas'));
-defineScene('adhkar-reader-disputed', ({ openApp }) => openApp('adhkar/morning?dhikrId=morning-hasbiyallah'));
-defineScene('adhkar-reader-complete', ({ openApp }) => openApp('adhkar/morning', IN_PROGRESS));
+defineScene('adhkar-reader-disputed', async ({ openApp, page, t, language }) => {
+  await openApp('adhkar/morning?dhikrId=morning-hasbiyallah');
+  const name = getDhikr('morning-hasbiyallah').title[language];
+  await expect(page.getByRole('heading', { name })).toBeInViewport();
+  const note = new RegExp(t('adhkar.citation.dispute', { acceptedBy: '.+', weakenedBy: '.+' }));
+  const card = page
+    .locator('div')
+    .filter({ has: page.getByRole('heading', { name }), hasText: note })
+    .last();
+  await card.getByText(note).scrollIntoViewIfNeeded();
+});
+defineScene('adhkar-reader-complete', async ({ openApp, page, t }) => {
+  await openApp('adhkar/morning', IN_PROGRESS);
+  await expect(page.getByRole('button', { name: t('adhkar.reader.startAgain') })).toBeInViewport();
+});
 defineScene('adhkar-reader-options', async ({ openApp, pressControl, t }) => {
   await openApp('adhkar/morning?dhikrId=deleted');
   await pressControl(t('adhkar.options.title'));
@@ -88,7 +102,11 @@ defineScene('adhkar-form-edit', async ({ openApp, page, pressControl, t }) => {
 });
 
 defineScene('tasbih', ({ openApp }) => openApp('tasbih', TASBIH_SESSION));
-defineScene('tasbih-long-phrase', ({ openApp }) => openApp('tasbih?phraseId=praise-salawat'));
+defineScene('tasbih-long-phrase', async ({ openApp, page, t }) => {
+  await openApp('tasbih?phraseId=praise-salawat');
+  await page.getByRole('button', { name: t('tasbih.addPhrase') }).scrollIntoViewIfNeeded();
+  await expect(page.getByRole('radio', { checked: true })).toBeInViewport();
+});
 defineScene('tasbih-phrases', async ({ openApp, page, pressControl, t }) => {
   await openApp('tasbih', TASBIH_SESSION);
   await pressControl(t('tasbih.menu'));

@@ -1,5 +1,6 @@
 import { DEFAULT_READER_SETTINGS } from '../../app/src/domain/quran/reader-settings';
 import { defineScene } from '../support/define-scene';
+import { expect } from '../support/fixtures';
 
 function createScenario(settings = {}) {
   return {
@@ -39,9 +40,11 @@ for (const [name, queries] of Object.entries(SEARCH_QUERIES)) {
 }
 
 defineScene('quran-verses', ({ openApp }) => openApp('quran/67'));
-defineScene('quran-verses-surah-end', ({ openApp }) =>
-  openApp('quran/96/19', createScenario({ showsTransliteration: true })),
-);
+defineScene('quran-verses-surah-end', async ({ openApp, page, t }) => {
+  await openApp('quran/96/19', createScenario({ showsTransliteration: true }));
+  await expect(page.getByText(t('quran.reader.sajda'))).toBeInViewport();
+  await page.getByRole('button', { name: t('quran.reader.nextSurah') }).scrollIntoViewIfNeeded();
+});
 defineScene('quran-reader-settings', async ({ openApp, pressControl, t }) => {
   await openApp('quran/2/255');
   await pressControl(t('quran.reader.settings'));
@@ -68,4 +71,7 @@ for (const [name, surah] of Object.entries({ tafsir: 67, 'tafsir-fallback': 38 }
   });
 }
 
-defineScene('quran-shortcuts-friday', ({ openApp }) => openApp('', { now: '2027-01-15T08:00:00Z' }));
+defineScene('quran-shortcuts-friday', async ({ openApp, page, t }) => {
+  await openApp('', { now: '2027-01-15T08:00:00Z' });
+  await page.getByRole('button', { name: t('quran.ayatAlKursi') }).scrollIntoViewIfNeeded();
+});

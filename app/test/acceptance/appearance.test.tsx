@@ -214,7 +214,9 @@ describe('About', () => {
   it('credits every adhan recording with its licence', async () => {
     await renderApp({ link: 'about/sources' });
 
-    for (const { credit, licence } of ADHAN_VOICES)
-      expect(screen.getAllByText(`${credit} Licence: ${licence}`)[0]).toBeOnTheScreen();
+    for (const { name, credit, licence } of ADHAN_VOICES)
+      expect(
+        screen.getByRole('button', { name: `${name.en} ${credit} Licence: ${licence}` }),
+      ).toBeOnTheScreen();
   });
 });

@@ -95,7 +95,7 @@ it('restores a deleted built-in phrase without its totals', async () => {
   await choosePhraseAction('All phrases');
   await pressButton('Restore built-in phrases');
 
-  expect(screen.getAllByText('Target 33 · Lifetime 0')).toHaveLength(8);
+  expect(screen.getAllByText('Target 33 · Not started')).toHaveLength(8);
 });
 
 it('schedules a reminder that opens the phrase', async () => {

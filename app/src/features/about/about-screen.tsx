@@ -6,7 +6,7 @@ import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useRootNavigation } from '../../routes/root-routes';
 import { installedIconIdAtom } from '../../state/appearance/app-icon';
@@ -17,7 +17,10 @@ import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
+import { HighlightCard } from '../../ui/surfaces/highlight-card';
 import { Text } from '../../ui/text/text';
+import { createStylesHook } from '../../ui/theme';
+import { BORDER_WIDTH } from '../../ui/tokens/layout';
 
 const PRIVACY_TOPICS = [
   { id: 'tracking', icon: ShieldCheckIcon },
@@ -27,7 +30,8 @@ const PRIVACY_TOPICS = [
 ] as const;
 
 export function AboutScreen(): ReactNode {
-  const { t, formatDigits } = useLocale();
+  const { t } = useLocale();
+  const styles = useStyles();
   const { navigate } = useRootNavigation();
   const { appInfo } = useServices();
   const iconId = useAtomValue(installedIconIdAtom);
@@ -35,17 +39,17 @@ export function AboutScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={t('about.title')} />
       <ScreenScrollView>
-        <View style={styles.identity}>
+        <HighlightCard style={styles.identity}>
           <View aria-hidden>
             <Image source={APP_ICON_IMAGES[iconId]} style={styles.icon} />
           </View>
-          <Text variant="heading" align="center">
+          <Text variant="heading" color="onArtwork" align="center">
             {t('common.appName')}
           </Text>
-          <Text variant="caption" color="textSecondary" align="center">
-            {t('about.version', { version: formatDigits(appInfo.version) })}
+          <Text variant="caption" color="onArtworkAccent" maxScale={1.5} align="center">
+            {t('about.version', { version: appInfo.version })}
           </Text>
-        </View>
+        </HighlightCard>
         <ListSection>
           <ListRow
             icon={BooksIcon}
@@ -69,7 +73,14 @@ export function AboutScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  identity: { alignItems: 'center', paddingBottom: 4 },
-  icon: { width: 84, height: 84, borderRadius: 20, marginBottom: 10 },
-});
+const useStyles = createStylesHook(({ colors }) => ({
+  identity: { alignItems: 'center', paddingVertical: 20 },
+  icon: {
+    width: 84,
+    height: 84,
+    borderRadius: 20,
+    marginBottom: 10,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.onArtworkAccent,
+  },
+}));

@@ -2,31 +2,11 @@ import { ADHAN_VOICES, MANIFEST_RECITERS } from '@remembrance/content/media/medi
 import type { ReactNode } from 'react';
 
 import { CONTENT_SOURCES, SOURCE_SECTION_IDS } from '../../domain/about/content-sources';
-import { useServices } from '../../state/core/services';
 import { useLocale } from '../../state/settings/locale';
-import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
-
-interface SourceRowProps {
-  title: string;
-  credit: string;
-  licence: string | null;
-  url: string | null;
-}
-
-function SourceRow({ title, credit, licence, url }: SourceRowProps): ReactNode {
-  const { t } = useLocale();
-  const { systemLinks } = useServices();
-  return (
-    <ListRow
-      title={title}
-      subtitle={licence === null ? credit : `${credit}\n${t('about.sources.licence', { licence })}`}
-      onPress={url === null ? undefined : () => void systemLinks.openUrl(url)}
-    />
-  );
-}
+import { SourceRow } from './source-row';
 
 export function SourcesScreen(): ReactNode {
   const { t, language } = useLocale();

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
 import { getTextDirection } from '../../domain/adhkar/text-direction';
@@ -6,12 +7,24 @@ import { truncateWords } from '../../domain/adhkar/truncate-words';
 import { getPlainText } from '../../state/adhkar/resolved-adhkar';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { Text, type TextProps } from '../../ui/text/text';
+import { useTheme } from '../../ui/theme';
+import { SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { ARABIC_TEXT_VARIANTS } from '../../ui/tokens/typography';
+import { truncateExcerpt } from './truncate-excerpt';
 
 /** Exceeds two lines. The rest of a long text is not laid out. */
 const MAX_WORD_COUNT = 30;
 
+const ARABIC_SCALE = 0.76;
+const ARABIC_MAX_SCALE = 1.2;
+
+/** Slightly above the mean width of an Amiri character, because `numberOfLines` cuts inside a word. */
+const CHARACTER_WIDTH_EM = 0.42;
+
 interface DhikrExcerptProps extends Pick<TextProps, 'color' | 'numberOfLines' | 'style'> {
   dhikr: ResolvedDhikr;
+  /** The width of the row's padding and other content. */
+  reservedWidth: number;
 }
 
 /** Returns the text without the basmala line, which is the same for every surah. */
@@ -23,14 +36,23 @@ function getDistinctText(dhikr: ResolvedDhikr): string {
 }
 
 /** The opening of a dhikr, for a row that leads to the whole text. */
-export function DhikrExcerpt({ dhikr, ...textProps }: DhikrExcerptProps): ReactNode {
+export function DhikrExcerpt({
+  dhikr,
+  reservedWidth,
+  numberOfLines = 1,
+  ...textProps
+}: DhikrExcerptProps): ReactNode {
+  const { textScale } = useTheme();
+  const lineWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN - reservedWidth;
+  const fontSize = ARABIC_TEXT_VARIANTS.dhikr.fontSize * ARABIC_SCALE * Math.min(textScale, ARABIC_MAX_SCALE);
+  const maxLength = (numberOfLines * lineWidth) / (fontSize * CHARACTER_WIDTH_EM);
   const excerpt = truncateWords(getDistinctText(dhikr), MAX_WORD_COUNT);
   return getTextDirection(excerpt) === 'rtl' ? (
-    <ArabicText scale={0.76} maxScale={1.2} numberOfLines={1} {...textProps}>
-      {excerpt}
+    <ArabicText scale={ARABIC_SCALE} maxScale={ARABIC_MAX_SCALE} numberOfLines={numberOfLines} {...textProps}>
+      {truncateExcerpt(excerpt, maxLength)}
     </ArabicText>
   ) : (
-    <Text direction="ltr" maxScale={1.5} numberOfLines={1} {...textProps}>
+    <Text direction="ltr" maxScale={1.5} numberOfLines={numberOfLines} {...textProps}>
       {excerpt}
     </Text>
   );

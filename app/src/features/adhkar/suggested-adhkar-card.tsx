@@ -10,10 +10,10 @@ import { suggestedCategoryIdAtom } from '../../state/adhkar/suggestion';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
 import { ProgressRing } from '../../ui/feedback/progress-ring';
+import { CATEGORY_ICONS } from '../../ui/icons/category-icons';
 import { Icon } from '../../ui/icons/icon';
 import { HighlightCard } from '../../ui/surfaces/highlight-card';
 import { Text } from '../../ui/text/text';
-import { CATEGORY_ICONS } from './category-icons';
 import { formatProgress } from './format-progress';
 
 /** Leads from Home to the category for this time of day. */

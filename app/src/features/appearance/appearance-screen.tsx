@@ -1,4 +1,5 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
+import { TextAaIcon } from 'phosphor-react-native/src/icons/TextAa';
 import type { ReactNode } from 'react';
 
 import { TEXT_SCALE_PERCENT_RANGE, THEME_PREFERENCES } from '../../domain/settings/display-settings';
@@ -30,6 +31,7 @@ export function AppearanceScreen(): ReactNode {
         />
         <ListSection footer={t('appearance.textSizeHint')}>
           <StepperRow
+            icon={TextAaIcon}
             title={t('appearance.textSize')}
             value={settings.textScalePercent}
             valueText={t('appearance.percent', { percent: settings.textScalePercent })}

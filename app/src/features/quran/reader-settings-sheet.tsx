@@ -1,4 +1,7 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
+import { SubtitlesIcon } from 'phosphor-react-native/src/icons/Subtitles';
+import { TextAaIcon } from 'phosphor-react-native/src/icons/TextAa';
+import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import type { ReactNode } from 'react';
 
 import { readerSettingsSchema, TEXT_SIZE_PERCENT } from '../../domain/quran/reader-settings';
@@ -36,6 +39,7 @@ export function ReaderSettingsSheet(sheetProps: Pick<SheetProps, 'isVisible' | '
       ) : (
         <ListSection>
           <StepperRow
+            icon={TextAaIcon}
             title={t('quran.reader.textSize')}
             {...TEXT_SIZE_PERCENT}
             value={settings.textSizePercent}
@@ -43,12 +47,14 @@ export function ReaderSettingsSheet(sheetProps: Pick<SheetProps, 'isVisible' | '
             onChange={(textSizePercent) => updateSettings({ textSizePercent })}
           />
           <SwitchRow
+            icon={TranslateIcon}
             title={t('quran.reader.translation')}
             subtitle={t('quran.reader.translator')}
             value={showsTranslation}
             onChange={(value) => updateSettings({ showsTranslation: value })}
           />
           <SwitchRow
+            icon={SubtitlesIcon}
             title={t('quran.reader.transliteration')}
             subtitle={t('quran.reader.transliterationHint')}
             value={settings.showsTransliteration}

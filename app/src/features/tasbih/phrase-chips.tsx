@@ -31,6 +31,7 @@ export function PhraseChips({ selectedId }: { selectedId: string }): ReactNode {
         ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
         contentContainerStyle={styles.chips}
       >
         {phrases.map(({ id, text }) => (
@@ -59,8 +60,15 @@ export function PhraseChips({ selectedId }: { selectedId: string }): ReactNode {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, isRightToLeft }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingEnd: SCREEN_MARGIN },
-  chips: { flexGrow: 1, gap: 8, paddingStart: SCREEN_MARGIN },
+  // Scroll offsets under a right-to-left layout differ between platforms, so only the chips are reversed.
+  scroller: { direction: 'ltr' },
+  chips: {
+    flexGrow: 1,
+    flexDirection: isRightToLeft ? 'row-reverse' : 'row',
+    gap: 8,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
   addButton: { borderWidth: BORDER_WIDTH, borderColor: colors.border, backgroundColor: colors.surface },
 }));

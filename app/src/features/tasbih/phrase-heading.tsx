@@ -7,8 +7,11 @@ import type { TasbihPhrase } from '../../domain/tasbih/phrase';
 import { useRootNavigation } from '../../routes/root-routes';
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon } from '../../ui/icons/icon';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { Text } from '../../ui/text/text';
+import { MIN_TARGET_SIZE } from '../../ui/tokens/layout';
 
 /** A longer phrase is smaller, which leaves room for the beads. */
 function getTextScale(text: string): number {
@@ -20,6 +23,7 @@ export function PhraseHeading({ phrase: { id, text, meaning } }: { phrase: Tasbi
   const { t, language } = useLocale();
   const navigation = useRootNavigation();
   const scale = getTextScale(text);
+  const editPhrase = (): void => navigation.navigate('TasbihPhraseForm', { phraseId: id });
   return (
     <View style={styles.heading}>
       {getTextDirection(text) === 'rtl' ? (
@@ -38,20 +42,27 @@ export function PhraseHeading({ phrase: { id, text, meaning } }: { phrase: Tasbi
           {text}
         </Text>
       )}
-      <View style={styles.meaningRow}>
-        {language === 'en' && meaning !== null && (
+      {language === 'en' && meaning !== null ? (
+        <View style={styles.meaningRow}>
           <Text color="textSecondary" align="center" maxScale={1.4} style={styles.meaning}>
             {meaning}
           </Text>
-        )}
-        <IconButton
-          icon={PencilSimpleIcon}
-          size={18}
-          color="textSecondary"
-          label={t('tasbih.editPhrase')}
-          onPress={() => navigation.navigate('TasbihPhraseForm', { phraseId: id })}
-        />
-      </View>
+          <IconButton
+            icon={PencilSimpleIcon}
+            size={18}
+            color="textSecondary"
+            label={t('tasbih.editPhrase')}
+            onPress={editPhrase}
+          />
+        </View>
+      ) : (
+        <Touchable onPress={editPhrase} style={styles.editButton}>
+          <Text variant="caption" color="textSecondary" maxScale={1.4}>
+            {t('tasbih.editPhrase')}
+          </Text>
+          <Icon icon={PencilSimpleIcon} size={18} color="textSecondary" />
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -60,4 +71,11 @@ const styles = StyleSheet.create({
   heading: { alignSelf: 'stretch' },
   meaningRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   meaning: { flexShrink: 1, marginStart: 14 },
+  editButton: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: MIN_TARGET_SIZE,
+  },
 });

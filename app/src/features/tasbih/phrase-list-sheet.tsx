@@ -1,7 +1,7 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import type { TasbihPhrase } from '../../domain/tasbih/phrase';
 import { useLocale } from '../../state/settings/locale';
 import {
   restorablePhrasesAtom,
@@ -10,48 +10,36 @@ import {
   selectPhraseAtom,
   tasbihPhrasesAtom,
 } from '../../state/tasbih/phrases';
-import { getTallyAtom } from '../../state/tasbih/tallies';
 import { Button } from '../../ui/controls/button';
-import { ChoiceRow } from '../../ui/lists/choice-row';
-import { ListSection } from '../../ui/lists/list-section';
 import { Sheet, type SheetProps } from '../../ui/sheets/sheet';
-import { formatPhraseLabel } from './format-phrase';
-
-function PhraseRow({ phrase, onSelected }: { phrase: TasbihPhrase; onSelected: () => void }): ReactNode {
-  const { t, formatDetails } = useLocale();
-  const { lifetimeCount } = useAtomValue(getTallyAtom(phrase.id));
-  const selectedPhrase = useAtomValue(selectedPhraseAtom);
-  const selectPhrase = useSetAtom(selectPhraseAtom);
-  return (
-    <ChoiceRow
-      title={formatPhraseLabel(phrase.text)}
-      subtitle={formatDetails([
-        t('tasbih.targetValue', { target: phrase.target }),
-        t('tasbih.lifetimeTotal', { total: lifetimeCount }),
-      ])}
-      isSelected={phrase.id === selectedPhrase?.id}
-      onSelect={() => {
-        selectPhrase(phrase.id);
-        onSelected();
-      }}
-    />
-  );
-}
+import { PhraseOption } from './phrase-option';
 
 /** Every phrase with its target and lifetime total. */
 export function PhraseListSheet(sheetProps: Pick<SheetProps, 'isVisible' | 'onClose'>): ReactNode {
   const { t } = useLocale();
   const phrases = useAtomValue(tasbihPhrasesAtom);
+  const selectedPhrase = useAtomValue(selectedPhraseAtom);
+  const selectPhrase = useSetAtom(selectPhraseAtom);
   const canRestore = useAtomValue(restorablePhrasesAtom).length > 0;
   const restorePhrases = useSetAtom(restorePhrasesAtom);
   return (
     <Sheet title={t('tasbih.allPhrases')} {...sheetProps}>
-      <ListSection>
+      <View role="radiogroup" aria-label={t('tasbih.allPhrases')} style={styles.options}>
         {phrases.map((phrase) => (
-          <PhraseRow key={phrase.id} phrase={phrase} onSelected={sheetProps.onClose} />
+          <PhraseOption
+            key={phrase.id}
+            phrase={phrase}
+            isSelected={phrase.id === selectedPhrase?.id}
+            onSelect={() => {
+              selectPhrase(phrase.id);
+              sheetProps.onClose();
+            }}
+          />
         ))}
-      </ListSection>
+      </View>
       {canRestore && <Button variant="plain" label={t('tasbih.restorePhrases')} onPress={restorePhrases} />}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ options: { gap: 8 } });

@@ -12,7 +12,7 @@ export const cards: ArabicCatalog<typeof english.cards> = {
   like: 'أضف إلى المفضلة',
   unlike: 'أزل من المفضلة',
   noLikesTitle: 'لا بطاقات في المفضلة بعد',
-  noLikesMessage: 'اضغط القلب في أي بطاقة لتجدها هنا.',
+  noLikesMessage: 'اضغط على القلب في أي بطاقة لتجدها هنا.',
   browse: 'تصفّح البطاقات',
   notification: 'نبّهني إلى البطاقات الجديدة',
   notificationHint: 'مرة في اليوم على الأكثر، وفي النهار فقط.',

@@ -8,9 +8,9 @@ import { addEntryAtom, canAddEntryAtom, updateDhikrAtom } from '../../../state/a
 import { getDhikrAtom, getPlainText } from '../../../state/adhkar/resolved-adhkar';
 import { useLocale } from '../../../state/settings/locale';
 import { EmptyState } from '../../../ui/feedback/empty-state';
+import { CATEGORY_ICONS } from '../../../ui/icons/category-icons';
 import { Screen, ScreenScrollView } from '../../../ui/screen/screen';
 import { ScreenHeader } from '../../../ui/screen/screen-header';
-import { CATEGORY_ICONS } from '../category-icons';
 import { MissingTargetScreen } from '../missing-target-screen';
 import { DhikrForm } from './dhikr-form';
 

@@ -45,7 +45,7 @@ export const OrderRow = memo(function OrderRow({ dhikr, index, isLast, onMove }:
             {name}
           </Text>
         )}
-        <DhikrExcerpt dhikr={dhikr} />
+        <DhikrExcerpt dhikr={dhikr} reservedWidth={3 * MIN_TARGET_SIZE} />
       </View>
       <IconButton
         icon={CaretUpIcon}

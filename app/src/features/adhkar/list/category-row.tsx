@@ -5,8 +5,8 @@ import type { CategoryId } from '../../../domain/adhkar/categories';
 import { useRootNavigation } from '../../../routes/root-routes';
 import { getProgressAtom } from '../../../state/adhkar/progress';
 import { useLocale } from '../../../state/settings/locale';
+import { CATEGORY_ICONS } from '../../../ui/icons/category-icons';
 import { ListRow } from '../../../ui/lists/list-row';
-import { CATEGORY_ICONS } from '../category-icons';
 import { formatProgress } from '../format-progress';
 
 export function CategoryRow({

@@ -15,7 +15,7 @@ import { ListSection, SectionTitle } from '../../../ui/lists/list-section';
 import { ScreenScrollView } from '../../../ui/screen/screen';
 import { useCardStyle } from '../../../ui/surfaces/card';
 import { Text } from '../../../ui/text/text';
-import { SCREEN_MARGIN } from '../../../ui/tokens/layout';
+import { CARD_PADDING, SCREEN_MARGIN } from '../../../ui/tokens/layout';
 import { DhikrExcerpt } from '../dhikr-excerpt';
 import { CategoryRow } from './category-row';
 
@@ -33,7 +33,7 @@ function SearchResult({ dhikr }: { dhikr: ResolvedDhikr }): ReactNode {
       <Text variant="caption" weight="medium" color="accentText" maxScale={1.6}>
         {dhikr.original ? locale.formatDetails([title, dhikr.original.title[locale.language]]) : title}
       </Text>
-      <DhikrExcerpt dhikr={dhikr} numberOfLines={2} />
+      <DhikrExcerpt dhikr={dhikr} reservedWidth={2 * CARD_PADDING} numberOfLines={2} />
       {showsTranslation && meaning !== null && (
         <Text variant="caption" color="textSecondary" direction="ltr" maxScale={1.6} numberOfLines={2}>
           {meaning}
@@ -43,7 +43,13 @@ function SearchResult({ dhikr }: { dhikr: ResolvedDhikr }): ReactNode {
   );
 }
 
-export const SearchResultList = memo(function SearchResultList({ query }: { query: string }): ReactNode {
+export const SearchResultList = memo(function SearchResultList({
+  query,
+  onClear,
+}: {
+  query: string;
+  onClear: () => void;
+}): ReactNode {
   const { t } = useLocale();
   const searchAdhkar = useAtomValue(searchFunctionAtom);
   const { categories, adhkar } = searchAdhkar(query);
@@ -55,6 +61,7 @@ export const SearchResultList = memo(function SearchResultList({ query }: { quer
           icon={MagnifyingGlassIcon}
           title={t('adhkar.search.emptyTitle')}
           message={t('adhkar.search.emptyMessage')}
+          secondaryAction={{ label: t('quran.search.clear'), onPress: onClear }}
         />
       </ScreenScrollView>
     );

@@ -35,7 +35,7 @@ export function SearchScreen(): ReactNode {
           />
         </ScreenScrollView>
       ) : (
-        <SearchResultList query={query} />
+        <SearchResultList query={query} onClear={() => setInput('')} />
       )}
     </Screen>
   );

@@ -13,6 +13,7 @@ import { formatDhikrName } from '../format-dhikr';
 import { useCardColors } from './use-card-colors';
 
 export const COLLAPSED_CARD_HEIGHT = 60;
+const CHECK_SIZE = 22;
 
 interface CollapsedCardProps {
   dhikr: ResolvedDhikr;
@@ -40,7 +41,12 @@ export function CollapsedCard({ dhikr, onExpand, onOpenMenu }: CollapsedCardProp
       <View style={[styles.check, { backgroundColor: strong }]}>
         <Icon icon={CheckIcon} size={13} weight="bold" color="onPrimary" />
       </View>
-      <DhikrExcerpt dhikr={dhikr} color="textSecondary" style={styles.excerpt} />
+      <DhikrExcerpt
+        dhikr={dhikr}
+        reservedWidth={2 * CARD_PADDING + CHECK_SIZE + GAP}
+        color="textSecondary"
+        style={styles.excerpt}
+      />
     </Touchable>
   );
 }
@@ -55,6 +61,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: CARD_RADIUS,
     backgroundColor: colors.surfaceVariant,
   },
-  check: { width: 22, height: 22, borderRadius: 11, alignItems: 'center', justifyContent: 'center' },
+  check: {
+    width: CHECK_SIZE,
+    height: CHECK_SIZE,
+    borderRadius: CHECK_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   excerpt: { flex: 1 },
 }));

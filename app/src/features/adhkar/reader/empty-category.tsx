@@ -2,10 +2,11 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
 
 import { PERSONAL_CATEGORY_ID, type CategoryId } from '../../../domain/adhkar/categories';
+import { useRootNavigation } from '../../../routes/root-routes';
 import { useLocale } from '../../../state/settings/locale';
 import { EmptyState } from '../../../ui/feedback/empty-state';
+import { CATEGORY_ICONS } from '../../../ui/icons/category-icons';
 import { ScreenScrollView } from '../../../ui/screen/screen';
-import { CATEGORY_ICONS } from '../category-icons';
 
 interface EmptyCategoryProps {
   categoryId: CategoryId;
@@ -15,6 +16,7 @@ interface EmptyCategoryProps {
 
 export function EmptyCategory({ categoryId, onAdd, onRestore }: EmptyCategoryProps): ReactNode {
   const { t } = useLocale();
+  const navigation = useRootNavigation();
   return (
     <ScreenScrollView>
       {categoryId === PERSONAL_CATEGORY_ID ? (
@@ -23,6 +25,10 @@ export function EmptyCategory({ categoryId, onAdd, onRestore }: EmptyCategoryPro
           title={t('adhkar.mine.emptyTitle')}
           message={t('adhkar.mine.emptyMessage')}
           action={{ icon: PlusIcon, label: t('adhkar.mine.add'), onPress: onAdd }}
+          secondaryAction={{
+            label: t('adhkar.mine.browse'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Adhkar' }),
+          }}
         />
       ) : (
         <EmptyState

@@ -23,12 +23,11 @@ import { SunHorizonIcon } from 'phosphor-react-native/src/icons/SunHorizon';
 import { TShirtIcon } from 'phosphor-react-native/src/icons/TShirt';
 import { ThermometerIcon } from 'phosphor-react-native/src/icons/Thermometer';
 
-import type { CategoryId } from '../../domain/adhkar/categories';
-import { BeadsIcon } from '../../ui/icons/beads-icon';
-import type { IconComponent } from '../../ui/icons/icon';
-import { KaabaIcon } from '../../ui/icons/kaaba-icon';
+import { BeadsIcon } from './beads-icon';
+import type { IconComponent } from './icon';
+import { KaabaIcon } from './kaaba-icon';
 
-export const CATEGORY_ICONS: Record<CategoryId, IconComponent> = {
+export const CATEGORY_ICONS = {
   morning: SunIcon,
   evening: SunHorizonIcon,
   'after-prayer': BeadsIcon,
@@ -55,4 +54,4 @@ export const CATEGORY_ICONS: Record<CategoryId, IconComponent> = {
   fasting: MoonIcon,
   'hajj-umrah': KaabaIcon,
   mine: BookmarkSimpleIcon,
-};
+} satisfies Record<string, IconComponent>;
