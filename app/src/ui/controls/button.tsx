@@ -35,7 +35,7 @@ export function Button({
   isBusy,
   style,
 }: ButtonProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, hasLargeText } = useTheme();
   const { background, foreground } = VARIANTS[variant];
   return (
     <Touchable
@@ -48,7 +48,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        icon && <Icon icon={icon} size={20} color={foreground} />
+        icon && !hasLargeText && <Icon icon={icon} size={20} color={foreground} />
       )}
       <Text variant="headline" scale={0.95} color={foreground} align="center" style={styles.label}>
         {label}

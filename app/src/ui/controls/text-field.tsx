@@ -1,10 +1,8 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { Platform, TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { Platform, StyleSheet, View, type TextInputInstance, type TextInputProps } from 'react-native';
 
 import { Text } from '../text/text';
-import { createStylesHook, useTheme } from '../theme';
-import { BORDER_WIDTH, BUTTON_HEIGHT, CONTROL_RADIUS } from '../tokens/layout';
-import { useInputStyle } from './use-input-style';
+import { FieldInput } from './field-input';
 
 /** Digits with a minus sign and separators, which the numeric keypads of iOS lack. */
 export const PUNCTUATION_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
@@ -17,49 +15,14 @@ export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInputInstance>;
 }
 
-export function TextField({
-  label,
-  hint,
-  error,
-  style,
-  onFocus,
-  onBlur,
-  ...inputProps
-}: TextFieldProps): ReactNode {
-  const { colors, colorScheme } = useTheme();
-  const styles = useStyles();
-  const inputStyle = useInputStyle();
-  const [isFocused, setIsFocused] = useState(false);
+export function TextField({ label, hint, error, ...inputProps }: TextFieldProps): ReactNode {
   const message = error ?? hint;
   return (
     <View style={styles.field}>
       <Text variant="caption" weight="medium" color="textSecondary" style={styles.inset}>
         {label}
       </Text>
-      <TextInput
-        aria-label={label}
-        allowFontScaling={false}
-        keyboardAppearance={colorScheme}
-        placeholderTextColor={colors.textSecondary}
-        cursorColor={colors.primary}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
-        style={[
-          inputStyle,
-          styles.input,
-          inputProps.multiline && styles.multiline,
-          isFocused && styles.focused,
-          error !== undefined && styles.invalid,
-          style,
-        ]}
-        {...inputProps}
-      />
+      <FieldInput label={label} isInvalid={error !== undefined} {...inputProps} />
       {message !== undefined && (
         <Text
           variant="caption"
@@ -74,19 +37,4 @@ export function TextField({
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  field: { gap: 6 },
-  inset: { paddingHorizontal: 4 },
-  input: {
-    minHeight: BUTTON_HEIGHT,
-    paddingHorizontal: 16,
-    paddingVertical: 12,
-    borderRadius: CONTROL_RADIUS,
-    borderWidth: BORDER_WIDTH,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  multiline: { minHeight: 120, textAlignVertical: 'top' },
-  focused: { borderColor: colors.primary },
-  invalid: { borderColor: colors.error },
-}));
+const styles = StyleSheet.create({ field: { gap: 6 }, inset: { paddingHorizontal: 4 } });

@@ -74,8 +74,10 @@ const useStyles = createStylesHook(({ colors }) => ({
     position: 'absolute',
     bottom: 4,
     end: 4,
-    padding: 4,
-    borderRadius: 10,
+    padding: 3,
+    borderRadius: 11,
+    borderWidth: 1.5,
+    borderColor: colors.onPrimary,
     backgroundColor: colors.primary,
   },
 }));

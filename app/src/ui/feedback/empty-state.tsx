@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button, type ButtonProps } from '../controls/button';
 import type { IconComponent } from '../icons/icon';
 import { StarFrame } from '../ornaments/star-frame';
 import { Text } from '../text/text';
-import { useTheme } from '../theme';
+import { createStylesHook, useTheme } from '../theme';
 
 type Action = Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'isBusy'>;
 
@@ -29,30 +29,36 @@ export function EmptyState({
   isCompact,
 }: EmptyStateProps): ReactNode {
   const { hasLargeText } = useTheme();
+  const styles = useStyles();
+  const ornamentSize = isCompact ? 104 : 160;
   return (
     <View style={[styles.container, !isCompact && styles.centered]}>
-      <StarFrame icon={icon} size={isCompact || hasLargeText ? 104 : 160} />
+      <StarFrame icon={icon} size={hasLargeText ? 72 : ornamentSize} />
       <View style={styles.texts}>
         <Text role="heading" variant="heading" align="center">
           {title}
         </Text>
         {message !== undefined && (
-          <Text color="textSecondary" align="center">
+          <Text color="textSecondary" align="center" maxScale={1.7}>
             {message}
           </Text>
         )}
       </View>
-      <View style={styles.actions}>
-        {action && <Button {...action} />}
-        {secondaryAction && <Button variant="plain" {...secondaryAction} />}
-      </View>
+      {(action ?? secondaryAction) && (
+        <View style={styles.actions}>
+          {action && <Button {...action} />}
+          {secondaryAction && <Button variant="plain" {...secondaryAction} />}
+        </View>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  container: { gap: 22, paddingHorizontal: 16, paddingVertical: 24 },
+const useStyles = createStylesHook(({ hasLargeText }) => ({
+  container: hasLargeText
+    ? { gap: 12, paddingVertical: 4 }
+    : { gap: 22, paddingHorizontal: 16, paddingVertical: 24 },
   centered: { flexGrow: 1, justifyContent: 'center' },
   texts: { gap: 6 },
   actions: { gap: 4 },
-});
+}));

@@ -37,9 +37,11 @@ export function UndoBar({ change, undoLabel, onDismiss }: UndoBarProps): ReactNo
 
   return (
     <View style={styles.bar}>
-      <Text color="background" maxScale={1.4} style={styles.message}>
-        {change.message}
-      </Text>
+      <View style={styles.message}>
+        <Text color="background" maxScale={1.4}>
+          {change.message}
+        </Text>
+      </View>
       <Touchable onPress={undoAndDismiss} style={styles.action}>
         <Text weight="semibold" color="accentContainer" maxScale={1.4}>
           {undoLabel}

@@ -10,12 +10,12 @@ const HEIGHT = 300;
 
 /** The sun's center, the crescent's position and the silhouette's color in each period. */
 const SCENES: Record<SkyName, { color: string; sun?: { x: number; y: number }; moon?: string }> = {
-  fajr: { color: '#2B2447', moon: 'translate(318 108)' },
+  fajr: { color: '#2B2447', moon: 'translate(330 108)' },
   sunrise: { color: '#27506F', sun: { x: 352, y: 206 } },
-  dhuhr: { color: '#174A74', sun: { x: 312, y: 118 } },
+  dhuhr: { color: '#174A74', sun: { x: 336, y: 134 } },
   asr: { color: '#53384A', sun: { x: 262, y: 192 } },
   maghrib: { color: '#33203F', sun: { x: 222, y: 292 } },
-  isha: { color: '#060C1A', moon: 'translate(296 100)' },
+  isha: { color: '#060C1A', moon: 'translate(330 96)' },
 };
 
 const CRESCENT_PATH = 'M14 0a18 18 0 1 0 17 26a15 15 0 0 1-17-26z';

@@ -31,5 +31,13 @@ export function StatRow({
 
 const useStyles = createStylesHook(({ hasLargeText }) => ({
   row: { flexDirection: hasLargeText ? 'column' : 'row', gap: 8 },
-  stat: hasLargeText ? {} : { flex: 1 },
+  stat: hasLargeText
+    ? {
+        flexDirection: 'row-reverse',
+        flexWrap: 'wrap',
+        justifyContent: 'center',
+        alignItems: 'center',
+        columnGap: 12,
+      }
+    : { flex: 1 },
 }));
