@@ -21,6 +21,11 @@ defineScene('location-no-result', async ({ openApp, page }) => {
   await openApp('location');
   await page.getByRole('searchbox').fill('qqqq');
 });
+defineScene('location-coordinates-valid', async ({ openApp, page, t }) => {
+  await openApp('location/coordinates');
+  await page.getByLabel(t('location.coordinates.latitude.label')).fill('33.59');
+  await page.getByLabel(t('location.coordinates.longitude.label')).fill('-7.61');
+});
 defineScene('location-coordinates-invalid', async ({ openApp, page, pressControl, t }) => {
   await openApp('location/coordinates');
   await page.getByLabel(t('location.coordinates.latitude.label')).fill('91');
@@ -74,6 +79,13 @@ defineScene('travel-saved-cities', ({ openApp }) => {
 });
 
 defineScene('mosque-entry', ({ openApp }) => openApp('settings/mosque'));
+defineScene('mosque-invalid', async ({ openApp, page, pressControl, t }) => {
+  await openApp('settings/mosque');
+  await page.getByRole('textbox', { name: t('prayer.names.fajr') }).fill('5:22');
+  await page.getByRole('textbox', { name: t('prayer.names.dhuhr') }).fill('12:75');
+  await pressControl(t('mosque.findMatch'));
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
+});
 defineScene('mosque-review', async ({ openApp, page, pressControl, t }) => {
   await openApp('settings/mosque');
   await page.getByRole('textbox', { name: t('prayer.names.fajr') }).fill('5:40');

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createBackupText, USER_VALUES } from '../backup-fixtures';
 import { enterText, openTab, pressButton, pressByRole, relaunchApp, renderApp } from '../render-app';
 
 async function chooseCity(name: string) {
@@ -39,6 +40,35 @@ describe('first launch', () => {
     await pressButton(/^Prayer times.*Karachi/);
 
     expect(screen.getByRole('radio', { name: /^Hanafi/ })).toBeChecked();
+  });
+});
+
+describe('a restore during the first launch', () => {
+  async function restoreAndContinue(storedValues: object) {
+    await renderApp({
+      isFirstLaunch: true,
+      fakes: { backupFiles: { pickedText: createBackupText(storedValues) } },
+    });
+    await pressButton('Restore a backup');
+    await pressButton('Import from a file');
+    await pressButton('Restore to this phone');
+    await pressButton('Back');
+    await pressButton('Continue');
+  }
+
+  it('skips the location step when the backup has a city', async () => {
+    const [istanbul] = USER_VALUES.savedCities;
+    await restoreAndContinue({ manualLocation: istanbul });
+
+    await pressButton('Continue');
+
+    expect(screen.getByRole('button', { name: 'Change location: Istanbul' })).toBeOnTheScreen();
+  });
+
+  it('asks for a city when the backup has none', async () => {
+    await restoreAndContinue({ manualLocation: null });
+
+    expect(screen.getByLabelText('Search for a city')).toBeOnTheScreen();
   });
 });
 
@@ -99,7 +129,7 @@ describe('location', () => {
   it('shows the times in a chosen fixed offset', async () => {
     await renderApp({ link: 'location/time-zone' });
 
-    await enterText('City, country or UTC offset', '+5:30');
+    await enterText('City or offset', '+5:30');
     await pressByRole('radio', /^UTC\+5:30/);
 
     expect(screen.getByLabelText('Fajr 8:50')).toBeOnTheScreen();
@@ -178,7 +208,7 @@ describe('match my mosque', () => {
 
     await pressButton('Undo');
 
-    expect(screen.getByText('Now 6:34 PM')).toBeOnTheScreen();
+    expect(screen.getByText('Currently 6:34 PM')).toBeOnTheScreen();
   });
 
   it('leaves a Fajr that looks like an iqamah time unchanged and says what it does to the fast', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import {
@@ -103,6 +103,12 @@ describe('today', () => {
     expect(screen.getByRole('timer', { name: /^Isha in/ })).toBeOnTheScreen();
   });
 
+  it('keeps the hours in a countdown of less than an hour', async () => {
+    await renderApp({ link: 'prayer', now: '2027-01-09T15:11:41Z' });
+
+    expect(screen.getByRole('timer')).toHaveTextContent('Maghrib in0:01:19');
+  });
+
   it('re-renders only the countdown on a tick', async () => {
     const { services } = await renderApp({ link: 'prayer' });
     // A host element receives a new props object each time its parent renders.
@@ -110,9 +116,11 @@ describe('today', () => {
 
     await runAndSettle(() => services.clock.advanceBy(1000));
 
+    // The navigator re-renders its tab bar once, on a real timer after its initial transition.
+    const tabLabels = screen.getAllByRole('tab').map((tab) => within(tab).getByText(/./));
     const renderedTexts = screen
       .getAllByText(/./)
-      .filter((element) => element.props !== propsBefore.get(element));
+      .filter((element) => !tabLabels.includes(element) && element.props !== propsBefore.get(element));
     expect(renderedTexts.flatMap((element) => element.children).join('')).toBe('Maghrib in1:03:41');
   });
 

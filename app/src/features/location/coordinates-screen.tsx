@@ -1,25 +1,24 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import { findNearestCity } from '@remembrance/content/cities/cities';
-import { useAtomValue, useSetAtom } from 'jotai/react';
-import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
-import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { useSetAtom } from 'jotai/react';
 import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { getUtcOffsetMinutes, isSupportedTimeZone } from '../../domain/calendar/time-zone';
+import { isSupportedTimeZone } from '../../domain/calendar/time-zone';
 import { calculateDistanceKm, type Coordinates } from '../../domain/location/coordinates';
 import { parseCoordinate } from '../../domain/location/parse-coordinate';
 import { createCoordinatesLocation, type UserLocation } from '../../domain/location/user-location';
-import { nowAtom } from '../../state/core/device';
 import { setLocationAtom } from '../../state/location/location';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
 import { PUNCTUATION_KEYBOARD_TYPE, TextField } from '../../ui/controls/text-field';
-import { ListRow } from '../../ui/lists/list-row';
-import { ListSection } from '../../ui/lists/list-section';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { DiscardGuard, useLeaveForm } from '../../ui/sheets/discard-guard';
 import { Text } from '../../ui/text/text';
+import { createStylesHook } from '../../ui/theme';
+import { GAP } from '../../ui/tokens/layout';
+import { PositionCard } from './position-card';
 
 const AXES = ['latitude', 'longitude'] as const;
 
@@ -35,10 +34,10 @@ function resolveLocation(position: Coordinates): UserLocation {
 }
 
 export function CoordinatesScreen(): ReactNode {
-  const { t, language, formatUtcOffset } = useLocale();
+  const { t } = useLocale();
+  const styles = useStyles();
   const leaveForm = useLeaveForm();
   const setLocation = useSetAtom(setLocationAtom);
-  const now = useAtomValue(nowAtom);
   const [texts, setTexts] = useState({ latitude: '', longitude: '' });
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
@@ -65,36 +64,31 @@ export function CoordinatesScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={t('location.coordinates.title')} />
       <ScreenScrollView>
-        <Text color="textSecondary">{t('location.coordinates.introduction')}</Text>
-        {AXES.map((axis) => {
-          const { error } = results[axis];
-          const isErrorVisible = error !== undefined && (wasSubmitted || error === 'outOfRange');
-          return (
-            <TextField
-              key={axis}
-              label={t(`location.coordinates.${axis}.label`)}
-              hint={t(`location.coordinates.${axis}.hint`)}
-              error={isErrorVisible ? t(`location.coordinates.${axis}.${error}`) : undefined}
-              value={texts[axis]}
-              onChangeText={(text) => setTexts({ ...texts, [axis]: text })}
-              keyboardType={PUNCTUATION_KEYBOARD_TYPE}
-              autoCorrect={false}
-              maxLength={30}
-            />
-          );
-        })}
+        <PositionCard location={location} />
+        <View style={styles.fields}>
+          {AXES.map((axis) => {
+            const { error } = results[axis];
+            const isErrorVisible = error !== undefined && (wasSubmitted || error === 'outOfRange');
+            return (
+              <View key={axis} style={styles.field}>
+                <TextField
+                  label={t(`location.coordinates.${axis}.label`)}
+                  hint={t(`location.coordinates.${axis}.hint`)}
+                  error={isErrorVisible ? t(`location.coordinates.${axis}.${error}`) : undefined}
+                  value={texts[axis]}
+                  onChangeText={(text) => setTexts({ ...texts, [axis]: text })}
+                  keyboardType={PUNCTUATION_KEYBOARD_TYPE}
+                  autoCorrect={false}
+                  maxLength={30}
+                />
+              </View>
+            );
+          })}
+        </View>
         {location && (
-          <ListSection footer={t('location.coordinates.timeZoneHint')}>
-            <ListRow
-              icon={MapPinIcon}
-              title={t('location.coordinates.near', { city: location.cityName[language] })}
-            />
-            <ListRow
-              icon={ClockIcon}
-              title={t('location.timeZone.title')}
-              value={formatUtcOffset(getUtcOffsetMinutes(now, location.timeZone))}
-            />
-          </ListSection>
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('location.coordinates.timeZoneHint')}
+          </Text>
         )}
       </ScreenScrollView>
       <ScreenFooter>
@@ -104,3 +98,8 @@ export function CoordinatesScreen(): ReactNode {
     </Screen>
   );
 }
+
+const useStyles = createStylesHook(({ hasLargeText }) => ({
+  fields: { flexDirection: hasLargeText ? 'column' : 'row', gap: GAP, paddingVertical: 6 },
+  field: hasLargeText ? {} : { flex: 1 },
+}));

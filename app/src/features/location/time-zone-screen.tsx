@@ -12,7 +12,7 @@ import { useLocale } from '../../state/settings/locale';
 import { SearchField } from '../../ui/controls/search-field';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { ChoiceRow } from '../../ui/lists/choice-row';
-import { ListSection, Separator } from '../../ui/lists/list-section';
+import { ListSection, SectionTitle, Separator } from '../../ui/lists/list-section';
 import { Screen } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
@@ -68,6 +68,7 @@ export function TimeZoneScreen({ location }: { location: UserLocation }): ReactN
         />
         {options.filter(isSuggested).map(renderOption)}
       </ListSection>
+      <SectionTitle title={t('location.timeZone.others')} />
     </View>
   );
 
@@ -82,7 +83,7 @@ export function TimeZoneScreen({ location }: { location: UserLocation }): ReactN
           hasQuery ? filterTimeZoneOptions(options, query) : options.filter((option) => !isSuggested(option))
         }
         keyExtractor={({ timeZone }) => timeZone}
-        renderItem={({ item }) => <>{renderOption(item)}</>}
+        renderItem={({ item }) => <View style={styles.option}>{renderOption(item)}</View>}
         ItemSeparatorComponent={Separator}
         ListHeaderComponent={hasQuery ? undefined : suggestions}
         ListEmptyComponent={
@@ -103,5 +104,7 @@ export function TimeZoneScreen({ location }: { location: UserLocation }): ReactN
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: GAP },
-  suggestions: { paddingBottom: GAP },
+  suggestions: { gap: GAP },
+  // Aligns with the rows inside the card of suggestions.
+  option: { paddingHorizontal: 15 },
 });

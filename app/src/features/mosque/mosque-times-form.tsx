@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { findNearestInstant } from '../../domain/calendar/local-time';
 import { parseTimeInput } from '../../domain/input/parse-time-input';
@@ -7,12 +7,11 @@ import type { MosqueTimes } from '../../domain/prayer/fit-prayer-settings';
 import { PRAYER_NAMES, type PrayerName, type PrayerTimes } from '../../domain/prayer/prayer-times';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
-import { PUNCTUATION_KEYBOARD_TYPE, TextField } from '../../ui/controls/text-field';
+import { ListSection } from '../../ui/lists/list-section';
 import { ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
 import { HighlightCard } from '../../ui/surfaces/highlight-card';
 import { Text } from '../../ui/text/text';
-import { createStylesHook } from '../../ui/theme';
-import { GAP } from '../../ui/tokens/layout';
+import { MosqueTimeRow } from './mosque-time-row';
 
 export type TimeTexts = Partial<Record<PrayerName, string>>;
 
@@ -31,8 +30,7 @@ export function MosqueTimesForm({
   onChangeTexts,
   onSubmit,
 }: MosqueTimesFormProps): ReactNode {
-  const { t, formatTime, formatTimeParts } = useLocale();
-  const styles = useStyles();
+  const { t } = useLocale();
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
   const parseMosqueTime = (name: PrayerName): Date | undefined =>
@@ -57,29 +55,19 @@ export function MosqueTimesForm({
             {t('mosque.entryMessage')}
           </Text>
         </HighlightCard>
-        <View style={styles.fields}>
+        <ListSection footer={t('mosque.emptyTimeHint')}>
           {PRAYER_NAMES.map((name) => (
-            <View key={name} style={name === 'fajr' ? styles.wideField : styles.field}>
-              <TextField
-                label={t(`prayer.names.${name}`)}
-                placeholder="–:––"
-                hint={t('mosque.currentTime', { time: formatTime(currentTimes[name], timeZone) })}
-                error={
-                  wasSubmitted && invalidNames.includes(name)
-                    ? t('mosque.invalidTime', {
-                        example: formatTimeParts(currentTimes[name], timeZone).clock,
-                      })
-                    : undefined
-                }
-                value={texts[name] ?? ''}
-                onChangeText={(text) => onChangeTexts({ ...texts, [name]: text })}
-                keyboardType={PUNCTUATION_KEYBOARD_TYPE}
-                autoCorrect={false}
-                maxLength={16}
-              />
-            </View>
+            <MosqueTimeRow
+              key={name}
+              name={name}
+              currentTime={currentTimes[name]}
+              timeZone={timeZone}
+              text={texts[name] ?? ''}
+              isInvalid={wasSubmitted && invalidNames.includes(name)}
+              onChangeText={(text) => onChangeTexts({ ...texts, [name]: text })}
+            />
           ))}
-        </View>
+        </ListSection>
       </ScreenScrollView>
       <ScreenFooter>
         <Button label={t('mosque.findMatch')} isDisabled={enteredNames.length === 0} onPress={submitTimes} />
@@ -88,9 +76,4 @@ export function MosqueTimesForm({
   );
 }
 
-const useStyles = createStylesHook(({ hasLargeText }) => ({
-  introduction: { gap: 4 },
-  fields: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP, rowGap: 16, paddingTop: 4 },
-  field: { flexGrow: 1, flexBasis: hasLargeText ? '100%' : '40%' },
-  wideField: { flexBasis: '100%' },
-}));
+const styles = StyleSheet.create({ introduction: { gap: 4 } });

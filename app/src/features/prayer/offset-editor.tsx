@@ -44,18 +44,23 @@ export function OffsetEditor({ name, times, timeZone }: OffsetEditorProps): Reac
 
   return (
     <>
+      {/* A sheet grows upward, so a notice above the stepper does not move its buttons. */}
+      {notices.length > 0 && <Banner message={notices.join(' ')} />}
       <ListSection>
         <StepperRow
           title={t('prayer.offset.title')}
           subtitle={t('prayer.offset.calculated', { time: calculatedTime })}
           value={offset}
-          valueText={t('calendar.minutesShort', { minutes: formatSignedNumber(offset) })}
+          valueText={
+            offset === 0
+              ? t('calendar.noAdjustment')
+              : t('calendar.minutesShort', { minutes: formatSignedNumber(offset) })
+          }
           min={-MAX_OFFSET_MINUTES}
           max={MAX_OFFSET_MINUTES}
           onChange={(minutes) => setOffset(name, minutes)}
         />
       </ListSection>
-      {notices.length > 0 && <Banner message={notices.join(' ')} />}
     </>
   );
 }

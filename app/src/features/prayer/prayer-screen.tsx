@@ -133,6 +133,6 @@ export function PrayerScreen({
 }
 
 const styles = StyleSheet.create({
-  rows: { marginHorizontal: -8, marginTop: -8, marginBottom: -4 },
+  rows: { marginHorizontal: -8, marginTop: -6, marginBottom: -6 },
   card: { gap: GAP, paddingVertical: 10 },
 });

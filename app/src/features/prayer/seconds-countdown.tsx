@@ -7,18 +7,22 @@ import { useLocale } from '../../state/settings/locale';
 import { Text } from '../../ui/text/text';
 import { createStylesHook } from '../../ui/theme';
 
+const ZERO_DURATION = '0:00:00';
+
 /** Each character has a fixed width, because the font's digits are proportional and would shift each second. */
 export function SecondsCountdown({ title, target }: { title: string; target: Date }): ReactNode {
-  const { formatClockDuration, formatSpokenDuration } = useLocale();
+  const { formatClockDuration, formatDigits, formatSpokenDuration } = useLocale();
   const styles = useStyles();
   const seconds = useSecondsUntil(target, useIsFocused());
+  // Without its hours, "1:19" would read as 1 hour 19 minutes.
+  const duration = formatClockDuration(seconds).padStart(ZERO_DURATION.length, formatDigits(ZERO_DURATION));
   return (
     <View accessible role="timer" aria-label={`${title} ${formatSpokenDuration(Math.ceil(seconds / 60))}`}>
       <Text color="onArtwork" align="center" maxScale={1.3}>
         {title}
       </Text>
       <View style={styles.characters}>
-        {[...formatClockDuration(seconds)].map((character, index) => (
+        {[...duration].map((character, index) => (
           <Text
             key={index}
             variant="display"

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { toRadians } from '../../domain/geometry/angles';
@@ -35,8 +35,9 @@ export function CompassDial({
 }: CompassDialProps): ReactNode {
   const { colors } = useTheme();
   const size = Math.min(useWindowDimensions().width - SCREEN_MARGIN / 2, MAX_DIAL_SIZE);
+  const easedHeading = useDerivedValue(() => withTiming(headingDegrees, ROTATION_TIMING));
   const rotationStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: withTiming(`${(-headingDegrees).toFixed(1)}deg`, ROTATION_TIMING) }],
+    transform: [{ rotate: `${(-easedHeading.get()).toFixed(1)}deg` }],
   }));
   return (
     <View aria-hidden style={[styles.dial, { width: size, height: size }]}>
@@ -47,7 +48,7 @@ export function CompassDial({
           stroke={isAligned ? colors.primary : colors.border}
           strokeWidth={isAligned ? 3 : 1}
         />
-        {!isAligned && (
+        {!isAligned && turnDegrees !== 0 && (
           <Path
             d={createTurnArcPath(turnDegrees)}
             fill="none"
@@ -59,8 +60,15 @@ export function CompassDial({
         <Path d="M0 -199l8 13h-16z" fill={isAligned ? colors.primary : colors.text} />
       </Svg>
       <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
-        <DialFace size={size} />
-        {hasNeedle && <DialNeedle size={size} bearingDegrees={bearingDegrees} isAligned={isAligned} />}
+        <DialFace size={size} heading={easedHeading} />
+        {hasNeedle && (
+          <DialNeedle
+            size={size}
+            heading={easedHeading}
+            bearingDegrees={bearingDegrees}
+            isAligned={isAligned}
+          />
+        )}
       </Animated.View>
     </View>
   );

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { toRadians } from '../../domain/geometry/angles';
@@ -27,23 +28,35 @@ function createTicksPath(stepDegrees: number, length: number): string {
   }).join('');
 }
 
-/** Places `children` at `distance` view box units from the center, in the direction `degrees`. */
+interface DialLayerProps {
+  size: number;
+  /** The heading in degrees. The dial is rotated by its negation. */
+  heading: DerivedValue<number>;
+}
+
+/** Places `children` upright at `distance` view box units from the center, in the direction `degrees`. */
 function RadialItem({
   size,
+  heading,
   degrees,
   distance,
   children,
-}: {
-  size: number;
-  degrees: number;
-  distance: number;
-  children: ReactNode;
-}): ReactNode {
-  const transform = [{ rotate: `${degrees}deg` }, { translateY: (-distance * size) / VIEW_BOX_SIZE }];
-  return <View style={[styles.layer, { transform }]}>{children}</View>;
+}: DialLayerProps & { degrees: number; distance: number; children: ReactNode }): ReactNode {
+  const transform = [
+    { rotate: `${degrees.toFixed(2)}deg` },
+    { translateY: (-distance * size) / VIEW_BOX_SIZE },
+  ];
+  const uprightStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${(heading.get() - degrees).toFixed(1)}deg` }],
+  }));
+  return (
+    <View style={[styles.layer, { transform }]}>
+      <Animated.View style={uprightStyle}>{children}</Animated.View>
+    </View>
+  );
 }
 
-export const DialFace = memo(function DialFace({ size }: { size: number }): ReactNode {
+export const DialFace = memo(function DialFace({ size, heading }: DialLayerProps): ReactNode {
   const { t } = useLocale();
   const { colors } = useTheme();
   return (
@@ -60,8 +73,13 @@ export const DialFace = memo(function DialFace({ size }: { size: number }): Reac
       </Svg>
       {/* SVG text does not join Arabic letters on a phone. */}
       {CARDINAL_POINTS.map((point, index) => (
-        <RadialItem key={point} size={size} degrees={index * 90} distance={128}>
-          <Text weight="medium" color={point === 'north' ? 'error' : 'textSecondary'} maxScale={1}>
+        <RadialItem key={point} size={size} heading={heading} degrees={index * 90} distance={123}>
+          <Text
+            weight="medium"
+            color={point === 'north' ? 'error' : 'textSecondary'}
+            scale={size / VIEW_BOX_SIZE}
+            maxScale={1}
+          >
             {t(`qibla.cardinalPoints.${point}`)}
           </Text>
         </RadialItem>
@@ -72,27 +90,35 @@ export const DialFace = memo(function DialFace({ size }: { size: number }): Reac
 
 export const DialNeedle = memo(function DialNeedle({
   size,
+  heading,
   bearingDegrees,
   isAligned,
-}: {
-  size: number;
+}: DialLayerProps & {
   bearingDegrees: number;
   isAligned: boolean;
 }): ReactNode {
   const { colors } = useTheme();
   const color = isAligned ? colors.primary : colors.accent;
   return (
-    <View style={[styles.layer, { transform: [{ rotate: `${bearingDegrees.toFixed(2)}deg` }] }]}>
-      <Svg width={size} height={size} viewBox={DIAL_VIEW_BOX}>
-        <Path d="M0 46l-12-46h24z" fill={colors.outline} opacity={0.5} />
-        <Path d="M0 -136l12 136h-24z" fill={color} />
-        <Circle r={9} fill={colors.background} stroke={color} strokeWidth={3} />
-        <Circle cy={-MARKER_DISTANCE} r={22} fill={colors.onArtworkAccent} stroke={color} strokeWidth={1.5} />
-      </Svg>
-      <RadialItem size={size} degrees={0} distance={MARKER_DISTANCE}>
+    <>
+      <View style={[styles.layer, { transform: [{ rotate: `${bearingDegrees.toFixed(2)}deg` }] }]}>
+        <Svg width={size} height={size} viewBox={DIAL_VIEW_BOX}>
+          <Path d="M0 46l-12-46h24z" fill={colors.outline} opacity={0.5} />
+          <Path d="M0 -136l12 136h-24z" fill={color} />
+          <Circle r={9} fill={colors.background} stroke={color} strokeWidth={3} />
+          <Circle
+            cy={-MARKER_DISTANCE}
+            r={22}
+            fill={colors.onArtworkAccent}
+            stroke={color}
+            strokeWidth={1.5}
+          />
+        </Svg>
+      </View>
+      <RadialItem size={size} heading={heading} degrees={bearingDegrees} distance={MARKER_DISTANCE}>
         <KaabaIcon size={(KAABA_SIZE * size) / VIEW_BOX_SIZE} color={BASE_COLORS.light.text} />
       </RadialItem>
-    </View>
+    </>
   );
 });
 

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useAtomValue } from 'jotai/react';
 import { InfinityIcon } from 'phosphor-react-native/src/icons/Infinity';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import type { Coordinates } from '../../domain/location/coordinates';
 import { isForegroundAtom } from '../../state/core/device';
@@ -12,6 +12,7 @@ import { Banner } from '../../ui/feedback/banner';
 import { Card } from '../../ui/surfaces/card';
 import { StatRow } from '../../ui/surfaces/stat-row';
 import { Text } from '../../ui/text/text';
+import { createStylesHook } from '../../ui/theme';
 import { CompassDial } from './compass-dial';
 
 /** A screen reader hears the instruction again each time the turn changes by this angle. */
@@ -25,10 +26,13 @@ interface QiblaCompassProps {
 
 export function QiblaCompass({ position, bearingDegrees, distanceKm }: QiblaCompassProps): ReactNode {
   const { t, formatNumber } = useLocale();
+  const styles = useStyles();
   const isFocused = useIsFocused();
   const isForeground = useAtomValue(isForegroundAtom);
   const { status, reading } = useQiblaCompass(position, bearingDegrees, isFocused && isForeground);
   const roundedBearing = Math.round(bearingDegrees) % 360;
+  const needsCalibration = status === 'uncalibrated' || reading?.needsCalibration;
+  const compassHint = t(needsCalibration ? 'qibla.lowAccuracy' : 'qibla.holdFlat');
 
   const getInstruction = (): string => {
     if (status === 'unavailable') return t('qibla.staticBearing', { degrees: roundedBearing });
@@ -62,7 +66,7 @@ export function QiblaCompass({ position, bearingDegrees, distanceKm }: QiblaComp
           {getInstruction()}
         </Text>
         <Text color="textSecondary" align="center" maxScale={1.4}>
-          {t(status === 'unavailable' ? 'qibla.staticHint' : 'qibla.holdFlat')}
+          {status === 'unavailable' ? t('qibla.staticHint') : compassHint}
         </Text>
       </View>
       <CompassDial
@@ -84,11 +88,11 @@ export function QiblaCompass({ position, bearingDegrees, distanceKm }: QiblaComp
         />
       </Card>
       {status === 'unavailable' && <Banner message={t('qibla.noCompass')} />}
-      {(status === 'uncalibrated' || reading?.needsCalibration) && (
-        <Banner icon={InfinityIcon} message={t('qibla.calibrate')} />
-      )}
+      {needsCalibration && <Banner icon={InfinityIcon} message={t('qibla.calibrate')} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ instruction: { paddingTop: 16 } });
+const useStyles = createStylesHook(({ hasLargeText }) => ({
+  instruction: hasLargeText ? {} : { paddingTop: 32, paddingBottom: 16 },
+}));

@@ -61,6 +61,7 @@ function QiblaContent({ location }: { location: UserLocation }): ReactNode {
 
 export function QiblaScreen({ location }: { location: UserLocation }): ReactNode {
   const { t, language } = useLocale();
+  const navigation = useRootNavigation();
   const [isAboutVisible, setIsAboutVisible] = useState(false);
   const isPositionStale = useAtomValue(isPositionStaleAtom);
   const refreshPosition = useSetAtom(refreshPositionAtom);
@@ -80,6 +81,7 @@ export function QiblaScreen({ location }: { location: UserLocation }): ReactNode
           <Banner
             title={t('location.stale.title', { city: location.cityName[language] })}
             message={t('location.stale.message')}
+            action={{ label: t('location.stale.update'), onPress: () => navigation.navigate('Location') }}
           />
         )}
         <QiblaContent location={location} />

@@ -45,7 +45,7 @@ export function HijriScreen(): ReactNode {
           <StepperRow
             title={t('settings.hijri.offset')}
             value={hijriOffset}
-            valueText={formatSignedNumber(hijriOffset)}
+            valueText={hijriOffset === 0 ? t('calendar.noAdjustment') : formatSignedNumber(hijriOffset)}
             min={-MAX_HIJRI_OFFSET_DAYS}
             max={MAX_HIJRI_OFFSET_DAYS}
             onChange={(dayCount) => updatePrayerSettings({ hijriOffset: dayCount })}

@@ -10,12 +10,17 @@ import type { TimetableRow } from './format-timetable';
 
 /** One day of the timetable at a text size that the grid cannot hold. */
 export function DayCard({ row, isToday }: { row: TimetableRow; isToday: boolean }): ReactNode {
-  const { t, formatDetails } = useLocale();
+  const { t, formatDayAndMonth, formatWeekdayAndDate, formatHijriDayAndMonth } = useLocale();
   const styles = useStyles();
   return (
     <Card style={[styles.card, row.isFriday && styles.friday, isToday && styles.today]}>
       <Text weight="medium" align="center" maxScale={1.5}>
-        {formatDetails([`${isToday ? t('calendar.today') : row.weekday} ${row.dayNumber}`, row.otherDate])}
+        {isToday
+          ? t('prayer.todayDate', { date: formatDayAndMonth(row.date) })
+          : formatWeekdayAndDate(row.date)}
+      </Text>
+      <Text variant="caption" color="textSecondary" align="center" maxScale={1.5}>
+        {formatHijriDayAndMonth(row.hijriDate)}
       </Text>
       {row.occasion !== null && (
         <Text variant="caption" color="accentText" align="center" maxScale={1.5}>
@@ -28,7 +33,7 @@ export function DayCard({ row, isToday }: { row: TimetableRow; isToday: boolean 
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  card: { marginHorizontal: GAP, marginTop: 8, padding: 8 },
+  card: { gap: 2, marginHorizontal: GAP, marginTop: 8, padding: 8 },
   friday: { backgroundColor: colors.surfaceVariant },
   today: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
 }));

@@ -22,6 +22,7 @@ export interface TimetableCell {
 
 export interface TimetableRow {
   date: CivilDate;
+  hijriDate: DateParts;
   dayNumber: string;
   weekday: string;
   /** The date in the calendar that the month does not use. */
@@ -85,6 +86,7 @@ export function formatTimetable(
     const weekday = getWeekday(times.date);
     return {
       date: times.date,
+      hijriDate,
       dayNumber: locale.formatDigits(isHijri ? hijriDate.day : toDateParts(times.date).day),
       weekday: locale.formatWeekday(weekday, 'short'),
       otherDate: isHijri

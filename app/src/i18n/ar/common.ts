@@ -25,7 +25,7 @@ export const common: ArabicCatalog<typeof english.common> = {
   copy: 'نسخ',
   copied: 'تم النسخ',
   openSettings: 'افتح الإعدادات',
-  discardTitle: 'تجاهل التعديلات؟',
+  discardTitle: 'هل تريد تجاهل التعديلات؟',
   discardMessage: 'لم تُحفظ تعديلاتك بعد.',
   discard: 'تجاهل',
   keepEditing: 'متابعة التعديل',
@@ -35,7 +35,7 @@ export const common: ArabicCatalog<typeof english.common> = {
   loadFailedTitle: 'تعذّر فتح بياناتك',
   loadFailedMessage: 'لم يتغيّر شيء منها ولم يُحذف. افتح قفل الهاتف أو أفرغ بعض المساحة ثم أعد المحاولة.',
   saveFailedTitle: 'لم تُحفظ آخر تغييراتك بعد',
-  saveFailedMessage: 'ربما امتلأت ذاكرة الهاتف. أفرغ بعض المساحة قبل إغلاق التطبيق.',
+  saveFailedMessage: 'ربما امتلأ الهاتف. أفرغ بعض المساحة قبل إغلاق التطبيق.',
 };
 
 export const calendar: ArabicCatalog<typeof english.calendar> = {
@@ -46,6 +46,7 @@ export const calendar: ArabicCatalog<typeof english.calendar> = {
   yesterday: 'أمس',
   hourUnit: 'س',
   minuteUnit: 'د',
+  noAdjustment: 'بلا تعديل',
   minutesShort: '{{minutes}} د',
   hourCount_zero: '{{count}} ساعة',
   hourCount_one: 'ساعة',

@@ -33,7 +33,7 @@ export const prayer: ArabicCatalog<typeof english.prayer> = {
     limitedByOrder: 'اقتصر التعديل في هذا اليوم على {{minutes}} د حفاظًا على ترتيب {{prayer}} و{{neighbor}}.',
     limitedByRamadan: 'لا يُقدَّم المغرب في رمضان، لأنه وقت الإفطار.',
     earlyMaghrib: 'هذا الوقت قبل المغرب المحسوب. إن كنت صائمًا فانتظر حتى {{time}}.',
-    lateFajr: 'يبقى آخر السحور عند الفجر المحسوب، {{time}}.',
+    lateFajr: 'ينتهي السحور عند الفجر المحسوب ({{time}}) وإن أخّرت الأذان.',
   },
 };
 
@@ -56,8 +56,9 @@ export const qibla: ArabicCatalog<typeof english.qibla> = {
   title: 'القبلة',
   turnRight: 'استدر يمينًا {{degrees}}°',
   turnLeft: 'استدر يسارًا {{degrees}}°',
-  aligned: 'أنت باتجاه القبلة',
+  aligned: 'أنت في اتجاه القبلة',
   holdFlat: 'أمسك الهاتف أفقيًا',
+  lowAccuracy: 'دقة البوصلة منخفضة',
   waiting: 'جارٍ تحديد الشمال…',
   staticBearing: '{{degrees}}° من الشمال',
   staticHint: 'استقبل الشمال ثم استدر مع عقارب الساعة',
@@ -73,8 +74,8 @@ export const qibla: ArabicCatalog<typeof english.qibla> = {
   antipodeTitle: 'كل الجهات تؤدي إلى الكعبة',
   antipodeMessage: 'أنت في النقطة المقابلة لها تمامًا من الأرض.',
   nearKaabaTitle: 'أنت قريب من الكعبة',
-  nearKaabaMessage: 'تختلف القبلة هنا من شارع إلى آخر، فلا بد من موقعك الدقيق.',
-  setExactPosition: 'حدّد موقعك بدقة',
+  nearKaabaMessage: 'تختلف القبلة هنا من شارع إلى آخر، فلا بد من تحديد موقعك بدقة.',
+  setExactPosition: 'حدّد موقعك',
   about: 'عن البوصلة',
   aboutMessage:
     'يشير السهم إلى أقصر طريق إلى الكعبة قياسًا من الشمال الحقيقي. تتأثر بوصلة الهاتف بالأغطية المغناطيسية والسيارات والمباني الحديدية، فإن شككت فقارنها بمحراب أقرب مسجد.',

@@ -11,14 +11,14 @@ export const settings: ArabicCatalog<typeof english.settings> = {
     otherMethods: 'طرق أخرى',
     madhab: 'وقت العصر',
     madhabs: { shafi: 'الشافعي والمالكي والحنبلي', hanafi: 'الحنفي' },
-    highLatitudeRule: 'حين يقصر الليل كثيرًا',
+    highLatitudeRule: 'في الليالي القصيرة جدًا',
     highLatitudeHint:
       'قد لا يغيب الشفق صيفًا في البلاد البعيدة عن خط الاستواء، فيُقدَّر الفجر والعشاء بهذه القاعدة.',
     highLatitudeRules: { angle: 'بحسب زاوية الشفق', seventh: 'سُبع الليل', middle: 'منتصف الليل' },
     fajrAngle: 'زاوية الفجر',
     ishaAngle: 'زاوية العشاء',
     angleHint: 'بالدرجات تحت الأفق',
-    angleError: 'أدخل زاوية من {{min}} إلى {{max}}.',
+    angleError: 'أدخل زاوية من {{min}} إلى {{max}} درجة.',
   },
   methods: {
     MWL: 'رابطة العالم الإسلامي',
@@ -55,31 +55,34 @@ export const settings: ArabicCatalog<typeof english.settings> = {
 
 export const onboarding: ArabicCatalog<typeof english.onboarding> = {
   step: 'الخطوة {{step}} من {{total}}',
-  tagline: 'أذكارك ومواقيت صلاتك ومصحفك، دون إنترنت وبلا إعلانات ولا تتبّع.',
+  tagline: 'أذكارك ومواقيت صلاتك ومصحفك، معك دون إنترنت، بلا إعلانات ولا تتبّع.',
   chooseLanguage: 'اختر لغتك',
+  restoreBackup: 'استعادة نسخة احتياطية',
 };
 
 export const mosque: ArabicCatalog<typeof english.mosque> = {
-  title: 'مطابقة مسجدي',
+  title: 'مواقيت مسجدي',
   subtitle: 'اضبط المواقيت على جدول مسجدك',
   entryTitle: 'انقل مواقيت اليوم',
-  entryMessage: 'اكتب أوقات الأذان من جدول مسجدك، لا أوقات الإقامة. وما تتركه فارغًا يبقى على وقته.',
+  entryMessage: 'اكتب أوقات الأذان من جدول مسجدك، لا أوقات الإقامة.',
+  emptyTimeHint: 'إن تركت خانة صلاة فارغة بقيت على وقتها.',
   currentTime: 'حاليًا {{time}}',
-  invalidTime: 'اكتب وقتًا مثل {{example}}.',
-  findMatch: 'ابحث عن المطابقة',
-  shortensFast: 'هذا يُنقص الصيام {{duration}}',
+  invalidTime: 'اكتب وقتًا مثل {{example}}',
+  findMatch: 'طابِق المواقيت',
+  shortensFast: 'هذا يُنقص من الصيام {{duration}}',
   fajrWarning:
-    'الفجر عند {{time}} متأخر عن حساب بلدك، وبه يتأخر آخر السحور. إن كان وقت الإقامة فلا تؤكده، ويبقى الفجر كما هو.',
+    'الفجر عند {{time}} متأخر عن حساب بلدك، فتتأخر به نهاية السحور. إن كان هذا وقت الإقامة فلا تؤكده، وسيبقى الفجر كما هو.',
   maghribWarning:
     'المغرب عند {{time}} متقدم على حساب بلدك، وبه يتقدم الإفطار. إن لم تؤكده بقي المغرب كما هو.',
-  confirmStart: 'أؤكد أن وقت {{prayer}} يدخل {{time}}',
+  confirmStart: 'أؤكد أن وقت {{prayer}} يدخل عند {{time}}',
   unexplained:
     'لا توجد طريقة حساب تجعل {{prayer}} هنا عند {{time}}، فبقي كما هو. تأكد أنه وقت الأذان وأن مدينتك صحيحة.',
   before: 'قبل',
   after: 'بعد',
   comparison: '{{prayer}}: كان {{before}} ويصبح {{after}}',
   editTimes: 'تعديل الأوقات',
-  apply: 'اعتمد هذه المواقيت',
-  appliedTitle: 'تم تحديث مواقيتك',
-  appliedMessage: 'يتبعها الأذان والجدول والأدوات. قارنها بجدول مسجدك مرة أخرى بعد أسابيع.',
+  apply: 'اعتمد المواقيت',
+  appliedTitle: 'حُدّثت مواقيتك',
+  appliedMessage:
+    'يعمل بها الآن الأذان وجدول المواقيت وأدوات الشاشة. قارنها بجدول مسجدك مرة أخرى بعد أسابيع.',
 };

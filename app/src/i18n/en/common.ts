@@ -43,6 +43,7 @@ export const calendar = {
   yesterday: 'Yesterday',
   hourUnit: 'h',
   minuteUnit: 'min',
+  noAdjustment: 'None',
   minutesShort: '{{minutes}} min',
   hourCount_one: '{{count}} hour',
   hourCount_other: '{{count}} hours',

@@ -27,7 +27,8 @@ export const location = {
   },
   coordinates: {
     title: 'Coordinates',
-    introduction: 'For a place that is not in the list. Copy the two numbers from any map.',
+    prompt: 'Not in the list?',
+    introduction: 'Copy your two coordinates from any map.',
     latitude: {
       label: 'Latitude',
       hint: 'For example 30.04. South is negative.',
@@ -51,7 +52,8 @@ export const location = {
   },
   timeZone: {
     title: 'Time zone',
-    search: 'City, country or UTC offset',
+    search: 'City or offset',
+    others: 'Other time zones',
     device: 'Same as this phone',
     fixed: 'Fixed offset, no daylight saving',
     hint: 'If the times are an hour off after your country changed its clocks, choose a fixed offset.',

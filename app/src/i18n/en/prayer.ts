@@ -13,7 +13,7 @@ export const prayer = {
   next: 'Next prayer',
   estimated: 'Estimated',
   estimatedNotice:
-    'The sun does not give every sign here on this day, so some times are estimated. Follow your local mosque where it differs.',
+    'Some times are estimated, because the sun’s position does not mark them here on this day. Follow your local mosque where it differs.',
   noLocationTitle: 'Where do you pray?',
   noLocationMessage: 'Choose your city to see prayer times and the Qibla.',
   chooseLocation: 'Choose location',
@@ -39,7 +39,7 @@ export const timetable = {
   day: 'Day',
   sunrise: 'Sun',
   iftar: 'Iftar',
-  estimatedLegend: '* Estimated, because the sun does not give this sign here on that day.',
+  estimatedLegend: '* Estimated: the sun does not mark this time on that day.',
   share: 'Share timetable',
 } as const;
 
@@ -49,6 +49,7 @@ export const qibla = {
   turnLeft: 'Turn left {{degrees}}°',
   aligned: 'You are facing the Qibla',
   holdFlat: 'Hold the phone flat',
+  lowAccuracy: 'Compass accuracy is low',
   waiting: 'Finding north…',
   staticBearing: '{{degrees}}° from north',
   staticHint: 'Face north, then turn clockwise',

@@ -8,7 +8,7 @@ export const ramadan = {
   dayOfMonth: 'Day {{day}} of {{dayCount}}',
   nightOfMonth: 'Night {{day}} of {{dayCount}}',
   fastOn: 'Fast of {{date}}',
-  noLocation: 'Suhoor and iftar times, and the alarm, need your city.',
+  noLocation: 'Choose your city to see suhoor and iftar times and to use the alarm.',
   suhoor: 'Suhoor',
   suhoorFooter: 'Imsak is a precaution. You may eat and drink until suhoor ends, at Fajr.',
   alarm: 'Suhoor alarm',

@@ -59,15 +59,16 @@ export const onboarding = {
   step: 'Step {{step}} of {{total}}',
   tagline: 'Adhkar, prayer times and the Quran. Offline, with no ads and no tracking.',
   chooseLanguage: 'Choose your language',
+  restoreBackup: 'Restore a backup',
 } as const;
 
 export const mosque = {
   title: 'Match my mosque',
   subtitle: 'Follow your mosque’s timetable',
   entryTitle: 'Copy today’s start times',
-  entryMessage:
-    'Use the adhan times on your mosque’s timetable, not the iqamah times. A prayer that you leave empty keeps its time.',
-  currentTime: 'Now {{time}}',
+  entryMessage: 'Use the adhan times on your mosque’s timetable, not the iqamah times.',
+  emptyTimeHint: 'A prayer that you leave empty keeps its time.',
+  currentTime: 'Currently {{time}}',
   invalidTime: 'Enter a time such as {{example}}.',
   findMatch: 'Find the match',
   shortensFast: 'This shortens the fast by {{duration}}',
