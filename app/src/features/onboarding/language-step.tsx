@@ -1,8 +1,9 @@
 import { useSetAtom } from 'jotai/react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { LANGUAGES } from '../../domain/settings/display-settings';
+import { useRootNavigation } from '../../routes/root-routes';
 import { changeLanguageAtom, useLocale } from '../../state/settings/locale';
 import { updateDisplaySettingsAtom } from '../../state/settings/settings';
 import { Button } from '../../ui/controls/button';
@@ -12,11 +13,15 @@ import { Skyline } from '../../ui/ornaments/skyline';
 import { StarDivider } from '../../ui/ornaments/star-divider';
 import { SkyScreen } from '../../ui/screen/sky-screen';
 import { Text } from '../../ui/text/text';
+import { createStylesHook, useTheme } from '../../ui/theme';
 import { GAP } from '../../ui/tokens/layout';
 import { StepIndicator } from './step-indicator';
 
 export function LanguageStep({ onComplete }: { onComplete: () => void }): ReactNode {
   const { t, language } = useLocale();
+  const { hasLargeText } = useTheme();
+  const styles = useStyles();
+  const navigation = useRootNavigation();
   const updateSettings = useSetAtom(updateDisplaySettingsAtom);
   const changeLanguage = useSetAtom(changeLanguageAtom);
 
@@ -39,7 +44,7 @@ export function LanguageStep({ onComplete }: { onComplete: () => void }): ReactN
   );
 
   return (
-    <SkyScreen skyName="fajr" artwork={<Skyline name="fajr" />} header={header}>
+    <SkyScreen skyName="fajr" artwork={!hasLargeText && <Skyline name="fajr" />} header={header}>
       <View style={styles.choices}>
         <Text role="heading" variant="heading" align="center">
           {t('onboarding.chooseLanguage')}
@@ -56,12 +61,24 @@ export function LanguageStep({ onComplete }: { onComplete: () => void }): ReactN
         </ListSection>
       </View>
       <StepIndicator step="language" />
-      <Button label={t('common.continue')} onPress={confirmLanguage} />
+      <View>
+        <Button label={t('common.continue')} onPress={confirmLanguage} />
+        <Button
+          variant="plain"
+          label={t('onboarding.restoreBackup')}
+          onPress={() => navigation.navigate('Backup')}
+        />
+      </View>
     </SkyScreen>
   );
 }
 
-const styles = StyleSheet.create({
-  header: { gap: 10, paddingHorizontal: 28, paddingTop: 72, paddingBottom: 190 },
-  choices: { flexGrow: 1, gap: 16, paddingTop: GAP },
-});
+const useStyles = createStylesHook(({ hasLargeText }) => ({
+  header: {
+    gap: 10,
+    paddingHorizontal: 28,
+    paddingTop: hasLargeText ? GAP : 48,
+    paddingBottom: hasLargeText ? 64 : 190,
+  },
+  choices: { flexGrow: 1, gap: GAP, paddingTop: 8 },
+}));

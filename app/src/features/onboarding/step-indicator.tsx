@@ -23,6 +23,6 @@ export function StepIndicator({ step }: { step: OnboardingStep }): ReactNode {
 
 const useStyles = createStylesHook(({ colors }) => ({
   dots: { flexDirection: 'row', justifyContent: 'center', gap: 6, paddingVertical: 4 },
-  dot: { width: 7, height: 7, borderRadius: 4, backgroundColor: colors.border },
+  dot: { width: 7, height: 7, borderRadius: 4, backgroundColor: colors.outline },
   currentDot: { width: 22, backgroundColor: colors.primary },
 }));
