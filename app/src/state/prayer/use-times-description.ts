@@ -21,7 +21,8 @@ export function useTimesDescription(): DescribeTimes {
     const times = calculatePrayerTimes(today, location, { ...settings, ...changes });
     return formatDetails(
       names.map(
-        (name) => `${t(`prayer.names.${name}`)} ${formatTimeParts(times[name], location.timeZone).clock}`,
+        (name) =>
+          `${t(`prayer.names.${name}`)}\u00a0${formatTimeParts(times[name], location.timeZone).clock}`,
       ),
     );
   };
