@@ -106,6 +106,7 @@ defineScene('tasbih-long-phrase', async ({ openApp, page, t }) => {
   await openApp('tasbih?phraseId=praise-salawat');
   await page.getByRole('button', { name: t('tasbih.addPhrase') }).scrollIntoViewIfNeeded();
   await expect(page.getByRole('radio', { checked: true })).toBeInViewport();
+  await page.getByText(resolveDhikrText(getDhikr('praise-salawat')).text).scrollIntoViewIfNeeded();
 });
 defineScene('tasbih-phrases', async ({ openApp, page, pressControl, t }) => {
   await openApp('tasbih', TASBIH_SESSION);

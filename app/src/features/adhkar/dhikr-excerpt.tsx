@@ -19,7 +19,7 @@ const ARABIC_SCALE = 0.76;
 const ARABIC_MAX_SCALE = 1.2;
 
 /** Slightly above the mean width of an Amiri character, because `numberOfLines` cuts inside a word. */
-const CHARACTER_WIDTH_EM = 0.42;
+const CHARACTER_WIDTH_EM = 0.45;
 
 interface DhikrExcerptProps extends Pick<TextProps, 'color' | 'numberOfLines' | 'style'> {
   dhikr: ResolvedDhikr;
