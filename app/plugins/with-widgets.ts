@@ -104,10 +104,8 @@ const withWidgets: ConfigPlugin = (config) =>
           name,
           displayName: englishTexts.names[name],
           description: englishTexts.descriptions[name],
-          ios: {
-            supportedFamilies: IOS_FAMILIES[name],
-            initialLayout: './src/widgets/ios/widget-definitions.ts',
-          },
+          // No initialLayout: expo-widgets 58.0.34 bundles it without Metro's module system, which fails the build.
+          ios: { supportedFamilies: IOS_FAMILIES[name] },
         })),
       },
     ],

@@ -1,4 +1,3 @@
-// The iOS build evaluates this module without npm packages, so it imports types only.
 import type { PrayerTimeName } from '../prayer/prayer-times';
 
 /** Each name is also a Swift struct and a Java class. Renaming one removes it from users' home screens. */

@@ -1,4 +1,3 @@
-// The iOS build also evaluates this module, without npm packages, to embed the layout and its initial props.
 import { createWidget } from 'expo-widgets';
 
 import { INITIAL_PROMPT, WIDGET_NAMES, type WidgetContent } from '../../domain/widgets/widget-snapshot';
