@@ -12,6 +12,12 @@ const previewUrl = process.env.PREVIEW_URL;
 const PHONE = { viewport: { width: 390, height: 844 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, textScalePercent: 200 };
 
+const createSceneProject = (name: string, options: object) => ({
+  name,
+  testDir: 'scenes',
+  use: { ...options, reusesPage: true },
+});
+
 export default defineConfig<VariantOptions>({
   outputDir: '../test-results',
   fullyParallel: true,
@@ -34,15 +40,15 @@ export default defineConfig<VariantOptions>({
   },
   projects: [
     { name: 'flows', testDir: 'flows', use: PHONE },
-    { name: 'en', testDir: 'scenes', use: PHONE },
-    { name: 'ar', testDir: 'scenes', use: { ...PHONE, language: 'ar' } },
-    { name: 'en-small', testDir: 'scenes', use: SMALL_PHONE },
-    { name: 'ar-small', testDir: 'scenes', use: { ...SMALL_PHONE, language: 'ar' } },
+    createSceneProject('en', PHONE),
+    createSceneProject('ar', { ...PHONE, language: 'ar' }),
+    createSceneProject('en-small', SMALL_PHONE),
+    createSceneProject('ar-small', { ...SMALL_PHONE, language: 'ar' }),
   ],
   webServer: previewUrl
     ? undefined
     : {
-        command: `npm run export -w dev && tsx e2e/support/start-preview.ts ${EXPORT_PORT}`,
+        command: `npm run export -w dev -- --no-minify && tsx e2e/support/start-preview.ts ${EXPORT_PORT}`,
         cwd: '..',
         url: EXPORT_URL,
         timeout: 600_000,

@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { test as baseTest, expect, type Browser, type Page } from '@playwright/test';
 
 import type { Language } from '../../app/src/domain/settings/display-settings';
 import { createLocale } from '../../app/src/i18n/locale';
@@ -8,6 +8,8 @@ import type { Scenario } from '../../dev/scenario';
 export interface VariantOptions {
   language: Language;
   textScalePercent: number;
+  /** Keeps the page, and so its compiled bundle, between tests that store nothing in the browser. */
+  reusesPage: boolean;
 }
 
 export interface AppFixtures {
@@ -22,12 +24,27 @@ export interface AppFixtures {
   ) => Promise<void>;
 }
 
+async function createPhonePage(browser: Browser): Promise<Page> {
+  const page = await browser.newPage();
+  // Against `npm run dev`, a file change would otherwise reload the page during a test.
+  if (process.env.PREVIEW_URL) await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+  const session = await page.context().newCDPSession(page);
+  const hasNotch = (page.viewportSize()?.height ?? 0) > 700;
+  await session.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: hasNotch ? { top: 47, bottom: 24 } : { top: 20 },
+  });
+  return page;
+}
+
 /** Every test fails on an uncaught error or a console error, which includes a missing translation. */
-export const test = baseTest.extend<VariantOptions & AppFixtures>({
+export const test = baseTest.extend<VariantOptions & AppFixtures, { pageCache: { page?: Page } }>({
   language: ['en', { option: true }],
   textScalePercent: [100, { option: true }],
+  reusesPage: [false, { option: true }],
+  pageCache: [({}, provide) => provide({}), { scope: 'worker' }],
 
-  page: async ({ page, viewport }, provide) => {
+  page: async ({ browser, pageCache, reusesPage }, provide) => {
+    const page = pageCache.page ?? (await createPhonePage(browser));
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(String(error.stack)));
     page.on('console', (message) => {
@@ -35,14 +52,10 @@ export const test = baseTest.extend<VariantOptions & AppFixtures>({
       if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
         errors.push(message.text());
     });
-    // Against `npm run dev`, a file change would otherwise reload the page during a test.
-    await page.routeWebSocket(/\/(hot|message)/, () => undefined);
-    const session = await page.context().newCDPSession(page);
-    const hasNotch = (viewport?.height ?? 0) > 700;
-    await session.send('Emulation.setSafeAreaInsetsOverride', {
-      insets: hasNotch ? { top: 47, bottom: 24 } : { top: 20 },
-    });
     await provide(page);
+    page.removeAllListeners();
+    if (reusesPage) pageCache.page = page;
+    else await page.close();
     expect(errors).toEqual([]);
   },
 
@@ -52,10 +65,11 @@ export const test = baseTest.extend<VariantOptions & AppFixtures>({
     provide(async (path, scenario = {}) => {
       const displaySettings = { language, textScalePercent, ...scenario.displaySettings };
       const fakes = { deviceLocale: { languageCodes: [language] }, ...scenario.fakes };
-      await page.addInitScript(
+      const initScript = await page.addInitScript(
         `window.scenario = ${JSON.stringify({ ...scenario, displaySettings, fakes })}`,
       );
       await page.goto(`/${path}`);
+      await initScript.dispose();
       await page.getByRole('button').first().waitFor();
     }),
 
