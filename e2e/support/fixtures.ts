@@ -24,6 +24,9 @@ export interface AppFixtures {
   ) => Promise<void>;
 }
 
+/** One per worker process, which runs the tests of one project. */
+let reusedPage: Page | undefined;
+
 async function createPhonePage(browser: Browser): Promise<Page> {
   const page = await browser.newPage();
   // Against `npm run dev`, a file change would otherwise reload the page during a test.
@@ -37,14 +40,13 @@ async function createPhonePage(browser: Browser): Promise<Page> {
 }
 
 /** Every test fails on an uncaught error or a console error, which includes a missing translation. */
-export const test = baseTest.extend<VariantOptions & AppFixtures, { pageCache: { page?: Page } }>({
+export const test = baseTest.extend<VariantOptions & AppFixtures>({
   language: ['en', { option: true }],
   textScalePercent: [100, { option: true }],
   reusesPage: [false, { option: true }],
-  pageCache: [({}, provide) => provide({}), { scope: 'worker' }],
 
-  page: async ({ browser, pageCache, reusesPage }, provide) => {
-    const page = pageCache.page ?? (await createPhonePage(browser));
+  page: async ({ browser, reusesPage }, provide) => {
+    const page = reusedPage ?? (await createPhonePage(browser));
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(String(error.stack)));
     page.on('console', (message) => {
@@ -54,7 +56,7 @@ export const test = baseTest.extend<VariantOptions & AppFixtures, { pageCache: {
     });
     await provide(page);
     page.removeAllListeners();
-    if (reusesPage) pageCache.page = page;
+    if (reusesPage) reusedPage = page;
     else await page.close();
     expect(errors).toEqual([]);
   },
