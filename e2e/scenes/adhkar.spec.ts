@@ -119,3 +119,22 @@ defineScene('tasbih-form', async ({ openApp, pressControl, t }) => {
   await pressControl(t('tasbih.editPhrase'));
 });
 defineScene('tasbih-empty', ({ openApp }) => openApp('tasbih', { storedValues: { tasbihPhrases: [] } }));
+defineScene('tasbih-reset', async ({ openApp, pressControl, t }) => {
+  await openApp('tasbih', TASBIH_SESSION);
+  await pressControl(t('tasbih.reset'));
+});
+defineScene('tasbih-delete', async ({ openApp, page, pressControl, t }) => {
+  await openApp('tasbih', TASBIH_SESSION);
+  await pressControl(t('tasbih.menu'));
+  await pressControl(t('tasbih.deletePhrase'));
+  await page.getByText(t('tasbih.deleteMessage')).waitFor();
+});
+defineScene('tasbih-limit', async ({ openApp, pressControl, t }) => {
+  const tasbihPhrases = Array.from({ length: 50 }, (_, index) => ({
+    id: `phrase-${index}`,
+    text: `${index}`,
+    target: 33,
+  }));
+  await openApp('tasbih', { storedValues: { tasbihPhrases } });
+  await pressControl(t('tasbih.addPhrase'));
+});

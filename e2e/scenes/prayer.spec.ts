@@ -48,3 +48,13 @@ defineScene('qibla-no-compass', ({ openApp }) =>
   openApp('qibla', { fakes: { compass: { hasSensor: false } } }),
 );
 defineScene('qibla-near-kaaba', ({ openApp }) => openApp('qibla', { city: 'Makkah' }));
+defineScene('qibla-at-kaaba', async ({ openApp, pressControl, t }) => {
+  await openApp('location', {
+    fakes: { geolocation: { position: { latitude: 21.4225, longitude: 39.8262 } } },
+  });
+  await pressControl(t('location.useGps'));
+  await pressControl(t('qibla.title'));
+});
+defineScene('qibla-waiting', ({ openApp }) =>
+  openApp('qibla', { fakes: { compass: { intensityMicrotesla: 0 } } }),
+);

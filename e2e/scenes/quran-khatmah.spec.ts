@@ -31,3 +31,10 @@ defineScene('khatmah-end', async ({ openApp, pressControl, t }) => {
   await pressControl(t('khatmah.end'));
 });
 defineScene('khatmah-complete', ({ openApp }) => openApp('khatmah', createScenario(604)));
+defineScene('khatmah-extended', ({ openApp }) =>
+  openApp('khatmah', { ...createScenario(212), now: '2027-02-02T10:00:00Z' }),
+);
+defineScene('khatmah-last-page', async ({ openApp, pressControl, t }) => {
+  await openApp('khatmah', createScenario(212));
+  await pressControl(t('khatmah.lastPage'));
+});

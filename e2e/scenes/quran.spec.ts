@@ -75,3 +75,7 @@ defineScene('quran-shortcuts-friday', async ({ openApp, page, t }) => {
   await openApp('', { now: '2027-01-15T08:00:00Z' });
   await page.getByRole('button', { name: t('quran.ayatAlKursi') }).scrollIntoViewIfNeeded();
 });
+defineScene('quran-mushaf-settings', async ({ openApp, pressControl, t }) => {
+  await openApp('quran/67', createScenario({ mode: 'mushaf' }));
+  await pressControl(t('quran.reader.settings'));
+});

@@ -9,10 +9,16 @@ defineScene('onboarding-location', async ({ openApp, pressControl, t }) => {
   await pressControl(t('common.continue'));
 });
 
-defineScene('location-denied', async ({ openApp, pressControl, t }) => {
-  await openApp('location', { fakes: { geolocation: { error: 'permissionDenied' } } });
-  await pressControl(t('location.useGps'));
-});
+for (const [state, error] of [
+  ['denied', 'permissionDenied'],
+  ['disabled', 'servicesDisabled'],
+  ['timeout', 'timeout'],
+] as const) {
+  defineScene(`location-${state}`, async ({ openApp, pressControl, t }) => {
+    await openApp('location', { fakes: { geolocation: { error } } });
+    await pressControl(t('location.useGps'));
+  });
+}
 defineScene('location-results', async ({ openApp, page, language }) => {
   await openApp('location');
   await page.getByRole('searchbox').fill(language === 'ar' ? 'الم' : 'san');
