@@ -3,7 +3,7 @@ import { z } from 'zod';
 /** The key of the feed under `/media/`. */
 export const DAILY_FEED_KEY = 'feed/daily.json';
 export const MAX_DAILY_FEED_BYTES = 256 * 1024;
-export const MAX_FEED_CARD_COUNT = 400;
+const MAX_FEED_CARD_COUNT = 400;
 export const MAX_FEED_TEXT_LENGTH = 600;
 
 const textSchema = z.string().trim().min(1).max(MAX_FEED_TEXT_LENGTH);
@@ -18,7 +18,7 @@ const sharedFields = {
     .optional(),
 };
 
-export const feedCardSchema = z.discriminatedUnion('kind', [
+const feedCardSchema = z.discriminatedUnion('kind', [
   // A verse is a reference, so Quran text always comes from the app's own copy.
   z.object({
     ...sharedFields,

@@ -4,11 +4,11 @@ import { z } from 'zod';
 export const CATALOG_KEY = 'catalog.json';
 
 /** Safe as a directory name and inside an Android resource name. */
-export const mediaIdSchema = z.string().regex(/^[a-z][a-z0-9_]{0,39}$/);
+const mediaIdSchema = z.string().regex(/^[a-z][a-z0-9_]{0,39}$/);
 
-export const mediaNameSchema = z.object({ en: z.string().min(1).max(80), ar: z.string().min(1).max(80) });
+const mediaNameSchema = z.object({ en: z.string().min(1).max(80), ar: z.string().min(1).max(80) });
 
-export const recordingSchema = z.object({
+const recordingSchema = z.object({
   surah: z.int().min(1).max(114),
   byteCount: z.int().positive(),
   durationMs: z.int().positive(),

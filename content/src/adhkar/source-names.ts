@@ -1,6 +1,6 @@
 import type { BilingualText, CollectionId, DhikrSource, Grade, GraderId } from '../types/adhkar';
 
-export const COLLECTION_NAMES: Record<CollectionId, BilingualText> = {
+const COLLECTION_NAMES: Record<CollectionId, BilingualText> = {
   bukhari: { en: 'Bukhari', ar: 'البخاري' },
   muslim: { en: 'Muslim', ar: 'مسلم' },
   abudawud: { en: 'Abu Dawud', ar: 'أبو داود' },

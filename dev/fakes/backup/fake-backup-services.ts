@@ -1,3 +1,4 @@
+import { hashText } from '../../../app/src/domain/text/hash-text';
 import type {
   BackupFiles,
   BackupServices,
@@ -9,7 +10,7 @@ import type { FakeDeviceServices } from '../device/fake-device-services';
 import { FakeBackupAccount } from './fake-backup-account';
 import { FakeBackupStore } from './fake-backup-store';
 
-export class FakeSessionStore implements SessionStore {
+class FakeSessionStore implements SessionStore {
   session: BackupSession | null = null;
   isLocked = false;
 
@@ -27,7 +28,7 @@ export class FakeSessionStore implements SessionStore {
   }
 }
 
-export class FakeBackupFiles implements BackupFiles {
+class FakeBackupFiles implements BackupFiles {
   readonly sharedFiles: { fileName: string; text: string }[] = [];
   /** The content of the file that the user picks. Null cancels the picker. */
   pickedText: string | null = null;
@@ -41,14 +42,6 @@ export class FakeBackupFiles implements BackupFiles {
     const bytes = new TextEncoder().encode(this.pickedText);
     return { byteCount: bytes.length, readBytes: async () => bytes };
   }
-}
-
-/** 32-bit FNV-1a. `crypto.subtle` resolves from another thread, which would make tests wait on real time. */
-async function hashText(text: string): Promise<string> {
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < text.length; index++)
-    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
-  return String(hash);
 }
 
 export interface FakeBackupServices extends BackupServices {
@@ -65,6 +58,7 @@ export function createFakeBackupServices({ clock }: FakeDeviceServices): FakeBac
     backupAccount: new FakeBackupAccount(backupStore),
     sessionStore: new FakeSessionStore(),
     backupFiles: new FakeBackupFiles(),
-    textHasher: { hashText },
+    // `crypto.subtle` resolves from another thread, which would make tests wait on real time.
+    textHasher: { hashText: async (text) => hashText(text) },
   };
 }

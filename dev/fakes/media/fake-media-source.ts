@@ -9,7 +9,7 @@ import type { MediaSource } from '../../../app/src/services/media-services';
 import { createEvenTimings } from '../../media/even-timings';
 import type { FakeNetwork } from '../device/fake-system';
 
-export const FAKE_VERSE_DURATION_MS = 10_000;
+const FAKE_VERSE_DURATION_MS = 10_000;
 const BYTES_PER_VERSE = 160_000;
 
 export function getFakeRecordingSize(surah: number): Pick<Recording, 'byteCount' | 'durationMs'> {

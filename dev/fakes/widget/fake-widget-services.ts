@@ -1,7 +1,7 @@
 import type { WidgetName, WidgetSnapshot } from '../../../app/src/domain/widgets/widget-snapshot';
 import type { HomeScreenWidgets } from '../../../app/src/services/widget-services';
 
-export class FakeWidgets implements HomeScreenWidgets {
+class FakeWidgets implements HomeScreenWidgets {
   platform: HomeScreenWidgets['platform'] = 'ios';
   snapshot: WidgetSnapshot | null = null;
   writeCount = 0;

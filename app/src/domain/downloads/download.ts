@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { RecordingReference } from '../recitation/reciter';
 
 /** Downloads leave this much free, so that the phone can still store the user's data. */
-export const RESERVED_BYTE_COUNT = 50_000_000;
+const RESERVED_BYTE_COUNT = 50_000_000;
 
 /** An unfinished download. A finished one has no record: its file is the evidence. */
 export const downloadSchema = z.object({

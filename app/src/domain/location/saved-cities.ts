@@ -1,6 +1,6 @@
 import type { UserLocation } from './user-location';
 
-export const MAX_SAVED_CITY_COUNT = 20;
+const MAX_SAVED_CITY_COUNT = 20;
 
 function hasSameCoordinates(first: UserLocation, second: UserLocation): boolean {
   return first.latitude === second.latitude && first.longitude === second.longitude;
