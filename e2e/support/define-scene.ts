@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import path from 'node:path';
 
 import { findLayoutFaults } from './find-layout-faults';
+import { findTextFaults } from './find-text-faults';
 import { expect, test, type AppFixtures, type VariantOptions } from './fixtures';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
@@ -39,6 +40,8 @@ export function defineScene(name: string, arrangeScene: (context: SceneContext) 
         style: '* { outline: none }',
       });
     }
-    expect(await page.evaluate(findLayoutFaults)).toEqual([]);
+    expect([...(await page.evaluate(findLayoutFaults)), ...(await page.evaluate(findTextFaults))]).toEqual(
+      [],
+    );
   });
 }

@@ -20,6 +20,8 @@ export function findLayoutFaults(): string[] {
       /^(button|tab|radio|switch|checkbox|slider)$/.test(role) || element.matches('input, textarea');
     if (isControl && describeElement(element).trim() === '')
       faults.push(`No label: ${element.outerHTML.slice(0, 120)}`);
+    if (role === '' && element.matches('div[tabindex="0"]') && describeElement(element) !== '')
+      faults.push(`No role: "${describeElement(element)}"`);
     if (/^(radio|switch|checkbox)$/.test(role) && !element.hasAttribute('aria-checked')) {
       faults.push(`No checked state: "${describeElement(element)}"`);
     }

@@ -50,7 +50,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               color={color}
               weight={isSelected ? 'medium' : 'regular'}
               align="center"
-              maxScale={1.3}
+              scaling="limited"
             >
               {t(`common.tabs.${name}`)}
             </Text>

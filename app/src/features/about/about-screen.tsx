@@ -46,7 +46,7 @@ export function AboutScreen(): ReactNode {
           <Text variant="heading" color="onArtwork" align="center">
             {t('common.appName')}
           </Text>
-          <Text variant="caption" color="onArtworkAccent" maxScale={1.5} align="center">
+          <Text variant="caption" color="onArtworkAccent" align="center">
             {t('about.version', { version: appInfo.version })}
           </Text>
         </HighlightCard>

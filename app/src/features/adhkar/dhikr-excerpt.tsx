@@ -16,7 +16,6 @@ import { truncateExcerpt } from './truncate-excerpt';
 const MAX_WORD_COUNT = 30;
 
 const ARABIC_SCALE = 0.76;
-const ARABIC_MAX_SCALE = 1.2;
 
 /** Slightly above the mean width of an Amiri character, because `numberOfLines` cuts inside a word. */
 const CHARACTER_WIDTH_EM = 0.45;
@@ -44,15 +43,16 @@ export function DhikrExcerpt({
 }: DhikrExcerptProps): ReactNode {
   const { textScale } = useTheme();
   const lineWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN - reservedWidth;
-  const fontSize = ARABIC_TEXT_VARIANTS.dhikr.fontSize * ARABIC_SCALE * Math.min(textScale, ARABIC_MAX_SCALE);
+  const metrics = ARABIC_TEXT_VARIANTS.dhikr;
+  const fontSize = metrics.fontSize * ARABIC_SCALE * Math.min(textScale, metrics.maxScale);
   const maxLength = (numberOfLines * lineWidth) / (fontSize * CHARACTER_WIDTH_EM);
   const excerpt = truncateWords(getDistinctText(dhikr), MAX_WORD_COUNT);
   return getTextDirection(excerpt) === 'rtl' ? (
-    <ArabicText scale={ARABIC_SCALE} maxScale={ARABIC_MAX_SCALE} numberOfLines={numberOfLines} {...textProps}>
+    <ArabicText scale={ARABIC_SCALE} numberOfLines={numberOfLines} {...textProps}>
       {truncateExcerpt(excerpt, maxLength)}
     </ArabicText>
   ) : (
-    <Text direction="ltr" maxScale={1.5} numberOfLines={numberOfLines} {...textProps}>
+    <Text direction="ltr" numberOfLines={numberOfLines} {...textProps}>
       {excerpt}
     </Text>
   );

@@ -30,10 +30,10 @@ export function SuggestedAdhkarCard(): ReactNode {
           <Icon icon={isComplete ? CheckIcon : CATEGORY_ICONS[categoryId]} color="onArtwork" />
         </ProgressRing>
         <View style={styles.texts}>
-          <Text variant="headline" color="onArtwork" maxScale={1.5}>
+          <Text variant="headline" color="onArtwork">
             {t(`adhkar.titles.${categoryId}`)}
           </Text>
-          <Text variant="caption" color="onArtworkSecondary" maxScale={1.5}>
+          <Text variant="caption" color="onArtworkSecondary">
             {doneCount > 0 && !isComplete
               ? t('adhkar.progress.remaining', { remaining: totalCount - doneCount, total: totalCount })
               : formatProgress(progress, t)}

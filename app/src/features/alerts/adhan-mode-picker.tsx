@@ -53,13 +53,7 @@ export function AdhanModePicker({ label, value, onChange }: AdhanModePickerProps
                 weight={isSelected ? 'fill' : 'regular'}
                 color={color}
               />
-              <Text
-                variant="caption"
-                weight={isSelected ? 'medium' : 'regular'}
-                color={color}
-                align="center"
-                maxScale={1.6}
-              >
+              <Text variant="caption" weight={isSelected ? 'medium' : 'regular'} color={color} align="center">
                 {t(`adhan.modes.${mode}`)}
               </Text>
             </Touchable>

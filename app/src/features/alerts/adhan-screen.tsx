@@ -65,7 +65,7 @@ function SupplicationCard(): ReactNode {
   const { text, meaning } = resolveDhikrText(dhikr);
   return (
     <Card style={styles.supplication}>
-      <Text role="heading" variant="caption" weight="medium" color="accentText" align="center" maxScale={1.5}>
+      <Text role="heading" variant="caption" weight="medium" color="accentText" align="center">
         {t('adhan.supplication')}
       </Text>
       <ArabicText align="center">{text}</ArabicText>
@@ -100,12 +100,10 @@ export function AdhanScreen({ linkParameters, fallback }: AdhanScreenProps): Rea
     <>
       <ScreenHeader title={t('adhan.title')} isOnArtwork />
       <View style={styles.titles}>
-        <Text role="heading" variant="title" scale={1.35} maxScale={1} color="onArtwork">
+        <Text role="heading" variant="title" scale={1.35} scaling="none" color="onArtwork">
           {t(`prayer.names.${prayer}`)}
         </Text>
-        <Text color="onArtwork" maxScale={1.3}>
-          {formatOccurrence(time)}
-        </Text>
+        <Text color="onArtwork">{formatOccurrence(time)}</Text>
       </View>
     </>
   );

@@ -41,14 +41,14 @@ function SummaryCard({ icon, caption, title, message }: SummaryCardProps): React
     <HighlightCard accessible style={styles.summary}>
       <Icon icon={icon} size={32} weight="duotone" color="onArtworkAccent" />
       {caption !== undefined && (
-        <Text variant="caption" color="onArtworkAccent" align="center" maxScale={1.5}>
+        <Text variant="caption" color="onArtworkAccent" align="center">
           {caption}
         </Text>
       )}
       <Text variant="heading" color="onArtwork" align="center">
         {title}
       </Text>
-      <Text color="onArtworkSecondary" align="center" maxScale={1.5}>
+      <Text color="onArtworkSecondary" align="center">
         {message}
       </Text>
     </HighlightCard>

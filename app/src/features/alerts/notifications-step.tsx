@@ -21,12 +21,10 @@ function StepIntroduction({ title, message }: { title: string; message: string }
   return (
     <>
       <View style={styles.texts}>
-        <Text role="heading" variant="title" maxScale={1.1}>
+        <Text role="heading" variant="title">
           {title}
         </Text>
-        <Text color="textSecondary" maxScale={1.6}>
-          {message}
-        </Text>
+        <Text color="textSecondary">{message}</Text>
       </View>
       {!hasLargeText && <NotificationPreview />}
     </>

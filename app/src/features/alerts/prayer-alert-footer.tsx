@@ -37,7 +37,7 @@ function FooterLink({ icon, text, isError, onPress }: FooterLinkProps): ReactNod
         variant="caption"
         weight={isError ? 'medium' : 'regular'}
         color={color}
-        maxScale={1.5}
+
         style={styles.text}
       >
         {text}

@@ -41,13 +41,11 @@ function PhraseTile({ kind }: { kind: PhraseKind }): ReactNode {
       <StarPattern color={colors.onArtwork} opacity={0.1} tileSize={48} />
       <View style={styles.titleRow}>
         <Icon icon={TARGET_KIND_ICONS[kind]} size={20} weight="duotone" color="onArtworkAccent" />
-        <Text weight="medium" color="onArtwork" maxScale={1.5} style={styles.title}>
+        <Text weight="medium" color="onArtwork" style={styles.title}>
           {title}
         </Text>
       </View>
-      <ArabicText color="onArtwork" maxScale={1.15}>
-        {phrase}
-      </ArabicText>
+      <ArabicText color="onArtwork">{phrase}</ArabicText>
     </Touchable>
   );
 }

@@ -31,7 +31,7 @@ export function TargetPhraseList(): ReactNode {
         </Text>
       )}
       {language === 'en' && meaning !== null && (
-        <Text variant="caption" color="textSecondary" align="center" maxScale={1.7}>
+        <Text variant="caption" color="textSecondary" align="center">
           {meaning}
         </Text>
       )}

@@ -49,7 +49,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
               <Text
                 variant="caption"
                 scale={0.92}
-                maxScale={1.5}
+
                 weight="medium"
                 color={isSelected ? 'primary' : 'textSecondary'}
               >

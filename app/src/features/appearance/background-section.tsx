@@ -27,7 +27,7 @@ function OptionLabel({ icon, label }: { icon: IconComponent; label: string }): R
   return (
     <>
       <Icon icon={icon} size={24} weight="duotone" color="primary" />
-      <Text variant="label" align="center" maxScale={1.2}>
+      <Text variant="label" align="center">
         {label}
       </Text>
     </>

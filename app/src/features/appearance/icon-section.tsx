@@ -38,7 +38,7 @@ export function IconSection(): ReactNode {
               onSelect={() => selectIcon(id)}
               style={styles.thumbnail}
             />
-            <Text aria-hidden variant="caption" color="textSecondary" align="center" maxScale={1.1}>
+            <Text aria-hidden variant="caption" color="textSecondary" align="center">
               {t(`appearance.icon.names.${id}`)}
             </Text>
           </View>

@@ -29,16 +29,16 @@ export function BackupCard({ icon, label, title, message }: BackupCardProps): Re
           </View>
         )}
         <View style={styles.titles}>
-          <Text variant="caption" color="onArtworkAccent" maxScale={1.5}>
+          <Text variant="caption" color="onArtworkAccent">
             {label}
           </Text>
-          <Text aria-live="polite" variant="heading" scale={0.92} maxScale={1.25} color="onArtwork">
+          <Text aria-live="polite" variant="heading" scale={0.92} color="onArtwork">
             {title}
           </Text>
         </View>
       </View>
       <View style={styles.separator} />
-      <Text variant="caption" color="onArtworkSecondary" maxScale={1.5}>
+      <Text variant="caption" color="onArtworkSecondary">
         {message}
       </Text>
     </HighlightCard>

@@ -32,7 +32,7 @@ export function CodeInput({ label, code, codeLength, isInvalid, onChange }: Code
               isInvalid && styles.invalidCell,
             ]}
           >
-            <Text variant="heading" align="center" maxScale={1.3}>
+            <Text variant="heading" align="center" scaling="limited">
               {code[index]}
             </Text>
           </View>

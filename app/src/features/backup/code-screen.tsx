@@ -35,7 +35,7 @@ function ResendControl({ resendAt, ...buttonProps }: ResendControlProps): ReactN
   if (remainingSeconds === 0)
     return <Button variant="plain" label={t('backup.code.resend')} {...buttonProps} />;
   return (
-    <Text variant="caption" weight="medium" color="accentText" align="center" maxScale={1.5}>
+    <Text variant="caption" weight="medium" color="accentText" align="center">
       {t('backup.code.resendIn', { time: formatClockDuration(remainingSeconds) })}
     </Text>
   );
@@ -76,7 +76,7 @@ function CodeForm({ challenge }: { challenge: SignInChallenge }): ReactNode {
           title={t('backup.code.heading')}
           message={t('backup.code.message', { length: CODE_LENGTH })}
         >
-          <Text weight="medium" align="center" direction="ltr" maxScale={1.3}>
+          <Text weight="medium" align="center" direction="ltr">
             {challenge.email}
           </Text>
         </IllustratedHeading>
@@ -93,7 +93,6 @@ function CodeForm({ challenge }: { challenge: SignInChallenge }): ReactNode {
           aria-live="polite"
           color={error ? 'error' : 'textSecondary'}
           align="center"
-          maxScale={1.5}
         >
           {error ? formatError(error) : t('backup.code.hint', { minutes: CODE_LIFETIME_MINUTES })}
         </Text>

@@ -23,10 +23,10 @@ export function IllustratedHeading({ icon, title, message, children }: Illustrat
     <View style={styles.container}>
       {!hasLargeText && height >= MIN_ORNAMENT_WINDOW_HEIGHT && <StarFrame icon={icon} size={96} />}
       <View style={styles.texts}>
-        <Text role="heading" variant="heading" align="center" maxScale={1.3}>
+        <Text role="heading" variant="heading" align="center">
           {title}
         </Text>
-        <Text color="textSecondary" align="center" maxScale={1.4}>
+        <Text color="textSecondary" align="center">
           {message}
         </Text>
         {children}

@@ -50,10 +50,10 @@ function CountLine({ label, count, color }: { label: string; count: number; colo
   const { formatNumber } = useLocale();
   return (
     <View style={styles.countLine}>
-      <Text color={color} maxScale={1.5} style={styles.name}>
+      <Text color={color} style={styles.name}>
         {label}
       </Text>
-      <Text weight="semibold" color={color} maxScale={1.5}>
+      <Text weight="semibold" color={color}>
         {formatNumber(count)}
       </Text>
     </View>
@@ -74,9 +74,7 @@ function ItemRow({ kind, backupCount, phoneCount }: ItemRowProps): ReactNode {
   if (hasLargeText) {
     return (
       <View accessible aria-label={description} style={styles.stackedRow}>
-        <Text weight="medium" maxScale={1.7}>
-          {name}
-        </Text>
+        <Text weight="medium">{name}</Text>
         <CountLine label={t('backup.summary.backup')} count={backupCount} color="primary" />
         <CountLine label={t('backup.summary.phone')} count={phoneCount} color="textSecondary" />
       </View>

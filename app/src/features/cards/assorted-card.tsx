@@ -36,7 +36,7 @@ export function AssortedCard({ card, panelColor }: { card: Card; panelColor: str
         height={TEXT_AREAS.portrait.height * artworkScale}
         maxScale={textScale * 1.1}
       >
-        {(scale) => <ArtworkCardText {...textProps} scale={scale} maxScale={1} />}
+        {(scale) => <ArtworkCardText {...textProps} scale={scale} />}
       </FittedBox>
     </View>
   );

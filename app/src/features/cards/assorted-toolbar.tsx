@@ -43,7 +43,7 @@ export function AssortedToolbar({ card, onStep }: { card: Card; onStep: (step: n
       >
         <Icon icon={ExportIcon} color="artworkPanel" />
         {!hasLargeText && (
-          <Text variant="headline" scale={0.95} maxScale={1} color="artworkPanel">
+          <Text variant="headline" scale={0.95} scaling="none" color="artworkPanel">
             {t('common.share')}
           </Text>
         )}

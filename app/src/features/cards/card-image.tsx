@@ -73,12 +73,7 @@ export function CardImage({
               maxScale={toPoints(pixelsPerPoint)}
             >
               {(scale) => (
-                <ArtworkCardText
-                  description={description}
-                  showsMeaning={showsMeaning}
-                  scale={scale}
-                  maxScale={1}
-                />
+                <ArtworkCardText description={description} showsMeaning={showsMeaning} scale={scale} />
               )}
             </FittedBox>
           </View>

@@ -36,7 +36,7 @@ export function CardItem({ card, title, banner, footer }: CardItemProps): ReactN
           variant="caption"
           weight="medium"
           color="accentText"
-          maxScale={1.5}
+
           style={styles.title}
         >
           {hasCitationInTitle ? locale.formatDetails([title, citation]) : title}

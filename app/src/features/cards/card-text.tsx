@@ -23,7 +23,7 @@ interface CardTextProps {
   showsMeaning: boolean;
 }
 
-type WordingProps = Pick<TextProps, 'color' | 'scale' | 'maxScale'> & Pick<CardTextProps, 'description'>;
+type WordingProps = Pick<TextProps, 'color' | 'scale' | 'scaling'> & Pick<CardTextProps, 'description'>;
 
 function Wording({ description, ...styleProps }: WordingProps): ReactNode {
   const { quran } = description;
@@ -75,19 +75,18 @@ export function SurfaceCardText({ description, showsMeaning }: CardTextProps): R
   );
 }
 
-/** A card's words and source over artwork. `maxScale` limits the effect of the user's text size. */
+/** A card's words and source over artwork. `scale` alone sets their size. */
 export function ArtworkCardText({
   description,
   showsMeaning,
   scale,
-  maxScale,
-}: CardTextProps & { scale: number; maxScale?: number }): ReactNode {
+}: CardTextProps & { scale: number }): ReactNode {
   const { text, citation } = description;
   const meaning = showsMeaning ? description.meaning : null;
   const arabicScale = Math.min(MAX_ARABIC_SCALE, Math.max(1, Math.cbrt(SHORT_TEXT_LENGTH / text.length)));
   return (
     <View style={{ gap: TEXT_GAP * scale }}>
-      <Wording description={description} color="onArtwork" scale={scale * arabicScale} maxScale={maxScale} />
+      <Wording description={description} color="onArtwork" scale={scale * arabicScale} scaling="none" />
       <View style={{ height: DIVIDER_HEIGHT * scale, justifyContent: 'center' }}>
         <View style={{ transform: [{ scale }] }}>
           <StarDivider color="onArtworkAccent" />
@@ -100,13 +99,13 @@ export function ArtworkCardText({
           align="center"
           direction="ltr"
           scale={scale}
-          maxScale={maxScale}
+          scaling="none"
         >
           {meaning}
         </Text>
       )}
       {citation !== null && (
-        <Text variant="caption" color="onArtworkAccent" align="center" scale={scale} maxScale={maxScale}>
+        <Text variant="caption" color="onArtworkAccent" align="center" scale={scale} scaling="none">
           {citation}
         </Text>
       )}

@@ -19,7 +19,7 @@ export function DailyCardSection(): ReactNode {
   const card = useAtomValue(featuredCardAtom);
   const link = (
     <Touchable onPress={() => navigate('DailyCards')} style={styles.link}>
-      <Text variant="caption" weight="medium" color="primary" maxScale={1.6}>
+      <Text variant="caption" weight="medium" color="primary">
         {t('cards.moreToday')}
       </Text>
       <Icon icon={CaretRightIcon} size={14} color="primary" isDirectional />

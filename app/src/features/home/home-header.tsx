@@ -24,15 +24,15 @@ function TodayDates(): ReactNode {
   return (
     <View style={useStyles().dates}>
       {isHijriDateVisible && (
-        <Text variant="headline" color="onArtwork" maxScale={1.4}>
+        <Text variant="headline" color="onArtwork">
           {formatHijriDate(hijriToday)}
         </Text>
       )}
-      <Text variant={isHijriDateVisible ? 'caption' : 'headline'} color="onArtwork" maxScale={1.4}>
+      <Text variant={isHijriDateVisible ? 'caption' : 'headline'} color="onArtwork">
         {formatWeekdayAndDate(today)}
       </Text>
       {timeZoneLabel !== null && (
-        <Text variant="label" color="onArtwork" maxScale={1.4}>
+        <Text variant="label" color="onArtwork">
           {timeZoneLabel}
         </Text>
       )}
@@ -51,7 +51,7 @@ function LocationButton({ cityName }: { cityName: string }): ReactNode {
       style={styles.locationButton}
     >
       <Icon icon={MapPinIcon} size={15} weight="fill" color="onArtwork" />
-      <Text variant="caption" color="onArtwork" maxScale={1.4} numberOfLines={1} style={styles.cityName}>
+      <Text variant="caption" color="onArtwork" numberOfLines={1} style={styles.cityName}>
         {cityName}
       </Text>
     </Touchable>
@@ -74,9 +74,7 @@ export function HomeHeader({ schedule }: { schedule: PrayerSchedule | null }): R
           <Text variant="heading" color="onArtwork">
             {t('prayer.noLocationTitle')}
           </Text>
-          <Text color="onArtwork" maxScale={1.4}>
-            {t('prayer.noLocationMessage')}
-          </Text>
+          <Text color="onArtwork">{t('prayer.noLocationMessage')}</Text>
         </View>
       )}
     </View>

@@ -17,7 +17,7 @@ function DurationPart({ value, unit }: { value: string; unit: string }): ReactNo
       <Text variant="display" color="onArtwork">
         {value}
       </Text>
-      <Text variant="heading" weight="regular" color="onArtwork" maxScale={1.1} style={styles.unit}>
+      <Text variant="heading" weight="regular" color="onArtwork" style={styles.unit}>
         {unit}
       </Text>
     </>
@@ -66,16 +66,14 @@ export function NextPrayerCountdown({ schedule }: { schedule: PrayerSchedule }):
       role="timer"
       aria-label={`${title} ${formatSpokenDuration(totalMinutes)}, ${details.join(', ')}`}
     >
-      <Text variant="headline" weight="regular" color="onArtwork" maxScale={1.4}>
+      <Text variant="headline" weight="regular" color="onArtwork">
         {title}
       </Text>
       <View style={styles.duration}>
         {hours > 0 && <DurationPart value={formatDigits(hours)} unit={t('calendar.hourUnit')} />}
         <DurationPart value={formatDigits(minutes)} unit={t('calendar.minuteUnit')} />
       </View>
-      <Text color="onArtwork" maxScale={1.3}>
-        {formatDetails(details)}
-      </Text>
+      <Text color="onArtwork">{formatDetails(details)}</Text>
     </View>
   );
 }

@@ -47,7 +47,7 @@ export function KhatmahReaderBar({ position, onJump }: KhatmahReaderBarProps): R
   return (
     <View style={styles.bar}>
       <View style={styles.status}>
-        <Text variant="caption" maxScale={1.1} aria-live="polite">
+        <Text variant="caption" scaling="limited" aria-live="polite">
           {formatTodayStatus(locale, progress)}
         </Text>
         <ProgressBar
@@ -58,7 +58,7 @@ export function KhatmahReaderBar({ position, onJump }: KhatmahReaderBarProps): R
         />
       </View>
       <Touchable onPress={action.onPress} style={styles.action}>
-        <Text variant="caption" weight="medium" color="primary" maxScale={1.1}>
+        <Text variant="caption" weight="medium" color="primary" scaling="limited">
           {action.label}
         </Text>
       </Touchable>

@@ -25,7 +25,7 @@ export function KhatmahRing({
   const { ring, text } = VARIANTS[variant];
   return (
     <ProgressRing {...ring} progress={readPageCount / PAGE_COUNT}>
-      <Text {...text} maxScale={1}>
+      <Text {...text} scaling="none">
         {t('quran.reader.percent', { percent: Math.floor((100 * readPageCount) / PAGE_COUNT) })}
       </Text>
     </ProgressRing>

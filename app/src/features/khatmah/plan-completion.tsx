@@ -34,14 +34,14 @@ export function PlanCompletion({ plan }: { plan: KhatmahPlan }): ReactNode {
       <ScreenScrollView>
         <HighlightCard style={styles.summary}>
           <CompletionMedallion size={hasLargeText ? 120 : 220} />
-          <ArabicText color="onArtworkAccent" align="center" scale={1.5} maxScale={1}>
+          <ArabicText color="onArtworkAccent" align="center" scale={1.5} scaling="none">
             {t('khatmah.completeCalligraphy')}
           </ArabicText>
           <StarDivider color="onArtworkAccent" />
           <Text role="heading" variant="heading" color="onArtwork" align="center">
             {t('khatmah.completeTitle')}
           </Text>
-          <Text color="onArtworkSecondary" align="center" maxScale={1.5}>
+          <Text color="onArtworkSecondary" align="center">
             {t('khatmah.completeMessage', { count: dayCount })}
           </Text>
         </HighlightCard>

@@ -35,14 +35,14 @@ function PlanPreview({ preview }: { preview: KhatmahProgress | null }): ReactNod
   const { t, formatDate } = useLocale();
   return (
     <HighlightCard accessible style={styles.preview}>
-      <Text variant="caption" color="onArtworkAccent" align="center" maxScale={1.5}>
+      <Text variant="caption" color="onArtworkAccent" align="center">
         {t('khatmah.dailyPortion')}
       </Text>
       <Text variant="title" weight="medium" color="onArtwork" align="center" aria-live="polite">
         {preview ? t('khatmah.pageCount', { count: preview.portion.pageCount }) : '–'}
       </Text>
       <StarDivider color="onArtworkAccent" />
-      <Text variant="caption" color="onArtworkSecondary" align="center" maxScale={1.5}>
+      <Text variant="caption" color="onArtworkSecondary" align="center">
         {preview ? t('khatmah.endDate', { date: formatDate(preview.endDate) }) : t('khatmah.invitation')}
       </Text>
     </HighlightCard>

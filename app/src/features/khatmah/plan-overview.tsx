@@ -40,13 +40,13 @@ function ProgressSummary({ progress }: { progress: KhatmahProgress }): ReactNode
       <HighlightCard accessible style={styles.summary}>
         <KhatmahRing variant="artwork" readPageCount={progress.readPageCount} />
         <View>
-          <Text variant="caption" color="onArtworkAccent" align="center" maxScale={1.5}>
+          <Text variant="caption" color="onArtworkAccent" align="center">
             {t('khatmah.today')}
           </Text>
           <Text variant="heading" color="onArtwork" align="center">
             {formatPortion(locale, progress)}
           </Text>
-          <Text variant="caption" color="onArtworkSecondary" align="center" maxScale={1.5}>
+          <Text variant="caption" color="onArtworkSecondary" align="center">
             {formatTodayStatus(locale, progress)}
           </Text>
         </View>

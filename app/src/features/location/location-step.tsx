@@ -19,7 +19,7 @@ export function LocationStep({ onComplete }: { onComplete: () => void }): ReactN
   return (
     <>
       <View style={styles.introduction}>
-        <Text role="heading" variant="title" maxScale={1.1}>
+        <Text role="heading" variant="title">
           {t('prayer.noLocationTitle')}
         </Text>
         {!hasLargeText && <Text color="textSecondary">{t('prayer.noLocationMessage')}</Text>}

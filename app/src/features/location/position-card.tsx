@@ -33,10 +33,10 @@ export function PositionCard({ location }: { location: UserLocation | null }): R
       <Gradient colors={HIGHLIGHT_GRADIENT} />
       {!hasLargeText && <WorldMap position={location} />}
       <View accessible style={styles.texts}>
-        <Text variant="heading" color="onArtwork" align="center" maxScale={1.2} aria-live="polite">
+        <Text variant="heading" color="onArtwork" align="center" aria-live="polite">
           {title}
         </Text>
-        <Text variant="caption" color="onArtworkSecondary" align="center" maxScale={1.5}>
+        <Text variant="caption" color="onArtworkSecondary" align="center">
           {message}
         </Text>
       </View>

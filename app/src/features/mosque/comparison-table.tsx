@@ -6,8 +6,6 @@ import { useLocale } from '../../state/settings/locale';
 import { ListSection } from '../../ui/lists/list-section';
 import { Text } from '../../ui/text/text';
 
-const MAX_CELL_TEXT_SCALE = 1.25;
-
 interface ComparisonTableProps {
   timesBefore: PrayerTimes;
   timesAfter: PrayerTimes;
@@ -16,7 +14,7 @@ interface ComparisonTableProps {
 
 export function ComparisonTable({ timesBefore, timesAfter, timeZone }: ComparisonTableProps): ReactNode {
   const { t, formatTime } = useLocale();
-  const cellProps = { maxScale: MAX_CELL_TEXT_SCALE, style: styles.cell };
+  const cellProps = { scaling: 'limited', style: styles.cell } as const;
   return (
     <ListSection>
       <View aria-hidden style={styles.row}>

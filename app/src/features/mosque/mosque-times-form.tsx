@@ -48,10 +48,10 @@ export function MosqueTimesForm({
     <>
       <ScreenScrollView>
         <HighlightCard style={styles.introduction}>
-          <Text variant="headline" color="onArtwork" maxScale={1.4}>
+          <Text variant="headline" color="onArtwork">
             {t('mosque.entryTitle')}
           </Text>
-          <Text variant="caption" color="onArtworkSecondary" maxScale={1.5}>
+          <Text variant="caption" color="onArtworkSecondary">
             {t('mosque.entryMessage')}
           </Text>
         </HighlightCard>

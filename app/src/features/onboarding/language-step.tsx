@@ -33,11 +33,11 @@ export function LanguageStep({ onComplete }: { onComplete: () => void }): ReactN
 
   const header = (
     <View style={styles.header}>
-      <Text role="heading" variant="title" scale={1.25} maxScale={1} color="onArtwork" align="center">
+      <Text role="heading" variant="title" scale={1.25} scaling="none" color="onArtwork" align="center">
         {t('common.appName')}
       </Text>
       <StarDivider color="onArtworkAccent" />
-      <Text color="onArtwork" align="center" maxScale={1.4}>
+      <Text color="onArtwork" align="center">
         {t('onboarding.tagline')}
       </Text>
     </View>

@@ -45,7 +45,7 @@ export function StepScreen({ step, children }: { step: OnboardingStep; children:
         <StepIndicator step={step} />
         <View style={styles.side}>
           <Touchable onPress={() => setStep(nextStep)} style={styles.skipButton}>
-            <Text weight="medium" color="primary" maxScale={1.3}>
+            <Text weight="medium" color="primary" scaling="limited">
               {t('common.notNow')}
             </Text>
           </Touchable>

@@ -35,7 +35,7 @@ export function PrayerHeader({ schedule: { location, period } }: { schedule: Pra
             <Text
               variant="headline"
               color="onArtwork"
-              maxScale={1.4}
+
               numberOfLines={1}
               style={styles.cityName}
             >
@@ -43,11 +43,11 @@ export function PrayerHeader({ schedule: { location, period } }: { schedule: Pra
             </Text>
             <Icon icon={CaretDownIcon} size={14} color="onArtwork" />
           </View>
-          <Text variant="caption" color="onArtwork" maxScale={1.3}>
+          <Text variant="caption" color="onArtwork">
             {t(`settings.methods.${method}`)}
           </Text>
           {timeZoneLabel !== null && (
-            <Text variant="label" color="onArtwork" maxScale={1.3}>
+            <Text variant="label" color="onArtwork">
               {timeZoneLabel}
             </Text>
           )}

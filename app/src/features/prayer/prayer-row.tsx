@@ -54,7 +54,6 @@ export function PrayerRow({
   const textProps = {
     color: STATUS_COLORS[status],
     weight: status === 'past' ? 'regular' : 'medium',
-    maxScale: 1.4,
   } as const;
   return (
     <Touchable

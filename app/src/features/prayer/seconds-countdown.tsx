@@ -18,7 +18,7 @@ export function SecondsCountdown({ title, target }: { title: string; target: Dat
   const duration = formatClockDuration(seconds).padStart(ZERO_DURATION.length, formatDigits(ZERO_DURATION));
   return (
     <View accessible role="timer" aria-label={`${title} ${formatSpokenDuration(Math.ceil(seconds / 60))}`}>
-      <Text color="onArtwork" align="center" maxScale={1.3}>
+      <Text color="onArtwork" align="center">
         {title}
       </Text>
       <View style={styles.characters}>
@@ -27,7 +27,7 @@ export function SecondsCountdown({ title, target }: { title: string; target: Dat
             key={index}
             variant="display"
             scale={0.7}
-            maxScale={1}
+            scaling="none"
             color="onArtwork"
             align="center"
             style={character === ':' ? styles.colon : styles.digit}

@@ -78,7 +78,7 @@ export const DialFace = memo(function DialFace({ size, heading }: DialLayerProps
             weight="medium"
             color={point === 'north' ? 'error' : 'textSecondary'}
             scale={size / VIEW_BOX_SIZE}
-            maxScale={1}
+            scaling="none"
           >
             {t(`qibla.cardinalPoints.${point}`)}
           </Text>

@@ -56,16 +56,10 @@ export function QiblaCompass({ position, bearingDegrees, distanceKm }: QiblaComp
   return (
     <>
       <View style={styles.instruction}>
-        <Text
-          variant="title"
-          weight="medium"
-          color={reading?.isAligned ? 'primary' : 'text'}
-          align="center"
-          maxScale={1.1}
-        >
+        <Text variant="title" weight="medium" color={reading?.isAligned ? 'primary' : 'text'} align="center">
           {getInstruction()}
         </Text>
-        <Text color="textSecondary" align="center" maxScale={1.4}>
+        <Text color="textSecondary" align="center">
           {status === 'unavailable' ? t('qibla.staticHint') : compassHint}
         </Text>
       </View>

@@ -35,7 +35,7 @@ function IndexRow({ itemNumber, title, details, arabicTitle, target }: IndexRowP
         {t('quran.page', { page: getPageNumber({ ayah: 1, ...target }) })}
       </Text>
     ) : (
-      <ArabicText color="primary" scale={0.88} maxScale={1}>
+      <ArabicText color="primary" scale={0.88} scaling="none">
         {arabicTitle}
       </ArabicText>
     );
@@ -47,10 +47,10 @@ function IndexRow({ itemNumber, title, details, arabicTitle, target }: IndexRowP
     >
       <StarBadge label={formatDigits(itemNumber)} />
       <View style={styles.texts}>
-        <Text weight="medium" scale={1.05} maxScale={1.7}>
+        <Text weight="medium" scale={1.05}>
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary" maxScale={1.7}>
+        <Text variant="caption" color="textSecondary">
           {details}
         </Text>
       </View>

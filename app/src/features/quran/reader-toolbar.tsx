@@ -69,7 +69,7 @@ function VerseControls({ position: { surah, ayah }, onMove }: ReaderToolbarProps
       max={verseCount}
       onJump={(value) => onMove({ surah, ayah: value }, 'jump')}
     >
-      <Text variant="caption" color="textSecondary" maxScale={1.4}>
+      <Text variant="caption" color="textSecondary" scaling="limited">
         {t('quran.reader.versePosition', { ayah, verseCount })}
       </Text>
       <Icon icon={CaretUpDownIcon} size={14} color="textSecondary" />

@@ -49,7 +49,12 @@ export function SurahBanner({
           strokeWidth={BORDER_WIDTH / scale}
         />
       </Svg>
-      <ArabicText variant="quran" align="center" scale={Math.min(scale * 1.1, MAX_TITLE_SCALE)} maxScale={1}>
+      <ArabicText
+        variant="quran"
+        align="center"
+        scale={Math.min(scale * 1.1, MAX_TITLE_SCALE)}
+        scaling="none"
+      >
         {`سورة ${name.ar}`}
       </ArabicText>
     </View>

@@ -28,18 +28,18 @@ export function SurahCard({ surah, caption, details, onPress }: SurahCardProps):
     <Touchable aria-label={`${caption}, ${name[language]}, ${details}`} onPress={() => onPress()}>
       <HighlightCard style={styles.card}>
         <View style={styles.texts}>
-          <Text variant="caption" color="onArtworkAccent" maxScale={1.5}>
+          <Text variant="caption" color="onArtworkAccent">
             {caption}
           </Text>
           <Text variant="heading" scale={0.95} color="onArtwork">
             {language === 'en' ? name.en : t('quran.surahTitle', { name: name.ar })}
           </Text>
-          <Text variant="caption" color="onArtworkSecondary" maxScale={1.5}>
+          <Text variant="caption" color="onArtworkSecondary">
             {details}
           </Text>
         </View>
         {language === 'en' && !hasLargeText ? (
-          <ArabicText color="onArtwork" scale={1.25} maxScale={1}>
+          <ArabicText color="onArtwork" scale={1.25} scaling="none">
             {name.ar}
           </ArabicText>
         ) : (

@@ -41,7 +41,7 @@ function VerseCard({ surah, ayah }: VerseReference): ReactNode {
     <Card style={styles.verseCard}>
       <QuranPassage verses={[getVerse(surah, ayah)]} scale={0.88} />
       {showsTranslation && (
-        <Text direction="ltr" color="textSecondary" maxScale={1.6}>
+        <Text direction="ltr" color="textSecondary">
           {getTranslation(surah, ayah)}
         </Text>
       )}
@@ -72,11 +72,11 @@ function Commentary({ surah, ayah }: VerseReference): ReactNode {
         />
       )}
       <View style={styles.commentary}>
-        <Text role="heading" variant="caption" weight="medium" color="accentText" maxScale={1.6}>
+        <Text role="heading" variant="caption" weight="medium" color="accentText">
           {formatTafsirTitle(locale, entry)}
         </Text>
         {language === 'en' && (
-          <Text variant="caption" color="textSecondary" maxScale={1.6}>
+          <Text variant="caption" color="textSecondary">
             {t('quran.tafsir.languageNote')}
           </Text>
         )}

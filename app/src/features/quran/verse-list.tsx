@@ -25,7 +25,7 @@ function SurahOpening({ surah }: { surah: number }): ReactNode {
     <View style={styles.opening}>
       <SurahBanner surah={surah} />
       {hasOpeningBasmala(surah) && (
-        <ArabicText variant="quran" align="center" maxScale={1.2}>
+        <ArabicText variant="quran" align="center">
           {getBasmala()}
         </ArabicText>
       )}

@@ -49,10 +49,10 @@ export function VersePreviewRow({ verse, match }: { verse: VerseReference; match
         style={[cardStyle, styles.card]}
       >
         <View style={styles.titles}>
-          <Text weight="medium" color="primary" maxScale={1.5}>
+          <Text weight="medium" color="primary">
             {formatVerseTitle(locale, verse)}
           </Text>
-          <Text variant="caption" color="textSecondary" maxScale={1.5}>
+          <Text variant="caption" color="textSecondary">
             {formatJuzAndPage(locale, verse)}
           </Text>
         </View>
@@ -60,7 +60,7 @@ export function VersePreviewRow({ verse, match }: { verse: VerseReference; match
           <HighlightedText text={getVerse(surah, ayah).text} ranges={listRanges('text')} />
         </ArabicText>
         {showsTranslation && (
-          <Text direction="ltr" color="textSecondary" scale={0.94} maxScale={1.6}>
+          <Text direction="ltr" color="textSecondary" scale={0.94}>
             <HighlightedText text={getTranslation(surah, ayah)} ranges={listRanges('translation')} />
           </Text>
         )}

@@ -34,7 +34,7 @@ function VerseTag({ icon, label }: { icon: IconComponent; label: string }): Reac
   return (
     <View style={useStyles().tag}>
       <Icon icon={icon} size={15} weight="fill" color="accent" />
-      <Text variant="caption" color="accentText" maxScale={1.5}>
+      <Text variant="caption" color="accentText">
         {label}
       </Text>
     </View>
@@ -52,7 +52,7 @@ export const VerseRow = memo(function VerseRow({ verse, isSelected, onPress }: V
   const sajdaLabel = isSajdaVerse(verse) ? t('quran.reader.sajda') : null;
   const scale = textSizePercent / 100;
   // Latin text follows the size setting at half its rate, so that it stays both legible and secondary.
-  const latinProps = { direction: 'ltr', scale: (1 + scale) / 2, maxScale: 1.6 } as const;
+  const latinProps = { direction: 'ltr', scale: (1 + scale) / 2 } as const;
   return (
     <Touchable
       aria-label={[

@@ -25,7 +25,7 @@ export function IftarCard(): ReactNode {
       }
       style={[useCardStyle(), useStyles().card]}
     >
-      <Text weight="medium" color="accentText" align="center" maxScale={1.6}>
+      <Text weight="medium" color="accentText" align="center">
         {t('ramadan.iftarTime')}
       </Text>
       <ArabicText align="center" scale={0.92}>
@@ -36,7 +36,7 @@ export function IftarCard(): ReactNode {
           {meaning}
         </Text>
       )}
-      <Text variant="label" color="accentText" align="center" maxScale={1.6}>
+      <Text variant="label" color="accentText" align="center">
         {formatDetails([t('ramadan.iftarSupplication'), ...citations])}
       </Text>
     </Touchable>

@@ -51,10 +51,8 @@ export function OccasionBanner({ notice }: { notice: OccasionNotice }): ReactNod
     >
       {!hasLargeText && <Icon icon={icon} size={26} weight="duotone" color="accentText" />}
       <View style={styles.texts}>
-        <Text weight="medium" maxScale={1.6}>
-          {title}
-        </Text>
-        <Text variant="caption" color="accentText" maxScale={1.6}>
+        <Text weight="medium">{title}</Text>
+        <Text variant="caption" color="accentText">
           {message}
         </Text>
       </View>

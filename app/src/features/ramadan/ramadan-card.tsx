@@ -23,7 +23,7 @@ function FastTimes({ times }: { times: PrayerTimes }): ReactNode {
   const isEstimated = times.estimatedTimeNames.some((name) => name === 'fajr' || name === 'maghrib');
   return (
     <View style={styles.fastTimes}>
-      <Text variant="caption" color="onArtworkAccent" align="center" maxScale={1.5}>
+      <Text variant="caption" color="onArtworkAccent" align="center">
         {isEstimated ? formatDetails([title, t('prayer.estimated')]) : title}
       </Text>
       <TimeStrip
@@ -56,15 +56,15 @@ export function RamadanCard(): ReactNode {
     <HighlightCard style={styles.card}>
       <View style={styles.heading}>
         <Icon icon={MoonStarsIcon} size={34} weight="duotone" color="onArtworkAccent" />
-        <Text variant="title" color="onArtwork" align="center" maxScale={1.1}>
+        <Text variant="title" color="onArtwork" align="center">
           {formatMonth(month)}
         </Text>
-        <Text variant="caption" color="onArtworkSecondary" align="center" maxScale={1.5}>
+        <Text variant="caption" color="onArtworkSecondary" align="center">
           {`${formatDayAndMonth(firstDate)} – ${formatDate(lastDate)}`}
         </Text>
       </View>
       <View style={styles.status}>
-        <Text weight="medium" color="onArtworkAccent" align="center" maxScale={1.5}>
+        <Text weight="medium" color="onArtworkAccent" align="center">
           {status}
         </Text>
         {hasBegun && (

@@ -36,13 +36,13 @@ function ProgressCard({ ready, requests }: Record<'ready' | 'requests', Download
     : t('downloads.surahCount', { count: requests.length });
   return (
     <HighlightCard>
-      <Text variant="caption" color="onArtworkAccent" maxScale={1.4}>
+      <Text variant="caption" color="onArtworkAccent">
         {t('downloads.listenOffline')}
       </Text>
-      <Text variant="heading" color="onArtwork" maxScale={1.2}>
+      <Text variant="heading" color="onArtwork">
         {title}
       </Text>
-      <Text variant="caption" color="onArtworkSecondary" maxScale={1.4}>
+      <Text variant="caption" color="onArtworkSecondary">
         {hasDownloads
           ? t('downloads.sizeOfTotal', { size: formatByteCount(readyByteCount, locale), total })
           : total}

@@ -60,10 +60,10 @@ export const DownloadRow = memo(function DownloadRow({ request, onDelete }: Down
       >
         {!hasLargeText && <StarBadge label={formatNumber(request.surah)} />}
         <View style={styles.texts}>
-          <Text weight="medium" scale={1.05} maxScale={1.5}>
+          <Text weight="medium" scale={1.05}>
             {name}
           </Text>
-          <Text variant="caption" color={isFailedStatus(status) ? 'error' : 'textSecondary'} maxScale={1.5}>
+          <Text variant="caption" color={isFailedStatus(status) ? 'error' : 'textSecondary'}>
             {statusText}
           </Text>
         </View>

@@ -25,12 +25,7 @@ export function OptionButton({ icon, title, value, onPress }: OptionButtonProps)
       style={[styles.button, isSet && styles.highlighted]}
     >
       <Icon icon={icon} size={24} color={isSet ? 'onArtworkAccent' : 'onArtwork'} />
-      <Text
-        variant="caption"
-        color={isSet ? 'onArtworkAccent' : 'onArtworkSecondary'}
-        align="center"
-        maxScale={1.3}
-      >
+      <Text variant="caption" color={isSet ? 'onArtworkAccent' : 'onArtworkSecondary'} align="center">
         {value ?? title}
       </Text>
     </Touchable>

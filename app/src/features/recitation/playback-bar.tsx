@@ -32,13 +32,13 @@ export function PlaybackBar({
   return (
     <View style={styles.bar}>
       <Touchable aria-label={label} onPress={() => onPress()} style={styles.texts}>
-        <Text weight="medium" color="onArtwork" maxScale={1.2} numberOfLines={1}>
+        <Text weight="medium" color="onArtwork" numberOfLines={1}>
           {title}
         </Text>
         <Text
           variant="caption"
           color={hasError ? 'onArtworkAccent' : 'onArtworkSecondary'}
-          maxScale={1.2}
+
           numberOfLines={hasError ? undefined : 1}
           aria-live={hasError ? 'polite' : 'off'}
         >

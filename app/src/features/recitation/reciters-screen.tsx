@@ -28,13 +28,13 @@ function SelectedReciterCard({ reciter }: { reciter: Reciter }): ReactNode {
     <Touchable onPress={() => navigate('ReciterDownloads', { reciterId: reciter.id })}>
       <HighlightCard style={styles.card}>
         <View style={styles.texts}>
-          <Text variant="caption" color="onArtworkAccent" maxScale={1.4}>
+          <Text variant="caption" color="onArtworkAccent">
             {t('recitation.currentReciter')}
           </Text>
-          <Text variant="heading" color="onArtwork" maxScale={1.2}>
+          <Text variant="heading" color="onArtwork">
             {reciter.name[language]}
           </Text>
-          <Text variant="caption" color="onArtworkSecondary" maxScale={1.4}>
+          <Text variant="caption" color="onArtworkSecondary">
             {t('downloads.manage')}
           </Text>
         </View>

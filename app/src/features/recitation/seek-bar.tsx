@@ -65,7 +65,7 @@ export function SeekBar({ durationMs }: { durationMs: number }): ReactNode {
       </View>
       <View aria-hidden style={styles.times}>
         {[position, duration].map((time, index) => (
-          <Text key={index} variant="caption" color="onArtworkSecondary" maxScale={1.3}>
+          <Text key={index} variant="caption" color="onArtworkSecondary">
             {time}
           </Text>
         ))}

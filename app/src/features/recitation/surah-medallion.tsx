@@ -29,7 +29,7 @@ export function SurahMedallion({ arabicName, size }: { arabicName: string; size:
         <Path d={INNER_STAR_PATH} fill="none" stroke={gold} strokeOpacity={0.4} strokeWidth={0.6} />
         <Circle cx={100} cy={100} r={64} fill="none" stroke={gold} strokeOpacity={0.25} strokeWidth={0.6} />
       </Svg>
-      <ArabicText color="onArtwork" align="center" scale={size / 165} maxScale={1}>
+      <ArabicText color="onArtwork" align="center" scale={size / 165} scaling="none">
         {arabicName}
       </ArabicText>
     </View>

@@ -39,7 +39,7 @@ export function TrackDetails({ track }: { track: RecitationTrack }): ReactNode {
   const reciterName = track.reciterName[language];
   return (
     <View style={styles.details}>
-      <Text role="heading" variant="title" color="onArtwork" align="center" maxScale={1.1}>
+      <Text role="heading" variant="title" color="onArtwork" align="center">
         {formatSurahTitle(track.surah, locale)}
       </Text>
       <Text
@@ -47,7 +47,6 @@ export function TrackDetails({ track }: { track: RecitationTrack }): ReactNode {
         aria-live={hasError ? 'polite' : 'off'}
         color="onArtworkAccent"
         align="center"
-        maxScale={1.3}
       >
         {statusText}
       </Text>
@@ -56,7 +55,7 @@ export function TrackDetails({ track }: { track: RecitationTrack }): ReactNode {
         onPress={() => navigate('Reciters')}
         style={styles.reciter}
       >
-        <Text color="onArtwork" align="center" maxScale={1.3} style={styles.reciterName}>
+        <Text color="onArtwork" align="center" style={styles.reciterName}>
           {reciterName}
         </Text>
         <Icon icon={CaretDownIcon} size={16} color="onArtwork" />

@@ -37,7 +37,7 @@ function SkipButton({ direction }: { direction: -1 | 1 }): ReactNode {
         weight="light"
         color="onArtwork"
       />
-      <Text variant="label" weight="medium" color="onArtwork" maxScale={1} style={styles.skipSeconds}>
+      <Text variant="label" weight="medium" color="onArtwork" scaling="none" style={styles.skipSeconds}>
         {formatNumber(SKIP_INTERVAL_MS / 1000)}
       </Text>
     </Touchable>

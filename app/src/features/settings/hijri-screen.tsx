@@ -37,7 +37,7 @@ export function HijriScreen(): ReactNode {
             {formatHijriDate(hijriToday)}
           </Text>
           <StarDivider color="onArtworkAccent" />
-          <Text color="onArtworkSecondary" align="center" maxScale={1.5}>
+          <Text color="onArtworkSecondary" align="center">
             {formatWeekdayAndDate(today)}
           </Text>
         </HighlightCard>

@@ -21,7 +21,7 @@ export function TimesPreview(): ReactNode {
   }));
   return (
     <HighlightCard style={styles.card}>
-      <Text variant="caption" color="onArtworkAccent" align="center" maxScale={1.5}>
+      <Text variant="caption" color="onArtworkAccent" align="center">
         {t('settings.calculation.preview', { city: location.cityName[language] })}
       </Text>
       <TimeStrip items={items} isOnArtwork />

@@ -27,24 +27,17 @@ export function PhraseHeading({ phrase: { id, text, meaning } }: { phrase: Tasbi
   return (
     <View style={styles.heading}>
       {getTextDirection(text) === 'rtl' ? (
-        <ArabicText align="center" scale={scale} maxScale={1.1}>
+        <ArabicText align="center" scale={scale}>
           {text}
         </ArabicText>
       ) : (
-        <Text
-          variant="heading"
-          weight="regular"
-          direction="ltr"
-          align="center"
-          scale={scale * 0.9}
-          maxScale={1.2}
-        >
+        <Text variant="heading" weight="regular" direction="ltr" align="center" scale={scale * 0.9}>
           {text}
         </Text>
       )}
       {language === 'en' && meaning !== null ? (
         <View style={styles.meaningRow}>
-          <Text color="textSecondary" align="center" maxScale={1.4} style={styles.meaning}>
+          <Text color="textSecondary" align="center" style={styles.meaning}>
             {meaning}
           </Text>
           <IconButton
@@ -57,7 +50,7 @@ export function PhraseHeading({ phrase: { id, text, meaning } }: { phrase: Tasbi
         </View>
       ) : (
         <Touchable onPress={editPhrase} style={styles.editButton}>
-          <Text variant="caption" color="textSecondary" maxScale={1.4}>
+          <Text variant="caption" color="textSecondary">
             {t('tasbih.editPhrase')}
           </Text>
           <Icon icon={PencilSimpleIcon} size={18} color="textSecondary" />

@@ -49,13 +49,13 @@ export function PhraseOption({ phrase, isSelected, onSelect }: PhraseOptionProps
         </Text>
       )}
       {language === 'en' && phrase.meaning !== null && (
-        <Text variant="caption" color="textSecondary" align="center" maxScale={1.5}>
+        <Text variant="caption" color="textSecondary" align="center">
           {phrase.meaning}
         </Text>
       )}
       <View style={styles.footer}>
         <Icon icon={BeadsIcon} size={18} color="accentText" />
-        <Text variant="caption" color="accentText" maxScale={1.5} style={styles.details}>
+        <Text variant="caption" color="accentText" style={styles.details}>
           {formatDetails([
             t('tasbih.targetValue', { target: phrase.target }),
             lifetimeCount === 0

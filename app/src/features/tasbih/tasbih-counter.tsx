@@ -32,12 +32,10 @@ function CountButton({ phrase, onPress }: { phrase: TasbihPhrase; onPress: () =>
       style={({ pressed }) => pressed && styles.pressed}
     >
       <BeadRing width={ringWidth} countedBeadCount={countedBeadCount}>
-        <Text variant="display" scale={ringWidth / BASE_RING_WIDTH} maxScale={1}>
+        <Text variant="display" scale={ringWidth / BASE_RING_WIDTH} scaling="none">
           {formatNumber(count)}
         </Text>
-        <Text color="textSecondary" maxScale={1.3}>
-          {t('tasbih.ofTarget', { target: phrase.target })}
-        </Text>
+        <Text color="textSecondary">{t('tasbih.ofTarget', { target: phrase.target })}</Text>
       </BeadRing>
     </Pressable>
   );
@@ -70,7 +68,7 @@ export function TasbihCounter({ phrase }: { phrase: TasbihPhrase }): ReactNode {
       <Pressable accessible={false} tabIndex={-1} onPress={countTap} style={styles.tapArea}>
         <PhraseHeading phrase={phrase} />
         <CountButton phrase={phrase} onPress={countTap} />
-        <Text variant="caption" color="textSecondary" align="center" maxScale={1.4}>
+        <Text variant="caption" color="textSecondary" align="center">
           {t('tasbih.tapHint')}
         </Text>
       </Pressable>

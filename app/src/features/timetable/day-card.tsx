@@ -14,16 +14,16 @@ export function DayCard({ row, isToday }: { row: TimetableRow; isToday: boolean 
   const styles = useStyles();
   return (
     <Card style={[styles.card, row.isFriday && styles.friday, isToday && styles.today]}>
-      <Text weight="medium" align="center" maxScale={1.5}>
+      <Text weight="medium" align="center">
         {isToday
           ? t('prayer.todayDate', { date: formatDayAndMonth(row.date) })
           : formatWeekdayAndDate(row.date)}
       </Text>
-      <Text variant="caption" color="textSecondary" align="center" maxScale={1.5}>
+      <Text variant="caption" color="textSecondary" align="center">
         {formatHijriDayAndMonth(row.hijriDate)}
       </Text>
       {row.occasion !== null && (
-        <Text variant="caption" color="accentText" align="center" maxScale={1.5}>
+        <Text variant="caption" color="accentText" align="center">
           {row.occasion}
         </Text>
       )}

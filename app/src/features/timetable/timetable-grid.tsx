@@ -17,10 +17,10 @@ const STAR_PATH = createStarPath(5, 5, 5);
 export const GRID_ROW_HEIGHT = 42;
 
 /** The grid's text size follows the screen width, because its columns cannot wrap. */
-function useGridTextProps(): { scale: number; maxScale: number; numberOfLines: number } {
+function useGridTextProps(): { scale: number; scaling: 'none'; numberOfLines: number } {
   return {
     scale: Math.min(1.1, useWindowDimensions().width / REFERENCE_WIDTH),
-    maxScale: 1,
+    scaling: 'none',
     numberOfLines: 1,
   };
 }

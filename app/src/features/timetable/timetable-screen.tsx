@@ -107,7 +107,7 @@ export function TimetableScreen({
           ))}
         </ScrollView>
         {timetable.hasEstimates && (
-          <Text variant="label" color="textSecondary" maxScale={1.2} style={styles.legend}>
+          <Text variant="label" color="textSecondary" style={styles.legend}>
             {t('timetable.estimatedLegend')}
           </Text>
         )}

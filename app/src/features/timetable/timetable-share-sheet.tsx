@@ -50,13 +50,13 @@ export function TimetableShareSheet({
       <View style={styles.preview}>
         <View ref={imageView} collapsable={false} style={styles.image}>
           <HighlightCard>
-            <Text variant="caption" color="onArtworkAccent" align="center" maxScale={1}>
+            <Text variant="caption" color="onArtworkAccent" align="center" scaling="none">
               {formatDetails([t('settings.calculation.title'), locationLabel])}
             </Text>
-            <Text variant="heading" color="onArtwork" align="center" maxScale={1}>
+            <Text variant="heading" color="onArtwork" align="center" scaling="none">
               {timetable.title}
             </Text>
-            <Text variant="caption" color="onArtworkSecondary" align="center" maxScale={1}>
+            <Text variant="caption" color="onArtworkSecondary" align="center" scaling="none">
               {timetable.subtitle}
             </Text>
           </HighlightCard>
@@ -67,11 +67,11 @@ export function TimetableShareSheet({
           <View style={styles.footer}>
             <StarDivider />
             {timetable.hasEstimates && (
-              <Text variant="label" color="textSecondary" align="center" maxScale={1}>
+              <Text variant="label" color="textSecondary" align="center" scaling="none">
                 {t('timetable.estimatedLegend')}
               </Text>
             )}
-            <Text variant="label" color="textSecondary" align="center" maxScale={1}>
+            <Text variant="label" color="textSecondary" align="center" scaling="none">
               {formatDetails([t(`settings.methods.${method}`), t('common.appName')])}
             </Text>
           </View>

@@ -33,7 +33,7 @@ function PreviewText({
       color="onArtwork"
       align="center"
       scale={size / TEXT_VARIANTS.body.fontSize}
-      maxScale={1}
+      scaling="none"
       style={hexColor !== undefined && { color: hexColor }}
       {...props}
     />
@@ -112,7 +112,7 @@ function RemembrancePreview({
 }): ReactNode {
   return (
     <>
-      <ArabicText color="onArtwork" align="center" scale={0.8} maxScale={1}>
+      <ArabicText color="onArtwork" align="center" scale={0.8} scaling="none">
         {content.text}
       </ArabicText>
       {content.meaning === '' ? (

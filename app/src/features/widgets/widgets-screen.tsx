@@ -31,9 +31,7 @@ function AddInstructions({ name }: { name: WidgetName }): ReactNode {
       {STEP_NAMES.map((stepName, index) => (
         <View key={stepName} accessible style={ROW_STYLE}>
           <StarBadge label={formatDigits(index + 1)} />
-          <Text maxScale={1.7} style={styles.stepText}>
-            {t(`widgets.steps.${platform}.${stepName}`, names)}
-          </Text>
+          <Text style={styles.stepText}>{t(`widgets.steps.${platform}.${stepName}`, names)}</Text>
         </View>
       ))}
     </ListSection>
@@ -58,7 +56,7 @@ export function WidgetsScreen(): ReactNode {
           onChange={setName}
         />
         <HomeScreenIllustration content={content} isSquare={name === 'NextPrayerWidget'} />
-        <Text color="textSecondary" align="center" scale={0.94} maxScale={1.7}>
+        <Text color="textSecondary" align="center" scale={0.94}>
           {t(`widgets.descriptions.${name}`)}
         </Text>
         {content.kind === 'prompt' && (

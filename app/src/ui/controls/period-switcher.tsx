@@ -36,14 +36,21 @@ export function PeriodSwitcher({
         onPress={() => onStep(-1)}
       />
       <View accessible style={styles.titles}>
-        <Text variant="headline" scale={0.95} color={color} align="center" maxScale={1.4} aria-live="polite">
+        <Text
+          variant="headline"
+          scale={0.95}
+          color={color}
+          align="center"
+          scaling="limited"
+          aria-live="polite"
+        >
           {title}
         </Text>
         <Text
           variant="caption"
           color={isOnArtwork ? 'onArtworkSecondary' : 'textSecondary'}
           align="center"
-          maxScale={1.4}
+          scaling="limited"
         >
           {subtitle}
         </Text>

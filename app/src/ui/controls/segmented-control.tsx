@@ -35,7 +35,7 @@ export function SegmentedControl<Value extends string | number>({
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text
                 scale={0.94}
-                maxScale={1.5}
+
                 align="center"
                 weight={isSelected ? 'medium' : 'regular'}
                 color={isSelected ? 'text' : 'textSecondary'}

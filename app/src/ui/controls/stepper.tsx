@@ -33,7 +33,7 @@ export function Stepper({ label, value, valueText, min, max, step = 1, onChange 
         isDisabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <Text weight="medium" align="center" maxScale={1.5} aria-live="polite" style={styles.value}>
+      <Text weight="medium" align="center" aria-live="polite" style={styles.value}>
         {valueText}
       </Text>
       <IconButton

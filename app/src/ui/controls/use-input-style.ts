@@ -11,7 +11,7 @@ export function useInputStyle(): TextStyle {
   return {
     color: colors.text,
     fontFamily: FONT_FAMILIES.regular,
-    fontSize: INPUT_FONT_SIZE * Math.min(textScale, 1.6),
+    fontSize: INPUT_FONT_SIZE * textScale,
     textAlign: isRightToLeft ? 'right' : 'left',
     outlineWidth: 0,
     outlineStyle: 'solid',

@@ -37,7 +37,7 @@ export function Banner({ tone = 'notice', icon, title, message, action }: Banner
       onPress={() => action.onPress()}
       style={[styles.action, !isActionInline && styles.stackedAction]}
     >
-      <Text weight="medium" color={foreground} align={isActionInline ? 'center' : 'start'} maxScale={1.6}>
+      <Text weight="medium" color={foreground} align={isActionInline ? 'center' : 'start'}>
         {action.label}
       </Text>
     </Touchable>
@@ -49,12 +49,8 @@ export function Banner({ tone = 'notice', icon, title, message, action }: Banner
       )}
       <View style={styles.texts}>
         <View accessible role={tone === 'error' ? 'alert' : undefined}>
-          {title !== undefined && (
-            <Text weight="medium" maxScale={1.6}>
-              {title}
-            </Text>
-          )}
-          <Text variant="caption" color={title === undefined ? foreground : 'textSecondary'} maxScale={1.6}>
+          {title !== undefined && <Text weight="medium">{title}</Text>}
+          <Text variant="caption" color={title === undefined ? foreground : 'textSecondary'}>
             {message}
           </Text>
         </View>

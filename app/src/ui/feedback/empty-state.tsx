@@ -39,7 +39,7 @@ export function EmptyState({
           {title}
         </Text>
         {message !== undefined && (
-          <Text color="textSecondary" align="center" maxScale={1.7}>
+          <Text color="textSecondary" align="center">
             {message}
           </Text>
         )}

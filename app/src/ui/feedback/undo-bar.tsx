@@ -38,12 +38,12 @@ export function UndoBar({ change, undoLabel, onDismiss }: UndoBarProps): ReactNo
   return (
     <View style={styles.bar}>
       <View style={styles.message}>
-        <Text color="background" maxScale={1.4}>
+        <Text color="background" scaling="limited">
           {change.message}
         </Text>
       </View>
       <Touchable onPress={undoAndDismiss} style={styles.action}>
-        <Text weight="semibold" color="accentContainer" maxScale={1.4}>
+        <Text weight="semibold" color="accentContainer" scaling="limited">
           {undoLabel}
         </Text>
       </Touchable>

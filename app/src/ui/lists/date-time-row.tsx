@@ -46,7 +46,7 @@ export function DateTimeRow({
       >
         <RowContent {...contentProps} />
         <View style={styles.value}>
-          <Text weight="medium" color="primary" maxScale={1.4}>
+          <Text weight="medium" color="primary">
             {valueText}
           </Text>
         </View>

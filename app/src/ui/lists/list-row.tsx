@@ -28,7 +28,7 @@ export function ListRow({
     <>
       <RowContent {...contentProps} />
       {value !== undefined && (
-        <Text variant="caption" color="textSecondary" align="end" maxScale={1.5} style={styles.value}>
+        <Text variant="caption" color="textSecondary" align="end" style={styles.value}>
           {value}
         </Text>
       )}

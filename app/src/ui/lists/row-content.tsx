@@ -30,11 +30,11 @@ export function RowContent({ title, subtitle, icon, isDestructive }: RowContentP
     <>
       {icon && !hasLargeText && <IconBadge icon={icon} isDestructive={isDestructive} />}
       <View style={styles.texts}>
-        <Text scale={1.05} maxScale={1.7} color={isDestructive ? 'error' : 'text'}>
+        <Text scale={1.05} color={isDestructive ? 'error' : 'text'}>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" maxScale={1.7} color="textSecondary">
+          <Text variant="caption" color="textSecondary">
             {subtitle}
           </Text>
         )}

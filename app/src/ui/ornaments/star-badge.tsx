@@ -16,7 +16,7 @@ export function StarBadge({ label, size = 40 }: { label: string; size?: number }
       <Svg width={size} height={size} viewBox="0 0 40 40" style={StyleSheet.absoluteFill}>
         <Path d={STAR_PATH} fill="none" stroke={colors.accent} strokeWidth={1.2} />
       </Svg>
-      <Text variant="label" weight="medium" align="center" scale={size / 38} maxScale={1}>
+      <Text variant="label" weight="medium" align="center" scale={size / 38} scaling="none">
         {label}
       </Text>
     </View>

@@ -42,7 +42,14 @@ export function ScreenHeader({
         />
       </View>
       <View style={styles.titles}>
-        <Text role="heading" variant="headline" color={color} align="center" maxScale={1.3} numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="headline"
+          color={color}
+          align="center"
+          scaling="limited"
+          numberOfLines={2}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
@@ -50,7 +57,7 @@ export function ScreenHeader({
             variant="caption"
             color={isOnArtwork ? 'onArtworkSecondary' : 'textSecondary'}
             align="center"
-            maxScale={1.3}
+            scaling="limited"
             numberOfLines={2}
           >
             {subtitle}

@@ -39,7 +39,7 @@ export function ConfirmSheet({
   );
   return (
     <Sheet {...sheetProps} onDismissed={runDeferredAction} footer={footer}>
-      <Text color="textSecondary" maxScale={1.7} style={styles.message}>
+      <Text color="textSecondary" style={styles.message}>
         {message}
       </Text>
       {children}

@@ -53,11 +53,11 @@ function SheetPanel({
           <View style={styles.handle} />
           <View style={styles.header}>
             <View style={styles.titles}>
-              <Text role="heading" variant="heading" scale={0.92} maxScale={1.3}>
+              <Text role="heading" variant="heading" scale={0.92} scaling="limited">
                 {title}
               </Text>
               {subtitle !== undefined && (
-                <Text variant="caption" color="textSecondary" maxScale={1.3}>
+                <Text variant="caption" color="textSecondary" scaling="limited">
                   {subtitle}
                 </Text>
               )}

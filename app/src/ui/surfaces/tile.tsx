@@ -21,7 +21,7 @@ export function Tile({
   return (
     <Touchable onPress={() => onPress()} style={[cardStyle, styles.tile]}>
       <Icon icon={icon} size={26} weight="duotone" color="primary" />
-      <Text variant="caption" align="center" maxScale={1.6}>
+      <Text variant="caption" align="center">
         {label}
       </Text>
     </Touchable>

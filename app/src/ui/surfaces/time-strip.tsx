@@ -31,21 +31,10 @@ export function TimeStrip({
           aria-label={`${label} ${time}`}
           style={[styles.item, isHighlighted && styles.highlighted]}
         >
-          <Text
-            variant="caption"
-            color={isHighlighted ? 'accentText' : labelColor}
-            align="center"
-            maxScale={1.5}
-          >
+          <Text variant="caption" color={isHighlighted ? 'accentText' : labelColor} align="center">
             {label}
           </Text>
-          <Text
-            weight="medium"
-            scale={1.05}
-            color={isHighlighted ? 'accentText' : timeColor}
-            align="center"
-            maxScale={1.5}
-          >
+          <Text weight="medium" scale={1.05} color={isHighlighted ? 'accentText' : timeColor} align="center">
             {time}
           </Text>
         </View>

@@ -21,7 +21,7 @@ export function ArabicText({
   color,
   align,
   scale,
-  maxScale,
+  scaling,
   style,
   ...props
 }: ArabicTextProps): ReactNode {
@@ -30,7 +30,7 @@ export function ArabicText({
     align,
     direction: 'rtl',
     scale,
-    maxScale,
+    scaling,
   });
   const overhangStyle = props.numberOfLines === undefined && createOverhangStyle(textStyle);
   return (

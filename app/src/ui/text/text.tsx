@@ -4,7 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle }
 import { Announcement } from '../feedback/announcement';
 import { useTheme } from '../theme';
 import type { ColorName } from '../tokens/colors';
-import { FONT_FAMILIES, TEXT_VARIANTS } from '../tokens/typography';
+import { FONT_FAMILIES, TEXT_SCALE_LIMITS, TEXT_VARIANTS } from '../tokens/typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TEXT_VARIANTS;
@@ -16,8 +16,8 @@ export interface TextProps extends NativeTextProps {
   direction?: 'ltr' | 'rtl';
   /** Multiplies the variant's size. */
   scale?: number;
-  /** Limits the user's text scale where the space is fixed. */
-  maxScale?: number;
+  /** How far the text follows the user's text scale. The default is "full". */
+  scaling?: keyof typeof TEXT_SCALE_LIMITS;
 }
 
 interface TextMetrics {
@@ -27,14 +27,14 @@ interface TextMetrics {
   maxScale: number;
 }
 
-type TextStyleOptions = Pick<TextProps, 'weight' | 'color' | 'align' | 'direction' | 'scale' | 'maxScale'>;
+type TextStyleOptions = Pick<TextProps, 'weight' | 'color' | 'align' | 'direction' | 'scale' | 'scaling'>;
 
 export function useTextStyle(
   metrics: TextMetrics,
-  { weight, color = 'text', align = 'start', direction, scale = 1, maxScale }: TextStyleOptions,
+  { weight, color = 'text', align = 'start', direction, scale = 1, scaling = 'full' }: TextStyleOptions,
 ): TextStyle {
   const { colors, textScale, isRightToLeft } = useTheme();
-  const sizeFactor = scale * Math.min(textScale, maxScale ?? metrics.maxScale);
+  const sizeFactor = scale * Math.min(textScale, TEXT_SCALE_LIMITS[scaling], metrics.maxScale);
   return {
     color: colors[color],
     fontFamily: FONT_FAMILIES[weight ?? metrics.font],
@@ -61,7 +61,7 @@ export function Text({
   align,
   direction,
   scale,
-  maxScale,
+  scaling,
   style,
   ...props
 }: TextProps): ReactNode {
@@ -71,7 +71,7 @@ export function Text({
     align,
     direction,
     scale,
-    maxScale,
+    scaling,
   });
   const descenderStyle = textStyle.writingDirection === 'rtl' && createDescenderStyle(textStyle);
   const isAlert = props.role === 'alert';

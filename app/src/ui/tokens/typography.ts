@@ -10,6 +10,14 @@ export const FONT_FAMILIES = {
 
 export const MAX_TEXT_SCALE = 2;
 
+export const TEXT_SCALE_LIMITS = {
+  full: MAX_TEXT_SCALE,
+  /** For a bar that does not scroll, which would otherwise cover the content. */
+  limited: 1.3,
+  /** For text that is part of a drawing, an exported image or a table with a readable alternative. */
+  none: 1,
+} as const;
+
 /** `maxScale` limits the growth of text that is already large. */
 export const TEXT_VARIANTS = {
   display: { font: 'light', fontSize: 60, lineHeight: 72, maxScale: 1.1 },

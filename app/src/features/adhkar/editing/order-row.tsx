@@ -38,7 +38,7 @@ export const OrderRow = memo(function OrderRow({ dhikr, index, isLast, onMove }:
             variant="caption"
             weight="medium"
             color="primary"
-            maxScale={1.3}
+
             numberOfLines={1}
             style={styles.name}
           >

@@ -67,7 +67,7 @@ export function OrderScreen({
   return (
     <Screen>
       <ScreenHeader title={t('adhkar.menu.reorder')} subtitle={t(`adhkar.titles.${categoryId}`)} />
-      <Text variant="caption" color="textSecondary" align="center" maxScale={1.3} style={styles.content}>
+      <Text variant="caption" color="textSecondary" align="center" style={styles.content}>
         {t('adhkar.order.hint')}
       </Text>
       <Animated.ScrollView

@@ -64,15 +64,13 @@ export function CategoryTile({ categoryId }: { categoryId: TileCategoryId }): Re
       style={styles.tile}
     >
       <TileArtwork skyName={SKY_NAMES[categoryId]} />
-      <ArabicText color="onArtwork" maxScale={1.15}>
-        {t(`adhkar.tiles.${categoryId}.calligraphy`)}
-      </ArabicText>
+      <ArabicText color="onArtwork">{t(`adhkar.tiles.${categoryId}.calligraphy`)}</ArabicText>
       <View style={styles.footer}>
         <View style={styles.texts}>
-          <Text weight="medium" color="onArtwork" maxScale={1.6}>
+          <Text weight="medium" color="onArtwork">
             {t(`adhkar.tiles.${categoryId}.caption`)}
           </Text>
-          <Text variant="caption" color="onArtwork" maxScale={1.6}>
+          <Text variant="caption" color="onArtwork">
             {status}
           </Text>
         </View>

@@ -18,11 +18,11 @@ export function RuqyahScreen(): ReactNode {
       <ScreenHeader title={t('adhkar.ruqyah')} />
       <ScreenScrollView>
         <HighlightCard style={styles.introduction}>
-          <ArabicText color="onArtwork" align="center" scale={1.4} maxScale={1}>
+          <ArabicText color="onArtwork" align="center" scale={1.4} scaling="none">
             {t('adhkar.ruqyahGuide.calligraphy')}
           </ArabicText>
           <StarDivider color="onArtworkAccent" />
-          <Text color="onArtworkSecondary" align="center" maxScale={1.5}>
+          <Text color="onArtworkSecondary" align="center">
             {t('adhkar.ruqyahGuide.introduction')}
           </Text>
         </HighlightCard>

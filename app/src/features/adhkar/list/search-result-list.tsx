@@ -30,12 +30,12 @@ function SearchResult({ dhikr }: { dhikr: ResolvedDhikr }): ReactNode {
       onPress={() => navigation.navigate('AdhkarCategory', { categoryId, dhikrId: id })}
       style={[cardStyle, styles.result]}
     >
-      <Text variant="caption" weight="medium" color="accentText" maxScale={1.6}>
+      <Text variant="caption" weight="medium" color="accentText">
         {dhikr.original ? locale.formatDetails([title, dhikr.original.title[locale.language]]) : title}
       </Text>
       <DhikrExcerpt dhikr={dhikr} reservedWidth={2 * CARD_PADDING} numberOfLines={2} />
       {showsTranslation && meaning !== null && (
-        <Text variant="caption" color="textSecondary" direction="ltr" maxScale={1.6} numberOfLines={2}>
+        <Text variant="caption" color="textSecondary" direction="ltr" numberOfLines={2}>
           {meaning}
         </Text>
       )}

@@ -24,7 +24,7 @@ function Remark({ icon, text }: { icon: IconComponent; text: string }): ReactNod
         variant="caption"
         color="textSecondary"
         direction={getTextDirection(text)}
-        maxScale={1.6}
+
         style={styles.remarkText}
       >
         {text}
@@ -43,18 +43,11 @@ export const CardBody = memo(function CardBody({ dhikr }: { dhikr: ResolvedDhikr
     <View style={styles.body}>
       {original && (
         <View>
-          <Text
-            role="heading"
-            variant="caption"
-            weight="medium"
-            color="primary"
-            align="center"
-            maxScale={1.6}
-          >
+          <Text role="heading" variant="caption" weight="medium" color="primary" align="center">
             {original.title[locale.language]}
           </Text>
           {original.instruction && (
-            <Text variant="caption" color="textSecondary" align="center" maxScale={1.6}>
+            <Text variant="caption" color="textSecondary" align="center">
               {original.instruction[locale.language]}
             </Text>
           )}

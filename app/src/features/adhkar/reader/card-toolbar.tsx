@@ -38,7 +38,7 @@ export const CardToolbar = memo(function CardToolbar({
       {dhikr.original && (
         <View style={styles.source}>
           {isEdited && <Icon icon={PencilSimpleIcon} size={16} color="textSecondary" />}
-          <Text variant="caption" color="textSecondary" scale={0.9} maxScale={1.6} style={styles.sourceText}>
+          <Text variant="caption" color="textSecondary" scale={0.9} style={styles.sourceText}>
             {isEdited ? t('adhkar.reader.edited') : listCitations(dhikr.original, locale).join('\n')}
           </Text>
         </View>

@@ -53,14 +53,14 @@ export function CounterBar({ dhikr, count, onPress, onLongPress }: CounterBarPro
         />
       </View>
       {isDone && <Icon icon={CheckCircleIcon} weight="fill" color={foreground} />}
-      <Text color={foreground} maxScale={1.3} style={styles.label}>
+      <Text color={foreground} scaling="limited" style={styles.label}>
         {t(isDone ? 'common.done' : 'adhkar.reader.tapToCount')}
       </Text>
       <View style={styles.figures}>
-        <Text variant="title" weight="medium" color={foreground} maxScale={1.1}>
+        <Text variant="title" weight="medium" color={foreground} scaling="limited">
           {formatNumber(count)}
         </Text>
-        <Text color={foreground} maxScale={1.3}>
+        <Text color={foreground} scaling="limited">
           {t('adhkar.reader.ofTarget', { target: dhikr.repeatTarget })}
         </Text>
       </View>

@@ -13,7 +13,6 @@ import { Text } from '../../../ui/text/text';
 const ENGLISH_TEXT_PROPS = {
   direction: 'ltr',
   align: 'center',
-  maxScale: 1.6,
   accessibilityLanguage: 'en',
 } as const;
 
