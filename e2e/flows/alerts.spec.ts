@@ -14,7 +14,7 @@ test('a reminder for a section is delivered at its time and opens that section',
   await pressControl(/^Time, /);
   await page.getByLabel('Time', { exact: true }).fill('16:30');
   await pressControl('Save');
-  await expect(page.getByRole('button', { name: /^Travel.*Today at 4:30 PM/s })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Travel.*Today at 4:30\sPM/s })).toBeVisible();
 
   await page.evaluate(() => {
     const { clock, notifications } = window.fakes;

@@ -21,7 +21,7 @@ it.each([
 });
 
 it('uses Western digits in Arabic when the setting asks for them', () => {
-  expect(createLocale({ language: 'ar', digitStyle: 'western' }).formatMinuteOfDay(1032)).toBe('5:12 م');
+  expect(createLocale({ language: 'ar', digitStyle: 'western' }).formatMinuteOfDay(1032)).toBe('5:12\u00a0م');
 });
 
 it('converts the literal numbers of an Arabic message', () => {
@@ -35,8 +35,8 @@ it('inserts user text without interpreting it', () => {
 });
 
 it.each([
-  [5, '12:05 AM'],
-  [725, '12:05 PM'],
+  [5, '12:05\u00a0AM'],
+  [725, '12:05\u00a0PM'],
 ])('formats minute %i on a 12-hour clock as %s', (minuteOfDay, expected) => {
   expect(english.formatMinuteOfDay(minuteOfDay)).toBe(expected);
 });

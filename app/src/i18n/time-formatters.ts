@@ -10,7 +10,7 @@ export interface TimeParts {
 
 export interface TimeFormatters {
   formatTimeParts: (instant: Date, timeZone: string) => TimeParts;
-  /** Writes "5:12 PM" or "17:12". */
+  /** Writes "5:12 PM", with a no-break space, or "17:12". */
   formatTime: (instant: Date, timeZone: string) => string;
   formatMinuteOfDay: (minuteOfDay: number) => string;
   /** Writes "1:02:42", or "2:42" below one hour. */
@@ -44,7 +44,7 @@ export function createTimeFormatters(
 
   const formatMinuteOfDay = (minuteOfDay: number): string => {
     const { clock, dayPeriod } = toTimeParts(minuteOfDay);
-    return dayPeriod ? `${clock} ${dayPeriod}` : clock;
+    return dayPeriod ? `${clock}\u00a0${dayPeriod}` : clock;
   };
 
   return {

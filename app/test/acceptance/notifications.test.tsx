@@ -33,7 +33,7 @@ describe('acceptance checks', () => {
 
     expect(deliverUntil(services, '2027-01-09T06:00:00+02:00', 'Fajr')).toMatchObject([
       {
-        title: 'Fajr · 5:22 AM',
+        title: 'Fajr · 5:22\u00a0AM',
         time: new Date('2027-01-09T05:22:00+02:00'),
         channel: { soundFileName: 'adhan_malmo_fajr_clip.wav' },
       },

@@ -84,9 +84,9 @@ describe('with an English snapshot', () => {
   it('draws the next prayer with its date and the prayer after it, and no countdown', async () => {
     expect(listTexts((await refreshWidget('NextPrayerWidget')).light)).toEqual([
       'Maghrib',
-      '5:13 PM',
+      '5:13\u00a0PM',
       'Saturday, 9 January',
-      'Isha 6:34 PM',
+      'Isha 6:34\u00a0PM',
     ]);
   });
 

@@ -79,9 +79,9 @@ describe('with an English snapshot', () => {
   });
 
   it.each([
-    ['systemSmall', ['Maghrib', '5:13 PM', 'Isha 6:34 PM']],
-    ['accessoryRectangular', ['Maghrib 5:13 PM']],
-    ['accessoryInline', ['Maghrib 5:13 PM']],
+    ['systemSmall', ['Maghrib', '5:13\u00a0PM', 'Isha 6:34\u00a0PM']],
+    ['accessoryRectangular', ['Maghrib 5:13\u00a0PM']],
+    ['accessoryInline', ['Maghrib 5:13\u00a0PM']],
   ])('shows the next prayer in %s', (widgetFamily, expectedTexts) => {
     expect(listTexts(renderWidget('NextPrayerWidget', { widgetFamily }))).toEqual(expectedTexts);
   });

@@ -116,7 +116,7 @@ describe('times', () => {
     const { listByTitle } = await simulateClosedApp({ deviceTimeZone: 'Asia/Tokyo' }, 1);
 
     expect(listByTitle(/^Maghrib/)).toMatchObject([
-      { title: 'Maghrib · 5:13 PM', time: new Date('2027-01-09T17:13:00+02:00') },
+      { title: 'Maghrib · 5:13\u00a0PM', time: new Date('2027-01-09T17:13:00+02:00') },
     ]);
   });
 });

@@ -28,7 +28,7 @@ describe('difference', () => {
 
     services.clock.setNow('2027-01-09T22:00:00Z');
     expect(services.notifications.listDelivered().map(({ title }) => title)).toEqual([
-      'Maghrib · 5:16 PM',
+      'Maghrib · 5:16\u00a0PM',
       expect.stringMatching(/^Isha/),
     ]);
   });
@@ -92,7 +92,7 @@ describe('a reminder at the minute of an adhan', () => {
 
     expect(services.notifications.listDelivered()).toMatchObject([
       { title: 'Daily', time: new Date('2027-01-09T17:13:00+02:00') },
-      { title: 'Maghrib · 5:13 PM', time: new Date('2027-01-09T17:13:05+02:00') },
+      { title: 'Maghrib · 5:13\u00a0PM', time: new Date('2027-01-09T17:13:05+02:00') },
     ]);
   });
 
@@ -102,7 +102,9 @@ describe('a reminder at the minute of an adhan', () => {
     services.clock.setNow('2027-01-09T17:13:02+02:00');
     await store.set(reconcileNotificationsAtom);
 
-    expect(services.notifications.listPending().map(({ title }) => title)).toContain('Maghrib · 5:13 PM');
+    expect(services.notifications.listPending().map(({ title }) => title)).toContain(
+      'Maghrib · 5:13\u00a0PM',
+    );
   });
 });
 

@@ -85,7 +85,7 @@ describe('the content of a snapshot', () => {
   it('names the weekday of the next Fajr after Isha', async () => {
     const { services } = await createTestStore({ now: '2027-01-09T21:45:00Z' });
 
-    expect(readContent(services, 'PrayerTimesWidget').footer).toBe('Cairo · Fajr on Sunday 5:20 AM');
+    expect(readContent(services, 'PrayerTimesWidget').footer).toBe('Cairo · Fajr on Sunday 5:20\u00a0AM');
   });
 
   it('omits the Hijri date that the user hides', async () => {
@@ -129,7 +129,7 @@ describe('rewriting the snapshot', () => {
     store.set(updatePrayerSettingsAtom, { madhab: 'hanafi' });
     await flushPromises();
 
-    expect(readContent(services, 'NextPrayerWidget')).toMatchObject({ title: 'Asr', time: '3:35 PM' });
+    expect(readContent(services, 'NextPrayerWidget')).toMatchObject({ title: 'Asr', time: '3:35\u00a0PM' });
   });
 
   it('follows a change of language', async () => {
@@ -138,7 +138,7 @@ describe('rewriting the snapshot', () => {
     store.set(updateDisplaySettingsAtom, { language: 'ar' });
     await flushPromises();
 
-    expect(readContent(services, 'NextPrayerWidget')).toMatchObject({ title: 'المغرب', time: '٥:١٣ م' });
+    expect(readContent(services, 'NextPrayerWidget')).toMatchObject({ title: 'المغرب', time: '٥:١٣\u00a0م' });
   });
 
   it('adds a day at midnight', async () => {
