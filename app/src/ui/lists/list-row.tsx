@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../controls/touchable';
 import { Icon } from '../icons/icon';
 import { Text } from '../text/text';
+import { useTheme } from '../theme';
 import { ROW_STYLE, RowContent, type RowContentProps } from './row-content';
 
 interface ListRowProps extends RowContentProps {
-  /** A short text at the end of the row. */
+  /** A short text at the end of the row, or below a large title. */
   value?: string;
   onPress?: () => void;
   /** The default is true for a pressable row without `trailing`. */
@@ -24,14 +25,21 @@ export function ListRow({
   hasCaret = onPress !== undefined && trailing === undefined,
   ...contentProps
 }: ListRowProps): ReactNode {
+  const { hasLargeText } = useTheme();
+  const valueText = value !== undefined && (
+    <Text
+      variant="caption"
+      color="textSecondary"
+      align={hasLargeText ? 'start' : 'end'}
+      style={!hasLargeText && styles.value}
+    >
+      {value}
+    </Text>
+  );
   const content = (
     <>
-      <RowContent {...contentProps} />
-      {value !== undefined && (
-        <Text variant="caption" color="textSecondary" align="end" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      <RowContent {...contentProps}>{hasLargeText && valueText}</RowContent>
+      {!hasLargeText && valueText}
       {hasCaret && <Icon icon={CaretRightIcon} size={16} color="textSecondary" isDirectional />}
     </>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { IconComponent } from '../icons/icon';
@@ -23,8 +23,14 @@ export interface RowContentProps {
   isDestructive?: boolean;
 }
 
-/** The icon, title and subtitle at the start of every kind of row. */
-export function RowContent({ title, subtitle, icon, isDestructive }: RowContentProps): ReactNode {
+/** The icon, title and subtitle at the start of every kind of row. `children` follow the subtitle. */
+export function RowContent({
+  title,
+  subtitle,
+  icon,
+  isDestructive,
+  children,
+}: PropsWithChildren<RowContentProps>): ReactNode {
   const { hasLargeText } = useTheme();
   return (
     <>
@@ -38,6 +44,7 @@ export function RowContent({ title, subtitle, icon, isDestructive }: RowContentP
             {subtitle}
           </Text>
         )}
+        {children}
       </View>
     </>
   );
