@@ -22,7 +22,7 @@ export function AssortedCard({ card, panelColor }: { card: Card; panelColor: str
     return (
       <ScrollView contentContainerStyle={styles.scrollContent}>
         <View style={[styles.panel, { backgroundColor: panelColor }]}>
-          <ArtworkCardText {...textProps} scale={0.85} />
+          <ArtworkCardText {...textProps} scale={0.85} scaling="full" />
         </View>
       </ScrollView>
     );

@@ -13,6 +13,7 @@ import { cardSettingsAtom, updateCardSettingsAtom } from '../../state/cards/card
 import { useLocale } from '../../state/settings/locale';
 import { BACKGROUND_IMAGES } from '../../ui/backgrounds/background-images';
 import { IconButton } from '../../ui/controls/icon-button';
+import { Announcement } from '../../ui/feedback/announcement';
 import { SvgFill } from '../../ui/ornaments/svg-fill';
 import { Screen } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
@@ -52,6 +53,7 @@ export function AssortedCardsScreen(): ReactNode {
   const background = BACKGROUND_IMAGES[settings.backgroundId];
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { swipeHandlers, translateX, opacity } = useCardSwipe(stepCard);
+  const position = t('cards.position', { cardNumber, cardCount });
 
   const selectBackground = (backgroundId: BackgroundId): void => {
     updateSettings({ backgroundId });
@@ -83,16 +85,17 @@ export function AssortedCardsScreen(): ReactNode {
         <ScreenHeader
           isOnArtwork
           title={t('cards.title')}
-          subtitle={t('cards.position', { cardNumber, cardCount })}
+          subtitle={position}
           actions={actions}
           actionCount={2}
         />
       </View>
-      <View testID="card-swipe-area" style={styles.swipeArea} {...swipeHandlers}>
+      <View style={styles.swipeArea} {...swipeHandlers}>
         <Animated.View style={[styles.card, { opacity, transform: [{ translateX }] }]}>
           <AssortedCard key={cardNumber} card={card} panelColor={background.baseColor} />
         </Animated.View>
       </View>
+      <Announcement message={position} isAlert={false} />
       <AssortedToolbar card={card} onStep={stepCard} />
       <Sheet
         isVisible={isSheetVisible}

@@ -3,7 +3,7 @@ import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useRootNavigation } from '../../routes/root-routes';
 import { useLocale } from '../../state/settings/locale';
@@ -15,11 +15,15 @@ import { createStylesHook, useTheme } from '../../ui/theme';
 import { BORDER_WIDTH, BUTTON_HEIGHT, GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { LikeButton } from './like-button';
 
+/** The window width that holds the share button's label at a text scale of 1. */
+const MIN_LABELLED_WIDTH = 320;
+
 /** Like and share, between the buttons that are the alternative to swiping. */
 export function AssortedToolbar({ card, onStep }: { card: Card; onStep: (step: number) => void }): ReactNode {
   const { t } = useLocale();
   const { navigate } = useRootNavigation();
-  const { hasLargeText } = useTheme();
+  const { textScale } = useTheme();
+  const showsLabel = useWindowDimensions().width >= MIN_LABELLED_WIDTH * textScale;
   const styles = useStyles();
   const stepButtonProps = {
     size: 20,
@@ -42,8 +46,8 @@ export function AssortedToolbar({ card, onStep }: { card: Card; onStep: (step: n
         style={styles.shareButton}
       >
         <Icon icon={ExportIcon} color="artworkPanel" />
-        {!hasLargeText && (
-          <Text variant="headline" scale={0.95} scaling="none" color="artworkPanel">
+        {showsLabel && (
+          <Text variant="headline" scale={0.95} color="artworkPanel">
             {t('common.share')}
           </Text>
         )}

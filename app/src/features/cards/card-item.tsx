@@ -9,6 +9,7 @@ import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
 import { useCardStyle } from '../../ui/surfaces/card';
 import { Text } from '../../ui/text/text';
+import { useTheme } from '../../ui/theme';
 import { CARD_PADDING } from '../../ui/tokens/layout';
 import { SurfaceCardText } from './card-text';
 import { LikeButton } from './like-button';
@@ -24,21 +25,15 @@ interface CardItemProps {
 export function CardItem({ card, title, banner, footer }: CardItemProps): ReactNode {
   const locale = useLocale();
   const { navigate } = useRootNavigation();
+  const { hasLargeText } = useTheme();
   const description = describeCard(card, locale);
   const { citation } = description;
-  const hasCitationInTitle = card.kind === 'verse' && citation !== null;
+  const hasCitationInTitle = card.kind === 'verse' && citation !== null && !hasLargeText;
   return (
     <View style={[useCardStyle(), styles.card]}>
       {banner}
       <View style={styles.header}>
-        <Text
-          role="heading"
-          variant="caption"
-          weight="medium"
-          color="accentText"
-
-          style={styles.title}
-        >
+        <Text role="heading" variant="caption" weight="medium" color="accentText" style={styles.title}>
           {hasCitationInTitle ? locale.formatDetails([title, citation]) : title}
         </Text>
         <LikeButton card={card} />

@@ -75,18 +75,19 @@ export function SurfaceCardText({ description, showsMeaning }: CardTextProps): R
   );
 }
 
-/** A card's words and source over artwork. `scale` alone sets their size. */
+/** A card's words and source over artwork. By default, `scale` alone sets their size. */
 export function ArtworkCardText({
   description,
   showsMeaning,
   scale,
-}: CardTextProps & { scale: number }): ReactNode {
+  scaling = 'none',
+}: CardTextProps & Pick<TextProps, 'scaling'> & { scale: number }): ReactNode {
   const { text, citation } = description;
   const meaning = showsMeaning ? description.meaning : null;
   const arabicScale = Math.min(MAX_ARABIC_SCALE, Math.max(1, Math.cbrt(SHORT_TEXT_LENGTH / text.length)));
   return (
     <View style={{ gap: TEXT_GAP * scale }}>
-      <Wording description={description} color="onArtwork" scale={scale * arabicScale} scaling="none" />
+      <Wording description={description} color="onArtwork" scale={scale * arabicScale} scaling={scaling} />
       <View style={{ height: DIVIDER_HEIGHT * scale, justifyContent: 'center' }}>
         <View style={{ transform: [{ scale }] }}>
           <StarDivider color="onArtworkAccent" />
@@ -99,13 +100,13 @@ export function ArtworkCardText({
           align="center"
           direction="ltr"
           scale={scale}
-          scaling="none"
+          scaling={scaling}
         >
           {meaning}
         </Text>
       )}
       {citation !== null && (
-        <Text variant="caption" color="onArtworkAccent" align="center" scale={scale} scaling="none">
+        <Text variant="caption" color="onArtworkAccent" align="center" scale={scale} scaling={scaling}>
           {citation}
         </Text>
       )}

@@ -33,7 +33,7 @@ export function useCardSwipe(onStep: (step: number) => void): CardSwipe {
         Math.abs(dx) > Math.max(DRAG_START_DISTANCE, Math.abs(dy)),
       onPanResponderMove: (_event, { dx }) => translateX.setValue(dx),
       onPanResponderRelease: (_event, { dx, vx }) => {
-        if (Math.abs(dx) > STEP_DISTANCE || Math.abs(vx) > STEP_VELOCITY) {
+        if (Math.abs(dx) > STEP_DISTANCE || Math.sign(dx) * vx > STEP_VELOCITY) {
           onStep(Math.sign(dx) * (isRightToLeft ? 1 : -1));
           translateX.setValue(-Math.sign(dx) * FADE_DISTANCE);
         }
