@@ -20,7 +20,7 @@ export function createFakeServices(): FakeServices {
   return {
     ...device,
     ...createFakeAlertServices(device),
-    ...createFakeAppearanceServices(device),
+    ...createFakeAppearanceServices(),
     ...createFakeBackupServices(device),
     ...createFakeMediaServices(device),
     ...createFakeWidgetServices(),

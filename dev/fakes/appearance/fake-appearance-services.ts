@@ -1,7 +1,6 @@
 import { DEFAULT_APP_ICON_ID, type AppIconId } from '../../../app/src/domain/appearance/appearance';
 import type { DisplaySettings } from '../../../app/src/domain/settings/display-settings';
 import type { AppearanceServices, AppIcon, NativeTheme } from '../../../app/src/services/appearance-services';
-import type { FakeDeviceServices } from '../device/fake-device-services';
 import { FakeBackgroundPhoto } from './fake-background-photo';
 
 class FakeNativeTheme implements NativeTheme {
@@ -33,7 +32,7 @@ export interface FakeAppearanceServices extends AppearanceServices {
   backgroundPhoto: FakeBackgroundPhoto;
 }
 
-export function createFakeAppearanceServices(_device: FakeDeviceServices): FakeAppearanceServices {
+export function createFakeAppearanceServices(): FakeAppearanceServices {
   return {
     nativeTheme: new FakeNativeTheme(),
     appIcon: new FakeAppIcon(),

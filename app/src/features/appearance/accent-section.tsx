@@ -23,7 +23,7 @@ function AccentPreview({ accentId }: { accentId: AccentId }): ReactNode {
   return (
     <View style={useStyles().preview}>
       <StarPattern color={colors.accent} opacity={0.14} />
-      <QuranPassage verses={[getVerse(1, 2)]} align="center" scaling="none" />
+      <QuranPassage verses={[getVerse(1, 2)]} align="center" />
       <StarDivider />
       <Text variant="caption" weight="medium" color="accentText" align="center">
         {t(`appearance.accent.names.${accentId}`)}

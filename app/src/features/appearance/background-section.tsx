@@ -2,7 +2,7 @@ import { useAtomValue, useSetAtom } from 'jotai/react';
 import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { BACKGROUND_IDS } from '../../domain/appearance/appearance';
 import { updateAppearanceAtom } from '../../state/appearance/appearance';
@@ -20,7 +20,7 @@ import { ThumbnailOption } from '../../ui/controls/thumbnail-option';
 import { Banner } from '../../ui/feedback/banner';
 import { Icon, type IconComponent } from '../../ui/icons/icon';
 import { Text } from '../../ui/text/text';
-import { useTheme } from '../../ui/theme';
+import { createStylesHook, useTheme } from '../../ui/theme';
 import { OptionGroup, OptionSection } from './option-section';
 
 function OptionLabel({ icon, label }: { icon: IconComponent; label: string }): ReactNode {
@@ -37,6 +37,7 @@ function OptionLabel({ icon, label }: { icon: IconComponent; label: string }): R
 export function BackgroundSection(): ReactNode {
   const { t } = useLocale();
   const { colors } = useTheme();
+  const styles = useStyles();
   const wallpaper = useAtomValue(wallpaperAtom);
   const photoUri = useAtomValue(photoUriAtom);
   const updateAppearance = useSetAtom(updateAppearanceAtom);
@@ -107,8 +108,8 @@ export function BackgroundSection(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  option: { width: '25%', aspectRatio: 0.64 },
+const useStyles = createStylesHook(({ hasLargeText }) => ({
+  option: { width: hasLargeText ? '33.3%' : '25%', aspectRatio: 0.64 },
   photoActions: { flexDirection: 'row', flexWrap: 'wrap', padding: 4 },
   photoAction: { flexGrow: 1 },
-});
+}));

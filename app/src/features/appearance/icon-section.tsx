@@ -1,6 +1,6 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { APP_ICON_IDS, type AppIconId } from '../../domain/appearance/appearance';
 import { chooseAppIconAtom, installedIconIdAtom, preferredIconIdAtom } from '../../state/appearance/app-icon';
@@ -11,10 +11,12 @@ import { Banner } from '../../ui/feedback/banner';
 import { APP_ICON_IMAGES } from '../../ui/icons/app-icon-images';
 import { ConfirmSheet } from '../../ui/sheets/confirm-sheet';
 import { Text } from '../../ui/text/text';
+import { createStylesHook } from '../../ui/theme';
 import { OptionGroup, OptionSection } from './option-section';
 
 export function IconSection(): ReactNode {
   const { t } = useLocale();
+  const styles = useStyles();
   const { appIcon } = useServices();
   const installedIconId = useAtomValue(installedIconIdAtom);
   const preferredIconId = useAtomValue(preferredIconIdAtom);
@@ -62,7 +64,7 @@ export function IconSection(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  option: { width: '25%', paddingBottom: 2 },
+const useStyles = createStylesHook(({ textScale }) => ({
+  option: { width: textScale > 1.2 ? '50%' : '25%', paddingBottom: 2 },
   thumbnail: { width: '100%', aspectRatio: 1 },
-});
+}));

@@ -25,7 +25,7 @@ export const appearance: ArabicCatalog<typeof english.appearance> = {
   },
   background: {
     title: 'الخلفية',
-    none: 'بلا خلفية',
+    none: 'بدون',
     photo: 'صورتي',
     changePhoto: 'تغيير الصورة',
     removePhoto: 'إزالة الصورة',

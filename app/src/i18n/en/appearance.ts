@@ -1,7 +1,7 @@
 export const appearance = {
   title: 'Appearance',
   theme: 'Theme',
-  themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  themes: { system: 'Auto', light: 'Light', dark: 'Dark' },
   textSize: 'Text size',
   textSizeHint: 'Applies on top of your phone’s text size.',
   percent: '{{percent}}%',
