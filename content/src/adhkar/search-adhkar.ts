@@ -2,8 +2,8 @@ import { getSearchText } from '../quran/search-verses';
 import { getSurah } from '../quran/surahs';
 import { listVerses } from '../quran/verses';
 import { normalizeSearchText } from '../text/normalize';
-import type { Dhikr, QuranPassage } from '../types/adhkar';
-import { listAllAdhkar } from './catalog';
+import { ADHKAR_CATEGORY_IDS, type AdhkarCategoryId, type Dhikr, type QuranPassage } from '../types/adhkar';
+import { listAdhkar } from './catalog';
 import { resolveDhikrText, sliceFromWord } from './resolve-text';
 
 const MAX_QUERY_LENGTH = 2000;
@@ -24,7 +24,9 @@ export interface SearchDocument {
 
 type DocumentTest = (document: SearchDocument) => boolean;
 
-let searchIndex: (SearchDocument & { dhikr: Dhikr })[] | undefined;
+type DhikrDocument = SearchDocument & { dhikr: Dhikr };
+
+const documentsByCategoryId: Partial<Record<AdhkarCategoryId, DhikrDocument[]>> = {};
 
 /** Equates spellings such as "subhaan allah" and "subhanallah", or "kareem" and "karim". */
 function foldSpelling(normalizedText: string): string {
@@ -68,11 +70,16 @@ function listPassageSearchTexts({ surah, firstAyah, lastAyah, firstWord }: Quran
   return [name.en, name.ar, sliceFromWord(verseTexts.join(' '), firstWord?.text ?? 1)];
 }
 
-function createDhikrDocument(dhikr: Dhikr): SearchDocument {
+function createDhikrDocument(dhikr: Dhikr): DhikrDocument {
   const { plainText, meaning, transliteration } = resolveDhikrText(dhikr);
   const passageTexts = dhikr.kind === 'quran' ? listPassageSearchTexts(dhikr.passage) : [];
   const body = [plainText, meaning, transliteration, ...passageTexts].join(' ');
-  return createSearchDocument(body, `${dhikr.title.en} ${dhikr.title.ar}`);
+  return { ...createSearchDocument(body, `${dhikr.title.en} ${dhikr.title.ar}`), dhikr };
+}
+
+/** Returns the documents of `categoryId`. The first call builds them, and loads the surahs that they quote. */
+export function indexCategory(categoryId: AdhkarCategoryId): DhikrDocument[] {
+  return (documentsByCategoryId[categoryId] ??= listAdhkar(categoryId).map(createDhikrDocument));
 }
 
 /** Returns a predicate that applies the matching rules of `searchAdhkar` to a text outside the catalog. */
@@ -85,9 +92,6 @@ export function createQueryMatcher(query: string): DocumentTest {
 export function searchAdhkar(query: string): Dhikr[] {
   const tests = createDocumentTests(query);
   if (tests.length === 0) return [];
-  const documents = (searchIndex ??= listAllAdhkar().map((dhikr) => ({
-    ...createDhikrDocument(dhikr),
-    dhikr,
-  })));
+  const documents = ADHKAR_CATEGORY_IDS.flatMap(indexCategory);
   return [...new Set(tests.flatMap((test) => documents.filter(test)))].map(({ dhikr }) => dhikr);
 }

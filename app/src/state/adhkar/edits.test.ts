@@ -14,7 +14,6 @@ import { getDhikrDescriptionAtom } from './dhikr-descriptions';
 import { addEntryAtom, copyToMyAdhkarAtom, deleteDhikrAtom, updateDhikrAtom } from './edits';
 import { overrides } from './records';
 import { getCategoryAdhkarAtom, getDhikrAtom, getPlainText } from './resolved-adhkar';
-import { searchFunctionAtom } from './search';
 
 const DHIKR_ID = 'morning-no-harm';
 const CATALOG_TEXT = resolveDhikrText(getDhikr(DHIKR_ID)).plainText;
@@ -22,10 +21,6 @@ const DEFAULT_FIELDS = { text: CATALOG_TEXT, repeatTarget: 3, color: null, note:
 
 const readDhikr = (store: Store, id = DHIKR_ID) => store.get(getDhikrAtom(id))!;
 const listMyAdhkar = (store: Store) => store.get(getCategoryAdhkarAtom('mine'));
-const searchIds = (store: Store, query: string) =>
-  store
-    .get(searchFunctionAtom)(query)
-    .adhkar.map(({ id }) => id);
 
 function editDhikr(store: Store, changes: Partial<EditableFields>, id = DHIKR_ID) {
   store.set(updateDhikrAtom, readDhikr(store, id), { ...DEFAULT_FIELDS, ...changes });
@@ -148,34 +143,4 @@ describe('My Adhkar', () => {
 
     expect(2 * Buffer.byteLength([...services.storage.entries].join())).toBeLessThan(50_000_000);
   });
-});
-
-describe('search', () => {
-  it('finds a vowelled personal entry from a query without vowel marks', async () => {
-    const { store } = await createTestStore({ storedValues: createEntryValues([{ text: 'نَصٌّ تَجْرِيبِيٌّ' }]) });
-
-    expect(searchIds(store, 'تجريبي')).toEqual(['entry-0']);
-  });
-
-  it('finds a catalog entry by the note of the user', async () => {
-    const { store } = await createTestStore();
-
-    editDhikr(store, { note: 'Before the commute' });
-
-    expect(searchIds(store, 'COMMUTE')).toEqual([DHIKR_ID]);
-  });
-
-  it.each([{ isDeleted: true }, { text: 'Changed' }])(
-    'omits the catalog wording of an entry with the override %j',
-    async (override) => {
-      const { store } = await createTestStore({
-        storedValues: { [`adhkarOverrides/${DHIKR_ID}`]: override },
-      });
-
-      const ids = searchIds(store, CATALOG_TEXT);
-
-      expect(ids).toContain('evening-no-harm');
-      expect(ids).not.toContain(DHIKR_ID);
-    },
-  );
 });

@@ -15,9 +15,13 @@ type SearchFunction = (query: string) => { categories: Category[]; adhkar: Resol
 export const searchFunctionAtom = atom((get): SearchFunction => {
   const categories = get(categoriesAtom);
   const adhkar = categories.flatMap(({ id }) => get(getCategoryAdhkarAtom(id)));
-  const uneditedById = new Map(
-    adhkar.filter(({ userText }) => userText === null).map((dhikr) => [dhikr.id, dhikr]),
-  );
+  // A catalog entry shares its wording with its unedited copies in My Adhkar.
+  const uneditedByCatalogId = new Map<string, ResolvedDhikr[]>();
+  for (const dhikr of adhkar) {
+    if (dhikr.userText !== null) continue;
+    const { id } = dhikr.original;
+    uneditedByCatalogId.set(id, [...(uneditedByCatalogId.get(id) ?? []), dhikr]);
+  }
   const userDocuments = adhkar
     .filter(({ userText, note }) => userText !== null || note !== '')
     .map((dhikr) => ({ dhikr, document: createSearchDocument(`${dhikr.userText ?? ''} ${dhikr.note}`) }));
@@ -27,7 +31,7 @@ export const searchFunctionAtom = atom((get): SearchFunction => {
     const userMatches = userDocuments
       .filter(({ document }) => matchesQuery(document))
       .map(({ dhikr }) => dhikr);
-    const catalogMatches = searchAdhkar(query).flatMap(({ id }) => uneditedById.get(id) ?? []);
+    const catalogMatches = searchAdhkar(query).flatMap(({ id }) => uneditedByCatalogId.get(id) ?? []);
     return {
       categories: categories.filter(({ title }) => matchesQuery(createSearchDocument(title))),
       adhkar: [...new Set([...userMatches, ...catalogMatches])],

@@ -9,11 +9,13 @@ import { Screen, ScreenScrollView } from '../../../ui/screen/screen';
 import { ScreenHeader } from '../../../ui/screen/screen-header';
 import { SCREEN_MARGIN } from '../../../ui/tokens/layout';
 import { SearchResultList } from './search-result-list';
+import { useSearchIndexing } from './use-search-indexing';
 
 export function SearchScreen(): ReactNode {
   const { t } = useLocale();
   const [input, setInput] = useState('');
   const query = useDeferredValue(input.trim());
+  useSearchIndexing();
   return (
     <Screen>
       <ScreenHeader title={t('adhkar.search.title')} />
