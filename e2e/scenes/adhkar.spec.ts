@@ -26,12 +26,9 @@ const PERSONAL_ENTRIES = createEntryValues([
   { text: 'Give thanks for three things today', repeatTarget: 3, color: 'green' },
 ]);
 
-const TASBIH_SESSION = {
-  storedValues: { 'tasbihTallies/praise-subhanallah': { sessionCount: 87, lifetimeCount: 12_408 } },
-};
-
 defineScene('adhkar-list', ({ openApp }) => openApp('adhkar', IN_PROGRESS));
 defineScene('adhkar-ruqyah', ({ openApp }) => openApp('ruqyah'));
+defineScene('adhkar-search', ({ openApp }) => openApp('adhkar/search'));
 defineScene('adhkar-search-results', async ({ openApp, page, language }) => {
   await openApp('adhkar/search');
   await page.getByRole('searchbox').fill(language === 'ar' ? 'الاستغفار' : 'forgiveness');
@@ -77,11 +74,23 @@ defineScene('adhkar-order', async ({ openApp, page, pressControl, t }) => {
   await pressControl(t('adhkar.menu.reorder'));
   await page.getByText(t('adhkar.order.hint')).waitFor();
 });
+defineScene('adhkar-order-pages', async ({ openApp, page, pressControl, t }) => {
+  await openApp('adhkar/mine?dhikrId=entry-62', { storedValues: createEntryValues(Array(70).fill({})) });
+  await pressControl(t('adhkar.reader.cardMenu', { name: 'Entry 62' }));
+  await pressControl(t('adhkar.menu.reorder'));
+  await expect(page.getByLabel('Entry 62', { exact: true })).toBeInViewport();
+});
 defineScene('adhkar-unknown-link', ({ openApp }) => openApp('adhkar/unknown'));
 
-defineScene('adhkar-mine', ({ openApp }) =>
-  openApp('adhkar/mine', { storedValues: { ...PERSONAL_ENTRIES, ...createCounterValue('entry-0', 4) } }),
-);
+defineScene('adhkar-mine', async ({ openApp, page, t }) => {
+  await openApp('adhkar/mine', {
+    storedValues: { ...PERSONAL_ENTRIES, ...createCounterValue('entry-0', 4) },
+  });
+  await page
+    .getByLabel(new RegExp(`^${t('adhkar.reader.countLabel', { name: '' })}`))
+    .first()
+    .scrollIntoViewIfNeeded();
+});
 defineScene('adhkar-mine-empty-undo', async ({ openApp, page, pressControl, t }) => {
   await openApp('adhkar/mine', { storedValues: createEntryValues([{}]) });
   await pressControl(t('adhkar.reader.cardMenu', { name: '' }));
@@ -99,42 +108,4 @@ defineScene('adhkar-form-edit', async ({ openApp, page, pressControl, t }) => {
   await pressControl(t('adhkar.reader.cardMenu', { name: '' }));
   await pressControl(t('common.edit'));
   await page.getByRole('radio', { name: t('adhkar.colors.blue') }).click();
-});
-
-defineScene('tasbih', ({ openApp }) => openApp('tasbih', TASBIH_SESSION));
-defineScene('tasbih-long-phrase', async ({ openApp, page, t }) => {
-  await openApp('tasbih?phraseId=praise-salawat');
-  await page.getByRole('button', { name: t('tasbih.addPhrase') }).scrollIntoViewIfNeeded();
-  await expect(page.getByRole('radio', { checked: true })).toBeInViewport();
-  await page.getByText(resolveDhikrText(getDhikr('praise-salawat')).text).scrollIntoViewIfNeeded();
-});
-defineScene('tasbih-phrases', async ({ openApp, page, pressControl, t }) => {
-  await openApp('tasbih', TASBIH_SESSION);
-  await pressControl(t('tasbih.menu'));
-  await pressControl(t('tasbih.allPhrases'));
-  await page.getByRole('heading', { name: t('tasbih.allPhrases') }).waitFor();
-});
-defineScene('tasbih-form', async ({ openApp, pressControl, t }) => {
-  await openApp('tasbih');
-  await pressControl(t('tasbih.editPhrase'));
-});
-defineScene('tasbih-empty', ({ openApp }) => openApp('tasbih', { storedValues: { tasbihPhrases: [] } }));
-defineScene('tasbih-reset', async ({ openApp, pressControl, t }) => {
-  await openApp('tasbih', TASBIH_SESSION);
-  await pressControl(t('tasbih.reset'));
-});
-defineScene('tasbih-delete', async ({ openApp, page, pressControl, t }) => {
-  await openApp('tasbih', TASBIH_SESSION);
-  await pressControl(t('tasbih.menu'));
-  await pressControl(t('tasbih.deletePhrase'));
-  await page.getByText(t('tasbih.deleteMessage')).waitFor();
-});
-defineScene('tasbih-limit', async ({ openApp, pressControl, t }) => {
-  const tasbihPhrases = Array.from({ length: 50 }, (_, index) => ({
-    id: `phrase-${index}`,
-    text: `${index}`,
-    target: 33,
-  }));
-  await openApp('tasbih', { storedValues: { tasbihPhrases } });
-  await pressControl(t('tasbih.addPhrase'));
 });

@@ -4,7 +4,9 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { PixelRatio, StyleSheet } from 'react-native';
 
 import { BACKGROUND_IMAGES } from '../../src/ui/backgrounds/background-images';
+import { TEXT_VARIANTS } from '../../src/ui/tokens/typography';
 import { createEntryValues } from '../adhkar-fixtures';
+import { chooseCardAction, getText, getTitle, renderCard } from '../adhkar-reader';
 import { pressButton, pressByRole, relaunchApp, renderApp, runAndSettle } from '../render-app';
 import { restoreOnNewPhone } from '../restore-on-new-phone';
 
@@ -159,6 +161,13 @@ describe('the assorted cards', () => {
     expect(screen.getByText('2 of 80')).toBeOnTheScreen();
   });
 
+  it('follow a large text size', async () => {
+    await renderApp({ link: 'cards', displaySettings: { textScalePercent: 200 } });
+
+    const { fontSize } = StyleSheet.flatten(screen.getByText(/^Glory and praise/).props.style);
+    expect(fontSize).toBeGreaterThan(1.5 * TEXT_VARIANTS.body.fontSize);
+  });
+
   it('are shared over the chosen background', async () => {
     await renderApp({ link: 'cards' });
 
@@ -220,6 +229,34 @@ describe('sharing', () => {
 
     expect(screen.getByText(VERSE_TRANSLATION)).toBeVisible();
     expect(getFontSize()).toBeLessThan(initialFontSize);
+  });
+
+  it('shares a disputed dhikr with its citation and graders, and without a hidden translation', async () => {
+    const { services } = await renderCard('morning-hasbiyallah');
+    await pressButton('Reading options');
+    await pressByRole('switch', 'Translation');
+    await pressButton('Close');
+
+    await chooseCardAction(getTitle('morning-hasbiyallah'), 'Share text');
+
+    expect(services.shareSheet.sharedTexts[0]).toMatch(/^[^a-z]+Abu Dawud 5081.*disputed.*al-Albani/s);
+  });
+
+  it('previews the image of a dhikr with its citation', async () => {
+    await renderCard('morning-no-harm');
+
+    await chooseCardAction(getTitle('morning-no-harm'), 'Share image');
+
+    expect(screen.getByTestId('card-image')).toHaveTextContent(getText('morning-no-harm'), { exact: false });
+    expect(screen.getByTestId('card-image')).toHaveTextContent(/Abu Dawud 5088/);
+  });
+
+  it('keeps the dispute in the image of a disputed dhikr', async () => {
+    await renderCard('morning-salawat');
+
+    await chooseCardAction(getTitle('morning-salawat'), 'Share image');
+
+    expect(screen.getByTestId('card-image')).toHaveTextContent(/disputed.*al-Albani/);
   });
 
   it('previews a personal dhikr', async () => {

@@ -3,22 +3,21 @@ import { useWindowDimensions } from 'react-native';
 
 import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
 import { getTextDirection } from '../../domain/adhkar/text-direction';
-import { truncateWords } from '../../domain/adhkar/truncate-words';
+import { truncateText } from '../../domain/adhkar/truncate-text';
 import { getPlainText } from '../../state/adhkar/resolved-adhkar';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { Text, type TextProps } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
 import { SCREEN_MARGIN } from '../../ui/tokens/layout';
-import { ARABIC_TEXT_VARIANTS } from '../../ui/tokens/typography';
-import { truncateExcerpt } from './truncate-excerpt';
-
-/** Exceeds two lines. The rest of a long text is not laid out. */
-const MAX_WORD_COUNT = 30;
+import { ARABIC_TEXT_VARIANTS, TEXT_VARIANTS } from '../../ui/tokens/typography';
 
 const ARABIC_SCALE = 0.76;
 
-/** Slightly above the mean width of an Amiri character, because `numberOfLines` cuts inside a word. */
-const CHARACTER_WIDTH_EM = 0.45;
+/** Slightly above the mean width of a character, because `numberOfLines` cuts inside a word. */
+function estimateCharacterWidth(isArabic: boolean, textScale: number): number {
+  const { fontSize, maxScale } = isArabic ? ARABIC_TEXT_VARIANTS.dhikr : TEXT_VARIANTS.body;
+  return fontSize * Math.min(textScale, maxScale) * (isArabic ? 0.45 * ARABIC_SCALE : 0.58);
+}
 
 interface DhikrExcerptProps extends Pick<TextProps, 'color' | 'numberOfLines' | 'style'> {
   dhikr: ResolvedDhikr;
@@ -43,13 +42,15 @@ export function DhikrExcerpt({
 }: DhikrExcerptProps): ReactNode {
   const { textScale } = useTheme();
   const lineWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN - reservedWidth;
-  const metrics = ARABIC_TEXT_VARIANTS.dhikr;
-  const fontSize = metrics.fontSize * ARABIC_SCALE * Math.min(textScale, metrics.maxScale);
-  const maxLength = (numberOfLines * lineWidth) / (fontSize * CHARACTER_WIDTH_EM);
-  const excerpt = truncateWords(getDistinctText(dhikr), MAX_WORD_COUNT);
-  return getTextDirection(excerpt) === 'rtl' ? (
+  const text = getDistinctText(dhikr);
+  const isArabic = getTextDirection(text) === 'rtl';
+  const excerpt = truncateText(
+    text,
+    (numberOfLines * lineWidth) / estimateCharacterWidth(isArabic, textScale),
+  );
+  return isArabic ? (
     <ArabicText scale={ARABIC_SCALE} numberOfLines={numberOfLines} {...textProps}>
-      {truncateExcerpt(excerpt, maxLength)}
+      {excerpt}
     </ArabicText>
   ) : (
     <Text direction="ltr" numberOfLines={numberOfLines} {...textProps}>

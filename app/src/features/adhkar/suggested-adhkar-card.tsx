@@ -14,11 +14,13 @@ import { CATEGORY_ICONS } from '../../ui/icons/category-icons';
 import { Icon } from '../../ui/icons/icon';
 import { HighlightCard } from '../../ui/surfaces/highlight-card';
 import { Text } from '../../ui/text/text';
+import { useTheme } from '../../ui/theme';
 import { formatProgress } from './format-progress';
 
 /** Leads from Home to the category for this time of day. */
 export function SuggestedAdhkarCard(): ReactNode {
   const { t } = useLocale();
+  const { hasLargeText } = useTheme();
   const navigation = useRootNavigation();
   const categoryId = useAtomValue(suggestedCategoryIdAtom);
   const progress = useAtomValue(getProgressAtom(categoryId));
@@ -39,7 +41,7 @@ export function SuggestedAdhkarCard(): ReactNode {
               : formatProgress(progress, t)}
           </Text>
         </View>
-        <Icon icon={ArrowRightIcon} size={20} color="onArtwork" isDirectional />
+        {!hasLargeText && <Icon icon={ArrowRightIcon} size={20} color="onArtwork" isDirectional />}
       </HighlightCard>
     </Touchable>
   );

@@ -26,11 +26,12 @@ interface BeadProps {
 }
 
 const Bead = memo(function Bead({ center, isCounted, isCurrent, highlightId }: BeadProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, wallpaper } = useTheme();
+  const uncountedColor = wallpaper ? colors.outline : colors.border;
   const radius = isCurrent ? CURRENT_BEAD_RADIUS : BEAD_RADIUS;
   return (
     <>
-      <Circle {...center} r={radius} fill={isCounted ? colors.accent : colors.border} />
+      <Circle {...center} r={radius} fill={isCounted ? colors.accent : uncountedColor} />
       {isCounted && <Circle {...center} r={radius} fill={`url(#${highlightId})`} />}
     </>
   );

@@ -6,9 +6,10 @@ import { StarPattern } from '../../ui/ornaments/star-pattern';
 import { SvgFill } from '../../ui/ornaments/svg-fill';
 import { useTheme } from '../../ui/theme';
 
-/** The star lattice at the top of the screen, which fades into the background. */
+/** The star lattice at the top of the screen, which fades into the background. A wallpaper replaces it. */
 export function LatticeBackdrop(): ReactNode {
-  const { colors } = useTheme();
+  const { colors, wallpaper } = useTheme();
+  if (wallpaper) return null;
   return (
     <View style={styles.backdrop}>
       <StarPattern color={colors.accent} opacity={0.18} tileSize={64} />

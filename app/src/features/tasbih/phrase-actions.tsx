@@ -19,6 +19,8 @@ import { ConfirmSheet } from '../../ui/sheets/confirm-sheet';
 import { formatPhraseLabel } from './format-phrase';
 import { PhraseListSheet } from './phrase-list-sheet';
 
+const MAX_TITLE_LENGTH = 36;
+
 type SheetName = 'menu' | 'phrases' | 'reset' | 'delete';
 
 /** The header's reset and menu buttons, with their sheets. */
@@ -67,7 +69,7 @@ export function PhraseActions({ phrase: { id, text } }: { phrase: TasbihPhrase }
       />
       <ActionSheet
         isVisible={visibleSheet === 'menu'}
-        title={formatPhraseLabel(text)}
+        title={formatPhraseLabel(text, MAX_TITLE_LENGTH)}
         actions={actions}
         onClose={closeSheet}
       />

@@ -1,20 +1,34 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View, type LayoutChangeEvent, type ScrollViewInstance } from 'react-native';
+import {
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+  type ScrollViewInstance,
+} from 'react-native';
 
 import { useRootNavigation } from '../../routes/root-routes';
 import { useLocale } from '../../state/settings/locale';
 import { selectPhraseAtom, tasbihPhrasesAtom } from '../../state/tasbih/phrases';
 import { Chip } from '../../ui/controls/chip';
 import { IconButton } from '../../ui/controls/icon-button';
-import { createStylesHook } from '../../ui/theme';
+import { createStylesHook, useTheme } from '../../ui/theme';
 import { BORDER_WIDTH, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { formatPhraseLabel } from './format-phrase';
+
+/** The row's margins and its add button. */
+const RESERVED_WIDTH = 104;
+
+/** The mean width of a label's character, with its share of the chip's padding. */
+const CHARACTER_WIDTH = 9.2;
 
 export function PhraseChips({ selectedId }: { selectedId: string }): ReactNode {
   const { t } = useLocale();
   const styles = useStyles();
+  const { textScale } = useTheme();
+  const maxWidth = useWindowDimensions().width - RESERVED_WIDTH;
   const navigation = useRootNavigation();
   const phrases = useAtomValue(tasbihPhrasesAtom);
   const selectPhrase = useSetAtom(selectPhraseAtom);
@@ -39,12 +53,13 @@ export function PhraseChips({ selectedId }: { selectedId: string }): ReactNode {
           <View key={`${id}/${id === revealedId}`} onLayout={id === revealedId ? revealChip : undefined}>
             <Chip
               role="radio"
-              label={formatPhraseLabel(text)}
+              label={formatPhraseLabel(text, maxWidth / (CHARACTER_WIDTH * textScale))}
               isSelected={id === selectedId}
               onPress={() => {
                 setPressedId(id);
                 selectPhrase(id);
               }}
+              style={{ maxWidth }}
             />
           </View>
         ))}
@@ -67,6 +82,7 @@ const useStyles = createStylesHook(({ colors, isRightToLeft }) => ({
   chips: {
     flexGrow: 1,
     flexDirection: isRightToLeft ? 'row-reverse' : 'row',
+    alignItems: 'center',
     gap: 8,
     paddingHorizontal: SCREEN_MARGIN,
   },

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { getTextDirection } from '../../domain/adhkar/text-direction';
-import { truncateWords } from '../../domain/adhkar/truncate-words';
+import { truncateText } from '../../domain/adhkar/truncate-text';
 import type { TasbihPhrase } from '../../domain/tasbih/phrase';
 import { useLocale } from '../../state/settings/locale';
 import { getTallyAtom } from '../../state/tasbih/tallies';
@@ -17,7 +17,7 @@ import { ArabicText } from '../../ui/text/arabic-text';
 import { Text } from '../../ui/text/text';
 import { createStylesHook } from '../../ui/theme';
 
-const MAX_WORD_COUNT = 16;
+const MAX_EXCERPT_LENGTH = 90;
 
 interface PhraseOptionProps {
   phrase: TasbihPhrase;
@@ -31,7 +31,7 @@ export function PhraseOption({ phrase, isSelected, onSelect }: PhraseOptionProps
   const cardStyle = useCardStyle();
   const styles = useStyles();
   const { lifetimeCount } = useAtomValue(getTallyAtom(phrase.id));
-  const text = truncateWords(phrase.text, MAX_WORD_COUNT);
+  const text = truncateText(phrase.text, MAX_EXCERPT_LENGTH);
   return (
     <Touchable
       role="radio"

@@ -8,8 +8,10 @@ import { useLocale } from '../../state/settings/locale';
 import { getTallyAtom, incrementTallyAtom } from '../../state/tasbih/tallies';
 import { StatRow } from '../../ui/surfaces/stat-row';
 import { Text } from '../../ui/text/text';
+import { useTheme } from '../../ui/theme';
 import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { BeadRing } from './bead-ring';
+import { PhraseCaption } from './phrase-caption';
 import { PhraseChips } from './phrase-chips';
 import { PhraseHeading } from './phrase-heading';
 
@@ -60,14 +62,20 @@ function TallyStats({ phrase }: { phrase: TasbihPhrase }): ReactNode {
 
 export function TasbihCounter({ phrase }: { phrase: TasbihPhrase }): ReactNode {
   const { t } = useLocale();
+  const { hasLargeText } = useTheme();
   const incrementTally = useSetAtom(incrementTallyAtom);
   const countTap = (): void => incrementTally(phrase);
   return (
     // Without the bounce, a finger that slides during a tap still counts.
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <Pressable accessible={false} tabIndex={-1} onPress={countTap} style={styles.tapArea}>
-        <PhraseHeading phrase={phrase} />
+        <View style={styles.heading}>
+          <PhraseHeading text={phrase.text} />
+          {!hasLargeText && <PhraseCaption phrase={phrase} />}
+        </View>
         <CountButton phrase={phrase} onPress={countTap} />
+        {/* Above the ring, a large caption would push the count off the screen. */}
+        {hasLargeText && <PhraseCaption phrase={phrase} />}
         <Text variant="caption" color="textSecondary" align="center">
           {t('tasbih.tapHint')}
         </Text>
@@ -88,6 +96,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: GAP,
   },
+  heading: { alignSelf: 'stretch' },
   pressed: { opacity: 0.88 },
   stats: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 16 },
 });

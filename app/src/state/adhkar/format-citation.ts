@@ -37,10 +37,6 @@ export function listCitations(dhikr: Dhikr, locale: Locale): string[] {
   ];
 }
 
-export function formatCitation(dhikr: Dhikr, locale: Locale): string {
-  return locale.formatDetails(listCitations(dhikr, locale));
-}
-
 export function formatDispute({ acceptedBy, weakenedBy }: GradingDispute, { t, language }: Locale): string {
   const formatNames = (graderIds: GraderId[]): string =>
     graderIds.map((id) => GRADER_NAMES[id][language]).join(t('adhkar.citation.nameSeparator'));
@@ -48,4 +44,10 @@ export function formatDispute({ acceptedBy, weakenedBy }: GradingDispute, { t, l
     acceptedBy: formatNames(acceptedBy),
     weakenedBy: formatNames(weakenedBy),
   });
+}
+
+/** Returns the sources of `dhikr` for a text or image that leaves the reader, with its dispute if it has one. */
+export function formatCitation(dhikr: Dhikr, locale: Locale): string {
+  const disputes = dhikr.dispute ? [formatDispute(dhikr.dispute, locale)] : [];
+  return locale.formatDetails([...listCitations(dhikr, locale), ...disputes]);
 }

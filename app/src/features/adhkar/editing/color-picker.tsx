@@ -68,7 +68,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     padding: 2,
     borderRadius: TARGET_SIZE / 2,
     borderWidth: 2,
-    borderColor: colors.background,
+    borderColor: 'transparent',
   },
   selected: { borderColor: colors.text },
   swatch: { flex: 1, borderRadius: TARGET_SIZE / 2, alignItems: 'center', justifyContent: 'center' },

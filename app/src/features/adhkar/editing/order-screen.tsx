@@ -1,6 +1,6 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useCallback, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
@@ -16,11 +16,11 @@ import { Screen, ScreenFooter } from '../../../ui/screen/screen';
 import { ScreenHeader } from '../../../ui/screen/screen-header';
 import { Text } from '../../../ui/text/text';
 import { SCREEN_MARGIN } from '../../../ui/tokens/layout';
-import { ORDER_ROW_HEIGHT, OrderRow } from './order-row';
+import { OrderRow } from './order-row';
+import { ROW_GAP, useInitialRow } from './use-initial-row';
 
 /** Sortable.Grid mounts every row, so a long list is split into pages. */
 const PAGE_SIZE = 50;
-const ROW_GAP = 8;
 
 export function OrderScreen({
   categoryId,
@@ -46,13 +46,9 @@ export function OrderScreen({
   const pageAdhkar = adhkar.slice(firstIndex, firstIndex + PAGE_SIZE);
 
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const pendingOffsetRef = useRef<number | null>((linkedIndex % PAGE_SIZE) * (ORDER_ROW_HEIGHT + ROW_GAP));
-  const scrollToLinkedRow = (_width: number, contentHeight: number): void => {
-    // The grid gets its height only after it has measured its rows.
-    if (pendingOffsetRef.current === null || contentHeight < pendingOffsetRef.current) return;
-    scrollViewRef.current?.scrollTo({ y: pendingOffsetRef.current, animated: false });
-    pendingOffsetRef.current = null;
-  };
+  const { recordRowHeight, recordContentSize } = useInitialRow(linkedIndex % PAGE_SIZE, (y) =>
+    scrollViewRef.current?.scrollTo({ y, animated: false }),
+  );
 
   const moveAndAnnounce = useCallback(
     (movedId: string, toIndex: number) => {
@@ -67,24 +63,26 @@ export function OrderScreen({
   return (
     <Screen>
       <ScreenHeader title={t('adhkar.menu.reorder')} subtitle={t(`adhkar.titles.${categoryId}`)} />
-      <Text variant="caption" color="textSecondary" align="center" style={styles.content}>
+      <Text variant="caption" color="textSecondary" align="center" scaling="limited" style={styles.content}>
         {t('adhkar.order.hint')}
       </Text>
       <Animated.ScrollView
         ref={scrollViewRef}
         contentContainerStyle={styles.content}
-        onContentSizeChange={scrollToLinkedRow}
+        onContentSizeChange={recordContentSize}
       >
         <Sortable.Grid
           key={pageIndex}
           data={pageAdhkar}
           renderItem={({ item, index }) => (
-            <OrderRow
-              dhikr={item}
-              index={firstIndex + index}
-              isLast={firstIndex + index === totalCount - 1}
-              onMove={moveAndAnnounce}
-            />
+            <View onLayout={({ nativeEvent }) => recordRowHeight(index, nativeEvent.layout.height)}>
+              <OrderRow
+                dhikr={item}
+                index={firstIndex + index}
+                isLast={firstIndex + index === totalCount - 1}
+                onMove={moveAndAnnounce}
+              />
+            </View>
           )}
           rowGap={ROW_GAP}
           customHandle
@@ -102,6 +100,7 @@ export function OrderScreen({
       <ScreenFooter>
         {pageCount > 1 && (
           <PeriodSwitcher
+            scaling="limited"
             title={t('adhkar.order.range', { first: firstIndex + 1, last: firstIndex + pageAdhkar.length })}
             subtitle={t('adhkar.progress.total', { count: totalCount })}
             previousLabel={t('adhkar.order.previousPage')}

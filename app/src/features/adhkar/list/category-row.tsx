@@ -7,6 +7,7 @@ import { getProgressAtom } from '../../../state/adhkar/progress';
 import { useLocale } from '../../../state/settings/locale';
 import { CATEGORY_ICONS } from '../../../ui/icons/category-icons';
 import { ListRow } from '../../../ui/lists/list-row';
+import { useTheme } from '../../../ui/theme';
 import { formatProgress } from '../format-progress';
 
 export function CategoryRow({
@@ -17,9 +18,14 @@ export function CategoryRow({
   subtitle?: string;
 }): ReactNode {
   const { t, formatNumber } = useLocale();
+  const { hasLargeText } = useTheme();
   const navigation = useRootNavigation();
   const progress = useAtomValue(getProgressAtom(categoryId));
-  const status = progress.doneCount === 0 ? formatNumber(progress.totalCount) : formatProgress(progress, t);
+  // With large text the status is below the title, where a bare number is unclear.
+  const status =
+    progress.doneCount === 0 && !hasLargeText
+      ? formatNumber(progress.totalCount)
+      : formatProgress(progress, t);
   return (
     <ListRow
       icon={CATEGORY_ICONS[categoryId]}

@@ -39,4 +39,4 @@ export function RuqyahScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ introduction: { gap: 10, paddingHorizontal: 24, paddingBottom: 26 } });
+const styles = StyleSheet.create({ introduction: { gap: 10, paddingBottom: 26 } });

@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
+import { truncateText } from '../../../domain/adhkar/truncate-text';
 import { useRootNavigation } from '../../../routes/root-routes';
 import { describeDhikr } from '../../../state/adhkar/dhikr-descriptions';
 import { readerSettingsAtom } from '../../../state/adhkar/reader-settings';
@@ -18,6 +19,8 @@ import { Text } from '../../../ui/text/text';
 import { CARD_PADDING, SCREEN_MARGIN } from '../../../ui/tokens/layout';
 import { DhikrExcerpt } from '../dhikr-excerpt';
 import { CategoryRow } from './category-row';
+
+const MAX_MEANING_LENGTH = 84;
 
 function SearchResult({ dhikr }: { dhikr: ResolvedDhikr }): ReactNode {
   const locale = useLocale();
@@ -35,8 +38,8 @@ function SearchResult({ dhikr }: { dhikr: ResolvedDhikr }): ReactNode {
       </Text>
       <DhikrExcerpt dhikr={dhikr} reservedWidth={2 * CARD_PADDING} numberOfLines={2} />
       {showsTranslation && meaning !== null && (
-        <Text variant="caption" color="textSecondary" direction="ltr" numberOfLines={2}>
-          {meaning}
+        <Text variant="caption" color="textSecondary" direction="ltr">
+          {truncateText(meaning, MAX_MEANING_LENGTH)}
         </Text>
       )}
     </Touchable>
@@ -61,7 +64,7 @@ export const SearchResultList = memo(function SearchResultList({
           icon={MagnifyingGlassIcon}
           title={t('adhkar.search.emptyTitle')}
           message={t('adhkar.search.emptyMessage')}
-          secondaryAction={{ label: t('quran.search.clear'), onPress: onClear }}
+          secondaryAction={{ label: t('adhkar.search.clear'), onPress: onClear }}
         />
       </ScreenScrollView>
     );

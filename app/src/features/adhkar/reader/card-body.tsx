@@ -12,19 +12,19 @@ import { readerSettingsAtom } from '../../../state/adhkar/reader-settings';
 import { useLocale } from '../../../state/settings/locale';
 import { Icon, type IconComponent } from '../../../ui/icons/icon';
 import { Text } from '../../../ui/text/text';
-import { createStylesHook } from '../../../ui/theme';
+import { createStylesHook, useTheme } from '../../../ui/theme';
 import { CatalogText, UserText } from './recited-text';
 
 function Remark({ icon, text }: { icon: IconComponent; text: string }): ReactNode {
+  const { hasLargeText } = useTheme();
   const styles = useStyles();
   return (
     <View style={styles.remark}>
-      <Icon icon={icon} size={18} weight="duotone" color="accentText" />
+      {!hasLargeText && <Icon icon={icon} size={18} weight="duotone" color="accentText" />}
       <Text
         variant="caption"
         color="textSecondary"
         direction={getTextDirection(text)}
-
         style={styles.remarkText}
       >
         {text}

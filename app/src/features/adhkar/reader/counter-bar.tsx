@@ -1,4 +1,5 @@
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -26,8 +27,9 @@ export function CounterBar({ dhikr, count, onPress, onLongPress }: CounterBarPro
   const { t, formatNumber } = locale;
   const styles = useStyles();
   const { strong } = useCardColors(dhikr.color);
+  const { colorScheme, hasLargeText } = useTheme();
   // The dark theme tints the bar, because a solid light color is too bright at night.
-  const isTinted = useTheme().colorScheme === 'dark';
+  const isTinted = colorScheme === 'dark';
   const foreground = isTinted ? 'text' : 'onPrimary';
   const backgroundColor = isTinted ? strong + TINT_ALPHA_HEX : strong;
   const isDone = count === dhikr.repeatTarget;
@@ -53,15 +55,22 @@ export function CounterBar({ dhikr, count, onPress, onLongPress }: CounterBarPro
         />
       </View>
       {isDone && <Icon icon={CheckCircleIcon} weight="fill" color={foreground} />}
-      <Text color={foreground} scaling="limited" style={styles.label}>
-        {t(isDone ? 'common.done' : 'adhkar.reader.tapToCount')}
-      </Text>
-      <View style={styles.figures}>
-        <Text variant="title" weight="medium" color={foreground} scaling="limited">
-          {formatNumber(count)}
+      {!isDone && hasLargeText && <Icon icon={PlusIcon} weight="bold" color={foreground} />}
+      {!hasLargeText && (
+        <Text color={foreground} style={styles.label}>
+          {t(isDone ? 'common.done' : 'adhkar.reader.tapToCount')}
         </Text>
-        <Text color={foreground} scaling="limited">
-          {t('adhkar.reader.ofTarget', { target: dhikr.repeatTarget })}
+      )}
+      <View style={styles.figures}>
+        {count > 0 && (
+          <Text variant="title" weight="medium" color={foreground}>
+            {formatNumber(count)}
+          </Text>
+        )}
+        <Text weight="medium" color={foreground}>
+          {count > 0
+            ? t('adhkar.reader.ofTarget', { target: dhikr.repeatTarget })
+            : t('adhkar.reader.repetitions', { count: dhikr.repeatTarget })}
         </Text>
       </View>
     </Pressable>
@@ -73,6 +82,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: 8,
     paddingHorizontal: 20,
     borderRadius: CARD_RADIUS,
@@ -82,5 +92,12 @@ const useStyles = createStylesHook(({ colors }) => ({
   track: { position: 'absolute', inset: 0, flexDirection: 'row' },
   fill: { backgroundColor: colors.onArtwork, opacity: 0.13 },
   label: { flex: 1 },
-  figures: { flexDirection: 'row', alignItems: 'baseline', gap: 5 },
+  figures: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'baseline',
+    columnGap: 5,
+  },
 }));

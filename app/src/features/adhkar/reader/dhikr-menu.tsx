@@ -12,14 +12,16 @@ import type { ReactNode } from 'react';
 import { PERSONAL_CATEGORY_ID } from '../../../domain/adhkar/categories';
 import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
 import { useRootNavigation } from '../../../routes/root-routes';
+import { describeDhikr } from '../../../state/adhkar/dhikr-descriptions';
 import { copyToMyAdhkarAtom, deleteDhikrAtom } from '../../../state/adhkar/edits';
 import { readerSettingsAtom } from '../../../state/adhkar/reader-settings';
+import { formatSharedText } from '../../../state/cards/describe-card';
 import { copyTextAtom, shareTextAtom } from '../../../state/core/sharing';
 import { useLocale } from '../../../state/settings/locale';
 import type { UndoableChange } from '../../../ui/feedback/undo-bar';
 import { ActionSheet, type SheetAction } from '../../../ui/sheets/action-sheet';
 import type { SheetProps } from '../../../ui/sheets/sheet';
-import { formatDhikrName, formatSharedText } from '../format-dhikr';
+import { formatDhikrName } from '../format-dhikr';
 
 interface DhikrMenuProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
   dhikr: ResolvedDhikr;
@@ -36,7 +38,7 @@ export function DhikrMenu({ dhikr, onDeleted, ...sheetProps }: DhikrMenuProps): 
   const copyText = useSetAtom(copyTextAtom);
   const shareText = useSetAtom(shareTextAtom);
   const { id, categoryId } = dhikr;
-  const sharedText = formatSharedText(dhikr, showsTranslation, locale);
+  const sharedText = formatSharedText(describeDhikr(dhikr, locale), showsTranslation);
 
   const copyAction = {
     icon: BookmarkSimpleIcon,

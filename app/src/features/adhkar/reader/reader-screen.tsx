@@ -70,7 +70,6 @@ export function ReaderScreen({
       ) : (
         <ReaderHeader
           categoryId={categoryId}
-
           onOpenOptions={() => setVisibleSheet('options')}
           onOpenMenu={() => setVisibleSheet('categoryMenu')}
         />

@@ -16,6 +16,11 @@ const ENGLISH_TEXT_PROPS = {
   accessibilityLanguage: 'en',
 } as const;
 
+/** Adds a zero-width space, because a line does not break before the marks for ayn and hamza. */
+function allowHyphenBreaks(transliteration: string): string {
+  return transliteration.replace(/-(?=[‘’])/g, '-\u200b');
+}
+
 /** The wording of a catalog entry, with the transliteration and meaning that the reader's options select. */
 export function CatalogText({ original }: { original: Dhikr }): ReactNode {
   const { textSizePercent, showsTranslation, showsTransliteration } = useAtomValue(readerSettingsAtom);
@@ -38,7 +43,7 @@ export function CatalogText({ original }: { original: Dhikr }): ReactNode {
       {(showsTransliteration || showsTranslation) && <StarDivider />}
       {showsTransliteration && (
         <Text {...ENGLISH_TEXT_PROPS} color="accentText" scale={scale * 0.94}>
-          {transliteration}
+          {allowHyphenBreaks(transliteration)}
         </Text>
       )}
       {showsTranslation && (
