@@ -29,3 +29,9 @@ const logError = console.error;
 console.error = (message, ...values) => {
   if (!(values[0] === 'BottomTabView' && message.includes('act(...)'))) logError(message, ...values);
 };
+
+// react-native-sortables 1.10 passes dependency arrays for the web. Reanimated 4.7 ignores them and warns.
+const logWarning = console.warn;
+console.warn = (message, ...values) => {
+  if (!String(message).startsWith('[Reanimated] Dependencies should only')) logWarning(message, ...values);
+};
