@@ -18,7 +18,7 @@ import {
 } from './playback';
 import { startQueueAtom } from './recitation-queue';
 import { refreshCatalogAtom, selectedReciterAtom } from './reciters';
-import { applySleepTimerAtom } from './sleep-timer';
+import { applySleepTimerAtom, sleepTimerAtom } from './sleep-timer';
 import { loadVerseTimingsAtom, verseTimingsAtom } from './verse-timings';
 
 interface OpenSurahRequest {
@@ -31,18 +31,20 @@ interface OpenSurahRequest {
 }
 
 const latestRequestAtom = atom<OpenSurahRequest | null>(null);
+const isVerseLocatedAtom = atom(false);
 
-/** The latest request if it failed before its verse could be located, so that a retry can repeat it. */
+/** The latest request while its verse awaits timings, so that reopening the surah still starts at that verse. */
 export const unresolvedRequestAtom = atom((get) => {
   const request = get(latestRequestAtom);
-  const hasFailedAtStart = get(playbackErrorAtom) !== null && get(positionMsAtom) === 0;
-  return hasFailedAtStart && request?.surah === get(trackAtom)?.surah ? request : null;
+  const isUnresolved = !get(isVerseLocatedAtom) && get(positionMsAtom) === 0;
+  return isUnresolved && request?.surah === get(trackAtom)?.surah ? request : null;
 });
 
 const moveToVerseAtom = atom(null, (get, set, { ayah = 1, repeat }: OpenSurahRequest) => {
   const timings = get(verseTimingsAtom);
   const range = timings && getVerseRange(timings, repeat?.firstAyah ?? ayah, repeat?.lastAyah ?? ayah);
   if (range === null) return;
+  set(isVerseLocatedAtom, true);
   set(savePositionAtom, range.startMs);
   if (repeat) set(verseRepeatAtom, { passNumber: 1, ...repeat, ...range });
 });
@@ -50,12 +52,15 @@ const moveToVerseAtom = atom(null, (get, set, { ayah = 1, repeat }: OpenSurahReq
 /** Puts a surah by the selected reciter in the player. A later request supersedes one that is still loading. */
 export const openSurahAtom = atom(null, async (get, set, request: OpenSurahRequest) => {
   const { surah, shouldPlay, positionMs = 0, ayah = 1, repeat } = request;
+  // Verse 1 plays from the start of the file, which includes the basmala.
+  const needsTimings = ayah > 1 || repeat !== undefined;
   const showTrack = (): void => set(trackAtom, createRecitationTrack(get(selectedReciterAtom), surah));
   const isSuperseded = (): boolean => get(latestRequestAtom) !== request;
 
   if (shouldPlay || get(hasQueueAtom)) set(releasePlayerAtom);
   set(applySleepTimerAtom, { wasPaused: true, hasSurahEnded: false });
   set(latestRequestAtom, request);
+  set(isVerseLocatedAtom, !needsTimings);
   set(playbackErrorAtom, null);
   set(verseRepeatAtom, null);
   set(savePositionAtom, positionMs);
@@ -67,9 +72,8 @@ export const openSurahAtom = atom(null, async (get, set, request: OpenSurahReque
     if (isSuperseded()) return;
     showTrack();
   }
-  const timingsPromise = set(loadVerseTimingsAtom, { reciterId: get(selectedReciterAtom).id, surah });
-  // Verse 1 plays from the start of the file, which includes the basmala, so it does not wait for timings.
-  if (ayah > 1 || repeat) {
+  const timingsPromise = set(loadVerseTimingsAtom);
+  if (needsTimings) {
     await timingsPromise;
     if (isSuperseded()) return;
     set(moveToVerseAtom, request);
@@ -95,5 +99,6 @@ export const closePlayerAtom = atom(null, (get, set) => {
   set(playbackStateAtom, 'paused');
   set(playbackErrorAtom, null);
   set(verseRepeatAtom, null);
+  set(sleepTimerAtom, 'off');
   set(trackAtom, null);
 });

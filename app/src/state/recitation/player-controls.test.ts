@@ -16,7 +16,7 @@ import {
   selectReciterAtom,
   setRepeatsSurahAtom,
 } from './player-controls';
-import { playingVerseAtom } from './playing-verse';
+import { currentAyahAtom, playingVerseAtom } from './playing-verse';
 import { updateRecitationSettingsAtom } from './recitation-settings';
 
 describe('controls', () => {
@@ -92,6 +92,36 @@ describe('controls', () => {
 
     expect(audioPlayer.currentTrack.uri).toContain(`${reciterId}/067.mp3`);
     expect(audioPlayer.status).toMatchObject({ state: 'playing', positionMs: expectedPositionMs });
+  });
+
+  it('keeps the verse when the reciter changes again before the timings load', async () => {
+    const { store, runAction } = await createTestPlayer();
+    await runAction(playSurahAtom, 2, 255);
+
+    store.set(selectReciterAtom, 'husary');
+    await runAction(selectReciterAtom, 'minshawi');
+
+    expect(store.get(playingVerseAtom)).toEqual({ surah: 2, ayah: 255 });
+  });
+
+  it('keeps the verse when the reciter changes after a relaunch', async () => {
+    const { storage, runAction } = await createTestPlayer();
+    await runAction(playSurahAtom, 2, 255);
+    const relaunched = await createTestPlayer({ fakes: { storage: { entries: storage.entries } } });
+
+    await relaunched.runAction(selectReciterAtom, 'husary');
+
+    expect(relaunched.store.get(currentAyahAtom)).toBe(255);
+  });
+
+  it('keeps the verse through a pause and a resume while the timings load', async () => {
+    const { store, runAction } = await createTestPlayer();
+    store.set(playSurahAtom, 2, 255);
+
+    store.set(pauseRecitationAtom);
+    await runAction(resumeRecitationAtom);
+
+    expect(store.get(playingVerseAtom)).toEqual({ surah: 2, ayah: 255 });
   });
 
   it('stays paused when the reciter changes during a pause', async () => {

@@ -62,7 +62,7 @@ const applyStatusAtom = atom(null, (get, set, reciter: Reciter, status: AudioSta
   if (hasSurahChanged) {
     set(trackAtom, createRecitationTrack(reciter, surah));
     set(verseRepeatAtom, null);
-    void set(loadVerseTimingsAtom, { reciterId: reciter.id, surah });
+    void set(loadVerseTimingsAtom);
   }
   if (state === 'playing' && !hasSurahChanged) set(advancePositionAtom, positionMs);
   else set(savePositionAtom, state === 'ended' ? 0 : positionMs);

@@ -1,6 +1,6 @@
 import { createTestPlayer } from '../../../test/create-test-player';
 import { pauseRecitationAtom, playbackStateAtom } from './playback';
-import { playSurahAtom } from './playback-actions';
+import { closePlayerAtom, playSurahAtom } from './playback-actions';
 import { resumeRecitationAtom } from './player-controls';
 import { sleepTimerAtom } from './sleep-timer';
 
@@ -23,6 +23,16 @@ describe('sleep timer', () => {
     await advanceSeconds(60);
 
     expect(audioPlayer.status).toEqual({ state: 'paused', trackIndex: 112, positionMs: 0 });
+  });
+
+  it('turns off when the player is closed', async () => {
+    const { store, runAction } = await createTestPlayer();
+    await runAction(playSurahAtom, 112);
+    await runAction(sleepTimerAtom, 'endOfSurah');
+
+    await runAction(closePlayerAtom);
+
+    expect(store.get(sleepTimerAtom)).toBe('off');
   });
 
   it('does not stop playback that resumes after it has expired', async () => {

@@ -1,6 +1,6 @@
 import { atom } from 'jotai/vanilla';
 
-import { findRecording, type RecordingReference } from '../../domain/recitation/reciter';
+import { findRecording } from '../../domain/recitation/reciter';
 import type { VerseTimings } from '../../domain/recitation/verse-timings';
 import { servicesAtom } from '../core/services';
 import { readStoredTimings } from '../downloads/offline-timings';
@@ -17,11 +17,12 @@ export const verseTimingsAtom = atom((get) => {
 });
 
 /** Loads from the download if there is one, and from the server otherwise. A failure leaves them absent. */
-export const loadVerseTimingsAtom = atom(null, async (get, set, reference: RecordingReference) => {
-  const recording = findRecording(get(getReciterAtom(reference.reciterId)), reference.surah);
-  if (!recording?.hasTimings || get(getTimingsAtom(reference)) !== null) return;
+export const loadVerseTimingsAtom = atom(null, async (get, set) => {
+  const track = get(trackAtom);
+  if (track === null || get(verseTimingsAtom) !== null) return;
+  if (!findRecording(get(getReciterAtom(track.reciterId)), track.surah)?.hasTimings) return;
   const { mediaSource } = get(servicesAtom);
   const timings =
-    readStoredTimings(get, reference) ?? (await mediaSource.fetchVerseTimings(reference).catch(() => null));
-  if (timings !== null) set(getTimingsAtom(reference), timings);
+    readStoredTimings(get, track) ?? (await mediaSource.fetchVerseTimings(track).catch(() => null));
+  if (timings !== null) set(getTimingsAtom(track), timings);
 });
