@@ -95,6 +95,15 @@ it('returns a missing file to "remote"', async () => {
   expect(getStatus()).toBe('remote');
 });
 
+it('stores the timings of the other surahs when one request fails', async () => {
+  const { store, mediaSource, mediaFiles, runAction } = await launchApp();
+  jest.spyOn(mediaSource, 'fetchVerseTimings').mockRejectedValueOnce(new Error('Status 404'));
+
+  await runAction(startDownloadsAtom, store.get(getDownloadRequestsAtom('alafasy')).slice(0, 2));
+
+  expect(mediaFiles.listPaths('recitations/alafasy')).toEqual(['recitations/alafasy/2.json']);
+});
+
 it('keeps a downloaded recording that the server no longer lists', async () => {
   const { store, downloader, mediaSource, runAction } = await startDownload();
   downloader.completeRunningTasks();

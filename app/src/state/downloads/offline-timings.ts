@@ -4,6 +4,7 @@ import { getReciterDirectory, getTimingsPath } from '../../domain/downloads/down
 import { findRecording, type RecordingReference } from '../../domain/recitation/reciter';
 import type { VerseTimings } from '../../domain/recitation/verse-timings';
 import { verseTimingsSchema } from '../../services/media-services';
+import { isOnlineAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
 import { downloadedRecitersAtom, getReciterAtom } from '../recitation/reciters';
 import {
@@ -45,15 +46,15 @@ export const storeMissingTimingsAtom = atom(null, async (get, set) => {
   const runNumber = get(latestRunAtom) + 1;
   set(latestRunAtom, runNumber);
   set(invalidateFilePathsAtom);
-  try {
-    for (const reference of listMissingTimings(get)) {
+  for (const reference of listMissingTimings(get)) {
+    if (get(latestRunAtom) !== runNumber || !get(isOnlineAtom)) return;
+    try {
       const timings = await mediaSource.fetchVerseTimings(reference);
-      if (get(latestRunAtom) !== runNumber) return;
       if (get(getDownloadStatusAtom(reference)) === 'remote') continue;
       mediaFiles.createDirectory(getReciterDirectory(reference.reciterId));
       mediaFiles.writeText(getTimingsPath(reference), JSON.stringify(timings));
+    } catch {
+      // The audio plays without timings, and the next return to the foreground fetches them again.
     }
-  } catch {
-    // The audio plays without timings, and the next return to the foreground fetches the rest.
   }
 });
