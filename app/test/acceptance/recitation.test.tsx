@@ -1,7 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { localeAtom } from '../../src/state/settings/locale';
-import { openTab, pressButton, pressByRole, relaunchApp, renderApp, runAndSettle } from '../render-app';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  pressByRole,
+  relaunchApp,
+  renderApp,
+  runAndSettle,
+} from '../render-app';
 
 async function playFatihah(options = {}) {
   const app = await renderApp({ link: 'reciters/husary', ...options });
@@ -18,7 +26,7 @@ describe('acceptance checks', () => {
   it('10: plays a downloaded surah offline and continues on the lock screen', async () => {
     const { services } = await renderApp({ link: 'reciters' });
     const { audioPlayer, downloader, network, appLifecycle, clock } = services;
-    await pressByRole('radio', /^Mahmoud Khalil Al-Husary/);
+    await pressByRole('radio', /^Mahmoud Khalil/);
     await pressButton(/Surahs and downloads/);
     await pressButton('Download Al-Fatihah');
     await runAndSettle(() => downloader.completeRunningTasks());
@@ -109,6 +117,41 @@ describe('player', () => {
     await runAndSettle(() => services.clock.advanceBy(5000));
 
     expect(new Set(translate.mock.calls.flat())).toEqual(new Set(['player.position']));
+  });
+});
+
+describe('in the reader', () => {
+  it('highlights the playing verse', async () => {
+    const { services } = await renderApp({ link: 'quran/67' });
+
+    await pressButton('Listen');
+    await runAndSettle(() => services.clock.advanceBy(10_000));
+
+    expect(screen.getByLabelText(/^Verse 2,/)).toBeSelected();
+    expect(screen.getByLabelText(/^Verse 1,/)).not.toBeSelected();
+  });
+
+  it('turns the mushaf page with the playing verse', async () => {
+    const { services } = await renderApp({ link: 'quran/67/12' });
+    await pressButton('Show mushaf pages');
+
+    await pressButton('Listen');
+    await runAndSettle(() => services.clock.advanceBy(10_000));
+
+    expect(screen.getByText('Juz 29 · Page 563')).toBeOnTheScreen();
+  });
+
+  it('stays on a page far from the playing verse', async () => {
+    const { services } = await renderApp({ link: 'quran/67' });
+    await pressButton('Show mushaf pages');
+    await pressButton('Listen');
+
+    await pressButton('Go to page');
+    await enterText('Page number', '2');
+    await pressButton('Go');
+    await runAndSettle(() => services.clock.advanceBy(10_000));
+
+    expect(screen.getByText('Juz 1 · Page 2')).toBeOnTheScreen();
   });
 });
 

@@ -27,6 +27,7 @@ export function MushafPager({ position, selectedVerse, onMove, onVersePress }: R
   const [height, setHeight] = useState(0);
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const currentPage = getPageNumber(position);
+  const scrolledPageRef = useRef(currentPage);
   const selectedPage = selectedVerse && getPageNumber(selectedVerse);
 
   // The neighbors render in a deferred pass, so that they do not delay the current page.
@@ -45,6 +46,9 @@ export function MushafPager({ position, selectedVerse, onMove, onVersePress }: R
 
   const reportOffset = (offset: number): void => {
     const page = PAGE_COUNT - Math.round(offset / width);
+    // Events are asynchronous: a late one from the previous page must not undo a turn by a button or the recitation.
+    if (page === scrolledPageRef.current) return;
+    scrolledPageRef.current = page;
     if (page !== currentPage && isValidPage(page)) onMove(getPageStart(page), 'scroll');
   };
 

@@ -11,10 +11,10 @@ import { isSameVerse, toVerseKey } from '../../domain/quran/verse-reference';
 import { useLocale } from '../../state/settings/locale';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { formatSurahDetails } from './format-verse';
 import { SurahBanner } from './surah-banner';
 import { SurahCard } from './surah-card';
-import { formatSurahDetails } from './format-verse';
-import type { ReaderViewProps } from './use-reader-position';
+import type { ReaderPosition, ReaderViewProps } from './use-reader-position';
 import { VerseRow } from './verse-row';
 
 /** A verse is viewable while it is whole or fills 15% of the list. */
@@ -51,7 +51,7 @@ function NextSurahCard({ surah, onPress }: { surah: number; onPress: () => void 
 export function VerseList({ position, selectedVerse, onMove, onVersePress }: ReaderViewProps): ReactNode {
   const { surah } = position;
   const listRef = useRef<FlashListRef<VerseReference>>(null);
-  const pendingScrollCount = useRef(0);
+  const reachedPositionRef = useRef<ReaderPosition>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const isMotionReduced = useReducedMotion();
   const verses = useMemo(
@@ -66,19 +66,27 @@ export function VerseList({ position, selectedVerse, onMove, onVersePress }: Rea
     const animated = position.cause === 'step' && !isMotionReduced;
     if (position.ayah === 1) {
       list.scrollToOffset({ offset: 0, animated: false });
+      reachedPositionRef.current = position;
       return;
     }
-    pendingScrollCount.current++;
-    void list.scrollToIndex({ index: position.ayah - 1, animated }).then(() => pendingScrollCount.current--);
+    let isSuperseded = false;
+    void list.scrollToIndex({ index: position.ayah - 1, animated }).then(() => {
+      if (!isSuperseded) reachedPositionRef.current = position;
+    });
+    return () => {
+      isSuperseded = true;
+    };
   }, [position, isLoaded, isMotionReduced]);
 
   const reportViewableVerses = (viewableVerses: VerseReference[]): void => {
     const [firstVerse] = viewableVerses;
-    if (!isLoaded || pendingScrollCount.current > 0 || firstVerse === undefined) return;
+    if (firstVerse === undefined || isSameVerse(firstVerse, position)) return;
     // The last verses cannot reach the top, so a requested verse stays the position while it is viewable.
-    const isRequestedVerseViewable =
-      position.cause !== 'scroll' && viewableVerses.some((verse) => isSameVerse(verse, position));
-    if (!isRequestedVerseViewable && !isSameVerse(firstVerse, position)) onMove(firstVerse, 'scroll');
+    const keepsRequestedVerse =
+      position.cause !== 'scroll' &&
+      (reachedPositionRef.current !== position ||
+        viewableVerses.some((verse) => isSameVerse(verse, position)));
+    if (!keepsRequestedVerse) onMove(firstVerse, 'scroll');
   };
 
   return (
