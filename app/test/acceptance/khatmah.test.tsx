@@ -89,6 +89,20 @@ describe('progress', () => {
     expect(screen.getByRole('button', { name: 'Continue from page 1' })).toBeOnTheScreen();
   });
 
+  it.each([
+    [true, '20 pages left today'],
+    [false, '21 pages left today'],
+  ])('after a recited page with isForeground %s shows "%s"', async (isForeground, expectedStatus) => {
+    const { services } = await renderWithPlan(0);
+    await pressButton('Continue from page 1');
+    await pressButton('Listen');
+
+    await runAndSettle(() => services.appLifecycle.setForeground(isForeground));
+    await runAndSettle(() => services.clock.advanceBy(71_000));
+
+    expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
+  });
+
   it('offers the way back after another page is looked up within the plan', async () => {
     await renderWithPlan(0);
     await pressButton('Continue from page 1');

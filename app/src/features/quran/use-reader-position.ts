@@ -4,6 +4,7 @@ import type { VerseReference } from '@remembrance/content/types/quran';
 import { useSetAtom, useStore } from 'jotai/react';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { isForegroundAtom } from '../../state/core/device';
 import { lastReadVerseAtom } from '../../state/quran/last-read-verse';
 import { playingVerseAtom } from '../../state/recitation/playing-verse';
 
@@ -50,6 +51,7 @@ export function useReaderPosition(
 ): [ReaderPosition, MoveToVerse] {
   const [position, setPosition] = useState<ReaderPosition>({ ...initialVerse, cause: 'jump' });
   const setLastReadVerse = useSetAtom(lastReadVerseAtom);
+  const store = useStore();
   const isFocused = useIsFocused();
   const { surah, ayah } = position;
   useEffect(() => {
@@ -58,7 +60,9 @@ export function useReaderPosition(
 
   const moveToVerse: MoveToVerse = (verse, cause) => {
     const page = getPageNumber(position);
-    if (cause !== 'jump' && getPageNumber(verse) === page + 1) onPageRead?.(page);
+    // The recitation also turns pages behind the lock screen, where nobody reads them.
+    const isOnScreen = isFocused && store.get(isForegroundAtom);
+    if (isOnScreen && cause !== 'jump' && getPageNumber(verse) === page + 1) onPageRead?.(page);
     setPosition({ surah: verse.surah, ayah: verse.ayah, cause });
   };
   useRecitationFollowing(position, moveToVerse);
