@@ -10,6 +10,7 @@ import { createTestStore } from '../../../test/create-test-store';
 import { DEFAULT_ADHAN_SETTINGS, type AdhanSetting } from '../../domain/adhan/adhan-settings';
 import { DEFAULT_SUHOOR_ALARM } from '../../domain/alerts/suhoor-alarm';
 import { getCivilDate, getMinuteOfDay } from '../../domain/calendar/local-time';
+import { createPlan } from '../../domain/khatmah/khatmah-plan';
 import { prayerCalculatorAtom } from '../prayer/prayer-times';
 
 const ADHAN_TITLE = /^(Fajr|Dhuhr|Asr|Maghrib|Isha) ·/;
@@ -192,5 +193,27 @@ describe('suhoor alarm', () => {
     expect(listByTitle(/suhoor/).map(({ time }) => (+fajr - +time) / millisecondsInMinute)).toEqual([
       20 + 45,
     ]);
+  });
+});
+
+describe('khatmah reminder', () => {
+  /** The portion of 9 January has 21 pages. */
+  async function listReminderDates(readPageCount: number, now: string, dayCount: number) {
+    const khatmahPlan = { ...createPlan({ kind: 'days', dayCount: 30 }, '2027-01-09'), readPageCount };
+    const storedValues = { khatmahPlan, khatmahReminder: { isEnabled: true, minuteOfDay: 20 * 60 } };
+    const { listByTitle } = await simulateClosedApp({ now, storedValues }, dayCount);
+    return listByTitle(/Quran reading/).map(({ time }) => getCivilDate(time, 'Africa/Cairo'));
+  }
+
+  it('sounds on a day with an unread page', async () => {
+    expect(await listReminderDates(20, '2027-01-09T16:00:00+02:00', 2)).toEqual(['2027-01-09', '2027-01-10']);
+  });
+
+  it('skips a day whose pages are read', async () => {
+    expect(await listReminderDates(21, '2027-01-09T16:00:00+02:00', 2)).toEqual(['2027-01-10']);
+  });
+
+  it('skips no later day when the pages are read after its time', async () => {
+    expect(await listReminderDates(21, '2027-01-09T21:00:00+02:00', 7)).toHaveLength(7);
   });
 });

@@ -2,12 +2,16 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { atom, type Getter } from 'jotai/vanilla';
 
 import { DEFAULT_TONE_ID } from '../../domain/alerts/tones';
+import { getWeekday } from '../../domain/calendar/civil-date';
+import { getCivilDate, getMinuteOfDay } from '../../domain/calendar/local-time';
 import type { AlertSeries } from '../../domain/notifications/alert-series';
 import { ALL_WEEKDAYS, type Recurrence } from '../../domain/notifications/recurrence';
 import { adhanSeriesAtom } from '../adhan/adhan-series';
 import { suhoorAlarmAtom } from '../alerts/suhoor-alarm';
 import { createToneChannel } from '../alerts/tone-channel';
 import { dailyContentNotificationTimeAtom } from '../cards/daily-content-notification';
+import { deviceTimeZoneAtom, nowAtom } from '../core/device';
+import { khatmahProgressAtom } from '../khatmah/khatmah';
 import { khatmahReminderMinuteAtom } from '../khatmah/khatmah-reminder';
 import { prayerCalculatorAtom } from '../prayer/prayer-times';
 import { timeZoneAtom } from '../prayer/today';
@@ -62,11 +66,21 @@ function createFeatureSeries(
   return { key, kind: 'reminder', label: content.title, recurrence, createContent: () => content };
 }
 
+/** The device's current weekday while today's pages are read and its reminder is still to come, otherwise null. */
+const skippedKhatmahWeekdayAtom = atom((get) => {
+  const minute = get(khatmahReminderMinuteAtom);
+  if (minute === null || get(khatmahProgressAtom)?.portion.unreadPageCount !== 0) return null;
+  const now = get(nowAtom);
+  const timeZone = get(deviceTimeZoneAtom);
+  return getMinuteOfDay(now, timeZone) <= minute ? getWeekday(getCivilDate(now, timeZone)) : null;
+});
+
+/** A daily trigger cannot skip a date, so weekly triggers for the other six weekdays replace it meanwhile. */
 const khatmahSeriesAtom = atom((get) => {
   const minute = get(khatmahReminderMinuteAtom);
-  return minute === null
-    ? null
-    : createFeatureSeries(get, 'khatmah', { type: 'clock', weekdays: ALL_WEEKDAYS, minutes: [minute] });
+  if (minute === null) return null;
+  const weekdays = ALL_WEEKDAYS.filter((weekday) => weekday !== get(skippedKhatmahWeekdayAtom));
+  return createFeatureSeries(get, 'khatmah', { type: 'clock', weekdays, minutes: [minute] });
 });
 
 const dailyContentSeriesAtom = atom((get) => {
@@ -74,7 +88,7 @@ const dailyContentSeriesAtom = atom((get) => {
   return time && createFeatureSeries(get, 'dailyContent', { type: 'once', time });
 });
 
-/** Every alert that is turned on. It changes with the settings, the location and the language, not the time. */
+/** Every alert that is turned on. It changes with the settings, the location and the language, not each minute. */
 export const alertSeriesAtom = atom((get) =>
   [
     ...get(adhanSeriesAtom),
