@@ -16,7 +16,8 @@ export interface NotificationCenter {
   /** Replaces a pending request with the same `id`. */
   scheduleNotification(request: NotificationRequest): Promise<void>;
   cancelNotification(id: string): Promise<void>;
-  dismissDeliveredBefore(time: Date): Promise<void>;
+  /** Removes all but the newest `retainedCount` alerts from the system's notification list. */
+  dismissOldestDelivered(retainedCount: number): Promise<void>;
   /** Reports the link of each opened notification once, starting with the one that launched the app. */
   subscribeToOpens(listener: (link: string) => void): Unsubscribe;
 }

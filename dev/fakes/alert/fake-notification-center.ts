@@ -27,8 +27,7 @@ export class FakeNotificationCenter implements NotificationCenter {
   isFailing = false;
   scheduleCallCount = 0;
   cancelCallCount = 0;
-  /** Notifications delivered before this time are no longer in the notification list. */
-  dismissalTime: Date | null = null;
+  private dismissedCount = 0;
   private readonly channelIds = new Set<string>();
   private readonly delivered: DeliveredNotification[] = [];
   private readonly opens = new ListenerSet<string>();
@@ -45,6 +44,11 @@ export class FakeNotificationCenter implements NotificationCenter {
   listDelivered(): DeliveredNotification[] {
     this.deliverDueNotifications();
     return [...this.delivered].sort((first, second) => first.time.getTime() - second.time.getTime());
+  }
+
+  /** Returns the deliveries that are still in the system's notification list. */
+  listPresented(): DeliveredNotification[] {
+    return this.listDelivered().slice(this.dismissedCount);
   }
 
   async listPendingIds(): Promise<string[]> {
@@ -78,8 +82,8 @@ export class FakeNotificationCenter implements NotificationCenter {
     this.requests.delete(id);
   }
 
-  async dismissDeliveredBefore(time: Date): Promise<void> {
-    this.dismissalTime = time;
+  async dismissOldestDelivered(retainedCount: number): Promise<void> {
+    this.dismissedCount = Math.max(this.dismissedCount, this.listDelivered().length - retainedCount);
   }
 
   subscribeToOpens(listener: (link: string) => void): () => void {

@@ -117,7 +117,7 @@ describe('delivered notifications', () => {
       createNotification('player', 0, {}),
     ]);
 
-    await notificationCenter.dismissDeliveredBefore(TIME);
+    await notificationCenter.dismissOldestDelivered(1);
 
     expect(library.dismissNotificationAsync.mock.calls).toEqual([['old']]);
   });

@@ -81,13 +81,13 @@ export const notificationCenter: NotificationCenter = {
 
   cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
 
-  async dismissDeliveredBefore(time) {
-    for (const { date, request } of await Notifications.getPresentedNotificationsAsync()) {
+  async dismissOldestDelivered(retainedCount) {
+    const oldestAlerts = (await Notifications.getPresentedNotificationsAsync())
       // Android also lists the notifications of the player and the downloader, which have no link.
-      if (date < time.getTime() && request.content.data?.link !== undefined) {
-        await Notifications.dismissNotificationAsync(request.identifier);
-      }
-    }
+      .filter(({ request }) => request.content.data?.link !== undefined)
+      .sort((first, second) => second.date - first.date)
+      .slice(retainedCount);
+    for (const { request } of oldestAlerts) await Notifications.dismissNotificationAsync(request.identifier);
   },
 
   subscribeToOpens(listener) {

@@ -1,4 +1,3 @@
-import { addHours } from 'date-fns/addHours';
 import type { Store } from 'jotai/vanilla';
 
 import { adhanMuteEndAtom } from '../adhan/adhan-mute';
@@ -14,8 +13,8 @@ import { reminderCollection } from '../reminders/reminders';
 import { alertPermissionsAtom } from './alert-permissions';
 import { suhoorAlarmAtom } from './suhoor-alarm';
 
-/** Android drops new notifications while about 50 are listed. A reminder adds up to 4 an hour. */
-const DELIVERED_RETENTION_HOURS = 3;
+/** Android drops new notifications while about 50 are listed. */
+const RETAINED_NOTIFICATION_COUNT = 12;
 
 function subscribeToPlanInputs(store: Store): void {
   const reconcileNotifications = (): void => void store.set(reconcileNotificationsAtom);
@@ -34,13 +33,9 @@ export const alertsModule: StateModule = {
     reminderCollection.definition,
     suhoorAlarmAtom.definition,
   ],
-  startSubscriptions(store) {
-    // Subscribing reads every reminder and loads its target, so it waits for the first frame.
-    store.get(servicesAtom).clock.scheduleTimeout(() => subscribeToPlanInputs(store), 0);
-  },
+  startDeferredSubscriptions: subscribeToPlanInputs,
   async refreshState(store) {
-    const { notifications, clock } = store.get(servicesAtom);
     await store.set(reconcileNotificationsAtom);
-    await notifications.dismissDeliveredBefore(addHours(clock.getNow(), -DELIVERED_RETENTION_HOURS));
+    await store.get(servicesAtom).notifications.dismissOldestDelivered(RETAINED_NOTIFICATION_COUNT);
   },
 };

@@ -213,11 +213,27 @@ describe('Android', () => {
 
     expect(store.get(alertProblemAtom)).toBe('soundBlocked');
   });
+});
 
-  it('dismisses the notifications delivered more than 3 hours ago', async () => {
-    const { services } = await createTestStore({ now: '2027-01-09T12:00:00Z' });
+describe('delivered notifications', () => {
+  it('leaves an unread reminder listed hours later', async () => {
+    const { store, services } = await createTestStore({
+      storedValues: createStoredReminders({ Charity: {} }),
+    });
 
-    expect(services.notifications.dismissalTime).toEqual(new Date('2027-01-09T09:00:00Z'));
+    services.clock.setNow('2027-01-10T20:00:00+02:00');
+    await refreshAppStore(store, 'background');
+
+    expect(services.notifications.listPresented().map(({ title }) => title)).toContain('Charity');
+  });
+
+  it('dismisses all but the newest 12', async () => {
+    const { store, services } = await createTestStore();
+
+    services.clock.setNow('2027-01-19T12:00:00Z');
+    await refreshAppStore(store, 'background');
+
+    expect(services.notifications.listPresented()).toHaveLength(12);
   });
 });
 
