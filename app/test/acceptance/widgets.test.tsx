@@ -71,6 +71,6 @@ describe('a tap on a widget', () => {
 
     await tapWidget(services, 'NextPrayerWidget');
 
-    expect(screen.getByLabelText('Search for a city')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Find a city')).toBeOnTheScreen();
   });
 });

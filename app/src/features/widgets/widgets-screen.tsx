@@ -2,7 +2,7 @@ import { useAtomValue, useSetAtom } from 'jotai/react';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getWidgetContent, WIDGET_NAMES, type WidgetName } from '../../domain/widgets/widget-snapshot';
 import { useRootNavigation } from '../../routes/root-routes';
@@ -18,6 +18,8 @@ import { StarBadge } from '../../ui/ornaments/star-badge';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { Text } from '../../ui/text/text';
+import { createStylesHook, useTheme } from '../../ui/theme';
+import { GAP } from '../../ui/tokens/layout';
 import { HomeScreenIllustration } from './home-screen-illustration';
 
 const STEP_NAMES = ['open', 'browse', 'choose'] as const;
@@ -25,12 +27,14 @@ const STEP_NAMES = ['open', 'browse', 'choose'] as const;
 function AddInstructions({ name }: { name: WidgetName }): ReactNode {
   const { t, formatDigits } = useLocale();
   const { platform } = useServices().widgets;
+  const { hasLargeText } = useTheme();
+  const styles = useStyles();
   const names = { appName: t('common.appName'), widgetName: t(`widgets.names.${name}`) };
   return (
     <ListSection title={t('widgets.howToAdd')} footer={t(`widgets.notes.${platform}`)}>
       {STEP_NAMES.map((stepName, index) => (
-        <View key={stepName} accessible style={ROW_STYLE}>
-          <StarBadge label={formatDigits(index + 1)} />
+        <View key={stepName} accessible style={styles.step}>
+          <StarBadge label={formatDigits(index + 1)} size={hasLargeText ? 60 : 40} />
           <Text style={styles.stepText}>{t(`widgets.steps.${platform}.${stepName}`, names)}</Text>
         </View>
       ))}
@@ -78,4 +82,7 @@ export function WidgetsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ stepText: { flex: 1 } });
+const useStyles = createStylesHook(({ hasLargeText }) => ({
+  step: hasLargeText ? { gap: 4, paddingVertical: GAP } : ROW_STYLE,
+  stepText: { flexShrink: 1 },
+}));

@@ -52,7 +52,7 @@ export function formatPrayerTimesWidget(
       }),
     );
   }
-  if (dayTimes.isEstimated) details.push(`* ${t('prayer.estimated')}`);
+  if (dayTimes.isEstimated) details.push(`*\u00a0${t('prayer.estimated')}`);
 
   const dateText = locale.formatWeekdayAndDate(date);
   return {

@@ -97,7 +97,7 @@ describe('the content of a snapshot', () => {
   it('marks estimated times', async () => {
     const { services } = await createTestStore({ city: 'Tromso', now: '2027-12-21T09:00:00Z' });
 
-    expect(readContent(services, 'PrayerTimesWidget').footer).toContain('* Estimated');
+    expect(readContent(services, 'PrayerTimesWidget').footer).toContain('*\u00a0Estimated');
   });
 
   it('holds the whole catalog text of the dhikr that each remembrance links to', async () => {

@@ -16,6 +16,7 @@ export function createIosWidgetProps(
   };
 }
 
+/** The props of WidgetKit's placeholder and of a widget without a timeline. Without them, the layout throws. */
 const INITIAL_PROPS = createIosWidgetProps(INITIAL_PROMPT, {
   reversesRows: false,
   usesArabicIndicDigits: false,
