@@ -6,7 +6,7 @@ import { personalEntries } from '../src/state/adhkar/records';
 import { backUpNowAtom } from '../src/state/backup/back-up';
 import { backupStatusAtom } from '../src/state/backup/backup-state';
 import { restoreBackupAtom } from '../src/state/backup/restore';
-import { createAppStore, refreshAppStore } from '../src/state/create-app-store';
+import { completeLaunch, createAppStore, refreshAppStore } from '../src/state/create-app-store';
 import { createEntryValues } from './adhkar-fixtures';
 import { createRemoteBackups, SESSION } from './backup-fixtures';
 import { flushPromises } from './create-test-store';
@@ -24,6 +24,7 @@ export async function launchPhone({ account, ...scenario }: Scenario & { account
     services.sessionStore.session ??= { ...SESSION, token: crypto.randomUUID() };
   }
   const store = await createAppStore(services);
+  void completeLaunch(store);
   await flushPromises();
 
   return {
@@ -56,4 +57,11 @@ export async function launchPhone({ account, ...scenario }: Scenario & { account
       });
     },
   };
+}
+
+/** Launches a phone whose one entry, "Original", is backed up. */
+export async function launchBackedUpPhone() {
+  const account = createAccount();
+  const phone = await launchPhone({ account, storedValues: createEntryValues([{ text: 'Original' }]) });
+  return { account, phone, readRemoteText: () => account.backups.at(-1).text };
 }

@@ -1,5 +1,5 @@
 import { createScenarioServices, type Scenario } from '../../dev/scenario';
-import { createAppStore } from '../src/state/create-app-store';
+import { completeLaunch, createAppStore } from '../src/state/create-app-store';
 
 /** Resolves after every pending promise of the fakes. */
 export function flushPromises() {
@@ -10,6 +10,7 @@ export function flushPromises() {
 export async function createTestStore(scenario: Scenario = {}) {
   const services = createScenarioServices(scenario);
   const store = await createAppStore(services);
+  void completeLaunch(store);
   await flushPromises();
   return { store, services };
 }

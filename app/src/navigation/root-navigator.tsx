@@ -37,8 +37,14 @@ function useNavigationTheme(): Theme {
   }, [colors, colorScheme]);
 }
 
-/** With `startsAtHome`, ignores the deep link that launched the app. */
-export function RootNavigator({ startsAtHome }: { startsAtHome: boolean }): ReactNode {
+interface RootNavigatorProps {
+  /** Ignores the deep link that launched the app. */
+  startsAtHome: boolean;
+  /** Called when the first screen has rendered. */
+  onReady: () => void;
+}
+
+export function RootNavigator({ startsAtHome, onReady }: RootNavigatorProps): ReactNode {
   const { isRightToLeft } = useTheme();
   const navigationRef = useNavigationContainerRef<RootRoutes>();
   const [isReady, setIsReady] = useState(false);
@@ -46,7 +52,10 @@ export function RootNavigator({ startsAtHome }: { startsAtHome: boolean }): Reac
   return (
     <NavigationContainer
       ref={navigationRef}
-      onReady={() => setIsReady(true)}
+      onReady={() => {
+        setIsReady(true);
+        onReady();
+      }}
       linking={LINKING}
       initialState={startsAtHome ? { routes: [{ name: 'Tabs' }] } : undefined}
       theme={useNavigationTheme()}

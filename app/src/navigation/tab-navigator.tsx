@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { AdhkarListScreen } from '../features/adhkar/list/adhkar-list-screen';
 import { MiniPlayer } from '../features/recitation/mini-player';
 import { MoreScreen } from '../features/settings/more-screen';
 import type { TabRoutes } from '../routes/root-routes';
 import { TabBar } from './tab-bar';
-import { AdhkarTab } from './tabs/adhkar-tab';
 import { HomeTab } from './tabs/home-tab';
 import { PrayerTab } from './tabs/prayer-tab';
 import { QuranTab } from './tabs/quran-tab';
@@ -24,7 +24,7 @@ export function TabNavigator(): ReactNode {
       )}
     >
       <Tab.Screen name="Home" component={HomeTab} />
-      <Tab.Screen name="Adhkar" component={AdhkarTab} />
+      <Tab.Screen name="Adhkar" component={AdhkarListScreen} />
       <Tab.Screen name="Quran" component={QuranTab} />
       <Tab.Screen name="Prayer" component={PrayerTab} />
       <Tab.Screen name="More" component={MoreScreen} />

@@ -7,7 +7,8 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { RootNavigator } from '../navigation/root-navigator';
 import type { DeviceLocale } from '../services/device-services';
-import type { StoreLoader } from '../state/create-app-store';
+import { servicesAtom } from '../state/core/services';
+import { completeLaunch, type StoreLoader } from '../state/create-app-store';
 import { AppThemeProvider } from './app-theme-provider';
 import { ErrorBoundary } from './error-boundary';
 import { FONT_SOURCES } from './fonts';
@@ -19,6 +20,23 @@ interface AppProps {
   /** Selects the language of the message for a store that failed to load. */
   deviceLocale: DeviceLocale;
   onFirstFrame?: () => void;
+}
+
+function LoadedApp({ store }: { store: Store }): ReactNode {
+  // Also after a crash, so that a screen that fails cannot prevent the scheduling of adhans.
+  const scheduleLaunch = (): void =>
+    void store.get(servicesAtom).clock.scheduleTimeout(() => void completeLaunch(store), 0);
+  return (
+    <Provider store={store}>
+      <AppThemeProvider>
+        <UnsavedChangesNotice>
+          <ErrorBoundary onError={scheduleLaunch}>
+            {(hasRecovered) => <RootNavigator startsAtHome={hasRecovered} onReady={scheduleLaunch} />}
+          </ErrorBoundary>
+        </UnsavedChangesNotice>
+      </AppThemeProvider>
+    </Provider>
+  );
 }
 
 export function App({ loadStore, deviceLocale, onFirstFrame }: AppProps): ReactNode {
@@ -42,15 +60,7 @@ export function App({ loadStore, deviceLocale, onFirstFrame }: AppProps): ReactN
         {store === 'failed' ? (
           <LoadFailureScreen deviceLocale={deviceLocale} onRetry={startLoading} />
         ) : (
-          <Provider store={store}>
-            <AppThemeProvider>
-              <UnsavedChangesNotice>
-                <ErrorBoundary>
-                  {(hasRecovered) => <RootNavigator startsAtHome={hasRecovered} />}
-                </ErrorBoundary>
-              </UnsavedChangesNotice>
-            </AppThemeProvider>
-          </Provider>
+          <LoadedApp store={store} />
         )}
       </SafeAreaProvider>
     </GestureHandlerRootView>

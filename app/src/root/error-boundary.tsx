@@ -6,6 +6,7 @@ import { FailureView } from './failure-view';
 interface ErrorBoundaryProps {
   /** `hasRecovered` is true after a retry, when the screen that failed must not open again. */
   children: (hasRecovered: boolean) => ReactNode;
+  onError: () => void;
 }
 
 interface ErrorBoundaryState {
@@ -29,6 +30,10 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { status: 'failed' };
+  }
+
+  override componentDidCatch(): void {
+    this.props.onError();
   }
 
   override render(): ReactNode {

@@ -1,4 +1,4 @@
-import { createStore, type Store } from 'jotai/vanilla';
+import { atom, createStore, type Store } from 'jotai/vanilla';
 
 import type { Services } from '../services/services';
 import { readDeviceStateAtom } from './core/device';
@@ -46,9 +46,17 @@ export async function createAppStore(services: Services): Promise<Store> {
     if (isForeground) void refreshAppStore(store, 'foreground');
     else void writeQueue.flushWrites();
   });
-  // The timeout lets the first frame render before the refresh.
-  services.clock.scheduleTimeout(() => void refreshAppStore(store, 'launch'), 0);
   return store;
+}
+
+const hasLaunchedAtom = atom(false);
+
+/** Starts the work that the first frame does not need. Only the first call has an effect. */
+export async function completeLaunch(store: Store): Promise<void> {
+  if (store.get(hasLaunchedAtom)) return;
+  store.set(hasLaunchedAtom, true);
+  for (const module of STATE_MODULES) module.startDeferredSubscriptions?.(store);
+  await refreshAppStore(store, 'launch');
 }
 
 export type StoreLoader = () => Promise<Store>;

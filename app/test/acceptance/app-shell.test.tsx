@@ -19,17 +19,29 @@ describe('failures', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/not saved yet/);
   });
+});
 
-  it('recovers to Home from an error in a screen', async () => {
-    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-    const throwSensorError = () => {
-      throw new Error('Sensor failure');
-    };
-    await renderApp({ link: 'qibla', fakes: { compass: { subscribe: throwSensorError } } });
+describe('an error in the first screen', () => {
+  const throwSensorError = () => {
+    throw new Error('Sensor failure');
+  };
+  const renderFailingApp = () =>
+    renderApp({ link: 'qibla', fakes: { compass: { subscribe: throwSensorError } } });
+
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => undefined));
+  afterEach(() => jest.mocked(console.error).mockRestore());
+
+  it('recovers to Home', async () => {
+    await renderFailingApp();
 
     await pressButton('Try again');
 
     expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
-    consoleError.mockRestore();
+  });
+
+  it('does not prevent the scheduling of adhans', async () => {
+    const { services } = await renderFailingApp();
+
+    expect(services.notifications.listPending()).not.toHaveLength(0);
   });
 });

@@ -10,7 +10,9 @@ export interface StateModule {
   storedDefinitions: StoredDefinition[];
   /** Starts subscriptions, which last as long as the store. Runs before the first frame, so it must be fast. */
   startSubscriptions?: (store: Store) => void;
-  /** Runs after launch, on each return to the foreground, and in the background task, which awaits it. */
+  /** Starts the subscriptions that read much data. Runs after the first frame, so not in a background task. */
+  startDeferredSubscriptions?: (store: Store) => void;
+  /** Runs after the first frame, on each return to the foreground, and in the background task, which awaits it. */
   refreshState?: (store: Store, reason: RefreshReason) => Promise<void>;
 }
 

@@ -13,6 +13,7 @@ import { reconcileDownloadsAtom } from '../downloads/reconcile-downloads';
 import { audioOptionsAtom, hasQueueAtom, savedPositionMsAtom, trackAtom } from './playback';
 import { recitationSettingsAtom } from './recitation-settings';
 import { catalogAtom, catalogTimestampAtom, refreshCatalogAtom } from './reciters';
+import { loadVerseTimingsAtom } from './verse-timings';
 
 const CATALOG_MAX_AGE_MS = millisecondsInDay;
 
@@ -34,17 +35,19 @@ export const recitationModule: StateModule = {
     downloadCollection.definition,
   ],
   startSubscriptions(store) {
-    const { clock, downloader } = store.get(servicesAtom);
+    const { downloader } = store.get(servicesAtom);
     downloader.subscribe((event) => store.set(handleDownloadEventAtom, event));
     store.sub(audioOptionsAtom, () => store.set(applyAudioOptionsAtom));
     store.sub(isOnlineAtom, () => store.set(handleConnectionChangeAtom));
-    // The watchdog reads the whole queue, so it waits for the first frame.
-    clock.scheduleTimeout(() => startDownloadWatchdog(store), 0);
   },
+  startDeferredSubscriptions: startDownloadWatchdog,
   async refreshState(store) {
     store.set(invalidateFilePathsAtom);
     await store.set(reconcileDownloadsAtom);
-    if (!store.get(isForegroundAtom) || !(await store.get(servicesAtom).network.isOnline())) return;
+    if (!store.get(isForegroundAtom)) return;
+
+    void store.set(loadVerseTimingsAtom);
+    if (!(await store.get(servicesAtom).network.isOnline())) return;
 
     store.set(retryUnavailableDownloadsAtom);
     const catalogAgeMs = Math.abs(store.get(nowAtom).getTime() - store.get(catalogTimestampAtom));
