@@ -10,6 +10,8 @@ export interface VariantOptions {
   textScalePercent: number;
   /** Keeps the page, and so its compiled bundle, between tests that store nothing in the browser. */
   reusesPage: boolean;
+  /** Part of the message of a console error that the test causes on purpose. */
+  expectedError: string | null;
 }
 
 export interface AppFixtures {
@@ -44,8 +46,9 @@ export const test = baseTest.extend<VariantOptions & AppFixtures>({
   language: ['en', { option: true }],
   textScalePercent: [100, { option: true }],
   reusesPage: [false, { option: true }],
+  expectedError: [null, { option: true }],
 
-  page: async ({ browser, reusesPage }, provide) => {
+  page: async ({ browser, reusesPage, expectedError }, provide) => {
     const page = reusedPage ?? (await createPhonePage(browser));
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(String(error.stack)));
@@ -58,7 +61,7 @@ export const test = baseTest.extend<VariantOptions & AppFixtures>({
     page.removeAllListeners();
     if (reusesPage) reusedPage = page;
     else await page.close();
-    expect(errors).toEqual([]);
+    expect(errors).toEqual(expectedError === null ? [] : [expect.stringContaining(expectedError)]);
   },
 
   t: ({ language }, provide) => provide(createLocale({ language }).t),
