@@ -2,7 +2,7 @@ import { useAtomValue, useSetAtom } from 'jotai/react';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { isFailedStatus, type DownloadRequest, type DownloadStatus } from '../../domain/downloads/download';
 import { isOnlineAtom } from '../../state/core/device';
@@ -16,7 +16,8 @@ import { Touchable } from '../../ui/controls/touchable';
 import { ROW_STYLE } from '../../ui/lists/row-content';
 import { StarBadge } from '../../ui/ornaments/star-badge';
 import { Text } from '../../ui/text/text';
-import { useTheme } from '../../ui/theme';
+import { createStylesHook, useTheme } from '../../ui/theme';
+import { MIN_TARGET_SIZE } from '../../ui/tokens/layout';
 import { DownloadButton } from './download-button';
 import { formatByteCount } from './format-byte-count';
 
@@ -46,6 +47,7 @@ export const DownloadRow = memo(function DownloadRow({ request, onDelete }: Down
   const locale = useLocale();
   const { t, formatNumber, formatDetails } = locale;
   const { hasLargeText } = useTheme();
+  const styles = useStyles();
   const status = useAtomValue(getDownloadStatusAtom(request));
   const statusText = useStatusText(request, status);
   const playRecording = useSetAtom(playRecordingAtom);
@@ -63,36 +65,45 @@ export const DownloadRow = memo(function DownloadRow({ request, onDelete }: Down
           <Text weight="medium" scale={1.05}>
             {name}
           </Text>
-          <Text variant="caption" color={isFailedStatus(status) ? 'error' : 'textSecondary'}>
+          <Text
+            variant="caption"
+            color={isFailedStatus(status) ? 'error' : 'textSecondary'}
+            style={styles.status}
+          >
             {statusText}
           </Text>
         </View>
       </Touchable>
-      {status === 'ready' && (
-        <IconButton
-          icon={TrashIcon}
-          size={20}
-          color="textSecondary"
-          label={t('downloads.actions.delete', { name })}
-          onPress={() => onDelete([request])}
-        />
-      )}
-      {status !== 'ready' && status !== 'remote' && (
-        <IconButton
-          icon={XIcon}
-          size={18}
-          color="textSecondary"
-          label={t('downloads.actions.cancel', { name })}
-          onPress={() => removeDownloads([request])}
-        />
-      )}
-      <DownloadButton request={request} />
+      <View style={styles.buttons}>
+        {status === 'ready' && (
+          <IconButton
+            icon={TrashIcon}
+            size={20}
+            color="textSecondary"
+            label={t('downloads.actions.delete', { name })}
+            onPress={() => onDelete([request])}
+          />
+        )}
+        {status !== 'ready' && status !== 'remote' && (
+          <IconButton
+            icon={XIcon}
+            size={18}
+            color="textSecondary"
+            label={t('downloads.actions.cancel', { name })}
+            onPress={() => removeDownloads([request])}
+          />
+        )}
+        <DownloadButton request={request} />
+      </View>
     </View>
   );
 });
 
-const styles = StyleSheet.create({
+// With large text the name needs the whole width, so the buttons are beside the status only.
+const useStyles = createStylesHook(({ hasLargeText }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   content: { ...ROW_STYLE, flex: 1, minHeight: 64 },
   texts: { flex: 1 },
-});
+  status: { paddingEnd: hasLargeText ? 2 * MIN_TARGET_SIZE : 0 },
+  buttons: { flexDirection: 'row', ...(hasLargeText && { position: 'absolute', end: 0, bottom: 4 }) },
+}));

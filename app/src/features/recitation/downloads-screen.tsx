@@ -22,6 +22,7 @@ import { DownloadOverview } from './download-overview';
 import { DownloadRow } from './download-row';
 import { formatByteCount } from './format-byte-count';
 import { MiniPlayer } from './mini-player';
+import { preventNameBreaks } from './prevent-name-breaks';
 
 /** A reciter's surahs, to play or download. A link with an unknown id shows the selected reciter. */
 export function DownloadsScreen({ route }: RouteProps<'ReciterDownloads'>): ReactNode {
@@ -46,7 +47,7 @@ export function DownloadsScreen({ route }: RouteProps<'ReciterDownloads'>): Reac
   return (
     <Screen>
       <ScreenHeader
-        title={reciter.name[language]}
+        title={preventNameBreaks(reciter.name[language])}
         subtitle={t(`recitation.styles.${reciter.style}`)}
         actions={
           ready.length > 0 && (
@@ -76,7 +77,7 @@ export function DownloadsScreen({ route }: RouteProps<'ReciterDownloads'>): Reac
       <MiniPlayer />
       <ConfirmSheet
         isVisible={deletion.isVisible}
-        title={deletionTitle}
+        title={preventNameBreaks(deletionTitle)}
         message={t('downloads.confirmDelete.message', {
           size: formatByteCount(sumByteCounts(deletion.targets), locale),
         })}

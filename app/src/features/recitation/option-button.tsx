@@ -4,7 +4,7 @@ import { Touchable } from '../../ui/controls/touchable';
 import { Icon, type IconComponent } from '../../ui/icons/icon';
 import { Text } from '../../ui/text/text';
 import { createStylesHook } from '../../ui/theme';
-import { CONTROL_RADIUS } from '../../ui/tokens/layout';
+import { CONTROL_RADIUS, GAP } from '../../ui/tokens/layout';
 
 interface OptionButtonProps {
   icon: IconComponent;
@@ -32,13 +32,13 @@ export function OptionButton({ icon, title, value, onPress }: OptionButtonProps)
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
   button: {
-    flex: 1,
+    ...(hasLargeText
+      ? { flexBasis: '100%', flexDirection: 'row', gap: GAP, paddingHorizontal: GAP }
+      : { flex: 1, gap: 4, paddingHorizontal: 4 }),
     alignItems: 'center',
-    gap: 4,
     paddingVertical: 10,
-    paddingHorizontal: 4,
     borderRadius: CONTROL_RADIUS,
   },
   highlighted: { backgroundColor: colors.artworkOverlay },

@@ -32,13 +32,13 @@ export function PlaybackBar({
   return (
     <View style={styles.bar}>
       <Touchable aria-label={label} onPress={() => onPress()} style={styles.texts}>
-        <Text weight="medium" color="onArtwork" numberOfLines={1}>
+        <Text weight="medium" color="onArtwork" scaling="limited" numberOfLines={1}>
           {title}
         </Text>
         <Text
           variant="caption"
           color={hasError ? 'onArtworkAccent' : 'onArtworkSecondary'}
-
+          scaling="limited"
           numberOfLines={hasError ? undefined : 1}
           aria-live={hasError ? 'polite' : 'off'}
         >

@@ -117,5 +117,5 @@ export function PlayerScreen(): ReactNode {
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: HIGHLIGHT_GRADIENT[0] },
   artwork: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly', gap: 12 },
-  options: { flexDirection: 'row', gap: 8, marginTop: 8 },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 8 },
 });

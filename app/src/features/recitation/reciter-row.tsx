@@ -14,6 +14,7 @@ import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
 import { ChoiceRow } from '../../ui/lists/choice-row';
 import { useTheme } from '../../ui/theme';
+import { preventNameBreaks } from './prevent-name-breaks';
 
 export function ReciterRow({ reciter, isSelected }: { reciter: Reciter; isSelected: boolean }): ReactNode {
   const { t, language, formatDetails } = useLocale();
@@ -27,7 +28,7 @@ export function ReciterRow({ reciter, isSelected }: { reciter: Reciter; isSelect
   const hasTimings = reciter.recordings.some((recording) => recording.hasTimings);
   return (
     <ChoiceRow
-      title={name}
+      title={preventNameBreaks(name)}
       subtitle={hasTimings ? formatDetails([style, t('recitation.followsVerses')]) : style}
       isSelected={isSelected}
       onSelect={() => selectReciter(reciter.id)}

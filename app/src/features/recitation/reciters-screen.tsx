@@ -18,6 +18,7 @@ import { HighlightCard } from '../../ui/surfaces/highlight-card';
 import { Text } from '../../ui/text/text';
 import { CatalogNotice } from './catalog-notice';
 import { MiniPlayer } from './mini-player';
+import { preventNameBreaks } from './prevent-name-breaks';
 import { ReciterRow } from './reciter-row';
 import { StorageSection } from './storage-section';
 
@@ -32,7 +33,7 @@ function SelectedReciterCard({ reciter }: { reciter: Reciter }): ReactNode {
             {t('recitation.currentReciter')}
           </Text>
           <Text variant="heading" color="onArtwork">
-            {reciter.name[language]}
+            {preventNameBreaks(reciter.name[language])}
           </Text>
           <Text variant="caption" color="onArtworkSecondary">
             {t('downloads.manage')}

@@ -9,6 +9,7 @@ import { useLocale } from '../../state/settings/locale';
 import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
 import { formatByteCount } from './format-byte-count';
+import { preventNameBreaks } from './prevent-name-breaks';
 
 /** The reciters that have downloads, and the storage that they use. */
 export function StorageSection(): ReactNode {
@@ -29,7 +30,7 @@ export function StorageSection(): ReactNode {
         <ListRow
           key={id}
           icon={DownloadSimpleIcon}
-          title={name[language]}
+          title={preventNameBreaks(name[language])}
           subtitle={formatDetails([
             t('downloads.surahCount', { count: recordings.length }),
             formatByteCount(sumByteCounts(recordings), locale),

@@ -13,8 +13,9 @@ import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icons/icon';
 import { Text } from '../../ui/text/text';
-import { createStylesHook } from '../../ui/theme';
+import { createStylesHook, useTheme } from '../../ui/theme';
 import { MIN_TARGET_SIZE } from '../../ui/tokens/layout';
+import { preventNameBreaks } from './prevent-name-breaks';
 
 function useStatusText(verseCount: number): string {
   const { t } = useLocale();
@@ -32,6 +33,7 @@ export function TrackDetails({ track }: { track: RecitationTrack }): ReactNode {
   const locale = useLocale();
   const { t, language } = locale;
   const { navigate } = useRootNavigation();
+  const { hasLargeText } = useTheme();
   const styles = useStyles();
   const { verseCount } = getSurah(track.surah);
   const statusText = useStatusText(verseCount);
@@ -56,15 +58,15 @@ export function TrackDetails({ track }: { track: RecitationTrack }): ReactNode {
         style={styles.reciter}
       >
         <Text color="onArtwork" align="center" style={styles.reciterName}>
-          {reciterName}
+          {preventNameBreaks(reciterName)}
         </Text>
-        <Icon icon={CaretDownIcon} size={16} color="onArtwork" />
+        {!hasLargeText && <Icon icon={CaretDownIcon} size={16} color="onArtwork" />}
       </Touchable>
     </View>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
   details: { alignItems: 'center' },
   reciter: {
     minHeight: MIN_TARGET_SIZE,
@@ -73,7 +75,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     gap: 8,
     marginTop: 14,
-    paddingHorizontal: 18,
+    paddingHorizontal: hasLargeText ? 12 : 18,
     paddingVertical: 4,
     borderRadius: MIN_TARGET_SIZE / 2,
     backgroundColor: colors.artworkOverlay,

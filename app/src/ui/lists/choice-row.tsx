@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '../controls/touchable';
 import { Icon } from '../icons/icon';
+import { useTheme } from '../theme';
+import { GAP, MIN_TARGET_SIZE } from '../tokens/layout';
 import { ROW_STYLE, RowContent, type RowContentProps } from './row-content';
 
 interface ChoiceRowProps extends RowContentProps {
@@ -16,16 +18,25 @@ interface ChoiceRowProps extends RowContentProps {
 
 /** One of several exclusive options. */
 export function ChoiceRow({ isSelected, onSelect, leading, ...contentProps }: ChoiceRowProps): ReactNode {
+  // With large text, both controls go below the title, which needs the whole width.
+  const isStacked = useTheme().hasLargeText && Boolean(leading);
   return (
     <View style={styles.container}>
-      {leading}
-      <Touchable role="radio" aria-checked={isSelected} onPress={() => onSelect()} style={styles.row}>
+      {isStacked ? <View style={[styles.stackedControl, styles.stackedLeading]}>{leading}</View> : leading}
+      <Touchable
+        role="radio"
+        aria-checked={isSelected}
+        onPress={() => onSelect()}
+        style={[styles.row, isStacked && styles.stackedRow]}
+      >
         <RowContent {...contentProps} />
-        {isSelected ? (
-          <Icon icon={CheckCircleIcon} size={24} weight="fill" color="primary" />
-        ) : (
-          <Icon icon={CircleIcon} size={24} weight="light" color="outline" />
-        )}
+        <View style={isStacked && [styles.stackedControl, styles.stackedCheck]}>
+          {isSelected ? (
+            <Icon icon={CheckCircleIcon} size={24} weight="fill" color="primary" />
+          ) : (
+            <Icon icon={CircleIcon} size={24} weight="light" color="outline" />
+          )}
+        </View>
       </Touchable>
     </View>
   );
@@ -34,4 +45,8 @@ export function ChoiceRow({ isSelected, onSelect, leading, ...contentProps }: Ch
 const styles = StyleSheet.create({
   container: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   row: { ...ROW_STYLE, flex: 1 },
+  stackedRow: { paddingBottom: MIN_TARGET_SIZE + GAP + 6 },
+  stackedControl: { position: 'absolute', bottom: GAP, height: MIN_TARGET_SIZE, justifyContent: 'center' },
+  stackedLeading: { start: 0, zIndex: 1 },
+  stackedCheck: { end: 0 },
 });
