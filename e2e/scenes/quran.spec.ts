@@ -42,8 +42,13 @@ for (const [name, queries] of Object.entries(SEARCH_QUERIES)) {
 defineScene('quran-verses', ({ openApp }) => openApp('quran/67'));
 defineScene('quran-verses-surah-end', async ({ openApp, page, t }) => {
   await openApp('quran/96/19', createScenario({ showsTransliteration: true }));
-  await expect(page.getByText(t('quran.reader.sajda'))).toBeInViewport();
+  await expect(page.getByRole('button', { name: t('quran.reader.sajda') })).toBeInViewport();
   await page.getByRole('button', { name: t('quran.reader.nextSurah') }).scrollIntoViewIfNeeded();
+});
+// 15:24 ends with the widest word of the Quran.
+defineScene('quran-verses-largest', async ({ openApp, page, t }) => {
+  await openApp('quran/15/24', createScenario({ textSizePercent: 200 }));
+  await expect(page.getByRole('button', { name: `${t('quran.verse', { ayah: 24 })},` })).toBeInViewport();
 });
 defineScene('quran-reader-settings', async ({ openApp, pressControl, t }) => {
   await openApp('quran/2/255');

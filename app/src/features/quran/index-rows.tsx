@@ -12,7 +12,7 @@ import { StarBadge } from '../../ui/ornaments/star-badge';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
-import { BORDER_WIDTH, SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { BORDER_WIDTH, GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { formatSurahDetails, formatVerseTitle } from './format-verse';
 
 interface IndexRowProps {
@@ -35,7 +35,7 @@ function IndexRow({ itemNumber, title, details, arabicTitle, target }: IndexRowP
         {t('quran.page', { page: getPageNumber({ ayah: 1, ...target }) })}
       </Text>
     ) : (
-      <ArabicText color="primary" scale={0.88} scaling="none">
+      <ArabicText color="primary" scale={0.88}>
         {arabicTitle}
       </ArabicText>
     );
@@ -85,9 +85,10 @@ export function JuzRow({ juz }: { juz: number }): ReactNode {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
   row: {
     ...ROW_STYLE,
+    gap: hasLargeText ? 6 : GAP,
     minHeight: 65,
     marginHorizontal: SCREEN_MARGIN,
     borderBottomWidth: BORDER_WIDTH,

@@ -64,13 +64,15 @@ export function QuranIndex({ khatmahCard }: { khatmahCard: ReactNode }): ReactNo
         </View>
       }
       ListEmptyComponent={
-        <EmptyState
-          isCompact
-          icon={BookmarkSimpleIcon}
-          title={t('quran.bookmarks.emptyTitle')}
-          message={t('quran.bookmarks.emptyMessage')}
-          secondaryAction={{ label: t('quran.browseSurahs'), onPress: () => setSection('surahs') }}
-        />
+        <View style={styles.empty}>
+          <EmptyState
+            isCompact
+            icon={BookmarkSimpleIcon}
+            title={t('quran.bookmarks.emptyTitle')}
+            message={t('quran.bookmarks.emptyMessage')}
+            secondaryAction={{ label: t('quran.browseSurahs'), onPress: () => setSection('surahs') }}
+          />
+        </View>
       }
     />
   );
@@ -78,4 +80,5 @@ export function QuranIndex({ khatmahCard }: { khatmahCard: ReactNode }): ReactNo
 
 const styles = StyleSheet.create({
   header: { gap: GAP, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 4 },
+  empty: { paddingHorizontal: SCREEN_MARGIN },
 });

@@ -29,18 +29,25 @@ type ReaderToolbarProps = Pick<ReaderViewProps, 'position' | 'onMove'>;
 
 interface JumpButtonProps {
   title: string;
+  /** The current verse or page, for screen readers. */
+  valueText: string;
   fieldLabel: string;
   max: number;
   onJump: (value: number) => void;
   children: ReactNode;
 }
 
-function JumpButton({ title, fieldLabel, max, onJump, children }: JumpButtonProps): ReactNode {
+function JumpButton({ title, valueText, fieldLabel, max, onJump, children }: JumpButtonProps): ReactNode {
   const { t } = useLocale();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
-      <Touchable aria-label={title} onPress={() => setIsSheetVisible(true)} style={useStyles().jumpButton}>
+      <Touchable
+        aria-label={title}
+        aria-valuetext={valueText}
+        onPress={() => setIsSheetVisible(true)}
+        style={useStyles().jumpButton}
+      >
         {children}
       </Touchable>
       <NumberSheet
@@ -62,15 +69,17 @@ function JumpButton({ title, fieldLabel, max, onJump, children }: JumpButtonProp
 function VerseControls({ position: { surah, ayah }, onMove }: ReaderToolbarProps): ReactNode {
   const { t } = useLocale();
   const { verseCount } = getSurah(surah);
+  const positionText = t('quran.reader.versePosition', { ayah, verseCount });
   return (
     <JumpButton
       title={t('quran.reader.goToVerse')}
+      valueText={positionText}
       fieldLabel={t('quran.reader.verseNumber')}
       max={verseCount}
       onJump={(value) => onMove({ surah, ayah: value }, 'jump')}
     >
       <Text variant="caption" color="textSecondary" scaling="limited">
-        {t('quran.reader.versePosition', { ayah, verseCount })}
+        {positionText}
       </Text>
       <Icon icon={CaretUpDownIcon} size={14} color="textSecondary" />
     </JumpButton>
@@ -97,6 +106,7 @@ function PageControls({ position, onMove }: ReaderToolbarProps): ReactNode {
       {renderTurnButton(1)}
       <JumpButton
         title={t('quran.reader.goToPage')}
+        valueText={t('quran.page', { page })}
         fieldLabel={t('quran.reader.pageNumber')}
         max={PAGE_COUNT}
         onJump={(value) => onMove(getPageStart(value), 'jump')}

@@ -24,6 +24,14 @@ export function SurahCard({ surah, caption, details, onPress }: SurahCardProps):
   const { t, language } = useLocale();
   const { hasLargeText } = useTheme();
   const { name } = getSurah(surah);
+  const ornament =
+    language === 'en' ? (
+      <ArabicText color="onArtwork" scale={1.25} scaling="none">
+        {name.ar}
+      </ArabicText>
+    ) : (
+      <Icon icon={ArrowRightIcon} color="onArtwork" isDirectional />
+    );
   return (
     <Touchable aria-label={`${caption}, ${name[language]}, ${details}`} onPress={() => onPress()}>
       <HighlightCard style={styles.card}>
@@ -38,13 +46,7 @@ export function SurahCard({ surah, caption, details, onPress }: SurahCardProps):
             {details}
           </Text>
         </View>
-        {language === 'en' && !hasLargeText ? (
-          <ArabicText color="onArtwork" scale={1.25} scaling="none">
-            {name.ar}
-          </ArabicText>
-        ) : (
-          <Icon icon={ArrowRightIcon} color="onArtwork" isDirectional />
-        )}
+        {!hasLargeText && ornament}
       </HighlightCard>
     </Touchable>
   );

@@ -22,6 +22,7 @@ import { Card } from '../../ui/surfaces/card';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { QuranPassage } from '../../ui/text/quran-passage';
 import { Text } from '../../ui/text/text';
+import { useTheme } from '../../ui/theme';
 import { formatJuzAndPage, formatTafsirTitle, formatVerseTitle } from './format-verse';
 import { TafsirActions } from './tafsir-actions';
 
@@ -35,11 +36,12 @@ export interface TafsirSheetProps {
 
 function VerseCard({ surah, ayah }: VerseReference): ReactNode {
   const { language } = useLocale();
+  const { hasLargeText } = useTheme();
   // An English user who hides the translation in the reader taps a verse to see it.
   const showsTranslation = useAtomValue(showsTranslationAtom) || language === 'en';
   return (
     <Card style={styles.verseCard}>
-      <QuranPassage verses={[getVerse(surah, ayah)]} scale={0.88} />
+      <QuranPassage verses={[getVerse(surah, ayah)]} scale={hasLargeText ? 1 : 0.88} />
       {showsTranslation && (
         <Text direction="ltr" color="textSecondary">
           {getTranslation(surah, ayah)}

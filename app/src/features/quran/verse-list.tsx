@@ -15,17 +15,19 @@ import { formatSurahDetails } from './format-verse';
 import { SurahBanner } from './surah-banner';
 import { SurahCard } from './surah-card';
 import type { ReaderPosition, ReaderViewProps } from './use-reader-position';
+import { useVerseScale } from './use-verse-scale';
 import { VerseRow } from './verse-row';
 
 /** A verse is viewable while it is whole or fills 15% of the list. */
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 15, minimumViewTime: 0 };
 
 function SurahOpening({ surah }: { surah: number }): ReactNode {
+  const scale = useVerseScale();
   return (
     <View style={styles.opening}>
       <SurahBanner surah={surah} />
       {hasOpeningBasmala(surah) && (
-        <ArabicText variant="quran" align="center">
+        <ArabicText variant="quran" align="center" scale={scale}>
           {getBasmala()}
         </ArabicText>
       )}

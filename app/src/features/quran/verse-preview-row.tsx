@@ -12,7 +12,7 @@ import { Touchable } from '../../ui/controls/touchable';
 import { useCardStyle } from '../../ui/surfaces/card';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { Text } from '../../ui/text/text';
-import { createStylesHook } from '../../ui/theme';
+import { createStylesHook, useTheme } from '../../ui/theme';
 import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { BookmarkButton } from './bookmark-button';
 import { formatJuzAndPage, formatVerseTitle } from './format-verse';
@@ -35,6 +35,7 @@ function HighlightedText({ text, ranges }: { text: string; ranges: TextRange[] }
 /** A bookmark or search result, which opens the reader at `verse`. */
 export function VersePreviewRow({ verse, match }: { verse: VerseReference; match?: VerseMatch }): ReactNode {
   const locale = useLocale();
+  const { hasLargeText } = useTheme();
   const styles = useStyles();
   const cardStyle = useCardStyle();
   const navigation = useRootNavigation();
@@ -48,15 +49,15 @@ export function VersePreviewRow({ verse, match }: { verse: VerseReference; match
         onPress={() => navigation.navigate('QuranReader', { surah, ayah })}
         style={[cardStyle, styles.card]}
       >
-        <View style={styles.titles}>
-          <Text weight="medium" color="primary">
+        <View>
+          <Text weight="medium" color="primary" style={styles.title}>
             {formatVerseTitle(locale, verse)}
           </Text>
           <Text variant="caption" color="textSecondary">
             {formatJuzAndPage(locale, verse)}
           </Text>
         </View>
-        <ArabicText variant="quran" scale={0.8}>
+        <ArabicText variant="quran" scale={hasLargeText ? 1 : 0.8}>
           <HighlightedText text={getVerse(surah, ayah).text} ranges={listRanges('text')} />
         </ArabicText>
         {showsTranslation && (
@@ -75,7 +76,7 @@ export function VersePreviewRow({ verse, match }: { verse: VerseReference; match
 const useStyles = createStylesHook(({ colors }) => ({
   row: { marginHorizontal: SCREEN_MARGIN, marginTop: 10 },
   card: { gap: 4, paddingTop: 12 },
-  titles: { paddingEnd: MIN_TARGET_SIZE },
+  title: { paddingEnd: MIN_TARGET_SIZE / 2 },
   bookmark: { position: 'absolute', top: 8, end: 6 },
   match: { color: colors.accentText, backgroundColor: colors.accentContainer },
 }));

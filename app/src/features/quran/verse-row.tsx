@@ -23,6 +23,7 @@ import { createStylesHook } from '../../ui/theme';
 import { BORDER_WIDTH, GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { FONT_FAMILIES } from '../../ui/tokens/typography';
 import { useVerseHighlight } from './use-verse-highlight';
+import { useVerseScale } from './use-verse-scale';
 
 interface VerseRowProps {
   verse: VerseReference;
@@ -44,13 +45,13 @@ function VerseTag({ icon, label }: { icon: IconComponent; label: string }): Reac
 export const VerseRow = memo(function VerseRow({ verse, isSelected, onPress }: VerseRowProps): ReactNode {
   const { t } = useLocale();
   const styles = useStyles();
-  const { textSizePercent, showsTransliteration } = useAtomValue(readerSettingsAtom);
+  const { showsTransliteration } = useAtomValue(readerSettingsAtom);
   const backgroundColor = useVerseHighlight(verse, isSelected);
   const { surah, ayah } = verse;
   const translation = useAtomValue(showsTranslationAtom) ? getTranslation(surah, ayah) : null;
   const bookmarkLabel = useIsBookmarked(verse) ? t('quran.bookmarks.label') : null;
   const sajdaLabel = isSajdaVerse(verse) ? t('quran.reader.sajda') : null;
-  const scale = textSizePercent / 100;
+  const scale = useVerseScale();
   // Latin text follows the size setting at half its rate, so that it stays both legible and secondary.
   const latinProps = { direction: 'ltr', scale: (1 + scale) / 2 } as const;
   return (
