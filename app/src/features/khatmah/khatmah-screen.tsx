@@ -11,17 +11,14 @@ import { PlanOverview } from './plan-overview';
 import { ReminderSection } from './reminder-section';
 
 export function KhatmahScreen({ permissionBanner }: { permissionBanner: ReactNode }): ReactNode {
-  const { t, formatDate } = useLocale();
+  const { t } = useLocale();
   const plan = useAtomValue(khatmahPlanAtom);
   const progress = useAtomValue(khatmahProgressAtom);
   const isInProgress = progress !== null && !progress.isComplete;
   const reminderSection = <ReminderSection permissionBanner={permissionBanner} />;
   return (
     <Screen>
-      <ScreenHeader
-        title={t('khatmah.title')}
-        subtitle={isInProgress ? t('khatmah.endDate', { date: formatDate(progress.endDate) }) : undefined}
-      />
+      <ScreenHeader title={t('khatmah.title')} />
       {plan === null && <PlanForm reminderSection={reminderSection} />}
       {isInProgress && <PlanOverview progress={progress} reminderSection={reminderSection} />}
       {plan !== null && !isInProgress && <PlanCompletion plan={plan} />}

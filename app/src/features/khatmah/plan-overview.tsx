@@ -15,7 +15,7 @@ import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
 import { Banner } from '../../ui/feedback/banner';
 import { ListRow } from '../../ui/lists/list-row';
-import { ListSection } from '../../ui/lists/list-section';
+import { ListSection, Separator } from '../../ui/lists/list-section';
 import { ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
 import { ConfirmSheet } from '../../ui/sheets/confirm-sheet';
 import { NumberSheet } from '../../ui/sheets/number-sheet';
@@ -29,7 +29,7 @@ import { KhatmahRing } from './khatmah-ring';
 
 function ProgressSummary({ progress }: { progress: KhatmahProgress }): ReactNode {
   const locale = useLocale();
-  const { t, formatNumber } = locale;
+  const { t, formatNumber, formatDate } = locale;
   const stats = [
     { label: t('khatmah.readPages'), value: formatNumber(progress.readPageCount) },
     { label: t('khatmah.remainingPages'), value: formatNumber(PAGE_COUNT - progress.readPageCount) },
@@ -54,6 +54,10 @@ function ProgressSummary({ progress }: { progress: KhatmahProgress }): ReactNode
       {progress.isExtended && <Banner message={t('khatmah.extended')} />}
       <Card style={styles.stats}>
         <StatRow stats={stats} />
+        <Separator />
+        <Text variant="caption" weight="medium" color="primary" align="center">
+          {t('khatmah.endDate', { date: formatDate(progress.endDate) })}
+        </Text>
       </Card>
     </>
   );
@@ -137,5 +141,5 @@ export function PlanOverview({
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: GAP, paddingVertical: 20 },
-  stats: { paddingHorizontal: 6, paddingVertical: GAP },
+  stats: { gap: 10, paddingHorizontal: 14, paddingVertical: GAP },
 });
