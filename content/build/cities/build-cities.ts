@@ -12,33 +12,50 @@ import { chooseArabicName } from './choose-arabic-name';
 import displayNames from './display-names.json';
 import { readGeoNamesCities, type GeoNamesCity } from './read-geonames';
 
-const EXPECTED_CITY_COUNT = 26_416;
+const EXPECTED_CITY_COUNT = 26_415;
 
 /** Latin aliases of smaller cities are mostly machine transliterations and would double the index. */
 const MIN_POPULATION_FOR_LATIN_ALIASES = 100_000;
 
-/** Keyed by "<country code>/<GeoNames name>". */
+/** These tables are keyed by `getCityId`. */
 const DISPLAY_NAMES: Record<'en' | 'ar', Record<string, string>> = displayNames;
 
-/** Common spellings that GeoNames lacks, with the keys of DISPLAY_NAMES. */
+/** Common spellings that GeoNames lacks. */
 const ADDITIONAL_ALIASES: Record<string, string[]> = {
+  'PS/Old City': ['Al Quds', 'Quds', 'Al Aqsa', 'بيت المقدس'],
   'SA/Al Hufūf': ['Al Ahsa', 'الأحساء'],
   'SA/Jizan': ['جيزان'],
   'SA/Medina': ['Medinah'],
   'TR/Istanbul': ['استانبول'],
 };
 
+/** GeoNames also lists this city as its eastern, western and old parts, which would make it appear twice. */
+const DUPLICATE_CITY_ID = 'IL/Jerusalem';
+
+/** All of Jerusalem keeps one clock. GeoNames gives these parts Asia/Hebron, whose DST dates differ. */
+const TIME_ZONE_CORRECTIONS: Record<string, string> = {
+  'PS/East Jerusalem': 'Asia/Jerusalem',
+  'PS/Old City': 'Asia/Jerusalem',
+};
+
 interface NamedCity extends GeoNamesCity {
   arabicName: string;
+  additionalAliases: string[];
 }
 
-function applyDisplayNames(city: GeoNamesCity): NamedCity {
-  const key = `${city.countryCode}/${city.name}`;
+function getCityId({ countryCode, name }: GeoNamesCity): string {
+  return `${countryCode}/${name}`;
+}
+
+function applyCorrections(city: GeoNamesCity): NamedCity {
+  const id = getCityId(city);
   return {
     ...city,
-    name: DISPLAY_NAMES.en[key] ?? city.name,
-    arabicName: DISPLAY_NAMES.ar[key] ?? chooseArabicName(city.name, city.alternateNames) ?? '',
-    alternateNames: [city.name, ...city.alternateNames, ...(ADDITIONAL_ALIASES[key] ?? [])],
+    name: DISPLAY_NAMES.en[id] ?? city.name,
+    arabicName: DISPLAY_NAMES.ar[id] ?? chooseArabicName(city.name, city.alternateNames) ?? '',
+    alternateNames: [city.name, ...city.alternateNames],
+    additionalAliases: ADDITIONAL_ALIASES[id] ?? [],
+    timeZone: TIME_ZONE_CORRECTIONS[id] ?? city.timeZone,
   };
 }
 
@@ -55,7 +72,9 @@ function listAliasKeys(city: NamedCity): string[] {
     city.population >= MIN_POPULATION_FOR_LATIN_ALIASES ? /^[a-z\u0621-\u064a]+$/ : /^[\u0621-\u064a]+$/;
   const alternateKeys = city.alternateNames.map(toCityKey).filter((key) => keyPattern.test(key));
   const nameKeys = listNameKeys(city);
-  return [...nameSuffixes.map(toCityKey), ...alternateKeys].filter((key) => !nameKeys.includes(key));
+  return [...nameSuffixes.map(toCityKey), ...city.additionalAliases.map(toCityKey), ...alternateKeys].filter(
+    (key) => !nameKeys.includes(key),
+  );
 }
 
 function createBuckets(cities: NamedCity[], listKeys: (city: NamedCity) => string[]): CityKeyBuckets {
@@ -101,7 +120,9 @@ function createCountryNames(cities: NamedCity[]): CountryNames {
 }
 
 export function buildCities(): void {
-  const cities = readGeoNamesCities().map(applyDisplayNames);
+  const cities = readGeoNamesCities()
+    .filter((city) => getCityId(city) !== DUPLICATE_CITY_ID)
+    .map(applyCorrections);
   if (cities.length !== EXPECTED_CITY_COUNT) {
     throw new Error(`Expected ${EXPECTED_CITY_COUNT} cities, received ${cities.length}`);
   }

@@ -1,5 +1,5 @@
 import type { City } from '../types/city';
-import { COORDINATE_SCALE, type CityTable, type CountryNames } from './city-format';
+import { COORDINATE_SCALE, type CityRegion, type CityTable, type CountryNames } from './city-format';
 
 export function loadCityTable(): CityTable {
   return require('../../generated/cities/table.json');
@@ -21,9 +21,12 @@ export function getCity(index: number): City {
   };
 }
 
+export function loadCountryNames(): CountryNames {
+  return require('../../generated/cities/countries.json');
+}
+
 export function getCountryName(countryCode: string, language: 'en' | 'ar'): string {
-  const countryNames: CountryNames = require('../../generated/cities/countries.json');
-  return countryNames[countryCode]?.[language] ?? countryCode;
+  return loadCountryNames()[countryCode]?.[language] ?? countryCode;
 }
 
 /** Returns the city with the smallest equirectangular distance to `latitude` and `longitude`. */
@@ -57,12 +60,21 @@ export function listTimeZoneCities(): City[] {
   return [...cityByTimeZone.values()];
 }
 
-/** Returns the `maxCount` most populous cities of `timeZone`. */
-export function listCitiesInTimeZone(timeZone: string, maxCount: number): City[] {
+/** Returns the indexes of the `maxCount` most populous cities whose region satisfies `matchesRegion`. */
+export function findRegionCityIndexes(
+  matchesRegion: (region: CityRegion) => boolean,
+  maxCount: number,
+): number[] {
   const { regions, regionIndexes } = loadCityTable();
-  const cities: City[] = [];
-  for (let index = 0; index < regionIndexes.length && cities.length < maxCount; index++) {
-    if (regions[Number(regionIndexes[index])]?.timeZone === timeZone) cities.push(getCity(index));
+  const regionMatches = regions.map(matchesRegion);
+  const cityIndexes: number[] = [];
+  for (let index = 0; index < regionIndexes.length && cityIndexes.length < maxCount; index++) {
+    if (regionMatches[Number(regionIndexes[index])]) cityIndexes.push(index);
   }
-  return cities;
+  return cityIndexes;
+}
+
+/** Returns the `maxCount` most populous cities of `timeZone`, which must be a current IANA name. */
+export function listCitiesInTimeZone(timeZone: string, maxCount: number): City[] {
+  return findRegionCityIndexes((region) => region.timeZone === timeZone, maxCount).map(getCity);
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { findNearestCity, getCity } from './cities';
+import { findNearestCity, getCity, loadCityTable } from './cities';
 import { searchCities } from './search-cities';
 
 it.each([
@@ -31,6 +31,32 @@ it.each([
   expect(searchCities(query)[0]).toMatchObject({ name, countryCode });
 });
 
+it.each([
+  ['Egypt', 'Cairo'],
+  ['مصر', 'Cairo'],
+  ['Lebanon', 'Beirut'],
+  ['Turkey', 'Istanbul'],
+  ['السعودية', 'Jeddah'],
+  ['UK', 'London'],
+  ['Pakista', 'Karachi'],
+])('ranks first for the country "%s" its largest city, %s', (query, name) => {
+  expect(searchCities(query)[0].name).toBe(name);
+});
+
+it('lists both the city and the country that share a name', () => {
+  expect(searchCities('عمان').slice(0, 2)).toMatchObject([{ name: 'Amman' }, { name: 'Muscat' }]);
+});
+
+it.each(['Jerusalem', 'al-Quds', 'القدس'])('ranks first for "%s" the city of al-Aqsa', (query) => {
+  expect(searchCities(query)[0]).toEqual(findNearestCity(31.7761, 35.2358));
+});
+
+it('puts every part of Jerusalem in one time zone', () => {
+  expect(new Set(searchCities('Jerusalem').map(({ timeZone }) => timeZone))).toEqual(
+    new Set(['Asia/Jerusalem']),
+  );
+});
+
 it.each(['', '  ', '(', '.*', 'qqqq', 'new qqqq', 'a'.repeat(10_000)])(
   'returns nothing for query %#',
   (query) => {
@@ -40,7 +66,7 @@ it.each(['', '  ', '(', '.*', 'qqqq', 'new qqqq', 'a'.repeat(10_000)])(
 
 it('finds any city by its own name', () => {
   fc.assert(
-    fc.property(fc.integer({ min: 0, max: 26_415 }), (index) => {
+    fc.property(fc.integer({ min: 0, max: loadCityTable().names.length - 1 }), (index) => {
       expect(searchCities(getCity(index).name)).toContainEqual(getCity(index));
     }),
   );

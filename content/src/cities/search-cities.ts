@@ -1,9 +1,12 @@
 import type { City } from '../types/city';
-import { getCity, getCountryName, loadCityTable } from './cities';
+import { findRegionCityIndexes, getCity, loadCityTable } from './cities';
 import { toCityKey, type CityKeyBuckets, type CitySearchIndex } from './city-format';
+import { findCountryCodes, loadCountryKeys } from './country-keys';
 
 const MAX_RESULT_COUNT = 30;
+const MAX_COUNTRY_RESULT_COUNT = 20;
 const MAX_QUERY_LENGTH = 100;
+const EXACT_NAME_WEIGHT = 100;
 
 /** A match scores its weight times the population, so "lon" ranks London above the town of Lon. */
 interface MatchKind {
@@ -12,8 +15,11 @@ interface MatchKind {
   weight: number;
 }
 
+/** Maps a city's index to the weight of its match. */
+type Matches = Map<number, number>;
+
 const EXACT_MATCH_KINDS: MatchKind[] = [
-  { source: 'names', terminator: '\t', weight: 100 },
+  { source: 'names', terminator: '\t', weight: EXACT_NAME_WEIGHT },
   { source: 'aliases', terminator: '\t', weight: 3 },
 ];
 
@@ -22,9 +28,6 @@ const ALL_MATCH_KINDS: MatchKind[] = [
   { source: 'names', terminator: '', weight: 1 },
   { source: 'aliases', terminator: '', weight: 0.01 },
 ];
-
-/** These countries share many city names with others, so their common abbreviation must select them. */
-const COUNTRY_ABBREVIATIONS: Record<string, string> = { GB: 'UK', US: 'USA' };
 
 /** Returns the indexes of the most populous cities that have an entry starting with `prefix`. */
 function findCityIndexes(buckets: CityKeyBuckets, prefix: string): Set<number> {
@@ -40,50 +43,73 @@ function findCityIndexes(buckets: CityKeyBuckets, prefix: string): Set<number> {
   return cityIndexes;
 }
 
-function searchByName(name: string, matchKinds: MatchKind[]): City[] {
+function matchName(name: string, matchKinds: MatchKind[]): Matches {
   const key = toCityKey(name);
-  if (key === '') return [];
   const searchIndex: CitySearchIndex = require('../../generated/cities/search-index.json');
-  const { populations } = loadCityTable();
-  const scores = new Map<number, number>();
+  const matches: Matches = new Map();
   for (const { source, terminator, weight } of matchKinds) {
     for (const cityIndex of findCityIndexes(searchIndex[source], key + terminator)) {
-      if (!scores.has(cityIndex)) scores.set(cityIndex, weight * Number(populations[cityIndex]));
+      if (!matches.has(cityIndex)) matches.set(cityIndex, weight);
     }
   }
-  return [...scores]
-    .sort((first, second) => second[1] - first[1])
+  return matches;
+}
+
+function matchCountries(countryCodes: string[]): Matches {
+  if (countryCodes.length === 0) return new Map();
+  const cityIndexes = findRegionCityIndexes(
+    ({ countryCode }) => countryCodes.includes(countryCode),
+    MAX_COUNTRY_RESULT_COUNT,
+  );
+  return new Map(cityIndexes.map((cityIndex) => [cityIndex, EXACT_NAME_WEIGHT]));
+}
+
+function rankMatches(matches: Matches): City[] {
+  const { populations } = loadCityTable();
+  return [...matches]
+    .map(([cityIndex, weight]) => ({ cityIndex, score: weight * Number(populations[cityIndex]) }))
+    .sort((first, second) => second.score - first.score)
     .slice(0, MAX_RESULT_COUNT)
-    .map(([cityIndex]) => getCity(cityIndex));
+    .map(({ cityIndex }) => getCity(cityIndex));
 }
 
-function isInRegion({ countryCode, stateCode }: City, regionKey: string): boolean {
-  const regionNames = [
-    countryCode,
-    COUNTRY_ABBREVIATIONS[countryCode] ?? '',
-    stateCode ?? '',
-    getCountryName(countryCode, 'en'),
-    getCountryName(countryCode, 'ar'),
-  ];
-  return regionNames.some((regionName) => toCityKey(regionName).startsWith(regionKey));
+function filterByRegion(cities: City[], regionKey: string): City[] {
+  if (regionKey === '') return cities;
+  const countryCodes = findCountryCodes(regionKey);
+  return cities.filter(
+    ({ countryCode, stateCode }) =>
+      countryCodes.includes(countryCode) ||
+      [countryCode, stateCode].some((code) => code?.toLowerCase().startsWith(regionKey)),
+  );
 }
 
-/**
- * Returns up to 30 cities for `query`, best match first. `query` is the start of a name in Latin or
- * Arabic script, optionally followed by a country or state: "Tripoli, Lebanon". After a complete name, a
- * region that matches none of its cities is ignored: "Houston, Texas".
- */
-export function searchCities(query: string): City[] {
-  if (query.length > MAX_QUERY_LENGTH) return [];
+/** After a complete name, a region that matches none of its cities is ignored: "Houston, Texas". */
+function searchByNameAndRegion(query: string): City[] {
   const words = query.trim().split(/[\s,،]+/);
   for (let nameWordCount = words.length; nameWordCount > 0; nameWordCount--) {
     const regionKey = toCityKey(words.slice(nameWordCount).join(''));
     const name = words.slice(0, nameWordCount).join(' ');
-    const cities = searchByName(name, ALL_MATCH_KINDS);
-    const matches = regionKey === '' ? cities : cities.filter((city) => isInRegion(city, regionKey));
-    if (matches.length > 0) return matches;
-    const exactMatches = searchByName(name, EXACT_MATCH_KINDS);
-    if (exactMatches.length > 0) return exactMatches;
+    const citiesInRegion = filterByRegion(rankMatches(matchName(name, ALL_MATCH_KINDS)), regionKey);
+    if (citiesInRegion.length > 0) return citiesInRegion;
+    const exactMatches = matchName(name, EXACT_MATCH_KINDS);
+    if (exactMatches.size > 0) return rankMatches(exactMatches);
   }
   return [];
+}
+
+/**
+ * Returns up to 30 cities for `query`, best match first. `query` is in Latin or Arabic script: the start of a
+ * city's name, optionally followed by a country or state ("Tripoli, Lebanon"), or a country alone.
+ */
+export function searchCities(query: string): City[] {
+  const key = query.length > MAX_QUERY_LENGTH ? '' : toCityKey(query);
+  if (key === '') return [];
+
+  const countryCode = loadCountryKeys().get(key);
+  if (countryCode !== undefined) {
+    // A city can share the name of a country: عمان is both Amman and Oman.
+    return rankMatches(new Map([...matchName(query, ALL_MATCH_KINDS), ...matchCountries([countryCode])]));
+  }
+  const cities = searchByNameAndRegion(query);
+  return cities.length > 0 ? cities : rankMatches(matchCountries(findCountryCodes(key)));
 }
