@@ -17,6 +17,8 @@ import { savedCitiesAtom } from './travel';
 
 const CAIRO = { latitude: 30.0561, longitude: 31.2394 };
 const JEDDAH = { latitude: 21.49, longitude: 39.19 };
+const NEW_YORK = { latitude: 40.71, longitude: -74.01 };
+const CHICAGO = { latitude: 41.85, longitude: -87.65 };
 
 function chooseCity(store, name: string) {
   store.set(setLocationAtom, createCityLocation(searchCities(name)[0]));
@@ -121,6 +123,32 @@ describe('a failed GPS fix', () => {
     await reopenAt(JEDDAH);
 
     expect(store.get(isPositionStaleAtom)).toBe(isStale);
+  });
+
+  it('is reported on return from another time zone of the same country', async () => {
+    const { store, services, reopenAt } = await createGpsStore();
+    services.clock.timeZone = 'America/New_York';
+    await reopenAt(NEW_YORK);
+    services.clock.timeZone = 'America/Chicago';
+    await reopenAt(CHICAGO);
+
+    services.geolocation.error = 'timeout';
+    services.clock.timeZone = 'America/New_York';
+    await reopenAt(NEW_YORK);
+
+    expect(store.get(isPositionStaleAtom)).toBe(true);
+  });
+
+  it('is not reported once a fix has confirmed the position in the new time zone', async () => {
+    const { store, services, reopenAt } = await createGpsStore();
+    await reopenAt(JEDDAH);
+    services.clock.timeZone = 'Asia/Riyadh';
+    await reopenAt(JEDDAH);
+
+    services.geolocation.error = 'timeout';
+    await reopenAt(JEDDAH);
+
+    expect(store.get(isPositionStaleAtom)).toBe(false);
   });
 
   it('is not reported after a city is chosen', async () => {

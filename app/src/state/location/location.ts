@@ -109,19 +109,19 @@ export const refreshPositionAtom = atom(null, async (get, set) => {
   const previousLocation = get(gpsLocationAtom);
   if (position === undefined || previousLocation === null) return;
 
-  if (!exceedsRecalculationDistance(previousLocation, position)) return;
+  const { countryCode, timeZone, followsDeviceTimeZone } = previousLocation;
+  // `isPositionStaleAtom` needs the stored `timeZone` to be the device's at the latest fix.
+  const hasNewTimeZone = followsDeviceTimeZone && timeZone !== get(deviceTimeZoneAtom);
+  if (!hasNewTimeZone && !exceedsRecalculationDistance(previousLocation, position)) return;
 
   const location = createGpsLocation(
     position,
     findNearestCity(position.latitude, position.longitude),
     get(deviceTimeZoneAtom),
   );
-  const { countryCode, timeZone, followsDeviceTimeZone } = previousLocation;
   // A time zone that the user chose applies until the country changes.
-  set(
-    storeLocationAtom,
-    countryCode === location.countryCode ? { ...location, timeZone, followsDeviceTimeZone } : location,
-  );
+  const keepsTimeZone = !followsDeviceTimeZone && countryCode === location.countryCode;
+  set(storeLocationAtom, keepsTimeZone ? { ...location, timeZone, followsDeviceTimeZone } : location);
 });
 
 /** Sets the location's time zone. Null follows the device's. */
