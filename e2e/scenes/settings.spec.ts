@@ -44,6 +44,10 @@ defineScene('location-coordinates-discard', async ({ openApp, page, pressControl
   await pressControl(t('common.back'));
 });
 defineScene('location-time-zone', ({ openApp }) => openApp('location/time-zone'));
+defineScene('location-time-zone-no-result', async ({ openApp, page }) => {
+  await openApp('location/time-zone');
+  await page.getByRole('searchbox').fill('qqqq');
+});
 
 defineScene('settings-more', ({ openApp }) => openApp('more'));
 defineScene('settings-prayer-times', ({ openApp }) => openApp('settings/prayer-times'));

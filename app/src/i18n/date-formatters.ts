@@ -11,8 +11,8 @@ export interface DateFormatters {
   formatWeekday: (weekday: number, width?: NameWidth) => string;
   /** Writes "9 January" or "9 Jan". */
   formatDayAndMonth: (date: CivilDate, width?: NameWidth) => string;
-  /** Writes "Saturday, 9 January". */
-  formatWeekdayAndDate: (date: CivilDate) => string;
+  /** Writes "Saturday, 9 January" or "Sat, 9 Jan". */
+  formatWeekdayAndDate: (date: CivilDate, width?: NameWidth) => string;
   /** Writes "9 January 2027". */
   formatDate: (date: CivilDate) => string;
   /** Writes "1 Sha‘ban" or "1 Sha". */
@@ -41,8 +41,8 @@ export function createDateFormatters(language: Language, { formatDigits }: Numbe
   return {
     formatWeekday,
     formatDayAndMonth,
-    formatWeekdayAndDate: (date) =>
-      formatWeekday(getWeekday(date)) + names.weekdaySeparator + formatDayAndMonth(date),
+    formatWeekdayAndDate: (date, width) =>
+      formatWeekday(getWeekday(date), width) + names.weekdaySeparator + formatDayAndMonth(date, width),
     formatDate: (date) => `${formatDayAndMonth(date)} ${formatDigits(toDateParts(date).year)}`,
     formatHijriDayAndMonth,
     formatHijriDate: (hijriDate) => `${formatHijriDayAndMonth(hijriDate)} ${formatDigits(hijriDate.year)}`,

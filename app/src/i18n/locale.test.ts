@@ -45,6 +45,14 @@ it('pads the hour on a 24-hour clock', () => {
   expect(createLocale({ language: 'en', uses24HourClock: true }).formatMinuteOfDay(5)).toBe('00:05');
 });
 
+it.each([
+  [0, 'UTC'],
+  [330, 'UTC+5:30'],
+  [-180, 'UTC−3'],
+])('formats a UTC offset of %i minutes as %s', (offsetMinutes, expected) => {
+  expect(english.formatUtcOffset(offsetMinutes)).toBe(expected);
+});
+
 it('groups a number with Arabic separators', () => {
   expect(arabic.formatNumber(12408.5)).toBe('١٢٬٤٠٨٫٥');
 });

@@ -17,7 +17,7 @@ export interface TimeFormatters {
   formatClockDuration: (totalSeconds: number) => string;
   /** Writes "1 hour, 3 minutes". */
   formatSpokenDuration: (totalMinutes: number) => string;
-  /** Writes "UTC+5:30". */
+  /** Writes "UTC+5:30", or "UTC" for a zero offset. */
   formatUtcOffset: (offsetMinutes: number) => string;
 }
 
@@ -66,6 +66,7 @@ export function createTimeFormatters(
       return totalMinutes % 60 === 0 ? hours : t('calendar.hoursAndMinutes', { hours, minutes });
     },
     formatUtcOffset(offsetMinutes) {
+      if (offsetMinutes === 0) return t('calendar.utc');
       const hours = Math.floor(Math.abs(offsetMinutes) / 60);
       const minutes = Math.abs(offsetMinutes) % 60;
       const offset = formatDigits(minutes === 0 ? hours : `${hours}:${padTwoDigits(minutes)}`);

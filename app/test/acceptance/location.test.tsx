@@ -5,7 +5,7 @@ import { enterText, openTab, pressButton, pressByRole, relaunchApp, renderApp } 
 
 async function chooseCity(name: string) {
   await pressButton(/^Change location/);
-  await enterText('Search for a city', name);
+  await enterText('Find a city', name);
   await pressButton(new RegExp(`^${name} ?(Saudi Arabia|Egypt)`));
 }
 
@@ -26,13 +26,13 @@ describe('first launch', () => {
 
     await relaunchApp(services);
 
-    expect(screen.getByLabelText('Search for a city')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Find a city')).toBeOnTheScreen();
   });
 
   it('takes the method and madhab from the country', async () => {
     await renderApp({ isFirstLaunch: true });
     await pressButton('Continue');
-    await enterText('Search for a city', 'lahore');
+    await enterText('Find a city', 'lahore');
     await pressButton(/^Lahore/);
     await pressButton('Continue');
 
@@ -68,7 +68,7 @@ describe('a restore during the first launch', () => {
   it('asks for a city when the backup has none', async () => {
     await restoreAndContinue({ manualLocation: null });
 
-    expect(screen.getByLabelText('Search for a city')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Find a city')).toBeOnTheScreen();
   });
 });
 
@@ -85,10 +85,16 @@ describe('location', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(message);
   });
 
+  it('suggests cities on a phone that reports the legacy name of its time zone', async () => {
+    await renderApp({ link: 'location', deviceTimeZone: 'Asia/Calcutta' });
+
+    expect(screen.getByRole('button', { name: /^Mumbai/ })).toBeOnTheScreen();
+  });
+
   it('says when no city matches', async () => {
     await renderApp({ link: 'location' });
 
-    await enterText('Search for a city', 'qqqq');
+    await enterText('Find a city', 'qqqq');
 
     expect(screen.getByText('No city found')).toBeOnTheScreen();
   });
@@ -100,7 +106,7 @@ describe('location', () => {
     await enterText('Longitude', '−0,126');
     await pressButton('Save');
 
-    expect(screen.getByText('London time (UTC+0)')).toBeOnTheScreen();
+    expect(screen.getByText('London time (UTC)')).toBeOnTheScreen();
   });
 
   it.each([

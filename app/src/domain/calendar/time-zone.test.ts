@@ -1,4 +1,9 @@
-import { getUtcOffsetMinutes, isSupportedTimeZone, listFixedOffsetZones } from './time-zone';
+import {
+  getUtcOffsetMinutes,
+  isSupportedTimeZone,
+  listFixedOffsetZones,
+  toCurrentTimeZoneName,
+} from './time-zone';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -18,4 +23,16 @@ it('supports every listed fixed offset', () => {
 
 it('does not support an unknown name', () => {
   expect(isSupportedTimeZone('Mars/Olympus')).toBe(false);
+});
+
+it.each([
+  ['Asia/Calcutta', 'Asia/Kolkata'],
+  ['Asia/Katmandu', 'Asia/Kathmandu'],
+  ['Europe/Kiev', 'Europe/Kyiv'],
+  ['Asia/Saigon', 'Asia/Ho_Chi_Minh'],
+  ['Asia/Rangoon', 'Asia/Yangon'],
+  ['Europe/Kyiv', 'Europe/Kyiv'],
+  ['America/Denver', 'America/Denver'],
+])('gives %s the current name %s', (timeZone, expectedName) => {
+  expect(toCurrentTimeZoneName(timeZone)).toBe(expectedName);
 });

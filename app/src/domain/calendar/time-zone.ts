@@ -2,12 +2,16 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 const FIXED_OFFSET_ZONE = /^UTC([+-])(0\d|1[0-4]):([0-5]\d)$/;
 
-/** IANA names that a runtime may reject, with an older name that has the same current rules. */
-const TIME_ZONE_ALIASES: Record<string, string> = {
+/** Current IANA names with their former ones, which many phones still report or require. */
+const LEGACY_NAMES: Record<string, string> = {
   'Africa/Asmara': 'Africa/Asmera',
   'America/Argentina/Buenos_Aires': 'America/Buenos_Aires',
-  'America/Ciudad_Juarez': 'America/Denver',
-  'America/Coyhaique': 'America/Punta_Arenas',
+  'America/Argentina/Catamarca': 'America/Catamarca',
+  'America/Argentina/Cordoba': 'America/Cordoba',
+  'America/Argentina/Jujuy': 'America/Jujuy',
+  'America/Argentina/Mendoza': 'America/Mendoza',
+  'America/Indiana/Indianapolis': 'America/Indianapolis',
+  'America/Kentucky/Louisville': 'America/Louisville',
   'America/Nuuk': 'America/Godthab',
   'Asia/Ho_Chi_Minh': 'Asia/Saigon',
   'Asia/Kathmandu': 'Asia/Katmandu',
@@ -15,10 +19,19 @@ const TIME_ZONE_ALIASES: Record<string, string> = {
   'Asia/Yangon': 'Asia/Rangoon',
   'Atlantic/Faroe': 'Atlantic/Faeroe',
   'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
+/** IANA names that a runtime may reject, with another name that has the same current rules. */
+const TIME_ZONE_ALIASES: Record<string, string> = {
+  ...LEGACY_NAMES,
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Punta_Arenas',
+  'America/Yellowknife': 'America/Edmonton',
+  'Asia/Choibalsan': 'Asia/Ulaanbaatar',
   'Europe/Kiev': 'Europe/Kyiv',
   'Europe/Uzhgorod': 'Europe/Kyiv',
   'Europe/Zaporozhye': 'Europe/Kyiv',
-  'Pacific/Kanton': 'Pacific/Enderbury',
 };
 
 /**
@@ -99,6 +112,11 @@ export function isSupportedTimeZone(timeZone: string): boolean {
   } catch {
     return false;
   }
+}
+
+/** Returns "Asia/Kolkata" for "Asia/Calcutta", and `timeZone` itself when it was not renamed. */
+export function toCurrentTimeZoneName(timeZone: string): string {
+  return Object.keys(LEGACY_NAMES).find((name) => LEGACY_NAMES[name] === timeZone) ?? timeZone;
 }
 
 /** Returns the identifier of the zone that is always `offsetMinutes` east of UTC. */

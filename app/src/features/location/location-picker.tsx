@@ -6,6 +6,7 @@ import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingG
 import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { toCurrentTimeZoneName } from '../../domain/calendar/time-zone';
 import { createCityLocation } from '../../domain/location/user-location';
 import { useRootNavigation } from '../../routes/root-routes';
 import { deviceTimeZoneAtom } from '../../state/core/device';
@@ -35,7 +36,7 @@ export function LocationPicker({ onPicked, children }: LocationPickerProps): Rea
   const [query, setQuery] = useState('');
   const matches = useMemo(() => searchCities(query), [query]);
   const suggestions = useMemo(
-    () => listCitiesInTimeZone(deviceTimeZone, SUGGESTED_CITY_COUNT),
+    () => listCitiesInTimeZone(toCurrentTimeZoneName(deviceTimeZone), SUGGESTED_CITY_COUNT),
     [deviceTimeZone],
   );
   const hasQuery = query.trim() !== '';

@@ -19,7 +19,7 @@ export function LocationStep({ onComplete }: { onComplete: () => void }): ReactN
   return (
     <>
       <View style={styles.introduction}>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={hasLargeText ? 'heading' : 'title'} scaling="limited">
           {t('prayer.noLocationTitle')}
         </Text>
         {!hasLargeText && <Text color="textSecondary">{t('prayer.noLocationMessage')}</Text>}

@@ -1,7 +1,7 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { useMemo, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { getUtcOffsetMinutes, isSupportedTimeZone, toFixedOffsetZone } from '../../domain/calendar/time-zone';
 import type { UserLocation } from '../../domain/location/user-location';
@@ -15,12 +15,14 @@ import { ChoiceRow } from '../../ui/lists/choice-row';
 import { ListSection, SectionTitle, Separator } from '../../ui/lists/list-section';
 import { Screen } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
-import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { createStylesHook } from '../../ui/theme';
+import { BORDER_WIDTH, CARD_RADIUS, GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { filterTimeZoneOptions, listTimeZoneOptions, type TimeZoneOption } from './time-zone-options';
 
 export function TimeZoneScreen({ location }: { location: UserLocation }): ReactNode {
   const locale = useLocale();
   const { t, formatUtcOffset, formatDetails } = locale;
+  const styles = useStyles();
   const navigation = useRootNavigation();
   const now = useAtomValue(nowAtom);
   const deviceTimeZone = useAtomValue(deviceTimeZoneAtom);
@@ -36,6 +38,10 @@ export function TimeZoneScreen({ location }: { location: UserLocation }): ReactN
   ];
   const isSuggested = ({ timeZone }: TimeZoneOption): boolean => suggestedZones.includes(timeZone);
   const formatOffset = (timeZone: string): string => formatUtcOffset(getUtcOffsetMinutes(now, timeZone));
+
+  const listedOptions = hasQuery
+    ? filterTimeZoneOptions(options, query)
+    : options.filter((option) => !isSuggested(option));
 
   const selectTimeZone = (timeZone: string | null): void => {
     setTimeZone(timeZone);
@@ -79,12 +85,20 @@ export function TimeZoneScreen({ location }: { location: UserLocation }): ReactN
         <SearchField placeholder={t('location.timeZone.search')} value={query} onChangeText={setQuery} />
       </View>
       <FlatList
-        data={
-          hasQuery ? filterTimeZoneOptions(options, query) : options.filter((option) => !isSuggested(option))
-        }
+        data={listedOptions}
         keyExtractor={({ timeZone }) => timeZone}
-        renderItem={({ item }) => <View style={styles.option}>{renderOption(item)}</View>}
-        ItemSeparatorComponent={Separator}
+        renderItem={({ item, index }) => (
+          <View
+            style={[
+              styles.cell,
+              index === 0 && styles.firstCell,
+              index === listedOptions.length - 1 && styles.lastCell,
+            ]}
+          >
+            {index > 0 && <Separator />}
+            {renderOption(item)}
+          </View>
+        )}
         ListHeaderComponent={hasQuery ? undefined : suggestions}
         ListEmptyComponent={
           <EmptyState
@@ -92,9 +106,11 @@ export function TimeZoneScreen({ location }: { location: UserLocation }): ReactN
             icon={MagnifyingGlassIcon}
             title={t('location.timeZone.noResultTitle')}
             message={t('location.timeZone.noResultMessage')}
+            secondaryAction={{ label: t('common.clear'), onPress: () => setQuery('') }}
           />
         }
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         windowSize={5}
         contentContainerStyle={styles.content}
       />
@@ -102,9 +118,26 @@ export function TimeZoneScreen({ location }: { location: UserLocation }): ReactN
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: GAP },
-  suggestions: { gap: GAP },
-  // Aligns with the rows inside the card of suggestions.
-  option: { paddingHorizontal: 15 },
-});
+  suggestions: { gap: GAP, paddingBottom: 7 },
+  // The cells together draw the card of a ListSection, which cannot be virtualized.
+  cell: {
+    paddingStart: 14,
+    paddingEnd: hasLargeText ? 8 : 14,
+    borderLeftWidth: BORDER_WIDTH,
+    borderRightWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  firstCell: {
+    borderTopWidth: BORDER_WIDTH,
+    borderTopLeftRadius: CARD_RADIUS,
+    borderTopRightRadius: CARD_RADIUS,
+  },
+  lastCell: {
+    borderBottomWidth: BORDER_WIDTH,
+    borderBottomLeftRadius: CARD_RADIUS,
+    borderBottomRightRadius: CARD_RADIUS,
+  },
+}));

@@ -61,5 +61,6 @@ export const calendar: ArabicCatalog<typeof english.calendar> = {
   minuteCount_many: '{{count}} دقيقة',
   minuteCount_other: '{{count}} دقيقة',
   hoursAndMinutes: '{{hours}} و{{minutes}}',
-  utcOffset: 'غرينتش {{sign}}{{offset}}',
+  utc: 'غرينتش',
+  utcOffset: 'غرينتش\u00a0{{sign}}{{offset}}',
 };

@@ -50,5 +50,6 @@ export const calendar = {
   minuteCount_one: '{{count}} minute',
   minuteCount_other: '{{count}} minutes',
   hoursAndMinutes: '{{hours}}, {{minutes}}',
+  utc: 'UTC',
   utcOffset: 'UTC{{sign}}{{offset}}',
 } as const;
