@@ -25,10 +25,13 @@ export function SourceRow({ title, credit, licence, url }: SourceRowProps): Reac
   const styles = useStyles();
   const content = (
     <>
-      <View style={styles.credit}>
-        <RowContent title={title} subtitle={credit} />
+      <View style={styles.heading}>
+        <RowContent title={title} />
         {url !== null && <Icon icon={ArrowSquareOutIcon} size={20} color="primary" isDirectional />}
       </View>
+      <Text variant="caption" color="textSecondary">
+        {credit}
+      </Text>
       {licence !== null && (
         <View style={styles.licence}>
           <Text variant="label" weight="medium" color="accentText">
@@ -50,10 +53,11 @@ export function SourceRow({ title, credit, licence, url }: SourceRowProps): Reac
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  row: { gap: 6, paddingVertical: GAP },
-  credit: { flexDirection: 'row', gap: GAP },
+  row: { paddingVertical: GAP },
+  heading: { flexDirection: 'row', gap: GAP },
   licence: {
     alignSelf: 'flex-start',
+    marginTop: 6,
     paddingHorizontal: 10,
     paddingVertical: 3,
     borderRadius: 11,

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PRAYER_NAMES, type PrayerTimes } from '../../domain/prayer/prayer-times';
 import { useLocale } from '../../state/settings/locale';
 import { ListSection } from '../../ui/lists/list-section';
 import { Text } from '../../ui/text/text';
+import { createStylesHook, useTheme } from '../../ui/theme';
 
 interface ComparisonTableProps {
   timesBefore: PrayerTimes;
@@ -14,13 +15,19 @@ interface ComparisonTableProps {
 
 export function ComparisonTable({ timesBefore, timesAfter, timeZone }: ComparisonTableProps): ReactNode {
   const { t, formatTime } = useLocale();
-  const cellProps = { scaling: 'limited', style: styles.cell } as const;
+  const { hasLargeText } = useTheme();
+  const styles = useStyles();
+  const cellProps = {
+    variant: hasLargeText ? 'caption' : 'body',
+    align: hasLargeText ? 'start' : 'end',
+    style: styles.cell,
+  } as const;
   return (
     <ListSection>
       <View aria-hidden style={styles.row}>
-        <View style={styles.cell} />
+        <View style={styles.name} />
         {[t('mosque.before'), t('mosque.after')].map((title) => (
-          <Text key={title} variant="caption" color="textSecondary" align="end" {...cellProps}>
+          <Text key={title} {...cellProps} variant="caption" color="textSecondary">
             {title}
           </Text>
         ))}
@@ -36,14 +43,13 @@ export function ComparisonTable({ timesBefore, timesAfter, timeZone }: Compariso
             aria-label={t('mosque.comparison', { prayer, before, after })}
             style={styles.row}
           >
-            <Text {...cellProps}>{prayer}</Text>
-            <Text color="textSecondary" align="end" {...cellProps}>
+            <Text style={styles.name}>{prayer}</Text>
+            <Text color="textSecondary" {...cellProps}>
               {before}
             </Text>
             <Text
               color={before === after ? 'textSecondary' : 'primary'}
               weight={before === after ? 'regular' : 'semibold'}
-              align="end"
               {...cellProps}
             >
               {after}
@@ -55,7 +61,8 @@ export function ComparisonTable({ timesBefore, timesAfter, timeZone }: Compariso
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 10 },
+const useStyles = createStylesHook(({ hasLargeText }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: 10 },
+  name: hasLargeText ? { width: '100%' } : { flex: 1 },
   cell: { flex: 1 },
-});
+}));

@@ -13,13 +13,19 @@ import { Icon } from '../../ui/icons/icon';
 import { HighlightCard } from '../../ui/surfaces/highlight-card';
 import { TimeStrip } from '../../ui/surfaces/time-strip';
 import { Text } from '../../ui/text/text';
+import { useTheme } from '../../ui/theme';
 import { HIGHLIGHT_GRADIENT } from '../../ui/tokens/colors';
 import { CONTROL_RADIUS, GAP } from '../../ui/tokens/layout';
 
 function FastTimes({ times }: { times: PrayerTimes }): ReactNode {
-  const { t, formatTime, formatWeekdayAndDate, formatDetails } = useLocale();
+  const { t, formatTime, formatTimeParts, formatWeekdayAndDate, formatDetails } = useLocale();
+  const { hasLargeText } = useTheme();
   const timeZone = useAtomValue(timeZoneAtom);
-  const title = t('ramadan.fastOn', { date: formatWeekdayAndDate(times.date) });
+  const formatBoundary = (time: Date): string =>
+    hasLargeText ? formatTimeParts(time, timeZone).clock : formatTime(time, timeZone);
+  const title = t('ramadan.fastOn', {
+    date: formatWeekdayAndDate(times.date),
+  });
   const isEstimated = times.estimatedTimeNames.some((name) => name === 'fajr' || name === 'maghrib');
   return (
     <View style={styles.fastTimes}>
@@ -29,9 +35,9 @@ function FastTimes({ times }: { times: PrayerTimes }): ReactNode {
       <TimeStrip
         isOnArtwork
         items={[
-          { label: t('prayer.imsak'), time: formatTime(times.imsak, timeZone) },
-          { label: t('ramadan.boundaries.suhoorEnd'), time: formatTime(times.suhoorEnd, timeZone) },
-          { label: t('ramadan.boundaries.iftar'), time: formatTime(times.maghrib, timeZone) },
+          { label: t('prayer.imsak'), time: formatBoundary(times.imsak) },
+          { label: t('ramadan.boundaries.suhoorEnd'), time: formatBoundary(times.suhoorEnd) },
+          { label: t('ramadan.boundaries.iftar'), time: formatBoundary(times.maghrib) },
         ]}
       />
     </View>
@@ -41,6 +47,7 @@ function FastTimes({ times }: { times: PrayerTimes }): ReactNode {
 /** The dates of the current or coming Ramadan, the position in it, and the times of the next fast. */
 export function RamadanCard(): ReactNode {
   const { t, formatMonth, formatDayAndMonth, formatDate } = useLocale();
+  const { hasLargeText } = useTheme();
   const { month, firstDate, lastDate, dayCount } = useAtomValue(ramadanMonthAtom);
   const { date, isNight } = useAtomValue(islamicDayAtom);
   const today = useAtomValue(todayAtom);
@@ -56,11 +63,11 @@ export function RamadanCard(): ReactNode {
     <HighlightCard style={styles.card}>
       <View style={styles.heading}>
         <Icon icon={MoonStarsIcon} size={34} weight="duotone" color="onArtworkAccent" />
-        <Text variant="title" color="onArtwork" align="center">
+        <Text variant={hasLargeText ? 'heading' : 'title'} color="onArtwork" align="center">
           {formatMonth(month)}
         </Text>
         <Text variant="caption" color="onArtworkSecondary" align="center">
-          {`${formatDayAndMonth(firstDate)} – ${formatDate(lastDate)}`}
+          {[formatDayAndMonth(firstDate), formatDate(lastDate)].join(hasLargeText ? ' –\n' : ' – ')}
         </Text>
       </View>
       <View style={styles.status}>

@@ -65,7 +65,7 @@ export const mosque: ArabicCatalog<typeof english.mosque> = {
   subtitle: 'اضبط المواقيت على جدول مسجدك',
   entryTitle: 'انقل مواقيت اليوم',
   entryMessage: 'اكتب أوقات الأذان من جدول مسجدك، لا أوقات الإقامة.',
-  emptyTimeHint: 'إن تركت خانة صلاة فارغة بقيت على وقتها.',
+  emptyTimeHint: 'تكفي الأرقام: 520 تعني 5:20، وإن تركت خانة صلاة فارغة بقيت على وقتها.',
   currentTime: 'حاليًا {{time}}',
   invalidTime: 'اكتب وقتًا مثل {{example}}',
   findMatch: 'طابِق المواقيت',
@@ -76,7 +76,7 @@ export const mosque: ArabicCatalog<typeof english.mosque> = {
     'المغرب عند {{time}} متقدم على حساب بلدك، وبه يتقدم الإفطار. إن لم تؤكده بقي المغرب كما هو.',
   confirmStart: 'أؤكد أن وقت {{prayer}} يدخل عند {{time}}',
   unexplained:
-    'لا توجد طريقة حساب تجعل {{prayer}} هنا عند {{time}}، فبقي كما هو. تأكد أنه وقت الأذان وأن مدينتك صحيحة.',
+    'لا توجد طريقة حساب تجعل {{prayer}} هنا عند {{time}}، فبقي كما هو. تأكّد من أنه وقت الأذان وأن مدينتك صحيحة.',
   before: 'قبل',
   after: 'بعد',
   comparison: '{{prayer}}: كان {{before}} ويصبح {{after}}',

@@ -67,7 +67,7 @@ export const mosque = {
   subtitle: 'Follow your mosque’s timetable',
   entryTitle: 'Copy today’s start times',
   entryMessage: 'Use the adhan times on your mosque’s timetable, not the iqamah times.',
-  emptyTimeHint: 'A prayer that you leave empty keeps its time.',
+  emptyTimeHint: 'Digits are enough: 520 means 5:20. A prayer that you leave empty keeps its time.',
   currentTime: 'Currently {{time}}',
   invalidTime: 'Enter a time such as {{example}}.',
   findMatch: 'Find the match',

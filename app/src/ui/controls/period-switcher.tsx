@@ -3,16 +3,17 @@ import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../text/text';
+import { Text, type TextProps } from '../text/text';
 import { IconButton } from './icon-button';
 
 interface PeriodSwitcherProps {
   title: string;
-  subtitle: string;
+  subtitle?: string;
   previousLabel: string;
   nextLabel: string;
   onStep: (step: -1 | 1) => void;
   isOnArtwork?: boolean;
+  scaling?: TextProps['scaling'];
 }
 
 /** The title of a day or month between previous and next buttons. */
@@ -23,6 +24,7 @@ export function PeriodSwitcher({
   nextLabel,
   onStep,
   isOnArtwork,
+  scaling,
 }: PeriodSwitcherProps): ReactNode {
   const color = isOnArtwork ? 'onArtwork' : 'text';
   return (
@@ -41,19 +43,21 @@ export function PeriodSwitcher({
           scale={0.95}
           color={color}
           align="center"
-          scaling="limited"
+          scaling={scaling}
           aria-live="polite"
         >
           {title}
         </Text>
-        <Text
-          variant="caption"
-          color={isOnArtwork ? 'onArtworkSecondary' : 'textSecondary'}
-          align="center"
-          scaling="limited"
-        >
-          {subtitle}
-        </Text>
+        {subtitle !== undefined && (
+          <Text
+            variant="caption"
+            color={isOnArtwork ? 'onArtworkSecondary' : 'textSecondary'}
+            align="center"
+            scaling={scaling}
+          >
+            {subtitle}
+          </Text>
+        )}
       </View>
       <IconButton
         icon={CaretRightIcon}

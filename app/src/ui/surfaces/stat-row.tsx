@@ -3,8 +3,9 @@ import { View } from 'react-native';
 
 import { Text } from '../text/text';
 import { createStylesHook } from '../theme';
+import { GAP } from '../tokens/layout';
 
-/** Figures side by side, each above its label. */
+/** Figures, each above its label: side by side, or stacked with large text. */
 export function StatRow({
   stats,
   variant = 'heading',
@@ -30,14 +31,6 @@ export function StatRow({
 }
 
 const useStyles = createStylesHook(({ hasLargeText }) => ({
-  row: { flexDirection: hasLargeText ? 'column' : 'row', gap: 8 },
-  stat: hasLargeText
-    ? {
-        flexDirection: 'row-reverse',
-        flexWrap: 'wrap',
-        justifyContent: 'center',
-        alignItems: 'center',
-        columnGap: 12,
-      }
-    : { flex: 1 },
+  row: { flexDirection: hasLargeText ? 'column' : 'row', rowGap: GAP, columnGap: 8 },
+  stat: hasLargeText ? {} : { flex: 1 },
 }));

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '../text/text';
 import { createStylesHook } from '../theme';
-import { CONTROL_RADIUS } from '../tokens/layout';
+import { CONTROL_RADIUS, GAP } from '../tokens/layout';
 
 export interface TimeStripItem {
   label: string;
@@ -11,7 +11,7 @@ export interface TimeStripItem {
   isHighlighted?: boolean;
 }
 
-/** A day's prayer times in one row. */
+/** A day's prayer times in one row, or one below another with large text. */
 export function TimeStrip({
   items,
   isOnArtwork,
@@ -31,10 +31,10 @@ export function TimeStrip({
           aria-label={`${label} ${time}`}
           style={[styles.item, isHighlighted && styles.highlighted]}
         >
-          <Text variant="caption" color={isHighlighted ? 'accentText' : labelColor} align="center">
+          <Text variant="caption" color={isHighlighted ? 'accentText' : labelColor} style={styles.label}>
             {label}
           </Text>
-          <Text weight="medium" scale={1.05} color={isHighlighted ? 'accentText' : timeColor} align="center">
+          <Text weight="medium" scale={1.05} color={isHighlighted ? 'accentText' : timeColor}>
             {time}
           </Text>
         </View>
@@ -44,13 +44,10 @@ export function TimeStrip({
 }
 
 const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
-  strip: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  item: {
-    flexGrow: hasLargeText ? 0 : 1,
-    minWidth: hasLargeText ? '33%' : '17%',
-    paddingHorizontal: 2,
-    paddingVertical: 6,
-    borderRadius: CONTROL_RADIUS,
-  },
-  highlighted: { backgroundColor: colors.accentContainer },
+  strip: hasLargeText ? {} : { flexDirection: 'row', flexWrap: 'wrap' },
+  item: hasLargeText
+    ? { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: GAP, paddingVertical: 2 }
+    : { flexGrow: 1, minWidth: '17%', alignItems: 'center', paddingHorizontal: 2, paddingVertical: 6 },
+  label: hasLargeText ? { flex: 1 } : {},
+  highlighted: { borderRadius: CONTROL_RADIUS, backgroundColor: colors.accentContainer },
 }));
