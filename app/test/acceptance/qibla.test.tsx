@@ -26,7 +26,7 @@ describe('Qibla', () => {
 
     await runAndSettle(() => services.compass.setHeading(131));
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('You are facing the Qibla');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Facing the Qibla');
   });
 
   it('stops the sensors when the screen closes', async () => {

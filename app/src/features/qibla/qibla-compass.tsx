@@ -13,6 +13,7 @@ import { Card } from '../../ui/surfaces/card';
 import { StatRow } from '../../ui/surfaces/stat-row';
 import { Text } from '../../ui/text/text';
 import { createStylesHook } from '../../ui/theme';
+import { GAP } from '../../ui/tokens/layout';
 import { CompassDial } from './compass-dial';
 
 /** A screen reader hears the instruction again each time the turn changes by this angle. */
@@ -55,21 +56,28 @@ export function QiblaCompass({ position, bearingDegrees, distanceKm }: QiblaComp
 
   return (
     <>
-      <View style={styles.instruction}>
-        <Text variant="title" weight="medium" color={reading?.isAligned ? 'primary' : 'text'} align="center">
-          {getInstruction()}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {status === 'unavailable' ? t('qibla.staticHint') : compassHint}
-        </Text>
+      <View style={styles.compass}>
+        <View style={styles.instruction}>
+          <Text
+            variant="title"
+            weight="medium"
+            color={reading?.isAligned ? 'primary' : 'text'}
+            align="center"
+          >
+            {getInstruction()}
+          </Text>
+          <Text color="textSecondary" align="center">
+            {status === 'unavailable' ? t('qibla.staticHint') : compassHint}
+          </Text>
+        </View>
+        <CompassDial
+          headingDegrees={reading?.headingDegrees ?? 0}
+          bearingDegrees={bearingDegrees}
+          turnDegrees={reading?.turnDegrees ?? 0}
+          isAligned={reading?.isAligned ?? false}
+          hasNeedle={status === 'active' || status === 'unavailable'}
+        />
       </View>
-      <CompassDial
-        headingDegrees={reading?.headingDegrees ?? 0}
-        bearingDegrees={bearingDegrees}
-        turnDegrees={reading?.turnDegrees ?? 0}
-        isAligned={reading?.isAligned ?? false}
-        hasNeedle={status === 'active' || status === 'unavailable'}
-      />
       <Card>
         <StatRow
           stats={[
@@ -88,5 +96,7 @@ export function QiblaCompass({ position, bearingDegrees, distanceKm }: QiblaComp
 }
 
 const useStyles = createStylesHook(({ hasLargeText }) => ({
+  // Large text wraps to a varying number of lines, which would move a dial that is below it.
+  compass: hasLargeText ? { flexDirection: 'column-reverse' } : { gap: GAP },
   instruction: hasLargeText ? {} : { paddingTop: 32, paddingBottom: 16 },
 }));

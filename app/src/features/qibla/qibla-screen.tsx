@@ -7,10 +7,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import type { UserLocation } from '../../domain/location/user-location';
 import { calculateQibla } from '../../domain/qibla/qibla';
 import { useRootNavigation } from '../../routes/root-routes';
-import { isPositionStaleAtom, latestFixAtom, refreshPositionAtom } from '../../state/location/location';
+import { latestFixAtom, refreshPositionAtom } from '../../state/location/location';
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
-import { Banner } from '../../ui/feedback/banner';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { KaabaIcon } from '../../ui/icons/kaaba-icon';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
@@ -59,11 +58,9 @@ function QiblaContent({ location }: { location: UserLocation }): ReactNode {
   );
 }
 
-export function QiblaScreen({ location }: { location: UserLocation }): ReactNode {
+export function QiblaScreen({ location, banner }: { location: UserLocation; banner: ReactNode }): ReactNode {
   const { t, language } = useLocale();
-  const navigation = useRootNavigation();
   const [isAboutVisible, setIsAboutVisible] = useState(false);
-  const isPositionStale = useAtomValue(isPositionStaleAtom);
   const refreshPosition = useSetAtom(refreshPositionAtom);
   useEffect(() => void refreshPosition(), [refreshPosition]);
 
@@ -77,13 +74,7 @@ export function QiblaScreen({ location }: { location: UserLocation }): ReactNode
         }
       />
       <ScreenScrollView>
-        {isPositionStale && (
-          <Banner
-            title={t('location.stale.title', { city: location.cityName[language] })}
-            message={t('location.stale.message')}
-            action={{ label: t('location.stale.update'), onPress: () => navigation.navigate('Location') }}
-          />
-        )}
+        {banner}
         <QiblaContent location={location} />
       </ScreenScrollView>
       <Sheet isVisible={isAboutVisible} title={t('qibla.about')} onClose={() => setIsAboutVisible(false)}>

@@ -5,6 +5,7 @@ import { LocationGate } from '../../features/location/location-gate';
 import { LocationScreen } from '../../features/location/location-screen';
 import { TimeZoneScreen } from '../../features/location/time-zone-screen';
 import { MosqueScreen } from '../../features/mosque/mosque-screen';
+import { StalePositionBanner } from '../../features/prayer/stale-position-banner';
 import { QiblaScreen } from '../../features/qibla/qibla-screen';
 import { CalculationScreen } from '../../features/settings/calculation-screen';
 import { HijriScreen } from '../../features/settings/hijri-screen';
@@ -30,7 +31,7 @@ function QiblaRoute(): ReactNode {
   const { t } = useLocale();
   return (
     <LocationGate header={<ScreenHeader title={t('qibla.title')} />}>
-      {({ location }) => <QiblaScreen location={location} />}
+      {({ location }) => <QiblaScreen location={location} banner={<StalePositionBanner />} />}
     </LocationGate>
   );
 }
