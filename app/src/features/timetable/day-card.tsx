@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useLocale } from '../../state/settings/locale';
 import { Card } from '../../ui/surfaces/card';
@@ -14,26 +15,34 @@ export function DayCard({ row, isToday }: { row: TimetableRow; isToday: boolean 
   const styles = useStyles();
   return (
     <Card style={[styles.card, row.isFriday && styles.friday, isToday && styles.today]}>
-      <Text weight="medium" align="center">
-        {isToday
-          ? t('prayer.todayDate', { date: formatDayAndMonth(row.date) })
-          : formatWeekdayAndDate(row.date)}
-      </Text>
-      <Text variant="caption" color="textSecondary" align="center">
-        {formatHijriDayAndMonth(row.hijriDate)}
-      </Text>
-      {row.occasion !== null && (
-        <Text variant="caption" color="accentText" align="center">
-          {row.occasion}
+      <View style={styles.inset}>
+        <Text weight="medium">
+          {isToday
+            ? t('prayer.todayDate', { date: formatDayAndMonth(row.date, 'short') })
+            : formatWeekdayAndDate(row.date, 'short')}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {formatHijriDayAndMonth(row.hijriDate)}
+        </Text>
+        {row.occasion !== null && (
+          <Text variant="caption" color="accentText">
+            {row.occasion}
+          </Text>
+        )}
+      </View>
+      <TimeStrip items={row.cells} />
+      {row.hasEstimates && (
+        <Text variant="label" color="textSecondary" style={styles.inset}>
+          {`* ${t('prayer.estimated')}`}
         </Text>
       )}
-      <TimeStrip items={row.cells} />
     </Card>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  card: { gap: 2, marginHorizontal: GAP, marginTop: 8, padding: 8 },
+  card: { gap: 2, marginHorizontal: GAP, marginTop: 8, paddingHorizontal: 4, paddingVertical: 8 },
+  inset: { paddingHorizontal: GAP },
   friday: { backgroundColor: colors.surfaceVariant },
   today: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
 }));

@@ -28,6 +28,7 @@ export interface TimetableRow {
   /** The date in the calendar that the month does not use. */
   otherDate: string;
   isFriday: boolean;
+  hasEstimates: boolean;
   occasion: string | null;
   cells: TimetableCell[];
 }
@@ -93,6 +94,7 @@ export function formatTimetable(
         ? locale.formatDayAndMonth(times.date, 'short')
         : locale.formatHijriDayAndMonth(hijriDate, 'short'),
       isFriday: weekday === FRIDAY,
+      hasEstimates: times.isEstimated,
       occasion: formatOccasion(hijriDate, locale),
       cells: columns.map(({ name, label }) => ({
         label,
@@ -115,6 +117,6 @@ export function formatTimetable(
     subtitle: [...rangeStart, ...rangeEnd].join(' – '),
     columnTitles: columns.map(({ name, label }) => shortTitles[name] ?? label),
     rows,
-    hasEstimates: days.some(({ times }) => times.isEstimated),
+    hasEstimates: rows.some((row) => row.hasEstimates),
   };
 }

@@ -76,18 +76,22 @@ export function GridRow({
   isToday?: boolean;
   isCompact?: boolean;
 }): ReactNode {
-  const { t, formatWeekdayAndDate } = useLocale();
+  const { t, formatWeekdayAndDate, formatHijriDayAndMonth } = useLocale();
   const styles = useStyles();
   const textProps = useGridTextProps();
   const timeScale = textProps.scale * (row.cells.some(({ time }) => time.length > 5) ? 0.88 : 0.98);
   const color = isToday ? 'onPrimary' : 'text';
-  const dateLabels = [...(isToday ? [t('calendar.today')] : []), formatWeekdayAndDate(row.date)];
-  const timeLabels = row.cells.map((cell) => `${cell.label} ${cell.time}`);
-  const label = [...dateLabels, ...timeLabels, ...(row.occasion === null ? [] : [row.occasion])].join(', ');
+  const labels = [
+    isToday && t('calendar.today'),
+    formatWeekdayAndDate(row.date),
+    formatHijriDayAndMonth(row.hijriDate),
+    ...row.cells.map((cell) => `${cell.label} ${cell.time}`),
+    row.occasion,
+  ];
   return (
     <View
       accessible
-      aria-label={label}
+      aria-label={labels.filter(Boolean).join(', ')}
       style={[
         styles.row,
         !isCompact && styles.tallRow,
@@ -122,9 +126,9 @@ export function GridRow({
       </View>
       <View style={styles.details}>
         <View style={styles.times}>
-          {row.cells.map(({ label: cellLabel, time, isHighlighted }) => (
+          {row.cells.map(({ label, time, isHighlighted }) => (
             <Text
-              key={cellLabel}
+              key={label}
               variant="caption"
               weight={isHighlighted ? 'semibold' : 'regular'}
               color={isHighlighted && !isToday ? 'accentText' : color}

@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai/react';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent, type ScrollViewInstance } from 'react-native';
+import { ScrollView, View, type LayoutChangeEvent, type ScrollViewInstance } from 'react-native';
 
 import {
   addCalendarMonths,
@@ -21,7 +21,7 @@ import { Screen } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { HighlightCard } from '../../ui/surfaces/highlight-card';
 import { Text } from '../../ui/text/text';
-import { useTheme } from '../../ui/theme';
+import { createStylesHook, useTheme } from '../../ui/theme';
 import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { DayCard } from './day-card';
 import { formatTimetable } from './format-timetable';
@@ -47,8 +47,9 @@ export function TimetableScreen({
   const locale = useLocale();
   const { t, language } = locale;
   const { hasLargeText } = useTheme();
+  const styles = useStyles();
   const hijriOffset = useAtomValue(hijriOffsetAtom);
-  const timeZoneLabel = useAtomValue(foreignTimeZoneLabelAtom);
+  const isForeignTimeZone = useAtomValue(foreignTimeZoneLabelAtom) !== null;
   const scrollView = useRef<ScrollViewInstance>(null);
   const [isSharing, setIsSharing] = useState(false);
   const [month, setMonth] = useState(() => {
@@ -62,8 +63,16 @@ export function TimetableScreen({
       formatTimetable(month, createTimetable(month, hijriOffset, calculateTimes), location.timeZone, locale),
     [month, hijriOffset, calculateTimes, location.timeZone, locale],
   );
-  const locationLabel = timeZoneLabel ?? location.cityName[language];
+  const city = location.cityName[language];
+  // Today's UTC offset would be wrong for a month on the other side of a DST change.
+  const locationLabel = isForeignTimeZone ? t('timetable.cityTime', { city }) : city;
   const Row = hasLargeText ? DayCard : GridRow;
+
+  const changeCalendar = (calendar: CalendarSystem): void => {
+    const { rows } = timetable;
+    const anchorRow = rows.find(({ date }) => date === todayTimes.date) ?? rows[Math.floor(rows.length / 2)];
+    if (anchorRow) setMonth(getCalendarMonth(anchorRow.date, calendar, hijriOffset));
+  };
 
   const scrollToRow = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     const precedingHeight = hasLargeText ? 0 : GRID_ROW_COUNT_ABOVE_TODAY * GRID_ROW_HEIGHT;
@@ -84,29 +93,35 @@ export function TimetableScreen({
           label={t('timetable.calendar')}
           options={CALENDARS.map((calendar) => ({ value: calendar, label: t(`timetable.${calendar}`) }))}
           value={month.calendar}
-          onChange={(calendar) => setMonth(getCalendarMonth(todayTimes.date, calendar, hijriOffset))}
+          onChange={changeCalendar}
         />
         <HighlightCard style={styles.monthCard}>
           <PeriodSwitcher
             title={timetable.title}
-            subtitle={timetable.subtitle}
+            subtitle={hasLargeText ? undefined : timetable.subtitle}
             previousLabel={t('timetable.previousMonth')}
             nextLabel={t('timetable.nextMonth')}
             onStep={(monthCount) => setMonth(addCalendarMonths(month, monthCount))}
             isOnArtwork
+            scaling="limited"
           />
         </HighlightCard>
       </View>
       <View style={styles.grid}>
         {!hasLargeText && <GridHeader columnTitles={timetable.columnTitles} />}
-        <ScrollView key={timetable.title} ref={scrollView} showsVerticalScrollIndicator={false}>
+        <ScrollView
+          key={timetable.title}
+          ref={scrollView}
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={styles.rows}
+        >
           {timetable.rows.map((row) => (
             <View key={row.date} onLayout={row.date === todayTimes.date ? scrollToRow : undefined}>
               <Row row={row} isToday={row.date === todayTimes.date} />
             </View>
           ))}
         </ScrollView>
-        {timetable.hasEstimates && (
+        {timetable.hasEstimates && !hasLargeText && (
           <Text variant="label" color="textSecondary" style={styles.legend}>
             {t('timetable.estimatedLegend')}
           </Text>
@@ -122,9 +137,10 @@ export function TimetableScreen({
   );
 }
 
-const styles = StyleSheet.create({
-  controls: { gap: GAP, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
-  monthCard: { paddingVertical: 10, paddingHorizontal: 4 },
+const useStyles = createStylesHook(({ hasLargeText }) => ({
+  controls: { gap: hasLargeText ? 6 : GAP, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
+  monthCard: { paddingVertical: hasLargeText ? 2 : 10, paddingHorizontal: 4 },
   grid: { flex: 1, paddingHorizontal: 8 },
   legend: { paddingHorizontal: GAP, paddingVertical: 6 },
-});
+  rows: { paddingBottom: GAP },
+}));
