@@ -22,6 +22,11 @@ defineScene('home-other-time-zone', ({ openApp }) =>
 defineScene('prayer-today', ({ openApp }) => openApp('prayer'));
 defineScene('prayer-ramadan-night', ({ openApp }) => openApp('prayer', { now: '2027-02-10T20:00:00Z' }));
 defineScene('prayer-estimated', ({ openApp }) => openApp('prayer', POLAR_NIGHT));
+defineScene('prayer-other-day', async ({ openApp, pressControl, page, t }) => {
+  await openApp('prayer', { city: 'Madinah', deviceTimeZone: 'Europe/London' });
+  await pressControl(t('prayer.nextDay'));
+  await page.getByRole('button', { name: t('prayer.backToToday') }).scrollIntoViewIfNeeded();
+});
 defineScene('prayer-no-location', ({ openApp }) => openApp('prayer', { city: null }));
 defineScene('prayer-offset-limited', async ({ openApp, pressControl, t }) => {
   await openApp('prayer', { ...RAMADAN, prayerSettings: { offsets: { maghrib: -10 } } });
@@ -58,3 +63,7 @@ defineScene('qibla-at-kaaba', async ({ openApp, pressControl, t }) => {
 defineScene('qibla-waiting', ({ openApp }) =>
   openApp('qibla', { fakes: { compass: { intensityMicrotesla: 0 } } }),
 );
+defineScene('qibla-about', async ({ openApp, pressControl, t }) => {
+  await openApp('qibla');
+  await pressControl(t('qibla.about'));
+});

@@ -28,7 +28,7 @@ describe('acceptance checks', () => {
     await renderApp({ isFirstLaunch: true, fakes: { network: { isConnected: false } } });
 
     await pressButton('Continue');
-    await enterText('Search for a city', 'cairo');
+    await enterText('Find a city', 'cairo');
     await pressButton(/^Cairo/);
     await pressButton('Continue');
     await openTab('Prayer');
@@ -102,6 +102,12 @@ describe('today', () => {
     expect(screen.getByRole('timer', { name: /^Isha in/ })).toBeOnTheScreen();
   });
 
+  it('shows sunrise on Home while Fajr can still be prayed', async () => {
+    await renderApp({ now: '2027-01-09T03:40:00Z' });
+
+    expect(screen.getByRole('timer', { name: /Sunrise 6:52 AM$/ })).toBeOnTheScreen();
+  });
+
   it('keeps the hours in a countdown of less than an hour', async () => {
     await renderApp({ link: 'prayer', now: '2027-01-09T15:11:41Z' });
 
@@ -148,6 +154,16 @@ describe('today', () => {
     expect(screen.getByRole('button', { name: /^Isha, 6:35 PM/ })).toBeOnTheScreen();
   });
 
+  it('returns from another day to today on the next morning', async () => {
+    const { services } = await renderApp({ link: 'prayer' });
+    await pressButton('Next day');
+
+    services.clock.setNow('2027-01-10T03:00:00Z');
+    await runAndSettle(() => services.appLifecycle.setForeground(true));
+
+    expect(screen.getByText('Today, 10 January')).toBeOnTheScreen();
+  });
+
   it('labels the times of a polar night as estimated', async () => {
     await renderApp({ city: 'Tromso', now: '2027-12-21T18:00:00Z', link: 'prayer' });
 
@@ -192,6 +208,12 @@ describe('offsets', () => {
   });
 });
 
+it('offers no high-latitude rule for a method that has its own', async () => {
+  await renderApp({ city: 'London', link: 'settings/prayer-times' });
+
+  expect(screen.queryByRole('radio', { name: /^A seventh of the night/ })).toBeNull();
+});
+
 describe('timetable', () => {
   it('uses the new UTC offset in the row of the day that DST starts', async () => {
     await renderApp({ city: 'London', now: '2027-03-20T12:00:00Z', link: 'timetable' });
@@ -207,6 +229,26 @@ describe('timetable', () => {
     await pressButton('Next month');
 
     expect(screen.getAllByLabelText(/Imsak \d/)).toHaveLength(29);
+  });
+
+  it('stays at the viewed month when the calendar changes', async () => {
+    await renderApp({ link: 'ramadan/timetable' });
+
+    await pressByRole('radio', 'Gregorian');
+
+    expect(screen.getByText('February 2027')).toBeOnTheScreen();
+  });
+
+  it('names another time zone without the UTC offset of today', async () => {
+    await renderApp({ city: 'London', deviceTimeZone: 'Africa/Cairo', link: 'timetable' });
+
+    expect(screen.getByText('London time')).toBeOnTheScreen();
+  });
+
+  it('gives a screen reader both dates of a row', async () => {
+    await renderApp({ link: 'timetable' });
+
+    expect(screen.getByLabelText(/^Today, Saturday, 9 January, 1 Sha‘ban, Fajr/)).toBeOnTheScreen();
   });
 
   it('shares the month as an image', async () => {

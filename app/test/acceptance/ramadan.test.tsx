@@ -108,7 +108,19 @@ describe('suhoor', () => {
     });
 
     expect(getCountdown(/^Iftar in/)).toBeOnTheScreen();
-    expect(readWidget(services)).toMatchObject({ title: 'Iftar', footer: 'Fajr 5:33 AM' });
+    expect(readWidget(services)).toMatchObject({ title: 'Iftar', footer: 'Fajr 5:33\u00a0AM' });
+  });
+
+  it('is on the Prayer tab in the evening before the first fast', async () => {
+    await renderApp({ now: FIRST_NIGHT, link: 'prayer' });
+
+    expect(screen.getByLabelText('Suhoor ends: 5:13 AM')).toBeOnTheScreen();
+  });
+
+  it('is not on the Prayer tab in the evening before Eid', async () => {
+    await renderApp({ now: toWinterInstant('2027-03-08', '21:00'), link: 'prayer' });
+
+    expect(screen.queryByText('Suhoor ends')).toBeNull();
   });
 
   it('moves imsak, but not its end, with the imsak margin', async () => {

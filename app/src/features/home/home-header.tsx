@@ -11,7 +11,7 @@ import { displaySettingsAtom } from '../../state/settings/settings';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icons/icon';
 import { Text } from '../../ui/text/text';
-import { createStylesHook } from '../../ui/theme';
+import { createStylesHook, useTheme } from '../../ui/theme';
 import { GAP, MIN_TARGET_SIZE, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { NextPrayerCountdown } from './next-prayer-countdown';
 
@@ -51,7 +51,7 @@ function LocationButton({ cityName }: { cityName: string }): ReactNode {
       style={styles.locationButton}
     >
       <Icon icon={MapPinIcon} size={15} weight="fill" color="onArtwork" />
-      <Text variant="caption" color="onArtwork" numberOfLines={1} style={styles.cityName}>
+      <Text variant="caption" color="onArtwork" numberOfLines={2} style={styles.cityName}>
         {cityName}
       </Text>
     </Touchable>
@@ -60,6 +60,7 @@ function LocationButton({ cityName }: { cityName: string }): ReactNode {
 
 export function HomeHeader({ schedule }: { schedule: PrayerSchedule | null }): ReactNode {
   const { t, language } = useLocale();
+  const { hasLargeText } = useTheme();
   const styles = useStyles();
   return (
     <View style={styles.header}>
@@ -74,7 +75,7 @@ export function HomeHeader({ schedule }: { schedule: PrayerSchedule | null }): R
           <Text variant="heading" color="onArtwork">
             {t('prayer.noLocationTitle')}
           </Text>
-          <Text color="onArtwork">{t('prayer.noLocationMessage')}</Text>
+          {!hasLargeText && <Text color="onArtwork">{t('prayer.noLocationMessage')}</Text>}
         </View>
       )}
     </View>

@@ -10,6 +10,7 @@ import { nowAtom } from '../../state/core/device';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { useLocale } from '../../state/settings/locale';
 import { Text } from '../../ui/text/text';
+import { useTheme } from '../../ui/theme';
 
 function DurationPart({ value, unit }: { value: string; unit: string }): ReactNode {
   return (
@@ -31,11 +32,12 @@ function formatTargetNote(
   { period, location, calculateTimes }: PrayerSchedule,
   { t, formatTime }: Locale,
 ): string | null {
-  const { estimatedTimeNames, imsak } = calculateTimes(target.date);
+  const { estimatedTimeNames, imsak, sunrise } = calculateTimes(target.date);
   if (estimatedTimeNames.includes(target.prayerName)) return t('prayer.estimated');
   if (target.kind === 'suhoorEnd' && imsak < target.time) {
     return t('ramadan.imsakAt', { time: formatTime(imsak, location.timeZone) });
   }
+  if (period.name === 'fajr') return t('prayer.sunriseAt', { time: formatTime(sunrise, location.timeZone) });
   const { lastThird } = getNightTimes(period.previous.date, calculateTimes);
   if (period.name !== 'isha' || now >= lastThird) return null;
   return t('prayer.lastThirdAt', { time: formatTime(lastThird, location.timeZone) });
@@ -45,6 +47,7 @@ function formatTargetNote(
 export function NextPrayerCountdown({ schedule }: { schedule: PrayerSchedule }): ReactNode {
   const locale = useLocale();
   const { t, language, formatDigits, formatTime, formatSpokenDuration, formatDetails } = locale;
+  const { hasLargeText } = useTheme();
   const now = useAtomValue(nowAtom);
   const target = getCountdownTarget(now, schedule.period, schedule.calculateTimes);
 
@@ -73,7 +76,9 @@ export function NextPrayerCountdown({ schedule }: { schedule: PrayerSchedule }):
         {hours > 0 && <DurationPart value={formatDigits(hours)} unit={t('calendar.hourUnit')} />}
         <DurationPart value={formatDigits(minutes)} unit={t('calendar.minuteUnit')} />
       </View>
-      <Text color="onArtwork">{formatDetails(details)}</Text>
+      <Text color="onArtwork" style={hasLargeText && styles.stackedDetails}>
+        {hasLargeText ? details.join('\n') : formatDetails(details)}
+      </Text>
     </View>
   );
 }
@@ -81,4 +86,6 @@ export function NextPrayerCountdown({ schedule }: { schedule: PrayerSchedule }):
 const styles = StyleSheet.create({
   duration: { flexDirection: 'row', alignItems: 'baseline', gap: 4, marginVertical: -3 },
   unit: { marginEnd: 4 },
+  // The rest of the width holds the sun or the crescent.
+  stackedDetails: { maxWidth: '76%' },
 });

@@ -6,6 +6,7 @@ import { toHijriDate } from '../../domain/calendar/hijri';
 import { useLocale } from '../../state/settings/locale';
 import { hijriOffsetAtom } from '../../state/settings/settings';
 import { PeriodSwitcher } from '../../ui/controls/period-switcher';
+import { useTheme } from '../../ui/theme';
 
 interface DaySwitcherProps {
   date: CivilDate;
@@ -14,12 +15,18 @@ interface DaySwitcherProps {
 }
 
 export function DaySwitcher({ date, isToday, onStep }: DaySwitcherProps): ReactNode {
-  const { t, formatDayAndMonth, formatWeekdayAndDate, formatHijriDate } = useLocale();
-  const hijriOffset = useAtomValue(hijriOffsetAtom);
+  const { t, formatDayAndMonth, formatWeekdayAndDate, formatHijriDate, formatHijriDayAndMonth } = useLocale();
+  const { hasLargeText } = useTheme();
+  const hijriDate = toHijriDate(date, useAtomValue(hijriOffsetAtom));
+  const nameWidth = hasLargeText ? 'short' : 'long';
   return (
     <PeriodSwitcher
-      title={isToday ? t('prayer.todayDate', { date: formatDayAndMonth(date) }) : formatWeekdayAndDate(date)}
-      subtitle={formatHijriDate(toHijriDate(date, hijriOffset))}
+      title={
+        isToday
+          ? t('prayer.todayDate', { date: formatDayAndMonth(date, nameWidth) })
+          : formatWeekdayAndDate(date, nameWidth)
+      }
+      subtitle={hasLargeText ? formatHijriDayAndMonth(hijriDate) : formatHijriDate(hijriDate)}
       previousLabel={t('prayer.previousDay')}
       nextLabel={t('prayer.nextDay')}
       onStep={onStep}

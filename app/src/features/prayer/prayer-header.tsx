@@ -3,7 +3,7 @@ import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useRootNavigation } from '../../routes/root-routes';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
@@ -14,11 +14,13 @@ import { IconButton } from '../../ui/controls/icon-button';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icons/icon';
 import { Text } from '../../ui/text/text';
-import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { createStylesHook } from '../../ui/theme';
+import { GAP, MIN_TARGET_SIZE, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { SecondsCountdown } from './seconds-countdown';
 
 export function PrayerHeader({ schedule: { location, period } }: { schedule: PrayerSchedule }): ReactNode {
   const { t, language } = useLocale();
+  const styles = useStyles();
   const navigation = useRootNavigation();
   const { method } = useAtomValue(prayerSettingsAtom);
   const timeZoneLabel = useAtomValue(foreignTimeZoneLabelAtom);
@@ -32,13 +34,7 @@ export function PrayerHeader({ schedule: { location, period } }: { schedule: Pra
           style={styles.locationButton}
         >
           <View style={styles.cityRow}>
-            <Text
-              variant="headline"
-              color="onArtwork"
-
-              numberOfLines={1}
-              style={styles.cityName}
-            >
+            <Text variant="headline" color="onArtwork" style={styles.cityName}>
               {cityName}
             </Text>
             <Icon icon={CaretDownIcon} size={14} color="onArtwork" />
@@ -52,18 +48,20 @@ export function PrayerHeader({ schedule: { location, period } }: { schedule: Pra
             </Text>
           )}
         </Touchable>
-        <IconButton
-          icon={CompassIcon}
-          color="onArtwork"
-          label={t('qibla.title')}
-          onPress={() => navigation.navigate('Qibla')}
-        />
-        <IconButton
-          icon={CalendarDotsIcon}
-          color="onArtwork"
-          label={t('timetable.open')}
-          onPress={() => navigation.navigate('Timetable')}
-        />
+        <View style={styles.actions}>
+          <IconButton
+            icon={CompassIcon}
+            color="onArtwork"
+            label={t('qibla.title')}
+            onPress={() => navigation.navigate('Qibla')}
+          />
+          <IconButton
+            icon={CalendarDotsIcon}
+            color="onArtwork"
+            label={t('timetable.open')}
+            onPress={() => navigation.navigate('Timetable')}
+          />
+        </View>
       </View>
       <SecondsCountdown
         title={t('prayer.countdown', { prayer: t(`prayer.names.${period.next.name}`) })}
@@ -73,10 +71,16 @@ export function PrayerHeader({ schedule: { location, period } }: { schedule: Pra
   );
 }
 
-const styles = StyleSheet.create({
-  header: { gap: 42, paddingTop: 4, paddingBottom: 44 },
-  topRow: { flexDirection: 'row', alignItems: 'flex-start', paddingStart: SCREEN_MARGIN, paddingEnd: 8 },
-  locationButton: { flex: 1, minHeight: MIN_TARGET_SIZE },
+const useStyles = createStylesHook(({ hasLargeText }) => ({
+  // The larger gap holds the top of the sun's arc, which large text omits.
+  header: { gap: hasLargeText ? GAP : 46, paddingTop: 4, paddingBottom: 44 },
+  topRow: {
+    flexDirection: hasLargeText ? 'column-reverse' : 'row',
+    paddingStart: SCREEN_MARGIN,
+    paddingEnd: 8,
+  },
+  locationButton: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TARGET_SIZE },
   cityRow: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   cityName: { flexShrink: 1 },
-});
+  actions: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'flex-end' },
+}));

@@ -7,7 +7,7 @@ import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icons/icon';
 import { PRAYER_ICONS } from '../../ui/icons/prayer-icons';
 import { Text } from '../../ui/text/text';
-import { createStylesHook } from '../../ui/theme';
+import { createStylesHook, useTheme } from '../../ui/theme';
 import { CONTROL_RADIUS, GAP } from '../../ui/tokens/layout';
 
 const STATUS_COLORS = { past: 'textSecondary', next: 'accentText', upcoming: 'text' } as const;
@@ -37,6 +37,7 @@ export function PrayerRow({
   onPress,
 }: PrayerRowProps): ReactNode {
   const { t, formatTime, formatTimeParts, formatDetails } = useLocale();
+  const { hasLargeText } = useTheme();
   const styles = useStyles();
   const title = t(`prayer.names.${name}`);
   const { clock, dayPeriod } = formatTimeParts(times[name], timeZone);
@@ -55,48 +56,51 @@ export function PrayerRow({
     color: STATUS_COLORS[status],
     weight: status === 'past' ? 'regular' : 'medium',
   } as const;
+  const notesText = notes.length > 0 && (
+    <Text variant="label" color={textProps.color}>
+      {formatDetails(notes)}
+    </Text>
+  );
   return (
     <Touchable
       aria-label={label.join(', ')}
       onPress={onPress}
       style={[styles.row, status === 'next' && styles.nextRow]}
     >
-      <Icon icon={PRAYER_ICONS[name]} weight="duotone" color={textProps.color} />
-      <View style={styles.titles}>
-        <Text variant="headline" {...textProps}>
-          {title}
-        </Text>
-        {notes.length > 0 && (
-          <Text variant="label" {...textProps} weight="regular">
-            {formatDetails(notes)}
+      <View style={styles.mainLine}>
+        {!hasLargeText && <Icon icon={PRAYER_ICONS[name]} weight="duotone" color={textProps.color} />}
+        <View style={styles.texts}>
+          <Text variant="headline" {...textProps}>
+            {title}
           </Text>
-        )}
+          {!hasLargeText && notesText}
+          <View style={styles.time}>
+            <Text variant="headline" {...textProps}>
+              {clock}
+            </Text>
+            <Text variant="label" {...textProps}>
+              {dayPeriod}
+            </Text>
+          </View>
+        </View>
+        <View style={styles.trailing}>{trailing}</View>
       </View>
-      <View style={styles.time}>
-        <Text variant="headline" {...textProps}>
-          {clock}
-        </Text>
-        <Text variant="label" {...textProps}>
-          {dayPeriod}
-        </Text>
-      </View>
-      <View style={styles.trailing}>{trailing}</View>
+      {hasLargeText && notesText}
     </Touchable>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
   row: {
     minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP,
-    paddingHorizontal: 14,
-    paddingVertical: 4,
+    justifyContent: 'center',
+    paddingHorizontal: hasLargeText ? 10 : 14,
+    paddingVertical: hasLargeText ? 10 : 4,
     borderRadius: CONTROL_RADIUS,
   },
   nextRow: { backgroundColor: colors.accentContainer },
-  titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
-  time: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
+  mainLine: { flexDirection: 'row', alignItems: 'center', gap: hasLargeText ? 8 : GAP },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
+  time: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end', alignItems: 'baseline', gap: 4 },
   trailing: { minWidth: 22, alignItems: 'flex-end' },
 }));

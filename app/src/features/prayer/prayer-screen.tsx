@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { addCivilDays } from '../../domain/calendar/civil-date';
+import { addCivilDays, type CivilDate } from '../../domain/calendar/civil-date';
 import { getNightTimes } from '../../domain/prayer/night-times';
 import { PRAYER_TIME_NAMES, type PrayerName, type PrayerTimeName } from '../../domain/prayer/prayer-times';
+import { getIslamicDay } from '../../domain/ramadan/islamic-day';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
@@ -12,6 +13,7 @@ import { SkyScreen } from '../../ui/screen/sky-screen';
 import { Sheet } from '../../ui/sheets/sheet';
 import { Card } from '../../ui/surfaces/card';
 import { StatRow } from '../../ui/surfaces/stat-row';
+import { useTheme } from '../../ui/theme';
 import { GAP } from '../../ui/tokens/layout';
 import { DaySwitcher } from './day-switcher';
 import { MethodOfferCard } from './method-offer-card';
@@ -32,6 +34,15 @@ interface PrayerScreenProps {
   footer: ReactNode;
 }
 
+/** The days from `today` to the shown date. It returns to 0 when `today` changes, as the tab stays mounted. */
+function useDayOffset(today: CivilDate): [number, (dayOffset: number) => void] {
+  const [selection, setSelection] = useState({ today, dayOffset: 0 });
+  return [
+    selection.today === today ? selection.dayOffset : 0,
+    (dayOffset) => setSelection({ today, dayOffset }),
+  ];
+}
+
 export function PrayerScreen({
   schedule,
   renderAlertIcon,
@@ -40,7 +51,8 @@ export function PrayerScreen({
   footer,
 }: PrayerScreenProps): ReactNode {
   const { t, formatTime } = useLocale();
-  const [dayOffset, setDayOffset] = useState(0);
+  const { hasLargeText } = useTheme();
+  const [dayOffset, setDayOffset] = useDayOffset(schedule.todayTimes.date);
   const [sheet, setSheet] = useState<{ name: PrayerTimeName; isVisible: boolean }>({
     name: 'fajr',
     isVisible: false,
@@ -51,6 +63,8 @@ export function PrayerScreen({
   const times = calculateTimes(addCivilDays(todayTimes.date, dayOffset));
   // Before Fajr, the current night began on the previous date.
   const night = getNightTimes(dayOffset === 0 ? period.previous.date : times.date, calculateTimes);
+  // From Maghrib, today's list shows the suhoor that is still to come.
+  const fastTimes = dayOffset === 0 ? calculateTimes(getIslamicDay(period).date) : times;
   const createStat = (label: string, time: Date): { label: string; value: string } => ({
     label,
     value: formatTime(time, timeZone),
@@ -69,7 +83,7 @@ export function PrayerScreen({
   return (
     <SkyScreen
       skyName={period.name}
-      artwork={<SunArc times={todayTimes} />}
+      artwork={!hasLargeText && <SunArc times={todayTimes} />}
       header={<PrayerHeader schedule={schedule} />}
     >
       <StalePositionBanner />
@@ -95,12 +109,12 @@ export function PrayerScreen({
         ))}
       </View>
       <Card style={styles.card}>
-        {times.isRamadan && (
+        {fastTimes.isRamadan && (
           <StatRow
             variant="headline"
             stats={[
-              createStat(t('prayer.imsak'), times.imsak),
-              createStat(t('prayer.suhoorEnd'), times.suhoorEnd),
+              createStat(t('prayer.imsak'), fastTimes.imsak),
+              createStat(t('prayer.suhoorEnd'), fastTimes.suhoorEnd),
             ]}
           />
         )}

@@ -3,7 +3,7 @@ import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
 import { SunHorizonIcon } from 'phosphor-react-native/src/icons/SunHorizon';
 import type { ReactNode } from 'react';
 
-import { HIGH_LATITUDE_RULES, MADHABS } from '../../domain/prayer/prayer-settings';
+import { getMethodParameters, HIGH_LATITUDE_RULES, MADHABS } from '../../domain/prayer/prayer-settings';
 import { useRootNavigation } from '../../routes/root-routes';
 import { useTimesDescription } from '../../state/prayer/use-times-description';
 import { useLocale } from '../../state/settings/locale';
@@ -21,6 +21,7 @@ export function CalculationScreen(): ReactNode {
   const settings = useAtomValue(prayerSettingsAtom);
   const updateSettings = useSetAtom(updatePrayerSettingsAtom);
   const describeTimes = useTimesDescription();
+  const hasHighLatitudeRule = !getMethodParameters(settings).usesSeasonalTwilight;
   return (
     <Screen>
       <ScreenHeader title={t('settings.calculation.title')} />
@@ -51,20 +52,22 @@ export function CalculationScreen(): ReactNode {
             />
           ))}
         </ListSection>
-        <ListSection
-          title={t('settings.calculation.highLatitudeRule')}
-          footer={t('settings.calculation.highLatitudeHint')}
-        >
-          {HIGH_LATITUDE_RULES.map((highLatitudeRule) => (
-            <ChoiceRow
-              key={highLatitudeRule}
-              title={t(`settings.calculation.highLatitudeRules.${highLatitudeRule}`)}
-              subtitle={describeTimes({ highLatitudeRule }, ['fajr', 'isha'])}
-              isSelected={highLatitudeRule === settings.highLatitudeRule}
-              onSelect={() => updateSettings({ highLatitudeRule })}
-            />
-          ))}
-        </ListSection>
+        {hasHighLatitudeRule && (
+          <ListSection
+            title={t('settings.calculation.highLatitudeRule')}
+            footer={t('settings.calculation.highLatitudeHint')}
+          >
+            {HIGH_LATITUDE_RULES.map((highLatitudeRule) => (
+              <ChoiceRow
+                key={highLatitudeRule}
+                title={t(`settings.calculation.highLatitudeRules.${highLatitudeRule}`)}
+                subtitle={describeTimes({ highLatitudeRule }, ['fajr', 'isha'])}
+                isSelected={highLatitudeRule === settings.highLatitudeRule}
+                onSelect={() => updateSettings({ highLatitudeRule })}
+              />
+            ))}
+          </ListSection>
+        )}
       </ScreenScrollView>
     </Screen>
   );

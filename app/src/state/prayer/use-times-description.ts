@@ -4,9 +4,9 @@ import { calculatePrayerTimes } from '../../domain/prayer/calculate-prayer-times
 import type { PrayerSettings } from '../../domain/prayer/prayer-settings';
 import type { PrayerName } from '../../domain/prayer/prayer-times';
 import { locationAtom } from '../location/location';
-import { todayAtom } from './today';
 import { useLocale } from '../settings/locale';
 import { prayerSettingsAtom } from '../settings/settings';
+import { todayAtom } from './today';
 
 type DescribeTimes = (changes: Partial<PrayerSettings>, names: PrayerName[]) => string | undefined;
 
