@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
 import { Announcement } from '../feedback/announcement';
@@ -53,6 +53,19 @@ function createDescenderStyle({ fontSize = 0 }: TextStyle): TextStyle {
   return { paddingBottom: overhang, marginBottom: -overhang };
 }
 
+const SALAWAT_LIGATURE = '\ufdfa';
+
+/** Sets SALAWAT_LIGATURE in Amiri, because the interface font has no glyph for it. */
+function applyLigatureFont(text: string): ReactNode {
+  if (!text.includes(SALAWAT_LIGATURE)) return text;
+  return text.split(SALAWAT_LIGATURE).map((segment, index) => (
+    <Fragment key={index}>
+      {index > 0 && <NativeText style={{ fontFamily: FONT_FAMILIES.amiri }}>{SALAWAT_LIGATURE}</NativeText>}
+      {segment}
+    </Fragment>
+  ));
+}
+
 /** Interface text. It applies the system text scale itself, so that the in-app scale shares its limit. */
 export function Text({
   variant = 'body',
@@ -63,6 +76,7 @@ export function Text({
   scale,
   scaling,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const textStyle = useTextStyle(TEXT_VARIANTS[variant], {
@@ -78,10 +92,10 @@ export function Text({
   const isAnnounced = isAlert || props['aria-live'] === 'polite';
   return (
     <>
-      <NativeText allowFontScaling={false} style={[textStyle, descenderStyle, style]} {...props} />
-      {isAnnounced && typeof props.children === 'string' && (
-        <Announcement message={props.children} isAlert={isAlert} />
-      )}
+      <NativeText allowFontScaling={false} style={[textStyle, descenderStyle, style]} {...props}>
+        {typeof children === 'string' ? applyLigatureFont(children) : children}
+      </NativeText>
+      {isAnnounced && typeof children === 'string' && <Announcement message={children} isAlert={isAlert} />}
     </>
   );
 }
