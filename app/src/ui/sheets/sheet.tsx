@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { use, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -79,8 +80,19 @@ function SheetPanel({
   );
 }
 
+/** A modal would stay above the screen that a notification or a widget opens. */
+function useCloseOnBlur(isVisible: boolean, onClose: () => void): void {
+  const navigation = use(NavigationContext);
+  const requestClose = useEffectEvent(onClose);
+  useEffect(
+    () => (isVisible ? navigation?.addListener('blur', () => requestClose()) : undefined),
+    [navigation, isVisible],
+  );
+}
+
 /** A modal bottom sheet. It closes by its button, the backdrop, a downward drag or Android's back button. */
 export function Sheet({ isVisible, onDismissed, ...panelProps }: SheetProps): ReactNode {
+  useCloseOnBlur(isVisible, panelProps.onClose);
   const wasVisible = useRef(false);
   const notifyDismissed = useEffectEvent(() => onDismissed?.());
   useEffect(() => {
