@@ -33,13 +33,7 @@ function FooterLink({ icon, text, isError, onPress }: FooterLinkProps): ReactNod
   return (
     <Touchable onPress={onPress} style={[styles.link, isError && styles.error]}>
       <Icon icon={icon} size={18} weight="fill" color={isError ? 'error' : 'primary'} />
-      <Text
-        variant="caption"
-        weight={isError ? 'medium' : 'regular'}
-        color={color}
-
-        style={styles.text}
-      >
+      <Text variant="caption" weight={isError ? 'medium' : 'regular'} color={color} style={styles.text}>
         {text}
       </Text>
       <Icon icon={CaretRightIcon} size={12} color={color} isDirectional />

@@ -7,7 +7,7 @@ import { Icon } from '../../ui/icons/icon';
 import { ADHAN_MODE_ICONS } from './adhan-mode-picker';
 import { usePrayerAlertMode } from './use-prayer-alert-mode';
 
-/** Shows what a prayer's alert does at present. */
+/** Shows what a prayer's next alert will do. */
 export function PrayerAlertIcon({ prayer }: { prayer: PrayerName }): ReactNode {
   const chosenMode = useAtomValue(adhanSettingsAtom)[prayer].mode;
   const getAlertMode = usePrayerAlertMode();

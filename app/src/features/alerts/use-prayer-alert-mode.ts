@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai/react';
 
 import type { AdhanMode } from '../../domain/adhan/adhan-settings';
 import type { PrayerName } from '../../domain/prayer/prayer-times';
-import { activeMuteEndAtom } from '../../state/adhan/adhan-mute';
+import { mutedPrayersAtom } from '../../state/adhan/adhan-mute';
 import { adhanSettingsAtom } from '../../state/adhan/adhan-settings';
 import { alertProblemAtom } from '../../state/alerts/alert-status';
 
@@ -10,10 +10,10 @@ import { alertProblemAtom } from '../../state/alerts/alert-status';
 export function usePrayerAlertMode(): (prayer: PrayerName) => AdhanMode {
   const settings = useAtomValue(adhanSettingsAtom);
   const problem = useAtomValue(alertProblemAtom);
-  const isMuted = useAtomValue(activeMuteEndAtom) !== null;
+  const mutedPrayers = useAtomValue(mutedPrayersAtom);
   return (prayer) => {
     const { mode } = settings[prayer];
     if (mode === 'off' || problem === 'denied' || problem === 'requestable') return 'off';
-    return isMuted ? 'silent' : mode;
+    return mutedPrayers.includes(prayer) ? 'silent' : mode;
   };
 }

@@ -4,7 +4,10 @@ import { z } from 'zod';
 
 import type { CivilDate } from '../../domain/calendar/civil-date';
 import { toInstant } from '../../domain/calendar/local-time';
-import { nowAtom } from '../core/device';
+import { getNextOccurrence, type Recurrence } from '../../domain/notifications/recurrence';
+import { PRAYER_NAMES } from '../../domain/prayer/prayer-times';
+import { deviceTimeZoneAtom, nowAtom } from '../core/device';
+import { prayerCalculatorAtom } from '../prayer/prayer-times';
 import { timeZoneAtom } from '../prayer/today';
 import { createStoredAtom } from '../storage/stored-atoms';
 
@@ -25,6 +28,18 @@ export function isMutedAt(time: Date, muteEnd: string | null): boolean {
 export const activeMuteEndAtom = atom((get) => {
   const muteEnd = get(adhanMuteEndAtom);
   return muteEnd !== null && isMutedAt(get(nowAtom), muteEnd) ? new Date(muteEnd) : null;
+});
+
+/** The prayers whose next time is within the mute. */
+export const mutedPrayersAtom = atom((get) => {
+  const muteEnd = get(activeMuteEndAtom);
+  const calculateTimes = get(prayerCalculatorAtom);
+  if (muteEnd === null || calculateTimes === null) return [];
+  return PRAYER_NAMES.filter((prayer) => {
+    const recurrence: Recurrence = { type: 'solar', getTime: (date) => calculateTimes(date)[prayer] };
+    const time = getNextOccurrence(recurrence, get(nowAtom), get(deviceTimeZoneAtom));
+    return time !== null && time < muteEnd;
+  });
 });
 
 export const muteForHourAtom = atom(null, (get, set) =>
