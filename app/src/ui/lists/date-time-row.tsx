@@ -1,9 +1,10 @@
 import { createContext, use, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Touchable } from '../controls/touchable';
 import { Text } from '../text/text';
 import { createStylesHook } from '../theme';
+import { GAP } from '../tokens/layout';
 import { ROW_STYLE, RowContent, type RowContentProps } from './row-content';
 
 export interface PickerRequest {
@@ -36,15 +37,22 @@ export function DateTimeRow({
   const renderPicker = use(PickerRendererContext);
   const [isOpen, setIsOpen] = useState(false);
   const label = contentProps.title;
+  const togglePicker = (): void => {
+    // The keyboard of a text field would cover the picker on iOS.
+    Keyboard.dismiss();
+    setIsOpen(!isOpen);
+  };
   return (
     <View>
       <Touchable
         aria-label={`${label}, ${valueText}`}
         aria-expanded={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
-        style={ROW_STYLE}
+        onPress={togglePicker}
+        style={styles.row}
       >
-        <RowContent {...contentProps} />
+        <View style={styles.content}>
+          <RowContent {...contentProps} />
+        </View>
         <View style={styles.value}>
           <Text weight="medium" color="primary">
             {valueText}
@@ -57,7 +65,15 @@ export function DateTimeRow({
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
+  row: { ...ROW_STYLE, flexWrap: 'wrap', alignContent: 'center', rowGap: 4 },
+  content: {
+    flexGrow: 1,
+    flexBasis: hasLargeText ? '100%' : 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+  },
   value: {
     paddingHorizontal: 14,
     paddingVertical: 7,
