@@ -1,5 +1,5 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { Reminder } from '../../domain/reminders/reminder';
 import { useRootNavigation } from '../../routes/root-routes';
@@ -7,13 +7,12 @@ import { appliedPlanAtom } from '../../state/notifications/notification-plan';
 import { useTargetDescription } from '../../state/reminders/reminder-targets';
 import { saveReminderAtom } from '../../state/reminders/reminders';
 import { useLocale } from '../../state/settings/locale';
-import { Switch } from '../../ui/controls/switch';
-import { ListRow } from '../../ui/lists/list-row';
+import { AlertRow } from './alert-row';
 import { formatSchedule } from './format-schedule';
 import { getTargetIcon } from './reminder-icons';
 import { useNextOccurrenceText } from './use-next-occurrence-text';
 
-export function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
+export const ReminderRow = memo(function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const navigation = useRootNavigation();
@@ -22,25 +21,22 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
   const nextOccurrenceText = useNextOccurrenceText(reminder);
   const isTruncated = useAtomValue(appliedPlanAtom)?.truncatedSeriesKeys.includes(reminder.id);
 
-  const title = reminder.name || (description?.title ?? t('reminders.deletedTarget'));
-  const lines = [
-    formatSchedule(reminder, locale),
-    (reminder.isEnabled || reminder.schedule.type === 'night') && nextOccurrenceText,
-    isTruncated && t('reminders.truncated'),
-  ];
+  const showsNextOccurrence =
+    description !== null && (reminder.isEnabled || reminder.schedule.type === 'night');
+  const getWarning = (): string | null => {
+    if (description === null) return t('reminders.paused');
+    return isTruncated ? t('reminders.truncated') : null;
+  };
   return (
-    <ListRow
+    <AlertRow
       icon={getTargetIcon(reminder.target)}
-      title={title}
-      subtitle={description === null ? t('reminders.paused') : lines.filter(Boolean).join('\n')}
+      title={reminder.name || (description?.title ?? t('reminders.deletedTarget'))}
+      scheduleText={formatSchedule(reminder, locale)}
+      nextOccurrenceText={showsNextOccurrence ? nextOccurrenceText : null}
+      warning={getWarning()}
+      isEnabled={reminder.isEnabled}
       onPress={() => navigation.navigate('ReminderForm', { reminderId: reminder.id })}
-      trailing={
-        <Switch
-          label={title}
-          value={reminder.isEnabled}
-          onChange={(isEnabled) => saveReminder({ ...reminder, isEnabled })}
-        />
-      }
+      onToggle={(isEnabled) => saveReminder({ ...reminder, isEnabled })}
     />
   );
-}
+});

@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai/react';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
 
 import type { Reminder } from '../../domain/reminders/reminder';
 import { useRootNavigation } from '../../routes/root-routes';
@@ -9,22 +10,41 @@ import { builtInRemindersAtom, userRemindersAtom } from '../../state/reminders/r
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
 import { EmptyState } from '../../ui/feedback/empty-state';
-import { ListSection } from '../../ui/lists/list-section';
-import { Screen, ScreenScrollView } from '../../ui/screen/screen';
+import { ListSection, SectionTitle, Separator } from '../../ui/lists/list-section';
+import { Screen } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
+import { Card } from '../../ui/surfaces/card';
+import { createStylesHook } from '../../ui/theme';
+import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { ReminderRow } from './reminder-row';
 import { StatusBanner } from './status-banner';
 import { StatusLink } from './status-link';
 import { SuhoorAlarmRow } from './suhoor-alarm-row';
 
-function renderRow(reminder: Reminder): ReactNode {
-  return <ReminderRow key={reminder.id} reminder={reminder} />;
+/** The user's rows start below the built-in ones, at about the bottom of the first screen. */
+const INITIAL_ROW_COUNT = 5;
+
+function BuiltInSections(): ReactNode {
+  const { t } = useLocale();
+  const reminders = useAtomValue(builtInRemindersAtom);
+  const renderRow = (reminder: Reminder): ReactNode => <ReminderRow key={reminder.id} reminder={reminder} />;
+  return (
+    <>
+      <ListSection title={t('reminders.sections.adhkar')}>
+        {reminders.filter(({ schedule }) => schedule.type !== 'night').map(renderRow)}
+      </ListSection>
+      <ListSection title={t('reminders.sections.night')}>
+        {reminders.filter(({ schedule }) => schedule.type === 'night').map(renderRow)}
+        <SuhoorAlarmRow />
+      </ListSection>
+    </>
+  );
 }
 
 export function RemindersScreen(): ReactNode {
   const { t } = useLocale();
+  const styles = useStyles();
   const navigation = useRootNavigation();
-  const builtInReminders = useAtomValue(builtInRemindersAtom);
   const userReminders = useAtomValue(userRemindersAtom);
   const addAction = {
     icon: PlusIcon,
@@ -34,18 +54,29 @@ export function RemindersScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t('reminders.title')} actions={<IconButton {...addAction} />} />
-      <ScreenScrollView>
-        <StatusBanner />
-        <ListSection title={t('reminders.sections.adhkar')}>
-          {builtInReminders.filter(({ schedule }) => schedule.type !== 'night').map(renderRow)}
-        </ListSection>
-        <ListSection title={t('reminders.sections.night')}>
-          {builtInReminders.filter(({ schedule }) => schedule.type === 'night').map(renderRow)}
-          <SuhoorAlarmRow />
-        </ListSection>
-        <ListSection title={t('reminders.sections.user')}>
-          {userReminders.map(renderRow)}
-          {userReminders.length === 0 && (
+      <FlatList
+        data={userReminders}
+        renderItem={({ item, index }) => (
+          <Card
+            style={[
+              styles.row,
+              index > 0 && styles.joinedToPrevious,
+              index < userReminders.length - 1 && styles.joinedToNext,
+            ]}
+          >
+            {index > 0 && <Separator />}
+            <ReminderRow reminder={item} />
+          </Card>
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <StatusBanner />
+            <BuiltInSections />
+            <SectionTitle title={t('reminders.sections.user')} />
+          </View>
+        }
+        ListEmptyComponent={
+          <Card>
             <EmptyState
               isCompact
               icon={BellIcon}
@@ -53,10 +84,23 @@ export function RemindersScreen(): ReactNode {
               message={t('reminders.emptyMessage')}
               action={{ ...addAction, label: t('common.add') }}
             />
-          )}
-        </ListSection>
-        <StatusLink />
-      </ScreenScrollView>
+          </Card>
+        }
+        ListFooterComponent={StatusLink}
+        ListFooterComponentStyle={styles.footer}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={2}
+        contentContainerStyle={styles.content}
+      />
     </Screen>
   );
 }
+
+const useStyles = createStylesHook(() => ({
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: SCREEN_MARGIN },
+  header: { gap: GAP, paddingBottom: 7 },
+  row: { paddingVertical: 0, paddingHorizontal: 14 },
+  joinedToPrevious: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  joinedToNext: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  footer: { paddingTop: GAP },
+}));

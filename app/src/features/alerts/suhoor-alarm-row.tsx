@@ -7,12 +7,12 @@ import { REMINDER_SOUND_IDS } from '../../domain/alerts/tones';
 import { nextSuhoorAlarmTimeAtom } from '../../state/alerts/alert-status';
 import { suhoorAlarmAtom, updateSuhoorAlarmAtom } from '../../state/alerts/suhoor-alarm';
 import { useLocale } from '../../state/settings/locale';
-import { Switch } from '../../ui/controls/switch';
-import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
 import { StepperRow } from '../../ui/lists/stepper-row';
 import { SwitchRow } from '../../ui/lists/switch-row';
 import { Sheet } from '../../ui/sheets/sheet';
+import { AlertRow } from './alert-row';
+import { PermissionBanner } from './permission-banner';
 import { ToneRow } from './sound-row';
 import { useFormatOccurrence } from './use-format-occurrence';
 
@@ -38,29 +38,29 @@ export function SuhoorAlarmRow(): ReactNode {
   const formatOccurrence = useFormatOccurrence();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const title = t('alerts.suhoor.title');
-  const lines = [
-    t('reminders.schedule.before', {
-      duration: formatSpokenDuration(alarm.leadMinutes),
-      prayer: t('prayer.names.fajr'),
-    }),
-    nextTime ? t('alerts.next', { details: formatOccurrence(nextTime) }) : t('alerts.suhoor.ramadanOnly'),
-  ];
-  const switchProps = {
-    value: alarm.isEnabled,
-    onChange: (isEnabled: boolean): void => updateAlarm({ isEnabled }),
-  };
+  const leadText = t('reminders.schedule.before', {
+    duration: formatSpokenDuration(alarm.leadMinutes),
+    prayer: t('prayer.names.fajr'),
+  });
+  const setEnabled = (isEnabled: boolean): void => updateAlarm({ isEnabled });
   return (
     <>
-      <ListRow
+      <AlertRow
         icon={AlarmIcon}
         title={title}
-        subtitle={lines.join('\n')}
+        scheduleText={leadText}
+        nextOccurrenceText={
+          nextTime
+            ? t('alerts.next', { details: formatOccurrence(nextTime) })
+            : t('alerts.suhoor.ramadanOnly')
+        }
+        isEnabled={alarm.isEnabled}
         onPress={() => setIsSheetVisible(true)}
-        trailing={<Switch label={title} {...switchProps} />}
+        onToggle={setEnabled}
       />
       <Sheet isVisible={isSheetVisible} title={title} onClose={() => setIsSheetVisible(false)}>
         <ListSection footer={t('alerts.suhoor.hint')}>
-          <SwitchRow title={t('reminders.form.enabled')} {...switchProps} />
+          <SwitchRow title={t('reminders.form.enabled')} value={alarm.isEnabled} onChange={setEnabled} />
           <StepperRow
             {...SUHOOR_LEAD_RANGE}
             title={t('alerts.suhoor.lead')}
@@ -70,6 +70,7 @@ export function SuhoorAlarmRow(): ReactNode {
           />
           <SuhoorSoundRow />
         </ListSection>
+        {alarm.isEnabled && <PermissionBanner />}
       </Sheet>
     </>
   );
