@@ -1,6 +1,10 @@
 import { DEFAULT_ADHAN_SETTINGS } from '../../app/src/domain/adhan/adhan-settings';
 import { MAX_USER_REMINDER_COUNT } from '../../app/src/domain/reminders/reminder';
-import { ALL_SOUND_FILE_NAMES, createStoredReminders } from '../../dev/fakes/alert/alert-scenarios';
+import {
+  ADHANS_OFF,
+  ALL_SOUND_FILE_NAMES,
+  createStoredReminders,
+} from '../../dev/fakes/alert/alert-scenarios';
 import { defineScene, type SceneContext } from '../support/define-scene';
 
 const bundledSounds = { fileNames: ALL_SOUND_FILE_NAMES };
@@ -37,6 +41,13 @@ async function openNewForm({ openApp, pressControl, t }: SceneContext) {
   await pressControl(t('reminders.add'));
 }
 
+async function openDhikrTargets(context: SceneContext, categoryTitle: string) {
+  await openNewForm(context);
+  await context.pressControl(context.t('reminders.kinds.custom'));
+  await context.pressControl(context.t('reminders.kinds.dhikr'));
+  await context.pressControl(categoryTitle);
+}
+
 defineScene('alerts-onboarding', ({ openApp }) =>
   openApp('', {
     storedValues: { onboardingStep: 'notifications' },
@@ -51,8 +62,14 @@ defineScene('alerts-onboarding-exact-alarms', async ({ openApp, pressControl, t 
   await pressControl(t('common.continue'));
 });
 
-defineScene('alerts-prayer-tab', ({ openApp }) => openApp('prayer'));
-defineScene('alerts-prayer-tab-denied', ({ openApp }) => openApp('prayer', { fakes: DENIED }));
+defineScene('alerts-prayer-tab-muted', async ({ openApp, page, t }) => {
+  await openApp('prayer', { storedValues: { adhanMuteEnd: '2027-01-09T15:30:00.000Z' } });
+  await page.getByText(t('adhan.mute.active')).scrollIntoViewIfNeeded();
+});
+defineScene('alerts-prayer-tab-denied', async ({ openApp, page, t }) => {
+  await openApp('prayer', { fakes: DENIED });
+  await page.getByText(t('alerts.problems.denied.title')).scrollIntoViewIfNeeded();
+});
 defineScene('alerts-prayer-sheet', async ({ openApp, pressControl, t }) => {
   await openApp('prayer', { fakes: ANDROID });
   await pressControl(t('prayer.names.fajr'));
@@ -89,6 +106,7 @@ defineScene('alerts-adhan', ({ openApp }) =>
 );
 
 defineScene('alerts-status', ({ openApp }) => openApp('alert-status'));
+defineScene('alerts-status-no-alert', ({ openApp }) => openApp('alert-status', { storedValues: ADHANS_OFF }));
 defineScene('alerts-status-android', ({ openApp }) =>
   openApp('alert-status', {
     fakes: {
@@ -111,6 +129,7 @@ defineScene('alerts-reminders-no-location', ({ openApp }) =>
     storedValues: createStoredReminders({ morning: {}, 'last-third': {} }),
   }),
 );
+defineScene('alerts-reminders-no-alert', ({ openApp }) => openApp('reminders', { storedValues: ADHANS_OFF }));
 defineScene('alerts-reminders-own', async (context) => {
   await openReminders(context);
   await context.page.getByText(context.t('alerts.status.title')).scrollIntoViewIfNeeded();
@@ -122,12 +141,19 @@ defineScene('alerts-reminders-empty', async ({ openApp, page, t }) => {
 defineScene('alerts-suhoor-denied', async ({ openApp, pressControl, page, t }) => {
   await openApp('reminders', { fakes: DENIED });
   await pressControl(t('alerts.suhoor.title'));
-  await page.getByText(t('alerts.problems.denied.title')).scrollIntoViewIfNeeded();
+  await pressControl(t('reminders.form.enabled'), 'switch');
+  await page.getByText(t('alerts.problems.denied.action')).last().scrollIntoViewIfNeeded();
 });
 
 defineScene('alerts-form-invalid', async (context) => {
   await openNewForm(context);
   await context.pressControl(context.t('common.save'));
+});
+defineScene('alerts-form-time-picker', async ({ openApp, pressControl, page, t }) => {
+  await openApp('reminders');
+  await pressControl(t('reminders.kinds.salawat'));
+  await pressControl(`${t('reminders.form.time')}, `);
+  await page.getByLabel(t('reminders.form.time'), { exact: true }).scrollIntoViewIfNeeded();
 });
 defineScene('alerts-form-too-frequent', async ({ openApp, pressControl, page, t }) => {
   const schedule = { type: 'interval', intervalMinutes: 15, startMinute: 480, endMinute: 1320 } as const;
@@ -143,6 +169,10 @@ defineScene('alerts-form-delete', async (context) => {
   await openReminders(context);
   await context.pressControl(/Read Al-Kahf|قراءة سورة الكهف/);
   await context.pressControl(context.t('reminders.form.delete'));
+});
+defineScene('alerts-form-morning', async ({ openApp, pressControl, t }) => {
+  await openApp('reminders');
+  await pressControl(t('adhkar.titles.morning'));
 });
 defineScene('alerts-form-night', async (context) => {
   await openReminders(context);
@@ -162,3 +192,7 @@ defineScene('alerts-target-phrases', async (context) => {
   await context.pressControl(context.t('reminders.kinds.custom'));
   await context.pressControl(context.t('reminders.kinds.tasbih'));
 });
+defineScene('alerts-target-adhkar', (context) =>
+  openDhikrTargets(context, context.t('adhkar.titles.morning')),
+);
+defineScene('alerts-target-empty', (context) => openDhikrTargets(context, context.t('adhkar.titles.mine')));

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { ALL_SOUND_FILE_NAMES, createStoredReminders } from '../../../dev/fakes/alert/alert-scenarios';
+import {
+  ADHANS_OFF,
+  ALL_SOUND_FILE_NAMES,
+  createStoredReminders,
+} from '../../../dev/fakes/alert/alert-scenarios';
 import type { FakeServices } from '../../../dev/fakes/create-fake-services';
 import { createBackupText } from '../backup-fixtures';
 import { pickDateTime } from '../pick-date-time';
@@ -86,6 +90,16 @@ describe('permissions', () => {
     },
   );
 
+  it('reports blocked sounds while no alert is scheduled', async () => {
+    await renderApp({
+      link: 'alert-status',
+      storedValues: ADHANS_OFF,
+      fakes: { alertPermissions: { allowsSound: false } },
+    });
+
+    expect(screen.getByText(/settings silence some/)).toBeOnTheScreen();
+  });
+
   it('delivers a test alert with the sound of an adhan', async () => {
     const { services } = await renderApp({ link: 'alert-status', fakes: { bundledSounds } });
 
@@ -110,6 +124,11 @@ describe("a prayer's row", () => {
   it.each([
     ['Adhan', 'by default', {}],
     ['Silent', 'during a mute', { storedValues: { adhanMuteEnd: '2027-01-10T00:00:00.000Z' } }],
+    [
+      'Adhan',
+      'during a mute that ends before it',
+      { storedValues: { adhanMuteEnd: '2027-01-09T15:30:00.000Z' } },
+    ],
     ['Off', 'without the permission', { fakes: DENIED }],
   ])('is labelled "%s" %s', async (expectedMode, _description, scenario) => {
     await renderApp({ link: 'prayer', ...scenario });
@@ -160,6 +179,15 @@ describe('an opened adhan notification', () => {
     expect(services.audioPlayer.currentTrack).toBeFalsy();
   });
 
+  it('closes a sheet that would cover the adhan screen', async () => {
+    const { services } = await renderApp({ link: 'settings/adhan', now: MAGHRIB });
+    await pressButton('Until a date');
+
+    await runAndSettle(() => services.notifications.openNotification({ link: MAGHRIB_LINK }));
+
+    expect(screen.queryByText('Sound returns on', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('shows the adhan settings for an invalid link', async () => {
     await renderApp({ link: 'adhan/sunrise/soon' });
 
@@ -182,6 +210,23 @@ describe('reminders', () => {
     await runAndSettle(() => services.notifications.openNotification(delivery!));
 
     expect(await screen.findByText(/Lord of this perfect call/)).toBeOnTheScreen();
+  });
+
+  it('names the date of a next alert that is more than a day away', async () => {
+    await renderApp({
+      link: 'reminders',
+      storedValues: { ...ADHANS_OFF, ...createStoredReminders({ Charity: { weekdays: [5] } }) },
+    });
+
+    expect(screen.getByText('Next: Charity · 15 January at 9:00 AM')).toBeOnTheScreen();
+  });
+
+  it('renders only the first rows of a long list', async () => {
+    const entries = Array.from({ length: 50 }, (_, index) => [`Habit ${index}`, {}]);
+
+    await renderApp({ link: 'reminders', storedValues: createStoredReminders(Object.fromEntries(entries)) });
+
+    expect(screen.getAllByText(/^Habit/).length).toBeLessThan(10);
   });
 
   it('says when a reminder is too frequent for the phone', async () => {

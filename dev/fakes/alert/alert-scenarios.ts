@@ -1,6 +1,7 @@
 import { getAdhanFileNames } from '@remembrance/content/media/adhan-file-names';
 import { ADHAN_VOICES } from '@remembrance/content/media/media-manifest';
 
+import { DEFAULT_ADHAN_SETTINGS } from '../../../app/src/domain/adhan/adhan-settings';
 import { getToneFileName, TONE_IDS } from '../../../app/src/domain/alerts/tones';
 import { FRIDAY } from '../../../app/src/domain/calendar/civil-date';
 import { BUILT_IN_REMINDERS, createReminder } from '../../../app/src/domain/reminders/default-reminders';
@@ -11,6 +12,13 @@ export const ALL_SOUND_FILE_NAMES = [
   ...TONE_IDS.map(getToneFileName),
   ...ADHAN_VOICES.flatMap(({ id }) => Object.values(getAdhanFileNames(id))),
 ];
+
+/** The `storedValues` of a user who has turned off the alert of every prayer. */
+export const ADHANS_OFF = {
+  adhanSettings: Object.fromEntries(
+    Object.entries(DEFAULT_ADHAN_SETTINGS).map(([prayer, setting]) => [prayer, { ...setting, mode: 'off' }]),
+  ),
+};
 
 /** Returns the `storedValues` of enabled reminders. An ID that is not built in makes a custom reminder. */
 export function createStoredReminders(

@@ -68,6 +68,7 @@ export const reminderSchema = z.object({
 
 export type Reminder = z.infer<typeof reminderSchema>;
 export type ItemKind = (typeof ITEM_KINDS)[number];
+export type PhraseKind = (typeof PHRASE_KINDS)[number];
 export type ReminderTarget = Reminder['target'];
 export type ReminderSchedule = Reminder['schedule'];
 export type ScheduleOfType<Type extends ReminderSchedule['type']> = Extract<ReminderSchedule, { type: Type }>;

@@ -11,6 +11,7 @@ import { ListSection } from '../../ui/lists/list-section';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { Sheet } from '../../ui/sheets/sheet';
+import { useTheme } from '../../ui/theme';
 import { MuteSection } from './mute-section';
 import { PrayerAlertSettings } from './prayer-alert-settings';
 import { StatusBanner } from './status-banner';
@@ -18,13 +19,16 @@ import { StatusLink } from './status-link';
 
 function PrayerSummaryRow({ prayer, onPress }: { prayer: PrayerName; onPress: () => void }): ReactNode {
   const { t, language, formatSpokenDuration } = useLocale();
+  const { hasLargeText } = useTheme();
   const { mode, toneId, advanceMinutes } = useAtomValue(adhanSettingsAtom)[prayer];
   const voice = useAtomValue(getPrayerVoiceAtom(prayer));
 
+  const modeName = t(`adhan.modes.${mode}`);
   const toneName = t(`alerts.sounds.${toneId}`);
   const details = [
     mode === 'adhan' && (voice?.name[language] ?? toneName),
     mode === 'tone' && toneName,
+    hasLargeText && (mode === 'silent' || mode === 'off') && modeName,
     advanceMinutes > 0 && t('adhan.advance.summary', { duration: formatSpokenDuration(advanceMinutes) }),
   ].filter((detail) => detail !== false);
   return (
@@ -32,7 +36,7 @@ function PrayerSummaryRow({ prayer, onPress }: { prayer: PrayerName; onPress: ()
       icon={PRAYER_ICONS[prayer]}
       title={t(`prayer.names.${prayer}`)}
       subtitle={details.length > 0 ? details.join('\n') : undefined}
-      value={t(`adhan.modes.${mode}`)}
+      value={hasLargeText ? undefined : modeName}
       onPress={onPress}
     />
   );

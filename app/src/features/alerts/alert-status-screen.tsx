@@ -7,15 +7,16 @@ import { StyleSheet } from 'react-native';
 
 import { getCivilDate } from '../../domain/calendar/local-time';
 import type { NotificationPlan } from '../../domain/notifications/plan-notifications';
+import { useRootNavigation } from '../../routes/root-routes';
 import { activeMuteEndAtom } from '../../state/adhan/adhan-mute';
 import { alertPermissionsAtom } from '../../state/alerts/alert-permissions';
-import { alertProblemAtom, nextAlertAtom } from '../../state/alerts/alert-status';
+import { alertProblemAtom, fixAlertProblemAtom, nextAlertAtom } from '../../state/alerts/alert-status';
 import { sendTestAlertAtom } from '../../state/alerts/test-alert';
 import { locationAtom } from '../../state/location/location';
 import { appliedPlanAtom } from '../../state/notifications/notification-plan';
 import { timeZoneAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
-import { Button } from '../../ui/controls/button';
+import { Button, type ButtonProps } from '../../ui/controls/button';
 import { Icon, type IconComponent } from '../../ui/icons/icon';
 import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
@@ -25,7 +26,6 @@ import { HighlightCard } from '../../ui/surfaces/highlight-card';
 import { Text } from '../../ui/text/text';
 import { LocationBanner } from './location-banner';
 import { MuteBanner } from './mute-banner';
-import { PermissionBanner } from './permission-banner';
 import { PhoneChecks } from './phone-checks';
 import { useFormatOccurrence } from './use-format-occurrence';
 
@@ -34,36 +34,54 @@ interface SummaryCardProps {
   caption?: string;
   title: string;
   message: string;
+  action?: Pick<ButtonProps, 'label' | 'onPress'>;
 }
 
-function SummaryCard({ icon, caption, title, message }: SummaryCardProps): ReactNode {
+function SummaryCard({ icon, caption, title, message, action }: SummaryCardProps): ReactNode {
   return (
-    <HighlightCard accessible style={styles.summary}>
-      <Icon icon={icon} size={32} weight="duotone" color="onArtworkAccent" />
-      {caption !== undefined && (
-        <Text variant="caption" color="onArtworkAccent" align="center">
-          {caption}
+    <>
+      <HighlightCard accessible style={styles.summary}>
+        <Icon icon={icon} size={32} weight="duotone" color="onArtworkAccent" />
+        {caption !== undefined && (
+          <Text variant="caption" color="onArtworkAccent" align="center">
+            {caption}
+          </Text>
+        )}
+        <Text variant="heading" color="onArtwork" align="center">
+          {title}
         </Text>
-      )}
-      <Text variant="heading" color="onArtwork" align="center">
-        {title}
-      </Text>
-      <Text color="onArtworkSecondary" align="center">
-        {message}
-      </Text>
-    </HighlightCard>
+        <Text color="onArtworkSecondary" align="center">
+          {message}
+        </Text>
+      </HighlightCard>
+      {action && <Button variant="secondary" {...action} />}
+    </>
   );
 }
 
 function StatusSummary(): ReactNode {
   const { t } = useLocale();
+  const navigation = useRootNavigation();
+  const fixProblem = useSetAtom(fixAlertProblemAtom);
   const formatOccurrence = useFormatOccurrence();
   const problem = useAtomValue(alertProblemAtom);
   const hasLocation = useAtomValue(locationAtom) !== null;
   const nextAlert = useAtomValue(nextAlertAtom);
 
-  if (problem === 'schedulingFailed') return <PermissionBanner />;
-  if (problem === 'denied' || problem === 'requestable') {
+  if (problem === 'schedulingFailed') {
+    return (
+      <SummaryCard
+        icon={BellSlashIcon}
+        title={t('alerts.problems.schedulingFailed.title')}
+        message={t('alerts.problems.schedulingFailed.message')}
+        action={{
+          label: t('alerts.problems.schedulingFailed.action'),
+          onPress: () => void fixProblem(problem),
+        }}
+      />
+    );
+  }
+  if (problem === 'denied' || problem === 'requestable' || problem === 'soundBlocked') {
     return (
       <SummaryCard
         icon={BellSlashIcon}
@@ -73,13 +91,22 @@ function StatusSummary(): ReactNode {
     );
   }
   if (!hasLocation) return <LocationBanner />;
-  if (nextAlert === null)
+  if (nextAlert === null) {
     return (
-      <SummaryCard icon={BellSlashIcon} title={t('alerts.noneTitle')} message={t('alerts.noneMessage')} />
+      <SummaryCard
+        icon={BellSlashIcon}
+        title={t('alerts.noneTitle')}
+        message={t('alerts.noneMessage')}
+        action={{
+          label: t('alerts.status.turnOnAdhan'),
+          onPress: () => navigation.navigate('AdhanSettings', undefined, { pop: true }),
+        }}
+      />
     );
+  }
   return (
     <SummaryCard
-      icon={problem === 'soundBlocked' ? BellSlashIcon : BellRingingIcon}
+      icon={BellRingingIcon}
       caption={t('alerts.status.nextAlert')}
       title={nextAlert.series.label}
       message={formatOccurrence(nextAlert.time, nextAlert.series.recurrence.type)}

@@ -61,6 +61,7 @@ export function PhoneChecks({ permissions }: { permissions: AlertPermissions }):
   const { notifications, systemLinks } = useServices();
   const currentProblem = useAtomValue(alertProblemAtom);
   const fixProblem = useSetAtom(fixAlertProblemAtom);
+  const isSoundBlocked = !permissions.allowsSound || currentProblem === 'soundBlocked';
   const isAndroid = notifications.platform === 'android';
 
   const describeProblem = (problem: AlertProblem): CheckFailure => ({
@@ -90,7 +91,7 @@ export function PhoneChecks({ permissions }: { permissions: AlertPermissions }):
           icon={SpeakerHighIcon}
           title={t('alerts.status.sounds')}
           successText={t('alerts.status.allowed')}
-          failure={currentProblem === 'soundBlocked' ? describeProblem('soundBlocked') : null}
+          failure={isSoundBlocked ? describeProblem('soundBlocked') : null}
         />
       )}
       {isAndroid && (

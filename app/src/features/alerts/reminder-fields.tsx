@@ -20,6 +20,7 @@ import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
 import { SwitchRow } from '../../ui/lists/switch-row';
 import { Text } from '../../ui/text/text';
+import { BuiltInReminderHeader } from './built-in-reminder-header';
 import { getTargetIcon } from './reminder-icons';
 import { ScheduleFields } from './schedule-fields';
 import { ToneRow } from './sound-row';
@@ -52,18 +53,29 @@ export function ReminderFields({ reminder, errors, onChange }: ReminderFieldsPro
   const nextOccurrenceText = useNextOccurrenceText(reminder);
   const isTooFrequent = useIsTooFrequent(reminder);
   const pendingLimit = useAtomValue(pendingLimitAtom);
+  const isBuiltIn = isBuiltInReminder(reminder.id);
   const isCustom = reminder.target.kind === 'custom';
+  const enabledRow = (
+    <SwitchRow
+      title={t('reminders.form.enabled')}
+      value={reminder.isEnabled}
+      onChange={(isEnabled) => onChange({ isEnabled })}
+    />
+  );
   return (
     <>
+      {isBuiltIn && <BuiltInReminderHeader reminder={reminder} title={targetTitle} />}
+      {/* A built-in reminder starts off, so its switch must be visible without scrolling. */}
+      {isBuiltIn && <ListSection>{enabledRow}</ListSection>}
       <TextField
-        label={t(isCustom ? 'reminders.form.name' : 'reminders.form.optionalName')}
-        placeholder={isCustom ? t('reminders.form.namePlaceholder') : targetTitle}
+        label={t('reminders.form.name')}
+        placeholder={t(isCustom ? 'reminders.form.nameExample' : 'reminders.form.nameOptional')}
         value={reminder.name}
         error={errors.name && t(`reminders.errors.${errors.name}`, { max: MAX_REMINDER_NAME_LENGTH })}
         enterKeyHint="done"
         onChangeText={(name) => onChange({ name })}
       />
-      {!isBuiltInReminder(reminder.id) && (
+      {!isBuiltIn && (
         <ListSection title={t('reminders.form.target')}>
           <ListRow
             icon={getTargetIcon(reminder.target)}
@@ -94,11 +106,7 @@ export function ReminderFields({ reminder, errors, onChange }: ReminderFieldsPro
           value={reminder.soundId}
           onChange={(soundId) => onChange({ soundId })}
         />
-        <SwitchRow
-          title={t('reminders.form.enabled')}
-          value={reminder.isEnabled}
-          onChange={(isEnabled) => onChange({ isEnabled })}
-        />
+        {!isBuiltIn && enabledRow}
       </ListSection>
     </>
   );

@@ -1,26 +1,27 @@
 import { useAtomValue } from 'jotai/react';
-import type { Atom } from 'jotai/vanilla';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import type { ItemKind } from '../../domain/reminders/reminder';
 import type { AlertRoutes } from '../../routes/alert-routes';
 import { useRootNavigation, type RouteProps } from '../../routes/root-routes';
 import { categoriesAtom } from '../../state/adhkar/categories';
-import { getCategoryDescriptionsAtom } from '../../state/adhkar/dhikr-descriptions';
-import { useTargetDescription } from '../../state/reminders/reminder-targets';
 import { useLocale } from '../../state/settings/locale';
 import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
-import { EmptyTargetList } from './empty-target-list';
 import { getTargetIcon } from './reminder-icons';
+import { TargetDhikrList } from './target-dhikr-list';
 import { TargetKindList } from './target-kind-list';
 import { TargetPhraseList } from './target-phrase-list';
 import { useSelectTarget } from './use-select-target';
 
-function DhikrCategoryList(): ReactNode {
-  const navigation = useRootNavigation();
+function CategoryList({
+  hasCaret,
+  onSelect,
+}: {
+  hasCaret: boolean;
+  onSelect: (id: string) => void;
+}): ReactNode {
   const categories = useAtomValue(categoriesAtom);
   return (
     <ListSection>
@@ -29,46 +30,24 @@ function DhikrCategoryList(): ReactNode {
           key={id}
           icon={getTargetIcon({ kind: 'category', id })}
           title={title}
-          onPress={() => navigation.push('ReminderTarget', { kind: 'dhikr', categoryId: id })}
+          hasCaret={hasCaret}
+          onPress={() => onSelect(id)}
         />
       ))}
     </ListSection>
   );
 }
 
-function ItemRow({ kind, id }: { kind: ItemKind; id: string }): ReactNode {
-  const selectTarget = useSelectTarget();
-  const target = useMemo(() => ({ kind, id }), [kind, id]);
-  const description = useTargetDescription(target);
-  return (
-    description && (
-      <ListRow
-        icon={getTargetIcon(target)}
-        title={description.title}
-        hasCaret={false}
-        onPress={() => selectTarget(target)}
-      />
-    )
-  );
-}
-
-function ItemList({ kind, itemsAtom }: { kind: ItemKind; itemsAtom: Atom<{ id: string }[]> }): ReactNode {
-  const items = useAtomValue(itemsAtom);
-  if (items.length === 0) return <EmptyTargetList kind={kind} />;
-  return (
-    <ListSection>
-      {items.map(({ id }) => (
-        <ItemRow key={id} kind={kind} id={id} />
-      ))}
-    </ListSection>
-  );
-}
-
 function TargetOptions({ kind, categoryId }: NonNullable<AlertRoutes['ReminderTarget']>): ReactNode {
-  if (kind === 'category') return <ItemList kind={kind} itemsAtom={categoriesAtom} />;
+  const navigation = useRootNavigation();
+  const selectTarget = useSelectTarget();
+  if (kind === 'category')
+    return <CategoryList hasCaret={false} onSelect={(id) => selectTarget({ kind, id })} />;
   if (kind === 'tasbih') return <TargetPhraseList />;
-  if (categoryId === undefined) return <DhikrCategoryList />;
-  return <ItemList kind={kind} itemsAtom={getCategoryDescriptionsAtom(categoryId)} />;
+  if (categoryId !== undefined) return <TargetDhikrList categoryId={categoryId} />;
+  return (
+    <CategoryList hasCaret onSelect={(id) => navigation.push('ReminderTarget', { kind, categoryId: id })} />
+  );
 }
 
 /** One level of the choice of a reminder's target: the kinds, the categories of a dhikr, or the items. */

@@ -49,7 +49,6 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
               <Text
                 variant="caption"
                 scale={0.92}
-
                 weight="medium"
                 color={isSelected ? 'primary' : 'textSecondary'}
               >

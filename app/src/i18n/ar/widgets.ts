@@ -10,7 +10,7 @@ export const widgets: ArabicCatalog<typeof english.widgets> = {
   },
   descriptions: {
     NextPrayerWidget: 'موعد الصلاة القادمة، والسحور والإفطار في رمضان.',
-    PrayerTimesWidget: 'الصلوات الخمس والشروق في نظرة واحدة.',
+    PrayerTimesWidget: 'مواقيت الصلوات الخمس والشروق.',
     RemembranceWidget: 'ذكر قصير يتجدد كل ست ساعات.',
   },
   choose: 'الأداة',
