@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules; without it i18next uses English plural forms for Arabic.
-import 'intl-pluralrules';
+import './plural-rules';
 
 import { createInstance, type FormatterModule, type TFunction } from 'i18next';
 
