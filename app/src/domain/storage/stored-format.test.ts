@@ -33,6 +33,16 @@ it('removes only the invalid array element', () => {
   expect(decodeValue({ ...VALUE, ids: [1, 'x', 2] }).value).toEqual(VALUE);
 });
 
+it('removes any number of invalid array elements in one pass', () => {
+  const validateId = jest.fn((id) => id > 0);
+  const format = { version: 1, schema: z.array(z.int().refine(validateId)), defaultValue: [] };
+  const ids = Array.from({ length: 200 }, (_, index) => index % 2);
+
+  decodeStoredValue(JSON.stringify({ version: 1, value: ids }), format);
+
+  expect(validateId.mock.calls.length).toBeLessThan(2 * ids.length);
+});
+
 it('removes only the invalid record entry', () => {
   expect(decodeValue({ ...VALUE, counts: { a: 1, b: null } }).value).toEqual(VALUE);
 });

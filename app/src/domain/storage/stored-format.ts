@@ -26,20 +26,31 @@ function isRecord(value: unknown): value is Record<PropertyKey, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-/** Replaces the part of `value` at `path` with its default, or removes the element or entry containing it. */
-function resetPath(value: unknown, defaultValue: unknown, [key, ...remainingPath]: PropertyKey[]): unknown {
-  if (Array.isArray(value) && typeof key === 'number') return value.filter((_, index) => index !== key);
-  if (key === undefined || !isRecord(value) || !isRecord(defaultValue)) return defaultValue;
-  if (key in defaultValue)
-    return { ...value, [key]: resetPath(value[key], defaultValue[key], remainingPath) };
-  return Object.fromEntries(Object.entries(value).filter(([entryKey]) => entryKey !== key));
+/** Replaces each part of `value` at one of `paths` with its default, or removes the element or entry containing it. */
+function resetPaths(value: unknown, defaultValue: unknown, paths: PropertyKey[][]): unknown {
+  const invalidKeys = new Set(paths.flatMap((path) => path.slice(0, 1)));
+  if (invalidKeys.size === 0) return defaultValue;
+  if (Array.isArray(value)) return value.filter((_, index) => !invalidKeys.has(index));
+  if (!isRecord(value) || !isRecord(defaultValue)) return defaultValue;
+
+  const repairedValue = { ...value };
+  for (const key of invalidKeys) {
+    if (key in defaultValue) {
+      const fieldPaths = paths.filter((path) => path[0] === key).map((path) => path.slice(1));
+      repairedValue[key] = resetPaths(value[key], defaultValue[key], fieldPaths);
+    } else {
+      delete repairedValue[key];
+    }
+  }
+  return repairedValue;
 }
 
-/** Returns the valid parts of `value`. Each recursion resets one invalid part. */
+/** Returns the valid parts of `value`. It recurses because a repair can violate a rule of the whole value. */
 function parseValidParts<Value>(value: unknown, format: StoredFormat<Value>): DecodedValue<Value> {
   const result = format.schema.safeParse(value);
   if (result.success) return { value: result.data, isIntact: true };
-  const repairedValue = resetPath(value, format.defaultValue, result.error.issues[0]?.path ?? []);
+  const invalidPaths = result.error.issues.map((issue) => issue.path);
+  const repairedValue = resetPaths(value, format.defaultValue, invalidPaths);
   const isUnchanged = JSON.stringify(repairedValue) === JSON.stringify(value);
   return {
     value: isUnchanged ? format.defaultValue : parseValidParts(repairedValue, format).value,
