@@ -148,6 +148,28 @@ describe('a conflicting backup', () => {
   });
 });
 
+describe('the list of previous backups', () => {
+  async function openList() {
+    const texts = [createBackupText({}), createBackupText(), createBackupText({})];
+    await renderSignedIn({ backupStore: createRemoteBackups(...texts) });
+    await pressButton('Restore the previous backup');
+  }
+
+  it('starts with the latest', async () => {
+    await openList();
+
+    expect(screen.getAllByRole('button', { name: /January 2027/ })[0]).toHaveTextContent(/^7 January/);
+  });
+
+  it('opens the backup of the chosen date', async () => {
+    await openList();
+
+    await pressButton(/^7 January/);
+
+    expect(screen.getByLabelText(/^My Adhkar: 3 in the backup/)).toBeOnTheScreen();
+  });
+});
+
 describe('Backup unavailable', () => {
   it.each([
     ['unreachable', false, /You are offline/],

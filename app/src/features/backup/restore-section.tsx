@@ -21,7 +21,7 @@ import { useBackupFormatters } from './use-backup-formatters';
 
 export function RestoreSection({ runner }: { runner: ActionRunner }): ReactNode {
   const { t } = useLocale();
-  const { formatBackupTime } = useBackupFormatters();
+  const { formatBackupTime, formatBackupTimeParts } = useBackupFormatters();
   const { runningAction, runAction, reviewBackup } = runner;
   const session = useAtomValue(sessionAtom);
   const conflict = useAtomValue(conflictAtom);
@@ -38,12 +38,15 @@ export function RestoreSection({ runner }: { runner: ActionRunner }): ReactNode 
     setIsListVisible(true);
   };
 
-  const previousBackupActions = writeTimes.map((writeTime, index) => ({
-    icon: ClockCounterClockwiseIcon,
-    title: t('backup.restore.numberedBackup', { number: index + 1 }),
-    subtitle: formatBackupTime(writeTime),
-    onPress: () => reviewBackup(loadPreviousBackupAtom, index),
-  }));
+  const previousBackupActions = writeTimes
+    .map(formatBackupTimeParts)
+    .map(({ date, time }, index) => ({
+      icon: ClockCounterClockwiseIcon,
+      title: date,
+      subtitle: time,
+      onPress: () => reviewBackup(loadPreviousBackupAtom, index),
+    }))
+    .reverse();
 
   return (
     <>

@@ -12,6 +12,7 @@ export const backup = {
   neverBackedUp: 'None from this phone',
   backUpNow: 'Back up now',
   backedUp: 'Backed up',
+  notBackedUp: 'Not backed up',
   automaticHint:
     'Backs up once a day when something has changed. Audio, photos and your GPS position stay on this phone.',
   unavailable: 'Backup unavailable',
@@ -20,7 +21,7 @@ export const backup = {
     message: 'Back up daily, restore on any phone.',
     signIn: 'Sign in with email',
     storedTitle: 'In your backup',
-    stored: 'Your adhkar, reminders, bookmarks, khatmah, likes, chosen places and settings',
+    stored: 'Your adhkar, tasbih, reminders, bookmarks, khatmah, likes, chosen places and settings',
     excludedTitle: 'Never in your backup',
     excluded: 'Your GPS position, photos and audio',
   },
@@ -74,7 +75,6 @@ export const backup = {
     current: 'Restore the latest backup',
     previous: 'Restore the previous backup',
     choosePrevious: 'Previous backups',
-    numberedBackup: 'Backup {{number}}',
     rollback: 'Undo the last restore',
     sources: {
       current: 'Latest backup',
@@ -90,7 +90,8 @@ export const backup = {
     done: 'Restored',
   },
   file: {
-    title: 'Without an account',
+    title: 'Backup file',
+    hint: 'A file holds the same data and needs no account.',
     export: 'Export to a file',
     import: 'Import from a file',
   },
@@ -102,8 +103,7 @@ export const backup = {
     signOutConfirm: 'Sign out of this phone',
     delete: 'Delete account',
     deleteTitle: 'Delete your account?',
-    deleteMessage:
-      'All your backups are deleted for good, and every phone is signed out. The data on this phone stays.',
+    deleteMessage: 'This deletes your backups for good and signs out every phone. This phone keeps its data.',
     deleteConfirm: 'Delete account and backups',
     deleted: 'Account deleted',
   },

@@ -16,7 +16,10 @@ import {
 import { synchronizeBackup } from './synchronize-backup';
 
 const synchronizeAtom = createBackupAction((get, set, approvedEtag?: string) =>
-  runExclusively(get, set, () => synchronizeBackup(get, set, approvedEtag)),
+  runExclusively(get, set, async () => {
+    // The operation before this one can be a sign-out.
+    if (get(sessionAtom)) await synchronizeBackup(get, set, approvedEtag);
+  }),
 );
 
 /** Runs a backup unless one is running. Its outcome is in `backupStatusAtom`. */
@@ -31,13 +34,17 @@ export const runBackupAtom = atom(null, async (get, set, approvedEtag?: string) 
 /** A backup that the user asked for. `approvedEtag` is of a conflicting document that they chose to replace. */
 export const backUpNowAtom = atom(null, async (get, set, approvedEtag?: string) => {
   await set(runBackupAtom, approvedEtag);
-  if (get(backupStatusAtom) === 'on')
-    get(servicesAtom).toast.showMessage(get(localeAtom).t('backup.backedUp'), 'success');
+  const { toast } = get(servicesAtom);
+  const { t } = get(localeAtom);
+  // The banner with the cause can be scrolled out of view.
+  if (get(backupErrorAtom)) toast.showMessage(t('backup.notBackedUp'), 'error');
+  else if (get(backupStatusAtom) === 'on') toast.showMessage(t('backup.backedUp'), 'success');
 });
 
-/** The automatic backup: at most once a day, and only when the data has changed. */
+/** The automatic backup: once a day if the data has changed, and at every refresh after a failure. */
 export const backUpIfDueAtom = atom(null, async (get, set) => {
   if (!get(sessionAtom) || get(conflictAtom)) return;
+  if (get(backupErrorAtom)) return set(runBackupAtom);
   if (!isBackupDue(get(syncStateAtom), get(servicesAtom).clock.getNow())) return;
   const dataHash = await hashEntries(get, listBackedUpEntries(get));
   if (dataHash !== get(syncStateAtom).dataHash) await set(runBackupAtom);

@@ -20,13 +20,8 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
   return (
     <Sheet {...sheetProps} onDismissed={runDeferredAction}>
       <ListSection>
-        {actions.map(({ onPress, ...rowProps }) => (
-          <ListRow
-            key={rowProps.title}
-            {...rowProps}
-            hasCaret={false}
-            onPress={() => closeThenRun(onPress)}
-          />
+        {actions.map(({ onPress, ...rowProps }, index) => (
+          <ListRow key={index} {...rowProps} hasCaret={false} onPress={() => closeThenRun(onPress)} />
         ))}
       </ListSection>
     </Sheet>

@@ -1,0 +1,52 @@
+import { launchBackedUpPhone } from '../../../test/backup-phone';
+import { signOutAtom } from './account';
+import { backupErrorAtom, syncStateAtom } from './backup-state';
+
+describe('signOutAtom', () => {
+  it('clears the ETag, also of an upload in progress', async () => {
+    const { phone } = await launchBackedUpPhone();
+    phone.addEntry('Added');
+
+    await Promise.all([phone.backUpNow(), phone.store.set(signOutAtom)]);
+
+    expect(phone.store.get(syncStateAtom).etag).toBeNull();
+  });
+
+  it('reports no error for a backup that starts during it', async () => {
+    const { phone } = await launchBackedUpPhone();
+
+    await Promise.all([phone.store.set(signOutAtom), phone.backUpNow()]);
+
+    expect(phone.store.get(backupErrorAtom)).toBeNull();
+  });
+
+  it('removes the token while the server is unreachable', async () => {
+    const { phone } = await launchBackedUpPhone();
+    phone.services.backupAccount.errorCode = 'unreachable';
+
+    await phone.store.set(signOutAtom);
+
+    expect(phone.services.sessionStore.session).toBeNull();
+  });
+});
+
+describe('a rejected token', () => {
+  async function backUpWithRejectedToken() {
+    const { account, phone } = await launchBackedUpPhone();
+    account.errorCode = 'notSignedIn';
+    await phone.backUpNow();
+    return phone;
+  }
+
+  it('is removed from secure storage', async () => {
+    const phone = await backUpWithRejectedToken();
+
+    expect(phone.services.sessionStore.session).toBeNull();
+  });
+
+  it('leaves the local data unchanged', async () => {
+    const phone = await backUpWithRejectedToken();
+
+    expect(phone.listEntryTexts()).toEqual(['Original']);
+  });
+});
