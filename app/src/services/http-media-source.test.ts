@@ -25,7 +25,7 @@ beforeAll(async () => {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   mediaSource = createHttpMediaSource(`http://127.0.0.1:${server.address().port}/`);
 });
-afterAll(() => void server.close());
+afterAll(() => once(server.close(), 'close'));
 
 it('lists the reciters of the catalog', async () => {
   bodiesByPath = { '/media/catalog.json': JSON.stringify({ reciters: [RECITER], adhanVoices: [] }) };
@@ -49,10 +49,17 @@ it('rejects an error status', async () => {
   );
 });
 
-it('fetches the feed without a token or cookie', async () => {
+it('fetches the feed', async () => {
   bodiesByPath = { '/media/feed/daily.json': JSON.stringify(FEED) };
 
   expect(await mediaSource.fetchDailyFeed()).toEqual(FEED);
+});
+
+it('sends no token or cookie', async () => {
+  bodiesByPath = { '/media/feed/daily.json': JSON.stringify(FEED) };
+
+  await mediaSource.fetchDailyFeed();
+
   expect([requestHeaders.authorization, requestHeaders.cookie]).toEqual([undefined, undefined]);
 });
 

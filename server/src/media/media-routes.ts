@@ -1,9 +1,11 @@
 import fastifyStatic from '@fastify/static';
+import { DAILY_FEED_KEY } from '@remembrance/api/daily-feed';
+import { CATALOG_KEY } from '@remembrance/api/media-catalog';
 import type { FastifyInstance } from 'fastify';
 import path from 'node:path';
 
 /** Every other file must never change, because Android resumes a download without If-Range. */
-const MUTABLE_FILES = ['catalog.json', 'feed/daily.json'];
+const MUTABLE_FILES = [CATALOG_KEY, DAILY_FEED_KEY];
 
 const MUTABLE_CACHE_CONTROL = 'public, max-age=300';
 const IMMUTABLE_CACHE_CONTROL = 'public, max-age=31536000, immutable';
