@@ -74,11 +74,11 @@ export function TasbihCounter({ phrase }: { phrase: TasbihPhrase }): ReactNode {
           {!hasLargeText && <PhraseCaption phrase={phrase} />}
         </View>
         <CountButton phrase={phrase} onPress={countTap} />
-        {/* Above the ring, a large caption would push the count off the screen. */}
-        {hasLargeText && <PhraseCaption phrase={phrase} />}
         <Text variant="caption" color="textSecondary" align="center">
           {t('tasbih.tapHint')}
         </Text>
+        {/* Above the ring, a large caption would push the count off the screen. */}
+        {hasLargeText && <PhraseCaption phrase={phrase} />}
       </Pressable>
       <PhraseChips selectedId={phrase.id} />
       <TallyStats phrase={phrase} />
