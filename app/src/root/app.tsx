@@ -9,6 +9,7 @@ import { RootNavigator } from '../navigation/root-navigator';
 import type { DeviceLocale } from '../services/device-services';
 import { servicesAtom } from '../state/core/services';
 import { completeLaunch, type StoreLoader } from '../state/create-app-store';
+import { ReducedMotionProvider } from '../ui/reduced-motion';
 import { AppThemeProvider } from './app-theme-provider';
 import { ErrorBoundary } from './error-boundary';
 import { FONT_SOURCES } from './fonts';
@@ -60,7 +61,9 @@ export function App({ loadStore, deviceLocale, onFirstFrame }: AppProps): ReactN
         {store === 'failed' ? (
           <LoadFailureScreen deviceLocale={deviceLocale} onRetry={startLoading} />
         ) : (
-          <LoadedApp store={store} />
+          <ReducedMotionProvider>
+            <LoadedApp store={store} />
+          </ReducedMotionProvider>
         )}
       </SafeAreaProvider>
     </GestureHandlerRootView>

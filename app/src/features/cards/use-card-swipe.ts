@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { Animated, PanResponder, type PanResponderInstance } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
+import { useReducedMotion } from '../../ui/reduced-motion';
 import { useTheme } from '../../ui/theme';
 import { MOTION_DURATION_MS } from '../../ui/tokens/layout';
 

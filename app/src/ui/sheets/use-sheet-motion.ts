@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { Animated, Easing, PanResponder, type PanResponderInstance } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
+import { useReducedMotion } from '../reduced-motion';
 import { MOTION_DURATION_MS } from '../tokens/layout';
 
 const ENTRY_DISTANCE = 160;

@@ -1,12 +1,12 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useStore } from 'jotai/react';
 import { useCallback, useRef, type RefObject } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
 import { findUnfinishedIndex } from '../../../state/adhkar/progress';
 import { getCategoryAdhkarAtom } from '../../../state/adhkar/resolved-adhkar';
 import { useServices } from '../../../state/core/services';
+import { useReducedMotion } from '../../../ui/reduced-motion';
 import { GAP } from '../../../ui/tokens/layout';
 import { COLLAPSED_CARD_HEIGHT } from './collapsed-card';
 
