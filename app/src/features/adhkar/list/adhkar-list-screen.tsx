@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,9 +9,9 @@ import { IconButton } from '../../../ui/controls/icon-button';
 import { BeadsIcon } from '../../../ui/icons/beads-icon';
 import { ListRow } from '../../../ui/lists/list-row';
 import { ListSection } from '../../../ui/lists/list-section';
-import { Screen } from '../../../ui/screen/screen';
+import { DeferredContent } from '../../../ui/screen/deferred-content';
+import { Screen, ScreenScrollView } from '../../../ui/screen/screen';
 import { TabHeader } from '../../../ui/screen/screen-header';
-import { GAP, SCREEN_MARGIN } from '../../../ui/tokens/layout';
 import { CategoryRow } from './category-row';
 import { CategoryTile, TILE_CATEGORY_IDS } from './category-tile';
 
@@ -29,19 +28,13 @@ const GROUPS = [
 export function AdhkarListScreen(): ReactNode {
   const { t } = useLocale();
   const navigation = useRootNavigation();
-  const mainCategories = (
-    <View style={styles.mainCategories}>
-      <View style={styles.tiles}>
-        {TILE_CATEGORY_IDS.map((categoryId) => (
-          <CategoryTile key={categoryId} categoryId={categoryId} />
-        ))}
-      </View>
-      <ListSection>
-        <CategoryRow categoryId={PERSONAL_CATEGORY_ID} />
-        <ListRow icon={BeadsIcon} title={t('tasbih.title')} onPress={() => navigation.navigate('Tasbih')} />
-      </ListSection>
-    </View>
-  );
+  const [firstSection, ...otherSections] = GROUPS.map(({ name, categoryIds }) => (
+    <ListSection key={name} title={t(`adhkar.groups.${name}`)}>
+      {categoryIds.map((categoryId) => (
+        <CategoryRow key={categoryId} categoryId={categoryId} />
+      ))}
+    </ListSection>
+  ));
   return (
     <Screen>
       <TabHeader
@@ -54,28 +47,23 @@ export function AdhkarListScreen(): ReactNode {
           />
         }
       />
-      {/* A row loads its category, so the groups below the viewport are not mounted. */}
-      <FlashList
-        data={GROUPS}
-        ListHeaderComponent={mainCategories}
-        renderItem={({ item: { name, categoryIds } }) => (
-          <View style={styles.group}>
-            <ListSection title={t(`adhkar.groups.${name}`)}>
-              {categoryIds.map((categoryId) => (
-                <CategoryRow key={categoryId} categoryId={categoryId} />
-              ))}
-            </ListSection>
-          </View>
-        )}
-        contentContainerStyle={styles.list}
-      />
+      <ScreenScrollView>
+        <View style={styles.tiles}>
+          {TILE_CATEGORY_IDS.map((categoryId) => (
+            <CategoryTile key={categoryId} categoryId={categoryId} />
+          ))}
+        </View>
+        <ListSection>
+          <CategoryRow categoryId={PERSONAL_CATEGORY_ID} />
+          <ListRow icon={BeadsIcon} title={t('tasbih.title')} onPress={() => navigation.navigate('Tasbih')} />
+        </ListSection>
+        {firstSection}
+        <DeferredContent>{otherSections}</DeferredContent>
+      </ScreenScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  mainCategories: { gap: GAP },
-  group: { paddingTop: GAP },
-  list: { padding: SCREEN_MARGIN, paddingTop: 4 },
 });
