@@ -7,8 +7,10 @@ import {
   getVerse,
 } from '@remembrance/content/quran/verses';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 
+import { DEFAULT_READER_SETTINGS } from '../../src/domain/quran/reader-settings';
+import { SCREEN_MARGIN } from '../../src/ui/tokens/layout';
 import { pressButton, pressByRole, renderApp } from '../render-app';
 
 const queryAllContaining = (text) => screen.queryAllByText(text, { exact: false });
@@ -101,6 +103,19 @@ describe('verse reader', () => {
 
     expect(queryAllContaining(getVerse(112, 1).text)).toHaveLength(1);
     expect(queryAllContaining(getTranslation(112, 1))).toHaveLength(0);
+  });
+
+  it('keeps the widest word within a line at the largest text sizes', async () => {
+    const widestWordEm = 4.83;
+    await renderApp({
+      link: 'quran/112',
+      displaySettings: { textScalePercent: 200 },
+      storedValues: { quranReaderSettings: { ...DEFAULT_READER_SETTINGS, textSizePercent: 200 } },
+    });
+
+    const { fontSize } = StyleSheet.flatten(queryAllContaining(getVerse(112, 1).text)[0].props.style);
+
+    expect(fontSize * widestWordEm).toBeLessThan(Dimensions.get('window').width - 2 * SCREEN_MARGIN);
   });
 
   it('leads from the end of a surah to the next', async () => {

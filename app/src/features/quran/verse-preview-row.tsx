@@ -13,7 +13,7 @@ import { useCardStyle } from '../../ui/surfaces/card';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
-import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { BookmarkButton } from './bookmark-button';
 import { formatJuzAndPage, formatVerseTitle } from './format-verse';
 
@@ -76,7 +76,7 @@ export function VersePreviewRow({ verse, match }: { verse: VerseReference; match
 const useStyles = createStylesHook(({ colors }) => ({
   row: { marginHorizontal: SCREEN_MARGIN, marginTop: 10 },
   card: { gap: 4, paddingTop: 12 },
-  title: { paddingEnd: MIN_TARGET_SIZE / 2 },
-  bookmark: { position: 'absolute', top: 8, end: 6 },
+  title: { paddingEnd: 24 },
+  bookmark: { position: 'absolute', top: 8, end: 2 },
   match: { color: colors.accentText, backgroundColor: colors.accentContainer },
 }));
