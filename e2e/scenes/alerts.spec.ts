@@ -159,7 +159,9 @@ defineScene('alerts-form-too-frequent', async ({ openApp, pressControl, page, t 
   const schedule = { type: 'interval', intervalMinutes: 15, startMinute: 480, endMinute: 1320 } as const;
   await openApp('reminders', { storedValues: createStoredReminders({ istighfar: { schedule } }) });
   await pressControl(t('reminders.kinds.istighfar'));
-  await page.getByText(t('reminders.form.tooFrequentTitle')).scrollIntoViewIfNeeded();
+  await page
+    .getByText(t('reminders.form.tooFrequentTitle'))
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 });
 defineScene('alerts-form-prayer', async (context) => {
   await openReminders(context);

@@ -17,7 +17,7 @@ import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon, type IconComponent } from '../../ui/icons/icon';
 import { Text } from '../../ui/text/text';
-import { createStylesHook } from '../../ui/theme';
+import { createStylesHook, useTheme } from '../../ui/theme';
 import { CONTROL_RADIUS, GAP, MIN_TARGET_SIZE } from '../../ui/tokens/layout';
 
 interface FooterLinkProps {
@@ -28,11 +28,12 @@ interface FooterLinkProps {
 }
 
 function FooterLink({ icon, text, isError, onPress }: FooterLinkProps): ReactNode {
+  const { hasLargeText } = useTheme();
   const styles = useStyles();
   const color = isError ? 'error' : 'textSecondary';
   return (
     <Touchable onPress={onPress} style={[styles.link, isError && styles.error]}>
-      <Icon icon={icon} size={18} weight="fill" color={isError ? 'error' : 'primary'} />
+      {!hasLargeText && <Icon icon={icon} size={18} weight="fill" color={isError ? 'error' : 'primary'} />}
       <Text variant="caption" weight={isError ? 'medium' : 'regular'} color={color} style={styles.text}>
         {text}
       </Text>
@@ -72,16 +73,16 @@ export function PrayerAlertFooter(): ReactNode {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
   link: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    marginTop: -6,
+    marginTop: hasLargeText ? 0 : -6,
     paddingHorizontal: GAP,
-    paddingVertical: 4,
+    paddingVertical: 8,
     borderRadius: CONTROL_RADIUS,
   },
   error: { backgroundColor: colors.errorContainer },
