@@ -6,6 +6,9 @@ import { getUtcOffsetMinutes, listFixedOffsetZones } from '../../domain/calendar
 import type { Locale } from '../../i18n/locale';
 import { formatCityName } from './format-location';
 
+/** Such a query also matches cities by accident: "+3" finds Sector 3 of Bucharest. */
+const OFFSET_QUERY = /\p{N}|^\s*(utc|gmt)/iu;
+
 export interface TimeZoneOption {
   timeZone: string;
   title: string;
@@ -42,7 +45,7 @@ export function listTimeZoneOptions(locale: Locale): TimeZoneOption[] {
 /** Returns the options that match `query`, or that are the zone of a city that matches it. */
 export function filterTimeZoneOptions(options: TimeZoneOption[], query: string): TimeZoneOption[] {
   const words = toSearchText(query).split(' ');
-  const cityTimeZone = searchCities(query)[0]?.timeZone;
+  const cityTimeZone = OFFSET_QUERY.test(query) ? undefined : searchCities(query)[0]?.timeZone;
   return options.filter(
     ({ timeZone, searchText }) =>
       timeZone === cityTimeZone || words.every((word) => searchText.includes(word)),
