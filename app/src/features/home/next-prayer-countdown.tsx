@@ -58,10 +58,9 @@ export function NextPrayerCountdown({ schedule }: { schedule: PrayerSchedule }):
     target.kind === 'prayer'
       ? t('prayer.countdown', { prayer: t(`prayer.names.${target.prayerName}`) })
       : t(`ramadan.countdown.${target.kind}`);
-  const details = [
-    formatTime(target.time, schedule.location.timeZone),
-    formatTargetNote(now, target, schedule, locale),
-  ].filter((detail) => detail !== null);
+  const time = formatTime(target.time, schedule.location.timeZone);
+  const note = formatTargetNote(now, target, schedule, locale);
+  const details = note === null ? [time] : [time, note];
 
   return (
     <View
@@ -76,9 +75,12 @@ export function NextPrayerCountdown({ schedule }: { schedule: PrayerSchedule }):
         {hours > 0 && <DurationPart value={formatDigits(hours)} unit={t('calendar.hourUnit')} />}
         <DurationPart value={formatDigits(minutes)} unit={t('calendar.minuteUnit')} />
       </View>
-      <Text color="onArtwork" style={hasLargeText && styles.stackedDetails}>
-        {hasLargeText ? details.join('\n') : formatDetails(details)}
-      </Text>
+      <Text color="onArtwork">{hasLargeText ? time : formatDetails(details)}</Text>
+      {hasLargeText && note !== null && (
+        <Text variant="label" color="onArtwork" style={styles.note}>
+          {note}
+        </Text>
+      )}
     </View>
   );
 }
@@ -87,5 +89,5 @@ const styles = StyleSheet.create({
   duration: { flexDirection: 'row', alignItems: 'baseline', gap: 4, marginVertical: -3 },
   unit: { marginEnd: 4 },
   // The rest of the width holds the sun or the crescent.
-  stackedDetails: { maxWidth: '76%' },
+  note: { maxWidth: '76%' },
 });

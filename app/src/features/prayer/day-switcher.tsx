@@ -18,14 +18,12 @@ export function DaySwitcher({ date, isToday, onStep }: DaySwitcherProps): ReactN
   const { t, formatDayAndMonth, formatWeekdayAndDate, formatHijriDate, formatHijriDayAndMonth } = useLocale();
   const { hasLargeText } = useTheme();
   const hijriDate = toHijriDate(date, useAtomValue(hijriOffsetAtom));
-  const nameWidth = hasLargeText ? 'short' : 'long';
+  const todayTitle = hasLargeText
+    ? t('calendar.today')
+    : t('prayer.todayDate', { date: formatDayAndMonth(date) });
   return (
     <PeriodSwitcher
-      title={
-        isToday
-          ? t('prayer.todayDate', { date: formatDayAndMonth(date, nameWidth) })
-          : formatWeekdayAndDate(date, nameWidth)
-      }
+      title={isToday ? todayTitle : formatWeekdayAndDate(date, hasLargeText ? 'short' : 'long')}
       subtitle={hasLargeText ? formatHijriDayAndMonth(hijriDate) : formatHijriDate(hijriDate)}
       previousLabel={t('prayer.previousDay')}
       nextLabel={t('prayer.nextDay')}

@@ -76,10 +76,11 @@ export function GridRow({
   isToday?: boolean;
   isCompact?: boolean;
 }): ReactNode {
-  const { t, formatWeekdayAndDate, formatHijriDayAndMonth } = useLocale();
+  const { t, uses24HourClock, formatWeekdayAndDate, formatHijriDayAndMonth } = useLocale();
   const styles = useStyles();
   const textProps = useGridTextProps();
-  const timeScale = textProps.scale * (row.cells.some(({ time }) => time.length > 5) ? 0.88 : 0.98);
+  const isDense = (uses24HourClock && row.cells.length > 6) || row.cells.some(({ time }) => time.length > 5);
+  const timeScale = textProps.scale * (isDense ? 0.88 : 0.98);
   const color = isToday ? 'onPrimary' : 'text';
   const labels = [
     isToday && t('calendar.today'),
