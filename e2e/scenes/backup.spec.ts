@@ -4,8 +4,12 @@ import { defineScene, type SceneContext } from '../support/define-scene';
 const openSignedIn = ({ openApp }: SceneContext, fakes = {}) =>
   openApp('backup', { fakes: { sessionStore: { session: SESSION }, ...fakes } });
 
-async function submitEmail({ openApp, page, pressControl, t }: SceneContext, email = SESSION.email) {
-  await openApp('backup');
+async function submitEmail(
+  { openApp, page, pressControl, t }: SceneContext,
+  email = SESSION.email,
+  fakes = {},
+) {
+  await openApp('backup', { fakes });
   await pressControl(t('backup.introduction.signIn'));
   await page.getByLabel(t('backup.email.label'), { exact: true }).fill(email);
   await pressControl(t('backup.email.send'));
@@ -18,6 +22,9 @@ async function importFile({ openApp, pressControl, t }: SceneContext, pickedText
 
 defineScene('backup-signed-out', ({ openApp }) => openApp('backup'));
 defineScene('backup-email-invalid', (context) => submitEmail(context, 'name@example'));
+defineScene('backup-email-unavailable', (context) =>
+  submitEmail(context, SESSION.email, { backupAccount: { errorCode: 'serverUnavailable' } }),
+);
 for (const [state, code] of [
   ['partial', '40718'],
   ['wrong', '11111111'],
@@ -29,12 +36,27 @@ for (const [state, code] of [
 }
 
 defineScene('backup-signed-in', (context) => openSignedIn(context));
+defineScene('backup-running', async (context) => {
+  await openSignedIn(context);
+  await context.page.getByText(context.t('calendar.today')).last().waitFor();
+  await context.page.evaluate(() => {
+    window.fakes.backupStore.readBackup = () => new Promise(() => undefined);
+  });
+  await context.pressControl(context.t('backup.backUpNow'));
+});
 defineScene('backup-offline', (context) =>
   openSignedIn(context, { backupStore: { errorCode: 'unreachable' }, network: { isConnected: false } }),
 );
 defineScene('backup-conflict', (context) =>
   openSignedIn(context, { backupStore: createRemoteBackups(createBackupText()) }),
 );
+defineScene('backup-conflict-long-count', ({ openApp }) => {
+  const text = createBackupText({ 'tasbihTallies/phrase': { sessionCount: 0, lifetimeCount: 1_234_567 } });
+  return openApp('backup', {
+    displaySettings: { textScalePercent: 130 },
+    fakes: { sessionStore: { session: SESSION }, backupStore: createRemoteBackups(text) },
+  });
+});
 defineScene('backup-replace', async (context) => {
   await openSignedIn(context, { backupStore: createRemoteBackups(createBackupText()) });
   await context.pressControl(context.t('backup.conflict.replace'));
@@ -54,4 +76,11 @@ defineScene('backup-delete-account', async (context) => {
 defineScene('backup-restore-damaged-entry', (context) =>
   importFile(context, createBackupText({ ...USER_VALUES, 'adhkarEntries/invalid': {} })),
 );
+defineScene('backup-restore-storage-full', async (context) => {
+  await importFile(context, createBackupText());
+  await context.page.evaluate(() => {
+    window.fakes.storage.isFull = true;
+  });
+  await context.pressControl(context.t('backup.restore.confirm'));
+});
 defineScene('backup-import-invalid', (context) => importFile(context, 'Shopping list'));

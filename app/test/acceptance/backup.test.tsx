@@ -130,7 +130,7 @@ describe('a conflicting backup', () => {
 
   it('is replaced after a confirmation, and can then be restored as the previous backup', async () => {
     const { services } = await renderSignedIn({ backupStore: createRemoteBackups(createBackupText()) });
-    await pressButton(/^Replace it/);
+    await pressButton('Keep this phone’s data');
     await pressButton('Replace backup');
     expect(services.backupStore.backups.at(-1).text).not.toContain('Test entry');
 
@@ -144,7 +144,7 @@ describe('a conflicting backup', () => {
     await renderSignedIn({ backupStore: createRemoteBackups(createBackupText({}, { schemaVersion: 2 })) });
 
     expect(screen.getByText(/made by a newer version of the app/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /^(Restore this|Replace)/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^(Restore|Keep) this/ })).toBeNull();
   });
 });
 

@@ -8,9 +8,11 @@ import { ListSection } from '../../ui/lists/list-section';
 import { ConfirmSheet } from '../../ui/sheets/confirm-sheet';
 import { ActionRow } from './action-row';
 import type { ActionRunner } from './use-action-runner';
+import { useBackupFormatters } from './use-backup-formatters';
 
 export function AccountSection({ email, runner }: { email: string; runner: ActionRunner }): ReactNode {
   const { t } = useLocale();
+  const { formatEmail } = useBackupFormatters();
   const { runningAction, runAction } = runner;
   const [openSheet, setOpenSheet] = useState<'signOut' | 'delete' | null>(null);
   return (
@@ -19,7 +21,7 @@ export function AccountSection({ email, runner }: { email: string; runner: Actio
         <ActionRow
           icon={SignOutIcon}
           title={t('backup.account.signOut')}
-          subtitle={email}
+          subtitle={formatEmail(email)}
           isBusy={runningAction === signOutAtom}
           onPress={() => setOpenSheet('signOut')}
         />

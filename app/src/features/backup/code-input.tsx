@@ -4,7 +4,9 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { normalizeCodeInput } from '../../domain/backup/sign-in-input';
 import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
-import { BORDER_WIDTH, BUTTON_HEIGHT } from '../../ui/tokens/layout';
+import { BORDER_WIDTH, BUTTON_HEIGHT, GAP } from '../../ui/tokens/layout';
+
+const CELL_GAP = 5;
 
 interface CodeInputProps {
   label: string;
@@ -19,24 +21,25 @@ export function CodeInput({ label, code, codeLength, isInvalid, onChange }: Code
   const styles = useStyles();
   const { colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const cells = Array.from({ length: codeLength }, (_, index) => (
+    <View
+      key={index}
+      style={[
+        styles.cell,
+        isFocused && index === code.length && styles.activeCell,
+        isInvalid && styles.invalidCell,
+      ]}
+    >
+      <Text variant="heading" align="center">
+        {code[index]}
+      </Text>
+    </View>
+  ));
   return (
     <View>
-      <View aria-hidden style={styles.cells}>
-        {Array.from({ length: codeLength }, (_, index) => (
-          <View
-            key={index}
-            style={[
-              styles.cell,
-              index === codeLength / 2 && styles.secondGroup,
-              isFocused && index === code.length && styles.activeCell,
-              isInvalid && styles.invalidCell,
-            ]}
-          >
-            <Text variant="heading" align="center" scaling="limited">
-              {code[index]}
-            </Text>
-          </View>
-        ))}
+      <View aria-hidden style={styles.groups}>
+        <View style={styles.group}>{cells.slice(0, codeLength / 2)}</View>
+        <View style={styles.group}>{cells.slice(codeLength / 2)}</View>
       </View>
       {/* No maxLength: it would cut a pasted code that contains spaces. */}
       <TextInput
@@ -55,8 +58,14 @@ export function CodeInput({ label, code, codeLength, isInvalid, onChange }: Code
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  cells: { flexDirection: 'row', direction: 'ltr', gap: 5 },
+const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
+  groups: {
+    flexDirection: hasLargeText ? 'column' : 'row',
+    direction: 'ltr',
+    columnGap: GAP,
+    rowGap: CELL_GAP,
+  },
+  group: { flex: hasLargeText ? undefined : 1, flexDirection: 'row', gap: CELL_GAP },
   cell: {
     flex: 1,
     height: BUTTON_HEIGHT,
@@ -66,7 +75,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  secondGroup: { marginLeft: 8 },
   activeCell: { borderWidth: 2, borderColor: colors.primary },
   invalidCell: { borderColor: colors.error },
   // iOS hides a fully transparent view from touches and VoiceOver. The small font keeps the caret after the last digit.

@@ -18,6 +18,7 @@ import { Button } from '../../ui/controls/button';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { Text } from '../../ui/text/text';
+import { useTheme } from '../../ui/theme';
 import { CodeInput } from './code-input';
 import { IllustratedHeading } from './illustrated-heading';
 import { useActionRunner } from './use-action-runner';
@@ -45,7 +46,8 @@ function CodeForm({ challenge }: { challenge: SignInChallenge }): ReactNode {
   const { t } = useLocale();
   const { popTo } = useRootNavigation();
   const { toast } = useServices();
-  const { formatError } = useBackupFormatters();
+  const { formatEmail, formatError } = useBackupFormatters();
+  const { hasLargeText } = useTheme();
   const { runningAction, error, clearError, runAction } = useActionRunner();
   const [code, setCode] = useState('');
   const isRejected = error?.code === 'wrongCode' || error?.code === 'expiredCode';
@@ -68,18 +70,28 @@ function CodeForm({ challenge }: { challenge: SignInChallenge }): ReactNode {
       toast.showMessage(t('backup.code.resent'), 'success');
   };
 
+  const heading = (
+    <IllustratedHeading
+      icon={EnvelopeOpenIcon}
+      title={t('backup.code.heading')}
+      message={t('backup.code.message', { length: CODE_LENGTH })}
+    >
+      <Text weight="medium" align="center" direction="ltr">
+        {formatEmail(challenge.email)}
+      </Text>
+    </IllustratedHeading>
+  );
+
   return (
     <>
       <ScreenScrollView>
-        <IllustratedHeading
-          icon={EnvelopeOpenIcon}
-          title={t('backup.code.heading')}
-          message={t('backup.code.message', { length: CODE_LENGTH })}
-        >
-          <Text weight="medium" align="center" direction="ltr">
-            {challenge.email}
+        {hasLargeText ? (
+          <Text aria-hidden variant="caption" weight="medium" color="textSecondary">
+            {t('backup.code.label')}
           </Text>
-        </IllustratedHeading>
+        ) : (
+          heading
+        )}
         <CodeInput
           label={t('backup.code.label')}
           code={visibleCode}
@@ -87,15 +99,18 @@ function CodeForm({ challenge }: { challenge: SignInChallenge }): ReactNode {
           isInvalid={isRejected}
           onChange={changeCode}
         />
-        <Text
-          variant="caption"
-          role={error && 'alert'}
-          aria-live="polite"
-          color={error ? 'error' : 'textSecondary'}
-          align="center"
-        >
-          {error ? formatError(error) : t('backup.code.hint', { minutes: CODE_LIFETIME_MINUTES })}
-        </Text>
+        {error && (
+          <Text variant="caption" role="alert" color="error" align="center">
+            {formatError(error)}
+          </Text>
+        )}
+        {/* Above the cells, a heading in large text would push them under the keyboard. */}
+        {hasLargeText && heading}
+        {!error && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('backup.code.hint', { minutes: CODE_LIFETIME_MINUTES })}
+          </Text>
+        )}
         <ResendControl
           resendAt={challenge.resendAt}
           isBusy={runningAction === requestCodeAtom}

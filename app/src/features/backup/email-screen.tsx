@@ -1,4 +1,5 @@
 import { useAtomValue } from 'jotai/react';
+import { CloudWarningIcon } from 'phosphor-react-native/src/icons/CloudWarning';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { useState, type ReactNode } from 'react';
 import type { TextStyle } from 'react-native';
@@ -12,7 +13,6 @@ import { TextField } from '../../ui/controls/text-field';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { useTheme } from '../../ui/theme';
-import { ErrorBanner } from './error-banner';
 import { IllustratedHeading } from './illustrated-heading';
 import { useActionRunner } from './use-action-runner';
 import { useBackupFormatters } from './use-backup-formatters';
@@ -38,8 +38,15 @@ export function EmailScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={t('backup.email.title')} />
       <ScreenScrollView>
-        {isUnavailable && <ErrorBanner error={error} />}
-        {/* With a banner or large text, the heading would push the field under the keyboard. */}
+        {isUnavailable && (
+          <IllustratedHeading
+            icon={CloudWarningIcon}
+            title={t('backup.unavailable')}
+            message={formatError(error)}
+            isError
+          />
+        )}
+        {/* With large text, the heading would push the field under the keyboard. */}
         {!isUnavailable && !hasLargeText && (
           <IllustratedHeading
             icon={EnvelopeSimpleIcon}

@@ -13,7 +13,7 @@ export function FileSection({ runner }: { runner: ActionRunner }): ReactNode {
   const { t } = useLocale();
   const { runningAction, runAction, reviewBackup } = runner;
   return (
-    <ListSection title={t('backup.file.title')}>
+    <ListSection title={t('backup.file.title')} footer={t('backup.file.hint')}>
       <ActionRow
         icon={ExportIcon}
         title={t('backup.file.export')}

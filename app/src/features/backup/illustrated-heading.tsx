@@ -13,10 +13,17 @@ interface IllustratedHeadingProps {
   icon: IconComponent;
   title: string;
   message: string;
+  isError?: boolean;
   children?: ReactNode;
 }
 
-export function IllustratedHeading({ icon, title, message, children }: IllustratedHeadingProps): ReactNode {
+export function IllustratedHeading({
+  icon,
+  title,
+  message,
+  isError,
+  children,
+}: IllustratedHeadingProps): ReactNode {
   const { hasLargeText } = useTheme();
   const { height } = useWindowDimensions();
   return (
@@ -26,7 +33,7 @@ export function IllustratedHeading({ icon, title, message, children }: Illustrat
         <Text role="heading" variant="heading" align="center">
           {title}
         </Text>
-        <Text color="textSecondary" align="center">
+        <Text role={isError ? 'alert' : undefined} color={isError ? 'error' : 'textSecondary'} align="center">
           {message}
         </Text>
         {children}
@@ -35,4 +42,4 @@ export function IllustratedHeading({ icon, title, message, children }: Illustrat
   );
 }
 
-const styles = StyleSheet.create({ container: { gap: 14, padding: 8 }, texts: { gap: 2 } });
+const styles = StyleSheet.create({ container: { gap: 14, paddingVertical: 8 }, texts: { gap: 6 } });

@@ -6,7 +6,7 @@ import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { NotebookIcon } from 'phosphor-react-native/src/icons/Notebook';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BACKUP_ITEM_KINDS, type BackupItemKind, type ItemCounts } from '../../domain/backup/backup-summary';
 import { collectBackupRecords } from '../../state/backup/backup-records';
@@ -29,17 +29,34 @@ const ITEM_ICONS: Record<BackupItemKind, IconComponent> = {
   cities: MapPinIcon,
 };
 
+/** At 100% text, these fit the longest word of a name and a count of seven digits. */
+const NAME_WIDTH = 84;
+const COUNT_WIDTH = 74;
+const COLUMN_GAP = 6;
+const ICON_SIZE = 20;
+/** The margin of the screen and the border and padding of the card, on both sides. */
+const TABLE_INSET = 74;
+
+function useTableLayout(): { countWidth: number; hasIcons: boolean; isStacked: boolean } {
+  const { textScale } = useTheme();
+  const { width } = useWindowDimensions();
+  const countWidth = COUNT_WIDTH * textScale;
+  const freeWidth = width - TABLE_INSET - NAME_WIDTH * textScale - 2 * (countWidth + COLUMN_GAP);
+  return { countWidth, hasIcons: freeWidth >= ICON_SIZE + COLUMN_GAP, isStacked: freeWidth < 0 };
+}
+
 function HeaderRow(): ReactNode {
   const { t } = useLocale();
+  const { countWidth } = useTableLayout();
   return (
     <View aria-hidden style={styles.row}>
       <Text variant="caption" color="textSecondary" style={styles.name}>
         {t('backup.summary.contents')}
       </Text>
-      <Text variant="caption" weight="medium" color="primary" align="center" style={styles.count}>
+      <Text variant="caption" weight="medium" color="primary" align="center" style={{ minWidth: countWidth }}>
         {t('backup.summary.backup')}
       </Text>
-      <Text variant="caption" color="textSecondary" align="center" style={styles.count}>
+      <Text variant="caption" color="textSecondary" align="center" style={{ minWidth: countWidth }}>
         {t('backup.summary.phone')}
       </Text>
     </View>
@@ -50,9 +67,7 @@ function CountLine({ label, count, color }: { label: string; count: number; colo
   const { formatNumber } = useLocale();
   return (
     <View style={styles.countLine}>
-      <Text color={color} style={styles.name}>
-        {label}
-      </Text>
+      <Text color={color}>{label}</Text>
       <Text weight="semibold" color={color}>
         {formatNumber(count)}
       </Text>
@@ -68,10 +83,10 @@ interface ItemRowProps {
 
 function ItemRow({ kind, backupCount, phoneCount }: ItemRowProps): ReactNode {
   const { t, formatNumber } = useLocale();
-  const { hasLargeText } = useTheme();
+  const { countWidth, hasIcons, isStacked } = useTableLayout();
   const name = t(`backup.summary.items.${kind}`);
   const description = t('backup.summary.row', { name, backupCount, phoneCount });
-  if (hasLargeText) {
+  if (isStacked) {
     return (
       <View accessible aria-label={description} style={styles.stackedRow}>
         <Text weight="medium">{name}</Text>
@@ -82,12 +97,12 @@ function ItemRow({ kind, backupCount, phoneCount }: ItemRowProps): ReactNode {
   }
   return (
     <View accessible aria-label={description} style={styles.row}>
-      <Icon icon={ITEM_ICONS[kind]} size={20} weight="duotone" color="primary" />
+      {hasIcons && <Icon icon={ITEM_ICONS[kind]} size={ICON_SIZE} weight="duotone" color="primary" />}
       <Text style={styles.name}>{name}</Text>
-      <Text weight="semibold" color="primary" align="center" style={styles.count}>
+      <Text weight="semibold" color="primary" align="center" style={{ minWidth: countWidth }}>
         {formatNumber(backupCount)}
       </Text>
-      <Text weight="semibold" color="textSecondary" align="center" style={styles.count}>
+      <Text weight="semibold" color="textSecondary" align="center" style={{ minWidth: countWidth }}>
         {formatNumber(phoneCount)}
       </Text>
     </View>
@@ -97,12 +112,12 @@ function ItemRow({ kind, backupCount, phoneCount }: ItemRowProps): ReactNode {
 /** A table of what a backup holds beside what this phone held when the table appeared. */
 export function ItemComparison({ backupCounts }: { backupCounts: ItemCounts }): ReactNode {
   const { t } = useLocale();
-  const { hasLargeText } = useTheme();
+  const { isStacked } = useTableLayout();
   const store = useStore();
   const [phoneCounts] = useState(() => countItems(collectBackupRecords(store.get)));
   return (
     <ListSection footer={t('backup.summary.footer')}>
-      {!hasLargeText && <HeaderRow />}
+      {!isStacked && <HeaderRow />}
       {BACKUP_ITEM_KINDS.map((kind) => (
         <ItemRow key={kind} kind={kind} backupCount={backupCounts[kind]} phoneCount={phoneCounts[kind]} />
       ))}
@@ -111,9 +126,13 @@ export function ItemComparison({ backupCounts }: { backupCounts: ItemCounts }): 
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 40, paddingVertical: 6, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  row: { minHeight: 40, paddingVertical: 6, flexDirection: 'row', alignItems: 'center', gap: COLUMN_GAP },
   name: { flex: 1 },
-  count: { minWidth: 72 },
   stackedRow: { paddingVertical: 10 },
-  countLine: { flexDirection: 'row', gap: 8 },
+  countLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: COLUMN_GAP,
+  },
 });

@@ -4,6 +4,7 @@ import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/Clock
 import { CloudArrowDownIcon } from 'phosphor-react-native/src/icons/CloudArrowDown';
 import { FileArrowDownIcon } from 'phosphor-react-native/src/icons/FileArrowDown';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useRootNavigation } from '../../routes/root-routes';
 import { countItems } from '../../state/backup/item-counts';
@@ -52,7 +53,11 @@ function RestoreConfirmation({ candidate }: { candidate: RestoreCandidate }): Re
         <ItemComparison backupCounts={countItems(records)} />
       </ScreenScrollView>
       <ScreenFooter>
-        {error && <ErrorBanner error={error} />}
+        {error && (
+          <View style={styles.error}>
+            <ErrorBanner error={error} />
+          </View>
+        )}
         <Button label={t('backup.restore.confirm')} isBusy={runningAction !== null} onPress={restoreBackup} />
       </ScreenFooter>
     </>
@@ -69,3 +74,5 @@ export function RestoreScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ error: { marginBottom: 8 } });

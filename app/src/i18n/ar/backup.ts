@@ -106,7 +106,7 @@ export const backup: ArabicCatalog<typeof english.backup> = {
     signOutConfirm: 'الخروج من هذا الهاتف',
     delete: 'حذف الحساب',
     deleteTitle: 'حذف حسابك؟',
-    deleteMessage: 'تُحذف نُسخك كلها نهائيًا ويُسجَّل الخروج من جميع الهواتف، وتبقى بيانات هذا الهاتف.',
+    deleteMessage: 'تُحذف نُسخك كلها نهائيًا، وتبقى بيانات هذا الهاتف.',
     deleteConfirm: 'حذف الحساب ونُسخه',
     deleted: 'حُذف الحساب',
   },

@@ -44,10 +44,10 @@ export const backup = {
     resent: 'New code sent',
   },
   conflict: {
-    found: 'Your account has a backup from',
+    found: 'Backup in your account',
     message: 'It may differ from this phone. Daily backup is paused until you choose which to keep.',
     restore: 'Restore this backup',
-    replace: 'Replace it with this phone’s data',
+    replace: 'Keep this phone’s data',
     replaceTitle: 'Replace the backup?',
     replaceMessage:
       'What is on this phone becomes your backup. The one it replaces is kept as the previous backup.',
@@ -103,7 +103,7 @@ export const backup = {
     signOutConfirm: 'Sign out of this phone',
     delete: 'Delete account',
     deleteTitle: 'Delete your account?',
-    deleteMessage: 'This deletes your backups for good and signs out every phone. This phone keeps its data.',
+    deleteMessage: 'All your backups are deleted for good. The data on this phone stays.',
     deleteConfirm: 'Delete account and backups',
     deleted: 'Account deleted',
   },
