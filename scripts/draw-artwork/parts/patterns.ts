@@ -1,3 +1,4 @@
+import { toRadians } from '../../../app/src/domain/geometry/angles';
 import { mixColors } from '../../../app/src/ui/tokens/contrast';
 import { CENTER_X } from '../canvas';
 import { definePaint, fillPath, GOLD, repeatMarkup, strokePath, type Paint } from './svg';
@@ -25,8 +26,6 @@ interface PatternColors {
   core: string;
   line: string;
 }
-
-const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
 
 /** Hankin's method: two rays leave the midpoint of each edge at `contactAngle` and end where they meet. */
 function createPolygonStarPath(
