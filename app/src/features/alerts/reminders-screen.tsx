@@ -21,8 +21,8 @@ import { StatusBanner } from './status-banner';
 import { StatusLink } from './status-link';
 import { SuhoorAlarmRow } from './suhoor-alarm-row';
 
-/** The user's rows start below the built-in ones, at about the bottom of the first screen. */
-const INITIAL_ROW_COUNT = 5;
+/** The built-in rows fill the first screen, so few of the user's rows are needed at first. */
+const INITIAL_ROW_COUNT = 3;
 
 function BuiltInSections(): ReactNode {
   const { t } = useLocale();
