@@ -64,11 +64,11 @@ export function RootNavigator({ startsAtHome, onReady }: RootNavigatorProps): Re
       <PickerProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabsRoute} />
-          {Object.entries(STACK_SCREENS).map(([name, { component, options }]) => (
+          {Object.entries(STACK_SCREENS).map(([name, { getComponent, options }]) => (
             <Stack.Screen
               key={name}
               name={name as keyof StackRoutes}
-              component={component as ComponentType}
+              getComponent={getComponent as () => ComponentType}
               options={options}
             />
           ))}

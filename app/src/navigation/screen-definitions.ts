@@ -7,7 +7,8 @@ import type { RootRoutes, RouteProps } from '../routes/root-routes';
 /** One definition for each route in `Routes`. */
 export type ScreenDefinitions<Routes> = {
   [Name in keyof Routes & keyof RootRoutes]: {
-    component: ComponentType<RouteProps<Name>>;
+    /** Called when the screen first opens, so that startup does not evaluate its module. */
+    getComponent: () => ComponentType<RouteProps<Name>>;
     /** The deep link. Its parameters are unvalidated input. */
     link?: string | Pick<PathConfig<object>, 'path' | 'parse' | 'stringify'>;
     options?: NativeStackNavigationOptions;

@@ -37,11 +37,11 @@ function DhikrFormRoute({ route }: RouteProps<'DhikrForm'>): ReactNode {
 }
 
 export const ADHKAR_SCREENS: ScreenDefinitions<AdhkarRoutes> = {
-  AdhkarCategory: { component: CategoryRoute, link: 'adhkar/:categoryId' },
-  AdhkarSearch: { component: SearchScreen, link: 'adhkar/search' },
-  AdhkarOrder: { component: OrderRoute },
-  DhikrForm: { component: DhikrFormRoute },
-  Ruqyah: { component: RuqyahScreen, link: 'ruqyah' },
-  Tasbih: { component: TasbihScreen, link: 'tasbih' },
-  TasbihPhraseForm: { component: PhraseFormScreen },
+  AdhkarCategory: { getComponent: () => CategoryRoute, link: 'adhkar/:categoryId' },
+  AdhkarSearch: { getComponent: () => SearchScreen, link: 'adhkar/search' },
+  AdhkarOrder: { getComponent: () => OrderRoute },
+  DhikrForm: { getComponent: () => DhikrFormRoute },
+  Ruqyah: { getComponent: () => RuqyahScreen, link: 'ruqyah' },
+  Tasbih: { getComponent: () => TasbihScreen, link: 'tasbih' },
+  TasbihPhraseForm: { getComponent: () => PhraseFormScreen },
 };

@@ -42,10 +42,10 @@ function AdhanRoute({ route }: RouteProps<'Adhan'>): ReactNode {
 }
 
 export const ALERT_SCREENS: ScreenDefinitions<AlertRoutes> = {
-  Reminders: { component: RemindersScreen, link: 'reminders' },
-  ReminderForm: { component: ReminderFormScreen },
-  ReminderTarget: { component: ReminderTargetScreen },
-  AdhanSettings: { component: AdhanSettingsRoute, link: 'settings/adhan' },
-  Adhan: { component: AdhanRoute, link: 'adhan/:prayer/:timestamp' },
-  AlertStatus: { component: AlertStatusScreen, link: 'alert-status' },
+  Reminders: { getComponent: () => RemindersScreen, link: 'reminders' },
+  ReminderForm: { getComponent: () => ReminderFormScreen },
+  ReminderTarget: { getComponent: () => ReminderTargetScreen },
+  AdhanSettings: { getComponent: () => AdhanSettingsRoute, link: 'settings/adhan' },
+  Adhan: { getComponent: () => AdhanRoute, link: 'adhan/:prayer/:timestamp' },
+  AlertStatus: { getComponent: () => AlertStatusScreen, link: 'alert-status' },
 };

@@ -5,7 +5,7 @@ import type { AppearanceRoutes } from '../../routes/appearance-routes';
 import type { ScreenDefinitions } from '../screen-definitions';
 
 export const APPEARANCE_SCREENS: ScreenDefinitions<AppearanceRoutes> = {
-  Appearance: { component: AppearanceScreen, link: 'settings/appearance' },
-  About: { component: AboutScreen, link: 'about' },
-  Sources: { component: SourcesScreen, link: 'about/sources' },
+  Appearance: { getComponent: () => AppearanceScreen, link: 'settings/appearance' },
+  About: { getComponent: () => AboutScreen, link: 'about' },
+  Sources: { getComponent: () => SourcesScreen, link: 'about/sources' },
 };

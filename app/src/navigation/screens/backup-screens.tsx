@@ -6,8 +6,8 @@ import type { BackupRoutes } from '../../routes/backup-routes';
 import type { ScreenDefinitions } from '../screen-definitions';
 
 export const BACKUP_SCREENS: ScreenDefinitions<BackupRoutes> = {
-  Backup: { component: BackupScreen, link: 'backup' },
-  BackupEmail: { component: EmailScreen },
-  BackupCode: { component: CodeScreen },
-  BackupRestore: { component: RestoreScreen },
+  Backup: { getComponent: () => BackupScreen, link: 'backup' },
+  BackupEmail: { getComponent: () => EmailScreen },
+  BackupCode: { getComponent: () => CodeScreen },
+  BackupRestore: { getComponent: () => RestoreScreen },
 };

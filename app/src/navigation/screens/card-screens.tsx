@@ -7,10 +7,10 @@ import type { ScreenDefinitions } from '../screen-definitions';
 export const CARD_SCREENS: ScreenDefinitions<CardRoutes> = {
   // From iOS 26, a swipe anywhere on the screen would go back instead of changing the card.
   AssortedCards: {
-    component: AssortedCardsScreen,
+    getComponent: () => AssortedCardsScreen,
     link: 'cards',
     options: { fullScreenGestureEnabled: false },
   },
-  DailyCards: { component: DailyCardsScreen, link: 'cards/today' },
-  ShareCard: { component: ShareCardScreen },
+  DailyCards: { getComponent: () => DailyCardsScreen, link: 'cards/today' },
+  ShareCard: { getComponent: () => ShareCardScreen },
 };

@@ -55,14 +55,14 @@ function MosqueRoute(): ReactNode {
 }
 
 export const PRAYER_SCREENS: ScreenDefinitions<PrayerRoutes> = {
-  Timetable: { component: TimetableRoute, link: 'timetable' },
-  Qibla: { component: QiblaRoute, link: 'qibla' },
-  Location: { component: LocationScreen, link: 'location' },
-  Coordinates: { component: CoordinatesScreen, link: 'location/coordinates' },
-  TimeZone: { component: TimeZoneRoute, link: 'location/time-zone' },
-  CalculationSettings: { component: CalculationScreen, link: 'settings/prayer-times' },
-  MethodSettings: { component: MethodScreen, link: 'settings/method' },
-  MosqueSettings: { component: MosqueRoute, link: 'settings/mosque' },
-  HijriSettings: { component: HijriScreen, link: 'settings/hijri' },
-  LanguageSettings: { component: LanguageScreen, link: 'settings/language' },
+  Timetable: { getComponent: () => TimetableRoute, link: 'timetable' },
+  Qibla: { getComponent: () => QiblaRoute, link: 'qibla' },
+  Location: { getComponent: () => LocationScreen, link: 'location' },
+  Coordinates: { getComponent: () => CoordinatesScreen, link: 'location/coordinates' },
+  TimeZone: { getComponent: () => TimeZoneRoute, link: 'location/time-zone' },
+  CalculationSettings: { getComponent: () => CalculationScreen, link: 'settings/prayer-times' },
+  MethodSettings: { getComponent: () => MethodScreen, link: 'settings/method' },
+  MosqueSettings: { getComponent: () => MosqueRoute, link: 'settings/mosque' },
+  HijriSettings: { getComponent: () => HijriScreen, link: 'settings/hijri' },
+  LanguageSettings: { getComponent: () => LanguageScreen, link: 'settings/language' },
 };

@@ -43,10 +43,10 @@ function KhatmahReaderRoute({ route }: RouteProps<'KhatmahReader'>): ReactNode {
 
 export const QURAN_SCREENS: ScreenDefinitions<QuranRoutes> = {
   QuranReader: {
-    component: QuranReaderRoute,
+    getComponent: () => QuranReaderRoute,
     link: { path: 'quran/:surah/:ayah?', parse: { surah: Number, ayah: Number } },
     options: READER_OPTIONS,
   },
-  Khatmah: { component: KhatmahRoute, link: 'khatmah' },
-  KhatmahReader: { component: KhatmahReaderRoute, options: READER_OPTIONS },
+  Khatmah: { getComponent: () => KhatmahRoute, link: 'khatmah' },
+  KhatmahReader: { getComponent: () => KhatmahReaderRoute, options: READER_OPTIONS },
 };

@@ -27,6 +27,6 @@ function RamadanTimetableRoute(): ReactNode {
 }
 
 export const RAMADAN_SCREENS: ScreenDefinitions<RamadanRoutes> = {
-  Ramadan: { component: RamadanRoute, link: 'ramadan' },
-  RamadanTimetable: { component: RamadanTimetableRoute, link: 'ramadan/timetable' },
+  Ramadan: { getComponent: () => RamadanRoute, link: 'ramadan' },
+  RamadanTimetable: { getComponent: () => RamadanTimetableRoute, link: 'ramadan/timetable' },
 };

@@ -6,7 +6,7 @@ import type { ScreenDefinitions } from '../screen-definitions';
 
 export const RECITATION_SCREENS: ScreenDefinitions<RecitationRoutes> = {
   // From iOS 26, a swipe anywhere goes back by default, which would take over a drag on the seek bar.
-  Player: { component: PlayerScreen, link: 'player', options: { fullScreenGestureEnabled: false } },
-  Reciters: { component: RecitersScreen, link: 'reciters' },
-  ReciterDownloads: { component: DownloadsScreen, link: 'reciters/:reciterId' },
+  Player: { getComponent: () => PlayerScreen, link: 'player', options: { fullScreenGestureEnabled: false } },
+  Reciters: { getComponent: () => RecitersScreen, link: 'reciters' },
+  ReciterDownloads: { getComponent: () => DownloadsScreen, link: 'reciters/:reciterId' },
 };

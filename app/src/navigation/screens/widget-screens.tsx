@@ -3,5 +3,5 @@ import type { WidgetRoutes } from '../../routes/widget-routes';
 import type { ScreenDefinitions } from '../screen-definitions';
 
 export const WIDGET_SCREENS: ScreenDefinitions<WidgetRoutes> = {
-  Widgets: { component: WidgetsScreen, link: 'widgets' },
+  Widgets: { getComponent: () => WidgetsScreen, link: 'widgets' },
 };
