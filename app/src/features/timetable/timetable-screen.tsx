@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai/react';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View, type LayoutChangeEvent, type ScrollViewInstance } from 'react-native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import {
   addCalendarMonths,
@@ -23,13 +23,12 @@ import { HighlightCard } from '../../ui/surfaces/highlight-card';
 import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
-import { DayCard } from './day-card';
 import { formatTimetable } from './format-timetable';
-import { GRID_ROW_HEIGHT, GridHeader, GridRow } from './timetable-grid';
+import { GridHeader } from './timetable-grid';
+import { TimetableRows } from './timetable-rows';
 import { TimetableShareSheet } from './timetable-share-sheet';
 
 const CALENDARS = ['gregorian', 'hijri'] as const;
-const GRID_ROW_COUNT_ABOVE_TODAY = 3;
 
 interface TimetableScreenProps {
   schedule: PrayerSchedule;
@@ -50,7 +49,6 @@ export function TimetableScreen({
   const styles = useStyles();
   const hijriOffset = useAtomValue(hijriOffsetAtom);
   const isForeignTimeZone = useAtomValue(foreignTimeZoneLabelAtom) !== null;
-  const scrollView = useRef<ScrollViewInstance>(null);
   const [isSharing, setIsSharing] = useState(false);
   const [month, setMonth] = useState(() => {
     const calendar =
@@ -66,17 +64,11 @@ export function TimetableScreen({
   const city = location.cityName[language];
   // Today's UTC offset would be wrong for a month on the other side of a DST change.
   const locationLabel = isForeignTimeZone ? t('timetable.cityTime', { city }) : city;
-  const Row = hasLargeText ? DayCard : GridRow;
 
   const changeCalendar = (calendar: CalendarSystem): void => {
     const { rows } = timetable;
     const anchorRow = rows.find(({ date }) => date === todayTimes.date) ?? rows[Math.floor(rows.length / 2)];
     if (anchorRow) setMonth(getCalendarMonth(anchorRow.date, calendar, hijriOffset));
-  };
-
-  const scrollToRow = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-    const precedingHeight = hasLargeText ? 0 : GRID_ROW_COUNT_ABOVE_TODAY * GRID_ROW_HEIGHT;
-    scrollView.current?.scrollTo({ y: Math.max(0, layout.y - precedingHeight), animated: false });
   };
 
   return (
@@ -109,18 +101,7 @@ export function TimetableScreen({
       </View>
       <View style={styles.grid}>
         {!hasLargeText && <GridHeader columnTitles={timetable.columnTitles} />}
-        <ScrollView
-          key={timetable.title}
-          ref={scrollView}
-          showsVerticalScrollIndicator={false}
-          contentContainerStyle={styles.rows}
-        >
-          {timetable.rows.map((row) => (
-            <View key={row.date} onLayout={row.date === todayTimes.date ? scrollToRow : undefined}>
-              <Row row={row} isToday={row.date === todayTimes.date} />
-            </View>
-          ))}
-        </ScrollView>
+        <TimetableRows key={timetable.title} rows={timetable.rows} today={todayTimes.date} />
         {timetable.hasEstimates && !hasLargeText && (
           <Text variant="label" color="textSecondary" style={styles.legend}>
             {t('timetable.estimatedLegend')}
@@ -142,5 +123,4 @@ const useStyles = createStylesHook(({ hasLargeText }) => ({
   monthCard: { paddingVertical: hasLargeText ? 2 : 10, paddingHorizontal: 4 },
   grid: { flex: 1, paddingHorizontal: 8 },
   legend: { paddingHorizontal: GAP, paddingVertical: 6 },
-  rows: { paddingBottom: GAP },
 }));
