@@ -5,10 +5,10 @@ import type { VerseReference } from '@remembrance/content/types/quran';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { isSameVerse, toVerseKey } from '../../domain/quran/verse-reference';
 import { useLocale } from '../../state/settings/locale';
+import { useReducedMotion } from '../../ui/reduced-motion';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { formatSurahDetails } from './format-verse';

@@ -70,7 +70,7 @@ export function DownloadsScreen({ route }: RouteProps<'ReciterDownloads'>): Reac
           renderItem={({ item }) => <DownloadRow request={item} onDelete={confirmDeletion} />}
           ListHeaderComponent={<DownloadOverview reciterId={reciter.id} />}
           ItemSeparatorComponent={Separator}
-          windowSize={3}
+          windowSize={7}
           contentContainerStyle={styles.list}
         />
       )}
