@@ -25,6 +25,7 @@ export function UnsavedChangesNotice({ children }: { children: ReactNode }): Rea
         <View style={{ padding: GAP, paddingBottom: Math.max(insets.bottom, GAP) }}>
           <Banner
             tone="error"
+            scaling="limited"
             title={t('common.saveFailedTitle')}
             message={t('common.saveFailedMessage')}
             action={{ label: t('common.save'), onPress: retrySave }}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '../controls/touchable';
 import { Icon, type IconComponent } from '../icons/icon';
-import { Text } from '../text/text';
+import { Text, type TextProps } from '../text/text';
 import { useTheme } from '../theme';
 import { CONTROL_RADIUS, GAP, MIN_TARGET_SIZE } from '../tokens/layout';
 import { Announcement } from './announcement';
@@ -20,7 +20,7 @@ const TONES = {
 /** A longer action label goes below the message instead of beside it. */
 const MAX_INLINE_ACTION_LENGTH = 8;
 
-interface BannerProps {
+interface BannerProps extends Pick<TextProps, 'scaling'> {
   tone?: keyof typeof TONES;
   icon?: IconComponent;
   title?: string;
@@ -28,7 +28,7 @@ interface BannerProps {
   action?: { label: string; onPress: () => void };
 }
 
-export function Banner({ tone = 'notice', icon, title, message, action }: BannerProps): ReactNode {
+export function Banner({ tone = 'notice', icon, title, message, action, scaling }: BannerProps): ReactNode {
   const { colors, hasLargeText } = useTheme();
   const { background, foreground, defaultIcon } = TONES[tone];
   const isActionInline = !hasLargeText && (action?.label.length ?? 0) <= MAX_INLINE_ACTION_LENGTH;
@@ -37,7 +37,7 @@ export function Banner({ tone = 'notice', icon, title, message, action }: Banner
       onPress={() => action.onPress()}
       style={[styles.action, !isActionInline && styles.stackedAction]}
     >
-      <Text weight="medium" color={foreground} align={isActionInline ? 'center' : 'start'}>
+      <Text scaling={scaling} weight="medium" color={foreground} align={isActionInline ? 'center' : 'start'}>
         {action.label}
       </Text>
     </Touchable>
@@ -49,8 +49,16 @@ export function Banner({ tone = 'notice', icon, title, message, action }: Banner
       )}
       <View style={styles.texts}>
         <View accessible role={tone === 'error' ? 'alert' : undefined}>
-          {title !== undefined && <Text weight="medium">{title}</Text>}
-          <Text variant="caption" color={title === undefined ? foreground : 'textSecondary'}>
+          {title !== undefined && (
+            <Text scaling={scaling} weight="medium">
+              {title}
+            </Text>
+          )}
+          <Text
+            scaling={scaling}
+            variant="caption"
+            color={title === undefined ? foreground : 'textSecondary'}
+          >
             {message}
           </Text>
         </View>
