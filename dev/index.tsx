@@ -22,7 +22,11 @@ declare global {
   }
 }
 
+/** A browser clips an input to its line box, which would cut the dots off a final ya. */
+const INPUT_STYLE = '<style>input { line-height: 1.75 !important }</style>';
+
 function startPreview(): void {
+  document.head.insertAdjacentHTML('beforeend', INPUT_STYLE);
   const scenario = window.scenario ?? readScenario(window.location.search);
   const fakes = createPreviewServices(scenario);
   window.fakes = fakes;
