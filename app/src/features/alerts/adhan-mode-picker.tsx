@@ -69,7 +69,7 @@ const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   option: {
     flexGrow: 1,
-    flexBasis: hasLargeText ? '40%' : 0,
+    width: hasLargeText ? '40%' : 0,
     alignItems: 'center',
     gap: 4,
     borderRadius: CONTROL_RADIUS,

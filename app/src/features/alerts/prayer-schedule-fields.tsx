@@ -66,5 +66,5 @@ export function PrayerScheduleFields({ schedule, onChange }: PrayerScheduleField
 const useStyles = createStylesHook(({ hasLargeText }) => ({
   reference: { gap: 10, paddingVertical: 14 },
   prayers: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  prayer: { flexGrow: 1, flexBasis: hasLargeText ? 'auto' : '30%', paddingHorizontal: 8 },
+  prayer: { flexGrow: 1, width: hasLargeText ? 'auto' : '30%', paddingHorizontal: 8 },
 }));

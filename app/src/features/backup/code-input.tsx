@@ -65,7 +65,7 @@ const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
     columnGap: GAP,
     rowGap: CELL_GAP,
   },
-  group: { flex: hasLargeText ? undefined : 1, flexDirection: 'row', gap: CELL_GAP },
+  group: { ...(!hasLargeText && { flexGrow: 1, width: 0 }), flexDirection: 'row', gap: CELL_GAP },
   cell: {
     flex: 1,
     height: BUTTON_HEIGHT,

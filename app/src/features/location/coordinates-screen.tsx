@@ -101,5 +101,5 @@ export function CoordinatesScreen(): ReactNode {
 
 const useStyles = createStylesHook(({ hasLargeText }) => ({
   fields: { flexDirection: hasLargeText ? 'column' : 'row', gap: GAP, paddingVertical: 6 },
-  field: hasLargeText ? {} : { flex: 1 },
+  field: hasLargeText ? {} : { flexGrow: 1, width: 0 },
 }));

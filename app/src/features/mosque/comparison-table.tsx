@@ -63,6 +63,6 @@ export function ComparisonTable({ timesBefore, timesAfter, timeZone }: Compariso
 
 const useStyles = createStylesHook(({ hasLargeText }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: 10 },
-  name: hasLargeText ? { width: '100%' } : { flex: 1 },
+  name: hasLargeText ? { width: '100%' } : { flexGrow: 1, width: 0 },
   cell: { flex: 1 },
 }));

@@ -35,8 +35,8 @@ export function OptionButton({ icon, title, value, onPress }: OptionButtonProps)
 const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
   button: {
     ...(hasLargeText
-      ? { flexBasis: '100%', flexDirection: 'row', gap: GAP, paddingHorizontal: GAP }
-      : { flex: 1, gap: 4, paddingHorizontal: 4 }),
+      ? { width: '100%', flexDirection: 'row', gap: GAP, paddingHorizontal: GAP }
+      : { flexGrow: 1, width: 0, gap: 4, paddingHorizontal: 4 }),
     alignItems: 'center',
     paddingVertical: 10,
     borderRadius: CONTROL_RADIUS,

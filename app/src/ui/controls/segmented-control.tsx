@@ -52,7 +52,7 @@ export function SegmentedControl<Value extends string | number>({
 
 const useStyles = createStylesHook(({ colors, colorScheme, hasLargeText }) => ({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: 14, backgroundColor: colors.surfaceVariant },
-  segment: { flexGrow: 1, flexBasis: hasLargeText ? 'auto' : 0, minHeight: MIN_TARGET_SIZE, padding: 3 },
+  segment: { flexGrow: 1, width: hasLargeText ? 'auto' : 0, minHeight: MIN_TARGET_SIZE, padding: 3 },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',

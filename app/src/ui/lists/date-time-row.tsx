@@ -69,7 +69,7 @@ const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
   row: { ...ROW_STYLE, flexWrap: 'wrap', alignContent: 'center', rowGap: 4 },
   content: {
     flexGrow: 1,
-    flexBasis: hasLargeText ? '100%' : 0,
+    width: hasLargeText ? '100%' : 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP,

@@ -27,7 +27,7 @@ const useStyles = createStylesHook(({ hasLargeText }) => ({
   row: { ...ROW_STYLE, flexWrap: 'wrap', alignContent: 'center' },
   content: {
     flexGrow: 1,
-    flexBasis: hasLargeText ? '100%' : 0,
+    width: hasLargeText ? '100%' : 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP,

@@ -30,7 +30,7 @@ const useStyles = createStylesHook(({ textScale }) => ({
   row: { ...ROW_STYLE, flexWrap: 'wrap', alignContent: 'center' },
   content: {
     flexGrow: 1,
-    flexBasis: MIN_CONTENT_WIDTH * textScale,
+    width: MIN_CONTENT_WIDTH * textScale,
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP,

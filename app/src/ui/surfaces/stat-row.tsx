@@ -32,5 +32,5 @@ export function StatRow({
 
 const useStyles = createStylesHook(({ hasLargeText }) => ({
   row: { flexDirection: hasLargeText ? 'column' : 'row', rowGap: GAP, columnGap: 8 },
-  stat: hasLargeText ? {} : { flex: 1 },
+  stat: hasLargeText ? {} : { flexGrow: 1, width: 0 },
 }));

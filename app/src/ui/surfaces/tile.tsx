@@ -31,7 +31,7 @@ export function Tile({
 const useStyles = createStylesHook(({ hasLargeText }) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: hasLargeText ? '40%' : 0,
+    width: hasLargeText ? '40%' : 0,
     alignItems: 'center',
     gap: 3,
     borderRadius: 18,

@@ -48,6 +48,6 @@ const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
   item: hasLargeText
     ? { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: GAP, paddingVertical: 2 }
     : { flexGrow: 1, minWidth: '17%', alignItems: 'center', paddingHorizontal: 2, paddingVertical: 6 },
-  label: hasLargeText ? { flex: 1 } : {},
+  label: hasLargeText ? { flexGrow: 1, width: 0 } : {},
   highlighted: { borderRadius: CONTROL_RADIUS, backgroundColor: colors.accentContainer },
 }));

@@ -75,6 +75,8 @@ const useStyles = createStylesHook(({ hasLargeText }) => ({
   row: { flexDirection: 'row', alignItems: 'center', padding: 0 },
   handle: { width: MIN_TARGET_SIZE, height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   content: hasLargeText ? { flex: 1 } : { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  texts: hasLargeText ? { paddingTop: 10, paddingEnd: GAP } : { flex: 1, gap: 3, paddingVertical: 8 },
+  texts: hasLargeText
+    ? { paddingTop: 10, paddingEnd: GAP }
+    : { flexGrow: 1, width: 0, gap: 3, paddingVertical: 8 },
   arrows: { flexDirection: 'row', justifyContent: 'flex-end' },
 }));

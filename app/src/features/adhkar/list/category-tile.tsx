@@ -91,7 +91,7 @@ export function CategoryTile({ categoryId }: { categoryId: TileCategoryId }): Re
 const useStyles = createStylesHook(({ hasLargeText, isRightToLeft }) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: hasLargeText ? '100%' : '40%',
+    width: hasLargeText ? '100%' : '40%',
     minHeight: 128,
     justifyContent: 'space-between',
     paddingHorizontal: 14,

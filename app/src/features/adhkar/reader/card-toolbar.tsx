@@ -76,7 +76,7 @@ const useStyles = createStylesHook(({ hasLargeText }) => ({
   },
   source: {
     flexGrow: 1,
-    flexBasis: hasLargeText ? '100%' : 0,
+    width: hasLargeText ? '100%' : 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
