@@ -198,10 +198,18 @@ describe('suhoor alarm', () => {
 
 describe('khatmah reminder', () => {
   /** The portion of 9 January has 21 pages. */
-  async function listReminderDates(readPageCount: number, now: string, dayCount: number) {
+  async function listReminderDates(
+    readPageCount: number,
+    now: string,
+    dayCount: number,
+    platform = 'android',
+  ) {
     const khatmahPlan = { ...createPlan({ kind: 'days', dayCount: 30 }, '2027-01-09'), readPageCount };
     const storedValues = { khatmahPlan, khatmahReminder: { isEnabled: true, minuteOfDay: 20 * 60 } };
-    const { listByTitle } = await simulateClosedApp({ now, storedValues }, dayCount);
+    const { listByTitle } = await simulateClosedApp(
+      { now, storedValues, fakes: { notifications: { platform } } },
+      dayCount,
+    );
     return listByTitle(/Quran reading/).map(({ time }) => getCivilDate(time, 'Africa/Cairo'));
   }
 
@@ -211,6 +219,10 @@ describe('khatmah reminder', () => {
 
   it('skips a day whose pages are read', async () => {
     expect(await listReminderDates(21, '2027-01-09T16:00:00+02:00', 2)).toEqual(['2027-01-10']);
+  });
+
+  it('keeps its single daily trigger on iOS', async () => {
+    expect(await listReminderDates(21, '2027-01-09T16:00:00+02:00', 1, 'ios')).toEqual(['2027-01-09']);
   });
 
   it('skips no later day when the pages are read after its time', async () => {

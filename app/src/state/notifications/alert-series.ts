@@ -11,6 +11,7 @@ import { suhoorAlarmAtom } from '../alerts/suhoor-alarm';
 import { createToneChannel } from '../alerts/tone-channel';
 import { dailyContentNotificationTimeAtom } from '../cards/daily-content-notification';
 import { deviceTimeZoneAtom, nowAtom } from '../core/device';
+import { servicesAtom } from '../core/services';
 import { khatmahProgressAtom } from '../khatmah/khatmah';
 import { khatmahReminderMinuteAtom } from '../khatmah/khatmah-reminder';
 import { prayerCalculatorAtom } from '../prayer/prayer-times';
@@ -68,6 +69,8 @@ function createFeatureSeries(
 
 /** The device's current weekday while today's pages are read and its reminder is still to come, otherwise null. */
 const skippedKhatmahWeekdayAtom = atom((get) => {
+  // Within the pending limit of iOS, five more triggers would displace a day of adhans.
+  if (get(servicesAtom).notifications.platform === 'ios') return null;
   const minute = get(khatmahReminderMinuteAtom);
   if (minute === null || get(khatmahProgressAtom)?.portion.unreadPageCount !== 0) return null;
   const now = get(nowAtom);
