@@ -26,6 +26,10 @@ it.each([
   ['والحمد لله ولا إله إلا الله والله أكبر', /(ولا|إله|إلا)…$/],
   ['اشهد ان لا اله الا الله وحده', / (لا|اله|الا)…$/],
   ['There is no god but Allah alone', /(no|god|but)…$/],
+  ['Ashhadu an la ilaha illa Allah wahdah', / (la|ilaha|illa)…$/],
+  ['قل «لا إله إلا الله» دائما', /(لا|إله|إلا)…$/],
+  ['أشهد ألا إله إلا الله وحده', /(ألا|إله|إلا)…$/],
+  ['Forgive me, for none forgives sins but You alone', /(none|forgives|sins|but)…$/],
 ])('never ends "%s" inside its negation', (text, reversedEnding) => {
   fc.assert(
     fc.property(fc.nat(text.length), (maxLength) => {
