@@ -25,6 +25,8 @@ it.each([
   ['London, UK', 'London', 'GB'],
   ['Birmingham USA', 'Birmingham', 'US'],
   ['Dubai UAE', 'Dubai', 'AE'],
+  ['Kuwait', 'Kuwait City', 'KW'],
+  ['الكويت', 'Kuwait City', 'KW'],
   ['Houston Texas', 'Houston', 'US'],
   ['San Jose California', 'San Jose', 'US'],
 ])('ranks first for "%s" the city %s, %s', (query, name, countryCode) => {

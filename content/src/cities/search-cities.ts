@@ -1,5 +1,5 @@
 import type { City } from '../types/city';
-import { findRegionCityIndexes, getCity, loadCityTable } from './cities';
+import { findRegionCityIndexes, getCity, getCountryName, loadCityTable } from './cities';
 import { toCityKey, type CityKeyBuckets, type CitySearchIndex } from './city-format';
 import { findCountryCodes, loadCountryKeys } from './country-keys';
 
@@ -108,7 +108,11 @@ export function searchCities(query: string): City[] {
   const countryCode = loadCountryKeys().get(key);
   if (countryCode !== undefined) {
     // A city can share the name of a country: عمان is both Amman and Oman.
-    return rankMatches(new Map([...matchName(query, ALL_MATCH_KINDS), ...matchCountries([countryCode])]));
+    const nameMatches = matchName(query, ALL_MATCH_KINDS);
+    const cities = rankMatches(new Map([...nameMatches, ...matchCountries([countryCode])]));
+    const isNamesake = (city: City): boolean =>
+      city.countryCode === countryCode && city.name === `${getCountryName(countryCode, 'en')} City`;
+    return [...cities.filter(isNamesake), ...cities.filter((city) => !isNamesake(city))];
   }
   const cities = searchByNameAndRegion(query);
   return cities.length > 0 ? cities : rankMatches(matchCountries(findCountryCodes(key)));
