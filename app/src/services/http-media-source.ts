@@ -8,7 +8,7 @@ import {
 } from '@remembrance/api/media-catalog';
 
 import { sendHttpRequest } from './http-request';
-import type { MediaSource } from './media-services';
+import { MediaConnectionError, type MediaSource } from './media-services';
 
 export const MEDIA_REQUEST_TIMEOUT_MS = 15_000;
 
@@ -22,7 +22,11 @@ export function createHttpMediaSource(apiUrl: string): MediaSource {
 
   const fetchJson = async (mediaKey: string, maxByteCount: number): Promise<unknown> => {
     const url = getMediaUrl(mediaKey);
-    const { status, body } = await sendHttpRequest(url, { timeoutMs: MEDIA_REQUEST_TIMEOUT_MS });
+    const { status, body } = await sendHttpRequest(url, { timeoutMs: MEDIA_REQUEST_TIMEOUT_MS }).catch(
+      (cause: unknown) => {
+        throw new MediaConnectionError(`GET ${url} received no response: ${String(cause)}`, { cause });
+      },
+    );
     if (status !== 200) throw new Error(`GET ${url} returned status ${status}`);
     if (new TextEncoder().encode(body).length > maxByteCount)
       throw new RangeError(`GET ${url} returned more than ${maxByteCount} bytes`);

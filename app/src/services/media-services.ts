@@ -8,7 +8,10 @@ import type { Unsubscribe } from './device-services';
 // The app stores these two responses for offline use, and validates the copies with the same schemas.
 export { reciterSchema, verseTimingsSchema } from '@remembrance/api/media-catalog';
 
-/** The backend's public files. A promise rejects on a timeout, an error status or an invalid response. */
+/** The server gave no response: a network failure or a timeout. */
+export class MediaConnectionError extends Error {}
+
+/** The backend's public files. A promise rejects with MediaConnectionError, or for an error status or an invalid body. */
 export interface MediaSource {
   listReciters(): Promise<Reciter[]>;
   fetchVerseTimings(reference: RecordingReference): Promise<VerseTimings>;

@@ -1,6 +1,7 @@
 import type { Scenario } from '../../../../dev/scenario';
 import { createTestPlayer } from '../../../test/create-test-player';
 import { flushPromises } from '../../../test/create-test-store';
+import { MediaConnectionError } from '../../services/media-services';
 import { refreshAppStore } from '../create-app-store';
 import { recitersAtom, refreshCatalogAtom } from '../recitation/reciters';
 import {
@@ -102,6 +103,15 @@ it('stores the timings of the other surahs when one request fails', async () => 
   await runAction(startDownloadsAtom, store.get(getDownloadRequestsAtom('alafasy')).slice(0, 2));
 
   expect(mediaFiles.listPaths('recitations/alafasy')).toEqual(['recitations/alafasy/2.json']);
+});
+
+it('requests no more timings once the server does not respond', async () => {
+  const { store, mediaSource, runAction } = await launchApp();
+  jest.spyOn(mediaSource, 'fetchVerseTimings').mockRejectedValue(new MediaConnectionError('Timeout'));
+
+  await runAction(startDownloadsAtom, store.get(getDownloadRequestsAtom('alafasy')).slice(0, 3));
+
+  expect(mediaSource.fetchVerseTimings).toHaveBeenCalledTimes(1);
 });
 
 it('keeps a downloaded recording that the server no longer lists', async () => {

@@ -3,7 +3,7 @@ import { atom, type Getter } from 'jotai/vanilla';
 import { getReciterDirectory, getTimingsPath } from '../../domain/downloads/download-paths';
 import { findRecording, type RecordingReference } from '../../domain/recitation/reciter';
 import type { VerseTimings } from '../../domain/recitation/verse-timings';
-import { verseTimingsSchema } from '../../services/media-services';
+import { MediaConnectionError, verseTimingsSchema } from '../../services/media-services';
 import { isOnlineAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
 import { downloadedRecitersAtom, getReciterAtom } from '../recitation/reciters';
@@ -53,8 +53,9 @@ export const storeMissingTimingsAtom = atom(null, async (get, set) => {
       if (get(getDownloadStatusAtom(reference)) === 'remote') continue;
       mediaFiles.createDirectory(getReciterDirectory(reference.reciterId));
       mediaFiles.writeText(getTimingsPath(reference), JSON.stringify(timings));
-    } catch {
+    } catch (error) {
       // The audio plays without timings, and the next return to the foreground fetches them again.
+      if (error instanceof MediaConnectionError) return;
     }
   }
 });
