@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai/react';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Reminder } from '../../domain/reminders/reminder';
 import { useRootNavigation } from '../../routes/root-routes';
@@ -10,11 +10,10 @@ import { builtInRemindersAtom, userRemindersAtom } from '../../state/reminders/r
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
 import { EmptyState } from '../../ui/feedback/empty-state';
-import { ListSection, SectionTitle, Separator } from '../../ui/lists/list-section';
+import { ListCell, ListSection, SECTION_TITLE_GAP, SectionTitle } from '../../ui/lists/list-section';
 import { Screen } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { Card } from '../../ui/surfaces/card';
-import { createStylesHook } from '../../ui/theme';
 import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { ReminderRow } from './reminder-row';
 import { StatusBanner } from './status-banner';
@@ -43,7 +42,6 @@ function BuiltInSections(): ReactNode {
 
 export function RemindersScreen(): ReactNode {
   const { t } = useLocale();
-  const styles = useStyles();
   const navigation = useRootNavigation();
   const userReminders = useAtomValue(userRemindersAtom);
   const addAction = {
@@ -57,16 +55,9 @@ export function RemindersScreen(): ReactNode {
       <FlatList
         data={userReminders}
         renderItem={({ item, index }) => (
-          <Card
-            style={[
-              styles.row,
-              index > 0 && styles.joinedToPrevious,
-              index < userReminders.length - 1 && styles.joinedToNext,
-            ]}
-          >
-            {index > 0 && <Separator />}
+          <ListCell index={index} count={userReminders.length}>
             <ReminderRow reminder={item} />
-          </Card>
+          </ListCell>
         )}
         ListHeaderComponent={
           <View style={styles.header}>
@@ -89,18 +80,15 @@ export function RemindersScreen(): ReactNode {
         ListFooterComponent={StatusLink}
         ListFooterComponentStyle={styles.footer}
         initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={2}
+        windowSize={3}
         contentContainerStyle={styles.content}
       />
     </Screen>
   );
 }
 
-const useStyles = createStylesHook(() => ({
+const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: SCREEN_MARGIN },
-  header: { gap: GAP, paddingBottom: 7 },
-  row: { paddingVertical: 0, paddingHorizontal: 14 },
-  joinedToPrevious: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  joinedToNext: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  header: { gap: GAP, paddingBottom: SECTION_TITLE_GAP },
   footer: { paddingTop: GAP },
-}));
+});

@@ -1,7 +1,7 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { useMemo, useState, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { getUtcOffsetMinutes, isSupportedTimeZone, toFixedOffsetZone } from '../../domain/calendar/time-zone';
 import type { UserLocation } from '../../domain/location/user-location';
@@ -12,17 +12,15 @@ import { useLocale } from '../../state/settings/locale';
 import { SearchField } from '../../ui/controls/search-field';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { ChoiceRow } from '../../ui/lists/choice-row';
-import { ListSection, SectionTitle, Separator } from '../../ui/lists/list-section';
+import { ListCell, ListSection, SECTION_TITLE_GAP, SectionTitle } from '../../ui/lists/list-section';
 import { Screen } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
-import { createStylesHook } from '../../ui/theme';
-import { BORDER_WIDTH, CARD_RADIUS, GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { filterTimeZoneOptions, listTimeZoneOptions, type TimeZoneOption } from './time-zone-options';
 
 export function TimeZoneScreen({ location }: { location: UserLocation }): ReactNode {
   const locale = useLocale();
   const { t, formatUtcOffset, formatDetails } = locale;
-  const styles = useStyles();
   const navigation = useRootNavigation();
   const now = useAtomValue(nowAtom);
   const deviceTimeZone = useAtomValue(deviceTimeZoneAtom);
@@ -88,16 +86,9 @@ export function TimeZoneScreen({ location }: { location: UserLocation }): ReactN
         data={listedOptions}
         keyExtractor={({ timeZone }) => timeZone}
         renderItem={({ item, index }) => (
-          <View
-            style={[
-              styles.cell,
-              index === 0 && styles.firstCell,
-              index === listedOptions.length - 1 && styles.lastCell,
-            ]}
-          >
-            {index > 0 && <Separator />}
+          <ListCell index={index} count={listedOptions.length}>
             {renderOption(item)}
-          </View>
+          </ListCell>
         )}
         ListHeaderComponent={hasQuery ? undefined : suggestions}
         ListEmptyComponent={
@@ -118,26 +109,7 @@ export function TimeZoneScreen({ location }: { location: UserLocation }): ReactN
   );
 }
 
-const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
+const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: GAP },
-  suggestions: { gap: GAP, paddingBottom: 7 },
-  // The cells together draw the card of a ListSection, which cannot be virtualized.
-  cell: {
-    paddingStart: 14,
-    paddingEnd: hasLargeText ? 8 : 14,
-    borderLeftWidth: BORDER_WIDTH,
-    borderRightWidth: BORDER_WIDTH,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  firstCell: {
-    borderTopWidth: BORDER_WIDTH,
-    borderTopLeftRadius: CARD_RADIUS,
-    borderTopRightRadius: CARD_RADIUS,
-  },
-  lastCell: {
-    borderBottomWidth: BORDER_WIDTH,
-    borderBottomLeftRadius: CARD_RADIUS,
-    borderBottomRightRadius: CARD_RADIUS,
-  },
-}));
+  suggestions: { gap: GAP, paddingBottom: SECTION_TITLE_GAP },
+});
