@@ -31,12 +31,12 @@ interface OpenSurahRequest {
 }
 
 const latestRequestAtom = atom<OpenSurahRequest | null>(null);
-const isVerseLocatedAtom = atom(false);
+const awaitsTimingsAtom = atom(false);
 
 /** The latest request while its verse awaits timings, so that reopening the surah still starts at that verse. */
 export const unresolvedRequestAtom = atom((get) => {
   const request = get(latestRequestAtom);
-  const isUnresolved = !get(isVerseLocatedAtom) && get(positionMsAtom) === 0;
+  const isUnresolved = get(awaitsTimingsAtom) && get(positionMsAtom) === 0;
   return isUnresolved && request?.surah === get(trackAtom)?.surah ? request : null;
 });
 
@@ -44,7 +44,7 @@ const moveToVerseAtom = atom(null, (get, set, { ayah = 1, repeat }: OpenSurahReq
   const timings = get(verseTimingsAtom);
   const range = timings && getVerseRange(timings, repeat?.firstAyah ?? ayah, repeat?.lastAyah ?? ayah);
   if (range === null) return;
-  set(isVerseLocatedAtom, true);
+  set(awaitsTimingsAtom, false);
   set(savePositionAtom, range.startMs);
   if (repeat) set(verseRepeatAtom, { passNumber: 1, ...repeat, ...range });
 });
@@ -60,7 +60,7 @@ export const openSurahAtom = atom(null, async (get, set, request: OpenSurahReque
   if (shouldPlay || get(hasQueueAtom)) set(releasePlayerAtom);
   set(applySleepTimerAtom, { wasPaused: true, hasSurahEnded: false });
   set(latestRequestAtom, request);
-  set(isVerseLocatedAtom, !needsTimings);
+  set(awaitsTimingsAtom, needsTimings);
   set(playbackErrorAtom, null);
   set(verseRepeatAtom, null);
   set(savePositionAtom, positionMs);
@@ -77,6 +77,7 @@ export const openSurahAtom = atom(null, async (get, set, request: OpenSurahReque
     await timingsPromise;
     if (isSuperseded()) return;
     set(moveToVerseAtom, request);
+    if (findRecording(get(selectedReciterAtom), surah)?.hasTimings === false) set(awaitsTimingsAtom, false);
   }
 
   // During a wait, the user can have paused, or an adhan can have started.

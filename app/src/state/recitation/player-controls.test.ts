@@ -124,6 +124,17 @@ describe('controls', () => {
     expect(store.get(playingVerseAtom)).toEqual({ surah: 2, ayah: 255 });
   });
 
+  it('discards the requested verse once a reciter without timings has played from the start', async () => {
+    const { store, runAction } = await createTestPlayer({
+      fakes: { mediaSource: { reciterIdsWithoutTimings: ['alafasy'] } },
+    });
+    await runAction(playSurahAtom, 2, 255);
+
+    await runAction(selectReciterAtom, 'husary');
+
+    expect(store.get(playingVerseAtom)).toEqual({ surah: 2, ayah: 1 });
+  });
+
   it('stays paused when the reciter changes during a pause', async () => {
     const { store, runAction } = await createTestPlayer();
     await runAction(playSurahAtom, 67);
