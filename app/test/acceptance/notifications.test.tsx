@@ -182,6 +182,7 @@ describe('an opened adhan notification', () => {
   it('closes a sheet that would cover the adhan screen', async () => {
     const { services } = await renderApp({ link: 'settings/adhan', now: MAGHRIB });
     await pressButton('Until a date');
+    await screen.findByText('Sound returns on');
 
     await runAndSettle(() => services.notifications.openNotification({ link: MAGHRIB_LINK }));
 

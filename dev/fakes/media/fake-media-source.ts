@@ -5,7 +5,7 @@ import { getSurah, listSurahs } from '@remembrance/content/quran/surahs';
 
 import type { Reciter, Recording, RecordingReference } from '../../../app/src/domain/recitation/reciter';
 import type { VerseTimings } from '../../../app/src/domain/recitation/verse-timings';
-import type { MediaSource } from '../../../app/src/services/media-services';
+import { MediaConnectionError, type MediaSource } from '../../../app/src/services/media-services';
 import { createEvenTimings } from '../../media/even-timings';
 import type { FakeNetwork } from '../device/fake-system';
 
@@ -74,6 +74,6 @@ export class FakeMediaSource implements MediaSource {
 
   private assertReachable(): void {
     if (!this.network.isConnected || !this.isReachable)
-      throw new Error('Request failed: network.isConnected or isReachable is false');
+      throw new MediaConnectionError('Request failed: network.isConnected or isReachable is false');
   }
 }

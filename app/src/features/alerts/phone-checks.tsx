@@ -61,7 +61,7 @@ export function PhoneChecks({ permissions }: { permissions: AlertPermissions }):
   const { notifications, systemLinks } = useServices();
   const currentProblem = useAtomValue(alertProblemAtom);
   const fixProblem = useSetAtom(fixAlertProblemAtom);
-  const isSoundBlocked = !permissions.allowsSound || currentProblem === 'soundBlocked';
+  const failsSoundCheck = !permissions.allowsSound || currentProblem === 'soundBlocked';
   const isAndroid = notifications.platform === 'android';
 
   const describeProblem = (problem: AlertProblem): CheckFailure => ({
@@ -91,7 +91,7 @@ export function PhoneChecks({ permissions }: { permissions: AlertPermissions }):
           icon={SpeakerHighIcon}
           title={t('alerts.status.sounds')}
           successText={t('alerts.status.allowed')}
-          failure={isSoundBlocked ? describeProblem('soundBlocked') : null}
+          failure={failsSoundCheck ? describeProblem('soundBlocked') : null}
         />
       )}
       {isAndroid && (

@@ -54,7 +54,7 @@ export const alerts: ArabicCatalog<typeof english.alerts> = {
   status: {
     title: 'حالة التنبيهات',
     subtitle: 'تأكد من وصول كل تنبيه في وقته',
-    fixHint: 'اسمح بها لتسمع الأذان في وقته.',
+    fixHint: 'اسمح بها لتسمع كل تنبيه في وقته.',
     turnOnAdhan: 'فعّل الأذان',
     nextAlert: 'التنبيه التالي',
     scheduledUntil: 'مجدولة حتى',

@@ -55,7 +55,7 @@ export const alerts = {
   status: {
     title: 'Alert status',
     subtitle: 'Check that every alert will sound',
-    fixHint: 'Allow them below to hear the adhan.',
+    fixHint: 'Allow them below to hear every alert.',
     turnOnAdhan: 'Turn on the adhan',
     nextAlert: 'Next alert',
     scheduledUntil: 'Scheduled until',

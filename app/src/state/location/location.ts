@@ -100,7 +100,7 @@ export const locateDeviceAtom = atom(null, async (get, set): Promise<PositionErr
   return null;
 });
 
-/** In GPS mode, reads the position without a dialog and follows a move of more than 5 km. */
+/** In GPS mode, reads the position without a dialog and follows a move of over 5 km or a new time zone. */
 export const refreshPositionAtom = atom(null, async (get, set) => {
   if (get(gpsLocationAtom) === null) return;
   const fix = await get(servicesAtom).geolocation.getPosition({ canRequestPermission: false });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { createStylesHook } from '../theme';
-import { FONT_FAMILIES } from '../tokens/typography';
+import { ARABIC_TEXT_VARIANTS, FONT_FAMILIES } from '../tokens/typography';
 import { TextField, type TextFieldProps } from './text-field';
 
 interface RecitedTextFieldProps extends Omit<TextFieldProps, 'multiline' | 'style'> {
@@ -22,7 +22,8 @@ export function RecitedTextField({ direction, ...fieldProps }: RecitedTextFieldP
 }
 
 const useStyles = createStylesHook(({ textScale }) => {
-  const arabicFontSize = 22 * Math.min(textScale, 1.3);
+  const { fontSize, maxScale } = ARABIC_TEXT_VARIANTS.dhikr;
+  const arabicFontSize = Math.min(22 * textScale, fontSize * maxScale);
   return {
     // A long text scrolls inside the field, which keeps the caret above the keyboard.
     input: { minHeight: 136, maxHeight: 200 },

@@ -35,7 +35,6 @@ export function SegmentedControl<Value extends string | number>({
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text
                 scale={0.94}
-
                 align="center"
                 weight={isSelected ? 'medium' : 'regular'}
                 color={isSelected ? 'text' : 'textSecondary'}
