@@ -4,8 +4,8 @@ import { Keyboard, View } from 'react-native';
 import { Touchable } from '../controls/touchable';
 import { Text } from '../text/text';
 import { createStylesHook } from '../theme';
-import { GAP } from '../tokens/layout';
-import { ROW_STYLE, RowContent, type RowContentProps } from './row-content';
+import { CONTROL_ROW_STYLE, ControlRowContent } from './control-row-content';
+import type { RowContentProps } from './row-content';
 
 export interface PickerRequest {
   mode: 'date' | 'time';
@@ -48,11 +48,9 @@ export function DateTimeRow({
         aria-label={`${label}, ${valueText}`}
         aria-expanded={isOpen}
         onPress={togglePicker}
-        style={styles.row}
+        style={CONTROL_ROW_STYLE}
       >
-        <View style={styles.content}>
-          <RowContent {...contentProps} />
-        </View>
+        <ControlRowContent {...contentProps} />
         <View style={styles.value}>
           <Text weight="medium" color="primary">
             {valueText}
@@ -65,15 +63,7 @@ export function DateTimeRow({
   );
 }
 
-const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
-  row: { ...ROW_STYLE, flexWrap: 'wrap', alignContent: 'center', rowGap: 4 },
-  content: {
-    flexGrow: 1,
-    width: hasLargeText ? '100%' : 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP,
-  },
+const useStyles = createStylesHook(({ colors }) => ({
   value: {
     paddingHorizontal: 14,
     paddingVertical: 7,
