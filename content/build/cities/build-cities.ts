@@ -101,6 +101,7 @@ function createTable(cities: NamedCity[]): CityTable {
     arabicNames: cities.map((city) => city.arabicName),
     latitudes: cities.map((city) => Math.round(city.latitude * COORDINATE_SCALE)),
     longitudes: cities.map((city) => Math.round(city.longitude * COORDINATE_SCALE)),
+    elevations: cities.map((city) => city.elevationMeters),
     populations: cities.map((city) => city.population),
     regionIndexes: regionKeys.map((key) => distinctRegionKeys.indexOf(key)),
     regions: distinctRegionKeys.map((key): CityRegion => JSON.parse(key)),

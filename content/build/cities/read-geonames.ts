@@ -13,6 +13,7 @@ const COLUMNS = {
   countryCode: 8,
   admin1Code: 10,
   population: 14,
+  elevation: 16,
   timeZone: 17,
 };
 
@@ -24,6 +25,7 @@ export interface GeoNamesCity {
   countryCode: string;
   admin1Code: string;
   population: number;
+  elevationMeters: number;
   timeZone: string;
 }
 
@@ -38,6 +40,7 @@ function parseRow(row: string): GeoNamesCity {
     countryCode: getField('countryCode'),
     admin1Code: getField('admin1Code'),
     population: Number(getField('population')),
+    elevationMeters: getField('elevation') === '-9999' ? 0 : Number(getField('elevation')),
     timeZone: getField('timeZone'),
   };
 }

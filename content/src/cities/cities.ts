@@ -17,6 +17,7 @@ export function getCity(index: number): City {
     arabicName: table.arabicNames[index] || null,
     latitude: Number(table.latitudes[index]) / COORDINATE_SCALE,
     longitude: Number(table.longitudes[index]) / COORDINATE_SCALE,
+    elevationMeters: Number(table.elevations[index]),
     ...region,
   };
 }

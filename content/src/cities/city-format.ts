@@ -9,6 +9,7 @@ export interface CityTable {
   arabicNames: string[];
   latitudes: number[];
   longitudes: number[];
+  elevations: number[];
   populations: number[];
   regionIndexes: number[];
   regions: CityRegion[];

@@ -7,5 +7,7 @@ export interface City {
   stateCode: string | null;
   latitude: number;
   longitude: number;
+  /** Metres above sea level; negative below it. */
+  elevationMeters: number;
   timeZone: string;
 }

@@ -10,6 +10,7 @@ export const userLocationSchema = z.object({
   mode: z.enum(['gps', 'manual']),
   latitude: z.number().min(-90).max(90),
   longitude: z.number().min(-180).max(180),
+  elevationMeters: z.number().optional(),
   cityName: z.object({ en: z.string(), ar: z.string() }),
   /** True when the coordinates are those of the city, not of the user. */
   isCityCenter: z.boolean(),
@@ -26,6 +27,7 @@ export function createCityLocation(city: City): UserLocation {
     mode: 'manual',
     latitude: city.latitude,
     longitude: city.longitude,
+    elevationMeters: city.elevationMeters,
     cityName: { en: city.name, ar: city.arabicName ?? city.name },
     isCityCenter: true,
     countryCode: city.countryCode,
