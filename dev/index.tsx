@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from '../app/src/root/app';
+import { consoleLogger } from '../app/src/services/console-logger';
 import { createStoreLoader } from '../app/src/state/create-app-store';
 import type { FakeServices } from './fakes/create-fake-services';
 import { connectBackupServices } from './preview/connect-backup-services';
@@ -40,6 +41,7 @@ function startPreview(): void {
   };
   const loadStore = createStoreLoader({
     ...fakes,
+    logger: consoleLogger,
     bundledSounds: createPreviewSounds(fakes.bundledSounds),
     ...backendServices,
   });

@@ -98,6 +98,14 @@ export interface IdGenerator {
   createId(): string;
 }
 
+/** Records the cause of a failure on the device. Nothing is sent anywhere. */
+export interface Logger {
+  /** For a fault. */
+  logError(message: string, cause: unknown): void;
+  /** For an expected failure, such as a request without a connection or a write to full storage. */
+  logWarning(message: string, cause: unknown): void;
+}
+
 /** The device services that several features share. */
 export interface DeviceServices {
   storage: KeyValueStorage;
@@ -115,4 +123,5 @@ export interface DeviceServices {
   network: Network;
   systemLinks: SystemLinks;
   idGenerator: IdGenerator;
+  logger: Logger;
 }

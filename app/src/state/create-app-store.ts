@@ -18,7 +18,7 @@ export async function refreshAppStore(store: Store, reason: RefreshReason): Prom
   );
   for (const result of results) {
     if (result.status === 'rejected')
-      console.error(`refreshState failed for reason=${reason}`, result.reason);
+      store.get(servicesAtom).logger.logError(`refreshState failed for reason=${reason}`, result.reason);
   }
   await store.get(repositoryAtom).flushWrites();
 }

@@ -3,6 +3,7 @@ import { FakeClock } from './fake-clock';
 import {
   FakeClipboard,
   FakeHaptics,
+  FakeLogger,
   FakeScreenWakeLock,
   FakeShareSheet,
   FakeSystemLinks,
@@ -28,4 +29,5 @@ export class FakeDeviceServices implements DeviceServices {
   network = new FakeNetwork();
   systemLinks = new FakeSystemLinks();
   idGenerator: IdGenerator = { createId: () => crypto.randomUUID() };
+  logger = new FakeLogger();
 }

@@ -2,6 +2,7 @@ import type {
   Clipboard,
   HapticPattern,
   Haptics,
+  Logger,
   ScreenWakeLock,
   ShareSheet,
   SystemLinks,
@@ -71,4 +72,22 @@ export class FakeSystemLinks implements SystemLinks {
   openAppSettings = async (): Promise<void> => void this.settingsOpenCount++;
 
   openUrl = async (url: string): Promise<void> => void this.openedUrls.push(url);
+}
+
+export interface LogEntry {
+  message: string;
+  cause: unknown;
+}
+
+export class FakeLogger implements Logger {
+  readonly errors: LogEntry[] = [];
+  readonly warnings: LogEntry[] = [];
+
+  logError(message: string, cause: unknown): void {
+    this.errors.push({ message, cause });
+  }
+
+  logWarning(message: string, cause: unknown): void {
+    this.warnings.push({ message, cause });
+  }
 }

@@ -1,6 +1,8 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
+import { consoleLogger } from '../../services/console-logger';
+
 const TASK_NAME = 'refresh-app-state';
 const MINIMUM_INTERVAL_MINUTES = 3 * 60;
 
@@ -11,7 +13,7 @@ export function registerBackgroundRefresh(refreshState: () => Promise<void>): Pr
       await refreshState();
       return BackgroundTaskResult.Success;
     } catch (error) {
-      console.error(`Background task "${TASK_NAME}" failed`, error);
+      consoleLogger.logError(`Background task "${TASK_NAME}" failed`, error);
       return BackgroundTaskResult.Failed;
     }
   });

@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
 
+import { consoleLogger } from '../../services/console-logger';
 import type { DeviceServices } from '../../services/device-services';
 import { appLifecycle } from './app-lifecycle';
 import { compass } from './compass';
@@ -41,5 +42,6 @@ export function createNativeDeviceServices(): DeviceServices {
     },
     systemLinks: { openAppSettings: () => Linking.openSettings(), openUrl: (url) => Linking.openURL(url) },
     idGenerator: { createId: randomUUID },
+    logger: consoleLogger,
   };
 }

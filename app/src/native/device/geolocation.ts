@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 
+import { consoleLogger } from '../../services/console-logger';
 import type { Geolocation, PositionResult } from '../../services/device-services';
 
 /** getCurrentPositionAsync has no timeout. A satellite fix without a network can take this long. */
@@ -24,7 +25,8 @@ export const geolocation: Geolocation = {
         ? await Location.requestForegroundPermissionsAsync()
         : await Location.getForegroundPermissionsAsync();
       return permission.granted ? await waitForPosition() : { error: 'permissionDenied' };
-    } catch {
+    } catch (error) {
+      consoleLogger.logWarning('getPosition failed', error);
       return { error: 'unavailable' };
     }
   },

@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 
+import { consoleLogger } from '../../services/console-logger';
 import { MEDIA_REQUEST_TIMEOUT_MS } from '../../services/http-media-source';
 import { sendHttpRequest } from '../../services/http-request';
 
@@ -9,7 +10,8 @@ export async function isAudioAvailable(uri: string): Promise<boolean> {
   try {
     const { status } = await sendHttpRequest(uri, { method: 'HEAD', timeoutMs: MEDIA_REQUEST_TIMEOUT_MS });
     return status === 200;
-  } catch {
+  } catch (error) {
+    consoleLogger.logWarning(`HEAD failed for uri=${uri}`, error);
     return false;
   }
 }

@@ -13,6 +13,7 @@ import {
   type WidgetName,
   type WidgetSnapshot,
 } from '../../domain/widgets/widget-snapshot';
+import { consoleLogger } from '../../services/console-logger';
 import type { HomeScreenWidgets } from '../../services/widget-services';
 import { renderAndroidWidget } from '../../widgets/android/render-android-widget';
 
@@ -24,7 +25,8 @@ async function readSnapshot(): Promise<WidgetSnapshot | null> {
   try {
     const text = await AsyncStorage.getItem(SNAPSHOT_KEY);
     return text === null ? null : (JSON.parse(text) as WidgetSnapshot);
-  } catch {
+  } catch (error) {
+    consoleLogger.logWarning(`Reading key=${SNAPSHOT_KEY} failed`, error);
     return null;
   }
 }

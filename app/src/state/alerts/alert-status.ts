@@ -5,7 +5,7 @@ import { findNextAlert } from '../../domain/notifications/alert-series';
 import { getNextOccurrence } from '../../domain/notifications/recurrence';
 import { deviceTimeZoneAtom, nowAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
-import { alertSeriesAtom, suhoorSeriesAtom } from '../notifications/alert-series';
+import { alertSeriesAtom } from '../notifications/alert-series';
 import { appliedPlanAtom, hasSchedulingFailedAtom } from '../notifications/notification-plan';
 import { reconcileNotificationsAtom } from '../notifications/reconcile-notifications';
 import {
@@ -13,6 +13,7 @@ import {
   requestExactAlarmsAtom,
   requestNotificationPermissionAtom,
 } from './alert-permissions';
+import { suhoorSeriesAtom } from './suhoor-series';
 
 export type AlertProblem = 'requestable' | 'denied' | 'schedulingFailed' | 'soundBlocked' | 'inexactAlarms';
 

@@ -1,6 +1,7 @@
-import type { Store } from 'jotai/vanilla';
+import { atom, type Store } from 'jotai/vanilla';
 
 import { adhanMuteEndAtom } from '../adhan/adhan-mute';
+import { adhanSeriesAtom } from '../adhan/adhan-series';
 import { adhanSettingsAtom } from '../adhan/adhan-settings';
 import { deviceTimeZoneAtom, nowAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
@@ -9,9 +10,11 @@ import { alertSeriesAtom } from '../notifications/alert-series';
 import { hasSchedulingFailedAtom } from '../notifications/notification-plan';
 import { reconcileNotificationsAtom } from '../notifications/reconcile-notifications';
 import { todayAtom } from '../prayer/today';
+import { reminderSeriesAtom } from '../reminders/reminder-series';
 import { reminderCollection } from '../reminders/reminders';
 import { alertPermissionsAtom } from './alert-permissions';
 import { suhoorAlarmAtom } from './suhoor-alarm';
+import { suhoorSeriesAtom } from './suhoor-series';
 
 /** Android drops new notifications while about 50 are listed. */
 const RETAINED_NOTIFICATION_COUNT = 12;
@@ -33,6 +36,11 @@ export const alertsModule: StateModule = {
     reminderCollection.definition,
     suhoorAlarmAtom.definition,
   ],
+  alertSeriesAtom: atom((get) =>
+    [...get(adhanSeriesAtom), ...get(reminderSeriesAtom), get(suhoorSeriesAtom)].filter(
+      (series) => series !== null,
+    ),
+  ),
   startDeferredSubscriptions: subscribeToPlanInputs,
   async refreshState(store) {
     await store.set(reconcileNotificationsAtom);

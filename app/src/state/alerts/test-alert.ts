@@ -22,7 +22,7 @@ function getTestChannel(get: Getter): NotificationChannel {
 }
 
 export const sendTestAlertAtom = atom(null, async (get, set) => {
-  const { notifications, clock, toast } = get(servicesAtom);
+  const { notifications, clock, toast, logger } = get(servicesAtom);
   const { t } = get(localeAtom);
   const permissions = await set(requestNotificationPermissionAtom);
   if (permissions.notifications !== 'granted') {
@@ -42,7 +42,8 @@ export const sendTestAlertAtom = atom(null, async (get, set) => {
       isUrgent: true,
     });
     toast.showMessage(t('alerts.test.scheduled'), 'success');
-  } catch {
+  } catch (error) {
+    logger.logWarning('Scheduling the test alert failed', error);
     toast.showMessage(t('alerts.test.failed'), 'error');
   }
 });

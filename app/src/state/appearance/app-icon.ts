@@ -14,7 +14,7 @@ export const preferredIconIdAtom = atom((get) => get(appearanceAtom).iconId);
 export const installedIconIdAtom = atomWithRefresh((get) => get(servicesAtom).appIcon.getIconId());
 
 export const installPreferredIconAtom = atom(null, async (get, set) => {
-  const { appIcon, toast } = get(servicesAtom);
+  const { appIcon, toast, logger } = get(servicesAtom);
   // The change may close the app.
   await get(repositoryAtom).flushWrites();
   const iconId = get(preferredIconIdAtom);
@@ -22,7 +22,8 @@ export const installPreferredIconAtom = atom(null, async (get, set) => {
   try {
     await appIcon.setIcon(iconId);
     set(installedIconIdAtom);
-  } catch {
+  } catch (error) {
+    logger.logWarning(`setIcon failed for iconId=${iconId}`, error);
     set(updateAppearanceAtom, { iconId: appIcon.getIconId() });
     toast.showMessage(get(localeAtom).t('appearance.icon.failed'), 'error');
   }

@@ -20,7 +20,8 @@ export type PhotoPickResult = 'picked' | 'cancelled' | 'failed';
 export const pickBackgroundPhotoAtom = atom(null, async (get, set): Promise<PhotoPickResult> => {
   try {
     if (!(await get(servicesAtom).backgroundPhoto.pickPhoto())) return 'cancelled';
-  } catch {
+  } catch (error) {
+    get(servicesAtom).logger.logWarning('pickPhoto failed', error);
     return 'failed';
   }
   set(photoUriAtom);

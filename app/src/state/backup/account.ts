@@ -27,10 +27,16 @@ export const challengeAtom = atom<SignInChallenge | null>(null);
 
 /** Reads the session unless it is known. A failed read, as before the phone's first unlock, is retried next time. */
 export const loadSessionAtom = atom(null, (get, set) =>
-  runExclusively(get, set, async () => {
+  runExclusively(get, async () => {
     if (get(sessionAtom)) return;
-    const { sessionStore } = get(servicesAtom);
-    set(sessionAtom, await sessionStore.readSession().catch(() => null));
+    const { sessionStore, logger } = get(servicesAtom);
+    set(
+      sessionAtom,
+      await sessionStore.readSession().catch((error: unknown) => {
+        logger.logWarning('readSession failed', error);
+        return null;
+      }),
+    );
   }),
 );
 
@@ -50,7 +56,7 @@ export const signInAtom = createBackupAction(
   async (get, set, { id, email }: SignInChallenge, code: string) => {
     const { backupAccount, sessionStore } = get(servicesAtom);
     validateCode(code);
-    await runExclusively(get, set, async () => {
+    await runExclusively(get, async () => {
       const session = { email, token: await backupAccount.createSession(id, code) };
       await sessionStore.writeSession(session);
       set(resetSessionAtom, session);
@@ -66,7 +72,7 @@ const removeSessionAtom = atom(null, async (get, set) => {
 });
 
 export const signOutAtom = createBackupAction((get, set) =>
-  runExclusively(get, set, async () => {
+  runExclusively(get, async () => {
     const token = requireToken(get);
     await set(removeSessionAtom);
     // Signing out works offline: the only copy of the token is already gone.
@@ -75,7 +81,7 @@ export const signOutAtom = createBackupAction((get, set) =>
 );
 
 export const deleteAccountAtom = createBackupAction((get, set) =>
-  runExclusively(get, set, async () => {
+  runExclusively(get, async () => {
     const { backupAccount, toast } = get(servicesAtom);
     await backupAccount.deleteAccount(requireToken(get));
     await set(removeSessionAtom);

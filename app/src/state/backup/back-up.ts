@@ -16,7 +16,7 @@ import {
 import { synchronizeBackup } from './synchronize-backup';
 
 const synchronizeAtom = createBackupAction((get, set, approvedEtag?: string) =>
-  runExclusively(get, set, async () => {
+  runExclusively(get, async () => {
     // The operation before this one can be a sign-out.
     if (get(sessionAtom)) await synchronizeBackup(get, set, approvedEtag);
   }),

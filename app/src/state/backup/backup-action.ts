@@ -2,6 +2,7 @@ import { atom, type Getter, type Setter, type WritableAtom } from 'jotai/vanilla
 
 import { BackupError, toBackupError } from '../../domain/backup/backup-error';
 import { isOnlineAtom } from '../core/device';
+import { createSerialQueue } from '../core/serial-queue';
 import { servicesAtom } from '../core/services';
 import { backupErrorAtom, resetSessionAtom } from './backup-state';
 
@@ -14,17 +15,11 @@ export type BackupAction<Parameters extends unknown[], Value> = WritableAtom<
   Promise<ActionResult<Value>>
 >;
 
-const lastExclusiveRunAtom = atom<{ completion?: Promise<unknown> }>({});
+const queueAtom = atom(createSerialQueue);
 
 /** Runs `operation` after every earlier one, so that an upload never overlaps a restore or a change of account. */
-export function runExclusively<Value>(
-  get: Getter,
-  set: Setter,
-  operation: () => Promise<Value>,
-): Promise<Value> {
-  const completion = Promise.allSettled([get(lastExclusiveRunAtom).completion]).then(operation);
-  set(lastExclusiveRunAtom, { completion });
-  return completion;
+export function runExclusively<Value>(get: Getter, operation: () => Promise<Value>): Promise<Value> {
+  return get(queueAtom).enqueueTask(operation);
 }
 
 async function discardRevokedSession(get: Getter, set: Setter, error: BackupError): Promise<void> {

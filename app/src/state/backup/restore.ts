@@ -62,7 +62,7 @@ async function listRestoreChanges(get: Getter, candidate: RestoreCandidate): Pro
 
 /** Replaces all backed-up data with that of `candidate`, and keeps the replaced data as the rollback copy. */
 export const restoreBackupAtom = createBackupAction(async (get, set, candidate: RestoreCandidate) => {
-  await runExclusively(get, set, async () => {
+  await runExclusively(get, async () => {
     const isWritten = await set(writeAtomicallyAtom, await listRestoreChanges(get, candidate));
     if (!isWritten) throw new BackupError('storageFull');
     set(conflictAtom, null);

@@ -2,6 +2,7 @@ import type { StateModule } from '../core/state-module';
 import { reconcileNotificationsAtom } from '../notifications/reconcile-notifications';
 import { assortedCardIndexAtom } from './assorted-cards';
 import { cardSettingsAtom } from './card-settings';
+import { dailyContentSeriesAtom } from './daily-content-notification';
 import { feedCards, feedStatusAtom, refreshDailyFeedAtom } from './daily-feed';
 import { likedCards } from './liked-cards';
 
@@ -13,6 +14,7 @@ export const cardsModule: StateModule = {
     feedCards.definition,
     feedStatusAtom.definition,
   ],
+  alertSeriesAtom: dailyContentSeriesAtom,
   async refreshState(store) {
     // The background task must not end before the notification is scheduled.
     if (await store.set(refreshDailyFeedAtom)) await store.set(reconcileNotificationsAtom);

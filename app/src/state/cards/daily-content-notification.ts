@@ -1,7 +1,9 @@
 import { isAfter } from 'date-fns/isAfter';
 import { atom } from 'jotai/vanilla';
 
+import { createFeatureSeries } from '../alerts/feature-series';
 import { nowAtom } from '../core/device';
+import { localeAtom } from '../settings/locale';
 import { cardSettingsAtom } from './card-settings';
 import { feedStatusAtom } from './daily-feed';
 
@@ -16,4 +18,19 @@ const pendingTimeAtom = atom((get) => {
 export const dailyContentNotificationTimeAtom = atom((get) => {
   const time = get(pendingTimeAtom);
   return time === null ? null : new Date(time);
+});
+
+export const dailyContentSeriesAtom = atom((get) => {
+  const time = get(dailyContentNotificationTimeAtom);
+  if (time === null) return [];
+  const { t } = get(localeAtom);
+  return [
+    createFeatureSeries(t, {
+      key: 'dailyContent',
+      title: t('alerts.dailyContent.title'),
+      body: t('alerts.dailyContent.body'),
+      link: 'cards/today',
+      recurrence: { type: 'once', time },
+    }),
+  ];
 });

@@ -31,8 +31,11 @@ export const feedStatusAtom = createStoredAtom({
 
 /** Resolves to true if a newer valid feed replaced the stored one. A failure changes nothing. */
 export const refreshDailyFeedAtom = atom(null, async (get, set) => {
-  const { mediaSource, clock } = get(servicesAtom);
-  const feed = await mediaSource.fetchDailyFeed().catch(() => null);
+  const { mediaSource, clock, logger } = get(servicesAtom);
+  const feed = await mediaSource.fetchDailyFeed().catch((error: unknown) => {
+    logger.logWarning('fetchDailyFeed failed', error);
+    return null;
+  });
   if (feed === null) return false;
 
   const now = clock.getNow();

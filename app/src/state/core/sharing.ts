@@ -7,8 +7,10 @@ import { servicesAtom } from './services';
 async function reportShareFailure(get: Getter, sharing: Promise<void>): Promise<void> {
   try {
     await sharing;
-  } catch {
-    get(servicesAtom).toast.showMessage(get(localeAtom).t('common.shareFailed'), 'error');
+  } catch (error) {
+    const { logger, toast } = get(servicesAtom);
+    logger.logWarning('The share sheet failed', error);
+    toast.showMessage(get(localeAtom).t('common.shareFailed'), 'error');
   }
 }
 

@@ -94,7 +94,8 @@ export const startTaskAtom = atom(null, (get, set, request: DownloadRequest) => 
   try {
     mediaFiles.createDirectory(PARTIAL_DIRECTORY);
     submitTask(get, download);
-  } catch {
+  } catch (error) {
+    get(servicesAtom).logger.logWarning(`Starting taskId=${taskId} failed`, error);
     set(failDownloadAtom, download);
   }
 });
@@ -110,7 +111,8 @@ export const completeDownloadAtom = atom(null, (get, set, download: Download) =>
   try {
     mediaFiles.createDirectory(getReciterDirectory(download.reciterId));
     mediaFiles.moveFile(partialPath, getAudioPath(download));
-  } catch {
+  } catch (error) {
+    get(servicesAtom).logger.logWarning(`Moving partialPath=${partialPath} failed`, error);
     set(failDownloadAtom, download);
     return;
   }

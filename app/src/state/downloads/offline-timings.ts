@@ -16,12 +16,13 @@ import {
 
 /** Returns null for an absent file. Deletes an invalid one, so that it is fetched again. */
 export function readStoredTimings(get: Getter, reference: RecordingReference): VerseTimings | null {
-  const { mediaFiles } = get(servicesAtom);
+  const { mediaFiles, logger } = get(servicesAtom);
   const text = mediaFiles.readText(getTimingsPath(reference));
   if (text === null) return null;
   try {
     return verseTimingsSchema.parse(JSON.parse(text));
-  } catch {
+  } catch (error) {
+    logger.logWarning(`Invalid timings at path=${getTimingsPath(reference)}`, error);
     mediaFiles.deleteFile(getTimingsPath(reference));
     return null;
   }
@@ -42,7 +43,7 @@ const latestRunAtom = atom(0);
 
 /** Stores the verse timings of every queued or finished download beside its audio. Supersedes an earlier call. */
 export const storeMissingTimingsAtom = atom(null, async (get, set) => {
-  const { mediaSource, mediaFiles } = get(servicesAtom);
+  const { mediaSource, mediaFiles, logger } = get(servicesAtom);
   const runNumber = get(latestRunAtom) + 1;
   set(latestRunAtom, runNumber);
   set(invalidateFilePathsAtom);
@@ -54,6 +55,7 @@ export const storeMissingTimingsAtom = atom(null, async (get, set) => {
       mediaFiles.createDirectory(getReciterDirectory(reference.reciterId));
       mediaFiles.writeText(getTimingsPath(reference), JSON.stringify(timings));
     } catch (error) {
+      logger.logWarning(`Storing path=${getTimingsPath(reference)} failed`, error);
       // The audio plays without timings, and the next return to the foreground fetches them again.
       if (error instanceof MediaConnectionError) return;
     }

@@ -239,7 +239,6 @@ describe('delivered notifications', () => {
 
 describe('a scheduling failure', () => {
   function createFailingStore() {
-    jest.spyOn(console, 'warn').mockImplementation();
     return createTestStore({ fakes: { notifications: { isFailing: true } } });
   }
 

@@ -3,12 +3,15 @@ import { atom, type Getter } from 'jotai/vanilla';
 import type { AlertPermissions } from '../../domain/alerts/alert-permissions';
 import { refreshAlertPermissionsAtom } from '../alerts/alert-permissions';
 import { isForegroundAtom } from '../core/device';
+import { createSerialQueue } from '../core/serial-queue';
 import { servicesAtom } from '../core/services';
 import { applyPlan, type SchedulingScope } from './apply-plan';
 import { appliedPlanAtom, createCurrentPlan, hasSchedulingFailedAtom } from './notification-plan';
 
-/** `isWaiting` is true until `lastRun` reads its inputs, so that the requests before then share it. */
-const queueAtom = atom({ lastRun: Promise.resolve(), isWaiting: false });
+const queueAtom = atom(createSerialQueue);
+
+/** The run that has not read its inputs yet, which every request until then shares. */
+const waitingRunAtom = atom<{ completion: Promise<void> } | null>(null);
 
 const hasRestoredAlarmsAtom = atom(false);
 
@@ -25,9 +28,7 @@ function getSchedulingScope(get: Getter, permissions: AlertPermissions): Schedul
 
 const runReconciliationAtom = atom(null, async (get, set) => {
   try {
-    const permissions = await set(refreshAlertPermissionsAtom).finally(() =>
-      set(queueAtom, (queue) => ({ ...queue, isWaiting: false })),
-    );
+    const permissions = await set(refreshAlertPermissionsAtom).finally(() => set(waitingRunAtom, null));
     const scope = getSchedulingScope(get, permissions);
     const plan = createCurrentPlan(get, permissions.allowsExactAlarms);
     await applyPlan(get(servicesAtom), plan.requests, scope);
@@ -35,7 +36,7 @@ const runReconciliationAtom = atom(null, async (get, set) => {
     set(appliedPlanAtom, scope === 'none' ? null : plan);
     set(hasSchedulingFailedAtom, false);
   } catch (error) {
-    console.warn('Reconciling notifications failed', error);
+    get(servicesAtom).logger.logWarning('Reconciling notifications failed', error);
     set(appliedPlanAtom, null);
     set(hasSchedulingFailedAtom, true);
   }
@@ -43,9 +44,9 @@ const runReconciliationAtom = atom(null, async (get, set) => {
 
 /** Brings the pending notifications up to date. Runs never overlap, and a failure sets `hasSchedulingFailedAtom`. */
 export const reconcileNotificationsAtom = atom(null, (get, set): Promise<void> => {
-  const { lastRun, isWaiting } = get(queueAtom);
-  if (isWaiting) return lastRun;
-  const nextRun = lastRun.then(() => set(runReconciliationAtom));
-  set(queueAtom, { lastRun: nextRun, isWaiting: true });
-  return nextRun;
+  const run = get(waitingRunAtom) ?? {
+    completion: get(queueAtom).enqueueTask(() => set(runReconciliationAtom)),
+  };
+  set(waitingRunAtom, run);
+  return run.completion;
 });

@@ -58,10 +58,13 @@ export const downloadedRecitersAtom = atom((get) =>
 export const isCatalogLoadingAtom = atom(false);
 
 export const refreshCatalogAtom = atom(null, async (get, set) => {
-  const { mediaSource, clock } = get(servicesAtom);
+  const { mediaSource, clock, logger } = get(servicesAtom);
   set(isCatalogLoadingAtom, true);
   // After a failure the stored catalog stays in use, and a screen that needs more shows the error.
-  const reciters = await mediaSource.listReciters().catch(() => null);
+  const reciters = await mediaSource.listReciters().catch((error: unknown) => {
+    logger.logWarning('listReciters failed', error);
+    return null;
+  });
   if (reciters !== null) {
     set(catalogAtom, mergeReciters(reciters, get(downloadedRecitersAtom)));
     set(catalogTimestampAtom, clock.getNow().getTime());

@@ -21,8 +21,12 @@ export const loadVerseTimingsAtom = atom(null, async (get, set) => {
   const track = get(trackAtom);
   if (track === null || get(verseTimingsAtom) !== null) return;
   if (!findRecording(get(getReciterAtom(track.reciterId)), track.surah)?.hasTimings) return;
-  const { mediaSource } = get(servicesAtom);
+  const { mediaSource, logger } = get(servicesAtom);
   const timings =
-    readStoredTimings(get, track) ?? (await mediaSource.fetchVerseTimings(track).catch(() => null));
+    readStoredTimings(get, track) ??
+    (await mediaSource.fetchVerseTimings(track).catch((error: unknown) => {
+      logger.logWarning('fetchVerseTimings failed', error);
+      return null;
+    }));
   if (timings !== null) set(getTimingsAtom(track), timings);
 });

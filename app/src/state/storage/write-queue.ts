@@ -1,4 +1,5 @@
 import type { Clock, KeyValueStorage, StorageEntry, Unsubscribe } from '../../services/device-services';
+import { createSerialQueue } from '../core/serial-queue';
 
 export const WRITE_RETRY_DELAY_MS = 10_000;
 
@@ -6,8 +7,9 @@ export const WRITE_RETRY_DELAY_MS = 10_000;
 export class WriteQueue {
   /** A null text removes the key. */
   private readonly pendingTexts = new Map<string, string | null>();
-  private lastFlush = Promise.resolve(true);
-  private isFlushQueued = false;
+  private readonly queue = createSerialQueue();
+  /** The flush that has not started yet, which every caller until then shares. */
+  private waitingFlush: Promise<boolean> | undefined;
   private cancelRetry: Unsubscribe | undefined;
 
   constructor(
@@ -23,15 +25,12 @@ export class WriteQueue {
 
   /** Resolves to true when every write enqueued so far is stored, or to false after a failure. */
   flushWrites(): Promise<boolean> {
-    if (!this.isFlushQueued) {
-      this.isFlushQueued = true;
-      this.lastFlush = this.lastFlush.then(() => this.writeBatch());
-    }
-    return this.lastFlush;
+    this.waitingFlush ??= this.queue.enqueueTask(() => this.writeBatch());
+    return this.waitingFlush;
   }
 
   private async writeBatch(): Promise<boolean> {
-    this.isFlushQueued = false;
+    this.waitingFlush = undefined;
     this.cancelRetry?.();
     const batch = [...this.pendingTexts];
     const entries = batch.filter((entry): entry is StorageEntry => entry[1] !== null);

@@ -37,7 +37,10 @@ export const widgetInputsAtom = atom((get): WidgetInputs => ({
 export const widgetSnapshotAtom = atom((get) => createWidgetSnapshot(get(widgetInputsAtom)));
 
 export const pinWidgetAtom = atom(null, async (get, _set, name: WidgetName) => {
-  const { widgets, toast } = get(servicesAtom);
-  const isAccepted = await widgets.requestPin(name).catch(() => false);
+  const { widgets, toast, logger } = get(servicesAtom);
+  const isAccepted = await widgets.requestPin(name).catch((error: unknown) => {
+    logger.logWarning('requestPin failed', error);
+    return false;
+  });
   if (!isAccepted) toast.showMessage(get(localeAtom).t('widgets.addFailed'), 'error');
 });

@@ -12,13 +12,14 @@ async function writeSnapshot(store: Store): Promise<void> {
 export const widgetsModule: StateModule = {
   storedDefinitions: [],
   startSubscriptions(store) {
+    const { clock, logger } = store.get(servicesAtom);
     let cancelWrite: Unsubscribe | undefined;
     store.sub(widgetInputsAtom, () => {
       cancelWrite?.();
       // The timeout lets the screen update first, and merges the changes of one action into one write.
-      cancelWrite = store.get(servicesAtom).clock.scheduleTimeout(() => {
+      cancelWrite = clock.scheduleTimeout(() => {
         writeSnapshot(store).catch((error: unknown) =>
-          console.error('writeSnapshot failed; the next refreshState retries it', error),
+          logger.logError('writeSnapshot failed; the next refreshState retries it', error),
         );
       }, 0);
     });

@@ -1,0 +1,40 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { atom } from 'jotai/vanilla';
+
+import type { AlertSeries } from '../../domain/notifications/alert-series';
+import { prayerCalculatorAtom } from '../prayer/prayer-times';
+import { timeZoneAtom } from '../prayer/today';
+import { localeAtom } from '../settings/locale';
+import { suhoorAlarmAtom } from './suhoor-alarm';
+import { createToneChannel } from './tone-channel';
+
+export const suhoorSeriesAtom = atom((get): AlertSeries | null => {
+  const { isEnabled, leadMinutes, soundId } = get(suhoorAlarmAtom);
+  const calculateTimes = get(prayerCalculatorAtom);
+  if (!isEnabled || calculateTimes === null) return null;
+
+  const { t, formatTime } = get(localeAtom);
+  const timeZone = get(timeZoneAtom);
+  const title = t('alerts.suhoor.notificationTitle');
+  const channel = createToneChannel(t, soundId, 'alarm');
+  return {
+    key: 'suhoor',
+    kind: 'alarm',
+    label: t('alerts.suhoor.title'),
+    recurrence: {
+      type: 'solar',
+      getTime(date) {
+        const { isRamadan, suhoorEnd } = calculateTimes(date);
+        return isRamadan ? addMinutes(suhoorEnd, -leadMinutes) : null;
+      },
+    },
+    createContent: (time) => ({
+      title,
+      body: t('alerts.suhoor.notificationBody', {
+        time: formatTime(addMinutes(time, leadMinutes), timeZone),
+      }),
+      link: 'ramadan',
+      channel,
+    }),
+  };
+});
