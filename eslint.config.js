@@ -14,8 +14,8 @@ const ALLOWED_IMPORTS = {
   domain: ['content'],
   i18n: ['domain'],
   widgets: ['domain', 'ui'],
-  services: ['domain', 'api'],
-  native: ['services', 'domain', 'widgets'],
+  services: ['domain', 'api', 'content'],
+  native: ['services', 'domain', 'widgets', 'content'],
   state: ['services', 'domain', 'content', 'i18n'],
   features: ['state', 'ui', 'domain', 'content', 'i18n', 'routes'],
   routes: ['domain', 'content'],
@@ -40,6 +40,7 @@ const featureZones = readdirSync(`${__dirname}/app/src/features`).map((feature) 
 const partialZones = [
   { target: './app/src/widgets', from: './app/src/ui', except: ['./tokens'] },
   { target: './app/src/domain', from: './content/src', except: ['./text', './types'] },
+  { target: ['./app/src/services', './app/src/native'], from: './content/src', except: ['./files'] },
 ];
 
 const BARREL_IMPORTS = ['phosphor-react-native', 'date-fns'].map((name) => ({

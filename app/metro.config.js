@@ -7,6 +7,8 @@ const { validateApiUrl } = require('./plugins/validate-api-url');
 if (process.env.NODE_ENV === 'production') validateApiUrl(process.env.EXPO_PUBLIC_API_URL);
 
 const config = getDefaultConfig(__dirname);
+// The extension of the bundled content files.
+config.resolver.assetExts.push('txt');
 // Evaluates each module on first use, so startup does not load the screens that are not shown.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

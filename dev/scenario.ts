@@ -1,11 +1,8 @@
-import { searchCities } from '@remembrance/content/cities/search-cities';
+import { nodeContentReader } from '@remembrance/content/files/node-content-reader';
 
-import { createCityLocation } from '../app/src/domain/location/user-location';
-import { getDefaultPrayerSettings, type PrayerSettings } from '../app/src/domain/prayer/prayer-settings';
-import { DEFAULT_DISPLAY_SETTINGS, type DisplaySettings } from '../app/src/domain/settings/display-settings';
-import { encodeStoredValue } from '../app/src/domain/storage/stored-format';
-import { STATE_MODULES } from '../app/src/state/state-modules';
-import { DATA_KEY_PREFIX } from '../app/src/state/storage/repository';
+import type { PrayerSettings } from '../app/src/domain/prayer/prayer-settings';
+import type { DisplaySettings } from '../app/src/domain/settings/display-settings';
+import { applyScenario } from './apply-scenario';
 import { createFakeServices, type FakeServices } from './fakes/create-fake-services';
 
 /** The state of a fake phone before the app starts. */
@@ -30,47 +27,7 @@ export interface Scenario {
   fakes?: { [Name in keyof FakeServices]?: Partial<FakeServices[Name]> };
 }
 
-export const DEFAULT_NOW = '2027-01-09T14:09:18Z';
-
-function storeValue({ storage }: FakeServices, key: string, value: unknown): void {
-  const definitions = STATE_MODULES.flatMap((module) => module.storedDefinitions);
-  const definition = definitions.find((candidate) => candidate.key === key.split('/')[0]);
-  if (definition === undefined) throw new Error(`No state module defines the storage key "${key}"`);
-  storage.entries.set(
-    DATA_KEY_PREFIX + key,
-    encodeStoredValue(definition.format.schema.parse(value), definition.format),
-  );
-}
-
+/** Creates the fakes under Node. The preview imports only the type from this module. */
 export function createScenarioServices(scenario: Scenario = {}): FakeServices {
-  const {
-    now = DEFAULT_NOW,
-    city: cityQuery = 'Cairo',
-    isFirstLaunch,
-    displaySettings,
-    prayerSettings,
-  } = scenario;
-  const city = cityQuery === null || isFirstLaunch ? null : searchCities(cityQuery)[0];
-  if (city === undefined) throw new Error(`No city matches scenario.city "${cityQuery}"`);
-
-  const services = createFakeServices();
-  services.clock.setNow(now);
-  services.clock.timeZone = scenario.deviceTimeZone ?? city?.timeZone ?? 'Africa/Cairo';
-
-  if (displaySettings)
-    storeValue(services, 'displaySettings', { ...DEFAULT_DISPLAY_SETTINGS, ...displaySettings });
-  if (city) storeValue(services, 'manualLocation', createCityLocation(city));
-  if (!isFirstLaunch) {
-    const defaults = getDefaultPrayerSettings(city?.countryCode ?? '');
-    storeValue(services, 'prayerSettings', {
-      ...defaults,
-      ...prayerSettings,
-      offsets: { ...defaults.offsets, ...prayerSettings?.offsets },
-    });
-    storeValue(services, 'onboardingStep', 'complete');
-  }
-  for (const [key, value] of Object.entries(scenario.storedValues ?? {})) storeValue(services, key, value);
-  for (const [name, fields] of Object.entries(scenario.fakes ?? {}))
-    Object.assign(services[name as keyof FakeServices], fields);
-  return services;
+  return applyScenario(createFakeServices(nodeContentReader), scenario);
 }

@@ -1,5 +1,7 @@
+import { writeAssetIndex } from './assets';
 import { buildCities } from './cities/build-cities';
 import { buildQuran } from './quran/build-quran';
 
 buildCities();
 buildQuran();
+writeAssetIndex();

@@ -1,3 +1,5 @@
+import type { ContentReader } from '@remembrance/content/files/content-reader';
+
 import { createFakeAlertServices, type FakeAlertServices } from './alert/fake-alert-services';
 import {
   createFakeAppearanceServices,
@@ -15,14 +17,14 @@ export type FakeServices = FakeDeviceServices &
   FakeMediaServices &
   FakeWidgetServices;
 
-export function createFakeServices(): FakeServices {
+export function createFakeServices(bundledContent: ContentReader): FakeServices {
   const device = new FakeDeviceServices();
   return {
     ...device,
     ...createFakeAlertServices(device),
     ...createFakeAppearanceServices(),
     ...createFakeBackupServices(device),
-    ...createFakeMediaServices(device),
+    ...createFakeMediaServices(device, bundledContent),
     ...createFakeWidgetServices(),
   };
 }

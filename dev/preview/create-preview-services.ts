@@ -1,11 +1,13 @@
-import type { FakeServices } from '../fakes/create-fake-services';
-import { createScenarioServices, type Scenario } from '../scenario';
+import { applyScenario } from '../apply-scenario';
+import { createFakeServices, type FakeServices } from '../fakes/create-fake-services';
+import type { Scenario } from '../scenario';
+import { browserContentReader } from './browser-content-reader';
 
 const CLOCK_INTERVAL_MS = 100;
 
 /** Creates fakes that follow the browser's clock and language, and keep their storage across reloads. */
 function createLiveServices(): FakeServices {
-  const services = createScenarioServices({
+  const services = applyScenario(createFakeServices(browserContentReader), {
     isFirstLaunch: true,
     now: new Date().toISOString(),
     deviceTimeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
@@ -24,7 +26,9 @@ function createLiveServices(): FakeServices {
 
 /** With a `scenario`, the clock is fixed and nothing is kept across reloads. */
 export function createPreviewServices(scenario: Scenario | null): FakeServices {
-  const services = scenario ? createScenarioServices(scenario) : createLiveServices();
+  const services = scenario
+    ? applyScenario(createFakeServices(browserContentReader), scenario)
+    : createLiveServices();
   window.addEventListener('online', () => services.network.setOnline(true));
   window.addEventListener('offline', () => services.network.setOnline(false));
   document.addEventListener('visibilitychange', () => services.appLifecycle.setForeground(!document.hidden));

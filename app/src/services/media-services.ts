@@ -1,4 +1,5 @@
 import type { DailyFeed } from '@remembrance/api/daily-feed';
+import type { ContentReader } from '@remembrance/content/files/content-reader';
 
 import type { AudioOptions, AudioQueue, AudioStatus } from '../domain/player/audio-queue';
 import type { Reciter, RecordingReference } from '../domain/recitation/reciter';
@@ -80,4 +81,6 @@ export interface MediaServices {
   audioPlayer: AudioPlayer;
   downloader: Downloader;
   mediaFiles: MediaFiles;
+  /** The path of a downloaded file in `mediaFiles` is its file ID. */
+  contentReader: ContentReader;
 }

@@ -3,6 +3,8 @@ import type { MediaFiles } from '../../../app/src/services/media-services';
 export interface FakeFile {
   byteCount: number;
   text?: string;
+  /** Where a browser can load the bytes of the file. */
+  contentUrl?: string;
 }
 
 export class FakeMediaFiles implements MediaFiles {

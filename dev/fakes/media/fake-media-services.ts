@@ -1,5 +1,8 @@
+import type { ContentReader } from '@remembrance/content/files/content-reader';
+
 import type { FakeDeviceServices } from '../device/fake-device-services';
 import { FakeAudioPlayer } from './fake-audio-player';
+import { FakeContentReader } from './fake-content-reader';
 import { FakeDownloader } from './fake-downloader';
 import { FakeMediaFiles } from './fake-media-files';
 import { FakeMediaSource, getFakeRecordingSize, parseRecordingUri } from './fake-media-source';
@@ -9,11 +12,15 @@ const BUNDLED_SOUND_DURATION_MS = 180_000;
 export interface FakeMediaServices {
   mediaSource: FakeMediaSource;
   mediaFiles: FakeMediaFiles;
+  contentReader: FakeContentReader;
   downloader: FakeDownloader;
   audioPlayer: FakeAudioPlayer;
 }
 
-export function createFakeMediaServices({ clock, network }: FakeDeviceServices): FakeMediaServices {
+export function createFakeMediaServices(
+  { clock, network }: FakeDeviceServices,
+  bundledContent: ContentReader,
+): FakeMediaServices {
   const mediaSource = new FakeMediaSource(network);
   const mediaFiles = new FakeMediaFiles();
 
@@ -29,6 +36,7 @@ export function createFakeMediaServices({ clock, network }: FakeDeviceServices):
   return {
     mediaSource,
     mediaFiles,
+    contentReader: new FakeContentReader(bundledContent, mediaFiles),
     downloader: new FakeDownloader(mediaFiles),
     audioPlayer: new FakeAudioPlayer(clock, getDurationMs),
   };

@@ -1,6 +1,7 @@
 import { createHttpMediaSource } from '../../services/http-media-source';
 import type { MediaServices } from '../../services/media-services';
 import { createAudioPlayer } from './audio-player';
+import { contentReader } from './content-reader';
 import { createDownloader } from './downloader';
 import { mediaFiles } from './media-files';
 
@@ -11,5 +12,6 @@ export function createNativeMediaServices(apiUrl: string | undefined): MediaServ
     audioPlayer: createAudioPlayer(),
     downloader: createDownloader(),
     mediaFiles,
+    contentReader,
   };
 }

@@ -1,0 +1,30 @@
+import { atom, type Getter, type WritableAtom } from 'jotai/vanilla';
+import { unwrap } from 'jotai/vanilla/utils';
+
+export type Resource<Value> =
+  | { status: 'loading'; value?: undefined }
+  | { status: 'failed'; value?: undefined; cause: unknown }
+  | { status: 'loaded'; value: Value };
+
+/** Setting the atom loads its value again. */
+export type ResourceAtom<Value> = WritableAtom<Resource<Value>, [], void>;
+
+const LOADING = { status: 'loading' } as const;
+
+/** Creates an atom that calls `load` on its first read and when a dependency changes. It never suspends. */
+export function createResourceAtom<Value>(load: (get: Getter) => Promise<Value>): ResourceAtom<Value> {
+  const attemptAtom = atom(0);
+  const resultAtom = atom(async (get): Promise<Resource<Value>> => {
+    get(attemptAtom);
+    try {
+      return { status: 'loaded', value: await load(get) };
+    } catch (cause) {
+      return { status: 'failed', cause };
+    }
+  });
+  const resourceAtom = unwrap(resultAtom, () => LOADING);
+  return atom(
+    (get) => get(resourceAtom),
+    (_get, set) => set(attemptAtom, (attempt) => attempt + 1),
+  );
+}
