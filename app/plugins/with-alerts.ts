@@ -6,8 +6,15 @@ import path from 'node:path';
 
 import { getToneFileName, TONE_IDS } from '../src/domain/alerts/tones';
 import { BASE_COLORS } from '../src/ui/tokens/colors';
+import { withKeepRules } from './with-keep-rules';
 
 const SOUND_DIRECTORY = path.join(__dirname, '../assets/sounds');
+
+/** WorkManager calls these constructors by reflection at launch, and expo-background-task 58 does not keep them. */
+const WORK_MANAGER_KEEP_RULES = [
+  '-keep class * extends androidx.room.RoomDatabase { <init>(); }',
+  '-keep class * extends androidx.work.InputMerger { <init>(); }',
+];
 
 /** Returns the tones and both files of each imported voice. Throws for a production build without an adhan. */
 export function listSoundPaths(soundDirectory: string, buildProfile: string | undefined): string[] {
@@ -48,6 +55,7 @@ const withAlerts: ConfigPlugin = (config) => {
       },
     ],
     'expo-background-task',
+    [withKeepRules, WORK_MANAGER_KEEP_RULES],
     withTimeSensitiveEntitlement,
     [AndroidConfig.Permissions.withPermissions, ['android.permission.SCHEDULE_EXACT_ALARM']],
   ]);

@@ -1,8 +1,7 @@
-import { withAppDelegate, withDangerousMod, withPlugins, type ConfigPlugin } from 'expo/config-plugins';
-import { appendFileSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import { withAppDelegate, withPlugins, type ConfigPlugin } from 'expo/config-plugins';
 
 import { RECITATIONS_DIRECTORY } from '../src/domain/downloads/download-paths';
+import { withKeepRules } from './with-keep-rules';
 
 const LAUNCH_RETURN_STATEMENT =
   '    return super.application(application, didFinishLaunchingWithOptions: launchOptions)\n  }\n';
@@ -62,17 +61,6 @@ const withDownloadsInAppDelegate: ConfigPlugin = (config) =>
 /** The downloader stores its paused tasks by reflection, and has no rule that keeps R8 from changing their classes. */
 const DOWNLOADER_KEEP_RULE = '-keep class com.eko.** { *; }';
 
-const withDownloaderKeepRule: ConfigPlugin = (config) =>
-  withDangerousMod(config, [
-    'android',
-    (modConfig) => {
-      const rulesPath = path.join(modConfig.modRequest.platformProjectRoot, 'app/proguard-rules.pro');
-      if (!readFileSync(rulesPath, 'utf8').includes(DOWNLOADER_KEEP_RULE))
-        appendFileSync(rulesPath, `\n${DOWNLOADER_KEEP_RULE}\n`);
-      return modConfig;
-    },
-  ]);
-
 /** Configures background playback, without a microphone, and background downloads. */
 const withMedia: ConfigPlugin = (config) =>
   withPlugins(config, [
@@ -84,7 +72,7 @@ const withMedia: ConfigPlugin = (config) =>
     // The downloader's plugin adds its method to the wrong class unless the file already has one. Mods run in
     // reverse order, so this one precedes it.
     withDownloadsInAppDelegate,
-    withDownloaderKeepRule,
+    [withKeepRules, [DOWNLOADER_KEEP_RULE]],
   ]);
 
 export default withMedia;

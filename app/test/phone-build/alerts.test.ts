@@ -67,6 +67,15 @@ it('declares the exact-alarm permission on Android', async () => {
   });
 });
 
+it.each(['androidx.room.RoomDatabase', 'androidx.work.InputMerger'])(
+  'keeps the constructors of the subclasses of %s in a minified build',
+  (className) => {
+    expect(readAppFile('android/app/proguard-rules.pro')).toContain(
+      `-keep class * extends ${className} { <init>(); }`,
+    );
+  },
+);
+
 it('sets the notification icon on Android', () => {
   expect(readAppFile('android/app/src/main/AndroidManifest.xml')).toContain('@drawable/notification_icon');
 });

@@ -44,6 +44,7 @@ export class FakeCompass implements Compass {
     this.samples.notifyListeners({
       magneticField: { x: -component * Math.sin(angle), y: component * Math.cos(angle), z: -component },
       up: { x: 0, y: 0, z: 1 },
+      displayRotationDegrees: 0,
     });
   }
 }

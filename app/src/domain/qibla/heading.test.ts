@@ -4,13 +4,36 @@ import { getShortestRotation, toRadians } from '../geometry/angles';
 import { calculateGeomagneticField, calculateHeading } from './heading';
 
 const FIELD = { declinationDegrees: 0, intensityMicrotesla: 50 };
-const FLAT = { x: 0, y: 0, z: 1 };
+const FLAT = { up: { x: 0, y: 0, z: 1 }, displayRotationDegrees: 0 };
 
 it('returns east when north is to the left of a flat phone', () => {
-  expect(calculateHeading({ magneticField: { x: -30, y: 0, z: -40 }, up: FLAT }, FIELD)).toEqual({
+  expect(calculateHeading({ magneticField: { x: -30, y: 0, z: -40 }, ...FLAT }, FIELD)).toEqual({
     degrees: 90,
     needsCalibration: false,
   });
+});
+
+it.each([
+  [90, 'right', { x: 30, y: 0, z: -40 }],
+  [180, 'bottom', { x: 0, y: -30, z: -40 }],
+  [-90, 'left', { x: -30, y: 0, z: -40 }],
+])(
+  'returns north for a display rotated by %i° whose %s edge points north',
+  (displayRotationDegrees, _edge, magneticField) => {
+    const heading = calculateHeading({ ...FLAT, magneticField, displayRotationDegrees }, FIELD);
+
+    expect(getShortestRotation(heading.degrees, 0)).toBeCloseTo(0);
+  },
+);
+
+it('returns north for a tablet that stands on its left edge with its back to the north', () => {
+  const sample = {
+    magneticField: { x: -40, y: 0, z: -30 },
+    up: { x: 1, y: 0, z: 0 },
+    displayRotationDegrees: 90,
+  };
+
+  expect(getShortestRotation(calculateHeading(sample, FIELD).degrees, 0)).toBeCloseTo(0);
 });
 
 it('returns the same heading at any pitch from flat to upright', () => {
@@ -32,7 +55,7 @@ it('returns the same heading at any pitch from flat to upright', () => {
         };
 
         const heading = calculateHeading(
-          { magneticField: applyPitch(flatField), up: applyPitch(FLAT) },
+          { ...FLAT, magneticField: applyPitch(flatField), up: applyPitch(FLAT.up) },
           FIELD,
         );
 
@@ -45,18 +68,18 @@ it('returns the same heading at any pitch from flat to upright', () => {
 it('corrects magnetic north in New York by about 12° west', () => {
   const field = calculateGeomagneticField({ latitude: 40.71, longitude: -74 }, new Date('2027-01-09'));
 
-  expect(calculateHeading({ magneticField: { x: 0, y: 20, z: -47 }, up: FLAT }, field).degrees).toBeCloseTo(
+  expect(calculateHeading({ magneticField: { x: 0, y: 20, z: -47 }, ...FLAT }, field).degrees).toBeCloseTo(
     347.6,
     0,
   );
 });
 
 it('asks for calibration when the intensity is far from the model', () => {
-  expect(calculateHeading({ magneticField: { x: 0, y: 60, z: -80 }, up: FLAT }, FIELD).needsCalibration).toBe(
+  expect(calculateHeading({ magneticField: { x: 0, y: 60, z: -80 }, ...FLAT }, FIELD).needsCalibration).toBe(
     true,
   );
 });
 
 it('returns null for a zero field', () => {
-  expect(calculateHeading({ magneticField: { x: 0, y: 0, z: 0 }, up: FLAT }, FIELD)).toBeNull();
+  expect(calculateHeading({ magneticField: { x: 0, y: 0, z: 0 }, ...FLAT }, FIELD)).toBeNull();
 });

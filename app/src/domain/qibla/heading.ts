@@ -1,6 +1,6 @@
 import { magneticField } from 'magvar';
 
-import { normalizeDegrees, toDegrees } from '../geometry/angles';
+import { normalizeDegrees, toDegrees, toRadians } from '../geometry/angles';
 import type { Coordinates } from '../location/coordinates';
 
 /** A larger relative difference from the modelled intensity indicates nearby metal or a stale calibration. */
@@ -18,6 +18,8 @@ export interface CompassSample {
   magneticField: Vector;
   /** Points away from the ground; any magnitude. */
   up: Vector;
+  /** The clockwise angle from the device's top edge to the top of the display. Sensor axes do not follow it. */
+  displayRotationDegrees: number;
 }
 
 export interface GeomagneticField {
@@ -46,6 +48,12 @@ function calculateUnitCrossProduct(a: Vector, b: Vector): Vector {
   return { x: product.x / magnitude, y: product.y / magnitude, z: product.z / magnitude };
 }
 
+/** Returns the component of a vector along the axis that points to the right of the display. */
+function projectOnDisplayXAxis({ x, y }: Vector, { displayRotationDegrees }: CompassSample): number {
+  const rotation = toRadians(displayRotationDegrees);
+  return x * Math.cos(rotation) - y * Math.sin(rotation);
+}
+
 /**
  * Returns the direction that the user faces, with the phone flat or upright. Returns null for a zero field,
  * which iOS reports until the magnetometer is calibrated.
@@ -53,8 +61,10 @@ function calculateUnitCrossProduct(a: Vector, b: Vector): Vector {
 export function calculateHeading(sample: CompassSample, field: GeomagneticField): Heading | null {
   const east = calculateUnitCrossProduct(sample.magneticField, sample.up);
   const north = calculateUnitCrossProduct(sample.up, east);
-  // The x axis stays horizontal at any pitch, and points 90° clockwise of the heading.
-  const magneticHeading = toDegrees(Math.atan2(-north.x, east.x));
+  // The display's x axis stays horizontal at any pitch, and points 90° clockwise of the heading.
+  const magneticHeading = toDegrees(
+    Math.atan2(-projectOnDisplayXAxis(north, sample), projectOnDisplayXAxis(east, sample)),
+  );
   if (Number.isNaN(magneticHeading)) return null;
 
   const intensityDeviation = Math.abs(getMagnitude(sample.magneticField) / field.intensityMicrotesla - 1);

@@ -1,4 +1,4 @@
-import { Accelerometer, Magnetometer } from 'expo-sensors';
+import { Accelerometer, DeviceMotion, Magnetometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 
 import type { Vector } from '../../domain/qibla/heading';
@@ -13,14 +13,26 @@ export const compass: Compass = {
     // At rest and face up, the accelerometer reads z = -1 on iOS and z = +1 on Android.
     const sign = Platform.OS === 'ios' ? -1 : 1;
     let up: Vector = { x: 0, y: 0, z: 1 };
+    let displayRotationDegrees = 0;
     Accelerometer.setUpdateInterval(UPDATE_INTERVAL_MS);
     Magnetometer.setUpdateInterval(UPDATE_INTERVAL_MS);
     const subscriptions = [
       Accelerometer.addListener(({ x, y, z }) => {
         up = { x: sign * x, y: sign * y, z: sign * z };
       }),
-      Magnetometer.addListener(({ x, y, z }) => listener({ magneticField: { x, y, z }, up })),
+      Magnetometer.addListener(({ x, y, z }) =>
+        listener({ magneticField: { x, y, z }, up, displayRotationDegrees }),
+      ),
     ];
+    // Android 16 ignores the portrait lock on tablets and open foldables. iOS keeps the app in portrait.
+    if (Platform.OS === 'android') {
+      DeviceMotion.setUpdateInterval(UPDATE_INTERVAL_MS);
+      subscriptions.push(
+        DeviceMotion.addListener(({ orientation }) => {
+          displayRotationDegrees = orientation;
+        }),
+      );
+    }
     return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 };

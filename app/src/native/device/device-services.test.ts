@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
 import { getCalendars } from 'expo-localization';
 import * as Location from 'expo-location';
-import { Accelerometer, Magnetometer } from 'expo-sensors';
+import { Accelerometer, DeviceMotion, Magnetometer } from 'expo-sensors';
 import { shareAsync } from 'expo-sharing';
 import { I18nManager, PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
@@ -26,7 +26,7 @@ jest.mock('expo-sensors', () => {
     setUpdateInterval: jest.fn(),
     addListener: jest.fn(() => ({ remove: jest.fn() })),
   });
-  return { Accelerometer: createSensor(), Magnetometer: createSensor() };
+  return { Accelerometer: createSensor(), DeviceMotion: createSensor(), Magnetometer: createSensor() };
 });
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
@@ -91,6 +91,17 @@ it.each([
   Magnetometer.addListener.mock.calls[0][0]({ x: 1, y: 2, z: 3 });
 
   expect(listener.mock.calls[0][0]).toMatchObject({ magneticField: { x: 1, y: 2, z: 3 }, up: { z: 1 } });
+});
+
+it('compass: reports the rotation of the display on Android', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const listener = jest.fn();
+  compass.subscribe(listener);
+
+  DeviceMotion.addListener.mock.calls[0][0]({ orientation: -90 });
+  Magnetometer.addListener.mock.calls[0][0]({ x: 1, y: 2, z: 3 });
+
+  expect(listener.mock.calls[0][0].displayRotationDegrees).toBe(-90);
 });
 
 it('storage: reads only the keys with the prefix', async () => {
