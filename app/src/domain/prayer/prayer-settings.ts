@@ -14,15 +14,22 @@ export const HIGH_LATITUDE_RULES = ['angle', 'seventh', 'middle'] as const;
 const offsetSchema = z.int().min(-MAX_OFFSET_MINUTES).max(MAX_OFFSET_MINUTES);
 const angleSchema = z.number().min(CUSTOM_ANGLE_RANGE.min).max(CUSTOM_ANGLE_RANGE.max);
 
+/** Who chose a setting that has a default: the country of the location, or the user. */
+export const settingSourceSchema = z.enum(['country', 'user']);
+
 export const prayerSettingsSchema = z.object({
   method: z.enum([...PRESET_METHOD_IDS, 'Custom']),
+  methodSource: settingSourceSchema,
   /** Used when `method` is "Custom". */
   customAngles: z.object({ fajr: angleSchema, isha: angleSchema }),
   madhab: z.enum(MADHABS),
+  madhabSource: settingSourceSchema,
   highLatitudeRule: z.enum(HIGH_LATITUDE_RULES),
   offsets: z.object(mapPrayerTimeNames(() => offsetSchema)),
   hijriOffset: z.int().min(-MAX_HIJRI_OFFSET_DAYS).max(MAX_HIJRI_OFFSET_DAYS),
   imsakMarginMinutes: z.int().min(0).max(MAX_IMSAK_MARGIN_MINUTES),
+  /** Set on settings from version 1 until `completeUpgrade`, which needs the country, has run. */
+  isUpgradePending: z.literal(true).optional(),
 });
 
 export type PrayerSettings = z.infer<typeof prayerSettingsSchema>;
@@ -52,12 +59,40 @@ export function getDefaultPrayerSettings(countryCode: string): PrayerSettings {
   const method = METHOD_BY_COUNTRY[countryCode.trim().toUpperCase()] ?? 'MWL';
   return {
     method,
+    methodSource: 'country',
     customAngles: { fajr: 18, isha: 17 },
     madhab: method === 'Karachi' ? 'hanafi' : 'shafi',
+    madhabSource: 'country',
     highLatitudeRule: 'angle',
     offsets: { ...NO_OFFSETS },
     hijriOffset: 0,
     imsakMarginMinutes: 10,
+  };
+}
+
+export function hasOffsets({ offsets }: PrayerSettings): boolean {
+  return Object.values(offsets).some((minutes) => minutes !== 0);
+}
+
+/** Applies `changes` and records the user as the source of each changed setting. */
+export function applyUserChanges(settings: PrayerSettings, changes: Partial<PrayerSettings>): PrayerSettings {
+  return {
+    ...settings,
+    ...(changes.method && { methodSource: 'user' }),
+    ...(changes.madhab && { madhabSource: 'user' }),
+    ...changes,
+  };
+}
+
+/** Applies the defaults of `countryCode` to each setting whose source is the country. */
+export function applyCountryDefaults(settings: PrayerSettings, countryCode: string): PrayerSettings {
+  const defaults = getDefaultPrayerSettings(countryCode);
+  // Offsets are relative to one method.
+  const keepsMethod = settings.methodSource === 'user' || hasOffsets(settings);
+  return {
+    ...settings,
+    method: keepsMethod ? settings.method : defaults.method,
+    madhab: settings.madhabSource === 'user' ? settings.madhab : defaults.madhab,
   };
 }
 

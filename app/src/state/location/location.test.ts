@@ -175,8 +175,8 @@ describe('the method of the country', () => {
     expect(store.get(prayerSettingsAtom)).toEqual(getDefaultPrayerSettings('EG'));
   });
 
-  it('does not replace settings that were restored in the first launch', async () => {
-    const prayerSettings = getDefaultPrayerSettings('PK');
+  it('does not replace choices that were restored in the first launch', async () => {
+    const prayerSettings = { ...getDefaultPrayerSettings('PK'), methodSource: 'user', madhabSource: 'user' };
     const { store } = await createLocationStepStore({ prayerSettings });
 
     chooseCity(store, 'London');
@@ -185,7 +185,10 @@ describe('the method of the country', () => {
   });
 
   it('is only offered at the first location after a restore of MWL', async () => {
-    const { store } = await createTestStore({ city: null, prayerSettings: { method: 'MWL' } });
+    const { store } = await createTestStore({
+      city: null,
+      prayerSettings: { method: 'MWL', methodSource: 'user' },
+    });
 
     chooseCity(store, 'Chicago');
 

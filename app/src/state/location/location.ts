@@ -7,16 +7,11 @@ import {
   userLocationSchema,
   type UserLocation,
 } from '../../domain/location/user-location';
-import { getDefaultPrayerSettings } from '../../domain/prayer/prayer-settings';
+import { applyCountryDefaults } from '../../domain/prayer/prayer-settings';
 import type { PositionError, PositionResult } from '../../services/device-services';
 import { deviceTimeZoneAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
-import {
-  INITIAL_PRAYER_SETTINGS,
-  onboardingStepAtom,
-  prayerSettingsAtom,
-  updatePrayerSettingsAtom,
-} from '../settings/settings';
+import { onboardingStepAtom, prayerSettingsAtom } from '../settings/settings';
 import { createStoredAtom } from '../storage/stored-atoms';
 import { recordMoveAtom } from './travel';
 
@@ -60,21 +55,10 @@ const storeLocationAtom = atom(null, (get, set, location: UserLocation) => {
   set(manualLocationAtom, location.mode === 'manual' ? location : null);
 });
 
-/** False for a method that the user has chosen or restored. The first launch may correct its own default. */
-const canApplyCountryMethodAtom = atom((get) => {
-  const settings = get(prayerSettingsAtom);
-  if (settings === INITIAL_PRAYER_SETTINGS) return true;
-  const location = get(locationAtom);
-  if (location === null || get(onboardingStepAtom) !== 'location') return false;
-  const { method, madhab } = getDefaultPrayerSettings(location.countryCode);
-  return settings.method === method && settings.madhab === madhab;
-});
-
-/** Sets the location. The first location also sets the method and madhab of its country. */
+/** Sets the location. The first one, and any in the first launch, also sets its country's defaults. */
 export const setLocationAtom = atom(null, (get, set, location: UserLocation) => {
-  if (get(canApplyCountryMethodAtom)) {
-    const countryDefaults = getDefaultPrayerSettings(location.countryCode);
-    set(updatePrayerSettingsAtom, { method: countryDefaults.method, madhab: countryDefaults.madhab });
+  if (get(locationAtom) === null || get(onboardingStepAtom) !== 'complete') {
+    set(prayerSettingsAtom, (settings) => applyCountryDefaults(settings, location.countryCode));
   }
   set(storeLocationAtom, location);
 });

@@ -1,5 +1,7 @@
 import { servicesAtom } from '../core/services';
 import type { StateModule } from '../core/state-module';
+import { locationAtom } from '../location/location';
+import { completeUpgradeAtom, replacedDefaultsAtom } from '../prayer/settings-upgrade';
 import { languageAtom, localeAtom } from './locale';
 import { displaySettingsAtom, onboardingStepAtom, prayerSettingsAtom } from './settings';
 
@@ -7,6 +9,7 @@ export const settingsModule: StateModule = {
   storedDefinitions: [
     displaySettingsAtom.definition,
     prayerSettingsAtom.definition,
+    replacedDefaultsAtom.definition,
     onboardingStepAtom.definition,
   ],
   startSubscriptions(store) {
@@ -14,5 +17,10 @@ export const settingsModule: StateModule = {
       store.get(servicesAtom).layoutDirection.setRightToLeft(store.get(localeAtom).isRightToLeft);
     applyDirection();
     store.sub(languageAtom, applyDirection);
+
+    const completeUpgrade = (): void => store.set(completeUpgradeAtom);
+    completeUpgrade();
+    store.sub(prayerSettingsAtom, completeUpgrade);
+    store.sub(locationAtom, completeUpgrade);
   },
 };

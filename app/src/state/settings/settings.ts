@@ -2,11 +2,13 @@ import { atom } from 'jotai/vanilla';
 import { z } from 'zod';
 
 import {
+  applyUserChanges,
   getDefaultPrayerSettings,
   prayerSettingsSchema,
   type PrayerSettings,
 } from '../../domain/prayer/prayer-settings';
 import type { PrayerTimeName } from '../../domain/prayer/prayer-times';
+import { migratePrayerSettings } from '../../domain/prayer/upgrade-prayer-settings';
 import {
   DEFAULT_DISPLAY_SETTINGS,
   displaySettingsSchema,
@@ -31,14 +33,15 @@ export const INITIAL_PRAYER_SETTINGS = getDefaultPrayerSettings('');
 
 export const prayerSettingsAtom = createStoredAtom({
   key: 'prayerSettings',
-  version: 1,
+  version: 2,
   schema: prayerSettingsSchema,
+  migrate: migratePrayerSettings,
   defaultValue: INITIAL_PRAYER_SETTINGS,
   isBackedUp: true,
 });
 
 export const updatePrayerSettingsAtom = atom(null, (_get, set, changes: Partial<PrayerSettings>) =>
-  set(prayerSettingsAtom, (settings) => ({ ...settings, ...changes })),
+  set(prayerSettingsAtom, (settings) => applyUserChanges(settings, changes)),
 );
 
 export const setPrayerOffsetAtom = atom(null, (get, set, name: PrayerTimeName, minutes: number) =>
