@@ -33,7 +33,7 @@ const feedCardSchema = z.discriminatedUnion('kind', [
     text: textSchema,
     /** In English. */
     translation: textSchema.optional(),
-    source: z.object({ en: sourceSchema, ar: sourceSchema }).optional(),
+    source: z.object({ en: sourceSchema, ar: sourceSchema }).catchall(sourceSchema).optional(),
   }),
 ]);
 

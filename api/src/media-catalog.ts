@@ -6,7 +6,9 @@ export const CATALOG_KEY = 'catalog.json';
 /** Safe as a directory name and inside an Android resource name. */
 const mediaIdSchema = z.string().regex(/^[a-z][a-z0-9_]{0,39}$/);
 
-const mediaNameSchema = z.object({ en: z.string().min(1).max(80), ar: z.string().min(1).max(80) });
+const nameSchema = z.string().min(1).max(80);
+/** Names by language code. */
+const mediaNameSchema = z.object({ en: nameSchema, ar: nameSchema }).catchall(nameSchema);
 
 const recordingSchema = z.object({
   surah: z.int().min(1).max(114),

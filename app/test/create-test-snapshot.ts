@@ -1,6 +1,7 @@
+import type { Language } from '@remembrance/content/types/language';
+
 import { createPrayerCalculator } from '../src/domain/prayer/calculate-prayer-times';
 import { getDefaultPrayerSettings } from '../src/domain/prayer/prayer-settings';
-import type { Language } from '../src/domain/settings/display-settings';
 import { createLocale } from '../src/i18n/locale';
 import { createWidgetSnapshot } from '../src/state/widgets/create-widget-snapshot';
 

@@ -1,6 +1,6 @@
 import { test as baseTest, expect, type Browser, type Page } from '@playwright/test';
+import type { Language } from '@remembrance/content/types/language';
 
-import type { Language } from '../../app/src/domain/settings/display-settings';
 import { createLocale } from '../../app/src/i18n/locale';
 import type { Translator } from '../../app/src/i18n/translator';
 import type { Scenario } from '../../dev/scenario';

@@ -1,7 +1,6 @@
 import type { CalendarMonth } from '../domain/calendar/calendar-month';
 import { getWeekday, toDateParts, type CivilDate, type DateParts } from '../domain/calendar/civil-date';
-import type { Language } from '../domain/settings/display-settings';
-import { CALENDAR_NAMES } from './calendar-names';
+import type { CalendarNames } from './calendar-names';
 import type { NumberFormatters } from './number-formatters';
 
 type NameWidth = 'long' | 'short';
@@ -24,9 +23,10 @@ export interface DateFormatters {
 }
 
 /** Uses the app's own names, because Hermes delegates Intl to the OS, whose output differs by device. */
-export function createDateFormatters(language: Language, { formatDigits }: NumberFormatters): DateFormatters {
-  const names = CALENDAR_NAMES[language];
-
+export function createDateFormatters(
+  names: CalendarNames,
+  { formatDigits }: NumberFormatters,
+): DateFormatters {
   const formatWeekday = (weekday: number, width: NameWidth = 'long'): string =>
     `${names.weekdays[width][weekday]}`;
 

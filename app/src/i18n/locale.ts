@@ -1,8 +1,12 @@
-import { LANGUAGES, type DisplaySettings, type Language } from '../domain/settings/display-settings';
+import { localizeText } from '@remembrance/content/text/localize-text';
+import { LANGUAGES, type Language, type LocalizedText } from '@remembrance/content/types/language';
+
+import type { DisplaySettings } from '../domain/settings/display-settings';
 import { createDateFormatters, type DateFormatters } from './date-formatters';
+import { LANGUAGE_DEFINITIONS, type LanguageDefinition } from './languages';
 import { createNumberFormatters, type NumberFormatters } from './number-formatters';
 import { createTimeFormatters, type TimeFormatters } from './time-formatters';
-import { createTranslator, type Translator } from './translator';
+import { createTranslator, localizeDigits, type Translator } from './translator';
 
 export interface LocaleOptions {
   language: Language;
@@ -10,11 +14,13 @@ export interface LocaleOptions {
   uses24HourClock?: boolean;
 }
 
-export interface Locale extends NumberFormatters, TimeFormatters, DateFormatters {
+export interface Locale extends LanguageDefinition, NumberFormatters, TimeFormatters, DateFormatters {
   language: Language;
-  isRightToLeft: boolean;
+  usesNativeDigits: boolean;
   uses24HourClock: boolean;
   t: Translator;
+  /** Returns `text` in this language, or in English. */
+  localize: (text: LocalizedText) => string;
   /** Joins short facts on one line: "Juz 29 · Page 562". */
   formatDetails: (details: string[]) => string;
 }
@@ -29,17 +35,22 @@ export function createLocale({
   digitStyle = 'arabicIndic',
   uses24HourClock = false,
 }: LocaleOptions): Locale {
-  const numberFormatters = createNumberFormatters(language === 'ar' && digitStyle === 'arabicIndic');
-  const t = createTranslator(language, numberFormatters);
+  const definition = LANGUAGE_DEFINITIONS[language];
+  const { catalog, calendarNames } = definition.loadTexts();
+  const nativeNumbers = digitStyle === 'western' ? undefined : definition.nativeNumbers;
+  const numberFormatters = createNumberFormatters(nativeNumbers ?? definition.westernNumbers);
+  const messages = nativeNumbers ? localizeDigits(catalog, numberFormatters.formatDigits) : catalog;
+  const t = createTranslator(language, messages, numberFormatters);
   return {
+    ...definition,
     language,
-    isRightToLeft: language === 'ar',
+    usesNativeDigits: nativeNumbers !== undefined,
     uses24HourClock,
     t,
-    // A middle dot beside Arabic-Indic digits reads as a zero.
-    formatDetails: (details) => details.join(language === 'ar' ? '، ' : ' · '),
+    localize: (text) => localizeText(text, language),
+    formatDetails: (details) => details.join(definition.detailSeparator),
     ...numberFormatters,
     ...createTimeFormatters(t, numberFormatters, uses24HourClock),
-    ...createDateFormatters(language, numberFormatters),
+    ...createDateFormatters(calendarNames, numberFormatters),
   };
 }

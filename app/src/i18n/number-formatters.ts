@@ -1,8 +1,9 @@
-const ARABIC_INDIC_CHARACTERS: Record<string, string> = {
-  ...Object.fromEntries([...'٠١٢٣٤٥٦٧٨٩'].entries()),
-  ',': '٬',
-  '.': '٫',
-};
+export interface NumberSymbols {
+  /** The ten digits, from zero. */
+  digits: string;
+  groupSeparator: string;
+  decimalSeparator: string;
+}
 
 export interface NumberFormatters {
   /** Converts the ASCII digits in `value` without grouping: a year, a hadith number, "2:255". */
@@ -13,11 +14,18 @@ export interface NumberFormatters {
   formatSignedNumber: (value: number) => string;
 }
 
-export function createNumberFormatters(usesArabicIndicDigits: boolean): NumberFormatters {
+export function createNumberFormatters({
+  digits,
+  groupSeparator,
+  decimalSeparator,
+}: NumberSymbols): NumberFormatters {
+  const replacements: Record<string, string> = {
+    ...Object.fromEntries([...digits].entries()),
+    ',': groupSeparator,
+    '.': decimalSeparator,
+  };
   const localizeCharacters = (text: string, pattern: RegExp): string =>
-    usesArabicIndicDigits
-      ? text.replace(pattern, (character) => ARABIC_INDIC_CHARACTERS[character] ?? character)
-      : text;
+    text.replace(pattern, (character) => replacements[character] ?? character);
 
   const formatNumber = (value: number, maxFractionDigits = 2): string => {
     const rounded = String(Number(value.toFixed(maxFractionDigits)));

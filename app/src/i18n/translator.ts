@@ -1,10 +1,9 @@
 import './plural-rules';
 
+import type { Language } from '@remembrance/content/types/language';
 import { createInstance, type FormatterModule, type TFunction } from 'i18next';
 
-import type { Language } from '../domain/settings/display-settings';
-import { arabicCatalog } from './ar/catalog';
-import { englishCatalog } from './en/catalog';
+import type { englishCatalog } from './en/catalog';
 import type { NumberFormatters } from './number-formatters';
 
 declare module 'i18next' {
@@ -16,7 +15,7 @@ declare module 'i18next' {
 export type Translator = TFunction;
 
 /** Returns `catalog` with `formatDigits` applied to the literal numbers of its messages. */
-function localizeDigits(catalog: object, formatDigits: NumberFormatters['formatDigits']): object {
+export function localizeDigits(catalog: object, formatDigits: NumberFormatters['formatDigits']): object {
   const entries = Object.entries(catalog).map(([key, value]: [string, string | object]) => [
     key,
     typeof value === 'string'
@@ -29,7 +28,8 @@ function localizeDigits(catalog: object, formatDigits: NumberFormatters['formatD
 /** Returns `t` for `language`. Every interpolated number passes through `formatNumber`. */
 export function createTranslator(
   language: Language,
-  { formatNumber, formatDigits }: NumberFormatters,
+  catalog: object,
+  { formatNumber }: NumberFormatters,
 ): Translator {
   const numberFormatter: FormatterModule = {
     type: 'formatter',
@@ -43,11 +43,7 @@ export function createTranslator(
     lng: language,
     fallbackLng: false,
     initAsync: false,
-    resources: {
-      [language]: {
-        translation: language === 'ar' ? localizeDigits(arabicCatalog, formatDigits) : englishCatalog,
-      },
-    },
+    resources: { [language]: { translation: catalog } },
     // Translations are rendered as native text, never as HTML.
     interpolation: { escapeValue: false, alwaysFormat: true },
     saveMissing: true,

@@ -1,4 +1,4 @@
-import type { Language } from '../domain/settings/display-settings';
+import type { Language } from '@remembrance/content/types/language';
 
 export { CODE_LENGTH, CODE_LIFETIME_MINUTES, CODE_RESEND_INTERVAL_SECONDS } from '@remembrance/api/sign-in';
 

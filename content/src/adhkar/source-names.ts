@@ -1,6 +1,8 @@
-import type { BilingualText, CollectionId, DhikrSource, Grade, GraderId } from '../types/adhkar';
+import { localizeText } from '../text/localize-text';
+import type { CollectionId, DhikrSource, Grade, GraderId } from '../types/adhkar';
+import type { Language, LocalizedText } from '../types/language';
 
-const COLLECTION_NAMES: Record<CollectionId, BilingualText> = {
+const COLLECTION_NAMES: Record<CollectionId, LocalizedText> = {
   bukhari: { en: 'Bukhari', ar: 'البخاري' },
   muslim: { en: 'Muslim', ar: 'مسلم' },
   abudawud: { en: 'Abu Dawud', ar: 'أبو داود' },
@@ -10,7 +12,7 @@ const COLLECTION_NAMES: Record<CollectionId, BilingualText> = {
   'hisn-al-muslim': { en: 'Hisn al-Muslim', ar: 'حصن المسلم' },
 };
 
-export const GRADE_NAMES: Record<Grade, BilingualText> = {
+export const GRADE_NAMES: Record<Grade, LocalizedText> = {
   sahih: { en: 'Sahih', ar: 'صحيح' },
   'hasan-sahih': { en: 'Hasan sahih', ar: 'حسن صحيح' },
   hasan: { en: 'Hasan', ar: 'حسن' },
@@ -21,7 +23,7 @@ export const GRADE_NAMES: Record<Grade, BilingualText> = {
   mawdu: { en: 'Fabricated', ar: 'موضوع' },
 };
 
-export const GRADER_NAMES: Record<GraderId, BilingualText> = {
+export const GRADER_NAMES: Record<GraderId, LocalizedText> = {
   bukhari: { en: 'al-Bukhari', ar: 'البخاري' },
   muslim: { en: 'Muslim', ar: 'مسلم' },
   albani: { en: 'al-Albani', ar: 'الألباني' },
@@ -36,7 +38,7 @@ export const GRADER_NAMES: Record<GraderId, BilingualText> = {
 };
 
 /** Returns the collection and number of `source` with ASCII digits, such as "Abu Dawud 5088". */
-export function formatSource(source: DhikrSource, language: keyof BilingualText): string {
-  const collectionName = COLLECTION_NAMES[source.collection][language];
+export function formatSource(source: DhikrSource, language: Language): string {
+  const collectionName = localizeText(COLLECTION_NAMES[source.collection], language);
   return source.collection === 'hisn-al-muslim' ? collectionName : `${collectionName} ${source.number}`;
 }

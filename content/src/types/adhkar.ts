@@ -1,3 +1,4 @@
+import type { LocalizedText } from './language';
 import type { Verse } from './quran';
 
 /** The built-in categories. Stored data and deep links refer to these IDs. */
@@ -50,11 +51,6 @@ export type GraderId =
   | 'zubair'
   | 'qahtani';
 
-export interface BilingualText {
-  en: string;
-  ar: string;
-}
-
 export interface HadithSource {
   collection: SixBookId;
   number: number;
@@ -89,12 +85,12 @@ interface DhikrFields {
   id: string;
   categoryId: AdhkarCategoryId;
   /** A short name or the occasion. */
-  title: BilingualText;
+  title: LocalizedText;
   repeatTarget: number;
   /** The prayers that an after-prayer entry is limited to. Without it, the entry follows every prayer. */
   prayers?: ('fajr' | 'maghrib')[];
-  instruction?: BilingualText;
-  virtue?: BilingualText;
+  instruction?: LocalizedText;
+  virtue?: LocalizedText;
   /**
    * For a hadith entry, the first source contains the wording. Every other source supports the
    * occasion, `repeatTarget` or `virtue`. A Quran entry may have none.

@@ -1,3 +1,5 @@
+import type { LocalizedText } from './language';
+
 export const CARD_KINDS = ['verse', 'dhikr', 'dua', 'status'] as const;
 
 export type CardKind = (typeof CARD_KINDS)[number];
@@ -20,7 +22,7 @@ export interface TextCard {
   text: string;
   /** In English. */
   translation?: string;
-  source?: { en: string; ar: string };
+  source?: LocalizedText;
 }
 
 export type Card = (VerseCard | CatalogCard | TextCard) & {

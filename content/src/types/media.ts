@@ -1,7 +1,4 @@
-export interface MediaName {
-  en: string;
-  ar: string;
-}
+import type { LocalizedText } from './language';
 
 export interface MediaCredit {
   /** Who recorded or published the audio. */
@@ -14,7 +11,7 @@ export interface MediaCredit {
 export interface AdhanVoice extends MediaCredit {
   /** Lowercase letters, digits and underscores, so that it fits in an Android resource name. */
   id: string;
-  name: MediaName;
+  name: LocalizedText;
   /** True for a recording that has the additional phrase of the Fajr adhan. */
   isFajr: boolean;
 }
@@ -23,6 +20,6 @@ export type RecitationStyle = 'murattal' | 'mujawwad' | 'muallim';
 
 export interface ManifestReciter extends MediaCredit {
   id: string;
-  name: MediaName;
+  name: LocalizedText;
   style: RecitationStyle;
 }

@@ -1,3 +1,5 @@
+import type { LocalizedText } from './language';
+
 /** The pages of the Madinah mushaf. */
 export const PAGE_COUNT = 604;
 
@@ -14,7 +16,7 @@ export interface Verse extends VerseReference {
 export interface Surah {
   number: number;
   /** Without the word "Surah". */
-  name: { en: string; ar: string };
+  name: LocalizedText;
   /** The English meaning of the name. */
   meaning: string;
   verseCount: number;

@@ -1,5 +1,6 @@
+import type { Language } from '@remembrance/content/types/language';
+
 import { BackupError, type BackupErrorCode } from '../../../app/src/domain/backup/backup-error';
-import type { Language } from '../../../app/src/domain/settings/display-settings';
 import type { BackupAccount } from '../../../app/src/services/backup-services';
 import type { FakeBackupStore } from './fake-backup-store';
 

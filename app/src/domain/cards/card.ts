@@ -2,6 +2,7 @@ import type { Card } from '@remembrance/content/types/cards';
 import { z } from 'zod';
 
 import { hashText } from '../text/hash-text';
+import { localizedTextSchema } from '../text/localized-text-schema';
 
 const imageKey = z.string().optional();
 
@@ -12,7 +13,7 @@ export const cardSchema: z.ZodType<Card> = z.union([
     kind: z.enum(['dhikr', 'dua', 'status']),
     text: z.string(),
     translation: z.string().optional(),
-    source: z.object({ en: z.string(), ar: z.string() }).optional(),
+    source: localizedTextSchema.optional(),
     imageKey,
   }),
 ]);

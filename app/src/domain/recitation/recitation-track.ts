@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
+import { localizedTextSchema } from '../text/localized-text-schema';
 import { findRecording, type Reciter } from './reciter';
 
 /** Has all that the mini-player shows, so that startup does not read the catalog. */
 export const recitationTrackSchema = z.object({
   reciterId: z.string(),
-  reciterName: z.object({ en: z.string(), ar: z.string() }),
+  reciterName: localizedTextSchema,
   surah: z.int().min(1).max(114),
   /** 0 if the reciter has no recording of the surah. */
   durationMs: z.int().nonnegative(),

@@ -1,17 +1,15 @@
+import { LANGUAGES } from '@remembrance/content/types/language';
 import { z } from 'zod';
 
-export const LANGUAGES = ['en', 'ar'] as const;
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export const TIME_FORMATS = ['system', '12', '24'] as const;
 export const DIGIT_STYLES = ['arabicIndic', 'western'] as const;
 export const TEXT_SCALE_PERCENT_RANGE = { min: 90, max: 200, step: 10 };
 
-export type Language = (typeof LANGUAGES)[number];
-
 export const displaySettingsSchema = z.object({
   /** Null until the user chooses; the device's language applies meanwhile. */
   language: z.enum(LANGUAGES).nullable(),
-  /** Applies to Arabic only. */
+  /** Applies to a language that has digits of its own. */
   digitStyle: z.enum(DIGIT_STYLES),
   timeFormat: z.enum(TIME_FORMATS),
   theme: z.enum(THEME_PREFERENCES),

@@ -9,7 +9,7 @@ import { ScreenHeader } from '../../ui/screen/screen-header';
 import { SourceRow } from './source-row';
 
 export function SourcesScreen(): ReactNode {
-  const { t, language } = useLocale();
+  const { t, localize } = useLocale();
   return (
     <Screen>
       <ScreenHeader title={t('about.sources.title')} />
@@ -29,7 +29,7 @@ export function SourcesScreen(): ReactNode {
         ))}
         <ListSection title={t('about.sources.sections.adhan')} footer={t('about.sources.adhanNote')}>
           {ADHAN_VOICES.map(({ id, name, credit, licence, creditUrl }) => (
-            <SourceRow key={id} title={name[language]} credit={credit} licence={licence} url={creditUrl} />
+            <SourceRow key={id} title={localize(name)} credit={credit} licence={licence} url={creditUrl} />
           ))}
         </ListSection>
         <ListSection
@@ -37,7 +37,7 @@ export function SourcesScreen(): ReactNode {
           footer={t('about.sources.recitationNote')}
         >
           {MANIFEST_RECITERS.map(({ id, name, credit, creditUrl }) => (
-            <SourceRow key={id} title={name[language]} credit={credit} licence={null} url={creditUrl} />
+            <SourceRow key={id} title={localize(name)} credit={credit} licence={null} url={creditUrl} />
           ))}
         </ListSection>
       </ScreenScrollView>

@@ -5,6 +5,6 @@ import type { Locale } from '../../i18n/locale';
 const MAX_NAME_LENGTH = 36;
 
 /** Returns the catalog's title, or the opening words of the user's own dhikr. */
-export function formatDhikrName({ original, userText }: ResolvedDhikr, { language }: Locale): string {
-  return original?.title[language] ?? truncateText(userText ?? '', MAX_NAME_LENGTH);
+export function formatDhikrName({ original, userText }: ResolvedDhikr, { localize }: Locale): string {
+  return original ? localize(original.title) : truncateText(userText ?? '', MAX_NAME_LENGTH);
 }

@@ -60,7 +60,7 @@ function AdhanPlayButton({ prayer, time }: AdhanCall): ReactNode {
 
 function SupplicationCard(): ReactNode {
   const locale = useLocale();
-  const { t, language } = locale;
+  const { t, readsArabic } = locale;
   const dhikr = getDhikr(AFTER_ADHAN_ID);
   const { text, meaning } = resolveDhikrText(dhikr);
   return (
@@ -70,7 +70,7 @@ function SupplicationCard(): ReactNode {
       </Text>
       <ArabicText align="center">{text}</ArabicText>
       <StarDivider />
-      {language === 'en' && (
+      {!readsArabic && (
         <Text color="textSecondary" align="center">
           {meaning}
         </Text>

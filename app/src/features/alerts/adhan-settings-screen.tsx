@@ -18,7 +18,7 @@ import { StatusBanner } from './status-banner';
 import { StatusLink } from './status-link';
 
 function PrayerSummaryRow({ prayer, onPress }: { prayer: PrayerName; onPress: () => void }): ReactNode {
-  const { t, language, formatSpokenDuration } = useLocale();
+  const { t, localize, formatSpokenDuration } = useLocale();
   const { hasLargeText } = useTheme();
   const { mode, toneId, advanceMinutes } = useAtomValue(adhanSettingsAtom)[prayer];
   const voice = useAtomValue(getPrayerVoiceAtom(prayer));
@@ -26,7 +26,7 @@ function PrayerSummaryRow({ prayer, onPress }: { prayer: PrayerName; onPress: ()
   const modeName = t(`adhan.modes.${mode}`);
   const toneName = t(`alerts.sounds.${toneId}`);
   const details = [
-    mode === 'adhan' && (voice?.name[language] ?? toneName),
+    mode === 'adhan' && (voice ? localize(voice.name) : toneName),
     mode === 'tone' && toneName,
     hasLargeText && (mode === 'silent' || mode === 'off') && modeName,
     advanceMinutes > 0 && t('adhan.advance.summary', { duration: formatSpokenDuration(advanceMinutes) }),

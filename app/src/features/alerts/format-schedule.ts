@@ -3,11 +3,10 @@ import { daysInWeek } from 'date-fns/constants';
 import type { Reminder, ReminderSchedule } from '../../domain/reminders/reminder';
 import type { Locale } from '../../i18n/locale';
 
-function formatWeekdays(weekdays: number[], { t, language, formatWeekday }: Locale): string {
+function formatWeekdays(weekdays: number[], { t, weekdayListWidth, formatWeekday }: Locale): string {
   if (weekdays.length === daysInWeek) return t('reminders.schedule.everyDay');
   const isSingleDay = weekdays.length === 1;
-  // The short Arabic names lack the definite article, which running text needs.
-  const width = isSingleDay || language === 'ar' ? 'long' : 'short';
+  const width = isSingleDay ? 'long' : weekdayListWidth;
   const names = weekdays
     .map((weekday) => formatWeekday(weekday, width))
     .join(t('reminders.schedule.weekdaySeparator'));

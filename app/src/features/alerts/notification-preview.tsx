@@ -14,7 +14,7 @@ import { Text } from '../../ui/text/text';
 import { CARD_PADDING, GAP, SHEET_RADIUS } from '../../ui/tokens/layout';
 
 function NotificationCard({ schedule: { location, period } }: { schedule: PrayerSchedule }): ReactNode {
-  const { t, language, formatTime, formatDetails } = useLocale();
+  const { t, localize, formatTime, formatDetails } = useLocale();
   const iconId = useAtomValue(installedIconIdAtom);
   const prayer = t(`prayer.names.${period.next.name}`);
   return (
@@ -25,7 +25,7 @@ function NotificationCard({ schedule: { location, period } }: { schedule: Prayer
           {formatDetails([prayer, formatTime(period.next.time, location.timeZone)])}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {t('adhan.notificationBody', { prayer, city: location.cityName[language] })}
+          {t('adhan.notificationBody', { prayer, city: localize(location.cityName) })}
         </Text>
       </View>
     </Card>

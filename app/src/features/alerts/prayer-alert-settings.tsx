@@ -23,7 +23,7 @@ import { SoundRow, ToneRow } from './sound-row';
 
 /** The mode, sound and advance reminder of one prayer. */
 export function PrayerAlertSettings({ prayer }: { prayer: PrayerName }): ReactNode {
-  const { t, language } = useLocale();
+  const { t, localize } = useLocale();
   const { platform } = useServices().notifications;
   const { mode, toneId, fullLength, advanceMinutes } = useAtomValue(adhanSettingsAtom)[prayer];
   const voice = useAtomValue(getPrayerVoiceAtom(prayer));
@@ -34,7 +34,7 @@ export function PrayerAlertSettings({ prayer }: { prayer: PrayerName }): ReactNo
   const lacksVoices = mode === 'adhan' && voice === null;
   const voiceOptions = voices.map(({ id, name }) => ({
     id,
-    title: name[language],
+    title: localize(name),
     fileName: getAdhanFileNames(id).full,
   }));
 

@@ -14,7 +14,7 @@ import { useSelectTarget } from './use-select-target';
 
 /** The tasbih phrases as reminder targets. */
 export function TargetPhraseList(): ReactNode {
-  const { language } = useLocale();
+  const { readsArabic } = useLocale();
   const cardStyle = useCardStyle();
   const selectTarget = useSelectTarget();
   const phrases = useAtomValue(tasbihPhrasesAtom);
@@ -30,7 +30,7 @@ export function TargetPhraseList(): ReactNode {
           {text}
         </Text>
       )}
-      {language === 'en' && meaning !== null && (
+      {!readsArabic && meaning !== null && (
         <Text variant="caption" color="textSecondary" align="center">
           {meaning}
         </Text>

@@ -16,7 +16,7 @@ export function AssortedCard({ card, panelColor }: { card: Card; panelColor: str
   const { hasLargeText, textScale } = useTheme();
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const textProps = { description: describeCard(card, locale), showsMeaning: locale.language === 'en' };
+  const textProps = { description: describeCard(card, locale), showsMeaning: !locale.readsArabic };
 
   if (hasLargeText) {
     return (

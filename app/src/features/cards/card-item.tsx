@@ -45,7 +45,7 @@ export function CardItem({ card, title, banner, footer }: CardItemProps): ReactN
         />
       </View>
       <View style={styles.body}>
-        <SurfaceCardText description={description} showsMeaning={locale.language === 'en'} />
+        <SurfaceCardText description={description} showsMeaning={!locale.readsArabic} />
         {citation !== null && !hasCitationInTitle && (
           <Text variant="caption" color="accentText" align="center" scale={0.94}>
             {citation}

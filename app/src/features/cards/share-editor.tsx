@@ -33,7 +33,7 @@ export function ShareEditor({
   description: CardDescription;
   imageKey?: string;
 }): ReactNode {
-  const { t, language } = useLocale();
+  const { t, readsArabic } = useLocale();
   const { width, height } = useWindowDimensions();
   const { backgroundId, imageFormat } = useAtomValue(cardSettingsAtom);
   const updateSettings = useSetAtom(updateCardSettingsAtom);
@@ -42,7 +42,7 @@ export function ShareEditor({
   const copyText = useSetAtom(copyTextAtom);
   const feedImageUrl = useFeedImageUrl(imageKey);
   const [usesFeedImage, setUsesFeedImage] = useState(feedImageUrl !== undefined);
-  const [showsMeaning, setShowsMeaning] = useState(language === 'en');
+  const [showsMeaning, setShowsMeaning] = useState(!readsArabic);
   const [isSharing, setIsSharing] = useState(false);
   const imageView = useRef<ViewInstance>(null);
 

@@ -59,14 +59,14 @@ function LocationButton({ cityName }: { cityName: string }): ReactNode {
 }
 
 export function HomeHeader({ schedule }: { schedule: PrayerSchedule | null }): ReactNode {
-  const { t, language } = useLocale();
+  const { t, localize } = useLocale();
   const { hasLargeText } = useTheme();
   const styles = useStyles();
   return (
     <View style={styles.header}>
       <View style={styles.topRow}>
         <TodayDates />
-        {schedule && <LocationButton cityName={schedule.location.cityName[language]} />}
+        {schedule && <LocationButton cityName={localize(schedule.location.cityName)} />}
       </View>
       {schedule ? (
         <NextPrayerCountdown schedule={schedule} />

@@ -46,14 +46,14 @@ function formatTargetNote(
 /** Counts down to the next prayer or, in Ramadan, to the end of suhoor or to iftar. */
 export function NextPrayerCountdown({ schedule }: { schedule: PrayerSchedule }): ReactNode {
   const locale = useLocale();
-  const { t, language, formatDigits, formatTime, formatSpokenDuration, formatDetails } = locale;
+  const { t, usesNativeDigits, formatDigits, formatTime, formatSpokenDuration, formatDetails } = locale;
   const { hasLargeText } = useTheme();
   const now = useAtomValue(nowAtom);
   const target = getCountdownTarget(now, schedule.period, schedule.calculateTimes);
 
   const totalMinutes = differenceInMinutes(target.time, now, { roundingMethod: 'ceil' });
   const hours = Math.floor(totalMinutes / 60);
-  const minutes = String(totalMinutes % 60).padStart(hours > 0 && language === 'en' ? 2 : 1, '0');
+  const minutes = String(totalMinutes % 60).padStart(hours > 0 && !usesNativeDigits ? 2 : 1, '0');
   const title =
     target.kind === 'prayer'
       ? t('prayer.countdown', { prayer: t(`prayer.names.${target.prayerName}`) })

@@ -14,7 +14,7 @@ import { formatCoordinates } from './format-location';
 
 export function CurrentLocation(): ReactNode {
   const locale = useLocale();
-  const { t, language, formatUtcOffset } = locale;
+  const { t, localize, formatUtcOffset } = locale;
   const navigation = useRootNavigation();
   const location = useAtomValue(locationAtom);
   const now = useAtomValue(nowAtom);
@@ -25,7 +25,7 @@ export function CurrentLocation(): ReactNode {
     <ListSection title={t('location.current')}>
       <ListRow
         icon={MapPinIcon}
-        title={location.cityName[language]}
+        title={localize(location.cityName)}
         subtitle={location.mode === 'gps' ? gpsStatus : formatCoordinates(location, locale)}
       />
       <ListRow

@@ -5,8 +5,8 @@ import type { Coordinates } from '../../domain/location/coordinates';
 import { createCityLocation } from '../../domain/location/user-location';
 import type { Locale } from '../../i18n/locale';
 
-export function formatCityName(city: City, { language }: Locale): string {
-  return createCityLocation(city).cityName[language];
+export function formatCityName(city: City, { localize }: Locale): string {
+  return localize(createCityLocation(city).cityName);
 }
 
 export function formatCityRegion(

@@ -16,11 +16,11 @@ import { WorldMap } from './world-map';
 
 /** Shows where the typed coordinates are, or how to find them while `location` is null. */
 export function PositionCard({ location }: { location: UserLocation | null }): ReactNode {
-  const { t, language, formatDetails, formatUtcOffset } = useLocale();
+  const { t, language, localize, formatDetails, formatUtcOffset } = useLocale();
   const { hasLargeText } = useTheme();
   const now = useAtomValue(nowAtom);
   const title = location
-    ? t('location.coordinates.near', { city: location.cityName[language] })
+    ? t('location.coordinates.near', { city: localize(location.cityName) })
     : t('location.coordinates.prompt');
   const message = location
     ? formatDetails([

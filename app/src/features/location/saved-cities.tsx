@@ -15,7 +15,7 @@ import { formatCoordinates } from './format-location';
 
 export function SavedCities({ onSwitched }: { onSwitched: () => void }): ReactNode {
   const locale = useLocale();
-  const { t, language } = locale;
+  const { t, language, localize } = locale;
   const location = useAtomValue(locationAtom);
   const savedCities = useAtomValue(savedCitiesAtom);
   const setLocation = useSetAtom(setLocationAtom);
@@ -28,7 +28,7 @@ export function SavedCities({ onSwitched }: { onSwitched: () => void }): ReactNo
         <ListRow
           key={`${city.latitude},${city.longitude}`}
           icon={BuildingsIcon}
-          title={city.cityName[language]}
+          title={localize(city.cityName)}
           subtitle={
             city.isCityCenter ? getCountryName(city.countryCode, language) : formatCoordinates(city, locale)
           }
@@ -41,7 +41,7 @@ export function SavedCities({ onSwitched }: { onSwitched: () => void }): ReactNo
               icon={XIcon}
               size={18}
               color="textSecondary"
-              label={t('travel.removeCity', { city: city.cityName[language] })}
+              label={t('travel.removeCity', { city: localize(city.cityName) })}
               onPress={() => removeCity(city)}
             />
           }

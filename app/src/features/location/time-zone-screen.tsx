@@ -78,7 +78,7 @@ export function TimeZoneScreen({ location }: { location: UserLocation }): ReactN
 
   return (
     <Screen>
-      <ScreenHeader title={t('location.timeZone.title')} subtitle={location.cityName[locale.language]} />
+      <ScreenHeader title={t('location.timeZone.title')} subtitle={locale.localize(location.cityName)} />
       <View style={styles.content}>
         <SearchField placeholder={t('location.timeZone.search')} value={query} onChangeText={setQuery} />
       </View>

@@ -1,8 +1,9 @@
+import { LANGUAGES } from '@remembrance/content/types/language';
 import { useSetAtom } from 'jotai/react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { LANGUAGES } from '../../domain/settings/display-settings';
+import { LANGUAGE_DEFINITIONS } from '../../i18n/languages';
 import { useRootNavigation } from '../../routes/root-routes';
 import { changeLanguageAtom, useLocale } from '../../state/settings/locale';
 import { updateDisplaySettingsAtom } from '../../state/settings/settings';
@@ -53,7 +54,7 @@ export function LanguageStep({ onComplete }: { onComplete: () => void }): ReactN
           {LANGUAGES.map((option) => (
             <ChoiceRow
               key={option}
-              title={t(`settings.language.names.${option}`)}
+              title={LANGUAGE_DEFINITIONS[option].nativeName}
               isSelected={option === language}
               onSelect={() => updateSettings({ language: option })}
             />

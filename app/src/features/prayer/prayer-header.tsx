@@ -19,12 +19,12 @@ import { GAP, MIN_TARGET_SIZE, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { SecondsCountdown } from './seconds-countdown';
 
 export function PrayerHeader({ schedule: { location, period } }: { schedule: PrayerSchedule }): ReactNode {
-  const { t, language } = useLocale();
+  const { t, localize } = useLocale();
   const styles = useStyles();
   const navigation = useRootNavigation();
   const { method } = useAtomValue(prayerSettingsAtom);
   const timeZoneLabel = useAtomValue(foreignTimeZoneLabelAtom);
-  const cityName = location.cityName[language];
+  const cityName = localize(location.cityName);
   return (
     <View style={styles.header}>
       <View style={styles.topRow}>

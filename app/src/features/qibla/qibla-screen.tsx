@@ -59,7 +59,7 @@ function QiblaContent({ location }: { location: UserLocation }): ReactNode {
 }
 
 export function QiblaScreen({ location, banner }: { location: UserLocation; banner: ReactNode }): ReactNode {
-  const { t, language } = useLocale();
+  const { t, localize } = useLocale();
   const [isAboutVisible, setIsAboutVisible] = useState(false);
   const refreshPosition = useSetAtom(refreshPositionAtom);
   useEffect(() => void refreshPosition(), [refreshPosition]);
@@ -68,7 +68,7 @@ export function QiblaScreen({ location, banner }: { location: UserLocation; bann
     <Screen>
       <ScreenHeader
         title={t('qibla.title')}
-        subtitle={location.cityName[language]}
+        subtitle={localize(location.cityName)}
         actions={
           <IconButton icon={InfoIcon} label={t('qibla.about')} onPress={() => setIsAboutVisible(true)} />
         }

@@ -6,8 +6,8 @@ import type { Surah, TafsirEntry, VerseReference } from '@remembrance/content/ty
 import type { Locale } from '../../i18n/locale';
 
 /** Writes "Al-Baqarah 2:255". */
-export function formatVerseTitle({ t, language }: Locale, { surah, ayah }: VerseReference): string {
-  return t('quran.verseTitle', { name: getSurah(surah).name[language], surah, ayah });
+export function formatVerseTitle({ t, localize }: Locale, { surah, ayah }: VerseReference): string {
+  return t('quran.verseTitle', { name: localize(getSurah(surah).name), surah, ayah });
 }
 
 /** Writes "Tafsir al-Muyassar · Verses 1–4". */
@@ -38,8 +38,8 @@ export function formatVerseQuotation(
 }
 
 /** Writes "The Cow · 286 verses". A name that needs no meaning gets the place of revelation. */
-export function formatSurahDetails({ t, language, formatDetails }: Locale, surah: Surah): string {
-  const needsMeaning = language === 'en' && surah.meaning !== surah.name.en;
+export function formatSurahDetails({ t, readsArabic, formatDetails }: Locale, surah: Surah): string {
+  const needsMeaning = !readsArabic && surah.meaning !== surah.name.en;
   const description = needsMeaning ? surah.meaning : t(`quran.revelation.${surah.revelation}`);
   return formatDetails([description, t('quran.verseCount', { count: surah.verseCount })]);
 }

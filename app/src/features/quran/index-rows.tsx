@@ -64,9 +64,9 @@ export function SurahRow({ surah }: { surah: Surah }): ReactNode {
   return (
     <IndexRow
       itemNumber={surah.number}
-      title={surah.name[locale.language]}
+      title={locale.localize(surah.name)}
       details={formatSurahDetails(locale, surah)}
-      arabicTitle={locale.language === 'en' ? surah.name.ar : undefined}
+      arabicTitle={locale.readsArabic ? undefined : surah.name.ar}
       target={{ surah: surah.number }}
     />
   );

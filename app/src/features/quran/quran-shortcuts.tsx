@@ -16,12 +16,12 @@ const YASIN = 36;
 const AL_MULK = 67;
 
 export function QuranShortcuts(): ReactNode {
-  const { t, language } = useLocale();
+  const { t, localize } = useLocale();
   const navigation = useRootNavigation();
   const isFriday = getWeekday(useAtomValue(todayAtom)) === FRIDAY;
   const surahs = isFriday ? [AL_KAHF, YASIN, AL_MULK] : [YASIN, AL_MULK];
   const shortcuts = [
-    ...surahs.map((surah) => ({ label: getSurah(surah).name[language], params: { surah } })),
+    ...surahs.map((surah) => ({ label: localize(getSurah(surah).name), params: { surah } })),
     { label: t('quran.ayatAlKursi'), params: AYAT_AL_KURSI },
   ];
   return (

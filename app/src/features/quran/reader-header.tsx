@@ -16,7 +16,7 @@ export function ReaderHeader({ position }: { position: VerseReference }): ReactN
   return (
     <>
       <ScreenHeader
-        title={getSurah(position.surah).name[locale.language]}
+        title={locale.localize(getSurah(position.surah).name)}
         subtitle={formatJuzAndPage(locale, position)}
         actionCount={2}
         actions={

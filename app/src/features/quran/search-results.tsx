@@ -15,12 +15,12 @@ import { Text } from '../../ui/text/text';
 import { SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { QuranList, type QuranListItem } from './quran-list';
 
-function formatEmptyMessage({ t, language }: Locale, violation: RangeViolation | null): string {
+function formatEmptyMessage({ t, localize }: Locale, violation: RangeViolation | null): string {
   if (violation === null) return t('quran.search.emptyMessage');
   if (violation.kind !== 'ayah') return t(`quran.search.${violation.kind}Range`);
   const { name, verseCount } = violation.surah;
   return t('quran.search.ayahRange', {
-    name: name[language],
+    name: localize(name),
     verses: t('quran.verseCount', { count: verseCount }),
   });
 }

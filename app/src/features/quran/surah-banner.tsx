@@ -23,7 +23,7 @@ export function SurahBanner({
   surah: number;
   height?: number;
 }): ReactNode {
-  const { t, language } = useLocale();
+  const { t, localize } = useLocale();
   const { colors } = useTheme();
   const styles = useStyles();
   const { name } = getSurah(surah);
@@ -32,7 +32,7 @@ export function SurahBanner({
     <View
       accessible
       role="heading"
-      aria-label={t('quran.surahTitle', { name: name[language] })}
+      aria-label={t('quran.surahTitle', { name: localize(name) })}
       style={[styles.banner, { height }]}
     >
       <StarPattern color={colors.accent} opacity={0.5} tileSize={height / 2 - BORDER_WIDTH} />

@@ -21,26 +21,25 @@ interface SurahCardProps {
 
 /** The highlighted card that leads into a surah. */
 export function SurahCard({ surah, caption, details, onPress }: SurahCardProps): ReactNode {
-  const { t, language } = useLocale();
+  const { t, localize, readsArabic } = useLocale();
   const { hasLargeText } = useTheme();
   const { name } = getSurah(surah);
-  const ornament =
-    language === 'en' ? (
-      <ArabicText color="onArtwork" scale={1.25} scaling="none">
-        {name.ar}
-      </ArabicText>
-    ) : (
-      <Icon icon={ArrowRightIcon} color="onArtwork" isDirectional />
-    );
+  const ornament = !readsArabic ? (
+    <ArabicText color="onArtwork" scale={1.25} scaling="none">
+      {name.ar}
+    </ArabicText>
+  ) : (
+    <Icon icon={ArrowRightIcon} color="onArtwork" isDirectional />
+  );
   return (
-    <Touchable aria-label={`${caption}, ${name[language]}, ${details}`} onPress={() => onPress()}>
+    <Touchable aria-label={`${caption}, ${localize(name)}, ${details}`} onPress={() => onPress()}>
       <HighlightCard style={styles.card}>
         <View style={styles.texts}>
           <Text variant="caption" color="onArtworkAccent">
             {caption}
           </Text>
           <Text variant="heading" scale={0.95} color="onArtwork">
-            {language === 'en' ? name.en : t('quran.surahTitle', { name: name.ar })}
+            {readsArabic ? t('quran.surahTitle', { name: name.ar }) : localize(name)}
           </Text>
           <Text variant="caption" color="onArtworkSecondary">
             {details}

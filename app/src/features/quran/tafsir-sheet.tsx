@@ -35,10 +35,10 @@ export interface TafsirSheetProps {
 }
 
 function VerseCard({ surah, ayah }: VerseReference): ReactNode {
-  const { language } = useLocale();
+  const { readsArabic } = useLocale();
   const { hasLargeText } = useTheme();
   // An English user who hides the translation in the reader taps a verse to see it.
-  const showsTranslation = useAtomValue(showsTranslationAtom) || language === 'en';
+  const showsTranslation = useAtomValue(showsTranslationAtom) || !readsArabic;
   return (
     <Card style={styles.verseCard}>
       <QuranPassage verses={[getVerse(surah, ayah)]} scale={hasLargeText ? 1 : 0.88} />
@@ -53,7 +53,7 @@ function VerseCard({ surah, ayah }: VerseReference): ReactNode {
 
 function Commentary({ surah, ayah }: VerseReference): ReactNode {
   const locale = useLocale();
-  const { t, language } = locale;
+  const { t, readsArabic } = locale;
   const preferredId = useAtomValue(readerSettingsAtom).tafsirId;
   const updateSettings = useSetAtom(updateReaderSettingsAtom);
   const entry = getTafsirEntry(preferredId, surah, ayah);
@@ -77,7 +77,7 @@ function Commentary({ surah, ayah }: VerseReference): ReactNode {
         <Text role="heading" variant="caption" weight="medium" color="accentText">
           {formatTafsirTitle(locale, entry)}
         </Text>
-        {language === 'en' && (
+        {!readsArabic && (
           <Text variant="caption" color="textSecondary">
             {t('quran.tafsir.languageNote')}
           </Text>

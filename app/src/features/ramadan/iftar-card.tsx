@@ -13,7 +13,7 @@ import { Text } from '../../ui/text/text';
 import { createStylesHook } from '../../ui/theme';
 
 export function IftarCard(): ReactNode {
-  const { t, language, formatDetails, formatDigits } = useLocale();
+  const { t, language, readsArabic, formatDetails, formatDigits } = useLocale();
   const navigation = useRootNavigation();
   const dhikr = getDhikr(IFTAR_ID);
   const { text, meaning } = resolveDhikrText(dhikr);
@@ -31,7 +31,7 @@ export function IftarCard(): ReactNode {
       <ArabicText align="center" scale={0.92}>
         {text}
       </ArabicText>
-      {language === 'en' && (
+      {!readsArabic && (
         <Text variant="caption" color="textSecondary" align="center">
           {meaning}
         </Text>

@@ -27,7 +27,7 @@ import { preventNameBreaks } from './prevent-name-breaks';
 /** A reciter's surahs, to play or download. A link with an unknown id shows the selected reciter. */
 export function DownloadsScreen({ route }: RouteProps<'ReciterDownloads'>): ReactNode {
   const locale = useLocale();
-  const { t, language } = locale;
+  const { t, localize } = locale;
   const selectedReciter = useAtomValue(selectedReciterAtom);
   const reciter = useAtomValue(getReciterAtom(route.params.reciterId)) ?? selectedReciter;
   const requests = useAtomValue(getDownloadRequestsAtom(reciter.id));
@@ -47,7 +47,7 @@ export function DownloadsScreen({ route }: RouteProps<'ReciterDownloads'>): Reac
   return (
     <Screen>
       <ScreenHeader
-        title={preventNameBreaks(reciter.name[language])}
+        title={preventNameBreaks(localize(reciter.name))}
         subtitle={t(`recitation.styles.${reciter.style}`)}
         actions={
           ready.length > 0 && (

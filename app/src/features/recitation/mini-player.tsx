@@ -37,7 +37,7 @@ function PositionLine({ durationMs }: { durationMs: number }): ReactNode {
 
 export function MiniPlayer(): ReactNode {
   const locale = useLocale();
-  const { t, language, formatDetails } = locale;
+  const { t, localize, formatDetails } = locale;
   const { navigate } = useRootNavigation();
   const track = useAtomValue(trackAtom);
   const state = useAtomValue(playbackStateAtom);
@@ -50,7 +50,7 @@ export function MiniPlayer(): ReactNode {
   const title = formatSurahTitle(track.surah, locale);
   const description = repeat
     ? formatDetails([formatRepeatedVerses(repeat, locale), formatPass(repeat, locale)])
-    : track.reciterName[language];
+    : localize(track.reciterName);
   const subtitle = error ? t(`recitation.errors.${error}`) : description;
   return (
     <PlaybackBar

@@ -17,13 +17,13 @@ import { useTheme } from '../../ui/theme';
 import { preventNameBreaks } from './prevent-name-breaks';
 
 export function ReciterRow({ reciter, isSelected }: { reciter: Reciter; isSelected: boolean }): ReactNode {
-  const { t, language, formatDetails } = useLocale();
+  const { t, localize, formatDetails } = useLocale();
   const { colors } = useTheme();
   const isPreviewing = useAtomValue(previewedReciterIdAtom) === reciter.id;
   const selectReciter = useSetAtom(selectReciterAtom);
   const playPreview = useSetAtom(playPreviewAtom);
   const stopPreview = useSetAtom(stopPreviewAtom);
-  const name = reciter.name[language];
+  const name = localize(reciter.name);
   const style = t(`recitation.styles.${reciter.style}`);
   const hasTimings = reciter.recordings.some((recording) => recording.hasTimings);
   return (

@@ -23,7 +23,7 @@ import { ReciterRow } from './reciter-row';
 import { StorageSection } from './storage-section';
 
 function SelectedReciterCard({ reciter }: { reciter: Reciter }): ReactNode {
-  const { t, language } = useLocale();
+  const { t, localize } = useLocale();
   const { navigate } = useRootNavigation();
   return (
     <Touchable onPress={() => navigate('ReciterDownloads', { reciterId: reciter.id })}>
@@ -33,7 +33,7 @@ function SelectedReciterCard({ reciter }: { reciter: Reciter }): ReactNode {
             {t('recitation.currentReciter')}
           </Text>
           <Text variant="heading" color="onArtwork">
-            {preventNameBreaks(reciter.name[language])}
+            {preventNameBreaks(localize(reciter.name))}
           </Text>
           <Text variant="caption" color="onArtworkSecondary">
             {t('downloads.manage')}

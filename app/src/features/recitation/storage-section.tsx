@@ -14,7 +14,7 @@ import { preventNameBreaks } from './prevent-name-breaks';
 /** The reciters that have downloads, and the storage that they use. */
 export function StorageSection(): ReactNode {
   const locale = useLocale();
-  const { t, language, formatDetails } = locale;
+  const { t, localize, formatDetails } = locale;
   const { navigate } = useRootNavigation();
   const { reciters, usedByteCount, freeByteCount } = useAtomValue(storageUsageAtom);
   if (reciters.length === 0) return null;
@@ -30,7 +30,7 @@ export function StorageSection(): ReactNode {
         <ListRow
           key={id}
           icon={DownloadSimpleIcon}
-          title={preventNameBreaks(name[language])}
+          title={preventNameBreaks(localize(name))}
           subtitle={formatDetails([
             t('downloads.surahCount', { count: recordings.length }),
             formatByteCount(sumByteCounts(recordings), locale),

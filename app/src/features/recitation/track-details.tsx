@@ -31,14 +31,14 @@ function useStatusText(verseCount: number): string {
 /** The surah, the verse or state of its playback, and the reciter. */
 export function TrackDetails({ track }: { track: RecitationTrack }): ReactNode {
   const locale = useLocale();
-  const { t, language } = locale;
+  const { t, localize } = locale;
   const { navigate } = useRootNavigation();
   const { hasLargeText } = useTheme();
   const styles = useStyles();
   const { verseCount } = getSurah(track.surah);
   const statusText = useStatusText(verseCount);
   const hasError = useAtomValue(playbackErrorAtom) !== null;
-  const reciterName = track.reciterName[language];
+  const reciterName = localize(track.reciterName);
   return (
     <View style={styles.details}>
       <Text role="heading" variant="title" color="onArtwork" align="center">

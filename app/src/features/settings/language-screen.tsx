@@ -1,7 +1,9 @@
+import { LANGUAGES } from '@remembrance/content/types/language';
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import type { ReactNode } from 'react';
 
-import { DIGIT_STYLES, LANGUAGES, TIME_FORMATS } from '../../domain/settings/display-settings';
+import { DIGIT_STYLES, TIME_FORMATS } from '../../domain/settings/display-settings';
+import { LANGUAGE_DEFINITIONS } from '../../i18n/languages';
 import { changeLanguageAtom, useLocale } from '../../state/settings/locale';
 import { displaySettingsAtom, updateDisplaySettingsAtom } from '../../state/settings/settings';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
@@ -14,7 +16,7 @@ import { TimesPreview } from './times-preview';
 const DIGIT_SAMPLES = { arabicIndic: '١٢٣', western: '123' };
 
 export function LanguageScreen(): ReactNode {
-  const { t, language } = useLocale();
+  const { t, language, nativeNumbers } = useLocale();
   const settings = useAtomValue(displaySettingsAtom);
   const updateSettings = useSetAtom(updateDisplaySettingsAtom);
   const changeLanguage = useSetAtom(changeLanguageAtom);
@@ -27,7 +29,7 @@ export function LanguageScreen(): ReactNode {
           {LANGUAGES.map((option) => (
             <ChoiceRow
               key={option}
-              title={t(`settings.language.names.${option}`)}
+              title={LANGUAGE_DEFINITIONS[option].nativeName}
               isSelected={option === language}
               onSelect={() => changeLanguage(option)}
             />
@@ -43,7 +45,7 @@ export function LanguageScreen(): ReactNode {
           value={settings.timeFormat}
           onChange={(timeFormat) => updateSettings({ timeFormat })}
         />
-        {language === 'ar' && (
+        {nativeNumbers && (
           <>
             <SectionTitle title={t('settings.language.digits')} />
             <SegmentedControl

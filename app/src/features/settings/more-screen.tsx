@@ -27,7 +27,7 @@ import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { TabHeader } from '../../ui/screen/screen-header';
 
 export function MoreScreen(): ReactNode {
-  const { t, language, formatHijriDate } = useLocale();
+  const { t, localize, formatHijriDate } = useLocale();
   const { navigate } = useRootNavigation();
   const location = useAtomValue(locationAtom);
   const { method } = useAtomValue(prayerSettingsAtom);
@@ -53,7 +53,7 @@ export function MoreScreen(): ReactNode {
           <ListRow
             icon={MapPinIcon}
             title={t('location.title')}
-            subtitle={location?.cityName[language] ?? t('prayer.chooseLocation')}
+            subtitle={location ? localize(location.cityName) : t('prayer.chooseLocation')}
             onPress={() => navigate('Location')}
           />
           <ListRow

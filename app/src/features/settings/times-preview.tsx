@@ -11,7 +11,7 @@ import { Text } from '../../ui/text/text';
 
 /** Today's times under the current settings. */
 export function TimesPreview(): ReactNode {
-  const { t, language, formatTimeParts } = useLocale();
+  const { t, localize, formatTimeParts } = useLocale();
   const schedule = useAtomValue(prayerScheduleAtom);
   if (schedule === null) return null;
   const { todayTimes, location } = schedule;
@@ -22,7 +22,7 @@ export function TimesPreview(): ReactNode {
   return (
     <HighlightCard style={styles.card}>
       <Text variant="caption" color="onArtworkAccent" align="center">
-        {t('settings.calculation.preview', { city: location.cityName[language] })}
+        {t('settings.calculation.preview', { city: localize(location.cityName) })}
       </Text>
       <TimeStrip items={items} isOnArtwork />
     </HighlightCard>

@@ -14,11 +14,11 @@ import { MIN_TARGET_SIZE } from '../../ui/tokens/layout';
 
 /** The button that edits a phrase, beside its meaning in English. */
 export function PhraseCaption({ phrase: { id, meaning } }: { phrase: TasbihPhrase }): ReactNode {
-  const { t, language } = useLocale();
+  const { t, readsArabic } = useLocale();
   const styles = useStyles();
   const navigation = useRootNavigation();
   const editPhrase = (): void => navigation.navigate('TasbihPhraseForm', { phraseId: id });
-  return language === 'en' && meaning !== null ? (
+  return !readsArabic && meaning !== null ? (
     <View style={styles.meaningRow}>
       <Text color="textSecondary" align="center" style={styles.meaning}>
         {meaning}

@@ -27,7 +27,7 @@ interface PhraseOptionProps {
 
 /** A phrase with its meaning, target and lifetime total. */
 export function PhraseOption({ phrase, isSelected, onSelect }: PhraseOptionProps): ReactNode {
-  const { t, language, formatDetails } = useLocale();
+  const { t, readsArabic, formatDetails } = useLocale();
   const cardStyle = useCardStyle();
   const styles = useStyles();
   const { lifetimeCount } = useAtomValue(getTallyAtom(phrase.id));
@@ -48,7 +48,7 @@ export function PhraseOption({ phrase, isSelected, onSelect }: PhraseOptionProps
           {text}
         </Text>
       )}
-      {language === 'en' && phrase.meaning !== null && (
+      {!readsArabic && phrase.meaning !== null && (
         <Text variant="caption" color="textSecondary" align="center">
           {phrase.meaning}
         </Text>

@@ -44,7 +44,7 @@ export function TimetableScreen({
   initialMonth,
 }: TimetableScreenProps): ReactNode {
   const locale = useLocale();
-  const { t, language } = locale;
+  const { t, localize } = locale;
   const { hasLargeText } = useTheme();
   const styles = useStyles();
   const hijriOffset = useAtomValue(hijriOffsetAtom);
@@ -61,7 +61,7 @@ export function TimetableScreen({
       formatTimetable(month, createTimetable(month, hijriOffset, calculateTimes), location.timeZone, locale),
     [month, hijriOffset, calculateTimes, location.timeZone, locale],
   );
-  const city = location.cityName[language];
+  const city = localize(location.cityName);
   // Today's UTC offset would be wrong for a month on the other side of a DST change.
   const locationLabel = isForeignTimeZone ? t('timetable.cityTime', { city }) : city;
 

@@ -46,7 +46,6 @@ export const settings: ArabicCatalog<typeof english.settings> = {
   language: {
     title: 'اللغة ونظام الوقت',
     label: 'اللغة',
-    names: { en: 'English', ar: 'العربية' },
     digits: 'الأرقام',
     timeFormat: 'نظام الوقت',
     timeFormats: { system: 'تلقائي', '12': '12 ساعة', '24': '24 ساعة' },

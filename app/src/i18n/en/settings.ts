@@ -48,7 +48,6 @@ export const settings = {
   language: {
     title: 'Language and time format',
     label: 'Language',
-    names: { en: 'English', ar: 'العربية' },
     digits: 'Digits',
     timeFormat: 'Time format',
     timeFormats: { system: 'Automatic', '12': '12-hour', '24': '24-hour' },

@@ -1,6 +1,6 @@
+import { LANGUAGES } from '@remembrance/content/types/language';
 import { getLocales } from 'expo-localization';
 
-import { LANGUAGES } from '../../domain/settings/display-settings';
 import { getRemainingEntries } from '../../domain/widgets/widget-snapshot';
 import type { HomeScreenWidgets } from '../../services/widget-services';
 import { createIosWidgetProps, IOS_WIDGETS } from '../../widgets/ios/widget-definitions';

@@ -25,7 +25,7 @@ interface PrayerContext {
 }
 
 export function getAdhanChannel(get: Getter, prayer: PrayerName): NotificationChannel {
-  const { t, language } = get(localeAtom);
+  const { t, localize } = get(localeAtom);
   const { mode, toneId, fullLength } = get(adhanSettingsAtom)[prayer];
   if (mode !== 'adhan') return createToneChannel(t, mode === 'tone' ? toneId : 'silent');
 
@@ -34,7 +34,7 @@ export function getAdhanChannel(get: Getter, prayer: PrayerName): NotificationCh
   // iOS replaces a sound of more than 30 seconds with its default sound.
   const length = fullLength && get(servicesAtom).notifications.platform === 'android' ? 'full' : 'clip';
   return createChannel(
-    t(`alerts.channels.${length}`, { sound: voice.name[language] }),
+    t(`alerts.channels.${length}`, { sound: localize(voice.name) }),
     getAdhanFileNames(voice.id)[length],
     'alarm',
   );
@@ -101,13 +101,13 @@ export const adhanSeriesAtom = atom((get): AlertSeries[] => {
   const calculateTimes = get(prayerCalculatorAtom);
   if (location === null || calculateTimes === null) return [];
 
-  const { t, language } = get(localeAtom);
+  const { t, localize } = get(localeAtom);
   const muteEnd = get(adhanMuteEndAtom);
   const silentChannel = createToneChannel(t, 'silent');
   return PRAYER_NAMES.flatMap((prayer) => {
     const context: PrayerContext = {
       prayer,
-      city: location.cityName[language],
+      city: localize(location.cityName),
       calculateTimes,
       applyMute: (channel, time) => (isMutedAt(time, muteEnd) ? silentChannel : channel),
     };

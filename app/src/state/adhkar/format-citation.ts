@@ -12,20 +12,20 @@ import type { Locale } from '../../i18n/locale';
 
 function formatPassage(
   { surah, firstAyah, lastAyah }: QuranPassage,
-  { t, language, formatDigits }: Locale,
+  { t, localize, formatDigits }: Locale,
 ): string {
   const verses = formatDigits(firstAyah === lastAyah ? firstAyah : `${firstAyah}–${lastAyah}`);
-  return t('adhkar.citation.passage', { name: getSurah(surah).name[language], surah, verses });
+  return t('adhkar.citation.passage', { name: localize(getSurah(surah).name), surah, verses });
 }
 
-function formatGradedSource(source: DhikrSource, { t, language, formatDigits }: Locale): string {
+function formatGradedSource(source: DhikrSource, { t, language, localize, formatDigits }: Locale): string {
   const reference = formatDigits(formatSource(source, language));
   if (source.collection === 'hisn-al-muslim') return reference;
   if (source.grader === source.collection) return t('adhkar.citation.sahihCollection', { reference });
   return t('adhkar.citation.graded', {
     reference,
-    grade: GRADE_NAMES[source.grade][language],
-    grader: GRADER_NAMES[source.grader][language],
+    grade: localize(GRADE_NAMES[source.grade]),
+    grader: localize(GRADER_NAMES[source.grader]),
   });
 }
 
@@ -37,9 +37,9 @@ export function listCitations(dhikr: Dhikr, locale: Locale): string[] {
   ];
 }
 
-export function formatDispute({ acceptedBy, weakenedBy }: GradingDispute, { t, language }: Locale): string {
+export function formatDispute({ acceptedBy, weakenedBy }: GradingDispute, { t, localize }: Locale): string {
   const formatNames = (graderIds: GraderId[]): string =>
-    graderIds.map((id) => GRADER_NAMES[id][language]).join(t('adhkar.citation.nameSeparator'));
+    graderIds.map((id) => localize(GRADER_NAMES[id])).join(t('adhkar.citation.nameSeparator'));
   return t('adhkar.citation.dispute', {
     acceptedBy: formatNames(acceptedBy),
     weakenedBy: formatNames(weakenedBy),

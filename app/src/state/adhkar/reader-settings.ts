@@ -5,7 +5,7 @@ import {
   readerSettingsSchema,
   type ReaderSettings,
 } from '../../domain/adhkar/reader-settings';
-import { languageAtom } from '../settings/locale';
+import { localeAtom } from '../settings/locale';
 import { createStoredAtom } from '../storage/stored-atoms';
 
 export const storedReaderSettingsAtom = createStoredAtom({
@@ -20,11 +20,11 @@ export const storedReaderSettingsAtom = createStoredAtom({
 export const readerSettingsAtom = atom(
   (get) => {
     const settings = get(storedReaderSettingsAtom);
-    const isEnglish = get(languageAtom) === 'en';
+    const needsTranslation = !get(localeAtom).readsArabic;
     return {
       ...settings,
-      showsTranslation: settings.showsTranslation ?? isEnglish,
-      showsTransliteration: settings.showsTransliteration ?? isEnglish,
+      showsTranslation: settings.showsTranslation ?? needsTranslation,
+      showsTransliteration: settings.showsTransliteration ?? needsTranslation,
     };
   },
   (_get, set, changes: Partial<ReaderSettings>) =>

@@ -17,7 +17,7 @@ export function hasCardContent(card: Card): boolean {
   return !('catalogId' in card) || findDhikr(card.catalogId) !== null;
 }
 
-function describeVerse({ surah, ayah }: VerseCard, { t, language }: Locale): CardDescription {
+function describeVerse({ surah, ayah }: VerseCard, { t, localize }: Locale): CardDescription {
   return {
     // Each edition is a separate file. The getters defer loading those that the screen does not show.
     get text() {
@@ -27,7 +27,7 @@ function describeVerse({ surah, ayah }: VerseCard, { t, language }: Locale): Car
       return getTranslation(surah, ayah);
     },
     quran: { basmala: null, verses: [getVerse(surah, ayah)] },
-    citation: t('quran.verseTitle', { name: getSurah(surah).name[language], surah, ayah }),
+    citation: t('quran.verseTitle', { name: localize(getSurah(surah).name), surah, ayah }),
   };
 }
 
@@ -52,7 +52,7 @@ export function describeCard(card: Card, locale: Locale): CardDescription {
     text: card.text,
     quran: null,
     meaning: card.translation ?? null,
-    citation: card.source?.[locale.language] ?? null,
+    citation: card.source ? locale.localize(card.source) : null,
   };
 }
 

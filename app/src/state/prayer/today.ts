@@ -21,9 +21,9 @@ export const foreignTimeZoneLabelAtom = atom((get) => {
   if (location === null) return null;
   const offsetMinutes = getUtcOffsetMinutes(get(nowAtom), location.timeZone);
   if (offsetMinutes === getUtcOffsetMinutes(get(nowAtom), get(deviceTimeZoneAtom))) return null;
-  const { t, formatUtcOffset, language } = get(localeAtom);
+  const { t, formatUtcOffset, localize } = get(localeAtom);
   return t('location.cityTime', {
-    city: location.cityName[language],
+    city: localize(location.cityName),
     offset: formatUtcOffset(offsetMinutes),
   });
 });

@@ -5,7 +5,7 @@ import {
   readerSettingsSchema,
   type ReaderSettings,
 } from '../../domain/quran/reader-settings';
-import { languageAtom } from '../settings/locale';
+import { localeAtom } from '../settings/locale';
 import { createStoredAtom } from '../storage/stored-atoms';
 
 export const readerSettingsAtom = createStoredAtom({
@@ -21,5 +21,5 @@ export const updateReaderSettingsAtom = atom(null, (_get, set, changes: Partial<
 );
 
 export const showsTranslationAtom = atom(
-  (get) => get(readerSettingsAtom).showsTranslation ?? get(languageAtom) === 'en',
+  (get) => get(readerSettingsAtom).showsTranslation ?? !get(localeAtom).readsArabic,
 );

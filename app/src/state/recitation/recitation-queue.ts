@@ -37,7 +37,7 @@ export function createAudioTrack(get: Getter, reciter: Reciter, surah: number): 
   return {
     uri: getAudioUri(get, { reciterId: reciter.id, surah }),
     title: formatSurahTitle(surah, locale),
-    subtitle: reciter.name[locale.language],
+    subtitle: locale.localize(reciter.name),
   };
 }
 

@@ -31,7 +31,7 @@ function createTitle(text: string): string {
 
 /** Returns the texts and the deep link of a reminder for `target`, or null if the user has deleted `target`. */
 export function describeTarget(get: Getter, target: ReminderTarget): TargetDescription | null {
-  const { t, language } = get(localeAtom);
+  const { t, localize } = get(localeAtom);
   const createBody = (text: string): string =>
     text.length <= MAX_BODY_LENGTH ? text : t('reminders.bodies.read');
 
@@ -44,9 +44,10 @@ export function describeTarget(get: Getter, target: ReminderTarget): TargetDescr
     }
     case 'dhikr': {
       const dhikr = get(getDhikrDescriptionAtom(target.id));
+      const original = findDhikr(target.id);
       return (
         dhikr && {
-          title: findDhikr(dhikr.id)?.title[language] ?? createTitle(dhikr.text),
+          title: original ? localize(original.title) : createTitle(dhikr.text),
           body: createBody(dhikr.text),
           link: `adhkar/${dhikr.categoryId}?dhikrId=${encodeURIComponent(dhikr.id)}`,
         }

@@ -1,7 +1,7 @@
+import type { Language } from '@remembrance/content/types/language';
 import { useAtomValue } from 'jotai/react';
 import { atom } from 'jotai/vanilla';
 
-import type { Language } from '../../domain/settings/display-settings';
 import { createLocale, resolveLanguage, type Locale } from '../../i18n/locale';
 import { deviceUses24HourClockAtom } from '../core/device';
 import { servicesAtom } from '../core/services';

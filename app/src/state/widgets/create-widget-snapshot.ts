@@ -39,9 +39,12 @@ export interface WidgetInputs {
   prayerContext: PrayerWidgetContext | null;
 }
 
-function formatRemembranceWidget(dhikr: HadithDhikr, { language, formatDigits }: Locale): RemembranceContent {
+function formatRemembranceWidget(
+  dhikr: HadithDhikr,
+  { language, readsArabic, formatDigits }: Locale,
+): RemembranceContent {
   const [source] = dhikr.sources;
-  const meaning = language === 'ar' ? '' : dhikr.meaning;
+  const meaning = readsArabic ? '' : dhikr.meaning;
   return {
     kind: 'remembrance',
     url: `${APP_URL}adhkar/${dhikr.categoryId}?dhikrId=${dhikr.id}`,

@@ -42,7 +42,7 @@ export function formatPrayerTimesWidget(
     isHighlighted: next.date === date && next.name === name,
   }));
 
-  const details = [location.cityName[locale.language]];
+  const details = [locale.localize(location.cityName)];
   if (next.date !== date) {
     details.push(
       t('widgets.prayerOnWeekday', {

@@ -34,7 +34,7 @@ function SearchResult({ dhikr }: { dhikr: ResolvedDhikr }): ReactNode {
       style={[cardStyle, styles.result]}
     >
       <Text variant="caption" weight="medium" color="accentText">
-        {dhikr.original ? locale.formatDetails([title, dhikr.original.title[locale.language]]) : title}
+        {dhikr.original ? locale.formatDetails([title, locale.localize(dhikr.original.title)]) : title}
       </Text>
       <DhikrExcerpt dhikr={dhikr} reservedWidth={2 * CARD_PADDING} numberOfLines={2} />
       {showsTranslation && meaning !== null && (

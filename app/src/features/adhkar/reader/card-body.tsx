@@ -44,11 +44,11 @@ export const CardBody = memo(function CardBody({ dhikr }: { dhikr: ResolvedDhikr
       {original && (
         <View>
           <Text role="heading" variant="caption" weight="medium" color="primary" align="center">
-            {original.title[locale.language]}
+            {locale.localize(original.title)}
           </Text>
           {original.instruction && (
             <Text variant="caption" color="textSecondary" align="center">
-              {original.instruction[locale.language]}
+              {locale.localize(original.instruction)}
             </Text>
           )}
         </View>
@@ -57,7 +57,7 @@ export const CardBody = memo(function CardBody({ dhikr }: { dhikr: ResolvedDhikr
         <>
           <CatalogText original={original} />
           {showsVirtue && original.virtue && (
-            <Remark icon={SparkleIcon} text={original.virtue[locale.language]} />
+            <Remark icon={SparkleIcon} text={locale.localize(original.virtue)} />
           )}
           {original.dispute && <Remark icon={ScalesIcon} text={formatDispute(original.dispute, locale)} />}
         </>
