@@ -14,6 +14,7 @@ import { AppThemeProvider } from './app-theme-provider';
 import { ErrorBoundary } from './error-boundary';
 import { FONT_SOURCES } from './fonts';
 import { LoadFailureScreen } from './load-failure-screen';
+import { UndoProvider } from './undo-provider';
 import { UnsavedChangesNotice } from './unsaved-changes-notice';
 
 interface AppProps {
@@ -32,7 +33,11 @@ function LoadedApp({ store }: { store: Store }): ReactNode {
       <AppThemeProvider>
         <UnsavedChangesNotice>
           <ErrorBoundary onError={scheduleLaunch}>
-            {(hasRecovered) => <RootNavigator startsAtHome={hasRecovered} onReady={scheduleLaunch} />}
+            {(hasRecovered) => (
+              <UndoProvider>
+                <RootNavigator startsAtHome={hasRecovered} onReady={scheduleLaunch} />
+              </UndoProvider>
+            )}
           </ErrorBoundary>
         </UnsavedChangesNotice>
       </AppThemeProvider>

@@ -31,7 +31,7 @@ describe('version 1', () => {
 
     expect(decodeStoredValue(JSON.stringify(envelope), findFormat(key))).toEqual({
       value: getExpectedValue(key, envelope.value),
-      isIntact: true,
+      isValid: true,
     });
   });
 

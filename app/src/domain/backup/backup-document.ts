@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { decodeStoredValue, type StoredFormat } from '../storage/stored-format';
+import { decodeStoredEntry, type StoredFormat } from '../storage/stored-format';
 import { BackupError } from './backup-error';
 
 /** Increase it when a backed-up key is added or changes its version, so that an older app cannot overwrite it. */
@@ -61,8 +61,8 @@ export function decodeBackupEntries(
   for (const [key, text] of entries) {
     const format = findFormat(key);
     if (format === undefined) throw new BackupError('newerVersion');
-    const { value, isIntact } = decodeStoredValue(text, format);
-    if (!isIntact) invalidEntryCount++;
+    const { value, isValid } = decodeStoredEntry(key, text, format);
+    if (!isValid) invalidEntryCount++;
     if (value !== undefined) records.push({ key, format, value });
   }
   return { records, invalidEntryCount };

@@ -1,16 +1,17 @@
-export const BACKUP_ITEM_KINDS = [
-  'adhkar',
-  'reminders',
-  'tasbihCount',
-  'bookmarks',
-  'khatmahPages',
-  'likes',
-  'cities',
-] as const;
+export type SummaryIconName =
+  | 'beads'
+  | 'bell'
+  | 'book'
+  | 'bookmark'
+  | 'calendar'
+  | 'heart'
+  | 'mapPin'
+  | 'mosque'
+  | 'notebook'
+  | 'sealCheck';
 
-export type BackupItemKind = (typeof BACKUP_ITEM_KINDS)[number];
-
-export type ItemCounts = Record<BackupItemKind, number>;
+/** By the key of the stored definition. An absent key has no items. */
+export type ItemCounts = Partial<Record<string, number>>;
 
 export interface BackupSummary {
   /** An ISO instant. */

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { addCivilDays, toEpochDay, type CivilDate } from '../calendar/civil-date';
 import { fromHijriDate, RAMADAN } from '../calendar/hijri';
 import { getRamadanMonth } from '../ramadan/ramadan-month';
+import { storedDateSchema } from '../storage/stored-date';
 
 /** One page a day. */
 export const MAX_KHATMAH_DAY_COUNT = PAGE_COUNT;
@@ -17,11 +18,11 @@ export const khatmahGoalSchema = z.discriminatedUnion('kind', [
 
 export const khatmahPlanSchema = z.object({
   goal: khatmahGoalSchema,
-  startDate: z.iso.date(),
+  startDate: storedDateSchema,
   /** Pages 1 to `readPageCount` are read. */
   readPageCount: pageCountSchema,
   /** The date of the last change to `readPageCount`. */
-  progressDate: z.iso.date(),
+  progressDate: storedDateSchema,
   /** `readPageCount` at the start of `progressDate`. It keeps that day's portion fixed while it is read. */
   dayStartPageCount: pageCountSchema,
 });
@@ -48,6 +49,15 @@ export function createRamadanGoal(today: CivilDate, hijriOffset: number): Khatma
 
 export function createPlan(goal: KhatmahGoal, today: CivilDate): KhatmahPlan {
   return { goal, startDate: today, readPageCount: 0, progressDate: today, dayStartPageCount: 0 };
+}
+
+/** Returns the plan with more pages read, or `firstPlan` if they are level. */
+export function selectFurtherPlan(
+  firstPlan: KhatmahPlan | null,
+  secondPlan: KhatmahPlan | null,
+): KhatmahPlan | null {
+  if (firstPlan === null || secondPlan === null) return firstPlan ?? secondPlan;
+  return secondPlan.readPageCount > firstPlan.readPageCount ? secondPlan : firstPlan;
 }
 
 /** Counts both `firstDate` and `lastDate`, and returns at least 1. */

@@ -19,13 +19,13 @@ const VALUE = { name: 'a', limits: { min: 1, max: 2 }, ids: [1, 2], counts: { a:
 const decodeValue = (value, version = 2) => decodeStoredValue(JSON.stringify({ version, value }), FORMAT);
 
 it('returns a valid value intact', () => {
-  expect(decodeValue(VALUE)).toEqual({ value: VALUE, isIntact: true });
+  expect(decodeValue(VALUE)).toEqual({ value: VALUE, isValid: true });
 });
 
 it('resets only the invalid field', () => {
   expect(decodeValue({ ...VALUE, limits: { min: 1, max: 'x' } })).toEqual({
     value: { ...VALUE, limits: { min: 1, max: 9 } },
-    isIntact: false,
+    isValid: false,
   });
 });
 
@@ -48,11 +48,11 @@ it('removes only the invalid record entry', () => {
 });
 
 it('migrates a lower version', () => {
-  expect(decodeValue({ ...VALUE, name: undefined, title: 'a' }, 1)).toEqual({ value: VALUE, isIntact: true });
+  expect(decodeValue({ ...VALUE, name: undefined, title: 'a' }, 1)).toEqual({ value: VALUE, isValid: true });
 });
 
 it('does not interpret a higher version', () => {
-  expect(decodeValue(VALUE, 3)).toEqual({ value: FORMAT.defaultValue, isIntact: false });
+  expect(decodeValue(VALUE, 3)).toEqual({ value: FORMAT.defaultValue, isValid: false });
 });
 
 it('returns a valid value for any JSON in any field', () => {

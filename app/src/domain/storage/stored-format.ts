@@ -8,12 +8,16 @@ export interface StoredFormat<Value> {
   defaultValue: Value;
   /** Converts a value stored at `storedVersion`, which is lower than `version`, to the current format. */
   migrate?: (value: unknown, storedVersion: number) => unknown;
+  /** Combines this device's value with a different one from the account. Without it, one of them is kept whole. */
+  merge?(localValue: Value, remoteValue: Value): Value;
+  /** For a record that contains its ID. A record that is stored under another ID is invalid. */
+  getRecordId?(record: Value): string;
 }
 
 export interface DecodedValue<Value> {
   value: Value;
   /** False when any part of the stored text was invalid and is absent from `value`. */
-  isIntact: boolean;
+  isValid: boolean;
 }
 
 const envelopeSchema = z.object({ version: z.int().positive(), value: z.unknown() });
@@ -48,18 +52,18 @@ function resetPaths(value: unknown, defaultValue: unknown, paths: PropertyKey[][
 /** Returns the valid parts of `value`. It recurses because a repair can violate a rule of the whole value. */
 function parseValidParts<Value>(value: unknown, format: StoredFormat<Value>): DecodedValue<Value> {
   const result = format.schema.safeParse(value);
-  if (result.success) return { value: result.data, isIntact: true };
+  if (result.success) return { value: result.data, isValid: true };
   const invalidPaths = result.error.issues.map((issue) => issue.path);
   const repairedValue = resetPaths(value, format.defaultValue, invalidPaths);
   const isUnchanged = JSON.stringify(repairedValue) === JSON.stringify(value);
   return {
     value: isUnchanged ? format.defaultValue : parseValidParts(repairedValue, format).value,
-    isIntact: false,
+    isValid: false,
   };
 }
 
 export function decodeStoredValue<Value>(text: string, format: StoredFormat<Value>): DecodedValue<Value> {
-  const unreadable = { value: format.defaultValue, isIntact: false };
+  const unreadable = { value: format.defaultValue, isValid: false };
   try {
     const { version, value } = envelopeSchema.parse(JSON.parse(text));
     if (version > format.version) return unreadable;
@@ -70,4 +74,21 @@ export function decodeStoredValue<Value>(text: string, format: StoredFormat<Valu
   } catch {
     return unreadable;
   }
+}
+
+/** Returns the key of the definition that stores `key`, which is `<definition key>/<id>` for a record. */
+export function getDefinitionKey(key: string): string {
+  return key.replace(/\/.*/s, '');
+}
+
+/** Decodes the text stored at `key`, and checks the ID of a record against `key`. */
+export function decodeStoredEntry<Value>(
+  key: string,
+  text: string,
+  format: StoredFormat<Value>,
+): DecodedValue<Value> {
+  const decodedValue = decodeStoredValue(text, format);
+  const id = decodedValue.value === undefined ? undefined : format.getRecordId?.(decodedValue.value);
+  const hasOtherId = id !== undefined && key !== `${getDefinitionKey(key)}/${id}`;
+  return hasOtherId ? { value: format.defaultValue, isValid: false } : decodedValue;
 }

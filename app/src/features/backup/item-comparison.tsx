@@ -2,16 +2,21 @@ import { useStore } from 'jotai/react';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { BookmarkSimpleIcon } from 'phosphor-react-native/src/icons/BookmarkSimple';
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
+import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
 import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
 import { NotebookIcon } from 'phosphor-react-native/src/icons/Notebook';
+import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { BACKUP_ITEM_KINDS, type BackupItemKind, type ItemCounts } from '../../domain/backup/backup-summary';
+import type { ItemCounts, SummaryIconName } from '../../domain/backup/backup-summary';
 import { collectBackupRecords } from '../../state/backup/backup-records';
 import { countItems } from '../../state/backup/item-counts';
 import { useLocale } from '../../state/settings/locale';
+import type { SummaryRow } from '../../state/storage/stored-atoms';
+import { storedDefinitionsAtom } from '../../state/storage/stored-definitions';
 import { BeadsIcon } from '../../ui/icons/beads-icon';
 import { Icon, type IconComponent } from '../../ui/icons/icon';
 import { ListSection } from '../../ui/lists/list-section';
@@ -19,14 +24,17 @@ import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
 import type { ColorName } from '../../ui/tokens/colors';
 
-const ITEM_ICONS: Record<BackupItemKind, IconComponent> = {
-  adhkar: NotebookIcon,
-  reminders: BellIcon,
-  tasbihCount: BeadsIcon,
-  bookmarks: BookmarkSimpleIcon,
-  khatmahPages: BookOpenIcon,
-  likes: HeartIcon,
-  cities: MapPinIcon,
+const SUMMARY_ICONS: Record<SummaryIconName, IconComponent> = {
+  beads: BeadsIcon,
+  bell: BellIcon,
+  book: BookOpenIcon,
+  bookmark: BookmarkSimpleIcon,
+  calendar: CalendarCheckIcon,
+  heart: HeartIcon,
+  mapPin: MapPinIcon,
+  mosque: MosqueIcon,
+  notebook: NotebookIcon,
+  sealCheck: SealCheckIcon,
 };
 
 /** At 100% text, these fit the longest word of a name and a count of seven digits. */
@@ -76,15 +84,15 @@ function CountLine({ label, count, color }: { label: string; count: number; colo
 }
 
 interface ItemRowProps {
-  kind: BackupItemKind;
+  row: SummaryRow<unknown>;
   backupCount: number;
   phoneCount: number;
 }
 
-function ItemRow({ kind, backupCount, phoneCount }: ItemRowProps): ReactNode {
+function ItemRow({ row, backupCount, phoneCount }: ItemRowProps): ReactNode {
   const { t, formatNumber } = useLocale();
   const { countWidth, hasIcons, isStacked } = useTableLayout();
-  const name = t(`backup.summary.items.${kind}`);
+  const name = row.getLabel(t);
   const description = t('backup.summary.row', { name, backupCount, phoneCount });
   if (isStacked) {
     return (
@@ -97,7 +105,7 @@ function ItemRow({ kind, backupCount, phoneCount }: ItemRowProps): ReactNode {
   }
   return (
     <View accessible aria-label={description} style={styles.row}>
-      {hasIcons && <Icon icon={ITEM_ICONS[kind]} size={ICON_SIZE} weight="duotone" color="primary" />}
+      {hasIcons && <Icon icon={SUMMARY_ICONS[row.icon]} size={ICON_SIZE} weight="duotone" color="primary" />}
       <Text style={styles.name}>{name}</Text>
       <Text weight="semibold" color="primary" align="center" style={{ minWidth: countWidth }}>
         {formatNumber(backupCount)}
@@ -114,13 +122,18 @@ export function ItemComparison({ backupCounts }: { backupCounts: ItemCounts }): 
   const { t } = useLocale();
   const { isStacked } = useTableLayout();
   const store = useStore();
-  const [phoneCounts] = useState(() => countItems(collectBackupRecords(store.get)));
+  const [phoneCounts] = useState(() => countItems(store.get, collectBackupRecords(store.get)));
+  const itemRows = store.get(storedDefinitionsAtom).flatMap(({ key, summary }) => {
+    const backupCount = backupCounts[key] ?? 0;
+    const phoneCount = phoneCounts[key] ?? 0;
+    if (summary === undefined || backupCount + phoneCount === 0) return [];
+    return <ItemRow key={key} row={summary} backupCount={backupCount} phoneCount={phoneCount} />;
+  });
+  if (itemRows.length === 0) return null;
   return (
     <ListSection footer={t('backup.summary.footer')}>
       {!isStacked && <HeaderRow />}
-      {BACKUP_ITEM_KINDS.map((kind) => (
-        <ItemRow key={kind} kind={kind} backupCount={backupCounts[kind]} phoneCount={phoneCounts[kind]} />
-      ))}
+      {itemRows}
     </ListSection>
   );
 }

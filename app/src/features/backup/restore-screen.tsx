@@ -1,4 +1,4 @@
-import { useAtomValue } from 'jotai/react';
+import { useAtomValue, useStore } from 'jotai/react';
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { CloudArrowDownIcon } from 'phosphor-react-native/src/icons/CloudArrowDown';
@@ -29,6 +29,7 @@ const SOURCE_ICONS = {
 
 function RestoreConfirmation({ candidate }: { candidate: RestoreCandidate }): ReactNode {
   const { t } = useLocale();
+  const store = useStore();
   const { goBack } = useRootNavigation();
   const { formatBackupTime } = useBackupFormatters();
   const { runningAction, error, runAction } = useActionRunner();
@@ -50,7 +51,7 @@ function RestoreConfirmation({ candidate }: { candidate: RestoreCandidate }): Re
           title={formatBackupTime(createdAt)}
           message={t('backup.restore.message')}
         />
-        <ItemComparison backupCounts={countItems(records)} />
+        <ItemComparison backupCounts={countItems(store.get, records)} />
       </ScreenScrollView>
       <ScreenFooter>
         {error && (

@@ -92,6 +92,13 @@ export const backup: ArabicCatalog<typeof english.backup> = {
     confirm: 'استعادة إلى هذا الهاتف',
     done: 'تمت الاستعادة',
   },
+  deletions: {
+    reminderDeleted: 'حُذف التذكير',
+    likeRemoved: 'أُزيلت من إعجاباتك',
+    phraseDeleted: 'حُذفت التسبيحة',
+    earlierChanges: 'تغييرات أخرى قبله: {{number}}',
+    listFull: 'القائمة ممتلئة',
+  },
   file: {
     title: 'نسخة في ملف',
     hint: 'يحفظ الملف البيانات نفسها، ولا يحتاج إلى حساب.',

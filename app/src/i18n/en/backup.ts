@@ -89,6 +89,13 @@ export const backup = {
     confirm: 'Restore to this phone',
     done: 'Restored',
   },
+  deletions: {
+    reminderDeleted: 'Reminder deleted',
+    likeRemoved: 'Removed from your likes',
+    phraseDeleted: 'Phrase deleted',
+    earlierChanges: 'More to undo: {{number}}',
+    listFull: 'That list is full',
+  },
   file: {
     title: 'Backup file',
     hint: 'A file holds the same data and needs no account.',

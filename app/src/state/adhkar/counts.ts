@@ -5,8 +5,10 @@ import { getCurrentCount, getPeriodKey } from '../../domain/adhkar/counter';
 import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
 import { createAtomFamily } from '../core/atom-family';
 import { servicesAtom } from '../core/services';
+import { pushUndoAtom } from '../core/undo';
 import { prayerScheduleAtom } from '../prayer/prayer-times';
 import { todayAtom } from '../prayer/today';
+import { localeAtom } from '../settings/locale';
 import { counters } from './records';
 import { getCategoryAdhkarAtom } from './resolved-adhkar';
 
@@ -45,15 +47,18 @@ export const decrementCountAtom = atom(null, (get, set, dhikr: ResolvedDhikr) =>
   get(servicesAtom).haptics.playPattern('selection');
 });
 
-/** Resets every counter of `categoryId`, and returns a function that undoes the reset. */
-export const resetCountsAtom = atom(null, (get, set, categoryId: CategoryId): (() => void) => {
+/** Resets every counter of `categoryId` and offers Undo. */
+export const resetCountsAtom = atom(null, (get, set, categoryId: CategoryId) => {
   const records = get(getCategoryAdhkarAtom(categoryId))
     .map(({ id }) => ({ id, counter: get(counters.getRecordAtom(id)) }))
     .filter(({ counter }) => counter !== undefined);
   for (const { id } of records) set(counters.getRecordAtom(id), undefined);
-  return () => {
-    for (const { id, counter } of records) set(counters.getRecordAtom(id), counter);
-  };
+  set(pushUndoAtom, {
+    message: get(localeAtom).t('adhkar.reader.countersReset'),
+    undoChange() {
+      for (const { id, counter } of records) set(counters.getRecordAtom(id), counter);
+    },
+  });
 });
 
 export const deleteExpiredCountersAtom = atom(null, (get, set) => {

@@ -10,6 +10,7 @@ import {
   MAX_NOTE_LENGTH,
   type EditableFields,
 } from '../../domain/adhkar/dhikr-records';
+import { undoLastChangeAtom } from '../core/undo';
 import { getDhikrDescriptionAtom } from './dhikr-descriptions';
 import { addEntryAtom, copyToMyAdhkarAtom, deleteDhikrAtom, updateDhikrAtom } from './edits';
 import { overrides } from './records';
@@ -69,9 +70,9 @@ describe('overrides', () => {
   it('keeps earlier edits when a deletion is undone', async () => {
     const { store } = await createTestStore();
     editDhikr(store, { note: 'My note' });
-    const undoDeletion = store.set(deleteDhikrAtom, readDhikr(store));
+    store.set(deleteDhikrAtom, readDhikr(store));
 
-    undoDeletion();
+    store.set(undoLastChangeAtom);
 
     expect(readDhikr(store).note).toBe('My note');
   });
@@ -114,10 +115,10 @@ describe('My Adhkar', () => {
 
   it('returns an entry to its position when its deletion is undone', async () => {
     const { store } = await createTestStore({ storedValues: createEntryValues([{}, {}]) });
-    const undoDeletion = store.set(deleteDhikrAtom, readDhikr(store, 'entry-0'));
+    store.set(deleteDhikrAtom, readDhikr(store, 'entry-0'));
     expect(listMyAdhkar(store).map(getPlainText)).toEqual(['Entry 1']);
 
-    undoDeletion();
+    store.set(undoLastChangeAtom);
 
     expect(listMyAdhkar(store).map(getPlainText)).toEqual(['Entry 0', 'Entry 1']);
   });

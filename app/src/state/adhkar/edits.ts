@@ -12,7 +12,9 @@ import {
 import { moveId } from '../../domain/adhkar/order';
 import { createOverride, type ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
 import { servicesAtom } from '../core/services';
+import { clearUndoStackAtom, pushUndoAtom } from '../core/undo';
 import { localeAtom } from '../settings/locale';
+import { createDeleteAction } from '../storage/deleted-records';
 import { orders, overrides, personalEntries } from './records';
 import { getCategoryAdhkarAtom, getPlainText } from './resolved-adhkar';
 
@@ -59,16 +61,20 @@ export const updateDhikrAtom = atom(
   },
 );
 
-/** Deletes a dhikr, and returns a function that undoes the deletion. */
-export const deleteDhikrAtom = atom(null, (get, set, { id }: ResolvedDhikr): (() => void) => {
-  const entry = get(personalEntries.getRecordAtom(id));
-  if (entry !== undefined) {
-    set(personalEntries.getRecordAtom(id), undefined);
-    return () => void set(insertEntryAtom, id, entry);
-  }
+const deleteEntryAtom = createDeleteAction(personalEntries, (get, { text }) => ({
+  message: get(localeAtom).t('adhkar.reader.deleted'),
+  title: text,
+}));
+
+/** Deletes a dhikr and offers Undo. A catalog entry also returns with the defaults of its category. */
+export const deleteDhikrAtom = atom(null, (get, set, { id, categoryId }: ResolvedDhikr) => {
+  if (categoryId === PERSONAL_CATEGORY_ID) return set(deleteEntryAtom, id);
   const override = get(overrides.getRecordAtom(id));
   set(overrides.getRecordAtom(id), { ...override, isDeleted: true });
-  return () => set(overrides.getRecordAtom(id), override);
+  set(pushUndoAtom, {
+    message: get(localeAtom).t('adhkar.reader.deleted'),
+    undoChange: () => set(overrides.getRecordAtom(id), override),
+  });
 });
 
 export const moveDhikrAtom = atom(
@@ -82,4 +88,5 @@ export const moveDhikrAtom = atom(
 export const restoreDefaultsAtom = atom(null, (_get, set, categoryId: AdhkarCategoryId) => {
   for (const { id } of listAdhkar(categoryId)) set(overrides.getRecordAtom(id), undefined);
   set(orders.getRecordAtom(categoryId), undefined);
+  set(clearUndoStackAtom);
 });

@@ -1,5 +1,10 @@
 import { counterSchema } from '../../domain/adhkar/counter';
-import { orderSchema, overrideSchema, personalEntrySchema } from '../../domain/adhkar/dhikr-records';
+import {
+  MAX_PERSONAL_ENTRY_COUNT,
+  orderSchema,
+  overrideSchema,
+  personalEntrySchema,
+} from '../../domain/adhkar/dhikr-records';
 import { createStoredCollection } from '../storage/stored-atoms';
 
 /** One record per entry of My Adhkar. */
@@ -8,6 +13,8 @@ export const personalEntries = createStoredCollection({
   version: 1,
   schema: personalEntrySchema,
   isBackedUp: true,
+  maxRecordCount: MAX_PERSONAL_ENTRY_COUNT,
+  summary: { icon: 'notebook', getLabel: (t) => t('backup.summary.items.adhkar'), countItems: () => 1 },
 });
 
 /** One record per edited or deleted catalog entry. */

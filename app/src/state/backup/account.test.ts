@@ -1,10 +1,10 @@
-import { launchBackedUpPhone } from '../../../test/backup-phone';
+import { createBackedUpDevice } from '../../../test/create-test-device';
 import { signOutAtom } from './account';
 import { backupErrorAtom, syncStateAtom } from './backup-state';
 
 describe('signOutAtom', () => {
   it('clears the ETag, also of an upload in progress', async () => {
-    const { phone } = await launchBackedUpPhone();
+    const { phone } = await createBackedUpDevice();
     phone.addEntry('Added');
 
     await Promise.all([phone.backUpNow(), phone.store.set(signOutAtom)]);
@@ -13,7 +13,7 @@ describe('signOutAtom', () => {
   });
 
   it('reports no error for a backup that starts during it', async () => {
-    const { phone } = await launchBackedUpPhone();
+    const { phone } = await createBackedUpDevice();
 
     await Promise.all([phone.store.set(signOutAtom), phone.backUpNow()]);
 
@@ -21,7 +21,7 @@ describe('signOutAtom', () => {
   });
 
   it('removes the token while the server is unreachable', async () => {
-    const { phone } = await launchBackedUpPhone();
+    const { phone } = await createBackedUpDevice();
     phone.services.backupAccount.errorCode = 'unreachable';
 
     await phone.store.set(signOutAtom);
@@ -32,7 +32,7 @@ describe('signOutAtom', () => {
 
 describe('a rejected token', () => {
   async function backUpWithRejectedToken() {
-    const { account, phone } = await launchBackedUpPhone();
+    const { account, phone } = await createBackedUpDevice();
     account.errorCode = 'notSignedIn';
     await phone.backUpNow();
     return phone;

@@ -1,8 +1,8 @@
-import { createAccount, launchBackedUpPhone, launchPhone } from '../../../test/backup-phone';
+import { createAccount, createBackedUpDevice, createTestDevice } from '../../../test/create-test-device';
 
 describe('the automatic backup', () => {
   it('runs at once for an account without a backup', async () => {
-    const { readRemoteText } = await launchBackedUpPhone();
+    const { readRemoteText } = await createBackedUpDevice();
 
     expect(readRemoteText()).toContain('Original');
   });
@@ -12,7 +12,7 @@ describe('the automatic backup', () => {
     [24, true],
     [-48, true],
   ])('after %d hours, uploads a change: %s', async (hourCount, isUploaded) => {
-    const { phone, readRemoteText } = await launchBackedUpPhone();
+    const { phone, readRemoteText } = await createBackedUpDevice();
     phone.addEntry('Added');
 
     await phone.runBackgroundTaskAfter(hourCount);
@@ -21,7 +21,7 @@ describe('the automatic backup', () => {
   });
 
   it('sends no request for unchanged data, even after a relaunch', async () => {
-    const { account, phone } = await launchBackedUpPhone();
+    const { account, phone } = await createBackedUpDevice();
     account.errorCode = 'unreachable';
     const relaunchedPhone = await phone.relaunchApp();
 
@@ -31,7 +31,7 @@ describe('the automatic backup', () => {
   });
 
   it('uploads at the first refresh after a database outage', async () => {
-    const { account, phone, readRemoteText } = await launchBackedUpPhone();
+    const { account, phone, readRemoteText } = await createBackedUpDevice();
     phone.addEntry('Added');
     account.errorCode = 'serverUnavailable';
     await phone.runBackgroundTaskAfter(24);
@@ -44,7 +44,7 @@ describe('the automatic backup', () => {
   });
 
   it('clears the failure of a requested backup of unchanged data', async () => {
-    const { account, phone } = await launchBackedUpPhone();
+    const { account, phone } = await createBackedUpDevice();
     account.errorCode = 'unreachable';
     await phone.backUpNow();
     account.errorCode = null;
@@ -55,7 +55,7 @@ describe('the automatic backup', () => {
   });
 
   it('reads the session again after secure storage was locked', async () => {
-    const phone = await launchPhone({
+    const phone = await createTestDevice({
       account: createAccount(),
       fakes: { sessionStore: { isLocked: true } },
     });
@@ -69,7 +69,7 @@ describe('the automatic backup', () => {
 
 describe('backUpNowAtom', () => {
   it('keeps the previous backup when the data has not changed', async () => {
-    const { account, phone } = await launchBackedUpPhone();
+    const { account, phone } = await createBackedUpDevice();
     phone.addEntry('Added');
 
     await phone.backUpNow();
@@ -79,7 +79,7 @@ describe('backUpNowAtom', () => {
   });
 
   it('includes a change made during an upload in the next one', async () => {
-    const { account, phone, readRemoteText } = await launchBackedUpPhone();
+    const { account, phone, readRemoteText } = await createBackedUpDevice();
     const writeBackup = account.writeBackup.bind(account);
     jest.spyOn(account, 'writeBackup').mockImplementationOnce((...parameters) => {
       phone.addEntry('During');
@@ -97,7 +97,7 @@ describe('backUpNowAtom', () => {
     [null, 'Backed up'],
     ['unreachable', 'Not backed up'],
   ])('reports errorCode %s with the toast "%s"', async (errorCode, expectedMessage) => {
-    const { account, phone } = await launchBackedUpPhone();
+    const { account, phone } = await createBackedUpDevice();
     account.errorCode = errorCode;
 
     await phone.backUpNow();

@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { createEntryValues } from '../../../test/adhkar-fixtures';
 import { USER_VALUES } from '../../../test/backup-fixtures';
-import { createAccount, launchPhone } from '../../../test/backup-phone';
+import { createAccount, createTestDevice } from '../../../test/create-test-device';
 import {
   MAX_LONG_TEXT_LENGTH,
   MAX_NOTE_LENGTH,
@@ -46,7 +46,7 @@ const BACKED_UP_KEYS = {
 
 const EXCLUDED_KEYS_BY_REASON = {
   derivedFromGps: ['gpsLocation', 'unofferedCountryCode'],
-  specificToDevice: ['backupSyncState', 'downloads', 'onboardingStep', 'rollbackCreatedAt'],
+  specificToDevice: ['backupSyncState', 'deletedRecords', 'downloads', 'onboardingStep', 'rollbackCreatedAt'],
   cachedFromServer: ['feedCards', 'feedStatus', 'reciterCatalog', 'reciterCatalogTimestamp'],
   transient: [
     'adhanMuteEnd',
@@ -92,7 +92,7 @@ describe('the stored keys', () => {
 
 it('uploads no GPS position, token or email address', async () => {
   const account = createAccount();
-  const { store, services, backUpNow } = await launchPhone({ account, storedValues: USER_VALUES });
+  const { store, services, backUpNow } = await createTestDevice({ account, storedValues: USER_VALUES });
   await store.set(locateDeviceAtom);
 
   await backUpNow();
@@ -115,7 +115,7 @@ describe('the largest valid adhkar', () => {
     };
     const overrides = listAllAdhkar().map(({ id }) => [`adhkarOverrides/${id}`, fields]);
     const entries = createEntryValues(Array(MAX_PERSONAL_ENTRY_COUNT).fill(fields));
-    await launchPhone({ account, storedValues: { ...entries, ...Object.fromEntries(overrides) } });
+    await createTestDevice({ account, storedValues: { ...entries, ...Object.fromEntries(overrides) } });
   });
 
   it('fit the limit of the server with room for the other data', () => {
@@ -123,7 +123,7 @@ describe('the largest valid adhkar', () => {
   });
 
   it('are restored without a storage value past the row limit of Android', async () => {
-    const phone = await launchPhone({ account });
+    const phone = await createTestDevice({ account });
     const writeEntries = jest.spyOn(phone.services.storage, 'writeEntries');
 
     await phone.restoreFrom(loadCurrentBackupAtom);

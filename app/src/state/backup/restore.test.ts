@@ -1,6 +1,6 @@
 import { createEntryValues } from '../../../test/adhkar-fixtures';
 import { createBackupText, USER_VALUES } from '../../../test/backup-fixtures';
-import { launchPhone } from '../../../test/backup-phone';
+import { createTestDevice } from '../../../test/create-test-device';
 import { flushPromises } from '../../../test/create-test-store';
 import { DEFAULT_DISPLAY_SETTINGS } from '../../domain/settings/display-settings';
 import { locateDeviceAtom, locationAtom } from '../location/location';
@@ -11,13 +11,13 @@ import { loadBackupFileAtom, loadRollbackCopyAtom } from './restore-sources';
 const [ISTANBUL] = USER_VALUES.savedCities;
 const LOCAL_TEXTS = ['Local 0', 'Local 1', 'Local 2', 'Local 3'];
 
-function launchPhoneWithFile(pickedText = createBackupText()) {
+function createDeviceWithFile(pickedText = createBackupText()) {
   const storedValues = createEntryValues(LOCAL_TEXTS.map((text) => ({ text })));
-  return launchPhone({ storedValues, fakes: { backupFiles: { pickedText } } });
+  return createTestDevice({ storedValues, fakes: { backupFiles: { pickedText } } });
 }
 
 async function restoreFile(pickedText?: string) {
-  const phone = await launchPhoneWithFile(pickedText);
+  const phone = await createDeviceWithFile(pickedText);
   const errorCode = await phone.restoreFrom(loadBackupFileAtom);
   phone.services.clock.advanceBy(1000);
   await flushPromises();
@@ -44,7 +44,7 @@ describe('a restore', () => {
   });
 
   it('leaves a phone in GPS mode when the backup has a city', async () => {
-    const phone = await launchPhoneWithFile(createBackupText({ manualLocation: ISTANBUL }));
+    const phone = await createDeviceWithFile(createBackupText({ manualLocation: ISTANBUL }));
     await phone.store.set(locateDeviceAtom);
 
     await phone.restoreFrom(loadBackupFileAtom);
@@ -93,7 +93,7 @@ describe('a restore', () => {
   });
 
   it('refuses an oversized file without reading it', async () => {
-    const phone = await launchPhone();
+    const phone = await createTestDevice();
     phone.services.backupFiles.pickFile = async () => ({ byteCount: 2 ** 30 });
 
     expect(await phone.restoreFrom(loadBackupFileAtom)).toBe('fileTooLarge');
@@ -106,8 +106,8 @@ describe('an interrupted restore', () => {
     [...services.storage.entries.keys()].filter((key) => key.startsWith(prefix));
 
   /** Its restore adds, changes and removes a key. */
-  const launchSmallPhone = () =>
-    launchPhone({
+  const createSmallDevice = () =>
+    createTestDevice({
       city: null,
       storedValues: createEntryValues([{ text: 'Local' }]),
       fakes: { backupFiles: { pickedText: createBackupText(createEntryValues([{}, {}])) } },
@@ -118,7 +118,7 @@ describe('an interrupted restore', () => {
   const storageSnapshots = [];
 
   beforeAll(async () => {
-    const phone = await launchSmallPhone();
+    const phone = await createSmallDevice();
     const { storage } = phone.services;
     localData = readData(phone);
     storage.changes.subscribe(() => storageSnapshots.push(new Map(storage.entries)));
@@ -137,7 +137,7 @@ describe('an interrupted restore', () => {
     expect(commitIndex).toBeGreaterThan(0);
 
     for (const [index, entries] of storageSnapshots.entries()) {
-      const phone = await launchPhone({ fakes: { storage: { entries: new Map(entries) } } });
+      const phone = await createTestDevice({ fakes: { storage: { entries: new Map(entries) } } });
 
       expectCompleteState(phone, index >= commitIndex);
     }
@@ -145,7 +145,7 @@ describe('an interrupted restore', () => {
 
   it('leaves the data that its result reports when storage fails from any write on', async () => {
     for (const failureIndex of storageSnapshots.keys()) {
-      const phone = await launchSmallPhone();
+      const phone = await createSmallDevice();
       let writeIndex = 0;
       phone.services.storage.changes.subscribe(() => {
         if (writeIndex++ >= failureIndex) throw new Error('Write failed');
@@ -160,7 +160,7 @@ describe('an interrupted restore', () => {
 
   it('is not repeated over a change made after its recovery', async () => {
     const entries = new Map(storageSnapshots.find((snapshot) => snapshot.has('journal/commit')));
-    const phone = await launchPhone({ fakes: { storage: { entries, isFull: true } } });
+    const phone = await createTestDevice({ fakes: { storage: { entries, isFull: true } } });
     phone.services.storage.isFull = false;
     phone.addEntry('entry-0');
 

@@ -1,5 +1,5 @@
 import { createBackupText } from '../../../test/backup-fixtures';
-import { launchBackedUpPhone, launchPhone } from '../../../test/backup-phone';
+import { createBackedUpDevice, createTestDevice } from '../../../test/create-test-device';
 import { conflictAtom } from './backup-state';
 import {
   loadBackupFileAtom,
@@ -10,7 +10,7 @@ import {
 
 describe('a lost response to a successful write', () => {
   async function loseWriteResponse() {
-    const context = await launchBackedUpPhone();
+    const context = await createBackedUpDevice();
     context.phone.addEntry('First');
     context.account.dropsWriteResponses = true;
     await context.phone.backUpNow();
@@ -33,7 +33,7 @@ describe('a lost response to a successful write', () => {
 
   it('is a conflict once another phone has written', async () => {
     const { account, phone, readRemoteText } = await loseWriteResponse();
-    const otherPhone = await launchPhone({ account });
+    const otherPhone = await createTestDevice({ account });
     await otherPhone.restoreFrom(loadCurrentBackupAtom);
     otherPhone.addEntry('Other');
     await otherPhone.backUpNow();
@@ -57,14 +57,14 @@ describe('the remote backup is not overwritten', () => {
   }
 
   it('after a reinstall with a surviving token', async () => {
-    const { phone } = await launchBackedUpPhone();
+    const { phone } = await createBackedUpDevice();
 
     await expectPausedBackup(await phone.relaunchApp(new Map()));
   });
 
   it('after a second phone has written', async () => {
-    const { account, phone } = await launchBackedUpPhone();
-    const secondPhone = await launchPhone({ account });
+    const { account, phone } = await createBackedUpDevice();
+    const secondPhone = await createTestDevice({ account });
     await secondPhone.restoreFrom(loadCurrentBackupAtom);
     secondPhone.addEntry('Second phone');
     await secondPhone.backUpNow();
@@ -73,14 +73,14 @@ describe('the remote backup is not overwritten', () => {
   });
 
   it('after a record has failed to load', async () => {
-    const { phone } = await launchBackedUpPhone();
+    const { phone } = await createBackedUpDevice();
     phone.services.storage.entries.set('data/adhkarEntries/entry-0', '{"version":1,"val');
 
     await expectPausedBackup(await phone.relaunchApp());
   });
 
   it('after a value failed to load in an earlier launch and was written again', async () => {
-    const { phone } = await launchBackedUpPhone();
+    const { phone } = await createBackedUpDevice();
     const validText = phone.services.storage.entries.get('data/prayerSettings');
     phone.services.storage.entries.set('data/prayerSettings', '');
     const damagedPhone = await phone.relaunchApp();
@@ -90,8 +90,8 @@ describe('the remote backup is not overwritten', () => {
   });
 
   it('after a restore is undone', async () => {
-    const { account } = await launchBackedUpPhone();
-    const newPhone = await launchPhone({ account });
+    const { account } = await createBackedUpDevice();
+    const newPhone = await createTestDevice({ account });
     await newPhone.restoreFrom(loadCurrentBackupAtom);
     await newPhone.restoreFrom(loadRollbackCopyAtom);
 
@@ -99,7 +99,7 @@ describe('the remote backup is not overwritten', () => {
   });
 
   it('after a file is imported', async () => {
-    const { phone } = await launchBackedUpPhone();
+    const { phone } = await createBackedUpDevice();
     phone.services.backupFiles.pickedText = createBackupText({});
     await phone.restoreFrom(loadBackupFileAtom);
 
@@ -109,8 +109,8 @@ describe('the remote backup is not overwritten', () => {
 
 describe('replacing a conflicting backup', () => {
   it('keeps the replaced one as the previous backup', async () => {
-    const { account } = await launchBackedUpPhone();
-    const newPhone = await launchPhone({ account });
+    const { account } = await createBackedUpDevice();
+    const newPhone = await createTestDevice({ account });
     await newPhone.backUpNow(newPhone.store.get(conflictAtom).etag);
     expect(newPhone.getStatus()).toBe('on');
 
@@ -120,7 +120,7 @@ describe('replacing a conflicting backup', () => {
   });
 
   it('keeps the replaced one through later backups after a reinstall with a surviving token', async () => {
-    const phone = await (await launchBackedUpPhone()).phone.relaunchApp(new Map());
+    const phone = await (await createBackedUpDevice()).phone.relaunchApp(new Map());
     await phone.backUpNow(phone.store.get(conflictAtom).etag);
     phone.addEntry('Added');
     await phone.runBackgroundTaskAfter(24);
@@ -131,13 +131,13 @@ describe('replacing a conflicting backup', () => {
   });
 
   it('asks again if the backup has changed since it was shown', async () => {
-    const { account, phone } = await launchBackedUpPhone();
-    const newPhone = await launchPhone({ account });
+    const { account, phone } = await createBackedUpDevice();
+    const newPhone = await createTestDevice({ account });
     phone.addEntry('Added');
     await phone.backUpNow();
 
     await newPhone.backUpNow(newPhone.store.get(conflictAtom).etag);
 
-    expect(newPhone.store.get(conflictAtom).summary.itemCounts.adhkar).toBe(2);
+    expect(newPhone.store.get(conflictAtom).summary.itemCounts.adhkarEntries).toBe(2);
   });
 });

@@ -14,7 +14,7 @@ import {
   listBackedUpEntries,
 } from './backup-records';
 import { conflictAtom, requireToken, syncStateAtom, type BackupConflict } from './backup-state';
-import { summarizeBackup } from './item-counts';
+import { countItems } from './item-counts';
 
 interface LocalSnapshot {
   records: BackupRecord[];
@@ -61,7 +61,7 @@ function findConflict(get: Getter, { text, etag }: RemoteBackup): BackupConflict
     const backup = parseBackup(text, createFormatFinder(get));
     return backup.writeId === get(syncStateAtom).pendingWriteId
       ? null
-      : { etag, summary: summarizeBackup(backup) };
+      : { etag, summary: { createdAt: backup.createdAt, itemCounts: countItems(get, backup.records) } };
   } catch (error) {
     return { etag, error: toBackupError(error) };
   }

@@ -4,8 +4,10 @@ import { z } from 'zod';
 
 import { cardSchema, getCardId } from '../../domain/cards/card';
 import { servicesAtom } from '../core/services';
+import { localeAtom } from '../settings/locale';
+import { createDeleteAction } from '../storage/deleted-records';
 import { createStoredCollection } from '../storage/stored-atoms';
-import { hasCardContent } from './describe-card';
+import { describeCard, hasCardContent } from './describe-card';
 
 /** Each record holds the whole card, so it outlasts the pool or feed that it came from. */
 export const likedCards = createStoredCollection({
@@ -13,6 +15,8 @@ export const likedCards = createStoredCollection({
   version: 1,
   schema: z.object({ card: cardSchema, likedAt: z.iso.datetime() }),
   isBackedUp: true,
+  getRecordId: ({ card }) => getCardId(card),
+  summary: { icon: 'heart', getLabel: (t) => t('backup.summary.items.likes'), countItems: () => 1 },
 });
 
 /** Newest first. */
@@ -23,10 +27,20 @@ export const likedCardListAtom = atom((get) =>
     .map(({ card }) => card),
 );
 
+const deleteLikeAtom = createDeleteAction(likedCards, (get, { card }) => {
+  const locale = get(localeAtom);
+  const description = describeCard(card, locale);
+  return {
+    message: locale.t('backup.deletions.likeRemoved'),
+    // The list has no Quran font, so it names a passage by its citation.
+    title: (description.quran && description.citation) ?? description.text,
+  };
+});
+
 export const toggleCardLikeAtom = atom(null, (get, set, card: Card) => {
   const { clock, haptics } = get(servicesAtom);
-  set(likedCards.getRecordAtom(getCardId(card)), (like) =>
-    like ? undefined : { card, likedAt: clock.getNow().toISOString() },
-  );
+  const id = getCardId(card);
+  if (get(likedCards.getRecordAtom(id))) set(deleteLikeAtom, id);
+  else set(likedCards.getRecordAtom(id), { card, likedAt: clock.getNow().toISOString() });
   haptics.playPattern('selection');
 });

@@ -5,6 +5,7 @@ import {
   createPlan,
   khatmahPlanSchema,
   recordPageRead,
+  selectFurtherPlan,
   setReadPageCount,
   type KhatmahGoal,
 } from '../../domain/khatmah/khatmah-plan';
@@ -18,6 +19,12 @@ export const khatmahPlanAtom = createStoredAtom({
   schema: khatmahPlanSchema.nullable(),
   defaultValue: null,
   isBackedUp: true,
+  merge: selectFurtherPlan,
+  summary: {
+    icon: 'book',
+    getLabel: (t) => t('backup.summary.items.khatmahPages'),
+    countItems: (plan) => plan?.readPageCount ?? 0,
+  },
 });
 
 export const khatmahProgressAtom = atom((get) => {

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { addSavedCity, removeSavedCity } from '../../domain/location/saved-cities';
 import { userLocationSchema, type UserLocation } from '../../domain/location/user-location';
 import { getDefaultPrayerSettings } from '../../domain/prayer/prayer-settings';
+import { mergeListsById } from '../../domain/storage/merge-lists';
 import { prayerSettingsAtom } from '../settings/settings';
 import { createStoredAtom } from '../storage/stored-atoms';
 
@@ -14,6 +15,13 @@ export const savedCitiesAtom = createStoredAtom<UserLocation[]>({
   schema: z.array(userLocationSchema),
   defaultValue: [],
   isBackedUp: true,
+  merge: (localCities, remoteCities) =>
+    mergeListsById(localCities, remoteCities, (city) => `${city.latitude},${city.longitude}`),
+  summary: {
+    icon: 'mapPin',
+    getLabel: (t) => t('backup.summary.items.cities'),
+    countItems: (cities) => cities.length,
+  },
 });
 
 export const removeSavedCityAtom = atom(null, (_get, set, city: UserLocation) =>

@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { z } from 'zod';
 
 import { isSameVerse, toVerseKey } from '../../domain/quran/verse-reference';
+import { mergeListsById } from '../../domain/storage/merge-lists';
 import { servicesAtom } from '../core/services';
 import { createStoredAtom } from '../storage/stored-atoms';
 import { verseReferenceSchema } from './verse-reference-schema';
@@ -16,6 +17,12 @@ export const bookmarksAtom = createStoredAtom({
   schema: z.array(verseReferenceSchema),
   defaultValue: [],
   isBackedUp: true,
+  merge: (localBookmarks, remoteBookmarks) => mergeListsById(localBookmarks, remoteBookmarks, toVerseKey),
+  summary: {
+    icon: 'bookmark',
+    getLabel: (t) => t('backup.summary.items.bookmarks'),
+    countItems: (bookmarks) => bookmarks.length,
+  },
 });
 
 const bookmarkKeysAtom = atom((get) => new Set(get(bookmarksAtom).map(toVerseKey)));

@@ -3,13 +3,24 @@ import { atom } from 'jotai/vanilla';
 import { BUILT_IN_REMINDERS, isBuiltInReminder } from '../../domain/reminders/default-reminders';
 import { MAX_USER_REMINDER_COUNT, reminderSchema, type Reminder } from '../../domain/reminders/reminder';
 import { requestNotificationPermissionAtom } from '../alerts/alert-permissions';
+import { localeAtom } from '../settings/locale';
+import { createDeleteAction } from '../storage/deleted-records';
 import { createStoredCollection } from '../storage/stored-atoms';
+import { describeTarget } from './reminder-targets';
 
 export const reminderCollection = createStoredCollection({
   key: 'reminders',
   version: 1,
   schema: reminderSchema,
   isBackedUp: true,
+  getRecordId: ({ id }) => id,
+  maxRecordCount: MAX_USER_REMINDER_COUNT,
+  isBuiltInRecord: isBuiltInReminder,
+  summary: {
+    icon: 'bell',
+    getLabel: (t) => t('backup.summary.items.reminders'),
+    countItems: ({ id, isEnabled }) => (isEnabled || !isBuiltInReminder(id) ? 1 : 0),
+  },
 });
 
 export const builtInRemindersAtom = atom((get) =>
@@ -31,6 +42,10 @@ export const saveReminderAtom = atom(null, (_get, set, reminder: Reminder) => {
   if (reminder.isEnabled) void set(requestNotificationPermissionAtom);
 });
 
-export const deleteReminderAtom = atom(null, (_get, set, id: string) =>
-  set(reminderCollection.getRecordAtom(id), undefined),
-);
+export const deleteReminderAtom = createDeleteAction(reminderCollection, (get, { name, target }) => {
+  const { t } = get(localeAtom);
+  return {
+    message: t('backup.deletions.reminderDeleted'),
+    title: name || (describeTarget(get, target)?.title ?? t('reminders.deletedTarget')),
+  };
+});

@@ -1,6 +1,6 @@
 import { atom } from 'jotai/vanilla';
 
-import { decodeStoredValue, encodeStoredValue, type StoredFormat } from '../../domain/storage/stored-format';
+import { decodeStoredEntry, encodeStoredValue, type StoredFormat } from '../../domain/storage/stored-format';
 import type { StorageEntry } from '../../services/device-services';
 import { createInjectedAtom } from '../core/injected-atom';
 import type { StorageChange } from './storage-changes';
@@ -32,8 +32,8 @@ export class Repository {
     const text = this.texts.get(key);
     if (text === undefined) return format.defaultValue;
 
-    const { value, isIntact } = decodeStoredValue(text, format);
-    if (!isIntact) {
+    const { value, isValid } = decodeStoredEntry(key, text, format);
+    if (!isValid) {
       this.recoveryTexts.set(RECOVERY_KEY_PREFIX + key, text);
       this.writeQueue.enqueueWrite(RECOVERY_KEY_PREFIX + key, text);
     }

@@ -1,8 +1,18 @@
 import { atom, type Atom, type SetStateAction, type Setter, type WritableAtom } from 'jotai/vanilla';
 
+import type { SummaryIconName } from '../../domain/backup/backup-summary';
 import type { StoredFormat } from '../../domain/storage/stored-format';
+import type { Translator } from '../../i18n/translator';
 import { createAtomFamily } from '../core/atom-family';
 import { repositoryAtom } from './repository';
+
+/** A row in the table that compares a backup with this device. */
+export interface SummaryRow<Value> {
+  icon: SummaryIconName;
+  getLabel(t: Translator): string;
+  /** For a collection, the row shows the sum over its records. */
+  countItems(value: Value): number;
+}
 
 export interface StoredDefinition {
   /** A value is stored at `key`; each record of a collection at `key/<id>`. */
@@ -10,9 +20,21 @@ export interface StoredDefinition {
   kind: 'value' | 'collection';
   format: StoredFormat<unknown>;
   isBackedUp: boolean;
+  summary?: SummaryRow<unknown>;
+  /** Of a collection. A restore or a merge that would exceed it is refused. */
+  maxRecordCount?: number;
+  /** A built-in record does not count toward `maxRecordCount`. */
+  isBuiltInRecord?: (id: string) => boolean;
+  /** Of a collection. `record` must have been validated with `format`. */
+  writeRecord?(set: Setter, id: string, record: unknown): void;
 }
 
-type StoredOptions<Value> = StoredFormat<Value> & Pick<StoredDefinition, 'key' | 'isBackedUp'>;
+interface StoredOptions<Value> extends StoredFormat<Value>, Pick<StoredDefinition, 'key' | 'isBackedUp'> {
+  summary?: SummaryRow<Value>;
+}
+
+type CollectionOptions<Value> = Omit<StoredOptions<Value>, 'defaultValue'> &
+  Pick<StoredDefinition, 'maxRecordCount' | 'isBuiltInRecord'>;
 
 export type StoredAtom<Value> = WritableAtom<Value, [SetStateAction<Value>], void>;
 
@@ -43,9 +65,10 @@ function createKeyAtom<Value>(
 export function createStoredAtom<Value>({
   key,
   isBackedUp,
+  summary,
   ...format
 }: StoredOptions<Value>): StoredAtom<Value> & { definition: StoredDefinition } {
-  const definition: StoredDefinition = { key, kind: 'value', format, isBackedUp };
+  const definition: StoredDefinition = { key, kind: 'value', format, isBackedUp, summary };
   return Object.assign(createKeyAtom(key, format), { definition });
 }
 
@@ -62,9 +85,12 @@ export interface StoredCollection<Value> {
 export function createStoredCollection<Value>({
   key,
   isBackedUp,
+  summary,
+  maxRecordCount,
+  isBuiltInRecord,
   schema,
   ...options
-}: Omit<StoredOptions<Value>, 'defaultValue'>): StoredCollection<Value> {
+}: CollectionOptions<Value>): StoredCollection<Value> {
   const format: StoredFormat<Value | undefined> = {
     ...options,
     schema: schema.optional(),
@@ -92,5 +118,15 @@ export function createStoredCollection<Value>({
       .filter((record) => record !== undefined),
   );
 
-  return { definition: { key, kind: 'collection', format, isBackedUp }, getRecordAtom, idsAtom, recordsAtom };
+  const definition: StoredDefinition = {
+    key,
+    kind: 'collection',
+    format,
+    isBackedUp,
+    summary,
+    maxRecordCount,
+    isBuiltInRecord,
+    writeRecord: (set, id, record: Value) => set(getRecordAtom(id), record),
+  };
+  return { definition, getRecordAtom, idsAtom, recordsAtom };
 }

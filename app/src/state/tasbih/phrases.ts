@@ -3,6 +3,7 @@ import { DEFAULT_TASBIH_IDS } from '@remembrance/content/adhkar/entry-ids';
 import { atom } from 'jotai/vanilla';
 import { z } from 'zod';
 
+import { mergeListsById } from '../../domain/storage/merge-lists';
 import {
   DEFAULT_PHRASE_TARGET,
   MAX_PHRASE_COUNT,
@@ -13,6 +14,8 @@ import {
 } from '../../domain/tasbih/phrase';
 import { createAtomFamily } from '../core/atom-family';
 import { servicesAtom } from '../core/services';
+import { pushUndoAtom } from '../core/undo';
+import { localeAtom } from '../settings/locale';
 import { createStoredAtom } from '../storage/stored-atoms';
 import { tallies } from './tallies';
 
@@ -28,6 +31,7 @@ export const storedPhrasesAtom = createStoredAtom({
   schema: storedPhrasesSchema,
   defaultValue: DEFAULT_PHRASES,
   isBackedUp: true,
+  merge: (localPhrases, remotePhrases) => mergeListsById(localPhrases, remotePhrases, ({ id }) => id),
 });
 
 export const selectedPhraseIdAtom = createStoredAtom({
@@ -79,9 +83,25 @@ export const updatePhraseAtom = atom(null, (_get, set, id: string, { text, targe
   set(storedPhrasesAtom, (phrases) => phrases.map((phrase) => (phrase.id === id ? updatedPhrase : phrase)));
 });
 
-export const deletePhraseAtom = atom(null, (_get, set, id: string) => {
+export const deletePhraseAtom = atom(null, (get, set, id: string) => {
+  const index = get(storedPhrasesAtom).findIndex((phrase) => phrase.id === id);
+  const deletedPhrase = get(storedPhrasesAtom)[index];
+  if (deletedPhrase === undefined) return;
+  const tally = get(tallies.getRecordAtom(id));
   set(storedPhrasesAtom, (phrases) => phrases.filter((phrase) => phrase.id !== id));
   set(tallies.getRecordAtom(id), undefined);
+
+  const { t } = get(localeAtom);
+  set(pushUndoAtom, {
+    message: t('backup.deletions.phraseDeleted'),
+    undoChange() {
+      const phrases = get(storedPhrasesAtom).filter((phrase) => phrase.id !== id);
+      if (phrases.length >= MAX_PHRASE_COUNT)
+        return get(servicesAtom).toast.showMessage(t('backup.deletions.listFull'), 'error');
+      set(storedPhrasesAtom, [...phrases.slice(0, index), deletedPhrase, ...phrases.slice(index)]);
+      set(tallies.getRecordAtom(id), tally);
+    },
+  });
 });
 
 /** The deleted built-in phrases that fit within MAX_PHRASE_COUNT. */

@@ -12,6 +12,14 @@ export const tallies = createStoredCollection({
   version: 1,
   schema: tallySchema,
   isBackedUp: true,
+  // Both tallies can include the same earlier taps, so their sum could count those twice.
+  merge: (localTally, remoteTally) =>
+    remoteTally.lifetimeCount > localTally.lifetimeCount ? remoteTally : localTally,
+  summary: {
+    icon: 'beads',
+    getLabel: (t) => t('backup.summary.items.tasbihCount'),
+    countItems: (tally) => tally.lifetimeCount,
+  },
 });
 
 export const getTallyAtom = createAtomFamily((phraseId: string) =>

@@ -8,41 +8,39 @@ import { BUTTON_HEIGHT, CONTROL_RADIUS, SCREEN_MARGIN } from '../tokens/layout';
 
 const DISMISS_TIMEOUT_MS = 10_000;
 
-export interface UndoableChange {
-  message: string;
-  undoChange: () => void;
-}
-
 interface UndoBarProps {
-  change: UndoableChange;
+  message: string;
+  /** A second line, about the earlier changes that can be undone next. */
+  detail?: string;
   undoLabel: string;
-  /** Called after an undo, or after DISMISS_TIMEOUT_MS. */
-  onDismiss: () => void;
+  onUndo: () => void;
+  /** Called DISMISS_TIMEOUT_MS after the last change to `message` or `detail`. */
+  onTimeout: () => void;
 }
 
 /** Reports a change and offers to undo it. It takes its own space, so it covers no content. */
-export function UndoBar({ change, undoLabel, onDismiss }: UndoBarProps): ReactNode {
+export function UndoBar({ message, detail, undoLabel, onUndo, onTimeout }: UndoBarProps): ReactNode {
   const styles = useStyles();
-  const dismissBar = useEffectEvent(onDismiss);
+  const handleTimeout = useEffectEvent(onTimeout);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(change.message);
-    const timeoutId = setTimeout(() => dismissBar(), DISMISS_TIMEOUT_MS);
+    AccessibilityInfo.announceForAccessibility(message);
+    const timeoutId = setTimeout(() => handleTimeout(), DISMISS_TIMEOUT_MS);
     return () => clearTimeout(timeoutId);
-  }, [change]);
-
-  const undoAndDismiss = (): void => {
-    change.undoChange();
-    onDismiss();
-  };
+  }, [message, detail]);
 
   return (
     <View style={styles.bar}>
       <View style={styles.message}>
         <Text color="background" scaling="limited">
-          {change.message}
+          {message}
         </Text>
+        {detail !== undefined && (
+          <Text variant="caption" color="background" scaling="limited">
+            {detail}
+          </Text>
+        )}
       </View>
-      <Touchable onPress={undoAndDismiss} style={styles.action}>
+      <Touchable onPress={() => onUndo()} style={styles.action}>
         <Text weight="semibold" color="accentContainer" scaling="limited">
           {undoLabel}
         </Text>

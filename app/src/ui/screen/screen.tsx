@@ -1,12 +1,15 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { use, useEffect, type ReactNode } from 'react';
+import { createContext, use, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { WallpaperImage } from '../backgrounds/wallpaper-image';
 import { useTheme } from '../theme';
 import { GAP, SCREEN_MARGIN } from '../tokens/layout';
+
+/** A bar, such as the undo bar, that the focused screen shows below its content. */
+export const ScreenBarContext = createContext<ReactNode>(null);
 
 interface ScreenProps {
   /** The content draws dark artwork under the status bar and applies the top inset itself. */
@@ -35,6 +38,8 @@ export function Screen({
   const { colors, colorScheme } = useTheme();
   const insets = useSafeAreaInsets();
   useStatusBarStyle(hasArtworkHeader || colorScheme === 'dark' ? 'light' : 'dark');
+  const isFocused = useIsFocused();
+  const bar = use(ScreenBarContext);
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const padding = {
     paddingTop: hasArtworkHeader ? 0 : insets.top,
@@ -44,7 +49,10 @@ export function Screen({
     // Android draws edge to edge and does not resize the window for the keyboard, so both platforms pad.
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
       {!hasArtworkHeader && !hasPlainBackground && <WallpaperImage />}
-      <View style={[styles.fill, padding]}>{children}</View>
+      <View style={[styles.fill, padding]}>
+        {children}
+        {isFocused && bar}
+      </View>
     </KeyboardAvoidingView>
   );
 }

@@ -18,17 +18,15 @@ import { readerSettingsAtom } from '../../../state/adhkar/reader-settings';
 import { formatSharedText } from '../../../state/cards/describe-card';
 import { copyTextAtom, shareTextAtom } from '../../../state/core/sharing';
 import { useLocale } from '../../../state/settings/locale';
-import type { UndoableChange } from '../../../ui/feedback/undo-bar';
 import { ActionSheet, type SheetAction } from '../../../ui/sheets/action-sheet';
 import type { SheetProps } from '../../../ui/sheets/sheet';
 import { formatDhikrName } from '../format-dhikr';
 
 interface DhikrMenuProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
   dhikr: ResolvedDhikr;
-  onDeleted: (change: UndoableChange) => void;
 }
 
-export function DhikrMenu({ dhikr, onDeleted, ...sheetProps }: DhikrMenuProps): ReactNode {
+export function DhikrMenu({ dhikr, ...sheetProps }: DhikrMenuProps): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const { navigate } = useRootNavigation();
@@ -73,7 +71,7 @@ export function DhikrMenu({ dhikr, onDeleted, ...sheetProps }: DhikrMenuProps): 
       icon: TrashIcon,
       title: t('common.delete'),
       isDestructive: true,
-      onPress: () => onDeleted({ message: t('adhkar.reader.deleted'), undoChange: deleteDhikr(dhikr) }),
+      onPress: () => deleteDhikr(dhikr),
     },
   ];
   return <ActionSheet title={formatDhikrName(dhikr, locale)} actions={actions} {...sheetProps} />;

@@ -13,7 +13,6 @@ import { useScreenWakeLock } from '../../../state/core/use-screen-wake-lock';
 import { useLocale } from '../../../state/settings/locale';
 import { Button } from '../../../ui/controls/button';
 import { Banner } from '../../../ui/feedback/banner';
-import { UndoBar, type UndoableChange } from '../../../ui/feedback/undo-bar';
 import { Screen, ScreenFooter } from '../../../ui/screen/screen';
 import { ScreenHeader } from '../../../ui/screen/screen-header';
 import { GAP, SCREEN_MARGIN } from '../../../ui/tokens/layout';
@@ -41,7 +40,6 @@ export function ReaderScreen({
   const resetCounts = useSetAtom(resetCountsAtom);
   const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null);
   const [menuDhikr, setMenuDhikr] = useState<ResolvedDhikr | null>(null);
-  const [undoableChange, setUndoableChange] = useState<UndoableChange | null>(null);
   const [listKey, setListKey] = useState(0);
   const [isLinkBroken, setIsLinkBroken] = useState(
     () => dhikrId !== undefined && !adhkar.some(({ id }) => id === dhikrId),
@@ -56,12 +54,11 @@ export function ReaderScreen({
     setVisibleSheet('dhikrMenu');
   }, []);
   /** Mounts a new list, which opens at the first unfinished card. */
-  const restartList = (change: UndoableChange | null): void => {
-    setUndoableChange(change);
-    setListKey(listKey + 1);
+  const restartList = (): void => setListKey(listKey + 1);
+  const resetCategory = (): void => {
+    resetCounts(categoryId);
+    restartList();
   };
-  const resetCategory = (): void =>
-    restartList({ message: t('adhkar.reader.countersReset'), undoChange: resetCounts(categoryId) });
 
   return (
     <Screen>
@@ -93,13 +90,6 @@ export function ReaderScreen({
           onOpenMenu={openDhikrMenu}
         />
       )}
-      {undoableChange && (
-        <UndoBar
-          change={undoableChange}
-          undoLabel={t('common.undo')}
-          onDismiss={() => setUndoableChange(null)}
-        />
-      )}
       {categoryId === PERSONAL_CATEGORY_ID && adhkar.length > 0 && (
         <ScreenFooter>
           <Button variant="secondary" icon={PlusIcon} label={t('adhkar.mine.add')} onPress={openAddForm} />
@@ -115,19 +105,14 @@ export function ReaderScreen({
         onRestore={confirmRestore}
       />
       {menuDhikr && (
-        <DhikrMenu
-          dhikr={menuDhikr}
-          isVisible={visibleSheet === 'dhikrMenu'}
-          onClose={closeSheet}
-          onDeleted={setUndoableChange}
-        />
+        <DhikrMenu dhikr={menuDhikr} isVisible={visibleSheet === 'dhikrMenu'} onClose={closeSheet} />
       )}
       {categoryId !== PERSONAL_CATEGORY_ID && (
         <RestoreDefaultsSheet
           categoryId={categoryId}
           isVisible={visibleSheet === 'restore'}
           onClose={closeSheet}
-          onRestored={() => restartList(null)}
+          onRestored={restartList}
         />
       )}
     </Screen>

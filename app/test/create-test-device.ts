@@ -17,7 +17,10 @@ export function createAccount(...texts: string[]) {
 }
 
 /** Launches a phone, which is signed in if it has an `account`. */
-export async function launchPhone({ account, ...scenario }: Scenario & { account?: FakeBackupStore } = {}) {
+export async function createTestDevice({
+  account,
+  ...scenario
+}: Scenario & { account?: FakeBackupStore } = {}) {
   const services = createScenarioServices(scenario);
   if (account) {
     services.backupStore = account;
@@ -50,7 +53,7 @@ export async function launchPhone({ account, ...scenario }: Scenario & { account
     /** Launches again with the same session and time, on a copy of `entries`. */
     async relaunchApp(entries = services.storage.entries) {
       await flushPromises();
-      return launchPhone({
+      return createTestDevice({
         account,
         now: services.clock.getNow().toISOString(),
         fakes: { storage: { entries: new Map(entries) }, sessionStore: services.sessionStore },
@@ -60,8 +63,8 @@ export async function launchPhone({ account, ...scenario }: Scenario & { account
 }
 
 /** Launches a phone whose one entry, "Original", is backed up. */
-export async function launchBackedUpPhone() {
+export async function createBackedUpDevice() {
   const account = createAccount();
-  const phone = await launchPhone({ account, storedValues: createEntryValues([{ text: 'Original' }]) });
+  const phone = await createTestDevice({ account, storedValues: createEntryValues([{ text: 'Original' }]) });
   return { account, phone, readRemoteText: () => account.backups.at(-1).text };
 }
