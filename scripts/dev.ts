@@ -28,6 +28,7 @@ const { result } = concurrently(
       command: 'npm run server -s -w dev',
       env: { HOST: process.env.HOST ?? '0.0.0.0', PORT: SERVER_PORT },
     },
+    { name: 'editions', command: 'npm run editions -s -w dev' },
   ],
   { prefixColors: 'auto' },
 );

@@ -10,7 +10,7 @@ import {
 } from 'expo/config-plugins';
 import path from 'node:path';
 
-import { RECITATIONS_DIRECTORY } from '../src/domain/downloads/download-paths';
+import { DOWNLOAD_DIRECTORIES } from '../src/domain/downloads/download-paths';
 
 import { validateApiUrl } from './validate-api-url';
 
@@ -22,7 +22,7 @@ const ANDROID_BACKUP_RULES = {
   include: ['database', 'sharedpref', 'file'].map((domain) => ({ $: { domain, path: '.' } })),
   exclude: [
     { $: { domain: 'sharedpref', path: 'SecureStore.xml' } },
-    { $: { domain: 'file', path: RECITATIONS_DIRECTORY } },
+    ...DOWNLOAD_DIRECTORIES.map((directory) => ({ $: { domain: 'file', path: directory } })),
   ],
 };
 

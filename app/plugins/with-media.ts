@@ -1,6 +1,6 @@
 import { withAppDelegate, withPlugins, type ConfigPlugin } from 'expo/config-plugins';
 
-import { RECITATIONS_DIRECTORY } from '../src/domain/downloads/download-paths';
+import { DOWNLOAD_DIRECTORIES } from '../src/domain/downloads/download-paths';
 import { withKeepRules } from './with-keep-rules';
 
 const LAUNCH_RETURN_STATEMENT =
@@ -8,11 +8,13 @@ const LAUNCH_RETURN_STATEMENT =
 
 /** Apple requires this of files that can be downloaded again, and no installed library exposes the flag. */
 const BACKUP_EXCLUSION_STATEMENTS = `
-    var recitationsUrl = URL.documentsDirectory.appendingPathComponent("${RECITATIONS_DIRECTORY}")
-    var recitationsValues = URLResourceValues()
-    recitationsValues.isExcludedFromBackup = true
-    try? FileManager.default.createDirectory(at: recitationsUrl, withIntermediateDirectories: true)
-    try? recitationsUrl.setResourceValues(recitationsValues)
+    for directoryName in ${JSON.stringify(DOWNLOAD_DIRECTORIES)} {
+      var directoryUrl = URL.documentsDirectory.appendingPathComponent(directoryName)
+      var resourceValues = URLResourceValues()
+      resourceValues.isExcludedFromBackup = true
+      try? FileManager.default.createDirectory(at: directoryUrl, withIntermediateDirectories: true)
+      try? directoryUrl.setResourceValues(resourceValues)
+    }
 
 `;
 

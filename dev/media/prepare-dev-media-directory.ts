@@ -1,3 +1,5 @@
+import { EDITION_CATALOG_KEY } from '@remembrance/api/edition-catalog';
+import { mkdir, rm, symlink } from 'node:fs/promises';
 import path from 'node:path';
 
 import { readCatalog } from '../../scripts/import-media/catalog-file';
@@ -6,11 +8,24 @@ import { writeSampleMedia } from './write-sample-media';
 
 const SAMPLE_DIRECTORY = path.join(__dirname, '../../.cache/sample-media');
 
-/** Returns MEDIA_DIRECTORY if an import has put recitations in it, and a directory of sample tones otherwise. */
+async function linkEditions(mediaDirectory: string): Promise<void> {
+  const directoryName = path.dirname(EDITION_CATALOG_KEY);
+  const targetPath = path.join(mediaDirectory, directoryName);
+  const linkPath = path.join(SAMPLE_DIRECTORY, directoryName);
+  await mkdir(targetPath, { recursive: true });
+  await rm(linkPath, { force: true });
+  await symlink(targetPath, linkPath, 'junction');
+}
+
+/**
+ * Returns MEDIA_DIRECTORY if an import has put recitations in it, and otherwise a directory with sample tones and
+ * the editions of MEDIA_DIRECTORY.
+ */
 export async function prepareDevMediaDirectory(): Promise<string> {
   const mediaDirectory = getMediaDirectory();
   const { reciters } = await readCatalog(mediaDirectory);
   if (reciters.length > 0) return mediaDirectory;
   await writeSampleMedia(SAMPLE_DIRECTORY);
+  await linkEditions(mediaDirectory);
   return SAMPLE_DIRECTORY;
 }

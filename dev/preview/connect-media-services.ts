@@ -4,6 +4,7 @@ import type { FakeServices } from '../fakes/create-fake-services';
 import { parseRecordingUri } from '../fakes/media/fake-media-source';
 import { BrowserAudioPlayer } from '../media/browser-audio-player';
 import { BrowserDownloader } from '../media/browser-downloader';
+import { createBrowserFileFetcher } from '../media/browser-file-fetcher';
 
 /** Streams and downloads from the backend at `apiUrl`. Downloaded files last until the page is reloaded. */
 export function connectMediaServices(apiUrl: string, { mediaFiles }: FakeServices): Partial<MediaServices> {
@@ -13,5 +14,5 @@ export function connectMediaServices(apiUrl: string, { mediaFiles }: FakeService
     const reference = uri.startsWith('file:') ? parseRecordingUri(uri) : null;
     return (reference && downloader.objectUrls.get(mediaSource.getRecitationUrl(reference))) ?? uri;
   });
-  return { mediaSource, downloader, audioPlayer };
+  return { mediaSource, downloader, fileFetcher: createBrowserFileFetcher(mediaFiles), audioPlayer };
 }

@@ -20,7 +20,7 @@ function writeCatalog(mediaDirectory: string, catalog: MediaCatalog): Promise<vo
 }
 
 /** Replaces the entry that has the same id, or appends `entry`. */
-function upsertEntry<Entry extends { id: string }>(entries: Entry[], entry: Entry): Entry[] {
+export function upsertEntry<Entry extends { id: string }>(entries: Entry[], entry: Entry): Entry[] {
   const index = entries.findIndex(({ id }) => id === entry.id);
   return index === -1 ? [...entries, entry] : entries.with(index, entry);
 }

@@ -6,5 +6,7 @@ export interface ImportContext extends DownloadOptions {
   soundsDirectory: string;
   /** Keeps unfinished downloads between runs. */
   downloadDirectory: string;
+  /** Has local copies of the edition files that are not on npm. */
+  editionSourceDirectory?: string;
   logLine: (line: string) => void;
 }

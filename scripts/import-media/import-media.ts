@@ -1,12 +1,17 @@
+import type { Edition } from '@remembrance/content/types/edition';
+
 import { addRecording, addVoice } from './catalog-file';
 import { describeError } from './describe-error';
 import type { ImportContext } from './import-context';
 import { importAudio, importTimings } from './import-recording';
 import { importVoice } from './import-voice';
 import type { Manifest, ReciterEntry, VoiceEntry } from './manifest';
+import { publishEdition } from './publish-edition';
+import { readImportFile } from './read-import-file';
 
 export interface ImportSelection extends Manifest {
   surahs: number[];
+  editions?: Edition[];
 }
 
 interface ImportJob {
@@ -21,6 +26,14 @@ function createVoiceJob(voice: VoiceEntry, context: ImportContext): ImportJob {
       await importVoice(voice, context);
       await addVoice(context.mediaDirectory, voice);
     },
+  };
+}
+
+function createEditionJob(edition: Edition, context: ImportContext): ImportJob {
+  return {
+    label: `edition ${edition.id}`,
+    runJob: () =>
+      publishEdition(edition, context.mediaDirectory, (importFile) => readImportFile(importFile, context)),
   };
 }
 
@@ -43,15 +56,16 @@ function createSurahJob(reciter: ReciterEntry, surah: number, context: ImportCon
 }
 
 /**
- * Imports each voice and surah of `selection`, and lists it in the catalog as soon as it is published. One failure
- * does not stop the others. Returns a description of each failure.
+ * Imports each voice, edition and surah of `selection`, and lists it in its catalog as soon as it is published. One
+ * failure does not stop the others. Returns a description of each failure.
  */
 export async function importMedia(
-  { adhanVoices, reciters, surahs }: ImportSelection,
+  { adhanVoices, editions = [], reciters, surahs }: ImportSelection,
   context: ImportContext,
 ): Promise<string[]> {
   const jobs = [
     ...adhanVoices.map((voice) => createVoiceJob(voice, context)),
+    ...editions.map((edition) => createEditionJob(edition, context)),
     ...reciters.flatMap((reciter) => surahs.map((surah) => createSurahJob(reciter, surah, context))),
   ];
   const failures: string[] = [];

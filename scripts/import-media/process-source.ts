@@ -7,11 +7,11 @@ import type { ImportContext } from './import-context';
 import { isHttpUrl } from './manifest';
 
 /** Calls `processFile` with a local path of `source`. A URL is downloaded first and its copy deleted afterwards. */
-export async function processSource(
+export async function processSource<Result>(
   source: string,
   context: ImportContext,
-  processFile: (filePath: string) => Promise<void>,
-): Promise<void> {
+  processFile: (filePath: string) => Promise<Result>,
+): Promise<Result> {
   if (!isHttpUrl(source)) {
     await access(source);
     return processFile(source);
@@ -20,7 +20,7 @@ export async function processSource(
   const filePath = path.join(context.downloadDirectory, createHash('sha256').update(source).digest('hex'));
   await downloadFile(source, filePath, context);
   try {
-    await processFile(filePath);
+    return await processFile(filePath);
   } finally {
     await deleteDownload(filePath);
   }

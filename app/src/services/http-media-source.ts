@@ -1,4 +1,5 @@
 import { DAILY_FEED_KEY, dailyFeedSchema, MAX_DAILY_FEED_BYTES } from '@remembrance/api/daily-feed';
+import { EDITION_CATALOG_KEY, editionCatalogSchema } from '@remembrance/api/edition-catalog';
 import {
   CATALOG_KEY,
   getRecitationKey,
@@ -20,13 +21,19 @@ const MAX_TIMINGS_BYTES = 64 * 1024;
 export function createHttpMediaSource(apiUrl: string): MediaSource {
   const getMediaUrl = (mediaKey: string): string => `${apiUrl.replace(/\/$/, '')}/media/${mediaKey}`;
 
-  const fetchJson = async (mediaKey: string, maxByteCount: number): Promise<unknown> => {
+  /** Resolves to `absentValue`, if there is one, for status 404. */
+  const fetchJson = async (
+    mediaKey: string,
+    maxByteCount: number,
+    absentValue?: object,
+  ): Promise<unknown> => {
     const url = getMediaUrl(mediaKey);
     const { status, body } = await sendHttpRequest(url, { timeoutMs: MEDIA_REQUEST_TIMEOUT_MS }).catch(
       (cause: unknown) => {
         throw new MediaConnectionError(`GET ${url} received no response: ${String(cause)}`, { cause });
       },
     );
+    if (status === 404 && absentValue) return absentValue;
     if (status !== 200) throw new Error(`GET ${url} returned status ${status}`);
     if (new TextEncoder().encode(body).length > maxByteCount)
       throw new RangeError(`GET ${url} returned more than ${maxByteCount} bytes`);
@@ -38,6 +45,9 @@ export function createHttpMediaSource(apiUrl: string): MediaSource {
     getRecitationUrl: ({ reciterId, surah }) => getMediaUrl(getRecitationKey(reciterId, surah)),
     listReciters: async () =>
       mediaCatalogSchema.parse(await fetchJson(CATALOG_KEY, MAX_CATALOG_BYTES)).reciters,
+    listEditions: async () =>
+      editionCatalogSchema.parse(await fetchJson(EDITION_CATALOG_KEY, MAX_CATALOG_BYTES, { editions: [] }))
+        .editions,
     fetchVerseTimings: async ({ reciterId, surah }) =>
       verseTimingsSchema.parse(await fetchJson(getTimingsKey(reciterId, surah), MAX_TIMINGS_BYTES)),
     fetchDailyFeed: async () => dailyFeedSchema.parse(await fetchJson(DAILY_FEED_KEY, MAX_DAILY_FEED_BYTES)),

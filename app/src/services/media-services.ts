@@ -1,4 +1,5 @@
 import type { DailyFeed } from '@remembrance/api/daily-feed';
+import type { PublishedEdition } from '@remembrance/api/edition-catalog';
 import type { ContentReader } from '@remembrance/content/files/content-reader';
 
 import type { AudioOptions, AudioQueue, AudioStatus } from '../domain/player/audio-queue';
@@ -6,7 +7,13 @@ import type { Reciter, RecordingReference } from '../domain/recitation/reciter';
 import type { VerseTimings } from '../domain/recitation/verse-timings';
 import type { Unsubscribe } from './device-services';
 
-// The app stores these two responses for offline use, and validates the copies with the same schemas.
+// The app stores these responses for offline use, and validates the copies with the same schemas.
+export {
+  getEditionFileId,
+  publishedEditionSchema,
+  type EditionFile,
+  type PublishedEdition,
+} from '@remembrance/api/edition-catalog';
 export { reciterSchema, verseTimingsSchema } from '@remembrance/api/media-catalog';
 
 /** The server gave no response: a network failure or a timeout. */
@@ -15,6 +22,7 @@ export class MediaConnectionError extends Error {}
 /** The backend's public files. A promise rejects with MediaConnectionError, or for an error status or an invalid body. */
 export interface MediaSource {
   listReciters(): Promise<Reciter[]>;
+  listEditions(): Promise<PublishedEdition[]>;
   fetchVerseTimings(reference: RecordingReference): Promise<VerseTimings>;
   fetchDailyFeed(): Promise<DailyFeed>;
   /** `mediaKey` is a path below /media/: "bg/12.jpg". */
@@ -60,6 +68,12 @@ export interface Downloader {
   subscribe(listener: (event: DownloadEvent) => void): Unsubscribe;
 }
 
+/** For small files that a screen waits for. Unlike Downloader, it starts at once and shows no notification. */
+export interface FileFetcher {
+  /** Writes the response to `path` in MediaFiles, and resolves to the checksum of that file. */
+  fetchFile(url: string, path: string): Promise<{ sha256: string }>;
+}
+
 /** Files by their path relative to the document directory. A write throws when the storage is full. */
 export interface MediaFiles {
   getFileUri(path: string): string;
@@ -80,6 +94,7 @@ export interface MediaServices {
   mediaSource: MediaSource;
   audioPlayer: AudioPlayer;
   downloader: Downloader;
+  fileFetcher: FileFetcher;
   mediaFiles: MediaFiles;
   /** The path of a downloaded file in `mediaFiles` is its file ID. */
   contentReader: ContentReader;

@@ -5,6 +5,7 @@ import { backupModule } from './backup/backup-module';
 import { cardsModule } from './cards/cards-module';
 import { deviceModule } from './core/device';
 import type { StateModule } from './core/state-module';
+import { editionsModule } from './editions/editions-module';
 import { khatmahModule } from './khatmah/khatmah-module';
 import { locationModule } from './location/location-module';
 import { quranModule } from './quran/quran-module';
@@ -22,6 +23,7 @@ export const STATE_MODULES: StateModule[] = [
   adhkarModule,
   tasbihModule,
   quranModule,
+  editionsModule,
   khatmahModule,
   recitationModule,
   cardsModule,

@@ -45,7 +45,11 @@ describe('Android', () => {
     const rules = selectRules(await readRuleResource(attributeName));
 
     expect(listRules(rules.include)).toEqual(['database:.', 'sharedpref:.', 'file:.']);
-    expect(listRules(rules.exclude)).toEqual(['sharedpref:SecureStore.xml', 'file:recitations']);
+    expect(listRules(rules.exclude)).toEqual([
+      'sharedpref:SecureStore.xml',
+      'file:recitations',
+      'file:editions',
+    ]);
   });
 
   it('raises the AsyncStorage limit to 50 MB', () => {

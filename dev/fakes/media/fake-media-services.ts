@@ -4,6 +4,7 @@ import type { FakeDeviceServices } from '../device/fake-device-services';
 import { FakeAudioPlayer } from './fake-audio-player';
 import { FakeContentReader } from './fake-content-reader';
 import { FakeDownloader } from './fake-downloader';
+import { FakeFileFetcher } from './fake-file-fetcher';
 import { FakeMediaFiles } from './fake-media-files';
 import { FakeMediaSource, getFakeRecordingSize, parseRecordingUri } from './fake-media-source';
 
@@ -14,6 +15,7 @@ export interface FakeMediaServices {
   mediaFiles: FakeMediaFiles;
   contentReader: FakeContentReader;
   downloader: FakeDownloader;
+  fileFetcher: FakeFileFetcher;
   audioPlayer: FakeAudioPlayer;
 }
 
@@ -38,6 +40,7 @@ export function createFakeMediaServices(
     mediaFiles,
     contentReader: new FakeContentReader(bundledContent, mediaFiles),
     downloader: new FakeDownloader(mediaFiles),
+    fileFetcher: new FakeFileFetcher(mediaSource, mediaFiles),
     audioPlayer: new FakeAudioPlayer(clock, getDurationMs),
   };
 }

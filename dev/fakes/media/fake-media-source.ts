@@ -1,4 +1,5 @@
 import type { DailyFeed } from '@remembrance/api/daily-feed';
+import type { PublishedEdition } from '@remembrance/api/edition-catalog';
 import { getRecitationKey } from '@remembrance/api/media-catalog';
 import { MANIFEST_RECITERS } from '@remembrance/content/media/media-manifest';
 import { getSurah, listSurahs } from '@remembrance/content/quran/surahs';
@@ -8,7 +9,9 @@ import type { VerseTimings } from '../../../app/src/domain/recitation/verse-timi
 import { MediaConnectionError, type MediaSource } from '../../../app/src/services/media-services';
 import { createEvenTimings } from '../../media/even-timings';
 import type { FakeNetwork } from '../device/fake-system';
+import type { FakeFile } from './fake-media-files';
 
+export const FAKE_SHA256 = '0'.repeat(64);
 const FAKE_VERSE_DURATION_MS = 10_000;
 const BYTES_PER_VERSE = 160_000;
 
@@ -32,6 +35,8 @@ export class FakeMediaSource implements MediaSource {
   /** Null makes `fetchDailyFeed` reject. */
   dailyFeed: DailyFeed | null = null;
   dailyFeedRequestCount = 0;
+  /** By edition ID and file name. */
+  editionFiles: Record<string, Record<string, FakeFile>> = {};
 
   constructor(private readonly network: FakeNetwork) {}
 
@@ -54,6 +59,22 @@ export class FakeMediaSource implements MediaSource {
       }));
       return { id, name, style, recordings };
     });
+  }
+
+  async listEditions(): Promise<PublishedEdition[]> {
+    this.assertReachable();
+    return Object.entries(this.editionFiles).map(([id, files]) => ({
+      id,
+      files: Object.entries(files).map(([name, { byteCount }]) => ({ name, byteCount, sha256: FAKE_SHA256 })),
+    }));
+  }
+
+  getEditionFile(url: string): FakeFile {
+    this.assertReachable();
+    const [, editionId = '', fileName = ''] = /editions\/([^/]+)\/0+-(.+)$/.exec(url) ?? [];
+    const file = this.editionFiles[editionId]?.[fileName];
+    if (file === undefined) throw new Error(`GET ${url} returned status 404`);
+    return file;
   }
 
   async fetchVerseTimings({ surah }: RecordingReference): Promise<VerseTimings> {

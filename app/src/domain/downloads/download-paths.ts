@@ -2,7 +2,11 @@ import type { RecordingReference } from '../recitation/reciter';
 
 // Paths are relative to the document directory, which iOS moves when the app is updated.
 
-export const RECITATIONS_DIRECTORY = 'recitations';
+const RECITATIONS_DIRECTORY = 'recitations';
+const EDITIONS_DIRECTORY = 'editions';
+
+/** Their files can be downloaded again, so the phone's own backup excludes them. */
+export const DOWNLOAD_DIRECTORIES = [RECITATIONS_DIRECTORY, EDITIONS_DIRECTORY];
 
 /** A reciter id cannot start with an underscore. */
 export const PARTIAL_DIRECTORY = `${RECITATIONS_DIRECTORY}/_partial`;
@@ -21,4 +25,8 @@ export function getTimingsPath({ reciterId, surah }: RecordingReference): string
 
 export function getPartialPath(taskId: string): string {
   return `${PARTIAL_DIRECTORY}/${taskId}.part`;
+}
+
+export function getEditionDirectory(editionId: string): string {
+  return `${EDITIONS_DIRECTORY}/${editionId}`;
 }

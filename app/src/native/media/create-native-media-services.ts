@@ -3,6 +3,7 @@ import type { MediaServices } from '../../services/media-services';
 import { createAudioPlayer } from './audio-player';
 import { contentReader } from './content-reader';
 import { createDownloader } from './downloader';
+import { fileFetcher } from './file-fetcher';
 import { mediaFiles } from './media-files';
 
 export function createNativeMediaServices(apiUrl: string | undefined): MediaServices {
@@ -11,6 +12,7 @@ export function createNativeMediaServices(apiUrl: string | undefined): MediaServ
     mediaSource: createHttpMediaSource(apiUrl ?? ''),
     audioPlayer: createAudioPlayer(),
     downloader: createDownloader(),
+    fileFetcher,
     mediaFiles,
     contentReader,
   };

@@ -1,0 +1,79 @@
+import { atom, type Getter } from 'jotai/vanilla';
+
+import { hasSpaceFor } from '../../domain/downloads/download';
+import { getEditionDirectory } from '../../domain/downloads/download-paths';
+import { sumByteCounts } from '../../domain/recitation/reciter';
+import type { PublishedEdition } from '../../services/media-services';
+import { servicesAtom } from '../core/services';
+import {
+  editionDownloadCollection,
+  getEditionFilesAtom,
+  getStoredFileIdsAtom,
+  listMissingFiles,
+} from './edition-files';
+import { fetchEditionFileAtom } from './fetch-edition-file';
+
+const CONCURRENT_REQUEST_COUNT = 3;
+
+function hasSpaceToFinish(get: Getter, { id, files }: PublishedEdition): boolean {
+  const missingByteCount = sumByteCounts(listMissingFiles(get, id, files));
+  return hasSpaceFor(missingByteCount, get(servicesAtom).mediaFiles.getFreeByteCount());
+}
+
+/** A request that was pending when the system suspended the app fails once the app resumes. */
+const fetchWithRetryAtom = atom(null, async (get, set, editionId: string, fileName: string) => {
+  try {
+    await set(fetchEditionFileAtom, editionId, fileName);
+  } catch (error) {
+    if (get(editionDownloadCollection.getRecordAtom(editionId))?.status !== 'active') throw error;
+    get(servicesAtom).logger.logWarning(`Retrying fileName=${fileName} of editionId=${editionId}`, error);
+    await set(fetchEditionFileAtom, editionId, fileName);
+  }
+});
+
+/** Downloads the files that the phone lacks, so it also resumes and retries. Supersedes an earlier call. */
+export const startEditionDownloadAtom = atom(null, async (get, set, editionId: string) => {
+  const files = get(getEditionFilesAtom(editionId));
+  if (files === undefined) return;
+  const recordAtom = editionDownloadCollection.getRecordAtom(editionId);
+  const download = { id: editionId, files, status: 'active' as const };
+  if (!hasSpaceToFinish(get, download)) return set(recordAtom, { ...download, status: 'storageFull' });
+
+  set(recordAtom, download);
+  const isCurrent = (): boolean => get(recordAtom) === download;
+  const queue = listMissingFiles(get, editionId, files);
+  const drainQueue = async (): Promise<void> => {
+    for (let file = queue.shift(); file && isCurrent(); file = queue.shift())
+      await set(fetchWithRetryAtom, editionId, file.name);
+  };
+  try {
+    await Promise.all(Array.from({ length: CONCURRENT_REQUEST_COUNT }, drainQueue));
+    if (isCurrent()) set(recordAtom, { ...download, status: null });
+  } catch (error) {
+    get(servicesAtom).logger.logWarning(`Downloading editionId=${editionId} failed`, error);
+    const status = hasSpaceToFinish(get, download) ? 'unavailable' : 'storageFull';
+    if (isCurrent()) set(recordAtom, { ...download, status });
+  }
+});
+
+/** The pending requests finish, and no other starts. */
+export const pauseEditionDownloadAtom = atom(null, (_get, set, editionId: string) =>
+  set(editionDownloadCollection.getRecordAtom(editionId), (record) =>
+    record?.status === 'active' ? { ...record, status: 'paused' } : record,
+  ),
+);
+
+/** Cancels the download of the edition and deletes its files. */
+export const removeEditionAtom = atom(null, (get, set, editionId: string) => {
+  const { mediaFiles } = get(servicesAtom);
+  set(editionDownloadCollection.getRecordAtom(editionId), undefined);
+  set(getStoredFileIdsAtom(editionId), new Set());
+  for (const path of mediaFiles.listPaths(getEditionDirectory(editionId))) mediaFiles.deleteFile(path);
+});
+
+/** Continues the downloads that the network, the server or the end of the app has stopped. */
+export const resumeEditionDownloadsAtom = atom(null, (get, set) => {
+  for (const { id, status } of get(editionDownloadCollection.recordsAtom)) {
+    if (status === 'active' || status === 'unavailable') void set(startEditionDownloadAtom, id);
+  }
+});

@@ -1,0 +1,73 @@
+import { getEdition } from '@remembrance/content/editions/editions';
+import { atom, type Getter } from 'jotai/vanilla';
+import { atomWithDefault } from 'jotai/vanilla/utils';
+import { z } from 'zod';
+
+import { downloadSchema, type DownloadStatus } from '../../domain/downloads/download';
+import { getEditionDirectory } from '../../domain/downloads/download-paths';
+import { sumByteCounts } from '../../domain/recitation/reciter';
+import { getEditionFileId, publishedEditionSchema, type EditionFile } from '../../services/media-services';
+import { createAtomFamily } from '../core/atom-family';
+import { servicesAtom } from '../core/services';
+import { createStoredCollection } from '../storage/stored-atoms';
+import { editionCatalogAtom } from './edition-catalog';
+
+/**
+ * The editions that can have files on the phone. A record lists the files, so that they stay usable if the server
+ * drops the edition. Its `status` is null unless a download of all files is unfinished.
+ */
+export const editionDownloadCollection = createStoredCollection({
+  key: 'editionDownloads',
+  version: 1,
+  schema: publishedEditionSchema.extend({ status: z.nullable(downloadSchema.shape.status) }),
+  isBackedUp: false,
+});
+
+/** A file has its ID as its path only once its checksum is verified. */
+export const getStoredFileIdsAtom = createAtomFamily((editionId: string) =>
+  atomWithDefault((get) => new Set(get(servicesAtom).mediaFiles.listPaths(getEditionDirectory(editionId)))),
+);
+
+export function listMissingFiles(get: Getter, editionId: string, files: EditionFile[]): EditionFile[] {
+  const storedFileIds = get(getStoredFileIdsAtom(editionId));
+  return files.filter((file) => !storedFileIds.has(getEditionFileId(editionId, file)));
+}
+
+/** The files of the complete copy on the phone, or else the server's. Undefined if neither has the edition. */
+export const getEditionFilesAtom = createAtomFamily((editionId: string) =>
+  atom((get) => {
+    const recordedFiles = get(editionDownloadCollection.getRecordAtom(editionId))?.files;
+    if (recordedFiles && listMissingFiles(get, editionId, recordedFiles).length === 0) return recordedFiles;
+    return get(editionCatalogAtom).find(({ id }) => id === editionId)?.files ?? recordedFiles;
+  }),
+);
+
+export interface EditionState {
+  status: DownloadStatus | 'notOffered';
+  /** Both counts are 0 for a bundled edition. */
+  byteCount: number;
+  storedByteCount: number;
+}
+
+export const getEditionStateAtom = createAtomFamily((editionId: string) =>
+  atom((get): EditionState => {
+    if (getEdition(editionId).delivery === 'bundled')
+      return { status: 'ready', byteCount: 0, storedByteCount: 0 };
+    const files = get(getEditionFilesAtom(editionId));
+    if (files === undefined) return { status: 'notOffered', byteCount: 0, storedByteCount: 0 };
+
+    const byteCount = sumByteCounts(files);
+    const missingByteCount = sumByteCounts(listMissingFiles(get, editionId, files));
+    const downloadStatus = get(editionDownloadCollection.getRecordAtom(editionId))?.status ?? 'remote';
+    return {
+      status: missingByteCount === 0 ? 'ready' : downloadStatus,
+      byteCount,
+      storedByteCount: byteCount - missingByteCount,
+    };
+  }),
+);
+
+/** Does not change with the progress of a download. */
+export const getEditionStatusAtom = createAtomFamily((editionId: string) =>
+  atom((get) => get(getEditionStateAtom(editionId)).status),
+);

@@ -1,0 +1,3 @@
+import type { Edition } from '../types/edition';
+
+export const MUSHAF_EDITIONS: Edition[] = [];
