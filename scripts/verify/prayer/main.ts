@@ -1,3 +1,5 @@
+import { verifyAuthorityTimes } from './verify-authority-times';
+import { verifyDiyanetEurope } from './verify-diyanet-europe';
 import { verifyEdgeCases } from './verify-edge-cases';
 import { verifyFitting } from './verify-fitting';
 import { verifyHijriMonths } from './verify-hijri-months';
@@ -5,6 +7,8 @@ import { verifyQibla } from './verify-qibla';
 import { verifyTimetables } from './verify-timetables';
 
 const failures = [
+  ...verifyAuthorityTimes(),
+  ...verifyDiyanetEurope(),
   ...verifyTimetables(),
   ...verifyFitting(),
   ...verifyEdgeCases(),

@@ -6,19 +6,26 @@ import type { PrayerSettings } from '../../../app/src/domain/prayer/prayer-setti
 import type { PrayerLocation, PrayerTimeName } from '../../../app/src/domain/prayer/prayer-times';
 import { readReferenceJson, resolveReferencePath } from '../read-reference';
 
-export interface ReferenceTimetable extends PrayerLocation, Pick<PrayerSettings, 'method' | 'madhab'> {
+export interface LocalTimetable extends PrayerLocation {
   fileName: string;
   countryCode: string;
-  toleranceMinutes: number;
   /** Times are local, as HH:mm. */
   days: Record<'date' | PrayerTimeName, string>[];
 }
 
-export function readReferenceTimetables(): ReferenceTimetable[] {
-  return readdirSync(resolveReferencePath('timetables')).map((fileName) => ({
-    ...readReferenceJson<ReferenceTimetable>(`timetables/${fileName}`),
+export interface ReferenceTimetable extends LocalTimetable, Pick<PrayerSettings, 'method' | 'madhab'> {
+  toleranceMinutes: number;
+}
+
+export function readReferenceDirectory<Value>(directoryName: string): (Value & { fileName: string })[] {
+  return readdirSync(resolveReferencePath(directoryName)).map((fileName) => ({
+    ...readReferenceJson<Value>(`${directoryName}/${fileName}`),
     fileName,
   }));
+}
+
+export function readReferenceTimetables(): ReferenceTimetable[] {
+  return readReferenceDirectory<ReferenceTimetable>('timetables');
 }
 
 export function parseMinuteOfDay(time: string): number {

@@ -2,8 +2,9 @@ import { toInstant } from '../../../app/src/domain/calendar/local-time';
 import { fitPrayerSettings } from '../../../app/src/domain/prayer/fit-prayer-settings';
 import { getDefaultPrayerSettings } from '../../../app/src/domain/prayer/prayer-settings';
 import { PRAYER_NAMES } from '../../../app/src/domain/prayer/prayer-times';
+import { calculatePercentWithin, type Comparison } from './comparisons';
 import { parseMinuteOfDay, readReferenceTimetables, type ReferenceTimetable } from './reference-timetables';
-import { calculatePercentWithin, compareTimetable, type Comparison } from './verify-timetables';
+import { compareTimetable } from './verify-timetables';
 
 const MIN_PERCENT_WITHIN_2_MINUTES = 99;
 

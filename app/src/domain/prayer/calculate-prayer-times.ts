@@ -4,22 +4,14 @@ import { fromEpochDay, toEpochDay, type CivilDate } from '../calendar/civil-date
 import { isRamadan } from '../calendar/hijri';
 import { getUtcOffsetMinutes } from '../calendar/time-zone';
 import { limitOffsets } from './limit-offsets';
-import { calculateMethodTimes, type Neighborhood } from './method-times';
-import { getMethodParameters, type PrayerSettings } from './prayer-settings';
+import { memoizeByDay } from './memoize-by-day';
+import { createMethodCalculator, type Neighborhood } from './method-times';
+import type { PrayerSettings } from './prayer-settings';
 import type { PrayerLocation, PrayerTimes } from './prayer-times';
-import { calculateSolarDay, getMeanNoonUtcMinute } from './solar-day';
+import { getMeanNoonUtcMinute } from './solar-day';
 
 /** Returns the times of `date`, a date in the location's time zone. Results are memoized. */
 export type PrayerCalculator = (date: CivilDate) => PrayerTimes;
-
-function memoizeByDay<Day>(calculateDay: (epochDay: number) => Day): (epochDay: number) => Day {
-  const cache = new Map<number, Day>();
-  return (epochDay) => {
-    const day = cache.get(epochDay) ?? calculateDay(epochDay);
-    cache.set(epochDay, day);
-    return day;
-  };
-}
 
 function getNeighborhood<Day>(getDay: (epochDay: number) => Day, epochDay: number): Neighborhood<Day> {
   return { previous: getDay(epochDay - 1), current: getDay(epochDay), next: getDay(epochDay + 1) };
@@ -43,17 +35,14 @@ export function createPrayerCalculator(location: PrayerLocation, settings: Praye
       `latitude must be within ±90 and longitude within ±180, received ${latitude}, ${longitude}`,
     );
   }
-  const method = getMethodParameters(settings);
-  const rules = { method, highLatitudeRule: settings.highLatitudeRule };
+  const calculateMethodTimes = createMethodCalculator(location, settings);
 
-  const getSolarDay = memoizeByDay((epochDay) =>
-    calculateSolarDay(epochDay, location, method, settings.madhab),
+  const getMethodTimes = memoizeByDay((epochDay) =>
+    calculateMethodTimes(
+      toSolarEpochDay(epochDay, location),
+      isRamadan(fromEpochDay(epochDay), settings.hijriOffset),
+    ),
   );
-
-  const getMethodTimes = memoizeByDay((epochDay) => {
-    const solarDays = getNeighborhood(getSolarDay, toSolarEpochDay(epochDay, location));
-    return calculateMethodTimes(solarDays, rules, isRamadan(fromEpochDay(epochDay), settings.hijriOffset));
-  });
 
   const getPrayerTimes = memoizeByDay((epochDay): PrayerTimes => {
     const days = getNeighborhood(getMethodTimes, epochDay);

@@ -1,8 +1,19 @@
-import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import { millisecondsInMinute } from 'date-fns/constants';
 
-import { PRAYER_TIME_NAMES, type PrayerTimeName } from './prayer-times';
-import type { SolarDay } from './solar-day';
-import { calculateFajr, calculateIsha, type TwilightRules } from './twilight';
+import { createEstimator, getNightMs, MAX_NIGHT_PORTIONS } from './high-latitude-rules';
+import { memoizeByDay } from './memoize-by-day';
+import { getMarginMs, resolveMethod, type MethodParameters } from './method-parameters';
+import { getMethod, type PrayerSettings } from './prayer-settings';
+import {
+  mapPrayerTimeNames,
+  PRAYER_TIME_NAMES,
+  type PrayerLocation,
+  type PrayerTimeName,
+} from './prayer-times';
+import { calculateSolarDay } from './solar-day';
+
+/** Added to every Maghrib, which ends the fast, to cover the distance to the authority's reference point. */
+const MAGHRIB_SAFETY_MS = 15_000;
 
 export interface Neighborhood<Day> {
   previous: Day;
@@ -18,36 +29,43 @@ export interface MethodTimes {
   isRamadan: boolean;
 }
 
-function toAdjustedMinutes({ method }: TwilightRules, name: PrayerTimeName, timestamp: number): number {
-  return (timestamp + (method.adjustmentSeconds[name] ?? 0) * millisecondsInSecond) / millisecondsInMinute;
+function roundWithMargin(method: MethodParameters, name: PrayerTimeName, timestamp: number): number {
+  const marginMs = getMarginMs(method, name) + (name === 'maghrib' ? MAGHRIB_SAFETY_MS : 0);
+  return Math.round((timestamp + marginMs) / millisecondsInMinute);
 }
 
-export function calculateMethodTimes(
-  { previous, current, next }: Neighborhood<SolarDay>,
-  rules: TwilightRules,
-  isRamadan: boolean,
-): MethodTimes {
-  // Maghrib ends the fast, so it is rounded up. adhan truncates to seconds, hence floor + 1.
-  const maghrib = Math.floor(toAdjustedMinutes(rules, 'maghrib', current.sunset)) + 1;
-  const fajr = calculateFajr(previous, current, rules);
-  const isha = calculateIsha(current, next, rules, { maghrib: maghrib * millisecondsInMinute, isRamadan });
+/** The returned function calculates the day whose mean solar noon is on the UTC day `epochDay`. */
+export function createMethodCalculator(
+  location: PrayerLocation,
+  settings: PrayerSettings,
+): (epochDay: number, isRamadan: boolean) => MethodTimes {
+  const method = resolveMethod(getMethod(settings), location);
+  const getSolarDay = memoizeByDay((epochDay) =>
+    calculateSolarDay(epochDay, location, method, settings.madhab),
+  );
+  const context = { location, method, getSolarDay };
+  const estimateEvents = createEstimator(context, settings.highLatitudeRule);
 
-  return {
-    epochMinutes: {
-      fajr: Math.round(toAdjustedMinutes(rules, 'fajr', fajr.timestamp)),
-      sunrise: Math.round(toAdjustedMinutes(rules, 'sunrise', current.sunrise)),
-      dhuhr: Math.round(toAdjustedMinutes(rules, 'dhuhr', current.transit)),
-      asr: Math.round(toAdjustedMinutes(rules, 'asr', current.asr)),
-      maghrib,
-      // An estimated Isha does not start before its portion of the night has passed.
-      isha: (isha.isEstimated ? Math.ceil : Math.round)(toAdjustedMinutes(rules, 'isha', isha.timestamp)),
-    },
-    estimatedTimeNames: PRAYER_TIME_NAMES.filter(
-      (name) =>
-        (name !== 'dhuhr' && current.isLatitudeClamped) ||
-        (name === 'fajr' && fajr.isEstimated) ||
-        (name === 'isha' && isha.isEstimated),
-    ),
-    isRamadan,
+  return (epochDay, isRamadan) => {
+    const { events, latitude } = getSolarDay(epochDay);
+    const estimates = estimateEvents(epochDay);
+    const epochMinutes = mapPrayerTimeNames((name) =>
+      roundWithMargin(method, name, estimates[name] ?? events[name]),
+    );
+
+    if ('intervalMinutes' in method.isha) {
+      const { intervalMinutes, ramadanIntervalMinutes } = method.isha;
+      const isha =
+        (epochMinutes.maghrib + (isRamadan ? ramadanIntervalMinutes : intervalMinutes)) *
+        millisecondsInMinute;
+      const latestIsha = events.maghrib + MAX_NIGHT_PORTIONS.isha * getNightMs(context, epochDay, 'isha');
+      if (isha > latestIsha) estimates.isha = latestIsha;
+      epochMinutes.isha = roundWithMargin(method, 'isha', estimates.isha ?? isha);
+    }
+
+    const estimatedTimeNames = PRAYER_TIME_NAMES.filter(
+      (name) => estimates[name] !== undefined || (name !== 'dhuhr' && latitude !== location.latitude),
+    );
+    return { epochMinutes, estimatedTimeNames, isRamadan };
   };
 }

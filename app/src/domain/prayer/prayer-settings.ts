@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 import { MAX_HIJRI_OFFSET_DAYS } from '../calendar/hijri';
-import { PRESET_METHOD_IDS, PRESET_METHODS, type MethodParameters, type PresetMethodId } from './methods';
+import { getDefaultMethod, HANAFI_METHODS } from './country-methods';
+import type { Method } from './method-parameters';
+import { PRESET_METHOD_IDS, PRESET_METHODS } from './methods';
 import { mapPrayerTimeNames } from './prayer-times';
 
 export const MAX_OFFSET_MINUTES = 30;
@@ -34,34 +36,14 @@ export const prayerSettingsSchema = z.object({
 
 export type PrayerSettings = z.infer<typeof prayerSettingsSchema>;
 
-const METHOD_BY_COUNTRY: Record<string, PresetMethodId> = {
-  AE: 'Dubai',
-  AF: 'Karachi',
-  BD: 'Karachi',
-  CA: 'ISNA',
-  EG: 'Egyptian',
-  GB: 'MoonsightingCommittee',
-  ID: 'Kemenag',
-  IN: 'Karachi',
-  KW: 'Kuwait',
-  MA: 'Morocco',
-  MY: 'JAKIM',
-  PK: 'Karachi',
-  QA: 'Qatar',
-  SA: 'UmmAlQura',
-  SG: 'Singapore',
-  TR: 'Turkey',
-  US: 'ISNA',
-};
-
 /** `countryCode` is ISO 3166-1 alpha-2. A country without its own method gets MWL. */
 export function getDefaultPrayerSettings(countryCode: string): PrayerSettings {
-  const method = METHOD_BY_COUNTRY[countryCode.trim().toUpperCase()] ?? 'MWL';
+  const method = getDefaultMethod(countryCode.trim().toUpperCase());
   return {
     method,
     methodSource: 'country',
     customAngles: { fajr: 18, isha: 17 },
-    madhab: method === 'Karachi' ? 'hanafi' : 'shafi',
+    madhab: HANAFI_METHODS.includes(method) ? 'hanafi' : 'shafi',
     madhabSource: 'country',
     highLatitudeRule: 'angle',
     offsets: { ...NO_OFFSETS },
@@ -96,7 +78,7 @@ export function applyCountryDefaults(settings: PrayerSettings, countryCode: stri
   };
 }
 
-export function getMethodParameters({ method, customAngles }: PrayerSettings): MethodParameters {
+export function getMethod({ method, customAngles }: PrayerSettings): Method {
   if (method !== 'Custom') return PRESET_METHODS[method];
   return { ...PRESET_METHODS.MWL, fajrAngle: customAngles.fajr, isha: { angle: customAngles.isha } };
 }

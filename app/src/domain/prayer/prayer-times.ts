@@ -9,8 +9,10 @@ export const PRAYER_NAMES = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'] as const
 
 export type PrayerTimeName = (typeof PRAYER_TIME_NAMES)[number];
 export type PrayerName = (typeof PRAYER_NAMES)[number];
+export type TwilightName = 'fajr' | 'isha';
 
 export interface PrayerLocation extends Coordinates {
+  elevationMeters?: number;
   timeZone: string;
 }
 

@@ -1,41 +1,93 @@
-import { CalculationParameters, Coordinates, PrayerTimes, Rounding } from 'adhan';
-import { millisecondsInDay, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
+import {
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+  minutesInDay,
+} from 'date-fns/constants';
 
-import type { MethodParameters } from './methods';
+import { ADHAN_DIVERGENCE_DEGREES, calculateAdhanEvents, UNREACHABLE_ANGLE } from './adhan-events';
+import { STANDARD_HORIZON_ANGLE, type MethodParameters } from './method-parameters';
 import type { PrayerSettings } from './prayer-settings';
-import type { PrayerLocation } from './prayer-times';
+import {
+  mapPrayerTimeNames,
+  type PrayerLocation,
+  type PrayerTimeName,
+  type TwilightName,
+} from './prayer-times';
 import {
   calculateAsrAltitude,
-  calculateDeclination,
   calculateHourAngleMs,
   calculateMidnightDepression,
+  calculateRefractedAsrAltitude,
+  calculateSunPosition,
   clampLatitude,
+  type SunPosition,
 } from './solar-geometry';
 
-/** adhan's hour-angle correction diverges when the midnight depression is this close to the angle. */
-const TWILIGHT_MARGIN_DEGREES = 0.6;
+const HOUR_ANGLE_SIGNS = { fajr: -1, sunrise: -1, dhuhr: 0, asr: 1, maghrib: 1, isha: 1 };
+const SHADOW_RATIOS = { shafi: 1, hanafi: 2 };
 
-/** An angle that the sun never reaches, for which adhan returns its seasonal or night-portion bound. */
-const UNREACHABLE_ANGLE = 90;
-
-/** Unrounded timestamps of the sun's events on one day. */
 export interface SolarDay {
-  dawn: number;
-  sunrise: number;
-  transit: number;
-  asr: number;
-  sunset: number;
-  dusk: number;
-  reachesFajrAngle: boolean;
-  reachesIshaAngle: boolean;
+  /** The unrounded timestamp of the sun's event for each time, without the method's margins. */
+  events: Record<PrayerTimeName, number>;
+  /** The degrees by which the sun passes the angle of each twilight; negative if it does not reach it. */
+  angleExcess: Record<TwilightName, number>;
   /** The latitude of the calculation, which differs from the location's in polar day and night. */
   latitude: number;
-  isLatitudeClamped: boolean;
+}
+
+interface DayContext {
+  epochDay: number;
+  meanNoon: number;
+  latitude: number;
+  method: MethodParameters;
 }
 
 /** Returns the UTC minute of day of mean solar noon at `longitude`. */
 export function getMeanNoonUtcMinute(longitude: number): number {
   return (minutesInDay / 2 - 4 * longitude) % minutesInDay;
+}
+
+function calculateDepressions(
+  method: MethodParameters,
+  elevationMeters = method.defaultElevationMeters ?? 0,
+): Record<TwilightName | 'sunrise' | 'maghrib', number> {
+  const elevationRoot = Math.sqrt(Math.max(0, elevationMeters));
+  const horizon =
+    (method.horizonAngle ?? STANDARD_HORIZON_ANGLE) + (method.horizonDipFactor ?? 0) * elevationRoot;
+  const twilightDip = (method.twilightDipFactor ?? 0) * elevationRoot;
+  return {
+    fajr: method.fajrAngle + twilightDip,
+    sunrise: horizon,
+    maghrib: method.maghribAngle ?? horizon,
+    isha: 'angle' in method.isha ? method.isha.angle + twilightDip : UNREACHABLE_ANGLE,
+  };
+}
+
+/** Returns the sun's position as the method takes it for `name`, whose event is near `timestamp`. */
+function getMethodSunPosition(
+  { epochDay, meanNoon, method }: DayContext,
+  name: PrayerTimeName | 'noonShadow',
+  timestamp: number,
+): SunPosition {
+  const instant = method.sunInstants?.[name];
+  if (instant === undefined) return calculateSunPosition(timestamp);
+  const midnight =
+    instant.clock === 'universal' ? epochDay * millisecondsInDay : meanNoon - millisecondsInDay / 2;
+  const position = calculateSunPosition(midnight + instant.hour * millisecondsInHour);
+  return instant.isDeclinationOnly
+    ? { ...calculateSunPosition(timestamp), declination: position.declination }
+    : position;
+}
+
+/** Returns the timestamp at which the sun passes `altitude`, on the side of noon that `name` is on. */
+function calculateEvent(context: DayContext, name: PrayerTimeName, altitude: number): number {
+  const refineEstimate = (timestamp: number): number => {
+    const { declination, equationOfTimeMs } = getMethodSunPosition(context, name, timestamp);
+    const hourAngleMs = calculateHourAngleMs(context.latitude, declination, altitude);
+    return context.meanNoon - equationOfTimeMs + HOUR_ANGLE_SIGNS[name] * hourAngleMs;
+  };
+  return refineEstimate(refineEstimate(context.meanNoon));
 }
 
 /** Calculates the day whose mean solar noon is on the UTC day `epochDay`. */
@@ -45,50 +97,46 @@ export function calculateSolarDay(
   method: MethodParameters,
   madhab: PrayerSettings['madhab'],
 ): SolarDay {
-  const noon = new Date(
-    epochDay * millisecondsInDay + getMeanNoonUtcMinute(location.longitude) * millisecondsInMinute,
+  const { longitude } = location;
+  const meanNoon = epochDay * millisecondsInDay + getMeanNoonUtcMinute(longitude) * millisecondsInMinute;
+  const depressions = calculateDepressions(method, location.elevationMeters);
+  const latitude = clampLatitude(
+    location.latitude,
+    calculateSunPosition(meanNoon).declination,
+    depressions.maghrib,
   );
-  const declination = calculateDeclination(noon.getTime());
-  const latitude = clampLatitude(location.latitude, declination);
-  const maxAngle = calculateMidnightDepression(latitude, declination) - TWILIGHT_MARGIN_DEGREES;
-  const ishaAngle = 'angle' in method.isha ? method.isha.angle : UNREACHABLE_ANGLE;
-  const reachesFajrAngle = method.fajrAngle <= maxAngle;
-  const reachesIshaAngle = ishaAngle <= maxAngle;
+  const context = { epochDay, meanNoon, latitude, method };
+  const getDeclination = (name: TwilightName | 'noonShadow'): number =>
+    getMethodSunPosition(context, name, meanNoon).declination;
+  // adhan takes the sun's position at the event itself.
+  const canUseAdhan = (name: PrayerTimeName): boolean => method.sunInstants?.[name] === undefined;
 
-  const parameters = new CalculationParameters(
-    method.usesSeasonalTwilight ? 'MoonsightingCommittee' : 'Other',
-    reachesFajrAngle ? method.fajrAngle : UNREACHABLE_ANGLE,
-    reachesIshaAngle ? ishaAngle : UNREACHABLE_ANGLE,
-  );
-  parameters.rounding = Rounding.None;
-  // adhan reads the year, month and day in the device's time zone.
-  const deviceDate = new Date(1970, 0, 1 + epochDay, 12);
-  const times = new PrayerTimes(new Coordinates(latitude, location.longitude), deviceDate, parameters);
+  const getAngleExcess = (name: TwilightName): number =>
+    calculateMidnightDepression(latitude, getDeclination(name)) -
+    depressions[name] -
+    (canUseAdhan(name) ? ADHAN_DIVERGENCE_DEGREES : 0);
+  const angleExcess = { fajr: getAngleExcess('fajr'), isha: getAngleExcess('isha') };
 
-  const transit = times.dhuhr.getTime();
-  // adhan takes the noon shadow from the declination at 00:00 UTC. That agrees less with published
-  // timetables, and with a low sun it puts Asr before Dhuhr or after sunset.
-  const asrAltitude = calculateAsrAltitude(latitude, declination, madhab === 'hanafi' ? 2 : 1);
-  const asr = transit + calculateHourAngleMs(latitude, declination, asrAltitude);
-  const dawn =
-    method.usesEndOfDayDeclinationForFajr && reachesFajrAngle
-      ? transit -
-        calculateHourAngleMs(
-          latitude,
-          calculateDeclination(transit + millisecondsInDay / 2),
-          -method.fajrAngle,
-        )
-      : times.fajr.getTime();
-  return {
-    dawn,
-    sunrise: times.sunrise.getTime(),
-    transit,
-    asr,
-    sunset: times.sunset.getTime(),
-    dusk: times.isha.getTime(),
-    reachesFajrAngle,
-    reachesIshaAngle,
-    latitude,
-    isLatitudeClamped: latitude !== location.latitude,
+  const noonAltitude = 90 - Math.abs(latitude - getDeclination('noonShadow'));
+  const getAsrAltitude = method.hasRefractedAsr ? calculateRefractedAsrAltitude : calculateAsrAltitude;
+  const altitudes = {
+    fajr: -depressions.fajr,
+    sunrise: -depressions.sunrise,
+    dhuhr: noonAltitude,
+    asr: getAsrAltitude(noonAltitude, SHADOW_RATIOS[madhab]),
+    maghrib: -depressions.maghrib,
+    isha: -depressions.isha,
   };
+
+  const adhanEvents = canUseAdhan('isha')
+    ? calculateAdhanEvents(epochDay, { latitude, longitude }, method, {
+        fajr: angleExcess.fajr >= 0 ? depressions.fajr : UNREACHABLE_ANGLE,
+        isha: angleExcess.isha >= 0 ? depressions.isha : UNREACHABLE_ANGLE,
+      })
+    : {};
+  const events = mapPrayerTimeNames(
+    (name) =>
+      (canUseAdhan(name) ? adhanEvents[name] : undefined) ?? calculateEvent(context, name, altitudes[name]),
+  );
+  return { events, angleExcess, latitude };
 }

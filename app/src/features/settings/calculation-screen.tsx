@@ -3,7 +3,7 @@ import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
 import { SunHorizonIcon } from 'phosphor-react-native/src/icons/SunHorizon';
 import type { ReactNode } from 'react';
 
-import { getMethodParameters, HIGH_LATITUDE_RULES, MADHABS } from '../../domain/prayer/prayer-settings';
+import { getMethod, HIGH_LATITUDE_RULES, MADHABS } from '../../domain/prayer/prayer-settings';
 import { useRootNavigation } from '../../routes/root-routes';
 import { useTimesDescription } from '../../state/prayer/use-times-description';
 import { useLocale } from '../../state/settings/locale';
@@ -21,7 +21,7 @@ export function CalculationScreen(): ReactNode {
   const settings = useAtomValue(prayerSettingsAtom);
   const updateSettings = useSetAtom(updatePrayerSettingsAtom);
   const describeTimes = useTimesDescription();
-  const hasHighLatitudeRule = !getMethodParameters(settings).usesSeasonalTwilight;
+  const hasHighLatitudeRule = getMethod(settings).highLatitudeRule === undefined;
   return (
     <Screen>
       <ScreenHeader title={t('settings.calculation.title')} />
