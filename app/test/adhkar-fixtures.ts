@@ -36,6 +36,8 @@ export function createDoneValues(
         );
   return Object.assign(
     {},
-    ...doneAdhkar.map(({ id, repeatTarget }) => createCounterValue(id, repeatTarget, periodKey)),
+    ...doneAdhkar.map(({ id, repeatTarget, repeatTargetByPrayer }) =>
+      createCounterValue(id, repeatTargetByPrayer?.fajr ?? repeatTarget, periodKey),
+    ),
   );
 }

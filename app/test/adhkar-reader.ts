@@ -1,11 +1,12 @@
 import { getDhikr } from '@remembrance/content/adhkar/catalog';
+import { getDhikrTitle } from '@remembrance/content/adhkar/localized-texts';
 import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
 import { screen } from '@testing-library/react-native';
 
 import { createEntryValues } from './adhkar-fixtures';
 import { enterText, pressButton, renderApp } from './render-app';
 
-export const getTitle = (dhikrId: string) => getDhikr(dhikrId).title.en;
+export const getTitle = (dhikrId: string) => getDhikrTitle(getDhikr(dhikrId), 'en');
 export const getText = (dhikrId: string) => resolveDhikrText(getDhikr(dhikrId)).plainText;
 export const getCounter = (name: string) => screen.getByLabelText(new RegExp(`^(Count|Done): ${name}$`));
 export const listCardNames = () =>

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getDhikr, listAdhkar } from '@remembrance/content/adhkar/catalog';
+import { getDhikrTitle } from '@remembrance/content/adhkar/localized-texts';
 
 import { expect, test } from '../support/fixtures';
 
@@ -8,7 +9,7 @@ const FIRST_TITLE_Y = 145;
 const SECOND_TITLE_Y = 217;
 
 async function expectTitleNear(page: Page, dhikrId: string, maxY: number) {
-  const title = page.getByRole('heading', { name: getDhikr(dhikrId).title.en, exact: true });
+  const title = page.getByRole('heading', { name: getDhikrTitle(getDhikr(dhikrId), 'en'), exact: true });
   await expect(async () => {
     const y = (await title.boundingBox({ timeout: 1000 }))?.y;
     expect(y).toBeGreaterThan(maxY - 20);
@@ -40,7 +41,7 @@ test('a drag changes the order of the reader', async ({ openApp, page, pressCont
   await openApp('adhkar/morning');
   await pressControl('Category options');
   await pressControl('Reorder');
-  const row = page.getByLabel(first!.title.en, { exact: true });
+  const row = page.getByLabel(getDhikrTitle(first!, 'en'), { exact: true });
   await row.hover();
   const { x, y } = (await row.boundingBox())!;
 

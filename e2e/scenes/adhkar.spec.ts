@@ -1,4 +1,5 @@
 import { getDhikr, listAdhkar } from '@remembrance/content/adhkar/catalog';
+import { getDhikrTitle } from '@remembrance/content/adhkar/localized-texts';
 import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
 
 import { createCounterValue, createDoneValues, createEntryValues } from '../../app/test/adhkar-fixtures';
@@ -42,7 +43,7 @@ defineScene('adhkar-reader', ({ openApp }) => openApp('adhkar/evening', IN_PROGR
 defineScene('adhkar-reader-quran', ({ openApp }) => openApp('adhkar/morning?dhikrId=morning-al-ikhlas'));
 defineScene('adhkar-reader-disputed', async ({ openApp, page, t, language }) => {
   await openApp('adhkar/morning?dhikrId=morning-hasbiyallah');
-  const name = getDhikr('morning-hasbiyallah').title[language];
+  const name = getDhikrTitle(getDhikr('morning-hasbiyallah'), language);
   await expect(page.getByRole('heading', { name })).toBeInViewport();
   const note = new RegExp(t('adhkar.citation.dispute', { acceptedBy: '.+', weakenedBy: '.+' }));
   const card = page

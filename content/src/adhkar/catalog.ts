@@ -1,4 +1,4 @@
-import { ADHKAR_CATEGORY_IDS, type AdhkarCategoryId, type Dhikr } from '../types/adhkar';
+import { ADHKAR_CATEGORY_IDS, type AdhkarCategoryId, type Dhikr, type HadithDhikr } from '../types/adhkar';
 
 const CATEGORY_LOADERS: Record<AdhkarCategoryId, () => readonly Dhikr[]> = {
   morning: () => require('../../adhkar/morning.json'),
@@ -54,5 +54,11 @@ export function findDhikr(id: string): Dhikr | null {
 export function getDhikr(id: string): Dhikr {
   const dhikr = findDhikr(id);
   if (dhikr === null) throw new RangeError(`id must identify a catalog entry, received ${id}`);
+  return dhikr;
+}
+
+export function getHadithDhikr(id: string): HadithDhikr {
+  const dhikr = getDhikr(id);
+  if (dhikr.kind !== 'hadith') throw new RangeError(`id must identify a hadith entry, received ${id}`);
   return dhikr;
 }

@@ -1,12 +1,13 @@
 import { hasOpeningBasmala } from '../quran/surahs';
-import { getBasmala, getStandardText, getTranslation, getTransliteration, listVerses } from '../quran/verses';
+import { getBasmala, getStandardText, getVerse } from '../quran/verses';
 import { toArabicIndicDigits } from '../text/normalize';
 import type { Dhikr, DhikrText, QuranPassage } from '../types/adhkar';
+import type { Verse } from '../types/quran';
 
 /** The standard edition has a space after a hizb sign and before a pause mark; neither is a word. */
 const WORD_SEPARATOR = /(?<!\u06de) (?![\u06d6-\u06dc])/;
-const QUOTATION_MARKS = /"|^'|'(?=[" ]*$)/g;
-const WHOLE_VERSE = { text: 1, meaning: 1, transliteration: 1 };
+
+export type VerseTextGetter = (surah: number, ayah: number) => string;
 
 /** Returns `text` from its word `wordNumber`, counted from 1. */
 export function sliceFromWord(text: string, wordNumber: number): string {
@@ -16,50 +17,44 @@ export function sliceFromWord(text: string, wordNumber: number): string {
     .join(' ');
 }
 
-/** Removes the punctuation that ties `meaning` to a quotation or sentence outside its passage. */
-function trimOuterPunctuation(meaning: string, startsInsideVerse: boolean): string {
-  const hasUnpairedQuotationMark = meaning.split('"').length % 2 === 0;
-  const unquotedMeaning =
-    startsInsideVerse || hasUnpairedQuotationMark ? meaning.replace(QUOTATION_MARKS, '').trim() : meaning;
-  return unquotedMeaning.replace(/,$/, '.');
+export function hasBasmala({ surah, firstAyah, firstWord }: QuranPassage): boolean {
+  return firstAyah === 1 && firstWord === undefined && hasOpeningBasmala(surah);
 }
 
-function resolvePassage({ surah, firstAyah, lastAyah, firstWord }: QuranPassage): DhikrText {
-  const verses = listVerses(surah, firstAyah, lastAyah).map(({ ayah, text }) => {
-    const start = ayah === firstAyah && firstWord !== undefined ? firstWord : WHOLE_VERSE;
-    return {
-      ayah,
-      text: sliceFromWord(text, start.text),
-      plainText: sliceFromWord(getStandardText(surah, ayah), start.text),
-      meaning: sliceFromWord(getTranslation(surah, ayah), start.meaning),
-      transliteration: sliceFromWord(getTransliteration(surah, ayah), start.transliteration),
-    };
+/** Returns the verses of a passage in the edition of `getText`, the first one from `firstWordNumber`. */
+export function listPassageVerses(
+  { surah, firstAyah, lastAyah }: QuranPassage,
+  getText: VerseTextGetter,
+  firstWordNumber = 1,
+): Verse[] {
+  return Array.from({ length: lastAyah - firstAyah + 1 }, (_, index) => {
+    const ayah = firstAyah + index;
+    const text = getText(surah, ayah);
+    return { surah, ayah, text: index === 0 ? sliceFromWord(text, firstWordNumber) : text };
   });
-  const hasBasmala = firstAyah === 1 && firstWord === undefined && hasOpeningBasmala(surah);
+}
+
+/** Returns the verses of `passage` for the Quran font. */
+export function listDisplayVerses(passage: QuranPassage): Verse[] {
+  return listPassageVerses(passage, (surah, ayah) => getVerse(surah, ayah).text, passage.firstWord?.text);
+}
+
+function resolvePassage(passage: QuranPassage): DhikrText {
+  const verses = listDisplayVerses(passage);
   const text = verses.map((verse) => `${verse.text}\u00a0${toArabicIndicDigits(`${verse.ayah}`)}`).join(' ');
-  const plainText = verses
-    .map((verse) => `${verse.plainText}\u00a0(${toArabicIndicDigits(`${verse.ayah}`)})`)
+  const plainText = listPassageVerses(passage, getStandardText, passage.firstWord?.text)
+    .map((verse) => `${verse.text}\u00a0(${toArabicIndicDigits(`${verse.ayah}`)})`)
     .join(' ');
-  const meaning = trimOuterPunctuation(
-    verses.map((verse) => verse.meaning).join(' '),
-    firstWord !== undefined,
-  );
-  const transliteration = verses.map((verse) => verse.transliteration).join('. ');
+  if (!hasBasmala(passage)) return { text, plainText, quran: { basmala: null, verses } };
   return {
-    text: hasBasmala ? `${getBasmala()}\n${text}` : text,
-    plainText: hasBasmala ? `${getStandardText(1, 1)}\n${plainText}` : plainText,
-    meaning: hasBasmala ? `${getTranslation(1, 1)}\n${meaning}` : meaning,
-    transliteration: hasBasmala ? `${getTransliteration(1, 1)}\n${transliteration}` : transliteration,
-    quran: {
-      basmala: hasBasmala ? getBasmala() : null,
-      verses: verses.map((verse) => ({ surah, ayah: verse.ayah, text: verse.text })),
-    },
+    text: `${getBasmala()}\n${text}`,
+    plainText: `${getStandardText(1, 1)}\n${plainText}`,
+    quran: { basmala: getBasmala(), verses },
   };
 }
 
-/** Returns the texts of `dhikr`. A Quran entry loads its surah. */
+/** Returns the Arabic of `dhikr`. A Quran entry loads its surah. */
 export function resolveDhikrText(dhikr: Dhikr): DhikrText {
   if (dhikr.kind === 'quran') return resolvePassage(dhikr.passage);
-  const { text, meaning, transliteration } = dhikr;
-  return { text, plainText: text, meaning, transliteration, quran: null };
+  return { text: dhikr.text, plainText: dhikr.text, quran: null };
 }

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 
 import { listAllAdhkar } from './catalog';
+import { getDhikrTitle } from './localized-texts';
 import { resolveDhikrText } from './resolve-text';
 import { createQueryMatcher, createSearchDocument, searchAdhkar } from './search-adhkar';
+import { getDhikrMeaning, getDhikrTransliteration } from './segments';
 
 const searchIds = (query) => searchAdhkar(query).map(({ id }) => id);
 
@@ -23,7 +25,7 @@ describe('searchAdhkar', () => {
   });
 
   it('ranks a title match above a text match', () => {
-    expect(searchAdhkar('debt')[0].title.en).toContain('debt');
+    expect(getDhikrTitle(searchAdhkar('debt')[0], 'en')).toContain('debt');
   });
 
   it('does not match an English query inside a word', () => {
@@ -44,10 +46,14 @@ describe('searchAdhkar', () => {
 
   it('finds an entry once by any four consecutive words of its texts', () => {
     const entries = fc.constantFrom(...listAllAdhkar());
-    const fields = fc.constantFrom('plainText', 'meaning', 'transliteration');
+    const textGetters = fc.constantFrom(
+      (dhikr) => resolveDhikrText(dhikr).plainText,
+      (dhikr) => getDhikrMeaning(dhikr, 'en'),
+      getDhikrTransliteration,
+    );
     fc.assert(
-      fc.property(entries, fields, fc.nat(), (dhikr, field, offset) => {
-        const words = resolveDhikrText(dhikr)[field].split(' ');
+      fc.property(entries, textGetters, fc.nat(), (dhikr, getText, offset) => {
+        const words = getText(dhikr).split(' ');
         const start = offset % Math.max(1, words.length - 3);
 
         const ids = searchIds(words.slice(start, start + 4).join(' '));

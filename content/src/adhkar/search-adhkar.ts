@@ -4,7 +4,9 @@ import { listVerses } from '../quran/verses';
 import { normalizeSearchText } from '../text/normalize';
 import { ADHKAR_CATEGORY_IDS, type AdhkarCategoryId, type Dhikr, type QuranPassage } from '../types/adhkar';
 import { listAdhkar } from './catalog';
+import { getDhikrTitle } from './localized-texts';
 import { resolveDhikrText, sliceFromWord } from './resolve-text';
+import { getDhikrMeaning, getDhikrTransliteration } from './segments';
 
 const MAX_QUERY_LENGTH = 2000;
 
@@ -71,10 +73,18 @@ function listPassageSearchTexts({ surah, firstAyah, lastAyah, firstWord }: Quran
 }
 
 function createDhikrDocument(dhikr: Dhikr): DhikrDocument {
-  const { plainText, meaning, transliteration } = resolveDhikrText(dhikr);
+  const { plainText } = resolveDhikrText(dhikr);
   const passageTexts = dhikr.kind === 'quran' ? listPassageSearchTexts(dhikr.passage) : [];
-  const body = [plainText, meaning, transliteration, ...passageTexts].join(' ');
-  return { ...createSearchDocument(body, `${dhikr.title.en} ${dhikr.title.ar}`), dhikr };
+  const body = [
+    plainText,
+    getDhikrMeaning(dhikr, 'en'),
+    getDhikrTransliteration(dhikr),
+    ...passageTexts,
+  ].join(' ');
+  return {
+    ...createSearchDocument(body, `${getDhikrTitle(dhikr, 'en')} ${getDhikrTitle(dhikr, 'ar')}`),
+    dhikr,
+  };
 }
 
 /** Returns the documents of `categoryId`. The first call builds them, and loads the surahs that they quote. */

@@ -18,6 +18,8 @@ export const GRADE_NAMES: Record<Grade, LocalizedText> = {
   hasan: { en: 'Hasan', ar: 'حسن' },
   'sahih-isnad': { en: 'Sahih chain', ar: 'صحيح الإسناد' },
   'hasan-isnad': { en: 'Hasan chain', ar: 'حسن الإسناد' },
+  'sahih-li-ghayrih': { en: 'Sahih by corroboration', ar: 'صحيح لغيره' },
+  'hasan-li-ghayrih': { en: 'Hasan by corroboration', ar: 'حسن لغيره' },
   daif: { en: 'Weak', ar: 'ضعيف' },
   'daif-isnad': { en: 'Weak chain', ar: 'ضعيف الإسناد' },
   mawdu: { en: 'Fabricated', ar: 'موضوع' },
@@ -34,6 +36,9 @@ export const GRADER_NAMES: Record<GraderId, LocalizedText> = {
   bashar: { en: 'Bashshar ‘Awwad Ma‘ruf', ar: 'بشار عواد معروف' },
   shakir: { en: 'Ahmad Shakir', ar: 'أحمد شاكر' },
   zubair: { en: 'Zubair ‘Ali Za’i', ar: 'زبير علي زئي' },
+  hakim: { en: 'al-Hakim', ar: 'الحاكم' },
+  'ibn-hibban': { en: 'Ibn Hibban', ar: 'ابن حبان' },
+  'ibn-hajar': { en: 'Ibn Hajar', ar: 'ابن حجر' },
   qahtani: { en: 'al-Qahtani (Hisn al-Muslim)', ar: 'القحطاني (حصن المسلم)' },
 };
 

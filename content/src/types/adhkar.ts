@@ -1,4 +1,3 @@
-import type { LocalizedText } from './language';
 import type { Verse } from './quran';
 
 /** The built-in categories. Stored data and deep links refer to these IDs. */
@@ -37,7 +36,16 @@ export const SIX_BOOK_IDS = ['bukhari', 'muslim', 'abudawud', 'tirmidhi', 'nasai
 export type SixBookId = (typeof SIX_BOOK_IDS)[number];
 export type CollectionId = SixBookId | 'hisn-al-muslim';
 export type Grade =
-  'sahih' | 'hasan-sahih' | 'hasan' | 'sahih-isnad' | 'hasan-isnad' | 'daif' | 'daif-isnad' | 'mawdu';
+  | 'sahih'
+  | 'hasan-sahih'
+  | 'hasan'
+  | 'sahih-isnad'
+  | 'hasan-isnad'
+  | 'sahih-li-ghayrih'
+  | 'hasan-li-ghayrih'
+  | 'daif'
+  | 'daif-isnad'
+  | 'mawdu';
 export type GraderId =
   | 'bukhari'
   | 'muslim'
@@ -49,19 +57,28 @@ export type GraderId =
   | 'bashar'
   | 'shakir'
   | 'zubair'
+  | 'hakim'
+  | 'ibn-hibban'
+  | 'ibn-hajar'
   | 'qahtani';
 
-export interface HadithSource {
-  collection: SixBookId;
-  number: number;
+export interface Grading {
   grade: Grade;
-  /** The compiler for Bukhari and Muslim, al-Albani for the four Sunan. */
   grader: GraderId;
 }
 
-/** The source of a wording that the six books do not contain. It has no verified number or grade. */
+/** `grader` is the compiler for Bukhari and Muslim, and al-Albani for the four Sunan. */
+export interface HadithSource extends Grading {
+  collection: SixBookId;
+  number: number;
+  /** The words of this narration, if the entry shows another wording from Hisn al-Muslim. */
+  wording?: string;
+}
+
 export interface HisnSource {
   collection: 'hisn-al-muslim';
+  /** The grades that the booklet's footnote reports, for an entry that cites none of the six books. */
+  gradings?: Grading[];
 }
 
 export type DhikrSource = HadithSource | HisnSource;
@@ -76,24 +93,46 @@ export interface QuranPassage {
   surah: number;
   firstAyah: number;
   lastAyah: number;
-  /** If an edition starts inside `firstAyah`, the 1-based number of the first word in each edition. */
-  firstWord?: { text: number; meaning: number; transliteration: number };
+  /** Present if the passage starts inside `firstAyah`. */
+  firstWord?: {
+    /** The 1-based word number in the Arabic. */
+    text: number;
+    /** The 1-based word number in the transliteration. */
+    transliteration: number;
+    /** That word's transliteration when it is not joined to the word before it. */
+    spelling: string;
+  };
+  /** The number of recited words, with the basmala. */
+  wordCount: number;
+}
+
+export interface DhikrPhrase {
+  text: string;
+  transliteration: string;
+  /** True if the worshipper names their need after this phrase, as in istikhara. */
+  isFollowedByNeed?: boolean;
 }
 
 interface DhikrFields {
   /** Stable, and unique in the catalog. A text that is recited in two categories has two entries. */
   id: string;
   categoryId: AdhkarCategoryId;
-  /** A short name or the occasion. */
-  title: LocalizedText;
+  /** Equal in all entries that have the same words. It is the `id` of one of them. */
+  wordingId: string;
+  /** The keys of the entry's texts in each language's files. Entries share a key where they share the text. */
+  titleId: string;
+  instructionId?: string;
+  virtueId?: string;
   repeatTarget: number;
+  /** Replaces `repeatTarget` after the prayers that it names. */
+  repeatTargetByPrayer?: Partial<Record<string, number>>;
   /** The prayers that an after-prayer entry is limited to. Without it, the entry follows every prayer. */
   prayers?: ('fajr' | 'maghrib')[];
-  instruction?: LocalizedText;
-  virtue?: LocalizedText;
+  /** True for the entries of the short morning, evening, sleep and after-prayer routines. */
+  isEssential?: boolean;
   /**
-   * For a hadith entry, the first source contains the wording. Every other source supports the
-   * occasion, `repeatTarget` or `virtue`. A Quran entry may have none.
+   * For a hadith entry, the first source contains the wording. Every other source narrates it or
+   * supports its occasion, count or virtue. A Quran entry may have none.
    */
   sources: DhikrSource[];
   dispute?: GradingDispute;
@@ -101,9 +140,10 @@ interface DhikrFields {
 
 export interface HadithDhikr extends DhikrFields {
   kind: 'hadith';
+  /** Square brackets enclose the words that Hisn al-Muslim adds from another narration. */
   text: string;
-  transliteration: string;
-  meaning: string;
+  /** Their texts, joined by spaces, equal `text`. */
+  phrases: DhikrPhrase[];
 }
 
 export interface QuranDhikr extends DhikrFields {
@@ -113,13 +153,17 @@ export interface QuranDhikr extends DhikrFields {
 
 export type Dhikr = HadithDhikr | QuranDhikr;
 
+/** A unit that the reader shows with its own transliteration and meaning. Only a phrase suits any font. */
+export type DhikrSegment =
+  | { kind: 'phrase'; text: string; isFollowedByNeed: boolean }
+  | { kind: 'basmala'; text: string }
+  | ({ kind: 'verse' } & Verse);
+
 export interface DhikrText {
   /** If `quran` is not null, this needs the Quran font and includes the basmala and verse numbers. */
   text: string;
   /** Standard Unicode, for copying, sharing, editing, notifications and widgets. */
   plainText: string;
-  meaning: string;
-  transliteration: string;
   /** The parts of `text` for a Quran passage. `basmala` is null unless the passage opens a surah. */
   quran: { basmala: string | null; verses: Verse[] } | null;
 }

@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '@remembrance/content/text/normalize';
-import type { Dhikr, HadithDhikr } from '@remembrance/content/types/adhkar';
+import type { HadithDhikr } from '@remembrance/content/types/adhkar';
 import { minutesInDay } from 'date-fns/constants';
 
 import { addCivilDays, toEpochDay, type CivilDate } from '../calendar/civil-date';
@@ -12,12 +12,11 @@ const MAX_MEANING_LENGTH = 100;
 const ADHKAR_PER_DAY = 4;
 
 /** True for an undisputed, cited supplication that a widget can show whole at a readable size. */
-export function isWidgetDhikr(dhikr: Dhikr): dhikr is HadithDhikr {
+export function isWidgetDhikr(dhikr: HadithDhikr, meaning: string): boolean {
   return (
-    dhikr.kind === 'hadith' &&
     dhikr.dispute === undefined &&
     dhikr.sources.every(({ collection }) => collection !== 'hisn-al-muslim') &&
-    dhikr.meaning.length <= MAX_MEANING_LENGTH &&
+    meaning.length <= MAX_MEANING_LENGTH &&
     normalizeSearchText(dhikr.text).length <= MAX_UNVOWELLED_TEXT_LENGTH
   );
 }

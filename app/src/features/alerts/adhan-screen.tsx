@@ -1,6 +1,6 @@
-import { getDhikr } from '@remembrance/content/adhkar/catalog';
+import { getHadithDhikr } from '@remembrance/content/adhkar/catalog';
 import { AFTER_ADHAN_ID } from '@remembrance/content/adhkar/entry-ids';
-import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
+import { getHadithMeaning } from '@remembrance/content/adhkar/localized-texts';
 import { getAdhanFileNames } from '@remembrance/content/media/adhan-file-names';
 import { useAtomValue } from 'jotai/react';
 import { PlayCircleIcon } from 'phosphor-react-native/src/icons/PlayCircle';
@@ -60,19 +60,18 @@ function AdhanPlayButton({ prayer, time }: AdhanCall): ReactNode {
 
 function SupplicationCard(): ReactNode {
   const locale = useLocale();
-  const { t, readsArabic } = locale;
-  const dhikr = getDhikr(AFTER_ADHAN_ID);
-  const { text, meaning } = resolveDhikrText(dhikr);
+  const { t, language, readsArabic } = locale;
+  const dhikr = getHadithDhikr(AFTER_ADHAN_ID);
   return (
     <Card style={styles.supplication}>
       <Text role="heading" variant="caption" weight="medium" color="accentText" align="center">
         {t('adhan.supplication')}
       </Text>
-      <ArabicText align="center">{text}</ArabicText>
+      <ArabicText align="center">{dhikr.text}</ArabicText>
       <StarDivider />
       {!readsArabic && (
         <Text color="textSecondary" align="center">
-          {meaning}
+          {getHadithMeaning(dhikr, language)}
         </Text>
       )}
       <Text variant="caption" color="textSecondary" align="center">

@@ -1,6 +1,6 @@
-import { getDhikr } from '@remembrance/content/adhkar/catalog';
+import { getHadithDhikr } from '@remembrance/content/adhkar/catalog';
 import { IFTAR_ID } from '@remembrance/content/adhkar/entry-ids';
-import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
+import { getHadithMeaning } from '@remembrance/content/adhkar/localized-texts';
 import { formatSource } from '@remembrance/content/adhkar/source-names';
 import type { ReactNode } from 'react';
 
@@ -15,8 +15,7 @@ import { createStylesHook } from '../../ui/theme';
 export function IftarCard(): ReactNode {
   const { t, language, readsArabic, formatDetails, formatDigits } = useLocale();
   const navigation = useRootNavigation();
-  const dhikr = getDhikr(IFTAR_ID);
-  const { text, meaning } = resolveDhikrText(dhikr);
+  const dhikr = getHadithDhikr(IFTAR_ID);
   const citations = dhikr.sources.map((source) => formatDigits(formatSource(source, language)));
   return (
     <Touchable
@@ -29,11 +28,11 @@ export function IftarCard(): ReactNode {
         {t('ramadan.iftarTime')}
       </Text>
       <ArabicText align="center" scale={0.92}>
-        {text}
+        {dhikr.text}
       </ArabicText>
       {!readsArabic && (
         <Text variant="caption" color="textSecondary" align="center">
-          {meaning}
+          {getHadithMeaning(dhikr, language)}
         </Text>
       )}
       <Text variant="label" color="accentText" align="center">

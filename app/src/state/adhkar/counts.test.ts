@@ -136,6 +136,22 @@ it.each([
   expect(totalCount).toBe(listAdhkar('after-prayer').length - omittedCount);
 });
 
+it.each([
+  ['06:00', 3, 'Cairo'],
+  ['13:00', 1, 'Cairo'],
+  ['17:30', 3, 'Cairo'],
+  ['22:00', 1, 'Cairo'],
+  ['13:00', 1, null],
+])('at %s gives each of the three Quls a repeatTarget of %i (city: %s)', async (time, expected, city) => {
+  const { store } = await createTestStore({ now: toCairoInstant(`09T${time}`), city });
+
+  const repeatTargets = ['al-ikhlas', 'al-falaq', 'an-nas'].map(
+    (name) => store.get(getDhikrAtom(`after-prayer-${name}`)).repeatTarget,
+  );
+
+  expect(repeatTargets).toEqual([expected, expected, expected]);
+});
+
 describe('the suggested category', () => {
   it.each([
     ['04:40', 'waking', 'Cairo'],

@@ -1,4 +1,5 @@
 import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
+import { getDhikrMeaning } from '@remembrance/content/adhkar/segments';
 import type { DhikrText } from '@remembrance/content/types/adhkar';
 import { atom } from 'jotai/vanilla';
 
@@ -31,7 +32,8 @@ export function describeDhikr(dhikr: ResolvedDhikr, locale: Locale): DhikrDescri
   const fields = { id, categoryId, repeatTarget, title: locale.t(`adhkar.titles.${categoryId}`) };
   if (dhikr.userText !== null)
     return { ...fields, text: dhikr.userText, quran: null, meaning: null, citation: null };
-  const { plainText, quran, meaning } = resolveDhikrText(dhikr.original);
+  const { plainText, quran } = resolveDhikrText(dhikr.original);
+  const meaning = getDhikrMeaning(dhikr.original, locale.language);
   return { ...fields, text: plainText, quran, meaning, citation: formatCitation(dhikr.original, locale) };
 }
 

@@ -3,8 +3,8 @@ import { atom, type Atom, type Getter } from 'jotai/vanilla';
 import type { CategoryId } from '../../domain/adhkar/categories';
 import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
 import { createAtomFamily } from '../core/atom-family';
-import { prayerScheduleAtom } from '../prayer/prayer-times';
 import { isDhikrDone } from './counts';
+import { lastPrayerNameAtom } from './last-prayer';
 import { getCategoryAdhkarAtom } from './resolved-adhkar';
 
 const BRANCH_COUNT = 6;
@@ -20,8 +20,8 @@ export interface CategoryProgress {
 /** False for an after-prayer dhikr of other prayers than the last one. */
 function isDhikrDue(get: Getter, { categoryId, original }: ResolvedDhikr): boolean {
   if (categoryId !== 'after-prayer' || original?.prayers === undefined) return true;
-  const lastPrayer = get(prayerScheduleAtom)?.period.previous;
-  return lastPrayer === undefined || original.prayers.some((name) => name === lastPrayer.name);
+  const prayerName = get(lastPrayerNameAtom);
+  return prayerName === null || original.prayers.some((name) => name === prayerName);
 }
 
 /** The adhkar that make up the progress of a category. */

@@ -12,10 +12,19 @@ import {
   type ResolvedDhikr,
 } from '../../domain/adhkar/resolved-dhikr';
 import { createAtomFamily } from '../core/atom-family';
+import { lastPrayerNameAtom } from './last-prayer';
 import { orders, overrides, personalEntries } from './records';
 
+/** Returns `original` with the `repeatTarget` that follows the last prayer, if that prayer is known. */
+function applyLastPrayer(get: Getter, original: Dhikr): Dhikr {
+  if (original.repeatTargetByPrayer === undefined) return original;
+  const prayerName = get(lastPrayerNameAtom);
+  const repeatTarget = prayerName && original.repeatTargetByPrayer[prayerName];
+  return repeatTarget ? { ...original, repeatTarget } : original;
+}
+
 function applyOverride(get: Getter, original: Dhikr): ResolvedDhikr | null {
-  return resolveCatalogEntry(original, get(overrides.getRecordAtom(original.id)));
+  return resolveCatalogEntry(applyLastPrayer(get, original), get(overrides.getRecordAtom(original.id)));
 }
 
 function resolveWithOrigin(id: string, entry: PersonalEntry): ResolvedDhikr {

@@ -1,5 +1,6 @@
 import { findDhikr, getDhikr } from '@remembrance/content/adhkar/catalog';
 import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
+import { getDhikrMeaning } from '@remembrance/content/adhkar/segments';
 import { isValidReference } from '@remembrance/content/quran/positions';
 import { getSurah } from '@remembrance/content/quran/surahs';
 import { getStandardText, getTranslation, getVerse } from '@remembrance/content/quran/verses';
@@ -33,13 +34,13 @@ function describeVerse({ surah, ayah }: VerseCard, { t, localize }: Locale): Car
 
 function describeCatalogEntry({ catalogId }: CatalogCard, locale: Locale): CardDescription {
   const dhikr = getDhikr(catalogId);
-  const { plainText, quran, meaning } = resolveDhikrText(dhikr);
+  const { plainText, quran } = resolveDhikrText(dhikr);
   // The other sources support an occasion or a count, which a card does not show.
   const wordingSources = dhikr.kind === 'quran' ? [] : dhikr.sources.slice(0, 1);
   return {
     text: plainText,
     quran,
-    meaning,
+    meaning: getDhikrMeaning(dhikr, locale.language),
     citation: formatCitation({ ...dhikr, sources: wordingSources }, locale),
   };
 }

@@ -1,5 +1,6 @@
 import { findDhikr, getDhikr } from '@remembrance/content/adhkar/catalog';
 import { BLESSINGS_ID, FORGIVENESS_ID, GLORIFICATION_ID } from '@remembrance/content/adhkar/entry-ids';
+import { getDhikrTitle } from '@remembrance/content/adhkar/localized-texts';
 import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
 import { useAtomValue } from 'jotai/react';
 import { atom, type Getter } from 'jotai/vanilla';
@@ -31,7 +32,7 @@ function createTitle(text: string): string {
 
 /** Returns the texts and the deep link of a reminder for `target`, or null if the user has deleted `target`. */
 export function describeTarget(get: Getter, target: ReminderTarget): TargetDescription | null {
-  const { t, localize } = get(localeAtom);
+  const { t, language } = get(localeAtom);
   const createBody = (text: string): string =>
     text.length <= MAX_BODY_LENGTH ? text : t('reminders.bodies.read');
 
@@ -47,7 +48,7 @@ export function describeTarget(get: Getter, target: ReminderTarget): TargetDescr
       const original = findDhikr(target.id);
       return (
         dhikr && {
-          title: original ? localize(original.title) : createTitle(dhikr.text),
+          title: original ? getDhikrTitle(original, language) : createTitle(dhikr.text),
           body: createBody(dhikr.text),
           link: `adhkar/${dhikr.categoryId}?dhikrId=${encodeURIComponent(dhikr.id)}`,
         }

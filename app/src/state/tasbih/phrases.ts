@@ -1,6 +1,7 @@
 import { findDhikr } from '@remembrance/content/adhkar/catalog';
 import { DEFAULT_TASBIH_IDS } from '@remembrance/content/adhkar/entry-ids';
-import { atom } from 'jotai/vanilla';
+import { getHadithMeaning } from '@remembrance/content/adhkar/localized-texts';
+import { atom, type Getter } from 'jotai/vanilla';
 import { z } from 'zod';
 
 import { mergeListsById } from '../../domain/storage/merge-lists';
@@ -42,14 +43,15 @@ export const selectedPhraseIdAtom = createStoredAtom({
   isBackedUp: false,
 });
 
-function findCatalogWording(id: string): Pick<TasbihPhrase, 'text' | 'meaning'> | null {
+function findCatalogWording(get: Getter, id: string): Pick<TasbihPhrase, 'text' | 'meaning'> | null {
   const dhikr = findDhikr(id);
-  return dhikr?.kind === 'hadith' ? { text: dhikr.text, meaning: dhikr.meaning } : null;
+  if (dhikr?.kind !== 'hadith') return null;
+  return { text: dhikr.text, meaning: getHadithMeaning(dhikr, get(localeAtom).language) };
 }
 
 export const tasbihPhrasesAtom = atom((get) =>
   get(storedPhrasesAtom).flatMap(({ id, text, target }): TasbihPhrase[] => {
-    const wording = text === null ? findCatalogWording(id) : { text, meaning: null };
+    const wording = text === null ? findCatalogWording(get, id) : { text, meaning: null };
     return wording === null ? [] : [{ id, target, ...wording }];
   }),
 );
@@ -78,8 +80,8 @@ export const addPhraseAtom = atom(null, (get, set, fields: PhraseFields) => {
   set(selectedPhraseIdAtom, id);
 });
 
-export const updatePhraseAtom = atom(null, (_get, set, id: string, { text, target }: PhraseFields) => {
-  const updatedPhrase = { id, text: text === findCatalogWording(id)?.text ? null : text, target };
+export const updatePhraseAtom = atom(null, (get, set, id: string, { text, target }: PhraseFields) => {
+  const updatedPhrase = { id, text: text === findCatalogWording(get, id)?.text ? null : text, target };
   set(storedPhrasesAtom, (phrases) => phrases.map((phrase) => (phrase.id === id ? updatedPhrase : phrase)));
 });
 

@@ -1,4 +1,5 @@
 import { listAdhkar } from '@remembrance/content/adhkar/catalog';
+import { getHadithMeaning } from '@remembrance/content/adhkar/localized-texts';
 import { formatSource } from '@remembrance/content/adhkar/source-names';
 import type { HadithDhikr } from '@remembrance/content/types/adhkar';
 
@@ -44,7 +45,7 @@ function formatRemembranceWidget(
   { language, readsArabic, formatDigits }: Locale,
 ): RemembranceContent {
   const [source] = dhikr.sources;
-  const meaning = readsArabic ? '' : dhikr.meaning;
+  const meaning = readsArabic ? '' : getHadithMeaning(dhikr, language);
   return {
     kind: 'remembrance',
     url: `${APP_URL}adhkar/${dhikr.categoryId}?dhikrId=${dhikr.id}`,
@@ -63,7 +64,9 @@ function createExpiryEntry({ today, timeZone, locale }: WidgetInputs): WidgetEnt
 }
 
 function createRemembranceTimeline(inputs: WidgetInputs): WidgetEntry[] {
-  const adhkar = WIDGET_CATEGORY_IDS.flatMap(listAdhkar).filter(isWidgetDhikr);
+  const adhkar = WIDGET_CATEGORY_IDS.flatMap(listAdhkar)
+    .filter((dhikr) => dhikr.kind === 'hadith')
+    .filter((dhikr) => isWidgetDhikr(dhikr, getHadithMeaning(dhikr, inputs.locale.language)));
   const entries = scheduleWidgetAdhkar(adhkar, inputs.today, inputs.timeZone).map(
     ({ startTimestamp, dhikr }) => ({
       startTimestamp,

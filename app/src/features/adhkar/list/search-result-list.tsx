@@ -1,3 +1,4 @@
+import { getDhikrTitle } from '@remembrance/content/adhkar/localized-texts';
 import { useAtomValue } from 'jotai/react';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { memo, type ReactNode } from 'react';
@@ -34,7 +35,9 @@ function SearchResult({ dhikr }: { dhikr: ResolvedDhikr }): ReactNode {
       style={[cardStyle, styles.result]}
     >
       <Text variant="caption" weight="medium" color="accentText">
-        {dhikr.original ? locale.formatDetails([title, locale.localize(dhikr.original.title)]) : title}
+        {dhikr.original
+          ? locale.formatDetails([title, getDhikrTitle(dhikr.original, locale.language)])
+          : title}
       </Text>
       <DhikrExcerpt dhikr={dhikr} reservedWidth={2 * CARD_PADDING} numberOfLines={2} />
       {showsTranslation && meaning !== null && (

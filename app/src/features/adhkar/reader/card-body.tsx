@@ -1,3 +1,8 @@
+import {
+  getDhikrInstruction,
+  getDhikrTitle,
+  getDhikrVirtue,
+} from '@remembrance/content/adhkar/localized-texts';
 import { useAtomValue } from 'jotai/react';
 import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 import { ScalesIcon } from 'phosphor-react-native/src/icons/Scales';
@@ -39,16 +44,18 @@ export const CardBody = memo(function CardBody({ dhikr }: { dhikr: ResolvedDhikr
   const styles = useStyles();
   const { showsVirtue } = useAtomValue(readerSettingsAtom);
   const { original, userText, note } = dhikr;
+  const instruction = original && getDhikrInstruction(original, locale.language);
+  const virtue = original && getDhikrVirtue(original, locale.language);
   return (
     <View style={styles.body}>
       {original && (
         <View>
           <Text role="heading" variant="caption" weight="medium" color="primary" align="center">
-            {locale.localize(original.title)}
+            {getDhikrTitle(original, locale.language)}
           </Text>
-          {original.instruction && (
+          {instruction !== null && (
             <Text variant="caption" color="textSecondary" align="center">
-              {locale.localize(original.instruction)}
+              {instruction}
             </Text>
           )}
         </View>
@@ -56,9 +63,7 @@ export const CardBody = memo(function CardBody({ dhikr }: { dhikr: ResolvedDhikr
       {userText === null ? (
         <>
           <CatalogText original={original} />
-          {showsVirtue && original.virtue && (
-            <Remark icon={SparkleIcon} text={locale.localize(original.virtue)} />
-          )}
+          {showsVirtue && virtue !== null && <Remark icon={SparkleIcon} text={virtue} />}
           {original.dispute && <Remark icon={ScalesIcon} text={formatDispute(original.dispute, locale)} />}
         </>
       ) : (

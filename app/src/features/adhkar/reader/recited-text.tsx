@@ -1,10 +1,12 @@
 import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
+import { getDhikrMeaning, getDhikrTransliteration } from '@remembrance/content/adhkar/segments';
 import type { Dhikr } from '@remembrance/content/types/adhkar';
 import { useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 
 import { splitByDirection } from '../../../domain/adhkar/text-direction';
 import { readerSettingsAtom } from '../../../state/adhkar/reader-settings';
+import { useLocale } from '../../../state/settings/locale';
 import { StarDivider } from '../../../ui/ornaments/star-divider';
 import { ArabicText } from '../../../ui/text/arabic-text';
 import { QuranPassage } from '../../../ui/text/quran-passage';
@@ -24,7 +26,8 @@ function allowHyphenBreaks(transliteration: string): string {
 /** The wording of a catalog entry, with the transliteration and meaning that the reader's options select. */
 export function CatalogText({ original }: { original: Dhikr }): ReactNode {
   const { textSizePercent, showsTranslation, showsTransliteration } = useAtomValue(readerSettingsAtom);
-  const { text, quran, meaning, transliteration } = resolveDhikrText(original);
+  const { language } = useLocale();
+  const { text, quran } = resolveDhikrText(original);
   const scale = textSizePercent / 100;
   return (
     <>
@@ -43,12 +46,12 @@ export function CatalogText({ original }: { original: Dhikr }): ReactNode {
       {(showsTransliteration || showsTranslation) && <StarDivider />}
       {showsTransliteration && (
         <Text {...ENGLISH_TEXT_PROPS} color="accentText" scale={scale * 0.94}>
-          {allowHyphenBreaks(transliteration)}
+          {allowHyphenBreaks(getDhikrTransliteration(original))}
         </Text>
       )}
       {showsTranslation && (
         <Text {...ENGLISH_TEXT_PROPS} color="textSecondary" scale={scale}>
-          {meaning}
+          {getDhikrMeaning(original, language)}
         </Text>
       )}
     </>

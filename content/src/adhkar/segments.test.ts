@@ -1,0 +1,104 @@
+import { getTranslation, getTransliteration, getVerse } from '../quran/verses';
+import { normalizeSearchText } from '../text/normalize';
+import { getDhikr, listAllAdhkar } from './catalog';
+import {
+  getDhikrMeaning,
+  getDhikrTransliteration,
+  hasWholeVerseMeaning,
+  listSegmentMeanings,
+  listSegments,
+  listSegmentTransliterations,
+} from './segments';
+
+const editions = {
+  translationId: 'en-sahih',
+  getVerseTranslation: getTranslation,
+  getVerseTransliteration: getTransliteration,
+};
+const catalog = listAllAdhkar();
+const passages = catalog.filter(({ kind }) => kind === 'quran');
+const excerpts = passages.filter(({ passage }) => passage.firstWord !== undefined);
+const getFirstWord = (dhikr) => normalizeSearchText(listSegments(dhikr)[0].text).split(' ')[0];
+const getMeaning = (id) => getDhikrMeaning(getDhikr(id), 'en', editions);
+
+describe('segments', () => {
+  it('are the basmala and then each verse of a surah', () => {
+    expect(listSegments(getDhikr('morning-al-ikhlas'))).toEqual([
+      { kind: 'basmala', text: getVerse(1, 1).text },
+      ...[1, 2, 3, 4].map((ayah) => ({ kind: 'verse', ...getVerse(112, ayah) })),
+    ]);
+  });
+
+  it.each([
+    ['meaning', (dhikr) => listSegmentMeanings(dhikr, 'en', editions)],
+    ['transliteration', (dhikr) => listSegmentTransliterations(dhikr, editions)],
+  ])('have one %s each', (_, listTexts) => {
+    expect(catalog.filter((dhikr) => listTexts(dhikr).length !== listSegments(dhikr).length)).toEqual([]);
+  });
+
+  it('have as many words as the wordCount of their passage', () => {
+    const countWords = (dhikr) => listSegments(dhikr).flatMap(({ text }) => text.split(' ')).length;
+
+    expect(passages.filter((dhikr) => countWords(dhikr) !== dhikr.passage.wordCount)).toEqual([]);
+  });
+});
+
+describe('an excerpt of a verse', () => {
+  it.each([
+    ['ربنا', /^Our Lord/, /^Rabban[aā]/],
+    ['رب', /^My Lord/, /^Rabbi/],
+  ])('starts its meaning and transliteration at %s', (word, meaning, transliteration) => {
+    const entries = passages.filter((dhikr) => getFirstWord(dhikr) === word);
+
+    expect(entries.length).toBeGreaterThan(10);
+    for (const dhikr of entries) {
+      expect(getMeaning(dhikr.id)).toMatch(meaning);
+      expect(getDhikrTransliteration(dhikr, editions)).toMatch(transliteration);
+    }
+  });
+
+  it('respells only the opening of the transliterated word at which it starts', () => {
+    for (const { surah, firstAyah, firstWord } of excerpts.map(({ passage }) => passage)) {
+      const word = editions.getVerseTransliteration(surah, firstAyah).split(' ')[
+        firstWord.transliteration - 1
+      ];
+
+      expect(word).toContain(firstWord.spelling.slice(1));
+    }
+  });
+
+  it('has no quotation marks around its meaning', () => {
+    expect(excerpts.filter(({ id }) => /"|^'|'$/.test(getMeaning(id)))).toEqual([]);
+  });
+
+  it('shows the whole verse of a translation in which its first word is unknown', () => {
+    const dhikr = getDhikr('quranic-supplications-both-worlds');
+
+    const meaning = getDhikrMeaning(dhikr, 'en', { ...editions, translationId: 'unknown' });
+
+    expect(meaning).toBe(editions.getVerseTranslation(2, 201));
+    expect(hasWholeVerseMeaning(dhikr, 'unknown')).toBe(true);
+  });
+
+  it('has a known first word in Saheeh International', () => {
+    expect(excerpts.filter((dhikr) => hasWholeVerseMeaning(dhikr, 'en-sahih'))).toEqual([]);
+  });
+});
+
+describe('the meaning of a passage', () => {
+  it('has the basmala on its own line', () => {
+    expect(getMeaning('morning-al-ikhlas').split('\n')[0]).toBe(editions.getVerseTranslation(1, 1));
+  });
+
+  it('loses a quotation mark whose pair is outside the passage', () => {
+    expect(getMeaning('quranic-supplications-righteous-child')).not.toContain('"');
+  });
+
+  it('keeps the paired quotation marks of whole verses', () => {
+    expect(getMeaning('morning-al-ikhlas')).toMatch(/Say, ".+"$/);
+  });
+
+  it('ends with a full stop in place of a comma', () => {
+    expect(getMeaning('quranic-supplications-believers')).toMatch(/the Fire\.$/);
+  });
+});
