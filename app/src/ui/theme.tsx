@@ -34,6 +34,7 @@ type Wallpaper = { kind: 'builtIn'; id: keyof typeof BACKGROUND_IMAGES } | { kin
 interface ThemeOptions {
   colorScheme: ColorScheme;
   accentColors?: Record<ColorScheme, AccentColors>;
+  colorOverrides?: Partial<Colors>;
   wallpaper?: Wallpaper | null;
   isRightToLeft: boolean;
   /** The in-app text size, which multiplies the system's. */
@@ -52,6 +53,7 @@ const ThemeContext = createContext<Theme | null>(null);
 export function ThemeProvider({
   colorScheme,
   accentColors = DEFAULT_ACCENT,
+  colorOverrides,
   wallpaper,
   isRightToLeft,
   appTextScale,
@@ -61,7 +63,7 @@ export function ThemeProvider({
   const { fontScale } = useWindowDimensions();
   const theme = useMemo((): Theme => {
     const textScale = Math.min(fontScale * appTextScale, MAX_TEXT_SCALE);
-    const plainColors = { ...BASE_COLORS[colorScheme], ...accentColors[colorScheme] };
+    const plainColors = { ...BASE_COLORS[colorScheme], ...accentColors[colorScheme], ...colorOverrides };
     const colors = wallpaper ? adaptColorsToWallpaper(plainColors, colorScheme) : plainColors;
     const hasLargeText = textScale >= LARGE_TEXT_SCALE;
     return {
@@ -75,7 +77,7 @@ export function ThemeProvider({
       textScale,
       hasLargeText,
     };
-  }, [colorScheme, accentColors, wallpaper, isRightToLeft, appTextScale, labels, fontScale]);
+  }, [colorScheme, accentColors, colorOverrides, wallpaper, isRightToLeft, appTextScale, labels, fontScale]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

@@ -150,7 +150,7 @@ describe('mushaf', () => {
 
     await scrollToPage(2);
 
-    expect(screen.getByText('Al-Baqarah')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Al-Baqarah' })).toBeOnTheScreen();
     expect(screen.getByText('Juz 1 · Page 2')).toBeOnTheScreen();
   });
 

@@ -2,7 +2,6 @@ import { VERSE_COUNT, type EditionName, type QuranMetadata } from '../../src/qur
 import type { TafsirId } from '../../src/types/quran';
 import { copyGeneratedFile, writeGeneratedJson, writeGeneratedText } from '../files';
 import { createMetadata } from './create-metadata';
-import { createPageLayouts } from './create-page-layouts';
 import { createSearchIndex } from './create-search-index';
 import { readTransliteration } from './read-transliteration';
 import { assertCount, readSourceJson, resolveVerifiedSource, SOURCES } from './sources';
@@ -57,10 +56,5 @@ export function buildQuran(): void {
   // Hermes stores equal strings once, so this copy of the translation adds only its array to the bytecode.
   writeGeneratedJson('quran/search/english.json', editions.translation);
 
-  const pageLayouts = createPageLayouts(editions.display, metadata.pageStartIndexes);
-  writeGeneratedJson(
-    'quran/page-layouts.json',
-    pageLayouts.map((lines) => JSON.stringify(lines)),
-  );
   copyGeneratedFile(resolveVerifiedSource(SOURCES.font), 'fonts/uthmanic-hafs.ttf');
 }

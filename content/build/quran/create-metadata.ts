@@ -1,10 +1,20 @@
 import { getListsOfRiwaya, surahNamesEn } from 'quran-meta';
 
-import { JUZ_COUNT, SURAH_COUNT, VERSE_COUNT, type QuranMetadata } from '../../src/quran/quran-format';
+import {
+  JUZ_COUNT,
+  QUARTER_COUNT,
+  SURAH_COUNT,
+  VERSE_COUNT,
+  type QuranMetadata,
+} from '../../src/quran/quran-format';
 import { PAGE_COUNT, type Surah } from '../../src/types/quran';
+import { listPageStartIndexes } from '../mushaf/madinah-placement';
 import { assertCount, readSourceJson, resolveVerifiedSource, SOURCES } from './sources';
 
 const SAJDA_COUNT = 15;
+
+/** By verse ID. The source starts a quarter at 15:50, and the mushaf has its mark at 15:49. */
+const QUARTER_CORRECTIONS: Record<number, number> = { 1852: 1851 };
 
 /** The usual English forms, where the sources have another. */
 const NAME_OVERRIDES: Record<number, string> = { 3: "Ali 'Imran", 20: 'Taha', 36: 'Yasin' };
@@ -52,11 +62,15 @@ export function createMetadata(): QuranMetadata {
     surahs: readSourceJson<SourceSurah[]>(SOURCES.surahNames).map(toSurah),
     surahStartIndexes: toVerseIndexes(lists.SurahList.map(([firstVerseId]) => firstVerseId)),
     juzStartIndexes: toVerseIndexes(lists.JuzList),
-    pageStartIndexes: toVerseIndexes(lists.PageList),
+    quarterStartIndexes: toVerseIndexes(lists.HizbQuarterList.map((id) => QUARTER_CORRECTIONS[id] ?? id)),
+    rukuStartIndexes: toVerseIndexes(lists.RukuList),
+    pageStartIndexes: listPageStartIndexes(),
+    pageStartIndexes1405: toVerseIndexes(lists.PageList),
     sajdaIndexes: toVerseIndexes(lists.SajdaList),
   };
   assertCount('surahs', metadata.surahs.length, SURAH_COUNT);
   assertCount('juz', metadata.juzStartIndexes.length, JUZ_COUNT);
+  assertCount('hizb quarters', metadata.quarterStartIndexes.length, QUARTER_COUNT);
   assertCount('pages', metadata.pageStartIndexes.length, PAGE_COUNT);
   assertCount('sajda verses', metadata.sajdaIndexes.length, SAJDA_COUNT);
   for (const { number, verseCount } of metadata.surahs) {

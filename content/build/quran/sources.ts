@@ -35,11 +35,6 @@ export const SOURCES = {
     filePath: 'data/quran-surahs.min.json',
     sha256: '3f58af923971667f080e9822be0be6db4ba7ab36d1044a95ee78d63febc787a7',
   },
-  pageLayout: {
-    packageName: 'quran-madina-html',
-    filePath: 'assets/db/Madina05-Hafs-16px.json',
-    sha256: '1a7ec00788f6017eac5584d4da78f2b19d28eac74b1d9fa08d32d43450a08831',
-  },
   metadata: {
     packageName: 'quran-meta',
     filePath: 'dist/index.js',

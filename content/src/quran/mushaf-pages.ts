@@ -1,50 +1,73 @@
-import type { LineSegment, MushafLine } from '../types/quran';
+import {
+  WIDTH_UNITS_PER_EM,
+  type LineLayout,
+  type LineSegment,
+  type MushafLayout,
+  type MushafLine,
+} from '../types/mushaf';
+import type { VerseReference } from '../types/quran';
 import { getNumberedItem } from './get-numbered-item';
-import { getPageStart, toVerseIndex, toVerseReference } from './positions';
-import { splitMushafWords, type LineLayout } from './quran-format';
-import { getVerse } from './verses';
+import { toVerseReference } from './positions';
+import { loadQuranMetadata } from './surahs';
 
-function loadLineLayouts(page: number): LineLayout[] {
-  const pageLayouts: string[] = require('../../generated/quran/page-layouts.json');
-  return JSON.parse(getNumberedItem(pageLayouts, page, 'page'));
+/** Returns the words of `verse` and then its ornament. */
+export type ListVerseTokens = (verse: VerseReference) => string[];
+
+/** Returns the pages of the Madinah mushaf, measured in the bundled Quran font. */
+export function loadBundledLayout(): MushafLayout {
+  return {
+    pageStartIndexes: loadQuranMetadata().pageStartIndexes,
+    pages: require('../../generated/quran/page-layouts.json'),
+  };
 }
 
-/** Returns a function that reads the next `tokenCount` words and ornaments of `page`, grouped by verse. */
-function createTokenReader(page: number): (tokenCount: number) => LineSegment[] {
-  let verseIndex = toVerseIndex(getPageStart(page));
-  let wordIndex = 0;
-  return (tokenCount) => {
+/** Returns a function that reads one token for each of `widthsEm`, grouped by verse. */
+function createSegmentReader(
+  firstVerseIndex: number,
+  listVerseTokens: ListVerseTokens,
+): (widthsEm: number[]) => LineSegment[] {
+  let verseIndex = firstVerseIndex;
+  let tokenIndex = 0;
+  return (widthsEm) => {
     const segments: LineSegment[] = [];
-    let remainingCount = tokenCount;
-    while (remainingCount > 0) {
-      const { surah, ayah } = toVerseReference(verseIndex);
-      const words = splitMushafWords(getVerse(surah, ayah).text).slice(wordIndex, wordIndex + remainingCount);
-      const isVerseEnd = words.length < remainingCount;
-      segments.push({ surah, ayah, words, isVerseStart: wordIndex === 0, isVerseEnd });
-      remainingCount -= words.length;
-      wordIndex += words.length;
-      if (isVerseEnd) {
-        remainingCount--;
+    const remainingWidths = [...widthsEm];
+    while (remainingWidths.length > 0) {
+      const verse = toVerseReference(verseIndex);
+      const texts = listVerseTokens(verse).slice(tokenIndex);
+      const words = remainingWidths
+        .splice(0, texts.length)
+        .map((widthEm, index) => ({ text: String(texts[index]), widthEm }));
+      const ornament = words.length === texts.length ? (words.pop() ?? null) : null;
+      segments.push({ ...verse, words, firstWordIndex: tokenIndex, ornament });
+      if (ornament === null) {
+        tokenIndex += words.length;
+      } else {
         verseIndex++;
-        wordIndex = 0;
+        tokenIndex = 0;
       }
     }
     return segments;
   };
 }
 
-/** Returns the lines of `page` in the Madinah mushaf of 1405 AH, from top to bottom. */
-export function listPageLines(page: number): MushafLine[] {
-  const readTokens = createTokenReader(page);
-  return loadLineLayouts(page).map((layout): MushafLine => {
-    if (layout.length === 2) return { kind: layout[0], surah: layout[1] };
-    const [alignment, tokenCount, widthEm] = layout;
+/** Returns the lines of `page` from top to bottom. */
+export function listPageLines(
+  layout: MushafLayout,
+  page: number,
+  listVerseTokens: ListVerseTokens,
+): MushafLine[] {
+  const lineLayouts: LineLayout[] = JSON.parse(getNumberedItem(layout.pages, page, 'page'));
+  const firstVerseIndex = getNumberedItem(layout.pageStartIndexes, page, 'page');
+  const readSegments = createSegmentReader(firstVerseIndex, listVerseTokens);
+  return lineLayouts.map(([kind, value]): MushafLine => {
+    if (kind === 'banner' || kind === 'basmala') return { kind, surah: value };
+    const widthsEm = value.map((width) => width / WIDTH_UNITS_PER_EM);
     return {
       kind: 'text',
-      segments: readTokens(tokenCount),
-      isCentered: alignment === 'centered',
-      tokenCount,
-      widthEm,
+      segments: readSegments(widthsEm),
+      isCentered: kind === 'centered',
+      tokenCount: widthsEm.length,
+      widthEm: widthsEm.reduce((sum, widthEm) => sum + widthEm, 0),
     };
   });
 }

@@ -3,6 +3,8 @@ import type { Surah, TafsirId, VerseReference } from '../types/quran';
 export const SURAH_COUNT = 114;
 export const VERSE_COUNT = 6236;
 export const JUZ_COUNT = 30;
+export const QUARTERS_PER_HIZB = 4;
+export const QUARTER_COUNT = 240;
 export const LINES_PER_PAGE = 15;
 export const AYAT_AL_KURSI: VerseReference = { surah: 2, ayah: 255 };
 
@@ -14,17 +16,14 @@ export interface QuranMetadata {
   surahs: Surah[];
   surahStartIndexes: number[];
   juzStartIndexes: number[];
+  quarterStartIndexes: number[];
+  /** A ruku is a passage on one subject. */
+  rukuStartIndexes: number[];
   pageStartIndexes: number[];
+  /** The pages of the 1405 AH print, in which version 1 of a stored khatmah counts. */
+  pageStartIndexes1405: number[];
   sajdaIndexes: number[];
 }
-
-/**
- * One mushaf line. A token is a word or a verse ornament; the lines of a page consume its tokens in order.
- * Each page is stored as a JSON string, which takes less bytecode than its objects would.
- */
-export type LineLayout =
-  | [kind: 'banner' | 'basmala', surah: number]
-  | [kind: 'justified' | 'centered', tokenCount: number, widthEm: number];
 
 /** The first two pages are illuminated, and have eight centered lines. */
 export function isOpeningPage(page: number): boolean {

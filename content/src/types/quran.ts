@@ -33,25 +33,6 @@ export interface TafsirEntry {
   text: string;
 }
 
-/** The words of one verse on one mushaf line. */
-export interface LineSegment extends VerseReference {
-  words: string[];
-  isVerseStart: boolean;
-  isVerseEnd: boolean;
-}
-
-export interface TextLine {
-  kind: 'text';
-  segments: LineSegment[];
-  isCentered: boolean;
-  /** The number of words and verse ornaments. */
-  tokenCount: number;
-  /** The sum of their widths, in multiples of the font size. */
-  widthEm: number;
-}
-
-export type MushafLine = { kind: 'banner' | 'basmala'; surah: number } | TextLine;
-
 /** UTF-16 offsets; `end` is exclusive. */
 export interface TextRange {
   start: number;

@@ -1,10 +1,17 @@
-import { getJuzStart, getPageNumber } from '@remembrance/content/quran/positions';
+import {
+  getJuzStart,
+  getPageNumber,
+  getQuarterStart,
+  toHizbPosition,
+} from '@remembrance/content/quran/positions';
 import type { Surah } from '@remembrance/content/types/quran';
+import { useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { QuranRoutes } from '../../routes/quran-routes';
 import { useRootNavigation } from '../../routes/root-routes';
+import { paginationAtom } from '../../state/quran/loaded-mushaf';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
 import { ROW_STYLE } from '../../ui/lists/row-content';
@@ -14,9 +21,10 @@ import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { BORDER_WIDTH, GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { formatSurahDetails, formatVerseTitle } from './format-verse';
+import { formatQuarter, QuarterMark } from './quarter-mark';
 
 interface IndexRowProps {
-  itemNumber: number;
+  badge: ReactNode;
   title: string;
   details: string;
   /** Replaces the page number at the end of the row. */
@@ -24,15 +32,16 @@ interface IndexRowProps {
   target: QuranRoutes['QuranReader'];
 }
 
-function IndexRow({ itemNumber, title, details, arabicTitle, target }: IndexRowProps): ReactNode {
-  const { t, formatDigits } = useLocale();
+function IndexRow({ badge, title, details, arabicTitle, target }: IndexRowProps): ReactNode {
+  const { t } = useLocale();
+  const pagination = useAtomValue(paginationAtom);
   const { hasLargeText } = useTheme();
   const styles = useStyles();
   const navigation = useRootNavigation();
   const trailingText =
     arabicTitle === undefined ? (
       <Text variant="caption" color="primary">
-        {t('quran.page', { page: getPageNumber({ ayah: 1, ...target }) })}
+        {t('quran.page', { page: getPageNumber({ ayah: 1, ...target }, pagination) })}
       </Text>
     ) : (
       <ArabicText color="primary" scale={0.88}>
@@ -45,7 +54,7 @@ function IndexRow({ itemNumber, title, details, arabicTitle, target }: IndexRowP
       onPress={() => navigation.navigate('QuranReader', target)}
       style={styles.row}
     >
-      <StarBadge label={formatDigits(itemNumber)} />
+      {badge}
       <View style={styles.texts}>
         <Text weight="medium" scale={1.05}>
           {title}
@@ -63,7 +72,7 @@ export function SurahRow({ surah }: { surah: Surah }): ReactNode {
   const locale = useLocale();
   return (
     <IndexRow
-      itemNumber={surah.number}
+      badge={<StarBadge label={locale.formatDigits(surah.number)} />}
       title={locale.localize(surah.name)}
       details={formatSurahDetails(locale, surah)}
       arabicTitle={locale.readsArabic ? undefined : surah.name.ar}
@@ -77,8 +86,28 @@ export function JuzRow({ juz }: { juz: number }): ReactNode {
   const firstVerse = getJuzStart(juz);
   return (
     <IndexRow
-      itemNumber={juz}
+      badge={<StarBadge label={locale.formatDigits(juz)} />}
       title={locale.t('quran.juz', { juz })}
+      details={formatVerseTitle(locale, firstVerse)}
+      target={firstVerse}
+    />
+  );
+}
+
+export function QuarterRow({ quarter }: { quarter: number }): ReactNode {
+  const locale = useLocale();
+  const firstVerse = getQuarterStart(quarter);
+  const { hizb, quarterOffset } = toHizbPosition(quarter);
+  return (
+    <IndexRow
+      badge={
+        quarterOffset === 0 ? (
+          <StarBadge label={locale.formatDigits(hizb)} />
+        ) : (
+          <QuarterMark quarter={quarter} size={40} />
+        )
+      }
+      title={formatQuarter(locale, quarter)}
       details={formatVerseTitle(locale, firstVerse)}
       target={firstVerse}
     />

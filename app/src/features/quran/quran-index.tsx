@@ -1,5 +1,5 @@
 import { getPageNumber } from '@remembrance/content/quran/positions';
-import { JUZ_COUNT } from '@remembrance/content/quran/quran-format';
+import { JUZ_COUNT, QUARTER_COUNT } from '@remembrance/content/quran/quran-format';
 import { listSurahs } from '@remembrance/content/quran/surahs';
 import { useAtomValue } from 'jotai/react';
 import { BookmarkSimpleIcon } from 'phosphor-react-native/src/icons/BookmarkSimple';
@@ -16,7 +16,7 @@ import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { QuranList, type QuranListItem } from './quran-list';
 import { SurahCard } from './surah-card';
 
-const SECTIONS = ['surahs', 'juz', 'bookmarks'] as const;
+const SECTIONS = ['surahs', 'juz', 'hizb', 'bookmarks'] as const;
 
 function ContinueReadingCard(): ReactNode {
   const { t, formatDetails } = useLocale();
@@ -45,6 +45,8 @@ export function QuranIndex({ khatmahCard }: { khatmahCard: ReactNode }): ReactNo
     if (section === 'surahs') return listSurahs().map((surah) => ({ kind: 'surah', surah }));
     if (section === 'juz')
       return Array.from({ length: JUZ_COUNT }, (_, index) => ({ kind: 'juz', juz: index + 1 }));
+    if (section === 'hizb')
+      return Array.from({ length: QUARTER_COUNT }, (_, index) => ({ kind: 'quarter', quarter: index + 1 }));
     return bookmarks.map((verse) => ({ kind: 'verse', verse }));
   }, [section, bookmarks]);
 

@@ -4,12 +4,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SCREEN_MARGIN } from '../../ui/tokens/layout';
-import { JuzRow, SurahRow } from './index-rows';
+import { JuzRow, QuarterRow, SurahRow } from './index-rows';
 import { VersePreviewRow } from './verse-preview-row';
 
 export type QuranListItem =
   | { kind: 'surah'; surah: Surah }
   | { kind: 'juz'; juz: number }
+  | { kind: 'quarter'; quarter: number }
   | { kind: 'verse'; verse: VerseReference; match?: VerseMatch };
 
 interface QuranListProps extends Pick<
@@ -22,6 +23,7 @@ interface QuranListProps extends Pick<
 function renderItem({ item }: { item: QuranListItem }): ReactElement {
   if (item.kind === 'surah') return <SurahRow surah={item.surah} />;
   if (item.kind === 'juz') return <JuzRow juz={item.juz} />;
+  if (item.kind === 'quarter') return <QuarterRow quarter={item.quarter} />;
   return <VersePreviewRow verse={item.verse} match={item.match} />;
 }
 

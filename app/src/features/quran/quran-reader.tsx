@@ -1,18 +1,18 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { VerseReference } from '@remembrance/content/types/quran';
 import { useAtomValue } from 'jotai/react';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 
 import { isSameVerse } from '../../domain/quran/verse-reference';
 import { useScreenWakeLock } from '../../state/core/use-screen-wake-lock';
-import { readerSettingsAtom } from '../../state/quran/reader-settings';
+import { readerModeAtom } from '../../state/quran/mushaf-settings';
 import { Screen } from '../../ui/screen/screen';
-import { MushafPager } from './mushaf-pager';
 import { ReaderHeader } from './reader-header';
+import { ReaderTheme } from './reader-theme';
 import { ReaderToolbar } from './reader-toolbar';
+import { MushafView, VersesView } from './reader-view';
 import { TafsirSheet, type TafsirSheetProps } from './tafsir-sheet';
 import { useReaderPosition, type ReaderViewProps } from './use-reader-position';
-import { VerseList } from './verse-list';
 
 export interface QuranReaderProps extends Pick<TafsirSheetProps, 'renderPlaybackActions'> {
   initialVerse: VerseReference;
@@ -24,6 +24,14 @@ export interface QuranReaderProps extends Pick<TafsirSheetProps, 'renderPlayback
   onPageRead?: (page: number) => void;
 }
 
+/** Returns whether the bars and the status bar are hidden, and a function that toggles them. */
+function useFullScreen(): [boolean, () => void] {
+  const navigation = useNavigation();
+  const [isFullScreen, setIsFullScreen] = useState(false);
+  useEffect(() => navigation.setOptions({ statusBarHidden: isFullScreen }), [navigation, isFullScreen]);
+  return [isFullScreen, useCallback(() => setIsFullScreen((current) => !current), [])];
+}
+
 export function QuranReader({
   initialVerse,
   highlightsInitialVerse = false,
@@ -32,7 +40,8 @@ export function QuranReader({
   renderPlaybackActions,
   onPageRead,
 }: QuranReaderProps): ReactNode {
-  const { mode } = useAtomValue(readerSettingsAtom);
+  const mode = useAtomValue(readerModeAtom);
+  const [isFullScreen, toggleFullScreen] = useFullScreen();
   const [position, moveToVerse] = useReaderPosition(initialVerse, onPageRead);
   const [tafsir, setTafsir] = useState({ isVisible: false, verse: initialVerse });
   const openTafsir = useCallback((verse: VerseReference) => setTafsir({ isVisible: true, verse }), []);
@@ -52,18 +61,26 @@ export function QuranReader({
   };
 
   return (
-    <Screen hasPlainBackground>
-      <ReaderHeader position={position} />
-      {renderPlanBar?.(position, (verse) => moveToVerse(verse, 'jump'))}
-      {mode === 'mushaf' ? <MushafPager {...viewProps} /> : <VerseList key={position.surah} {...viewProps} />}
-      <ReaderToolbar position={position} onMove={moveToVerse} />
-      {playbackBar}
-      <TafsirSheet
-        {...tafsir}
-        onStep={stepTafsir}
-        onClose={() => setTafsir((current) => ({ ...current, isVisible: false }))}
-        renderPlaybackActions={renderPlaybackActions}
-      />
-    </Screen>
+    <ReaderTheme>
+      <Screen hasPlainBackground>
+        {!isFullScreen && <ReaderHeader position={position} />}
+        {!isFullScreen && renderPlanBar?.(position, (verse) => moveToVerse(verse, 'jump'))}
+        {mode === 'mushaf' ? (
+          <MushafView {...viewProps} hasPageNumber={isFullScreen} onMarginPress={toggleFullScreen} />
+        ) : (
+          <VersesView {...viewProps} />
+        )}
+        {!isFullScreen && (
+          <ReaderToolbar position={position} onMove={moveToVerse} onFullScreen={toggleFullScreen} />
+        )}
+        {!isFullScreen && playbackBar}
+        <TafsirSheet
+          {...tafsir}
+          onStep={stepTafsir}
+          onClose={() => setTafsir((current) => ({ ...current, isVisible: false }))}
+          renderPlaybackActions={renderPlaybackActions}
+        />
+      </Screen>
+    </ReaderTheme>
   );
 }

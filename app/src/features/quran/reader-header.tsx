@@ -7,8 +7,8 @@ import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { BookmarkButton } from './bookmark-button';
-import { formatJuzAndPage } from './format-verse';
 import { ReaderSettingsSheet } from './reader-settings-sheet';
+import { useJuzAndPage } from './use-juz-and-page';
 
 export function ReaderHeader({ position }: { position: VerseReference }): ReactNode {
   const locale = useLocale();
@@ -17,7 +17,7 @@ export function ReaderHeader({ position }: { position: VerseReference }): ReactN
     <>
       <ScreenHeader
         title={locale.localize(getSurah(position.surah).name)}
-        subtitle={formatJuzAndPage(locale, position)}
+        subtitle={useJuzAndPage(position)}
         actionCount={2}
         actions={
           <>

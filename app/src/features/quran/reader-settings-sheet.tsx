@@ -1,10 +1,18 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
+import { MagnifyingGlassPlusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassPlus';
+import { ScrollIcon } from 'phosphor-react-native/src/icons/Scroll';
 import { SubtitlesIcon } from 'phosphor-react-native/src/icons/Subtitles';
 import { TextAaIcon } from 'phosphor-react-native/src/icons/TextAa';
 import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import type { ReactNode } from 'react';
 
-import { readerSettingsSchema, TEXT_SIZE_PERCENT } from '../../domain/quran/reader-settings';
+import { ZOOM_PERCENT } from '../../domain/quran/mushaf-settings';
+import { TEXT_SIZE_PERCENT } from '../../domain/quran/reader-settings';
+import {
+  mushafSettingsAtom,
+  readerModeAtom,
+  updateMushafSettingsAtom,
+} from '../../state/quran/mushaf-settings';
 import {
   readerSettingsAtom,
   showsTranslationAtom,
@@ -12,30 +20,52 @@ import {
 } from '../../state/quran/reader-settings';
 import { useLocale } from '../../state/settings/locale';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
-import { Banner } from '../../ui/feedback/banner';
 import { ListSection } from '../../ui/lists/list-section';
 import { StepperRow } from '../../ui/lists/stepper-row';
 import { SwitchRow } from '../../ui/lists/switch-row';
 import { Sheet, type SheetProps } from '../../ui/sheets/sheet';
+
+const READER_MODES = ['verses', 'mushaf'] as const;
 
 export function ReaderSettingsSheet(sheetProps: Pick<SheetProps, 'isVisible' | 'onClose'>): ReactNode {
   const { t } = useLocale();
   const settings = useAtomValue(readerSettingsAtom);
   const showsTranslation = useAtomValue(showsTranslationAtom);
   const updateSettings = useSetAtom(updateReaderSettingsAtom);
+  const mode = useAtomValue(readerModeAtom);
+  const { zoomPercent, isSepia } = useAtomValue(mushafSettingsAtom);
+  const updateMushafSettings = useSetAtom(updateMushafSettingsAtom);
+  const sepiaRow = (
+    <SwitchRow
+      icon={ScrollIcon}
+      title={t('quran.reader.sepia')}
+      value={isSepia}
+      onChange={(value) => updateMushafSettings({ isSepia: value })}
+    />
+  );
   return (
     <Sheet {...sheetProps} title={t('quran.reader.settings')}>
       <SegmentedControl
         label={t('quran.reader.mode')}
-        options={readerSettingsSchema.shape.mode.options.map((value) => ({
+        options={READER_MODES.map((value) => ({
           value,
           label: t(`quran.reader.modes.${value}`),
         }))}
-        value={settings.mode}
+        value={mode}
         onChange={(mode) => updateSettings({ mode })}
       />
-      {settings.mode === 'mushaf' ? (
-        <Banner message={t('quran.reader.mushafNote')} />
+      {mode === 'mushaf' ? (
+        <ListSection>
+          <StepperRow
+            icon={MagnifyingGlassPlusIcon}
+            title={t('quran.reader.zoom')}
+            {...ZOOM_PERCENT}
+            value={zoomPercent}
+            valueText={t('quran.reader.percent', { percent: zoomPercent })}
+            onChange={(value) => updateMushafSettings({ zoomPercent: value })}
+          />
+          {sepiaRow}
+        </ListSection>
       ) : (
         <ListSection>
           <StepperRow
@@ -60,6 +90,7 @@ export function ReaderSettingsSheet(sheetProps: Pick<SheetProps, 'isVisible' | '
             value={settings.showsTransliteration}
             onChange={(showsTransliteration) => updateSettings({ showsTransliteration })}
           />
+          {sepiaRow}
         </ListSection>
       )}
     </Sheet>

@@ -1,18 +1,21 @@
 import { getPageNumber, getPageStart, isValidPage } from '@remembrance/content/quran/positions';
 import { getSurah } from '@remembrance/content/quran/surahs';
-import { PAGE_COUNT } from '@remembrance/content/types/quran';
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { CaretUpDownIcon } from 'phosphor-react-native/src/icons/CaretUpDown';
+import { CornersOutIcon } from 'phosphor-react-native/src/icons/CornersOut';
 import { PlayCircleIcon } from 'phosphor-react-native/src/icons/PlayCircle';
 import { RowsIcon } from 'phosphor-react-native/src/icons/Rows';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { parseIntegerInput } from '../../domain/input/parse-number-input';
-import { readerSettingsAtom, updateReaderSettingsAtom } from '../../state/quran/reader-settings';
+import { countFacingPages } from '../../domain/quran/page-metrics';
+import { paginationAtom } from '../../state/quran/loaded-mushaf';
+import { readerModeAtom } from '../../state/quran/mushaf-settings';
+import { updateReaderSettingsAtom } from '../../state/quran/reader-settings';
 import { playSurahAtom } from '../../state/recitation/playback-actions';
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
@@ -23,6 +26,7 @@ import { NumberSheet } from '../../ui/sheets/number-sheet';
 import { Text } from '../../ui/text/text';
 import { createStylesHook } from '../../ui/theme';
 import { BORDER_WIDTH, MIN_TARGET_SIZE } from '../../ui/tokens/layout';
+import { PageSlider } from './mushaf/page-slider';
 import type { ReaderViewProps } from './use-reader-position';
 
 type ReaderToolbarProps = Pick<ReaderViewProps, 'position' | 'onMove'>;
@@ -86,19 +90,21 @@ function VerseControls({ position: { surah, ayah }, onMove }: ReaderToolbarProps
   );
 }
 
-/** The next page is on the left in both languages. */
+/** The next page is on the left in every language. */
 function PageControls({ position, onMove }: ReaderToolbarProps): ReactNode {
   const { t, formatDigits } = useLocale();
   const styles = useStyles();
-  const page = getPageNumber(position);
+  const pagination = useAtomValue(paginationAtom);
+  const facingPageCount = countFacingPages(useWindowDimensions());
+  const page = getPageNumber(position, pagination);
   const renderTurnButton = (offset: 1 | -1): ReactNode => (
     <IconButton
       icon={offset === 1 ? CaretLeftIcon : CaretRightIcon}
       size={18}
       color="textSecondary"
       label={t(offset === 1 ? 'quran.reader.nextPage' : 'quran.reader.previousPage')}
-      isDisabled={!isValidPage(page + offset)}
-      onPress={() => onMove(getPageStart(page + offset), 'step')}
+      isDisabled={!isValidPage(page + offset * facingPageCount, pagination)}
+      onPress={() => onMove(getPageStart(page + offset * facingPageCount, pagination), 'step')}
     />
   );
   return (
@@ -108,8 +114,8 @@ function PageControls({ position, onMove }: ReaderToolbarProps): ReactNode {
         title={t('quran.reader.goToPage')}
         valueText={t('quran.page', { page })}
         fieldLabel={t('quran.reader.pageNumber')}
-        max={PAGE_COUNT}
-        onJump={(value) => onMove(getPageStart(value), 'jump')}
+        max={pagination.pageStartIndexes.length}
+        onJump={(value) => onMove(getPageStart(value, pagination), 'jump')}
       >
         <StarBadge label={formatDigits(page)} size={38} />
       </JumpButton>
@@ -118,31 +124,48 @@ function PageControls({ position, onMove }: ReaderToolbarProps): ReactNode {
   );
 }
 
-export function ReaderToolbar(props: ReaderToolbarProps): ReactNode {
+export function ReaderToolbar({
+  onFullScreen,
+  ...props
+}: ReaderToolbarProps & { onFullScreen: () => void }): ReactNode {
   const { t } = useLocale();
   const styles = useStyles();
-  const isMushaf = useAtomValue(readerSettingsAtom).mode === 'mushaf';
+  const isMushaf = useAtomValue(readerModeAtom) === 'mushaf';
   const otherMode = isMushaf ? 'verses' : 'mushaf';
   const updateSettings = useSetAtom(updateReaderSettingsAtom);
   const playSurah = useSetAtom(playSurahAtom);
   return (
-    <View style={[styles.toolbar, !isMushaf && styles.bordered]}>
-      <IconButton
-        icon={isMushaf ? RowsIcon : BookOpenIcon}
-        color="primary"
-        label={t(`quran.reader.switchTo.${otherMode}`)}
-        onPress={() => updateSettings({ mode: otherMode })}
-      />
-      {isMushaf ? <PageControls {...props} /> : <VerseControls {...props} />}
-      <IconButton
-        icon={PlayCircleIcon}
-        size={34}
-        weight="fill"
-        color="primary"
-        label={t('quran.reader.listen')}
-        onPress={() => playSurah(props.position.surah, props.position.ayah)}
-      />
-    </View>
+    <>
+      {isMushaf && (
+        <View style={styles.sliderRow}>
+          <PageSlider {...props} />
+          <IconButton
+            icon={CornersOutIcon}
+            size={20}
+            color="textSecondary"
+            label={t('quran.reader.fullScreen')}
+            onPress={onFullScreen}
+          />
+        </View>
+      )}
+      <View style={[styles.toolbar, !isMushaf && styles.bordered]}>
+        <IconButton
+          icon={isMushaf ? RowsIcon : BookOpenIcon}
+          color="primary"
+          label={t(`quran.reader.switchTo.${otherMode}`)}
+          onPress={() => updateSettings({ mode: otherMode })}
+        />
+        {isMushaf ? <PageControls {...props} /> : <VerseControls {...props} />}
+        <IconButton
+          icon={PlayCircleIcon}
+          size={34}
+          weight="fill"
+          color="primary"
+          label={t('quran.reader.listen')}
+          onPress={() => playSurah(props.position.surah, props.position.ayah)}
+        />
+      </View>
+    </>
   );
 }
 
@@ -154,6 +177,7 @@ const useStyles = createStylesHook(({ colors, isRightToLeft }) => ({
     paddingHorizontal: 10,
     paddingVertical: 2,
   },
+  sliderRow: { flexDirection: 'row', paddingHorizontal: 10, marginBottom: -6 },
   bordered: { borderTopWidth: BORDER_WIDTH, borderColor: colors.border },
   pageControls: { flexDirection: isRightToLeft ? 'row-reverse' : 'row', alignItems: 'center' },
   jumpButton: {

@@ -101,6 +101,20 @@ export const BASE_COLORS = {
 export type ColorName = keyof (typeof BASE_COLORS)['light'] | keyof AccentColors;
 export type Colors = Record<ColorName, string>;
 
+/** Replaces colors of the light scheme in the Quran reader. */
+export const SEPIA_COLORS = {
+  background: '#F1E4C8',
+  surface: '#F9F0DC',
+  surfaceVariant: '#E8D9B8',
+  border: '#DBC9A2',
+  text: '#33261A',
+  textSecondary: '#65543E',
+  primaryContainer: '#DBDDBC',
+  accent: '#9F7222',
+  accentContainer: '#E8D2A2',
+  accentText: '#6E4C0E',
+} satisfies Partial<Colors>;
+
 export const HIGHLIGHT_GRADIENT = ['#0C4337', '#146652'] as const;
 
 /** The colors at SKY_STOP_OFFSETS, from top to bottom, for each prayer period. */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { ACCENTS, BASE_COLORS } from './colors';
+import { ACCENTS, BASE_COLORS, SEPIA_COLORS } from './colors';
 import {
   adaptColorsToWallpaper,
   calculateContrast,
@@ -65,4 +65,10 @@ describe.each(THEMES)('the %s accent in the %s scheme', (accentId, colorScheme) 
 
     fc.assert(fc.property(colorArbitrary, isReadableOver), { examples: [['#000000'], ['#FFFFFF']] });
   });
+});
+
+it.each(TEXT_COLOR_NAMES)('has readable %s on the sepia page', (colorName) => {
+  const colors = { ...BASE_COLORS.light, ...SEPIA_COLORS };
+
+  expect(calculateContrast(colors[colorName], colors.background)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
 });

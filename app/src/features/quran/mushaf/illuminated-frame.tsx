@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { StarDivider } from '../../ui/ornaments/star-divider';
-import { StarPattern } from '../../ui/ornaments/star-pattern';
-import { createStylesHook, useTheme } from '../../ui/theme';
-import { BORDER_WIDTH } from '../../ui/tokens/layout';
+import { StarDivider } from '../../../ui/ornaments/star-divider';
+import { StarPattern } from '../../../ui/ornaments/star-pattern';
+import { createStylesHook, useTheme } from '../../../ui/theme';
+import { BORDER_WIDTH } from '../../../ui/tokens/layout';
 
 const FRAME_MARGIN = 4;
 const BORDER_PADDING = 10;

@@ -1,16 +1,16 @@
-import { listPageLines } from '@remembrance/content/quran/mushaf-pages';
+import { fitLine } from '../../../domain/quran/line-fit';
+import { calculateLineMetrics, PAGE_MARGIN } from '../../../domain/quran/page-metrics';
+import { typesetBundledPage } from './typeset-page';
 
-import { calculatePageFontSize, fitLine, PAGE_MARGIN } from '../../domain/quran/line-fit';
+const PAGES = Array.from({ length: 604 }, (_, index) => typesetBundledPage(index + 1));
 
-const PAGES = Array.from({ length: 604 }, (_, index) => listPageLines(index + 1));
-
-describe.each([320, 360, 390, 430])('all 604 pages at %d points', (screenWidth) => {
+describe.each([320, 360, 390, 430])('all 604 pages in the bundled font at %d points', (screenWidth) => {
   const pageWidth = screenWidth - 2 * PAGE_MARGIN;
-  const fittedLines = PAGES.flatMap((lines) => {
-    const fontSize = calculatePageFontSize(lines, pageWidth);
+  const fittedLines = PAGES.flatMap(({ lines, spacing }) => {
+    const metrics = calculateLineMetrics(lines, spacing, { width: pageWidth, height: 240 });
     return lines
       .filter((line) => line.kind === 'text')
-      .map((line) => ({ ...line, ...fitLine(line, fontSize, pageWidth), fontSize }));
+      .map((line) => ({ ...line, ...fitLine(line, metrics), fontSize: metrics.fontSize }));
   });
 
   it('keeps every line within the page', () => {

@@ -1,0 +1,29 @@
+import { MUSHAF_IDS } from '@remembrance/content/types/mushaf';
+import { z } from 'zod';
+
+export const ZOOM_PERCENT = { min: 100, max: 300, step: 20 } as const;
+
+export const mushafSettingsSchema = z.object({
+  editionId: z.enum(MUSHAF_IDS),
+  zoomPercent: z.int().min(ZOOM_PERCENT.min).max(ZOOM_PERCENT.max),
+  isSepia: z.boolean(),
+});
+
+export type MushafSettings = z.infer<typeof mushafSettingsSchema>;
+
+export const DEFAULT_MUSHAF_SETTINGS: MushafSettings = {
+  editionId: 'mushaf-madinah',
+  zoomPercent: 100,
+  isSepia: false,
+};
+
+export interface PercentRange {
+  min: number;
+  max: number;
+  step: number;
+}
+
+/** Returns the step of `range` that is nearest to `percent` times `scale`. */
+export function scalePercent(percent: number, scale: number, { min, max, step }: PercentRange): number {
+  return Math.min(max, Math.max(min, Math.round((percent * scale) / step) * step));
+}

@@ -1,0 +1,54 @@
+import type { MushafLine } from '@remembrance/content/types/mushaf';
+
+import { calculatePageWidthEm, type LineMetrics, type WordSpacing } from './line-fit';
+
+/** On each side of a mushaf page, in points. */
+export const PAGE_MARGIN = 12;
+
+/** Below this height the marks of adjacent lines touch. */
+const MIN_LINE_HEIGHT_EM = 1.6;
+const MAX_LINE_HEIGHT_EM = 2.3;
+
+/** No phone has this much room in both directions. */
+const MIN_TABLET_SIDE = 500;
+
+/** The width over the height of a whole page with its head and its number. */
+const PAGE_ASPECT_RATIO = 0.58;
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+function isTabletSize({ width, height }: Size): boolean {
+  return Math.min(width, height) >= MIN_TABLET_SIDE;
+}
+
+/** A tablet in landscape shows two facing pages. */
+export function countFacingPages(windowSize: Size): 1 | 2 {
+  return isTabletSize(windowSize) && windowSize.width > windowSize.height ? 2 : 1;
+}
+
+/** On a phone a page takes the full width, and scrolls if it must. A tablet shows whole pages. */
+export function calculatePageWidth(containerSize: Size, facingPageCount: number): number {
+  const fullWidth = containerSize.width / facingPageCount;
+  return isTabletSize(containerSize)
+    ? Math.min(fullWidth, containerSize.height * PAGE_ASPECT_RATIO)
+    : fullWidth;
+}
+
+/** Returns the metrics at which `lines` fill `width`, and come as close to `height` as their marks allow. */
+export function calculateLineMetrics(
+  lines: MushafLine[],
+  spacing: WordSpacing,
+  { width, height }: Size,
+): LineMetrics {
+  const fontSize = width / calculatePageWidthEm(lines, spacing);
+  const lineHeight = Math.max(height / lines.length, fontSize * MIN_LINE_HEIGHT_EM);
+  return {
+    fontSize,
+    spacing,
+    lineWidth: width,
+    lineHeight: Math.min(lineHeight, fontSize * MAX_LINE_HEIGHT_EM),
+  };
+}

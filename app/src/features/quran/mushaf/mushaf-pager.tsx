@@ -1,0 +1,134 @@
+import { useIsFocused } from '@react-navigation/native';
+import { getPageNumber, getPageStart } from '@remembrance/content/quran/positions';
+import type { VerseReference } from '@remembrance/content/types/quran';
+import { useAtomValue } from 'jotai/react';
+import {
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { calculatePageWidth, countFacingPages, type Size } from '../../../domain/quran/page-metrics';
+import { paginationAtom } from '../../../state/quran/loaded-mushaf';
+import { createStylesHook } from '../../../ui/theme';
+import type { ReaderViewProps } from '../use-reader-position';
+import { MushafPage, type PageOptions } from './mushaf-page';
+
+type MushafPagerProps = ReaderViewProps & PageOptions;
+
+/**
+ * A spread is one page, or two facing pages. Horizontal offsets under a right-to-left layout differ between iOS
+ * and Android, and FlatList and FlashList correct them by the app's direction rather than their own. So this is a
+ * ScrollView that is always left to right, with the last spread at offset 0, which mounts only the current spread
+ * and its neighbors.
+ */
+function SpreadList({
+  size,
+  position,
+  selectedVerse,
+  onMove,
+  ...pageOptions
+}: MushafPagerProps & { size: Size }): ReactNode {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const pagination = useAtomValue(paginationAtom);
+  const facingPageCount = countFacingPages(useWindowDimensions());
+  const spreadCount = pagination.pageStartIndexes.length / facingPageCount;
+  const currentSpread = Math.ceil(getPageNumber(position, pagination) / facingPageCount);
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrolledSpreadRef = useRef(currentSpread);
+
+  const isValidSpread = (spread: number): boolean => spread >= 1 && spread <= spreadCount;
+  const toFirstPage = (spread: number): number => (spread - 1) * facingPageCount + 1;
+  const toOffset = (spread: number): number => (spreadCount - spread) * size.width;
+  const selectIfOnPage = (verse: VerseReference | null, page: number): VerseReference | null =>
+    verse && getPageNumber(verse, pagination) === page ? verse : null;
+
+  // The neighbors render in a deferred pass, so that they do not delay the current spread.
+  const deferredSpread = useDeferredValue(size.height > 0 ? currentSpread : null);
+  const mountedSpreads = [currentSpread + 1, currentSpread, currentSpread - 1]
+    .filter(isValidSpread)
+    .filter(
+      (spread) =>
+        spread === currentSpread || (deferredSpread !== null && Math.abs(spread - deferredSpread) <= 1),
+    );
+
+  const scrollToCurrentSpread = (): void =>
+    scrollViewRef.current?.scrollTo({ x: toOffset(currentSpread), animated: false });
+  const restoreOffset = useEffectEvent(scrollToCurrentSpread);
+  const requestedSpread = position.cause === 'scroll' ? null : currentSpread;
+  useEffect(() => {
+    if (requestedSpread !== null) restoreOffset();
+  }, [requestedSpread]);
+  useEffect(() => {
+    if (isFocused) restoreOffset();
+  }, [isFocused]);
+
+  const reportOffset = (offset: number): void => {
+    const spread = spreadCount - Math.round(offset / size.width);
+    // Events are asynchronous: a late one from the previous page must not undo a turn by a button or the recitation.
+    if (!isFocused || spread === scrolledSpreadRef.current) return;
+    scrolledSpreadRef.current = spread;
+    if (spread !== currentSpread && isValidSpread(spread))
+      onMove(getPageStart(toFirstPage(spread), pagination), 'scroll');
+  };
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      testID="mushaf-pager"
+      horizontal
+      pagingEnabled
+      scrollEnabled={(pageOptions.zoom ?? 1) === 1}
+      showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={16}
+      onContentSizeChange={scrollToCurrentSpread}
+      onScroll={(event) => reportOffset(event.nativeEvent.contentOffset.x)}
+      style={{ width: size.width }}
+      contentContainerStyle={{ width: spreadCount * size.width }}
+    >
+      <View style={{ width: toOffset(Math.max(...mountedSpreads)) }} />
+      {mountedSpreads.map((spread) => (
+        <View key={spread} aria-hidden={spread !== currentSpread} style={[styles.spread, size]}>
+          {Array.from({ length: facingPageCount }, (_, index) => toFirstPage(spread) + index).map((page) => (
+            <MushafPage
+              key={page}
+              page={page}
+              width={calculatePageWidth(size, facingPageCount)}
+              height={size.height}
+              currentVerse={selectIfOnPage(position, page)}
+              selectedVerse={selectIfOnPage(selectedVerse, page)}
+              {...pageOptions}
+            />
+          ))}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+/** The pages of the chosen mushaf, turned right to left in every language. It fills its container. */
+export function MushafPager(props: MushafPagerProps): ReactNode {
+  const styles = useStyles();
+  const pageCount = useAtomValue(paginationAtom).pageStartIndexes.length;
+  const [size, setSize] = useState<Size>({ width: useWindowDimensions().width, height: 0 });
+  const updateSize = ({ width, height }: Size): void => {
+    if (width > 0) setSize({ width, height });
+  };
+  return (
+    <View onLayout={(event) => updateSize(event.nativeEvent.layout)} style={styles.pager}>
+      {/* An offset means another page once either value changes, so the list starts again. */}
+      <SpreadList key={`${size.width}:${pageCount}`} size={size} {...props} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(() => ({
+  pager: { flex: 1, direction: 'ltr' },
+  spread: { flexDirection: 'row-reverse', justifyContent: 'center' },
+}));

@@ -1,0 +1,42 @@
+import { useAtomValue, useSetAtom } from 'jotai/react';
+import type { ReactNode } from 'react';
+
+import { ZOOM_PERCENT } from '../../domain/quran/mushaf-settings';
+import { TEXT_SIZE_PERCENT } from '../../domain/quran/reader-settings';
+import { mushafSettingsAtom, updateMushafSettingsAtom } from '../../state/quran/mushaf-settings';
+import { readerSettingsAtom, updateReaderSettingsAtom } from '../../state/quran/reader-settings';
+import type { PageOptions } from './mushaf/mushaf-page';
+import { MushafPager } from './mushaf/mushaf-pager';
+import { PinchView } from './pinch-view';
+import type { ReaderViewProps } from './use-reader-position';
+import { VerseList } from './verse-list';
+
+/** The mushaf, which a pinch zooms. */
+export function MushafView(props: ReaderViewProps & PageOptions): ReactNode {
+  const { zoomPercent } = useAtomValue(mushafSettingsAtom);
+  const updateSettings = useSetAtom(updateMushafSettingsAtom);
+  return (
+    <PinchView
+      percent={zoomPercent}
+      range={ZOOM_PERCENT}
+      onChange={(percent) => updateSettings({ zoomPercent: percent })}
+    >
+      <MushafPager {...props} zoom={zoomPercent / 100} />
+    </PinchView>
+  );
+}
+
+/** The verses of one surah, whose text size a pinch changes. */
+export function VersesView(props: ReaderViewProps): ReactNode {
+  const { textSizePercent } = useAtomValue(readerSettingsAtom);
+  const updateSettings = useSetAtom(updateReaderSettingsAtom);
+  return (
+    <PinchView
+      percent={textSizePercent}
+      range={TEXT_SIZE_PERCENT}
+      onChange={(percent) => updateSettings({ textSizePercent: percent })}
+    >
+      <VerseList key={props.position.surah} {...props} />
+    </PinchView>
+  );
+}
