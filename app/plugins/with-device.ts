@@ -1,6 +1,7 @@
 import { AndroidConfig, withInfoPlist, withPlugins, type ConfigPlugin } from 'expo/config-plugins';
 
 import englishStrings from '../locales/en.json';
+import { withKeepRules } from './with-keep-rules';
 
 /** Declared by the template or by a library, for features that the app does not use. */
 const UNUSED_ANDROID_PERMISSIONS = [
@@ -35,6 +36,9 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
+/** expo-haptics 58 converts its arguments to these enums by reflection, and does not keep them. */
+const HAPTICS_KEEP_RULE = '-keep enum expo.modules.haptics.arguments.** { *; }';
+
 /** iOS terminates an app without this string when the user chooses "Save Image" in the share sheet. */
 const withImageSaving: ConfigPlugin = (config) =>
   withInfoPlist(config, (plistConfig) => {
@@ -43,7 +47,7 @@ const withImageSaving: ConfigPlugin = (config) =>
     return plistConfig;
   });
 
-/** Configures languages, foreground location, the compass sensors and the share sheet. */
+/** Configures languages, foreground location, the compass sensors, haptics and the share sheet. */
 const withDevice: ConfigPlugin = (config) =>
   withPlugins(config, [
     withImageSaving,
@@ -58,6 +62,7 @@ const withDevice: ConfigPlugin = (config) =>
       },
     ],
     ['expo-sensors', { motionPermission: false }],
+    [withKeepRules, [HAPTICS_KEEP_RULE]],
     [AndroidConfig.Permissions.withBlockedPermissions, UNUSED_ANDROID_PERMISSIONS],
   ]);
 

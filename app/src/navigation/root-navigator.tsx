@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAtomValue } from 'jotai/react';
 import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
 
+import { AdhanDock } from '../features/alerts/adhan-dock';
 import type { RootRoutes, StackRoutes } from '../routes/root-routes';
 import { onboardingStepAtom } from '../state/settings/settings';
 import { useTheme } from '../ui/theme';
@@ -62,7 +63,12 @@ export function RootNavigator({ startsAtHome, onReady }: RootNavigatorProps): Re
       direction={isRightToLeft ? 'rtl' : 'ltr'}
     >
       <PickerProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          layout={({ state, children }) => (
+            <AdhanDock isAdhanScreenOpen={state.routes[state.index]?.name === 'Adhan'}>{children}</AdhanDock>
+          )}
+        >
           <Stack.Screen name="Tabs" component={TabsRoute} />
           {Object.entries(STACK_SCREENS).map(([name, { getComponent, options }]) => (
             <Stack.Screen

@@ -1,4 +1,9 @@
-import { getActionFromState, getStateFromPath, type NavigationContainerRef } from '@react-navigation/native';
+import {
+  getActionFromState,
+  getStateFromPath,
+  StackActions,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import type { RootRoutes } from '../routes/root-routes';
@@ -12,7 +17,13 @@ export function useNotificationLinks(navigation: NavigationContainerRef<RootRout
     if (!isReady) return undefined;
     return notifications.subscribeToOpens((link) => {
       const state = getStateFromPath(link, LINKING.config);
-      const action = state && getActionFromState(state, LINKING.config);
+      const target = state?.routes.at(-1);
+      if (state === undefined || target === undefined) return;
+      // Navigating to the open screen would keep its scroll position, however old.
+      const action =
+        target.name === navigation.getCurrentRoute()?.name
+          ? StackActions.replace(target.name, target.params)
+          : getActionFromState(state, LINKING.config);
       if (action) navigation.dispatch(action);
     });
   }, [navigation, notifications, isReady]);

@@ -5,21 +5,35 @@ import type {
   AlertPlatform,
   NotificationChannel,
   NotificationRequest,
+  PrayerReference,
 } from '../domain/notifications/notification-request';
 import type { Unsubscribe } from './device-services';
+
+/** A press on a button of a notification. */
+export interface ActionResponse {
+  actionId: string;
+  notificationId: string;
+  prayerReference: PrayerReference;
+}
 
 export interface NotificationCenter {
   platform: AlertPlatform;
   listPendingIds(): Promise<string[]>;
   /** Creates or renames an Android channel. It must exist before a notification uses it. */
   registerChannel(channel: NotificationChannel): Promise<void>;
+  /** Sets the buttons of every notification with a `prayerReference`, the pending ones included. */
+  registerActionButtons(buttons: { id: string; title: string }[]): Promise<void>;
   /** Replaces a pending request with the same `id`. */
   scheduleNotification(request: NotificationRequest): Promise<void>;
   cancelNotification(id: string): Promise<void>;
+  /** Removes a delivered notification from the system's list. */
+  dismissNotification(id: string): Promise<void>;
   /** Removes all but the newest `retainedCount` alerts from the system's notification list. */
   dismissOldestDelivered(retainedCount: number): Promise<void>;
   /** Reports the link of each opened notification once, starting with the one that launched the app. */
   subscribeToOpens(listener: (link: string) => void): Unsubscribe;
+  /** Reports each press on a button once, starting with the one that launched the app. */
+  subscribeToActions(listener: (response: ActionResponse) => Promise<void>): Unsubscribe;
 }
 
 export interface AlertPermissionService {

@@ -100,3 +100,9 @@ describe('iOS purpose strings', () => {
     expect(listPurposeKeys().filter((key) => !strings.includes(key))).toEqual([]);
   });
 });
+
+it('keeps the enums of expo-haptics in a minified Android build', () => {
+  expect(readAppFile('android/app/proguard-rules.pro')).toContain(
+    '-keep enum expo.modules.haptics.arguments.**',
+  );
+});

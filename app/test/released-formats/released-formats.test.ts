@@ -18,6 +18,13 @@ const findFormat = (key: string) =>
 
 /** By key, the current form of each fixture value that a migration changes. */
 const EXPECTED_MIGRATIONS = {
+  adhanSettings: (value) =>
+    Object.fromEntries(
+      Object.entries(value).map(([prayer, setting]) => [
+        prayer,
+        { ...setting, soundsWhenSilent: setting.mode !== 'tone' },
+      ]),
+    ),
   prayerSettings: (value) =>
     expect.objectContaining({ ...value, methodSource: 'user', madhabSource: 'user' }),
 };

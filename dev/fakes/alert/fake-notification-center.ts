@@ -8,7 +8,7 @@ import {
   type NotificationChannel,
   type NotificationRequest,
 } from '../../../app/src/domain/notifications/notification-request';
-import type { NotificationCenter } from '../../../app/src/services/alert-services';
+import type { ActionResponse, NotificationCenter } from '../../../app/src/services/alert-services';
 import type { Clock } from '../../../app/src/services/device-services';
 import { ListenerSet } from '../listener-set';
 
@@ -24,10 +24,14 @@ export class FakeNotificationCenter implements NotificationCenter {
   disarmedIds = new Set<string>();
   /** The link of the notification that launches the app. */
   launchLink: string | null = null;
+  /** The press on a notification's button that launches the app. */
+  launchAction: ActionResponse | null = null;
+  actionButtons: { id: string; title: string }[] = [];
   isFailing = false;
   scheduleCallCount = 0;
   cancelCallCount = 0;
-  private dismissedCount = 0;
+  private readonly dismissed = new Set<DeliveredNotification>();
+  private actionListener: ((response: ActionResponse) => Promise<void>) | undefined;
   private readonly channelIds = new Set<string>();
   private readonly delivered: DeliveredNotification[] = [];
   private readonly opens = new ListenerSet<string>();
@@ -48,7 +52,7 @@ export class FakeNotificationCenter implements NotificationCenter {
 
   /** Returns the deliveries that are still in the system's notification list. */
   listPresented(): DeliveredNotification[] {
-    return this.listDelivered().slice(this.dismissedCount);
+    return this.listDelivered().filter((notification) => !this.dismissed.has(notification));
   }
 
   async listPendingIds(): Promise<string[]> {
@@ -57,6 +61,10 @@ export class FakeNotificationCenter implements NotificationCenter {
 
   async registerChannel({ id }: NotificationChannel): Promise<void> {
     this.channelIds.add(id);
+  }
+
+  async registerActionButtons(buttons: { id: string; title: string }[]): Promise<void> {
+    this.actionButtons = buttons;
   }
 
   async scheduleNotification(request: NotificationRequest): Promise<void> {
@@ -82,14 +90,35 @@ export class FakeNotificationCenter implements NotificationCenter {
     this.requests.delete(id);
   }
 
+  async dismissNotification(id: string): Promise<void> {
+    for (const notification of this.listPresented())
+      if (notification.id === id) this.dismissed.add(notification);
+  }
+
   async dismissOldestDelivered(retainedCount: number): Promise<void> {
-    this.dismissedCount = Math.max(this.dismissedCount, this.listDelivered().length - retainedCount);
+    for (const notification of this.listPresented().reverse().slice(retainedCount))
+      this.dismissed.add(notification);
   }
 
   subscribeToOpens(listener: (link: string) => void): () => void {
     if (this.launchLink !== null) listener(this.launchLink);
     this.launchLink = null;
     return this.opens.subscribe(listener);
+  }
+
+  subscribeToActions(listener: (response: ActionResponse) => Promise<void>): () => void {
+    if (this.launchAction !== null) void listener(this.launchAction);
+    this.launchAction = null;
+    this.actionListener = listener;
+    return () => (this.actionListener = undefined);
+  }
+
+  /** Acts as a press on the button titled `title`, and resolves when the app has handled it. */
+  async pressAction({ id, prayerReference }: NotificationRequest, title: string): Promise<void> {
+    const button = this.actionButtons.find((candidate) => candidate.title === title);
+    if (button === undefined || prayerReference === undefined)
+      throw new Error(`Notification "${id}" has no button with title="${title}"`);
+    await this.actionListener?.({ actionId: button.id, notificationId: id, prayerReference });
   }
 
   /** Acts as a tap on the notification. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { DEFAULT_TONE_ID, TONE_IDS } from '../alerts/tones';
+import type { NotificationChannel } from '../notifications/notification-request';
 import { PRAYER_NAMES, type PrayerName } from '../prayer/prayer-times';
 
 export const ADHAN_MODES = ['adhan', 'tone', 'silent', 'off'] as const;
@@ -15,6 +16,8 @@ const adhanSettingSchema = z.object({
   toneId: z.enum(TONE_IDS),
   /** On Android, the notification plays the whole recording instead of its clip. */
   fullLength: z.boolean(),
+  /** On Android, the adhan or tone plays at the alarm volume, also in silent mode. */
+  soundsWhenSilent: z.boolean(),
   /** The minutes between the advance reminder and the prayer, or 0 for no reminder. */
   advanceMinutes: z.int().min(ADVANCE_REMINDER_RANGE.min).max(ADVANCE_REMINDER_RANGE.max),
 });
@@ -29,6 +32,7 @@ const DEFAULT_SETTING: AdhanSetting = {
   voiceId: null,
   toneId: DEFAULT_TONE_ID,
   fullLength: true,
+  soundsWhenSilent: false,
   advanceMinutes: 0,
 };
 
@@ -39,3 +43,18 @@ export const DEFAULT_ADHAN_SETTINGS: AdhanSettings = {
   maghrib: DEFAULT_SETTING,
   isha: DEFAULT_SETTING,
 };
+
+/** Version 1 had no `soundsWhenSilent`: an adhan sounded in silent mode, and a tone did not. */
+export function migrateAdhanSettings(value: unknown): unknown {
+  const settings = z.record(z.string(), z.looseObject({}).catch({})).parse(value);
+  return Object.fromEntries(
+    Object.entries(settings).map(([prayer, setting]) => [
+      prayer,
+      { ...setting, soundsWhenSilent: setting.mode !== 'tone' },
+    ]),
+  );
+}
+
+export function getSoundUsage({ mode, soundsWhenSilent }: AdhanSetting): NotificationChannel['usage'] {
+  return soundsWhenSilent && mode !== 'silent' ? 'alarm' : 'notification';
+}

@@ -1,35 +1,88 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { isUrgentSeries, sortByTime, type AlertOccurrence, type AlertSeries } from './alert-series';
+import {
+  isUrgentSeries,
+  listSeriesOccurrences,
+  sortByTime,
+  type AlertOccurrence,
+  type AlertSeries,
+} from './alert-series';
+import { getAudibleStart, splitByTriggerType, type MuteContext } from './mute';
 import type { RepeatingTrigger } from './notification-request';
-import { listOccurrences, listRepeatingTriggers, type OccurrenceRange } from './recurrence';
+import { listRepeatingTriggers } from './recurrence';
 
-/** One for the final notice and one for a test alert. */
-const RESERVED_SLOT_COUNT = 2;
+/** Two for the notices about the end of the schedule, and one for a test alert. */
+const RESERVED_SLOT_COUNT = 3;
 const URGENT_DAY_COUNT = 5;
 const MIN_COVERAGE_DAY_COUNT = 2;
 /** Fills the limit of iOS for most users, which saves calculating the times of MAX_DAY_COUNT days. */
 const SHORT_DAY_COUNT = 14;
 export const MAX_DAY_COUNT = 100;
+/** The alerts of a mute that need a larger share of the slots are left out, instead of arriving without sound. */
+const MAX_MUTED_SLOT_SHARE = 0.25;
 
 interface RepeatingSeries {
   series: AlertSeries;
   triggers: RepeatingTrigger[];
 }
 
+interface AllocationContext extends MuteContext {
+  slotCount: number;
+}
+
 export interface SlotAllocation {
   repeating: RepeatingSeries[];
   /** The occurrences that get a date trigger, in ascending order. */
   included: AlertOccurrence[];
-  /** The earliest occurrences that get no slot, in ascending order. */
-  excluded: AlertOccurrence[];
+  /** The earliest audible occurrence that gets no slot. */
+  firstExcluded: AlertOccurrence | undefined;
+  /** True if a recurring series has date triggers, which run out. */
+  hasEnd: boolean;
+  /** The series that do not fit: a clock series that cannot repeat, or another that ends within 2 days. */
+  truncatedSeriesKeys: string[];
 }
 
-function listAllOccurrences(seriesList: AlertSeries[], range: OccurrenceRange): AlertOccurrence[] {
-  return sortByTime(
-    seriesList.flatMap((series) =>
-      listOccurrences(series.recurrence, range).map((time) => ({ series, time })),
-    ),
+function countDaysBetween(start: Date, end: Date): number {
+  return (end.getTime() - start.getTime()) / millisecondsInDay;
+}
+
+/** Returns the audible occurrences until `dayCount` days after the mute, or after now, in ascending order. */
+function listAudibleOccurrences(
+  seriesList: AlertSeries[],
+  dayCount: number,
+  context: AllocationContext,
+): AlertOccurrence[] {
+  const { now, muteEnd, deviceTimeZone, slotCount } = context;
+  const occurrences = seriesList.flatMap((series) => {
+    const start = getAudibleStart(series, context);
+    const mutedDayCount = Math.min(countDaysBetween(start, muteEnd ?? now), MAX_DAY_COUNT);
+    const range = { now: start, dayCount: mutedDayCount + dayCount, maxCount: slotCount + 1, deviceTimeZone };
+    return listSeriesOccurrences(series, range);
+  });
+  return sortByTime(occurrences);
+}
+
+/** Returns the muted occurrences to deliver without sound: all if they are few, else only the adhans, else none. */
+function listMutedOccurrences(seriesList: AlertSeries[], context: AllocationContext): AlertOccurrence[] {
+  const { now, muteEnd, deviceTimeZone, slotCount } = context;
+  if (muteEnd === null) return [];
+  const maxCount = Math.floor(slotCount * MAX_MUTED_SLOT_SHARE);
+  const occurrences = seriesList.flatMap((series) => {
+    const dayCount = Math.min(countDaysBetween(now, getAudibleStart(series, context)), MAX_DAY_COUNT);
+    return listSeriesOccurrences(series, { now, dayCount, maxCount: maxCount + 1, deviceTimeZone });
+  });
+  const urgentOccurrences = occurrences.filter(({ series }) => isUrgentSeries(series));
+  return [occurrences, urgentOccurrences].find(({ length }) => length <= maxCount) ?? [];
+}
+
+/** Returns the `occurrences` that are within the first `dayCount` audible days of their series. */
+function selectFirstDays(
+  occurrences: AlertOccurrence[],
+  dayCount: number,
+  context: MuteContext,
+): AlertOccurrence[] {
+  return occurrences.filter(
+    ({ series, time }) => countDaysBetween(getAudibleStart(series, context), time) <= dayCount,
   );
 }
 
@@ -49,56 +102,53 @@ function selectRepeatingSeries(seriesList: AlertSeries[], slotCount: number): Re
   });
 }
 
-/** Orders ascending `occurrences`: urgent ones of the first days, the first of each series, then the rest. */
-function sortByPriority(occurrences: AlertOccurrence[], now: Date): AlertOccurrence[] {
-  const urgentEndTimestamp = now.getTime() + URGENT_DAY_COUNT * millisecondsInDay;
-  const urgent = occurrences.filter(
-    ({ series, time }) => isUrgentSeries(series) && time.getTime() <= urgentEndTimestamp,
-  );
+/** Returns the ascending `audible` occurrences that take precedence, in their order of precedence. */
+function listPriorityOccurrences(audible: AlertOccurrence[], context: MuteContext): AlertOccurrence[] {
+  const firstDays = selectFirstDays(audible, URGENT_DAY_COUNT, context);
   const firstBySeries = new Map<AlertSeries, AlertOccurrence>();
-  for (const occurrence of occurrences) {
+  for (const occurrence of audible) {
     if (!firstBySeries.has(occurrence.series)) firstBySeries.set(occurrence.series, occurrence);
   }
-  return [...new Set([...urgent, ...firstBySeries.values(), ...occurrences])];
+  return [
+    ...firstDays.filter(({ series }) => isUrgentSeries(series)),
+    ...firstBySeries.values(),
+    ...firstDays,
+  ];
 }
 
 /**
- * Fills `pendingLimit` in this order: 5 days of adhans and alarms; clock series as repeating triggers; the next
- * occurrence of each other series; everything else by soonest.
+ * Fills `pendingLimit` in this order: 5 audible days of adhans and alarms; clock series as repeating triggers; the
+ * next audible occurrence of each other series; 5 audible days of those; everything else by soonest.
  */
 export function allocateSlots(
   seriesList: AlertSeries[],
   pendingLimit: number,
-  { now, deviceTimeZone }: Pick<OccurrenceRange, 'now' | 'deviceTimeZone'>,
+  { now, deviceTimeZone, muteEnd }: MuteContext,
 ): SlotAllocation {
   const slotCount = pendingLimit - RESERVED_SLOT_COUNT;
-  const range = { now, deviceTimeZone, maxCount: slotCount + 1 };
-  const urgentCount = listAllOccurrences(seriesList.filter(isUrgentSeries), {
-    ...range,
-    dayCount: URGENT_DAY_COUNT,
-  }).length;
-  const repeating = selectRepeatingSeries(seriesList, slotCount - urgentCount);
+  const context = { now, deviceTimeZone, muteEnd, slotCount };
+  const urgent = listAudibleOccurrences(seriesList.filter(isUrgentSeries), URGENT_DAY_COUNT, context);
+  const urgentCount = selectFirstDays(urgent, URGENT_DAY_COUNT, context).length;
 
-  const datedSeries = seriesList.filter((series) => !repeating.some((entry) => entry.series === series));
+  const { repeatable, dated } = splitByTriggerType(seriesList, context);
+  const repeating = selectRepeatingSeries(repeatable, slotCount - urgentCount);
+  const unrepeated = repeatable.filter((series) => !repeating.some((entry) => entry.series === series));
+
+  const datedSeries = [...dated, ...unrepeated];
   const datedSlotCount = slotCount - repeating.flatMap(({ triggers }) => triggers).length;
-  let occurrences = listAllOccurrences(datedSeries, { ...range, dayCount: SHORT_DAY_COUNT });
-  if (occurrences.length <= datedSlotCount) {
-    occurrences = listAllOccurrences(datedSeries, { ...range, dayCount: MAX_DAY_COUNT });
-  }
+  let audible = listAudibleOccurrences(datedSeries, SHORT_DAY_COUNT, context);
+  if (audible.length <= datedSlotCount) audible = listAudibleOccurrences(datedSeries, MAX_DAY_COUNT, context);
 
-  const selected = new Set(sortByPriority(occurrences, now).slice(0, datedSlotCount));
+  const candidates = sortByTime([...listMutedOccurrences(dated, context), ...audible]);
+  const ranked = [...new Set([...listPriorityOccurrences(audible, context), ...candidates])];
+  const selected = new Set(ranked.slice(0, datedSlotCount));
+  const excluded = audible.filter((occurrence) => !selected.has(occurrence));
+  const endingSeries = selectFirstDays(excluded, MIN_COVERAGE_DAY_COUNT, context).map(({ series }) => series);
   return {
     repeating,
-    included: occurrences.filter((occurrence) => selected.has(occurrence)),
-    excluded: occurrences.filter((occurrence) => !selected.has(occurrence)),
+    included: candidates.filter((occurrence) => selected.has(occurrence)),
+    firstExcluded: excluded[0],
+    hasEnd: datedSeries.some(({ recurrence }) => recurrence.type !== 'once'),
+    truncatedSeriesKeys: [...new Set([...unrepeated, ...endingSeries].map(({ key }) => key))],
   };
-}
-
-/** Returns the series that do not fit: a clock series that cannot repeat, or another that ends within 2 days. */
-export function listTruncatedSeriesKeys({ excluded }: SlotAllocation, now: Date): string[] {
-  const minEndTimestamp = now.getTime() + MIN_COVERAGE_DAY_COUNT * millisecondsInDay;
-  const truncated = excluded.filter(
-    ({ series, time }) => series.recurrence.type === 'clock' || time.getTime() < minEndTimestamp,
-  );
-  return [...new Set(truncated.map(({ series }) => series.key))];
 }

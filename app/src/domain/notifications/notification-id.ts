@@ -17,10 +17,12 @@ export interface SchedulingEnvironment {
  */
 export function createNotificationId(
   seriesKey: string,
-  { title, body, link, channel, isUrgent, trigger }: Omit<NotificationRequest, 'id'>,
+  { title, body, link, channel, isUrgent, prayerReference, trigger }: Omit<NotificationRequest, 'id'>,
   { deviceTimeZone, allowsExactAlarms }: SchedulingEnvironment,
 ): string {
-  const fields = [title, body, link, channel.id, isUrgent, allowsExactAlarms].join('\n');
+  const fields = [title, body, link, channel.id, isUrgent, prayerReference?.date, allowsExactAlarms].join(
+    '\n',
+  );
   if (trigger.type !== 'date') {
     return `repeating_${seriesKey}_${hashText(fields + JSON.stringify(trigger) + deviceTimeZone)}`;
   }

@@ -1,3 +1,11 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { z } from 'zod';
+
+import { PRAYER_NAMES } from '../prayer/prayer-times';
+
+/** Leaves time to schedule a request before its trigger is past. */
+const MIN_TRIGGER_LEAD_MS = 5000;
+
 export type AlertPlatform = 'ios' | 'android';
 
 /** iOS discards the requests beyond 64. Android throws at 500 alarms, which other libraries share. */
@@ -14,12 +22,19 @@ export interface NotificationChannel {
   usage: 'alarm' | 'notification';
 }
 
+/** One prayer of the timetable of `date`, a CivilDate. */
+export const prayerReferenceSchema = z.object({ prayer: z.enum(PRAYER_NAMES), date: z.iso.date() });
+
+export type PrayerReference = z.infer<typeof prayerReferenceSchema>;
+
 export interface NotificationContent {
   title: string;
   body: string;
   /** The path of the deep link that the notification opens. */
   link: string;
   channel: NotificationChannel;
+  /** A notification with this field has the buttons of the notification actions, which receive it. */
+  prayerReference?: PrayerReference;
 }
 
 /** Follows the device's time zone. `weekday` is 0 for Sunday. */
@@ -31,7 +46,7 @@ export type NotificationTrigger = { type: 'date'; time: Date } | RepeatingTrigge
 export interface NotificationRequest extends NotificationContent {
   id: string;
   trigger: NotificationTrigger;
-  /** Time-sensitive on iOS, and an alarm-clock alarm on Android. */
+  /** True for an audible adhan, snooze or alarm, which is time-sensitive on iOS. */
   isUrgent: boolean;
 }
 
@@ -41,4 +56,16 @@ export function createChannel(
   usage: NotificationChannel['usage'],
 ): NotificationChannel {
   return { id: `${usage}_${soundFileName ?? 'silent'}`, name, soundFileName, usage };
+}
+
+/** On Android an alarm clock ends Do Not Disturb, so only an alert that sounds in silent mode is one. */
+export function isAlarmClock({ isUrgent, channel }: NotificationRequest): boolean {
+  return isUrgent && channel.usage === 'alarm';
+}
+
+/** Returns the first whole minute that can still be scheduled at `now`. */
+export function getEarliestTriggerTime(now: Date): Date {
+  return new Date(
+    Math.ceil((now.getTime() + MIN_TRIGGER_LEAD_MS) / millisecondsInMinute) * millisecondsInMinute,
+  );
 }

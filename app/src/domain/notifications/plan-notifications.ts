@@ -1,51 +1,44 @@
-import { addHours } from 'date-fns/addHours';
 import { addSeconds } from 'date-fns/addSeconds';
 
-import { getCivilDate, getMinuteOfDay, toInstant } from '../calendar/local-time';
-import { isUrgentSeries, type AlertSeries } from './alert-series';
-import { allocateSlots, listTruncatedSeriesKeys, MAX_DAY_COUNT, type SlotAllocation } from './allocate-slots';
+import { getCivilDate, getMinuteOfDay } from '../calendar/local-time';
+import { applyLedger, type AdhanLedger } from './adhan-ledger';
+import { isUrgentSeries, type AlertOccurrence, type AlertSeries } from './alert-series';
+import { allocateSlots, type SlotAllocation } from './allocate-slots';
+import { getAudibleStart, isMutedAt, type MuteContext } from './mute';
 import { createNotificationId, type SchedulingEnvironment } from './notification-id';
-import type { NotificationContent, NotificationRequest, NotificationTrigger } from './notification-request';
+import type {
+  NotificationChannel,
+  NotificationContent,
+  NotificationRequest,
+  NotificationTrigger,
+} from './notification-request';
+import { getScheduleEnd, type ScheduleEnd } from './schedule-end';
 
-/** 10:20 is in the daytime, far from every adhan, and between the times of interval reminders. */
-const NOTICE_MINUTE_OF_DAY = 10 * 60 + 20;
 /** A notification stops the sound of the previous one, so an adhan or alarm follows a reminder of its minute. */
 const COLLISION_DELAY_SECONDS = 5;
 
-export interface PlanInput extends SchedulingEnvironment {
+export interface PlanInput extends SchedulingEnvironment, MuteContext {
   seriesList: AlertSeries[];
-  /** Asks the user to open the app before the scheduled alerts end. */
+  ledger: AdhanLedger;
+  /** Asks the user to open the app before the first series runs out. */
   finalNotice: NotificationContent;
-  now: Date;
+  /** Says that no further adhan is scheduled. */
+  lastAdhanNotice: NotificationContent;
+  /** Replaces the channel of a muted alert. */
+  silentChannel: NotificationChannel;
   pendingLimit: number;
 }
 
-export interface NotificationPlan {
+export interface NotificationPlan
+  extends Pick<ScheduleEnd, 'scheduledUntil' | 'lastAdhanTime'>, Pick<SlotAllocation, 'truncatedSeriesKeys'> {
   /** The repeating triggers, then the date triggers by soonest. */
   requests: NotificationRequest[];
-  lastAdhanTime: Date | null;
-  /** The time of the last alert with a date trigger. Repeating triggers never end. */
-  lastAlertTime: Date | null;
-  /** The series that do not fit: a clock series that cannot repeat, or another that ends within 48 hours. */
-  truncatedSeriesKeys: string[];
+  /** The occurrences that have a date trigger. */
+  occurrences: AlertOccurrence[];
 }
 
-/** Returns a time on the day before the first unscheduled adhan or alarm, or null if no series runs out. */
-function getNoticeTime(
-  { seriesList, now, deviceTimeZone }: PlanInput,
-  { excluded }: SlotAllocation,
-): Date | null {
-  const firstExcluded = excluded.find(({ series }) => isUrgentSeries(series)) ?? excluded[0];
-  if (firstExcluded === undefined && !seriesList.some(({ recurrence }) => recurrence.type === 'solar'))
-    return null;
-  const endTime = firstExcluded?.time ?? addHours(now, MAX_DAY_COUNT * 24);
-  const noticeTime = toInstant(
-    getCivilDate(addHours(endTime, -24), deviceTimeZone),
-    NOTICE_MINUTE_OF_DAY,
-    deviceTimeZone,
-  );
-  return noticeTime > now ? noticeTime : endTime;
-}
+/** A request without its ID, which derives from `key` and the other fields. */
+type RequestDraft = Omit<NotificationRequest, 'id'> & { key: string };
 
 /** Returns a function that tests whether a reminder may sound at a time. It ignores weekdays. */
 function createCollisionTest(
@@ -61,44 +54,70 @@ function createCollisionTest(
   return (time) => timestamps.has(time.getTime()) || minutesOfDay.has(getMinuteOfDay(time, deviceTimeZone));
 }
 
-function getSortTimestamp({ trigger }: NotificationRequest): number {
+function createDraft(
+  series: AlertSeries,
+  content: NotificationContent,
+  trigger: NotificationTrigger,
+): RequestDraft {
+  const isUrgent = isUrgentSeries(series) && content.channel.soundFileName !== null;
+  return { ...content, key: series.key, trigger, isUrgent };
+}
+
+function listRepeatingDrafts(
+  { repeating }: SlotAllocation,
+  { now, deviceTimeZone }: PlanInput,
+): RequestDraft[] {
+  return repeating.flatMap(({ series, triggers }) => {
+    const content = series.createContent(now, getCivilDate(now, deviceTimeZone));
+    return triggers.map((trigger) => createDraft(series, content, trigger));
+  });
+}
+
+function listDatedDrafts(allocation: SlotAllocation, input: PlanInput): RequestDraft[] {
+  const collidesWithReminder = createCollisionTest(allocation, input.deviceTimeZone);
+  return allocation.included.map(({ series, time, date }) => {
+    const content = series.createContent(time, date);
+    const channel = time > getAudibleStart(series, input) ? content.channel : input.silentChannel;
+    const isDelayed = isUrgentSeries(series) && collidesWithReminder(time);
+    const triggerTime = isDelayed ? addSeconds(time, COLLISION_DELAY_SECONDS) : time;
+    return createDraft(series, { ...content, channel }, { type: 'date', time: triggerTime });
+  });
+}
+
+function listNoticeDrafts(scheduleEnd: ScheduleEnd, input: PlanInput): RequestDraft[] {
+  const notices = [
+    { key: 'notice', content: input.finalNotice, time: scheduleEnd.finalNoticeTime },
+    { key: 'last-adhan-notice', content: input.lastAdhanNotice, time: scheduleEnd.lastAdhanNoticeTime },
+  ];
+  return notices.flatMap(({ key, content, time }) => {
+    if (time === null) return [];
+    const channel = isMutedAt(time, input.muteEnd) ? input.silentChannel : content.channel;
+    return [{ ...content, channel, key, trigger: { type: 'date', time }, isUrgent: false }];
+  });
+}
+
+function getSortTimestamp({ trigger }: RequestDraft): number {
   return trigger.type === 'date' ? trigger.time.getTime() : 0;
 }
 
 /** Returns the notifications that should be pending at `input.now`. `allocateSlots` states their priority. */
 export function planNotifications(input: PlanInput): NotificationPlan {
-  const { seriesList, finalNotice, now, pendingLimit } = input;
+  const { now, ledger, pendingLimit, deviceTimeZone } = input;
+  const seriesList = input.seriesList.map((series) => applyLedger(series, ledger, now));
   const allocation = allocateSlots(seriesList, pendingLimit, input);
-  const { repeating, included } = allocation;
-
-  const requests: NotificationRequest[] = [];
-  const addRequest = (
-    key: string,
-    content: NotificationContent,
-    trigger: NotificationTrigger,
-    isUrgent: boolean,
-  ): void => {
-    const request = { ...content, trigger, isUrgent };
-    requests.push({ ...request, id: createNotificationId(key, request, input) });
-  };
-  for (const { series, triggers } of repeating) {
-    for (const trigger of triggers)
-      addRequest(series.key, series.createContent(now), trigger, isUrgentSeries(series));
-  }
-  const collidesWithReminder = createCollisionTest(allocation, input.deviceTimeZone);
-  for (const { series, time } of included) {
-    const isUrgent = isUrgentSeries(series);
-    const triggerTime =
-      isUrgent && collidesWithReminder(time) ? addSeconds(time, COLLISION_DELAY_SECONDS) : time;
-    addRequest(series.key, series.createContent(time), { type: 'date', time: triggerTime }, isUrgent);
-  }
-  const noticeTime = getNoticeTime(input, allocation);
-  if (noticeTime !== null) addRequest('notice', finalNotice, { type: 'date', time: noticeTime }, false);
-
+  const scheduleEnd = getScheduleEnd(allocation, now, deviceTimeZone);
+  const drafts = [
+    ...listRepeatingDrafts(allocation, input),
+    ...listDatedDrafts(allocation, input),
+    ...listNoticeDrafts(scheduleEnd, input),
+  ];
   return {
-    requests: requests.sort((first, second) => getSortTimestamp(first) - getSortTimestamp(second)),
-    lastAdhanTime: included.findLast(({ series }) => series.kind === 'adhan')?.time ?? null,
-    lastAlertTime: included.findLast(({ series }) => series.recurrence.type !== 'once')?.time ?? null,
-    truncatedSeriesKeys: listTruncatedSeriesKeys(allocation, now),
+    requests: drafts
+      .sort((first, second) => getSortTimestamp(first) - getSortTimestamp(second))
+      .map(({ key, ...request }) => ({ ...request, id: createNotificationId(key, request, input) })),
+    occurrences: allocation.included,
+    scheduledUntil: scheduleEnd.scheduledUntil,
+    lastAdhanTime: scheduleEnd.lastAdhanTime,
+    truncatedSeriesKeys: allocation.truncatedSeriesKeys,
   };
 }

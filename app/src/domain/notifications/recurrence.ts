@@ -1,10 +1,13 @@
 import { daysInWeek, millisecondsInDay, minutesInDay } from 'date-fns/constants';
 
 import { addCivilDays, fromEpochDay, getWeekday, type CivilDate } from '../calendar/civil-date';
-import { toInstant } from '../calendar/local-time';
+import { getCivilDate, toInstant } from '../calendar/local-time';
 import type { RepeatingTrigger } from './notification-request';
 
 export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+
+/** Contains every weekday. */
+export const NEXT_OCCURRENCE_DAY_COUNT = daysInWeek + 1;
 
 /** A time of a date, such as the last third of its night, is within this many days of that date in UTC. */
 const DATE_MARGIN_DAYS = 2;
@@ -17,11 +20,22 @@ export interface ClockRecurrence {
   minutes: number[];
 }
 
-/** When an alert occurs. A "solar" time follows the prayer times, so it differs on each date. */
-export type Recurrence =
-  | ClockRecurrence
-  | { type: 'solar'; getTime: (date: CivilDate) => Date | null }
-  | { type: 'once'; time: Date };
+/** Follows the prayer times, so it differs on each date. */
+interface SolarRecurrence {
+  type: 'solar';
+  getTime: (date: CivilDate) => Date | null;
+  /** For an adhan that a change moves into the past: the time until which it is still delivered. */
+  getDeadline?: (date: CivilDate) => Date;
+}
+
+/** When an alert occurs. */
+export type Recurrence = ClockRecurrence | SolarRecurrence | { type: 'once'; time: Date };
+
+export interface Occurrence {
+  time: Date;
+  /** The date that `time` belongs to. An Isha or a night alarm can be after that date's midnight. */
+  date: CivilDate;
+}
 
 export interface OccurrenceRange {
   now: Date;
@@ -50,35 +64,37 @@ function listTimesOfDate(
 export function listOccurrences(
   recurrence: Recurrence,
   { now, dayCount, maxCount, deviceTimeZone }: OccurrenceRange,
-): Date[] {
+): Occurrence[] {
   const startTimestamp = now.getTime();
   const endTimestamp = startTimestamp + dayCount * millisecondsInDay;
   const isInRange = (time: Date): boolean =>
     time.getTime() > startTimestamp && time.getTime() <= endTimestamp;
-  if (recurrence.type === 'once') return [recurrence.time].filter(isInRange);
+  if (recurrence.type === 'once')
+    return [recurrence.time]
+      .filter(isInRange)
+      .map((time) => ({ time, date: getCivilDate(time, deviceTimeZone) }));
 
   // A clock time that a DST change skips can coincide with a later one.
-  const timestamps = new Set<number>();
+  const occurrencesByTimestamp = new Map<number, Occurrence>();
   const currentEpochDay = Math.floor(startTimestamp / millisecondsInDay);
   for (
     let dayOffset = -DATE_MARGIN_DAYS;
-    dayOffset <= dayCount + DATE_MARGIN_DAYS && timestamps.size < maxCount;
+    dayOffset <= dayCount + DATE_MARGIN_DAYS && occurrencesByTimestamp.size < maxCount;
     dayOffset++
   ) {
-    const times = listTimesOfDate(recurrence, fromEpochDay(currentEpochDay + dayOffset), deviceTimeZone);
-    for (const time of times.filter(isInRange)) timestamps.add(time.getTime());
+    const date = fromEpochDay(currentEpochDay + dayOffset);
+    for (const time of listTimesOfDate(recurrence, date, deviceTimeZone).filter(isInRange))
+      occurrencesByTimestamp.set(time.getTime(), { time, date });
   }
-  return [...timestamps]
-    .sort((first, second) => first - second)
-    .slice(0, maxCount)
-    .map((timestamp) => new Date(timestamp));
+  return [...occurrencesByTimestamp.values()]
+    .sort((first, second) => first.time.getTime() - second.time.getTime())
+    .slice(0, maxCount);
 }
 
-/** Returns the first time in the 8 days after `now`, which contain every weekday, or null. */
+/** Returns the first time in the 8 days after `now`, or null. */
 export function getNextOccurrence(recurrence: Recurrence, now: Date, deviceTimeZone: string): Date | null {
-  return (
-    listOccurrences(recurrence, { now, dayCount: daysInWeek + 1, maxCount: 1, deviceTimeZone })[0] ?? null
-  );
+  const range = { now, dayCount: NEXT_OCCURRENCE_DAY_COUNT, maxCount: 1, deviceTimeZone };
+  return listOccurrences(recurrence, range)[0]?.time ?? null;
 }
 
 export function listRepeatingTriggers({ weekdays, minutes }: ClockRecurrence): RepeatingTrigger[] {

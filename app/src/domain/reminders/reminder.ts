@@ -93,3 +93,14 @@ export function validateReminder({ name, target, schedule, weekdays }: Reminder)
   if (!reminderSchema.shape.weekdays.safeParse(weekdays).success) errors.weekdays = 'weekdayRequired';
   return errors;
 }
+
+/** Equal for two reminders that would sound together and open the same target. */
+function createIdentityKey({ name, target, schedule, weekdays }: Reminder): string {
+  const subject = target.kind === 'custom' ? name.trim().toLowerCase() : Object.entries(target).sort();
+  return JSON.stringify([subject, Object.entries(schedule).sort(), [...weekdays].sort()]);
+}
+
+export function findDuplicateReminder(reminder: Reminder, reminders: Reminder[]): Reminder | undefined {
+  const identityKey = createIdentityKey(reminder);
+  return reminders.find((other) => other.id !== reminder.id && createIdentityKey(other) === identityKey);
+}

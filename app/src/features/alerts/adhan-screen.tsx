@@ -1,21 +1,18 @@
 import { getHadithDhikr } from '@remembrance/content/adhkar/catalog';
 import { AFTER_ADHAN_ID } from '@remembrance/content/adhkar/entry-ids';
 import { getHadithMeaning } from '@remembrance/content/adhkar/localized-texts';
-import { getAdhanFileNames } from '@remembrance/content/media/adhan-file-names';
-import { useAtomValue } from 'jotai/react';
+import { useAtomValue, useSetAtom } from 'jotai/react';
 import { PlayCircleIcon } from 'phosphor-react-native/src/icons/PlayCircle';
 import { StopCircleIcon } from 'phosphor-react-native/src/icons/StopCircle';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { parseAdhanLink, shouldAutoplayAdhan, type AdhanCall } from '../../domain/adhan/adhan-link';
-import { getToneFileName } from '../../domain/alerts/tones';
+import { parseAdhanLink, type AdhanCall } from '../../domain/adhan/adhan-link';
 import type { AlertRoutes } from '../../routes/alert-routes';
-import { adhanMuteEndAtom, isMutedAt } from '../../state/adhan/adhan-mute';
-import { adhanSettingsAtom, getPrayerVoiceAtom } from '../../state/adhan/adhan-settings';
+import { autoplayAdhanAtom, playAdhanAtom, playingAdhanAtom } from '../../state/adhan/adhan-playback';
+import { getPrayerVoiceAtom } from '../../state/adhan/adhan-settings';
 import { formatCitation } from '../../state/adhkar/format-citation';
-import { useBundledSound } from '../../state/alerts/use-bundled-sound';
-import { useServices } from '../../state/core/services';
+import { stopSoundAtom } from '../../state/player/sound';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
 import { Banner } from '../../ui/feedback/banner';
@@ -29,29 +26,28 @@ import { Text } from '../../ui/text/text';
 import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { useFormatOccurrence } from './use-format-occurrence';
 
-function AdhanPlayButton({ prayer, time }: AdhanCall): ReactNode {
+function AdhanPlayButton({ call }: { call: AdhanCall }): ReactNode {
   const { t } = useLocale();
-  const { clock } = useServices();
-  const { mode, toneId } = useAtomValue(adhanSettingsAtom)[prayer];
-  const voice = useAtomValue(getPrayerVoiceAtom(prayer));
-  const muteEnd = useAtomValue(adhanMuteEndAtom);
-  const { isPlaying, playSound, stopSound } = useBundledSound(
-    voice ? getAdhanFileNames(voice.id).full : getToneFileName(toneId),
-    t('adhan.label', { prayer: t(`prayer.names.${prayer}`) }),
-  );
+  const voice = useAtomValue(getPrayerVoiceAtom(call.prayer));
+  const isPlaying = useAtomValue(playingAdhanAtom) !== null;
+  const playAdhan = useSetAtom(playAdhanAtom);
+  const autoplayAdhan = useSetAtom(autoplayAdhanAtom);
+  const stopSound = useSetAtom(stopSoundAtom);
 
-  const autoplayAdhan = useEffectEvent(() => {
-    if (mode === 'adhan' && !isMutedAt(time, muteEnd) && shouldAutoplayAdhan(time, clock.getNow()))
-      playSound();
-  });
-  useEffect(() => autoplayAdhan(), []);
+  const handleMount = useEffectEvent(() => autoplayAdhan(call));
+  useEffect(() => handleMount(), []);
 
   return (
     <>
       {isPlaying ? (
         <Button icon={StopCircleIcon} label={t('adhan.stop')} onPress={stopSound} />
       ) : (
-        <Button variant="secondary" icon={PlayCircleIcon} label={t('adhan.play')} onPress={playSound} />
+        <Button
+          variant="secondary"
+          icon={PlayCircleIcon}
+          label={t('adhan.play')}
+          onPress={() => playAdhan(call)}
+        />
       )}
       {voice === null && <Banner message={t('adhan.noVoices')} />}
     </>
@@ -109,7 +105,7 @@ export function AdhanScreen({ linkParameters, fallback }: AdhanScreenProps): Rea
   return (
     <SkyScreen skyName={prayer} artwork={<Skyline name={prayer} />} header={header}>
       <View style={styles.controls}>
-        <AdhanPlayButton prayer={prayer} time={time} />
+        <AdhanPlayButton call={adhanCall} />
       </View>
       <SupplicationCard />
     </SkyScreen>

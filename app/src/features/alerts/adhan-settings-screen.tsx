@@ -29,7 +29,9 @@ function PrayerSummaryRow({ prayer, onPress }: { prayer: PrayerName; onPress: ()
     mode === 'adhan' && (voice ? localize(voice.name) : toneName),
     mode === 'tone' && toneName,
     hasLargeText && (mode === 'silent' || mode === 'off') && modeName,
-    advanceMinutes > 0 && t('adhan.advance.summary', { duration: formatSpokenDuration(advanceMinutes) }),
+    mode !== 'off' &&
+      advanceMinutes > 0 &&
+      t('adhan.advance.summary', { duration: formatSpokenDuration(advanceMinutes) }),
   ].filter((detail) => detail !== false);
   return (
     <ListRow

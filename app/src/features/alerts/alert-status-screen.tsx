@@ -2,6 +2,7 @@ import { useAtomValue, useSetAtom } from 'jotai/react';
 import { BellRingingIcon } from 'phosphor-react-native/src/icons/BellRinging';
 import { BellSlashIcon } from 'phosphor-react-native/src/icons/BellSlash';
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
+import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,7 +11,7 @@ import type { NotificationPlan } from '../../domain/notifications/plan-notificat
 import { useRootNavigation } from '../../routes/root-routes';
 import { activeMuteEndAtom } from '../../state/adhan/adhan-mute';
 import { alertPermissionsAtom } from '../../state/alerts/alert-permissions';
-import { alertProblemAtom, fixAlertProblemAtom, nextAlertAtom } from '../../state/alerts/alert-status';
+import { alertProblemAtom, nextAlertAtom } from '../../state/alerts/alert-status';
 import { sendTestAlertAtom } from '../../state/alerts/test-alert';
 import { locationAtom } from '../../state/location/location';
 import { appliedPlanAtom } from '../../state/notifications/notification-plan';
@@ -27,6 +28,7 @@ import { Text } from '../../ui/text/text';
 import { LocationBanner } from './location-banner';
 import { MuteBanner } from './mute-banner';
 import { PhoneChecks } from './phone-checks';
+import { useFixAlertProblem } from './use-fix-alert-problem';
 import { useFormatOccurrence } from './use-format-occurrence';
 
 interface SummaryCardProps {
@@ -62,21 +64,21 @@ function SummaryCard({ icon, caption, title, message, action }: SummaryCardProps
 function StatusSummary(): ReactNode {
   const { t } = useLocale();
   const navigation = useRootNavigation();
-  const fixProblem = useSetAtom(fixAlertProblemAtom);
+  const fixProblem = useFixAlertProblem();
   const formatOccurrence = useFormatOccurrence();
   const problem = useAtomValue(alertProblemAtom);
   const hasLocation = useAtomValue(locationAtom) !== null;
   const nextAlert = useAtomValue(nextAlertAtom);
 
-  if (problem === 'schedulingFailed') {
+  if (problem === 'schedulingFailed' || problem === 'pausedForTravel') {
     return (
       <SummaryCard
         icon={BellSlashIcon}
-        title={t('alerts.problems.schedulingFailed.title')}
-        message={t('alerts.problems.schedulingFailed.message')}
+        title={t(`alerts.problems.${problem}.title`)}
+        message={t(`alerts.problems.${problem}.message`)}
         action={{
-          label: t('alerts.problems.schedulingFailed.action'),
-          onPress: () => void fixProblem(problem),
+          label: t(`alerts.problems.${problem}.action`),
+          onPress: () => fixProblem(problem),
         }}
       />
     );
@@ -114,17 +116,25 @@ function StatusSummary(): ReactNode {
   );
 }
 
-function ScheduleEnd({ plan }: { plan: NotificationPlan }): ReactNode {
+function ScheduleEnd({ plan: { scheduledUntil, lastAdhanTime } }: { plan: NotificationPlan }): ReactNode {
   const { t, formatWeekdayAndDate } = useLocale();
   const timeZone = useAtomValue(timeZoneAtom);
-  const endTime = plan.lastAdhanTime ?? plan.lastAlertTime;
+  const endDate = scheduledUntil && getCivilDate(scheduledUntil, timeZone);
+  const lastAdhanDate = lastAdhanTime && getCivilDate(lastAdhanTime, timeZone);
   return (
-    <ListSection footer={endTime ? t('alerts.status.scheduleHint') : undefined}>
+    <ListSection footer={endDate ? t('alerts.status.scheduleHint') : undefined}>
       <ListRow
         icon={CalendarCheckIcon}
         title={t('alerts.status.scheduledUntil')}
-        subtitle={endTime ? formatWeekdayAndDate(getCivilDate(endTime, timeZone)) : t('alerts.status.noEnd')}
+        subtitle={endDate ? formatWeekdayAndDate(endDate) : t('alerts.status.noEnd')}
       />
+      {endDate !== null && lastAdhanDate !== null && lastAdhanDate > endDate && (
+        <ListRow
+          icon={SpeakerHighIcon}
+          title={t('alerts.status.adhanScheduledUntil')}
+          subtitle={formatWeekdayAndDate(lastAdhanDate)}
+        />
+      )}
     </ListSection>
   );
 }

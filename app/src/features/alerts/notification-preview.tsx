@@ -46,7 +46,7 @@ export function NotificationPreview(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  illustration: { flexGrow: 1, minHeight: 230, borderRadius: SHEET_RADIUS, overflow: 'hidden' },
+  illustration: { flexGrow: 1, minHeight: 170, borderRadius: SHEET_RADIUS, overflow: 'hidden' },
   notification: { flexDirection: 'row', alignItems: 'center', gap: GAP, margin: CARD_PADDING, padding: GAP },
   appIcon: { width: 40, height: 40, borderRadius: 10 },
   texts: { flex: 1 },

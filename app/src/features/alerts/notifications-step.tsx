@@ -1,15 +1,23 @@
-import { useAtomValue, useSetAtom } from 'jotai/react';
+import { useAtom, useAtomValue, useSetAtom } from 'jotai/react';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { adhanSettingsAtom, setAllAdhanModesAtom } from '../../state/adhan/adhan-settings';
+import {
+  adhanSettingsAtom,
+  setAllAdhanModesAtom,
+  updateAdhanSettingAtom,
+} from '../../state/adhan/adhan-settings';
 import {
   requestExactAlarmsAtom,
   requestNotificationPermissionAtom,
 } from '../../state/alerts/alert-permissions';
 import { alertProblemAtom } from '../../state/alerts/alert-status';
+import { useServices } from '../../state/core/services';
+import { areDailyAdhkarRemindersEnabledAtom } from '../../state/reminders/reminders';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
+import { ListSection } from '../../ui/lists/list-section';
+import { SwitchRow } from '../../ui/lists/switch-row';
 import { ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
 import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
@@ -52,6 +60,32 @@ function ExactAlarmsRequest({ onComplete }: { onComplete: () => void }): ReactNo
   );
 }
 
+function FirstLaunchOptions(): ReactNode {
+  const { t } = useLocale();
+  const { platform } = useServices().notifications;
+  const { mode, soundsWhenSilent } = useAtomValue(adhanSettingsAtom).fajr;
+  const updateSetting = useSetAtom(updateAdhanSettingAtom);
+  const [areRemindersEnabled, setRemindersEnabled] = useAtom(areDailyAdhkarRemindersEnabledAtom);
+  return (
+    <ListSection>
+      {platform === 'android' && (mode === 'adhan' || mode === 'tone') && (
+        <SwitchRow
+          title={t('alerts.onboarding.fajrWhenSilent')}
+          subtitle={t('adhan.soundsWhenSilentHint')}
+          value={soundsWhenSilent}
+          onChange={(value) => updateSetting('fajr', { soundsWhenSilent: value })}
+        />
+      )}
+      <SwitchRow
+        title={t('alerts.onboarding.adhkarReminders')}
+        subtitle={t('alerts.onboarding.adhkarRemindersHint')}
+        value={areRemindersEnabled}
+        onChange={setRemindersEnabled}
+      />
+    </ListSection>
+  );
+}
+
 /** The notifications step of the first launch. On Android it continues with the exact-alarm permission. */
 export function NotificationsStep({ onComplete }: { onComplete: () => void }): ReactNode {
   const { t } = useLocale();
@@ -73,6 +107,7 @@ export function NotificationsStep({ onComplete }: { onComplete: () => void }): R
       <ScreenScrollView>
         <StepIntroduction title={t('alerts.onboarding.title')} message={t('alerts.onboarding.message')} />
         <AdhanModePicker label={t('alerts.onboarding.mode')} value={mode} onChange={setAllModes} />
+        <FirstLaunchOptions />
         <Text variant="caption" color="textSecondary" align="center">
           {t('alerts.onboarding.hint')}
         </Text>

@@ -1,4 +1,4 @@
-import { useAtomValue, useSetAtom } from 'jotai/react';
+import { useAtomValue } from 'jotai/react';
 import { AlarmIcon } from 'phosphor-react-native/src/icons/Alarm';
 import { BatteryHighIcon } from 'phosphor-react-native/src/icons/BatteryHigh';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { AlertPermissions } from '../../domain/alerts/alert-permissions';
-import { alertProblemAtom, fixAlertProblemAtom, type AlertProblem } from '../../state/alerts/alert-status';
+import { alertProblemAtom, type AlertProblem } from '../../state/alerts/alert-status';
 import { useServices } from '../../state/core/services';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
@@ -17,6 +17,7 @@ import { Icon, type IconComponent } from '../../ui/icons/icon';
 import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
 import { GAP, MIN_TARGET_SIZE } from '../../ui/tokens/layout';
+import { useFixAlertProblem } from './use-fix-alert-problem';
 
 interface CheckFailure {
   message: string;
@@ -60,14 +61,14 @@ export function PhoneChecks({ permissions }: { permissions: AlertPermissions }):
   const { t } = useLocale();
   const { notifications, systemLinks } = useServices();
   const currentProblem = useAtomValue(alertProblemAtom);
-  const fixProblem = useSetAtom(fixAlertProblemAtom);
+  const fixProblem = useFixAlertProblem();
   const failsSoundCheck = !permissions.allowsSound || currentProblem === 'soundBlocked';
   const isAndroid = notifications.platform === 'android';
 
   const describeProblem = (problem: AlertProblem): CheckFailure => ({
     message: t(`alerts.problems.${problem}.message`),
     actionLabel: t(`alerts.problems.${problem}.action`),
-    onFix: () => void fixProblem(problem),
+    onFix: () => fixProblem(problem),
   });
   const batteryFailure: CheckFailure = {
     message: t('alerts.status.batteryRestricted'),

@@ -1,16 +1,15 @@
-import { useAtomValue, useSetAtom } from 'jotai/react';
+import { useAtomValue } from 'jotai/react';
 import { BellSlashIcon } from 'phosphor-react-native/src/icons/BellSlash';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { SpeakerSlashIcon } from 'phosphor-react-native/src/icons/SpeakerSlash';
-import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactNode } from 'react';
 
 import { getCivilDate } from '../../domain/calendar/local-time';
 import { useRootNavigation } from '../../routes/root-routes';
 import { activeMuteEndAtom } from '../../state/adhan/adhan-mute';
 import { adhanSettingsAtom } from '../../state/adhan/adhan-settings';
-import { alertProblemAtom, fixAlertProblemAtom } from '../../state/alerts/alert-status';
+import { alertProblemAtom } from '../../state/alerts/alert-status';
 import { appliedPlanAtom } from '../../state/notifications/notification-plan';
 import { timeZoneAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
@@ -23,31 +22,28 @@ import { CONTROL_RADIUS, GAP, MIN_TARGET_SIZE } from '../../ui/tokens/layout';
 interface FooterLinkProps {
   icon: IconComponent;
   text: string;
-  isError?: boolean;
   onPress: () => void;
 }
 
-function FooterLink({ icon, text, isError, onPress }: FooterLinkProps): ReactNode {
+function FooterLink({ icon, text, onPress }: FooterLinkProps): ReactNode {
   const { hasLargeText } = useTheme();
   const styles = useStyles();
-  const color = isError ? 'error' : 'textSecondary';
   return (
-    <Touchable onPress={onPress} style={[styles.link, isError && styles.error]}>
-      {!hasLargeText && <Icon icon={icon} size={18} weight="fill" color={isError ? 'error' : 'primary'} />}
-      <Text variant="caption" weight={isError ? 'medium' : 'regular'} color={color} style={styles.text}>
+    <Touchable onPress={onPress} style={styles.link}>
+      {!hasLargeText && <Icon icon={icon} size={18} weight="fill" color="primary" />}
+      <Text variant="caption" color="textSecondary" style={styles.text}>
         {text}
       </Text>
-      <Icon icon={CaretRightIcon} size={12} color={color} isDirectional />
+      <Icon icon={CaretRightIcon} size={12} color="textSecondary" isDirectional />
     </Touchable>
   );
 }
 
-/** Says on the Prayer tab until when the adhan is scheduled, or why it will not sound. */
+/** Says on the Prayer tab until when the adhan is scheduled, or that the user has silenced it. */
 export function PrayerAlertFooter(): ReactNode {
   const { t, formatDayAndMonth, formatDetails } = useLocale();
   const navigation = useRootNavigation();
   const problem = useAtomValue(alertProblemAtom);
-  const fixProblem = useSetAtom(fixAlertProblemAtom);
   const isMuted = useAtomValue(activeMuteEndAtom) !== null;
   const lastAdhanTime = useAtomValue(appliedPlanAtom)?.lastAdhanTime;
   const timeZone = useAtomValue(timeZoneAtom);
@@ -55,15 +51,7 @@ export function PrayerAlertFooter(): ReactNode {
   const openSettings = (): void => navigation.navigate('AdhanSettings');
 
   if (!hasAdhan) return <FooterLink icon={BellSlashIcon} text={t('adhan.allOff')} onPress={openSettings} />;
-  if (problem !== null) {
-    const text = formatDetails([
-      t(`alerts.problems.${problem}.title`),
-      t(`alerts.problems.${problem}.action`),
-    ]);
-    return (
-      <FooterLink isError icon={WarningCircleIcon} text={text} onPress={() => void fixProblem(problem)} />
-    );
-  }
+  if (problem !== null) return null;
   if (isMuted)
     return <FooterLink icon={SpeakerSlashIcon} text={t('adhan.mute.active')} onPress={openSettings} />;
   if (!lastAdhanTime) return null;
@@ -73,7 +61,7 @@ export function PrayerAlertFooter(): ReactNode {
   );
 }
 
-const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
+const useStyles = createStylesHook(({ hasLargeText }) => ({
   link: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
@@ -85,6 +73,5 @@ const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
     paddingVertical: 8,
     borderRadius: CONTROL_RADIUS,
   },
-  error: { backgroundColor: colors.errorContainer },
   text: { flexShrink: 1 },
 }));

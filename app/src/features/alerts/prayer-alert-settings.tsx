@@ -25,7 +25,8 @@ import { SoundRow, ToneRow } from './sound-row';
 export function PrayerAlertSettings({ prayer }: { prayer: PrayerName }): ReactNode {
   const { t, localize } = useLocale();
   const { platform } = useServices().notifications;
-  const { mode, toneId, fullLength, advanceMinutes } = useAtomValue(adhanSettingsAtom)[prayer];
+  const { mode, toneId, fullLength, soundsWhenSilent, advanceMinutes } =
+    useAtomValue(adhanSettingsAtom)[prayer];
   const voice = useAtomValue(getPrayerVoiceAtom(prayer));
   const voices = listPrayerVoices(prayer, useAtomValue(bundledVoicesAtom));
   const updateSetting = useSetAtom(updateAdhanSettingAtom);
@@ -45,44 +46,54 @@ export function PrayerAlertSettings({ prayer }: { prayer: PrayerName }): ReactNo
         value={mode}
         onChange={(value) => updateSetting(prayer, { mode: value })}
       />
-      <ListSection footer={playsVoice && platform === 'ios' ? t('adhan.clipHint') : undefined}>
-        {playsVoice && (
-          <SoundRow
-            title={t('adhan.voice')}
-            options={voiceOptions}
-            value={voice.id}
-            onChange={(voiceId) => updateSetting(prayer, { voiceId })}
+      {mode !== 'off' && (
+        <ListSection footer={playsVoice && platform === 'ios' ? t('adhan.clipHint') : undefined}>
+          {playsVoice && (
+            <SoundRow
+              title={t('adhan.voice')}
+              options={voiceOptions}
+              value={voice.id}
+              onChange={(voiceId) => updateSetting(prayer, { voiceId })}
+            />
+          )}
+          {(mode === 'tone' || lacksVoices) && (
+            <ToneRow
+              title={t('alerts.sound')}
+              soundIds={TONE_IDS}
+              value={toneId}
+              notice={lacksVoices ? t('adhan.noVoices') : undefined}
+              onChange={(value) => updateSetting(prayer, { toneId: value })}
+            />
+          )}
+          {playsVoice && platform === 'android' && (
+            <SwitchRow
+              title={t('adhan.fullLength')}
+              subtitle={t('adhan.fullLengthHint')}
+              value={fullLength}
+              onChange={(value) => updateSetting(prayer, { fullLength: value })}
+            />
+          )}
+          {mode !== 'silent' && platform === 'android' && (
+            <SwitchRow
+              title={t('adhan.soundsWhenSilent')}
+              subtitle={t('adhan.soundsWhenSilentHint')}
+              value={soundsWhenSilent}
+              onChange={(value) => updateSetting(prayer, { soundsWhenSilent: value })}
+            />
+          )}
+          <StepperRow
+            {...ADVANCE_REMINDER_RANGE}
+            title={t('adhan.advance.title')}
+            value={advanceMinutes}
+            valueText={
+              advanceMinutes === 0
+                ? t('adhan.advance.none')
+                : t('calendar.minutesShort', { minutes: advanceMinutes })
+            }
+            onChange={(value) => updateSetting(prayer, { advanceMinutes: value })}
           />
-        )}
-        {(mode === 'tone' || lacksVoices) && (
-          <ToneRow
-            title={t('alerts.sound')}
-            soundIds={TONE_IDS}
-            value={toneId}
-            notice={lacksVoices ? t('adhan.noVoices') : undefined}
-            onChange={(value) => updateSetting(prayer, { toneId: value })}
-          />
-        )}
-        {playsVoice && platform === 'android' && (
-          <SwitchRow
-            title={t('adhan.fullLength')}
-            subtitle={t('adhan.fullLengthHint')}
-            value={fullLength}
-            onChange={(value) => updateSetting(prayer, { fullLength: value })}
-          />
-        )}
-        <StepperRow
-          {...ADVANCE_REMINDER_RANGE}
-          title={t('adhan.advance.title')}
-          value={advanceMinutes}
-          valueText={
-            advanceMinutes === 0
-              ? t('adhan.advance.none')
-              : t('calendar.minutesShort', { minutes: advanceMinutes })
-          }
-          onChange={(value) => updateSetting(prayer, { advanceMinutes: value })}
-        />
-      </ListSection>
+        </ListSection>
+      )}
       {mode !== 'off' && <PermissionBanner />}
     </>
   );

@@ -1,11 +1,16 @@
-import { useSetAtom } from 'jotai/react';
+import { useAtomValue, useSetAtom } from 'jotai/react';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState, type ReactNode } from 'react';
 
 import { getDefaultSchedule, isBuiltInReminder } from '../../domain/reminders/default-reminders';
-import { validateReminder, type Reminder, type ReminderTarget } from '../../domain/reminders/reminder';
+import {
+  findDuplicateReminder,
+  validateReminder,
+  type Reminder,
+  type ReminderTarget,
+} from '../../domain/reminders/reminder';
 import { useServices } from '../../state/core/services';
-import { deleteReminderAtom, saveReminderAtom } from '../../state/reminders/reminders';
+import { deleteReminderAtom, remindersAtom, saveReminderAtom } from '../../state/reminders/reminders';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
 import { IconButton } from '../../ui/controls/icon-button';
@@ -13,6 +18,7 @@ import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { ConfirmSheet } from '../../ui/sheets/confirm-sheet';
 import { DiscardGuard, useLeaveForm } from '../../ui/sheets/discard-guard';
+import { DuplicateReminderSheet } from './duplicate-reminder-sheet';
 import { PermissionBanner } from './permission-banner';
 import { ReminderFields } from './reminder-fields';
 
@@ -32,14 +38,21 @@ export function ReminderForm({ initialReminder, target, isNew }: ReminderFormPro
   const [changes, setChanges] = useState<Partial<Reminder>>({});
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const [isOfferingDuplicate, setIsOfferingDuplicate] = useState(false);
+  const reminders = useAtomValue(remindersAtom);
   const schedule = isNew ? getDefaultSchedule(target) : initialReminder.schedule;
   const reminder = { ...initialReminder, schedule, ...changes, target };
   const errors = validateReminder(reminder);
+  const duplicate = isNew ? findDuplicateReminder(reminder, reminders) : undefined;
 
   const submitForm = (): void => {
     setHasSubmitted(true);
     if (Object.keys(errors).length > 0) {
       toast.showMessage(t('reminders.errors.summary'), 'error');
+      return;
+    }
+    if (duplicate) {
+      setIsOfferingDuplicate(true);
       return;
     }
     saveReminder(reminder);
@@ -74,6 +87,13 @@ export function ReminderForm({ initialReminder, target, isNew }: ReminderFormPro
       <ScreenFooter>
         <Button label={t('common.save')} onPress={submitForm} />
       </ScreenFooter>
+      {duplicate && (
+        <DuplicateReminderSheet
+          reminder={duplicate}
+          isVisible={isOfferingDuplicate}
+          onClose={() => setIsOfferingDuplicate(false)}
+        />
+      )}
       <DiscardGuard hasChanges={JSON.stringify(reminder) !== JSON.stringify(initialReminder)} />
       <ConfirmSheet
         isVisible={isConfirmingDelete}

@@ -19,6 +19,7 @@ import { ReminderRow } from './reminder-row';
 import { StatusBanner } from './status-banner';
 import { StatusLink } from './status-link';
 import { SuhoorAlarmRow } from './suhoor-alarm-row';
+import { useRevealAddedRow } from './use-reveal-added-row';
 
 /** The built-in rows fill the first screen, so few of the user's rows are needed at first. */
 const INITIAL_ROW_COUNT = 3;
@@ -44,6 +45,7 @@ export function RemindersScreen(): ReactNode {
   const { t } = useLocale();
   const navigation = useRootNavigation();
   const userReminders = useAtomValue(userRemindersAtom);
+  const revealProps = useRevealAddedRow<Reminder>(userReminders.length);
   const addAction = {
     icon: PlusIcon,
     label: t('reminders.add'),
@@ -53,6 +55,7 @@ export function RemindersScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={t('reminders.title')} actions={<IconButton {...addAction} />} />
       <FlatList
+        {...revealProps}
         data={userReminders}
         renderItem={({ item, index }) => (
           <ListCell index={index} count={userReminders.length}>

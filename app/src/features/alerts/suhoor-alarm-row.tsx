@@ -38,10 +38,7 @@ export function SuhoorAlarmRow(): ReactNode {
   const formatOccurrence = useFormatOccurrence();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const title = t('alerts.suhoor.title');
-  const leadText = t('reminders.schedule.before', {
-    duration: formatSpokenDuration(alarm.leadMinutes),
-    prayer: t('prayer.names.fajr'),
-  });
+  const leadText = t('alerts.suhoor.leadSummary', { duration: formatSpokenDuration(alarm.leadMinutes) });
   const setEnabled = (isEnabled: boolean): void => updateAlarm({ isEnabled });
   return (
     <>

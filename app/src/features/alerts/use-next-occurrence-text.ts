@@ -1,11 +1,10 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { useAtomValue } from 'jotai/react';
 
-import { getNextOccurrence } from '../../domain/notifications/recurrence';
+import { listOccurrences, NEXT_OCCURRENCE_DAY_COUNT } from '../../domain/notifications/recurrence';
 import type { Reminder } from '../../domain/reminders/reminder';
 import { getReminderRecurrence } from '../../domain/reminders/reminder-recurrence';
 import { deviceTimeZoneAtom, nowAtom } from '../../state/core/device';
-import { prayerCalculatorAtom } from '../../state/prayer/prayer-times';
+import { prayerScheduleAtom } from '../../state/prayer/prayer-times';
 import { timeZoneAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
 import { useFormatOccurrence } from './use-format-occurrence';
@@ -17,12 +16,16 @@ export function useNextOccurrenceText(reminder: Reminder): string | null {
   const now = useAtomValue(nowAtom);
   const timeZone = useAtomValue(timeZoneAtom);
   const deviceTimeZone = useAtomValue(deviceTimeZoneAtom);
-  const recurrence = getReminderRecurrence(reminder, useAtomValue(prayerCalculatorAtom));
+  const schedule = useAtomValue(prayerScheduleAtom);
+  const recurrence = getReminderRecurrence(reminder, schedule?.calculateTimes ?? null);
   if (recurrence === null) return t('reminders.needsLocation');
 
-  const time = getNextOccurrence(recurrence, now, deviceTimeZone);
-  if (time === null) return null;
-  const isTonight = reminder.schedule.type === 'night' && time.getTime() - now.getTime() < millisecondsInDay;
+  const range = { now, deviceTimeZone, dayCount: NEXT_OCCURRENCE_DAY_COUNT, maxCount: 1 };
+  const [occurrence] = listOccurrences(recurrence, range);
+  if (occurrence === undefined) return null;
+  const { time, date } = occurrence;
+  // The date of the previous prayer is that of the current or coming night, until Fajr.
+  const isTonight = reminder.schedule.type === 'night' && date === schedule?.period.previous.date;
   return isTonight
     ? t('alerts.dayAtTime', { day: t('alerts.tonight'), time: formatTime(time, timeZone) })
     : t('alerts.next', { details: formatOccurrence(time, recurrence.type) });

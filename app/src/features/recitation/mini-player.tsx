@@ -17,9 +17,9 @@ import { playNextSurahAtom } from '../../state/recitation/player-controls';
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
 import { ProgressBar } from '../../ui/feedback/progress-bar';
+import { PlaybackBar } from '../../ui/surfaces/playback-bar';
 import { formatPass, formatRepeatedVerses } from './format-verse-repeat';
 import { PlayButton } from './play-button';
-import { PlaybackBar } from './playback-bar';
 
 function PositionLine({ durationMs }: { durationMs: number }): ReactNode {
   const { t } = useLocale();

@@ -6,7 +6,8 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import type { RouteProps } from '../../routes/root-routes';
 import { useScreenWakeLock } from '../../state/core/use-screen-wake-lock';
 import { useLocale } from '../../state/settings/locale';
-import { restorePhrasesAtom, selectedPhraseAtom, selectPhraseAtom } from '../../state/tasbih/phrases';
+import { openPhraseAtom } from '../../state/tasbih/open-phrase';
+import { restorePhrasesAtom, selectedPhraseAtom } from '../../state/tasbih/phrases';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { BeadsIcon } from '../../ui/icons/beads-icon';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
@@ -18,12 +19,12 @@ import { TasbihCounter } from './tasbih-counter';
 export function TasbihScreen({ navigation, route: { params } }: RouteProps<'Tasbih'>): ReactNode {
   const { t } = useLocale();
   const phrase = useAtomValue(selectedPhraseAtom);
-  const selectPhrase = useSetAtom(selectPhraseAtom);
+  const openPhrase = useSetAtom(openPhraseAtom);
   const restorePhrases = useSetAtom(restorePhrasesAtom);
   useScreenWakeLock(useIsFocused());
   useLayoutEffect(() => {
-    if (params?.phraseId !== undefined) selectPhrase(params.phraseId);
-  }, [params, selectPhrase]);
+    if (params?.phraseId !== undefined) openPhrase(params.phraseId);
+  }, [params, openPhrase]);
 
   return (
     <Screen>

@@ -40,6 +40,11 @@ export const alerts: ArabicCatalog<typeof english.alerts> = {
       message: 'إن تكرر ذلك فأعد تشغيل الهاتف.',
       action: 'أعد المحاولة',
     },
+    pausedForTravel: {
+      title: 'الأذان متوقف مؤقتًا',
+      message: 'تغيّرت المنطقة الزمنية ولم يُعرف موقعك الجديد بعد.',
+      action: 'تحديث الموقع',
+    },
     soundBlocked: {
       title: 'أصوات التنبيهات متوقفة',
       message: 'تكتم إعدادات هاتفك بعض تنبيهات التطبيق.',
@@ -58,6 +63,7 @@ export const alerts: ArabicCatalog<typeof english.alerts> = {
     turnOnAdhan: 'فعّل الأذان',
     nextAlert: 'التنبيه التالي',
     scheduledUntil: 'مجدولة حتى',
+    adhanScheduledUntil: 'يستمر الأذان حتى',
     noEnd: 'أجل غير مسمّى',
     scheduleHint: 'يمتد الجدول كلما فتحت التطبيق، ويصلك إشعار قبل انتهائه.',
     phoneSettings: 'إعدادات الهاتف',
@@ -72,7 +78,7 @@ export const alerts: ArabicCatalog<typeof english.alerts> = {
   volumeHints: {
     ios: 'يكتم الوضع الصامت التنبيهات كلها. ولتسمع الأذان في وضع التركيز، اسمح بالإشعارات العاجلة.',
     android:
-      'يتبع الأذان ومنبّهات الليل مستوى صوت المنبّه حتى في الوضع الصامت، وتتبع النغمات مستوى صوت الإشعارات.',
+      'تتبع منبّهات الليل والسحور، وكل صلاة فُعّل لها «الصوت حتى في الوضع الصامت»، مستوى صوت المنبّه. ويكتم الوضع الصامت ما سواها.',
   },
   test: {
     action: 'جرّب',
@@ -86,6 +92,9 @@ export const alerts: ArabicCatalog<typeof english.alerts> = {
     title: 'اسمع الأذان في وقته',
     message: 'اسمح بالإشعارات ليصلك الأذان والتذكيرات ولو كان التطبيق مغلقًا.',
     mode: 'عند كل صلاة',
+    fajrWhenSilent: 'صوت الفجر حتى في الوضع الصامت',
+    adhkarReminders: 'أذكار الصباح والمساء',
+    adhkarRemindersHint: 'تذكير بعد الفجر وآخر بعد العصر',
     hint: 'يمكنك تخصيص كل صلاة لاحقًا من تبويب الصلاة.',
     allowNotifications: 'اسمح بالإشعارات',
     exactTitle: 'أذان بلا تأخير',
@@ -95,7 +104,8 @@ export const alerts: ArabicCatalog<typeof english.alerts> = {
   suhoor: {
     title: 'منبّه السحور',
     ramadanOnly: 'في رمضان فقط',
-    lead: 'قبل الفجر',
+    lead: 'قبل انتهاء السحور',
+    leadSummary: 'قبل انتهاء السحور بـ{{duration}}',
     hint: 'يعمل في ليالي رمضان فقط.',
     notificationTitle: 'حان وقت السحور',
     notificationBody: 'ينتهي السحور الساعة {{time}}.',
@@ -106,12 +116,18 @@ export const alerts: ArabicCatalog<typeof english.alerts> = {
     title: 'افتح التطبيق لتستمر تنبيهاتك',
     body: 'أوشكت التنبيهات المجدولة أن تنتهي، وفتح التطبيق يجدّدها.',
   },
+  lastAdhanNotice: {
+    title: 'كان هذا آخر أذان مجدول',
+    body: 'يلزم فتح التطبيق ليُرفع الأذان التالي.',
+  },
+  travelNotice: 'تغيّرت المنطقة الزمنية فلم تعد مواقيت {{city}} صالحة. يكفي فتح التطبيق لتحديث موقعك.',
 };
 
 export const adhan: ArabicCatalog<typeof english.adhan> = {
   title: 'الأذان',
   label: 'أذان {{prayer}}',
   notificationBody: 'حان الآن موعد صلاة {{prayer}} بتوقيت {{city}}.',
+  lateNotificationBody: 'دخل وقت صلاة {{prayer}} بتوقيت {{city}}.',
   prayers: 'الصلوات',
   mode: 'التنبيه',
   modeLabel: 'التنبيه: {{mode}}',
@@ -120,6 +136,8 @@ export const adhan: ArabicCatalog<typeof english.adhan> = {
   noVoices: 'لا تتضمن هذه النسخة تسجيلات الأذان، فتُسمع نغمة بدلًا منها.',
   fullLength: 'الأذان كاملًا',
   fullLengthHint: 'عند إيقافه يُسمع مطلع الأذان فقط',
+  soundsWhenSilent: 'الصوت حتى في الوضع الصامت',
+  soundsWhenSilentHint: 'يُسمع بمستوى صوت المنبّه',
   clipHint: 'لا يتجاوز صوت الإشعار في آيفون 30 ثانية. اضغط على الإشعار لتسمع الأذان كاملًا.',
   advance: {
     title: 'ذكّرني قبل الصلاة',
@@ -128,9 +146,16 @@ export const adhan: ArabicCatalog<typeof english.adhan> = {
     label: 'تذكير قبل {{prayer}}',
     notificationTitle: '{{prayer}} بعد {{duration}}',
   },
+  snooze: {
+    action: 'ذكّرني بعد {{duration}}',
+    scheduled: 'يصلك تذكير الساعة {{time}}',
+    tooLate: 'لم يبقَ وقت للتذكير',
+    title: 'تذكير بصلاة {{prayer}}',
+    body: '{{next}} الساعة {{time}}.',
+  },
   mute: {
     title: 'كتم الأذان',
-    hint: 'تصلك تنبيهات الصلاة بلا صوت حتى ينتهي الكتم.',
+    hint: 'يشمل الكتم الأذان والتذكيرات، ولا تُسمع إلا منبّهات الليل والسحور.',
     hour: 'لمدة ساعة',
     tomorrow: 'حتى الغد',
     date: 'حتى تاريخ أحدده',
@@ -144,6 +169,7 @@ export const adhan: ArabicCatalog<typeof english.adhan> = {
   allOff: 'الأذان متوقف لكل الصلوات',
   play: 'استمع إلى الأذان',
   stop: 'إيقاف',
+  playing: 'يُرفع الآن',
   supplication: 'الدعاء بعد الأذان',
 };
 
@@ -223,6 +249,9 @@ export const reminders: ArabicCatalog<typeof english.reminders> = {
     delete: 'حذف التذكير',
     deleteTitle: 'حذف هذا التذكير؟',
     deleteMessage: 'لن يصلك بعد الآن.',
+    duplicateTitle: 'هذا التذكير موجود لديك',
+    openDuplicate: 'فتح التذكير',
+    enableDuplicate: 'تفعيل التذكير',
     savedOff: 'حُفظ دون تفعيل',
     noItems: 'لا شيء هنا بعد',
     chooseAnother: 'اختر غيره',

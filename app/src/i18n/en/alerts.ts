@@ -41,6 +41,11 @@ export const alerts = {
       message: 'If this continues, restart your phone.',
       action: 'Try again',
     },
+    pausedForTravel: {
+      title: 'The adhan is paused',
+      message: 'Your time zone has changed, and your new location is not known yet.',
+      action: 'Update location',
+    },
     soundBlocked: {
       title: 'Alert sounds are off',
       message: 'Your phone’s settings silence some of this app’s alerts.',
@@ -59,6 +64,7 @@ export const alerts = {
     turnOnAdhan: 'Turn on the adhan',
     nextAlert: 'Next alert',
     scheduledUntil: 'Scheduled until',
+    adhanScheduledUntil: 'The adhan continues until',
     noEnd: 'No end date',
     scheduleHint: 'The schedule is extended each time you open the app. You are notified before it runs out.',
     phoneSettings: 'Phone settings',
@@ -73,7 +79,7 @@ export const alerts = {
   volumeHints: {
     ios: 'Silent mode mutes every alert. To hear the adhan during a Focus, allow time-sensitive notifications.',
     android:
-      'The adhan and night alarms play at the alarm volume, even in silent mode. Tones follow the notification volume.',
+      'Night and suhoor alarms, and prayers set to “Sound even when silent”, play at the alarm volume. Silent mode mutes the rest.',
   },
   test: {
     action: 'Test',
@@ -87,6 +93,9 @@ export const alerts = {
     title: 'Hear the adhan on time',
     message: 'Allow notifications so that the adhan and your reminders sound even when the app is closed.',
     mode: 'At each prayer',
+    fajrWhenSilent: 'Sound Fajr even when silent',
+    adhkarReminders: 'Morning and evening adhkar',
+    adhkarRemindersHint: 'A reminder after Fajr and after Asr',
     hint: 'You can change each prayer later in the Prayer tab.',
     allowNotifications: 'Allow notifications',
     exactTitle: 'On the exact minute',
@@ -97,7 +106,8 @@ export const alerts = {
   suhoor: {
     title: 'Suhoor alarm',
     ramadanOnly: 'In Ramadan only',
-    lead: 'Before Fajr',
+    lead: 'Before suhoor ends',
+    leadSummary: '{{duration}} before suhoor ends',
     hint: 'It sounds on the fasting days of Ramadan only.',
     notificationTitle: 'Time for suhoor',
     notificationBody: 'Suhoor ends at {{time}}.',
@@ -108,12 +118,19 @@ export const alerts = {
     title: 'Open the app to keep your alerts',
     body: 'Your scheduled alerts are running out. Opening the app renews them.',
   },
+  lastAdhanNotice: {
+    title: 'That was the last scheduled adhan',
+    body: 'Open the app to hear the next one.',
+  },
+  travelNotice:
+    'Your time zone has changed, so the times of {{city}} no longer apply. Open the app to update your location.',
 } as const;
 
 export const adhan = {
   title: 'Adhan',
   label: '{{prayer}} adhan',
   notificationBody: 'It is time for {{prayer}} in {{city}}.',
+  lateNotificationBody: '{{prayer}} has begun in {{city}}.',
   prayers: 'Prayers',
   mode: 'Alert',
   modeLabel: 'Alert: {{mode}}',
@@ -122,6 +139,8 @@ export const adhan = {
   noVoices: 'This version has no adhan recordings, so a tone plays instead.',
   fullLength: 'Play the whole adhan',
   fullLengthHint: 'When off, only its opening plays',
+  soundsWhenSilent: 'Sound even when silent',
+  soundsWhenSilentHint: 'Plays at the alarm volume',
   clipHint: 'iPhone plays up to 30 seconds of a notification. Tap it to hear the whole adhan.',
   advance: {
     title: 'Remind me before',
@@ -130,9 +149,16 @@ export const adhan = {
     label: 'Reminder before {{prayer}}',
     notificationTitle: '{{prayer}} in {{duration}}',
   },
+  snooze: {
+    action: 'Remind me in {{duration}}',
+    scheduled: 'Reminder set for {{time}}',
+    tooLate: 'No time is left for a reminder',
+    title: 'Reminder: {{prayer}} prayer',
+    body: '{{next}} is at {{time}}.',
+  },
   mute: {
     title: 'Mute the adhan',
-    hint: 'Prayer alerts still arrive, without sound.',
+    hint: 'Silences the adhan and your reminders. Only night and suhoor alarms still sound.',
     hour: 'For an hour',
     tomorrow: 'Until tomorrow',
     date: 'Until a date',
@@ -146,6 +172,7 @@ export const adhan = {
   allOff: 'The adhan is off for every prayer',
   play: 'Play the adhan',
   stop: 'Stop',
+  playing: 'Playing now',
   supplication: 'Supplication after the adhan',
 } as const;
 
@@ -221,6 +248,9 @@ export const reminders = {
     delete: 'Delete reminder',
     deleteTitle: 'Delete this reminder?',
     deleteMessage: 'It will no longer sound.',
+    duplicateTitle: 'You already have this reminder',
+    openDuplicate: 'Open that reminder',
+    enableDuplicate: 'Turn it on',
     savedOff: 'Saved, but turned off',
     noItems: 'Nothing here yet',
     chooseAnother: 'Choose something else',

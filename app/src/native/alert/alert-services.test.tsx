@@ -75,6 +75,15 @@ describe('scheduling', () => {
     });
   });
 
+  it('does not make an adhan that follows silent mode an alarm-clock alarm', async () => {
+    const { trigger } = await scheduleRequest({
+      isUrgent: true,
+      channel: { ...ADHAN_CHANNEL, usage: 'notification' },
+    });
+
+    expect(trigger).toMatchObject({ delivery: 'bestEffort' });
+  });
+
   it('numbers Friday as weekday 6', async () => {
     const { trigger } = await scheduleRequest({ trigger: { type: 'weekly', weekday: 5, minuteOfDay: 600 } });
 
@@ -100,6 +109,7 @@ describe('delivered notifications', () => {
 
   it('reports and clears the notification that launched the app', () => {
     library.getLastNotificationResponse.mockReturnValueOnce({
+      actionIdentifier: Notifications.DEFAULT_ACTION_IDENTIFIER,
       notification: createNotification('id', 0, { link: 'khatmah' }),
     } as never);
     const listener = jest.fn();

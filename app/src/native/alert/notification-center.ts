@@ -1,19 +1,23 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type {
-  NotificationChannel,
-  NotificationRequest,
+import {
+  isAlarmClock,
+  type NotificationChannel,
+  type NotificationRequest,
 } from '../../domain/notifications/notification-request';
 import type { NotificationCenter } from '../../services/alert-services';
+import { subscribeToActions, subscribeToOpens } from './notification-responses';
 
-function toTriggerInput({
-  trigger,
-  channel,
-  isUrgent,
-}: NotificationRequest): Notifications.SchedulableNotificationTriggerInput {
+const PRAYER_CATEGORY_ID = 'prayer';
+
+function toTriggerInput(request: NotificationRequest): Notifications.SchedulableNotificationTriggerInput {
+  const { trigger, channel } = request;
   const { DATE, DAILY, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
-  const options = { channelId: channel.id, delivery: isUrgent ? 'alarmClock' : 'bestEffort' } as const;
+  const options = {
+    channelId: channel.id,
+    delivery: isAlarmClock(request) ? 'alarmClock' : 'bestEffort',
+  } as const;
   if (trigger.type === 'date') return { ...options, type: DATE, date: trigger.time };
 
   const time = { hour: Math.floor(trigger.minuteOfDay / 60), minute: trigger.minuteOfDay % 60 };
@@ -28,11 +32,13 @@ function toContentInput({
   link,
   channel,
   isUrgent,
+  prayerReference,
 }: NotificationRequest): Notifications.NotificationContentInput {
   return {
     title,
     body,
     data: { link },
+    ...(prayerReference && { data: { link, prayerReference }, categoryIdentifier: PRAYER_CATEGORY_ID }),
     // An omitted sound plays the system's default; only false is silent.
     sound: channel.soundFileName ?? false,
     interruptionLevel: isUrgent ? 'timeSensitive' : 'active',
@@ -71,6 +77,15 @@ export const notificationCenter: NotificationCenter = {
       await Notifications.setNotificationChannelAsync(channel.id, toChannelInput(channel));
   },
 
+  async registerActionButtons(buttons) {
+    // iOS runs no JavaScript for a press unless the app opens.
+    const options = { opensAppToForeground: Platform.OS === 'ios' };
+    await Notifications.setNotificationCategoryAsync(
+      PRAYER_CATEGORY_ID,
+      buttons.map(({ id, title }) => ({ identifier: id, buttonTitle: title, options })),
+    );
+  },
+
   async scheduleNotification(request) {
     await Notifications.scheduleNotificationAsync({
       identifier: request.id,
@@ -81,6 +96,8 @@ export const notificationCenter: NotificationCenter = {
 
   cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
 
+  dismissNotification: (id) => Notifications.dismissNotificationAsync(id),
+
   async dismissOldestDelivered(retainedCount) {
     const oldestAlerts = (await Notifications.getPresentedNotificationsAsync())
       // Android also lists the notifications of the player and the downloader, which have no link.
@@ -90,15 +107,6 @@ export const notificationCenter: NotificationCenter = {
     for (const { request } of oldestAlerts) await Notifications.dismissNotificationAsync(request.identifier);
   },
 
-  subscribeToOpens(listener) {
-    const handleResponse = (response: Notifications.NotificationResponse | null): void => {
-      const link = response?.notification.request.content.data?.link;
-      if (typeof link !== 'string') return;
-      Notifications.clearLastNotificationResponse();
-      listener(link);
-    };
-    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-    handleResponse(Notifications.getLastNotificationResponse());
-    return () => subscription.remove();
-  },
+  subscribeToOpens,
+  subscribeToActions,
 };

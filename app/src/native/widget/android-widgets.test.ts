@@ -21,7 +21,7 @@ jest.replaceProperty(Platform, 'OS', 'android');
 const { androidWidgets, registerAndroidWidgetHandler } = require('./android-widgets');
 
 const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
-registerAndroidWidgetHandler();
+registerAndroidWidgetHandler(async () => undefined);
 const runHeadlessTask = registerHeadlessTask.mock.calls[0][1]();
 
 /** Returns the light and dark trees that a refresh by Android passes to the native renderer. */

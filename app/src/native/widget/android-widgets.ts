@@ -52,10 +52,16 @@ export const androidWidgets: HomeScreenWidgets = {
   requestPin: (widgetName) => requestPinWidget({ widgetName }),
 };
 
-/** Registers the headless task that Android starts when a widget is added, resized or due for a refresh. */
-export function registerAndroidWidgetHandler(): void {
+/**
+ * Registers the headless task that Android starts when a widget is added, resized or due for a refresh. The task
+ * draws the widget, then awaits `onRedraw`.
+ */
+export function registerAndroidWidgetHandler(onRedraw: () => Promise<void>): void {
   registerWidgetTaskHandler(async ({ widgetAction, widgetInfo, renderWidget }) => {
-    if (widgetAction !== 'WIDGET_DELETED')
-      renderWidget(renderCurrentContent(await readSnapshot(), widgetInfo));
+    if (widgetAction === 'WIDGET_DELETED') return;
+    renderWidget(renderCurrentContent(await readSnapshot(), widgetInfo));
+    await onRedraw().catch((error: unknown) =>
+      consoleLogger.logError('onRedraw of the widget task failed', error),
+    );
   });
 }

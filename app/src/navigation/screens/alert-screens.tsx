@@ -41,9 +41,14 @@ function AdhanRoute({ route }: RouteProps<'Adhan'>): ReactNode {
   );
 }
 
+function ReminderFormRoute(props: RouteProps<'ReminderForm'>): ReactNode {
+  // The key discards the draft when the form opens an existing reminder in its place.
+  return <ReminderFormScreen key={props.route.params?.reminderId} {...props} />;
+}
+
 export const ALERT_SCREENS: ScreenDefinitions<AlertRoutes> = {
   Reminders: { getComponent: () => RemindersScreen, link: 'reminders' },
-  ReminderForm: { getComponent: () => ReminderFormScreen },
+  ReminderForm: { getComponent: () => ReminderFormRoute },
   ReminderTarget: { getComponent: () => ReminderTargetScreen },
   AdhanSettings: { getComponent: () => AdhanSettingsRoute, link: 'settings/adhan' },
   Adhan: { getComponent: () => AdhanRoute, link: 'adhan/:prayer/:timestamp' },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { AlertProblemLine } from '../../features/alerts/alert-problem-line';
 import { PrayerAlertFooter } from '../../features/alerts/prayer-alert-footer';
 import { PrayerAlertIcon } from '../../features/alerts/prayer-alert-icon';
 import { PrayerAlertSettings } from '../../features/alerts/prayer-alert-settings';
@@ -20,7 +21,12 @@ export function PrayerTab(): ReactNode {
           renderAlertIcon={(prayer) => <PrayerAlertIcon prayer={prayer} />}
           getAlertLabel={(prayer) => t('adhan.modeLabel', { mode: t(`adhan.modes.${getAlertMode(prayer)}`) })}
           renderAlertSettings={(prayer) => <PrayerAlertSettings prayer={prayer} />}
-          footer={<PrayerAlertFooter />}
+          footer={
+            <>
+              <AlertProblemLine />
+              <PrayerAlertFooter />
+            </>
+          }
         />
       )}
     </LocationGate>

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import type { CivilDate } from '../../domain/calendar/civil-date';
 import { toInstant } from '../../domain/calendar/local-time';
+import { isMutedAt } from '../../domain/notifications/mute';
 import { getNextOccurrence, type Recurrence } from '../../domain/notifications/recurrence';
 import { PRAYER_NAMES } from '../../domain/prayer/prayer-times';
 import { deviceTimeZoneAtom, nowAtom } from '../core/device';
@@ -11,7 +12,7 @@ import { prayerCalculatorAtom } from '../prayer/prayer-times';
 import { timeZoneAtom } from '../prayer/today';
 import { createStoredAtom } from '../storage/stored-atoms';
 
-/** An ISO instant. Prayer alerts before it are scheduled without sound, so the mute ends with the app closed. */
+/** An ISO instant. The mute is part of the schedule, so it ends with the app closed. */
 export const adhanMuteEndAtom = createStoredAtom({
   key: 'adhanMuteEnd',
   version: 1,
@@ -20,15 +21,15 @@ export const adhanMuteEndAtom = createStoredAtom({
   isBackedUp: false,
 });
 
-export function isMutedAt(time: Date, muteEnd: string | null): boolean {
-  return muteEnd !== null && time < new Date(muteEnd);
-}
+export const muteEndAtom = atom((get) => {
+  const muteEnd = get(adhanMuteEndAtom);
+  return muteEnd === null ? null : new Date(muteEnd);
+});
 
 /** The end of the mute while it lasts, otherwise null. */
-export const activeMuteEndAtom = atom((get) => {
-  const muteEnd = get(adhanMuteEndAtom);
-  return muteEnd !== null && isMutedAt(get(nowAtom), muteEnd) ? new Date(muteEnd) : null;
-});
+export const activeMuteEndAtom = atom((get) =>
+  isMutedAt(get(nowAtom), get(muteEndAtom)) ? get(muteEndAtom) : null,
+);
 
 /** The prayers whose next time is within the mute. */
 export const mutedPrayersAtom = atom((get) => {

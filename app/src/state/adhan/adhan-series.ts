@@ -3,6 +3,8 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { atom, type Getter } from 'jotai/vanilla';
 
 import { createAdhanLink } from '../../domain/adhan/adhan-link';
+import { getSoundUsage } from '../../domain/adhan/adhan-settings';
+import { getAdhanDeadline } from '../../domain/adhan/prayer-end';
 import type { AlertSeries } from '../../domain/notifications/alert-series';
 import { createChannel, type NotificationChannel } from '../../domain/notifications/notification-request';
 import type { PrayerCalculator } from '../../domain/prayer/calculate-prayer-times';
@@ -13,63 +15,67 @@ import { locationAtom } from '../location/location';
 import { prayerCalculatorAtom } from '../prayer/prayer-times';
 import { timeZoneAtom } from '../prayer/today';
 import { localeAtom } from '../settings/locale';
-import { adhanMuteEndAtom, isMutedAt } from './adhan-mute';
 import { adhanSettingsAtom, getPrayerVoiceAtom } from './adhan-settings';
 
 interface PrayerContext {
   prayer: PrayerName;
   city: string;
   calculateTimes: PrayerCalculator;
-  /** Returns `channel`, or the silent channel for a `time` within the mute. */
-  applyMute: (channel: NotificationChannel, time: Date) => NotificationChannel;
 }
 
 export function getAdhanChannel(get: Getter, prayer: PrayerName): NotificationChannel {
   const { t, localize } = get(localeAtom);
-  const { mode, toneId, fullLength } = get(adhanSettingsAtom)[prayer];
-  if (mode !== 'adhan') return createToneChannel(t, mode === 'tone' ? toneId : 'silent');
+  const setting = get(adhanSettingsAtom)[prayer];
+  const { mode, toneId, fullLength } = setting;
+  const usage = getSoundUsage(setting);
+  if (mode !== 'adhan') return createToneChannel(t, mode === 'tone' ? toneId : 'silent', usage);
 
   const voice = get(getPrayerVoiceAtom(prayer));
-  if (voice === null) return createToneChannel(t, toneId, 'alarm');
+  if (voice === null) return createToneChannel(t, toneId, usage);
   // iOS replaces a sound of more than 30 seconds with its default sound.
   const length = fullLength && get(servicesAtom).notifications.platform === 'android' ? 'full' : 'clip';
   return createChannel(
     t(`alerts.channels.${length}`, { sound: localize(voice.name) }),
     getAdhanFileNames(voice.id)[length],
-    'alarm',
+    usage,
   );
 }
 
-function createAdhanSeries(
-  get: Getter,
-  { prayer, city, calculateTimes, applyMute }: PrayerContext,
-): AlertSeries | null {
+function createAdhanSeries(get: Getter, { prayer, city, calculateTimes }: PrayerContext): AlertSeries | null {
   if (get(adhanSettingsAtom)[prayer].mode === 'off') return null;
   const { t, formatTime, formatDetails } = get(localeAtom);
   const timeZone = get(timeZoneAtom);
   const prayerName = t(`prayer.names.${prayer}`);
-  const body = t('adhan.notificationBody', { prayer: prayerName, city });
+  const onTimeBody = t('adhan.notificationBody', { prayer: prayerName, city });
   const channel = getAdhanChannel(get, prayer);
   return {
     key: prayer,
     kind: 'adhan',
     label: t('adhan.label', { prayer: prayerName }),
-    recurrence: { type: 'solar', getTime: (date) => calculateTimes(date)[prayer] },
-    createContent: (time) => ({
-      title: formatDetails([prayerName, formatTime(time, timeZone)]),
-      body,
-      link: createAdhanLink({ prayer, time }),
-      channel: applyMute(channel, time),
-    }),
+    recurrence: {
+      type: 'solar',
+      getTime: (date) => calculateTimes(date)[prayer],
+      getDeadline: (date) => getAdhanDeadline({ prayer, date }, calculateTimes),
+    },
+    createContent(triggerTime, date) {
+      const time = calculateTimes(date)[prayer];
+      return {
+        title: formatDetails([prayerName, formatTime(time, timeZone)]),
+        body: triggerTime > time ? t('adhan.lateNotificationBody', { prayer: prayerName, city }) : onTimeBody,
+        link: createAdhanLink({ prayer, time }),
+        channel,
+        prayerReference: { prayer, date },
+      };
+    },
   };
 }
 
 function createAdvanceSeries(
   get: Getter,
-  { prayer, city, calculateTimes, applyMute }: PrayerContext,
+  { prayer, city, calculateTimes }: PrayerContext,
 ): AlertSeries | null {
   const { mode, toneId, advanceMinutes } = get(adhanSettingsAtom)[prayer];
-  if (advanceMinutes === 0) return null;
+  if (mode === 'off' || advanceMinutes === 0) return null;
   const { t, formatTime, formatDetails, formatSpokenDuration } = get(localeAtom);
   const timeZone = get(timeZoneAtom);
   const prayerName = t(`prayer.names.${prayer}`);
@@ -90,7 +96,7 @@ function createAdvanceSeries(
       title,
       body: formatDetails([formatTime(addMinutes(time, advanceMinutes), timeZone), city]),
       link: 'prayer',
-      channel: applyMute(channel, time),
+      channel,
     }),
   };
 }
@@ -101,16 +107,9 @@ export const adhanSeriesAtom = atom((get): AlertSeries[] => {
   const calculateTimes = get(prayerCalculatorAtom);
   if (location === null || calculateTimes === null) return [];
 
-  const { t, localize } = get(localeAtom);
-  const muteEnd = get(adhanMuteEndAtom);
-  const silentChannel = createToneChannel(t, 'silent');
+  const city = get(localeAtom).localize(location.cityName);
   return PRAYER_NAMES.flatMap((prayer) => {
-    const context: PrayerContext = {
-      prayer,
-      city: localize(location.cityName),
-      calculateTimes,
-      applyMute: (channel, time) => (isMutedAt(time, muteEnd) ? silentChannel : channel),
-    };
+    const context = { prayer, city, calculateTimes };
     return [createAdhanSeries(get, context), createAdvanceSeries(get, context)].filter(
       (series) => series !== null,
     );

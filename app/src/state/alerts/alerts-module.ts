@@ -1,29 +1,38 @@
 import { atom, type Store } from 'jotai/vanilla';
 
-import { adhanMuteEndAtom } from '../adhan/adhan-mute';
+import { activeMuteEndAtom, adhanMuteEndAtom } from '../adhan/adhan-mute';
 import { adhanSeriesAtom } from '../adhan/adhan-series';
-import { adhanSettingsAtom } from '../adhan/adhan-settings';
+import { adhanSettingsAtom, storeNewInstallDefaultsAtom } from '../adhan/adhan-settings';
+import { startPausingForAdhans } from '../adhan/pause-for-adhan';
+import { snoozeAction, snoozeAtom, snoozeSeriesAtom } from '../adhan/snooze';
 import { deviceTimeZoneAtom, nowAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
 import type { StateModule } from '../core/state-module';
-import { alertSeriesAtom } from '../notifications/alert-series';
-import { hasSchedulingFailedAtom } from '../notifications/notification-plan';
-import { reconcileNotificationsAtom } from '../notifications/reconcile-notifications';
+import { alertSeriesAtom, readSeriesAtoms } from '../notifications/alert-series';
+import { handleActionAtom } from '../notifications/handle-action';
+import { actionButtonsAtom } from '../notifications/notification-actions';
+import { adhanLedgerAtom, hasSchedulingFailedAtom } from '../notifications/notification-plan';
+import { reconcileNotificationsAtom, refreshAlertsAtom } from '../notifications/reconcile-notifications';
 import { todayAtom } from '../prayer/today';
 import { reminderSeriesAtom } from '../reminders/reminder-series';
 import { reminderCollection } from '../reminders/reminders';
+import { onboardingStepAtom } from '../settings/settings';
 import { alertPermissionsAtom } from './alert-permissions';
 import { suhoorAlarmAtom } from './suhoor-alarm';
 import { suhoorSeriesAtom } from './suhoor-series';
-
-/** Android drops new notifications while about 50 are listed. */
-const RETAINED_NOTIFICATION_COUNT = 12;
+import { travelNoticeSeriesAtom, travelNoticeTimeAtom } from './travel-pause';
 
 function subscribeToPlanInputs(store: Store): void {
   const reconcileNotifications = (): void => void store.set(reconcileNotificationsAtom);
-  for (const inputAtom of [alertSeriesAtom, alertPermissionsAtom, deviceTimeZoneAtom, todayAtom]) {
-    store.sub(inputAtom, reconcileNotifications);
-  }
+  const inputAtoms = [
+    alertSeriesAtom,
+    activeMuteEndAtom,
+    actionButtonsAtom,
+    alertPermissionsAtom,
+    deviceTimeZoneAtom,
+    todayAtom,
+  ];
+  for (const inputAtom of inputAtoms) store.sub(inputAtom, reconcileNotifications);
   store.sub(nowAtom, () => {
     if (store.get(hasSchedulingFailedAtom)) reconcileNotifications();
   });
@@ -33,17 +42,32 @@ export const alertsModule: StateModule = {
   storedDefinitions: [
     adhanSettingsAtom.definition,
     adhanMuteEndAtom.definition,
+    adhanLedgerAtom.definition,
+    snoozeAtom.definition,
+    travelNoticeTimeAtom.definition,
     reminderCollection.definition,
     suhoorAlarmAtom.definition,
   ],
   alertSeriesAtom: atom((get) =>
-    [...get(adhanSeriesAtom), ...get(reminderSeriesAtom), get(suhoorSeriesAtom)].filter(
-      (series) => series !== null,
-    ),
+    readSeriesAtoms(get, [
+      adhanSeriesAtom,
+      snoozeSeriesAtom,
+      reminderSeriesAtom,
+      suhoorSeriesAtom,
+      travelNoticeSeriesAtom,
+    ]),
   ),
-  startDeferredSubscriptions: subscribeToPlanInputs,
-  async refreshState(store) {
-    await store.set(reconcileNotificationsAtom);
-    await store.get(servicesAtom).notifications.dismissOldestDelivered(RETAINED_NOTIFICATION_COUNT);
+  notificationActions: [snoozeAction],
+  startSubscriptions(store) {
+    store.set(storeNewInstallDefaultsAtom);
+    store.sub(onboardingStepAtom, () => store.set(storeNewInstallDefaultsAtom));
+    store
+      .get(servicesAtom)
+      .notifications.subscribeToActions((response) => store.set(handleActionAtom, response));
   },
+  startDeferredSubscriptions(store) {
+    subscribeToPlanInputs(store);
+    startPausingForAdhans(store);
+  },
+  refreshState: (store) => store.set(refreshAlertsAtom),
 };

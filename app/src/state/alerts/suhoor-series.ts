@@ -8,16 +8,16 @@ import { localeAtom } from '../settings/locale';
 import { suhoorAlarmAtom } from './suhoor-alarm';
 import { createToneChannel } from './tone-channel';
 
-export const suhoorSeriesAtom = atom((get): AlertSeries | null => {
+export const suhoorSeriesAtom = atom((get): AlertSeries[] => {
   const { isEnabled, leadMinutes, soundId } = get(suhoorAlarmAtom);
   const calculateTimes = get(prayerCalculatorAtom);
-  if (!isEnabled || calculateTimes === null) return null;
+  if (!isEnabled || calculateTimes === null) return [];
 
   const { t, formatTime } = get(localeAtom);
   const timeZone = get(timeZoneAtom);
   const title = t('alerts.suhoor.notificationTitle');
   const channel = createToneChannel(t, soundId, 'alarm');
-  return {
+  const series: AlertSeries = {
     key: 'suhoor',
     kind: 'alarm',
     label: t('alerts.suhoor.title'),
@@ -37,4 +37,5 @@ export const suhoorSeriesAtom = atom((get): AlertSeries | null => {
       channel,
     }),
   };
+  return [series];
 });

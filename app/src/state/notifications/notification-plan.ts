@@ -1,12 +1,17 @@
 import { atom, type Getter } from 'jotai/vanilla';
 
 import { DEFAULT_TONE_ID } from '../../domain/alerts/tones';
-import { PENDING_LIMITS } from '../../domain/notifications/notification-request';
+import { adhanLedgerSchema, updateLedger } from '../../domain/notifications/adhan-ledger';
+import type { AlertOccurrence } from '../../domain/notifications/alert-series';
+import { isMutedAt } from '../../domain/notifications/mute';
+import { PENDING_LIMITS, type NotificationContent } from '../../domain/notifications/notification-request';
 import { planNotifications, type NotificationPlan } from '../../domain/notifications/plan-notifications';
+import { muteEndAtom } from '../adhan/adhan-mute';
 import { createToneChannel } from '../alerts/tone-channel';
 import { deviceTimeZoneAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
 import { localeAtom } from '../settings/locale';
+import { createStoredAtom } from '../storage/stored-atoms';
 import { alertSeriesAtom } from './alert-series';
 
 export const pendingLimitAtom = atom((get) => PENDING_LIMITS[get(servicesAtom).notifications.platform]);
@@ -16,17 +21,37 @@ export const appliedPlanAtom = atom<NotificationPlan | null>(null);
 
 export const hasSchedulingFailedAtom = atom(false);
 
-export function createCurrentPlan(get: Getter, allowsExactAlarms: boolean): NotificationPlan {
+export const adhanLedgerAtom = createStoredAtom({
+  key: 'adhanLedger',
+  version: 1,
+  schema: adhanLedgerSchema,
+  defaultValue: {},
+  isBackedUp: false,
+});
+
+export const recordScheduledAdhansAtom = atom(null, (get, set, scheduled: AlertOccurrence[], now: Date) => {
+  const previousLedger = get(adhanLedgerAtom);
+  const ledger = updateLedger(previousLedger, scheduled, now);
+  if (JSON.stringify(ledger) !== JSON.stringify(previousLedger)) set(adhanLedgerAtom, ledger);
+});
+
+export function createCurrentPlan(get: Getter, now: Date, allowsExactAlarms: boolean): NotificationPlan {
   const { t } = get(localeAtom);
+  const createNotice = (name: 'finalNotice' | 'lastAdhanNotice'): NotificationContent => ({
+    title: t(`alerts.${name}.title`),
+    body: t(`alerts.${name}.body`),
+    link: 'prayer',
+    channel: createToneChannel(t, DEFAULT_TONE_ID),
+  });
+  const muteEnd = get(muteEndAtom);
   return planNotifications({
     seriesList: get(alertSeriesAtom),
-    finalNotice: {
-      title: t('alerts.finalNotice.title'),
-      body: t('alerts.finalNotice.body'),
-      link: 'prayer',
-      channel: createToneChannel(t, DEFAULT_TONE_ID),
-    },
-    now: get(servicesAtom).clock.getNow(),
+    ledger: get(adhanLedgerAtom),
+    finalNotice: createNotice('finalNotice'),
+    lastAdhanNotice: createNotice('lastAdhanNotice'),
+    silentChannel: createToneChannel(t, 'silent'),
+    now,
+    muteEnd: isMutedAt(now, muteEnd) ? muteEnd : null,
     pendingLimit: get(pendingLimitAtom),
     deviceTimeZone: get(deviceTimeZoneAtom),
     allowsExactAlarms,

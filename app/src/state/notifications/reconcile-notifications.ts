@@ -2,11 +2,23 @@ import { atom, type Getter } from 'jotai/vanilla';
 
 import type { AlertPermissions } from '../../domain/alerts/alert-permissions';
 import { refreshAlertPermissionsAtom } from '../alerts/alert-permissions';
-import { isForegroundAtom } from '../core/device';
+import { updateTravelPauseAtom } from '../alerts/travel-pause';
+import { isForegroundAtom, readDeviceStateAtom } from '../core/device';
 import { createSerialQueue } from '../core/serial-queue';
 import { servicesAtom } from '../core/services';
+import { repositoryAtom } from '../storage/repository';
+import { alertSeriesAtom } from './alert-series';
 import { applyPlan, type SchedulingScope } from './apply-plan';
-import { appliedPlanAtom, createCurrentPlan, hasSchedulingFailedAtom } from './notification-plan';
+import { actionButtonsAtom } from './notification-actions';
+import {
+  appliedPlanAtom,
+  createCurrentPlan,
+  hasSchedulingFailedAtom,
+  recordScheduledAdhansAtom,
+} from './notification-plan';
+
+/** Android drops new notifications while about 50 are listed. */
+const RETAINED_NOTIFICATION_COUNT = 12;
 
 const queueAtom = atom(createSerialQueue);
 
@@ -26,12 +38,26 @@ function getSchedulingScope(get: Getter, permissions: AlertPermissions): Schedul
   return mayHaveLostAlarms ? 'all' : 'missing';
 }
 
+/** Never rejects, so that a fault in one feature's action cannot stop the adhans. */
+async function registerActionButtons(get: Getter): Promise<void> {
+  const { notifications, logger } = get(servicesAtom);
+  try {
+    await notifications.registerActionButtons(get(actionButtonsAtom));
+  } catch (error) {
+    logger.logError('Registering the notification actions failed', error);
+  }
+}
+
 const runReconciliationAtom = atom(null, async (get, set) => {
   try {
     const permissions = await set(refreshAlertPermissionsAtom).finally(() => set(waitingRunAtom, null));
     const scope = getSchedulingScope(get, permissions);
-    const plan = createCurrentPlan(get, permissions.allowsExactAlarms);
-    await applyPlan(get(servicesAtom), plan.requests, scope);
+    const now = get(servicesAtom).clock.getNow();
+    set(updateTravelPauseAtom, get(alertSeriesAtom));
+    const plan = createCurrentPlan(get, now, permissions.allowsExactAlarms);
+    // Recorded first: the soonest requests are replaced first, and the process can end before the last one is.
+    set(recordScheduledAdhansAtom, scope === 'none' ? [] : plan.occurrences, now);
+    await Promise.all([applyPlan(get(servicesAtom), plan.requests, scope), registerActionButtons(get)]);
     if (scope === 'all') set(hasRestoredAlarmsAtom, true);
     set(appliedPlanAtom, scope === 'none' ? null : plan);
     set(hasSchedulingFailedAtom, false);
@@ -49,4 +75,17 @@ export const reconcileNotificationsAtom = atom(null, (get, set): Promise<void> =
   };
   set(waitingRunAtom, run);
   return run.completion;
+});
+
+/** What every task does before its process can end: makes room in the system's list and extends the schedule. */
+export const refreshAlertsAtom = atom(null, async (get, set) => {
+  const { notifications, logger } = get(servicesAtom);
+  set(readDeviceStateAtom);
+  await Promise.all([
+    notifications
+      .dismissOldestDelivered(RETAINED_NOTIFICATION_COUNT)
+      .catch((error: unknown) => logger.logWarning('Dismissing old notifications failed', error)),
+    set(reconcileNotificationsAtom),
+  ]);
+  await get(repositoryAtom).flushWrites();
 });

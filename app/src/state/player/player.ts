@@ -16,10 +16,14 @@ interface PlayerOwner {
 
 const ownerAtom = atom<Pick<PlayerOwner, 'onRelease'> | null>(null);
 
+/** The latest status of the player, or null while it has no queue. */
+export const playerStatusAtom = atom<AudioStatus | null>(null);
+
 export const releasePlayerAtom = atom(null, (get, set) => {
   const owner = get(ownerAtom);
   if (owner === null) return;
   set(ownerAtom, null);
+  set(playerStatusAtom, null);
   get(servicesAtom).audioPlayer.stopPlayback();
   owner.onRelease();
 });
@@ -35,6 +39,13 @@ export const acquirePlayerAtom = atom(null, (get, set, queue: AudioQueue, owner:
     cancelTimeout = undefined;
   };
 
+  const ownership = {
+    onRelease(): void {
+      clearBufferingTimeout();
+      owner.onRelease();
+    },
+  };
+
   const handleStatus = (status: AudioStatus): void => {
     latestStatus = status;
     if (status.state === 'buffering') {
@@ -45,15 +56,11 @@ export const acquirePlayerAtom = atom(null, (get, set, queue: AudioQueue, owner:
     }
     if (status.state === 'ended' || status.state === 'failed') set(releasePlayerAtom);
     owner.onStatus(status);
+    if (get(ownerAtom) === ownership) set(playerStatusAtom, latestStatus);
   };
 
   set(releasePlayerAtom);
-  set(ownerAtom, {
-    onRelease() {
-      clearBufferingTimeout();
-      owner.onRelease();
-    },
-  });
+  set(ownerAtom, ownership);
   handleStatus({ state: 'buffering', trackIndex: queue.startIndex, positionMs: queue.startPositionMs });
   audioPlayer.playQueue(queue, handleStatus);
 });

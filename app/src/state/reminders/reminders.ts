@@ -49,3 +49,16 @@ export const deleteReminderAtom = createDeleteAction(reminderCollection, (get, {
     title: name || (describeTarget(get, target)?.title ?? t('reminders.deletedTarget')),
   };
 });
+
+const dailyAdhkarRemindersAtom = atom((get) =>
+  get(builtInRemindersAtom).filter(({ id }) => id === 'morning' || id === 'evening'),
+);
+
+/** The morning and evening reminders as one switch. It requests no permission. */
+export const areDailyAdhkarRemindersEnabledAtom = atom(
+  (get) => get(dailyAdhkarRemindersAtom).every(({ isEnabled }) => isEnabled),
+  (get, set, isEnabled: boolean) => {
+    for (const reminder of get(dailyAdhkarRemindersAtom))
+      set(reminderCollection.getRecordAtom(reminder.id), { ...reminder, isEnabled });
+  },
+);

@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai/react';
 import { atom } from 'jotai/vanilla';
 import { useMemo } from 'react';
 
-import { allocateSlots, listTruncatedSeriesKeys } from '../../domain/notifications/allocate-slots';
+import { allocateSlots } from '../../domain/notifications/allocate-slots';
 import { createReminder } from '../../domain/reminders/default-reminders';
 import type { Reminder } from '../../domain/reminders/reminder';
 import { deviceTimeZoneAtom, nowAtom } from '../core/device';
@@ -21,13 +21,13 @@ export function useIsTooFrequent({ id, schedule, weekdays }: Reminder): boolean 
           weekdays,
         });
         if (draftSeries === null) return false;
-        const now = get(nowAtom);
         const seriesList = [...get(alertSeriesAtom).filter(({ key }) => key !== id), draftSeries];
         const allocation = allocateSlots(seriesList, get(pendingLimitAtom), {
-          now,
+          now: get(nowAtom),
+          muteEnd: null,
           deviceTimeZone: get(deviceTimeZoneAtom),
         });
-        return listTruncatedSeriesKeys(allocation, now).includes(id);
+        return allocation.truncatedSeriesKeys.includes(id);
       }),
     [id, schedule, weekdays],
   );

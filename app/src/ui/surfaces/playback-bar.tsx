@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Touchable } from '../../ui/controls/touchable';
-import { Text } from '../../ui/text/text';
-import { createStylesHook } from '../../ui/theme';
-import { HIGHLIGHT_GRADIENT } from '../../ui/tokens/colors';
-import { CONTROL_RADIUS, ROW_HEIGHT } from '../../ui/tokens/layout';
+import { Touchable } from '../controls/touchable';
+import { Text } from '../text/text';
+import { createStylesHook } from '../theme';
+import { HIGHLIGHT_GRADIENT } from '../tokens/colors';
+import { CONTROL_RADIUS, ROW_HEIGHT } from '../tokens/layout';
 
 interface PlaybackBarProps {
   label: string;
@@ -18,7 +18,7 @@ interface PlaybackBarProps {
   progress?: ReactNode;
 }
 
-/** The green bar above the tab bar and below the reader. It takes its own space, so it covers no content. */
+/** The green bar of the audio that is playing. It takes its own space, so it covers no content. */
 export function PlaybackBar({
   label,
   title,

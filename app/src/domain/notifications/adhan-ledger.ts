@@ -1,0 +1,53 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { z } from 'zod';
+
+import type { CivilDate } from '../calendar/civil-date';
+import type { AlertOccurrence, AlertSeries } from './alert-series';
+import { getEarliestTriggerTime } from './notification-request';
+
+/** Longer than any change of time zone can move the prayer of one date. */
+const RETENTION_MS = 3 * millisecondsInDay;
+
+/**
+ * The trigger timestamp of each scheduled or recently delivered adhan, by "<date>/<series key>". A past timestamp
+ * means that the adhan was delivered.
+ */
+export const adhanLedgerSchema = z.record(z.string(), z.int());
+
+export type AdhanLedger = z.infer<typeof adhanLedgerSchema>;
+
+function getLedgerKey(series: AlertSeries, date: CivilDate): string {
+  return `${date}/${series.key}`;
+}
+
+/**
+ * Keeps an adhan series to one occurrence per date when a change moves its times across `now`. A delivered adhan
+ * does not occur again. A pending one whose new time has passed occurs at once, unless its deadline has passed too.
+ */
+export function applyLedger(series: AlertSeries, ledger: AdhanLedger, now: Date): AlertSeries {
+  const { kind, recurrence } = series;
+  if (kind !== 'adhan' || recurrence.type !== 'solar') return series;
+
+  const getTime = (date: CivilDate): Date | null => {
+    const time = recurrence.getTime(date);
+    const triggerTimestamp = ledger[getLedgerKey(series, date)];
+    if (time === null || triggerTimestamp === undefined) return time;
+    if (triggerTimestamp <= now.getTime()) return null;
+    if (time > now) return time;
+
+    const lateTime = getEarliestTriggerTime(now);
+    return recurrence.getDeadline && lateTime < recurrence.getDeadline(date) ? lateTime : null;
+  };
+  return { ...series, recurrence: { ...recurrence, getTime } };
+}
+
+/** Returns the recent deliveries of `ledger`, and the adhans among `scheduled` as its pending entries. */
+export function updateLedger(ledger: AdhanLedger, scheduled: AlertOccurrence[], now: Date): AdhanLedger {
+  const deliveredEntries = Object.entries(ledger).filter(
+    ([, timestamp]) => now.getTime() - RETENTION_MS < timestamp && timestamp <= now.getTime(),
+  );
+  const pendingEntries = scheduled
+    .filter(({ series }) => series.kind === 'adhan')
+    .map(({ series, date, time }): [string, number] => [getLedgerKey(series, date), time.getTime()]);
+  return Object.fromEntries([...deliveredEntries, ...pendingEntries]);
+}

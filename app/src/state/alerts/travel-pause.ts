@@ -1,0 +1,56 @@
+import { atom } from 'jotai/vanilla';
+import { z } from 'zod';
+
+import type { AlertSeries } from '../../domain/notifications/alert-series';
+import { getEarliestTriggerTime } from '../../domain/notifications/notification-request';
+import { deviceTimeZoneAtom, isForegroundAtom } from '../core/device';
+import { servicesAtom } from '../core/services';
+import { gpsLocationAtom } from '../location/location';
+import { localeAtom } from '../settings/locale';
+import { createStoredAtom } from '../storage/stored-atoms';
+import { createFeatureSeries } from './feature-series';
+
+/** The ISO instant of the notification that explains the pause, or null without a pause. */
+export const travelNoticeTimeAtom = createStoredAtom({
+  key: 'travelNoticeTime',
+  version: 1,
+  schema: z.iso.datetime().nullable(),
+  defaultValue: null,
+  isBackedUp: false,
+});
+
+/** True in GPS mode from a change of the device's time zone until the next fix. */
+const hasLeftTimeZoneAtom = atom((get) => {
+  const location = get(gpsLocationAtom);
+  return location !== null && location.followsDeviceTimeZone && location.timeZone !== get(deviceTimeZoneAtom);
+});
+
+/** While true, no alert that follows the prayer times is scheduled, because they are those of the previous city. */
+export const isPausedForTravelAtom = atom(
+  (get) => get(travelNoticeTimeAtom) !== null && get(hasLeftTimeZoneAtom),
+);
+
+/** Starts the pause only in the background, where the app cannot read the position, and only if it stops an alert. */
+export const updateTravelPauseAtom = atom(null, (get, set, seriesList: AlertSeries[]) => {
+  if (!get(hasLeftTimeZoneAtom)) {
+    set(travelNoticeTimeAtom, null);
+  } else if (!get(isForegroundAtom) && seriesList.some(({ recurrence }) => recurrence.type === 'solar')) {
+    set(travelNoticeTimeAtom, getEarliestTriggerTime(get(servicesAtom).clock.getNow()).toISOString());
+  }
+});
+
+export const travelNoticeSeriesAtom = atom((get): AlertSeries[] => {
+  const time = get(travelNoticeTimeAtom);
+  const location = get(gpsLocationAtom);
+  if (time === null || location === null) return [];
+  const { t, localize } = get(localeAtom);
+  return [
+    createFeatureSeries(t, {
+      key: 'travel-notice',
+      title: t('alerts.problems.pausedForTravel.title'),
+      body: t('alerts.travelNotice', { city: localize(location.cityName) }),
+      link: 'prayer',
+      recurrence: { type: 'once', time: new Date(time) },
+    }),
+  ];
+});
