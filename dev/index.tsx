@@ -4,6 +4,7 @@ import { App } from '../app/src/root/app';
 import { consoleLogger } from '../app/src/services/console-logger';
 import { createStoreLoader } from '../app/src/state/create-app-store';
 import type { FakeServices } from './fakes/create-fake-services';
+import { browserFontRegistry } from './preview/browser-font-registry';
 import { connectBackupServices } from './preview/connect-backup-services';
 import { connectMediaServices } from './preview/connect-media-services';
 import { createPreviewServices } from './preview/create-preview-services';
@@ -42,6 +43,7 @@ function startPreview(): void {
   const loadStore = createStoreLoader({
     ...fakes,
     logger: consoleLogger,
+    fontRegistry: browserFontRegistry,
     bundledSounds: createPreviewSounds(fakes.bundledSounds),
     ...backendServices,
   });

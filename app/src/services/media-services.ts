@@ -74,6 +74,11 @@ export interface FileFetcher {
   fetchFile(url: string, path: string): Promise<{ sha256: string }>;
 }
 
+export interface FontRegistry {
+  /** Resolves once text can use `fontFamily`. A phone keeps the font in memory until the app ends. */
+  registerFont(fontFamily: string, uri: string): Promise<void>;
+}
+
 /** Files by their path relative to the document directory. A write throws when the storage is full. */
 export interface MediaFiles {
   getFileUri(path: string): string;
@@ -95,6 +100,7 @@ export interface MediaServices {
   audioPlayer: AudioPlayer;
   downloader: Downloader;
   fileFetcher: FileFetcher;
+  fontRegistry: FontRegistry;
   mediaFiles: MediaFiles;
   /** The path of a downloaded file in `mediaFiles` is its file ID. */
   contentReader: ContentReader;

@@ -1,4 +1,6 @@
 import type { Edition, EditionText } from '../../src/types/edition';
+import { buildDigitalKhattFiles } from '../mushaf/digital-khatt-edition';
+import { buildMadinahFiles } from '../mushaf/madinah-edition';
 import { buildEditionText } from './build-edition-text';
 import type { BuiltFile, ImportFileReader } from './edition-builder';
 
@@ -20,5 +22,7 @@ export async function* buildEditionFiles(
   readImportFile: ImportFileReader,
 ): AsyncGenerator<BuiltFile> {
   const { source } = edition;
-  yield* splitText(await buildEditionText(edition, source, readImportFile));
+  if (source.format === 'madinahPageFonts') yield* buildMadinahFiles();
+  else if (source.format === 'digitalKhatt') yield* buildDigitalKhattFiles(source, readImportFile);
+  else yield* splitText(await buildEditionText(edition, source, readImportFile));
 }

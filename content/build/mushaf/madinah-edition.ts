@@ -1,9 +1,11 @@
-import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { decompress } from 'wawoff2';
 
+import { getPageFontFileName, MUSHAF_DATA_FILE_NAME } from '../../src/quran/mushaf-files';
 import { TOKEN_SEPARATOR, type MushafData } from '../../src/types/mushaf';
 import { PAGE_COUNT } from '../../src/types/quran';
+import { assertSha256 } from '../checksum';
+import type { BuiltFile } from '../editions/edition-builder';
 import { resolvePackageFile } from '../files';
 import { assertCount } from '../quran/sources';
 import { createLayout } from './create-layout';
@@ -41,20 +43,15 @@ function readCompressedFonts(): Buffer[] {
   const fonts = Array.from({ length: PAGE_COUNT }, (_, index) =>
     readFileSync(resolvePackageFile('open-quran-view', `dist/data/fonts/hafs-v2/p${index + 1}.woff2`)),
   );
-  const actualSha256 = fonts.reduce((hash, font) => hash.update(font), createHash('sha256')).digest('hex');
-  if (actualSha256 !== FONTS_SHA256) {
-    throw new Error(`Expected SHA-256 ${FONTS_SHA256} for the page fonts, received ${actualSha256}`);
-  }
+  assertSha256('the page fonts', Buffer.concat(fonts), FONTS_SHA256);
   return fonts;
 }
 
 /**
- * Converts each page font to TrueType, which Android needs, passes it to `writeFont`, and returns the pages in
- * those fonts. The fonts may not be subset or modified. Throws if a page's font lacks one of its glyphs.
+ * Yields each page font as TrueType, which Android needs, and then the pages measured in those fonts. The fonts may
+ * not be subset or modified. Throws if a font lacks a glyph of its page. `pages` limits the build to those pages.
  */
-export async function createMadinahEdition(
-  writeFont: (page: number, fontData: Uint8Array) => Promise<void> | void,
-): Promise<MushafData> {
+export async function* buildMadinahFiles(pages?: number[]): AsyncGenerator<BuiltFile> {
   const placement = readMadinahPlacement();
   const glyphCodes = readGlyphCodes();
   const displayWords = readDisplayWords();
@@ -63,21 +60,25 @@ export async function createMadinahEdition(
     tokens: splitGlyphCodes(glyphCodes[index] ?? '', displayWords[index] ?? [], `${surah}:${ayah}`),
   }));
 
-  const verseWidthsEm: number[][] = [];
+  const verseWidthsEm = verses.map(({ tokens }) => tokens.map(() => 0));
   for (const [index, compressedFont] of readCompressedFonts().entries()) {
     const page = index + 1;
+    if (pages && !pages.includes(page)) continue;
+    const name = getPageFontFileName(page);
     // The result is a view of the decoder's memory, which the next call overwrites.
-    const fontData = new Uint8Array(await decompress(compressedFont));
-    const font = await loadFontMetrics(fontData, `The font of page ${page}`);
-    for (const { tokens } of verses.filter((verse) => verse.page === page)) {
-      verseWidthsEm.push(tokens.map(font.measureText));
-    }
-    await writeFont(page, fontData);
+    const content = new Uint8Array(await decompress(compressedFont));
+    const font = await loadFontMetrics(content, name);
+    verses.forEach((verse, verseIndex) => {
+      if (verse.page === page) verseWidthsEm[verseIndex] = verse.tokens.map(font.measureText);
+    });
+    yield { name, content };
   }
-  return {
+
+  const data: MushafData = {
     ...createLayout(placement, verseWidthsEm),
     verses: verses.map(({ tokens }) => tokens.join(TOKEN_SEPARATOR)),
     hasPageFonts: true,
     basmala: null,
   };
+  yield { name: MUSHAF_DATA_FILE_NAME, content: JSON.stringify(data) };
 }

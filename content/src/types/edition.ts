@@ -22,7 +22,14 @@ export type TextSource =
   | { format: 'kemenag'; field: 'translation' | 'tafsir' | 'transliteration' }
   | ({ format: 'tafsirCenter' } & ImportFile);
 
-export type EditionSource = TextSource;
+export interface DigitalKhattSource {
+  format: 'digitalKhatt';
+  font: ImportFile;
+  corpus: ImportFile;
+  layout: ImportFile;
+}
+
+export type EditionSource = TextSource | DigitalKhattSource | { format: 'madinahPageFonts' };
 
 export interface EditionPublisher {
   name: LocalizedText;

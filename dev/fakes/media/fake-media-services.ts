@@ -5,6 +5,7 @@ import { FakeAudioPlayer } from './fake-audio-player';
 import { FakeContentReader } from './fake-content-reader';
 import { FakeDownloader } from './fake-downloader';
 import { FakeFileFetcher } from './fake-file-fetcher';
+import { FakeFontRegistry } from './fake-font-registry';
 import { FakeMediaFiles } from './fake-media-files';
 import { FakeMediaSource, getFakeRecordingSize, parseRecordingUri } from './fake-media-source';
 
@@ -16,6 +17,7 @@ export interface FakeMediaServices {
   contentReader: FakeContentReader;
   downloader: FakeDownloader;
   fileFetcher: FakeFileFetcher;
+  fontRegistry: FakeFontRegistry;
   audioPlayer: FakeAudioPlayer;
 }
 
@@ -41,6 +43,7 @@ export function createFakeMediaServices(
     contentReader: new FakeContentReader(bundledContent, mediaFiles),
     downloader: new FakeDownloader(mediaFiles),
     fileFetcher: new FakeFileFetcher(mediaSource, mediaFiles),
+    fontRegistry: new FakeFontRegistry(),
     audioPlayer: new FakeAudioPlayer(clock, getDurationMs),
   };
 }

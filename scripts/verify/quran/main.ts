@@ -1,7 +1,12 @@
+import { verifyMushaf } from './verify-mushaf';
 import { verifyTafsir } from './verify-tafsir';
 import { verifyVerses } from './verify-verses';
 
-const failures = [...verifyVerses(), ...verifyTafsir()];
-for (const failure of failures) console.error(failure);
-console.log(`failures: ${failures.length}`);
-process.exitCode = failures.length === 0 ? 0 : 1;
+async function main(): Promise<void> {
+  const failures = [...verifyVerses(), ...verifyTafsir(), ...(await verifyMushaf())];
+  for (const failure of failures) console.error(failure);
+  console.log(`failures: ${failures.length}`);
+  process.exitCode = failures.length === 0 ? 0 : 1;
+}
+
+void main();

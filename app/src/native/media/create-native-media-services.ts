@@ -4,6 +4,7 @@ import { createAudioPlayer } from './audio-player';
 import { contentReader } from './content-reader';
 import { createDownloader } from './downloader';
 import { fileFetcher } from './file-fetcher';
+import { fontRegistry } from './font-registry';
 import { mediaFiles } from './media-files';
 
 export function createNativeMediaServices(apiUrl: string | undefined): MediaServices {
@@ -13,6 +14,7 @@ export function createNativeMediaServices(apiUrl: string | undefined): MediaServ
     audioPlayer: createAudioPlayer(),
     downloader: createDownloader(),
     fileFetcher,
+    fontRegistry,
     mediaFiles,
     contentReader,
   };

@@ -1,7 +1,8 @@
 import type { StateModule } from '../core/state-module';
 import { bookmarksAtom } from './bookmarks';
 import { lastReadVerseAtom } from './last-read-verse';
-import { mushafSettingsAtom } from './mushaf-settings';
+import { loadMushafAtom } from './load-mushaf';
+import { mushafIdAtom, mushafSettingsAtom } from './mushaf-settings';
 import { readerSettingsAtom } from './reader-settings';
 
 export const quranModule: StateModule = {
@@ -11,4 +12,9 @@ export const quranModule: StateModule = {
     lastReadVerseAtom.definition,
     bookmarksAtom.definition,
   ],
+  async refreshState(store, reason) {
+    // Home and the index show page numbers, and only those of the Madinah mushaf are bundled.
+    if (reason !== 'background' && store.get(mushafIdAtom) !== 'mushaf-madinah')
+      await store.set(loadMushafAtom);
+  },
 };

@@ -18,6 +18,7 @@ import { paginationAtom } from '../../../state/quran/loaded-mushaf';
 import { createStylesHook } from '../../../ui/theme';
 import type { ReaderViewProps } from '../use-reader-position';
 import { MushafPage, type PageOptions } from './mushaf-page';
+import { useMushafLoading } from './use-mushaf-loading';
 
 type MushafPagerProps = ReaderViewProps & PageOptions;
 
@@ -57,6 +58,10 @@ function SpreadList({
       (spread) =>
         spread === currentSpread || (deferredSpread !== null && Math.abs(spread - deferredSpread) <= 1),
     );
+  useMushafLoading(
+    toFirstPage(Math.max(1, currentSpread - 1)),
+    Math.min(spreadCount, currentSpread + 1) * facingPageCount,
+  );
 
   const scrollToCurrentSpread = (): void =>
     scrollViewRef.current?.scrollTo({ x: toOffset(currentSpread), animated: false });
