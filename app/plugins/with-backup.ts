@@ -10,19 +10,19 @@ import {
 } from 'expo/config-plugins';
 import path from 'node:path';
 
-import { DOWNLOAD_DIRECTORIES } from '../src/domain/downloads/download-paths';
+import { EXCLUDED_DIRECTORIES } from '../src/domain/storage/excluded-directories';
 
 import { validateApiUrl } from './validate-api-url';
 
-/** The default is 6 MB. A restore also needs room for its journal and the rollback copy. */
-const ANDROID_STORAGE_LIMIT_MB = 50;
+/** The default is 6 MB. A restore also needs room for its journal and the rollback copies. */
+const ANDROID_STORAGE_LIMIT_MB = 500;
 
 /** AsyncStorage is in the database domain. The token's key stays in the Keystore, so a copy would be unreadable. */
 const ANDROID_BACKUP_RULES = {
   include: ['database', 'sharedpref', 'file'].map((domain) => ({ $: { domain, path: '.' } })),
   exclude: [
     { $: { domain: 'sharedpref', path: 'SecureStore.xml' } },
-    ...DOWNLOAD_DIRECTORIES.map((directory) => ({ $: { domain: 'file', path: directory } })),
+    ...EXCLUDED_DIRECTORIES.map((directory) => ({ $: { domain: 'file', path: directory } })),
   ],
 };
 
@@ -74,7 +74,7 @@ const withAndroidStorageLimit: ConfigPlugin = (config) =>
     return mod;
   });
 
-/** Puts the user's data, but no audio or token, in the phone's own backup and device transfer. */
+/** Puts the user's data, but no download, token or GPS position, in the phone's own backup and device transfer. */
 const withBackup: ConfigPlugin = (config) => {
   // Stops an EAS build before it compiles. metro.config.js checks every other release bundle.
   if ((process.env.EAS_BUILD_PROFILE ?? 'development') !== 'development')

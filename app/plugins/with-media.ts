@@ -1,14 +1,14 @@
 import { withAppDelegate, withPlugins, type ConfigPlugin } from 'expo/config-plugins';
 
-import { DOWNLOAD_DIRECTORIES } from '../src/domain/downloads/download-paths';
+import { EXCLUDED_DIRECTORIES } from '../src/domain/storage/excluded-directories';
 import { withKeepRules } from './with-keep-rules';
 
 const LAUNCH_RETURN_STATEMENT =
   '    return super.application(application, didFinishLaunchingWithOptions: launchOptions)\n  }\n';
 
-/** Apple requires this of files that can be downloaded again, and no installed library exposes the flag. */
+/** For downloads, as Apple requires, and device-only values. No installed library exposes the flag. */
 const BACKUP_EXCLUSION_STATEMENTS = `
-    for directoryName in ${JSON.stringify(DOWNLOAD_DIRECTORIES)} {
+    for directoryName in ${JSON.stringify(EXCLUDED_DIRECTORIES)} {
       var directoryUrl = URL.documentsDirectory.appendingPathComponent(directoryName)
       var resourceValues = URLResourceValues()
       resourceValues.isExcludedFromBackup = true

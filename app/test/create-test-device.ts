@@ -56,7 +56,11 @@ export async function createTestDevice({
       return createTestDevice({
         account,
         now: services.clock.getNow().toISOString(),
-        fakes: { storage: { entries: new Map(entries) }, sessionStore: services.sessionStore },
+        fakes: {
+          storage: { entries: new Map(entries) },
+          deviceOnlyStorage: { entries: new Map(services.deviceOnlyStorage.entries) },
+          sessionStore: services.sessionStore,
+        },
       });
     },
   };

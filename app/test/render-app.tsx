@@ -36,14 +36,21 @@ export async function renderApp({ link, serviceOverrides, ...scenario }: RenderO
 }
 
 /** Ends the app and starts it again with the same storage and time. Pass other lasting state in `options`. */
-export async function relaunchApp({ clock, storage }: FakeServices, options: RenderOptions = {}) {
+export async function relaunchApp(
+  { clock, storage, deviceOnlyStorage }: FakeServices,
+  options: RenderOptions = {},
+) {
   await runAndSettle();
   await screen.unmount();
   return renderApp({
     now: clock.getNow().toISOString(),
     deviceTimeZone: clock.timeZone,
     ...options,
-    fakes: { ...options.fakes, storage: { entries: new Map(storage.entries) } },
+    fakes: {
+      ...options.fakes,
+      storage: { entries: new Map(storage.entries) },
+      deviceOnlyStorage: { entries: new Map(deviceOnlyStorage.entries) },
+    },
   });
 }
 

@@ -8,11 +8,15 @@ import { createHttpBackupAccount } from '../../app/src/services/http-backup-acco
 import { createHttpBackupStore } from '../../app/src/services/http-backup-store';
 
 const SESSION_KEY = 'backupSession';
+const SIGNED_OUT_TOKENS_KEY = 'signedOutTokens';
 
 const browserSessionStore: SessionStore = {
   readSession: async () => JSON.parse(localStorage.getItem(SESSION_KEY) ?? 'null') as BackupSession | null,
   writeSession: async (session) => localStorage.setItem(SESSION_KEY, JSON.stringify(session)),
   removeSession: async () => localStorage.removeItem(SESSION_KEY),
+  readSignedOutTokens: async () =>
+    JSON.parse(localStorage.getItem(SIGNED_OUT_TOKENS_KEY) ?? '[]') as string[],
+  writeSignedOutTokens: async (tokens) => localStorage.setItem(SIGNED_OUT_TOKENS_KEY, JSON.stringify(tokens)),
 };
 
 const browserFiles: BackupFiles = {

@@ -5,6 +5,8 @@ import { AdhkarListScreen } from '../features/adhkar/list/adhkar-list-screen';
 import { MiniPlayer } from '../features/recitation/mini-player';
 import { MoreScreen } from '../features/settings/more-screen';
 import type { TabRoutes } from '../routes/root-routes';
+import { CrashBoundary } from './crash-boundary';
+import { ErrorBoundary } from './error-boundary';
 import { TabBar } from './tab-bar';
 import { HomeTab } from './tabs/home-tab';
 import { PrayerTab } from './tabs/prayer-tab';
@@ -16,9 +18,12 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
       tabBar={(props) => (
         <>
-          <MiniPlayer />
+          <ErrorBoundary>
+            <MiniPlayer />
+          </ErrorBoundary>
           <TabBar {...props} />
         </>
       )}

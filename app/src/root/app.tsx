@@ -5,13 +5,14 @@ import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { CrashBoundary } from '../navigation/crash-boundary';
+import { ErrorBoundary } from '../navigation/error-boundary';
 import { RootNavigator } from '../navigation/root-navigator';
 import type { DeviceLocale } from '../services/device-services';
 import { servicesAtom } from '../state/core/services';
 import { completeLaunch, type StoreLoader } from '../state/create-app-store';
 import { ReducedMotionProvider } from '../ui/reduced-motion';
 import { AppThemeProvider } from './app-theme-provider';
-import { ErrorBoundary } from './error-boundary';
 import { FONT_SOURCES } from './fonts';
 import { LoadFailureScreen } from './load-failure-screen';
 import { UndoProvider } from './undo-provider';
@@ -24,23 +25,34 @@ interface AppProps {
   onFirstFrame?: () => void;
 }
 
-function LoadedApp({ store }: { store: Store }): ReactNode {
-  // Also after a crash, so that a screen that fails cannot prevent the scheduling of adhans.
+function LoadedApp({ store, deviceLocale }: { store: Store; deviceLocale: DeviceLocale }): ReactNode {
+  const [hasCrashed, setHasCrashed] = useState(false);
   const scheduleLaunch = (): void =>
     void store.get(servicesAtom).clock.scheduleTimeout(() => void completeLaunch(store), 0);
+  const handleCrash = (): void => {
+    setHasCrashed(true);
+    // A screen that fails must not prevent the scheduling of adhans.
+    scheduleLaunch();
+  };
   return (
     <Provider store={store}>
-      <AppThemeProvider>
-        <UnsavedChangesNotice>
-          <ErrorBoundary onError={scheduleLaunch}>
-            {(hasRecovered) => (
+      {/* The crash screen needs the theme and the language, so their failure has its own fallback. */}
+      <ErrorBoundary
+        onError={handleCrash}
+        renderFallback={(retryRender) => (
+          <LoadFailureScreen deviceLocale={deviceLocale} onRetry={retryRender} />
+        )}
+      >
+        <AppThemeProvider>
+          <UnsavedChangesNotice>
+            <CrashBoundary onError={handleCrash}>
               <UndoProvider>
-                <RootNavigator startsAtHome={hasRecovered} onReady={scheduleLaunch} />
+                <RootNavigator startsAtHome={hasCrashed} onReady={scheduleLaunch} />
               </UndoProvider>
-            )}
-          </ErrorBoundary>
-        </UnsavedChangesNotice>
-      </AppThemeProvider>
+            </CrashBoundary>
+          </UnsavedChangesNotice>
+        </AppThemeProvider>
+      </ErrorBoundary>
     </Provider>
   );
 }
@@ -67,7 +79,7 @@ export function App({ loadStore, deviceLocale, onFirstFrame }: AppProps): ReactN
           <LoadFailureScreen deviceLocale={deviceLocale} onRetry={startLoading} />
         ) : (
           <ReducedMotionProvider>
-            <LoadedApp store={store} />
+            <LoadedApp store={store} deviceLocale={deviceLocale} />
           </ReducedMotionProvider>
         )}
       </SafeAreaProvider>

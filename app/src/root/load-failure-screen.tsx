@@ -3,9 +3,9 @@ import { useColorScheme } from 'react-native';
 
 import { createLocale, resolveLanguage } from '../i18n/locale';
 import type { DeviceLocale } from '../services/device-services';
+import { FailureView } from '../ui/screen/failure-view';
 import { ThemeProvider } from '../ui/theme';
 import { createControlLabels } from './control-labels';
-import { FailureView } from './failure-view';
 
 /** Shown when storage is unreadable. It uses the device's language and theme, since no setting is available. */
 export function LoadFailureScreen({

@@ -3,4 +3,5 @@ export type BackupRoutes = {
   BackupEmail: undefined;
   BackupCode: undefined;
   BackupRestore: undefined;
+  RecentlyDeleted: undefined;
 };

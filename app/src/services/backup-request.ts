@@ -4,33 +4,38 @@ import type { z } from 'zod';
 import { BackupError } from '../domain/backup/backup-error';
 import { sendHttpRequest, type HttpRequest, type HttpResponse } from './http-request';
 
-const DEFAULT_TIMEOUT_MS = 30_000;
+export const DEFAULT_TIMEOUT_MS = 30_000;
 
 export interface BackupRequest extends Partial<HttpRequest> {
   path: string;
   token?: string;
 }
 
+function getRetryAfterSeconds({ headers }: HttpResponse): number {
+  return Number(headers.get('retry-after')) || 0;
+}
+
 /** A body in another format comes from a proxy whose upstream server is down. */
-export function parseResponseBody<Body>({ body }: HttpResponse, schema: z.ZodType<Body>): Body {
+export function parseResponseBody<Body>(response: HttpResponse, schema: z.ZodType<Body>): Body {
   try {
-    return schema.parse(JSON.parse(body));
+    return schema.parse(JSON.parse(response.body));
   } catch (cause) {
-    throw new BackupError('serverUnavailable', { cause });
+    throw new BackupError('serverUnavailable', { cause, retryAfterSeconds: getRetryAfterSeconds(response) });
   }
 }
 
 function toResponseError(response: HttpResponse): BackupError {
   const { code, message } = parseResponseBody(response, errorResponseSchema);
+  const options = { cause: message, retryAfterSeconds: getRetryAfterSeconds(response) };
   switch (code) {
     case 'invalidRequest':
     case 'preconditionRequired':
     case 'notFound':
     case 'internalError':
     case 'databaseUnavailable':
-      return new BackupError('serverUnavailable', { cause: message });
+      return new BackupError('serverUnavailable', options);
     default:
-      return new BackupError(code, { retryAfterSeconds: Number(response.headers.get('retry-after')) });
+      return new BackupError(code, options);
   }
 }
 

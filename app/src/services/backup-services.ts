@@ -1,4 +1,5 @@
 import type { Language } from '@remembrance/content/types/language';
+import type { KeyValueStorage } from './device-services';
 
 export { CODE_LENGTH, CODE_LIFETIME_MINUTES, CODE_RESEND_INTERVAL_SECONDS } from '@remembrance/api/sign-in';
 
@@ -7,14 +8,18 @@ export interface RemoteBackup {
   etag: string;
 }
 
-export interface WriteOptions {
+export interface RequestOptions {
+  signal?: AbortSignal;
+}
+
+export interface WriteOptions extends RequestOptions {
   /** The text does not descend from the stored document, so the store keeps that one for 30 days. */
   isConflicting: boolean;
 }
 
 /** Every method rejects with a BackupError. */
 export interface BackupStore {
-  readBackup(token: string): Promise<RemoteBackup | null>;
+  readBackup(token: string, options?: RequestOptions): Promise<RemoteBackup | null>;
   /** Stores `text` if the stored document has `expectedEtag`, or for null if there is none. Returns the new ETag. */
   writeBackup(
     token: string,
@@ -23,8 +28,8 @@ export interface BackupStore {
     options?: WriteOptions,
   ): Promise<string>;
   /** Returns the ISO instant at which each previous backup was written, oldest first. */
-  listPreviousBackups(token: string): Promise<string[]>;
-  readPreviousBackup(token: string, index: number): Promise<RemoteBackup | null>;
+  listPreviousBackups(token: string, options?: RequestOptions): Promise<string[]>;
+  readPreviousBackup(token: string, index: number, options?: RequestOptions): Promise<RemoteBackup | null>;
 }
 
 /** Every method rejects with a BackupError. */
@@ -48,6 +53,9 @@ export interface SessionStore {
   readSession(): Promise<BackupSession | null>;
   writeSession(session: BackupSession): Promise<void>;
   removeSession(): Promise<void>;
+  /** The tokens of ended sessions that the server has not revoked yet. */
+  readSignedOutTokens(): Promise<string[]>;
+  writeSignedOutTokens(tokens: string[]): Promise<void>;
 }
 
 export interface PickedFile {
@@ -70,6 +78,8 @@ export interface BackupServices {
   backupStore: BackupStore;
   backupAccount: BackupAccount;
   sessionStore: SessionStore;
+  /** Unlike `storage`, it is excluded from the phone's own backup and device transfer. */
+  deviceOnlyStorage: KeyValueStorage;
   backupFiles: BackupFiles;
   textHasher: TextHasher;
 }

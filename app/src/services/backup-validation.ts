@@ -12,6 +12,6 @@ export function validateCode(code: string): void {
 }
 
 /** The server closes the connection during an oversized upload, so its 413 may never arrive. */
-export function validateBackupSize(text: string): void {
-  if (new TextEncoder().encode(text).length > MAX_BACKUP_BYTES) throw new BackupError('tooLarge');
+export function validateBackupSize(byteCount: number): void {
+  if (byteCount > MAX_BACKUP_BYTES) throw new BackupError('tooLarge');
 }

@@ -1,12 +1,21 @@
-import { backupHistorySchema } from '@remembrance/api/backup';
+import { backupHistorySchema, MAX_BACKUP_BYTES } from '@remembrance/api/backup';
 
 import { BackupError, toBackupError } from '../domain/backup/backup-error';
-import { parseResponseBody, sendBackupRequest } from './backup-request';
-import type { BackupStore, RemoteBackup } from './backup-services';
+import { DEFAULT_TIMEOUT_MS, parseResponseBody, sendBackupRequest } from './backup-request';
+import type { BackupStore, RemoteBackup, RequestOptions } from './backup-services';
 import { validateBackupSize } from './backup-validation';
 import type { HttpResponse } from './http-request';
 
-const DOCUMENT_TIMEOUT_MS = 120_000;
+/** 64 kbit/s. `fetch` reports no upload progress, so the timeout of a document follows from its size. */
+const MIN_BYTES_PER_MS = 8;
+
+function getTransferTimeoutMs(byteCount: number): number {
+  return DEFAULT_TIMEOUT_MS + byteCount / MIN_BYTES_PER_MS;
+}
+
+function getBodyTimeoutMs(headers: Headers): number {
+  return getTransferTimeoutMs(Number(headers.get('content-length') ?? MAX_BACKUP_BYTES));
+}
 
 function getEtag({ headers }: HttpResponse): string {
   const etag = headers.get('etag');
@@ -16,9 +25,13 @@ function getEtag({ headers }: HttpResponse): string {
 }
 
 export function createHttpBackupStore(apiUrl: string | undefined): BackupStore {
-  async function readDocument(token: string, path: string): Promise<RemoteBackup | null> {
+  async function readDocument(
+    token: string,
+    path: string,
+    options?: RequestOptions,
+  ): Promise<RemoteBackup | null> {
     try {
-      const response = await sendBackupRequest(apiUrl, { path, token, timeoutMs: DOCUMENT_TIMEOUT_MS });
+      const response = await sendBackupRequest(apiUrl, { path, token, getBodyTimeoutMs, ...options });
       return { text: response.body, etag: getEtag(response) };
     } catch (error) {
       if (toBackupError(error).code === 'noBackup') return null;
@@ -27,22 +40,25 @@ export function createHttpBackupStore(apiUrl: string | undefined): BackupStore {
   }
 
   return {
-    readBackup: (token) => readDocument(token, '/v1/backup'),
-    readPreviousBackup: (token, index) => readDocument(token, `/v1/backup/previous?index=${index}`),
+    readBackup: (token, options) => readDocument(token, '/v1/backup', options),
+    readPreviousBackup: (token, index, options) =>
+      readDocument(token, `/v1/backup/previous?index=${index}`, options),
     async writeBackup(token, text, expectedEtag, options) {
-      validateBackupSize(text);
+      const byteCount = new TextEncoder().encode(text).length;
+      validateBackupSize(byteCount);
       const response = await sendBackupRequest(apiUrl, {
         method: 'PUT',
         path: options?.isConflicting ? '/v1/backup?isConflicting=true' : '/v1/backup',
         token,
         headers: expectedEtag === null ? { 'If-None-Match': '*' } : { 'If-Match': expectedEtag },
         body: text,
-        timeoutMs: DOCUMENT_TIMEOUT_MS,
+        timeoutMs: getTransferTimeoutMs(byteCount),
+        signal: options?.signal,
       });
       return getEtag(response);
     },
-    async listPreviousBackups(token) {
-      const response = await sendBackupRequest(apiUrl, { path: '/v1/backup/history', token });
+    async listPreviousBackups(token, options) {
+      const response = await sendBackupRequest(apiUrl, { path: '/v1/backup/history', token, ...options });
       return parseResponseBody(response, backupHistorySchema).writeTimes;
     },
   };

@@ -2,8 +2,10 @@ export interface HttpRequest {
   method?: 'GET' | 'HEAD' | 'POST' | 'PUT' | 'DELETE';
   headers?: Record<string, string>;
   body?: string;
-  /** Covers the whole exchange, including the response body. */
+  /** Covers the whole exchange, or with `getBodyTimeoutMs`, the time until the response headers. */
   timeoutMs: number;
+  getBodyTimeoutMs?: (responseHeaders: Headers) => number;
+  signal?: AbortSignal;
 }
 
 export interface HttpResponse {
@@ -12,17 +14,25 @@ export interface HttpResponse {
   body: string;
 }
 
-/** Resolves for every HTTP status. Rejects on a network failure, or when `timeoutMs` elapses. */
+/** Resolves for every HTTP status. Rejects on a network failure, a timeout, or an abort of `signal`. */
 export async function sendHttpRequest(
   url: string,
-  { timeoutMs, ...init }: HttpRequest,
+  { timeoutMs, getBodyTimeoutMs, signal, ...init }: HttpRequest,
 ): Promise<HttpResponse> {
+  signal?.throwIfAborted();
   const abortController = new AbortController();
-  const timeout = setTimeout(() => abortController.abort(), timeoutMs);
+  const abortRequest = (): void => abortController.abort();
+  signal?.addEventListener('abort', abortRequest);
+  let timeout = setTimeout(abortRequest, timeoutMs);
   try {
     const response = await fetch(url, { ...init, signal: abortController.signal });
+    if (getBodyTimeoutMs) {
+      clearTimeout(timeout);
+      timeout = setTimeout(abortRequest, getBodyTimeoutMs(response.headers));
+    }
     return { status: response.status, headers: response.headers, body: await response.text() };
   } finally {
     clearTimeout(timeout);
+    signal?.removeEventListener('abort', abortRequest);
   }
 }

@@ -2,12 +2,14 @@ import { atom, createStore, type Store } from 'jotai/vanilla';
 
 import type { Services } from '../services/services';
 import { readDeviceStateAtom } from './core/device';
+import { startIsolatedSubscriptions } from './core/isolated-subscriptions';
 import { servicesAtom } from './core/services';
 import { stateModulesAtom, type RefreshReason } from './core/state-module';
 import { STATE_MODULES } from './state-modules';
 import { applyCommittedChangesAtom, journalAtom } from './storage/atomic-write';
 import { Journal } from './storage/journal';
-import { DATA_KEY_PREFIX, hasUnsavedChangesAtom, Repository, repositoryAtom } from './storage/repository';
+import { hasUnsavedChangesAtom, Repository, repositoryAtom } from './storage/repository';
+import { RoutedStorage } from './storage/routed-storage';
 import { WriteQueue } from './storage/write-queue';
 
 /** Runs `refreshState` of every module, then stores the result. One module's failure does not stop another. */
@@ -26,22 +28,27 @@ export async function refreshAppStore(store: Store, reason: RefreshReason): Prom
 /** Loads the stored data and starts every module. Rejects, having written nothing, if storage is unreadable. */
 export async function createAppStore(services: Services): Promise<Store> {
   const store = createStore();
-  const writeQueue = new WriteQueue(services.storage, services.clock, (isSaved) =>
+  const { storage, clock, logger } = services;
+  const routedStorage = new RoutedStorage(
+    services,
+    STATE_MODULES.flatMap((module) => module.storedDefinitions),
+  );
+  const writeQueue = new WriteQueue(routedStorage, clock, logger, (isSaved) =>
     store.set(hasUnsavedChangesAtom, !isSaved),
   );
-  const journal = new Journal(services.storage, writeQueue);
+  const journal = new Journal(storage, writeQueue, logger);
   const [entries, interruptedChanges] = await Promise.all([
-    services.storage.readEntries(DATA_KEY_PREFIX),
+    routedStorage.loadDataEntries(),
     journal.readInterruptedChanges(),
   ]);
 
   store.set(servicesAtom, services);
   store.set(stateModulesAtom, STATE_MODULES);
-  store.set(repositoryAtom, new Repository(entries, writeQueue));
+  store.set(repositoryAtom, new Repository(entries, writeQueue, logger));
   store.set(journalAtom, journal);
   if (interruptedChanges !== null) await store.set(applyCommittedChangesAtom, interruptedChanges);
 
-  for (const module of STATE_MODULES) module.startSubscriptions?.(store);
+  for (const module of STATE_MODULES) startIsolatedSubscriptions(store, module.startSubscriptions);
   services.appLifecycle.subscribe((isForeground) => {
     if (isForeground) void refreshAppStore(store, 'foreground');
     else void writeQueue.flushWrites();
@@ -55,7 +62,7 @@ const hasLaunchedAtom = atom(false);
 export async function completeLaunch(store: Store): Promise<void> {
   if (store.get(hasLaunchedAtom)) return;
   store.set(hasLaunchedAtom, true);
-  for (const module of STATE_MODULES) module.startDeferredSubscriptions?.(store);
+  for (const module of STATE_MODULES) startIsolatedSubscriptions(store, module.startDeferredSubscriptions);
   await refreshAppStore(store, 'launch');
 }
 
@@ -70,6 +77,7 @@ export function createStoreLoader(services: Services): StoreLoader {
   return () => {
     storePromise ??= createAppStore(services).catch((error: unknown) => {
       storePromise = undefined;
+      services.logger.logWarning('Loading the stored data failed', error);
       throw error;
     });
     return storePromise;

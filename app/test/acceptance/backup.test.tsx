@@ -26,8 +26,8 @@ async function enterCode(code: string) {
   await runAndSettle();
 }
 
-describe('acceptance checks', () => {
-  it('12: restores every kind of record after the app is deleted and reinstalled', async () => {
+describe('a backup', () => {
+  it('restores every kind of record after the app is deleted and reinstalled', async () => {
     const serviceOverrides = { backupStore: createFileBackupStore(path.join(directory, 'backups.json')) };
     await renderApp({ link: 'backup', storedValues: USER_VALUES, serviceOverrides });
     await requestCode();
@@ -141,7 +141,7 @@ describe('a conflicting backup', () => {
   });
 
   it('can be neither restored nor replaced if a newer app made it', async () => {
-    await renderSignedIn({ backupStore: createRemoteBackups(createBackupText({}, { schemaVersion: 2 })) });
+    await renderSignedIn({ backupStore: createRemoteBackups(createBackupText({}, { schemaVersion: 999 })) });
 
     expect(screen.getByText(/made by a newer version of the app/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^(Restore|Keep) this/ })).toBeNull();

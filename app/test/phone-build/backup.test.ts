@@ -41,19 +41,23 @@ describe('Android', () => {
       'android:dataExtractionRules',
       (xml) => xml['data-extraction-rules']['device-transfer'][0],
     ],
-  ])('puts the data, but no token or audio, in %s', async (_name, attributeName, selectRules) => {
-    const rules = selectRules(await readRuleResource(attributeName));
+  ])(
+    'puts the data, but no token, download or GPS position, in %s',
+    async (_name, attributeName, selectRules) => {
+      const rules = selectRules(await readRuleResource(attributeName));
 
-    expect(listRules(rules.include)).toEqual(['database:.', 'sharedpref:.', 'file:.']);
-    expect(listRules(rules.exclude)).toEqual([
-      'sharedpref:SecureStore.xml',
-      'file:recitations',
-      'file:editions',
-    ]);
-  });
+      expect(listRules(rules.include)).toEqual(['database:.', 'sharedpref:.', 'file:.']);
+      expect(listRules(rules.exclude)).toEqual([
+        'sharedpref:SecureStore.xml',
+        'file:recitations',
+        'file:editions',
+        'file:device-only',
+      ]);
+    },
+  );
 
-  it('raises the AsyncStorage limit to 50 MB', () => {
-    expect(readAppFile('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=50$/m);
+  it('raises the AsyncStorage limit to 500 MB', () => {
+    expect(readAppFile('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=500$/m);
   });
 });
 

@@ -34,7 +34,9 @@ describe('iOS', () => {
   });
 
   it('excludes the downloads from the device backup', () => {
-    expect(readSwiftClass('AppDelegate')).toMatch(/"recitations","editions".*isExcludedFromBackup = true/s);
+    expect(readSwiftClass('AppDelegate')).toMatch(
+      /"recitations","editions","device-only".*isExcludedFromBackup = true/s,
+    );
   });
 });
 

@@ -7,11 +7,13 @@ import type {
   SessionStore,
 } from '../../../app/src/services/backup-services';
 import type { FakeDeviceServices } from '../device/fake-device-services';
+import { FakeStorage } from '../device/fake-storage';
 import { FakeBackupAccount } from './fake-backup-account';
 import { FakeBackupStore } from './fake-backup-store';
 
 class FakeSessionStore implements SessionStore {
   session: BackupSession | null = null;
+  signedOutTokens: string[] = [];
   isLocked = false;
 
   async readSession(): Promise<BackupSession | null> {
@@ -25,6 +27,14 @@ class FakeSessionStore implements SessionStore {
 
   async removeSession(): Promise<void> {
     this.session = null;
+  }
+
+  async readSignedOutTokens(): Promise<string[]> {
+    return this.signedOutTokens;
+  }
+
+  async writeSignedOutTokens(tokens: string[]): Promise<void> {
+    this.signedOutTokens = tokens;
   }
 }
 
@@ -48,6 +58,7 @@ export interface FakeBackupServices extends BackupServices {
   backupStore: FakeBackupStore;
   backupAccount: FakeBackupAccount;
   sessionStore: FakeSessionStore;
+  deviceOnlyStorage: FakeStorage;
   backupFiles: FakeBackupFiles;
 }
 
@@ -57,6 +68,7 @@ export function createFakeBackupServices({ clock }: FakeDeviceServices): FakeBac
     backupStore,
     backupAccount: new FakeBackupAccount(backupStore),
     sessionStore: new FakeSessionStore(),
+    deviceOnlyStorage: new FakeStorage(),
     backupFiles: new FakeBackupFiles(),
     // `crypto.subtle` resolves from another thread, which would make tests wait on real time.
     textHasher: { hashText: async (text) => hashText(text) },

@@ -25,13 +25,16 @@ export class FakeBackupStore implements BackupStore {
   /** Oldest first. The last one is current. */
   backups: FakeBackup[] = [];
   errorCode: BackupErrorCode | null = null;
+  retryAfterSeconds = 0;
+  /** No request settles. */
+  isHanging = false;
   /** Stores each write, then rejects as if the response had been lost. */
   dropsWriteResponses = false;
 
   constructor(private readonly clock: Pick<Clock, 'getNow'>) {}
 
   async readBackup(_token: string): Promise<RemoteBackup | null> {
-    this.throwConfiguredError();
+    await this.simulateFailure();
     return toRemoteBackup(this.backups.at(-1));
   }
 
@@ -41,8 +44,8 @@ export class FakeBackupStore implements BackupStore {
     expectedEtag: string | null,
     options?: WriteOptions,
   ): Promise<string> {
-    this.throwConfiguredError();
-    validateBackupSize(text);
+    await this.simulateFailure();
+    validateBackupSize(new TextEncoder().encode(text).length);
     const current = this.backups.at(-1);
     if ((current?.etag ?? null) !== expectedEtag) throw new BackupError('etagMismatch');
     if (current && getSchemaVersion(text) < getSchemaVersion(current.text))
@@ -58,16 +61,17 @@ export class FakeBackupStore implements BackupStore {
   }
 
   async listPreviousBackups(_token: string): Promise<string[]> {
-    this.throwConfiguredError();
+    await this.simulateFailure();
     return this.backups.slice(0, -1).map((backup) => backup.writtenAt);
   }
 
   async readPreviousBackup(_token: string, index: number): Promise<RemoteBackup | null> {
-    this.throwConfiguredError();
+    await this.simulateFailure();
     return toRemoteBackup(this.backups.slice(0, -1)[index]);
   }
 
-  private throwConfiguredError(): void {
-    if (this.errorCode) throw new BackupError(this.errorCode);
+  private async simulateFailure(): Promise<void> {
+    if (this.isHanging) await new Promise(() => undefined);
+    if (this.errorCode) throw new BackupError(this.errorCode, { retryAfterSeconds: this.retryAfterSeconds });
   }
 }

@@ -1,3 +1,4 @@
+import { StorageFullError } from '../../../app/src/domain/storage/storage-full-error';
 import type { KeyValueStorage, StorageEntry } from '../../../app/src/services/device-services';
 import { ListenerSet } from '../listener-set';
 
@@ -14,7 +15,7 @@ export class FakeStorage implements KeyValueStorage {
   }
 
   async writeEntries(entries: StorageEntry[]): Promise<void> {
-    if (this.isFull) throw new Error('Write failed: isFull is true');
+    if (this.isFull) throw new StorageFullError('isFull is true');
     for (const [key, value] of entries) {
       this.entries.set(key, value);
       this.changes.notifyListeners(key);

@@ -1,18 +1,26 @@
 import { z } from 'zod';
 
+import { hasSupportedYear } from '../storage/stored-date';
 import { decodeStoredEntry, type StoredFormat } from '../storage/stored-format';
 import { BackupError } from './backup-error';
+import { validateRecordCounts } from './record-limits';
 
 /** Increase it when a backed-up key is added or changes its version, so that an older app cannot overwrite it. */
-export const BACKUP_SCHEMA_VERSION = 1;
+export const BACKUP_SCHEMA_VERSION = 2;
 
-const FORMAT_NAME = 'remembrance-backup';
+export const FORMAT_NAME = 'remembrance-backup';
+
+/** Far more than any stored value needs, and far less than overflows the stack of JSON.stringify. */
+const MAX_DEPTH = 64;
 
 /** Every version of the document has these fields. */
 const headerSchema = z.object({ format: z.literal(FORMAT_NAME), schemaVersion: z.int().positive() });
 
 const bodySchema = z.object({
-  createdAt: z.iso.datetime({ offset: true }).transform((instant) => new Date(instant).toISOString()),
+  createdAt: z.iso
+    .datetime({ offset: true })
+    .refine(hasSupportedYear)
+    .transform((instant) => new Date(instant).toISOString()),
   writeId: z.string().optional(),
   entries: z.record(z.string(), z.object({ version: z.int().positive(), value: z.unknown() })),
 });
@@ -33,8 +41,8 @@ export interface Backup {
 }
 
 export interface ParsedBackup extends Backup {
-  /** The number of entries with an invalid part, which `records` omits. */
-  invalidEntryCount: number;
+  /** Of the entries with an invalid part, which `records` omits. */
+  invalidKeys: string[];
 }
 
 /** Returns the format of a backed-up storage key, or undefined for any other key. */
@@ -55,36 +63,47 @@ export function serializeBackup({ createdAt, writeId, records }: Backup): string
 export function decodeBackupEntries(
   entries: [key: string, text: string][],
   findFormat: FormatFinder,
-): Pick<ParsedBackup, 'records' | 'invalidEntryCount'> {
+): Pick<ParsedBackup, 'records' | 'invalidKeys'> {
   const records: BackupRecord[] = [];
-  let invalidEntryCount = 0;
+  const invalidKeys: string[] = [];
   for (const [key, text] of entries) {
     const format = findFormat(key);
     if (format === undefined) throw new BackupError('newerVersion');
     const { value, isValid } = decodeStoredEntry(key, text, format);
-    if (!isValid) invalidEntryCount++;
+    if (!isValid) invalidKeys.push(key);
     if (value !== undefined) records.push({ key, format, value });
   }
-  return { records, invalidEntryCount };
+  return { records, invalidKeys };
+}
+
+function exceedsDepth(value: unknown, maxDepth: number): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return maxDepth === 0 || Object.values(value).some((part) => exceedsDepth(part, maxDepth - 1));
 }
 
 function parseBody(text: string): z.infer<typeof bodySchema> {
   try {
     const json: unknown = JSON.parse(text);
+    if (exceedsDepth(json, MAX_DEPTH))
+      throw new RangeError(`The document has more than ${MAX_DEPTH} nesting levels`);
     if (headerSchema.parse(json).schemaVersion <= BACKUP_SCHEMA_VERSION) return bodySchema.parse(json);
   } catch (cause) {
+    // JSON.parse also throws a RangeError when the nesting overflows its stack.
+    if (cause instanceof RangeError) throw new BackupError('nestedTooDeeply', { cause });
     throw new BackupError(text.includes(FORMAT_NAME) ? 'damaged' : 'notBackup', { cause });
   }
   throw new BackupError('newerVersion');
 }
 
-/** Throws a BackupError with the code `notBackup`, `damaged` or `newerVersion`. */
+/** Throws a BackupError: `notBackup`, `damaged`, `nestedTooDeeply`, `tooManyItems` or `newerVersion`. */
 export function parseBackup(text: string, findFormat: FormatFinder): ParsedBackup {
   const { createdAt, writeId, entries } = parseBody(text);
-  const entryTexts = Object.entries(entries).map(([key, entry]): [string, string] => {
+  const knownEntries = Object.entries(entries).map(([key, entry]) => {
     const format = findFormat(key);
-    if (format && entry.version > format.version) throw new BackupError('newerVersion');
-    return [key, JSON.stringify(entry)];
+    if (format === undefined || entry.version > format.version) throw new BackupError('newerVersion');
+    return { key, format, entry };
   });
+  validateRecordCounts(knownEntries);
+  const entryTexts = knownEntries.map(({ key, entry }): [string, string] => [key, JSON.stringify(entry)]);
   return { createdAt, writeId, ...decodeBackupEntries(entryTexts, findFormat) };
 }

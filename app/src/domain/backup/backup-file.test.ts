@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { z } from 'zod';
 
-import { serializeBackup } from './backup-document';
+import { BACKUP_SCHEMA_VERSION, serializeBackup } from './backup-document';
 import { parseBackupFile } from './backup-file';
 
 const NOTES_FORMAT = { version: 2, schema: z.array(z.string()), defaultValue: [], migrate: (note) => [note] };
@@ -42,7 +42,7 @@ it('migrates an entry of an earlier version', () => {
 it('keeps the valid parts of an invalid entry and counts it', () => {
   expect(parseFile(serializeNotes(['valid', 7]))).toMatchObject({
     records: [{ value: ['valid'] }],
-    invalidEntryCount: 1,
+    invalidKeys: ['notes'],
   });
 });
 
@@ -55,11 +55,22 @@ it('rejects every truncation of a file', () => {
 it.each([
   ['emptyFile', 'an empty file', ' \n'],
   ['notUtf8', 'UTF-16', Buffer.from(`\uFEFF${TEXT}`, 'utf16le')],
+  ['notBackup', 'a picture', Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex')],
+  [
+    'nestedTooDeeply',
+    '10,000 nesting levels',
+    TEXT.replace('"ذِكْر"', '['.repeat(10_000) + ']'.repeat(10_000)),
+  ],
+  ['damaged', 'a createdAt in the year 0027', changeFields({ createdAt: '0027-01-09T14:09:18Z' })],
   ['notBackup', 'plain text', 'Shopping list'],
   ['notBackup', 'JSON of another app', '{"schemaVersion":1}'],
   ['damaged', 'a truncated file', TEXT.slice(0, -5)],
   ['damaged', 'a document without entries', changeFields({ entries: undefined })],
-  ['newerVersion', 'a later schemaVersion', changeFields({ schemaVersion: 2, entries: 'another layout' })],
+  [
+    'newerVersion',
+    'a later schemaVersion',
+    changeFields({ schemaVersion: BACKUP_SCHEMA_VERSION + 1, entries: 'another layout' }),
+  ],
   ['newerVersion', 'an unknown key', changeFields({ entries: { fasts: { version: 1, value: [] } } })],
   ['newerVersion', 'a later entry version', changeFields({ entries: { notes: { version: 3, value: [] } } })],
 ])('reports %s for %s', (code, _description, content) => {

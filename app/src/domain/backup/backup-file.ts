@@ -1,5 +1,5 @@
 import type { CivilDate } from '../calendar/civil-date';
-import { parseBackup, type FormatFinder, type ParsedBackup } from './backup-document';
+import { FORMAT_NAME, parseBackup, type FormatFinder, type ParsedBackup } from './backup-document';
 import { BackupError } from './backup-error';
 
 /** Leaves room for the indentation that an editor adds to the largest document. */
@@ -9,11 +9,19 @@ export function getBackupFileName(date: CivilDate): string {
   return `remembrance-backup-${date}.json`;
 }
 
+const HEADER_BYTE_COUNT = 1024;
+
+/** Recognizes a backup in UTF-16 or a code page: without its zero bytes, the header is ASCII in each. */
+function hasBackupHeader(bytes: Uint8Array): boolean {
+  const headerBytes = bytes.subarray(0, HEADER_BYTE_COUNT).filter((byte) => byte !== 0);
+  return String.fromCharCode(...headerBytes).includes(FORMAT_NAME);
+}
+
 function decodeUtf8(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (cause) {
-    throw new BackupError('notUtf8', { cause });
+    throw new BackupError(hasBackupHeader(bytes) ? 'notUtf8' : 'notBackup', { cause });
   }
 }
 

@@ -12,3 +12,10 @@ export function normalizeEmailInput(text: string): string {
 export function normalizeCodeInput(text: string, codeLength: number): string {
   return normalizeDigits(text.normalize('NFKC')).replace(/\D/g, '').slice(0, codeLength);
 }
+
+/** Returns the code after its field changes to `text`. A whole code that is pasted replaces `previousCode`. */
+export function applyCodeInput(previousCode: string, text: string, codeLength: number): string {
+  const appendedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : '';
+  const appendedCode = normalizeCodeInput(appendedText, codeLength);
+  return appendedCode.length === codeLength ? appendedCode : normalizeCodeInput(text, codeLength);
+}

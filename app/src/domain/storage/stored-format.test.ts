@@ -26,6 +26,7 @@ it('resets only the invalid field', () => {
   expect(decodeValue({ ...VALUE, limits: { min: 1, max: 'x' } })).toEqual({
     value: { ...VALUE, limits: { min: 1, max: 9 } },
     isValid: false,
+    error: expect.any(z.ZodError),
   });
 });
 
@@ -52,7 +53,11 @@ it('migrates a lower version', () => {
 });
 
 it('does not interpret a higher version', () => {
-  expect(decodeValue(VALUE, 3)).toEqual({ value: FORMAT.defaultValue, isValid: false });
+  expect(decodeValue(VALUE, 3)).toEqual({
+    value: FORMAT.defaultValue,
+    isValid: false,
+    error: expect.any(RangeError),
+  });
 });
 
 it('returns a valid value for any JSON in any field', () => {

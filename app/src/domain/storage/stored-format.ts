@@ -12,12 +12,18 @@ export interface StoredFormat<Value> {
   merge?(localValue: Value, remoteValue: Value): Value;
   /** For a record that contains its ID. A record that is stored under another ID is invalid. */
   getRecordId?(record: Value): string;
+  /** For a collection. A restore or a merge that would exceed it is refused. */
+  maxRecordCount?: number;
+  /** A built-in record does not count toward `maxRecordCount`. */
+  isBuiltInRecord?: (id: string) => boolean;
 }
 
 export interface DecodedValue<Value> {
   value: Value;
   /** False when any part of the stored text was invalid and is absent from `value`. */
   isValid: boolean;
+  /** Why the text is invalid. */
+  error?: unknown;
 }
 
 const envelopeSchema = z.object({ version: z.int().positive(), value: z.unknown() });
@@ -26,7 +32,7 @@ export function encodeStoredValue<Value>(value: Value, { version }: StoredFormat
   return JSON.stringify({ version, value });
 }
 
-function isRecord(value: unknown): value is Record<PropertyKey, unknown> {
+export function isRecord(value: unknown): value is Record<PropertyKey, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
@@ -59,26 +65,31 @@ function parseValidParts<Value>(value: unknown, format: StoredFormat<Value>): De
   return {
     value: isUnchanged ? format.defaultValue : parseValidParts(repairedValue, format).value,
     isValid: false,
+    error: result.error,
   };
 }
 
 export function decodeStoredValue<Value>(text: string, format: StoredFormat<Value>): DecodedValue<Value> {
-  const unreadable = { value: format.defaultValue, isValid: false };
   try {
     const { version, value } = envelopeSchema.parse(JSON.parse(text));
-    if (version > format.version) return unreadable;
+    if (version > format.version)
+      throw new RangeError(`version must be at most ${format.version}, received ${version}`);
     return parseValidParts(
       version < format.version && format.migrate ? format.migrate(value, version) : value,
       format,
     );
-  } catch {
-    return unreadable;
+  } catch (error) {
+    return { value: format.defaultValue, isValid: false, error };
   }
 }
 
 /** Returns the key of the definition that stores `key`, which is `<definition key>/<id>` for a record. */
 export function getDefinitionKey(key: string): string {
   return key.replace(/\/.*/s, '');
+}
+
+function getKeyId(recordKey: string): string {
+  return recordKey.slice(recordKey.indexOf('/') + 1);
 }
 
 /** Decodes the text stored at `key`, and checks the ID of a record against `key`. */
@@ -89,6 +100,15 @@ export function decodeStoredEntry<Value>(
 ): DecodedValue<Value> {
   const decodedValue = decodeStoredValue(text, format);
   const id = decodedValue.value === undefined ? undefined : format.getRecordId?.(decodedValue.value);
-  const hasOtherId = id !== undefined && key !== `${getDefinitionKey(key)}/${id}`;
-  return hasOtherId ? { value: format.defaultValue, isValid: false } : decodedValue;
+  if (id === undefined || id === getKeyId(key)) return decodedValue;
+  const error = new Error(`The record at key=${key} has id=${id}`);
+  return { value: format.defaultValue, isValid: false, error };
+}
+
+/** `keys` are those of the records of one collection. */
+export function exceedsRecordLimit(
+  keys: string[],
+  { maxRecordCount = Infinity, isBuiltInRecord }: StoredFormat<unknown>,
+): boolean {
+  return keys.filter((key) => !isBuiltInRecord?.(getKeyId(key))).length > maxRecordCount;
 }

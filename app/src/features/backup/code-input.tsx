@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { normalizeCodeInput } from '../../domain/backup/sign-in-input';
+import { applyCodeInput } from '../../domain/backup/sign-in-input';
 import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { BORDER_WIDTH, BUTTON_HEIGHT, GAP } from '../../ui/tokens/layout';
@@ -45,7 +45,7 @@ export function CodeInput({ label, code, codeLength, isInvalid, onChange }: Code
       <TextInput
         aria-label={label}
         value={code}
-        onChangeText={(text) => onChange(normalizeCodeInput(text, codeLength))}
+        onChangeText={(text) => onChange(applyCodeInput(code, text, codeLength))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         inputMode="numeric"

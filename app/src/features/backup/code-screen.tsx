@@ -1,16 +1,18 @@
-import { useAtomValue } from 'jotai/react';
+import { useAtomValue, useSetAtom } from 'jotai/react';
 import { EnvelopeOpenIcon } from 'phosphor-react-native/src/icons/EnvelopeOpen';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { useRootNavigation } from '../../routes/root-routes';
+import { signInAtom } from '../../state/backup/account';
 import {
   challengeAtom,
   CODE_LENGTH,
   CODE_LIFETIME_MINUTES,
-  requestCodeAtom,
-  signInAtom,
+  dismissChallengeAtom,
+  getResendTime,
+  resendCodeAtom,
   type SignInChallenge,
-} from '../../state/backup/account';
+} from '../../state/backup/sign-in-challenge';
 import { useServices } from '../../state/core/services';
 import { useSecondsUntil } from '../../state/core/use-seconds-until';
 import { useLocale } from '../../state/settings/locale';
@@ -27,6 +29,7 @@ import { useBackupFormatters } from './use-backup-formatters';
 interface ResendControlProps {
   resendAt: Date;
   isBusy: boolean;
+  isDisabled: boolean;
   onPress: () => void;
 }
 
@@ -66,7 +69,7 @@ function CodeForm({ challenge }: { challenge: SignInChallenge }): ReactNode {
 
   const resendCode = async (): Promise<void> => {
     setCode('');
-    if (await runAction(requestCodeAtom, challenge.email))
+    if (await runAction(resendCodeAtom, challenge.email))
       toast.showMessage(t('backup.code.resent'), 'success');
   };
 
@@ -112,8 +115,9 @@ function CodeForm({ challenge }: { challenge: SignInChallenge }): ReactNode {
           </Text>
         )}
         <ResendControl
-          resendAt={challenge.resendAt}
-          isBusy={runningAction === requestCodeAtom}
+          resendAt={getResendTime(challenge)}
+          isBusy={runningAction === resendCodeAtom}
+          isDisabled={runningAction === signInAtom}
           onPress={resendCode}
         />
       </ScreenScrollView>
@@ -130,7 +134,16 @@ function CodeForm({ challenge }: { challenge: SignInChallenge }): ReactNode {
 
 export function CodeScreen(): ReactNode {
   const { t } = useLocale();
-  const challenge = useAtomValue(challengeAtom);
+  const navigation = useRootNavigation();
+  const storedChallenge = useAtomValue(challengeAtom);
+  const dismissChallenge = useSetAtom(dismissChallengeAtom);
+  // A sign-in deletes the stored challenge before this screen has closed.
+  const [initialChallenge] = useState(storedChallenge);
+  const challenge = storedChallenge ?? initialChallenge;
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => dismissChallenge()),
+    [navigation, dismissChallenge],
+  );
   return (
     <Screen>
       <ScreenHeader title={t('backup.email.title')} />

@@ -1,4 +1,5 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
+import { ArrowsMergeIcon } from 'phosphor-react-native/src/icons/ArrowsMerge';
 import { CloudArrowDownIcon } from 'phosphor-react-native/src/icons/CloudArrowDown';
 import { CloudWarningIcon } from 'phosphor-react-native/src/icons/CloudWarning';
 import { useState, type ReactNode } from 'react';
@@ -6,11 +7,14 @@ import { useState, type ReactNode } from 'react';
 import type { BackupSummary } from '../../domain/backup/backup-summary';
 import { backUpNowAtom } from '../../state/backup/back-up';
 import { isBackingUpAtom, type BackupConflict } from '../../state/backup/backup-state';
+import { isFirstLaunchAtom } from '../../state/backup/first-launch';
+import { mergeBackupAtom } from '../../state/backup/merge-backup';
 import { loadCurrentBackupAtom } from '../../state/backup/restore-sources';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { ConfirmSheet } from '../../ui/sheets/confirm-sheet';
+import { Text } from '../../ui/text/text';
 import { BackupCard } from './backup-card';
 import { ItemComparison } from './item-comparison';
 import type { ActionRunner } from './use-action-runner';
@@ -19,19 +23,34 @@ import { useBackupFormatters } from './use-backup-formatters';
 function RestoreOffer({ summary, runner }: { summary: BackupSummary; runner: ActionRunner }): ReactNode {
   const { t } = useLocale();
   const { formatBackupTime } = useBackupFormatters();
-  const { runningAction, reviewBackup } = runner;
+  const { runningAction, runAction, reviewBackup } = runner;
+  const isFirstLaunch = useAtomValue(isFirstLaunchAtom);
   return (
     <>
       <BackupCard
         icon={CloudArrowDownIcon}
         label={t('backup.conflict.found')}
         title={formatBackupTime(summary.createdAt)}
-        message={t('backup.conflict.message')}
+        message={isFirstLaunch ? t('backup.conflict.firstLaunchMessage') : t('backup.conflict.message')}
       />
       <ItemComparison backupCounts={summary.itemCounts} />
+      {!isFirstLaunch && (
+        <>
+          <Button
+            icon={ArrowsMergeIcon}
+            label={t('backup.conflict.merge')}
+            isBusy={runningAction === mergeBackupAtom}
+            onPress={() => runAction(mergeBackupAtom)}
+          />
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('backup.conflict.mergeHint')}
+          </Text>
+        </>
+      )}
       <Button
+        variant={isFirstLaunch ? 'primary' : 'secondary'}
         label={t('backup.conflict.restore')}
-        isBusy={runningAction !== null}
+        isBusy={runningAction === loadCurrentBackupAtom}
         onPress={() => reviewBackup(loadCurrentBackupAtom)}
       />
     </>
@@ -64,7 +83,7 @@ function ReplaceButton({ etag }: { etag: string }): ReactNode {
   );
 }
 
-/** Offers to restore or replace the remote backup. One from a newer app can be neither restored nor replaced. */
+/** Offers to merge, restore or replace the remote backup. A first launch has no data to merge or to replace it with. */
 export function ConflictSection({
   conflict,
   runner,
@@ -74,6 +93,7 @@ export function ConflictSection({
 }): ReactNode {
   const { t } = useLocale();
   const { formatError } = useBackupFormatters();
+  const isFirstLaunch = useAtomValue(isFirstLaunchAtom);
   return (
     <>
       {conflict.error ? (
@@ -86,7 +106,7 @@ export function ConflictSection({
       ) : (
         <RestoreOffer summary={conflict.summary} runner={runner} />
       )}
-      {conflict.error?.code !== 'newerVersion' && <ReplaceButton etag={conflict.etag} />}
+      {!isFirstLaunch && conflict.error?.code !== 'newerVersion' && <ReplaceButton etag={conflict.etag} />}
     </>
   );
 }

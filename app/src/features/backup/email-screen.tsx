@@ -6,7 +6,7 @@ import type { TextStyle } from 'react-native';
 
 import { isBackupUnavailable } from '../../domain/backup/backup-error';
 import { useRootNavigation } from '../../routes/root-routes';
-import { challengeAtom, requestCodeAtom } from '../../state/backup/account';
+import { challengeAtom, requestCodeAtom } from '../../state/backup/sign-in-challenge';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
 import { TextField } from '../../ui/controls/text-field';

@@ -1,41 +1,19 @@
 import { useStore } from 'jotai/react';
-import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
-import { BookmarkSimpleIcon } from 'phosphor-react-native/src/icons/BookmarkSimple';
-import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
-import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
-import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
-import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
-import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
-import { NotebookIcon } from 'phosphor-react-native/src/icons/Notebook';
-import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { ItemCounts, SummaryIconName } from '../../domain/backup/backup-summary';
+import type { ItemCounts } from '../../domain/backup/backup-summary';
 import { collectBackupRecords } from '../../state/backup/backup-records';
 import { countItems } from '../../state/backup/item-counts';
 import { useLocale } from '../../state/settings/locale';
 import type { SummaryRow } from '../../state/storage/stored-atoms';
 import { storedDefinitionsAtom } from '../../state/storage/stored-definitions';
-import { BeadsIcon } from '../../ui/icons/beads-icon';
-import { Icon, type IconComponent } from '../../ui/icons/icon';
+import { Icon } from '../../ui/icons/icon';
 import { ListSection } from '../../ui/lists/list-section';
 import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
 import type { ColorName } from '../../ui/tokens/colors';
-
-const SUMMARY_ICONS: Record<SummaryIconName, IconComponent> = {
-  beads: BeadsIcon,
-  bell: BellIcon,
-  book: BookOpenIcon,
-  bookmark: BookmarkSimpleIcon,
-  calendar: CalendarCheckIcon,
-  heart: HeartIcon,
-  mapPin: MapPinIcon,
-  mosque: MosqueIcon,
-  notebook: NotebookIcon,
-  sealCheck: SealCheckIcon,
-};
+import { SUMMARY_ICONS } from './summary-icons';
 
 /** At 100% text, these fit the longest word of a name and a count of seven digits. */
 const NAME_WIDTH = 84;

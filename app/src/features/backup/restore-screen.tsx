@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRootNavigation } from '../../routes/root-routes';
+import { isFirstLaunchAtom } from '../../state/backup/first-launch';
 import { countItems } from '../../state/backup/item-counts';
 import { restoreBackupAtom, restoreCandidateAtom, type RestoreCandidate } from '../../state/backup/restore';
 import { useLocale } from '../../state/settings/locale';
@@ -30,20 +31,24 @@ const SOURCE_ICONS = {
 function RestoreConfirmation({ candidate }: { candidate: RestoreCandidate }): ReactNode {
   const { t } = useLocale();
   const store = useStore();
-  const { goBack } = useRootNavigation();
-  const { formatBackupTime } = useBackupFormatters();
+  const { popTo } = useRootNavigation();
+  const { formatBackupTime, formatDataNames } = useBackupFormatters();
   const { runningAction, error, runAction } = useActionRunner();
-  const { createdAt, records, invalidEntryCount } = candidate.backup;
+  const { createdAt, records, invalidKeys } = candidate.backup;
 
   const restoreBackup = async (): Promise<void> => {
-    if (await runAction(restoreBackupAtom, candidate)) goBack();
+    if (await runAction(restoreBackupAtom, candidate))
+      popTo(store.get(isFirstLaunchAtom) ? 'Tabs' : 'Backup');
   };
 
   return (
     <>
       <ScreenScrollView>
-        {invalidEntryCount > 0 && (
-          <Banner message={t('backup.restore.invalidEntries', { count: invalidEntryCount })} />
+        {invalidKeys.length > 0 && (
+          <Banner
+            title={formatDataNames(invalidKeys)}
+            message={t('backup.restore.invalidEntries', { count: invalidKeys.length })}
+          />
         )}
         <BackupCard
           icon={SOURCE_ICONS[candidate.source]}

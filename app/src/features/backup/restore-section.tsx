@@ -1,17 +1,14 @@
 import { useAtomValue } from 'jotai/react';
-import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { CloudArrowDownIcon } from 'phosphor-react-native/src/icons/CloudArrowDown';
 import { useState, type ReactNode } from 'react';
 
-import { conflictAtom, sessionAtom } from '../../state/backup/backup-state';
+import { conflictAtom } from '../../state/backup/backup-state';
 import {
   listPreviousBackupsAtom,
   loadCurrentBackupAtom,
   loadPreviousBackupAtom,
-  loadRollbackCopyAtom,
 } from '../../state/backup/restore-sources';
-import { rollbackCreatedAtAtom } from '../../state/backup/rollback-copy';
 import { useLocale } from '../../state/settings/locale';
 import { ListSection } from '../../ui/lists/list-section';
 import { ActionSheet } from '../../ui/sheets/action-sheet';
@@ -23,12 +20,9 @@ export function RestoreSection({ runner }: { runner: ActionRunner }): ReactNode 
   const { t } = useLocale();
   const { formatBackupTime, formatBackupTimeParts } = useBackupFormatters();
   const { runningAction, runAction, reviewBackup } = runner;
-  const session = useAtomValue(sessionAtom);
   const conflict = useAtomValue(conflictAtom);
-  const rollbackCreatedAt = useAtomValue(rollbackCreatedAtAtom);
   const [writeTimes, setWriteTimes] = useState<string[]>([]);
   const [isListVisible, setIsListVisible] = useState(false);
-  if (!session && rollbackCreatedAt === null) return null;
 
   const choosePreviousBackup = async (): Promise<void> => {
     const result = await runAction(listPreviousBackupsAtom);
@@ -51,7 +45,7 @@ export function RestoreSection({ runner }: { runner: ActionRunner }): ReactNode 
   return (
     <>
       <ListSection title={t('backup.restore.title')}>
-        {session && !conflict && (
+        {!conflict && (
           <ActionRow
             icon={CloudArrowDownIcon}
             title={t('backup.restore.current')}
@@ -59,23 +53,12 @@ export function RestoreSection({ runner }: { runner: ActionRunner }): ReactNode 
             onPress={() => reviewBackup(loadCurrentBackupAtom)}
           />
         )}
-        {session && (
-          <ActionRow
-            icon={ClockCounterClockwiseIcon}
-            title={t('backup.restore.previous')}
-            isBusy={runningAction === listPreviousBackupsAtom || runningAction === loadPreviousBackupAtom}
-            onPress={choosePreviousBackup}
-          />
-        )}
-        {rollbackCreatedAt !== null && (
-          <ActionRow
-            icon={ArrowCounterClockwiseIcon}
-            title={t('backup.restore.rollback')}
-            subtitle={formatBackupTime(rollbackCreatedAt)}
-            isBusy={runningAction === loadRollbackCopyAtom}
-            onPress={() => reviewBackup(loadRollbackCopyAtom)}
-          />
-        )}
+        <ActionRow
+          icon={ClockCounterClockwiseIcon}
+          title={t('backup.restore.previous')}
+          isBusy={runningAction === listPreviousBackupsAtom || runningAction === loadPreviousBackupAtom}
+          onPress={choosePreviousBackup}
+        />
       </ListSection>
       <ActionSheet
         isVisible={isListVisible}

@@ -4,6 +4,7 @@ import type { BackupServices } from '../../services/backup-services';
 import { createHttpBackupAccount } from '../../services/http-backup-account';
 import { createHttpBackupStore } from '../../services/http-backup-store';
 import { backupFiles } from './backup-files';
+import { deviceOnlyStorage } from './device-only-storage';
 import { sessionStore } from './session-store';
 
 export function createNativeBackupServices(apiUrl: string | undefined): BackupServices {
@@ -11,6 +12,7 @@ export function createNativeBackupServices(apiUrl: string | undefined): BackupSe
     backupStore: createHttpBackupStore(apiUrl),
     backupAccount: createHttpBackupAccount(apiUrl),
     sessionStore,
+    deviceOnlyStorage,
     backupFiles,
     textHasher: { hashText: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text) },
   };

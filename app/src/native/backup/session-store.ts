@@ -9,6 +9,7 @@ import { z } from 'zod';
 import type { SessionStore } from '../../services/backup-services';
 
 const SESSION_KEY = 'backupSession';
+const SIGNED_OUT_TOKENS_KEY = 'signedOutTokens';
 
 /** The background task can read the item while the phone is locked, and no other phone receives it. */
 const KEYCHAIN_OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -22,4 +23,10 @@ export const sessionStore: SessionStore = {
   },
   writeSession: (session) => setItemAsync(SESSION_KEY, JSON.stringify(session), KEYCHAIN_OPTIONS),
   removeSession: () => deleteItemAsync(SESSION_KEY, KEYCHAIN_OPTIONS),
+  async readSignedOutTokens() {
+    const text = await getItemAsync(SIGNED_OUT_TOKENS_KEY, KEYCHAIN_OPTIONS);
+    return text === null ? [] : z.array(z.string()).parse(JSON.parse(text));
+  },
+  writeSignedOutTokens: (tokens) =>
+    setItemAsync(SIGNED_OUT_TOKENS_KEY, JSON.stringify(tokens), KEYCHAIN_OPTIONS),
 };

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { KeyValueStorage, StorageEntry } from '../../services/device-services';
+import { toStorageError } from './storage-error';
 
 export const storage: KeyValueStorage = {
   async readEntries(keyPrefix) {
@@ -13,7 +14,10 @@ export const storage: KeyValueStorage = {
   },
   async writeEntries(entries) {
     // multiSet throws for an empty array.
-    if (entries.length > 0) await AsyncStorage.multiSet(entries);
+    if (entries.length === 0) return;
+    await AsyncStorage.multiSet(entries).catch((error: unknown) => {
+      throw toStorageError(error);
+    });
   },
   async removeEntries(keys) {
     if (keys.length > 0) await AsyncStorage.multiRemove(keys);

@@ -134,7 +134,7 @@ describe('My Adhkar', () => {
     expect(services.toast.messages).toEqual(['My Adhkar is full']);
   });
 
-  it('fits its largest contents and a rollback copy in the 50 MB of Android storage', async () => {
+  it('fits its largest contents and a rollback copy in 50 MB', async () => {
     // The ligature takes three bytes, the most of any Arabic character.
     const largestEntry = { text: 'ﷺ'.repeat(MAX_LONG_TEXT_LENGTH), note: 'ﷺ'.repeat(MAX_NOTE_LENGTH) };
 

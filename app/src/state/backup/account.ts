@@ -1,34 +1,19 @@
-import { addSeconds } from 'date-fns/addSeconds';
 import { atom } from 'jotai/vanilla';
 
-import { normalizeEmailInput } from '../../domain/backup/sign-in-input';
-import {
-  CODE_LENGTH,
-  CODE_LIFETIME_MINUTES,
-  CODE_RESEND_INTERVAL_SECONDS,
-} from '../../services/backup-services';
-import { validateCode, validateEmail } from '../../services/backup-validation';
+import { validateCode } from '../../services/backup-validation';
 import { servicesAtom } from '../core/services';
-import { languageAtom, localeAtom } from '../settings/locale';
+import { localeAtom } from '../settings/locale';
 import { runBackupAtom } from './back-up';
 import { createBackupAction, runExclusively } from './backup-action';
+import { cancelRequestsAtom } from './backup-requests';
 import { requireToken, resetSessionAtom, sessionAtom } from './backup-state';
-
-export { CODE_LENGTH, CODE_LIFETIME_MINUTES };
-
-export interface SignInChallenge {
-  id: string;
-  email: string;
-  resendAt: Date;
-}
-
-/** The challenge of the latest code that was mailed. */
-export const challengeAtom = atom<SignInChallenge | null>(null);
+import { challengeAtom, type SignInChallenge } from './sign-in-challenge';
+import { addSignedOutToken, revokeSignedOutTokens } from './token-revocation';
 
 /** Reads the session unless it is known. A failed read, as before the phone's first unlock, is retried next time. */
-export const loadSessionAtom = atom(null, (get, set) =>
-  runExclusively(get, async () => {
-    if (get(sessionAtom)) return;
+export const loadSessionAtom = atom(null, async (get, set) => {
+  if (get(sessionAtom)) return;
+  await runExclusively(get, async () => {
     const { sessionStore, logger } = get(servicesAtom);
     set(
       sessionAtom,
@@ -37,54 +22,42 @@ export const loadSessionAtom = atom(null, (get, set) =>
         return null;
       }),
     );
-  }),
-);
-
-/** Mails a code, unless one was mailed to the same address within the resend interval. */
-export const requestCodeAtom = createBackupAction(async (get, set, emailInput: string) => {
-  const { backupAccount, clock } = get(servicesAtom);
-  const email = normalizeEmailInput(emailInput);
-  validateEmail(email);
-  const challenge = get(challengeAtom);
-  if (challenge?.email === email && clock.getNow() < challenge.resendAt) return;
-
-  const id = await backupAccount.requestCode(email, get(languageAtom));
-  set(challengeAtom, { id, email, resendAt: addSeconds(clock.getNow(), CODE_RESEND_INTERVAL_SECONDS) });
+  });
 });
 
 export const signInAtom = createBackupAction(
   async (get, set, { id, email }: SignInChallenge, code: string) => {
     const { backupAccount, sessionStore } = get(servicesAtom);
     validateCode(code);
+    const session = { email, token: await backupAccount.createSession(id, code) };
     await runExclusively(get, async () => {
-      const session = { email, token: await backupAccount.createSession(id, code) };
       await sessionStore.writeSession(session);
       set(resetSessionAtom, session);
+      set(challengeAtom, null);
     });
     void set(runBackupAtom);
   },
 );
 
-const removeSessionAtom = atom(null, async (get, set) => {
-  await get(servicesAtom).sessionStore.removeSession();
-  set(resetSessionAtom, null);
-  set(challengeAtom, null);
+const removeSessionAtom = atom(null, (get, set) => {
+  set(cancelRequestsAtom);
+  return runExclusively(get, async () => {
+    await get(servicesAtom).sessionStore.removeSession();
+    set(resetSessionAtom, null);
+  });
 });
 
-export const signOutAtom = createBackupAction((get, set) =>
-  runExclusively(get, async () => {
-    const token = requireToken(get);
-    await set(removeSessionAtom);
-    // Signing out works offline: the only copy of the token is already gone.
-    void Promise.allSettled([get(servicesAtom).backupAccount.deleteSession(token)]);
-  }),
-);
+/** Works offline: the token is revoked once the server can be reached. */
+export const signOutAtom = createBackupAction(async (get, set) => {
+  await addSignedOutToken(get, requireToken(get));
+  await set(removeSessionAtom);
+  void revokeSignedOutTokens(get);
+});
 
-export const deleteAccountAtom = createBackupAction((get, set) =>
-  runExclusively(get, async () => {
-    const { backupAccount, toast } = get(servicesAtom);
-    await backupAccount.deleteAccount(requireToken(get));
-    await set(removeSessionAtom);
-    toast.showMessage(get(localeAtom).t('backup.account.deleted'), 'success');
-  }),
-);
+export const deleteAccountAtom = createBackupAction(async (get, set) => {
+  const { backupAccount, toast } = get(servicesAtom);
+  set(cancelRequestsAtom);
+  await backupAccount.deleteAccount(requireToken(get));
+  await set(removeSessionAtom);
+  toast.showMessage(get(localeAtom).t('backup.account.deleted'), 'success');
+});

@@ -26,7 +26,17 @@ async function discardRevokedSession(get: Getter, set: Setter, error: BackupErro
   set(resetSessionAtom, null);
   set(backupErrorAtom, error);
   // If the removal fails, the server rejects the token again after the next launch.
-  await Promise.allSettled([get(servicesAtom).sessionStore.removeSession()]);
+  const { sessionStore, logger } = get(servicesAtom);
+  await sessionStore
+    .removeSession()
+    .catch((cause: unknown) => logger.logWarning('removeSession failed', cause));
+}
+
+function logFailure(get: Getter, error: BackupError): void {
+  const { logger } = get(servicesAtom);
+  const isFault = error.code === 'deviceFailure' || error.code === 'storageFailure';
+  if (isFault) logger.logError(error.message, error.cause);
+  else logger.logWarning(error.message, error.cause);
 }
 
 /** Creates an action that resolves to the value or the error of `operation`, and never rejects. */
@@ -38,6 +48,7 @@ export function createBackupAction<Parameters extends unknown[], Value>(
       return { value: await operation(get, set, ...parameters) };
     } catch (cause) {
       const error = toBackupError(cause);
+      logFailure(get, error);
       if (error.code === 'notSignedIn') await discardRevokedSession(get, set, error);
       const isOffline = error.code === 'unreachable' && !get(isOnlineAtom);
       return { error: isOffline ? new BackupError('offline', { cause }) : error };

@@ -16,8 +16,8 @@ import { locateDeviceAtom } from '../location/location';
 import { STATE_MODULES } from '../state-modules';
 import { loadCurrentBackupAtom } from './restore-sources';
 
-/** `<key>@<version>` by BACKUP_SCHEMA_VERSION. A released list never changes: add the next version's. */
-const BACKED_UP_KEYS = {
+/** `<key>@<version>` by each released BACKUP_SCHEMA_VERSION. Add a list at its release; never edit one. */
+const RELEASED_KEYS = {
   1: [
     'adhanSettings@1',
     'adhkarEntries@1',
@@ -44,35 +44,31 @@ const BACKED_UP_KEYS = {
   ],
 };
 
-const EXCLUDED_KEYS_BY_REASON = {
-  derivedFromGps: ['gpsLocation', 'unofferedCountryCode'],
-  specificToDevice: ['backupSyncState', 'deletedRecords', 'downloads', 'onboardingStep', 'rollbackCreatedAt'],
-  cachedFromServer: ['feedCards', 'feedStatus', 'reciterCatalog', 'reciterCatalogTimestamp'],
-  transient: [
-    'adhanMuteEnd',
-    'adhkarCounters',
-    'assortedCardIndex',
-    'recitationPositionMs',
-    'recitationTrack',
-    'selectedTasbihPhraseId',
-  ],
-};
-
 describe('the stored keys', () => {
   const definitions = STATE_MODULES.flatMap((module) => module.storedDefinitions);
 
-  it('are backed up exactly as listed for the current schema version', () => {
-    const keys = definitions
-      .filter(({ isBackedUp }) => isBackedUp)
-      .map(({ key, format }) => `${key}@${format.version}`);
+  const backedUpKeys = definitions
+    .filter(({ isBackedUp }) => isBackedUp)
+    .map(({ key, format }) => `${key}@${format.version}`)
+    .sort();
 
-    expect(keys.sort()).toEqual(BACKED_UP_KEYS[BACKUP_SCHEMA_VERSION]);
+  it.each(Object.entries(RELEASED_KEYS))(
+    'have schema version %s only while they equal its keys',
+    (version, releasedKeys) => {
+      expect(BACKUP_SCHEMA_VERSION === Number(version)).toBe(backedUpKeys.join() === releasedKeys.join());
+    },
+  );
+
+  it('include every key that a release has backed up', () => {
+    const removeVersion = (key: string) => key.split('@')[0];
+
+    expect(backedUpKeys.map(removeVersion)).toEqual(
+      expect.arrayContaining(Object.values(RELEASED_KEYS).flat().map(removeVersion)),
+    );
   });
 
-  it('are otherwise excluded for a stated reason', () => {
-    const keys = definitions.filter(({ isBackedUp }) => !isBackedUp).map(({ key }) => key);
-
-    expect(keys.sort()).toEqual(Object.values(EXCLUDED_KEYS_BY_REASON).flat().sort());
+  it('are not both device-only and backed up', () => {
+    expect(definitions.filter(({ isDeviceOnly, isBackedUp }) => isDeviceOnly && isBackedUp)).toEqual([]);
   });
 
   it('are each listed in a state module', () => {

@@ -3,14 +3,12 @@ import type { Getter } from 'jotai/vanilla';
 import type { BackupRecord, FormatFinder } from '../../domain/backup/backup-document';
 import type { StorageEntry } from '../../services/device-services';
 import { servicesAtom } from '../core/services';
-import { stateModulesAtom } from '../core/state-module';
 import { RECOVERY_KEY_PREFIX, repositoryAtom } from '../storage/repository';
 import type { StoredDefinition } from '../storage/stored-atoms';
+import { storedDefinitionsAtom } from '../storage/stored-definitions';
 
 function listBackedUpDefinitions(get: Getter): StoredDefinition[] {
-  return get(stateModulesAtom)
-    .flatMap((module) => module.storedDefinitions)
-    .filter((definition) => definition.isBackedUp);
+  return get(storedDefinitionsAtom).filter((definition) => definition.isBackedUp);
 }
 
 export function createFormatFinder(get: Getter): FormatFinder {
@@ -44,11 +42,15 @@ export function hashEntries(get: Getter, entries: StorageEntry[]): Promise<strin
   return get(servicesAtom).textHasher.hashText(lines.sort().join('\n'));
 }
 
-/** Hashes the recovery copies of the backed-up values that have failed to load. */
+/** Hashes the texts of the backed-up values that have failed to load, in this launch or an earlier one. */
 export async function hashRecoveryCopies(get: Getter): Promise<string> {
   const findFormat = createFormatFinder(get);
   const storedCopies = await get(servicesAtom).storage.readEntries(RECOVERY_KEY_PREFIX);
-  const copies = [...new Map([...storedCopies, ...get(repositoryAtom).recoveryTexts])];
+  const invalidEntries = [...get(repositoryAtom).invalidTexts].map(([key, text]): StorageEntry => [
+    RECOVERY_KEY_PREFIX + key,
+    text,
+  ]);
+  const copies = [...new Map([...storedCopies, ...invalidEntries])];
   return hashEntries(
     get,
     copies.filter(([key]) => findFormat(key.slice(RECOVERY_KEY_PREFIX.length)) !== undefined),

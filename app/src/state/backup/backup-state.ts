@@ -1,7 +1,9 @@
 import { atom, type Getter } from 'jotai/vanilla';
+import { z } from 'zod';
 
 import { BackupError } from '../../domain/backup/backup-error';
 import type { BackupSummary } from '../../domain/backup/backup-summary';
+import type { RecordHashes } from '../../domain/backup/merge-records';
 import { INITIAL_SYNC_STATE, syncStateSchema } from '../../domain/backup/sync-state';
 import type { BackupSession } from '../../services/backup-services';
 import { createStoredAtom } from '../storage/stored-atoms';
@@ -15,6 +17,24 @@ export const syncStateAtom = createStoredAtom({
   version: 1,
   schema: syncStateSchema,
   defaultValue: INITIAL_SYNC_STATE,
+  isBackedUp: false,
+});
+
+/** Lets a merge tell which side has edited a record. */
+export const baseHashesAtom = createStoredAtom<RecordHashes>({
+  key: 'backupBaseHashes',
+  version: 1,
+  schema: z.record(z.string(), z.string()),
+  defaultValue: {},
+  isBackedUp: false,
+});
+
+/** True from a conflict until the account and this device agree. Unlike `conflictAtom`, it outlasts a relaunch. */
+export const hasDivergedAtom = createStoredAtom({
+  key: 'backupHasDiverged',
+  version: 1,
+  schema: z.boolean(),
+  defaultValue: false,
   isBackedUp: false,
 });
 
@@ -40,10 +60,12 @@ export const backupStatusAtom = atom((get): BackupStatus => {
   return get(backupErrorAtom) ? 'failed' : 'on';
 });
 
-/** Sets the session and forgets what was known about the remote document. */
+/** Sets the session and resets the synchronization state. */
 export const resetSessionAtom = atom(null, (_get, set, session: BackupSession | null) => {
   set(sessionAtom, session);
   set(syncStateAtom, INITIAL_SYNC_STATE);
+  set(baseHashesAtom, {});
+  set(hasDivergedAtom, false);
   set(conflictAtom, null);
   set(backupErrorAtom, null);
 });

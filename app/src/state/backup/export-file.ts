@@ -1,15 +1,16 @@
 import { serializeBackup } from '../../domain/backup/backup-document';
 import { getBackupFileName } from '../../domain/backup/backup-file';
+import { getCivilDate } from '../../domain/calendar/local-time';
 import { servicesAtom } from '../core/services';
-import { todayAtom } from '../prayer/today';
 import { createBackupAction } from './backup-action';
 import { collectBackupRecords } from './backup-records';
 
+/** Reads no feature's state, so that it works on the crash screen. */
 export const exportBackupFileAtom = createBackupAction(async (get) => {
   const { backupFiles, clock } = get(servicesAtom);
   const text = serializeBackup({
     createdAt: clock.getNow().toISOString(),
     records: collectBackupRecords(get),
   });
-  await backupFiles.shareFile(getBackupFileName(get(todayAtom)), text);
+  await backupFiles.shareFile(getBackupFileName(getCivilDate(clock.getNow(), clock.getTimeZone())), text);
 });

@@ -2,11 +2,11 @@ import type { Getter } from 'jotai/vanilla';
 
 import type { BackupRecord } from '../../domain/backup/backup-document';
 import type { ItemCounts } from '../../domain/backup/backup-summary';
-import { createDefinitionFinder } from '../storage/stored-definitions';
+import { definitionFinderAtom } from '../storage/stored-definitions';
 
 /** Counts the items of each definition that has a `summary`. */
 export function countItems(get: Getter, records: BackupRecord[]): ItemCounts {
-  const findDefinition = createDefinitionFinder(get);
+  const findDefinition = get(definitionFinderAtom);
   const counts: ItemCounts = {};
   for (const { key, value } of records) {
     const definition = findDefinition(key);

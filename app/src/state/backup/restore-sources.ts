@@ -1,29 +1,44 @@
-import { parseBackup } from '../../domain/backup/backup-document';
+import type { Getter, Setter } from 'jotai/vanilla';
+
+import { parseBackup, type ParsedBackup } from '../../domain/backup/backup-document';
 import { BackupError } from '../../domain/backup/backup-error';
 import { MAX_BACKUP_FILE_BYTES, parseBackupFile } from '../../domain/backup/backup-file';
 import { servicesAtom } from '../core/services';
 import { createBackupAction } from './backup-action';
 import { createFormatFinder } from './backup-records';
-import { requireToken } from './backup-state';
+import { createRequestSender } from './backup-requests';
 import type { RestoreCandidate } from './restore';
-import { readRollbackCopy } from './rollback-copy';
+import { readRollbackCopy, rollbackCopiesAtom } from './rollback-copies';
 
-export const loadCurrentBackupAtom = createBackupAction(async (get): Promise<RestoreCandidate> => {
-  const remote = await get(servicesAtom).backupStore.readBackup(requireToken(get));
+export async function readCurrentBackup(
+  get: Getter,
+  set: Setter,
+): Promise<{ etag: string; backup: ParsedBackup }> {
+  const sendRequest = createRequestSender(get, set);
+  const remote = await sendRequest((store, token, options) => store.readBackup(token, options));
   if (remote === null) throw new BackupError('noBackup');
-  return { source: 'current', etag: remote.etag, backup: parseBackup(remote.text, createFormatFinder(get)) };
-});
+  return { etag: remote.etag, backup: parseBackup(remote.text, createFormatFinder(get)) };
+}
+
+export const loadCurrentBackupAtom = createBackupAction(async (get, set): Promise<RestoreCandidate> => ({
+  source: 'current',
+  ...(await readCurrentBackup(get, set)),
+}));
 
 /** Resolves to the ISO instant of each previous backup, oldest first. */
-export const listPreviousBackupsAtom = createBackupAction(async (get) => {
-  const writeTimes = await get(servicesAtom).backupStore.listPreviousBackups(requireToken(get));
+export const listPreviousBackupsAtom = createBackupAction(async (get, set) => {
+  const sendRequest = createRequestSender(get, set);
+  const writeTimes = await sendRequest((store, token, options) => store.listPreviousBackups(token, options));
   if (writeTimes.length === 0) throw new BackupError('noPreviousBackup');
   return writeTimes;
 });
 
 export const loadPreviousBackupAtom = createBackupAction(
-  async (get, _set, index: number): Promise<RestoreCandidate> => {
-    const remote = await get(servicesAtom).backupStore.readPreviousBackup(requireToken(get), index);
+  async (get, set, index: number): Promise<RestoreCandidate> => {
+    const sendRequest = createRequestSender(get, set);
+    const remote = await sendRequest((store, token, options) =>
+      store.readPreviousBackup(token, index, options),
+    );
     if (remote === null) throw new BackupError('noPreviousBackup');
     return { source: 'previous', backup: parseBackup(remote.text, createFormatFinder(get)) };
   },
@@ -37,7 +52,10 @@ export const loadBackupFileAtom = createBackupAction(async (get): Promise<Restor
   return { source: 'file', backup: parseBackupFile(await file.readBytes(), createFormatFinder(get)) };
 });
 
-export const loadRollbackCopyAtom = createBackupAction(async (get): Promise<RestoreCandidate | null> => {
-  const backup = await readRollbackCopy(get);
-  return backup && { source: 'rollback', backup };
-});
+/** Loads the copy at `index` of `rollbackCopiesAtom`. The default undoes the last restore. */
+export const loadRollbackCopyAtom = createBackupAction(
+  async (get, _set, index: number = 0): Promise<RestoreCandidate | null> => {
+    const copy = get(rollbackCopiesAtom)[index];
+    return copy ? { source: 'rollback', backup: await readRollbackCopy(get, copy) } : null;
+  },
+);

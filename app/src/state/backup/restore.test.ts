@@ -128,7 +128,7 @@ describe('an interrupted restore', () => {
 
   function expectCompleteState(phone, isRestored: boolean) {
     expect(readData(phone)).toEqual(isRestored ? restoredData : localData);
-    expect(listKeys(phone, 'rollback/')).toHaveLength(isRestored ? Object.keys(localData).length : 0);
+    expect(listKeys(phone, 'rollbackCopies/')).toHaveLength(isRestored ? Object.keys(localData).length : 0);
     expect(listKeys(phone, 'journal/')).toEqual([]);
   }
 

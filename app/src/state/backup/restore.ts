@@ -1,21 +1,32 @@
 import { atom, type Getter } from 'jotai/vanilla';
 
 import type { BackupRecord, ParsedBackup } from '../../domain/backup/backup-document';
-import { BackupError } from '../../domain/backup/backup-error';
+import { toBackupError } from '../../domain/backup/backup-error';
+import { hashRecords } from '../../domain/backup/merge-records';
 import { INITIAL_SYNC_STATE, type SyncState } from '../../domain/backup/sync-state';
 import { encodeStoredValue } from '../../domain/storage/stored-format';
 import type { StorageEntry } from '../../services/device-services';
 import { servicesAtom } from '../core/services';
+import { clearUndoStackAtom } from '../core/undo';
 import { manualLocationAtom } from '../location/location';
 import { localeAtom } from '../settings/locale';
 import { writeAtomicallyAtom } from '../storage/atomic-write';
-import { DATA_KEY_PREFIX } from '../storage/repository';
-import { listStorageChanges, type StorageChange } from '../storage/storage-changes';
+import { acknowledgeDamageAtom, repairInvalidTextsAtom } from '../storage/damaged-data';
+import { DATA_KEY_PREFIX, repositoryAtom } from '../storage/repository';
+import { listStorageChanges } from '../storage/storage-changes';
 import { backUpIfDueAtom } from './back-up';
 import { createBackupAction, runExclusively } from './backup-action';
-import { hashEntries, hashRecoveryCopies, listBackedUpEntries } from './backup-records';
-import { backupErrorAtom, conflictAtom, syncStateAtom } from './backup-state';
-import { listRollbackChanges } from './rollback-copy';
+import { collectBackupRecords, hashEntries, hashRecoveryCopies, listBackedUpEntries } from './backup-records';
+import { cancelRequestsAtom } from './backup-requests';
+import {
+  backupErrorAtom,
+  baseHashesAtom,
+  conflictAtom,
+  hasDivergedAtom,
+  syncStateAtom,
+} from './backup-state';
+import { skipRestoredStepsAtom } from './first-launch';
+import { listRollbackChanges } from './rollback-copies';
 
 /** A validated backup. `etag` is of the account's current document. */
 export type RestoreCandidate = { backup: ParsedBackup } & (
@@ -29,17 +40,23 @@ function encodeRecords(records: BackupRecord[]): StorageEntry[] {
   return records.map(({ key, format, value }) => [key, encodeStoredValue(value, format)]);
 }
 
-async function createSyncState(get: Getter, candidate: RestoreCandidate): Promise<SyncState> {
-  if (candidate.source === 'previous') return get(syncStateAtom);
-  // Data from outside the account replaces the account's document only when the user says so.
-  if (candidate.source !== 'current') return INITIAL_SYNC_STATE;
-  return {
+/** Returns the synchronization state of a device whose data descends from `candidate`. */
+async function createSyncRecords(get: Getter, candidate: RestoreCandidate): Promise<BackupRecord[]> {
+  // Any other data replaces the account's document only when the user says so.
+  if (candidate.source !== 'current') return [{ ...syncStateAtom.definition, value: INITIAL_SYNC_STATE }];
+  const { records, createdAt } = candidate.backup;
+  const syncState: SyncState = {
     etag: candidate.etag,
-    dataHash: await hashEntries(get, encodeRecords(candidate.backup.records)),
+    dataHash: await hashEntries(get, encodeRecords(records)),
     recoveryHash: await hashRecoveryCopies(get),
     pendingWriteId: null,
-    lastBackupAt: candidate.backup.createdAt,
+    lastBackupAt: createdAt,
   };
+  return [
+    { ...syncStateAtom.definition, value: syncState },
+    { ...baseHashesAtom.definition, value: hashRecords(records) },
+    { ...hasDivergedAtom.definition, value: false },
+  ];
 }
 
 /** A backup made in GPS mode has no location, and without this phone's city every adhan would stop. */
@@ -50,28 +67,46 @@ function addMissingLocation(get: Getter, records: BackupRecord[]): BackupRecord[
   return [...records.filter((record) => record.key !== key), { key, format, value }];
 }
 
-async function listRestoreChanges(get: Getter, candidate: RestoreCandidate): Promise<StorageChange[]> {
-  const syncRecord = { ...syncStateAtom.definition, value: await createSyncState(get, candidate) };
-  const rollbackChanges = await listRollbackChanges(get);
-  const targetEntries = encodeRecords([...addMissingLocation(get, candidate.backup.records), syncRecord]);
-  return [
-    ...rollbackChanges,
-    ...listStorageChanges(DATA_KEY_PREFIX, listBackedUpEntries(get), targetEntries),
-  ];
+/**
+ * Replaces all backed-up data with the result of `createRecords`, which receives the current records, and keeps
+ * the replaced data as a rollback copy. It cancels a backup in progress instead of waiting for the server.
+ */
+export const replaceDataAtom = atom(
+  null,
+  async (get, set, createRecords: (localRecords: BackupRecord[]) => Promise<BackupRecord[]>) => {
+    set(cancelRequestsAtom);
+    await runExclusively(get, async () => {
+      const localRecords = collectBackupRecords(get);
+      set(repairInvalidTextsAtom);
+      const targetEntries = encodeRecords(await createRecords(localRecords));
+      const changes = [
+        ...(await listRollbackChanges(get)),
+        ...listStorageChanges(DATA_KEY_PREFIX, listBackedUpEntries(get), targetEntries),
+      ];
+      await set(writeAtomicallyAtom, changes).catch((error: unknown) => {
+        throw toBackupError(error, 'storageFailure');
+      });
+      set(acknowledgeDamageAtom);
+      set(clearUndoStackAtom);
+      set(conflictAtom, null);
+      set(backupErrorAtom, null);
+    });
+  },
+);
+
+/** Reloads the app if the new data has a language of the other direction, once every pending write is stored. */
+export async function applyLayoutDirection(get: Getter): Promise<void> {
+  if (await get(repositoryAtom).flushWrites())
+    await get(servicesAtom).layoutDirection.reloadIfChanged(get(localeAtom).isRightToLeft);
 }
 
-/** Replaces all backed-up data with that of `candidate`, and keeps the replaced data as the rollback copy. */
 export const restoreBackupAtom = createBackupAction(async (get, set, candidate: RestoreCandidate) => {
-  await runExclusively(get, async () => {
-    const isWritten = await set(writeAtomicallyAtom, await listRestoreChanges(get, candidate));
-    if (!isWritten) throw new BackupError('storageFull');
-    set(conflictAtom, null);
-    set(backupErrorAtom, null);
-  });
+  await set(replaceDataAtom, async () => [
+    ...addMissingLocation(get, candidate.backup.records),
+    ...(await createSyncRecords(get, candidate)),
+  ]);
+  set(skipRestoredStepsAtom);
   void set(backUpIfDueAtom);
-
-  const { layoutDirection, toast } = get(servicesAtom);
-  const { t, isRightToLeft } = get(localeAtom);
-  toast.showMessage(t('backup.restore.done'), 'success');
-  await layoutDirection.reloadIfChanged(isRightToLeft);
+  get(servicesAtom).toast.showMessage(get(localeAtom).t('backup.restore.done'), 'success');
+  await applyLayoutDirection(get);
 });

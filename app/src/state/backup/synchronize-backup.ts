@@ -2,6 +2,8 @@ import type { Getter, Setter } from 'jotai/vanilla';
 
 import { parseBackup, serializeBackup, type BackupRecord } from '../../domain/backup/backup-document';
 import { BackupError, toBackupError } from '../../domain/backup/backup-error';
+import { haveSameData } from '../../domain/backup/compare-records';
+import { hashRecords } from '../../domain/backup/merge-records';
 import { INITIAL_SYNC_STATE } from '../../domain/backup/sync-state';
 import type { RemoteBackup } from '../../services/backup-services';
 import { servicesAtom } from '../core/services';
@@ -13,8 +15,22 @@ import {
   hashRecoveryCopies,
   listBackedUpEntries,
 } from './backup-records';
-import { conflictAtom, requireToken, syncStateAtom, type BackupConflict } from './backup-state';
+import type { RequestSender } from './backup-requests';
+import {
+  baseHashesAtom,
+  conflictAtom,
+  hasDivergedAtom,
+  syncStateAtom,
+  type BackupConflict,
+} from './backup-state';
+import { isFirstLaunchAtom } from './first-launch';
 import { countItems } from './item-counts';
+
+interface SyncContext {
+  get: Getter;
+  set: Setter;
+  sendRequest: RequestSender;
+}
 
 interface LocalSnapshot {
   records: BackupRecord[];
@@ -23,31 +39,41 @@ interface LocalSnapshot {
 }
 
 async function takeLocalSnapshot(get: Getter): Promise<LocalSnapshot> {
-  // Collected first: reading an invalid value creates its recovery copy.
+  // Collected first: `hashRecoveryCopies` includes the invalid texts that have been read.
   const records = collectBackupRecords(get);
   const dataHash = await hashEntries(get, listBackedUpEntries(get));
   return { records, dataHash, recoveryHash: await hashRecoveryCopies(get) };
 }
 
+/** Records that the remote document with `etag` holds the data of `snapshot`. */
+function markSynchronized({ get, set }: SyncContext, snapshot: LocalSnapshot, etag: string): void {
+  const { records, dataHash, recoveryHash } = snapshot;
+  const lastBackupAt = get(servicesAtom).clock.getNow().toISOString();
+  set(syncStateAtom, { etag, dataHash, recoveryHash, pendingWriteId: null, lastBackupAt });
+  set(baseHashesAtom, hashRecords(records));
+  set(hasDivergedAtom, false);
+  set(conflictAtom, null);
+}
+
 /** Resolves to false if the remote document does not have `expectedEtag`. */
 async function uploadSnapshot(
-  get: Getter,
-  set: Setter,
-  { records, dataHash, recoveryHash }: LocalSnapshot,
+  context: SyncContext,
+  snapshot: LocalSnapshot,
   expectedEtag: string | null,
 ): Promise<boolean> {
-  const { backupStore, clock, idGenerator } = get(servicesAtom);
-  const createdAt = clock.getNow().toISOString();
+  const { get, set, sendRequest } = context;
+  const { clock, idGenerator } = get(servicesAtom);
+  const { records, recoveryHash } = snapshot;
   const writeId = get(syncStateAtom).pendingWriteId ?? idGenerator.createId();
   set(syncStateAtom, (state) => ({ ...state, dataHash: null, recoveryHash, pendingWriteId: writeId }));
   await get(repositoryAtom).flushWrites();
 
   try {
-    const text = serializeBackup({ createdAt, writeId, records });
-    const isConflicting = get(conflictAtom)?.etag === expectedEtag;
-    const etag = await backupStore.writeBackup(requireToken(get), text, expectedEtag, { isConflicting });
-    set(syncStateAtom, { etag, dataHash, recoveryHash, pendingWriteId: null, lastBackupAt: createdAt });
-    set(conflictAtom, null);
+    const text = serializeBackup({ createdAt: clock.getNow().toISOString(), writeId, records });
+    const etag = await sendRequest((store, token, options) =>
+      store.writeBackup(token, text, expectedEtag, { ...options, isConflicting: get(hasDivergedAtom) }),
+    );
+    markSynchronized(context, snapshot, etag);
     return true;
   } catch (error) {
     if (toBackupError(error).code === 'etagMismatch') return false;
@@ -55,49 +81,55 @@ async function uploadSnapshot(
   }
 }
 
-/** Returns null if `remote` is an upload of this device whose response was lost. */
-function findConflict(get: Getter, { text, etag }: RemoteBackup): BackupConflict | null {
+/** Returns 'ownUpload' if `remote` is an upload of this device whose response was lost. */
+function compareWithRemote(
+  get: Getter,
+  snapshot: LocalSnapshot,
+  { text, etag }: RemoteBackup,
+): BackupConflict | 'identical' | 'ownUpload' {
+  const syncState = get(syncStateAtom);
+  if (etag === syncState.etag && snapshot.dataHash === syncState.dataHash) return 'identical';
   try {
-    const backup = parseBackup(text, createFormatFinder(get));
-    return backup.writeId === get(syncStateAtom).pendingWriteId
-      ? null
-      : { etag, summary: { createdAt: backup.createdAt, itemCounts: countItems(get, backup.records) } };
+    const { createdAt, writeId, records, invalidKeys } = parseBackup(text, createFormatFinder(get));
+    if (invalidKeys.length === 0 && haveSameData(snapshot.records, records)) return 'identical';
+    if (writeId === syncState.pendingWriteId) return 'ownUpload';
+    return { etag, summary: { createdAt, itemCounts: countItems(get, records) } };
   } catch (error) {
     return { etag, error: toBackupError(error) };
   }
 }
 
 /** Reads the remote document, then confirms it, uploads over it or reports a conflict. */
-async function reconcileWithRemote(get: Getter, set: Setter, snapshot: LocalSnapshot): Promise<void> {
-  const { backupStore, clock } = get(servicesAtom);
-  const remote = await backupStore.readBackup(requireToken(get));
-  const { etag, dataHash } = get(syncStateAtom);
-  if (remote?.etag === etag && snapshot.dataHash === dataHash) {
-    // An identical upload would take the place of the previous backup.
-    set(syncStateAtom, (state) => ({ ...state, lastBackupAt: clock.getNow().toISOString() }));
-    return;
-  }
+async function reconcileWithRemote(context: SyncContext, snapshot: LocalSnapshot): Promise<void> {
+  const { get, set, sendRequest } = context;
+  const remote = await sendRequest((store, token, options) => store.readBackup(token, options));
+  if (remote === null && get(isFirstLaunchAtom)) return;
 
-  const conflict = remote && findConflict(get, remote);
-  if (conflict) {
-    set(syncStateAtom, INITIAL_SYNC_STATE);
-    set(conflictAtom, conflict);
-  } else if (!(await uploadSnapshot(get, set, snapshot, remote?.etag ?? null))) {
-    throw new BackupError('etagMismatch');
+  if (remote !== null) {
+    const comparison = compareWithRemote(get, snapshot, remote);
+    // An identical upload would displace the previous backup.
+    if (comparison === 'identical') return markSynchronized(context, snapshot, remote.etag);
+    if (comparison !== 'ownUpload') {
+      set(syncStateAtom, INITIAL_SYNC_STATE);
+      set(hasDivergedAtom, true);
+      return set(conflictAtom, comparison);
+    }
   }
+  if (!(await uploadSnapshot(context, snapshot, remote?.etag ?? null))) throw new BackupError('etagMismatch');
 }
 
 /**
  * Makes the remote document equal the local data, or sets `conflictAtom`. It overwrites only the document that
  * the local data descends from, or the one with `approvedEtag`, which the user has chosen to replace.
  */
-export async function synchronizeBackup(get: Getter, set: Setter, approvedEtag?: string): Promise<void> {
+export async function synchronizeBackup(context: SyncContext, approvedEtag?: string): Promise<void> {
+  const { get, set } = context;
   const snapshot = await takeLocalSnapshot(get);
   if (snapshot.recoveryHash !== get(syncStateAtom).recoveryHash) set(syncStateAtom, INITIAL_SYNC_STATE);
 
   const { etag, dataHash } = get(syncStateAtom);
   const expectedEtag = approvedEtag ?? etag;
   const canUpload = expectedEtag !== null && snapshot.dataHash !== dataHash;
-  const isUploaded = canUpload && (await uploadSnapshot(get, set, snapshot, expectedEtag));
-  if (!isUploaded) await reconcileWithRemote(get, set, snapshot);
+  const isUploaded = canUpload && (await uploadSnapshot(context, snapshot, expectedEtag));
+  if (!isUploaded) await reconcileWithRemote(context, snapshot);
 }

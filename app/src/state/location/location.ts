@@ -30,6 +30,7 @@ export const gpsLocationAtom = createStoredAtom({
   ...LOCATION_FORMAT,
   key: 'gpsLocation',
   isBackedUp: false,
+  isDeviceOnly: true,
 });
 
 /** The result of the latest GPS request. Its position can be up to 5 km from `gpsLocationAtom`. */

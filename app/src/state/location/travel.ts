@@ -35,6 +35,7 @@ export const unofferedCountryCodeAtom = createStoredAtom({
   schema: z.string().nullable(),
   defaultValue: null,
   isBackedUp: false,
+  isDeviceOnly: true,
 });
 
 export const recordMoveAtom = atom(

@@ -15,13 +15,8 @@ export const applyCommittedChangesAtom = atom(null, (get, set, changes: StorageC
   return completion;
 });
 
-/** Applies all of `changes` and resolves to true, or applies none and resolves to false. Calls must not overlap. */
+/** Applies all of `changes`, or applies none and rejects with the storage error. Calls must not overlap. */
 export const writeAtomicallyAtom = atom(null, async (get, set, changes: StorageChange[]) => {
-  try {
-    await get(journalAtom).commitChanges(changes);
-  } catch {
-    return false;
-  }
+  await get(journalAtom).commitChanges(changes);
   await set(applyCommittedChangesAtom, changes);
-  return true;
 });

@@ -2,13 +2,13 @@ import { atom, type Getter, type WritableAtom } from 'jotai/vanilla';
 import { z } from 'zod';
 
 import { isPastRetention } from '../../domain/backup/retention';
-import { decodeStoredValue, encodeStoredValue } from '../../domain/storage/stored-format';
+import { decodeStoredValue, encodeStoredValue, exceedsRecordLimit } from '../../domain/storage/stored-format';
 import { servicesAtom } from '../core/services';
 import { pushUndoAtom } from '../core/undo';
 import { localeAtom } from '../settings/locale';
 import { repositoryAtom } from './repository';
 import { createStoredCollection, type StoredCollection } from './stored-atoms';
-import { createDefinitionFinder, exceedsRecordLimit } from './stored-definitions';
+import { definitionFinderAtom } from './stored-definitions';
 
 const deletedRecordSchema = z.object({
   collectionKey: z.string(),
@@ -48,10 +48,10 @@ const eraseDeletedRecordAtom = atom(null, (_get, set, deletedRecord: DeletedReco
 export const recoverDeletedRecordAtom = atom(null, (get, set, deletedRecord: DeletedRecord): boolean => {
   const { collectionKey, id, text } = deletedRecord;
   const key = getDeletedRecordKey(deletedRecord);
-  const definition = createDefinitionFinder(get)(collectionKey);
+  const definition = get(definitionFinderAtom)(collectionKey);
   const storedKeys = get(repositoryAtom).listKeys(`${collectionKey}/`);
   if (definition?.writeRecord && !storedKeys.includes(key)) {
-    if (exceedsRecordLimit(definition, [...storedKeys, key])) {
+    if (exceedsRecordLimit([...storedKeys, key], definition.format)) {
       get(servicesAtom).toast.showMessage(get(localeAtom).t('backup.deletions.listFull'), 'error');
       return false;
     }

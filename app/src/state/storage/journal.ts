@@ -1,4 +1,4 @@
-import type { KeyValueStorage, StorageEntry } from '../../services/device-services';
+import type { KeyValueStorage, Logger, StorageEntry } from '../../services/device-services';
 import type { StorageChange } from './storage-changes';
 import type { WriteQueue } from './write-queue';
 
@@ -19,6 +19,7 @@ export class Journal {
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly writeQueue: WriteQueue,
+    private readonly logger: Logger,
   ) {}
 
   /**
@@ -47,7 +48,9 @@ export class Journal {
     // Enqueued last in the same batch, so the commit key outlasts every change.
     this.writeQueue.enqueueWrite(COMMIT_KEY, null);
     // Entries without a commit key have no effect, and the next launch removes them.
-    await this.removeEntries().catch(() => undefined);
+    await this.removeEntries().catch((error: unknown) =>
+      this.logger.logWarning('Clearing the journal failed', error),
+    );
   }
 
   /** Returns the changes of an interrupted run: none if it had not committed, and null if there was no such run. */
@@ -61,9 +64,8 @@ export class Journal {
   }
 
   private async removeEntries(): Promise<void> {
-    if (!(await this.writeQueue.flushWrites())) {
-      throw new Error('The journal cannot be cleared while the write queue has unsaved writes');
-    }
+    // The journal must outlast every unsaved write.
+    if (!(await this.writeQueue.flushWrites())) throw this.writeQueue.lastError;
     const entries = await this.storage.readEntries(JOURNAL_KEY_PREFIX);
     await this.storage.removeEntries(entries.map(([key]) => key));
   }

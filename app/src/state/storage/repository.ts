@@ -1,7 +1,7 @@
 import { atom } from 'jotai/vanilla';
 
 import { decodeStoredEntry, encodeStoredValue, type StoredFormat } from '../../domain/storage/stored-format';
-import type { StorageEntry } from '../../services/device-services';
+import type { Logger, StorageEntry } from '../../services/device-services';
 import { createInjectedAtom } from '../core/injected-atom';
 import type { StorageChange } from './storage-changes';
 import type { WriteQueue } from './write-queue';
@@ -14,36 +14,47 @@ export const RECOVERY_KEY_PREFIX = 'recovery/';
  * Keys are given without DATA_KEY_PREFIX.
  */
 export class Repository {
-  /** The recovery copies made since launch, by full storage key. Their writes may still be pending. */
-  readonly recoveryTexts = new Map<string, string>();
+  /** The texts with an invalid part that have been read since launch, including those overwritten since. */
+  readonly invalidTexts = new Map<string, string>();
   private readonly texts: Map<string, string>;
   private readonly values = new Map<string, unknown>();
 
   constructor(
     entries: StorageEntry[],
     private readonly writeQueue: WriteQueue,
+    private readonly logger: Logger,
   ) {
     this.texts = new Map(entries.map(([key, text]) => [key.slice(DATA_KEY_PREFIX.length), text]));
   }
 
-  /** Returns the valid parts of the value at `key`. A text with an invalid part is copied to a recovery key. */
+  /** Returns the valid parts of the value at `key`. */
   readValue<Value>(key: string, format: StoredFormat<Value>): Value {
     if (this.values.has(key)) return this.values.get(key) as Value;
     const text = this.texts.get(key);
     if (text === undefined) return format.defaultValue;
 
-    const { value, isValid } = decodeStoredEntry(key, text, format);
+    const { value, isValid, error } = decodeStoredEntry(key, text, format);
     if (!isValid) {
-      this.recoveryTexts.set(RECOVERY_KEY_PREFIX + key, text);
-      this.writeQueue.enqueueWrite(RECOVERY_KEY_PREFIX + key, text);
+      this.invalidTexts.set(key, text);
+      this.logger.logError(`The stored text at key=${key} is invalid`, error);
     }
     this.values.set(key, value);
     return value;
   }
 
-  /** Stores `value`, or removes `key` for undefined. Throws for a value that the next launch would reject. */
+  /** Returns true if the current text at `key` has been read and has an invalid part. */
+  hasInvalidText(key: string): boolean {
+    return this.invalidTexts.has(key) && this.invalidTexts.get(key) === this.texts.get(key);
+  }
+
+  /**
+   * Stores `value`, or removes `key` for undefined. An invalid text that it replaces is copied to a recovery key.
+   * Throws for a value that the next launch would reject.
+   */
   writeValue<Value>(key: string, format: StoredFormat<Value>, value: Value): void {
     format.schema.parse(value);
+    if (this.hasInvalidText(key))
+      this.writeQueue.enqueueWrite(RECOVERY_KEY_PREFIX + key, this.texts.get(key) ?? null);
     const text = value === undefined ? null : encodeStoredValue(value, format);
     if (text === null) {
       this.texts.delete(key);
@@ -67,11 +78,12 @@ export class Repository {
     for (const [key, text] of changes) if (key.startsWith(DATA_KEY_PREFIX)) texts.set(key, text);
 
     const entries = [...texts].filter((entry): entry is StorageEntry => entry[1] !== null);
-    const copy = new Repository(entries, this.writeQueue);
+    const copy = new Repository(entries, this.writeQueue, this.logger);
     // An unchanged value keeps its identity, so its subscribers are not notified.
     for (const [key, value] of this.values) {
       if (copy.texts.get(key) === this.texts.get(key)) copy.values.set(key, value);
     }
+    for (const [key, text] of this.invalidTexts) copy.invalidTexts.set(key, text);
     return copy;
   }
 

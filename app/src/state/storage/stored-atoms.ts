@@ -1,4 +1,5 @@
 import { atom, type Atom, type SetStateAction, type Setter, type WritableAtom } from 'jotai/vanilla';
+import { z } from 'zod';
 
 import type { SummaryIconName } from '../../domain/backup/backup-summary';
 import type { StoredFormat } from '../../domain/storage/stored-format';
@@ -19,22 +20,21 @@ export interface StoredDefinition {
   key: string;
   kind: 'value' | 'collection';
   format: StoredFormat<unknown>;
+  /** In the app's own backups: the account and exported files. */
   isBackedUp: boolean;
+  /** Keeps a value out of the phone's own backup too. */
+  isDeviceOnly?: boolean;
   summary?: SummaryRow<unknown>;
-  /** Of a collection. A restore or a merge that would exceed it is refused. */
-  maxRecordCount?: number;
-  /** A built-in record does not count toward `maxRecordCount`. */
-  isBuiltInRecord?: (id: string) => boolean;
   /** Of a collection. `record` must have been validated with `format`. */
   writeRecord?(set: Setter, id: string, record: unknown): void;
 }
 
-interface StoredOptions<Value> extends StoredFormat<Value>, Pick<StoredDefinition, 'key' | 'isBackedUp'> {
+interface StoredOptions<Value>
+  extends StoredFormat<Value>, Pick<StoredDefinition, 'key' | 'isBackedUp' | 'isDeviceOnly'> {
   summary?: SummaryRow<Value>;
 }
 
-type CollectionOptions<Value> = Omit<StoredOptions<Value>, 'defaultValue'> &
-  Pick<StoredDefinition, 'maxRecordCount' | 'isBuiltInRecord'>;
+type CollectionOptions<Value> = Omit<StoredOptions<Value>, 'defaultValue' | 'isDeviceOnly'>;
 
 export type StoredAtom<Value> = WritableAtom<Value, [SetStateAction<Value>], void>;
 
@@ -54,7 +54,9 @@ function createKeyAtom<Value>(
       const previousValue = repository.readValue(key, format);
       const value = update instanceof Function ? update(previousValue) : update;
       if (Object.is(value, previousValue)) return;
+      const replacesInvalidText = repository.hasInvalidText(key);
       repository.writeValue(key, format, value);
+      if (replacesInvalidText) set(replacedInvalidKeysAtom, (keys) => [...keys, key]);
       set(revisionAtom, (revision) => revision + 1);
       onChange?.(set, previousValue, value);
     },
@@ -65,12 +67,22 @@ function createKeyAtom<Value>(
 export function createStoredAtom<Value>({
   key,
   isBackedUp,
+  isDeviceOnly,
   summary,
   ...format
 }: StoredOptions<Value>): StoredAtom<Value> & { definition: StoredDefinition } {
-  const definition: StoredDefinition = { key, kind: 'value', format, isBackedUp, summary };
+  const definition: StoredDefinition = { key, kind: 'value', format, isBackedUp, isDeviceOnly, summary };
   return Object.assign(createKeyAtom(key, format), { definition });
 }
+
+/** The keys whose invalid text has been overwritten, until the user acknowledges the loss. */
+export const replacedInvalidKeysAtom = createStoredAtom<string[]>({
+  key: 'replacedInvalidKeys',
+  version: 1,
+  schema: z.array(z.string()),
+  defaultValue: [],
+  isBackedUp: false,
+});
 
 export interface StoredCollection<Value> {
   definition: StoredDefinition;
@@ -86,8 +98,6 @@ export function createStoredCollection<Value>({
   key,
   isBackedUp,
   summary,
-  maxRecordCount,
-  isBuiltInRecord,
   schema,
   ...options
 }: CollectionOptions<Value>): StoredCollection<Value> {
@@ -124,8 +134,6 @@ export function createStoredCollection<Value>({
     format,
     isBackedUp,
     summary,
-    maxRecordCount,
-    isBuiltInRecord,
     writeRecord: (set, id, record: Value) => set(getRecordAtom(id), record),
   };
   return { definition, getRecordAtom, idsAtom, recordsAtom };

@@ -1,10 +1,20 @@
-import type { Clock, KeyValueStorage, StorageEntry, Unsubscribe } from '../../services/device-services';
+import type {
+  Clock,
+  KeyValueStorage,
+  Logger,
+  StorageEntry,
+  Unsubscribe,
+} from '../../services/device-services';
 import { createSerialQueue } from '../core/serial-queue';
 
 export const WRITE_RETRY_DELAY_MS = 10_000;
 
+export type StorageWriter = Pick<KeyValueStorage, 'writeEntries' | 'removeEntries'>;
+
 /** Writes to storage one batch at a time. A failed batch stays pending and is retried. */
 export class WriteQueue {
+  /** Of the latest batch that failed. */
+  lastError: unknown;
   /** A null text removes the key. */
   private readonly pendingTexts = new Map<string, string | null>();
   private readonly queue = createSerialQueue();
@@ -13,8 +23,9 @@ export class WriteQueue {
   private cancelRetry: Unsubscribe | undefined;
 
   constructor(
-    private readonly storage: KeyValueStorage,
+    private readonly storage: StorageWriter,
     private readonly clock: Clock,
+    private readonly logger: Logger,
     private readonly onResult: (isSaved: boolean) => void,
   ) {}
 
@@ -38,7 +49,9 @@ export class WriteQueue {
     try {
       if (entries.length > 0) await this.storage.writeEntries(entries);
       if (removedKeys.length > 0) await this.storage.removeEntries(removedKeys);
-    } catch {
+    } catch (error) {
+      this.lastError = error;
+      this.logger.logWarning(`Writing ${batch.length} storage keys failed and will be retried`, error);
       this.cancelRetry = this.clock.scheduleTimeout(() => void this.flushWrites(), WRITE_RETRY_DELAY_MS);
       this.onResult(false);
       return false;

@@ -33,6 +33,11 @@ export const storedPhrasesAtom = createStoredAtom({
   defaultValue: DEFAULT_PHRASES,
   isBackedUp: true,
   merge: (localPhrases, remotePhrases) => mergeListsById(localPhrases, remotePhrases, ({ id }) => id),
+  summary: {
+    icon: 'beads',
+    getLabel: (t) => t('backup.summary.items.tasbihPhrases'),
+    countItems: (phrases) => phrases.filter(({ text }) => text !== null).length,
+  },
 });
 
 export const selectedPhraseIdAtom = createStoredAtom({

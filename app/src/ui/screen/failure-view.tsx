@@ -2,19 +2,20 @@ import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle
 import type { ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { EmptyState } from '../ui/feedback/empty-state';
-import { ScreenScrollView } from '../ui/screen/screen';
-import { useTheme } from '../ui/theme';
+import { EmptyState } from '../feedback/empty-state';
+import { useTheme } from '../theme';
+import { ScreenScrollView } from './screen';
 
 interface FailureViewProps {
   title: string;
   message: string;
   retryLabel: string;
   onRetry: () => void;
+  children?: ReactNode;
 }
 
 /** A full-screen error that works outside the navigator. */
-export function FailureView({ title, message, retryLabel, onRetry }: FailureViewProps): ReactNode {
+export function FailureView({ title, message, retryLabel, onRetry, children }: FailureViewProps): ReactNode {
   const { colors } = useTheme();
   return (
     <SafeAreaView style={{ flex: 1, backgroundColor: colors.background }}>
@@ -25,6 +26,7 @@ export function FailureView({ title, message, retryLabel, onRetry }: FailureView
           message={message}
           action={{ label: retryLabel, onPress: onRetry }}
         />
+        {children}
       </ScreenScrollView>
     </SafeAreaView>
   );

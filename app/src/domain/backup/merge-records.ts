@@ -1,0 +1,63 @@
+import { hashText } from '../text/hash-text';
+import type { BackupRecord } from './backup-document';
+import { BackupError } from './backup-error';
+import { toCanonicalJson } from './compare-records';
+import { validateRecordCounts } from './record-limits';
+
+/** By storage key. */
+export type RecordHashes = Record<string, string>;
+
+export interface MergeContext {
+  /** Of the data as it was when this device last agreed with the account. */
+  baseHashes: RecordHashes;
+  /** The keys whose local value has lost data to an invalid text. */
+  damagedKeys: string[];
+}
+
+function hashValue(value: unknown): string {
+  return hashText(toCanonicalJson(value));
+}
+
+/** Hashes the records of each collection without a `merge` rule. A single value is a setting, and has no hash. */
+export function hashRecords(records: BackupRecord[]): RecordHashes {
+  return Object.fromEntries(
+    records
+      .filter(({ key, format }) => key.includes('/') && format.merge === undefined)
+      .map(({ key, value }) => [key, hashValue(value)]),
+  );
+}
+
+function mergeValues(
+  { key, format, value }: BackupRecord,
+  remoteValue: unknown,
+  context: MergeContext,
+): unknown {
+  if (format.merge === undefined) {
+    const isUnchanged = context.baseHashes[key] === hashValue(value);
+    return isUnchanged || context.damagedKeys.includes(key) ? remoteValue : value;
+  }
+  const { success, data, error } = format.schema.safeParse(format.merge(value, remoteValue));
+  // Both values are valid, so only a limit on size can reject their union.
+  if (!success) throw new BackupError('tooManyItems', { cause: error, definitionKey: key });
+  return data;
+}
+
+/**
+ * Returns every key of both sides. Where both have a key, its `merge` rule decides. Without one, the local value
+ * stays, unless it is damaged or is a record that only the other side has edited.
+ */
+export function mergeRecords(
+  localRecords: BackupRecord[],
+  remoteRecords: BackupRecord[],
+  context: MergeContext,
+): BackupRecord[] {
+  const recordsByKey = new Map(remoteRecords.map((record) => [record.key, record]));
+  for (const record of localRecords) {
+    const remoteRecord = recordsByKey.get(record.key);
+    const value = remoteRecord ? mergeValues(record, remoteRecord.value, context) : record.value;
+    recordsByKey.set(record.key, { ...record, value });
+  }
+  const records = [...recordsByKey.values()];
+  validateRecordCounts(records);
+  return records;
+}
