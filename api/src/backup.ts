@@ -3,6 +3,8 @@ import { z } from 'zod';
 /** Fits the app's largest valid data: every text at its maximum length, in a script of 3 bytes a character. */
 export const MAX_BACKUP_BYTES = 32 * 1024 * 1024;
 
+export const MAX_BACKUP_DEPTH = 64;
+
 /** The only part of a backup document that the server reads. */
 export const versionedDocumentSchema = z.object({ schemaVersion: z.int32().nonnegative() });
 

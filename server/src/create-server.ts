@@ -8,6 +8,7 @@ import { verifyAuthSecret } from './auth/auth-secret';
 import type { Mailer } from './auth/mailer';
 import { registerSignInRoutes } from './auth/sign-in-routes';
 import { registerBackupRoutes } from './backup/backup-routes';
+import { encryptStoredDocuments } from './backup/encrypt-stored-documents';
 import { applyMigrations } from './database/apply-migrations';
 import { Database, DatabaseUnavailableError } from './database/database';
 import { scheduleCleanup } from './database/schedule-cleanup';
@@ -17,15 +18,19 @@ import { registerMediaRoutes } from './media/media-routes';
 
 /** For every route but PUT /v1/backup. */
 const MAX_BODY_BYTES = 2048;
-const REQUEST_TIMEOUT_MS = 600_000;
+/** The largest document takes 18 minutes at 256 kbit/s. */
+const REQUEST_TIMEOUT_MS = 1_200_000;
+const IDLE_TIMEOUT_MS = 30_000;
 
 export interface ServerOptions {
   databaseUrl: string;
   authSecret: string;
   mediaDirectory: string;
   mailer: Mailer;
-  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. The default is none. */
+  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. The default is loopback. */
   trustedProxies?: string;
+  /** Closes the connection of a document transfer that has moved no byte for this long. */
+  idleTimeoutMs?: number;
   /** The browser origin that may call the server. Phones need none. */
   corsOrigin?: string;
   logger?: { level?: string; stream?: { write(line: string): void } };
@@ -34,16 +39,18 @@ export interface ServerOptions {
 /** Rejects if a migration fails or `authSecret` has changed, but not if PostgreSQL is unreachable. */
 export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
   const { databaseUrl, authSecret, mediaDirectory, mailer, trustedProxies, corsOrigin, logger } = options;
+  const idleTimeoutMs = options.idleTimeoutMs ?? IDLE_TIMEOUT_MS;
   const server = fastify({
     logger: { ...logger, serializers: LOG_SERIALIZERS },
     logController: new SingleLineLogController(),
-    trustProxy: trustedProxies ?? false,
+    trustProxy: trustedProxies ?? 'loopback',
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
   });
   const database = new Database(databaseUrl, server.log, async (client) => {
     await applyMigrations(client, server.log);
     await verifyAuthSecret(client, authSecret);
+    await encryptStoredDocuments(client, authSecret);
   });
   server.addHook('onClose', () => database.closePool());
   scheduleCleanup(server, database);
@@ -70,7 +77,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     });
     await api.register(registerSignInRoutes, { database, authSecret, mailer });
     await api.register(registerAccountRoutes, { database });
-    await api.register(registerBackupRoutes, { database });
+    await api.register(registerBackupRoutes, { database, authSecret, idleTimeoutMs });
   });
 
   await database.query('SELECT 1').catch(async (error: unknown) => {

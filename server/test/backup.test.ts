@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { hash } from 'node:crypto';
 import { describe, it } from 'node:test';
 
+import { deleteExpiredRows } from '../src/database/schedule-cleanup';
 import {
   countStatus,
   createDocument,
@@ -152,6 +153,23 @@ describe('GET /v1/backup/previous', () => {
 
     assert.equal(await readPreviousName(device), 'original');
   });
+
+  for (const [age, expectedCount] of [
+    ['29 days 23 hours', 3],
+    ['30 days', 2],
+  ] as const) {
+    it(`leaves ${expectedCount} of 3 documents after a cleanup at ${age}`, async () => {
+      await queryDatabase('DELETE FROM backups');
+      const [firstDevice, secondDevice] = await signInTwoDevices();
+      await secondDevice.replaceBackup(createDocument('second'));
+      await firstDevice.replaceBackup(createDocument('third'));
+      await backdateRetention(age);
+
+      await deleteExpiredRows({ query: queryDatabase });
+
+      assert.equal((await queryDatabase('SELECT FROM backups')).rowCount, expectedCount);
+    });
+  }
 
   it('keeps the oldest and the nine latest of many displaced documents', async () => {
     const devices = await signInTwoDevices();

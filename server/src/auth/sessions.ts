@@ -43,10 +43,9 @@ async function findSession(database: Queryable, authorizationHeader = ''): Promi
 /** Makes every route of `scope` answer 401 without a valid token, before the body is read. */
 export function requireSession(scope: FastifyInstance, database: Queryable): void {
   scope.decorateRequest('session', null);
-  scope.addHook('onRequest', async (request, reply) => {
+  scope.addHook('onRequest', async (request) => {
     const session = await findSession(database, request.headers.authorization);
     if (session === undefined) {
-      reply.header('www-authenticate', 'Bearer');
       throw new ApiError('notSignedIn', 'The Authorization header must contain a valid bearer token');
     }
     request.setDecorator('session', session);

@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { challengeRequestSchema, sessionRequestSchema } from '@remembrance/api/sign-in';
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -26,7 +27,12 @@ export async function registerSignInRoutes(
     '/v1/sign-in-challenges',
     { schema: { body: challengeRequestSchema } },
     async (request, reply) => {
-      const { challengeId, code } = await createChallenge(database, authSecret, request.body.email);
+      const { challengeId, code } = await createChallenge(
+        database,
+        authSecret,
+        request.body.email,
+        normalizeIP(request.ip),
+      );
       try {
         await mailer.sendCode({ ...request.body, code });
       } catch (error) {

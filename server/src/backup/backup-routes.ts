@@ -1,41 +1,28 @@
 import {
   MAX_BACKUP_BYTES,
   previousBackupQuerySchema,
-  versionedDocumentSchema,
   writeBackupQuerySchema,
   type BackupHistory,
 } from '@remembrance/api/backup';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import assert from 'node:assert';
-import { isUtf8 } from 'node:buffer';
-import { hash } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
+import { finished, Readable } from 'node:stream';
+import { z } from 'zod';
 
 import { getSession, requireSession } from '../auth/sessions';
-import type { Queryable } from '../database/database';
+import type { Database } from '../database/database';
 import { ApiError } from '../http/api-error';
-import {
-  listPreviousWriteTimes,
-  readCurrentBackup,
-  readPreviousBackup,
-  writeBackup,
-  type NewBackup,
-  type StoredBackup,
-} from './backups';
+import { deriveDocumentKey, encryptDocument } from './document-cipher';
+import { parseDocument } from './parse-document';
+import { findCurrentBackup, listPreviousBackups, readDocument, type StoredBackup } from './read-backups';
+import { TransferLimiter } from './transfer-limiter';
+import { writeBackup } from './write-backup';
 
-function parseBackup(document: unknown): NewBackup {
-  try {
-    assert(Buffer.isBuffer(document) && isUtf8(document));
-    // JSON syntax is ASCII, so Latin-1 gives the same structure without the cost of decoding Arabic text.
-    const { schemaVersion } = versionedDocumentSchema.parse(JSON.parse(document.toString('latin1')));
-    return { document, schemaVersion, etag: `"${hash('sha256', document)}"` };
-  } catch {
-    throw new ApiError(
-      'invalidRequest',
-      'The body must be a UTF-8 JSON object with an integer schemaVersion',
-    );
-  }
+interface BackupOptions {
+  database: Database;
+  authSecret: string;
+  idleTimeoutMs: number;
 }
 
 /** Returns the value of If-Match, or null for `If-None-Match: *`. */
@@ -45,15 +32,44 @@ function getExpectedEtag(headers: IncomingHttpHeaders): string | null {
   throw new ApiError('preconditionRequired', 'The request needs If-Match or If-None-Match: *');
 }
 
-function sendBackup(reply: FastifyReply, backup: StoredBackup | undefined): FastifyReply {
-  if (backup === undefined) throw new ApiError('noBackup', 'The account has no such backup');
-  return reply.type('application/json; charset=utf-8').header('etag', backup.etag).send(backup.document);
+/** A chunked body declares no length. Fastify refuses a body past MAX_BACKUP_BYTES without storing it. */
+function getMaxBodyByteCount(headers: IncomingHttpHeaders): number {
+  return Math.min(Number(headers['content-length'] ?? Infinity), MAX_BACKUP_BYTES);
 }
 
 export async function registerBackupRoutes(
   scope: FastifyInstance,
-  { database }: { database: Queryable },
+  { database, authSecret, idleTimeoutMs }: BackupOptions,
 ): Promise<void> {
+  const transferLimiter = new TransferLimiter();
+
+  /** The database work of a response, which holds its document even after the client has disconnected. */
+  const databaseTasks = new WeakMap<FastifyReply, Promise<unknown>>();
+
+  function trackDatabaseTask<Result>(reply: FastifyReply, task: Promise<Result>): Promise<Result> {
+    databaseTasks.set(reply, task);
+    return task;
+  }
+
+  /** Reserves `byteCount` until the response has ended and its database task has settled. */
+  function startTransfer(reply: FastifyReply, byteCount: number): void {
+    const { accountId } = getSession(reply.request);
+    const releaseBytes = transferLimiter.reserveBytes({ accountId, byteCount });
+    finished(reply.raw, () => void Promise.allSettled([databaseTasks.get(reply)]).then(releaseBytes));
+    reply.raw.setTimeout(idleTimeoutMs, () => reply.raw.destroy());
+  }
+
+  async function sendBackup(reply: FastifyReply, backup: StoredBackup | undefined): Promise<FastifyReply> {
+    if (backup === undefined) throw new ApiError('noBackup', 'The account has no such backup');
+    startTransfer(reply, backup.byteCount);
+    const key = deriveDocumentKey(authSecret, getSession(reply.request).accountId);
+    const chunks = await trackDatabaseTask(reply, readDocument(database, key, backup));
+    return reply
+      .type('application/json; charset=utf-8')
+      .headers({ etag: backup.etag, 'content-length': backup.byteCount })
+      .send(Readable.from(chunks));
+  }
+
   requireSession(scope, database);
   // The document is stored and hashed as the bytes that were sent.
   scope.removeAllContentTypeParsers();
@@ -63,19 +79,29 @@ export async function registerBackupRoutes(
   const routes = scope.withTypeProvider<ZodTypeProvider>();
 
   routes.get('/v1/backup', async (request, reply) =>
-    sendBackup(reply, await readCurrentBackup(database, getSession(request))),
+    sendBackup(reply, await findCurrentBackup(database, getSession(request).accountId)),
   );
 
   routes.put(
     '/v1/backup',
-    { bodyLimit: MAX_BACKUP_BYTES, schema: { querystring: writeBackupQuerySchema } },
+    {
+      bodyLimit: MAX_BACKUP_BYTES,
+      schema: { querystring: writeBackupQuerySchema, body: z.instanceof(Buffer) },
+      preParsing: async (request, reply) => startTransfer(reply, getMaxBodyByteCount(request.headers)),
+    },
     async (request, reply) => {
+      const session = getSession(request);
       const expectedEtag = getExpectedEtag(request.headers);
-      const backup = parseBackup(request.body);
-      await writeBackup(database, getSession(request), backup, expectedEtag, request.query);
+      const { etag, schemaVersion } = parseDocument(request.body);
+      const encryptedDocument = encryptDocument(
+        deriveDocumentKey(authSecret, session.accountId),
+        request.body,
+      );
+      const write = { ...encryptedDocument, ...request.query, etag, schemaVersion, expectedEtag };
+      await trackDatabaseTask(reply, writeBackup(database, session, write));
       return reply
         .status(expectedEtag === null ? 201 : 204)
-        .header('etag', backup.etag)
+        .header('etag', etag)
         .send();
     },
   );
@@ -83,12 +109,14 @@ export async function registerBackupRoutes(
   routes.get(
     '/v1/backup/previous',
     { schema: { querystring: previousBackupQuerySchema } },
-    async (request, reply) =>
-      sendBackup(reply, await readPreviousBackup(database, getSession(request), request.query.index)),
+    async (request, reply) => {
+      const backups = await listPreviousBackups(database, getSession(request).accountId);
+      return sendBackup(reply, backups[request.query.index]);
+    },
   );
 
   routes.get('/v1/backup/history', async (request): Promise<BackupHistory> => {
-    const writeTimes = await listPreviousWriteTimes(database, getSession(request));
-    return { writeTimes: writeTimes.map((time) => time.toISOString()) };
+    const backups = await listPreviousBackups(database, getSession(request).accountId);
+    return { writeTimes: backups.map(({ writtenAt }) => writtenAt.toISOString()) };
   });
 }

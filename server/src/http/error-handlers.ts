@@ -19,6 +19,7 @@ export function registerErrorHandlers(server: FastifyInstance): void {
   server.setErrorHandler<FastifyError | ApiError>((error, request, reply) => {
     if (error instanceof ApiError) {
       if (error.retryAfterSeconds !== undefined) reply.header('retry-after', error.retryAfterSeconds);
+      if (error.code === 'notSignedIn') reply.header('www-authenticate', 'Bearer');
       return sendError(reply, error);
     }
     if (error.statusCode === API_ERROR_STATUSES.tooLarge) {

@@ -20,7 +20,7 @@ export const runConcurrently = <Result>(count: number, operation: (index: number
   Promise.all(Array.from({ length: count }, (_, index) => operation(index)));
 
 /** A signed-in phone. */
-function createDevice(server, token: string) {
+export function createDevice(server, token: string) {
   const sendRequest = (method: string, url: string, headers = {}, body?: string | Buffer) =>
     server.inject({ method, url, body, headers: { authorization: `Bearer ${token}`, ...headers } });
   const putBackup = (body: string | Buffer | undefined, precondition: object = { 'if-none-match': '*' }) =>
