@@ -18,6 +18,7 @@ import { PickerProvider } from './picker-provider';
 import { STACK_SCREENS } from './stack-screens';
 import { TabNavigator } from './tab-navigator';
 import { useNotificationLinks } from './use-notification-links';
+import { useSignInResumption } from './use-sign-in-resumption';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
@@ -49,6 +50,7 @@ export function RootNavigator({ startsAtHome, onReady }: RootNavigatorProps): Re
   const { isRightToLeft } = useTheme();
   const navigationRef = useNavigationContainerRef<RootRoutes>();
   const [isReady, setIsReady] = useState(false);
+  useSignInResumption(navigationRef, isReady);
   useNotificationLinks(navigationRef, isReady);
   return (
     <NavigationContainer
