@@ -35,8 +35,9 @@ export async function createTestDevice({
     services,
     getStatus: () => store.get(backupStatusAtom),
     listEntryTexts: () => store.get(personalEntries.recordsAtom).map((entry) => entry.text),
-    addEntry(text: string) {
-      store.set(personalEntries.getRecordAtom(text), Object.values(createEntryValues([{ text }]))[0]);
+    /** Adds an entry, or edits the one with `id`. */
+    addEntry(text: string, id = text) {
+      store.set(personalEntries.getRecordAtom(id), Object.values(createEntryValues([{ text }]))[0]);
     },
     backUpNow: (approvedEtag?: string) => store.set(backUpNowAtom, approvedEtag),
     runBackgroundTaskAfter(hourCount: number) {

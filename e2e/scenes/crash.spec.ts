@@ -4,6 +4,11 @@ import { expect, test } from '../support/fixtures';
 test.use({ expectedError: 'subscribe is not a function' });
 
 defineScene('crash', async ({ openApp, page, t }) => {
-  await openApp('qibla', { fakes: { compass: { subscribe: null } } });
+  await openApp('qibla', {
+    storedValues: {
+      rollbackCreatedAt: [{ createdAt: '2027-01-09T11:30:00Z', keyPrefix: 'copy/', dataHash: null }],
+    },
+    fakes: { compass: { subscribe: null } },
+  });
   await expect(page.getByText(t('common.crashTitle'))).toBeVisible();
 });

@@ -4,27 +4,12 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { createBackupText, createRemoteBackups, SESSION, USER_VALUES } from '../backup-fixtures';
+import { enterCode, renderSignedIn, requestCode, VALID_CODE } from '../backup-screens';
 import { createFileBackupStore } from '../file-backup-store';
-import { enterText, openTab, pressButton, renderApp, runAndSettle } from '../render-app';
-
-const VALID_CODE = '40718265';
+import { openTab, pressButton, renderApp, runAndSettle } from '../render-app';
 
 const directory = mkdtempSync(path.join(tmpdir(), 'remembrance-backup-'));
 afterAll(() => rmSync(directory, { recursive: true }));
-
-const renderSignedIn = (fakes = {}) =>
-  renderApp({ link: 'backup', fakes: { sessionStore: { session: SESSION }, ...fakes } });
-
-async function requestCode(email = SESSION.email) {
-  await pressButton('Sign in with email');
-  await enterText('Email address', email);
-  await pressButton('Send code');
-}
-
-async function enterCode(code: string) {
-  await enterText('Sign-in code', code);
-  await runAndSettle();
-}
 
 describe('a backup', () => {
   it('restores every kind of record after the app is deleted and reinstalled', async () => {

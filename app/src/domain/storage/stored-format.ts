@@ -88,7 +88,7 @@ export function getDefinitionKey(key: string): string {
   return key.replace(/\/.*/s, '');
 }
 
-function getKeyId(recordKey: string): string {
+export function getKeyId(recordKey: string): string {
   return recordKey.slice(recordKey.indexOf('/') + 1);
 }
 
@@ -105,10 +105,10 @@ export function decodeStoredEntry<Value>(
   return { value: format.defaultValue, isValid: false, error };
 }
 
-/** `keys` are those of the records of one collection. */
+/** `ids` are those of the records of one collection. */
 export function exceedsRecordLimit(
-  keys: string[],
+  ids: string[],
   { maxRecordCount = Infinity, isBuiltInRecord }: StoredFormat<unknown>,
 ): boolean {
-  return keys.filter((key) => !isBuiltInRecord?.(getKeyId(key))).length > maxRecordCount;
+  return ids.filter((id) => !isBuiltInRecord?.(id)).length > maxRecordCount;
 }

@@ -12,7 +12,7 @@ import { useLocale } from '../../state/settings/locale';
 import {
   deletedRecordListAtom,
   eraseDeletedRecordsAtom,
-  getDeletedRecordKey,
+  getDeletionId,
   recoverDeletedRecordAtom,
   type DeletedRecord,
 } from '../../state/storage/deleted-records';
@@ -90,7 +90,7 @@ export function RecentlyDeletedScreen(): ReactNode {
       ) : (
         <FlatList
           data={records}
-          keyExtractor={getDeletedRecordKey}
+          keyExtractor={getDeletionId}
           contentContainerStyle={styles.list}
           ListHeaderComponent={
             <Text variant="caption" color="textSecondary" style={styles.hint}>

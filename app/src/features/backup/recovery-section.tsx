@@ -9,7 +9,7 @@ import { useRootNavigation } from '../../routes/root-routes';
 import { loadRollbackCopyAtom } from '../../state/backup/restore-sources';
 import { rollbackCopiesAtom } from '../../state/backup/rollback-copies';
 import { useLocale } from '../../state/settings/locale';
-import { deletedRecords } from '../../state/storage/deleted-records';
+import { deletedRecordListAtom } from '../../state/storage/deleted-records';
 import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
 import type { ActionRunner } from './use-action-runner';
@@ -21,7 +21,7 @@ export function RecoverySection({ runner }: { runner: ActionRunner }): ReactNode
   const { navigate } = useRootNavigation();
   const { formatBackupTime } = useBackupFormatters();
   const copies = useAtomValue(rollbackCopiesAtom);
-  const deletedCount = useAtomValue(deletedRecords.idsAtom).length;
+  const deletedCount = useAtomValue(deletedRecordListAtom).length;
   if (copies.length + deletedCount === 0) return null;
   return (
     <ListSection

@@ -30,6 +30,36 @@ describe('signOutAtom', () => {
   });
 });
 
+describe('a token signed out offline', () => {
+  async function signOutOffline() {
+    const { phone } = await createBackedUpDevice();
+    const { token } = phone.services.sessionStore.session;
+    phone.services.backupAccount.errorCode = 'unreachable';
+    await phone.store.set(signOutAtom);
+    return { phone, token };
+  }
+
+  it('is revoked by a later launch', async () => {
+    const { phone, token } = await signOutOffline();
+
+    const { services } = await phone.relaunchApp();
+
+    expect(services.backupAccount.revokedTokens).toEqual([token]);
+  });
+
+  it.each([null, 'notSignedIn'])(
+    'leaves secure storage once the server answers with errorCode %s',
+    async (errorCode) => {
+      const { phone } = await signOutOffline();
+      phone.services.backupAccount.errorCode = errorCode;
+
+      await phone.runBackgroundTaskAfter(1);
+
+      expect(phone.services.sessionStore.signedOutTokens).toEqual([]);
+    },
+  );
+});
+
 describe('a rejected token', () => {
   async function backUpWithRejectedToken() {
     const { account, phone } = await createBackedUpDevice();

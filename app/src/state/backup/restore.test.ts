@@ -3,6 +3,7 @@ import { createBackupText, USER_VALUES } from '../../../test/backup-fixtures';
 import { createTestDevice } from '../../../test/create-test-device';
 import { flushPromises } from '../../../test/create-test-store';
 import { DEFAULT_DISPLAY_SETTINGS } from '../../domain/settings/display-settings';
+import { StorageFullError } from '../../domain/storage/storage-full-error';
 import { locateDeviceAtom, locationAtom } from '../location/location';
 import { onboardingStepAtom, prayerSettingsAtom } from '../settings/settings';
 import { listBackedUpEntries } from './backup-records';
@@ -90,6 +91,16 @@ describe('a restore', () => {
     const phone = await restoreFile(createBackupText({ gpsLocation: ISTANBUL }));
 
     expect([phone.errorCode, phone.listEntryTexts()]).toEqual(['newerVersion', LOCAL_TEXTS]);
+  });
+
+  it.each([
+    ['storageFull', new StorageFullError('No space left on device')],
+    ['storageFailure', new Error('disk I/O error')],
+  ])('reports %s for the write error %s', async (expectedCode, error) => {
+    const phone = await createDeviceWithFile();
+    jest.spyOn(phone.services.storage, 'writeEntries').mockRejectedValue(error);
+
+    expect(await phone.restoreFrom(loadBackupFileAtom)).toBe(expectedCode);
   });
 
   it('refuses an oversized file without reading it', async () => {

@@ -3,10 +3,10 @@ import { z } from 'zod';
 
 import { isPastRetention } from '../../domain/backup/retention';
 import { decodeStoredValue, encodeStoredValue, exceedsRecordLimit } from '../../domain/storage/stored-format';
+import { hashText } from '../../domain/text/hash-text';
 import { servicesAtom } from '../core/services';
 import { pushUndoAtom } from '../core/undo';
 import { localeAtom } from '../settings/locale';
-import { repositoryAtom } from './repository';
 import { createStoredCollection, type StoredCollection } from './stored-atoms';
 import { definitionFinderAtom } from './stored-definitions';
 
@@ -21,8 +21,9 @@ const deletedRecordSchema = z.object({
 
 export type DeletedRecord = z.infer<typeof deletedRecordSchema>;
 
-export function getDeletedRecordKey({ collectionKey, id }: DeletedRecord): string {
-  return `${collectionKey}/${id}`;
+/** A restore can bring back another version of a deleted record, whose deletion must not replace this one. */
+export function getDeletionId({ collectionKey, id, title }: DeletedRecord): string {
+  return `${collectionKey}/${id}/${hashText(title)}`;
 }
 
 /** The contents of "Recently deleted". */
@@ -33,25 +34,29 @@ export const deletedRecords = createStoredCollection({
   isBackedUp: false,
 });
 
-/** Newest first. */
+function listCollectionIds(get: Getter, collectionKey: string): string[] {
+  const idsAtom = get(definitionFinderAtom)(collectionKey)?.idsAtom;
+  return idsAtom ? get(idsAtom) : [];
+}
+
+/** Newest first, without the records whose ID is in use again. */
 export const deletedRecordListAtom = atom((get) =>
-  [...get(deletedRecords.recordsAtom)].sort(
-    (first, second) => Date.parse(second.deletedAt) - Date.parse(first.deletedAt),
-  ),
+  get(deletedRecords.recordsAtom)
+    .filter(({ collectionKey, id }) => !listCollectionIds(get, collectionKey).includes(id))
+    .sort((first, second) => Date.parse(second.deletedAt) - Date.parse(first.deletedAt)),
 );
 
 const eraseDeletedRecordAtom = atom(null, (_get, set, deletedRecord: DeletedRecord) =>
-  set(deletedRecords.getRecordAtom(getDeletedRecordKey(deletedRecord)), undefined),
+  set(deletedRecords.getRecordAtom(getDeletionId(deletedRecord)), undefined),
 );
 
 /** Returns the record to its collection, unless a later one has its ID. Returns false if the collection is full. */
 export const recoverDeletedRecordAtom = atom(null, (get, set, deletedRecord: DeletedRecord): boolean => {
   const { collectionKey, id, text } = deletedRecord;
-  const key = getDeletedRecordKey(deletedRecord);
   const definition = get(definitionFinderAtom)(collectionKey);
-  const storedKeys = get(repositoryAtom).listKeys(`${collectionKey}/`);
-  if (definition?.writeRecord && !storedKeys.includes(key)) {
-    if (exceedsRecordLimit([...storedKeys, key], definition.format)) {
+  const ids = listCollectionIds(get, collectionKey);
+  if (definition?.writeRecord && !ids.includes(id)) {
+    if (exceedsRecordLimit([...ids, id], definition.format)) {
       get(servicesAtom).toast.showMessage(get(localeAtom).t('backup.deletions.listFull'), 'error');
       return false;
     }
@@ -84,7 +89,7 @@ export function createDeleteAction<Value>(
       title,
       deletedAt: get(servicesAtom).clock.getNow().toISOString(),
     };
-    set(deletedRecords.getRecordAtom(getDeletedRecordKey(deletedRecord)), deletedRecord);
+    set(deletedRecords.getRecordAtom(getDeletionId(deletedRecord)), deletedRecord);
     set(getRecordAtom(id), undefined);
     set(pushUndoAtom, { message, undoChange: () => set(recoverDeletedRecordAtom, deletedRecord) });
   });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { createScenarioServices } from '../../../../dev/scenario';
 import { createTestStore, flushPromises } from '../../../test/create-test-store';
+import { StorageFullError } from '../../domain/storage/storage-full-error';
 import { createAppStore, createStoreLoader } from '../create-app-store';
 import { locationAtom } from '../location/location';
 import { displaySettingsAtom, updateDisplaySettingsAtom } from '../settings/settings';
@@ -93,6 +94,15 @@ describe('a storage failure', () => {
     await flushPromises();
 
     expect(store.get(hasUnsavedChangesAtom)).toBe(true);
+  });
+
+  it('logs a failed write with its cause', async () => {
+    const { store, services } = await createTestStore({ fakes: { storage: { isFull: true } } });
+
+    store.set(updateDisplaySettingsAtom, { theme: 'dark' });
+    await flushPromises();
+
+    expect(services.logger.warnings.at(-1).cause).toBeInstanceOf(StorageFullError);
   });
 
   it('retries a failed write', async () => {

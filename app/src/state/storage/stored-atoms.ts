@@ -25,6 +25,8 @@ export interface StoredDefinition {
   /** Keeps a value out of the phone's own backup too. */
   isDeviceOnly?: boolean;
   summary?: SummaryRow<unknown>;
+  /** Of a collection. */
+  idsAtom?: Atom<string[]>;
   /** Of a collection. `record` must have been validated with `format`. */
   writeRecord?(set: Setter, id: string, record: unknown): void;
 }
@@ -134,6 +136,7 @@ export function createStoredCollection<Value>({
     format,
     isBackedUp,
     summary,
+    idsAtom,
     writeRecord: (set, id, record: Value) => set(getRecordAtom(id), record),
   };
   return { definition, getRecordAtom, idsAtom, recordsAtom };
