@@ -2,8 +2,10 @@ import { writeAssetIndex } from './assets';
 import { buildCities } from './cities/build-cities';
 import { buildMushaf } from './mushaf/build-mushaf';
 import { buildQuran } from './quran/build-quran';
+import { buildTimeZones } from './time-zones/build-time-zones';
 
 buildCities();
+buildTimeZones();
 buildQuran();
 writeAssetIndex();
 void buildMushaf();

@@ -1,8 +1,10 @@
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { BUNDLED_INTERVAL, findTimeZoneRules } from '@remembrance/content/time-zones/time-zone-rules';
+
+import { createIntlResolver, type OffsetResolver } from './intl-offsets';
 
 const FIXED_OFFSET_ZONE = /^UTC([+-])(0\d|1[0-4]):([0-5]\d)$/;
 
-/** Current IANA names with their former ones, which many phones still report or require. */
+/** Current IANA names with their former ones, which many phones still report. */
 const LEGACY_NAMES: Record<string, string> = {
   'Africa/Asmara': 'Africa/Asmera',
   'America/Argentina/Buenos_Aires': 'America/Buenos_Aires',
@@ -22,96 +24,62 @@ const LEGACY_NAMES: Record<string, string> = {
   'Pacific/Kanton': 'Pacific/Enderbury',
 };
 
-/** IANA names that a runtime may reject, with another name that has the same current rules. */
-const TIME_ZONE_ALIASES: Record<string, string> = {
-  ...LEGACY_NAMES,
-  'America/Ciudad_Juarez': 'America/Denver',
-  'America/Coyhaique': 'America/Punta_Arenas',
-  'America/Yellowknife': 'America/Edmonton',
-  'Asia/Choibalsan': 'Asia/Ulaanbaatar',
-  'Europe/Kiev': 'Europe/Kyiv',
-  'Europe/Uzhgorod': 'Europe/Kyiv',
-  'Europe/Zaporozhye': 'Europe/Kyiv',
-};
+const offsetResolvers = new Map<string, OffsetResolver | undefined>();
+let deviceTimeZone = '';
 
 /**
- * Intl calls are slow, so the offset is sampled at this interval, and read exactly only between two samples that
- * differ. No zone changes its offset and changes it back within the interval.
+ * Makes `timeZone` follow the phone's zone data, even if that is outdated, so that its times agree with the
+ * phone's clock. Every other zone follows the bundled rules.
  */
-const SAMPLE_INTERVAL_MS = 4 * millisecondsInDay;
+export function setDeviceTimeZone(timeZone: string): void {
+  if (timeZone === deviceTimeZone) return;
+  deviceTimeZone = timeZone;
+  offsetResolvers.clear();
+}
 
-type OffsetResolver = (timestamp: number) => number;
-
-const offsetResolvers = new Map<string, OffsetResolver>();
-
-function createZoneFormat(timeZone: string): Intl.DateTimeFormat {
-  const options: Intl.DateTimeFormatOptions = {
-    year: 'numeric',
-    month: 'numeric',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: 'numeric',
-    hour12: false,
+function createBundledResolver(timeZone: string): OffsetResolver | undefined {
+  const rules = findTimeZoneRules(timeZone);
+  if (rules === undefined) return undefined;
+  const { transitions, offsetsMinutes } = rules;
+  let resolveWithIntl: OffsetResolver | undefined;
+  return (timestamp) => {
+    if (timestamp < BUNDLED_INTERVAL.start || timestamp >= BUNDLED_INTERVAL.end) {
+      resolveWithIntl ??= createIntlResolver(timeZone);
+      if (resolveWithIntl) return resolveWithIntl(timestamp);
+    }
+    const index = transitions.findIndex((transition) => timestamp < transition);
+    return Number(offsetsMinutes[index === -1 ? transitions.length : index]);
   };
-  try {
-    return new Intl.DateTimeFormat('en-US', { ...options, timeZone });
-  } catch (error) {
-    const alias = TIME_ZONE_ALIASES[timeZone];
-    if (alias === undefined) throw error;
-    return new Intl.DateTimeFormat('en-US', { ...options, timeZone: alias });
-  }
 }
 
-function readOffsetMinutes(format: Intl.DateTimeFormat, timestamp: number): number {
-  const [month = NaN, day, year = NaN, hour = NaN, minute] = format
-    .format(timestamp)
-    .split(/\D+/)
-    .map(Number);
-  // With hour12: false, some runtimes write midnight as 24:00.
-  const wallClock = Date.UTC(year, month - 1, day, hour % 24, minute);
-  return wallClock / millisecondsInMinute - Math.floor(timestamp / millisecondsInMinute);
-}
-
-function createOffsetResolver(timeZone: string): OffsetResolver {
+function createOffsetResolver(timeZone: string): OffsetResolver | undefined {
   const fixedOffset = FIXED_OFFSET_ZONE.exec(timeZone);
   if (fixedOffset) {
     const [, sign, hours, minutes] = fixedOffset;
     return () => (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
   }
+  // Intl can reject the name that the system reports, and a zone can be newer than the bundled rules.
+  return toCurrentTimeZoneName(timeZone) === toCurrentTimeZoneName(deviceTimeZone)
+    ? (createIntlResolver(deviceTimeZone) ?? createBundledResolver(timeZone))
+    : (createBundledResolver(timeZone) ?? createIntlResolver(timeZone));
+}
 
-  const format = createZoneFormat(timeZone);
-  const sampledOffsets = new Map<number, number>();
-  const getSampledOffset = (sampleIndex: number): number => {
-    let offset = sampledOffsets.get(sampleIndex);
-    if (offset === undefined) {
-      offset = readOffsetMinutes(format, sampleIndex * SAMPLE_INTERVAL_MS);
-      sampledOffsets.set(sampleIndex, offset);
-    }
-    return offset;
-  };
-  return (timestamp) => {
-    const sampleIndex = Math.floor(timestamp / SAMPLE_INTERVAL_MS);
-    const offset = getSampledOffset(sampleIndex);
-    return offset === getSampledOffset(sampleIndex + 1) ? offset : readOffsetMinutes(format, timestamp);
-  };
+function findOffsetResolver(timeZone: string): OffsetResolver | undefined {
+  if (!offsetResolvers.has(timeZone)) offsetResolvers.set(timeZone, createOffsetResolver(timeZone));
+  return offsetResolvers.get(timeZone);
 }
 
 /** Returns the minutes east of UTC at `instant`. `timeZone` is an IANA name or "UTC+03:00". */
 export function getUtcOffsetMinutes(instant: Date, timeZone: string): number {
-  let resolveOffset = offsetResolvers.get(timeZone);
+  const resolveOffset = findOffsetResolver(timeZone);
   if (resolveOffset === undefined) {
-    resolveOffset = createOffsetResolver(timeZone);
-    offsetResolvers.set(timeZone, resolveOffset);
+    throw new RangeError(`timeZone must be an IANA name or a fixed offset, received "${timeZone}"`);
   }
   return resolveOffset(instant.getTime());
 }
 
 export function isSupportedTimeZone(timeZone: string): boolean {
-  try {
-    return Number.isFinite(getUtcOffsetMinutes(new Date(0), timeZone));
-  } catch {
-    return false;
-  }
+  return findOffsetResolver(timeZone) !== undefined;
 }
 
 /** Returns "Asia/Kolkata" for "Asia/Calcutta", and `timeZone` itself when it was not renamed. */

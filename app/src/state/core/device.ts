@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { atom, type Store } from 'jotai/vanilla';
 
+import { setDeviceTimeZone } from '../../domain/calendar/time-zone';
 import { servicesAtom } from './services';
 import type { StateModule } from './state-module';
 
@@ -14,8 +15,10 @@ export const isForegroundAtom = atom(true);
 /** Reads the device values that can change while JavaScript is suspended. */
 export const readDeviceStateAtom = atom(null, (get, set) => {
   const { clock, deviceLocale, appLifecycle } = get(servicesAtom);
+  const timeZone = clock.getTimeZone();
+  setDeviceTimeZone(timeZone);
   set(nowAtom, clock.getNow());
-  set(deviceTimeZoneAtom, clock.getTimeZone());
+  set(deviceTimeZoneAtom, timeZone);
   set(deviceUses24HourClockAtom, deviceLocale.uses24HourClock());
   set(isForegroundAtom, appLifecycle.isForeground());
 });
