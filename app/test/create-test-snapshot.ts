@@ -1,5 +1,6 @@
 import type { Language } from '@remembrance/content/types/language';
 
+import { createHijriCalendar } from '../src/domain/calendar/hijri';
 import { createPrayerCalculator } from '../src/domain/prayer/calculate-prayer-times';
 import { getDefaultPrayerSettings } from '../src/domain/prayer/prayer-settings';
 import { createLocale } from '../src/i18n/locale';
@@ -18,12 +19,19 @@ const CAIRO = {
 /** Returns the widget snapshot that the app writes in Cairo at SNAPSHOT_NOW. */
 export function createTestSnapshot(language: Language) {
   const locale = createLocale({ language });
-  const calculateTimes = createPrayerCalculator(CAIRO, getDefaultPrayerSettings('EG'));
+  const settings = getDefaultPrayerSettings('EG');
+  const calculateTimes = createPrayerCalculator(CAIRO, settings);
   return createWidgetSnapshot({
     isOnboardingComplete: true,
     today: '2027-01-09',
     timeZone: CAIRO.timeZone,
     locale,
-    prayerContext: { location: CAIRO, calculateTimes, hijriOffset: 0, isHijriDateVisible: true, locale },
+    prayerContext: {
+      location: CAIRO,
+      calculateTimes,
+      hijriCalendar: createHijriCalendar(settings),
+      isHijriDateVisible: true,
+      locale,
+    },
   });
 }

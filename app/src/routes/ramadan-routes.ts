@@ -1,4 +1,5 @@
 export type RamadanRoutes = {
+  Calendar: undefined;
   Ramadan: undefined;
   RamadanTimetable: undefined;
 };

@@ -28,6 +28,8 @@ export interface DeviceLocale {
   /** ISO 639 codes in the user's order of preference. */
   getLanguageCodes(): string[];
   uses24HourClock(): boolean;
+  /** The first day of the week in the user's region. 0 is Sunday. */
+  getFirstWeekday(): number;
 }
 
 export interface LayoutDirection {

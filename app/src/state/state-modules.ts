@@ -2,6 +2,7 @@ import { adhkarModule } from './adhkar/adhkar-module';
 import { alertsModule } from './alerts/alerts-module';
 import { appearanceModule } from './appearance/appearance-module';
 import { backupModule } from './backup/backup-module';
+import { calendarModule } from './calendar/calendar-module';
 import { cardsModule } from './cards/cards-module';
 import { deviceModule } from './core/device';
 import type { StateModule } from './core/state-module';
@@ -19,6 +20,7 @@ export const STATE_MODULES: StateModule[] = [
   deviceModule,
   settingsModule,
   locationModule,
+  calendarModule,
   appearanceModule,
   adhkarModule,
   tasbihModule,

@@ -1,13 +1,20 @@
 import { getDhikr } from '@remembrance/content/adhkar/catalog';
-import { IFTAR_ID } from '@remembrance/content/adhkar/entry-ids';
+import { ARAFAH_ID, IFTAR_ID, LAYLAT_AL_QADR_ID } from '@remembrance/content/adhkar/entry-ids';
 import { screen } from '@testing-library/react-native';
 
 import { addCivilDays } from '../../src/domain/calendar/civil-date';
 import { getCivilDate } from '../../src/domain/calendar/local-time';
 import { getWidgetContent } from '../../src/domain/widgets/widget-snapshot';
+import { createAnnouncement } from '../create-test-calendar';
 import { pressButton, pressByRole, relaunchApp, renderApp, runAndSettle } from '../render-app';
 
 const IFTAR_SUPPLICATION = getDhikr(IFTAR_ID).text;
+
+const hijriAnnouncements = [
+  createAnnouncement(9, '2027-02-08'),
+  createAnnouncement(10, '2027-03-09'),
+  createAnnouncement(12, '2027-05-07'),
+];
 
 /** Cairo is at UTC+2 from November to April, and at UTC+3 in summer. */
 const toWinterInstant = (date, time) => `${date}T${time}:00+02:00`;
@@ -24,71 +31,78 @@ describe.each([
   { hijriOffset: -1, eve: '2027-02-08', firstDay: '2027-02-09', lastDay: '2027-03-09', eid: '2027-03-10' },
   { hijriOffset: 0, eve: '2027-02-07', firstDay: '2027-02-08', lastDay: '2027-03-08', eid: '2027-03-09' },
   { hijriOffset: 1, eve: '2027-02-06', firstDay: '2027-02-07', lastDay: '2027-03-07', eid: '2027-03-08' },
-])('Ramadan 1448 with a Hijri offset of $hijriOffset', ({ hijriOffset, eve, firstDay, lastDay, eid }) => {
-  const renderAt = (date, time, options = {}) =>
-    renderApp({ now: toWinterInstant(date, time), prayerSettings: { hijriOffset }, ...options });
+])(
+  'the announced Ramadan 1448 with a Hijri offset of $hijriOffset',
+  ({ hijriOffset, eve, firstDay, lastDay, eid }) => {
+    const renderAt = (date, time, options = {}) =>
+      renderApp({
+        now: toWinterInstant(date, time),
+        prayerSettings: { hijriOffset, hijriAnnouncements },
+        ...options,
+      });
 
-  it('leads with Maghrib, not iftar, on the afternoon of the eve', async () => {
-    const { services } = await renderAt(eve, '17:00');
+    it('leads with Maghrib, not iftar, on the afternoon of the eve', async () => {
+      const { services } = await renderAt(eve, '17:00');
 
-    expect(getCountdown(/^Maghrib in/)).toBeOnTheScreen();
-    expect(readWidget(services).title).toBe('Maghrib');
-  });
-
-  it('leads with suhoor from the Maghrib of the eve, without the iftar supplication', async () => {
-    const { services } = await renderAt(eve, '18:00');
-
-    expect(getCountdown(/^Suhoor ends in/)).toBeOnTheScreen();
-    expect(readWidget(services).title).toBe('Suhoor ends');
-    expect(screen.queryByText(IFTAR_SUPPLICATION)).toBeNull();
-  });
-
-  it('leads with iftar on the morning of a fasting day', async () => {
-    const { services } = await renderAt(firstDay, '09:00');
-
-    expect(getCountdown(/^Iftar in 8 hours/)).toBeOnTheScreen();
-    expect(readWidget(services).title).toBe('Iftar');
-  });
-
-  it('offers the iftar supplication, and no further suhoor, at the Maghrib of the last day', async () => {
-    const { services } = await renderAt(lastDay, '17:55');
-    expect(getCountdown(/^Iftar in/)).toBeOnTheScreen();
-
-    await runAndSettle(() => services.clock.advanceBy(10 * 60_000));
-
-    expect(screen.getByText(IFTAR_SUPPLICATION)).toBeOnTheScreen();
-    expect(getCountdown(/^Isha in/)).toBeOnTheScreen();
-  });
-
-  it('announces Eid and leads with Fajr before midnight on its eve', async () => {
-    const { services } = await renderAt(lastDay, '23:30');
-
-    expect(screen.getByLabelText(/^Eid al-Fitr, Tomorrow · No fasting/)).toBeOnTheScreen();
-    expect(getCountdown(/^Fajr in/)).toBeOnTheScreen();
-    expect(readWidget(services).title).toBe('Fajr');
-  });
-
-  it('marks Eid and leads with no iftar on it', async () => {
-    const { services } = await renderAt(eid, '16:00');
-
-    expect(screen.getByLabelText(/^Eid al-Fitr, Today · No fasting/)).toBeOnTheScreen();
-    expect(getCountdown(/^Maghrib in/)).toBeOnTheScreen();
-    expect(readWidget(services).title).toBe('Maghrib');
-  });
-
-  it('sounds the suhoor alarm on each of the 29 fasting days and on no other', async () => {
-    const { services } = await renderAt('2027-02-04', '12:00', {
-      link: 'ramadan',
-      fakes: { notifications: { platform: 'android' } },
+      expect(getCountdown(/^Maghrib in/)).toBeOnTheScreen();
+      expect(readWidget(services).title).toBe('Maghrib');
     });
 
-    await pressByRole('switch', 'Suhoor alarm');
-    services.clock.setNow('2027-03-13T00:00:00Z');
+    it('leads with suhoor from the Maghrib of the eve, without the iftar supplication', async () => {
+      const { services } = await renderAt(eve, '18:00');
 
-    const alarmDates = listSuhoorAlarms(services).map(({ time }) => getCivilDate(time, 'Africa/Cairo'));
-    expect(alarmDates).toEqual(Array.from({ length: 29 }, (_, index) => addCivilDays(firstDay, index)));
-  });
-});
+      expect(getCountdown(/^Suhoor ends in/)).toBeOnTheScreen();
+      expect(readWidget(services).title).toBe('Suhoor ends');
+      expect(screen.queryByText(IFTAR_SUPPLICATION)).toBeNull();
+    });
+
+    it('leads with iftar on the morning of a fasting day', async () => {
+      const { services } = await renderAt(firstDay, '09:00');
+
+      expect(getCountdown(/^Iftar in 8 hours/)).toBeOnTheScreen();
+      expect(readWidget(services).title).toBe('Iftar');
+    });
+
+    it('offers the iftar supplication, and no further suhoor, at the Maghrib of the last day', async () => {
+      const { services } = await renderAt(lastDay, '17:55');
+      expect(getCountdown(/^Iftar in/)).toBeOnTheScreen();
+
+      await runAndSettle(() => services.clock.advanceBy(10 * 60_000));
+
+      expect(screen.getByText(IFTAR_SUPPLICATION)).toBeOnTheScreen();
+      expect(getCountdown(/^Isha in/)).toBeOnTheScreen();
+    });
+
+    it('announces Eid and leads with Fajr before midnight on its eve', async () => {
+      const { services } = await renderAt(lastDay, '23:30');
+
+      expect(screen.getByLabelText(/^Eid al-Fitr, Tomorrow · No fasting/)).toBeOnTheScreen();
+      expect(getCountdown(/^Fajr in/)).toBeOnTheScreen();
+      expect(readWidget(services).title).toBe('Fajr');
+    });
+
+    it('marks Eid and leads with no iftar on it', async () => {
+      const { services } = await renderAt(eid, '16:00');
+
+      expect(screen.getByLabelText(/^Eid al-Fitr, Today · No fasting/)).toBeOnTheScreen();
+      expect(getCountdown(/^Maghrib in/)).toBeOnTheScreen();
+      expect(readWidget(services).title).toBe('Maghrib');
+    });
+
+    it('sounds the suhoor alarm on each of the 29 fasting days and on no other', async () => {
+      const { services } = await renderAt('2027-02-04', '12:00', {
+        link: 'ramadan',
+        fakes: { notifications: { platform: 'android' } },
+      });
+
+      await pressByRole('switch', 'Suhoor alarm');
+      services.clock.setNow('2027-03-13T00:00:00Z');
+
+      const alarmDates = listSuhoorAlarms(services).map(({ time }) => getCivilDate(time, 'Africa/Cairo'));
+      expect(alarmDates).toEqual(Array.from({ length: 29 }, (_, index) => addCivilDays(firstDay, index)));
+    });
+  },
+);
 
 describe('suhoor', () => {
   const FIRST_NIGHT = toWinterInstant('2027-02-07', '23:59');
@@ -118,7 +132,11 @@ describe('suhoor', () => {
   });
 
   it('is not on the Prayer tab in the evening before Eid', async () => {
-    await renderApp({ now: toWinterInstant('2027-03-08', '21:00'), link: 'prayer' });
+    await renderApp({
+      now: toWinterInstant('2027-03-08', '21:00'),
+      link: 'prayer',
+      prayerSettings: { hijriAnnouncements },
+    });
 
     expect(screen.queryByText('Suhoor ends')).toBeNull();
   });
@@ -164,11 +182,22 @@ describe('occasions on Home', () => {
     ['2027-05-15T21:00:00+03:00', 'Eid al-Adha, Tomorrow · No fasting. Eid Mubarak!'],
     ['2027-05-19T10:00:00+03:00', 'Days of Tashriq, Today · No fasting on these days'],
     ['2027-05-20T10:00:00+03:00', 'White days, Today · Fasting is recommended'],
-    ['2027-06-15T10:00:00+03:00', 'Ashura, Today · Fasting is recommended'],
+    ['2027-06-15T10:00:00+03:00', 'Ashura, Expected today · Fasting is recommended'],
   ])('marks %s as "%s"', async (now, expectedLabel) => {
-    await renderApp({ now });
+    await renderApp({ now, prayerSettings: { hijriAnnouncements } });
 
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['2027-02-27T20:00:00+02:00', /^Night 21 of Ramadan/, LAYLAT_AL_QADR_ID],
+    ['2027-05-15T10:00:00+03:00', /^Day of Arafah/, ARAFAH_ID],
+  ])('at %s, %s opens the supplication %s', async (now, bannerLabel, dhikrId) => {
+    await renderApp({ now });
+
+    await pressButton(bannerLabel);
+
+    expect(screen.getByText(getDhikr(dhikrId).text)).toBeOnTheScreen();
   });
 });
 

@@ -1,5 +1,7 @@
 export const AFTER_ADHAN_ID = 'after-adhan';
 export const IFTAR_ID = 'iftar';
+export const LAYLAT_AL_QADR_ID = 'fasting-laylat-al-qadr';
+export const ARAFAH_ID = 'hajj-umrah-arafah';
 export const FORGIVENESS_ID = 'praise-astaghfirullah';
 export const BLESSINGS_ID = 'praise-salawat';
 export const GLORIFICATION_ID = 'praise-subhanallahi-wa-bihamdih';

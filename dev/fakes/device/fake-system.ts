@@ -35,6 +35,7 @@ export class FakeNetwork extends ListenerSet<boolean> implements Network {
 export class FakeDeviceLocale implements DeviceLocale {
   languageCodes = ['en'];
   has24HourClock = false;
+  firstWeekday = 6;
 
   getLanguageCodes(): string[] {
     return this.languageCodes;
@@ -42,6 +43,10 @@ export class FakeDeviceLocale implements DeviceLocale {
 
   uses24HourClock(): boolean {
     return this.has24HourClock;
+  }
+
+  getFirstWeekday(): number {
+    return this.firstWeekday;
   }
 }
 

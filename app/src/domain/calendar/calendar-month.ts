@@ -1,7 +1,7 @@
-import { monthsInYear } from 'date-fns/constants';
+import { fromMonthIndex, toMonthIndex } from '@remembrance/content/hijri/month-run';
 
 import { fromDateParts, toDateParts, toEpochDay, type CivilDate } from './civil-date';
-import { fromHijriDate, toHijriDate } from './hijri';
+import { fromHijriDate, toHijriDate, type HijriCalendar } from './hijri';
 
 export type CalendarSystem = 'gregorian' | 'hijri';
 
@@ -14,30 +14,26 @@ export interface CalendarMonth {
 export function getCalendarMonth(
   date: CivilDate,
   calendar: CalendarSystem,
-  hijriOffset: number,
+  hijriCalendar: HijriCalendar,
 ): CalendarMonth {
-  const { year, month } = calendar === 'hijri' ? toHijriDate(date, hijriOffset) : toDateParts(date);
+  const { year, month } = calendar === 'hijri' ? toHijriDate(date, hijriCalendar) : toDateParts(date);
   return { calendar, year, month };
 }
 
-export function addCalendarMonths(
-  { calendar, year, month }: CalendarMonth,
-  monthCount: number,
-): CalendarMonth {
-  const monthIndex = year * monthsInYear + month - 1 + monthCount;
-  return { calendar, year: Math.floor(monthIndex / monthsInYear), month: (monthIndex % monthsInYear) + 1 };
+export function addCalendarMonths(month: CalendarMonth, monthCount: number): CalendarMonth {
+  return { calendar: month.calendar, ...fromMonthIndex(toMonthIndex(month) + monthCount) };
 }
 
-function getFirstDate({ calendar, year, month }: CalendarMonth, hijriOffset: number): CivilDate {
+function getFirstDate({ calendar, year, month }: CalendarMonth, hijriCalendar: HijriCalendar): CivilDate {
   const parts = { year, month, day: 1 };
-  return calendar === 'hijri' ? fromHijriDate(parts, hijriOffset) : fromDateParts(parts);
+  return calendar === 'hijri' ? fromHijriDate(parts, hijriCalendar) : fromDateParts(parts);
 }
 
 export function getMonthRange(
   month: CalendarMonth,
-  hijriOffset: number,
+  hijriCalendar: HijriCalendar,
 ): { startDate: CivilDate; dayCount: number } {
-  const startDate = getFirstDate(month, hijriOffset);
-  const nextStartDate = getFirstDate(addCalendarMonths(month, 1), hijriOffset);
+  const startDate = getFirstDate(month, hijriCalendar);
+  const nextStartDate = getFirstDate(addCalendarMonths(month, 1), hijriCalendar);
   return { startDate, dayCount: toEpochDay(nextStartDate) - toEpochDay(startDate) };
 }

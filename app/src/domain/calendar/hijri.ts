@@ -1,39 +1,68 @@
-import { CalendarDate, IslamicUmalquraCalendar } from '@internationalized/date';
+import { fromMonthIndex, toMonthIndex, type HijriMonth } from '@remembrance/content/hijri/month-run';
 
 import { fromEpochDay, toEpochDay, type CivilDate, type DateParts } from './civil-date';
+import type { HijriSettings } from './hijri-settings';
+import { getPredictedStartResolver, overrideMonthStarts, type MonthStartResolver } from './month-starts';
 
+export const MUHARRAM = 1;
 export const RAMADAN = 9;
-export const MAX_HIJRI_OFFSET_DAYS = 2;
+export const SHAWWAL = 10;
+export const DHUL_HIJJAH = 12;
 
-const UNIX_EPOCH_JULIAN_DAY = 2_440_588;
-const calendar = new IslamicUmalquraCalendar();
+const MEAN_MONTH_DAY_COUNT = 29.530_589;
+/** The month that contains 1970-01-01. */
+const UNIX_EPOCH_MONTH_INDEX = toMonthIndex({ year: 1389, month: SHAWWAL });
+/** A stored announcement further than this from the prediction is corrupt, and is ignored. */
+const MAX_ANNOUNCEMENT_DISTANCE_DAYS = 7;
 
-/** The month of the latest conversion. The library searches from 1300 AH, and callers convert adjacent days. */
-let cachedMonth = { year: 0, month: 0, firstJulianDay: 0, dayCount: 0 };
+/** The user's months: the calendar's table, then the announcements, then the offset. */
+export interface HijriCalendar {
+  getMonthStart: MonthStartResolver;
+  /** False while the start of `month` is only a prediction. */
+  isAnnounced: (month: HijriMonth) => boolean;
+}
 
-/** Returns the Umm al-Qura date of `date`, advanced by `hijriOffset` days. It changes at midnight. */
-export function toHijriDate(date: CivilDate, hijriOffset: number): DateParts {
-  const julianDay = UNIX_EPOCH_JULIAN_DAY + toEpochDay(date) + hijriOffset;
-  const dayIndex = julianDay - cachedMonth.firstJulianDay;
-  if (dayIndex >= 0 && dayIndex < cachedMonth.dayCount)
-    return { year: cachedMonth.year, month: cachedMonth.month, day: dayIndex + 1 };
-
-  const hijriDate = calendar.fromJulianDay(julianDay);
-  const { year, month, day } = hijriDate;
-  cachedMonth = {
-    year,
-    month,
-    firstJulianDay: julianDay - day + 1,
-    dayCount: calendar.getDaysInMonth(hijriDate),
+export function createHijriCalendar({
+  hijriCalendarId,
+  hijriAnnouncements,
+  hijriOffset,
+}: HijriSettings): HijriCalendar {
+  const getPredictedStart = getPredictedStartResolver(hijriCalendarId);
+  const announcements = hijriAnnouncements.filter(
+    ({ calendarId, startDate, ...month }) =>
+      calendarId === hijriCalendarId &&
+      Math.abs(toEpochDay(startDate) - getPredictedStart(toMonthIndex(month))) <=
+        MAX_ANNOUNCEMENT_DISTANCE_DAYS,
+  );
+  const getStart = overrideMonthStarts(
+    getPredictedStart,
+    announcements.map((announcement) => ({ ...announcement, dayCounts: [] })),
+  );
+  const announcedStarts = new Map(
+    announcements.map((announcement) => [toMonthIndex(announcement), toEpochDay(announcement.startDate)]),
+  );
+  return {
+    getMonthStart: (monthIndex) => getStart(monthIndex) - hijriOffset,
+    isAnnounced: (month) => announcedStarts.get(toMonthIndex(month)) === getStart(toMonthIndex(month)),
   };
-  return { year, month, day };
 }
 
-export function fromHijriDate({ year, month, day }: DateParts, hijriOffset: number): CivilDate {
-  const julianDay = calendar.toJulianDay(new CalendarDate(calendar, year, month, day));
-  return fromEpochDay(julianDay - UNIX_EPOCH_JULIAN_DAY - hijriOffset);
+/** Returns the Hijri date of the daytime of `date`. Every Hijri date in the app comes from this function. */
+export function toHijriDate(date: CivilDate, { getMonthStart }: HijriCalendar): DateParts {
+  const epochDay = toEpochDay(date);
+  // The estimate is within one month of the result.
+  let monthIndex = UNIX_EPOCH_MONTH_INDEX + Math.round(epochDay / MEAN_MONTH_DAY_COUNT);
+  if (getMonthStart(monthIndex) > epochDay) monthIndex--;
+  else if (getMonthStart(monthIndex + 1) <= epochDay) monthIndex++;
+  const { year, month } = fromMonthIndex(monthIndex);
+  return { year, month, day: epochDay - getMonthStart(monthIndex) + 1 };
 }
 
-export function isRamadan(date: CivilDate, hijriOffset: number): boolean {
-  return toHijriDate(date, hijriOffset).month === RAMADAN;
+export function fromHijriDate(hijriDate: DateParts, { getMonthStart }: HijriCalendar): CivilDate {
+  return fromEpochDay(getMonthStart(toMonthIndex(hijriDate)) + hijriDate.day - 1);
+}
+
+/** By the calendar's dates, announced or not. `getRamadanCertainty` tells whether an announcement can change it. */
+export function isRamadan(date: CivilDate, hijriCalendar: HijriCalendar): boolean {
+  return toHijriDate(date, hijriCalendar).month === RAMADAN;
 }

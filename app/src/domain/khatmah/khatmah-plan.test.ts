@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { createTestCalendar } from '../../../test/create-test-calendar';
 import { addCivilDays } from '../calendar/civil-date';
 import {
   calculateProgress,
@@ -11,7 +12,8 @@ import {
 
 const START_DATE = '2027-01-09';
 const THIRTY_DAY_PLAN = createPlan({ kind: 'days', dayCount: 30 }, START_DATE);
-const getProgressOnDay = (plan, dayIndex) => calculateProgress(plan, addCivilDays(START_DATE, dayIndex), 0);
+const getProgressOnDay = (plan, dayIndex) =>
+  calculateProgress(plan, addCivilDays(START_DATE, dayIndex), createTestCalendar());
 
 it('finishes on the goal date whichever earlier days are missed', () => {
   fc.assert(
@@ -79,14 +81,14 @@ it.each([
   [0, '2027-03-08'],
   [1, '2027-03-07'],
 ])('ends Ramadan 1448 with hijriOffset %d on %s', (hijriOffset, expectedDate) => {
-  const plan = createPlan(createRamadanGoal(START_DATE, 0), START_DATE);
+  const plan = createPlan(createRamadanGoal(START_DATE, createTestCalendar()), START_DATE);
 
-  expect(calculateProgress(plan, START_DATE, hijriOffset).endDate).toBe(expectedDate);
+  expect(calculateProgress(plan, START_DATE, createTestCalendar({ hijriOffset })).endDate).toBe(expectedDate);
 });
 
 it.each([
   ['2027-03-08', 1448],
   ['2027-03-09', 1449],
 ])('on %s chooses Ramadan %d', (today, hijriYear) => {
-  expect(createRamadanGoal(today, 0)).toEqual({ kind: 'ramadan', hijriYear });
+  expect(createRamadanGoal(today, createTestCalendar())).toEqual({ kind: 'ramadan', hijriYear });
 });

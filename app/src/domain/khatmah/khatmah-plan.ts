@@ -2,7 +2,7 @@ import { PAGE_COUNT } from '@remembrance/content/types/quran';
 import { z } from 'zod';
 
 import { addCivilDays, toEpochDay, type CivilDate } from '../calendar/civil-date';
-import { fromHijriDate, RAMADAN } from '../calendar/hijri';
+import { fromHijriDate, RAMADAN, type HijriCalendar } from '../calendar/hijri';
 import { getRamadanMonth } from '../ramadan/ramadan-month';
 import { storedDateSchema } from '../storage/stored-date';
 
@@ -43,8 +43,8 @@ export interface KhatmahProgress {
 }
 
 /** Returns the goal of the current Ramadan or, after it, of the next. */
-export function createRamadanGoal(today: CivilDate, hijriOffset: number): KhatmahGoal {
-  return { kind: 'ramadan', hijriYear: getRamadanMonth(today, hijriOffset).month.year };
+export function createRamadanGoal(today: CivilDate, hijriCalendar: HijriCalendar): KhatmahGoal {
+  return { kind: 'ramadan', hijriYear: getRamadanMonth(today, hijriCalendar).month.year };
 }
 
 export function createPlan(goal: KhatmahGoal, today: CivilDate): KhatmahPlan {
@@ -65,9 +65,9 @@ export function countDays(firstDate: CivilDate, lastDate: CivilDate): number {
   return Math.max(1, toEpochDay(lastDate) - toEpochDay(firstDate) + 1);
 }
 
-function getGoalDate({ goal, startDate }: KhatmahPlan, hijriOffset: number): CivilDate {
+function getGoalDate({ goal, startDate }: KhatmahPlan, hijriCalendar: HijriCalendar): CivilDate {
   if (goal.kind === 'days') return addCivilDays(startDate, goal.dayCount - 1);
-  return addCivilDays(fromHijriDate({ year: goal.hijriYear, month: RAMADAN + 1, day: 1 }, hijriOffset), -1);
+  return addCivilDays(fromHijriDate({ year: goal.hijriYear, month: RAMADAN + 1, day: 1 }, hijriCalendar), -1);
 }
 
 function countPagesBefore(plan: KhatmahPlan, today: CivilDate): number {
@@ -85,11 +85,15 @@ export function recordPageRead(plan: KhatmahPlan, page: number, today: CivilDate
 }
 
 /** Spreads the pages that were unread at the start of `today` evenly over the remaining days. */
-export function calculateProgress(plan: KhatmahPlan, today: CivilDate, hijriOffset: number): KhatmahProgress {
+export function calculateProgress(
+  plan: KhatmahPlan,
+  today: CivilDate,
+  hijriCalendar: HijriCalendar,
+): KhatmahProgress {
   const { readPageCount, startDate } = plan;
   const previousPageCount = countPagesBefore(plan, today);
   const remainingPageCount = PAGE_COUNT - previousPageCount;
-  const goalDate = getGoalDate(plan, hijriOffset);
+  const goalDate = getGoalDate(plan, hijriCalendar);
   const isExtended = today > goalDate;
   const remainingDayCount = isExtended
     ? Math.max(1, Math.ceil((remainingPageCount * countDays(startDate, goalDate)) / PAGE_COUNT))

@@ -1,7 +1,8 @@
 import { millisecondsInDay, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
 import { fromEpochDay, toEpochDay, type CivilDate } from '../calendar/civil-date';
-import { isRamadan } from '../calendar/hijri';
+import { getRamadanCertainty } from '../calendar/day-certainty';
+import { createHijriCalendar, isRamadan } from '../calendar/hijri';
 import { getUtcOffsetMinutes } from '../calendar/time-zone';
 import { limitOffsets } from './limit-offsets';
 import { memoizeByDay } from './memoize-by-day';
@@ -36,18 +37,22 @@ export function createPrayerCalculator(location: PrayerLocation, settings: Praye
     );
   }
   const calculateMethodTimes = createMethodCalculator(location, settings);
+  const hijriCalendar = createHijriCalendar(settings);
 
   const getMethodTimes = memoizeByDay((epochDay) =>
     calculateMethodTimes(
       toSolarEpochDay(epochDay, location),
-      isRamadan(fromEpochDay(epochDay), settings.hijriOffset),
+      isRamadan(fromEpochDay(epochDay), hijriCalendar),
     ),
   );
 
   const getPrayerTimes = memoizeByDay((epochDay): PrayerTimes => {
     const days = getNeighborhood(getMethodTimes, epochDay);
     const { epochMinutes, estimatedTimeNames } = days.current;
-    const appliedOffsets = limitOffsets(settings.offsets, days);
+    const date = fromEpochDay(epochDay);
+    const ramadanCertainty = getRamadanCertainty(date, hijriCalendar);
+    const mayBeRamadan = ramadanCertainty !== 'no';
+    const appliedOffsets = limitOffsets(settings.offsets, days, mayBeRamadan);
     const suhoorEnd = epochMinutes.fajr + Math.min(0, appliedOffsets.fajr);
     return {
       fajr: toDate(epochMinutes.fajr + appliedOffsets.fajr),
@@ -56,8 +61,10 @@ export function createPrayerCalculator(location: PrayerLocation, settings: Praye
       asr: toDate(epochMinutes.asr + appliedOffsets.asr),
       maghrib: toDate(epochMinutes.maghrib + appliedOffsets.maghrib),
       isha: toDate(epochMinutes.isha + appliedOffsets.isha),
-      date: fromEpochDay(epochDay),
+      date,
       isRamadan: days.current.isRamadan,
+      mayBeRamadan,
+      isAwaitingAnnouncement: ramadanCertainty === 'maybe',
       suhoorEnd: toDate(suhoorEnd),
       imsak: toDate(suhoorEnd - settings.imsakMarginMinutes),
       appliedOffsets,

@@ -18,13 +18,15 @@ export function getApproachedTimeName(name: PrayerTimeName, offset: number): Pra
 }
 
 /**
- * Returns the part of `offsets` that applies to `days.current`. Maghrib never moves earlier in Ramadan.
+ * Returns the part of `offsets` that applies to `days.current`. Maghrib never moves earlier if `mayBeRamadan`.
  * Two times that would meet share the minutes between them in proportion to their offsets.
  */
-export function limitOffsets(offsets: Offsets, days: Neighborhood<MethodTimes>): Offsets {
-  const requestedOffsets = days.current.isRamadan
-    ? { ...offsets, maghrib: Math.max(0, offsets.maghrib) }
-    : offsets;
+export function limitOffsets(
+  offsets: Offsets,
+  days: Neighborhood<MethodTimes>,
+  mayBeRamadan: boolean,
+): Offsets {
+  const requestedOffsets = mayBeRamadan ? { ...offsets, maghrib: Math.max(0, offsets.maghrib) } : offsets;
 
   return mapPrayerTimeNames((name) => {
     const offset = requestedOffsets[name];

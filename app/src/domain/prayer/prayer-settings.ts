@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { MAX_HIJRI_OFFSET_DAYS } from '../calendar/hijri';
+import { getDefaultHijriSettings, hijriSettingsSchema } from '../calendar/hijri-settings';
+import { settingSourceSchema } from '../settings/setting-source';
 import { getDefaultMethod, HANAFI_METHODS } from './country-methods';
 import type { Method } from './method-parameters';
 import { PRESET_METHOD_IDS, PRESET_METHODS } from './methods';
@@ -16,9 +17,6 @@ export const HIGH_LATITUDE_RULES = ['angle', 'seventh', 'middle'] as const;
 const offsetSchema = z.int().min(-MAX_OFFSET_MINUTES).max(MAX_OFFSET_MINUTES);
 const angleSchema = z.number().min(CUSTOM_ANGLE_RANGE.min).max(CUSTOM_ANGLE_RANGE.max);
 
-/** Who chose a setting that has a default: the country of the location, or the user. */
-export const settingSourceSchema = z.enum(['country', 'user']);
-
 export const prayerSettingsSchema = z.object({
   method: z.enum([...PRESET_METHOD_IDS, 'Custom']),
   methodSource: settingSourceSchema,
@@ -28,7 +26,7 @@ export const prayerSettingsSchema = z.object({
   madhabSource: settingSourceSchema,
   highLatitudeRule: z.enum(HIGH_LATITUDE_RULES),
   offsets: z.object(mapPrayerTimeNames(() => offsetSchema)),
-  hijriOffset: z.int().min(-MAX_HIJRI_OFFSET_DAYS).max(MAX_HIJRI_OFFSET_DAYS),
+  ...hijriSettingsSchema.shape,
   imsakMarginMinutes: z.int().min(0).max(MAX_IMSAK_MARGIN_MINUTES),
   /** Set on settings from version 1 until `completeUpgrade`, which needs the country, has run. */
   isUpgradePending: z.literal(true).optional(),
@@ -47,7 +45,7 @@ export function getDefaultPrayerSettings(countryCode: string): PrayerSettings {
     madhabSource: 'country',
     highLatitudeRule: 'angle',
     offsets: { ...NO_OFFSETS },
-    hijriOffset: 0,
+    ...getDefaultHijriSettings(countryCode.trim().toUpperCase()),
     imsakMarginMinutes: 10,
   };
 }

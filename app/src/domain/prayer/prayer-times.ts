@@ -19,7 +19,12 @@ export interface PrayerLocation extends Coordinates {
 /** The times of one date. Each is a whole minute, and they increase strictly through the next Fajr. */
 export interface PrayerTimes extends Record<PrayerTimeName, Date> {
   date: CivilDate;
+  /** By the calendar's dates, announced or not. */
   isRamadan: boolean;
+  /** True when `isRamadan` or `isAwaitingAnnouncement`. Whatever protects a fast uses this. */
+  mayBeRamadan: boolean;
+  /** True on the day after 29 Sha‘ban or 29 Ramadan, until the user reports the announcement. */
+  isAwaitingAnnouncement: boolean;
   /** The earlier of `fajr` and Fajr without the user's offset. */
   suhoorEnd: Date;
   imsak: Date;

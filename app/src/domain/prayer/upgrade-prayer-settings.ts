@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { UMM_AL_QURA_ID } from '../calendar/hijri-settings';
 import type { PresetMethodId } from './methods';
 import { applyCountryDefaults, hasOffsets, type PrayerSettings } from './prayer-settings';
 
@@ -26,8 +27,13 @@ const VERSION_1_METHOD_BY_COUNTRY: Record<string, PresetMethodId> = {
 
 /** Converts version 1, which stored no sources. Every setting counts as the user's until `completeUpgrade`. */
 export function migratePrayerSettings(value: unknown): unknown {
+  const settings = z.looseObject({}).parse(value);
   return {
-    ...z.looseObject({}).parse(value),
+    ...settings,
+    hijriCalendarId: UMM_AL_QURA_ID,
+    // An offset already corrects Umm al-Qura, so the country's calendar would move the date twice.
+    hijriCalendarSource: settings.hijriOffset ? 'user' : 'country',
+    hijriAnnouncements: [],
     methodSource: 'user',
     madhabSource: 'user',
     isUpgradePending: true,

@@ -13,15 +13,15 @@ export interface CountdownTarget {
   date: CivilDate;
 }
 
-/** Returns the next start or end of a fast from the first evening of Ramadan, otherwise the next prayer. */
+/** Returns the next start or end of the fast on a day that may be in Ramadan, otherwise the next prayer. */
 export function getCountdownTarget(
   now: Date,
   period: PrayerPeriod,
   calculateTimes: PrayerCalculator,
 ): CountdownTarget {
-  const { date, isRamadan, suhoorEnd, maghrib } = calculateTimes(getIslamicDay(period).date);
+  const { date, mayBeRamadan, suhoorEnd, maghrib } = calculateTimes(getIslamicDay(period).date);
   const { next } = period;
-  if (!isRamadan) return { kind: 'prayer', prayerName: next.name, time: next.time, date: next.date };
+  if (!mayBeRamadan) return { kind: 'prayer', prayerName: next.name, time: next.time, date: next.date };
   return now < suhoorEnd
     ? { kind: 'suhoorEnd', prayerName: 'fajr', time: suhoorEnd, date }
     : { kind: 'iftar', prayerName: 'maghrib', time: maghrib, date };

@@ -1,23 +1,29 @@
-import { addCivilDays, type CivilDate } from '../calendar/civil-date';
-import { toHijriDate } from '../calendar/hijri';
+import { addCivilDays } from '../calendar/civil-date';
+import { getRamadanCertainty } from '../calendar/day-certainty';
+import type { HijriCalendar } from '../calendar/hijri';
 import type { IslamicDay } from './islamic-day';
-import { getLastTenNightNumber, getOccasionName, type OccasionName } from './occasions';
+import { getLastTenNightNumber, getOccasionDay, type OccasionDay } from './occasions';
 
 export type OccasionNotice =
-  | { kind: 'night'; nightNumber: number; hasBegun: boolean }
-  | { kind: 'day'; name: OccasionName; date: CivilDate };
+  { kind: 'night'; nightNumber: number; hasBegun: boolean } | ({ kind: 'day' } & OccasionDay);
 
 /** Returns the one occasion that Home marks. A yearly occasion is also announced during the day before it. */
-export function getOccasionNotice({ date, isNight }: IslamicDay, hijriOffset: number): OccasionNotice | null {
+export function getOccasionNotice(
+  { date, isNight }: IslamicDay,
+  hijriCalendar: HijriCalendar,
+): OccasionNotice | null {
   const eveningDate = isNight ? addCivilDays(date, -1) : date;
-  const nightNumber = getLastTenNightNumber(toHijriDate(eveningDate, hijriOffset));
-  if (nightNumber !== null) return { kind: 'night', nightNumber, hasBegun: isNight };
+  const nightNumber = getLastTenNightNumber(eveningDate, hijriCalendar);
+  // Until the announcement, night 30 may be the night of Eid.
+  if (nightNumber !== null && getRamadanCertainty(addCivilDays(eveningDate, 1), hijriCalendar) === 'yes') {
+    return { kind: 'night', nightNumber, hasBegun: isNight };
+  }
 
-  const name = getOccasionName(toHijriDate(date, hijriOffset));
-  if (name !== null) return { kind: 'day', name, date };
-
-  const nextDate = addCivilDays(date, 1);
-  const nextName = getOccasionName(toHijriDate(nextDate, hijriOffset));
-  if (isNight || nextName === null || nextName === 'whiteDays') return null;
-  return { kind: 'day', name: nextName, date: nextDate };
+  const occasion = getOccasionDay(date, hijriCalendar);
+  const nextOccasion = isNight ? null : getOccasionDay(addCivilDays(date, 1), hijriCalendar);
+  // The day before Arafah has an occasion of its own, the first ten days, which gives way.
+  const prefersNext =
+    occasion === null ? nextOccasion?.name !== 'whiteDays' : nextOccasion?.name === 'arafah';
+  const shownOccasion = prefersNext ? nextOccasion : occasion;
+  return shownOccasion && { kind: 'day', ...shownOccasion };
 }

@@ -1,31 +1,62 @@
 import fc from 'fast-check';
 
+import { createAnnouncement, createTestCalendar } from '../../../test/create-test-calendar';
 import { fromEpochDay } from '../calendar/civil-date';
-import { toHijriDate } from '../calendar/hijri';
+import { fromHijriDate, toHijriDate } from '../calendar/hijri';
+import { HIJRI_CALENDAR_IDS } from '../calendar/hijri-settings';
 import { getOccasionNotice } from './occasion-notice';
-import { getLastTenNightNumber, getOccasionName, listComingOccasions } from './occasions';
+import { getLastTenNightNumber, getOccasionDay, listComingOccasions } from './occasions';
 import { getRamadanMonth } from './ramadan-month';
 
-const VOLUNTARY_FASTS = ['ashura', 'arafah', 'whiteDays'];
+const VOLUNTARY_FASTS = ['tasua', 'ashura', 'sixOfShawwal', 'arafah', 'whiteDays'];
+const ummAlQura = createTestCalendar();
 const dateArbitrary = fc.integer({ min: 20_000, max: 30_000 }).map(fromEpochDay);
-const offsetArbitrary = fc.integer({ min: -2, max: 2 });
+const calendarArbitrary = fc
+  .record({
+    hijriCalendarId: fc.constantFrom(...HIJRI_CALENDAR_IDS),
+    hijriOffset: fc.integer({ min: -2, max: 2 }),
+  })
+  .map(createTestCalendar);
 
-describe('getOccasionName', () => {
+const toDate = (day, month, year = 1448) => fromHijriDate({ year, month, day }, ummAlQura);
+
+describe('getOccasionDay', () => {
   it.each([
+    [1, 1, 'newYear'],
+    [9, 1, 'tasua'],
     [10, 1, 'ashura'],
     [1, 10, 'eidAlFitr'],
+    [2, 10, 'sixOfShawwal'],
+    [7, 10, 'sixOfShawwal'],
+    [1, 12, 'firstTenOfDhulHijjah'],
+    [8, 12, 'firstTenOfDhulHijjah'],
     [9, 12, 'arafah'],
     [10, 12, 'eidAlAdha'],
     [11, 12, 'tashriq'],
     [13, 12, 'tashriq'],
     [14, 12, 'whiteDays'],
-    [12, 8, null],
+    [12, 8, undefined],
     [13, 8, 'whiteDays'],
     [15, 8, 'whiteDays'],
-    [16, 8, null],
-    [14, 9, null],
+    [16, 8, undefined],
+    [14, 9, undefined],
   ])('maps day %i of month %i to %s', (day, month, expectedName) => {
-    expect(getOccasionName({ year: 1448, month, day })).toBe(expectedName);
+    expect(getOccasionDay(toDate(day, month), ummAlQura)?.name).toBe(expectedName);
+  });
+
+  it.each([
+    ['1 Shawwal, which may be 30 Ramadan', toDate(1, 10)],
+    ['2 Shawwal, which may be Eid', toDate(2, 10)],
+    ['Arafah after a month of 30 days, which may be Eid', toDate(9, 12, 1447)],
+    ['14 Dhul-Hijjah, which may be a day of Tashriq', toDate(14, 12)],
+  ])('leaves fasting uncertain on a predicted %s', (_description, date) => {
+    expect(getOccasionDay(date, ummAlQura).isFastingUncertain).toBe(true);
+  });
+
+  it('is certain of 2 Shawwal once Eid is announced', () => {
+    const hijriCalendar = createTestCalendar({ hijriAnnouncements: [createAnnouncement(10, '2027-03-09')] });
+
+    expect(getOccasionDay('2027-03-10', hijriCalendar).isFastingUncertain).toBe(false);
   });
 });
 
@@ -39,7 +70,7 @@ describe('getLastTenNightNumber', () => {
     [29, 1447, 30],
     [30, 1447, null],
   ])('maps the Maghrib of %i Ramadan %i to night %s', (day, year, expectedNumber) => {
-    expect(getLastTenNightNumber({ year, month: 9, day })).toBe(expectedNumber);
+    expect(getLastTenNightNumber(toDate(day, 9, year), ummAlQura)).toBe(expectedNumber);
   });
 });
 
@@ -47,35 +78,40 @@ describe('getOccasionNotice', () => {
   it.each(['2027-03-09', '2027-05-16', '2027-05-17', '2027-05-18', '2027-05-19'])(
     'suggests no fast in the night or day of %s, an Eid or a day of Tashriq',
     (date) => {
-      const names = [true, false].map((isNight) => getOccasionNotice({ date, isNight }, 0).name);
+      const names = [true, false].map((isNight) => getOccasionNotice({ date, isNight }, ummAlQura).name);
 
       expect(names.filter((name) => VOLUNTARY_FASTS.includes(name))).toEqual([]);
     },
   );
 
   it('announces Arafah during the day before it', () => {
-    expect(getOccasionNotice({ date: '2027-05-14', isNight: false }, 0)).toEqual({
-      kind: 'day',
+    expect(getOccasionNotice({ date: '2027-05-14', isNight: false }, ummAlQura)).toMatchObject({
       name: 'arafah',
       date: '2027-05-15',
     });
   });
 
   it('does not announce Arafah two nights before it', () => {
-    expect(getOccasionNotice({ date: '2027-05-14', isNight: true }, 0)).toBeNull();
+    expect(getOccasionNotice({ date: '2027-05-14', isNight: true }, ummAlQura).name).toBe(
+      'firstTenOfDhulHijjah',
+    );
+  });
+
+  it('does not mark night 30 while it may be the night of Eid', () => {
+    expect(getOccasionNotice({ date: toDate(30, 9, 1447), isNight: true }, ummAlQura)).toBeNull();
   });
 });
 
 describe('listComingOccasions', () => {
-  it('lists each of the seven occasions once, in order, with none that has ended', () => {
+  it('lists each of the eleven occasions once, in order, with none that has ended', () => {
     fc.assert(
-      fc.property(dateArbitrary, offsetArbitrary, (today, hijriOffset) => {
-        const occasions = listComingOccasions(today, hijriOffset);
-        const lastDates = [today, ...occasions.map(({ lastDate }) => lastDate)];
+      fc.property(dateArbitrary, calendarArbitrary, (today, hijriCalendar) => {
+        const occasions = listComingOccasions(today, hijriCalendar);
+        const firstDates = occasions.map(({ firstDate }) => firstDate);
 
-        expect(new Set(occasions.map(({ name }) => name)).size).toBe(7);
-        expect(occasions).toHaveLength(7);
-        expect(lastDates).toEqual([...lastDates].sort());
+        expect(new Set(occasions.map(({ name }) => name)).size).toBe(11);
+        expect(occasions.filter(({ lastDate }) => lastDate >= today)).toHaveLength(11);
+        expect(firstDates).toEqual([...firstDates].sort());
       }),
     );
   });
@@ -84,11 +120,11 @@ describe('listComingOccasions', () => {
 describe('getRamadanMonth', () => {
   it('spans exactly the adjusted month and has not ended', () => {
     fc.assert(
-      fc.property(dateArbitrary, offsetArbitrary, (date, hijriOffset) => {
-        const { firstDate, lastDate, dayCount } = getRamadanMonth(date, hijriOffset);
+      fc.property(dateArbitrary, calendarArbitrary, (date, hijriCalendar) => {
+        const { firstDate, lastDate, dayCount } = getRamadanMonth(date, hijriCalendar);
 
-        expect(toHijriDate(firstDate, hijriOffset)).toMatchObject({ month: 9, day: 1 });
-        expect(toHijriDate(lastDate, hijriOffset)).toMatchObject({ month: 9, day: dayCount });
+        expect(toHijriDate(firstDate, hijriCalendar)).toMatchObject({ month: 9, day: 1 });
+        expect(toHijriDate(lastDate, hijriCalendar)).toMatchObject({ month: 9, day: dayCount });
         expect(lastDate >= date).toBe(true);
       }),
     );

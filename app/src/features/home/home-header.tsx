@@ -1,9 +1,11 @@
 import { useAtomValue } from 'jotai/react';
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useRootNavigation } from '../../routes/root-routes';
+import { currentSightingAtom } from '../../state/calendar/sighting';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { foreignTimeZoneLabelAtom, hijriTodayAtom, todayAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
@@ -16,27 +18,43 @@ import { GAP, MIN_TARGET_SIZE, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { NextPrayerCountdown } from './next-prayer-countdown';
 
 function TodayDates(): ReactNode {
-  const { formatHijriDate, formatWeekdayAndDate } = useLocale();
+  const { t, formatHijriDate, formatWeekdayAndDate } = useLocale();
+  const navigation = useRootNavigation();
   const { isHijriDateVisible } = useAtomValue(displaySettingsAtom);
   const hijriToday = useAtomValue(hijriTodayAtom);
   const today = useAtomValue(todayAtom);
   const timeZoneLabel = useAtomValue(foreignTimeZoneLabelAtom);
+  const sighting = useAtomValue(currentSightingAtom);
+  const isExpected = sighting !== null && !sighting.isAnnounced && today >= sighting.earlyStartDate;
+  const hijriText = formatHijriDate(hijriToday);
+  const styles = useStyles();
   return (
-    <View style={useStyles().dates}>
+    <Touchable
+      accessibilityHint={t('hijriCalendar.open')}
+      onPress={() => navigation.navigate('Calendar')}
+      style={styles.dates}
+    >
       {isHijriDateVisible && (
         <Text variant="headline" color="onArtwork">
-          {formatHijriDate(hijriToday)}
+          {isExpected ? t('occasions.expectedName', { name: hijriText }) : hijriText}
         </Text>
       )}
-      <Text variant={isHijriDateVisible ? 'caption' : 'headline'} color="onArtwork">
-        {formatWeekdayAndDate(today)}
-      </Text>
+      <View style={styles.gregorianRow}>
+        <Text
+          variant={isHijriDateVisible ? 'caption' : 'headline'}
+          color="onArtwork"
+          style={styles.gregorianDate}
+        >
+          {formatWeekdayAndDate(today)}
+        </Text>
+        <Icon icon={CaretRightIcon} size={12} weight="bold" color="onArtwork" isDirectional />
+      </View>
       {timeZoneLabel !== null && (
         <Text variant="label" color="onArtwork">
           {timeZoneLabel}
         </Text>
       )}
-    </View>
+    </Touchable>
   );
 }
 
@@ -98,6 +116,8 @@ const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
     gap: GAP,
   },
   dates: { flexShrink: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  gregorianRow: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  gregorianDate: { flexShrink: 1 },
   locationButton: {
     maxWidth: hasLargeText ? '100%' : '45%',
     minHeight: MIN_TARGET_SIZE,

@@ -32,7 +32,8 @@ function formatTargetNote(
   { period, location, calculateTimes }: PrayerSchedule,
   { t, formatTime }: Locale,
 ): string | null {
-  const { estimatedTimeNames, imsak, sunrise } = calculateTimes(target.date);
+  const { estimatedTimeNames, imsak, sunrise, isAwaitingAnnouncement } = calculateTimes(target.date);
+  if (isAwaitingAnnouncement) return t('ramadan.ifFasting');
   if (estimatedTimeNames.includes(target.prayerName)) return t('prayer.estimated');
   if (target.kind === 'suhoorEnd' && imsak < target.time) {
     return t('ramadan.imsakAt', { time: formatTime(imsak, location.timeZone) });

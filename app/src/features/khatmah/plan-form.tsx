@@ -12,10 +12,10 @@ import {
   type KhatmahGoal,
   type KhatmahProgress,
 } from '../../domain/khatmah/khatmah-plan';
+import { hijriCalendarAtom } from '../../state/calendar/hijri-calendar';
 import { startKhatmahAtom } from '../../state/khatmah/khatmah';
 import { todayAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
-import { hijriOffsetAtom } from '../../state/settings/settings';
 import { Button } from '../../ui/controls/button';
 import { Chip } from '../../ui/controls/chip';
 import { TextField } from '../../ui/controls/text-field';
@@ -52,16 +52,16 @@ function PlanPreview({ preview }: { preview: KhatmahProgress | null }): ReactNod
 export function PlanForm({ reminderSection }: { reminderSection: ReactNode }): ReactNode {
   const { t, formatDigits } = useLocale();
   const today = useAtomValue(todayAtom);
-  const hijriOffset = useAtomValue(hijriOffsetAtom);
+  const hijriCalendar = useAtomValue(hijriCalendarAtom);
   const startKhatmah = useSetAtom(startKhatmahAtom);
   const [kind, setKind] = useState<KhatmahGoal['kind']>('days');
   const [dayCountText, setDayCountText] = useState(formatDigits(DEFAULT_DAY_COUNT));
 
   const dayCount = parseIntegerInput(dayCountText);
-  const ramadanGoal = createRamadanGoal(today, hijriOffset);
+  const ramadanGoal = createRamadanGoal(today, hijriCalendar);
   const goal = kind === 'ramadan' ? ramadanGoal : khatmahGoalSchema.safeParse({ kind, dayCount }).data;
   const previewGoal = (value: KhatmahGoal): KhatmahProgress =>
-    calculateProgress(createPlan(value, today), today, hijriOffset);
+    calculateProgress(createPlan(value, today), today, hijriCalendar);
 
   return (
     <>

@@ -42,7 +42,9 @@ export function FitReview({
 
   const describeUnexplained = (name: PrayerName): string => {
     const isEarlyIftar =
-      name === 'maghrib' && timesBefore.isRamadan && (mosqueTimes.maghrib ?? Infinity) < timesBefore.maghrib;
+      name === 'maghrib' &&
+      timesBefore.mayBeRamadan &&
+      (mosqueTimes.maghrib ?? Infinity) < timesBefore.maghrib;
     return isEarlyIftar ? t('prayer.offset.limitedByRamadan') : t('mosque.unexplained', describeEntry(name));
   };
 

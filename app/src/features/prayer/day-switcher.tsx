@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import type { CivilDate } from '../../domain/calendar/civil-date';
 import { toHijriDate } from '../../domain/calendar/hijri';
+import { hijriCalendarAtom } from '../../state/calendar/hijri-calendar';
 import { useLocale } from '../../state/settings/locale';
-import { hijriOffsetAtom } from '../../state/settings/settings';
 import { PeriodSwitcher } from '../../ui/controls/period-switcher';
 import { useTheme } from '../../ui/theme';
 
@@ -17,7 +17,7 @@ interface DaySwitcherProps {
 export function DaySwitcher({ date, isToday, onStep }: DaySwitcherProps): ReactNode {
   const { t, formatDayAndMonth, formatWeekdayAndDate, formatHijriDate, formatHijriDayAndMonth } = useLocale();
   const { hasLargeText } = useTheme();
-  const hijriDate = toHijriDate(date, useAtomValue(hijriOffsetAtom));
+  const hijriDate = toHijriDate(date, useAtomValue(hijriCalendarAtom));
   const todayTitle = hasLargeText
     ? t('calendar.today')
     : t('prayer.todayDate', { date: formatDayAndMonth(date) });

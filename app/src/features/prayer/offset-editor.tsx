@@ -25,7 +25,7 @@ export function OffsetEditor({ name, times, timeZone }: OffsetEditorProps): Reac
   const calculatedTime = formatTime(addMinutes(times[name], -appliedOffset), timeZone);
 
   const notices: string[] = [];
-  if (name === 'maghrib' && offset < 0 && times.isRamadan) {
+  if (name === 'maghrib' && offset < 0 && times.mayBeRamadan) {
     notices.push(t('prayer.offset.limitedByRamadan'));
   } else if (appliedOffset !== offset) {
     const neighbor = t(`prayer.names.${getApproachedTimeName(name, offset)}`);

@@ -109,7 +109,7 @@ export function PrayerScreen({
         ))}
       </View>
       <Card style={styles.card}>
-        {fastTimes.isRamadan && (
+        {fastTimes.mayBeRamadan && (
           <StatRow
             variant="headline"
             stats={[

@@ -1,3 +1,5 @@
+import { getDhikr } from '@remembrance/content/adhkar/catalog';
+import { ARAFAH_ID, LAYLAT_AL_QADR_ID } from '@remembrance/content/adhkar/entry-ids';
 import { useAtomValue } from 'jotai/react';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { MoonStarsIcon } from 'phosphor-react-native/src/icons/MoonStars';
@@ -8,6 +10,7 @@ import type { CivilDate } from '../../domain/calendar/civil-date';
 import type { OccasionNotice } from '../../domain/ramadan/occasion-notice';
 import type { Locale } from '../../i18n/locale';
 import { useRootNavigation } from '../../routes/root-routes';
+import { formatOccasionNote } from '../../state/calendar/format-calendar';
 import { todayAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
@@ -18,23 +21,34 @@ import { createStylesHook, useTheme } from '../../ui/theme';
 import { CARD_PADDING, CARD_RADIUS } from '../../ui/tokens/layout';
 import { OCCASION_ICONS } from './occasion-icons';
 
-function describeNotice(
-  notice: OccasionNotice,
-  today: CivilDate,
-  { t, formatDetails }: Locale,
-): { icon: IconComponent; title: string; message: string } {
+interface NoticeDescription {
+  icon: IconComponent;
+  title: string;
+  message: string;
+  /** The occasion's own supplication, which the banner opens. */
+  supplication?: { dhikrId: string; label: string };
+}
+
+function describeNotice(notice: OccasionNotice, today: CivilDate, locale: Locale): NoticeDescription {
+  const { t, formatDetails } = locale;
   if (notice.kind === 'night') {
     return {
       icon: MoonStarsIcon,
       title: t(notice.hasBegun ? 'occasions.night' : 'occasions.nightBegins', { number: notice.nightNumber }),
       message: t('occasions.lastTenNights'),
+      supplication: { dhikrId: LAYLAT_AL_QADR_ID, label: t('occasions.laylatAlQadrSupplication') },
     };
   }
-  const dayLabel = t(notice.date > today ? 'calendar.tomorrow' : 'calendar.today');
+  const day = notice.date > today ? 'tomorrow' : 'today';
   return {
     icon: OCCASION_ICONS[notice.name],
     title: t(`occasions.names.${notice.name}`),
-    message: formatDetails([dayLabel, t(`occasions.notes.${notice.name}`)]),
+    message: formatDetails([
+      t(notice.isExpected ? `occasions.expectedDay.${day}` : `calendar.${day}`),
+      formatOccasionNote(notice, locale),
+    ]),
+    supplication:
+      notice.name === 'arafah' ? { dhikrId: ARAFAH_ID, label: t('occasions.arafahSupplication') } : undefined,
   };
 }
 
@@ -42,11 +56,22 @@ export function OccasionBanner({ notice }: { notice: OccasionNotice }): ReactNod
   const navigation = useRootNavigation();
   const { hasLargeText } = useTheme();
   const styles = useStyles();
-  const { icon, title, message } = describeNotice(notice, useAtomValue(todayAtom), useLocale());
+  const { icon, title, message, supplication } = describeNotice(notice, useAtomValue(todayAtom), useLocale());
+
+  const openOccasion = (): void => {
+    if (supplication) {
+      const { dhikrId } = supplication;
+      navigation.navigate('AdhkarCategory', { categoryId: getDhikr(dhikrId).categoryId, dhikrId });
+    } else {
+      navigation.navigate(notice.kind === 'day' && notice.name === 'ramadanStart' ? 'Ramadan' : 'Calendar');
+    }
+  };
+
   return (
     <Touchable
       aria-label={`${title}, ${message}`}
-      onPress={() => navigation.navigate('Ramadan')}
+      accessibilityHint={supplication?.label}
+      onPress={openOccasion}
       style={styles.banner}
     >
       {!hasLargeText && <Icon icon={icon} size={26} weight="duotone" color="accentText" />}
@@ -55,6 +80,11 @@ export function OccasionBanner({ notice }: { notice: OccasionNotice }): ReactNod
         <Text variant="caption" color="accentText">
           {message}
         </Text>
+        {supplication && (
+          <Text variant="caption" weight="medium" color="primary">
+            {supplication.label}
+          </Text>
+        )}
       </View>
       <Icon icon={CaretRightIcon} size={16} color="accentText" isDirectional />
     </Touchable>

@@ -2,14 +2,14 @@ import { useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 
 import { getOccasionNotice } from '../../domain/ramadan/occasion-notice';
+import { hijriCalendarAtom } from '../../state/calendar/hijri-calendar';
 import { isIftarTimeAtom, islamicDayAtom } from '../../state/ramadan/islamic-day';
-import { hijriOffsetAtom } from '../../state/settings/settings';
 import { IftarCard } from './iftar-card';
 import { OccasionBanner } from './occasion-banner';
 
 export function OccasionSection(): ReactNode {
   const isIftarTime = useAtomValue(isIftarTimeAtom);
-  const notice = getOccasionNotice(useAtomValue(islamicDayAtom), useAtomValue(hijriOffsetAtom));
+  const notice = getOccasionNotice(useAtomValue(islamicDayAtom), useAtomValue(hijriCalendarAtom));
   return (
     <>
       {isIftarTime && <IftarCard />}

@@ -4,7 +4,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { toEpochDay } from '../../domain/calendar/civil-date';
+import { getRamadanCertainty } from '../../domain/calendar/day-certainty';
 import type { PrayerTimes } from '../../domain/prayer/prayer-times';
+import { hijriCalendarAtom } from '../../state/calendar/hijri-calendar';
 import { timeZoneAtom, todayAtom } from '../../state/prayer/today';
 import { fastTimesAtom, islamicDayAtom, ramadanMonthAtom } from '../../state/ramadan/islamic-day';
 import { useLocale } from '../../state/settings/locale';
@@ -23,7 +25,7 @@ function FastTimes({ times }: { times: PrayerTimes }): ReactNode {
   const timeZone = useAtomValue(timeZoneAtom);
   const formatBoundary = (time: Date): string =>
     hasLargeText ? formatTimeParts(time, timeZone).clock : formatTime(time, timeZone);
-  const title = t('ramadan.fastOn', {
+  const title = t(times.isAwaitingAnnouncement ? 'ramadan.possibleFastOn' : 'ramadan.fastOn', {
     date: formatWeekdayAndDate(times.date),
   });
   const isEstimated = times.estimatedTimeNames.some((name) => name === 'fajr' || name === 'maghrib');
@@ -48,16 +50,23 @@ function FastTimes({ times }: { times: PrayerTimes }): ReactNode {
 export function RamadanCard(): ReactNode {
   const { t, formatMonth, formatDayAndMonth, formatDate } = useLocale();
   const { hasLargeText } = useTheme();
-  const { month, firstDate, lastDate, dayCount } = useAtomValue(ramadanMonthAtom);
+  const { month, firstDate, lastDate, dayCount, isStartAnnounced, isEndAnnounced } =
+    useAtomValue(ramadanMonthAtom);
   const { date, isNight } = useAtomValue(islamicDayAtom);
   const today = useAtomValue(todayAtom);
+  const hijriCalendar = useAtomValue(hijriCalendarAtom);
   const fastTimes = useAtomValue(fastTimesAtom);
 
   const day = toEpochDay(date) - toEpochDay(firstDate) + 1;
   const hasBegun = day >= 1;
-  const status = hasBegun
-    ? t(isNight ? 'ramadan.nightOfMonth' : 'ramadan.dayOfMonth', { day, dayCount })
-    : t('ramadan.beginsIn', { count: toEpochDay(firstDate) - toEpochDay(today) });
+  const formatStatus = (): string => {
+    if (getRamadanCertainty(date, hijriCalendar) === 'maybe') return t('hijriCalendar.marks.unannounced');
+    if (hasBegun) return t(isNight ? 'ramadan.nightOfMonth' : 'ramadan.dayOfMonth', { day, dayCount });
+    const count = toEpochDay(firstDate) - toEpochDay(today);
+    return t(isStartAnnounced ? 'ramadan.beginsIn' : 'ramadan.expectedIn', { count });
+  };
+  const status = formatStatus();
+  const dates = [formatDayAndMonth(firstDate), formatDate(lastDate)].join(hasLargeText ? ' –\n' : ' – ');
 
   return (
     <HighlightCard style={styles.card}>
@@ -67,7 +76,7 @@ export function RamadanCard(): ReactNode {
           {formatMonth(month)}
         </Text>
         <Text variant="caption" color="onArtworkSecondary" align="center">
-          {[formatDayAndMonth(firstDate), formatDate(lastDate)].join(hasLargeText ? ' –\n' : ' – ')}
+          {isEndAnnounced ? dates : t('occasions.expected', { date: dates })}
         </Text>
       </View>
       <View style={styles.status}>
@@ -77,7 +86,7 @@ export function RamadanCard(): ReactNode {
         {hasBegun && (
           <ProgressBar
             label={status}
-            progress={day / dayCount}
+            progress={Math.min(day / dayCount, 1)}
             color="onArtworkAccent"
             trackColor="artworkOverlay"
           />

@@ -17,7 +17,12 @@ import { ComingOccasions } from './coming-occasions';
 import { RamadanCard } from './ramadan-card';
 import { SuhoorSection, type SuhoorAlarmSlots } from './suhoor-section';
 
-export function RamadanScreen(alarmSlots: SuhoorAlarmSlots): ReactNode {
+interface RamadanScreenProps extends SuhoorAlarmSlots {
+  /** The calendar's question about the announcement. */
+  sightingPrompt: ReactNode;
+}
+
+export function RamadanScreen({ sightingPrompt, ...alarmSlots }: RamadanScreenProps): ReactNode {
   const { t } = useLocale();
   const navigation = useRootNavigation();
   const location = useAtomValue(locationAtom);
@@ -25,6 +30,7 @@ export function RamadanScreen(alarmSlots: SuhoorAlarmSlots): ReactNode {
     <Screen>
       <ScreenHeader title={t('ramadan.title')} />
       <ScreenScrollView>
+        {sightingPrompt}
         <RamadanCard />
         {location === null && (
           <Banner
@@ -48,9 +54,9 @@ export function RamadanScreen(alarmSlots: SuhoorAlarmSlots): ReactNode {
           />
           <ListRow
             icon={MoonIcon}
-            title={t('ramadan.hijriDate')}
-            subtitle={t('ramadan.hijriDateHint')}
-            onPress={() => navigation.navigate('HijriSettings')}
+            title={t('hijriCalendar.title')}
+            subtitle={t('ramadan.calendarHint')}
+            onPress={() => navigation.navigate('Calendar')}
           />
         </ListSection>
         <ComingOccasions />

@@ -2,12 +2,12 @@ import { useAtomValue, useSetAtom } from 'jotai/react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MAX_HIJRI_OFFSET_DAYS } from '../../domain/calendar/hijri';
+import { MAX_HIJRI_OFFSET_DAYS } from '../../domain/calendar/hijri-settings';
 import { hijriTodayAtom, todayAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
 import {
   displaySettingsAtom,
-  hijriOffsetAtom,
+  prayerSettingsAtom,
   updateDisplaySettingsAtom,
   updatePrayerSettingsAtom,
 } from '../../state/settings/settings';
@@ -19,12 +19,13 @@ import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { HighlightCard } from '../../ui/surfaces/highlight-card';
 import { Text } from '../../ui/text/text';
+import { HijriCalendarSection } from './hijri-calendar-section';
 
 export function HijriScreen(): ReactNode {
   const { t, formatHijriDate, formatWeekdayAndDate, formatSignedNumber } = useLocale();
   const hijriToday = useAtomValue(hijriTodayAtom);
   const today = useAtomValue(todayAtom);
-  const hijriOffset = useAtomValue(hijriOffsetAtom);
+  const { hijriOffset } = useAtomValue(prayerSettingsAtom);
   const { isHijriDateVisible } = useAtomValue(displaySettingsAtom);
   const updatePrayerSettings = useSetAtom(updatePrayerSettingsAtom);
   const updateDisplaySettings = useSetAtom(updateDisplaySettingsAtom);
@@ -41,6 +42,7 @@ export function HijriScreen(): ReactNode {
             {formatWeekdayAndDate(today)}
           </Text>
         </HighlightCard>
+        <HijriCalendarSection />
         <ListSection footer={t('settings.hijri.offsetHint')}>
           <StepperRow
             title={t('settings.hijri.offset')}

@@ -8,8 +8,8 @@ import {
 } from '../../domain/calendar/civil-date';
 import { PRAYER_TIME_NAMES, type PrayerTimeName, type PrayerTimes } from '../../domain/prayer/prayer-times';
 import type { TimetableDay } from '../../domain/prayer/timetable';
-import { getLastTenNightNumber, getOccasionName } from '../../domain/ramadan/occasions';
 import type { Locale } from '../../i18n/locale';
+import { formatOccasionName } from '../../state/calendar/format-calendar';
 
 type ColumnName = PrayerTimeName | 'imsak';
 
@@ -42,18 +42,16 @@ export interface FormattedTimetable {
 }
 
 function isFastBoundary(column: ColumnName, times: PrayerTimes): boolean {
-  if (!times.isRamadan) return false;
+  if (!times.mayBeRamadan) return false;
   // A Fajr that the user moved later is not the start of the fast.
   const startColumn = times.fajr > times.suhoorEnd ? 'imsak' : 'fajr';
   return column === startColumn || column === 'maghrib';
 }
 
-/** Names the occasion of `hijriDate`, or the one of the last ten nights that starts at its Maghrib. */
-function formatOccasion(hijriDate: DateParts, { t }: Locale): string | null {
-  const nightNumber = getLastTenNightNumber(hijriDate);
-  if (nightNumber !== null) return t('occasions.nightBegins', { number: nightNumber });
-  const name = getOccasionName(hijriDate);
-  return name && t(`occasions.names.${name}`);
+function formatOccasion({ nightNumber, occasion, times }: TimetableDay, locale: Locale): string | null {
+  if (nightNumber !== null) return locale.t('occasions.nightBegins', { number: nightNumber });
+  if (occasion !== null) return formatOccasionName(occasion, locale);
+  return times.isAwaitingAnnouncement ? locale.t('hijriCalendar.marks.unannounced') : null;
 }
 
 export function formatTimetable(
@@ -64,7 +62,7 @@ export function formatTimetable(
 ): FormattedTimetable {
   const { t } = locale;
   const isHijri = month.calendar === 'hijri';
-  const ramadanDayCount = days.filter(({ times }) => times.isRamadan).length;
+  const ramadanDayCount = days.filter(({ times }) => times.mayBeRamadan).length;
 
   const columnNames: readonly ColumnName[] =
     ramadanDayCount > 0 ? ['imsak', ...PRAYER_TIME_NAMES] : PRAYER_TIME_NAMES;
@@ -78,12 +76,13 @@ export function formatTimetable(
   };
 
   const formatCellTime = (name: ColumnName, times: PrayerTimes): string => {
-    if (name === 'imsak' && !times.isRamadan) return '–';
+    if (name === 'imsak' && !times.mayBeRamadan) return '–';
     const isEstimated = times.estimatedTimeNames.includes(name === 'imsak' ? 'fajr' : name);
     return locale.formatTimeParts(times[name], timeZone).clock + (isEstimated ? '*' : '');
   };
 
-  const rows = days.map(({ hijriDate, times }): TimetableRow => {
+  const rows = days.map((day): TimetableRow => {
+    const { hijriDate, times } = day;
     const weekday = getWeekday(times.date);
     return {
       date: times.date,
@@ -95,7 +94,7 @@ export function formatTimetable(
         : locale.formatHijriDayAndMonth(hijriDate, 'short'),
       isFriday: weekday === FRIDAY,
       hasEstimates: times.isEstimated,
-      occasion: formatOccasion(hijriDate, locale),
+      occasion: formatOccasion(day, locale),
       cells: columns.map(({ name, label }) => ({
         label,
         time: formatCellTime(name, times),

@@ -10,10 +10,10 @@ import {
   type CalendarSystem,
 } from '../../domain/calendar/calendar-month';
 import { createTimetable } from '../../domain/prayer/timetable';
+import { hijriCalendarAtom } from '../../state/calendar/hijri-calendar';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { foreignTimeZoneLabelAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
-import { hijriOffsetAtom } from '../../state/settings/settings';
 import { IconButton } from '../../ui/controls/icon-button';
 import { PeriodSwitcher } from '../../ui/controls/period-switcher';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
@@ -47,19 +47,24 @@ export function TimetableScreen({
   const { t, localize } = locale;
   const { hasLargeText } = useTheme();
   const styles = useStyles();
-  const hijriOffset = useAtomValue(hijriOffsetAtom);
+  const hijriCalendar = useAtomValue(hijriCalendarAtom);
   const isForeignTimeZone = useAtomValue(foreignTimeZoneLabelAtom) !== null;
   const [isSharing, setIsSharing] = useState(false);
   const [month, setMonth] = useState(() => {
     const calendar =
       CALENDARS.find((name) => name === initialCalendar) ?? (todayTimes.isRamadan ? 'hijri' : 'gregorian');
-    return initialMonth ?? getCalendarMonth(todayTimes.date, calendar, hijriOffset);
+    return initialMonth ?? getCalendarMonth(todayTimes.date, calendar, hijriCalendar);
   });
 
   const timetable = useMemo(
     () =>
-      formatTimetable(month, createTimetable(month, hijriOffset, calculateTimes), location.timeZone, locale),
-    [month, hijriOffset, calculateTimes, location.timeZone, locale],
+      formatTimetable(
+        month,
+        createTimetable(month, hijriCalendar, calculateTimes),
+        location.timeZone,
+        locale,
+      ),
+    [month, hijriCalendar, calculateTimes, location.timeZone, locale],
   );
   const city = localize(location.cityName);
   // Today's UTC offset would be wrong for a month on the other side of a DST change.
@@ -68,7 +73,7 @@ export function TimetableScreen({
   const changeCalendar = (calendar: CalendarSystem): void => {
     const { rows } = timetable;
     const anchorRow = rows.find(({ date }) => date === todayTimes.date) ?? rows[Math.floor(rows.length / 2)];
-    if (anchorRow) setMonth(getCalendarMonth(anchorRow.date, calendar, hijriOffset));
+    if (anchorRow) setMonth(getCalendarMonth(anchorRow.date, calendar, hijriCalendar));
   };
 
   return (

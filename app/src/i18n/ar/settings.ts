@@ -58,7 +58,8 @@ export const settings: ArabicCatalog<typeof english.settings> = {
   hijri: {
     title: 'التاريخ الهجري',
     offset: 'التعديل بالأيام',
-    offsetHint: 'اضبطه على رؤية الهلال في بلدك. يتبعه جدول المواقيت وأيام رمضان.',
+    offsetHint:
+      'يسري على كل الشهور، ويتبعه رمضان وجدول المواقيت. ولتصحيح شهر واحد يكفي تحديد أول أيامه في التقويم.',
     visible: 'إظهاره في الرئيسية',
   },
   language: {

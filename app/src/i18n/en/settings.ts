@@ -60,7 +60,7 @@ export const settings = {
     title: 'Hijri date',
     offset: 'Adjust by days',
     offsetHint:
-      'Match the moon sighting of your country. The timetable and the days of Ramadan follow this date.',
+      'Moves every month, with Ramadan and the timetable. To correct one month, set its first day in the calendar.',
     visible: 'Show on Home',
   },
   language: {

@@ -21,4 +21,6 @@ export const clock: Clock = {
 export const deviceLocale: DeviceLocale = {
   getLanguageCodes: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
   uses24HourClock: () => getCalendars()[0].uses24hourClock ?? false,
+  // Both platforms number Sunday as 1.
+  getFirstWeekday: () => (getCalendars()[0].firstWeekday ?? 1) - 1,
 };

@@ -3,7 +3,10 @@ import type { ReactNode } from 'react';
 
 import { PermissionBanner } from '../../features/alerts/permission-banner';
 import { SuhoorSoundRow } from '../../features/alerts/suhoor-alarm-row';
+import { CalendarScreen } from '../../features/calendar/calendar-screen';
+import { SightingPrompt } from '../../features/calendar/sighting-prompt';
 import { LocationGate } from '../../features/location/location-gate';
+import { ComingOccasions } from '../../features/ramadan/coming-occasions';
 import { RamadanScreen } from '../../features/ramadan/ramadan-screen';
 import { TimetableScreen } from '../../features/timetable/timetable-screen';
 import type { RamadanRoutes } from '../../routes/ramadan-routes';
@@ -12,8 +15,18 @@ import { useLocale } from '../../state/settings/locale';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import type { ScreenDefinitions } from '../screen-definitions';
 
+function CalendarRoute(): ReactNode {
+  return <CalendarScreen renderOccasions={(openDay) => <ComingOccasions onSelectDate={openDay} />} />;
+}
+
 function RamadanRoute(): ReactNode {
-  return <RamadanScreen permissionBanner={<PermissionBanner />} soundRow={<SuhoorSoundRow />} />;
+  return (
+    <RamadanScreen
+      sightingPrompt={<SightingPrompt />}
+      permissionBanner={<PermissionBanner />}
+      soundRow={<SuhoorSoundRow />}
+    />
+  );
 }
 
 function RamadanTimetableRoute(): ReactNode {
@@ -27,6 +40,7 @@ function RamadanTimetableRoute(): ReactNode {
 }
 
 export const RAMADAN_SCREENS: ScreenDefinitions<RamadanRoutes> = {
+  Calendar: { getComponent: () => CalendarRoute, link: 'calendar' },
   Ramadan: { getComponent: () => RamadanRoute, link: 'ramadan' },
   RamadanTimetable: { getComponent: () => RamadanTimetableRoute, link: 'ramadan/timetable' },
 };

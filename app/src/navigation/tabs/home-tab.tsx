@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { SuggestedAdhkarCard } from '../../features/adhkar/suggested-adhkar-card';
+import { SightingPrompt } from '../../features/calendar/sighting-prompt';
 import { DailyCardSection } from '../../features/cards/daily-card-section';
 import { HomeScreen } from '../../features/home/home-screen';
 import { HomeTiles } from '../../features/home/home-tiles';
@@ -15,6 +16,7 @@ export function HomeTab(): ReactNode {
     <HomeScreen>
       <StalePositionBanner />
       <MethodOfferCard />
+      <SightingPrompt />
       <OccasionSection />
       <SuggestedAdhkarCard />
       <QuranShortcuts />

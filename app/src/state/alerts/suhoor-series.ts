@@ -24,8 +24,8 @@ export const suhoorSeriesAtom = atom((get): AlertSeries[] => {
     recurrence: {
       type: 'solar',
       getTime(date) {
-        const { isRamadan, suhoorEnd } = calculateTimes(date);
-        return isRamadan ? addMinutes(suhoorEnd, -leadMinutes) : null;
+        const { mayBeRamadan, suhoorEnd } = calculateTimes(date);
+        return mayBeRamadan ? addMinutes(suhoorEnd, -leadMinutes) : null;
       },
     },
     createContent: (time) => ({

@@ -9,8 +9,8 @@ import {
   setReadPageCount,
   type KhatmahGoal,
 } from '../../domain/khatmah/khatmah-plan';
+import { hijriCalendarAtom } from '../calendar/hijri-calendar';
 import { todayAtom } from '../prayer/today';
-import { hijriOffsetAtom } from '../settings/settings';
 import { createStoredAtom } from '../storage/stored-atoms';
 
 export const khatmahPlanAtom = createStoredAtom({
@@ -29,7 +29,7 @@ export const khatmahPlanAtom = createStoredAtom({
 
 export const khatmahProgressAtom = atom((get) => {
   const plan = get(khatmahPlanAtom);
-  return plan && calculateProgress(plan, get(todayAtom), get(hijriOffsetAtom));
+  return plan && calculateProgress(plan, get(todayAtom), get(hijriCalendarAtom));
 });
 
 /** Whether a plan is in progress or was completed today. */

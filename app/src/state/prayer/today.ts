@@ -3,17 +3,17 @@ import { atom } from 'jotai/vanilla';
 import { toHijriDate } from '../../domain/calendar/hijri';
 import { getCivilDate } from '../../domain/calendar/local-time';
 import { getUtcOffsetMinutes } from '../../domain/calendar/time-zone';
+import { hijriCalendarAtom } from '../calendar/hijri-calendar';
 import { deviceTimeZoneAtom, nowAtom } from '../core/device';
 import { locationAtom } from '../location/location';
 import { localeAtom } from '../settings/locale';
-import { hijriOffsetAtom } from '../settings/settings';
 
 /** The zone of every date and time on screen: the location's, or the device's without a location. */
 export const timeZoneAtom = atom((get) => get(locationAtom)?.timeZone ?? get(deviceTimeZoneAtom));
 
 export const todayAtom = atom((get) => getCivilDate(get(nowAtom), get(timeZoneAtom)));
 
-export const hijriTodayAtom = atom((get) => toHijriDate(get(todayAtom), get(hijriOffsetAtom)));
+export const hijriTodayAtom = atom((get) => toHijriDate(get(todayAtom), get(hijriCalendarAtom)));
 
 /** The label of the location's time zone while its clock differs from the device's, otherwise null. */
 export const foreignTimeZoneLabelAtom = atom((get) => {

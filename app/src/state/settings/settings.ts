@@ -48,8 +48,6 @@ export const setPrayerOffsetAtom = atom(null, (get, set, name: PrayerTimeName, m
   set(updatePrayerSettingsAtom, { offsets: { ...get(prayerSettingsAtom).offsets, [name]: minutes } }),
 );
 
-export const hijriOffsetAtom = atom((get) => get(prayerSettingsAtom).hijriOffset);
-
 export const ONBOARDING_STEPS = ['language', 'location', 'notifications'] as const;
 export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
 

@@ -1,5 +1,5 @@
 import { getWeekday } from '../../domain/calendar/civil-date';
-import { toHijriDate } from '../../domain/calendar/hijri';
+import { toHijriDate, type HijriCalendar } from '../../domain/calendar/hijri';
 import type { UserLocation } from '../../domain/location/user-location';
 import type { PrayerCalculator } from '../../domain/prayer/calculate-prayer-times';
 import { getPrayerPeriod } from '../../domain/prayer/prayer-period';
@@ -18,7 +18,7 @@ import type { Locale } from '../../i18n/locale';
 export interface PrayerWidgetContext {
   location: UserLocation;
   calculateTimes: PrayerCalculator;
-  hijriOffset: number;
+  hijriCalendar: HijriCalendar;
   isHijriDateVisible: boolean;
   locale: Locale;
 }
@@ -30,7 +30,7 @@ interface FormatContext extends PrayerWidgetContext {
 
 export function formatPrayerTimesWidget(
   { date, period: { next } }: WidgetInterval,
-  { location, calculateTimes, hijriOffset, isHijriDateVisible, locale, labels }: FormatContext,
+  { location, calculateTimes, hijriCalendar, isHijriDateVisible, locale, labels }: FormatContext,
 ): PrayerTimesContent {
   const { t } = locale;
   const dayTimes = calculateTimes(date);
@@ -62,7 +62,7 @@ export function formatPrayerTimesWidget(
       ', ',
     ),
     date: dateText,
-    hijriDate: isHijriDateVisible ? locale.formatHijriDate(toHijriDate(date, hijriOffset)) : '',
+    hijriDate: isHijriDateVisible ? locale.formatHijriDate(toHijriDate(date, hijriCalendar)) : '',
     times,
     footer: locale.formatDetails(details),
   };
@@ -86,12 +86,13 @@ export function formatNextPrayerWidget(interval: WidgetInterval, context: Format
   const { kind, prayerName, time, date } = interval.target;
   const { t, formatTime, formatWeekdayAndDate, formatDetails } = context.locale;
   const name = kind === 'prayer' ? context.labels[prayerName] : t(`ramadan.boundaries.${kind}`);
-  const isEstimated = context.calculateTimes(date).estimatedTimeNames.includes(prayerName);
+  const { estimatedTimeNames, isAwaitingAnnouncement } = context.calculateTimes(date);
+  const isEstimated = estimatedTimeNames.includes(prayerName);
   const texts = {
     title: isEstimated ? formatDetails([name, t('prayer.estimated')]) : name,
     time: formatTime(time, context.location.timeZone),
     date: formatWeekdayAndDate(date),
-    footer: formatSecondTime(interval, context),
+    footer: isAwaitingAnnouncement ? t('ramadan.ifFasting') : formatSecondTime(interval, context),
   };
   return {
     kind: 'nextPrayer',

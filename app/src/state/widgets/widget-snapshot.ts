@@ -1,12 +1,13 @@
 import { atom } from 'jotai/vanilla';
 
 import type { WidgetName } from '../../domain/widgets/widget-snapshot';
+import { hijriCalendarAtom } from '../calendar/hijri-calendar';
 import { servicesAtom } from '../core/services';
 import { locationAtom } from '../location/location';
 import { prayerCalculatorAtom } from '../prayer/prayer-times';
 import { timeZoneAtom, todayAtom } from '../prayer/today';
 import { localeAtom } from '../settings/locale';
-import { displaySettingsAtom, hijriOffsetAtom, onboardingStepAtom } from '../settings/settings';
+import { displaySettingsAtom, onboardingStepAtom } from '../settings/settings';
 import { createWidgetSnapshot, type WidgetInputs } from './create-widget-snapshot';
 import type { PrayerWidgetContext } from './format-prayer-widgets';
 
@@ -19,7 +20,7 @@ const prayerContextAtom = atom((get): PrayerWidgetContext | null => {
   return {
     location,
     calculateTimes,
-    hijriOffset: get(hijriOffsetAtom),
+    hijriCalendar: get(hijriCalendarAtom),
     isHijriDateVisible: get(isHijriDateVisibleAtom),
     locale: get(localeAtom),
   };

@@ -1,0 +1,45 @@
+import { loadNationalCalendars } from '@remembrance/content/hijri/national-calendars';
+import { z } from 'zod';
+
+import { settingSourceSchema } from '../settings/setting-source';
+import { storedDateSchema } from '../storage/stored-date';
+
+export const MAX_HIJRI_OFFSET_DAYS = 2;
+export const UMM_AL_QURA_ID = 'UmmAlQura';
+
+/** The ID of a national calendar is its country's ISO 3166-1 alpha-2 code. */
+export const HIJRI_CALENDAR_IDS = [UMM_AL_QURA_ID, ...Object.keys(loadNationalCalendars())];
+
+/** The start of a month as the user reported it. It applies only under the calendar `calendarId`. */
+const announcementSchema = z.object({
+  calendarId: z.enum(HIJRI_CALENDAR_IDS),
+  year: z.int().min(1300).max(1600),
+  month: z.int().min(1).max(12),
+  /** The date with a `hijriOffset` of 0, so that the offset moves every month alike. */
+  startDate: storedDateSchema,
+});
+
+export const hijriSettingsSchema = z.object({
+  hijriCalendarId: z.enum(HIJRI_CALENDAR_IDS),
+  /** With "country", `hijriCalendarId` follows the location. */
+  hijriCalendarSource: settingSourceSchema,
+  hijriOffset: z.int().min(-MAX_HIJRI_OFFSET_DAYS).max(MAX_HIJRI_OFFSET_DAYS),
+  /** Oldest first. */
+  hijriAnnouncements: z.array(announcementSchema),
+});
+
+export type Announcement = z.infer<typeof announcementSchema>;
+export type HijriSettings = z.infer<typeof hijriSettingsSchema>;
+
+export function getCountryCalendarId(countryCode: string): string {
+  return HIJRI_CALENDAR_IDS.includes(countryCode) ? countryCode : UMM_AL_QURA_ID;
+}
+
+export function getDefaultHijriSettings(countryCode: string): HijriSettings {
+  return {
+    hijriCalendarId: getCountryCalendarId(countryCode),
+    hijriCalendarSource: 'country',
+    hijriOffset: 0,
+    hijriAnnouncements: [],
+  };
+}

@@ -1,0 +1,94 @@
+import { useAtomValue } from 'jotai/react';
+import { CalendarStarIcon } from 'phosphor-react-native/src/icons/CalendarStar';
+import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMedium';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { MoonStarsIcon } from 'phosphor-react-native/src/icons/MoonStars';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { CivilDate } from '../../domain/calendar/civil-date';
+import { PRAYER_TIME_NAMES, type PrayerTimes } from '../../domain/prayer/prayer-times';
+import { useRootNavigation } from '../../routes/root-routes';
+import { hijriCalendarAtom } from '../../state/calendar/hijri-calendar';
+import { prayerCalculatorAtom } from '../../state/prayer/prayer-times';
+import { timeZoneAtom } from '../../state/prayer/today';
+import { useLocale } from '../../state/settings/locale';
+import { Banner } from '../../ui/feedback/banner';
+import { PRAYER_ICONS } from '../../ui/icons/prayer-icons';
+import { ListRow } from '../../ui/lists/list-row';
+import { ListSection } from '../../ui/lists/list-section';
+import { Sheet } from '../../ui/sheets/sheet';
+import { Card } from '../../ui/surfaces/card';
+import { StatRow } from '../../ui/surfaces/stat-row';
+import { describeDay } from './describe-day';
+
+const MARK_ICONS = { occasion: CalendarStarIcon, oddNight: MoonStarsIcon, unannounced: HourglassMediumIcon };
+
+function DayTimes({ times }: { times: PrayerTimes }): ReactNode {
+  const { t, formatTime } = useLocale();
+  const timeZone = useAtomValue(timeZoneAtom);
+  return (
+    <>
+      {times.mayBeRamadan && (
+        <Card style={styles.fastTimes}>
+          <StatRow
+            variant="headline"
+            stats={[
+              { label: t('ramadan.boundaries.suhoorEnd'), value: formatTime(times.suhoorEnd, timeZone) },
+              { label: t('ramadan.boundaries.iftar'), value: formatTime(times.maghrib, timeZone) },
+            ]}
+          />
+        </Card>
+      )}
+      <ListSection>
+        {PRAYER_TIME_NAMES.map((name) => (
+          <ListRow
+            key={name}
+            icon={PRAYER_ICONS[name]}
+            title={t(`prayer.names.${name}`)}
+            subtitle={times.estimatedTimeNames.includes(name) ? t('prayer.estimated') : undefined}
+            value={formatTime(times[name], timeZone)}
+          />
+        ))}
+      </ListSection>
+    </>
+  );
+}
+
+interface DaySheetProps {
+  date: CivilDate;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+/** The occasions and prayer times of `date`. */
+export function DaySheet({ date, isVisible, onClose }: DaySheetProps): ReactNode {
+  const locale = useLocale();
+  const { t, formatWeekdayAndDate, formatHijriDate } = locale;
+  const navigation = useRootNavigation();
+  const calculateTimes = useAtomValue(prayerCalculatorAtom);
+  const { hijriDate, marks } = describeDay(date, useAtomValue(hijriCalendarAtom), locale);
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={formatHijriDate(hijriDate)}
+      subtitle={formatWeekdayAndDate(date)}
+      onClose={onClose}
+    >
+      {marks.map(({ kind, title, message }) => (
+        <Banner key={kind} icon={MARK_ICONS[kind]} title={title} message={message} />
+      ))}
+      {calculateTimes ? (
+        <DayTimes times={calculateTimes(date)} />
+      ) : (
+        <Banner
+          icon={MapPinIcon}
+          message={t('prayer.noLocationMessage')}
+          action={{ label: t('prayer.chooseLocation'), onPress: () => navigation.navigate('Location') }}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ fastTimes: { paddingVertical: 10 } });

@@ -1,0 +1,70 @@
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { CivilDate } from '../../domain/calendar/civil-date';
+import { useLocale } from '../../state/settings/locale';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon } from '../../ui/icons/icon';
+import { Text } from '../../ui/text/text';
+import { createStylesHook } from '../../ui/theme';
+import { BUTTON_HEIGHT } from '../../ui/tokens/layout';
+
+interface SightingAnswerProps {
+  label: string;
+  /** Shown below `label`, because "today" and "tomorrow" are ambiguous around midnight. */
+  date: CivilDate;
+  isPredicted: boolean;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+export function SightingAnswer({
+  label,
+  date,
+  isPredicted,
+  isSelected,
+  onSelect,
+}: SightingAnswerProps): ReactNode {
+  const { t, formatDayAndMonth } = useLocale();
+  const styles = useStyles();
+  const isHighlighted = isPredicted || isSelected;
+  const color = isHighlighted ? 'artworkPanel' : 'onArtwork';
+  const dateText = formatDayAndMonth(date, 'short');
+  const caption = isPredicted ? t('occasions.expected', { date: dateText }) : dateText;
+  return (
+    <Touchable
+      role="radio"
+      aria-label={`${label}, ${caption}`}
+      aria-checked={isSelected}
+      onPress={() => onSelect()}
+      style={[styles.answer, isHighlighted && styles.highlighted]}
+    >
+      <Text weight="medium" color={color} align="center">
+        {label}
+      </Text>
+      <View style={styles.captionRow}>
+        {isSelected && <Icon icon={CheckCircleIcon} size={14} weight="fill" color={color} />}
+        <Text variant="label" color={color} align="center" scaling="limited" style={styles.caption}>
+          {caption}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
+  answer: {
+    flexGrow: 1,
+    width: hasLargeText ? '100%' : 0,
+    minHeight: BUTTON_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderRadius: BUTTON_HEIGHT / 2,
+    backgroundColor: colors.artworkOverlay,
+  },
+  highlighted: { backgroundColor: colors.onArtworkAccent },
+  captionRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4 },
+  caption: { flexShrink: 1 },
+}));

@@ -1,0 +1,99 @@
+import { useAtomValue, useSetAtom } from 'jotai/react';
+import { MoonIcon } from 'phosphor-react-native/src/icons/Moon';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Sighting } from '../../domain/calendar/announcements';
+import { getWeekday, type CivilDate } from '../../domain/calendar/civil-date';
+import { setMonthStartAtom } from '../../state/calendar/hijri-calendar';
+import { todayAtom } from '../../state/prayer/today';
+import { islamicDayAtom } from '../../state/ramadan/islamic-day';
+import { useLocale } from '../../state/settings/locale';
+import { Icon } from '../../ui/icons/icon';
+import { Gradient } from '../../ui/ornaments/gradient';
+import { Text } from '../../ui/text/text';
+import { createStylesHook, useTheme } from '../../ui/theme';
+import { SKY_GRADIENTS } from '../../ui/tokens/colors';
+import { CARD_PADDING, CARD_RADIUS, GAP } from '../../ui/tokens/layout';
+import { SightingAnswer } from './sighting-answer';
+
+/** The sky of Maghrib without its horizon color, on which white text has too little contrast. */
+const DUSK_GRADIENT = SKY_GRADIENTS.maghrib.slice(0, 2);
+
+/** Asks which of its two dates was announced for `sighting`. An answer can be changed. */
+export function SightingCard({
+  sighting,
+  onAnswer,
+}: {
+  sighting: Sighting;
+  onAnswer?: () => void;
+}): ReactNode {
+  const { t, formatWeekday, formatWeekdayAndDate } = useLocale();
+  const { hasLargeText } = useTheme();
+  const styles = useStyles();
+  const today = useAtomValue(todayAtom);
+  const islamicDay = useAtomValue(islamicDayAtom);
+  const setMonthStart = useSetAtom(setMonthStartAtom);
+
+  const { name, earlyStartDate, lateStartDate, startDate, isAnnounced } = sighting;
+  const hasEarlyDateEnded = islamicDay.date > earlyStartDate;
+
+  const formatAnswer = (date: CivilDate): string => {
+    if (hasEarlyDateEnded) return formatWeekday(getWeekday(date));
+    const day = today < earlyStartDate ? 'evening' : 'nextDay';
+    return t(`sighting.${name}.${day}.${date === earlyStartDate ? 'early' : 'late'}`);
+  };
+
+  const message = (
+    <Text variant="caption" color="onArtwork" aria-live={isAnnounced ? 'polite' : undefined}>
+      {isAnnounced
+        ? t(`sighting.${name}.answered`, { date: formatWeekdayAndDate(startDate) })
+        : t(hasEarlyDateEnded ? `sighting.${name}.chooseDay` : 'sighting.untilAnswered')}
+    </Text>
+  );
+
+  return (
+    <View style={styles.card}>
+      <Gradient colors={DUSK_GRADIENT} end={{ x: 0.6, y: 1 }} />
+      <View style={styles.heading}>
+        <View style={styles.texts}>
+          <Text role="heading" variant="headline" color="onArtwork">
+            {t(`sighting.${name}.question`)}
+          </Text>
+          {!hasLargeText && message}
+        </View>
+        {!hasLargeText && <Icon icon={MoonIcon} size={32} weight="fill" color="onArtworkAccent" />}
+      </View>
+      <View role="radiogroup" aria-label={t(`sighting.${name}.question`)} style={styles.answers}>
+        {[earlyStartDate, lateStartDate].map((date) => (
+          <SightingAnswer
+            key={date}
+            label={formatAnswer(date)}
+            date={date}
+            isPredicted={!isAnnounced && date === startDate}
+            isSelected={isAnnounced && date === startDate}
+            onSelect={() => {
+              onAnswer?.();
+              setMonthStart(sighting, date);
+            }}
+          />
+        ))}
+      </View>
+      {/* Below stacked answers, a change in the message's height does not move them. */}
+      {hasLargeText && message}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ hasLargeText }) => ({
+  card: {
+    gap: GAP,
+    padding: CARD_PADDING,
+    borderRadius: CARD_RADIUS,
+    overflow: 'hidden',
+    backgroundColor: SKY_GRADIENTS.maghrib[0],
+  },
+  heading: { flexDirection: 'row', gap: GAP },
+  texts: { flex: 1, gap: 4 },
+  answers: { flexDirection: hasLargeText ? 'column' : 'row', gap: 8 },
+}));
