@@ -1,4 +1,5 @@
 import { findDhikr, getDhikr } from '../adhkar/catalog';
+import { findPrimarySource } from '../adhkar/gradings';
 import { resolveDhikrText } from '../adhkar/resolve-text';
 import { isValidReference } from '../quran/positions';
 import { searchVerses } from '../quran/search-verses';
@@ -52,8 +53,7 @@ it('refers only to existing catalog entries', () => {
 });
 
 it('uses no catalog entry whose grading is disputed or unverified', () => {
-  const isUnverified = ({ dispute, sources }) =>
-    dispute || sources.some(({ collection }) => collection === 'hisn-al-muslim');
+  const isUnverified = (dhikr) => dhikr.dispute || findPrimarySource(dhikr)?.collection === 'hisn-al-muslim';
 
   expect(CATALOG_IDS.filter((id) => isUnverified(getDhikr(id)))).toEqual([]);
 });

@@ -1,6 +1,12 @@
-import { SIX_BOOK_IDS, type DhikrSource, type SixBookId } from '@remembrance/content/types/adhkar';
+import {
+  SIX_BOOK_IDS,
+  type Dhikr,
+  type DhikrSource,
+  type SixBookId,
+} from '@remembrance/content/types/adhkar';
 
 import { readReferenceJson } from '../read-reference';
+import { includesUnvowelledWords } from './arabic-words';
 
 export interface Narration {
   collection: SixBookId;
@@ -10,6 +16,7 @@ export interface Narration {
 }
 
 export interface HisnEntry {
+  chapter: string;
   text: string;
   /** The book's footnote. */
   source: string;
@@ -49,4 +56,11 @@ export function findNarrations(reference: AdhkarReference, source: DhikrSource):
   return reference.narrations.filter(
     ({ collection, number }) => number === source.number && collection === source.collection,
   );
+}
+
+/** Tests whether `hisnEntry` has the letters of a hadith entry, or refers to the verses of a Quran entry. */
+export function includesDhikr(hisnEntry: HisnEntry, dhikr: Dhikr): boolean {
+  if (dhikr.kind === 'hadith') return includesUnvowelledWords(hisnEntry.text.replace('ﷺ', ''), dhikr.text);
+  const { surah, firstAyah, lastAyah } = dhikr.passage;
+  return hisnEntry.text.includes(`(${surah}:${firstAyah}:${lastAyah})`);
 }

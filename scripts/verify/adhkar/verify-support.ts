@@ -12,7 +12,7 @@ export interface SupportingQuotation {
   words: string;
 }
 
-/** Checks that each supporting hadith of `dhikr` contains its quotation or, without one, `dhikr.text`. */
+/** Checks that each supporting hadith contains its quotation or, without one or a `wording`, `dhikr.text`. */
 export function verifySupport(
   dhikr: Dhikr,
   reference: AdhkarReference,
@@ -26,6 +26,7 @@ export function verifySupport(
       ({ collection, number }) => collection === source.collection && number === source.number,
     );
     if (quotation !== undefined) unusedQuotations.delete(quotation);
+    else if (source.wording !== undefined) continue;
     const words = quotation?.words ?? (dhikr.kind === 'hadith' ? dhikr.text : null);
     const narrations = findNarrations(reference, source);
     if (words === null || !narrations.some(({ text }) => includesUnvowelledWords(text, words))) {

@@ -1,11 +1,13 @@
 import { formatSource } from '@remembrance/content/adhkar/source-names';
-import type { HadithDhikr } from '@remembrance/content/types/adhkar';
+import type { DhikrSource, HadithDhikr } from '@remembrance/content/types/adhkar';
 
 import { extractReferenceWords, extractWords, includesUnvowelledWords, includesWords } from './arabic-words';
 import { findNarrations, type AdhkarReference } from './reference';
 
 export interface AcceptedDifference {
   entryIds: string[];
+  /** "<collection>:<number>" for a difference in that source's `wording`. Absent for one in the entry's `text`. */
+  narration?: string;
   sourceWords: string;
   catalogWords: string;
   reason: string;
@@ -30,28 +32,52 @@ function describeMismatch(words: string, sourceTexts: string[]): string {
   return `${hasSameLetters ? 'vowels' : 'letters'} differ at word ${index + 1} (${wordList[index]})`;
 }
 
-/** Checks that the first source contains `dhikr.text`, and that each of its `differences` is necessary. */
-export function verifyWording(
-  dhikr: HadithDhikr,
+/** Checks that `source` contains `text`, and that each of `differences` is necessary. */
+function verifyText(
+  text: string,
+  source: DhikrSource,
   reference: AdhkarReference,
   differences: AcceptedDifference[],
 ): string[] {
-  const [source] = dhikr.sources;
-  if (source === undefined) return ['sources is empty'];
   const records =
     source.collection === 'hisn-al-muslim' ? reference.hisnEntries : findNarrations(reference, source);
-  const sourceTexts = records.map(({ text }) => extractReferenceWords(text));
+  const sourceTexts = records.map((record) => extractReferenceWords(record.text));
 
   function matchesSource(appliedDifferences: AcceptedDifference[]): boolean {
-    const words = revertDifferences(dhikr.text, appliedDifferences);
-    return sourceTexts.some((text) => includesWords(text, words));
+    const words = revertDifferences(text, appliedDifferences);
+    return sourceTexts.some((sourceText) => includesWords(sourceText, words));
   }
 
   if (!matchesSource(differences)) {
-    const mismatch = describeMismatch(revertDifferences(dhikr.text, differences), sourceTexts);
+    const mismatch = describeMismatch(revertDifferences(text, differences), sourceTexts);
     return [`${formatSource(source, 'en')}: ${mismatch}`];
   }
   return differences
     .filter((difference) => matchesSource(differences.filter((other) => other !== difference)))
     .map(({ catalogWords }) => `unused accepted difference (${catalogWords})`);
+}
+
+/** Checks `dhikr.text` against the first source, and the `wording` of any other source against that source. */
+export function verifyWording(
+  dhikr: HadithDhikr,
+  reference: AdhkarReference,
+  differences: AcceptedDifference[],
+): string[] {
+  const [firstSource, ...otherSources] = dhikr.sources;
+  if (firstSource === undefined) return ['sources is empty'];
+  const listDifferences = (narration?: string): AcceptedDifference[] =>
+    differences.filter((difference) => difference.narration === narration);
+  return [
+    ...verifyText(dhikr.text, firstSource, reference, listDifferences()),
+    ...otherSources.flatMap((source) =>
+      source.collection === 'hisn-al-muslim' || source.wording === undefined
+        ? []
+        : verifyText(
+            source.wording,
+            source,
+            reference,
+            listDifferences(`${source.collection}:${source.number}`),
+          ),
+    ),
+  ];
 }

@@ -36,7 +36,8 @@ function describeCatalogEntry({ catalogId }: CatalogCard, locale: Locale): CardD
   const dhikr = getDhikr(catalogId);
   const { plainText, quran } = resolveDhikrText(dhikr);
   // The other sources support an occasion or a count, which a card does not show.
-  const wordingSources = dhikr.kind === 'quran' ? [] : dhikr.sources.slice(0, 1);
+  const wordingSources =
+    dhikr.kind === 'quran' ? [] : dhikr.sources.filter((source, index) => index === 0 || 'wording' in source);
   return {
     text: plainText,
     quran,
