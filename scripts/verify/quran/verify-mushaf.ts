@@ -50,8 +50,14 @@ function verifyLayout(printedPages: TypesetPage[]): string[] {
   );
   const bundledPages = printedPages.map((_, index) => typesetBundledPage(index + 1));
   const actualLayouts = [printedPages, bundledPages].map(listTokenLines);
-  const failedVerses = verses.filter(({ surah, ayah, page, lines }, verseIndex) => {
+  const failedVerses = verses.filter(({ surah, ayah, page, lines, tokens }, verseIndex) => {
     const expectedLines = lines
+      // In 37:130, one word of the reference holds two of the app's.
+      .flatMap((line, wordIndex) =>
+        String(tokens[wordIndex])
+          .split(/\s/)
+          .map(() => line),
+      )
       .filter((_, wordIndex) => wordIndex !== JOINED_WORD_INDEXES[`${surah}:${ayah}`])
       .map((line) => describeLine(page, line, centeredLines.has(`${page}:${line}`)));
     return actualLayouts.some((layout) => !isDeepStrictEqual(layout[verseIndex], expectedLines));

@@ -134,20 +134,23 @@ export function ReaderToolbar({
   const otherMode = isMushaf ? 'verses' : 'mushaf';
   const updateSettings = useSetAtom(updateReaderSettingsAtom);
   const playSurah = useSetAtom(playSurahAtom);
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const sliderRow = isMushaf && (
+    <View style={[styles.sliderRow, isLandscape ? styles.inlineSlider : styles.stackedSlider]}>
+      <PageSlider {...props} />
+      <IconButton
+        icon={CornersOutIcon}
+        size={20}
+        color="textSecondary"
+        label={t('quran.reader.fullScreen')}
+        onPress={onFullScreen}
+      />
+    </View>
+  );
   return (
     <>
-      {isMushaf && (
-        <View style={styles.sliderRow}>
-          <PageSlider {...props} />
-          <IconButton
-            icon={CornersOutIcon}
-            size={20}
-            color="textSecondary"
-            label={t('quran.reader.fullScreen')}
-            onPress={onFullScreen}
-          />
-        </View>
-      )}
+      {!isLandscape && sliderRow}
       <View style={[styles.toolbar, !isMushaf && styles.bordered]}>
         <IconButton
           icon={isMushaf ? RowsIcon : BookOpenIcon}
@@ -156,6 +159,7 @@ export function ReaderToolbar({
           onPress={() => updateSettings({ mode: otherMode })}
         />
         {isMushaf ? <PageControls {...props} /> : <VerseControls {...props} />}
+        {isLandscape && sliderRow}
         <IconButton
           icon={PlayCircleIcon}
           size={34}
@@ -177,7 +181,9 @@ const useStyles = createStylesHook(({ colors, isRightToLeft }) => ({
     paddingHorizontal: 10,
     paddingVertical: 2,
   },
-  sliderRow: { flexDirection: 'row', paddingHorizontal: 10, marginBottom: -6 },
+  sliderRow: { flexDirection: 'row', paddingHorizontal: 10 },
+  stackedSlider: { marginBottom: -6 },
+  inlineSlider: { flex: 1 },
   bordered: { borderTopWidth: BORDER_WIDTH, borderColor: colors.border },
   pageControls: { flexDirection: isRightToLeft ? 'row-reverse' : 'row', alignItems: 'center' },
   jumpButton: {

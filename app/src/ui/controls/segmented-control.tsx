@@ -6,6 +6,9 @@ import { createStylesHook } from '../theme';
 import { MIN_TARGET_SIZE } from '../tokens/layout';
 import { Touchable } from './touchable';
 
+/** More segments take their widths from their labels, since an equal share would break a word. */
+const MAX_EQUAL_SEGMENT_COUNT = 3;
+
 interface SegmentedControlProps<Value> {
   label: string;
   options: { value: Value; label: string }[];
@@ -30,7 +33,7 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, options.length > MAX_EQUAL_SEGMENT_COUNT && styles.fittedSegment]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text
@@ -52,6 +55,7 @@ export function SegmentedControl<Value extends string | number>({
 const useStyles = createStylesHook(({ colors, colorScheme, hasLargeText }) => ({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: 14, backgroundColor: colors.surfaceVariant },
   segment: { flexGrow: 1, width: hasLargeText ? 'auto' : 0, minHeight: MIN_TARGET_SIZE, padding: 3 },
+  fittedSegment: { width: 'auto' },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',

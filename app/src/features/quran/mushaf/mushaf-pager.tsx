@@ -30,15 +30,15 @@ type MushafPagerProps = ReaderViewProps & PageOptions;
  */
 function SpreadList({
   size,
+  facingPageCount,
   position,
   selectedVerse,
   onMove,
   ...pageOptions
-}: MushafPagerProps & { size: Size }): ReactNode {
+}: MushafPagerProps & { size: Size; facingPageCount: number }): ReactNode {
   const styles = useStyles();
   const isFocused = useIsFocused();
   const pagination = useAtomValue(paginationAtom);
-  const facingPageCount = countFacingPages(useWindowDimensions());
   const spreadCount = pagination.pageStartIndexes.length / facingPageCount;
   const currentSpread = Math.ceil(getPageNumber(position, pagination) / facingPageCount);
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -76,8 +76,8 @@ function SpreadList({
 
   const reportOffset = (offset: number): void => {
     const spread = spreadCount - Math.round(offset / size.width);
-    // Events are asynchronous: a late one from the previous page must not undo a turn by a button or the recitation.
-    if (!isFocused || spread === scrolledSpreadRef.current) return;
+    // Events are asynchronous: a late one, from the previous page or an unmounted list, must not move the position.
+    if (!isFocused || scrollViewRef.current === null || spread === scrolledSpreadRef.current) return;
     scrolledSpreadRef.current = spread;
     if (spread !== currentSpread && isValidSpread(spread))
       onMove(getPageStart(toFirstPage(spread), pagination), 'scroll');
@@ -121,14 +121,21 @@ function SpreadList({
 export function MushafPager(props: MushafPagerProps): ReactNode {
   const styles = useStyles();
   const pageCount = useAtomValue(paginationAtom).pageStartIndexes.length;
-  const [size, setSize] = useState<Size>({ width: useWindowDimensions().width, height: 0 });
+  const windowSize = useWindowDimensions();
+  const facingPageCount = countFacingPages(windowSize);
+  const [size, setSize] = useState<Size>({ width: windowSize.width, height: 0 });
   const updateSize = ({ width, height }: Size): void => {
     if (width > 0) setSize({ width, height });
   };
   return (
     <View onLayout={(event) => updateSize(event.nativeEvent.layout)} style={styles.pager}>
-      {/* An offset means another page once either value changes, so the list starts again. */}
-      <SpreadList key={`${size.width}:${pageCount}`} size={size} {...props} />
+      {/* An offset means another page once one of these values changes, so the list starts again. */}
+      <SpreadList
+        key={`${size.width}:${pageCount}:${facingPageCount}`}
+        size={size}
+        facingPageCount={facingPageCount}
+        {...props}
+      />
     </View>
   );
 }
