@@ -1,7 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import {
   AndroidConfig,
-  withInfoPlist,
   withPlugins,
   withStringsXml,
   type ConfigPlugin,
@@ -18,7 +17,7 @@ import { widgets as englishTexts } from '../src/i18n/en/widgets';
 const UPDATE_PERIOD_MS = 30 * 60 * 1000;
 
 const IOS_FAMILIES: Record<WidgetName, string[]> = {
-  NextPrayerWidget: ['systemSmall', 'accessoryRectangular', 'accessoryInline'],
+  NextPrayerWidget: ['systemSmall', 'accessoryCircular', 'accessoryRectangular', 'accessoryInline'],
   PrayerTimesWidget: ['systemMedium'],
   RemembranceWidget: ['systemMedium'],
 };
@@ -83,18 +82,10 @@ const withPickerTexts: ConfigPlugin = (config) =>
     },
   );
 
-/** expo-widgets always declares Live Activities. Mods run in reverse order, so this plugin must precede it. */
-const withoutLiveActivities: ConfigPlugin = (config) =>
-  withInfoPlist(config, (plistConfig) => {
-    plistConfig.modResults.NSSupportsLiveActivities = false;
-    return plistConfig;
-  });
-
-/** Adds the iOS widget extension and the Android widget providers. */
+/** Adds the iOS widget extension, with its Live Activity, and the Android widget providers. */
 const withWidgets: ConfigPlugin = (config) =>
   withPlugins(config, [
     withPickerTexts,
-    withoutLiveActivities,
     [
       'expo-widgets',
       {

@@ -1,4 +1,4 @@
-import type { WidgetName, WidgetSnapshot } from '../domain/widgets/widget-snapshot';
+import type { NextPrayerContent, WidgetName, WidgetSnapshot } from '../domain/widgets/widget-snapshot';
 
 export interface HomeScreenWidgets {
   platform: 'ios' | 'android';
@@ -6,6 +6,9 @@ export interface HomeScreenWidgets {
   writeSnapshot(snapshot: WidgetSnapshot): Promise<void>;
   /** Opens the launcher's prompt to add a widget. Resolves to false where there is none, as on iOS. */
   requestPin(name: WidgetName): Promise<boolean>;
+  /** Shows `content` of `snapshot` as the Live Activity of iOS. Rejects if the user has disallowed those. */
+  showCountdown(content: NextPrayerContent, snapshot: WidgetSnapshot): Promise<void>;
+  endCountdown(): Promise<void>;
 }
 
 export interface WidgetServices {

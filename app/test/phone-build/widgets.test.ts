@@ -37,7 +37,7 @@ describe('the iOS widget extension', () => {
   });
 
   it.each([
-    ['NextPrayerWidget', '[.systemSmall, .accessoryRectangular, .accessoryInline]'],
+    ['NextPrayerWidget', '[.systemSmall, .accessoryCircular, .accessoryRectangular, .accessoryInline]'],
     ['PrayerTimesWidget', '[.systemMedium]'],
     ['RemembranceWidget', '[.systemMedium]'],
   ])('offers %s in the families %s', (name, families) => {
@@ -61,8 +61,12 @@ describe('the iOS widget extension', () => {
     expect(schemes.map((scheme) => `${scheme}://`)).toContain(APP_URL);
   });
 
-  it('declares no Live Activities', () => {
-    expect(readInfoPlist().NSSupportsLiveActivities).toBe(false);
+  it('declares Live Activities', () => {
+    expect(readInfoPlist().NSSupportsLiveActivities).toBe(true);
+  });
+
+  it('has the Live Activity in its bundle', () => {
+    expect(readAppFile(`${EXTENSION_DIRECTORY}/index.swift`)).toContain('WidgetLiveActivity()');
   });
 });
 

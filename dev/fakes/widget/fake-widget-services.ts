@@ -1,10 +1,12 @@
-import type { WidgetName, WidgetSnapshot } from '../../../app/src/domain/widgets/widget-snapshot';
+import type { NextPrayerContent, WidgetName, WidgetSnapshot } from '../../../app/src/domain/widgets/widget-snapshot';
 import type { HomeScreenWidgets } from '../../../app/src/services/widget-services';
 
 class FakeWidgets implements HomeScreenWidgets {
   platform: HomeScreenWidgets['platform'] = 'ios';
   snapshot: WidgetSnapshot | null = null;
   writeCount = 0;
+  countdown: NextPrayerContent | null = null;
+  allowsCountdown = true;
   launcherSupportsPinning = true;
   readonly pinnedNames: WidgetName[] = [];
 
@@ -17,6 +19,15 @@ class FakeWidgets implements HomeScreenWidgets {
     const isAccepted = this.platform === 'android' && this.launcherSupportsPinning;
     if (isAccepted) this.pinnedNames.push(name);
     return isAccepted;
+  }
+
+  async showCountdown(content: NextPrayerContent): Promise<void> {
+    if (!this.allowsCountdown) throw new Error('Live Activities are disabled: allowsCountdown is false');
+    this.countdown = content;
+  }
+
+  async endCountdown(): Promise<void> {
+    this.countdown = null;
   }
 }
 

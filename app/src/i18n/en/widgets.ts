@@ -32,8 +32,16 @@ export const widgets = {
       choose: 'Find “{{appName}}” and drag “{{widgetName}}” into place.',
     },
   },
+  countdown: {
+    section: 'Lock Screen',
+    title: 'Live countdown',
+    hint: 'To the next prayer, or to iftar in Ramadan',
+    note: 'It moves to the next prayer each time you open the app, and lasts up to 8 hours.',
+    refusedTitle: 'The countdown could not start',
+    refusedMessage: 'Turn on Live Activities for this app in your phone’s settings.',
+  },
   notes: {
-    ios: 'Next prayer also fits the Lock Screen. Open the app at least every two weeks to keep widgets current.',
+    ios: 'Next prayer also fits the Lock Screen, as a circle, a card or a line. Open the app at least every two weeks to keep widgets current.',
     android:
       'Widgets refresh about every half hour. Open the app at least every two weeks to keep them current.',
   },

@@ -50,6 +50,8 @@ export const androidWidgets: HomeScreenWidgets = {
     );
   },
   requestPin: (widgetName) => requestPinWidget({ widgetName }),
+  showCountdown: async () => undefined,
+  endCountdown: async () => undefined,
 };
 
 /**

@@ -2,15 +2,17 @@ import * as components from '@expo/ui/swift-ui';
 import * as modifiers from '@expo/ui/swift-ui/modifiers';
 import { getLocales } from 'expo-localization';
 import { runInNewContext } from 'node:vm';
+import { AppState } from 'react-native';
 
 import { createTestSnapshot, SNAPSHOT_NOW } from '../../../test/create-test-snapshot';
-import { WIDGET_NAMES } from '../../domain/widgets/widget-snapshot';
-import { IOS_WIDGETS } from '../../widgets/ios/widget-definitions';
+import { getWidgetContent, WIDGET_NAMES } from '../../domain/widgets/widget-snapshot';
+import { IOS_COUNTDOWN, IOS_WIDGETS } from '../../widgets/ios/widget-definitions';
 import { iosWidgets } from './ios-widgets';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 jest.mock('expo-widgets', () => ({
   createWidget: (_name, layout, initialProps) => ({ layout, initialProps, updateTimeline: jest.fn() }),
+  createLiveActivity: (_name, layout) => ({ layout, start: jest.fn(), getInstances: jest.fn(() => []) }),
 }));
 
 const HOME_SCREEN = {
@@ -81,6 +83,7 @@ describe('with an English snapshot', () => {
   it.each([
     ['systemSmall', ['Maghrib', '5:13\u00a0PM', 'Isha 6:34\u00a0PM']],
     ['accessoryRectangular', ['Maghrib 5:13\u00a0PM']],
+    ['accessoryCircular', ['Maghrib', '5:13\u00a0PM']],
     ['accessoryInline', ['Maghrib 5:13\u00a0PM']],
   ])('shows the next prayer in %s', (widgetFamily, expectedTexts) => {
     expect(listTexts(renderWidget('NextPrayerWidget', { widgetFamily }))).toEqual(expectedTexts);
@@ -143,5 +146,56 @@ describe('with an Arabic snapshot', () => {
     await iosWidgets.writeSnapshot(snapshot);
 
     expect(findModifier(findTimer(renderWidget('NextPrayerWidget')), 'environment').value).toBe('ar_EG');
+  });
+});
+
+describe('the Live Activity', () => {
+  const snapshot = createTestSnapshot('en');
+  const content = getWidgetContent(snapshot, 'NextPrayerWidget', new Date(SNAPSHOT_NOW));
+
+  async function renderCountdown(environment = {}) {
+    await iosWidgets.showCountdown(content, snapshot);
+    const props = JSON.parse(JSON.stringify(IOS_COUNTDOWN.start.mock.lastCall[0]));
+    return runInNewContext(`(${IOS_COUNTDOWN.layout})`, { ...EXTENSION_GLOBALS })(props, environment);
+  }
+
+  function addActivity() {
+    const activity = { update: jest.fn(), end: jest.fn() };
+    IOS_COUNTDOWN.getInstances.mockReturnValueOnce([activity]);
+    return activity;
+  }
+
+  afterEach(() => {
+    AppState.currentState = 'active';
+  });
+
+  it.each(['banner', 'compactTrailing', 'expandedBottom'])('counts down to the prayer in %s', async (section) => {
+    const { upper } = findTimer((await renderCountdown())[section]).props.timerInterval;
+
+    expect(upper.getTime()).toBe(content.targetTimestamp);
+  });
+
+  it('shows the time in place of the timer once the prayer has begun', async () => {
+    const { banner } = await renderCountdown({ isStale: true });
+
+    expect(listTexts(banner)).toEqual([content.title, content.footer, content.time]);
+  });
+
+  it('replaces the previous activity in the foreground', async () => {
+    const activity = addActivity();
+
+    await iosWidgets.showCountdown(content, snapshot);
+
+    expect(activity.end).toHaveBeenCalledWith('immediate');
+  });
+
+  it('updates the activity, and starts none, in the background', async () => {
+    const activity = addActivity();
+    AppState.currentState = 'background';
+
+    await iosWidgets.showCountdown(content, snapshot);
+
+    expect(activity.update).toHaveBeenCalledWith(expect.anything(), new Date(content.targetTimestamp));
+    expect(IOS_COUNTDOWN.start).not.toHaveBeenCalled();
   });
 });

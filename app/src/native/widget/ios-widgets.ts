@@ -1,9 +1,10 @@
 import { LANGUAGES } from '@remembrance/content/types/language';
 import { getLocales } from 'expo-localization';
+import { AppState } from 'react-native';
 
-import { getRemainingEntries } from '../../domain/widgets/widget-snapshot';
+import { getRemainingEntries, type WidgetSnapshot } from '../../domain/widgets/widget-snapshot';
 import type { HomeScreenWidgets } from '../../services/widget-services';
-import { createIosWidgetProps, IOS_WIDGETS } from '../../widgets/ios/widget-definitions';
+import { createIosWidgetProps, IOS_COUNTDOWN, IOS_WIDGETS, type IosLayoutOptions } from '../../widgets/ios/widget-definitions';
 
 /** The widget extension takes the direction of the first system language that it has a localization for. */
 function isExtensionRightToLeft(): boolean {
@@ -13,13 +14,17 @@ function isExtensionRightToLeft(): boolean {
   return locale?.textDirection === 'rtl';
 }
 
+function getLayoutOptions({ isRightToLeft, usesArabicIndicDigits }: WidgetSnapshot): IosLayoutOptions {
+  return { reversesRows: isRightToLeft !== isExtensionRightToLeft(), usesArabicIndicDigits };
+}
+
 export const iosWidgets: HomeScreenWidgets = {
   platform: 'ios',
-  async writeSnapshot({ timelines, isRightToLeft, usesArabicIndicDigits }) {
-    const options = { reversesRows: isRightToLeft !== isExtensionRightToLeft(), usesArabicIndicDigits };
+  async writeSnapshot(snapshot) {
+    const options = getLayoutOptions(snapshot);
     for (const { name, widget } of IOS_WIDGETS) {
       // The widget gallery previews the first entry, so past entries are left out.
-      const entries = getRemainingEntries(timelines[name], new Date());
+      const entries = getRemainingEntries(snapshot.timelines[name], new Date());
       widget.updateTimeline(
         entries.map(({ startTimestamp, content }) => ({
           date: new Date(startTimestamp),
@@ -29,4 +34,19 @@ export const iosWidgets: HomeScreenWidgets = {
     }
   },
   requestPin: async () => false,
+  async showCountdown(content, snapshot) {
+    const props = { ...createIosWidgetProps(content, getLayoutOptions(snapshot)), content, startTimestamp: Date.now() };
+    const staleDate = new Date(content.targetTimestamp);
+    const activities = IOS_COUNTDOWN.getInstances();
+    // An activity lasts 8 hours from its start, so a new one replaces it. Only the foreground can start one.
+    if (AppState.currentState === 'background') {
+      await Promise.all(activities.map((activity) => activity.update(props, staleDate)));
+    } else {
+      IOS_COUNTDOWN.start(props, content.url, staleDate);
+      await Promise.all(activities.map((activity) => activity.end('immediate')));
+    }
+  },
+  async endCountdown() {
+    await Promise.all(IOS_COUNTDOWN.getInstances().map((activity) => activity.end('immediate')));
+  },
 };

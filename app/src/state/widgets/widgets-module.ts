@@ -3,6 +3,7 @@ import type { Store } from 'jotai/vanilla';
 import type { Unsubscribe } from '../../services/device-services';
 import { servicesAtom } from '../core/services';
 import type { StateModule } from '../core/state-module';
+import { countdownContentAtom, isCountdownEnabledAtom, synchronizeCountdownAtom } from './countdown';
 import { widgetInputsAtom, widgetSnapshotAtom } from './widget-snapshot';
 
 async function writeSnapshot(store: Store): Promise<void> {
@@ -10,7 +11,7 @@ async function writeSnapshot(store: Store): Promise<void> {
 }
 
 export const widgetsModule: StateModule = {
-  storedDefinitions: [],
+  storedDefinitions: [isCountdownEnabledAtom.definition],
   startSubscriptions(store) {
     const { clock, logger } = store.get(servicesAtom);
     let cancelWrite: Unsubscribe | undefined;
@@ -24,5 +25,10 @@ export const widgetsModule: StateModule = {
       }, 0);
     });
   },
-  refreshState: writeSnapshot,
+  startDeferredSubscriptions(store) {
+    store.sub(countdownContentAtom, () => void store.set(synchronizeCountdownAtom));
+  },
+  async refreshState(store) {
+    await Promise.all([writeSnapshot(store), store.set(synchronizeCountdownAtom)]);
+  },
 };

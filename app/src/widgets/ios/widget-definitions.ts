@@ -1,12 +1,18 @@
-import { createWidget } from 'expo-widgets';
+import { createLiveActivity, createWidget } from 'expo-widgets';
 
 import { INITIAL_PROMPT, WIDGET_NAMES, type WidgetContent } from '../../domain/widgets/widget-snapshot';
 import { getWidgetColors } from '../../ui/tokens/widget-colors';
+import { renderIosCountdown } from './countdown-layout';
 import { renderIosWidget, type IosWidgetProps } from './widget-layout';
+
+export interface IosLayoutOptions {
+  reversesRows: boolean;
+  usesArabicIndicDigits: boolean;
+}
 
 export function createIosWidgetProps(
   content: WidgetContent,
-  { reversesRows, usesArabicIndicDigits }: { reversesRows: boolean; usesArabicIndicDigits: boolean },
+  { reversesRows, usesArabicIndicDigits }: IosLayoutOptions,
 ): IosWidgetProps {
   return {
     content,
@@ -26,3 +32,5 @@ export const IOS_WIDGETS = WIDGET_NAMES.map((name) => ({
   name,
   widget: createWidget(name, renderIosWidget, INITIAL_PROPS),
 }));
+
+export const IOS_COUNTDOWN = createLiveActivity('PrayerCountdown', renderIosCountdown);

@@ -1,4 +1,4 @@
-import { HStack, Rectangle, Spacer, Text, VStack, ZStack } from '@expo/ui/swift-ui';
+import { AccessoryWidgetBackground, HStack, Rectangle, Spacer, Text, VStack, ZStack } from '@expo/ui/swift-ui';
 import {
   accessibilityElement,
   accessibilityLabel,
@@ -110,19 +110,30 @@ export function renderIosWidget(props: IosWidgetProps, context: WidgetEnvironmen
 
   function renderNextPrayer({ title, time, targetTimestamp, footer }: NextPrayerContent): JSX.Element {
     const summary = renderLine(`${title} ${time}`, 15, colors.text, 'semibold');
+    const renderTimer = (size: number): JSX.Element => (
+      <Text
+        timerInterval={{ lower: context.date ?? new Date(), upper: new Date(targetTimestamp) }}
+        modifiers={[font({ size }), monospacedDigit(), environment('locale', props.timerLocale)]}
+      />
+    );
     if (context.widgetFamily === 'accessoryInline') return summary;
+    if (context.widgetFamily === 'accessoryCircular') {
+      return (
+        <ZStack>
+          <AccessoryWidgetBackground />
+          <VStack spacing={0} modifiers={[padding({ all: 6 })]}>
+            {renderLine(title, 11)}
+            {renderLine(time, 14, colors.text, 'semibold')}
+            {renderTimer(11)}
+          </VStack>
+        </ZStack>
+      );
+    }
     return (
       <VStack spacing={0}>
         {isLockScreen ? summary : renderLine(title, 15, colors.text, 'semibold')}
         {!isLockScreen && renderLine(time, 28)}
-        <Text
-          timerInterval={{ lower: context.date ?? new Date(), upper: new Date(targetTimestamp) }}
-          modifiers={[
-            font({ size: isLockScreen ? 24 : 14 }),
-            monospacedDigit(),
-            environment('locale', props.timerLocale),
-          ]}
-        />
+        {renderTimer(isLockScreen ? 24 : 14)}
         {!isLockScreen && renderStarDivider()}
         {!isLockScreen && renderLine(footer, 12)}
       </VStack>
