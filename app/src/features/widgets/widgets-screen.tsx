@@ -21,6 +21,7 @@ import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { GAP } from '../../ui/tokens/layout';
 import { HomeScreenIllustration } from './home-screen-illustration';
+import { LockScreenSection } from './lock-screen-section';
 
 const STEP_NAMES = ['open', 'browse', 'choose'] as const;
 
@@ -71,6 +72,7 @@ export function WidgetsScreen(): ReactNode {
             onPress={() => navigation.navigate('Location')}
           />
         )}
+        {platform === 'ios' && content.kind === 'nextPrayer' && <LockScreenSection content={content} />}
         <AddInstructions name={name} />
       </ScreenScrollView>
       {platform === 'android' && (

@@ -22,7 +22,7 @@ export const widgets: ArabicCatalog<typeof english.widgets> = {
   prayerOnWeekday: '{{prayer}} يوم {{weekday}} {{time}}',
   add: 'أضف الأداة',
   addFailed: 'أضفها باتباع الخطوات في هذه الصفحة',
-  howToAdd: 'طريقة الإضافة',
+  howToAdd: 'طريقة إضافة الأداة',
   steps: {
     ios: {
       open: 'اضغط مطوّلًا على مساحة فارغة في الشاشة الرئيسية.',

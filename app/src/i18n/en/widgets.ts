@@ -19,7 +19,7 @@ export const widgets = {
   prayerOnWeekday: '{{prayer}} on {{weekday}} {{time}}',
   add: 'Add widget',
   addFailed: 'Add it with the steps on this page',
-  howToAdd: 'How to add it',
+  howToAdd: 'How to add the widget',
   steps: {
     ios: {
       open: 'Touch and hold an empty area of your Home Screen.',

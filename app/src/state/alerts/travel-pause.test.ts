@@ -1,0 +1,51 @@
+import { createTestAlerts, isAdhan } from '../../../test/create-test-alerts';
+import { refreshAppStore } from '../create-app-store';
+import { locateDeviceAtom } from '../location/location';
+import { alertProblemAtom } from './alert-status';
+
+const NEXT_DAY = '2027-01-10T23:00:00Z';
+
+/** Locates the phone in Cairo, then runs the background task in London's time zone, after Cairo's Isha. */
+async function travelWithAppClosed({ usesGps = true } = {}) {
+  const alerts = await createTestAlerts({ now: '2027-01-09T18:00:00Z' });
+  if (usesGps) await alerts.store.set(locateDeviceAtom);
+  alerts.appLifecycle.setForeground(false);
+  alerts.clock.timeZone = 'Europe/London';
+  await refreshAppStore(alerts.store, 'background');
+  return alerts;
+}
+
+it('replaces the adhans of the previous city with one notification that says why', async () => {
+  const { store, clock, deliverUntil } = await travelWithAppClosed();
+
+  clock.setNow('2027-01-09T21:00:00Z');
+  await refreshAppStore(store, 'background');
+
+  expect(deliverUntil(NEXT_DAY)).toMatchObject([
+    { title: 'The adhan is paused', body: expect.stringContaining('time zone has changed') },
+  ]);
+});
+
+it('schedules the adhans of the new city once the app opens', async () => {
+  const { geolocation, openAppAt, deliverUntil } = await travelWithAppClosed();
+
+  geolocation.position = { latitude: 51.5085, longitude: -0.1257 };
+  await openAppAt('2027-01-09T23:00:00Z');
+
+  expect(deliverUntil(NEXT_DAY, 'Fajr')).toMatchObject([{ body: 'It is time for Fajr in London.' }]);
+});
+
+it('reports the pause when the app opens without a fix', async () => {
+  const { store, geolocation, openAppAt } = await travelWithAppClosed();
+
+  geolocation.error = 'timeout';
+  await openAppAt('2027-01-09T23:00:00Z');
+
+  expect(store.get(alertProblemAtom)).toBe('pausedForTravel');
+});
+
+it('keeps the adhans of a city that the user chose', async () => {
+  const { deliverUntil } = await travelWithAppClosed({ usesGps: false });
+
+  expect(deliverUntil(NEXT_DAY).filter(isAdhan)).toHaveLength(5);
+});
