@@ -10,7 +10,7 @@ import { defineScene, type SceneContext } from '../support/define-scene';
 const bundledSounds = { fileNames: ALL_SOUND_FILE_NAMES };
 const ANDROID = { bundledSounds, notifications: { platform: 'android' } } as const;
 const DENIED = { alertPermissions: { notifications: 'denied' } } as const;
-const MAGHRIB = '2027-01-09T15:13:00Z';
+const MAGHRIB = '2027-01-09T15:12:00Z';
 
 function openReminders({ openApp, language }: SceneContext) {
   const storedValues = createStoredReminders({

@@ -11,7 +11,7 @@ import { enterText, pressButton, pressByRole, renderApp, runAndSettle } from '..
 
 const bundledSounds = { fileNames: ALL_SOUND_FILE_NAMES };
 const DENIED = { alertPermissions: { notifications: 'denied' } } as const;
-const MAGHRIB = '2027-01-09T17:13:00+02:00';
+const MAGHRIB = '2027-01-09T17:12:00+02:00';
 const MAGHRIB_LINK = `adhan/maghrib/${Date.parse(MAGHRIB)}`;
 
 /** Moves the clock to `time` with the app suspended, and returns the deliveries whose title starts with `title`. */

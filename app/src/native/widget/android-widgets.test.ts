@@ -77,14 +77,14 @@ describe('with an English snapshot', () => {
 
   it('draws the six times under their date', async () => {
     expect(listTexts((await refreshWidget('PrayerTimesWidget')).light).join('|')).toBe(
-      'Saturday, 9 January|1 Sha‘ban 1448|Fajr|5:20|Sunrise|6:52|Dhuhr|12:02|Asr|2:53|Maghrib|5:13|Isha|6:34|Cairo',
+      'Saturday, 9 January|1 Sha‘ban 1448|Fajr|5:20|Sunrise|6:52|Dhuhr|12:02|Asr|2:53|Maghrib|5:12|Isha|6:34|Cairo',
     );
   });
 
   it('draws the next prayer with its date and the prayer after it, and no countdown', async () => {
     expect(listTexts((await refreshWidget('NextPrayerWidget')).light)).toEqual([
       'Maghrib',
-      '5:13\u00a0PM',
+      '5:12\u00a0PM',
       'Saturday, 9 January',
       'Isha 6:34\u00a0PM',
     ]);

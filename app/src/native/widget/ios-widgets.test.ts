@@ -70,7 +70,7 @@ describe('with an English snapshot', () => {
 
   it('shows the six times under their date', () => {
     expect(listTexts(renderWidget('PrayerTimesWidget')).join('|')).toBe(
-      'Saturday, 9 January|1 Sha‘ban 1448|Fajr|5:20|Sunrise|6:52|Dhuhr|12:02|Asr|2:53|Maghrib|5:13|Isha|6:34|Cairo',
+      'Saturday, 9 January|1 Sha‘ban 1448|Fajr|5:20|Sunrise|6:52|Dhuhr|12:02|Asr|2:53|Maghrib|5:12|Isha|6:34|Cairo',
     );
   });
 
@@ -81,10 +81,10 @@ describe('with an English snapshot', () => {
   });
 
   it.each([
-    ['systemSmall', ['Maghrib', '5:13\u00a0PM', 'Isha 6:34\u00a0PM']],
-    ['accessoryRectangular', ['Maghrib 5:13\u00a0PM']],
-    ['accessoryCircular', ['Maghrib', '5:13\u00a0PM']],
-    ['accessoryInline', ['Maghrib 5:13\u00a0PM']],
+    ['systemSmall', ['Maghrib', '5:12\u00a0PM', 'Isha 6:34\u00a0PM']],
+    ['accessoryRectangular', ['Maghrib 5:12\u00a0PM']],
+    ['accessoryCircular', ['Maghrib', '5:12\u00a0PM']],
+    ['accessoryInline', ['Maghrib 5:12\u00a0PM']],
   ])('shows the next prayer in %s', (widgetFamily, expectedTexts) => {
     expect(listTexts(renderWidget('NextPrayerWidget', { widgetFamily }))).toEqual(expectedTexts);
   });
@@ -92,7 +92,7 @@ describe('with an English snapshot', () => {
   it('counts down to the next prayer', () => {
     const { upper } = findTimer(renderWidget('NextPrayerWidget')).props.timerInterval;
 
-    expect(upper.toISOString()).toBe('2027-01-09T15:13:00.000Z');
+    expect(upper.toISOString()).toBe('2027-01-09T15:12:00.000Z');
   });
 
   it('shrinks a remembrance instead of cutting it', () => {

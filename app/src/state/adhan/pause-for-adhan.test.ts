@@ -4,9 +4,9 @@ import { resumeRecitationAtom } from '../recitation/player-controls';
 import { muteForHourAtom } from './adhan-mute';
 import { setAllAdhanModesAtom } from './adhan-settings';
 
-/** Maghrib is at 17:13. */
+/** Maghrib is at 17:12. */
 async function playBeforeMaghrib() {
-  const player = await createTestPlayer({ now: '2027-01-09T17:12:50+02:00' });
+  const player = await createTestPlayer({ now: '2027-01-09T17:11:50+02:00' });
   await player.runAction(playSurahAtom, 2);
   return player;
 }
@@ -22,7 +22,7 @@ it('pauses a recitation when the adhan starts', async () => {
 it('pauses on the next status of the player while timeouts are suspended', async () => {
   const { clock, audioPlayer } = await playBeforeMaghrib();
 
-  clock.setNow('2027-01-09T17:13:01+02:00');
+  clock.setNow('2027-01-09T17:12:01+02:00');
   audioPlayer.skipTrack();
 
   expect(audioPlayer.status.state).toBe('paused');

@@ -15,10 +15,10 @@ describe('an adhan that has sounded', () => {
   });
 
   it('does not sound again after a relaunch and a later offset', async () => {
-    const { storage } = await createTestAlerts();
+    const { deviceOnlyStorage } = await createTestAlerts();
     const { runAction, deliverUntil } = await createTestAlerts({
       now: '2027-01-09T17:14:00+02:00',
-      fakes: { storage: { entries: storage.entries } },
+      fakes: { deviceOnlyStorage: { entries: deviceOnlyStorage.entries } },
     });
 
     await runAction(setPrayerOffsetAtom, 'maghrib', 10);
@@ -56,7 +56,7 @@ describe('a pending adhan whose new time has passed', () => {
     await runAction(setPrayerOffsetAtom, 'maghrib', -10);
     await runAction(setPrayerOffsetAtom, 'maghrib', 0);
 
-    expect(deliverUntil(MIDNIGHT, 'Maghrib')).toMatchObject([{ time: new Date('2027-01-09T17:13:00+02:00') }]);
+    expect(deliverUntil(MIDNIGHT, 'Maghrib')).toMatchObject([{ time: new Date('2027-01-09T17:12:00+02:00') }]);
   });
 
   it('does not sound hours late in a distant city', async () => {

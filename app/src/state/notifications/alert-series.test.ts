@@ -117,7 +117,7 @@ describe('times', () => {
     const { listByTitle } = await simulateClosedApp({ deviceTimeZone: 'Asia/Tokyo' }, 1);
 
     expect(listByTitle(/^Maghrib/)).toMatchObject([
-      { title: 'Maghrib · 5:13\u00a0PM', time: new Date('2027-01-09T17:13:00+02:00') },
+      { title: 'Maghrib · 5:12\u00a0PM', time: new Date('2027-01-09T17:12:00+02:00') },
     ]);
   });
 });

@@ -27,6 +27,8 @@ export const adhanLedgerAtom = createStoredAtom({
   schema: adhanLedgerSchema,
   defaultValue: {},
   isBackedUp: false,
+  // Prayer times reveal a GPS position.
+  isDeviceOnly: true,
 });
 
 export const recordScheduledAdhansAtom = atom(null, (get, set, scheduled: AlertOccurrence[], now: Date) => {

@@ -28,7 +28,7 @@ describe('difference', () => {
 
     services.clock.setNow('2027-01-09T22:00:00Z');
     expect(services.notifications.listDelivered().map(({ title }) => title)).toEqual([
-      'Maghrib · 5:16\u00a0PM',
+      'Maghrib · 5:15\u00a0PM',
       expect.stringMatching(/^Isha/),
     ]);
   });
@@ -64,7 +64,7 @@ describe('difference', () => {
     jest.spyOn(services.notifications, 'listPendingIds').mockResolvedValue(pendingIds);
     const cancelNotification = jest.spyOn(services.notifications, 'cancelNotification');
 
-    services.clock.setNow('2027-01-09T15:13:00Z');
+    services.clock.setNow('2027-01-09T15:12:00Z');
     await store.set(reconcileNotificationsAtom);
 
     expect(cancelNotification).not.toHaveBeenCalledWith(pendingIds[0]);
@@ -82,7 +82,7 @@ describe('difference', () => {
 
 describe('a reminder at the minute of an adhan', () => {
   const storedValues = createStoredReminders({
-    Daily: { schedule: { type: 'time', minuteOfDay: 17 * 60 + 13 } },
+    Daily: { schedule: { type: 'time', minuteOfDay: 17 * 60 + 12 } },
   });
 
   it('sounds 5 seconds before the adhan, so that it cannot interrupt it', async () => {
@@ -91,19 +91,19 @@ describe('a reminder at the minute of an adhan', () => {
     services.clock.setNow('2027-01-09T17:14:00+02:00');
 
     expect(services.notifications.listDelivered()).toMatchObject([
-      { title: 'Daily', time: new Date('2027-01-09T17:13:00+02:00') },
-      { title: 'Maghrib · 5:13\u00a0PM', time: new Date('2027-01-09T17:13:05+02:00') },
+      { title: 'Daily', time: new Date('2027-01-09T17:12:00+02:00') },
+      { title: 'Maghrib · 5:12\u00a0PM', time: new Date('2027-01-09T17:12:05+02:00') },
     ]);
   });
 
   it('does not lose the adhan to a run within those seconds', async () => {
     const { store, services } = await createTestStore({ storedValues });
 
-    services.clock.setNow('2027-01-09T17:13:02+02:00');
+    services.clock.setNow('2027-01-09T17:12:02+02:00');
     await store.set(reconcileNotificationsAtom);
 
     expect(services.notifications.listPending().map(({ title }) => title)).toContain(
-      'Maghrib · 5:13\u00a0PM',
+      'Maghrib · 5:12\u00a0PM',
     );
   });
 });

@@ -1,0 +1,201 @@
+// Runs app/index.ts and the native adapters, once in the "react-native" project (iOS) and once in "android".
+import { Platform } from 'react-native';
+
+import { createScenarioServices } from '../../../dev/scenario';
+import { STACK_SCREENS } from '../../src/navigation/stack-screens';
+import { endProcess, launchApp, startProcess } from '../production/app-process';
+import { deliverDueNotifications } from '../production/mock-notifications';
+import { mockPhone } from '../production/mock-phone';
+
+/** The route parameters of each screen that requires some. */
+const SCREEN_PARAMETERS = {
+  Adhan: { prayer: 'fajr', timestamp: String(Date.parse('2027-01-09T05:20:00+02:00')) },
+  AdhkarCategory: { categoryId: 'morning' },
+  AdhkarOrder: { categoryId: 'morning' },
+  KhatmahReader: { surah: 1, ayah: 1 },
+  QuranReader: { surah: 1 },
+  ReciterDownloads: { reciterId: 'alafasy' },
+  ShareCard: { kind: 'verse', surah: 2, ayah: 152 },
+};
+const TAB_NAMES = ['Home', 'Adhkar', 'Quran', 'Prayer', 'More'];
+const AFTER_MAGHRIB = new Date('2027-01-09T17:15:00+02:00');
+const isAndroid = Platform.OS === 'android';
+
+/** Returns a phone whose user has finished the first launch in Cairo. */
+function setUpPhone() {
+  const phone = mockPhone();
+  for (const [key, text] of createScenarioServices().storage.entries) phone.storageEntries.set(key, text);
+  phone.notifications.isPermitted = true;
+  return phone;
+}
+
+const listPending = ({ notifications }, title: RegExp) =>
+  [...notifications.pending.values()].filter(({ content }) => title.test(content.title));
+
+async function runTask(phone, name: string, parameters = {}) {
+  await startProcess(phone);
+  await phone.tasks.get(name)(parameters);
+}
+
+/** Schedules the adhans, then delivers those until `time` with the app closed. */
+async function deliverUntil(phone, time: Date) {
+  await runTask(phone, 'refresh-app-state');
+  await endProcess();
+  jest.setSystemTime(time);
+  return deliverDueNotifications(phone.notifications);
+}
+
+beforeAll(async () => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = true;
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  const reciters = await createScenarioServices().mediaSource.listReciters();
+  globalThis.fetch = async (url) => ({
+    status: url.endsWith('/media/catalog.json') ? 200 : 404,
+    text: async () => JSON.stringify({ reciters }),
+  });
+  // The backend has only its catalog, and the app logs a warning for each other request.
+  jest.spyOn(console, 'warn').mockImplementation();
+  jest.spyOn(console, 'error');
+});
+
+beforeEach(() => {
+  jest.setSystemTime(new Date('2027-01-09T16:09:00+02:00'));
+  console.error.mockClear();
+});
+
+afterAll(endProcess);
+
+it('goes from the first launch to scheduled adhans', async () => {
+  const phone = mockPhone();
+  const { pressButton, enterText } = await launchApp(phone);
+
+  await pressButton('Continue');
+  await enterText('Find a city', 'Alexandria');
+  await pressButton(/^Alexandria.*Egypt/);
+  await pressButton('Allow notifications');
+
+  expect(listPending(phone, /^Maghrib/)[0]).toMatchObject({
+    content: { body: 'It is time for Maghrib in Alexandria.', sound: 'tone_calm.wav' },
+    trigger: { channelId: 'notification_tone_calm.wav', delivery: 'bestEffort' },
+  });
+});
+
+it('opens the adhan screen on a cold start from its notification', async () => {
+  const phone = setUpPhone();
+  const [notification] = await deliverUntil(phone, AFTER_MAGHRIB);
+  phone.notifications.lastResponse = { notification, actionIdentifier: 'expo.modules.notifications.actions.DEFAULT' };
+
+  const { screen } = await launchApp(phone);
+
+  expect(screen.queryByText('Supplication after the adhan')).not.toBeNull();
+});
+
+it(`snoozes a prayer ${isAndroid ? 'without opening the app' : 'on a cold start'}`, async () => {
+  const phone = setUpPhone();
+  const [notification] = await deliverUntil(phone, AFTER_MAGHRIB);
+  const { identifier, content } = notification.request;
+  const [action] = phone.notifications.categories.get(content.categoryIdentifier);
+
+  if (isAndroid) {
+    const request = { identifier, content: { dataString: JSON.stringify(content.data) } };
+    const data = { actionIdentifier: action.identifier, notification: { request } };
+    await runTask(phone, 'handle-notification-action', { data });
+  } else {
+    phone.notifications.lastResponse = { actionIdentifier: action.identifier, notification };
+    await launchApp(phone);
+  }
+
+  expect(action.options.opensAppToForeground).toBe(!isAndroid);
+  expect(listPending(phone, /^Reminder: Maghrib/)).toMatchObject([
+    { trigger: { date: new Date('2027-01-09T17:25:00+02:00') } },
+  ]);
+});
+
+it('extends the schedule in the background task', async () => {
+  const phone = setUpPhone();
+  await deliverUntil(phone, new Date('2027-01-19T12:00:00Z'));
+
+  await runTask(phone, 'refresh-app-state');
+
+  expect(phone.notifications.pending.size).toBe(isAndroid ? 449 : 63);
+});
+
+if (isAndroid) {
+  describe('the widget task', () => {
+    let phone;
+    beforeAll(async () => {
+      jest.setSystemTime(new Date('2027-01-09T16:09:00+02:00'));
+      phone = setUpPhone();
+      await deliverUntil(phone, new Date('2027-01-19T16:00:00+02:00'));
+      const widget = { widgetName: 'NextPrayerWidget', widgetId: 1, width: 160, height: 160 };
+      await runTask(phone, 'RNWidgetBackgroundTask', { widgetAction: 'WIDGET_UPDATE', ...widget });
+    });
+
+    it('draws the next prayer', () => {
+      expect(JSON.stringify(phone.nativeModules.AndroidWidget.drawWidgetById.mock.lastCall)).toContain('Maghrib');
+    });
+
+    it('dismisses all but the newest 12 notifications', () => {
+      expect(phone.notifications.presented).toHaveLength(12);
+    });
+
+    it('extends the schedule', () => {
+      expect(phone.notifications.pending.size).toBe(449);
+    });
+  });
+} else {
+  it('gives WidgetKit the next prayer in the background task', async () => {
+    const phone = setUpPhone();
+
+    await runTask(phone, 'refresh-app-state');
+
+    const [firstEntry] = Object.fromEntries(phone.updateTimeline.mock.calls).NextPrayerWidget;
+    expect(firstEntry.props.content.title).toBe('Maghrib');
+  });
+}
+
+it('shares the image of a card', async () => {
+  const phone = setUpPhone();
+  const { pressButton } = await launchApp(phone);
+
+  await pressButton('Share');
+  await pressButton('Share image');
+
+  expect(phone.shareAsync.mock.calls).toMatchObject([['file:///cache/image.png', { mimeType: 'image/png' }]]);
+});
+
+async function startDownload(phone, launchOptions = {}) {
+  const app = await launchApp(phone, launchOptions);
+  await app.runAndSettle(() => app.navigation.navigate('ReciterDownloads', SCREEN_PARAMETERS.ReciterDownloads));
+  await app.pressButton(/^Download .*Al-Fatihah/);
+  const [task] = phone.nativeModules.RNBackgroundDownloader.download.mock.lastCall;
+  return { ...app, task };
+}
+
+it('downloads a surah', async () => {
+  const phone = setUpPhone();
+  const { task, screen, reactNative, runAndSettle } = await startDownload(phone);
+  const { byteCount } = JSON.parse(phone.storageEntries.get('data/downloads/alafasy.1')).value;
+
+  new phone.fileSystem.File(`file://${task.destination}`).writeSync(new Uint8Array(byteCount));
+  await runAndSettle(() => reactNative.DeviceEventEmitter.emit('downloadComplete', { id: task.id }));
+
+  expect(screen.queryByText('1 of 114 downloaded')).not.toBeNull();
+});
+
+describe('every screen', () => {
+  let app;
+  beforeAll(async () => {
+    app = await launchApp(setUpPhone());
+  });
+
+  it.each([
+    ...TAB_NAMES.map((name) => [name, [{ name: 'Tabs', params: { screen: name } }]]),
+    ...Object.keys(STACK_SCREENS).map((name) => [name, [{ name, params: SCREEN_PARAMETERS[name] }]]),
+  ])('renders %s without an error', async (name, routes) => {
+    await app.runAndSettle(() => app.navigation.reset({ routes }));
+
+    expect(console.error.mock.calls).toEqual([]);
+    expect(app.navigation.getCurrentRoute().name).toBe(name);
+  });
+});
