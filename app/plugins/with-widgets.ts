@@ -1,10 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import {
-  AndroidConfig,
-  withPlugins,
-  withStringsXml,
-  type ConfigPlugin,
-} from 'expo/config-plugins';
+import { AndroidConfig, withPlugins, withStringsXml, type ConfigPlugin } from 'expo/config-plugins';
 import type { Widget as AndroidWidget } from 'react-native-android-widget';
 
 import arabicLocale from '../locales/ar.json';

@@ -4,18 +4,23 @@ import {
   StackActions,
   type NavigationContainerRef,
 } from '@react-navigation/native';
+import { useStore } from 'jotai/react';
 import { useEffect } from 'react';
 
 import type { RootRoutes } from '../routes/root-routes';
 import { useServices } from '../state/core/services';
+import { lastOpenedDeliveryIdAtom } from '../state/launch/launch-links';
 import { LINKING } from './linking';
 
 /** Follows the link of each opened notification once `isReady` is true, the one that launched the app included. */
 export function useNotificationLinks(navigation: NavigationContainerRef<RootRoutes>, isReady: boolean): void {
   const { notifications } = useServices();
+  const store = useStore();
   useEffect(() => {
     if (!isReady) return undefined;
-    return notifications.subscribeToOpens((link) => {
+    return notifications.subscribeToOpens((link, deliveryId) => {
+      if (deliveryId === store.get(lastOpenedDeliveryIdAtom)) return;
+      store.set(lastOpenedDeliveryIdAtom, deliveryId);
       const state = getStateFromPath(link, LINKING.config);
       const target = state?.routes.at(-1);
       if (state === undefined || target === undefined) return;
@@ -26,5 +31,5 @@ export function useNotificationLinks(navigation: NavigationContainerRef<RootRout
           : getActionFromState(state, LINKING.config);
       if (action) navigation.dispatch(action);
     });
-  }, [navigation, notifications, isReady]);
+  }, [navigation, notifications, store, isReady]);
 }

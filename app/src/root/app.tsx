@@ -11,6 +11,7 @@ import { RootNavigator } from '../navigation/root-navigator';
 import type { DeviceLocale } from '../services/device-services';
 import { servicesAtom } from '../state/core/services';
 import { completeLaunch, type StoreLoader } from '../state/create-app-store';
+import { wasReloadedAtom } from '../state/launch/launch-links';
 import { ReducedMotionProvider } from '../ui/reduced-motion';
 import { AppThemeProvider } from './app-theme-provider';
 import { FONT_SOURCES } from './fonts';
@@ -47,7 +48,10 @@ function LoadedApp({ store, deviceLocale }: { store: Store; deviceLocale: Device
           <UnsavedChangesNotice>
             <CrashBoundary onError={handleCrash}>
               <UndoProvider>
-                <RootNavigator startsAtHome={hasCrashed} onReady={scheduleLaunch} />
+                <RootNavigator
+                  startsAtHome={hasCrashed || store.get(wasReloadedAtom)}
+                  onReady={scheduleLaunch}
+                />
               </UndoProvider>
             </CrashBoundary>
           </UnsavedChangesNotice>

@@ -30,8 +30,8 @@ export interface NotificationCenter {
   dismissNotification(id: string): Promise<void>;
   /** Removes all but the newest `retainedCount` alerts from the system's notification list. */
   dismissOldestDelivered(retainedCount: number): Promise<void>;
-  /** Reports the link of each opened notification once, starting with the one that launched the app. */
-  subscribeToOpens(listener: (link: string) => void): Unsubscribe;
+  /** Reports each opened notification, starting with the one that launched the app. A repeat has a new `deliveryId`. */
+  subscribeToOpens(listener: (link: string, deliveryId: string) => void): Unsubscribe;
   /** Reports each press on a button once, starting with the one that launched the app. */
   subscribeToActions(listener: (response: ActionResponse) => Promise<void>): Unsubscribe;
 }

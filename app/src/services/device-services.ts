@@ -35,8 +35,8 @@ export interface DeviceLocale {
 export interface LayoutDirection {
   /** Sets the direction of native views from the next start of the JavaScript runtime. */
   setRightToLeft(isRightToLeft: boolean): void;
-  /** Restarts the JavaScript runtime if it was started with the other direction. */
-  reloadIfChanged(isRightToLeft: boolean): Promise<void>;
+  /** Restarts the JavaScript runtime, after `prepareReload`, if it was started with the other direction. */
+  reloadIfChanged(isRightToLeft: boolean, prepareReload: () => Promise<void>): Promise<void>;
 }
 
 export type PositionError = 'permissionDenied' | 'servicesDisabled' | 'timeout' | 'unavailable';
@@ -88,6 +88,9 @@ export interface ScreenWakeLock {
 
 export interface Network {
   isOnline(): Promise<boolean>;
+  /** Also true on Ethernet. */
+  isOnWifi(): Promise<boolean>;
+  /** Also reports a change between Wi-Fi and mobile data. */
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 

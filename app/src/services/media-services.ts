@@ -57,8 +57,14 @@ export interface DownloaderTask {
 
 /** The operating system's download queue, which runs while JavaScript does not. */
 export interface Downloader {
-  startTask(task: { taskId: string; url: string; destinationUri: string }): void;
+  /** True if the operating system holds a task with `requiresWifi` by itself. Otherwise it ignores that field. */
+  waitsForWifi: boolean;
+  /** Sets the texts of the notification that Android 14 shows during a download. */
+  setNotificationTexts(texts: { title: string; body: string }): void;
+  startTask(task: { taskId: string; url: string; destinationUri: string; requiresWifi?: boolean }): void;
   pauseTask(taskId: string): void;
+  /** Resolves once the received bytes of every running task are stored. */
+  pauseAllTasks(): Promise<void>;
   /** Pauses a task that receives nothing, unless the operating system reconnects it by itself. */
   pauseStalledTask(taskId: string): void;
   resumeTask(taskId: string): void;

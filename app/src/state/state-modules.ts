@@ -8,6 +8,7 @@ import { deviceModule } from './core/device';
 import type { StateModule } from './core/state-module';
 import { editionsModule } from './editions/editions-module';
 import { khatmahModule } from './khatmah/khatmah-module';
+import { launchLinksModule } from './launch/launch-links';
 import { locationModule } from './location/location-module';
 import { quranModule } from './quran/quran-module';
 import { recitationModule } from './recitation/recitation-module';
@@ -18,6 +19,7 @@ import { widgetsModule } from './widgets/widgets-module';
 /** In start order. `deviceModule` is first because it sets the time that the others read. */
 export const STATE_MODULES: StateModule[] = [
   deviceModule,
+  launchLinksModule,
   settingsModule,
   locationModule,
   calendarModule,

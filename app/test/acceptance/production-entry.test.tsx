@@ -45,14 +45,9 @@ async function deliverUntil(phone, time: Date) {
   return deliverDueNotifications(phone.notifications);
 }
 
-beforeAll(async () => {
+beforeAll(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = true;
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
-  const reciters = await createScenarioServices().mediaSource.listReciters();
-  globalThis.fetch = async (url) => ({
-    status: url.endsWith('/media/catalog.json') ? 200 : 404,
-    text: async () => JSON.stringify({ reciters }),
-  });
   // The backend has only its catalog, and the app logs a warning for each other request.
   jest.spyOn(console, 'warn').mockImplementation();
   jest.spyOn(console, 'error');
@@ -80,14 +75,24 @@ it('goes from the first launch to scheduled adhans', async () => {
   });
 });
 
-it('opens the adhan screen on a cold start from its notification', async () => {
-  const phone = setUpPhone();
-  const [notification] = await deliverUntil(phone, AFTER_MAGHRIB);
-  phone.notifications.lastResponse = { notification, actionIdentifier: 'expo.modules.notifications.actions.DEFAULT' };
+describe('a cold start from an adhan notification', () => {
+  async function launchFromNotification(phone, notification) {
+    const actionIdentifier = 'expo.modules.notifications.actions.DEFAULT';
+    phone.notifications.lastResponse = { notification, actionIdentifier };
+    return (await launchApp(phone)).navigation.getCurrentRoute();
+  }
 
-  const { screen } = await launchApp(phone);
+  it('opens the adhan screen, and not again when the system restores the process', async () => {
+    const phone = setUpPhone();
+    const [notification] = await deliverUntil(phone, AFTER_MAGHRIB);
 
-  expect(screen.queryByText('Supplication after the adhan')).not.toBeNull();
+    const routes = [
+      await launchFromNotification(phone, notification),
+      await launchFromNotification(phone, notification),
+    ];
+
+    expect(routes).toMatchObject([{ name: 'Adhan', params: { prayer: 'maghrib' } }, { name: 'Home' }]);
+  });
 });
 
 it(`snoozes a prayer ${isAndroid ? 'without opening the app' : 'on a cold start'}`, async () => {
@@ -132,7 +137,9 @@ if (isAndroid) {
     });
 
     it('draws the next prayer', () => {
-      expect(JSON.stringify(phone.nativeModules.AndroidWidget.drawWidgetById.mock.lastCall)).toContain('Maghrib');
+      expect(JSON.stringify(phone.nativeModules.AndroidWidget.drawWidgetById.mock.lastCall)).toContain(
+        'Maghrib',
+      );
     });
 
     it('dismisses all but the newest 12 notifications', () => {
@@ -166,7 +173,9 @@ it('shares the image of a card', async () => {
 
 async function startDownload(phone, launchOptions = {}) {
   const app = await launchApp(phone, launchOptions);
-  await app.runAndSettle(() => app.navigation.navigate('ReciterDownloads', SCREEN_PARAMETERS.ReciterDownloads));
+  await app.runAndSettle(() =>
+    app.navigation.navigate('ReciterDownloads', SCREEN_PARAMETERS.ReciterDownloads),
+  );
   await app.pressButton(/^Download .*Al-Fatihah/);
   const [task] = phone.nativeModules.RNBackgroundDownloader.download.mock.lastCall;
   return { ...app, task };
@@ -181,6 +190,48 @@ it('downloads a surah', async () => {
   await runAndSettle(() => reactNative.DeviceEventEmitter.emit('downloadComplete', { id: task.id }));
 
   expect(screen.queryByText('1 of 114 downloaded')).not.toBeNull();
+});
+
+describe('a change to Arabic during a download, in an app that a link launched', () => {
+  const launchUrl = 'remembrance://qibla';
+  let phone, downloader, task, reloadedApp;
+  beforeAll(async () => {
+    phone = setUpPhone();
+    downloader = phone.nativeModules.RNBackgroundDownloader;
+    const app = await startDownload(phone, { launchUrl });
+    task = app.task;
+    await app.runAndSettle(() => app.navigation.navigate('LanguageSettings'));
+    await app.pressByRole('radio', /^العربية/);
+    downloader.getExistingDownloadTasks.mockResolvedValue([{ id: task.id, state: downloader.TaskSuspended }]);
+    reloadedApp = await launchApp(phone, { launchUrl });
+  });
+
+  it('pauses the download before it reloads', () => {
+    expect(downloader.pauseTask.mock.invocationCallOrder[0]).toBeLessThan(
+      phone.reloadAppAsync.mock.invocationCallOrder[0],
+    );
+  });
+
+  it('resumes the same task after the reload', () => {
+    expect(downloader.resumeTask).toHaveBeenCalledWith(task.id);
+  });
+
+  it('does not open the launch link again', () => {
+    expect(reloadedApp.navigation.getCurrentRoute().name).toBe('Home');
+  });
+
+  it('leaves no notification in English', () => {
+    expect(listPending(phone, /[a-z]/)).toEqual([]);
+  });
+
+  if (isAndroid) {
+    it('groups the download under an Arabic title', () => {
+      expect(JSON.parse(task.metadata).groupId).toBe('downloads');
+      expect(downloader.setNotificationGroupingConfig.mock.lastCall).toMatchObject([
+        { enabled: true, showNotificationsEnabled: true, texts: { groupTitle: 'تنزيل التلاوات' } },
+      ]);
+    });
+  }
 });
 
 describe('every screen', () => {

@@ -26,6 +26,8 @@ export async function startProcess(phone, { launchUrl = null, appState = 'backgr
     .spyOn(AppRegistry, 'registerHeadlessTask')
     .mockImplementation((name, getTask) => phone.tasks.set(name, getTask()));
   require('../../index');
+  // Expo installs its native fetch when it loads.
+  globalThis.fetch = phone.fetch;
   return reactNative;
 }
 
@@ -59,6 +61,7 @@ export async function launchApp(phone, { launchUrl = null } = {}) {
     runAndSettle,
     pressByRole,
     pressButton: (name: string | RegExp) => pressByRole('button', name),
-    enterText: async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text),
+    enterText: async (label: string, text: string) =>
+      fireEvent.changeText(await screen.findByLabelText(label), text),
   };
 }

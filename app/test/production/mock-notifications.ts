@@ -23,7 +23,10 @@ export function deliverDueNotifications(system) {
 export function createNotificationsModule(system) {
   return {
     ...jest.requireActual('expo-notifications'),
-    getPermissionsAsync: async () => ({ status: system.isPermitted ? 'granted' : 'undetermined', canAskAgain: true }),
+    getPermissionsAsync: async () => ({
+      status: system.isPermitted ? 'granted' : 'undetermined',
+      canAskAgain: true,
+    }),
     requestPermissionsAsync: async () => void (system.isPermitted = true),
     getExactAlarmPermissionsAsync: async () => ({ granted: true }),
     getNotificationChannelsAsync: async () => [...system.channels.values()],

@@ -3,6 +3,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { createScenarioServices } from '../../../dev/scenario';
 import { createNotificationsModule, createNotificationSystem } from './mock-notifications';
 
 const createSubscription = () => ({ remove: jest.fn() });
@@ -36,8 +37,21 @@ function createAssetModule() {
   return { Asset: { fromModule: (assetPath) => ({ downloadAsync: () => copyAsset(assetPath) }) } };
 }
 
+/** Acts as a backend that has only its catalog of reciters. */
+async function fetchFromBackend(url: string) {
+  const reciters = await createScenarioServices().mediaSource.listReciters();
+  return {
+    status: url.endsWith('/media/catalog.json') ? 200 : 404,
+    text: async () => JSON.stringify({ reciters }),
+  };
+}
+
 function createSensor() {
-  return { isAvailableAsync: async () => true, setUpdateInterval: jest.fn(), addListener: createSubscription };
+  return {
+    isAvailableAsync: async () => true,
+    setUpdateInterval: jest.fn(),
+    addListener: createSubscription,
+  };
 }
 
 /** Mocks the third-party native modules with a new phone in Cairo, and returns the state that outlasts a process. */
@@ -48,6 +62,7 @@ export function mockPhone() {
     tasks: new Map(),
     /** jest-expo keeps its files in memory, so one instance of the module is one disk. */
     fileSystem: undefined,
+    fetch: fetchFromBackend,
     registerRootComponent: jest.fn(),
     reloadAppAsync: jest.fn(),
     shareAsync: jest.fn(),
@@ -83,7 +98,10 @@ export function mockPhone() {
     'expo-alternate-app-icons': () => ({ getAppIconName: () => null }),
     'expo-asset': createAssetModule,
     'expo-audio': () => ({}),
-    'expo-background-task': () => ({ registerTaskAsync: jest.fn(), BackgroundTaskResult: { Success: 1, Failed: 2 } }),
+    'expo-background-task': () => ({
+      registerTaskAsync: jest.fn(),
+      BackgroundTaskResult: { Success: 1, Failed: 2 },
+    }),
     'expo-battery': () => ({ isBatteryOptimizationEnabledAsync: async () => false }),
     'expo-crypto': () => ({
       randomUUID,
@@ -92,7 +110,10 @@ export function mockPhone() {
     }),
     'expo-file-system': () => (phone.fileSystem ??= jest.requireActual('expo-file-system')),
     'expo-font': () => ({ useFonts: () => [true, null], loadAsync: async () => undefined }),
-    'expo-keep-awake': () => ({ activateKeepAwakeAsync: async () => undefined, deactivateKeepAwake: jest.fn() }),
+    'expo-keep-awake': () => ({
+      activateKeepAwakeAsync: async () => undefined,
+      deactivateKeepAwake: jest.fn(),
+    }),
     'expo-localization': () => ({
       getCalendars: () => [{ timeZone: 'Africa/Cairo', uses24hourClock: false }],
       getLocales: () => [{ languageCode: 'en', languageTag: 'en-US', textDirection: 'ltr' }],
@@ -104,7 +125,11 @@ export function mockPhone() {
     }),
     'expo-notifications': () => createNotificationsModule(phone.notifications),
     'expo-secure-store': () => ({ getItemAsync: async () => null }),
-    'expo-sensors': () => ({ Accelerometer: createSensor(), DeviceMotion: createSensor(), Magnetometer: createSensor() }),
+    'expo-sensors': () => ({
+      Accelerometer: createSensor(),
+      DeviceMotion: createSensor(),
+      Magnetometer: createSensor(),
+    }),
     'expo-sharing': () => ({ shareAsync: phone.shareAsync }),
     'expo-splash-screen': () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }),
     'expo-task-manager': () => ({ defineTask: (name, runTask) => phone.tasks.set(name, runTask) }),
@@ -114,7 +139,8 @@ export function mockPhone() {
     }),
     'react-native-view-shot': () => ({ captureRef: async () => '/cache/image.png' }),
   };
-  for (const [moduleName, createModule] of Object.entries(moduleFactories)) jest.doMock(moduleName, createModule);
+  for (const [moduleName, createModule] of Object.entries(moduleFactories))
+    jest.doMock(moduleName, createModule);
   mockAssetReferences();
   return phone;
 }

@@ -18,6 +18,8 @@ export interface DeliveredNotification extends NotificationRequest {
 
 /** Enforces the platform's limit, and delivers what became due whenever it is read after the clock moved. */
 export class FakeNotificationCenter implements NotificationCenter {
+  /** Shared by all instances, so that a delivery ID is also new after a relaunch. */
+  private static openCount = 0;
   platform: AlertPlatform = 'ios';
   requests = new Map<string, NotificationRequest>();
   /** Listed as pending but never delivered, as after a force stop on Android. */
@@ -100,10 +102,12 @@ export class FakeNotificationCenter implements NotificationCenter {
       this.dismissed.add(notification);
   }
 
-  subscribeToOpens(listener: (link: string) => void): () => void {
-    if (this.launchLink !== null) listener(this.launchLink);
+  subscribeToOpens(listener: (link: string, deliveryId: string) => void): () => void {
+    const reportOpen = (link: string): void =>
+      listener(link, `delivery-${FakeNotificationCenter.openCount++}`);
+    if (this.launchLink !== null) reportOpen(this.launchLink);
     this.launchLink = null;
-    return this.opens.subscribe(listener);
+    return this.opens.subscribe(reportOpen);
   }
 
   subscribeToActions(listener: (response: ActionResponse) => Promise<void>): () => void {

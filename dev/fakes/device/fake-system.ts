@@ -21,9 +21,19 @@ export class FakeAppLifecycle extends ListenerSet<boolean> implements AppLifecyc
 
 export class FakeNetwork extends ListenerSet<boolean> implements Network {
   isConnected = true;
+  hasWifi = true;
 
   async isOnline(): Promise<boolean> {
     return this.isConnected;
+  }
+
+  async isOnWifi(): Promise<boolean> {
+    return this.isConnected && this.hasWifi;
+  }
+
+  setWifi(hasWifi: boolean): void {
+    this.hasWifi = hasWifi;
+    this.notifyListeners(this.isConnected);
   }
 
   setOnline(isOnline: boolean): void {

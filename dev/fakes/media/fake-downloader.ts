@@ -17,9 +17,15 @@ export interface FakeTask extends DownloaderTask, TaskRequest {
 /** A download queue whose tasks advance only when told to. A stopped task leaves its partial file behind. */
 export class FakeDownloader extends ListenerSet<DownloadEvent> implements Downloader {
   tasks: FakeTask[] = [];
+  waitsForWifi = false;
+  notificationTitle = '';
 
   constructor(private readonly mediaFiles: FakeMediaFiles) {
     super();
+  }
+
+  setNotificationTexts({ title }: { title: string }): void {
+    this.notificationTitle = title;
   }
 
   startTask(request: TaskRequest): FakeTask {
@@ -31,6 +37,10 @@ export class FakeDownloader extends ListenerSet<DownloadEvent> implements Downlo
   pauseTask(taskId: string): void {
     const task = this.findTask(taskId);
     if (task) Object.assign(task, { state: 'paused', isStalled: false });
+  }
+
+  async pauseAllTasks(): Promise<void> {
+    for (const { taskId } of this.tasks) this.pauseTask(taskId);
   }
 
   pauseStalledTask(taskId: string): void {

@@ -1,4 +1,8 @@
-import type { NextPrayerContent, WidgetName, WidgetSnapshot } from '../../../app/src/domain/widgets/widget-snapshot';
+import type {
+  NextPrayerContent,
+  WidgetName,
+  WidgetSnapshot,
+} from '../../../app/src/domain/widgets/widget-snapshot';
 import type { HomeScreenWidgets } from '../../../app/src/services/widget-services';
 
 class FakeWidgets implements HomeScreenWidgets {

@@ -96,6 +96,7 @@ export const downloads: ArabicCatalog<typeof english.downloads> = {
     cancel: 'إلغاء تنزيل {{name}}',
     delete: 'حذف تلاوة {{name}}',
   },
+  notification: { title: 'تنزيل التلاوات', body: 'للاستماع دون اتصال' },
   downloadAll: 'تنزيل الكل',
   downloadRest: 'تنزيل الباقي',
   pauseAll: 'إيقاف الكل',

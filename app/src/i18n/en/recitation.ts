@@ -89,6 +89,7 @@ export const downloads = {
     cancel: 'Cancel downloading {{name}}',
     delete: 'Delete {{name}}',
   },
+  notification: { title: 'Recitation downloads', body: 'For listening without a connection' },
   downloadAll: 'Download all',
   downloadRest: 'Download the rest',
   pauseAll: 'Pause all',

@@ -116,7 +116,7 @@ describe('delivered notifications', () => {
 
     notificationCenter.subscribeToOpens(listener);
 
-    expect(listener.mock.calls).toEqual([['khatmah']]);
+    expect(listener.mock.calls).toEqual([['khatmah', 'id/0']]);
     expect(library.clearLastNotificationResponse).toHaveBeenCalled();
   });
 

@@ -49,10 +49,10 @@ async function reportAction(
   await completionsByPress.get(pressKey);
 }
 
-export function subscribeToOpens(listener: (link: string) => void): Unsubscribe {
-  return subscribeToResponses(isTap, ({ notification }) => {
-    const link = notification.request.content.data?.link;
-    if (typeof link === 'string') listener(link);
+export function subscribeToOpens(listener: (link: string, deliveryId: string) => void): Unsubscribe {
+  return subscribeToResponses(isTap, ({ notification: { request, date } }) => {
+    const link = request.content.data?.link;
+    if (typeof link === 'string') listener(link, `${request.identifier}/${date}`);
   });
 }
 

@@ -121,13 +121,13 @@ it('clock: replaces a zone name that Intl rejects with a fixed offset', () => {
 
 describe('layoutDirection', () => {
   it('reloads when the direction differs from that of the runtime', async () => {
-    await layoutDirection.reloadIfChanged(!I18nManager.isRTL);
+    await layoutDirection.reloadIfChanged(!I18nManager.isRTL, jest.fn());
 
     expect(reloadAppAsync).toHaveBeenCalledTimes(1);
   });
 
   it('does not reload when the direction is unchanged', async () => {
-    await layoutDirection.reloadIfChanged(I18nManager.isRTL);
+    await layoutDirection.reloadIfChanged(I18nManager.isRTL, jest.fn());
 
     expect(reloadAppAsync).not.toHaveBeenCalled();
   });

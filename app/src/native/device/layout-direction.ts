@@ -9,7 +9,9 @@ export const layoutDirection: LayoutDirection = {
     I18nManager.allowRTL(isRightToLeft);
     I18nManager.forceRTL(isRightToLeft);
   },
-  async reloadIfChanged(isRightToLeft) {
-    if (I18nManager.isRTL !== isRightToLeft) await reloadAppAsync('Layout direction changed');
+  async reloadIfChanged(isRightToLeft, prepareReload) {
+    if (I18nManager.isRTL === isRightToLeft) return;
+    await prepareReload();
+    await reloadAppAsync('Layout direction changed');
   },
 };

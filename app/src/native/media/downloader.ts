@@ -2,6 +2,7 @@ import {
   completeHandler,
   createDownloadTask,
   getExistingDownloadTasks,
+  setConfig,
 } from '@kesha-antonov/react-native-background-downloader';
 import { Platform } from 'react-native';
 
@@ -16,6 +17,9 @@ type NativeTask = ReturnType<typeof createDownloadTask>;
 
 /** Android's `errorCode` for an exception. For a refused request it is the HTTP status. */
 const EXCEPTION_ERROR_CODE = -1;
+
+/** Android collapses the notifications of the tasks of one group into one. */
+const TASK_METADATA = { groupId: 'downloads' };
 
 function getTaskState({ state }: NativeTask): DownloaderTask['state'] {
   if (state === 'DONE') return 'done';
@@ -50,9 +54,31 @@ export function createDownloader(): Downloader {
   };
 
   return {
-    startTask: ({ taskId, url, destinationUri }) =>
-      attachTask(createDownloadTask({ id: taskId, url, destination: decodeURI(destinationUri) })).start(),
+    // iOS has the setting only for the whole session, and changing it cancels every running task.
+    waitsForWifi: Platform.OS === 'android',
+    setNotificationTexts({ title, body }) {
+      const texts = {
+        groupTitle: title,
+        groupText: body,
+        downloadTitle: title,
+        downloadStarting: body,
+        downloadProgress: body,
+        downloadPaused: body,
+      };
+      // The mode "summaryOnly" would post a blank notification for each task, and English text in its summary.
+      setConfig({ showNotificationsEnabled: true, notificationsGrouping: { enabled: true, texts } });
+    },
+    startTask({ taskId, url, destinationUri, requiresWifi }) {
+      const options = { metadata: TASK_METADATA, isAllowedOverMetered: !requiresWifi };
+      attachTask(
+        createDownloadTask({ id: taskId, url, destination: decodeURI(destinationUri), ...options }),
+      ).start();
+    },
     pauseTask: (taskId) => void tasks.get(taskId)?.pause(),
+    async pauseAllTasks() {
+      const runningTasks = [...tasks.values()].filter((task) => getTaskState(task) === 'running');
+      await Promise.all(runningTasks.map((task) => task.pause()));
+    },
     pauseStalledTask(taskId) {
       if (Platform.OS === 'android') void tasks.get(taskId)?.pause();
     },

@@ -169,11 +169,14 @@ describe('the Live Activity', () => {
     AppState.currentState = 'active';
   });
 
-  it.each(['banner', 'compactTrailing', 'expandedBottom'])('counts down to the prayer in %s', async (section) => {
-    const { upper } = findTimer((await renderCountdown())[section]).props.timerInterval;
+  it.each(['banner', 'compactTrailing', 'expandedBottom'])(
+    'counts down to the prayer in %s',
+    async (section) => {
+      const { upper } = findTimer((await renderCountdown())[section]).props.timerInterval;
 
-    expect(upper.getTime()).toBe(content.targetTimestamp);
-  });
+      expect(upper.getTime()).toBe(content.targetTimestamp);
+    },
+  );
 
   it('shows the time in place of the timer once the prayer has begun', async () => {
     const { banner } = await renderCountdown({ isStale: true });

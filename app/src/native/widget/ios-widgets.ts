@@ -4,7 +4,12 @@ import { AppState } from 'react-native';
 
 import { getRemainingEntries, type WidgetSnapshot } from '../../domain/widgets/widget-snapshot';
 import type { HomeScreenWidgets } from '../../services/widget-services';
-import { createIosWidgetProps, IOS_COUNTDOWN, IOS_WIDGETS, type IosLayoutOptions } from '../../widgets/ios/widget-definitions';
+import {
+  createIosWidgetProps,
+  IOS_COUNTDOWN,
+  IOS_WIDGETS,
+  type IosLayoutOptions,
+} from '../../widgets/ios/widget-definitions';
 
 /** The widget extension takes the direction of the first system language that it has a localization for. */
 function isExtensionRightToLeft(): boolean {
@@ -35,7 +40,11 @@ export const iosWidgets: HomeScreenWidgets = {
   },
   requestPin: async () => false,
   async showCountdown(content, snapshot) {
-    const props = { ...createIosWidgetProps(content, getLayoutOptions(snapshot)), content, startTimestamp: Date.now() };
+    const props = {
+      ...createIosWidgetProps(content, getLayoutOptions(snapshot)),
+      content,
+      startTimestamp: Date.now(),
+    };
     const staleDate = new Date(content.targetTimestamp);
     const activities = IOS_COUNTDOWN.getInstances();
     // An activity lasts 8 hours from its start, so a new one replaces it. Only the foreground can start one.

@@ -10,7 +10,9 @@ const MIDNIGHT = '2027-01-10T00:00:00+02:00';
 const NEXT_AFTERNOON = '2027-01-10T16:00:00+02:00';
 
 const listAlarmPrayers = (deliveries) =>
-  deliveries.filter(({ channel }) => channel.usage === 'alarm').map(({ prayerReference }) => prayerReference.prayer);
+  deliveries
+    .filter(({ channel }) => channel.usage === 'alarm')
+    .map(({ prayerReference }) => prayerReference.prayer);
 
 describe('silent mode on Android', () => {
   async function installApp() {

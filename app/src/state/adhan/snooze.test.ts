@@ -18,7 +18,11 @@ it('reminds once, 10 minutes after the press, with the end of the prayer', async
   const { deliverUntil } = await snoozeFajrAt('05:21');
 
   expect(deliverUntil(NOON, 'Reminder')).toMatchObject([
-    { title: 'Reminder: Fajr prayer', body: 'Sunrise is at 6:52\u00a0AM.', time: new Date('2027-01-09T05:31:00+02:00') },
+    {
+      title: 'Reminder: Fajr prayer',
+      body: 'Sunrise is at 6:52\u00a0AM.',
+      time: new Date('2027-01-09T05:31:00+02:00'),
+    },
   ]);
 });
 

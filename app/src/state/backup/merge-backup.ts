@@ -1,13 +1,14 @@
 import { mergeRecords } from '../../domain/backup/merge-records';
 import { INITIAL_SYNC_STATE, type SyncState } from '../../domain/backup/sync-state';
 import { servicesAtom } from '../core/services';
+import { reloadForDirectionAtom } from '../launch/reload';
 import { localeAtom } from '../settings/locale';
 import { replacedInvalidKeysAtom } from '../storage/stored-atoms';
 import { runBackupAtom } from './back-up';
 import { createBackupAction } from './backup-action';
 import { hashRecoveryCopies } from './backup-records';
 import { baseHashesAtom, syncStateAtom } from './backup-state';
-import { applyLayoutDirection, replaceDataAtom } from './restore';
+import { replaceDataAtom } from './restore';
 import { readCurrentBackup } from './restore-sources';
 
 /** "Keep both": merges the account's current document into this device's data, and uploads the result. */
@@ -23,5 +24,5 @@ export const mergeBackupAtom = createBackupAction(async (get, set) => {
   });
   get(servicesAtom).toast.showMessage(get(localeAtom).t('backup.conflict.merged'), 'success');
   await set(runBackupAtom);
-  await applyLayoutDirection(get);
+  await set(reloadForDirectionAtom, get(localeAtom).isRightToLeft);
 });

@@ -7,6 +7,7 @@ import { INITIAL_SYNC_STATE, type SyncState } from '../../domain/backup/sync-sta
 import { encodeStoredValue } from '../../domain/storage/stored-format';
 import type { StorageEntry } from '../../services/device-services';
 import { servicesAtom } from '../core/services';
+import { reloadForDirectionAtom } from '../launch/reload';
 import { clearUndoStackAtom } from '../core/undo';
 import { manualLocationAtom } from '../location/location';
 import { localeAtom } from '../settings/locale';
@@ -94,12 +95,6 @@ export const replaceDataAtom = atom(
   },
 );
 
-/** Reloads the app if the new data has a language of the other direction, once every pending write is stored. */
-export async function applyLayoutDirection(get: Getter): Promise<void> {
-  if (await get(repositoryAtom).flushWrites())
-    await get(servicesAtom).layoutDirection.reloadIfChanged(get(localeAtom).isRightToLeft);
-}
-
 export const restoreBackupAtom = createBackupAction(async (get, set, candidate: RestoreCandidate) => {
   await set(replaceDataAtom, async () => [
     ...addMissingLocation(get, candidate.backup.records),
@@ -108,5 +103,5 @@ export const restoreBackupAtom = createBackupAction(async (get, set, candidate: 
   set(skipRestoredStepsAtom);
   void set(backUpIfDueAtom);
   get(servicesAtom).toast.showMessage(get(localeAtom).t('backup.restore.done'), 'success');
-  await applyLayoutDirection(get);
+  await set(reloadForDirectionAtom, get(localeAtom).isRightToLeft);
 });

@@ -56,7 +56,9 @@ describe('a pending adhan whose new time has passed', () => {
     await runAction(setPrayerOffsetAtom, 'maghrib', -10);
     await runAction(setPrayerOffsetAtom, 'maghrib', 0);
 
-    expect(deliverUntil(MIDNIGHT, 'Maghrib')).toMatchObject([{ time: new Date('2027-01-09T17:12:00+02:00') }]);
+    expect(deliverUntil(MIDNIGHT, 'Maghrib')).toMatchObject([
+      { time: new Date('2027-01-09T17:12:00+02:00') },
+    ]);
   });
 
   it('does not sound hours late in a distant city', async () => {
@@ -76,5 +78,8 @@ it('sounds Maghrib and Isha once each after choosing Alexandria at 17:14 and ISN
   await openAppAt('2027-01-09T18:25:00+02:00');
   await runAction(updatePrayerSettingsAtom, { method: 'ISNA' });
 
-  expect(deliverUntil(MIDNIGHT).map(({ prayerReference }) => prayerReference.prayer)).toEqual(['maghrib', 'isha']);
+  expect(deliverUntil(MIDNIGHT).map(({ prayerReference }) => prayerReference.prayer)).toEqual([
+    'maghrib',
+    'isha',
+  ]);
 });

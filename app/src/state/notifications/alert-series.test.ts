@@ -6,6 +6,7 @@ import {
   HEAVY_USER_REMINDERS,
 } from '../../../../dev/fakes/alert/alert-scenarios';
 import type { Scenario } from '../../../../dev/scenario';
+import { createAnnouncement } from '../../../test/create-test-calendar';
 import { createTestStore } from '../../../test/create-test-store';
 import { DEFAULT_ADHAN_SETTINGS, type AdhanSetting } from '../../domain/adhan/adhan-settings';
 import { DEFAULT_SUHOOR_ALARM } from '../../domain/alerts/suhoor-alarm';
@@ -176,7 +177,12 @@ describe('suhoor alarm', () => {
   ])(
     'with hijriOffset %i sounds on each day from %s to %s, and not on Eid',
     async (hijriOffset, firstDate, lastDate) => {
-      const { listByTitle } = await simulateClosedApp({ ...scenario, prayerSettings: { hijriOffset } }, 40);
+      const hijriAnnouncements = [createAnnouncement(9, '2027-02-08'), createAnnouncement(10, '2027-03-09')];
+
+      const { listByTitle } = await simulateClosedApp(
+        { ...scenario, prayerSettings: { hijriOffset, hijriAnnouncements } },
+        40,
+      );
 
       const dates = listByTitle(/suhoor/).map(({ time }) => getCivilDate(time, 'Africa/Cairo'));
       expect([dates[0], dates.at(-1), dates.length]).toEqual([firstDate, lastDate, 29]);

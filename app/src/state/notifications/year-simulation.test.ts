@@ -22,7 +22,17 @@ const OWED_MINUTES = 10;
 const visitArbitrary = fc.record({
   skippedPrayerCount: fc.oneof({ arbitrary: fc.nat(2), weight: 2 }, { arbitrary: fc.nat(50), weight: 1 }),
   secondsAfterPrayer: fc.integer({ min: -1800, max: 1800 }),
-  change: fc.constantFrom('city', 'city', 'method', 'offset', 'offset', 'offset', 'muteHour', 'muteDays', 'unmute'),
+  change: fc.constantFrom(
+    'city',
+    'city',
+    'method',
+    'offset',
+    'offset',
+    'offset',
+    'muteHour',
+    'muteDays',
+    'unmute',
+  ),
   cityIndex: fc.nat(CITY_NAMES.length - 1),
   method: fc.constantFrom(...PRESET_METHOD_IDS),
   offsetMinutes: fc.integer({ min: -30, max: 30 }),
@@ -33,11 +43,12 @@ const visitArbitrary = fc.record({
 function listPrayers(store) {
   const calculateTimes = store.get(prayerCalculatorAtom);
   const muteEnd = store.get(muteEndAtom);
-  return Array.from({ length: 15 }, (_, index) => addCivilDays(store.get(todayAtom), index - 2)).flatMap((date) =>
-    PRAYER_NAMES.map((prayer) => {
-      const time = calculateTimes(date)[prayer];
-      return { key: `${date} ${prayer}`, prayer, time, isMuted: muteEnd !== null && time < muteEnd };
-    }),
+  return Array.from({ length: 15 }, (_, index) => addCivilDays(store.get(todayAtom), index - 2)).flatMap(
+    (date) =>
+      PRAYER_NAMES.map((prayer) => {
+        const time = calculateTimes(date)[prayer];
+        return { key: `${date} ${prayer}`, prayer, time, isMuted: muteEnd !== null && time < muteEnd };
+      }),
   );
 }
 
@@ -78,7 +89,9 @@ async function simulateYear(platform, seed: number) {
     const pendingKeys = comingPrayers.filter(({ time }) => time > now).map(({ key }) => key);
     const isOwed = ({ key, time }) => pendingKeys.includes(key) && time > addMinutes(now, -OWED_MINUTES);
     recordDuePrayers(
-      listPrayers(store).filter((prayer) => prayer.time <= closingTime && (prayer.time > now || isOwed(prayer))),
+      listPrayers(store).filter(
+        (prayer) => prayer.time <= closingTime && (prayer.time > now || isOwed(prayer)),
+      ),
     );
     clock.setNow(closingTime);
   }

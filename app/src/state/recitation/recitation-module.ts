@@ -10,6 +10,7 @@ import { startDownloadWatchdog } from '../downloads/download-watchdog';
 import { downloadCollection, invalidateFilePathsAtom } from '../downloads/downloads';
 import { storeMissingTimingsAtom } from '../downloads/offline-timings';
 import { reconcileDownloadsAtom } from '../downloads/reconcile-downloads';
+import { localeAtom } from '../settings/locale';
 import { audioOptionsAtom, hasQueueAtom, savedPositionMsAtom, trackAtom } from './playback';
 import { recitationSettingsAtom } from './recitation-settings';
 import { catalogAtom, catalogTimestampAtom, refreshCatalogAtom } from './reciters';
@@ -23,6 +24,14 @@ const applyAudioOptionsAtom = atom(null, (get) => {
 
 const handleConnectionChangeAtom = atom(null, (get, set) => {
   if (get(isOnlineAtom) && get(isForegroundAtom)) set(retryUnavailableDownloadsAtom);
+});
+
+const applyNotificationTextsAtom = atom(null, (get) => {
+  const { t } = get(localeAtom);
+  get(servicesAtom).downloader.setNotificationTexts({
+    title: t('downloads.notification.title'),
+    body: t('downloads.notification.body'),
+  });
 });
 
 export const recitationModule: StateModule = {
@@ -40,7 +49,11 @@ export const recitationModule: StateModule = {
     store.sub(audioOptionsAtom, () => store.set(applyAudioOptionsAtom));
     store.sub(isOnlineAtom, () => store.set(handleConnectionChangeAtom));
   },
-  startDeferredSubscriptions: startDownloadWatchdog,
+  startDeferredSubscriptions(store) {
+    startDownloadWatchdog(store);
+    store.set(applyNotificationTextsAtom);
+    store.sub(localeAtom, () => store.set(applyNotificationTextsAtom));
+  },
   async refreshState(store) {
     store.set(invalidateFilePathsAtom);
     await store.set(reconcileDownloadsAtom);

@@ -5,7 +5,7 @@ import { atom } from 'jotai/vanilla';
 import { createLocale, resolveLanguage, type Locale } from '../../i18n/locale';
 import { deviceUses24HourClockAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
-import { repositoryAtom } from '../storage/repository';
+import { reloadForDirectionAtom } from '../launch/reload';
 import { displaySettingsAtom, updateDisplaySettingsAtom } from './settings';
 
 export const languageAtom = atom(
@@ -32,10 +32,8 @@ export function useLocale(): Locale {
   return useAtomValue(localeAtom);
 }
 
-/** Sets the language. A change of direction reloads the app, but only once every pending write is stored. */
+/** Sets the language. A change of direction reloads the app. */
 export const changeLanguageAtom = atom(null, async (get, set, language: Language) => {
   set(updateDisplaySettingsAtom, { language });
-  if (await get(repositoryAtom).flushWrites()) {
-    await get(servicesAtom).layoutDirection.reloadIfChanged(get(localeAtom).isRightToLeft);
-  }
+  await set(reloadForDirectionAtom, get(localeAtom).isRightToLeft);
 });

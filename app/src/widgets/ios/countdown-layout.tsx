@@ -33,7 +33,12 @@ export function renderIosCountdown(
 
   const renderLine = (text: string, size: number, color = colors.text): JSX.Element => (
     <Text
-      modifiers={[font({ size, weight: 'medium' }), foregroundStyle(color), lineLimit(1), minimumScaleFactor(0.6)]}
+      modifiers={[
+        font({ size, weight: 'medium' }),
+        foregroundStyle(color),
+        lineLimit(1),
+        minimumScaleFactor(0.6),
+      ]}
     >
       {text}
     </Text>
@@ -68,7 +73,9 @@ export function renderIosCountdown(
   ];
   const row = <HStack>{reversesRows ? cells.reverse() : cells}</HStack>;
   return {
-    banner: <VStack modifiers={[padding({ all: 16 }), activityBackgroundTint(colors.backgroundTop)]}>{row}</VStack>,
+    banner: (
+      <VStack modifiers={[padding({ all: 16 }), activityBackgroundTint(colors.backgroundTop)]}>{row}</VStack>
+    ),
     compactLeading: renderLine(content.title, 14),
     compactTrailing: renderTimer(14, 58),
     minimal: <Image systemName="moon.stars.fill" color={colors.accent} />,

@@ -1,4 +1,12 @@
-import { AccessoryWidgetBackground, HStack, Rectangle, Spacer, Text, VStack, ZStack } from '@expo/ui/swift-ui';
+import {
+  AccessoryWidgetBackground,
+  HStack,
+  Rectangle,
+  Spacer,
+  Text,
+  VStack,
+  ZStack,
+} from '@expo/ui/swift-ui';
 import {
   accessibilityElement,
   accessibilityLabel,
