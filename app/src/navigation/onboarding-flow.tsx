@@ -3,24 +3,39 @@ import type { ReactNode } from 'react';
 
 import { NotificationsStep } from '../features/alerts/notifications-step';
 import { LocationStep } from '../features/location/location-step';
+import { DoubleTapGuard } from '../features/onboarding/double-tap-guard';
 import { LanguageStep } from '../features/onboarding/language-step';
 import { StepScreen } from '../features/onboarding/step-screen';
+import { TimesStep } from '../features/onboarding/times-step';
 import { locationAtom } from '../state/location/location';
-import { onboardingStepAtom, type OnboardingStep } from '../state/settings/settings';
+import { completeOnboardingStepAtom } from '../state/settings/onboarding';
+import type { OnboardingStep } from '../state/settings/settings';
+
+function CurrentStep({ step }: { step: OnboardingStep }): ReactNode {
+  const location = useAtomValue(locationAtom);
+  const completeStep = useSetAtom(completeOnboardingStepAtom);
+  if (step === 'language') return <LanguageStep onComplete={() => completeStep(step)} />;
+  if (step === 'times' && location)
+    return <TimesStep location={location} onComplete={() => completeStep(step)} />;
+  if (step === 'notifications') {
+    return (
+      <StepScreen step={step}>
+        <NotificationsStep onComplete={() => completeStep(step)} />
+      </StepScreen>
+    );
+  }
+  return (
+    <StepScreen step="location">
+      <LocationStep onComplete={() => completeStep('location')} />
+    </StepScreen>
+  );
+}
 
 export function OnboardingFlow({ step }: { step: OnboardingStep }): ReactNode {
-  const setStep = useSetAtom(onboardingStepAtom);
-  // A backup restored from the language step can supply the location.
-  const hasLocation = useAtomValue(locationAtom) !== null;
-  if (step === 'language')
-    return <LanguageStep onComplete={() => setStep(hasLocation ? 'notifications' : 'location')} />;
   return (
-    <StepScreen step={step}>
-      {step === 'location' ? (
-        <LocationStep onComplete={() => setStep('notifications')} />
-      ) : (
-        <NotificationsStep onComplete={() => setStep('complete')} />
-      )}
-    </StepScreen>
+    <>
+      <CurrentStep step={step} />
+      <DoubleTapGuard key={step} />
+    </>
   );
 }

@@ -1,11 +1,11 @@
 import { millisecondsInDay, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
+import { memoize } from '../cache/memoize';
 import { fromEpochDay, toEpochDay, type CivilDate } from '../calendar/civil-date';
 import { getRamadanCertainty } from '../calendar/day-certainty';
 import { createHijriCalendar, isRamadan } from '../calendar/hijri';
 import { getUtcOffsetMinutes } from '../calendar/time-zone';
 import { limitOffsets } from './limit-offsets';
-import { memoizeByDay } from './memoize-by-day';
 import { createMethodCalculator, type Neighborhood } from './method-times';
 import type { PrayerSettings } from './prayer-settings';
 import type { PrayerLocation, PrayerTimes } from './prayer-times';
@@ -39,14 +39,14 @@ export function createPrayerCalculator(location: PrayerLocation, settings: Praye
   const calculateMethodTimes = createMethodCalculator(location, settings);
   const hijriCalendar = createHijriCalendar(settings);
 
-  const getMethodTimes = memoizeByDay((epochDay) =>
+  const getMethodTimes = memoize((epochDay: number) =>
     calculateMethodTimes(
       toSolarEpochDay(epochDay, location),
       isRamadan(fromEpochDay(epochDay), hijriCalendar),
     ),
   );
 
-  const getPrayerTimes = memoizeByDay((epochDay): PrayerTimes => {
+  const getPrayerTimes = memoize((epochDay: number): PrayerTimes => {
     const days = getNeighborhood(getMethodTimes, epochDay);
     const { epochMinutes, estimatedTimeNames } = days.current;
     const date = fromEpochDay(epochDay);

@@ -4,6 +4,7 @@ import { addCivilDays, type CivilDate } from '../calendar/civil-date';
 import { calculatePrayerTimes } from './calculate-prayer-times';
 import { PRESET_METHOD_IDS } from './methods';
 import {
+  applyUserChanges,
   getDefaultPrayerSettings,
   MADHABS,
   MAX_OFFSET_MINUTES,
@@ -149,10 +150,12 @@ function fitTimes(
     currentSettings.method,
     ...PRESET_METHOD_IDS,
   ]);
-  const madhabs = names.includes('asr') ? MADHABS : [currentSettings.madhab];
+  const madhabChanges = names.includes('asr') ? MADHABS.map((madhab) => ({ madhab })) : [{}];
   const best = [...methods]
     .flatMap((method) =>
-      madhabs.map((madhab) => createCandidate(request, { ...currentSettings, method, madhab }, targetTimes)),
+      madhabChanges.map((changes) =>
+        createCandidate(request, applyUserChanges(currentSettings, { ...changes, method }), targetTimes),
+      ),
     )
     .filter(({ unmatchedNames }) => unmatchedNames.every((name) => names.includes(name)))
     .sort(

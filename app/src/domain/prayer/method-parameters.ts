@@ -2,6 +2,7 @@ import { millisecondsInSecond } from 'date-fns/constants';
 
 import { calculateDistanceKm, type Coordinates } from '../location/coordinates';
 import type { PrayerLocation, PrayerTimeName } from './prayer-times';
+import type { SunPosition } from './solar-geometry';
 
 /** The depression of the sun's center at sunrise and sunset at sea level, in degrees. */
 export const STANDARD_HORIZON_ANGLE = 0.833;
@@ -10,8 +11,8 @@ export const STANDARD_HORIZON_ANGLE = 0.833;
 export interface SunInstant {
   hour: number;
   clock: 'universal' | 'localMean';
-  /** The equation of time is still that of the event. */
-  isDeclinationOnly?: boolean;
+  /** If set, the other value is still that of the event. */
+  onlyValue?: keyof SunPosition;
 }
 
 /** Angles are depressions of the sun in degrees. */

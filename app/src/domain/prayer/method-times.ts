@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
+import { memoize } from '../cache/memoize';
 import { createEstimator, getNightMs, MAX_NIGHT_PORTIONS } from './high-latitude-rules';
-import { memoizeByDay } from './memoize-by-day';
 import { getMarginMs, resolveMethod, type MethodParameters } from './method-parameters';
 import { getMethod, type PrayerSettings } from './prayer-settings';
 import {
@@ -40,7 +40,7 @@ export function createMethodCalculator(
   settings: PrayerSettings,
 ): (epochDay: number, isRamadan: boolean) => MethodTimes {
   const method = resolveMethod(getMethod(settings), location);
-  const getSolarDay = memoizeByDay((epochDay) =>
+  const getSolarDay = memoize((epochDay: number) =>
     calculateSolarDay(epochDay, location, method, settings.madhab),
   );
   const context = { location, method, getSolarDay };
@@ -52,6 +52,8 @@ export function createMethodCalculator(
     const epochMinutes = mapPrayerTimeNames((name) =>
       roundWithMargin(method, name, estimates[name] ?? events[name]),
     );
+    // Near polar night, Asr can fall within Dhuhr's margin.
+    epochMinutes.asr = Math.max(epochMinutes.asr, epochMinutes.dhuhr + 1);
 
     if ('intervalMinutes' in method.isha) {
       const { intervalMinutes, ramadanIntervalMinutes } = method.isha;

@@ -39,7 +39,7 @@ export const PRESET_METHOD_IDS = [
 export type PresetMethodId = (typeof PRESET_METHOD_IDS)[number];
 
 const MIDNIGHT_UT: SunInstant = { hour: 0, clock: 'universal' };
-const DECLINATION_AT_21_UT: SunInstant = { hour: 21, clock: 'universal', isDeclinationOnly: true };
+const DECLINATION_AT_21_UT: SunInstant = { hour: 21, clock: 'universal', onlyValue: 'declination' };
 
 const FIXED_LOCAL_INSTANTS: Method['sunInstants'] = {
   fajr: { hour: 5, clock: 'localMean' },
@@ -51,8 +51,7 @@ const FIXED_LOCAL_INSTANTS: Method['sunInstants'] = {
   isha: { hour: 18, clock: 'localMean' },
 };
 
-function createUniversalInstants(hour: number): Method['sunInstants'] {
-  const instant: SunInstant = { hour, clock: 'universal' };
+function repeatInstant(instant: SunInstant): Method['sunInstants'] {
   return { ...mapPrayerTimeNames(() => instant), noonShadow: instant };
 }
 
@@ -63,7 +62,7 @@ const DIYANET_EUROPE: Method = {
   fajrAngle: 18,
   isha: { angle: 16 },
   marginSeconds: { sunrise: -420, dhuhr: 300, asr: 240, maghrib: 420 },
-  sunInstants: createUniversalInstants(0),
+  sunInstants: repeatInstant(MIDNIGHT_UT),
   highLatitudeRule: 'diyanet',
 };
 
@@ -113,7 +112,7 @@ export const PRESET_METHODS: Record<PresetMethodId, Method> = {
     fajrAngle: 18,
     isha: { angle: 18 },
     marginSeconds: { dhuhr: 300, asr: 300, maghrib: 300 },
-    sunInstants: createUniversalInstants(0),
+    sunInstants: repeatInstant(MIDNIGHT_UT),
   },
   Jordan: {
     fajrAngle: 18,
@@ -149,6 +148,7 @@ export const PRESET_METHODS: Record<PresetMethodId, Method> = {
     fajrAngle: 18,
     isha: { angle: 17 },
     marginSeconds: { fajr: 30, sunrise: 30, dhuhr: 30, asr: 30, maghrib: 210, isha: 30 },
+    sunInstants: repeatInstant({ hour: 12, clock: 'localMean', onlyValue: 'equationOfTimeMs' }),
   },
   Tunisia: {
     fajrAngle: 18,
@@ -169,7 +169,7 @@ export const PRESET_METHODS: Record<PresetMethodId, Method> = {
     fajrAngle: 18,
     isha: { angle: 17 },
     marginSeconds: DIYANET_EUROPE.marginSeconds,
-    sunInstants: createUniversalInstants(0),
+    sunInstants: repeatInstant(MIDNIGHT_UT),
     variants: [{ minLatitude: 43, parameters: DIYANET_EUROPE }],
   },
   DiyanetEurope: DIYANET_EUROPE,
@@ -177,7 +177,7 @@ export const PRESET_METHODS: Record<PresetMethodId, Method> = {
     fajrAngle: 18,
     isha: { angle: 17 },
     marginSeconds: { fajr: -60, sunrise: -420, dhuhr: 300, asr: 240, maghrib: 420 },
-    sunInstants: createUniversalInstants(11 - 24),
+    sunInstants: repeatInstant({ hour: 11 - 24, clock: 'universal' }),
   },
   France15: {
     fajrAngle: 15,
@@ -255,6 +255,10 @@ export const PRESET_METHODS: Record<PresetMethodId, Method> = {
     fajrAngle: 20,
     isha: { angle: 18 },
     marginSeconds: { dhuhr: 64 },
-    sunInstants: createUniversalInstants(0),
+    sunInstants: repeatInstant(MIDNIGHT_UT),
   },
 };
+
+export function isApproximateMethod(method: PresetMethodId | 'Custom'): boolean {
+  return method !== 'Custom' && PRESET_METHODS[method].isApproximate === true;
+}

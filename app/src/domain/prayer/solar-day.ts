@@ -75,9 +75,8 @@ function getMethodSunPosition(
   const midnight =
     instant.clock === 'universal' ? epochDay * millisecondsInDay : meanNoon - millisecondsInDay / 2;
   const position = calculateSunPosition(midnight + instant.hour * millisecondsInHour);
-  return instant.isDeclinationOnly
-    ? { ...calculateSunPosition(timestamp), declination: position.declination }
-    : position;
+  const { onlyValue } = instant;
+  return onlyValue ? { ...calculateSunPosition(timestamp), [onlyValue]: position[onlyValue] } : position;
 }
 
 /** Returns the timestamp at which the sun passes `altitude`, on the side of noon that `name` is on. */

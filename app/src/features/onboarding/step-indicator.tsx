@@ -1,20 +1,23 @@
+import { useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLocale } from '../../state/settings/locale';
-import { ONBOARDING_STEPS, type OnboardingStep } from '../../state/settings/settings';
+import { onboardingStepsAtom } from '../../state/settings/onboarding';
+import type { OnboardingStep } from '../../state/settings/settings';
 import { createStylesHook } from '../../ui/theme';
 
 export function StepIndicator({ step }: { step: OnboardingStep }): ReactNode {
   const { t } = useLocale();
   const styles = useStyles();
+  const steps = useAtomValue(onboardingStepsAtom);
   const label = t('onboarding.step', {
-    step: ONBOARDING_STEPS.indexOf(step) + 1,
-    total: ONBOARDING_STEPS.length,
+    step: steps.indexOf(step) + 1,
+    total: steps.length,
   });
   return (
     <View accessible role="img" aria-label={label} style={styles.dots}>
-      {ONBOARDING_STEPS.map((name) => (
+      {steps.map((name) => (
         <View key={name} style={[styles.dot, name === step && styles.currentDot]} />
       ))}
     </View>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { PrayerTimeName, PrayerTimes } from '../../domain/prayer/prayer-times';
+import { formatOffset } from '../../state/prayer/format-prayer-settings';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icons/icon';
@@ -36,7 +37,8 @@ export function PrayerRow({
   trailingLabel,
   onPress,
 }: PrayerRowProps): ReactNode {
-  const { t, formatTime, formatTimeParts, formatDetails } = useLocale();
+  const locale = useLocale();
+  const { t, formatTime, formatTimeParts, formatDetails } = locale;
   const { hasLargeText } = useTheme();
   const styles = useStyles();
   const title = t(`prayer.names.${name}`);
@@ -44,6 +46,7 @@ export function PrayerRow({
   const notes = [
     isTomorrow && t('calendar.tomorrow'),
     times.estimatedTimeNames.includes(name) && t('prayer.estimated'),
+    times.appliedOffsets[name] !== 0 && formatOffset(times.appliedOffsets[name], locale),
   ].filter((note) => note !== false);
   const label = [
     title,

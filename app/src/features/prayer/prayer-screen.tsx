@@ -16,12 +16,16 @@ import { StatRow } from '../../ui/surfaces/stat-row';
 import { useTheme } from '../../ui/theme';
 import { GAP } from '../../ui/tokens/layout';
 import { DaySwitcher } from './day-switcher';
+import { MadhabControl } from './madhab-control';
 import { MethodOfferCard } from './method-offer-card';
+import { MethodUpgradeCard } from './method-upgrade-card';
 import { OffsetEditor } from './offset-editor';
+import { OffsetsBanner } from './offsets-banner';
 import { PrayerHeader } from './prayer-header';
 import { PrayerRow, type PrayerRowStatus } from './prayer-row';
 import { StalePositionBanner } from './stale-position-banner';
 import { SunArc } from './sun-arc';
+import { TimeOriginText } from './time-origin-text';
 
 interface PrayerScreenProps {
   schedule: PrayerSchedule;
@@ -73,6 +77,7 @@ export function PrayerScreen({
   /** Today's list shows the next prayer's coming time, even when another date lists it. */
   const getRowTimes = (name: PrayerTimeName): typeof times =>
     dayOffset === 0 && name === period.next.name ? calculateTimes(period.next.date) : times;
+  const sheetTimes = getRowTimes(sheet.name);
 
   const getRowStatus = (name: PrayerTimeName): PrayerRowStatus => {
     if (dayOffset !== 0) return 'upcoming';
@@ -87,6 +92,7 @@ export function PrayerScreen({
       header={<PrayerHeader schedule={schedule} />}
     >
       <StalePositionBanner />
+      <MethodUpgradeCard />
       <MethodOfferCard />
       <DaySwitcher
         date={times.date}
@@ -132,14 +138,17 @@ export function PrayerScreen({
       ) : (
         <Button variant="secondary" label={t('prayer.backToToday')} onPress={() => setDayOffset(0)} />
       )}
+      <OffsetsBanner />
 
       <Sheet
         isVisible={sheet.isVisible}
         title={t(`prayer.names.${sheet.name}`)}
-        subtitle={formatTime(getRowTimes(sheet.name)[sheet.name], timeZone)}
+        subtitle={formatTime(sheetTimes[sheet.name], timeZone)}
         onClose={() => setSheet({ ...sheet, isVisible: false })}
       >
-        <OffsetEditor name={sheet.name} times={getRowTimes(sheet.name)} timeZone={timeZone} />
+        <TimeOriginText name={sheet.name} times={sheetTimes} location={schedule.location} />
+        {sheet.name === 'asr' && <MadhabControl date={sheetTimes.date} />}
+        <OffsetEditor name={sheet.name} times={sheetTimes} timeZone={timeZone} />
         {sheet.name !== 'sunrise' && renderAlertSettings(sheet.name)}
       </Sheet>
     </SkyScreen>

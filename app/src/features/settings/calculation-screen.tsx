@@ -3,9 +3,12 @@ import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
 import { SunHorizonIcon } from 'phosphor-react-native/src/icons/SunHorizon';
 import type { ReactNode } from 'react';
 
+import { resolveMethod } from '../../domain/prayer/method-parameters';
 import { getMethod, HIGH_LATITUDE_RULES, MADHABS } from '../../domain/prayer/prayer-settings';
 import { useRootNavigation } from '../../routes/root-routes';
-import { useTimesDescription } from '../../state/prayer/use-times-description';
+import { locationAtom } from '../../state/location/location';
+import { formatMethod } from '../../state/prayer/format-prayer-settings';
+import { useTimesDescription } from '../../state/prayer/use-times-preview';
 import { useLocale } from '../../state/settings/locale';
 import { prayerSettingsAtom, updatePrayerSettingsAtom } from '../../state/settings/settings';
 import { ChoiceRow } from '../../ui/lists/choice-row';
@@ -16,12 +19,15 @@ import { ScreenHeader } from '../../ui/screen/screen-header';
 import { TimesPreview } from './times-preview';
 
 export function CalculationScreen(): ReactNode {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const navigation = useRootNavigation();
   const settings = useAtomValue(prayerSettingsAtom);
   const updateSettings = useSetAtom(updatePrayerSettingsAtom);
   const describeTimes = useTimesDescription();
-  const hasHighLatitudeRule = getMethod(settings).highLatitudeRule === undefined;
+  const location = useAtomValue(locationAtom);
+  const method = location ? resolveMethod(getMethod(settings), location) : getMethod(settings);
+  const hasHighLatitudeRule = method.highLatitudeRule === undefined;
   return (
     <Screen>
       <ScreenHeader title={t('settings.calculation.title')} />
@@ -31,7 +37,7 @@ export function CalculationScreen(): ReactNode {
           <ListRow
             icon={SunHorizonIcon}
             title={t('settings.calculation.method')}
-            subtitle={t(`settings.methods.${settings.method}`)}
+            subtitle={formatMethod(settings.method, locale)}
             onPress={() => navigation.navigate('MethodSettings')}
           />
           <ListRow

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { parseNumberInput } from '../../domain/input/parse-number-input';
 import { CUSTOM_ANGLE_RANGE } from '../../domain/prayer/prayer-settings';
-import { useTimesDescription } from '../../state/prayer/use-times-description';
+import { useTimesDescription } from '../../state/prayer/use-times-preview';
 import { useLocale } from '../../state/settings/locale';
 import { prayerSettingsAtom, updatePrayerSettingsAtom } from '../../state/settings/settings';
 import { Button } from '../../ui/controls/button';

@@ -2,8 +2,8 @@ import { useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PRAYER_NAMES } from '../../domain/prayer/prayer-times';
-import { prayerScheduleAtom } from '../../state/prayer/prayer-times';
+import { locationAtom } from '../../state/location/location';
+import { useTimesPreview } from '../../state/prayer/use-times-preview';
 import { useLocale } from '../../state/settings/locale';
 import { HighlightCard } from '../../ui/surfaces/highlight-card';
 import { TimeStrip } from '../../ui/surfaces/time-strip';
@@ -11,20 +11,16 @@ import { Text } from '../../ui/text/text';
 
 /** Today's times under the current settings. */
 export function TimesPreview(): ReactNode {
-  const { t, localize, formatTimeParts } = useLocale();
-  const schedule = useAtomValue(prayerScheduleAtom);
-  if (schedule === null) return null;
-  const { todayTimes, location } = schedule;
-  const items = PRAYER_NAMES.map((name) => ({
-    label: t(`prayer.names.${name}`),
-    time: formatTimeParts(todayTimes[name], location.timeZone).clock,
-  }));
+  const { t, localize } = useLocale();
+  const location = useAtomValue(locationAtom);
+  const previewTimes = useTimesPreview();
+  if (location === null) return null;
   return (
     <HighlightCard style={styles.card}>
       <Text variant="caption" color="onArtworkAccent" align="center">
         {t('settings.calculation.preview', { city: localize(location.cityName) })}
       </Text>
-      <TimeStrip items={items} isOnArtwork />
+      <TimeStrip items={previewTimes()} isOnArtwork />
     </HighlightCard>
   );
 }

@@ -11,7 +11,7 @@ import type { TimetableDay } from '../../domain/prayer/timetable';
 import type { Locale } from '../../i18n/locale';
 import { formatOccasionName } from '../../state/calendar/format-calendar';
 
-type ColumnName = PrayerTimeName | 'imsak';
+type ColumnName = PrayerTimeName | 'imsak' | 'suhoorEnd';
 
 export interface TimetableCell {
   label: string;
@@ -38,14 +38,7 @@ export interface FormattedTimetable {
   subtitle: string;
   columnTitles: string[];
   rows: TimetableRow[];
-  hasEstimates: boolean;
-}
-
-function isFastBoundary(column: ColumnName, times: PrayerTimes): boolean {
-  if (!times.mayBeRamadan) return false;
-  // A Fajr that the user moved later is not the start of the fast.
-  const startColumn = times.fajr > times.suhoorEnd ? 'imsak' : 'fajr';
-  return column === startColumn || column === 'maghrib';
+  legends: string[];
 }
 
 function formatOccasion({ nightNumber, occasion, times }: TimetableDay, locale: Locale): string | null {
@@ -64,20 +57,27 @@ export function formatTimetable(
   const isHijri = month.calendar === 'hijri';
   const ramadanDayCount = days.filter(({ times }) => times.mayBeRamadan).length;
 
-  const columnNames: readonly ColumnName[] =
-    ramadanDayCount > 0 ? ['imsak', ...PRAYER_TIME_NAMES] : PRAYER_TIME_NAMES;
-  const columns = columnNames.map((name) => ({
-    name,
-    label: name === 'imsak' ? t('prayer.imsak') : t(`prayer.names.${name}`),
-  }));
+  // A Fajr that the user moved later is not the start of the fast. The grid has no room for an eighth time,
+  // so the end of suhoor replaces imsak.
+  const hasDelayedFajr = days.some(({ times }) => times.mayBeRamadan && times.fajr > times.suhoorEnd);
+  const ramadanColumn = hasDelayedFajr
+    ? ({ name: 'suhoorEnd', label: t('prayer.suhoorEnd') } as const)
+    : ({ name: 'imsak', label: t('prayer.imsak') } as const);
+  const fastBoundaries: ColumnName[] = [hasDelayedFajr ? 'suhoorEnd' : 'fajr', 'maghrib'];
+  const columns = [
+    ...(ramadanDayCount > 0 ? [ramadanColumn] : []),
+    ...PRAYER_TIME_NAMES.map((name) => ({ name, label: t(`prayer.names.${name}`) })),
+  ];
   const shortTitles: Partial<Record<ColumnName, string>> = {
+    suhoorEnd: t('timetable.suhoor'),
     sunrise: t('timetable.sunrise'),
     maghrib: ramadanDayCount === days.length ? t('timetable.iftar') : undefined,
   };
 
   const formatCellTime = (name: ColumnName, times: PrayerTimes): string => {
-    if (name === 'imsak' && !times.mayBeRamadan) return '–';
-    const isEstimated = times.estimatedTimeNames.includes(name === 'imsak' ? 'fajr' : name);
+    const isRamadanColumn = name === 'imsak' || name === 'suhoorEnd';
+    if (isRamadanColumn && !times.mayBeRamadan) return '–';
+    const isEstimated = times.estimatedTimeNames.includes(isRamadanColumn ? 'fajr' : name);
     return locale.formatTimeParts(times[name], timeZone).clock + (isEstimated ? '*' : '');
   };
 
@@ -98,7 +98,7 @@ export function formatTimetable(
       cells: columns.map(({ name, label }) => ({
         label,
         time: formatCellTime(name, times),
-        isHighlighted: isFastBoundary(name, times),
+        isHighlighted: times.mayBeRamadan && fastBoundaries.includes(name),
       })),
     };
   });
@@ -116,6 +116,9 @@ export function formatTimetable(
     subtitle: [...rangeStart, ...rangeEnd].join(' – '),
     columnTitles: columns.map(({ name, label }) => shortTitles[name] ?? label),
     rows,
-    hasEstimates: rows.some((row) => row.hasEstimates),
+    legends: [
+      hasDelayedFajr && t('timetable.suhoorLegend'),
+      rows.some((row) => row.hasEstimates) && t('timetable.estimatedLegend'),
+    ].filter((legend) => legend !== false),
   };
 }

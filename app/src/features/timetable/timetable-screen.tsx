@@ -107,9 +107,9 @@ export function TimetableScreen({
       <View style={styles.grid}>
         {!hasLargeText && <GridHeader columnTitles={timetable.columnTitles} />}
         <TimetableRows key={timetable.title} rows={timetable.rows} today={todayTimes.date} />
-        {timetable.hasEstimates && !hasLargeText && (
+        {timetable.legends.length > 0 && !hasLargeText && (
           <Text variant="label" color="textSecondary" style={styles.legend}>
-            {t('timetable.estimatedLegend')}
+            {timetable.legends.join('\n')}
           </Text>
         )}
       </View>

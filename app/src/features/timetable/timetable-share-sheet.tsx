@@ -3,7 +3,9 @@ import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { useRef, type ReactNode } from 'react';
 import { View, type ViewInstance } from 'react-native';
 
+import { hasOffsets } from '../../domain/prayer/prayer-settings';
 import { shareViewImageAtom } from '../../state/core/sharing';
+import { formatMethod, formatOffsets } from '../../state/prayer/format-prayer-settings';
 import { useLocale } from '../../state/settings/locale';
 import { prayerSettingsAtom } from '../../state/settings/settings';
 import { Button } from '../../ui/controls/button';
@@ -30,11 +32,19 @@ export function TimetableShareSheet({
   locationLabel,
   onClose,
 }: TimetableShareSheetProps): ReactNode {
-  const { t, formatDetails } = useLocale();
+  const locale = useLocale();
+  const { t, formatDetails } = locale;
   const styles = useStyles();
-  const { method } = useAtomValue(prayerSettingsAtom);
+  const settings = useAtomValue(prayerSettingsAtom);
   const shareViewImage = useSetAtom(shareViewImageAtom);
   const imageView = useRef<ViewInstance>(null);
+  const notes = [
+    ...timetable.legends,
+    ...(hasOffsets(settings)
+      ? [t('timetable.offsets', { offsets: formatOffsets(settings.offsets, locale) })]
+      : []),
+    formatDetails([formatMethod(settings.method, locale), t('common.appName')]),
+  ];
 
   const shareTimetable = (): void => {
     if (imageView.current) void shareViewImage(imageView.current, { fileName: 'prayer-times' });
@@ -66,14 +76,11 @@ export function TimetableShareSheet({
           ))}
           <View style={styles.footer}>
             <StarDivider />
-            {timetable.hasEstimates && (
-              <Text variant="label" color="textSecondary" align="center" scaling="none">
-                {t('timetable.estimatedLegend')}
+            {notes.map((note) => (
+              <Text key={note} variant="label" color="textSecondary" align="center" scaling="none">
+                {note}
               </Text>
-            )}
-            <Text variant="label" color="textSecondary" align="center" scaling="none">
-              {formatDetails([t(`settings.methods.${method}`), t('common.appName')])}
-            </Text>
+            ))}
           </View>
         </View>
       </View>

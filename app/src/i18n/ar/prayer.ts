@@ -28,7 +28,44 @@ export const prayer: ArabicCatalog<typeof english.prayer> = {
   noLocationTitle: 'أين تصلّي؟',
   noLocationMessage: 'اختر مدينتك لتعرف مواقيت الصلاة واتجاه القبلة.',
   chooseLocation: 'اختر الموقع',
+  approximate: 'تقريبية',
+  approximateMethod: '{{method}} (تقريبية)',
+  approximateHint: 'الطريقة التقريبية لم تُراجَع على تقويم رسمي، فتحسُن مقارنتها بجدول مسجدك.',
+  asrOptions: { shafi: '{{time}} الجمهور', hanafi: '{{time}} الحنفي' },
+  timesStep: {
+    title: 'أي المواقيت يعتمدها مسجدك؟',
+    hint: 'عند الشك يكفي الخيار الأول، ويمكن تغييره لاحقًا من «المزيد».',
+  },
+  upgrade: {
+    title: 'تغيّرت مواقيت صلاتك',
+    message: 'صارت تتبع طريقة الحساب المعمول بها في بلدك.',
+    before: 'سابقًا: {{method}}',
+    after: 'الآن: {{method}}',
+    accept: 'اعتماد الجديدة',
+    decline: 'إعادة السابقة',
+  },
+  origin: {
+    method: 'هذا الوقت محسوب بطريقة «{{method}}».',
+    interval: 'العشاء في طريقة «{{method}}» بعد المغرب بـ{{minutes}} دقيقة.',
+    ramadanInterval: 'يتأخر العشاء في رمضان بطريقة «{{method}}» إلى {{minutes}} دقيقة بعد المغرب.',
+    methodRule: 'هذا الوقت مقدَّر بقاعدة «{{method}}» للبلاد البعيدة عن خط الاستواء.',
+    userRule: 'يطول الشفق كثيرًا في هذا اليوم، فقُدِّر هذا الوقت بقاعدة «{{rule}}».',
+    polar: 'لا تكاد الشمس تشرق أو تغرب هنا في هذا اليوم، فقُدِّر هذا الوقت بأقرب مكان تشرق فيه وتغرب.',
+  },
+  adjustedOrigin: {
+    method: 'هذا الوقت محسوب بطريقة «{{method}}»، مع تعديلك ({{offset}}).',
+    interval: 'العشاء في طريقة «{{method}}» بعد المغرب بـ{{minutes}} دقيقة، مع تعديلك ({{offset}}).',
+    ramadanInterval:
+      'يتأخر العشاء في رمضان بطريقة «{{method}}» إلى {{minutes}} دقيقة بعد المغرب، مع تعديلك ({{offset}}).',
+    methodRule: 'هذا الوقت مقدَّر بقاعدة «{{method}}» للبلاد البعيدة عن خط الاستواء، مع تعديلك ({{offset}}).',
+    userRule: 'يطول الشفق كثيرًا في هذا اليوم، فقُدِّر هذا الوقت بقاعدة «{{rule}}»، مع تعديلك ({{offset}}).',
+    polar:
+      'لا تكاد الشمس تشرق أو تغرب هنا في هذا اليوم، فقُدِّر هذا الوقت بأقرب مكان تشرق فيه وتغرب، مع تعديلك ({{offset}}).',
+  },
   offset: {
+    summary: 'تعديلاتك',
+    reset: 'تصفير',
+    resetDone: 'أُلغيت التعديلات',
     title: 'تعديل الوقت',
     calculated: 'الوقت المحسوب: {{time}}',
     limitedByOrder: 'اقتصر التعديل في هذا اليوم على {{minutes}} د حفاظًا على ترتيب {{prayer}} و{{neighbor}}.',
@@ -51,6 +88,9 @@ export const timetable: ArabicCatalog<typeof english.timetable> = {
   sunrise: 'الشروق',
   iftar: 'الإفطار',
   estimatedLegend: '* وقت تقديري، لأن علامته لا تظهر هنا في ذلك اليوم.',
+  suhoor: 'السحور',
+  suhoorLegend: 'يبدأ الصوم عند الوقت المبيَّن في عمود السحور، قبل الفجر المعدَّل.',
+  offsets: 'التعديلات: {{offsets}}',
   share: 'مشاركة الجدول',
 };
 

@@ -18,7 +18,48 @@ export const prayer = {
   noLocationTitle: 'Where do you pray?',
   noLocationMessage: 'Choose your city to see prayer times and the Qibla.',
   chooseLocation: 'Choose location',
+  approximate: 'Approximate',
+  approximateMethod: '{{method}} (approximate)',
+  approximateHint:
+    'An approximate method was not checked against an official timetable. Compare it with your mosque’s.',
+  asrOptions: { shafi: '{{time}} Standard', hanafi: '{{time}} Hanafi' },
+  timesStep: {
+    title: 'Which times does your mosque use?',
+    hint: 'Not sure? Keep the first one. You can change it later in More.',
+  },
+  upgrade: {
+    title: 'Your prayer times have changed',
+    message: 'They now follow the method of your country.',
+    before: 'Before: {{method}}',
+    after: 'Now: {{method}}',
+    accept: 'Keep new',
+    decline: 'Change back',
+  },
+  origin: {
+    method: 'This time follows “{{method}}”.',
+    interval: '“{{method}}” sets Isha {{minutes}} minutes after Maghrib.',
+    ramadanInterval: 'In Ramadan, “{{method}}” sets Isha later, {{minutes}} minutes after Maghrib.',
+    methodRule: 'This time is estimated by the rule that “{{method}}” has for places far from the equator.',
+    userRule: 'Twilight is very long on this day, so this time is estimated by the rule “{{rule}}”.',
+    polar:
+      'The sun barely rises or sets here on this day, so this time is estimated from the nearest place where it does.',
+  },
+  adjustedOrigin: {
+    method: 'This time follows “{{method}}”, with your adjustment of {{offset}}.',
+    interval: '“{{method}}” sets Isha {{minutes}} minutes after Maghrib, and you adjusted it by {{offset}}.',
+    ramadanInterval:
+      'In Ramadan, “{{method}}” sets Isha later, {{minutes}} minutes after Maghrib, and you adjusted it by {{offset}}.',
+    methodRule:
+      'This time is estimated by the rule that “{{method}}” has for places far from the equator, with your adjustment of {{offset}}.',
+    userRule:
+      'Twilight is very long on this day, so this time is estimated by the rule “{{rule}}”, with your adjustment of {{offset}}.',
+    polar:
+      'The sun barely rises or sets here on this day, so this time is estimated from the nearest place where it does, with your adjustment of {{offset}}.',
+  },
   offset: {
+    summary: 'Your adjustments',
+    reset: 'Reset',
+    resetDone: 'Adjustments reset',
     title: 'Adjust time',
     calculated: 'Calculated: {{time}}',
     limitedByOrder:
@@ -42,6 +83,9 @@ export const timetable = {
   sunrise: 'Sun',
   iftar: 'Iftar',
   estimatedLegend: '* Estimated: the sun does not mark this time on that day.',
+  suhoor: 'Suhoor',
+  suhoorLegend: 'The fast starts at the Suhoor time, before the adjusted Fajr.',
+  offsets: 'Adjusted: {{offsets}}',
   share: 'Share timetable',
 } as const;
 

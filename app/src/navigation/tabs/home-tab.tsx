@@ -7,6 +7,7 @@ import { HomeScreen } from '../../features/home/home-screen';
 import { HomeTiles } from '../../features/home/home-tiles';
 import { KhatmahHomeCard } from '../../features/khatmah/khatmah-home-card';
 import { MethodOfferCard } from '../../features/prayer/method-offer-card';
+import { MethodUpgradeCard } from '../../features/prayer/method-upgrade-card';
 import { StalePositionBanner } from '../../features/prayer/stale-position-banner';
 import { QuranShortcuts } from '../../features/quran/quran-shortcuts';
 import { OccasionSection } from '../../features/ramadan/occasion-section';
@@ -15,6 +16,7 @@ export function HomeTab(): ReactNode {
   return (
     <HomeScreen>
       <StalePositionBanner />
+      <MethodUpgradeCard />
       <MethodOfferCard />
       <SightingPrompt />
       <OccasionSection />

@@ -1,9 +1,10 @@
 import { atom } from 'jotai/vanilla';
 
-import { prayerSettingsSchema } from '../../domain/prayer/prayer-settings';
+import { hasOffsets, prayerSettingsSchema } from '../../domain/prayer/prayer-settings';
 import { completeUpgrade } from '../../domain/prayer/upgrade-prayer-settings';
 import { locationAtom } from '../location/location';
-import { prayerSettingsAtom } from '../settings/settings';
+import { unofferedCountryCodeAtom } from '../location/travel';
+import { prayerSettingsAtom, updatePrayerSettingsAtom } from '../settings/settings';
 import { createStoredAtom } from '../storage/stored-atoms';
 
 /** The method and madhab that an upgrade replaced, until the user answers the notice about it. */
@@ -25,5 +26,20 @@ export const completeUpgradeAtom = atom(null, (get, set) => {
   set(prayerSettingsAtom, upgradedSettings);
   if (upgradedSettings.method !== method || upgradedSettings.madhab !== madhab) {
     set(replacedDefaultsAtom, { method, madhab });
+  } else if (method === 'MWL' && hasOffsets(settings)) {
+    // Offsets keep the old default in place, so the country's own method is only offered.
+    set(unofferedCountryCodeAtom, location.countryCode);
   }
+});
+
+/** Null once the user has answered the notice or chosen a method. */
+export const upgradeNoticeAtom = atom((get) =>
+  get(prayerSettingsAtom).methodSource === 'country' ? get(replacedDefaultsAtom) : null,
+);
+
+/** Declining makes the replaced method and madhab the user's own choice. */
+export const answerUpgradeNoticeAtom = atom(null, (get, set, isAccepted: boolean) => {
+  const replacedDefaults = get(upgradeNoticeAtom);
+  if (replacedDefaults && !isAccepted) set(updatePrayerSettingsAtom, replacedDefaults);
+  set(replacedDefaultsAtom, null);
 });

@@ -1,6 +1,7 @@
 import { servicesAtom } from '../core/services';
 import type { StateModule } from '../core/state-module';
 import { locationAtom } from '../location/location';
+import { declinedCountryCodesAtom } from '../location/method-offer';
 import { completeUpgradeAtom, replacedDefaultsAtom } from '../prayer/settings-upgrade';
 import { languageAtom, localeAtom } from './locale';
 import { displaySettingsAtom, onboardingStepAtom, prayerSettingsAtom } from './settings';
@@ -9,6 +10,7 @@ export const settingsModule: StateModule = {
   storedDefinitions: [
     displaySettingsAtom.definition,
     prayerSettingsAtom.definition,
+    declinedCountryCodesAtom.definition,
     replacedDefaultsAtom.definition,
     onboardingStepAtom.definition,
   ],

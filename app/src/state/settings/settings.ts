@@ -48,7 +48,7 @@ export const setPrayerOffsetAtom = atom(null, (get, set, name: PrayerTimeName, m
   set(updatePrayerSettingsAtom, { offsets: { ...get(prayerSettingsAtom).offsets, [name]: minutes } }),
 );
 
-export const ONBOARDING_STEPS = ['language', 'location', 'notifications'] as const;
+export const ONBOARDING_STEPS = ['language', 'location', 'times', 'notifications'] as const;
 export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
 
 export const onboardingStepAtom = createStoredAtom<OnboardingStep | 'complete'>({

@@ -16,6 +16,14 @@ interface ChoiceRowProps extends RowContentProps {
   leading?: ReactNode;
 }
 
+export function ChoiceMark({ isSelected }: { isSelected: boolean }): ReactNode {
+  return isSelected ? (
+    <Icon icon={CheckCircleIcon} size={24} weight="fill" color="primary" />
+  ) : (
+    <Icon icon={CircleIcon} size={24} weight="light" color="outline" />
+  );
+}
+
 /** One of several exclusive options. */
 export function ChoiceRow({ isSelected, onSelect, leading, ...contentProps }: ChoiceRowProps): ReactNode {
   // With large text, both controls go below the title, which needs the whole width.
@@ -31,11 +39,7 @@ export function ChoiceRow({ isSelected, onSelect, leading, ...contentProps }: Ch
       >
         <RowContent {...contentProps} />
         <View style={isStacked && [styles.stackedControl, styles.stackedCheck]}>
-          {isSelected ? (
-            <Icon icon={CheckCircleIcon} size={24} weight="fill" color="primary" />
-          ) : (
-            <Icon icon={CircleIcon} size={24} weight="light" color="outline" />
-          )}
+          <ChoiceMark isSelected={isSelected} />
         </View>
       </Touchable>
     </View>

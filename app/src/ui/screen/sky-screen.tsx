@@ -14,11 +14,13 @@ interface SkyScreenProps {
   /** Drawn between the sky and `header`. The body covers its lowest SHEET_RADIUS points. */
   artwork?: ReactNode;
   header: ReactNode;
+  /** Stays in view below the scrolling body. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A scrolling screen whose rounded body overlaps a sky header. */
-export function SkyScreen({ skyName, artwork, header, children }: SkyScreenProps): ReactNode {
+export function SkyScreen({ skyName, artwork, header, footer, children }: SkyScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -35,6 +37,7 @@ export function SkyScreen({ skyName, artwork, header, children }: SkyScreenProps
           {children}
         </View>
       </ScrollView>
+      {footer}
     </Screen>
   );
 }

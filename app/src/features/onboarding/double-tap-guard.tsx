@@ -1,0 +1,14 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+/** Covers its parent briefly after mounting, so that the second press of a double tap reaches no control. */
+export function DoubleTapGuard(): ReactNode {
+  const [isActive, setIsActive] = useState(true);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsActive(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+  return isActive && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}
