@@ -13,6 +13,10 @@ export interface LanguageDefinition {
   isRightToLeft: boolean;
   /** True if its users need no translation or transliteration of Arabic. */
   readsArabic: boolean;
+  /** A bundled translation of the Quran. It also gives the meaning of the passages in adhkar and cards. */
+  defaultTranslationId: string;
+  /** Offered in the tafsir sheet while it is not on the phone. */
+  defaultTafsirId: string;
   westernNumbers: NumberSymbols;
   /** The language's own digits, which the user can turn off. */
   nativeNumbers?: NumberSymbols;
@@ -31,6 +35,8 @@ export const LANGUAGE_DEFINITIONS: Record<Language, LanguageDefinition> = {
     nativeName: 'English',
     isRightToLeft: false,
     readsArabic: false,
+    defaultTranslationId: 'en-sahih',
+    defaultTafsirId: 'en-mukhtasar',
     westernNumbers: DECIMAL_POINT,
     detailSeparator: ' · ',
     weekdayListWidth: 'short',
@@ -40,6 +46,8 @@ export const LANGUAGE_DEFINITIONS: Record<Language, LanguageDefinition> = {
     nativeName: 'العربية',
     isRightToLeft: true,
     readsArabic: true,
+    defaultTranslationId: 'en-sahih',
+    defaultTafsirId: 'ar-muyassar',
     westernNumbers: DECIMAL_POINT,
     nativeNumbers: { digits: '٠١٢٣٤٥٦٧٨٩', groupSeparator: '٬', decimalSeparator: '٫' },
     // A middle dot beside Arabic-Indic digits reads as a zero.

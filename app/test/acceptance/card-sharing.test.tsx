@@ -1,4 +1,5 @@
-import { getStandardText, getTranslation } from '@remembrance/content/quran/verses';
+import { getBundledEntry } from '@remembrance/content/editions/test/bundled-texts';
+import { getStandardText } from '@remembrance/content/quran/verses';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { PixelRatio, StyleSheet } from 'react-native';
 
@@ -7,7 +8,7 @@ import { chooseCardAction, getText, getTitle, renderCard } from '../adhkar-reade
 import { pressButton, pressByRole, renderApp } from '../render-app';
 
 /** The verse on Home on the default date. */
-const VERSE_TRANSLATION = getTranslation(2, 152);
+const VERSE_TRANSLATION = getBundledEntry('en-sahih', 2, 152);
 
 async function openShareScreen(options = {}) {
   const app = await renderApp(options);

@@ -1,4 +1,4 @@
-import { getTranslation } from '@remembrance/content/quran/verses';
+import { getBundledEntry } from '@remembrance/content/editions/test/bundled-texts';
 import { screen } from '@testing-library/react-native';
 import { millisecondsInHour } from 'date-fns/constants';
 import { StyleSheet } from 'react-native';
@@ -9,7 +9,7 @@ import { pressButton, pressByRole, relaunchApp, renderApp, runAndSettle } from '
 import { restoreOnNewPhone } from '../restore-on-new-phone';
 
 /** The verse on Home on the default date. */
-const VERSE_TRANSLATION = getTranslation(2, 152);
+const VERSE_TRANSLATION = getBundledEntry('en-sahih', 2, 152);
 const FEED_CARD = {
   date: '2027-01-09',
   kind: 'dua',

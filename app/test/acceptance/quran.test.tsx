@@ -1,11 +1,5 @@
-import { getTafsirEntry } from '@remembrance/content/quran/tafsir';
-import {
-  getBasmala,
-  getStandardText,
-  getTranslation,
-  getTransliteration,
-  getVerse,
-} from '@remembrance/content/quran/verses';
+import { getBundledEntry } from '@remembrance/content/editions/test/bundled-texts';
+import { getBasmala, getStandardText, getVerse } from '@remembrance/content/quran/verses';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions, StyleSheet } from 'react-native';
 
@@ -30,7 +24,7 @@ describe('tafsir sheet', () => {
     const [sharedText] = services.shareSheet.sharedTexts;
     expect(sharedText).toContain(getStandardText(112, 4));
     expect(sharedText).toContain('Al-Ikhlas 112:4');
-    expect(sharedText).toContain(`Tafsir al-Muyassar · Verse 4\n${getTafsirEntry('muyassar', 112, 4).text}`);
+    expect(sharedText).toContain(`Tafsir al-Muyassar · Verse 4\n${getBundledEntry('ar-muyassar', 112, 4)}`);
   });
 
   it('copies the verse in standard Unicode', async () => {
@@ -46,10 +40,10 @@ describe('tafsir sheet', () => {
     await renderApp({ link: 'quran/112' });
 
     await pressButton(/^Verse 1,/);
-    await pressByRole('radio', 'Al-Jalalayn');
+    await pressButton(/^Tafsir al-Muyassar/);
+    await pressByRole('radio', /al-Jalalayn/);
 
-    expect(screen.getByText(getTafsirEntry('jalalayn', 112, 1).text)).toBeOnTheScreen();
-    expect(screen.getByText('The tafsir is in Arabic.')).toBeOnTheScreen();
+    expect(screen.getByText(getBundledEntry('ar-jalalayn', 112, 1))).toBeOnTheScreen();
   });
 
   it('names the other tafsir where the chosen one is defective', async () => {
@@ -94,15 +88,15 @@ describe('verse reader', () => {
     await pressByRole('switch', 'Translation');
     await pressByRole('switch', 'Transliteration');
 
-    expect(queryAllContaining(getTranslation(112, 1))).toHaveLength(0);
-    expect(queryAllContaining(getTransliteration(112, 1))).toHaveLength(1);
+    expect(queryAllContaining(getBundledEntry('en-sahih', 112, 1))).toHaveLength(0);
+    expect(queryAllContaining(getBundledEntry('en-transliteration', 112, 1))).toHaveLength(1);
   });
 
   it('shows no translation by default in Arabic', async () => {
     await renderApp({ link: 'quran/112', displaySettings: { language: 'ar' } });
 
     expect(queryAllContaining(getVerse(112, 1).text)).toHaveLength(1);
-    expect(queryAllContaining(getTranslation(112, 1))).toHaveLength(0);
+    expect(queryAllContaining(getBundledEntry('en-sahih', 112, 1))).toHaveLength(0);
   });
 
   it('keeps the widest word within a line at the largest text sizes', async () => {

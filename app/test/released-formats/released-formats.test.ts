@@ -27,6 +27,8 @@ const EXPECTED_MIGRATIONS = {
     ),
   prayerSettings: (value) =>
     expect.objectContaining({ ...value, methodSource: 'user', madhabSource: 'user' }),
+  quranReaderSettings: (value) => ({ ...value, translationIds: [], tafsirId: 'ar-jalalayn' }),
+  rollbackCreatedAt: (createdAt) => [{ createdAt, keyPrefix: 'rollback/', dataHash: null }],
 };
 const getExpectedValue = (key: string, value) => EXPECTED_MIGRATIONS[key.split('/')[0]]?.(value) ?? value;
 
@@ -47,7 +49,7 @@ describe('version 1', () => {
 
     const { store } = await createTestStore({ fakes: { storage: { entries } } });
 
-    expect(store.get(repositoryAtom).recoveryTexts.size).toBe(0);
+    expect(store.get(repositoryAtom).invalidTexts.size).toBe(0);
   });
 
   it('restores every entry of the backup document', async () => {

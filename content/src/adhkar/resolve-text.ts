@@ -7,7 +7,7 @@ import type { Verse } from '../types/quran';
 /** The standard edition has a space after a hizb sign and before a pause mark; neither is a word. */
 const WORD_SEPARATOR = /(?<!\u06de) (?![\u06d6-\u06dc])/;
 
-export type VerseTextGetter = (surah: number, ayah: number) => string;
+type VerseTextGetter = (surah: number, ayah: number) => string;
 
 /** Returns `text` from its word `wordNumber`, counted from 1. */
 export function sliceFromWord(text: string, wordNumber: number): string {

@@ -1,12 +1,15 @@
 import fc from 'fast-check';
 
+import { getBundledText } from '../editions/test/bundled-texts';
 import { listAllAdhkar } from './catalog';
 import { getDhikrTitle } from './localized-texts';
 import { resolveDhikrText } from './resolve-text';
 import { createQueryMatcher, createSearchDocument, searchAdhkar } from './search-adhkar';
 import { getDhikrMeaning, getDhikrTransliteration } from './segments';
 
-const searchIds = (query) => searchAdhkar(query).map(({ id }) => id);
+const translation = { id: 'en-sahih', text: getBundledText('en-sahih') };
+const editions = { translation, transliteration: getBundledText('en-transliteration') };
+const searchIds = (query) => searchAdhkar(query, editions).map(({ id }) => id);
 
 describe('searchAdhkar', () => {
   it.each([
@@ -25,7 +28,7 @@ describe('searchAdhkar', () => {
   });
 
   it('ranks a title match above a text match', () => {
-    expect(getDhikrTitle(searchAdhkar('debt')[0], 'en')).toContain('debt');
+    expect(getDhikrTitle(searchAdhkar('debt', editions)[0], 'en')).toContain('debt');
   });
 
   it('does not match an English query inside a word', () => {
@@ -41,15 +44,15 @@ describe('searchAdhkar', () => {
     ['only punctuation', ' .*( ، '],
     ['a query over 2,000 characters', 'allah '.repeat(400)],
   ])('returns nothing for %s', (_, query) => {
-    expect(searchAdhkar(query)).toEqual([]);
+    expect(searchAdhkar(query, editions)).toEqual([]);
   });
 
   it('finds an entry once by any four consecutive words of its texts', () => {
     const entries = fc.constantFrom(...listAllAdhkar());
     const textGetters = fc.constantFrom(
       (dhikr) => resolveDhikrText(dhikr).plainText,
-      (dhikr) => getDhikrMeaning(dhikr, 'en'),
-      getDhikrTransliteration,
+      (dhikr) => getDhikrMeaning(dhikr, 'en', translation),
+      (dhikr) => getDhikrTransliteration(dhikr, editions.transliteration),
     );
     fc.assert(
       fc.property(entries, textGetters, fc.nat(), (dhikr, getText, offset) => {

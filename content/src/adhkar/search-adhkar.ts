@@ -3,10 +3,11 @@ import { getSurah } from '../quran/surahs';
 import { listVerses } from '../quran/verses';
 import { normalizeSearchText } from '../text/normalize';
 import { ADHKAR_CATEGORY_IDS, type AdhkarCategoryId, type Dhikr, type QuranPassage } from '../types/adhkar';
+import type { EditionText } from '../types/edition';
 import { listAdhkar } from './catalog';
 import { getDhikrTitle } from './localized-texts';
 import { resolveDhikrText, sliceFromWord } from './resolve-text';
-import { getDhikrMeaning, getDhikrTransliteration } from './segments';
+import { getDhikrMeaning, getDhikrTransliteration, type PassageTranslation } from './segments';
 
 const MAX_QUERY_LENGTH = 2000;
 
@@ -28,7 +29,13 @@ type DocumentTest = (document: SearchDocument) => boolean;
 
 type DhikrDocument = SearchDocument & { dhikr: Dhikr };
 
-const documentsByCategoryId: Partial<Record<AdhkarCategoryId, DhikrDocument[]>> = {};
+/** The texts that the Quran passages are searched in, besides the Arabic. Null until they are loaded. */
+export interface SearchedEditions {
+  translation: PassageTranslation | null;
+  transliteration: EditionText | null;
+}
+
+const indexesByEditions = new WeakMap<SearchedEditions, Partial<Record<AdhkarCategoryId, DhikrDocument[]>>>();
 
 /** Equates spellings such as "subhaan allah" and "subhanallah", or "kareem" and "karim". */
 function foldSpelling(normalizedText: string): string {
@@ -72,13 +79,16 @@ function listPassageSearchTexts({ surah, firstAyah, lastAyah, firstWord }: Quran
   return [name.en, name.ar, sliceFromWord(verseTexts.join(' '), firstWord?.text ?? 1)];
 }
 
-function createDhikrDocument(dhikr: Dhikr): DhikrDocument {
+function createDhikrDocument(
+  dhikr: Dhikr,
+  { translation, transliteration }: SearchedEditions,
+): DhikrDocument {
   const { plainText } = resolveDhikrText(dhikr);
   const passageTexts = dhikr.kind === 'quran' ? listPassageSearchTexts(dhikr.passage) : [];
   const body = [
     plainText,
-    getDhikrMeaning(dhikr, 'en'),
-    getDhikrTransliteration(dhikr),
+    getDhikrMeaning(dhikr, 'en', translation),
+    getDhikrTransliteration(dhikr, transliteration),
     ...passageTexts,
   ].join(' ');
   return {
@@ -88,8 +98,10 @@ function createDhikrDocument(dhikr: Dhikr): DhikrDocument {
 }
 
 /** Returns the documents of `categoryId`. The first call builds them, and loads the surahs that they quote. */
-export function indexCategory(categoryId: AdhkarCategoryId): DhikrDocument[] {
-  return (documentsByCategoryId[categoryId] ??= listAdhkar(categoryId).map(createDhikrDocument));
+export function indexCategory(categoryId: AdhkarCategoryId, editions: SearchedEditions): DhikrDocument[] {
+  const index = indexesByEditions.get(editions) ?? {};
+  indexesByEditions.set(editions, index);
+  return (index[categoryId] ??= listAdhkar(categoryId).map((dhikr) => createDhikrDocument(dhikr, editions)));
 }
 
 /** Returns a predicate that applies the matching rules of `searchAdhkar` to a text outside the catalog. */
@@ -99,9 +111,9 @@ export function createQueryMatcher(query: string): DocumentTest {
 }
 
 /** Returns every entry whose title, Arabic, meaning or transliteration matches `query`, best first. */
-export function searchAdhkar(query: string): Dhikr[] {
+export function searchAdhkar(query: string, editions: SearchedEditions): Dhikr[] {
   const tests = createDocumentTests(query);
   if (tests.length === 0) return [];
-  const documents = ADHKAR_CATEGORY_IDS.flatMap(indexCategory);
+  const documents = ADHKAR_CATEGORY_IDS.flatMap((categoryId) => indexCategory(categoryId, editions));
   return [...new Set(tests.flatMap((test) => documents.filter(test)))].map(({ dhikr }) => dhikr);
 }

@@ -1,4 +1,5 @@
-import { getTranslation, getTransliteration, getVerse } from '../quran/verses';
+import { getBundledEntry, getBundledText } from '../editions/test/bundled-texts';
+import { getVerse } from '../quran/verses';
 import { normalizeSearchText } from '../text/normalize';
 import { getDhikr, listAllAdhkar } from './catalog';
 import {
@@ -10,16 +11,13 @@ import {
   listSegmentTransliterations,
 } from './segments';
 
-const editions = {
-  translationId: 'en-sahih',
-  getVerseTranslation: getTranslation,
-  getVerseTransliteration: getTransliteration,
-};
+const translation = { id: 'en-sahih', text: getBundledText('en-sahih') };
+const quranTransliteration = getBundledText('en-transliteration');
 const catalog = listAllAdhkar();
 const passages = catalog.filter(({ kind }) => kind === 'quran');
 const excerpts = passages.filter(({ passage }) => passage.firstWord !== undefined);
 const getFirstWord = (dhikr) => normalizeSearchText(listSegments(dhikr)[0].text).split(' ')[0];
-const getMeaning = (id) => getDhikrMeaning(getDhikr(id), 'en', editions);
+const getMeaning = (id) => getDhikrMeaning(getDhikr(id), 'en', translation);
 
 describe('segments', () => {
   it('are the basmala and then each verse of a surah', () => {
@@ -30,8 +28,8 @@ describe('segments', () => {
   });
 
   it.each([
-    ['meaning', (dhikr) => listSegmentMeanings(dhikr, 'en', editions)],
-    ['transliteration', (dhikr) => listSegmentTransliterations(dhikr, editions)],
+    ['meaning', (dhikr) => listSegmentMeanings(dhikr, 'en', translation)],
+    ['transliteration', (dhikr) => listSegmentTransliterations(dhikr, quranTransliteration)],
   ])('have one %s each', (_, listTexts) => {
     expect(catalog.filter((dhikr) => listTexts(dhikr).length !== listSegments(dhikr).length)).toEqual([]);
   });
@@ -53,13 +51,13 @@ describe('an excerpt of a verse', () => {
     expect(entries.length).toBeGreaterThan(10);
     for (const dhikr of entries) {
       expect(getMeaning(dhikr.id)).toMatch(meaning);
-      expect(getDhikrTransliteration(dhikr, editions)).toMatch(transliteration);
+      expect(getDhikrTransliteration(dhikr, quranTransliteration)).toMatch(transliteration);
     }
   });
 
   it('respells only the opening of the transliterated word at which it starts', () => {
     for (const { surah, firstAyah, firstWord } of excerpts.map(({ passage }) => passage)) {
-      const word = editions.getVerseTransliteration(surah, firstAyah).split(' ')[
+      const word = getBundledEntry('en-transliteration', surah, firstAyah).split(' ')[
         firstWord.transliteration - 1
       ];
 
@@ -74,9 +72,9 @@ describe('an excerpt of a verse', () => {
   it('shows the whole verse of a translation in which its first word is unknown', () => {
     const dhikr = getDhikr('quranic-supplications-both-worlds');
 
-    const meaning = getDhikrMeaning(dhikr, 'en', { ...editions, translationId: 'unknown' });
+    const meaning = getDhikrMeaning(dhikr, 'en', { ...translation, id: 'unknown' });
 
-    expect(meaning).toBe(editions.getVerseTranslation(2, 201));
+    expect(meaning).toBe(getBundledEntry('en-sahih', 2, 201));
     expect(hasWholeVerseMeaning(dhikr, 'unknown')).toBe(true);
   });
 
@@ -87,7 +85,7 @@ describe('an excerpt of a verse', () => {
 
 describe('the meaning of a passage', () => {
   it('has the basmala on its own line', () => {
-    expect(getMeaning('morning-al-ikhlas').split('\n')[0]).toBe(editions.getVerseTranslation(1, 1));
+    expect(getMeaning('morning-al-ikhlas').split('\n')[0]).toBe(getBundledEntry('en-sahih', 1, 1));
   });
 
   it('loses a quotation mark whose pair is outside the passage', () => {

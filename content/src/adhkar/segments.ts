@@ -1,23 +1,19 @@
-import { getBasmala, getTranslation, getTransliteration } from '../quran/verses';
+import { getVerseEntry } from '../editions/edition-text';
+import { getBasmala } from '../quran/verses';
 import type { Dhikr, DhikrSegment, QuranDhikr, QuranPassage } from '../types/adhkar';
+import type { EditionText } from '../types/edition';
 import type { Language } from '../types/language';
 import { listPhraseMeanings } from './localized-texts';
-import { hasBasmala, listDisplayVerses, listPassageVerses, type VerseTextGetter } from './resolve-text';
+import { hasBasmala, listDisplayVerses, listPassageVerses } from './resolve-text';
 
 const QUOTATION_MARKS = /"|^'|'(?=[" ]*$)/g;
+const WITHHELD_VERSE_MARK = '[…]';
 
-/** The editions from which a Quran passage takes its meaning and transliteration. */
-export interface PassageEditions {
-  translationId: string;
-  getVerseTranslation: VerseTextGetter;
-  getVerseTransliteration: VerseTextGetter;
+/** The edition from which a Quran passage takes its meaning. */
+export interface PassageTranslation {
+  id: string;
+  text: EditionText;
 }
-
-const BUNDLED_EDITIONS: PassageEditions = {
-  translationId: 'en-sahih',
-  getVerseTranslation: getTranslation,
-  getVerseTransliteration: getTransliteration,
-};
 
 /** By translation ID, then by `wordingId`: the 1-based number of the word at which an excerpt starts. */
 const FIRST_WORD_LOADERS: Record<string, () => Record<string, number>> = {
@@ -39,9 +35,11 @@ export function hasWholeVerseMeaning(dhikr: Dhikr, translationId: string): boole
 
 function listPassageTexts(
   passage: QuranPassage,
-  getText: VerseTextGetter,
+  editionText: EditionText,
   firstWordNumber?: number,
 ): string[] {
+  const getText = (surah: number, ayah: number): string =>
+    getVerseEntry(editionText, { surah, ayah }) || WITHHELD_VERSE_MARK;
   const texts = listPassageVerses(passage, getText, firstWordNumber).map(({ text }) => text);
   return hasBasmala(passage) ? [getText(1, 1), ...texts] : texts;
 }
@@ -69,35 +67,48 @@ export function listSegments(dhikr: Dhikr): DhikrSegment[] {
   return hasBasmala(dhikr.passage) ? [{ kind: 'basmala', text: getBasmala() }, ...verses] : verses;
 }
 
-/** Returns one transliteration for each segment of `listSegments`. */
-export function listSegmentTransliterations(dhikr: Dhikr, editions = BUNDLED_EDITIONS): string[] {
+/** Returns one transliteration for each segment of `listSegments`. A passage has none while its edition is null. */
+export function listSegmentTransliterations(
+  dhikr: Dhikr,
+  quranTransliteration: EditionText | null,
+): string[] {
   if (dhikr.kind === 'hadith') return dhikr.phrases.map(({ transliteration }) => transliteration);
+  if (quranTransliteration === null) return [];
   const { firstWord } = dhikr.passage;
-  return listPassageTexts(dhikr.passage, editions.getVerseTransliteration, firstWord?.transliteration).map(
+  return listPassageTexts(dhikr.passage, quranTransliteration, firstWord?.transliteration).map(
     (text, index) =>
       index === 0 && firstWord !== undefined ? text.replace(/^\S+/, firstWord.spelling) : text,
   );
 }
 
-/** Returns one meaning for each segment: a hadith's in `language`, a Quran passage's from `editions`. */
-export function listSegmentMeanings(dhikr: Dhikr, language: Language, editions = BUNDLED_EDITIONS): string[] {
+/** Returns one meaning for each segment: a hadith's in `language`, a Quran passage's from `translation` unless that is null. */
+export function listSegmentMeanings(
+  dhikr: Dhikr,
+  language: Language,
+  translation: PassageTranslation | null,
+): string[] {
   if (dhikr.kind === 'hadith') return listPhraseMeanings(dhikr, language);
-  const firstWordNumber = findFirstWordNumber(dhikr, editions.translationId);
-  const meanings = listPassageTexts(dhikr.passage, editions.getVerseTranslation, firstWordNumber);
+  if (translation === null) return [];
+  const firstWordNumber = findFirstWordNumber(dhikr, translation.id);
+  const meanings = listPassageTexts(dhikr.passage, translation.text, firstWordNumber);
   return trimOuterPunctuation(meanings, firstWordNumber !== undefined);
 }
 
 /** Puts a basmala on its own line. */
 function joinSegments(dhikr: Dhikr, texts: string[]): string {
-  return dhikr.kind === 'quran' && hasBasmala(dhikr.passage)
+  return texts.length > 0 && dhikr.kind === 'quran' && hasBasmala(dhikr.passage)
     ? `${texts[0]}\n${texts.slice(1).join(' ')}`
     : texts.join(' ');
 }
 
-export function getDhikrTransliteration(dhikr: Dhikr, editions = BUNDLED_EDITIONS): string {
-  return joinSegments(dhikr, listSegmentTransliterations(dhikr, editions));
+export function getDhikrTransliteration(dhikr: Dhikr, quranTransliteration: EditionText | null): string {
+  return joinSegments(dhikr, listSegmentTransliterations(dhikr, quranTransliteration));
 }
 
-export function getDhikrMeaning(dhikr: Dhikr, language: Language, editions = BUNDLED_EDITIONS): string {
-  return joinSegments(dhikr, listSegmentMeanings(dhikr, language, editions));
+export function getDhikrMeaning(
+  dhikr: Dhikr,
+  language: Language,
+  translation: PassageTranslation | null,
+): string {
+  return joinSegments(dhikr, listSegmentMeanings(dhikr, language, translation));
 }

@@ -10,7 +10,7 @@ export const TAFSIR_EDITIONS: Edition[] = [
     id: 'ar-muyassar',
     kind: 'tafsir',
     language: EDITION_LANGUAGES.ar,
-    name: { en: 'Al-Muyassar', ar: 'التفسير الميسر' },
+    name: { en: 'Tafsir al-Muyassar', ar: 'التفسير الميسّر' },
     publisher: TANZIL,
     delivery: 'bundled',
     source: {
@@ -23,7 +23,7 @@ export const TAFSIR_EDITIONS: Edition[] = [
     id: 'ar-jalalayn',
     kind: 'tafsir',
     language: EDITION_LANGUAGES.ar,
-    name: { en: 'Al-Jalalayn', ar: 'تفسير الجلالين' },
+    name: { en: 'Tafsir al-Jalalayn', ar: 'تفسير الجلالين' },
     publisher: TANZIL,
     delivery: 'bundled',
     source: {
@@ -36,7 +36,7 @@ export const TAFSIR_EDITIONS: Edition[] = [
     id: 'ar-mukhtasar',
     kind: 'tafsir',
     language: EDITION_LANGUAGES.ar,
-    name: { en: 'Al-Mukhtasar', ar: 'المختصر في التفسير' },
+    name: { en: 'Tafsir al-Mukhtasar', ar: 'المختصر في التفسير' },
     publisher: TAFSIR_CENTER,
     delivery: 'import',
     source: {
@@ -49,7 +49,7 @@ export const TAFSIR_EDITIONS: Edition[] = [
     id: 'en-mukhtasar',
     kind: 'tafsir',
     language: EDITION_LANGUAGES.en,
-    name: { en: 'Al-Mukhtasar', ar: 'المختصر في التفسير' },
+    name: { en: 'Tafsir al-Mukhtasar', ar: 'المختصر في التفسير' },
     publisher: TAFSIR_CENTER,
     delivery: 'import',
     source: {
@@ -71,7 +71,7 @@ export const TAFSIR_EDITIONS: Edition[] = [
     id: 'ru-sadi',
     kind: 'tafsir',
     language: EDITION_LANGUAGES.ru,
-    name: { en: 'As-Sa‘di', ar: 'تفسير السعدي' },
+    name: { en: 'Tafsir as-Sa‘di', ar: 'تفسير السعدي' },
     publisher: TANZIL,
     delivery: 'npm',
     source: {

@@ -156,19 +156,6 @@ export const TRANSLATION_EDITIONS: Edition[] = [
     },
   },
   {
-    id: 'so-abduh',
-    kind: 'translation',
-    language: EDITION_LANGUAGES.so,
-    name: { en: 'Mahmud Muhammad Abduh', ar: 'محمود محمد عبده' },
-    publisher: TANZIL,
-    delivery: 'npm',
-    source: {
-      format: 'tanzil',
-      filePath: 'json/so/tanzil-abduh.json',
-      sha256: 'db3a6e0b8df8c422c6c8606ac2602f50555c085bdfc942ca8154ff638bb15473',
-    },
-  },
-  {
     id: 'es-garcia',
     kind: 'translation',
     language: EDITION_LANGUAGES.es,

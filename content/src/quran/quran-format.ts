@@ -1,4 +1,4 @@
-import type { Surah, TafsirId, VerseReference } from '../types/quran';
+import type { Surah, VerseReference } from '../types/quran';
 
 export const SURAH_COUNT = 114;
 export const VERSE_COUNT = 6236;
@@ -7,9 +7,6 @@ export const QUARTERS_PER_HIZB = 4;
 export const QUARTER_COUNT = 240;
 export const LINES_PER_PAGE = 15;
 export const AYAT_AL_KURSI: VerseReference = { surah: 2, ayah: 255 };
-
-/** A text with one entry per verse, stored as one JSON array per surah. */
-export type EditionName = 'display' | 'standard' | 'translation' | 'transliteration' | TafsirId;
 
 /** A verse index is the zero-based position of a verse in the whole Quran. */
 export interface QuranMetadata {

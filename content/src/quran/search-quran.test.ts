@@ -1,15 +1,22 @@
 import fc from 'fast-check';
 
+import { getBundledEntry, getBundledText } from '../editions/test/bundled-texts';
+import { nodeContentReader } from '../files/node-content-reader';
 import { toVerseReference } from './positions';
 import { searchQuran } from './search-quran';
-import { listMatchRanges, searchVerses } from './search-verses';
+import { findVerseMatches, listMatchRanges, searchVerses } from './search-verses';
 import { listSurahs } from './surahs';
-import { getStandardText, getTranslation, getVerse } from './verses';
+import { getStandardText, getVerse } from './verses';
 
-const listVerseKeys = (query) => searchVerses(query).map(({ surah, ayah }) => `${surah}:${ayah}`);
+const translation = getBundledText('en-sahih');
+const getTranslation = (surah, ayah) => getBundledEntry('en-sahih', surah, ayah);
+const listVerseKeys = (query) =>
+  findVerseMatches(query, translation).map(({ surah, ayah }) => `${surah}:${ayah}`);
 
 function listHighlights(query, surah, ayah) {
-  const match = searchVerses(query).find((verse) => verse.surah === surah && verse.ayah === ayah);
+  const match = findVerseMatches(query, translation).find(
+    (verse) => verse.surah === surah && verse.ayah === ayah,
+  );
   const text = match.field === 'text' ? getVerse(surah, ayah).text : getTranslation(surah, ayah);
   return listMatchRanges(match).map(({ start, end }) => text.slice(start, end));
 }
@@ -18,19 +25,21 @@ describe('surah names', () => {
   it.each(['yasin', 'Yaseen', 'ya-sin', 'يس', '36', '٣٦', ' Surah Yā Sīn ', 'سورة ياسين'])(
     'ranks surah 36 first for "%s"',
     (query) => {
-      expect(searchQuran(query).surahs[0].number).toBe(36);
+      expect(searchQuran(query, translation).surahs[0].number).toBe(36);
     },
   );
 
   it.each(['baqara', 'al baqarah', 'albaqarah', 'البقره', 'بقرة', 'cow'])(
     'ranks surah 2 first for "%s"',
     (query) => {
-      expect(searchQuran(query).surahs[0].number).toBe(2);
+      expect(searchQuran(query, translation).surahs[0].number).toBe(2);
     },
   );
 
   it.each(['en', 'ar'])('ranks each surah first for its own %s name', (language) => {
-    const misranked = listSurahs().filter((surah) => searchQuran(surah.name[language]).surahs[0] !== surah);
+    const misranked = listSurahs().filter(
+      (surah) => searchQuran(surah.name[language], translation).surahs[0] !== surah,
+    );
 
     expect(misranked).toEqual([]);
   });
@@ -49,11 +58,11 @@ describe('references', () => {
     'Ayat al-Kursi',
     'آية الكرسي',
   ])('resolves "%s" to 2:255', (query) => {
-    expect(searchQuran(query).reference).toEqual({ surah: 2, ayah: 255 });
+    expect(searchQuran(query, translation).reference).toEqual({ surah: 2, ayah: 255 });
   });
 
   it('resolves a page to its first verse', () => {
-    expect(searchQuran('page 562').reference).toEqual({ surah: 67, ayah: 1 });
+    expect(searchQuran('page 562', translation).reference).toEqual({ surah: 67, ayah: 1 });
   });
 
   it.each([
@@ -63,7 +72,7 @@ describe('references', () => {
     ['0:1', 'surah'],
     ['صفحة ٦٠٥', 'page'],
   ])('reports that "%s" has its %s out of range', (query, kind) => {
-    expect(searchQuran(query).rangeViolation.kind).toBe(kind);
+    expect(searchQuran(query, translation).rangeViolation.kind).toBe(kind);
   });
 });
 
@@ -114,7 +123,12 @@ describe('verse text', () => {
   it.each(['', '(', '.*', '\\', 'a'.repeat(10_000), 'الله '.repeat(2000)])(
     'returns an empty result for invalid query %#',
     (query) => {
-      expect(searchQuran(query)).toEqual({ surahs: [], reference: null, verses: [], rangeViolation: null });
+      expect(searchQuran(query, translation)).toEqual({
+        surahs: [],
+        reference: null,
+        verses: [],
+        rangeViolation: null,
+      });
     },
   );
 });
@@ -129,4 +143,10 @@ describe('listMatchRanges', () => {
   it('selects each word of a query that is not a phrase of the translation', () => {
     expect(listHighlights('prayer patience', 2, 45)).toEqual(['patience', 'prayer']);
   });
+});
+
+it('searches the corrected translation through a content reader', async () => {
+  expect(await searchVerses('are our gods better', nodeContentReader)).toMatchObject([
+    { surah: 43, ayah: 58 },
+  ]);
 });

@@ -1,9 +1,10 @@
 import { normalizeSearchText } from '../text/normalize';
+import type { EditionText } from '../types/edition';
 import type { Surah, VerseMatch, VerseReference } from '../types/quran';
 import { getPageStart, isValidPage, isValidReference } from './positions';
 import { AYAT_AL_KURSI } from './quran-format';
 import { searchSurahs, toNameKey } from './search-surahs';
-import { MAX_QUERY_LENGTH, searchVerses } from './search-verses';
+import { findVerseMatches, MAX_QUERY_LENGTH } from './search-verses';
 import { listSurahs } from './surahs';
 
 const SURAH_PREFIX = /^(?:s(?:u|oo)ra[ht]?|سوره) /;
@@ -51,13 +52,13 @@ function resolveNumbers(normalizedQuery: string): Partial<QuranSearchResult> | n
 }
 
 /** Searches references, surah names and verse text with one `query`. */
-export function searchQuran(query: string): QuranSearchResult {
+export function searchQuran(query: string, translation: EditionText): QuranSearchResult {
   if (query.length > MAX_QUERY_LENGTH) return EMPTY_RESULT;
   const normalizedQuery = normalizeSearchText(query).replace(SURAH_PREFIX, '');
   const result = resolveNumbers(normalizedQuery) ?? {
     surahs: searchSurahs(normalizedQuery),
     reference: AYAT_AL_KURSI_KEY.test(toNameKey(normalizedQuery)) ? AYAT_AL_KURSI : null,
-    verses: searchVerses(query),
+    verses: findVerseMatches(query, translation),
   };
   return { ...EMPTY_RESULT, ...result };
 }

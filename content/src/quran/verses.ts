@@ -1,9 +1,20 @@
 import type { Verse } from '../types/quran';
-import { getEditionEntry } from './editions';
+import { getNumberedItem } from './get-numbered-item';
 import { getSurah } from './surahs';
 
+const SURAH_LOADERS: Record<'display' | 'standard', () => (() => string[])[]> = {
+  display: () => require('../../generated/quran/display/loaders.js'),
+  standard: () => require('../../generated/quran/standard/loaders.js'),
+};
+
+/** Loads `surah` in `encoding`, and no other surah. */
+function getVerseText(encoding: keyof typeof SURAH_LOADERS, surah: number, ayah: number): string {
+  const loadSurah = getNumberedItem(SURAH_LOADERS[encoding](), surah, 'surah');
+  return getNumberedItem(loadSurah(), ayah, 'ayah');
+}
+
 export function getVerse(surah: number, ayah: number): Verse {
-  return { surah, ayah, text: getEditionEntry('display', surah, ayah) };
+  return { surah, ayah, text: getVerseText('display', surah, ayah) };
 }
 
 /** Returns the verses of `surah` from `firstAyah` to `lastAyah`, inclusive. */
@@ -18,14 +29,5 @@ export function getBasmala(): string {
 
 /** Returns the verse in standard Unicode, for any font: sharing, copying, notifications and widgets. */
 export function getStandardText(surah: number, ayah: number): string {
-  return getEditionEntry('standard', surah, ayah);
-}
-
-/** Returns the Saheeh International translation. */
-export function getTranslation(surah: number, ayah: number): string {
-  return getEditionEntry('translation', surah, ayah);
-}
-
-export function getTransliteration(surah: number, ayah: number): string {
-  return getEditionEntry('transliteration', surah, ayah);
+  return getVerseText('standard', surah, ayah);
 }

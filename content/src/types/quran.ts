@@ -23,16 +23,6 @@ export interface Surah {
   revelation: 'meccan' | 'medinan';
 }
 
-export type TafsirId = 'muyassar' | 'jalalayn';
-
-/** One commentary on the verses from `firstAyah` to `lastAyah`. */
-export interface TafsirEntry {
-  tafsirId: TafsirId;
-  firstAyah: number;
-  lastAyah: number;
-  text: string;
-}
-
 /** UTF-16 offsets; `end` is exclusive. */
 export interface TextRange {
   start: number;
@@ -41,6 +31,8 @@ export interface TextRange {
 
 export interface VerseMatch extends VerseReference {
   field: 'text' | 'translation';
+  /** The search text or the translation of the verse. */
+  searchedText: string;
   /** What matched, for `listMatchRanges`. */
   patterns: RegExp[];
 }

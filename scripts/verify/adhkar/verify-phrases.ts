@@ -2,7 +2,7 @@ import { loadLanguageFile } from '@remembrance/content/adhkar/language-files';
 import type { HadithDhikr } from '@remembrance/content/types/adhkar';
 import { LANGUAGES } from '@remembrance/content/types/language';
 
-import { findConsonantMismatch } from '../consonants';
+import { findConsonantMismatch } from '../../../content/build/consonants';
 
 /** Checks that the phrases join to `text`, and that each has its own transliteration and meaning. */
 export function verifyPhrases({ text, phrases, wordingId }: HadithDhikr): string[] {

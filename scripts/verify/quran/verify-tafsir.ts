@@ -1,4 +1,5 @@
-import { getTafsirEntry } from '@remembrance/content/quran/tafsir';
+import { getVerseEntry, readBundledText } from '@remembrance/content/editions/edition-text';
+import { nodeContentReader } from '@remembrance/content/files/node-content-reader';
 import { normalizeSearchText } from '@remembrance/content/text/normalize';
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
@@ -25,15 +26,13 @@ function calculateSharedWordRatio(firstWords: Set<string>, secondWords: Set<stri
   );
 }
 
-function classifyEntry({
-  sura,
-  aya,
-  text,
-}: ReferenceEntry): 'identical' | 'similar' | 'withheld' | 'different' {
-  const entry = getTafsirEntry('muyassar', sura, aya);
-  if (entry.tafsirId !== 'muyassar') return 'withheld';
-  const actualWords = listWords(entry.text);
-  const expectedWords = listWords(text);
+function classifyEntry(
+  actualText: string,
+  expectedText: string,
+): 'identical' | 'similar' | 'withheld' | 'different' {
+  if (actualText === '') return 'withheld';
+  const actualWords = listWords(actualText);
+  const expectedWords = listWords(expectedText);
   if (actualWords.join('') === expectedWords.join('')) return 'identical';
   return calculateSharedWordRatio(new Set(actualWords), new Set(expectedWords)) >= MIN_SHARED_WORD_RATIO
     ? 'similar'
@@ -41,17 +40,19 @@ function classifyEntry({
 }
 
 /** Compares each al-Muyassar entry that the app shows with the copy of King Saud University. */
-export function verifyTafsir(): string[] {
+export async function verifyTafsir(): Promise<string[]> {
   const entries: ReferenceEntry[] = JSON.parse(
     gunzipSync(readFileSync(resolveReferencePath('quran/muyassar.json.gz'))).toString(),
   );
-  const results = entries.map(classifyEntry);
+  const muyassar = await readBundledText('ar-muyassar', nodeContentReader);
+  const results = entries.map(({ sura, aya, text }) =>
+    classifyEntry(getVerseEntry(muyassar, { surah: sura, ayah: aya }), text),
+  );
   for (const result of new Set(results)) {
     console.log(`muyassar-${result}: ${results.filter((other) => other === result).length}`);
   }
-  const withheldEntries = entries.filter(
-    ({ sura, aya }) => getTafsirEntry('jalalayn', sura, aya).tafsirId !== 'jalalayn',
-  );
+  const jalalayn = await readBundledText('ar-jalalayn', nodeContentReader);
+  const withheldEntries = jalalayn.filter((entry) => entry === '');
   console.log(`jalalayn-withheld: ${withheldEntries.length}`);
   return entries
     .filter((_, index) => results[index] === 'different')

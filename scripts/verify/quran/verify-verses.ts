@@ -1,5 +1,5 @@
 import { VERSE_COUNT } from '@remembrance/content/quran/quran-format';
-import { searchVerses } from '@remembrance/content/quran/search-verses';
+import { findVerseMatches } from '@remembrance/content/quran/search-verses';
 import { getStandardText, getVerse } from '@remembrance/content/quran/verses';
 import { normalizeSearchText } from '@remembrance/content/text/normalize';
 
@@ -29,7 +29,7 @@ const CHECKS: Record<string, (verse: ReferenceVerse) => boolean> = {
   'shared-verses-with-identical-letters': ({ sora, aya_no, aya_text }) =>
     toLetters(getStandardText(sora, aya_no)) === toLetters(aya_text),
   'pasted-verses-found': ({ sora, aya_no, aya_text }) =>
-    searchVerses(aya_text).some(({ surah, ayah }) => surah === sora && ayah === aya_no),
+    findVerseMatches(aya_text, []).some(({ surah, ayah }) => surah === sora && ayah === aya_no),
 };
 
 export function verifyVerses(): string[] {

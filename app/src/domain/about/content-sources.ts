@@ -4,8 +4,6 @@ export const CONTENT_SOURCES = {
     { id: 'quranText', licence: null, url: 'https://qurancomplex.gov.sa' },
     { id: 'searchText', licence: 'CC BY 3.0', url: 'https://tanzil.net' },
     { id: 'sharedText', licence: null, url: 'https://qul.tarteel.ai' },
-    { id: 'translation', licence: null, url: 'https://tanzil.net/trans' },
-    { id: 'tafsir', licence: null, url: 'https://tanzil.net/trans' },
     { id: 'mushafLayout', licence: 'ISC', url: 'https://github.com/tarekeldeeb/quran-madina-html' },
     { id: 'quranIndex', licence: 'MIT', url: 'https://quran-center.github.io/quran-meta' },
   ],

@@ -21,6 +21,14 @@ export type DownloadRequest = Pick<Download, 'reciterId' | 'surah' | 'byteCount'
 
 export type DownloadStatus = Download['status'] | 'remote' | 'ready';
 
+export const NEXT_ACTION_BY_STATUS = {
+  remote: 'download',
+  active: 'pause',
+  paused: 'resume',
+  unavailable: 'retry',
+  storageFull: 'retry',
+} as const;
+
 export function isFailedStatus(status: DownloadStatus): status is 'unavailable' | 'storageFull' {
   return status === 'unavailable' || status === 'storageFull';
 }

@@ -1,16 +1,17 @@
-import type { TafsirId } from '@remembrance/content/types/quran';
 import { z } from 'zod';
 
-export const TAFSIR_IDS = ['muyassar', 'jalalayn'] as const satisfies TafsirId[];
+export const MAX_TRANSLATION_COUNT = 2;
 export const TEXT_SIZE_PERCENT = { min: 70, max: 200, step: 10 } as const;
 
 export const readerSettingsSchema = z.object({
   mode: z.enum(['verses', 'mushaf']),
   textSizePercent: z.int().min(TEXT_SIZE_PERCENT.min).max(TEXT_SIZE_PERCENT.max),
-  /** Null shows the translation only in the English interface. */
+  /** Null shows the translation unless the user reads Arabic. */
   showsTranslation: z.boolean().nullable(),
   showsTransliteration: z.boolean(),
-  tafsirId: z.enum(TAFSIR_IDS),
+  /** In the order of display. None selects the default of the interface language, as does a null `tafsirId`. */
+  translationIds: z.array(z.string()).max(MAX_TRANSLATION_COUNT),
+  tafsirId: z.string().nullable(),
 });
 
 export type ReaderSettings = z.infer<typeof readerSettingsSchema>;
@@ -20,5 +21,16 @@ export const DEFAULT_READER_SETTINGS: ReaderSettings = {
   textSizePercent: 100,
   showsTranslation: null,
   showsTransliteration: false,
-  tafsirId: 'muyassar',
+  translationIds: [],
+  tafsirId: null,
 };
+
+/** Version 1 stored al-Muyassar for everyone who had not chosen al-Jalalayn, so only the latter is a choice. */
+export function migrateReaderSettings(value: unknown): unknown {
+  const settings = z.looseObject({}).parse(value);
+  return {
+    ...settings,
+    translationIds: [],
+    tafsirId: settings.tafsirId === 'jalalayn' ? 'ar-jalalayn' : null,
+  };
+}

@@ -1,3 +1,4 @@
+import { EDITIONS } from '@remembrance/content/editions/editions';
 import { ADHAN_VOICES, MANIFEST_RECITERS } from '@remembrance/content/media/media-manifest';
 import type { ReactNode } from 'react';
 
@@ -7,6 +8,29 @@ import { ListSection } from '../../ui/lists/list-section';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { SourceRow } from './source-row';
+
+function EditionSources(): ReactNode {
+  const { t, localize, formatDetails } = useLocale();
+  const publishers = [...new Set(EDITIONS.map(({ publisher }) => publisher))];
+  return (
+    <ListSection title={t('about.sources.sections.editions')} footer={t('about.sources.editionsNote')}>
+      {publishers.map((publisher) => {
+        const names = EDITIONS.filter((edition) => edition.publisher === publisher).map(({ name }) =>
+          localize(name),
+        );
+        return (
+          <SourceRow
+            key={publisher.url}
+            title={localize(publisher.name)}
+            credit={formatDetails([...new Set(names)])}
+            licence={localize(publisher.licence)}
+            url={publisher.url}
+          />
+        );
+      })}
+    </ListSection>
+  );
+}
 
 export function SourcesScreen(): ReactNode {
   const { t, localize } = useLocale();
@@ -27,6 +51,7 @@ export function SourcesScreen(): ReactNode {
             ))}
           </ListSection>
         ))}
+        <EditionSources />
         <ListSection title={t('about.sources.sections.adhan')} footer={t('about.sources.adhanNote')}>
           {ADHAN_VOICES.map(({ id, name, credit, licence, creditUrl }) => (
             <SourceRow key={id} title={localize(name)} credit={credit} licence={licence} url={creditUrl} />

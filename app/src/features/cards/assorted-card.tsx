@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { describeCard } from '../../state/cards/describe-card';
+import { usePassageTranslation } from '../../state/editions/passage-editions';
 import { useLocale } from '../../state/settings/locale';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { BORDER_WIDTH, CARD_PADDING, CARD_RADIUS, GAP } from '../../ui/tokens/layout';
@@ -16,7 +17,9 @@ export function AssortedCard({ card, panelColor }: { card: Card; panelColor: str
   const { hasLargeText, textScale } = useTheme();
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const textProps = { description: describeCard(card, locale), showsMeaning: !locale.readsArabic };
+  const showsMeaning = !locale.readsArabic;
+  const translation = usePassageTranslation(showsMeaning);
+  const textProps = { description: describeCard(card, locale, translation), showsMeaning };
 
   if (hasLargeText) {
     return (

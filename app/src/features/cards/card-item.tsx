@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useRootNavigation } from '../../routes/root-routes';
 import { describeCard } from '../../state/cards/describe-card';
+import { usePassageTranslation } from '../../state/editions/passage-editions';
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
 import { useCardStyle } from '../../ui/surfaces/card';
@@ -26,7 +27,7 @@ export function CardItem({ card, title, banner, footer }: CardItemProps): ReactN
   const locale = useLocale();
   const { navigate } = useRootNavigation();
   const { hasLargeText } = useTheme();
-  const description = describeCard(card, locale);
+  const description = describeCard(card, locale, usePassageTranslation(!locale.readsArabic));
   const { citation } = description;
   const hasCitationInTitle = card.kind === 'verse' && citation !== null && !hasLargeText;
   return (

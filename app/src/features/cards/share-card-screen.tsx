@@ -3,8 +3,10 @@ import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
 import type { ReactNode } from 'react';
 
 import { useRootNavigation, type RouteProps } from '../../routes/root-routes';
-import { getDhikrDescriptionAtom } from '../../state/adhkar/dhikr-descriptions';
+import { describeDhikr } from '../../state/adhkar/dhikr-descriptions';
+import { getDhikrAtom } from '../../state/adhkar/resolved-adhkar';
 import { describeCard } from '../../state/cards/describe-card';
+import { passageTranslationAtom } from '../../state/editions/passage-editions';
 import { useLocale } from '../../state/settings/locale';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/screen/screen';
@@ -12,10 +14,12 @@ import { ShareEditor } from './share-editor';
 
 /** Shares a dhikr as the user's reader shows it: built in, edited or personal. */
 function ShareDhikr({ id }: { id: string }): ReactNode {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const { goBack } = useRootNavigation();
-  const description = useAtomValue(getDhikrDescriptionAtom(id));
-  if (description !== null) return <ShareEditor description={description} />;
+  const dhikr = useAtomValue(getDhikrAtom(id));
+  const translation = useAtomValue(passageTranslationAtom);
+  if (dhikr) return <ShareEditor description={describeDhikr(dhikr, locale, translation)} />;
   return (
     <Screen>
       <EmptyState
@@ -29,6 +33,7 @@ function ShareDhikr({ id }: { id: string }): ReactNode {
 
 export function ShareCardScreen({ route: { params } }: RouteProps<'ShareCard'>): ReactNode {
   const locale = useLocale();
+  const translation = useAtomValue(passageTranslationAtom);
   if ('id' in params) return <ShareDhikr id={params.id} />;
-  return <ShareEditor description={describeCard(params, locale)} imageKey={params.imageKey} />;
+  return <ShareEditor description={describeCard(params, locale, translation)} imageKey={params.imageKey} />;
 }

@@ -1,9 +1,10 @@
 import { getJuzNumber, getPageNumber } from '@remembrance/content/quran/positions';
 import { getSurah } from '@remembrance/content/quran/surahs';
-import { getStandardText, getTranslation } from '@remembrance/content/quran/verses';
-import type { Surah, TafsirEntry, VerseReference } from '@remembrance/content/types/quran';
+import { getStandardText } from '@remembrance/content/quran/verses';
+import type { Surah, VerseReference } from '@remembrance/content/types/quran';
 
 import type { Locale } from '../../i18n/locale';
+import type { Commentary } from '../../state/editions/commentary';
 
 /** Writes "Al-Baqarah 2:255". */
 export function formatVerseTitle({ t, localize }: Locale, { surah, ayah }: VerseReference): string {
@@ -12,27 +13,23 @@ export function formatVerseTitle({ t, localize }: Locale, { surah, ayah }: Verse
 
 /** Writes "Tafsir al-Muyassar · Verses 1–4". */
 export function formatTafsirTitle(
-  { t, formatDetails }: Locale,
-  { tafsirId, firstAyah, lastAyah }: TafsirEntry,
+  { t, localize, formatDetails }: Locale,
+  { edition, passage }: Commentary,
 ): string {
+  if (passage === null) return localize(edition.name);
+  const { firstAyah, lastAyah } = passage;
   const range =
     firstAyah === lastAyah
       ? t('quran.verse', { ayah: firstAyah })
       : t('quran.verseRange', { firstAyah, lastAyah });
-  return formatDetails([t(`quran.tafsir.names.${tafsirId}`), range]);
+  return formatDetails([localize(edition.name), range]);
 }
 
 /** Returns the verse in standard Unicode with its reference, for use outside the app. */
-export function formatVerseQuotation(
-  locale: Locale,
-  verse: VerseReference,
-  includesTranslation: boolean,
-): string {
-  const { surah, ayah } = verse;
-  const translationLines = includesTranslation ? [getTranslation(surah, ayah)] : [];
+export function formatVerseQuotation(locale: Locale, verse: VerseReference, translations: string[]): string {
   return [
-    `﴿${getStandardText(surah, ayah)}﴾`,
-    ...translationLines,
+    `﴿${getStandardText(verse.surah, verse.ayah)}﴾`,
+    ...translations,
     `[${formatVerseTitle(locale, verse)}]`,
   ].join('\n');
 }

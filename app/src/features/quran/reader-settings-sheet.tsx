@@ -1,6 +1,7 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { MagnifyingGlassPlusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassPlus';
 import { ScrollIcon } from 'phosphor-react-native/src/icons/Scroll';
+import { GlobeIcon } from 'phosphor-react-native/src/icons/Globe';
 import { SubtitlesIcon } from 'phosphor-react-native/src/icons/Subtitles';
 import { TextAaIcon } from 'phosphor-react-native/src/icons/TextAa';
 import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
@@ -13,6 +14,8 @@ import {
   readerModeAtom,
   updateMushafSettingsAtom,
 } from '../../state/quran/mushaf-settings';
+import { useRootNavigation } from '../../routes/root-routes';
+import { readableTranslationsAtom } from '../../state/editions/edition-choices';
 import {
   readerSettingsAtom,
   showsTranslationAtom,
@@ -20,15 +23,20 @@ import {
 } from '../../state/quran/reader-settings';
 import { useLocale } from '../../state/settings/locale';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
+import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
 import { StepperRow } from '../../ui/lists/stepper-row';
 import { SwitchRow } from '../../ui/lists/switch-row';
 import { Sheet, type SheetProps } from '../../ui/sheets/sheet';
+import { useDeferredAction } from '../../ui/sheets/use-deferred-action';
 
 const READER_MODES = ['verses', 'mushaf'] as const;
 
 export function ReaderSettingsSheet(sheetProps: Pick<SheetProps, 'isVisible' | 'onClose'>): ReactNode {
-  const { t } = useLocale();
+  const { t, localize, formatDetails } = useLocale();
+  const { navigate } = useRootNavigation();
+  const { closeThenRun, runDeferredAction } = useDeferredAction(sheetProps.onClose);
+  const translations = useAtomValue(readableTranslationsAtom);
   const settings = useAtomValue(readerSettingsAtom);
   const showsTranslation = useAtomValue(showsTranslationAtom);
   const updateSettings = useSetAtom(updateReaderSettingsAtom);
@@ -44,7 +52,7 @@ export function ReaderSettingsSheet(sheetProps: Pick<SheetProps, 'isVisible' | '
     />
   );
   return (
-    <Sheet {...sheetProps} title={t('quran.reader.settings')}>
+    <Sheet {...sheetProps} onDismissed={runDeferredAction} title={t('quran.reader.settings')}>
       <SegmentedControl
         label={t('quran.reader.mode')}
         options={READER_MODES.map((value) => ({
@@ -79,9 +87,14 @@ export function ReaderSettingsSheet(sheetProps: Pick<SheetProps, 'isVisible' | '
           <SwitchRow
             icon={TranslateIcon}
             title={t('quran.reader.translation')}
-            subtitle={t('quran.reader.translator')}
             value={showsTranslation}
             onChange={(value) => updateSettings({ showsTranslation: value })}
+          />
+          <ListRow
+            icon={GlobeIcon}
+            title={t('editions.chooseTranslations')}
+            subtitle={formatDetails(translations.map(({ name }) => localize(name)))}
+            onPress={() => closeThenRun(() => navigate('QuranTranslations'))}
           />
           <SwitchRow
             icon={SubtitlesIcon}

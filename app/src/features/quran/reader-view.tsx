@@ -9,6 +9,7 @@ import type { PageOptions } from './mushaf/mushaf-page';
 import { MushafPager } from './mushaf/mushaf-pager';
 import { PinchView } from './pinch-view';
 import type { ReaderViewProps } from './use-reader-position';
+import { VerseEditionsGate } from './verse-editions-gate';
 import { VerseList } from './verse-list';
 
 /** The mushaf, which a pinch zooms. */
@@ -36,7 +37,9 @@ export function VersesView(props: ReaderViewProps): ReactNode {
       range={TEXT_SIZE_PERCENT}
       onChange={(percent) => updateSettings({ textSizePercent: percent })}
     >
-      <VerseList key={props.position.surah} {...props} />
+      <VerseEditionsGate>
+        <VerseList key={props.position.surah} {...props} />
+      </VerseEditionsGate>
     </PinchView>
   );
 }

@@ -3,11 +3,14 @@ import {
   type QuranSearchResult,
   type RangeViolation,
 } from '@remembrance/content/quran/search-quran';
+import { SEARCHED_TRANSLATION_ID } from '@remembrance/content/quran/search-verses';
+import { useAtomValue } from 'jotai/react';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Locale } from '../../i18n/locale';
+import { getEditionTextAtom } from '../../state/editions/edition-texts';
 import { useLocale } from '../../state/settings/locale';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { ScreenScrollView } from '../../ui/screen/screen';
@@ -35,9 +38,11 @@ function toListItems({ surahs, reference, verses }: QuranSearchResult): QuranLis
 
 export function SearchResults({ query, onClear }: { query: string; onClear: () => void }): ReactNode {
   const locale = useLocale();
-  const result = useMemo(() => searchQuran(query), [query]);
+  const translation = useAtomValue(getEditionTextAtom(SEARCHED_TRANSLATION_ID));
+  const result = useMemo(() => searchQuran(query, translation.value ?? []), [query, translation]);
   const items = useMemo(() => toListItems(result), [result]);
 
+  if (items.length === 0 && translation.status === 'loading') return null;
   if (items.length === 0) {
     return (
       <ScreenScrollView>

@@ -1,5 +1,4 @@
 import { getAdjacentVerse } from '@remembrance/content/quran/positions';
-import { getTafsirEntry } from '@remembrance/content/quran/tafsir';
 import type { VerseReference } from '@remembrance/content/types/quran';
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
@@ -11,7 +10,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { copyTextAtom, shareTextAtom } from '../../state/core/sharing';
-import { readerSettingsAtom, showsTranslationAtom } from '../../state/quran/reader-settings';
+import { useCommentary } from '../../state/editions/commentary';
+import { useVerseTranslations } from '../../state/editions/verse-translations';
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
 import { createStylesHook } from '../../ui/theme';
@@ -30,9 +30,11 @@ export function TafsirActions({ verse, onStep, onShareImage }: TafsirActionsProp
   const styles = useStyles();
   const copyText = useSetAtom(copyTextAtom);
   const shareText = useSetAtom(shareTextAtom);
-  const entry = getTafsirEntry(useAtomValue(readerSettingsAtom).tafsirId, verse.surah, verse.ayah);
-  const quotation = formatVerseQuotation(locale, verse, useAtomValue(showsTranslationAtom));
-  const commentary = `${formatTafsirTitle(locale, entry)}\n${entry.text}`;
+  const commentary = useCommentary(verse);
+  const quotation = formatVerseQuotation(locale, verse, useVerseTranslations(verse));
+  const sharedText = commentary.passage
+    ? `${quotation}\n\n${formatTafsirTitle(locale, commentary)}\n${commentary.passage.text}`
+    : quotation;
 
   const renderStepButton = (offset: 1 | -1): ReactNode => {
     const adjacentVerse = getAdjacentVerse(verse, offset);
@@ -55,11 +57,7 @@ export function TafsirActions({ verse, onStep, onShareImage }: TafsirActionsProp
       {renderStepButton(-1)}
       <BookmarkButton verse={verse} />
       <IconButton icon={CopyIcon} label={t('common.copy')} onPress={() => void copyText(quotation)} />
-      <IconButton
-        icon={ExportIcon}
-        label={t('common.share')}
-        onPress={() => void shareText(`${quotation}\n\n${commentary}`)}
-      />
+      <IconButton icon={ExportIcon} label={t('common.share')} onPress={() => void shareText(sharedText)} />
       <IconButton icon={ImageIcon} label={t('common.shareImage')} onPress={onShareImage} />
       {renderStepButton(1)}
     </View>

@@ -1,12 +1,12 @@
 import { listMatchRanges } from '@remembrance/content/quran/search-verses';
-import { getTranslation, getVerse } from '@remembrance/content/quran/verses';
+import { getVerse } from '@remembrance/content/quran/verses';
 import type { TextRange, VerseMatch, VerseReference } from '@remembrance/content/types/quran';
 import { useAtomValue } from 'jotai/react';
 import { Fragment, type ReactNode } from 'react';
 import { Text as NativeText, View } from 'react-native';
 
 import { useRootNavigation } from '../../routes/root-routes';
-import { showsTranslationAtom } from '../../state/quran/reader-settings';
+import { shownTranslationsAtom } from '../../state/editions/edition-choices';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
 import { useCardStyle } from '../../ui/surfaces/card';
@@ -16,6 +16,7 @@ import { createStylesHook, useTheme } from '../../ui/theme';
 import { SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { BookmarkButton } from './bookmark-button';
 import { formatJuzAndPage, formatVerseTitle } from './format-verse';
+import { VerseEditionText } from './verse-edition-text';
 
 function HighlightedText({ text, ranges }: { text: string; ranges: TextRange[] }): ReactNode {
   const styles = useStyles();
@@ -39,7 +40,7 @@ export function VersePreviewRow({ verse, match }: { verse: VerseReference; match
   const styles = useStyles();
   const cardStyle = useCardStyle();
   const navigation = useRootNavigation();
-  const showsTranslation = useAtomValue(showsTranslationAtom) || match?.field === 'translation';
+  const [translation] = useAtomValue(shownTranslationsAtom);
   const { surah, ayah } = verse;
   const listRanges = (field: VerseMatch['field']): TextRange[] =>
     match?.field === field ? listMatchRanges(match) : [];
@@ -60,10 +61,12 @@ export function VersePreviewRow({ verse, match }: { verse: VerseReference; match
         <ArabicText variant="quran" scale={hasLargeText ? 1 : 0.8}>
           <HighlightedText text={getVerse(surah, ayah).text} ranges={listRanges('text')} />
         </ArabicText>
-        {showsTranslation && (
+        {match?.field === 'translation' ? (
           <Text direction="ltr" color="textSecondary" scale={0.94}>
-            <HighlightedText text={getTranslation(surah, ayah)} ranges={listRanges('translation')} />
+            <HighlightedText text={match.searchedText} ranges={listRanges('translation')} />
           </Text>
+        ) : (
+          translation && <VerseEditionText edition={translation} verse={verse} scale={0.94} />
         )}
       </Touchable>
       <View style={styles.bookmark}>

@@ -1,19 +1,15 @@
 import { isSajdaVerse } from '@remembrance/content/quran/positions';
-import {
-  getStandardText,
-  getTranslation,
-  getTransliteration,
-  getVerse,
-} from '@remembrance/content/quran/verses';
+import { getStandardText, getVerse } from '@remembrance/content/quran/verses';
 import type { VerseReference } from '@remembrance/content/types/quran';
 import { useAtomValue } from 'jotai/react';
 import { BookmarkSimpleIcon } from 'phosphor-react-native/src/icons/BookmarkSimple';
 import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
 import { memo, type ReactNode } from 'react';
-import { Text as NativeText, View } from 'react-native';
+import { View } from 'react-native';
 
+import { verseEditionsAtom } from '../../state/editions/edition-choices';
+import { useVerseTranslations } from '../../state/editions/verse-translations';
 import { useIsBookmarked } from '../../state/quran/bookmarks';
-import { readerSettingsAtom, showsTranslationAtom } from '../../state/quran/reader-settings';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon, type IconComponent } from '../../ui/icons/icon';
@@ -21,9 +17,9 @@ import { QuranPassage } from '../../ui/text/quran-passage';
 import { Text } from '../../ui/text/text';
 import { createStylesHook } from '../../ui/theme';
 import { BORDER_WIDTH, GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
-import { FONT_FAMILIES } from '../../ui/tokens/typography';
 import { useVerseHighlight } from './use-verse-highlight';
 import { useVerseScale } from './use-verse-scale';
+import { VerseEditionText } from './verse-edition-text';
 
 interface VerseRowProps {
   verse: VerseReference;
@@ -45,15 +41,15 @@ function VerseTag({ icon, label }: { icon: IconComponent; label: string }): Reac
 export const VerseRow = memo(function VerseRow({ verse, isSelected, onPress }: VerseRowProps): ReactNode {
   const { t } = useLocale();
   const styles = useStyles();
-  const { showsTransliteration } = useAtomValue(readerSettingsAtom);
+  const editions = useAtomValue(verseEditionsAtom);
   const backgroundColor = useVerseHighlight(verse, isSelected);
   const { surah, ayah } = verse;
-  const translation = useAtomValue(showsTranslationAtom) ? getTranslation(surah, ayah) : null;
+  const translations = useVerseTranslations(verse);
   const bookmarkLabel = useIsBookmarked(verse) ? t('quran.bookmarks.label') : null;
   const sajdaLabel = isSajdaVerse(verse) ? t('quran.reader.sajda') : null;
   const scale = useVerseScale();
-  // Latin text follows the size setting at half its rate, so that it stays both legible and secondary.
-  const latinProps = { direction: 'ltr', scale: (1 + scale) / 2 } as const;
+  // A translation follows the size setting at half its rate, so that it stays both legible and secondary.
+  const editionScale = (1 + scale) / 2;
   return (
     <Touchable
       aria-label={[
@@ -61,7 +57,7 @@ export const VerseRow = memo(function VerseRow({ verse, isSelected, onPress }: V
         bookmarkLabel,
         getStandardText(surah, ayah),
         sajdaLabel,
-        translation,
+        ...translations,
       ]
         .filter(Boolean)
         .join(', ')}
@@ -72,17 +68,9 @@ export const VerseRow = memo(function VerseRow({ verse, isSelected, onPress }: V
     >
       {bookmarkLabel !== null && <VerseTag icon={BookmarkSimpleIcon} label={bookmarkLabel} />}
       <QuranPassage verses={[getVerse(surah, ayah)]} scale={scale} />
-      {showsTransliteration && (
-        <Text {...latinProps} color="accentText">
-          {getTransliteration(surah, ayah)}
-        </Text>
-      )}
-      {translation !== null && (
-        <Text {...latinProps} color="textSecondary">
-          <NativeText style={styles.verseNumber}>{`${ayah}  `}</NativeText>
-          {translation}
-        </Text>
-      )}
+      {editions.map((edition) => (
+        <VerseEditionText key={edition.id} edition={edition} verse={verse} scale={editionScale} />
+      ))}
       {sajdaLabel !== null && <VerseTag icon={MosqueIcon} label={sajdaLabel} />}
     </Touchable>
   );
@@ -98,5 +86,4 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
   },
   tag: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  verseNumber: { fontFamily: FONT_FAMILIES.medium, color: colors.accentText },
 }));

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { hasSpaceFor, type DownloadRequest } from '../../domain/downloads/download';
 import { sumByteCounts } from '../../domain/recitation/reciter';
+import { formatByteCount } from '../../i18n/format-byte-count';
 import { startDownloadsAtom } from '../../state/downloads/download-actions';
 import { storageUsageAtom } from '../../state/downloads/download-summary';
 import { useLocale } from '../../state/settings/locale';
@@ -13,7 +14,6 @@ import { Sheet } from '../../ui/sheets/sheet';
 import { useDeferredAction } from '../../ui/sheets/use-deferred-action';
 import { Card } from '../../ui/surfaces/card';
 import { StatRow } from '../../ui/surfaces/stat-row';
-import { formatByteCount } from './format-byte-count';
 
 interface DownloadAllSheetProps {
   requests: DownloadRequest[];

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DownloadRequest } from '../../domain/downloads/download';
 import { sumByteCounts } from '../../domain/recitation/reciter';
+import { formatByteCount } from '../../i18n/format-byte-count';
 import {
   pauseDownloadsAtom,
   removeDownloadsAtom,
@@ -22,7 +23,6 @@ import { HighlightCard } from '../../ui/surfaces/highlight-card';
 import { Text } from '../../ui/text/text';
 import { GAP } from '../../ui/tokens/layout';
 import { DownloadAllSheet } from './download-all-sheet';
-import { formatByteCount } from './format-byte-count';
 
 function ProgressCard({ ready, requests }: Record<'ready' | 'requests', DownloadRequest[]>): ReactNode {
   const locale = useLocale();

@@ -5,6 +5,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { isFailedStatus, type DownloadRequest, type DownloadStatus } from '../../domain/downloads/download';
+import { formatByteCount } from '../../i18n/format-byte-count';
 import { isOnlineAtom } from '../../state/core/device';
 import { removeDownloadsAtom } from '../../state/downloads/download-actions';
 import { getDownloadStatusAtom, getReceivedByteCountAtom } from '../../state/downloads/downloads';
@@ -19,7 +20,6 @@ import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { MIN_TARGET_SIZE } from '../../ui/tokens/layout';
 import { DownloadButton } from './download-button';
-import { formatByteCount } from './format-byte-count';
 
 function useStatusText(request: DownloadRequest, status: DownloadStatus): string {
   const locale = useLocale();

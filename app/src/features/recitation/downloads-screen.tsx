@@ -5,6 +5,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import type { DownloadRequest } from '../../domain/downloads/download';
 import { sumByteCounts } from '../../domain/recitation/reciter';
+import { formatByteCount } from '../../i18n/format-byte-count';
 import type { RouteProps } from '../../routes/root-routes';
 import { removeDownloadsAtom } from '../../state/downloads/download-actions';
 import { getDownloadRequestsAtom, getDownloadSummaryAtom } from '../../state/downloads/download-summary';
@@ -20,7 +21,6 @@ import { SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { CatalogNotice } from './catalog-notice';
 import { DownloadOverview } from './download-overview';
 import { DownloadRow } from './download-row';
-import { formatByteCount } from './format-byte-count';
 import { MiniPlayer } from './mini-player';
 import { preventNameBreaks } from './prevent-name-breaks';
 

@@ -3,12 +3,12 @@ import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimp
 import type { ReactNode } from 'react';
 
 import { sumByteCounts } from '../../domain/recitation/reciter';
+import { formatByteCount } from '../../i18n/format-byte-count';
 import { useRootNavigation } from '../../routes/root-routes';
 import { storageUsageAtom } from '../../state/downloads/download-summary';
 import { useLocale } from '../../state/settings/locale';
 import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
-import { formatByteCount } from './format-byte-count';
 import { preventNameBreaks } from './prevent-name-breaks';
 
 /** The reciters that have downloads, and the storage that they use. */

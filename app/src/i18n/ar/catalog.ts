@@ -6,6 +6,7 @@ import * as appearance from './appearance';
 import * as backup from './backup';
 import * as cards from './cards';
 import * as common from './common';
+import * as editions from './editions';
 import * as location from './location';
 import * as prayer from './prayer';
 import * as quran from './quran';
@@ -22,6 +23,7 @@ export const arabicCatalog: ArabicCatalog<typeof englishCatalog> = {
   ...backup,
   ...cards,
   ...common,
+  ...editions,
   ...location,
   ...prayer,
   ...quran,

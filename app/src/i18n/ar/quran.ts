@@ -66,7 +66,6 @@ export const quran: ArabicCatalog<typeof english.quran> = {
     textSize: 'حجم الخط',
     percent: '{{percent}}٪',
     translation: 'ترجمة المعاني',
-    translator: 'بالإنجليزية، صحيح إنترناشونال',
     transliteration: 'النطق',
     transliterationHint: 'بالحروف اللاتينية',
     sajda: 'موضع سجدة',
@@ -85,8 +84,6 @@ export const quran: ArabicCatalog<typeof english.quran> = {
   },
   tafsir: {
     label: 'التفسير',
-    shortNames: { muyassar: 'الميسّر', jalalayn: 'الجلالين' },
-    names: { muyassar: 'التفسير الميسّر', jalalayn: 'تفسير الجلالين' },
     languageNote: 'التفسير باللغة العربية.',
     fallback: 'نسختنا من {{preferred}} غير موثوقة في هذه الآية، فعرضنا {{shown}}.',
     previousVerse: 'الآية السابقة',

@@ -4,6 +4,7 @@ import * as appearance from './appearance';
 import * as backup from './backup';
 import * as cards from './cards';
 import * as common from './common';
+import * as editions from './editions';
 import * as location from './location';
 import * as prayer from './prayer';
 import * as quran from './quran';
@@ -20,6 +21,7 @@ export const englishCatalog = {
   ...backup,
   ...cards,
   ...common,
+  ...editions,
   ...location,
   ...prayer,
   ...quran,

@@ -55,7 +55,6 @@ export const quran = {
     textSize: 'Text size',
     percent: '{{percent}}%',
     translation: 'Translation',
-    translator: 'Saheeh International',
     transliteration: 'Transliteration',
     transliterationHint: 'The Arabic in Latin letters',
     sajda: 'Verse of prostration',
@@ -74,8 +73,6 @@ export const quran = {
   },
   tafsir: {
     label: 'Tafsir',
-    shortNames: { muyassar: 'Al-Muyassar', jalalayn: 'Al-Jalalayn' },
-    names: { muyassar: 'Tafsir al-Muyassar', jalalayn: 'Tafsir al-Jalalayn' },
     languageNote: 'The tafsir is in Arabic.',
     fallback: 'Our copy of {{preferred}} is unreliable for this verse, so this is {{shown}}.',
     previousVerse: 'Previous verse',

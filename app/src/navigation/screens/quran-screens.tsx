@@ -6,6 +6,7 @@ import { KhatmahReaderBar } from '../../features/khatmah/khatmah-reader-bar';
 import { KhatmahScreen } from '../../features/khatmah/khatmah-screen';
 import { QuranReader, type QuranReaderProps } from '../../features/quran/quran-reader';
 import { ReaderScreen } from '../../features/quran/reader-screen';
+import { TranslationsScreen } from '../../features/quran/translations-screen';
 import { ReaderPlaybackBar } from '../../features/recitation/reader-playback-bar';
 import { VersePlaybackActions } from '../../features/recitation/verse-playback-actions';
 import type { QuranRoutes } from '../../routes/quran-routes';
@@ -47,6 +48,7 @@ export const QURAN_SCREENS: ScreenDefinitions<QuranRoutes> = {
     link: { path: 'quran/:surah/:ayah?', parse: { surah: Number, ayah: Number } },
     options: READER_OPTIONS,
   },
+  QuranTranslations: { getComponent: () => TranslationsScreen, link: 'translations' },
   Khatmah: { getComponent: () => KhatmahRoute, link: 'khatmah' },
   KhatmahReader: { getComponent: () => KhatmahReaderRoute, options: READER_OPTIONS },
 };

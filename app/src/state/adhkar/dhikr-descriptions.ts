@@ -1,5 +1,5 @@
 import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
-import { getDhikrMeaning } from '@remembrance/content/adhkar/segments';
+import { getDhikrMeaning, type PassageTranslation } from '@remembrance/content/adhkar/segments';
 import type { DhikrText } from '@remembrance/content/types/adhkar';
 import { atom } from 'jotai/vanilla';
 
@@ -27,13 +27,18 @@ export interface DhikrDescription {
   repeatTarget: number;
 }
 
-export function describeDhikr(dhikr: ResolvedDhikr, locale: Locale): DhikrDescription {
+/** A Quran passage has a meaning only with a `translation`. */
+export function describeDhikr(
+  dhikr: ResolvedDhikr,
+  locale: Locale,
+  translation: PassageTranslation | null = null,
+): DhikrDescription {
   const { id, categoryId, repeatTarget } = dhikr;
   const fields = { id, categoryId, repeatTarget, title: locale.t(`adhkar.titles.${categoryId}`) };
   if (dhikr.userText !== null)
     return { ...fields, text: dhikr.userText, quran: null, meaning: null, citation: null };
   const { plainText, quran } = resolveDhikrText(dhikr.original);
-  const meaning = getDhikrMeaning(dhikr.original, locale.language);
+  const meaning = getDhikrMeaning(dhikr.original, locale.language, translation) || null;
   return { ...fields, text: plainText, quran, meaning, citation: formatCitation(dhikr.original, locale) };
 }
 

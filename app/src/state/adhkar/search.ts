@@ -2,17 +2,25 @@ import {
   createQueryMatcher,
   createSearchDocument,
   searchAdhkar,
+  type SearchedEditions,
 } from '@remembrance/content/adhkar/search-adhkar';
 import { atom } from 'jotai/vanilla';
 
 import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
+import { passageTranslationAtom, transliterationAtom } from '../editions/passage-editions';
 import { categoriesAtom, type Category } from './categories';
 import { getCategoryAdhkarAtom } from './resolved-adhkar';
 
 type SearchFunction = (query: string) => { categories: Category[]; adhkar: ResolvedDhikr[] };
 
+export const searchedEditionsAtom = atom((get): SearchedEditions => ({
+  translation: get(passageTranslationAtom),
+  transliteration: get(transliterationAtom),
+}));
+
 /** Searches what the reader shows: no deleted entry, and the user's wording in place of the catalog's. */
 export const searchFunctionAtom = atom((get): SearchFunction => {
+  const editions = get(searchedEditionsAtom);
   const categories = get(categoriesAtom);
   const adhkar = categories.flatMap(({ id }) => get(getCategoryAdhkarAtom(id)));
   // A catalog entry shares its wording with its unedited copies in My Adhkar.
@@ -31,7 +39,9 @@ export const searchFunctionAtom = atom((get): SearchFunction => {
     const userMatches = userDocuments
       .filter(({ document }) => matchesQuery(document))
       .map(({ dhikr }) => dhikr);
-    const catalogMatches = searchAdhkar(query).flatMap(({ id }) => uneditedByCatalogId.get(id) ?? []);
+    const catalogMatches = searchAdhkar(query, editions).flatMap(
+      ({ id }) => uneditedByCatalogId.get(id) ?? [],
+    );
     return {
       categories: categories.filter(({ title }) => matchesQuery(createSearchDocument(title))),
       adhkar: [...new Set([...userMatches, ...catalogMatches])],

@@ -1,9 +1,10 @@
 import { findDhikr, getDhikr } from '@remembrance/content/adhkar/catalog';
 import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
-import { getDhikrMeaning } from '@remembrance/content/adhkar/segments';
+import { getDhikrMeaning, type PassageTranslation } from '@remembrance/content/adhkar/segments';
+import { getVerseEntry } from '@remembrance/content/editions/edition-text';
 import { isValidReference } from '@remembrance/content/quran/positions';
 import { getSurah } from '@remembrance/content/quran/surahs';
-import { getStandardText, getTranslation, getVerse } from '@remembrance/content/quran/verses';
+import { getStandardText, getVerse } from '@remembrance/content/quran/verses';
 import type { Card, CatalogCard, VerseCard } from '@remembrance/content/types/cards';
 
 import type { Locale } from '../../i18n/locale';
@@ -18,21 +19,24 @@ export function hasCardContent(card: Card): boolean {
   return !('catalogId' in card) || findDhikr(card.catalogId) !== null;
 }
 
-function describeVerse({ surah, ayah }: VerseCard, { t, localize }: Locale): CardDescription {
+function describeVerse(
+  { surah, ayah }: VerseCard,
+  { t, localize }: Locale,
+  translation: PassageTranslation | null,
+): CardDescription {
   return {
-    // Each edition is a separate file. The getters defer loading those that the screen does not show.
-    get text() {
-      return `﴿${getStandardText(surah, ayah)}﴾`;
-    },
-    get meaning() {
-      return getTranslation(surah, ayah);
-    },
+    text: `﴿${getStandardText(surah, ayah)}﴾`,
+    meaning: (translation && getVerseEntry(translation.text, { surah, ayah })) || null,
     quran: { basmala: null, verses: [getVerse(surah, ayah)] },
     citation: t('quran.verseTitle', { name: localize(getSurah(surah).name), surah, ayah }),
   };
 }
 
-function describeCatalogEntry({ catalogId }: CatalogCard, locale: Locale): CardDescription {
+function describeCatalogEntry(
+  { catalogId }: CatalogCard,
+  locale: Locale,
+  translation: PassageTranslation | null,
+): CardDescription {
   const dhikr = getDhikr(catalogId);
   const { plainText, quran } = resolveDhikrText(dhikr);
   // The other sources support an occasion or a count, which a card does not show.
@@ -41,15 +45,19 @@ function describeCatalogEntry({ catalogId }: CatalogCard, locale: Locale): CardD
   return {
     text: plainText,
     quran,
-    meaning: getDhikrMeaning(dhikr, locale.language),
+    meaning: getDhikrMeaning(dhikr, locale.language, translation) || null,
     citation: formatCitation({ ...dhikr, sources: wordingSources }, locale),
   };
 }
 
-/** Throws unless `hasCardContent(card)`. */
-export function describeCard(card: Card, locale: Locale): CardDescription {
-  if (card.kind === 'verse') return describeVerse(card, locale);
-  if ('catalogId' in card) return describeCatalogEntry(card, locale);
+/** Throws unless `hasCardContent(card)`. A Quran passage has a meaning only with a `translation`. */
+export function describeCard(
+  card: Card,
+  locale: Locale,
+  translation: PassageTranslation | null = null,
+): CardDescription {
+  if (card.kind === 'verse') return describeVerse(card, locale, translation);
+  if ('catalogId' in card) return describeCatalogEntry(card, locale, translation);
   return {
     text: card.text,
     quran: null,

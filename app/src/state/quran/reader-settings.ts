@@ -2,6 +2,7 @@ import { atom } from 'jotai/vanilla';
 
 import {
   DEFAULT_READER_SETTINGS,
+  migrateReaderSettings,
   readerSettingsSchema,
   type ReaderSettings,
 } from '../../domain/quran/reader-settings';
@@ -10,7 +11,8 @@ import { createStoredAtom } from '../storage/stored-atoms';
 
 export const readerSettingsAtom = createStoredAtom({
   key: 'quranReaderSettings',
-  version: 1,
+  version: 2,
+  migrate: migrateReaderSettings,
   schema: readerSettingsSchema,
   defaultValue: DEFAULT_READER_SETTINGS,
   isBackedUp: true,

@@ -18,6 +18,8 @@ export interface SheetProps {
   onClose: () => void;
   /** Called once the sheet is gone. iOS presents no other sheet, picker or share sheet before then. */
   onDismissed?: () => void;
+  /** Keeps the height constant when the length of `children` changes. */
+  isFullHeight?: boolean;
   /** Stays visible below the scrolling `children`. */
   footer?: ReactNode;
   /** A change remounts `children`, scrolled to the top. */
@@ -29,6 +31,7 @@ function SheetPanel({
   title,
   subtitle,
   onClose,
+  isFullHeight,
   footer,
   contentKey,
   children,
@@ -44,11 +47,15 @@ function SheetPanel({
         accessible={false}
         tabIndex={-1}
         onPress={onClose}
-        style={[styles.backdrop, { minHeight: insets.top + GAP }]}
+        style={[!isFullHeight && styles.growing, { minHeight: insets.top + GAP }]}
       />
       <Animated.View
         onAccessibilityEscape={onClose}
-        style={[styles.panel, { paddingBottom: Math.max(insets.bottom, GAP), transform: [{ translateY }] }]}
+        style={[
+          styles.panel,
+          isFullHeight && styles.growing,
+          { paddingBottom: Math.max(insets.bottom, GAP), transform: [{ translateY }] },
+        ]}
       >
         <View {...dragHandlers}>
           <View style={styles.handle} />
@@ -118,7 +125,7 @@ export function Sheet({ isVisible, onDismissed, ...panelProps }: SheetProps): Re
 
 const useStyles = createStylesHook(({ colors, isRightToLeft }) => ({
   overlay: { flex: 1, direction: isRightToLeft ? 'rtl' : 'ltr', backgroundColor: colors.scrim },
-  backdrop: { flexGrow: 1 },
+  growing: { flexGrow: 1 },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: SHEET_RADIUS,

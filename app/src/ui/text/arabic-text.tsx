@@ -10,7 +10,7 @@ export interface ArabicTextProps extends Omit<TextProps, 'variant' | 'weight' | 
 }
 
 /** Stacked vowel marks reach outside the line box, where a text view clips. This enlarges the view only. */
-function createOverhangStyle({ fontSize = 0 }: TextStyle): TextStyle {
+export function createOverhangStyle({ fontSize = 0 }: TextStyle): TextStyle {
   const overhang = Math.ceil(fontSize * 0.25);
   return { paddingVertical: overhang, marginVertical: -overhang };
 }

@@ -31,6 +31,5 @@ export const TEXT_VARIANTS = {
 
 export const ARABIC_TEXT_VARIANTS = {
   dhikr: { font: 'amiri', fontSize: 26, lineHeight: 54, maxScale: 1.4 },
-  tafsir: { font: 'amiri', fontSize: 20, lineHeight: 38, maxScale: 1.6 },
   quran: { font: 'quran', fontSize: 27, lineHeight: 54, maxScale: 1.4 },
 } as const;

@@ -10,6 +10,7 @@ import { useRootNavigation } from '../../../routes/root-routes';
 import { describeDhikr } from '../../../state/adhkar/dhikr-descriptions';
 import { readerSettingsAtom } from '../../../state/adhkar/reader-settings';
 import { searchFunctionAtom } from '../../../state/adhkar/search';
+import { usePassageTranslation } from '../../../state/editions/passage-editions';
 import { useLocale } from '../../../state/settings/locale';
 import { Touchable } from '../../../ui/controls/touchable';
 import { EmptyState } from '../../../ui/feedback/empty-state';
@@ -28,7 +29,11 @@ function SearchResult({ dhikr }: { dhikr: ResolvedDhikr }): ReactNode {
   const navigation = useRootNavigation();
   const cardStyle = useCardStyle();
   const { showsTranslation } = useAtomValue(readerSettingsAtom);
-  const { id, categoryId, title, meaning } = describeDhikr(dhikr, locale);
+  const { id, categoryId, title, meaning } = describeDhikr(
+    dhikr,
+    locale,
+    usePassageTranslation(showsTranslation),
+  );
   return (
     <Touchable
       onPress={() => navigation.navigate('AdhkarCategory', { categoryId, dhikrId: id })}

@@ -17,6 +17,7 @@ import { copyToMyAdhkarAtom, deleteDhikrAtom } from '../../../state/adhkar/edits
 import { readerSettingsAtom } from '../../../state/adhkar/reader-settings';
 import { formatSharedText } from '../../../state/cards/describe-card';
 import { copyTextAtom, shareTextAtom } from '../../../state/core/sharing';
+import { usePassageTranslation } from '../../../state/editions/passage-editions';
 import { useLocale } from '../../../state/settings/locale';
 import { ActionSheet, type SheetAction } from '../../../ui/sheets/action-sheet';
 import type { SheetProps } from '../../../ui/sheets/sheet';
@@ -36,7 +37,8 @@ export function DhikrMenu({ dhikr, ...sheetProps }: DhikrMenuProps): ReactNode {
   const copyText = useSetAtom(copyTextAtom);
   const shareText = useSetAtom(shareTextAtom);
   const { id, categoryId } = dhikr;
-  const sharedText = formatSharedText(describeDhikr(dhikr, locale), showsTranslation);
+  const translation = usePassageTranslation(showsTranslation);
+  const sharedText = formatSharedText(describeDhikr(dhikr, locale, translation), showsTranslation);
 
   const copyAction = {
     icon: BookmarkSimpleIcon,

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 
 import { splitByDirection } from '../../../domain/adhkar/text-direction';
 import { readerSettingsAtom } from '../../../state/adhkar/reader-settings';
+import { usePassageTranslation, useTransliteration } from '../../../state/editions/passage-editions';
 import { useLocale } from '../../../state/settings/locale';
 import { StarDivider } from '../../../ui/ornaments/star-divider';
 import { ArabicText } from '../../../ui/text/arabic-text';
@@ -28,6 +29,8 @@ export function CatalogText({ original }: { original: Dhikr }): ReactNode {
   const { textSizePercent, showsTranslation, showsTransliteration } = useAtomValue(readerSettingsAtom);
   const { language } = useLocale();
   const { text, quran } = resolveDhikrText(original);
+  const translation = usePassageTranslation(showsTranslation && quran !== null);
+  const transliteration = useTransliteration(showsTransliteration && quran !== null);
   const scale = textSizePercent / 100;
   return (
     <>
@@ -46,12 +49,12 @@ export function CatalogText({ original }: { original: Dhikr }): ReactNode {
       {(showsTransliteration || showsTranslation) && <StarDivider />}
       {showsTransliteration && (
         <Text {...ENGLISH_TEXT_PROPS} color="accentText" scale={scale * 0.94}>
-          {allowHyphenBreaks(getDhikrTransliteration(original))}
+          {allowHyphenBreaks(getDhikrTransliteration(original, transliteration))}
         </Text>
       )}
       {showsTranslation && (
         <Text {...ENGLISH_TEXT_PROPS} color="textSecondary" scale={scale}>
-          {getDhikrMeaning(original, language)}
+          {getDhikrMeaning(original, language, translation)}
         </Text>
       )}
     </>

@@ -1,4 +1,4 @@
-import type { Locale } from '../../i18n/locale';
+import type { Locale } from './locale';
 
 /** Uses decimal units, as the storage settings of both platforms do. */
 export function formatByteCount(byteCount: number, { t, formatNumber }: Locale): string {

@@ -1,11 +1,6 @@
 import { normalizeSearchText } from '../../src/text/normalize';
-import type { TafsirId } from '../../src/types/quran';
-
-/** Entries that are truncated, belong to another verse, or misquote in a way that `hasMisquotation` misses. */
-const DEFECTIVE_VERSE_KEYS: Record<TafsirId, string[]> = {
-  muyassar: ['14:1', '14:2', '38:1', '38:2'],
-  jalalayn: ['11:59', '29:18', '92:7', '92:10'],
-};
+import { readSourceJson, SOURCES } from '../quran/sources';
+import { parseVerseIndex } from './errata';
 
 /** Entries of al-Jalalayn that quote another verse on purpose. */
 const CROSS_REFERENCE_VERSE_KEYS = [
@@ -33,17 +28,13 @@ function hasMisquotation(entry: string, verseText: string): boolean {
   );
 }
 
-/** `verseKey` is "<surah>:<ayah>", and `verseText` is that verse in modern spelling. */
-export function isDefectiveEntry(
-  tafsirId: TafsirId,
-  entry: string,
-  verseKey: string,
-  verseText: string,
-): boolean {
-  if (DEFECTIVE_VERSE_KEYS[tafsirId].includes(verseKey)) return true;
-  return (
-    tafsirId === 'jalalayn' &&
-    !CROSS_REFERENCE_VERSE_KEYS.includes(verseKey) &&
-    hasMisquotation(entry, verseText)
+/** Empties each entry of al-Jalalayn that misquotes its verse. */
+export function withholdMisquotations(entries: string[]): string[] {
+  const verseTexts = readSourceJson(SOURCES.simpleText);
+  const exemptIndexes = CROSS_REFERENCE_VERSE_KEYS.map(parseVerseIndex);
+  return entries.map((entry, verseIndex) =>
+    !exemptIndexes.includes(verseIndex) && hasMisquotation(entry, String(verseTexts[verseIndex]))
+      ? ''
+      : entry,
   );
 }

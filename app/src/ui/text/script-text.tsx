@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText } from 'react-native';
+
+import { SCRIPT_TYPEFACES, type ScriptName } from '../tokens/scripts';
+import { TEXT_VARIANTS } from '../tokens/typography';
+import { createOverhangStyle } from './arabic-text';
+import { useScriptFonts } from './script-fonts';
+import { useTextStyle, type TextProps } from './text';
+
+export interface ScriptTextProps extends Omit<TextProps, 'weight' | 'direction'> {
+  /** `code` selects the screen reader's voice. */
+  language: { code: string; script: ScriptName };
+}
+
+function TypesetText({
+  language: { code, script },
+  variant = 'body',
+  color,
+  align,
+  scale,
+  scaling,
+  style,
+  ...props
+}: ScriptTextProps): ReactNode {
+  const { fontFamily, direction, sizeFactor, lineHeightEm } = SCRIPT_TYPEFACES[script];
+  const isFontReady = useScriptFonts([script]);
+  const fontSize = TEXT_VARIANTS[variant].fontSize * sizeFactor;
+  const textStyle = useTextStyle(
+    { ...TEXT_VARIANTS[variant], fontSize, lineHeight: fontSize * lineHeightEm },
+    { color, align, direction, scale, scaling },
+  );
+  // A phone does not measure a text again when its font arrives, so the family is set only then.
+  const fontStyle = isFontReady ? { fontFamily } : { opacity: 0 };
+  const overhangStyle =
+    direction === 'rtl' && props.numberOfLines === undefined && createOverhangStyle(textStyle);
+  return (
+    <NativeText
+      allowFontScaling={false}
+      accessibilityLanguage={code}
+      style={[textStyle, fontStyle, overhangStyle, style]}
+      {...props}
+    />
+  );
+}
+
+/** Text in any language, with the font, direction and line height of its script. The font loads on first use. */
+export function ScriptText(props: ScriptTextProps): ReactNode {
+  return <TypesetText key={props.language.script} {...props} />;
+}

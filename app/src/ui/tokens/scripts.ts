@@ -1,0 +1,36 @@
+import { FONT_FAMILIES } from './typography';
+
+interface Typeface {
+  fontFamily: string;
+  direction: 'ltr' | 'rtl';
+  /** Makes the script as legible as Latin text of the same variant. */
+  sizeFactor: number;
+  lineHeightEm: number;
+}
+
+export const SCRIPT_TYPEFACES = {
+  latin: { fontFamily: FONT_FAMILIES.regular, direction: 'ltr', sizeFactor: 1, lineHeightEm: 1.5 },
+  cyrillic: { fontFamily: 'Onest_400Regular', direction: 'ltr', sizeFactor: 1.03, lineHeightEm: 1.5 },
+  arabic: { fontFamily: FONT_FAMILIES.amiri, direction: 'rtl', sizeFactor: 1.25, lineHeightEm: 1.9 },
+  persian: { fontFamily: 'NotoSansArabic_400Regular', direction: 'rtl', sizeFactor: 1.07, lineHeightEm: 2.1 },
+  nastaliq: {
+    fontFamily: 'NotoNastaliqUrdu_400Regular',
+    direction: 'rtl',
+    sizeFactor: 1.07,
+    lineHeightEm: 2.5,
+  },
+  bengali: {
+    fontFamily: 'NotoSansBengali_400Regular',
+    direction: 'ltr',
+    sizeFactor: 1.07,
+    lineHeightEm: 1.7,
+  },
+  devanagari: {
+    fontFamily: 'NotoSansDevanagari_400Regular',
+    direction: 'ltr',
+    sizeFactor: 1.07,
+    lineHeightEm: 1.7,
+  },
+} as const satisfies Record<string, Typeface>;
+
+export type ScriptName = keyof typeof SCRIPT_TYPEFACES;
