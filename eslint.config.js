@@ -39,7 +39,11 @@ const featureZones = readdirSync(`${__dirname}/app/src/features`).map((feature) 
 
 const partialZones = [
   { target: './app/src/widgets', from: './app/src/ui', except: ['./tokens'] },
-  { target: './app/src/domain', from: './content/src', except: ['./hijri', './text', './types'] },
+  {
+    target: './app/src/domain',
+    from: './content/src',
+    except: ['./hijri', './text', './time-zones', './types'],
+  },
   { target: ['./app/src/services', './app/src/native'], from: './content/src', except: ['./files'] },
 ];
 

@@ -1,4 +1,4 @@
-import { searchCities } from '@remembrance/content/cities/search-cities';
+import { getMajorCity } from '@remembrance/content/cities/major-cities';
 
 import { createCityLocation } from '../app/src/domain/location/user-location';
 import { getDefaultPrayerSettings } from '../app/src/domain/prayer/prayer-settings';
@@ -30,8 +30,7 @@ export function applyScenario(services: FakeServices, scenario: Scenario): FakeS
     displaySettings,
     prayerSettings,
   } = scenario;
-  const city = cityQuery === null || isFirstLaunch ? null : searchCities(cityQuery)[0];
-  if (city === undefined) throw new Error(`No city matches scenario.city "${cityQuery}"`);
+  const city = cityQuery === null || isFirstLaunch ? null : getMajorCity(cityQuery);
 
   services.clock.setNow(now);
   services.clock.timeZone = scenario.deviceTimeZone ?? city?.timeZone ?? 'Africa/Cairo';

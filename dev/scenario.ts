@@ -9,7 +9,7 @@ import { createFakeServices, type FakeServices } from './fakes/create-fake-servi
 export interface Scenario {
   /** An ISO instant. The default is Saturday 2027-01-09, 16:09 in Cairo. */
   now?: string;
-  /** A city search query, or null for no location. The default is Cairo. */
+  /** The English name of a major city, or null for no location. The default is Cairo. */
   city?: string | null;
   /** The default is the city's. */
   deviceTimeZone?: string;

@@ -1,4 +1,4 @@
-import { searchCities } from '@remembrance/content/cities/search-cities';
+import { getMajorCity } from '@remembrance/content/cities/major-cities';
 
 import { createStoredReminders } from '../../dev/fakes/alert/alert-scenarios';
 import { createCityLocation } from '../src/domain/location/user-location';
@@ -27,7 +27,7 @@ export const USER_VALUES = {
     progressDate: '2027-01-08',
     dayStartPageCount: 100,
   },
-  savedCities: [createCityLocation(searchCities('Istanbul')[0])],
+  savedCities: [createCityLocation(getMajorCity('Istanbul'))],
 };
 
 /** Returns a version 1 document of `storedValues`. `fields` replace its top-level fields. */

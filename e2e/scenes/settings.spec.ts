@@ -1,6 +1,6 @@
-import { searchCities } from '@remembrance/content/cities/search-cities';
+import { getMajorCity } from '@remembrance/content/cities/major-cities';
 
-import { createCityLocation, createGpsLocation } from '../../app/src/domain/location/user-location';
+import { createCityLocation } from '../../app/src/domain/location/user-location';
 import { defineScene } from '../support/define-scene';
 
 defineScene('onboarding-language', ({ openApp }) => openApp('', { isFirstLaunch: true }));
@@ -76,15 +76,17 @@ defineScene('travel-method-offer', ({ openApp }) =>
 );
 for (const [name, link] of Object.entries({ home: '', qibla: 'qibla' })) {
   defineScene(`travel-stale-position-${name}`, ({ openApp }) => {
-    const [city] = searchCities('Cairo');
+    const location = createCityLocation(getMajorCity('Cairo'));
     return openApp(link, {
-      storedValues: { gpsLocation: createGpsLocation(city, city, city.timeZone) },
+      storedValues: {
+        gpsLocation: { ...location, mode: 'gps', isCityCenter: false, followsDeviceTimeZone: true },
+      },
       fakes: { geolocation: { error: 'permissionDenied' } },
     });
   });
 }
 defineScene('travel-saved-cities', ({ openApp }) => {
-  const savedCities = ['Makkah', 'Istanbul'].map((name) => createCityLocation(searchCities(name)[0]));
+  const savedCities = ['Makkah', 'Istanbul'].map((name) => createCityLocation(getMajorCity(name)));
   return openApp('location', { storedValues: { savedCities } });
 });
 

@@ -1,137 +1,59 @@
-import {
-  COORDINATE_SCALE,
-  toCityKey,
-  type CityKeyBuckets,
-  type CityRegion,
-  type CitySearchIndex,
-  type CityTable,
-  type CountryNames,
-} from '../../src/cities/city-format';
+import { getCity } from '../../src/cities/cities';
+import { CITY_FILE_IDS, COORDINATE_SCALE, type CityTable } from '../../src/cities/city-format';
+import { toCityKey } from '../../src/cities/city-key';
+import type { City, CityRegion } from '../../src/types/city';
+import { writeAsset } from '../assets';
 import { writeGeneratedJson } from '../files';
-import { chooseArabicName } from './choose-arabic-name';
-import displayNames from './display-names.json';
-import { readGeoNamesCities, type GeoNamesCity } from './read-geonames';
+import { ValuePool } from '../value-pool';
+import { createBorders } from './create-borders';
+import { createCountryNames } from './create-country-names';
+import { createSearchIndex } from './create-search-index';
+import { nameCities, type NamedCity } from './name-cities';
+import { selectCities } from './select-cities';
 
-const EXPECTED_CITY_COUNT = 26_415;
-
-/** Latin aliases of smaller cities are mostly machine transliterations and would double the index. */
-const MIN_POPULATION_FOR_LATIN_ALIASES = 100_000;
-
-/** These tables are keyed by `getCityId`. */
-const DISPLAY_NAMES: Record<'en' | 'ar', Record<string, string>> = displayNames;
-
-/** Common spellings that GeoNames lacks. */
-const ADDITIONAL_ALIASES: Record<string, string[]> = {
-  'PS/Old City': ['Al Quds', 'Quds', 'Al Aqsa', 'بيت المقدس'],
-  'SA/Al Hufūf': ['Al Ahsa', 'الأحساء'],
-  'SA/Jizan': ['جيزان'],
-  'SA/Medina': ['Medinah'],
-  'TR/Istanbul': ['استانبول'],
-};
-
-/** GeoNames also lists this city as its eastern, western and old parts, which would make it appear twice. */
-const DUPLICATE_CITY_ID = 'IL/Jerusalem';
-
-/** All of Jerusalem keeps one clock. GeoNames gives these parts Asia/Hebron, whose DST dates differ. */
-const TIME_ZONE_CORRECTIONS: Record<string, string> = {
-  'PS/East Jerusalem': 'Asia/Jerusalem',
-  'PS/Old City': 'Asia/Jerusalem',
-};
-
-interface NamedCity extends GeoNamesCity {
-  arabicName: string;
-  additionalAliases: string[];
-}
-
-function getCityId({ countryCode, name }: GeoNamesCity): string {
-  return `${countryCode}/${name}`;
-}
-
-function applyCorrections(city: GeoNamesCity): NamedCity {
-  const id = getCityId(city);
-  return {
-    ...city,
-    name: DISPLAY_NAMES.en[id] ?? city.name,
-    arabicName: DISPLAY_NAMES.ar[id] ?? chooseArabicName(city.name, city.alternateNames) ?? '',
-    alternateNames: [city.name, ...city.alternateNames],
-    additionalAliases: ADDITIONAL_ALIASES[id] ?? [],
-    timeZone: TIME_ZONE_CORRECTIONS[id] ?? city.timeZone,
-  };
-}
-
-function listNameKeys(city: NamedCity): string[] {
-  return [city.name, city.arabicName].map(toCityKey);
-}
-
-function listAliasKeys(city: NamedCity): string[] {
-  const nameSuffixes = [city.name, city.arabicName].flatMap((name) => {
-    const words = name.split(/[ -]/);
-    return words.map((_, index) => words.slice(index).join(' ').replace(/^ال/, ''));
-  });
-  const keyPattern =
-    city.population >= MIN_POPULATION_FOR_LATIN_ALIASES ? /^[a-z\u0621-\u064a]+$/ : /^[\u0621-\u064a]+$/;
-  const alternateKeys = city.alternateNames.map(toCityKey).filter((key) => keyPattern.test(key));
-  const nameKeys = listNameKeys(city);
-  return [...nameSuffixes.map(toCityKey), ...city.additionalAliases.map(toCityKey), ...alternateKeys].filter(
-    (key) => !nameKeys.includes(key),
-  );
-}
-
-function createBuckets(cities: NamedCity[], listKeys: (city: NamedCity) => string[]): CityKeyBuckets {
-  const buckets: CityKeyBuckets = {};
-  cities.forEach((city, cityIndex) => {
-    for (const key of new Set(listKeys(city).filter(Boolean))) {
-      buckets[key.charAt(0)] = `${buckets[key.charAt(0)] ?? ''}\n${key}\t${cityIndex}`;
-    }
-  });
-  return buckets;
-}
+/** The minimum population of a major city, for a capital, the seat of a province, and any other city. */
+const MAJOR_CITY_POPULATIONS = [0, 30_000, 200_000];
 
 function createTable(cities: NamedCity[]): CityTable {
-  const regionKeys = cities.map(({ countryCode, admin1Code, timeZone }) =>
-    JSON.stringify({
-      countryCode,
-      stateCode: countryCode === 'US' ? admin1Code : null,
-      timeZone,
-    } satisfies CityRegion),
-  );
-  const distinctRegionKeys = [...new Set(regionKeys)];
+  const regions = new ValuePool<CityRegion>();
+  const localizedNames: CityTable['localizedNames'] = {};
+  cities.forEach((city, index) => {
+    for (const [language, name] of Object.entries(city.localizedNames)) {
+      (localizedNames[language] ??= {})[index] = name;
+    }
+  });
   return {
-    names: cities.map((city) => city.name),
-    arabicNames: cities.map((city) => city.arabicName),
-    latitudes: cities.map((city) => Math.round(city.latitude * COORDINATE_SCALE)),
-    longitudes: cities.map((city) => Math.round(city.longitude * COORDINATE_SCALE)),
-    elevations: cities.map((city) => city.elevationMeters),
-    populations: cities.map((city) => city.population),
-    regionIndexes: regionKeys.map((key) => distinctRegionKeys.indexOf(key)),
-    regions: distinctRegionKeys.map((key): CityRegion => JSON.parse(key)),
+    names: cities.map(({ name }) => name),
+    localizedNames,
+    latitudes: cities.map(({ source }) => Math.round(source.latitude * COORDINATE_SCALE)),
+    longitudes: cities.map(({ source }) => Math.round(source.longitude * COORDINATE_SCALE)),
+    elevations: cities.map(({ source }) => source.elevationMeters),
+    populations: cities.map(({ source }) => source.population),
+    regionIndexes: cities.map(({ region }) => regions.addValue(region)),
+    regions: regions.values,
   };
 }
 
-function createCountryNames(cities: NamedCity[]): CountryNames {
-  const getName = (countryCode: string, language: string): string => {
-    // The short CLDR names of these regions are the ones in common use.
-    const style = ['PS', 'HK', 'MO'].includes(countryCode) ? 'short' : 'long';
-    return new Intl.DisplayNames(language, { type: 'region', style }).of(countryCode) ?? countryCode;
-  };
-  const countryCodes = [...new Set(cities.map((city) => city.countryCode))];
-  return Object.fromEntries(
-    countryCodes.map((code) => [code, { en: getName(code, 'en'), ar: getName(code, 'ar') }]),
-  );
+function createMajorCities(cities: NamedCity[], table: CityTable): Record<string, City> {
+  const majorCities: Record<string, City> = {};
+  cities.forEach(({ name, source: { population, seatLevel } }, index) => {
+    const minPopulation = MAJOR_CITY_POPULATIONS[Math.min(seatLevel, 2)] ?? Infinity;
+    if (population >= minPopulation) majorCities[toCityKey(name)] ??= getCity(table, index);
+  });
+  return majorCities;
 }
 
 export function buildCities(): void {
-  const cities = readGeoNamesCities()
-    .filter((city) => getCityId(city) !== DUPLICATE_CITY_ID)
-    .map(applyCorrections);
-  if (cities.length !== EXPECTED_CITY_COUNT) {
-    throw new Error(`Expected ${EXPECTED_CITY_COUNT} cities, received ${cities.length}`);
-  }
-  const searchIndex: CitySearchIndex = {
-    names: createBuckets(cities, listNameKeys),
-    aliases: createBuckets(cities, listAliasKeys),
-  };
-  writeGeneratedJson('cities/table.json', createTable(cities));
-  writeGeneratedJson('cities/search-index.json', searchIndex);
-  writeGeneratedJson('cities/countries.json', createCountryNames(cities));
+  const cities = nameCities(selectCities());
+  const table = createTable(cities);
+  const countryCodes = new Set(table.regions.map(({ countryCode }) => countryCode));
+  const countryNames = createCountryNames(countryCodes);
+  writeAsset(CITY_FILE_IDS.table, JSON.stringify(table));
+  writeAsset(
+    CITY_FILE_IDS.searchIndex,
+    JSON.stringify(createSearchIndex(cities, table.regions, countryNames)),
+  );
+  writeAsset(CITY_FILE_IDS.borders, JSON.stringify(createBorders(countryCodes)));
+  writeGeneratedJson('cities/countries.json', countryNames);
+  writeGeneratedJson('cities/major-cities.json', createMajorCities(cities, table));
 }

@@ -1,5 +1,7 @@
 import { normalizeSearchText } from '../../src/text/normalize';
 
+export const ARABIC_LETTER = /[\u0621-\u064a]/;
+
 /** Excludes the additional letters of Persian, Urdu, Kurdish and Uyghur. */
 const STANDARD_ARABIC_NAME = /^[\u0621-\u063a\u0641-\u064a ]+$/;
 
@@ -38,15 +40,15 @@ function countArabicFeatures(name: string): number {
  * tag, and they include historical names, so a candidate must have the consonants of `name`.
  */
 export function chooseArabicName(name: string, alternateNames: string[]): string | null {
-  const consonantKey = toConsonantKey(name);
   const candidates = alternateNames
+    .filter((alternateName) => ARABIC_LETTER.test(alternateName))
     .map((alternateName) => alternateName.replace(/[\p{M}\p{Cf}\u0640]/gu, '').trim())
     .filter((candidate) => STANDARD_ARABIC_NAME.test(candidate) && !NON_ARABIC_SPELLING.test(candidate))
     // Egyptian spelling omits the dots of a final ya.
     .map((candidate) => (/[iy]$/.test(normalizeSearchText(name)) ? candidate.replace(/ى$/, 'ي') : candidate))
     // A ta marbuta before another word is pronounced "t": Madinat Nasr.
     .filter((candidate) =>
-      [candidate, candidate.replace('ة ', 'ت ')].map(toConsonantKey).includes(consonantKey),
+      [candidate, candidate.replace('ة ', 'ت ')].map(toConsonantKey).includes(toConsonantKey(name)),
     )
     .sort(
       (first, second) =>

@@ -1,20 +1,26 @@
-import type { City } from '../types/city';
-import { COORDINATE_SCALE, type CityRegion, type CityTable, type CountryNames } from './city-format';
+import { createCachedLoader, readJsonFile } from '../files/content-reader';
+import { localizeText } from '../text/localize-text';
+import type { City, CityRegion } from '../types/city';
+import type { Language, LocalizedText } from '../types/language';
+import { CITY_FILE_IDS, COORDINATE_SCALE, type CityTable } from './city-format';
 
-export function loadCityTable(): CityTable {
-  return require('../../generated/cities/table.json');
-}
+export const loadCityTable = createCachedLoader((reader) =>
+  readJsonFile<CityTable>(reader, CITY_FILE_IDS.table),
+);
 
-export function getCity(index: number): City {
-  const table = loadCityTable();
-  const name = table.names[index];
+export function getCity(table: CityTable, index: number): City {
+  const latinName = table.names[index];
   const region = table.regions[table.regionIndexes[index] ?? -1];
-  if (name === undefined || region === undefined) {
+  if (latinName === undefined || region === undefined) {
     throw new RangeError(`index must be from 0 to ${table.names.length - 1}, received ${index}`);
+  }
+  const name: LocalizedText = { en: latinName, ar: latinName };
+  for (const language of Object.keys(table.localizedNames)) {
+    const localizedName = table.localizedNames[language]?.[index];
+    if (localizedName !== undefined) name[language] = localizedName;
   }
   return {
     name,
-    arabicName: table.arabicNames[index] || null,
     latitude: Number(table.latitudes[index]) / COORDINATE_SCALE,
     longitude: Number(table.longitudes[index]) / COORDINATE_SCALE,
     elevationMeters: Number(table.elevations[index]),
@@ -22,51 +28,32 @@ export function getCity(index: number): City {
   };
 }
 
-export function loadCountryNames(): CountryNames {
-  return require('../../generated/cities/countries.json');
+export function getCountryCode({ regions, regionIndexes }: CityTable, cityIndex: number): string {
+  return regions[regionIndexes[cityIndex] ?? -1]?.countryCode ?? '';
 }
 
-export function getCountryName(countryCode: string, language: 'en' | 'ar'): string {
-  return loadCountryNames()[countryCode]?.[language] ?? countryCode;
-}
-
-/** Returns the city with the smallest equirectangular distance to `latitude` and `longitude`. */
-export function findNearestCity(latitude: number, longitude: number): City {
-  const { latitudes, longitudes } = loadCityTable();
-  const longitudeScale = Math.cos((latitude * Math.PI) / 180);
-  let nearestIndex = 0;
-  let nearestSquaredDistance = Infinity;
-  for (let index = 0; index < latitudes.length; index++) {
-    const northing = Number(latitudes[index]) / COORDINATE_SCALE - latitude;
-    const longitudeDifference = Math.abs(Number(longitudes[index]) / COORDINATE_SCALE - longitude);
-    const easting = Math.min(longitudeDifference, 360 - longitudeDifference) * longitudeScale;
-    const squaredDistance = northing * northing + easting * easting;
-    if (squaredDistance < nearestSquaredDistance) {
-      nearestIndex = index;
-      nearestSquaredDistance = squaredDistance;
-    }
-  }
-  return getCity(nearestIndex);
+export function getCountryName(countryCode: string, language: Language): string {
+  const countryNames: Record<string, LocalizedText> = require('../../generated/cities/countries.json');
+  const name = countryNames[countryCode];
+  return name === undefined ? countryCode : localizeText(name, language);
 }
 
 /** Returns the most populous city of each time zone, in descending order of population. */
-export function listTimeZoneCities(): City[] {
-  const { regions, regionIndexes } = loadCityTable();
+export function listTimeZoneCities(table: CityTable): City[] {
   const cityByTimeZone = new Map<string, City>();
-  // Regions are numbered in the order of their most populous city.
-  regions.forEach(({ timeZone }, regionIndex) => {
+  table.regions.forEach(({ timeZone }, regionIndex) => {
     if (!cityByTimeZone.has(timeZone))
-      cityByTimeZone.set(timeZone, getCity(regionIndexes.indexOf(regionIndex)));
+      cityByTimeZone.set(timeZone, getCity(table, table.regionIndexes.indexOf(regionIndex)));
   });
   return [...cityByTimeZone.values()];
 }
 
 /** Returns the indexes of the `maxCount` most populous cities whose region satisfies `matchesRegion`. */
 export function findRegionCityIndexes(
+  { regions, regionIndexes }: CityTable,
   matchesRegion: (region: CityRegion) => boolean,
   maxCount: number,
 ): number[] {
-  const { regions, regionIndexes } = loadCityTable();
   const regionMatches = regions.map(matchesRegion);
   const cityIndexes: number[] = [];
   for (let index = 0; index < regionIndexes.length && cityIndexes.length < maxCount; index++) {
@@ -76,6 +63,7 @@ export function findRegionCityIndexes(
 }
 
 /** Returns the `maxCount` most populous cities of `timeZone`, which must be a current IANA name. */
-export function listCitiesInTimeZone(timeZone: string, maxCount: number): City[] {
-  return findRegionCityIndexes((region) => region.timeZone === timeZone, maxCount).map(getCity);
+export function listCitiesInTimeZone(table: CityTable, timeZone: string, maxCount: number): City[] {
+  const cityIndexes = findRegionCityIndexes(table, (region) => region.timeZone === timeZone, maxCount);
+  return cityIndexes.map((index) => getCity(table, index));
 }

@@ -1,40 +1,46 @@
-import { normalizeSearchText } from '../text/normalize';
+import type { CityRegion } from '../types/city';
+import type { SortedIndex } from './sorted-index';
 
-/** Coordinates are stored as integers, which take half the space of doubles in Hermes bytecode. */
+export const CITY_FILE_IDS = {
+  table: 'cities/table.json',
+  searchIndex: 'cities/search-index.json',
+  borders: 'cities/borders.json',
+};
+
+/** Coordinates are stored as integers, which are shorter and faster to parse. */
 export const COORDINATE_SCALE = 10_000;
 
 /** Parallel arrays, indexed by city in descending order of population. */
 export interface CityTable {
   names: string[];
-  arabicNames: string[];
+  /** By language, then by city index. */
+  localizedNames: Record<string, Record<number, string>>;
   latitudes: number[];
   longitudes: number[];
   elevations: number[];
   populations: number[];
   regionIndexes: number[];
+  /** In the order of their most populous city. */
   regions: CityRegion[];
 }
 
-export interface CityRegion {
-  countryCode: string;
-  stateCode: string | null;
-  timeZone: string;
-}
-
-/**
- * Maps the first character of a key to its entries, concatenated in descending order of population.
- * Each entry is `\n<key>\t<city index>`.
- */
-export type CityKeyBuckets = Record<string, string>;
-
+/** Every key is a result of `toCityKey`. */
 export interface CitySearchIndex {
-  names: CityKeyBuckets;
-  aliases: CityKeyBuckets;
+  /** City indexes by displayed name. */
+  names: SortedIndex<number>;
+  /** City indexes by any other spelling. */
+  aliases: SortedIndex<number>;
+  /** Country codes by country name. */
+  countries: SortedIndex<string>;
+  /** Region indexes by province name, its abbreviation, and country code. */
+  regions: SortedIndex<number>;
 }
 
-export type CountryNames = Record<string, { en: string; ar: string }>;
+/** Alternating longitudes and latitudes, times COORDINATE_SCALE. The last vertex equals the first. */
+export type BorderRing = number[];
 
-/** Returns the index key of `name`. It has no spaces, so "Abu Dhabi" equals "abudhabi". */
-export function toCityKey(name: string): string {
-  return normalizeSearchText(name).replaceAll(' ', '');
+export interface BorderPolygon {
+  countryCode: string;
+  /** The outline, followed by its holes. */
+  rings: BorderRing[];
 }

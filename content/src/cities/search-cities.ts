@@ -1,119 +1,132 @@
+import { createCachedLoader, readJsonFile, type ContentReader } from '../files/content-reader';
 import type { City } from '../types/city';
-import { findRegionCityIndexes, getCity, getCountryName, loadCityTable } from './cities';
-import { toCityKey, type CityKeyBuckets, type CitySearchIndex } from './city-format';
-import { findCountryCodes, loadCountryKeys } from './country-keys';
+import { findRegionCityIndexes, getCity, getCountryCode, loadCityTable } from './cities';
+import { CITY_FILE_IDS, type CitySearchIndex, type CityTable } from './city-format';
+import { toCityWords } from './city-key';
+import {
+  matchMisspelledNames,
+  matchNames,
+  MAX_RESULT_COUNT,
+  WEIGHTS,
+  type CityDirectory,
+  type Matches,
+  type NameQuery,
+} from './match-city-name';
+import { findPrefixRange, type SortedIndex } from './sorted-index';
 
-const MAX_RESULT_COUNT = 30;
-const MAX_COUNTRY_RESULT_COUNT = 20;
 const MAX_QUERY_LENGTH = 100;
-const EXACT_NAME_WEIGHT = 100;
+const MAX_COUNTRY_RESULT_COUNT = 20;
+/** A query is taken as typed correctly when it matches this many cities, or one of this population. */
+const CONCLUSIVE_MATCH = { count: 5, population: 100_000 };
 
-/** A match scores its weight times the population, so "lon" ranks London above the town of Lon. */
-interface MatchKind {
-  source: keyof CitySearchIndex;
-  terminator: string;
-  weight: number;
+export const loadCityDirectory = createCachedLoader(async (reader): Promise<CityDirectory> => {
+  const [table, searchIndex] = await Promise.all([
+    loadCityTable(reader),
+    readJsonFile<CitySearchIndex>(reader, CITY_FILE_IDS.searchIndex),
+  ]);
+  return { table, searchIndex };
+});
+
+/** Returns the values of `key`, or else those of the keys that start with it. */
+function lookUpValues<Value>(
+  index: SortedIndex<Value>,
+  key: string,
+): { values: Set<Value>; isExact: boolean } {
+  const { start, exactEnd, end } = findPrefixRange(index.keys, key);
+  const isExact = exactEnd > start;
+  return { values: new Set(index.values.slice(start, isExact ? exactEnd : end)), isExact };
 }
 
-/** Maps a city's index to the weight of its match. */
-type Matches = Map<number, number>;
-
-const EXACT_MATCH_KINDS: MatchKind[] = [
-  { source: 'names', terminator: '\t', weight: EXACT_NAME_WEIGHT },
-  { source: 'aliases', terminator: '\t', weight: 3 },
-];
-
-const ALL_MATCH_KINDS: MatchKind[] = [
-  ...EXACT_MATCH_KINDS,
-  { source: 'names', terminator: '', weight: 1 },
-  { source: 'aliases', terminator: '', weight: 0.01 },
-];
-
-/** Returns the indexes of the most populous cities that have an entry starting with `prefix`. */
-function findCityIndexes(buckets: CityKeyBuckets, prefix: string): Set<number> {
-  const bucket = buckets[prefix.charAt(0)] ?? '';
-  const pattern = `\n${prefix}`;
-  const cityIndexes = new Set<number>();
-  let position = bucket.indexOf(pattern);
-  while (position !== -1 && cityIndexes.size < MAX_RESULT_COUNT) {
-    const indexStart = bucket.indexOf('\t', position) + 1;
-    cityIndexes.add(parseInt(bucket.slice(indexStart, indexStart + 6), 10));
-    position = bucket.indexOf(pattern, indexStart);
+/** Returns `words` as one name, and as a name followed by each suffix that starts a country or a province. */
+function listNameQueries({ table, searchIndex }: CityDirectory, words: string[]): NameQuery[] {
+  const nameQueries: NameQuery[] = [{ words, allowsPrefix: true, isInRegion: () => true }];
+  for (let nameLength = words.length - 1; nameLength > 0; nameLength--) {
+    const qualifier = words.slice(nameLength).join('');
+    const countries = lookUpValues(searchIndex.countries, qualifier);
+    const { start, end } = findPrefixRange(searchIndex.regions.keys, qualifier);
+    const regionIndexes = new Set(searchIndex.regions.values.slice(start, end));
+    if (countries.values.size === 0 && regionIndexes.size === 0) continue;
+    nameQueries.push({
+      words: words.slice(0, nameLength),
+      allowsPrefix: countries.isExact,
+      isInRegion: (cityIndex) =>
+        regionIndexes.has(table.regionIndexes[cityIndex] ?? -1) ||
+        countries.values.has(getCountryCode(table, cityIndex)),
+    });
   }
-  return cityIndexes;
+  return nameQueries;
 }
 
-function matchName(name: string, matchKinds: MatchKind[]): Matches {
-  const key = toCityKey(name);
-  const searchIndex: CitySearchIndex = require('../../generated/cities/search-index.json');
-  const matches: Matches = new Map();
-  for (const { source, terminator, weight } of matchKinds) {
-    for (const cityIndex of findCityIndexes(searchIndex[source], key + terminator)) {
-      if (!matches.has(cityIndex)) matches.set(cityIndex, weight);
-    }
+/** Matches the longest complete name at the start of `words`, as in "Dearborn, Wayne County, USA". */
+function matchLeadingName(searchIndex: CitySearchIndex, { words, isInRegion }: NameQuery): Matches {
+  for (let nameLength = words.length - 1; nameLength > 0; nameLength--) {
+    const nameQuery = { words: words.slice(0, nameLength), allowsPrefix: false, isInRegion };
+    const matches = matchNames(searchIndex, [nameQuery]);
+    if (matches.size > 0) return matches;
   }
-  return matches;
+  return new Map();
 }
 
-function matchCountries(countryCodes: string[]): Matches {
-  if (countryCodes.length === 0) return new Map();
+function matchCountries(table: CityTable, countryCodes: Set<string>, nameMatches: Matches): Matches {
   const cityIndexes = findRegionCityIndexes(
-    ({ countryCode }) => countryCodes.includes(countryCode),
+    table,
+    ({ countryCode }) => countryCodes.has(countryCode),
     MAX_COUNTRY_RESULT_COUNT,
   );
-  return new Map(cityIndexes.map((cityIndex) => [cityIndex, EXACT_NAME_WEIGHT]));
+  const { exact } = WEIGHTS.names;
+  // A city that has the name of its country, such as Kuwait City, precedes the larger ones.
+  return new Map(cityIndexes.map((index) => [index, nameMatches.get(index) === exact ? exact ** 2 : exact]));
 }
 
-function rankMatches(matches: Matches): City[] {
-  const { populations } = loadCityTable();
-  return [...matches]
-    .map(([cityIndex, weight]) => ({ cityIndex, score: weight * Number(populations[cityIndex]) }))
+/** Returns the city indexes of `matches`, best first. */
+function rankMatches({ populations }: CityTable, matches: Matches): number[] {
+  return Array.from(matches, ([index, weight]) => ({ index, score: weight * (populations[index] ?? 0) }))
     .sort((first, second) => second.score - first.score)
-    .slice(0, MAX_RESULT_COUNT)
-    .map(({ cityIndex }) => getCity(cityIndex));
+    .map(({ index }) => index);
 }
 
-function filterByRegion(cities: City[], regionKey: string): City[] {
-  if (regionKey === '') return cities;
-  const countryCodes = findCountryCodes(regionKey);
-  return cities.filter(
-    ({ countryCode, stateCode }) =>
-      countryCodes.includes(countryCode) ||
-      [countryCode, stateCode].some((code) => code?.toLowerCase().startsWith(regionKey)),
-  );
-}
+function findCityIndexes(directory: CityDirectory, words: string[]): number[] {
+  const { table, searchIndex } = directory;
+  const nameQueries = listNameQueries(directory, words);
+  const matches = matchNames(searchIndex, nameQueries);
 
-/** After a complete name, a region that matches none of its cities is ignored: "Houston, Texas". */
-function searchByNameAndRegion(query: string): City[] {
-  const words = query.trim().split(/[\s,،]+/);
-  for (let nameWordCount = words.length; nameWordCount > 0; nameWordCount--) {
-    const regionKey = toCityKey(words.slice(nameWordCount).join(''));
-    const name = words.slice(0, nameWordCount).join(' ');
-    const citiesInRegion = filterByRegion(rankMatches(matchName(name, ALL_MATCH_KINDS)), regionKey);
-    if (citiesInRegion.length > 0) return citiesInRegion;
-    const exactMatches = matchName(name, EXACT_MATCH_KINDS);
-    if (exactMatches.size > 0) return rankMatches(exactMatches);
+  const countries = lookUpValues(searchIndex.countries, words.join(''));
+  const hasFewMatches = matches.size < CONCLUSIVE_MATCH.count;
+  const isCountryPrefix =
+    countries.values.size > 0 && hasFewMatches && Math.max(...matches.values()) <= WEIGHTS.names.prefix;
+  if (countries.isExact || isCountryPrefix) {
+    // A city can share the name of another country: عمان is both Amman and Oman.
+    return rankMatches(table, new Map([...matches, ...matchCountries(table, countries.values, matches)]));
   }
-  return [];
+
+  const cityIndexes = rankMatches(table, matches);
+  const largestCityIndex = Math.min(...cityIndexes);
+  const largestPopulation = table.populations[largestCityIndex] ?? 0;
+  if (hasFewMatches && largestPopulation < CONCLUSIVE_MATCH.population) {
+    const corrections = matchMisspelledNames(searchIndex, nameQueries, { isStrict: matches.size > 0 });
+    cityIndexes.push(...rankMatches(table, corrections).filter((index) => index < largestCityIndex));
+  }
+  if (cityIndexes.length > 0) return cityIndexes;
+
+  // A complete country name still applies, so that a namesake abroad is not offered.
+  const nameQuery = nameQueries.findLast(({ allowsPrefix }) => allowsPrefix);
+  return nameQuery ? rankMatches(table, matchLeadingName(searchIndex, nameQuery)) : [];
 }
 
 /**
- * Returns up to 30 cities for `query`, best match first. `query` is in Latin or Arabic script: the start of a
- * city's name, optionally followed by a country or state ("Tripoli, Lebanon"), or a country alone.
+ * Returns up to 30 cities for `query`, best match first. `query` is the start of a city's name in any script,
+ * optionally followed by a country or province ("Tripoli, Lebanon"), or a country alone. Cities that match with one
+ * typing error follow those that match as typed.
  */
-export function searchCities(query: string): City[] {
-  const key = query.length > MAX_QUERY_LENGTH ? '' : toCityKey(query);
-  if (key === '') return [];
+export function searchCityDirectory(directory: CityDirectory, query: string): City[] {
+  const words = query.length > MAX_QUERY_LENGTH ? [] : toCityWords(query).filter(Boolean);
+  if (words.length === 0) return [];
+  return findCityIndexes(directory, words)
+    .slice(0, MAX_RESULT_COUNT)
+    .map((index) => getCity(directory.table, index));
+}
 
-  const countryCode = loadCountryKeys().get(key);
-  if (countryCode !== undefined) {
-    // A city can share the name of a country: عمان is both Amman and Oman.
-    const nameMatches = matchName(query, ALL_MATCH_KINDS);
-    const cities = rankMatches(new Map([...nameMatches, ...matchCountries([countryCode])]));
-    const isNamesake = (city: City): boolean =>
-      city.countryCode === countryCode && city.name === `${getCountryName(countryCode, 'en')} City`;
-    return [...cities.filter(isNamesake), ...cities.filter((city) => !isNamesake(city))];
-  }
-  const cities = searchByNameAndRegion(query);
-  return cities.length > 0 ? cities : rankMatches(matchCountries(findCountryCodes(key)));
+/** Loads the cities on the first call, and returns the result of `searchCityDirectory`. */
+export async function searchCities(query: string, reader: ContentReader): Promise<City[]> {
+  return searchCityDirectory(await loadCityDirectory(reader), query);
 }

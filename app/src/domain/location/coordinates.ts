@@ -9,6 +9,10 @@ export interface Coordinates {
   longitude: number;
 }
 
+export function hasSameCoordinates(first: Coordinates, second: Coordinates): boolean {
+  return first.latitude === second.latitude && first.longitude === second.longitude;
+}
+
 /** Returns the great-circle distance by the haversine formula. */
 export function calculateDistanceKm(from: Coordinates, to: Coordinates): number {
   const haversine =

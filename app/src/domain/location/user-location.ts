@@ -1,8 +1,9 @@
-import type { City } from '@remembrance/content/types/city';
+import type { City, Place } from '@remembrance/content/types/city';
 import { z } from 'zod';
 
 import { isSupportedTimeZone } from '../calendar/time-zone';
-import { calculateDistanceKm, type Coordinates } from './coordinates';
+import { localizedTextSchema } from '../text/localized-text-schema';
+import { calculateDistanceKm, hasSameCoordinates, type Coordinates } from './coordinates';
 
 const RECALCULATION_DISTANCE_KM = 5;
 
@@ -10,10 +11,13 @@ export const userLocationSchema = z.object({
   mode: z.enum(['gps', 'manual']),
   latitude: z.number().min(-90).max(90),
   longitude: z.number().min(-180).max(180),
-  elevationMeters: z.number().optional(),
-  cityName: z.object({ en: z.string(), ar: z.string() }),
+  /** Absent from a location that an older version stored, until `upgradeLocation` adds it. */
+  elevationMeters: z.number().min(-500).max(9000).optional(),
+  cityName: localizedTextSchema,
   /** True when the coordinates are those of the city, not of the user. */
   isCityCenter: z.boolean(),
+  /** True when the position is far from the city, or across a border from it. */
+  isRemote: z.boolean().optional(),
   countryCode: z.string(),
   timeZone: z.string().refine(isSupportedTimeZone),
   /** When true, `timeZone` is updated whenever the device's time zone changes. */
@@ -28,7 +32,7 @@ export function createCityLocation(city: City): UserLocation {
     latitude: city.latitude,
     longitude: city.longitude,
     elevationMeters: city.elevationMeters,
-    cityName: { en: city.name, ar: city.arabicName ?? city.name },
+    cityName: city.name,
     isCityCenter: true,
     countryCode: city.countryCode,
     timeZone: city.timeZone,
@@ -38,22 +42,31 @@ export function createCityLocation(city: City): UserLocation {
 
 export function createCoordinatesLocation(
   { latitude, longitude }: Coordinates,
-  nearestCity: City,
+  { city, ...placeFields }: Place,
   timeZone: string,
 ): UserLocation {
-  return { ...createCityLocation(nearestCity), latitude, longitude, isCityCenter: false, timeZone };
+  return { ...createCityLocation(city), ...placeFields, latitude, longitude, isCityCenter: false, timeZone };
 }
 
-export function createGpsLocation(
-  position: Coordinates,
-  nearestCity: City,
-  deviceTimeZone: string,
-): UserLocation {
+export function createGpsLocation(position: Coordinates, place: Place, deviceTimeZone: string): UserLocation {
   return {
-    ...createCoordinatesLocation(position, nearestCity, deviceTimeZone),
+    ...createCoordinatesLocation(position, place, deviceTimeZone),
     mode: 'gps',
     followsDeviceTimeZone: true,
   };
+}
+
+/** An older version stored no elevation, and took the country from the nearest of fewer cities. */
+export function needsUpgrade(location: UserLocation | null): boolean {
+  return location !== null && location.elevationMeters === undefined;
+}
+
+/** Returns `location` with the elevation, country and name of `place`, which is at its coordinates. */
+export function upgradeLocation(location: UserLocation, { city, ...placeFields }: Place): UserLocation {
+  const isUnlistedCity = location.isCityCenter && !hasSameCoordinates(location, city);
+  return isUnlistedCity
+    ? { ...location, elevationMeters: placeFields.elevationMeters }
+    : { ...location, ...placeFields, cityName: city.name };
 }
 
 export function exceedsRecalculationDistance(from: Coordinates, to: Coordinates): boolean {

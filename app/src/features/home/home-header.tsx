@@ -4,6 +4,7 @@ import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { formatLocationName } from '../../i18n/format-location-name';
 import { useRootNavigation } from '../../routes/root-routes';
 import { currentSightingAtom } from '../../state/calendar/sighting';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
@@ -84,7 +85,7 @@ export function HomeHeader({ schedule }: { schedule: PrayerSchedule | null }): R
     <View style={styles.header}>
       <View style={styles.topRow}>
         <TodayDates />
-        {schedule && <LocationButton cityName={localize(schedule.location.cityName)} />}
+        {schedule && <LocationButton cityName={formatLocationName(schedule.location, { t, localize })} />}
       </View>
       {schedule ? (
         <NextPrayerCountdown schedule={schedule} />

@@ -1,13 +1,14 @@
-import lookUpTimeZone from '@photostructure/tz-lookup';
-import { findNearestCity } from '@remembrance/content/cities/cities';
-import { useSetAtom } from 'jotai/react';
+import { useAtomValue, useSetAtom } from 'jotai/react';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { isSupportedTimeZone } from '../../domain/calendar/time-zone';
-import { calculateDistanceKm, type Coordinates } from '../../domain/location/coordinates';
-import { parseCoordinate } from '../../domain/location/parse-coordinate';
-import { createCoordinatesLocation, type UserLocation } from '../../domain/location/user-location';
+import type { Coordinates } from '../../domain/location/coordinates';
+import {
+  MAX_COORDINATE_TEXT_LENGTH,
+  parseCoordinate,
+  splitCoordinatePair,
+} from '../../domain/location/parse-coordinate';
+import { geographyAtom } from '../../state/location/cities';
 import { setLocationAtom } from '../../state/location/location';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
@@ -18,45 +19,46 @@ import { DiscardGuard, useLeaveForm } from '../../ui/sheets/discard-guard';
 import { Text } from '../../ui/text/text';
 import { createStylesHook } from '../../ui/theme';
 import { GAP } from '../../ui/tokens/layout';
+import { CityDataGate } from './city-data-gate';
+import { createTypedLocation } from './create-typed-location';
 import { PositionCard } from './position-card';
 
 const AXES = ['latitude', 'longitude'] as const;
-
-/** tz-lookup is imprecise near borders, so a position this close to a city takes the city's zone. */
-const CITY_TIME_ZONE_RADIUS_KM = 10;
-
-function resolveLocation(position: Coordinates): UserLocation {
-  const city = findNearestCity(position.latitude, position.longitude);
-  const timeZone = lookUpTimeZone(position.latitude, position.longitude);
-  const usesCityTimeZone =
-    calculateDistanceKm(position, city) < CITY_TIME_ZONE_RADIUS_KM || !isSupportedTimeZone(timeZone);
-  return createCoordinatesLocation(position, city, usesCityTimeZone ? city.timeZone : timeZone);
-}
 
 export function CoordinatesScreen(): ReactNode {
   const { t } = useLocale();
   const styles = useStyles();
   const leaveForm = useLeaveForm();
   const setLocation = useSetAtom(setLocationAtom);
+  const geography = useAtomValue(geographyAtom).value;
   const [texts, setTexts] = useState({ latitude: '', longitude: '' });
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
+  const axisTexts = (texts.longitude === '' && splitCoordinatePair(texts.latitude)) || texts;
   const results = {
-    latitude: parseCoordinate(texts.latitude, 'latitude'),
-    longitude: parseCoordinate(texts.longitude, 'longitude'),
+    latitude: parseCoordinate(axisTexts.latitude, 'latitude'),
+    longitude: parseCoordinate(axisTexts.longitude, 'longitude'),
   };
   const latitude = results.latitude.value;
   const longitude = results.longitude.value;
-  const location = useMemo(
+  const typedLocation = useMemo(
     () =>
-      latitude === undefined || longitude === undefined ? null : resolveLocation({ latitude, longitude }),
-    [latitude, longitude],
+      geography === undefined || latitude === undefined || longitude === undefined
+        ? null
+        : createTypedLocation(geography, { latitude, longitude }),
+    [geography, latitude, longitude],
   );
+
+  const changeText = (axis: keyof Coordinates, text: string): void => {
+    // A pair that is being typed stays in one field, because its next digit arrives there.
+    const isKeystroke = text.slice(0, -1) === texts[axis] || text === texts[axis].slice(0, -1);
+    setTexts((!isKeystroke && splitCoordinatePair(text)) || { ...texts, [axis]: text });
+  };
 
   const saveLocation = (): void => {
     setWasSubmitted(true);
-    if (location === null) return;
-    setLocation(location);
+    if (typedLocation === null) return;
+    setLocation(typedLocation.location);
     leaveForm();
   };
 
@@ -64,7 +66,9 @@ export function CoordinatesScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={t('location.coordinates.title')} />
       <ScreenScrollView>
-        <PositionCard location={location} />
+        <CityDataGate resourceAtom={geographyAtom}>
+          {({ table }) => <PositionCard cityTable={table} typedLocation={typedLocation} />}
+        </CityDataGate>
         <View style={styles.fields}>
           {AXES.map((axis) => {
             const { error } = results[axis];
@@ -76,16 +80,16 @@ export function CoordinatesScreen(): ReactNode {
                   hint={t(`location.coordinates.${axis}.hint`)}
                   error={isErrorVisible ? t(`location.coordinates.${axis}.${error}`) : undefined}
                   value={texts[axis]}
-                  onChangeText={(text) => setTexts({ ...texts, [axis]: text })}
+                  onChangeText={(text) => changeText(axis, text)}
                   keyboardType={PUNCTUATION_KEYBOARD_TYPE}
                   autoCorrect={false}
-                  maxLength={30}
+                  maxLength={MAX_COORDINATE_TEXT_LENGTH}
                 />
               </View>
             );
           })}
         </View>
-        {location && (
+        {typedLocation && (
           <Text variant="caption" color="textSecondary" align="center">
             {t('location.coordinates.timeZoneHint')}
           </Text>

@@ -4,6 +4,7 @@ import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactNode } from 'react';
 
 import { getUtcOffsetMinutes } from '../../domain/calendar/time-zone';
+import { formatLocationName } from '../../i18n/format-location-name';
 import { useRootNavigation } from '../../routes/root-routes';
 import { nowAtom } from '../../state/core/device';
 import { latestFixAtom, locationAtom } from '../../state/location/location';
@@ -14,7 +15,7 @@ import { formatCoordinates } from './format-location';
 
 export function CurrentLocation(): ReactNode {
   const locale = useLocale();
-  const { t, localize, formatUtcOffset } = locale;
+  const { t, formatUtcOffset } = locale;
   const navigation = useRootNavigation();
   const location = useAtomValue(locationAtom);
   const now = useAtomValue(nowAtom);
@@ -25,7 +26,7 @@ export function CurrentLocation(): ReactNode {
     <ListSection title={t('location.current')}>
       <ListRow
         icon={MapPinIcon}
-        title={localize(location.cityName)}
+        title={formatLocationName(location, locale)}
         subtitle={location.mode === 'gps' ? gpsStatus : formatCoordinates(location, locale)}
       />
       <ListRow

@@ -1,22 +1,21 @@
 import { listCitiesInTimeZone } from '@remembrance/content/cities/cities';
-import { searchCities } from '@remembrance/content/cities/search-cities';
+import type { CityTable } from '@remembrance/content/cities/city-format';
 import type { City } from '@remembrance/content/types/city';
 import { useAtomValue, useSetAtom } from 'jotai/react';
-import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { toCurrentTimeZoneName } from '../../domain/calendar/time-zone';
-import { createCityLocation } from '../../domain/location/user-location';
-import { useRootNavigation } from '../../routes/root-routes';
 import { deviceTimeZoneAtom } from '../../state/core/device';
-import { setLocationAtom } from '../../state/location/location';
+import { cityDirectoryAtom, cityTableAtom } from '../../state/location/cities';
+import { chooseCityAtom } from '../../state/location/location';
 import { useLocale } from '../../state/settings/locale';
 import { SearchField } from '../../ui/controls/search-field';
-import { EmptyState } from '../../ui/feedback/empty-state';
 import { ScreenScrollView } from '../../ui/screen/screen';
 import { SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { CityDataGate } from './city-data-gate';
 import { CityList } from './city-list';
+import { CityResults } from './city-results';
 import { LocationMethods } from './location-methods';
 
 const SUGGESTED_CITY_COUNT = 5;
@@ -30,21 +29,23 @@ interface LocationPickerProps {
 
 export function LocationPicker({ onPicked, children }: LocationPickerProps): ReactNode {
   const { t } = useLocale();
-  const navigation = useRootNavigation();
-  const setLocation = useSetAtom(setLocationAtom);
+  const chooseCity = useSetAtom(chooseCityAtom);
   const deviceTimeZone = useAtomValue(deviceTimeZoneAtom);
   const [query, setQuery] = useState('');
-  const matches = useMemo(() => searchCities(query), [query]);
-  const suggestions = useMemo(
-    () => listCitiesInTimeZone(toCurrentTimeZoneName(deviceTimeZone), SUGGESTED_CITY_COUNT),
-    [deviceTimeZone],
-  );
-  const hasQuery = query.trim() !== '';
 
   const selectCity = (city: City): void => {
     Keyboard.dismiss();
-    setLocation(createCityLocation(city));
+    chooseCity(city);
     onPicked();
+  };
+
+  const renderSuggestions = (table: CityTable): ReactNode => {
+    const cities = listCitiesInTimeZone(table, toCurrentTimeZoneName(deviceTimeZone), SUGGESTED_CITY_COUNT);
+    return (
+      cities.length > 0 && (
+        <CityList title={t('location.suggestions')} cities={cities} onSelect={selectCity} />
+      )
+    );
   };
 
   return (
@@ -53,27 +54,16 @@ export function LocationPicker({ onPicked, children }: LocationPickerProps): Rea
         <SearchField placeholder={t('location.search')} value={query} onChangeText={setQuery} />
       </View>
       <ScreenScrollView keyboardDismissMode="on-drag">
-        {!hasQuery && (
+        {query.trim() === '' ? (
           <>
             {children}
             <LocationMethods onLocated={onPicked} />
-            {suggestions.length > 0 && (
-              <CityList title={t('location.suggestions')} cities={suggestions} onSelect={selectCity} />
-            )}
+            <CityDataGate resourceAtom={cityTableAtom}>{renderSuggestions}</CityDataGate>
           </>
-        )}
-        {matches.length > 0 && <CityList cities={matches} onSelect={selectCity} />}
-        {hasQuery && matches.length === 0 && (
-          <EmptyState
-            isCompact
-            icon={MagnifyingGlassIcon}
-            title={t('location.noResultTitle')}
-            message={t('location.noResultMessage')}
-            secondaryAction={{
-              label: t('location.enterCoordinates'),
-              onPress: () => navigation.navigate('Coordinates'),
-            }}
-          />
+        ) : (
+          <CityDataGate resourceAtom={cityDirectoryAtom}>
+            {(directory) => <CityResults directory={directory} query={query} onSelect={selectCity} />}
+          </CityDataGate>
         )}
       </ScreenScrollView>
     </>

@@ -1,10 +1,11 @@
 import { getCountryName } from '@remembrance/content/cities/cities';
+import type { CityTable } from '@remembrance/content/cities/city-format';
 import { useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getUtcOffsetMinutes } from '../../domain/calendar/time-zone';
-import type { UserLocation } from '../../domain/location/user-location';
+import { formatLocationName } from '../../i18n/format-location-name';
 import { nowAtom } from '../../state/core/device';
 import { useLocale } from '../../state/settings/locale';
 import { Gradient } from '../../ui/ornaments/gradient';
@@ -12,26 +13,33 @@ import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
 import { HIGHLIGHT_GRADIENT } from '../../ui/tokens/colors';
 import { CARD_PADDING, CARD_RADIUS } from '../../ui/tokens/layout';
+import type { TypedLocation } from './create-typed-location';
 import { WorldMap } from './world-map';
 
-/** Shows where the typed coordinates are, or how to find them while `location` is null. */
-export function PositionCard({ location }: { location: UserLocation | null }): ReactNode {
-  const { t, language, localize, formatDetails, formatUtcOffset } = useLocale();
+interface PositionCardProps {
+  cityTable: CityTable;
+  typedLocation: TypedLocation | null;
+}
+
+/** Shows where the typed coordinates are, or how to find them while `typedLocation` is null. */
+export function PositionCard({ cityTable, typedLocation }: PositionCardProps): ReactNode {
+  const locale = useLocale();
+  const { t, language, formatDetails, formatUtcOffset } = locale;
   const { hasLargeText } = useTheme();
   const now = useAtomValue(nowAtom);
-  const title = location
-    ? t('location.coordinates.near', { city: localize(location.cityName) })
+  const title = typedLocation
+    ? formatLocationName(typedLocation.location, locale)
     : t('location.coordinates.prompt');
-  const message = location
+  const message = typedLocation
     ? formatDetails([
-        getCountryName(location.countryCode, language),
-        formatUtcOffset(getUtcOffsetMinutes(now, location.timeZone)),
+        getCountryName(typedLocation.city.countryCode, language),
+        formatUtcOffset(getUtcOffsetMinutes(now, typedLocation.location.timeZone)),
       ])
     : t('location.coordinates.introduction');
   return (
     <View style={styles.card}>
       <Gradient colors={HIGHLIGHT_GRADIENT} />
-      {!hasLargeText && <WorldMap position={location} />}
+      {!hasLargeText && <WorldMap cityTable={cityTable} position={typedLocation?.location} />}
       <View accessible style={styles.texts}>
         <Text variant="heading" color="onArtwork" align="center" aria-live="polite">
           {title}

@@ -5,6 +5,7 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 
 import { removeSavedCity } from '../../domain/location/saved-cities';
+import { formatLocationName } from '../../i18n/format-location-name';
 import { locationAtom, setLocationAtom } from '../../state/location/location';
 import { removeSavedCityAtom, savedCitiesAtom } from '../../state/location/travel';
 import { useLocale } from '../../state/settings/locale';
@@ -28,7 +29,7 @@ export function SavedCities({ onSwitched }: { onSwitched: () => void }): ReactNo
         <ListRow
           key={`${city.latitude},${city.longitude}`}
           icon={BuildingsIcon}
-          title={localize(city.cityName)}
+          title={formatLocationName(city, locale)}
           subtitle={
             city.isCityCenter ? getCountryName(city.countryCode, language) : formatCoordinates(city, locale)
           }

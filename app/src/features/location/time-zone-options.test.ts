@@ -1,10 +1,23 @@
+import { loadCityDirectory } from '@remembrance/content/cities/search-cities';
+import { nodeContentReader } from '@remembrance/content/files/node-content-reader';
+
+import { isSupportedTimeZone } from '../../domain/calendar/time-zone';
 import { createLocale } from '../../i18n/locale';
 import { filterTimeZoneOptions, listTimeZoneOptions } from './time-zone-options';
 
-const OPTIONS = listTimeZoneOptions(createLocale({ language: 'en' }));
+let directory;
+let options;
+beforeAll(async () => {
+  directory = await loadCityDirectory(nodeContentReader);
+  options = listTimeZoneOptions(directory, createLocale({ language: 'en' }));
+});
 
 const findTimeZones = (query: string) =>
-  filterTimeZoneOptions(OPTIONS, query).map(({ timeZone }) => timeZone);
+  filterTimeZoneOptions(directory, options, query).map(({ timeZone }) => timeZone);
+
+it('lists only supported zones', () => {
+  expect(findTimeZones('').filter((timeZone) => !isSupportedTimeZone(timeZone))).toEqual([]);
+});
 
 it.each(['+3', '+٣', 'UTC+3', 'gmt +03'])('lists only fixed offsets for "%s"', (query) => {
   expect(findTimeZones(query)).toEqual(['UTC+03:00', 'UTC+03:30']);

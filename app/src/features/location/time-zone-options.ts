@@ -1,10 +1,10 @@
 import { getCountryName, listTimeZoneCities } from '@remembrance/content/cities/cities';
-import { searchCities } from '@remembrance/content/cities/search-cities';
+import type { CityDirectory } from '@remembrance/content/cities/match-city-name';
+import { searchCityDirectory } from '@remembrance/content/cities/search-cities';
 import { normalizeSearchText } from '@remembrance/content/text/normalize';
 
 import { getUtcOffsetMinutes, listFixedOffsetZones } from '../../domain/calendar/time-zone';
 import type { Locale } from '../../i18n/locale';
-import { formatCityName } from './format-location';
 
 /** Such a query also matches cities by accident: "+3" finds Sector 3 of Bucharest. */
 const OFFSET_QUERY = /\p{N}|^\s*(utc|gmt)/iu;
@@ -25,10 +25,10 @@ function toSearchText(text: string): string {
 }
 
 /** Returns each named zone, titled by its most populous city, followed by the fixed offsets. */
-export function listTimeZoneOptions(locale: Locale): TimeZoneOption[] {
-  const namedZones = listTimeZoneCities().map((city) => ({
+export function listTimeZoneOptions({ table }: CityDirectory, locale: Locale): TimeZoneOption[] {
+  const namedZones = listTimeZoneCities(table).map((city) => ({
     timeZone: city.timeZone,
-    title: formatCityName(city, locale),
+    title: locale.localize(city.name),
     countryName: getCountryName(city.countryCode, locale.language),
   }));
   const fixedZones = listFixedOffsetZones().map((timeZone) => ({
@@ -43,9 +43,15 @@ export function listTimeZoneOptions(locale: Locale): TimeZoneOption[] {
 }
 
 /** Returns the options that match `query`, or that are the zone of a city that matches it. */
-export function filterTimeZoneOptions(options: TimeZoneOption[], query: string): TimeZoneOption[] {
+export function filterTimeZoneOptions(
+  directory: CityDirectory,
+  options: TimeZoneOption[],
+  query: string,
+): TimeZoneOption[] {
   const words = toSearchText(query).split(' ');
-  const cityTimeZone = OFFSET_QUERY.test(query) ? undefined : searchCities(query)[0]?.timeZone;
+  const cityTimeZone = OFFSET_QUERY.test(query)
+    ? undefined
+    : searchCityDirectory(directory, query)[0]?.timeZone;
   return options.filter(
     ({ timeZone, searchText }) =>
       timeZone === cityTimeZone || words.every((word) => searchText.includes(word)),

@@ -1,6 +1,5 @@
-import { loadCityTable } from '@remembrance/content/cities/cities';
-import { COORDINATE_SCALE } from '@remembrance/content/cities/city-format';
-import { useState, type ReactNode } from 'react';
+import { COORDINATE_SCALE, type CityTable } from '@remembrance/content/cities/city-format';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
@@ -14,20 +13,28 @@ const DOT_SPACING_DEGREES = 4;
 const MARKER_PATH = createStarPath(0, 0, 7);
 
 /** Returns a path with one dot for each grid cell that contains a city. */
-function createCityDotsPath(): string {
-  const { latitudes, longitudes } = loadCityTable();
-  const snapToGrid = (scaledDegrees: number): number =>
-    Math.round(scaledDegrees / COORDINATE_SCALE / DOT_SPACING_DEGREES) * DOT_SPACING_DEGREES;
-  const dots = latitudes.map(
-    (latitude, index) => `M${snapToGrid(Number(longitudes[index]))} ${-snapToGrid(latitude)}h0.1`,
-  );
-  return [...new Set(dots)].join('');
+function createCityDotsPath({ latitudes, longitudes }: CityTable): string {
+  const cellSize = DOT_SPACING_DEGREES * COORDINATE_SCALE;
+  const dotsByCell = new Map<number, string>();
+  latitudes.forEach((latitude, index) => {
+    const x = Math.round((longitudes[index] ?? 0) / cellSize) * DOT_SPACING_DEGREES;
+    const y = -Math.round(latitude / cellSize) * DOT_SPACING_DEGREES;
+    const cellIndex = y * 360 + x;
+    if (!dotsByCell.has(cellIndex)) dotsByCell.set(cellIndex, `M${x} ${y}h0.1`);
+  });
+  return [...dotsByCell.values()].join('');
 }
 
 /** The world's cities as dots, with a marker at `position`, which makes a wrong sign visible. */
-export function WorldMap({ position }: { position: Coordinates | null }): ReactNode {
+export function WorldMap({
+  cityTable,
+  position,
+}: {
+  cityTable: CityTable;
+  position?: Coordinates;
+}): ReactNode {
   const { colors } = useTheme();
-  const [cityDotsPath] = useState(createCityDotsPath);
+  const cityDotsPath = useMemo(() => createCityDotsPath(cityTable), [cityTable]);
   return (
     <View aria-hidden style={styles.map}>
       <Svg width="100%" height="100%" viewBox={VIEW_BOX}>

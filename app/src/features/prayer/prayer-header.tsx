@@ -5,6 +5,7 @@ import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { formatLocationName } from '../../i18n/format-location-name';
 import { useRootNavigation } from '../../routes/root-routes';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { foreignTimeZoneLabelAtom } from '../../state/prayer/today';
@@ -24,7 +25,7 @@ export function PrayerHeader({ schedule: { location, period } }: { schedule: Pra
   const navigation = useRootNavigation();
   const { method } = useAtomValue(prayerSettingsAtom);
   const timeZoneLabel = useAtomValue(foreignTimeZoneLabelAtom);
-  const cityName = localize(location.cityName);
+  const cityName = formatLocationName(location, { t, localize });
   return (
     <View style={styles.header}>
       <View style={styles.topRow}>

@@ -6,6 +6,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import type { UserLocation } from '../../domain/location/user-location';
 import { calculateQibla } from '../../domain/qibla/qibla';
+import { formatLocationName } from '../../i18n/format-location-name';
 import { useRootNavigation } from '../../routes/root-routes';
 import { latestFixAtom, refreshPositionAtom } from '../../state/location/location';
 import { useLocale } from '../../state/settings/locale';
@@ -68,7 +69,7 @@ export function QiblaScreen({ location, banner }: { location: UserLocation; bann
     <Screen>
       <ScreenHeader
         title={t('qibla.title')}
-        subtitle={localize(location.cityName)}
+        subtitle={formatLocationName(location, { t, localize })}
         actions={
           <IconButton icon={InfoIcon} label={t('qibla.about')} onPress={() => setIsAboutVisible(true)} />
         }

@@ -15,6 +15,7 @@ import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
 import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import type { ReactNode } from 'react';
 
+import { formatLocationName } from '../../i18n/format-location-name';
 import { useRootNavigation } from '../../routes/root-routes';
 import { backupStatusAtom } from '../../state/backup/backup-state';
 import { locationAtom } from '../../state/location/location';
@@ -53,7 +54,7 @@ export function MoreScreen(): ReactNode {
           <ListRow
             icon={MapPinIcon}
             title={t('location.title')}
-            subtitle={location ? localize(location.cityName) : t('prayer.chooseLocation')}
+            subtitle={location ? formatLocationName(location, { t, localize }) : t('prayer.chooseLocation')}
             onPress={() => navigate('Location')}
           />
           <ListRow

@@ -4,7 +4,10 @@ import type * as english from '../en/location';
 export const location: ArabicCatalog<typeof english.location> = {
   title: 'الموقع',
   change: 'تغيير الموقع: {{city}}',
+  near: 'قرب {{city}}',
   search: 'ابحث عن مدينة',
+  loading: 'جارٍ تحميل المدن…',
+  loadFailed: 'تعذّر تحميل قائمة المدن',
   useGps: 'استخدم موقعي',
   useGpsHint: 'يبقى موقعك في هاتفك وحده',
   locating: 'جارٍ تحديد موقعك…',
@@ -26,7 +29,7 @@ export const location: ArabicCatalog<typeof english.location> = {
   coordinates: {
     title: 'الإحداثيات',
     prompt: 'لم تجد مدينتك؟',
-    introduction: 'انسخ إحداثيات مكانك من أي خريطة.',
+    introduction: 'يمكنك نسخ الإحداثيات من أي خريطة ولصقها في أحد الحقلين.',
     latitude: {
       label: 'خط العرض',
       hint: 'مثل 24,71، والجنوب بالسالب.',
@@ -45,7 +48,6 @@ export const location: ArabicCatalog<typeof english.location> = {
     south: '{{degrees}}°\u00a0جنوبًا',
     east: '{{degrees}}°\u00a0شرقًا',
     west: '{{degrees}}°\u00a0غربًا',
-    near: 'قرب {{city}}',
     timeZoneHint: 'يمكنك تغيير المنطقة الزمنية بعد الحفظ.',
   },
   timeZone: {

@@ -1,7 +1,10 @@
 export const location = {
   title: 'Location',
   change: 'Change location: {{city}}',
+  near: 'Near {{city}}',
   search: 'Find a city',
+  loading: 'Loading the cities…',
+  loadFailed: 'The cities could not be loaded',
   useGps: 'Use my location',
   useGpsHint: 'Your position never leaves this phone',
   locating: 'Finding your position…',
@@ -28,7 +31,7 @@ export const location = {
   coordinates: {
     title: 'Coordinates',
     prompt: 'Not in the list?',
-    introduction: 'Copy your two coordinates from any map.',
+    introduction: 'Copy your coordinates from any map and paste them into either field.',
     latitude: {
       label: 'Latitude',
       hint: 'For example 30.04. South is negative.',
@@ -47,7 +50,6 @@ export const location = {
     south: '{{degrees}}°\u00a0S',
     east: '{{degrees}}°\u00a0E',
     west: '{{degrees}}°\u00a0W',
-    near: 'Near {{city}}',
     timeZoneHint: 'You can change the time zone after saving.',
   },
   timeZone: {

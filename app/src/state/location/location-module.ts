@@ -1,8 +1,10 @@
 import { getDefaultPrayerSettings } from '../../domain/prayer/prayer-settings';
 import { isForegroundAtom } from '../core/device';
+import { servicesAtom } from '../core/services';
 import type { StateModule } from '../core/state-module';
 import { INITIAL_PRAYER_SETTINGS, prayerSettingsAtom } from '../settings/settings';
 import { gpsLocationAtom, locationAtom, manualLocationAtom, refreshPositionAtom } from './location';
+import { needsLocationUpgradeAtom, upgradeLocationsAtom } from './location-upgrade';
 import { savedCitiesAtom, unofferedCountryCodeAtom } from './travel';
 
 export const locationModule: StateModule = {
@@ -23,7 +25,18 @@ export const locationModule: StateModule = {
     replaceMissingSettings();
     store.sub(prayerSettingsAtom, replaceMissingSettings);
   },
+  startDeferredSubscriptions(store) {
+    // A restored backup can be of an older version.
+    store.sub(needsLocationUpgradeAtom, () => {
+      store.set(upgradeLocationsAtom).catch((error: unknown) => {
+        store
+          .get(servicesAtom)
+          .logger.logError('upgradeLocationsAtom failed; refreshState retries it', error);
+      });
+    });
+  },
   async refreshState(store) {
+    await store.set(upgradeLocationsAtom);
     // The app has the foreground location permission only.
     if (store.get(isForegroundAtom)) await store.set(refreshPositionAtom);
   },

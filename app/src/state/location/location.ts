@@ -1,7 +1,11 @@
-import { findNearestCity } from '@remembrance/content/cities/cities';
-import { atom } from 'jotai/vanilla';
+import { findPlace, loadGeography } from '@remembrance/content/cities/find-place';
+import type { City } from '@remembrance/content/types/city';
+import { atom, type Getter } from 'jotai/vanilla';
 
+import type { Coordinates } from '../../domain/location/coordinates';
+import { applySavedTimeZone } from '../../domain/location/saved-cities';
 import {
+  createCityLocation,
   createGpsLocation,
   exceedsRecalculationDistance,
   userLocationSchema,
@@ -13,7 +17,7 @@ import { deviceTimeZoneAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
 import { onboardingStepAtom, prayerSettingsAtom } from '../settings/settings';
 import { createStoredAtom } from '../storage/stored-atoms';
-import { recordMoveAtom } from './travel';
+import { recordMoveAtom, savedCitiesAtom } from './travel';
 
 export type { PositionError };
 
@@ -64,6 +68,22 @@ export const setLocationAtom = atom(null, (get, set, location: UserLocation) => 
   set(storeLocationAtom, location);
 });
 
+export const chooseCityAtom = atom(null, (get, set, city: City) =>
+  set(setLocationAtom, applySavedTimeZone(get(savedCitiesAtom), createCityLocation(city))),
+);
+
+/** Resolves to null when the bundled cities cannot be read. */
+async function resolveGpsLocation(get: Getter, position: Coordinates): Promise<UserLocation | null> {
+  const { contentReader, logger } = get(servicesAtom);
+  try {
+    const place = findPlace(await loadGeography(contentReader), position);
+    return createGpsLocation(position, place, get(deviceTimeZoneAtom));
+  } catch (error) {
+    logger.logError('loadGeography failed for a GPS fix', error);
+    return null;
+  }
+}
+
 /** Sets the location from GPS, requesting the permission if needed. Resolves to the error, or null. */
 export const locateDeviceAtom = atom(null, async (get, set): Promise<PositionError | null> => {
   const manualLocation = get(manualLocationAtom);
@@ -71,17 +91,10 @@ export const locateDeviceAtom = atom(null, async (get, set): Promise<PositionErr
   set(latestFixAtom, fix);
   const { position, error } = fix;
   if (error) return error;
+  const location = await resolveGpsLocation(get, position);
+  if (location === null) return 'unavailable';
   // A city chosen while the fix was pending takes precedence.
-  if (get(manualLocationAtom) === manualLocation) {
-    set(
-      setLocationAtom,
-      createGpsLocation(
-        position,
-        findNearestCity(position.latitude, position.longitude),
-        get(deviceTimeZoneAtom),
-      ),
-    );
-  }
+  if (get(manualLocationAtom) === manualLocation) set(setLocationAtom, location);
   return null;
 });
 
@@ -99,11 +112,8 @@ export const refreshPositionAtom = atom(null, async (get, set) => {
   const hasNewTimeZone = followsDeviceTimeZone && timeZone !== get(deviceTimeZoneAtom);
   if (!hasNewTimeZone && !exceedsRecalculationDistance(previousLocation, position)) return;
 
-  const location = createGpsLocation(
-    position,
-    findNearestCity(position.latitude, position.longitude),
-    get(deviceTimeZoneAtom),
-  );
+  const location = await resolveGpsLocation(get, position);
+  if (location === null || get(gpsLocationAtom) !== previousLocation) return;
   // A time zone that the user chose applies until the country changes.
   const keepsTimeZone = !followsDeviceTimeZone && countryCode === location.countryCode;
   set(storeLocationAtom, keepsTimeZone ? { ...location, timeZone, followsDeviceTimeZone } : location);

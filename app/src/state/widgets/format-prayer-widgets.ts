@@ -10,6 +10,7 @@ import {
   type NextPrayerContent,
   type PrayerTimesContent,
 } from '../../domain/widgets/widget-snapshot';
+import { formatLocationName } from '../../i18n/format-location-name';
 import type { Locale } from '../../i18n/locale';
 
 // Android can keep showing an entry after it has ended, so no text here is relative to the present: each names
@@ -42,7 +43,7 @@ export function formatPrayerTimesWidget(
     isHighlighted: next.date === date && next.name === name,
   }));
 
-  const details = [locale.localize(location.cityName)];
+  const details = [formatLocationName(location, locale)];
   if (next.date !== date) {
     details.push(
       t('widgets.prayerOnWeekday', {

@@ -1,5 +1,5 @@
 import { findDhikr } from '@remembrance/content/adhkar/catalog';
-import { searchCities } from '@remembrance/content/cities/search-cities';
+import { getMajorCity } from '@remembrance/content/cities/major-cities';
 import fc from 'fast-check';
 
 import { createTestStore, flushPromises } from '../../../test/create-test-store';
@@ -117,7 +117,7 @@ describe('rewriting the snapshot', () => {
   it('follows a new city', async () => {
     const { store, services } = await createTestStore();
 
-    store.set(setLocationAtom, createCityLocation(searchCities('London')[0]));
+    store.set(setLocationAtom, createCityLocation(getMajorCity('London')));
     await flushPromises();
 
     expect(readContent(services, 'PrayerTimesWidget').footer).toBe('London');

@@ -1,0 +1,88 @@
+/** A multimap as parallel arrays in ascending order of key, which needs no construction after it is parsed. */
+export interface SortedIndex<Value> {
+  keys: string[];
+  values: Value[];
+}
+
+/** Entries of a `SortedIndex`. `end` is exclusive. */
+export interface KeyRange {
+  start: number;
+  end: number;
+}
+
+/** The entries that start with a key. Those before `exactEnd` equal it. */
+export interface PrefixRange extends KeyRange {
+  exactEnd: number;
+}
+
+const MIN_CHARACTER = '\u0000';
+const MAX_CHARACTER = '\uffff';
+/** The letters of one alphabet differ only in these bits of their code. */
+const ALPHABET_MASK = 0xff;
+
+/** Returns the first index from `start` to `end` whose key is not less than `key`. */
+function findLowerBound(keys: string[], key: string, start: number, end: number): number {
+  let low = start;
+  let high = end;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((keys[middle] ?? '') < key) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+export function findPrefixRange(
+  keys: string[],
+  prefix: string,
+  bounds: KeyRange = { start: 0, end: keys.length },
+): PrefixRange {
+  const start = findLowerBound(keys, prefix, bounds.start, bounds.end);
+  if (!keys[start]?.startsWith(prefix)) return { start, exactEnd: start, end: start };
+  const end = findLowerBound(keys, prefix + MAX_CHARACTER, start, bounds.end);
+  return { start, exactEnd: findLowerBound(keys, prefix + MIN_CHARACTER, start, end), end };
+}
+
+/** Divides the keys in `bounds`, which start with `head`, by their next letter of the alphabet of `letterCode`. */
+function listBranches(
+  keys: string[],
+  head: string,
+  bounds: KeyRange,
+  letterCode: number,
+): (KeyRange & { prefix: string })[] {
+  const findLetter = (code: number): number =>
+    findLowerBound(keys, head + String.fromCharCode(code), bounds.start, bounds.end);
+  const alphabetEnd = findLetter(letterCode | ALPHABET_MASK);
+  const branches = [];
+  let start = findLetter(letterCode & ~ALPHABET_MASK);
+  while (start < alphabetEnd) {
+    const prefix = (keys[start] ?? '').slice(0, head.length + 1);
+    const end = findLowerBound(keys, prefix + MAX_CHARACTER, start, alphabetEnd);
+    branches.push({ prefix, start, end });
+    start = end;
+  }
+  return branches;
+}
+
+/** Returns the ranges for each text that is one deletion, transposition, substitution or insertion from `key`. */
+export function findCorrectedRanges(keys: string[], key: string): PrefixRange[] {
+  const ranges: PrefixRange[] = [];
+  let bounds: KeyRange = { start: 0, end: keys.length };
+  for (let index = 0; index < key.length && bounds.start < bounds.end; index++) {
+    const head = key.slice(0, index);
+    const letter = key.charAt(index);
+    const tail = key.slice(index + 1);
+    ranges.push(
+      findPrefixRange(keys, head + tail, bounds),
+      findPrefixRange(keys, head + tail.charAt(0) + letter + tail.slice(1), bounds),
+    );
+    for (const branch of listBranches(keys, head, bounds, letter.charCodeAt(0))) {
+      ranges.push(
+        findPrefixRange(keys, branch.prefix + tail, branch),
+        findPrefixRange(keys, branch.prefix + letter + tail, branch),
+      );
+    }
+    bounds = findPrefixRange(keys, head + letter, bounds);
+  }
+  return ranges.filter(({ start, end }) => start < end);
+}

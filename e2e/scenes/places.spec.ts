@@ -1,0 +1,21 @@
+import { defineScene } from '../support/define-scene';
+
+defineScene('location-namesakes', async ({ openApp, page, language }) => {
+  await openApp('location');
+  await page.getByRole('searchbox').fill(language === 'ar' ? 'العقيق' : 'Aurangabad');
+  await page.getByText(language === 'ar' ? /Bahah/ : /Bihar/).waitFor();
+});
+defineScene('location-cities-failed', async ({ openApp, page, t }) => {
+  await openApp('location', { fakes: { contentReader: { isUnreadable: true } } });
+  await page.getByText(t('location.loadFailed')).scrollIntoViewIfNeeded();
+});
+defineScene('location-coordinates-pasted', async ({ openApp, page, t }) => {
+  await openApp('location/coordinates');
+  await page.getByLabel(t('location.coordinates.latitude.label')).fill(`28°54'10"N 25°30'31"E`);
+  await page.getByText(t('location.coordinates.timeZoneHint')).waitFor();
+});
+defineScene('home-remote-position', async ({ openApp, page, pressControl, t }) => {
+  await openApp('location', { fakes: { geolocation: { position: { latitude: 25.3, longitude: 34.6 } } } });
+  await pressControl(t('location.useGps'));
+  await page.getByRole('searchbox', { name: t('location.search') }).waitFor({ state: 'hidden' });
+});
