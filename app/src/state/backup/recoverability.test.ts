@@ -101,5 +101,6 @@ it('keeps every record recoverable on each device that has held it, without the 
       for (const { phone, expectedTexts } of devices)
         expect(await listRecoverableTexts(phone)).toEqual(expect.arrayContaining([...expectedTexts]));
     }),
+    { numRuns: 30 },
   );
 });

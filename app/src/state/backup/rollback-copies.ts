@@ -2,6 +2,7 @@ import { atom, type Getter } from 'jotai/vanilla';
 import { z } from 'zod';
 
 import { decodeBackupEntries, type ParsedBackup } from '../../domain/backup/backup-document';
+import { toCanonicalJson } from '../../domain/backup/compare-records';
 import { isPastRetention } from '../../domain/backup/retention';
 import { encodeStoredValue } from '../../domain/storage/stored-format';
 import type { StorageEntry } from '../../services/device-services';
@@ -10,7 +11,7 @@ import { DATA_KEY_PREFIX } from '../storage/repository';
 import { listStorageChanges, type StorageChange } from '../storage/storage-changes';
 import { createStoredAtom } from '../storage/stored-atoms';
 import { runExclusively } from './backup-action';
-import { createFormatFinder, hashEntries, listBackedUpEntries } from './backup-records';
+import { collectBackupRecords, createFormatFinder, hashEntries, listBackedUpEntries } from './backup-records';
 
 const rollbackCopySchema = z.object({
   createdAt: z.iso.datetime(),
@@ -44,8 +45,7 @@ export async function readRollbackCopy(
 /** Returns the changes that add a copy of the current data. A copy of the same data is renewed instead. */
 export async function listRollbackChanges(get: Getter): Promise<StorageChange[]> {
   const { clock, idGenerator } = get(servicesAtom);
-  const entries = listBackedUpEntries(get);
-  const dataHash = await hashEntries(get, entries);
+  const dataHash = await hashEntries(get, collectBackupRecords(get).map(({ key, value }) => [key, toCanonicalJson(value)]));
   const equalCopy = get(rollbackCopiesAtom).find(
     (copy) => copy.dataHash === dataHash && !isPastRetention(copy.createdAt, clock.getNow()),
   );
@@ -56,7 +56,7 @@ export async function listRollbackChanges(get: Getter): Promise<StorageChange[]>
   ];
   const { key, format } = rollbackCopiesAtom.definition;
   return [
-    ...(equalCopy ? [] : listStorageChanges(keyPrefix, [], entries)),
+    ...(equalCopy ? [] : listStorageChanges(keyPrefix, [], listBackedUpEntries(get))),
     [DATA_KEY_PREFIX + key, encodeStoredValue(copies, format)],
   ];
 }
