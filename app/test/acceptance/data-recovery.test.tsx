@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createStoredReminders } from '../../../dev/fakes/alert/alert-scenarios';
 import { createEntryValues } from '../adhkar-fixtures';
-import { createBackupText, createRemoteBackups, SESSION, USER_VALUES } from '../backup-fixtures';
+import { createBackupText, createRemoteBackups, USER_VALUES } from '../backup-fixtures';
 import { renderSignedIn } from '../backup-screens';
 import { createAccount, createBackedUpDevice, createTestDevice } from '../create-test-device';
 import { pressButton, relaunchApp, renderApp, runAndSettle } from '../render-app';
@@ -37,7 +37,7 @@ describe('a restore', () => {
     const { phone } = await createBackedUpDevice();
     phone.addEntry('Backed up');
     await phone.backUpNow();
-    await runAndSettle(() => phone.addEntry('Added'));
+    phone.addEntry('Added');
     const { services } = await renderDevice(phone);
     await restoreBackup('Restore the latest backup');
     await restoreBackup('Restore the previous backup');

@@ -33,7 +33,6 @@ function RestoreOffer({ summary, runner }: { summary: BackupSummary; runner: Act
         title={formatBackupTime(summary.createdAt)}
         message={isFirstLaunch ? t('backup.conflict.firstLaunchMessage') : t('backup.conflict.message')}
       />
-      <ItemComparison backupCounts={summary.itemCounts} />
       {!isFirstLaunch && (
         <>
           <Button
@@ -47,6 +46,7 @@ function RestoreOffer({ summary, runner }: { summary: BackupSummary; runner: Act
           </Text>
         </>
       )}
+      <ItemComparison backupCounts={summary.itemCounts} />
       <Button
         variant={isFirstLaunch ? 'primary' : 'secondary'}
         label={t('backup.conflict.restore')}

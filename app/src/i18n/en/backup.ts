@@ -73,10 +73,10 @@ export const backup = {
   },
   conflict: {
     found: 'Backup in your account',
-    message: 'It may differ from this phone. Daily backup is paused until you choose what to keep.',
+    message: 'It differs from this phone. Daily backup is paused until you choose what to keep.',
     firstLaunchMessage: 'Restore it to bring your adhkar, reminders and settings to this phone.',
     merge: 'Keep both',
-    mergeHint: 'Combines what you saved on both. This phone keeps its settings.',
+    mergeHint: 'Combines what you saved on both.\nThis phone keeps its settings.',
     merged: 'Kept both',
     restore: 'Restore this backup',
     replace: 'Keep this phone’s data',

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { SuggestedAdhkarCard } from '../../features/adhkar/suggested-adhkar-card';
+import { BackupNoticeBanner } from '../../features/backup/backup-notice-banner';
+import { DamageNoticeCard } from '../../features/backup/damage-notice-card';
 import { SightingPrompt } from '../../features/calendar/sighting-prompt';
 import { DailyCardSection } from '../../features/cards/daily-card-section';
 import { HomeScreen } from '../../features/home/home-screen';
@@ -11,20 +13,25 @@ import { MethodUpgradeCard } from '../../features/prayer/method-upgrade-card';
 import { StalePositionBanner } from '../../features/prayer/stale-position-banner';
 import { QuranShortcuts } from '../../features/quran/quran-shortcuts';
 import { OccasionSection } from '../../features/ramadan/occasion-section';
+import { IsolatedSections } from '../error-boundary';
 
 export function HomeTab(): ReactNode {
   return (
     <HomeScreen>
-      <StalePositionBanner />
-      <MethodUpgradeCard />
-      <MethodOfferCard />
-      <SightingPrompt />
-      <OccasionSection />
-      <SuggestedAdhkarCard />
-      <QuranShortcuts />
-      <HomeTiles />
-      <KhatmahHomeCard />
-      <DailyCardSection />
+      <IsolatedSections>
+        <DamageNoticeCard />
+        <StalePositionBanner />
+        <MethodUpgradeCard />
+        <MethodOfferCard />
+        <BackupNoticeBanner />
+        <SightingPrompt />
+        <OccasionSection />
+        <SuggestedAdhkarCard />
+        <QuranShortcuts />
+        <HomeTiles />
+        <KhatmahHomeCard />
+        <DailyCardSection />
+      </IsolatedSections>
     </HomeScreen>
   );
 }

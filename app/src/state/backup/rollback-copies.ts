@@ -45,7 +45,10 @@ export async function readRollbackCopy(
 /** Returns the changes that add a copy of the current data. A copy of the same data is renewed instead. */
 export async function listRollbackChanges(get: Getter): Promise<StorageChange[]> {
   const { clock, idGenerator } = get(servicesAtom);
-  const dataHash = await hashEntries(get, collectBackupRecords(get).map(({ key, value }) => [key, toCanonicalJson(value)]));
+  const dataHash = await hashEntries(
+    get,
+    collectBackupRecords(get).map(({ key, value }) => [key, toCanonicalJson(value)]),
+  );
   const equalCopy = get(rollbackCopiesAtom).find(
     (copy) => copy.dataHash === dataHash && !isPastRetention(copy.createdAt, clock.getNow()),
   );

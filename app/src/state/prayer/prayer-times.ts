@@ -1,5 +1,4 @@
 import { atom } from 'jotai/vanilla';
-import { selectAtom } from 'jotai/vanilla/utils';
 
 import type { UserLocation } from '../../domain/location/user-location';
 import { createPrayerCalculator, type PrayerCalculator } from '../../domain/prayer/calculate-prayer-times';
@@ -40,9 +39,13 @@ function isSameSchedule(first: PrayerSchedule | null, second: PrayerSchedule | n
   );
 }
 
+/** jotai's `selectAtom` would do this, but it rethrows a first error even after its source has recovered. */
+const scheduleCacheAtom = atom((): { schedule: PrayerSchedule | null } => ({ schedule: null }));
+
 /** Null without a location. Changes at midnight, at each of the six times, and with the calculator. */
-export const prayerScheduleAtom = selectAtom(
-  scheduleAtCurrentMinuteAtom,
-  (schedule) => schedule,
-  isSameSchedule,
-);
+export const prayerScheduleAtom = atom((get) => {
+  const cache = get(scheduleCacheAtom);
+  const schedule = get(scheduleAtCurrentMinuteAtom);
+  if (!isSameSchedule(cache.schedule, schedule)) cache.schedule = schedule;
+  return cache.schedule;
+});
