@@ -1,6 +1,5 @@
-import { getStandardText } from '@remembrance/content/quran/verses';
-
-import { findConsonantMismatch } from './consonants';
+import { getStandardText } from '../src/quran/verses';
+import { findConsonantMismatch, resolveApostrophes } from './consonants';
 
 it.each([
   ['an assimilated article', 'ذَهَبَ الظَّمَأُ', 'Dhahabaẓ-ẓama’'],
@@ -9,6 +8,7 @@ it.each([
   ['a hyphen that splits a digraph', 'أَشْهَدُ', 'ash-hadu'],
   ['Uthmani spelling', getStandardText(1, 1), 'Bismillāhir-raḥmānir-raḥīm'],
   ['a nun that merges into the next word', getStandardText(112, 4), 'Wa lam yakul lahū kufuwan aḥad'],
+  ['the names of disjoined letters', getStandardText(2, 1), 'Alif lām mīm'],
 ])('accepts %s', (_, arabicText, transliteration) => {
   expect(findConsonantMismatch(arabicText, transliteration)).toBeNull();
 });
@@ -22,4 +22,12 @@ it.each([
   ['a letter outside the scheme', 'Dhahabaẓ-ẓoma’'],
 ])('names the word that has %s', (_, transliteration) => {
   expect(findConsonantMismatch('ذَهَبَ الظَّمَأُ', transliteration)).toBe('الظَّمَأُ'.normalize('NFC'));
+});
+
+it('tells an ayn from a hamza by the Arabic', () => {
+  expect(resolveApostrophes('دُعَاءً', "du'ā'an")).toBe('du‘ā’an');
+});
+
+it('refuses to resolve the apostrophes of a different word', () => {
+  expect(() => resolveApostrophes('دُعَاءً', "nidā'an")).toThrow('differ at the word');
 });

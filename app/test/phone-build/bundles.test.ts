@@ -1,8 +1,9 @@
-import { readFileSync, statSync } from 'node:fs';
+import { ASSET_DIRECTORY, ASSET_EXTENSION } from '@remembrance/content/files/node-content-reader';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const EXPORT_DIRECTORY = path.join(__dirname, '../../../.cache/phone-export');
-const MAX_BYTECODE_BYTES = 20_000_000;
+const MAX_BYTECODE_BYTES = 14_000_000;
 
 const readJson = (relativePath: string) =>
   JSON.parse(readFileSync(path.join(EXPORT_DIRECTORY, relativePath), 'utf8'));
@@ -21,12 +22,20 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     expect(projectSources.filter((source) => /(^|\/)(dev|test|e2e)\/|\.test\./.test(source))).toEqual([]);
   });
 
-  it('has at most 20 MB of Hermes bytecode', () => {
+  it('has at most 14 MB of Hermes bytecode', () => {
     expect(bundle).toMatch(/\.hbc$/);
     expect(statSync(path.join(EXPORT_DIRECTORY, bundle)).size).toBeLessThanOrEqual(MAX_BYTECODE_BYTES);
   });
 
-  it('has only the six fonts of the design system', () => {
-    expect(new Set(assets.filter(({ ext }) => ext === 'ttf').map((asset) => asset.path)).size).toBe(6);
+  it('has every bundled content file as an asset', () => {
+    const filePaths = readdirSync(ASSET_DIRECTORY, { recursive: true, encoding: 'utf8' });
+
+    expect(assets.filter(({ ext }) => `.${ext}` === ASSET_EXTENSION)).toHaveLength(
+      filePaths.filter((filePath) => filePath.endsWith(ASSET_EXTENSION)).length,
+    );
+  });
+
+  it('has only the six fonts of the interface and the five of other scripts', () => {
+    expect(new Set(assets.filter(({ ext }) => ext === 'ttf').map((asset) => asset.path)).size).toBe(11);
   });
 });

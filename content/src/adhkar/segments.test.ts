@@ -1,7 +1,9 @@
+import { findConsonantMismatch } from '../../build/consonants';
 import { getBundledEntry, getBundledText } from '../editions/test/bundled-texts';
-import { getVerse } from '../quran/verses';
+import { getStandardText, getVerse } from '../quran/verses';
 import { normalizeSearchText } from '../text/normalize';
 import { getDhikr, listAllAdhkar } from './catalog';
+import { sliceFromWord } from './resolve-text';
 import {
   getDhikrMeaning,
   getDhikrTransliteration,
@@ -63,6 +65,16 @@ describe('an excerpt of a verse', () => {
 
       expect(word).toContain(firstWord.spelling.slice(1));
     }
+  });
+
+  it('has the consonants of its Arabic in its transliteration', () => {
+    const findMismatch = (dhikr) => {
+      const { surah, firstAyah, firstWord } = dhikr.passage;
+      const arabicText = sliceFromWord(getStandardText(surah, firstAyah), firstWord.text);
+      return findConsonantMismatch(arabicText, listSegmentTransliterations(dhikr, quranTransliteration)[0]);
+    };
+
+    expect(excerpts.filter(findMismatch).map(({ id }) => id)).toEqual([]);
   });
 
   it('has no quotation marks around its meaning', () => {
