@@ -29,7 +29,7 @@ export interface ServerOptions {
   mailer: Mailer;
   /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. The default is loopback. */
   trustedProxies?: string;
-  /** Closes the connection of a document transfer that has moved no byte for this long. */
+  /** Closes a connection that has moved no byte for this long. */
   idleTimeoutMs?: number;
   /** The browser origin that may call the server. Phones need none. */
   corsOrigin?: string;
@@ -39,13 +39,13 @@ export interface ServerOptions {
 /** Rejects if a migration fails or `authSecret` has changed, but not if PostgreSQL is unreachable. */
 export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
   const { databaseUrl, authSecret, mediaDirectory, mailer, trustedProxies, corsOrigin, logger } = options;
-  const idleTimeoutMs = options.idleTimeoutMs ?? IDLE_TIMEOUT_MS;
   const server = fastify({
     logger: { ...logger, serializers: LOG_SERIALIZERS },
     logController: new SingleLineLogController(),
     trustProxy: trustedProxies ?? 'loopback',
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: options.idleTimeoutMs ?? IDLE_TIMEOUT_MS,
   });
   const database = new Database(databaseUrl, server.log, async (client) => {
     await applyMigrations(client, server.log);
@@ -77,7 +77,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     });
     await api.register(registerSignInRoutes, { database, authSecret, mailer });
     await api.register(registerAccountRoutes, { database });
-    await api.register(registerBackupRoutes, { database, authSecret, idleTimeoutMs });
+    await api.register(registerBackupRoutes, { database, authSecret });
   });
 
   await database.query('SELECT 1').catch(async (error: unknown) => {

@@ -22,7 +22,6 @@ import { writeBackup } from './write-backup';
 interface BackupOptions {
   database: Database;
   authSecret: string;
-  idleTimeoutMs: number;
 }
 
 /** Returns the value of If-Match, or null for `If-None-Match: *`. */
@@ -39,7 +38,7 @@ function getMaxBodyByteCount(headers: IncomingHttpHeaders): number {
 
 export async function registerBackupRoutes(
   scope: FastifyInstance,
-  { database, authSecret, idleTimeoutMs }: BackupOptions,
+  { database, authSecret }: BackupOptions,
 ): Promise<void> {
   const transferLimiter = new TransferLimiter();
 
@@ -56,7 +55,6 @@ export async function registerBackupRoutes(
     const { accountId } = getSession(reply.request);
     const releaseBytes = transferLimiter.reserveBytes({ accountId, byteCount });
     finished(reply.raw, () => void Promise.allSettled([databaseTasks.get(reply)]).then(releaseBytes));
-    reply.raw.setTimeout(idleTimeoutMs, () => reply.raw.destroy());
   }
 
   async function sendBackup(reply: FastifyReply, backup: StoredBackup | undefined): Promise<FastifyReply> {
