@@ -15,6 +15,11 @@ export const CONTENT_SOURCES = {
   prayer: [
     { id: 'prayerTimes', licence: 'MIT', url: 'https://github.com/batoulapps/adhan-js' },
     { id: 'hijriCalendar', licence: 'Apache 2.0', url: 'https://github.com/adobe/react-spectrum' },
+    {
+      id: 'hijriMonths',
+      licence: 'CC BY 4.0, MPL 2.0',
+      url: 'https://github.com/abualif120/malaysia-waktu-solat-dataset',
+    },
     { id: 'cities', licence: 'CC BY 4.0', url: 'https://www.geonames.org' },
     { id: 'timeZones', licence: 'CC0, ODbL', url: 'https://github.com/photostructure/tz-lookup' },
     { id: 'magneticModel', licence: 'MIT', url: 'https://github.com/dpyeates/magvar' },

@@ -42,7 +42,7 @@ export function DayCell({ day: { date, hijriDate, marks }, isToday, onPress }: D
         <Text variant="label" color={isToday ? 'onPrimary' : 'textSecondary'} scaling="limited">
           {formatDigits(toDateParts(date).day)}
         </Text>
-        {hasMark('occasion') && <View style={[styles.occasion, styles.dot, isToday && styles.todayDot]} />}
+        {hasMark('occasion') && <View style={[styles.occasion, styles.bar, isToday && styles.todayBar]} />}
       </View>
     </Touchable>
   );
@@ -79,9 +79,10 @@ const useStyles = createStylesHook(({ colors }) => ({
   today: { backgroundColor: colors.primary },
   oddNight: { backgroundColor: colors.accentContainer },
   unannounced: { borderWidth: BORDER_WIDTH, borderStyle: 'dashed', borderColor: colors.textSecondary },
-  occasion: { width: 5, height: 5, borderRadius: 2.5, backgroundColor: colors.accent },
-  dot: { position: 'absolute', bottom: 3 },
-  todayDot: { backgroundColor: colors.onPrimary },
+  // A bar, because a dot beside Arabic-Indic digits reads as a zero.
+  occasion: { width: 12, height: 3, borderRadius: 1.5, backgroundColor: colors.accent },
+  bar: { position: 'absolute', bottom: 3 },
+  todayBar: { backgroundColor: colors.onPrimary },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -4,10 +4,10 @@ import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMe
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { MoonStarsIcon } from 'phosphor-react-native/src/icons/MoonStars';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { CivilDate } from '../../domain/calendar/civil-date';
-import { PRAYER_TIME_NAMES, type PrayerTimes } from '../../domain/prayer/prayer-times';
+import { PRAYER_TIME_NAMES, type PrayerTimeName, type PrayerTimes } from '../../domain/prayer/prayer-times';
 import { useRootNavigation } from '../../routes/root-routes';
 import { hijriCalendarAtom } from '../../state/calendar/hijri-calendar';
 import { prayerCalculatorAtom } from '../../state/prayer/prayer-times';
@@ -15,14 +15,35 @@ import { timeZoneAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
 import { Banner } from '../../ui/feedback/banner';
 import { PRAYER_ICONS } from '../../ui/icons/prayer-icons';
-import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
+import { ROW_STYLE, RowContent } from '../../ui/lists/row-content';
 import { Sheet } from '../../ui/sheets/sheet';
 import { Card } from '../../ui/surfaces/card';
 import { StatRow } from '../../ui/surfaces/stat-row';
+import { Text } from '../../ui/text/text';
+import { useTheme } from '../../ui/theme';
 import { describeDay } from './describe-day';
 
 const MARK_ICONS = { occasion: CalendarStarIcon, oddNight: MoonStarsIcon, unannounced: HourglassMediumIcon };
+
+function PrayerTimeRow({ name, times }: { name: PrayerTimeName; times: PrayerTimes }): ReactNode {
+  const { t, formatTime } = useLocale();
+  const { hasLargeText } = useTheme();
+  const timeZone = useAtomValue(timeZoneAtom);
+  const timeText = <Text variant="headline">{formatTime(times[name], timeZone)}</Text>;
+  return (
+    <View accessible style={ROW_STYLE}>
+      <RowContent
+        icon={PRAYER_ICONS[name]}
+        title={t(`prayer.names.${name}`)}
+        subtitle={times.estimatedTimeNames.includes(name) ? t('prayer.estimated') : undefined}
+      >
+        {hasLargeText && timeText}
+      </RowContent>
+      {!hasLargeText && timeText}
+    </View>
+  );
+}
 
 function DayTimes({ times }: { times: PrayerTimes }): ReactNode {
   const { t, formatTime } = useLocale();
@@ -42,13 +63,7 @@ function DayTimes({ times }: { times: PrayerTimes }): ReactNode {
       )}
       <ListSection>
         {PRAYER_TIME_NAMES.map((name) => (
-          <ListRow
-            key={name}
-            icon={PRAYER_ICONS[name]}
-            title={t(`prayer.names.${name}`)}
-            subtitle={times.estimatedTimeNames.includes(name) ? t('prayer.estimated') : undefined}
-            value={formatTime(times[name], timeZone)}
-          />
+          <PrayerTimeRow key={name} name={name} times={times} />
         ))}
       </ListSection>
     </>

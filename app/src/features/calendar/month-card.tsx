@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getMonthRange, type CalendarMonth } from '../../domain/calendar/calendar-month';
 import { addCivilDays, type CivilDate } from '../../domain/calendar/civil-date';
+import { getRamadanCertainty } from '../../domain/calendar/day-certainty';
 import { createMonthGrid, listWeekdays } from '../../domain/calendar/month-grid';
 import { hijriCalendarAtom } from '../../state/calendar/hijri-calendar';
 import { servicesAtom } from '../../state/core/services';
@@ -15,7 +16,7 @@ import { Card } from '../../ui/surfaces/card';
 import { Text } from '../../ui/text/text';
 import { BORDER_WIDTH, GAP, MIN_TARGET_SIZE } from '../../ui/tokens/layout';
 import { DayCell, MarkLegend } from './day-cell';
-import { describeDay } from './describe-day';
+import { describeDay, type DayDescription } from './describe-day';
 
 const GRID_PADDING = 3;
 
@@ -34,8 +35,17 @@ export function MonthCard({ month, onStep, onSelectDate }: MonthCardProps): Reac
 
   const range = getMonthRange(month, hijriCalendar);
   const lastDate = addCivilDays(range.startDate, range.dayCount - 1);
-  const weeks = createMonthGrid(range, firstWeekday).map((dates) =>
-    dates.map((date) => (date === null ? null : describeDay(date, hijriCalendar, locale))),
+  const nextDate = addCivilDays(lastDate, 1);
+  // A month that is predicted to have 29 days also shows the 30th that an announcement may give it.
+  const hasPossibleDay30 = getRamadanCertainty(nextDate, hijriCalendar) === 'maybe';
+  const dayCount = hasPossibleDay30 ? range.dayCount + 1 : range.dayCount;
+
+  const describeCell = (date: CivilDate): DayDescription => {
+    const day = describeDay(date, hijriCalendar, locale);
+    return date === nextDate ? { ...day, hijriDate: { ...month, day: dayCount } } : day;
+  };
+  const weeks = createMonthGrid({ ...range, dayCount }, firstWeekday).map((dates) =>
+    dates.map((date) => (date === null ? null : describeCell(date))),
   );
 
   return (

@@ -2,8 +2,6 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { CivilDate } from '../../domain/calendar/civil-date';
-import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icons/icon';
 import { Text } from '../../ui/text/text';
@@ -12,26 +10,22 @@ import { BUTTON_HEIGHT } from '../../ui/tokens/layout';
 
 interface SightingAnswerProps {
   label: string;
-  /** Shown below `label`, because "today" and "tomorrow" are ambiguous around midnight. */
-  date: CivilDate;
-  isPredicted: boolean;
+  /** Names the date, because "today" and "tomorrow" are ambiguous around midnight. */
+  caption: string;
+  isHighlighted: boolean;
   isSelected: boolean;
   onSelect: () => void;
 }
 
 export function SightingAnswer({
   label,
-  date,
-  isPredicted,
+  caption,
+  isHighlighted,
   isSelected,
   onSelect,
 }: SightingAnswerProps): ReactNode {
-  const { t, formatDayAndMonth } = useLocale();
   const styles = useStyles();
-  const isHighlighted = isPredicted || isSelected;
   const color = isHighlighted ? 'artworkPanel' : 'onArtwork';
-  const dateText = formatDayAndMonth(date, 'short');
-  const caption = isPredicted ? t('occasions.expected', { date: dateText }) : dateText;
   return (
     <Touchable
       role="radio"

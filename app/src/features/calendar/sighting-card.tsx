@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import type { Sighting } from '../../domain/calendar/announcements';
 import { getWeekday, type CivilDate } from '../../domain/calendar/civil-date';
+import { suhoorAlarmAtom } from '../../state/alerts/suhoor-alarm';
 import { setMonthStartAtom } from '../../state/calendar/hijri-calendar';
 import { todayAtom } from '../../state/prayer/today';
 import { islamicDayAtom } from '../../state/ramadan/islamic-day';
@@ -28,11 +29,12 @@ export function SightingCard({
   sighting: Sighting;
   onAnswer?: () => void;
 }): ReactNode {
-  const { t, formatWeekday, formatWeekdayAndDate } = useLocale();
+  const { t, formatDayAndMonth, formatWeekday, formatWeekdayAndDate } = useLocale();
   const { hasLargeText } = useTheme();
   const styles = useStyles();
   const today = useAtomValue(todayAtom);
   const islamicDay = useAtomValue(islamicDayAtom);
+  const suhoorAlarm = useAtomValue(suhoorAlarmAtom);
   const setMonthStart = useSetAtom(setMonthStartAtom);
 
   const { name, earlyStartDate, lateStartDate, startDate, isAnnounced } = sighting;
@@ -44,11 +46,20 @@ export function SightingCard({
     return t(`sighting.${name}.${day}.${date === earlyStartDate ? 'early' : 'late'}`);
   };
 
+  const formatCaption = (date: CivilDate): string =>
+    t(!isAnnounced && date === startDate ? `sighting.${name}.expectedOn` : `sighting.${name}.startsOn`, {
+      date: formatDayAndMonth(date, 'short'),
+    });
+
+  const formatMessage = (): string => {
+    if (isAnnounced) return t(`sighting.${name}.answered`, { date: formatWeekdayAndDate(startDate) });
+    if (hasEarlyDateEnded) return t(`sighting.${name}.chooseDay`);
+    return t(suhoorAlarm.isEnabled ? 'sighting.alarmStaysOn' : 'sighting.timesStayOn');
+  };
+
   const message = (
     <Text variant="caption" color="onArtwork" aria-live={isAnnounced ? 'polite' : undefined}>
-      {isAnnounced
-        ? t(`sighting.${name}.answered`, { date: formatWeekdayAndDate(startDate) })
-        : t(hasEarlyDateEnded ? `sighting.${name}.chooseDay` : 'sighting.untilAnswered')}
+      {formatMessage()}
     </Text>
   );
 
@@ -69,8 +80,8 @@ export function SightingCard({
           <SightingAnswer
             key={date}
             label={formatAnswer(date)}
-            date={date}
-            isPredicted={!isAnnounced && date === startDate}
+            caption={formatCaption(date)}
+            isHighlighted={date === startDate}
             isSelected={isAnnounced && date === startDate}
             onSelect={() => {
               onAnswer?.();

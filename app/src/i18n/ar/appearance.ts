@@ -116,6 +116,10 @@ export const about: ArabicCatalog<typeof english.about> = {
     },
     prayerTimes: { title: 'حساب المواقيت', credit: 'مكتبة Adhan من Batoul Apps' },
     hijriCalendar: { title: 'تقويم أم القرى', credit: 'مكتبة Internationalized Date من Adobe' },
+    hijriMonths: {
+      title: 'التقاويم الهجرية الوطنية',
+      credit: 'التواريخ المنشورة من جمع abualif120 و MihrabHQ، والتوقعات بمكتبة Astronomy Engine',
+    },
     cities: { title: 'المدن', credit: 'مختارات من GeoNames' },
     timeZones: { title: 'حدود المناطق الزمنية', credit: 'مكتبة tz-lookup من بيانات مساهمي OpenStreetMap' },
     magneticModel: {

@@ -120,6 +120,10 @@ export const about = {
     },
     prayerTimes: { title: 'Calculation', credit: 'Adhan by Batoul Apps' },
     hijriCalendar: { title: 'Umm al-Qura calendar', credit: 'Internationalized Date by Adobe' },
+    hijriMonths: {
+      title: 'National Hijri calendars',
+      credit: 'Published dates collected by abualif120 and MihrabHQ; predictions with Astronomy Engine',
+    },
     cities: { title: 'Cities', credit: 'A selection from GeoNames' },
     timeZones: { title: 'Time zone boundaries', credit: 'tz-lookup, from data © OpenStreetMap contributors' },
     magneticModel: {

@@ -10,7 +10,7 @@ import { captureRef } from 'react-native-view-shot';
 import { compass } from './compass';
 import { geolocation, POSITION_TIMEOUT_MS } from './geolocation';
 import { layoutDirection } from './layout-direction';
-import { clock } from './localization';
+import { clock, deviceLocale } from './localization';
 import { shareSheet } from './share-sheet';
 import { storage } from './storage';
 
@@ -111,6 +111,15 @@ it('storage: reads only the keys with the prefix', async () => {
   ]);
 
   expect(await storage.readEntries('data/')).toEqual([['data/a', '1']]);
+});
+
+it.each([
+  [1, 0],
+  [7, 6],
+])('deviceLocale: converts firstWeekday %i to the weekday index %i', (firstWeekday, expectedIndex) => {
+  getCalendars.mockReturnValue([{ firstWeekday }]);
+
+  expect(deviceLocale.getFirstWeekday()).toBe(expectedIndex);
 });
 
 it('clock: replaces a zone name that Intl rejects with a fixed offset', () => {

@@ -28,14 +28,13 @@ export const suhoorSeriesAtom = atom((get): AlertSeries[] => {
         return mayBeRamadan ? addMinutes(suhoorEnd, -leadMinutes) : null;
       },
     },
-    createContent: (time) => ({
-      title,
-      body: t('alerts.suhoor.notificationBody', {
-        time: formatTime(addMinutes(time, leadMinutes), timeZone),
-      }),
-      link: 'ramadan',
-      channel,
-    }),
+    createContent(_time, date) {
+      const { isAwaitingAnnouncement, suhoorEnd } = calculateTimes(date);
+      const body = t(isAwaitingAnnouncement ? 'sighting.suhoorBody' : 'alerts.suhoor.notificationBody', {
+        time: formatTime(suhoorEnd, timeZone),
+      });
+      return { title, body, link: 'ramadan', channel };
+    },
   };
   return [series];
 });

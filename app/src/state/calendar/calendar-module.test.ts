@@ -1,5 +1,6 @@
 import { createScenarioServices } from '../../../../dev/scenario';
 import { createTestStore, flushPromises } from '../../../test/create-test-store';
+import { DEFAULT_SUHOOR_ALARM } from '../../domain/alerts/suhoor-alarm';
 import { createAppStore } from '../create-app-store';
 import { locationAtom, setLocationAtom } from '../location/location';
 import { prayerCalculatorAtom } from '../prayer/prayer-times';
@@ -75,4 +76,16 @@ describe('the notification about the announcement', () => {
 
     expect(listDeliveredUntilApril(services).map(({ title }) => title)).toEqual(['Has Eid been announced?']);
   });
+});
+
+it('makes the suhoor alarm conditional on the day that may be Eid', async () => {
+  const { services } = await createTestStore({
+    now: '2027-03-07T10:00:00Z',
+    storedValues: { suhoorAlarm: { ...DEFAULT_SUHOOR_ALARM, isEnabled: true } },
+  });
+
+  services.clock.setNow('2027-03-11T10:00:00Z');
+
+  const alarms = services.notifications.listDelivered().filter(({ link }) => link === 'ramadan');
+  expect(alarms.map(({ body }) => body.includes('If today is a fast'))).toEqual([false, true]);
 });
