@@ -23,9 +23,11 @@ export const USER_VALUES = {
   khatmahPlan: {
     goal: { kind: 'days', dayCount: 30 },
     startDate: '2027-01-03',
-    readPageCount: 120,
+    readVerseCount: 746,
     progressDate: '2027-01-08',
-    dayStartPageCount: 100,
+    dayStartVerseCount: 633,
+    heardVerseCount: 0,
+    extendedEndDate: null,
   },
   savedCities: [createCityLocation(getMajorCity('Istanbul'))],
 };

@@ -1,14 +1,13 @@
 import { DEFAULT_READER_SETTINGS } from '../../app/src/domain/quran/reader-settings';
+import { countVerses, createKhatmahPlan } from '../../app/test/create-khatmah-plan';
 import { defineScene } from '../support/define-scene';
 
-function createScenario(readPageCount: number) {
-  const khatmahPlan = {
-    goal: { kind: 'days', dayCount: 30 },
+function createScenario(readPageCount: number, planFields = {}) {
+  const khatmahPlan = createKhatmahPlan(readPageCount, {
     startDate: '2026-12-30',
-    progressDate: '2027-01-09',
-    dayStartPageCount: 204,
-    readPageCount,
-  };
+    dayStartVerseCount: countVerses(204),
+    ...planFields,
+  });
   return {
     storedValues: { khatmahPlan, quranReaderSettings: { ...DEFAULT_READER_SETTINGS, mode: 'mushaf' } },
   };
@@ -37,4 +36,14 @@ defineScene('khatmah-extended', ({ openApp }) =>
 defineScene('khatmah-last-page', async ({ openApp, pressControl, t }) => {
   await openApp('khatmah', createScenario(212));
   await pressControl(t('khatmah.lastPage'));
+});
+defineScene('khatmah-offers', ({ openApp }) =>
+  openApp('khatmah', {
+    ...createScenario(212, { heardVerseCount: countVerses(216) }),
+    now: '2027-01-26T10:00:00Z',
+  }),
+);
+defineScene('khatmah-reader-heard', async ({ openApp, pressControl, t }) => {
+  await openApp('quran/10/71', createScenario(212, { heardVerseCount: countVerses(216) }));
+  await pressControl(t('quran.reader.listen'));
 });

@@ -1,3 +1,4 @@
+import { DEFAULT_READER_SETTINGS } from '../../app/src/domain/quran/reader-settings';
 import { MANIFEST_RECITERS } from '@remembrance/content/media/media-manifest';
 
 import { getAudioPath } from '../../app/src/domain/downloads/download-paths';
@@ -99,8 +100,12 @@ defineScene('recitation-downloads-delete', async ({ openApp, pressControl, t }) 
   await pressControl(t('downloads.deleteAll'));
 });
 
+const createReaderScenario = (mode: string) => ({
+  storedValues: { quranReaderSettings: { ...DEFAULT_READER_SETTINGS, mode } },
+});
+
 defineScene('recitation-reader-repeating', async ({ openApp, pressControl, page, t }) => {
-  await openApp('quran/67/1');
+  await openApp('quran/67/1', createReaderScenario('verses'));
   await pressControl(new RegExp(`^${t('quran.verse', { ayah: 1 })}[,،]`));
   await pressControl(t('player.repeat.versesTitle'));
   await page.getByRole('button', { name: t('player.repeat.start') }).click();
@@ -109,8 +114,7 @@ defineScene('recitation-reader-repeating', async ({ openApp, pressControl, page,
 });
 // Verse 12 ends page 562, and each verse of the fake server lasts 10 seconds.
 defineScene('recitation-mushaf-following', async ({ openApp, pressControl, page, t }) => {
-  await openApp('quran/67/12');
-  await pressControl(t('quran.reader.switchTo.mushaf'));
+  await openApp('quran/67/12', createReaderScenario('mushaf'));
   await pressControl(t('quran.reader.listen'));
   await page.getByRole('button', { name: t('player.pause') }).waitFor();
   await page.evaluate(() => window.fakes.clock.advanceBy(30_000));

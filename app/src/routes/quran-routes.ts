@@ -1,9 +1,10 @@
 import type { VerseReference } from '@remembrance/content/types/quran';
 
 export type QuranRoutes = {
-  QuranReader: { surah: number; ayah?: number };
+  /** A reading that begins at a shortcut leaves "continue reading" where it is. */
+  QuranReader: { surah: number; ayah?: number; isShortcut?: boolean };
   QuranTranslations: undefined;
   Khatmah: undefined;
-  /** The reader in which turned pages count toward the khatmah. */
+  /** The reader with the plan's bar on every page. */
   KhatmahReader: VerseReference;
 };

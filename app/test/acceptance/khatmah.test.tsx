@@ -1,25 +1,19 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { DEFAULT_READER_SETTINGS } from '../../src/domain/quran/reader-settings';
+import { createKhatmahPlan } from '../create-khatmah-plan';
 import { pickDateTime } from '../pick-date-time';
 import { enterText, pressButton, pressByRole, relaunchApp, renderApp, runAndSettle } from '../render-app';
 import { restoreOnNewPhone } from '../restore-on-new-phone';
 
 /** Starts the app on the plan screen, with a 30-day plan that began today. */
 function renderWithPlan(readPageCount, options = {}) {
-  const khatmahPlan = {
-    goal: { kind: 'days', dayCount: 30 },
-    startDate: '2027-01-09',
-    progressDate: '2027-01-09',
-    dayStartPageCount: 0,
-    readPageCount,
-  };
   return renderApp({
     link: 'khatmah',
     ...options,
     storedValues: {
-      khatmahPlan,
+      khatmahPlan: createKhatmahPlan(readPageCount),
       quranReaderSettings: { ...DEFAULT_READER_SETTINGS, mode: 'mushaf' },
       ...options.storedValues,
     },
@@ -39,7 +33,7 @@ describe('starting a plan', () => {
     await enterText('Number of days', '١٠');
     await pressButton('Start khatmah');
 
-    expect(screen.getByText('Pages 1–61')).toBeOnTheScreen();
+    expect(screen.getByText('Pages 1–62')).toBeOnTheScreen();
   });
 
   it('starts a plan that ends with Ramadan', async () => {
@@ -50,6 +44,15 @@ describe('starting a plan', () => {
 
     expect(screen.getByText('Finishes on 8 March 2027')).toBeOnTheScreen();
     expect(screen.getByText('Pages 1–11')).toBeOnTheScreen();
+  });
+
+  it('starts a plan of a juz a day', async () => {
+    await renderApp({ link: 'khatmah' });
+
+    await pressByRole('radio', /^A juz a day/);
+    await pressButton('Start khatmah');
+
+    expect(screen.getByText('Through Al-Baqarah, verse 141')).toBeOnTheScreen();
   });
 
   it('refuses zero days and states the range', async () => {
@@ -80,18 +83,60 @@ describe('progress', () => {
     expect(screen.getByRole('button', { name: 'Continue from page 2' })).toBeOnTheScreen();
   });
 
-  it('does not move when the same page is turned outside the plan', async () => {
-    await renderWithPlan(0, { link: 'quran/1' });
+  it('counts the next page when it is turned after "Continue reading"', async () => {
+    await renderWithPlan(1, { link: 'quran', storedValues: { quranLastReadVerse: { surah: 2, ayah: 1 } } });
 
+    await pressButton(/^Continue reading/);
     await pressButton('Next page');
     await pressButton('Back');
 
-    expect(screen.getByRole('button', { name: 'Continue from page 1' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Continue from page 3' })).toBeOnTheScreen();
+  });
+
+  it('counts, on request, a page heard in the background and the page turned after it', async () => {
+    const { services } = await renderWithPlan(0, { link: 'quran/1' });
+    await pressButton('Listen');
+    await runAndSettle(() => services.appLifecycle.setForeground(false));
+    await runAndSettle(() => services.clock.advanceBy(71_000));
+    await runAndSettle(() => services.appLifecycle.setForeground(true));
+    await pressButton('Next page');
+
+    await pressButton('Count as read');
+
+    expect(screen.getByText('19 pages left today')).toBeOnTheScreen();
+  });
+
+  it('counts one page after a double tap on "Mark as read"', async () => {
+    await renderWithPlan(0, { link: 'quran/1' });
+
+    for (const timeStamp of [1000, 1200])
+      await fireEvent.press(screen.getByText('Mark as read'), { timeStamp });
+
+    expect(screen.getByText('20 pages left today')).toBeOnTheScreen();
+  });
+
+  it('undoes 604 entered as the last page', async () => {
+    await renderWithPlan(50);
+    await pressButton(/^Last page read/);
+    await enterText('Page number', '604');
+    await pressButton('Save');
+
+    await pressButton('Undo');
+
+    expect(screen.getByRole('button', { name: 'Continue from page 51' })).toBeOnTheScreen();
+  });
+
+  it('returns to the usual portion when a plan with 583 pages left on its last day is extended', async () => {
+    await renderWithPlan(21, { now: '2027-02-07T08:00:00Z' });
+
+    await pressButton('Extend the plan');
+
+    expect(screen.getByText('Pages 22–41')).toBeOnTheScreen();
   });
 
   it.each([
     [true, '20 pages left today'],
-    [false, '21 pages left today'],
+    [false, 'You listened to 1 page of your khatmah'],
   ])('after a recited page with isForeground %s shows "%s"', async (isForeground, expectedStatus) => {
     const { services } = await renderWithPlan(0);
     await pressButton('Continue from page 1');

@@ -93,7 +93,11 @@ describe('verse reader', () => {
   });
 
   it('shows no translation by default in Arabic', async () => {
-    await renderApp({ link: 'quran/112', displaySettings: { language: 'ar' } });
+    await renderApp({
+      link: 'quran/112',
+      displaySettings: { language: 'ar' },
+      storedValues: { quranReaderSettings: { ...DEFAULT_READER_SETTINGS, mode: 'verses' } },
+    });
 
     expect(queryAllContaining(getVerse(112, 1).text)).toHaveLength(1);
     expect(queryAllContaining(getBundledEntry('en-sahih', 112, 1))).toHaveLength(0);

@@ -18,6 +18,8 @@ const findFormat = (key: string) =>
 
 /** By key, the current form of each fixture value that a migration changes. */
 const EXPECTED_MIGRATIONS = {
+  khatmahPlan: ({ goal, startDate, progressDate }) =>
+    expect.objectContaining({ goal, startDate, progressDate, readVerseCount: 745, dayStartVerseCount: 633 }),
   adhanSettings: (value) =>
     Object.fromEntries(
       Object.entries(value).map(([prayer, setting]) => [

@@ -1,5 +1,6 @@
 import { normalizeSearchText } from '../text/normalize';
 import type { EditionText } from '../types/edition';
+import type { Pagination } from '../types/mushaf';
 import type { Surah, VerseMatch, VerseReference } from '../types/quran';
 import { getPageStart, isValidPage, isValidReference } from './positions';
 import { AYAT_AL_KURSI } from './quran-format';
@@ -35,11 +36,13 @@ function findSurah(numberOrName: string): Surah | undefined {
 }
 
 /** Resolves "36", "2 255", "baqarah 255" and "page 50". Returns null for any other `normalizedQuery`. */
-function resolveNumbers(normalizedQuery: string): Partial<QuranSearchResult> | null {
+function resolveNumbers(normalizedQuery: string, pagination?: Pagination): Partial<QuranSearchResult> | null {
   const [, pageText] = PAGE_QUERY.exec(normalizedQuery) ?? [];
   if (pageText !== undefined) {
     const page = Number(pageText);
-    return isValidPage(page) ? { reference: getPageStart(page) } : { rangeViolation: { kind: 'page' } };
+    return isValidPage(page, pagination)
+      ? { reference: getPageStart(page, pagination) }
+      : { rangeViolation: { kind: 'page' } };
   }
 
   const [, surahText = normalizedQuery, ayahText] = VERSE_QUERY.exec(normalizedQuery) ?? [];
@@ -52,10 +55,14 @@ function resolveNumbers(normalizedQuery: string): Partial<QuranSearchResult> | n
 }
 
 /** Searches references, surah names and verse text with one `query`. */
-export function searchQuran(query: string, translation: EditionText): QuranSearchResult {
+export function searchQuran(
+  query: string,
+  translation: EditionText,
+  pagination?: Pagination,
+): QuranSearchResult {
   if (query.length > MAX_QUERY_LENGTH) return EMPTY_RESULT;
   const normalizedQuery = normalizeSearchText(query).replace(SURAH_PREFIX, '');
-  const result = resolveNumbers(normalizedQuery) ?? {
+  const result = resolveNumbers(normalizedQuery, pagination) ?? {
     surahs: searchSurahs(normalizedQuery),
     reference: AYAT_AL_KURSI_KEY.test(toNameKey(normalizedQuery)) ? AYAT_AL_KURSI : null,
     verses: findVerseMatches(query, translation),

@@ -1,45 +1,44 @@
 import { PAGE_COUNT } from '@remembrance/content/types/quran';
 import { z } from 'zod';
 
-import { addCivilDays, toEpochDay, type CivilDate } from '../calendar/civil-date';
-import { fromHijriDate, RAMADAN, type HijriCalendar } from '../calendar/hijri';
+import type { CivilDate } from '../calendar/civil-date';
+import type { HijriCalendar } from '../calendar/hijri';
 import { getRamadanMonth } from '../ramadan/ramadan-month';
 import { storedDateSchema } from '../storage/stored-date';
 
 /** One page a day. */
 export const MAX_KHATMAH_DAY_COUNT = PAGE_COUNT;
 
-const pageCountSchema = z.int().min(0).max(PAGE_COUNT);
+const verseCountSchema = z.int().min(0);
 
 export const khatmahGoalSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('days'), dayCount: z.int().min(1).max(MAX_KHATMAH_DAY_COUNT) }),
   z.object({ kind: z.literal('ramadan'), hijriYear: z.int().min(1400).max(1600) }),
+  z.object({ kind: z.literal('dailyJuz') }),
 ]);
 
+/** Progress is counted in verses from the start of the Quran, so it holds in every mushaf. */
 export const khatmahPlanSchema = z.object({
   goal: khatmahGoalSchema,
   startDate: storedDateSchema,
-  /** Pages 1 to `readPageCount` are read. */
-  readPageCount: pageCountSchema,
-  /** The date of the last change to `readPageCount`. */
+  readVerseCount: verseCountSchema,
+  /** The date of the last change to `readVerseCount`. */
   progressDate: storedDateSchema,
-  /** `readPageCount` at the start of `progressDate`. It keeps that day's portion fixed while it is read. */
-  dayStartPageCount: pageCountSchema,
+  /** `readVerseCount` at the start of `progressDate`. It keeps that day's portion fixed while it is read. */
+  dayStartVerseCount: verseCountSchema,
+  /** How far a recitation went on from `readVerseCount` with no page on screen. The user may count it. */
+  heardVerseCount: verseCountSchema,
+  /** Replaces the goal's date once the user has extended the plan. */
+  extendedEndDate: storedDateSchema.nullable(),
 });
 
 export type KhatmahGoal = z.infer<typeof khatmahGoalSchema>;
 export type KhatmahPlan = z.infer<typeof khatmahPlanSchema>;
 
-export interface KhatmahProgress {
-  readPageCount: number;
-  nextPage: number;
-  isComplete: boolean;
-  endDate: CivilDate;
-  /** Includes today. */
-  remainingDayCount: number;
-  /** The goal's date has passed, so `endDate` follows from the plan's original pace. */
-  isExtended: boolean;
-  portion: { firstPage: number; lastPage: number; pageCount: number; unreadPageCount: number };
+/** The verses of one page, as verse indexes. `end` is exclusive. */
+export interface PageRange {
+  start: number;
+  end: number;
 }
 
 /** Returns the goal of the current Ramadan or, after it, of the next. */
@@ -48,70 +47,53 @@ export function createRamadanGoal(today: CivilDate, hijriCalendar: HijriCalendar
 }
 
 export function createPlan(goal: KhatmahGoal, today: CivilDate): KhatmahPlan {
-  return { goal, startDate: today, readPageCount: 0, progressDate: today, dayStartPageCount: 0 };
+  return {
+    goal,
+    startDate: today,
+    readVerseCount: 0,
+    progressDate: today,
+    dayStartVerseCount: 0,
+    heardVerseCount: 0,
+    extendedEndDate: null,
+  };
 }
 
-/** Returns the plan with more pages read, or `firstPlan` if they are level. */
+/** Returns the plan with more verses read, or `firstPlan` if they are level. */
 export function selectFurtherPlan(
   firstPlan: KhatmahPlan | null,
   secondPlan: KhatmahPlan | null,
 ): KhatmahPlan | null {
   if (firstPlan === null || secondPlan === null) return firstPlan ?? secondPlan;
-  return secondPlan.readPageCount > firstPlan.readPageCount ? secondPlan : firstPlan;
+  return secondPlan.readVerseCount > firstPlan.readVerseCount ? secondPlan : firstPlan;
 }
 
-/** Counts both `firstDate` and `lastDate`, and returns at least 1. */
-export function countDays(firstDate: CivilDate, lastDate: CivilDate): number {
-  return Math.max(1, toEpochDay(lastDate) - toEpochDay(firstDate) + 1);
+export function countVersesBefore(plan: KhatmahPlan, today: CivilDate): number {
+  return today > plan.progressDate ? plan.readVerseCount : plan.dayStartVerseCount;
 }
 
-function getGoalDate({ goal, startDate }: KhatmahPlan, hijriCalendar: HijriCalendar): CivilDate {
-  if (goal.kind === 'days') return addCivilDays(startDate, goal.dayCount - 1);
-  return addCivilDays(fromHijriDate({ year: goal.hijriYear, month: RAMADAN + 1, day: 1 }, hijriCalendar), -1);
-}
-
-function countPagesBefore(plan: KhatmahPlan, today: CivilDate): number {
-  return today > plan.progressDate ? plan.readPageCount : plan.dayStartPageCount;
-}
-
-export function setReadPageCount(plan: KhatmahPlan, readPageCount: number, today: CivilDate): KhatmahPlan {
-  const dayStartPageCount = Math.min(countPagesBefore(plan, today), readPageCount);
-  return { ...plan, readPageCount, progressDate: today, dayStartPageCount };
-}
-
-/** Marks `page` as read if it is the next unread page. Any other page leaves `plan` unchanged. */
-export function recordPageRead(plan: KhatmahPlan, page: number, today: CivilDate): KhatmahPlan {
-  return page === plan.readPageCount + 1 ? setReadPageCount(plan, page, today) : plan;
-}
-
-/** Spreads the pages that were unread at the start of `today` evenly over the remaining days. */
-export function calculateProgress(
-  plan: KhatmahPlan,
-  today: CivilDate,
-  hijriCalendar: HijriCalendar,
-): KhatmahProgress {
-  const { readPageCount, startDate } = plan;
-  const previousPageCount = countPagesBefore(plan, today);
-  const remainingPageCount = PAGE_COUNT - previousPageCount;
-  const goalDate = getGoalDate(plan, hijriCalendar);
-  const isExtended = today > goalDate;
-  const remainingDayCount = isExtended
-    ? Math.max(1, Math.ceil((remainingPageCount * countDays(startDate, goalDate)) / PAGE_COUNT))
-    : countDays(today, goalDate);
-  const pageCount = Math.ceil(remainingPageCount / remainingDayCount);
-  const lastPage = previousPageCount + pageCount;
+export function setReadVerseCount(plan: KhatmahPlan, readVerseCount: number, today: CivilDate): KhatmahPlan {
   return {
-    readPageCount,
-    nextPage: Math.min(readPageCount + 1, PAGE_COUNT),
-    isComplete: readPageCount === PAGE_COUNT,
-    endDate: addCivilDays(today, remainingDayCount - 1),
-    remainingDayCount,
-    isExtended,
-    portion: {
-      firstPage: previousPageCount + 1,
-      lastPage,
-      pageCount,
-      unreadPageCount: Math.max(0, lastPage - readPageCount),
-    },
+    ...plan,
+    readVerseCount,
+    progressDate: today,
+    dayStartVerseCount: Math.min(countVersesBefore(plan, today), readVerseCount),
+    heardVerseCount: readVerseCount < plan.readVerseCount ? 0 : plan.heardVerseCount,
   };
+}
+
+function containsVerse({ start, end }: PageRange, verseIndex: number): boolean {
+  return verseIndex >= start && verseIndex < end;
+}
+
+/** Adds `page` to the pages that the user may count, if it follows them or has the next unread verse. */
+export function recordPageHeard(plan: KhatmahPlan, page: PageRange): KhatmahPlan {
+  const nextVerseIndex = Math.max(plan.readVerseCount, plan.heardVerseCount);
+  return containsVerse(page, nextVerseIndex) ? { ...plan, heardVerseCount: page.end } : plan;
+}
+
+/** Counts `page` if it has the next unread verse. After pages that were only heard, it joins those instead. */
+export function recordPageRead(plan: KhatmahPlan, page: PageRange, today: CivilDate): KhatmahPlan {
+  return containsVerse(page, plan.readVerseCount)
+    ? setReadVerseCount(plan, page.end, today)
+    : recordPageHeard(plan, page);
 }

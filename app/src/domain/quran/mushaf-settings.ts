@@ -1,6 +1,9 @@
 import { MUSHAF_IDS } from '@remembrance/content/types/mushaf';
 import { z } from 'zod';
 
+/** Its pages are bundled, and its fonts download as they are needed. */
+export const DEFAULT_MUSHAF_ID = 'mushaf-madinah';
+
 export const ZOOM_PERCENT = { min: 100, max: 300, step: 20 } as const;
 
 export const mushafSettingsSchema = z.object({
@@ -12,7 +15,7 @@ export const mushafSettingsSchema = z.object({
 export type MushafSettings = z.infer<typeof mushafSettingsSchema>;
 
 export const DEFAULT_MUSHAF_SETTINGS: MushafSettings = {
-  editionId: 'mushaf-madinah',
+  editionId: DEFAULT_MUSHAF_ID,
   zoomPercent: 100,
   isSepia: false,
 };

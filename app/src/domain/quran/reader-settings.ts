@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
+export const READER_MODES = ['verses', 'mushaf'] as const;
 export const MAX_TRANSLATION_COUNT = 2;
 export const TEXT_SIZE_PERCENT = { min: 70, max: 200, step: 10 } as const;
 
 export const readerSettingsSchema = z.object({
-  mode: z.enum(['verses', 'mushaf']),
+  /** Null selects the mushaf if the user reads Arabic. */
+  mode: z.enum(READER_MODES).nullable(),
   textSizePercent: z.int().min(TEXT_SIZE_PERCENT.min).max(TEXT_SIZE_PERCENT.max),
   /** Null shows the translation unless the user reads Arabic. */
   showsTranslation: z.boolean().nullable(),
@@ -17,7 +19,7 @@ export const readerSettingsSchema = z.object({
 export type ReaderSettings = z.infer<typeof readerSettingsSchema>;
 
 export const DEFAULT_READER_SETTINGS: ReaderSettings = {
-  mode: 'verses',
+  mode: null,
   textSizePercent: 100,
   showsTranslation: null,
   showsTransliteration: false,

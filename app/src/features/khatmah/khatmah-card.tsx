@@ -1,4 +1,4 @@
-import { getPageStart } from '@remembrance/content/quran/positions';
+import { toVerseReference } from '@remembrance/content/quran/positions';
 import { useAtomValue } from 'jotai/react';
 import { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
@@ -39,14 +39,18 @@ export function KhatmahCard(): ReactNode {
       </ListSection>
     );
   }
-  const { isComplete, nextPage, readPageCount } = progress;
+  const { isComplete, nextPage, readVerseCount } = progress;
+  const status = locale.formatDetails([
+    formatTodayStatus(locale, progress),
+    ...(progress.offeredEndDate === null ? [] : [t('khatmah.extensionTitle')]),
+  ]);
   return (
     <Card style={styles.card}>
       <Touchable onPress={openPlan} style={styles.summary}>
-        {!hasLargeText && <KhatmahRing variant="row" readPageCount={readPageCount} />}
+        {!hasLargeText && <KhatmahRing variant="row" progress={progress} />}
         <RowContent
           title={t(isComplete ? 'khatmah.completeTitle' : 'khatmah.title')}
-          subtitle={isComplete ? t('khatmah.completeWish') : formatTodayStatus(locale, progress)}
+          subtitle={isComplete ? t('khatmah.completeWish') : status}
         />
       </Touchable>
       {!isComplete && (
@@ -56,7 +60,7 @@ export function KhatmahCard(): ReactNode {
           color="primary"
           isDirectional
           label={t('khatmah.continue', { page: nextPage })}
-          onPress={() => navigation.navigate('KhatmahReader', getPageStart(nextPage))}
+          onPress={() => navigation.navigate('KhatmahReader', toVerseReference(readVerseCount))}
           style={styles.continueButton}
         />
       )}

@@ -1,12 +1,22 @@
-import { getPageNumber, getPageStart } from '@remembrance/content/quran/positions';
-import { PAGE_COUNT, type VerseReference } from '@remembrance/content/types/quran';
+import { getPageNumber, toVerseReference } from '@remembrance/content/quran/positions';
+import { VERSE_COUNT } from '@remembrance/content/quran/quran-format';
+import type { VerseReference } from '@remembrance/content/types/quran';
 import { useAtomValue, useSetAtom } from 'jotai/react';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useRef, type ReactNode } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
 
+import type { KhatmahProgress } from '../../domain/khatmah/khatmah-progress';
 import { useRootNavigation } from '../../routes/root-routes';
-import { khatmahProgressAtom, recordPageReadAtom } from '../../state/khatmah/khatmah';
+import { khatmahProgressAtom } from '../../state/khatmah/khatmah';
+import {
+  countHeardPagesAtom,
+  discardHeardPagesAtom,
+  markPageReadAtom,
+} from '../../state/khatmah/khatmah-actions';
+import { paginationAtom } from '../../state/quran/loaded-mushaf';
 import { useLocale } from '../../state/settings/locale';
+import { IconButton } from '../../ui/controls/icon-button';
 import { Touchable } from '../../ui/controls/touchable';
 import { ProgressBar } from '../../ui/feedback/progress-bar';
 import { Text } from '../../ui/text/text';
@@ -14,54 +24,99 @@ import { createStylesHook } from '../../ui/theme';
 import { GAP, MIN_TARGET_SIZE } from '../../ui/tokens/layout';
 import { formatTodayStatus } from './format-khatmah';
 
+/** The button stays under the finger and acts on the next page, so a second press within this time is ignored. */
+const DOUBLE_TAP_TIMEOUT_MS = 700;
+
 interface KhatmahReaderBarProps {
   position: VerseReference;
-  onJump: (verse: VerseReference) => void;
+  /** Keeps the bar on pages other than the plan's next one. */
+  isPinned: boolean;
+  onMove: (verse: VerseReference, cause: 'step' | 'jump') => void;
 }
 
-/** Today's progress above the reader, with a button that marks the plan's page or returns to it. */
-export function KhatmahReaderBar({ position, onJump }: KhatmahReaderBarProps): ReactNode {
+interface ActionButtonProps extends Pick<KhatmahReaderBarProps, 'onMove'> {
+  page: number;
+  progress: KhatmahProgress;
+}
+
+function ActionButton({ page, progress, onMove }: ActionButtonProps): ReactNode {
+  const { t } = useLocale();
+  const navigation = useRootNavigation();
+  const markPageRead = useSetAtom(markPageReadAtom);
+  const countHeardPages = useSetAtom(countHeardPagesAtom);
+  const lastPressTimeMs = useRef(-Infinity);
+  const { nextPage } = progress;
+
+  const markAndAdvance = (): void => {
+    const nextVerseIndex = markPageRead(nextPage);
+    if (nextVerseIndex === VERSE_COUNT) navigation.popTo('Khatmah');
+    else onMove(toVerseReference(nextVerseIndex), 'step');
+  };
+  const getAction = (): { label: string; runAction: () => void } => {
+    if (progress.heardPageCount > 0) return { label: t('khatmah.countHeard'), runAction: countHeardPages };
+    if (page !== nextPage) {
+      const runAction = (): void => onMove(toVerseReference(progress.readVerseCount), 'jump');
+      return { label: t('khatmah.returnToPage', { page: nextPage }), runAction };
+    }
+    const isLastPage = nextPage === progress.totalPageCount;
+    return { label: t(isLastPage ? 'khatmah.finish' : 'khatmah.markPage'), runAction: markAndAdvance };
+  };
+  const { label, runAction } = getAction();
+  const handlePress = ({ timeStamp }: GestureResponderEvent): void => {
+    if (timeStamp - lastPressTimeMs.current < DOUBLE_TAP_TIMEOUT_MS) return;
+    lastPressTimeMs.current = timeStamp;
+    runAction();
+  };
+
+  return (
+    <Touchable onPress={handlePress} style={useStyles().action}>
+      <Text variant="caption" weight="medium" color="primary" scaling="limited" align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Today's progress above the reader, with a button that marks the plan's page, returns to it or counts heard pages. */
+export function KhatmahReaderBar({ position, isPinned, onMove }: KhatmahReaderBarProps): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const styles = useStyles();
-  const navigation = useRootNavigation();
   const progress = useAtomValue(khatmahProgressAtom);
-  const recordPageRead = useSetAtom(recordPageReadAtom);
+  const page = getPageNumber(position, useAtomValue(paginationAtom));
+  const discardHeardPages = useSetAtom(discardHeardPagesAtom);
   if (progress === null || progress.isComplete) return null;
 
-  const { nextPage, portion } = progress;
-  const isLastPage = nextPage === PAGE_COUNT;
-  const markPageRead = (): void => {
-    recordPageRead(nextPage);
-    if (isLastPage) navigation.popTo('Khatmah');
-    else onJump(getPageStart(nextPage + 1));
-  };
-  const action =
-    getPageNumber(position) === nextPage
-      ? { label: t(isLastPage ? 'khatmah.finish' : 'khatmah.markPage'), onPress: markPageRead }
-      : {
-          label: t('khatmah.returnToPage', { page: nextPage }),
-          onPress: () => onJump(getPageStart(nextPage)),
-        };
-
+  const { heardPageCount, portion } = progress;
+  const hasHeardPages = heardPageCount > 0;
+  if (!isPinned && !hasHeardPages && page !== progress.nextPage) return null;
   return (
     <View style={styles.bar}>
       <View style={styles.status}>
         <Text variant="caption" scaling="limited" aria-live="polite">
-          {formatTodayStatus(locale, progress)}
+          {hasHeardPages
+            ? t('khatmah.heardPages', { count: heardPageCount })
+            : formatTodayStatus(locale, progress)}
         </Text>
-        <ProgressBar
-          label={t('khatmah.today')}
-          height={3}
-          trackColor="background"
-          progress={1 - portion.unreadPageCount / portion.pageCount}
-        />
+        {!hasHeardPages && (
+          <ProgressBar
+            label={t('khatmah.today')}
+            height={3}
+            trackColor="background"
+            progress={1 - portion.unreadPageCount / portion.pageCount}
+          />
+        )}
       </View>
-      <Touchable onPress={action.onPress} style={styles.action}>
-        <Text variant="caption" weight="medium" color="primary" scaling="limited">
-          {action.label}
-        </Text>
-      </Touchable>
+      <ActionButton page={page} progress={progress} onMove={onMove} />
+      {hasHeardPages && (
+        <IconButton
+          icon={XIcon}
+          size={16}
+          color="textSecondary"
+          label={t('khatmah.discardHeard')}
+          onPress={discardHeardPages}
+        />
+      )}
     </View>
   );
 }
@@ -71,11 +126,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: GAP,
-    marginBottom: 6,
+    marginBottom: 2,
     paddingStart: 14,
     borderRadius: 14,
     backgroundColor: colors.primaryContainer,
   },
   status: { flex: 1, gap: 3, paddingVertical: 6 },
-  action: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 16, justifyContent: 'center' },
+  action: { maxWidth: '50%', minHeight: MIN_TARGET_SIZE, paddingHorizontal: 14, justifyContent: 'center' },
 }));

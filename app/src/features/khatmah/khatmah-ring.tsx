@@ -1,6 +1,6 @@
-import { PAGE_COUNT } from '@remembrance/content/types/quran';
 import type { ReactNode } from 'react';
 
+import type { KhatmahProgress } from '../../domain/khatmah/khatmah-progress';
 import { useLocale } from '../../state/settings/locale';
 import { ProgressRing } from '../../ui/feedback/progress-ring';
 import { Text } from '../../ui/text/text';
@@ -15,18 +15,18 @@ const VARIANTS = {
 
 /** The share of the Quran that is read. It shows 100% only after the last page. */
 export function KhatmahRing({
-  readPageCount,
+  progress: { readPageCount, totalPageCount },
   variant,
 }: {
-  readPageCount: number;
+  progress: KhatmahProgress;
   variant: keyof typeof VARIANTS;
 }): ReactNode {
   const { t } = useLocale();
   const { ring, text } = VARIANTS[variant];
   return (
-    <ProgressRing {...ring} progress={readPageCount / PAGE_COUNT}>
+    <ProgressRing {...ring} progress={readPageCount / totalPageCount}>
       <Text {...text} scaling="none">
-        {t('quran.reader.percent', { percent: Math.floor((100 * readPageCount) / PAGE_COUNT) })}
+        {t('quran.reader.percent', { percent: Math.floor((100 * readPageCount) / totalPageCount) })}
       </Text>
     </ProgressRing>
   );

@@ -21,7 +21,7 @@ export function KhatmahScreen({ permissionBanner }: { permissionBanner: ReactNod
       <ScreenHeader title={t('khatmah.title')} />
       {plan === null && <PlanForm reminderSection={reminderSection} />}
       {isInProgress && <PlanOverview progress={progress} reminderSection={reminderSection} />}
-      {plan !== null && !isInProgress && <PlanCompletion plan={plan} />}
+      {plan !== null && progress?.isComplete && <PlanCompletion plan={plan} progress={progress} />}
     </Screen>
   );
 }

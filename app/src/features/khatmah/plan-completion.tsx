@@ -1,13 +1,14 @@
 import { SURAH_COUNT } from '@remembrance/content/quran/quran-format';
-import { PAGE_COUNT } from '@remembrance/content/types/quran';
 import { useSetAtom } from 'jotai/react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { countDays, type KhatmahPlan } from '../../domain/khatmah/khatmah-plan';
-import { deleteKhatmahAtom } from '../../state/khatmah/khatmah';
+import type { KhatmahPlan } from '../../domain/khatmah/khatmah-plan';
+import { countDays, type KhatmahProgress } from '../../domain/khatmah/khatmah-progress';
+import { deleteKhatmahAtom } from '../../state/khatmah/khatmah-actions';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
+import { ListSection } from '../../ui/lists/list-section';
 import { StarDivider } from '../../ui/ornaments/star-divider';
 import { ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
 import { Card } from '../../ui/surfaces/card';
@@ -18,15 +19,22 @@ import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
 import { GAP } from '../../ui/tokens/layout';
 import { CompletionMedallion } from './completion-medallion';
+import { LastPageRow } from './last-page-row';
 
-export function PlanCompletion({ plan }: { plan: KhatmahPlan }): ReactNode {
+export function PlanCompletion({
+  plan,
+  progress,
+}: {
+  plan: KhatmahPlan;
+  progress: KhatmahProgress;
+}): ReactNode {
   const { t, formatNumber } = useLocale();
   const { hasLargeText } = useTheme();
   const deleteKhatmah = useSetAtom(deleteKhatmahAtom);
   const dayCount = countDays(plan.startDate, plan.progressDate);
   const stats = [
     { label: t('khatmah.totals.surahs'), value: formatNumber(SURAH_COUNT) },
-    { label: t('khatmah.totals.pages'), value: formatNumber(PAGE_COUNT) },
+    { label: t('khatmah.totals.pages'), value: formatNumber(progress.totalPageCount) },
     { label: t('khatmah.totals.days'), value: formatNumber(dayCount) },
   ];
   return (
@@ -48,6 +56,9 @@ export function PlanCompletion({ plan }: { plan: KhatmahPlan }): ReactNode {
         <Card style={styles.stats}>
           <StatRow stats={stats} />
         </Card>
+        <ListSection>
+          <LastPageRow progress={progress} />
+        </ListSection>
       </ScreenScrollView>
       <ScreenFooter>
         <Button label={t('khatmah.startAgain')} onPress={deleteKhatmah} />

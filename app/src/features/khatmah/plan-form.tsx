@@ -1,20 +1,19 @@
+import { JUZ_COUNT } from '@remembrance/content/quran/quran-format';
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { parseIntegerInput } from '../../domain/input/parse-number-input';
 import {
-  calculateProgress,
   createPlan,
   createRamadanGoal,
   khatmahGoalSchema,
   MAX_KHATMAH_DAY_COUNT,
   type KhatmahGoal,
-  type KhatmahProgress,
 } from '../../domain/khatmah/khatmah-plan';
-import { hijriCalendarAtom } from '../../state/calendar/hijri-calendar';
-import { startKhatmahAtom } from '../../state/khatmah/khatmah';
-import { todayAtom } from '../../state/prayer/today';
+import { calculateProgress, type KhatmahProgress } from '../../domain/khatmah/khatmah-progress';
+import { khatmahContextAtom } from '../../state/khatmah/khatmah';
+import { startKhatmahAtom } from '../../state/khatmah/khatmah-actions';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
 import { Chip } from '../../ui/controls/chip';
@@ -39,7 +38,9 @@ function PlanPreview({ preview }: { preview: KhatmahProgress | null }): ReactNod
         {t('khatmah.dailyPortion')}
       </Text>
       <Text variant="title" weight="medium" color="onArtwork" align="center" aria-live="polite">
-        {preview ? t('khatmah.pageCount', { count: preview.portion.pageCount }) : '–'}
+        {preview
+          ? t('khatmah.pageCount', { count: Math.round(preview.totalPageCount / preview.remainingDayCount) })
+          : '–'}
       </Text>
       <StarDivider color="onArtworkAccent" />
       <Text variant="caption" color="onArtworkSecondary" align="center">
@@ -51,8 +52,8 @@ function PlanPreview({ preview }: { preview: KhatmahProgress | null }): ReactNod
 
 export function PlanForm({ reminderSection }: { reminderSection: ReactNode }): ReactNode {
   const { t, formatDigits } = useLocale();
-  const today = useAtomValue(todayAtom);
-  const hijriCalendar = useAtomValue(hijriCalendarAtom);
+  const context = useAtomValue(khatmahContextAtom);
+  const { today, hijriCalendar } = context;
   const startKhatmah = useSetAtom(startKhatmahAtom);
   const [kind, setKind] = useState<KhatmahGoal['kind']>('days');
   const [dayCountText, setDayCountText] = useState(formatDigits(DEFAULT_DAY_COUNT));
@@ -61,13 +62,22 @@ export function PlanForm({ reminderSection }: { reminderSection: ReactNode }): R
   const ramadanGoal = createRamadanGoal(today, hijriCalendar);
   const goal = kind === 'ramadan' ? ramadanGoal : khatmahGoalSchema.safeParse({ kind, dayCount }).data;
   const previewGoal = (value: KhatmahGoal): KhatmahProgress =>
-    calculateProgress(createPlan(value, today), today, hijriCalendar);
+    calculateProgress(createPlan(value, today), context);
 
   return (
     <>
       <ScreenScrollView>
         <PlanPreview preview={goal ? previewGoal(goal) : null} />
-        <ListSection title={t('khatmah.goal')} footer={t('khatmah.missedDayNote')}>
+        <ListSection
+          title={t('khatmah.goal')}
+          footer={t(kind === 'dailyJuz' ? 'khatmah.missedJuzNote' : 'khatmah.missedDayNote')}
+        >
+          <ChoiceRow
+            title={t('khatmah.dailyJuz')}
+            subtitle={t('khatmah.dayCount', { count: JUZ_COUNT })}
+            isSelected={kind === 'dailyJuz'}
+            onSelect={() => setKind('dailyJuz')}
+          />
           <ChoiceRow
             title={t('khatmah.byRamadan')}
             subtitle={t('khatmah.dayCount', { count: previewGoal(ramadanGoal).remainingDayCount })}

@@ -1,16 +1,13 @@
-import { getPageStart } from '@remembrance/content/quran/positions';
-import { PAGE_COUNT } from '@remembrance/content/types/quran';
+import { toVerseReference } from '@remembrance/content/quran/positions';
 import { useSetAtom } from 'jotai/react';
-import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { ChecksIcon } from 'phosphor-react-native/src/icons/Checks';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { parseIntegerInput } from '../../domain/input/parse-number-input';
-import type { KhatmahProgress } from '../../domain/khatmah/khatmah-plan';
+import type { KhatmahProgress } from '../../domain/khatmah/khatmah-progress';
 import { useRootNavigation } from '../../routes/root-routes';
-import { deleteKhatmahAtom, setReadPageCountAtom } from '../../state/khatmah/khatmah';
+import { deleteKhatmahAtom, setReadVerseCountAtom } from '../../state/khatmah/khatmah-actions';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
 import { Banner } from '../../ui/feedback/banner';
@@ -18,27 +15,31 @@ import { ListRow } from '../../ui/lists/list-row';
 import { ListSection, Separator } from '../../ui/lists/list-section';
 import { ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
 import { ConfirmSheet } from '../../ui/sheets/confirm-sheet';
-import { NumberSheet } from '../../ui/sheets/number-sheet';
 import { Card } from '../../ui/surfaces/card';
 import { HighlightCard } from '../../ui/surfaces/highlight-card';
 import { StatRow } from '../../ui/surfaces/stat-row';
 import { Text } from '../../ui/text/text';
 import { GAP } from '../../ui/tokens/layout';
-import { formatPortion, formatTodayStatus } from './format-khatmah';
+import { formatPortion, formatPortionEnd, formatTodayStatus } from './format-khatmah';
 import { KhatmahRing } from './khatmah-ring';
+import { LastPageRow } from './last-page-row';
+import { PlanOffers } from './plan-offers';
 
 function ProgressSummary({ progress }: { progress: KhatmahProgress }): ReactNode {
   const locale = useLocale();
   const { t, formatNumber, formatDate } = locale;
   const stats = [
     { label: t('khatmah.readPages'), value: formatNumber(progress.readPageCount) },
-    { label: t('khatmah.remainingPages'), value: formatNumber(PAGE_COUNT - progress.readPageCount) },
+    {
+      label: t('khatmah.remainingPages'),
+      value: formatNumber(progress.totalPageCount - progress.readPageCount),
+    },
     { label: t('khatmah.remainingDays'), value: formatNumber(progress.remainingDayCount) },
   ];
   return (
     <>
       <HighlightCard accessible style={styles.summary}>
-        <KhatmahRing variant="artwork" readPageCount={progress.readPageCount} />
+        <KhatmahRing variant="artwork" progress={progress} />
         <View>
           <Text variant="caption" color="onArtworkAccent" align="center">
             {t('khatmah.today')}
@@ -47,10 +48,14 @@ function ProgressSummary({ progress }: { progress: KhatmahProgress }): ReactNode
             {formatPortion(locale, progress)}
           </Text>
           <Text variant="caption" color="onArtworkSecondary" align="center">
+            {formatPortionEnd(locale, progress)}
+          </Text>
+          <Text variant="caption" color="onArtworkSecondary" align="center">
             {formatTodayStatus(locale, progress)}
           </Text>
         </View>
       </HighlightCard>
+      <PlanOffers progress={progress} />
       {progress.isExtended && <Banner message={t('khatmah.extended')} />}
       <Card style={styles.stats}>
         <StatRow stats={stats} />
@@ -72,30 +77,23 @@ export function PlanOverview({
 }): ReactNode {
   const { t, formatNumber } = useLocale();
   const navigation = useRootNavigation();
-  const setReadPageCount = useSetAtom(setReadPageCountAtom);
+  const setReadVerseCount = useSetAtom(setReadVerseCountAtom);
   const deleteKhatmah = useSetAtom(deleteKhatmahAtom);
-  const [openSheet, setOpenSheet] = useState<'lastPage' | 'end' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
-  const { portion, nextPage, readPageCount } = progress;
+  const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
+  const { portion, portionEnd, nextPage, readVerseCount } = progress;
+  const isTodayDone = portion.unreadPageCount === 0;
   return (
     <>
       <ScreenScrollView>
         <ProgressSummary progress={progress} />
         <ListSection footer={t('khatmah.printedNote')}>
-          {portion.unreadPageCount > 0 && (
-            <ListRow
-              icon={ChecksIcon}
-              title={t('khatmah.markToday')}
-              hasCaret={false}
-              onPress={() => setReadPageCount(portion.lastPage)}
-            />
-          )}
           <ListRow
-            icon={BookOpenIcon}
-            title={t('khatmah.lastPage')}
-            value={formatNumber(readPageCount)}
-            onPress={() => setOpenSheet('lastPage')}
+            icon={ChecksIcon}
+            title={t(isTodayDone ? 'khatmah.todayMarked' : 'khatmah.markToday')}
+            hasCaret={false}
+            onPress={isTodayDone ? undefined : () => setReadVerseCount(portionEnd)}
           />
+          <LastPageRow progress={progress} />
         </ListSection>
         {reminderSection}
         <ListSection>
@@ -104,36 +102,24 @@ export function PlanOverview({
             title={t('khatmah.end')}
             isDestructive
             hasCaret={false}
-            onPress={() => setOpenSheet('end')}
+            onPress={() => setIsConfirmingEnd(true)}
           />
         </ListSection>
       </ScreenScrollView>
       <ScreenFooter>
         <Button
           label={t('khatmah.continue', { page: nextPage })}
-          onPress={() => navigation.navigate('KhatmahReader', getPageStart(nextPage))}
+          onPress={() => navigation.navigate('KhatmahReader', toVerseReference(readVerseCount))}
         />
       </ScreenFooter>
-      <NumberSheet
-        isVisible={openSheet === 'lastPage'}
-        title={t('khatmah.lastPage')}
-        label={t('quran.reader.pageNumber')}
-        rangeMessage={t('quran.reader.numberRange', { min: 0, max: PAGE_COUNT })}
-        submitLabel={t('common.save')}
-        min={0}
-        max={PAGE_COUNT}
-        parseNumber={parseIntegerInput}
-        onSubmit={setReadPageCount}
-        onClose={closeSheet}
-      />
       <ConfirmSheet
-        isVisible={openSheet === 'end'}
+        isVisible={isConfirmingEnd}
         title={t('khatmah.endTitle')}
         message={t('khatmah.endMessage')}
         confirmLabel={t('khatmah.endConfirm')}
         isDestructive
         onConfirm={deleteKhatmah}
-        onClose={closeSheet}
+        onClose={() => setIsConfirmingEnd(false)}
       />
     </>
   );

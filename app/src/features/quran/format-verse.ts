@@ -1,4 +1,3 @@
-import { getJuzNumber, getPageNumber } from '@remembrance/content/quran/positions';
 import { getSurah } from '@remembrance/content/quran/surahs';
 import { getStandardText } from '@remembrance/content/quran/verses';
 import type { Surah, VerseReference } from '@remembrance/content/types/quran';
@@ -39,12 +38,4 @@ export function formatSurahDetails({ t, readsArabic, formatDetails }: Locale, su
   const needsMeaning = !readsArabic && surah.meaning !== surah.name.en;
   const description = needsMeaning ? surah.meaning : t(`quran.revelation.${surah.revelation}`);
   return formatDetails([description, t('quran.verseCount', { count: surah.verseCount })]);
-}
-
-/** Writes "Juz 29 · Page 562". */
-export function formatJuzAndPage({ t, formatDetails }: Locale, verse: VerseReference): string {
-  return formatDetails([
-    t('quran.juz', { juz: getJuzNumber(verse) }),
-    t('quran.page', { page: getPageNumber(verse) }),
-  ]);
 }

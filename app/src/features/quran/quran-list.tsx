@@ -3,7 +3,9 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { Bookmark } from '../../state/quran/bookmarks';
 import { SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { BookmarkNote } from './bookmark-note';
 import { JuzRow, QuarterRow, SurahRow } from './index-rows';
 import { VersePreviewRow } from './verse-preview-row';
 
@@ -11,6 +13,7 @@ export type QuranListItem =
   | { kind: 'surah'; surah: Surah }
   | { kind: 'juz'; juz: number }
   | { kind: 'quarter'; quarter: number }
+  | { kind: 'bookmark'; bookmark: Bookmark }
   | { kind: 'verse'; verse: VerseReference; match?: VerseMatch };
 
 interface QuranListProps extends Pick<
@@ -24,6 +27,8 @@ function renderItem({ item }: { item: QuranListItem }): ReactElement {
   if (item.kind === 'surah') return <SurahRow surah={item.surah} />;
   if (item.kind === 'juz') return <JuzRow juz={item.juz} />;
   if (item.kind === 'quarter') return <QuarterRow quarter={item.quarter} />;
+  if (item.kind === 'bookmark')
+    return <VersePreviewRow verse={item.bookmark} footer={<BookmarkNote bookmark={item.bookmark} />} />;
   return <VersePreviewRow verse={item.verse} match={item.match} />;
 }
 

@@ -12,15 +12,17 @@ import { ReaderTheme } from './reader-theme';
 import { ReaderToolbar } from './reader-toolbar';
 import { MushafView, VersesView } from './reader-view';
 import { TafsirSheet, type TafsirSheetProps } from './tafsir-sheet';
-import { useReaderPosition, type ReaderViewProps } from './use-reader-position';
+import { useReaderPosition, type MoveToVerse, type ReaderViewProps } from './use-reader-position';
+import { useRecentPosition } from './use-recent-position';
 
 export interface QuranReaderProps extends Pick<TafsirSheetProps, 'renderPlaybackActions'> {
   initialVerse: VerseReference;
   /** Highlights `initialVerse` while it is the position, so that it can be found on its page. */
   highlightsInitialVerse?: boolean;
+  isShortcut?: boolean;
   playbackBar: ReactNode;
   /** Renders below the header. */
-  renderPlanBar?: (position: VerseReference, jumpToVerse: (verse: VerseReference) => void) => ReactNode;
+  renderPlanBar?: (position: VerseReference, moveToVerse: MoveToVerse) => ReactNode;
   onPageRead?: (page: number) => void;
 }
 
@@ -35,6 +37,7 @@ function useFullScreen(): [boolean, () => void] {
 export function QuranReader({
   initialVerse,
   highlightsInitialVerse = false,
+  isShortcut = false,
   playbackBar,
   renderPlanBar,
   renderPlaybackActions,
@@ -45,6 +48,7 @@ export function QuranReader({
   const [position, moveToVerse] = useReaderPosition(initialVerse, onPageRead);
   const [tafsir, setTafsir] = useState({ isVisible: false, verse: initialVerse });
   const openTafsir = useCallback((verse: VerseReference) => setTafsir({ isVisible: true, verse }), []);
+  useRecentPosition(position, isShortcut);
   useScreenWakeLock(useIsFocused());
 
   const stepTafsir = (verse: VerseReference): void => {
@@ -64,7 +68,7 @@ export function QuranReader({
     <ReaderTheme>
       <Screen hasPlainBackground>
         {!isFullScreen && <ReaderHeader position={position} />}
-        {!isFullScreen && renderPlanBar?.(position, (verse) => moveToVerse(verse, 'jump'))}
+        {!isFullScreen && renderPlanBar?.(position, moveToVerse)}
         {mode === 'mushaf' ? (
           <MushafView {...viewProps} hasPageNumber={isFullScreen} onMarginPress={toggleFullScreen} />
         ) : (

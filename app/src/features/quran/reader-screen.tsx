@@ -11,12 +11,15 @@ import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { QuranReader, type QuranReaderProps } from './quran-reader';
 
-interface ReaderScreenProps extends Pick<QuranReaderProps, 'playbackBar' | 'renderPlaybackActions'> {
+interface ReaderScreenProps extends Omit<QuranReaderProps, 'initialVerse'> {
   /** Unvalidated when they come from a deep link. */
   params: QuranRoutes['QuranReader'];
 }
 
-export function ReaderScreen({ params: { surah, ayah }, ...readerProps }: ReaderScreenProps): ReactNode {
+export function ReaderScreen({
+  params: { surah, ayah, isShortcut },
+  ...readerProps
+}: ReaderScreenProps): ReactNode {
   const { t } = useLocale();
   const navigation = useRootNavigation();
   const verse = { surah, ayah: ayah ?? 1 };
@@ -26,6 +29,7 @@ export function ReaderScreen({ params: { surah, ayah }, ...readerProps }: Reader
         key={toVerseKey(verse)}
         initialVerse={verse}
         highlightsInitialVerse={ayah !== undefined}
+        isShortcut={isShortcut}
         {...readerProps}
       />
     );

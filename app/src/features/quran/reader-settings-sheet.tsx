@@ -8,7 +8,7 @@ import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import type { ReactNode } from 'react';
 
 import { ZOOM_PERCENT } from '../../domain/quran/mushaf-settings';
-import { TEXT_SIZE_PERCENT } from '../../domain/quran/reader-settings';
+import { READER_MODES, TEXT_SIZE_PERCENT } from '../../domain/quran/reader-settings';
 import {
   mushafSettingsAtom,
   readerModeAtom,
@@ -29,8 +29,7 @@ import { StepperRow } from '../../ui/lists/stepper-row';
 import { SwitchRow } from '../../ui/lists/switch-row';
 import { Sheet, type SheetProps } from '../../ui/sheets/sheet';
 import { useDeferredAction } from '../../ui/sheets/use-deferred-action';
-
-const READER_MODES = ['verses', 'mushaf'] as const;
+import { MushafChoices } from './mushaf/mushaf-choices';
 
 export function ReaderSettingsSheet(sheetProps: Pick<SheetProps, 'isVisible' | 'onClose'>): ReactNode {
   const { t, localize, formatDetails } = useLocale();
@@ -60,7 +59,7 @@ export function ReaderSettingsSheet(sheetProps: Pick<SheetProps, 'isVisible' | '
           label: t(`quran.reader.modes.${value}`),
         }))}
         value={mode}
-        onChange={(mode) => updateSettings({ mode })}
+        onChange={(value) => updateSettings({ mode: value })}
       />
       {mode === 'mushaf' ? (
         <ListSection>
@@ -106,6 +105,7 @@ export function ReaderSettingsSheet(sheetProps: Pick<SheetProps, 'isVisible' | '
           {sepiaRow}
         </ListSection>
       )}
+      {mode === 'mushaf' && <MushafChoices />}
     </Sheet>
   );
 }

@@ -11,6 +11,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Locale } from '../../i18n/locale';
 import { getEditionTextAtom } from '../../state/editions/edition-texts';
+import { paginationAtom } from '../../state/quran/loaded-mushaf';
 import { useLocale } from '../../state/settings/locale';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { ScreenScrollView } from '../../ui/screen/screen';
@@ -18,9 +19,13 @@ import { Text } from '../../ui/text/text';
 import { SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { QuranList, type QuranListItem } from './quran-list';
 
-function formatEmptyMessage({ t, localize }: Locale, violation: RangeViolation | null): string {
+function formatEmptyMessage(
+  { t, localize }: Locale,
+  violation: RangeViolation | null,
+  pageCount: number,
+): string {
   if (violation === null) return t('quran.search.emptyMessage');
-  if (violation.kind !== 'ayah') return t(`quran.search.${violation.kind}Range`);
+  if (violation.kind !== 'ayah') return t(`quran.search.${violation.kind}Range`, { page: pageCount });
   const { name, verseCount } = violation.surah;
   return t('quran.search.ayahRange', {
     name: localize(name),
@@ -39,7 +44,11 @@ function toListItems({ surahs, reference, verses }: QuranSearchResult): QuranLis
 export function SearchResults({ query, onClear }: { query: string; onClear: () => void }): ReactNode {
   const locale = useLocale();
   const translation = useAtomValue(getEditionTextAtom(SEARCHED_TRANSLATION_ID));
-  const result = useMemo(() => searchQuran(query, translation.value ?? []), [query, translation]);
+  const pagination = useAtomValue(paginationAtom);
+  const result = useMemo(
+    () => searchQuran(query, translation.value ?? [], pagination),
+    [query, translation, pagination],
+  );
   const items = useMemo(() => toListItems(result), [result]);
 
   if (items.length === 0 && translation.status === 'loading') return null;
@@ -50,7 +59,7 @@ export function SearchResults({ query, onClear }: { query: string; onClear: () =
           isCompact
           icon={MagnifyingGlassIcon}
           title={locale.t('quran.search.emptyTitle')}
-          message={formatEmptyMessage(locale, result.rangeViolation)}
+          message={formatEmptyMessage(locale, result.rangeViolation, pagination.pageStartIndexes.length)}
           secondaryAction={{ label: locale.t('quran.search.clear'), onPress: onClear }}
         />
       </ScreenScrollView>

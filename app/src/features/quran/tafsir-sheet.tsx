@@ -8,11 +8,12 @@ import { useLocale } from '../../state/settings/locale';
 import { Sheet } from '../../ui/sheets/sheet';
 import { useDeferredAction } from '../../ui/sheets/use-deferred-action';
 import { useTheme } from '../../ui/theme';
-import { formatJuzAndPage, formatVerseTitle } from './format-verse';
+import { formatVerseTitle } from './format-verse';
 import { TafsirActions } from './tafsir-actions';
 import { TafsirChoices } from './tafsir-choices';
 import { TafsirCommentary } from './tafsir-commentary';
 import { TafsirVerseCard } from './tafsir-verse-card';
+import { useJuzAndPage } from './use-juz-and-page';
 
 /** In points at a text scale of 1. In a lower window, the tafsir would start below the middle of the sheet. */
 const MIN_REGULAR_HEIGHT = 720;
@@ -45,7 +46,7 @@ export function TafsirSheet({
       isVisible={isVisible}
       isFullHeight
       title={formatVerseTitle(locale, verse)}
-      subtitle={formatJuzAndPage(locale, verse)}
+      subtitle={useJuzAndPage(verse)}
       contentKey={toVerseKey(verse)}
       onClose={onClose}
       onDismissed={runDeferredAction}

@@ -1,12 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { getPageNumber } from '@remembrance/content/quran/positions';
 import type { VerseReference } from '@remembrance/content/types/quran';
-import { useSetAtom, useStore } from 'jotai/react';
+import { useStore } from 'jotai/react';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { isForegroundAtom } from '../../state/core/device';
-import { lastReadVerseAtom } from '../../state/quran/last-read-verse';
+import { paginationAtom } from '../../state/quran/loaded-mushaf';
 import { playingVerseAtom } from '../../state/recitation/playing-verse';
+
+/** One turn of two facing pages. */
+const MAX_TURNED_PAGE_COUNT = 2;
 
 export interface ReaderPosition extends VerseReference {
   /** The view reports a "scroll". It animates to a "step" and moves at once to a "jump". */
@@ -29,7 +32,9 @@ function useRecitationFollowing(position: VerseReference, moveToVerse: MoveToVer
     verse !== null && Math.abs(getPageNumber(verse) - getPageNumber(position)) <= 1;
   // A recitation of another passage does not take the user away from the one on screen.
   const followVerse = useEffectEvent((verse: VerseReference | null, previousVerse: VerseReference | null) => {
-    if (verse && (isNearPosition(verse) || isNearPosition(previousVerse))) moveToVerse(verse, 'step');
+    if (verse === null) return;
+    if (isNearPosition(verse)) moveToVerse(verse, 'step');
+    else if (isNearPosition(previousVerse)) moveToVerse(verse, 'jump');
   });
   useEffect(() => {
     let previousVerse = store.get(playingVerseAtom);
@@ -42,27 +47,25 @@ function useRecitationFollowing(position: VerseReference, moveToVerse: MoveToVer
 }
 
 /**
- * Holds the verse that is being read, stores it for "continue reading" and moves it with the recitation.
- * Calls `onPageRead` with a page that the user leaves for the next one other than by a jump.
+ * Holds the verse that is being read, and moves it with the recitation.
+ * Calls `onPageRead` with each page that the user leaves for the next one other than by a jump.
  */
 export function useReaderPosition(
   initialVerse: VerseReference,
   onPageRead?: (page: number) => void,
 ): [ReaderPosition, MoveToVerse] {
   const [position, setPosition] = useState<ReaderPosition>({ ...initialVerse, cause: 'jump' });
-  const setLastReadVerse = useSetAtom(lastReadVerseAtom);
   const store = useStore();
   const isFocused = useIsFocused();
-  const { surah, ayah } = position;
-  useEffect(() => {
-    if (isFocused) setLastReadVerse({ surah, ayah });
-  }, [setLastReadVerse, isFocused, surah, ayah]);
 
   const moveToVerse: MoveToVerse = (verse, cause) => {
-    const page = getPageNumber(position);
-    // The recitation also turns pages behind the lock screen, where nobody reads them.
+    const fromPage = getPageNumber(position, store.get(paginationAtom));
+    const toPage = getPageNumber(verse, store.get(paginationAtom));
+    // The recitation also moves the position while the app is in the background.
     const isOnScreen = isFocused && store.get(isForegroundAtom);
-    if (isOnScreen && cause !== 'jump' && getPageNumber(verse) === page + 1) onPageRead?.(page);
+    if (isOnScreen && cause !== 'jump' && toPage - fromPage <= MAX_TURNED_PAGE_COUNT) {
+      for (let page = fromPage; page < toPage; page++) onPageRead?.(page);
+    }
     setPosition({ surah: verse.surah, ayah: verse.ayah, cause });
   };
   useRecitationFollowing(position, moveToVerse);

@@ -13,9 +13,10 @@ import { useCardStyle } from '../../ui/surfaces/card';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
-import { SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { CARD_PADDING, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { BookmarkButton } from './bookmark-button';
-import { formatJuzAndPage, formatVerseTitle } from './format-verse';
+import { formatVerseTitle } from './format-verse';
+import { useJuzAndPage } from './use-juz-and-page';
 import { VerseEditionText } from './verse-edition-text';
 
 function HighlightedText({ text, ranges }: { text: string; ranges: TextRange[] }): ReactNode {
@@ -33,8 +34,14 @@ function HighlightedText({ text, ranges }: { text: string; ranges: TextRange[] }
   );
 }
 
+interface VersePreviewRowProps {
+  verse: VerseReference;
+  match?: VerseMatch;
+  footer?: ReactNode;
+}
+
 /** A bookmark or search result, which opens the reader at `verse`. */
-export function VersePreviewRow({ verse, match }: { verse: VerseReference; match?: VerseMatch }): ReactNode {
+export function VersePreviewRow({ verse, match, footer }: VersePreviewRowProps): ReactNode {
   const locale = useLocale();
   const { hasLargeText } = useTheme();
   const styles = useStyles();
@@ -45,17 +52,14 @@ export function VersePreviewRow({ verse, match }: { verse: VerseReference; match
   const listRanges = (field: VerseMatch['field']): TextRange[] =>
     match?.field === field ? listMatchRanges(match) : [];
   return (
-    <View style={styles.row}>
-      <Touchable
-        onPress={() => navigation.navigate('QuranReader', { surah, ayah })}
-        style={[cardStyle, styles.card]}
-      >
+    <View style={[cardStyle, styles.row]}>
+      <Touchable onPress={() => navigation.navigate('QuranReader', { surah, ayah })} style={styles.verse}>
         <View>
           <Text weight="medium" color="primary" style={styles.title}>
             {formatVerseTitle(locale, verse)}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {formatJuzAndPage(locale, verse)}
+            {useJuzAndPage(verse)}
           </Text>
         </View>
         <ArabicText variant="quran" scale={hasLargeText ? 1 : 0.8}>
@@ -69,6 +73,7 @@ export function VersePreviewRow({ verse, match }: { verse: VerseReference; match
           translation && <VerseEditionText edition={translation} verse={verse} scale={0.94} />
         )}
       </Touchable>
+      {footer}
       <View style={styles.bookmark}>
         <BookmarkButton verse={verse} />
       </View>
@@ -77,8 +82,8 @@ export function VersePreviewRow({ verse, match }: { verse: VerseReference; match
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  row: { marginHorizontal: SCREEN_MARGIN, marginTop: 10 },
-  card: { gap: 4, paddingTop: 12 },
+  row: { marginHorizontal: SCREEN_MARGIN, marginTop: 10, padding: 0, overflow: 'hidden' },
+  verse: { gap: 4, padding: CARD_PADDING, paddingTop: 12 },
   title: { paddingEnd: 24 },
   bookmark: { position: 'absolute', top: 8, end: 2 },
   match: { color: colors.accentText, backgroundColor: colors.accentContainer },

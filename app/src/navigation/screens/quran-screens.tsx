@@ -11,19 +11,30 @@ import { ReaderPlaybackBar } from '../../features/recitation/reader-playback-bar
 import { VersePlaybackActions } from '../../features/recitation/verse-playback-actions';
 import type { QuranRoutes } from '../../routes/quran-routes';
 import type { RouteProps } from '../../routes/root-routes';
-import { recordPageReadAtom } from '../../state/khatmah/khatmah';
+import { recordPageReadAtom } from '../../state/khatmah/khatmah-actions';
 import type { ScreenDefinitions } from '../screen-definitions';
 
-const PLAYBACK_PROPS: Pick<QuranReaderProps, 'playbackBar' | 'renderPlaybackActions'> = {
-  playbackBar: <ReaderPlaybackBar />,
-  renderPlaybackActions: (verse, onStarted) => <VersePlaybackActions {...verse} onStarted={onStarted} />,
-};
+/** Returns what the khatmah and the recitation add to the reader. */
+function useReaderProps({
+  isPlanBarPinned,
+}: {
+  isPlanBarPinned: boolean;
+}): Omit<QuranReaderProps, 'initialVerse'> {
+  return {
+    onPageRead: useSetAtom(recordPageReadAtom),
+    renderPlanBar: (position, onMove) => (
+      <KhatmahReaderBar position={position} isPinned={isPlanBarPinned} onMove={onMove} />
+    ),
+    playbackBar: <ReaderPlaybackBar />,
+    renderPlaybackActions: (verse, onStarted) => <VersePlaybackActions {...verse} onStarted={onStarted} />,
+  };
+}
 
 /** From iOS 26, a swipe anywhere goes back, in the same direction as turning to the next mushaf page. */
 const READER_OPTIONS = { fullScreenGestureEnabled: false };
 
 function QuranReaderRoute({ route }: RouteProps<'QuranReader'>): ReactNode {
-  return <ReaderScreen params={route.params} {...PLAYBACK_PROPS} />;
+  return <ReaderScreen params={route.params} {...useReaderProps({ isPlanBarPinned: false })} />;
 }
 
 function KhatmahRoute(): ReactNode {
@@ -31,15 +42,7 @@ function KhatmahRoute(): ReactNode {
 }
 
 function KhatmahReaderRoute({ route }: RouteProps<'KhatmahReader'>): ReactNode {
-  const recordPageRead = useSetAtom(recordPageReadAtom);
-  return (
-    <QuranReader
-      initialVerse={route.params}
-      onPageRead={recordPageRead}
-      renderPlanBar={(position, onJump) => <KhatmahReaderBar position={position} onJump={onJump} />}
-      {...PLAYBACK_PROPS}
-    />
-  );
+  return <QuranReader initialVerse={route.params} {...useReaderProps({ isPlanBarPinned: true })} />;
 }
 
 export const QURAN_SCREENS: ScreenDefinitions<QuranRoutes> = {

@@ -18,13 +18,13 @@ async function mergeDevices(localScenario, remoteScenario) {
 const createVerse = (ayah: number) => ({ surah: 2, ayah });
 const createPhrase = (id: string) => ({ id, text: id, target: 33 });
 const createTally = (lifetimeCount: number) => ({ sessionCount: 0, lifetimeCount });
-const createPlan = (readPageCount: number) => ({ ...USER_VALUES.khatmahPlan, readPageCount });
+const createPlan = (readVerseCount: number) => ({ ...USER_VALUES.khatmahPlan, readVerseCount });
 
 it.each([
   ['quranBookmarks', [1, 2].map(createVerse), [2, 3].map(createVerse), [1, 2, 3].map(createVerse)],
   ['tasbihPhrases', [createPhrase('a')], [createPhrase('b')], ['a', 'b'].map(createPhrase)],
   ['tasbihTallies/phrase', createTally(40), createTally(900), createTally(900)],
-  ['khatmahPlan', createPlan(120), createPlan(300), { readPageCount: 300 }],
+  ['khatmahPlan', createPlan(120), createPlan(300), { readVerseCount: 300 }],
   ['savedCities', [], USER_VALUES.savedCities, USER_VALUES.savedCities],
 ])('merges %s by its own rule', async (key, localValue, remoteValue, expectedValue) => {
   const { phone } = await mergeDevices(

@@ -1,53 +1,70 @@
+import { VERSE_COUNT } from '@remembrance/content/quran/quran-format';
+import { loadQuranMetadata } from '@remembrance/content/quran/surahs';
+import { PAGE_COUNT } from '@remembrance/content/types/quran';
 import { atom } from 'jotai/vanilla';
+import { z } from 'zod';
 
-import {
-  calculateProgress,
-  createPlan,
-  khatmahPlanSchema,
-  recordPageRead,
-  selectFurtherPlan,
-  setReadPageCount,
-  type KhatmahGoal,
-} from '../../domain/khatmah/khatmah-plan';
+import { khatmahPlanSchema, selectFurtherPlan } from '../../domain/khatmah/khatmah-plan';
+import { calculateProgress, type KhatmahContext } from '../../domain/khatmah/khatmah-progress';
+import { countPages } from '../../domain/khatmah/portion-end';
 import { hijriCalendarAtom } from '../calendar/hijri-calendar';
 import { todayAtom } from '../prayer/today';
+import { paginationAtom } from '../quran/loaded-mushaf';
 import { createStoredAtom } from '../storage/stored-atoms';
+import { createDivisions, getPageRange } from './quran-divisions';
+
+const pageCountSchema = z.int().min(0).max(PAGE_COUNT);
+const version1Schema = z
+  .looseObject({ readPageCount: pageCountSchema, dayStartPageCount: pageCountSchema })
+  .nullable();
+
+/** Version 1 counted pages of the 1405 AH print. The same verses stay read, though 56 are now on another page. */
+function migratePlan(value: unknown): unknown {
+  const plan = version1Schema.parse(value);
+  const pagination = { pageStartIndexes: loadQuranMetadata().pageStartIndexes1405 };
+  return (
+    plan && {
+      ...plan,
+      readVerseCount: getPageRange(plan.readPageCount, pagination).end,
+      dayStartVerseCount: getPageRange(plan.dayStartPageCount, pagination).end,
+      heardVerseCount: 0,
+      extendedEndDate: null,
+    }
+  );
+}
 
 export const khatmahPlanAtom = createStoredAtom({
   key: 'khatmahPlan',
-  version: 1,
-  schema: khatmahPlanSchema.nullable(),
+  version: 2,
+  schema: khatmahPlanSchema
+    .refine(
+      (plan) => Math.max(plan.readVerseCount, plan.dayStartVerseCount, plan.heardVerseCount) <= VERSE_COUNT,
+    )
+    .nullable(),
   defaultValue: null,
+  migrate: migratePlan,
   isBackedUp: true,
   merge: selectFurtherPlan,
   summary: {
     icon: 'book',
     getLabel: (t) => t('backup.summary.items.khatmahPages'),
-    countItems: (plan) => plan?.readPageCount ?? 0,
+    countItems: (plan) => Math.round(countPages(plan?.readVerseCount ?? 0, createDivisions().pageBoundaries)),
   },
 });
 
+export const khatmahContextAtom = atom((get): KhatmahContext => ({
+  today: get(todayAtom),
+  hijriCalendar: get(hijriCalendarAtom),
+  divisions: createDivisions(get(paginationAtom)),
+}));
+
 export const khatmahProgressAtom = atom((get) => {
   const plan = get(khatmahPlanAtom);
-  return plan && calculateProgress(plan, get(todayAtom), get(hijriCalendarAtom));
+  return plan && calculateProgress(plan, get(khatmahContextAtom));
 });
 
 /** Whether a plan is in progress or was completed today. */
 export const isKhatmahCurrentAtom = atom(
   (get) =>
     get(khatmahProgressAtom)?.isComplete === false || get(khatmahPlanAtom)?.progressDate === get(todayAtom),
-);
-
-export const startKhatmahAtom = atom(null, (get, set, goal: KhatmahGoal) =>
-  set(khatmahPlanAtom, createPlan(goal, get(todayAtom))),
-);
-
-export const deleteKhatmahAtom = atom(null, (_get, set) => set(khatmahPlanAtom, null));
-
-export const recordPageReadAtom = atom(null, (get, set, page: number) =>
-  set(khatmahPlanAtom, (plan) => plan && recordPageRead(plan, page, get(todayAtom))),
-);
-
-export const setReadPageCountAtom = atom(null, (get, set, readPageCount: number) =>
-  set(khatmahPlanAtom, (plan) => plan && setReadPageCount(plan, readPageCount, get(todayAtom))),
 );

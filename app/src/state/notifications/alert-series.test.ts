@@ -11,7 +11,7 @@ import { createTestStore } from '../../../test/create-test-store';
 import { DEFAULT_ADHAN_SETTINGS, type AdhanSetting } from '../../domain/adhan/adhan-settings';
 import { DEFAULT_SUHOOR_ALARM } from '../../domain/alerts/suhoor-alarm';
 import { getCivilDate, getMinuteOfDay } from '../../domain/calendar/local-time';
-import { createPlan } from '../../domain/khatmah/khatmah-plan';
+import { createKhatmahPlan } from '../../../test/create-khatmah-plan';
 import { prayerCalculatorAtom } from '../prayer/prayer-times';
 
 const ADHAN_TITLE = /^(Fajr|Dhuhr|Asr|Maghrib|Isha) ·/;
@@ -210,7 +210,7 @@ describe('khatmah reminder', () => {
     dayCount: number,
     platform = 'android',
   ) {
-    const khatmahPlan = { ...createPlan({ kind: 'days', dayCount: 30 }, '2027-01-09'), readPageCount };
+    const khatmahPlan = createKhatmahPlan(readPageCount);
     const storedValues = { khatmahPlan, khatmahReminder: { isEnabled: true, minuteOfDay: 20 * 60 } };
     const { listByTitle } = await simulateClosedApp(
       { now, storedValues, fakes: { notifications: { platform } } },

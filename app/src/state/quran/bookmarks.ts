@@ -7,14 +7,24 @@ import { z } from 'zod';
 import { isSameVerse, toVerseKey } from '../../domain/quran/verse-reference';
 import { mergeListsById } from '../../domain/storage/merge-lists';
 import { servicesAtom } from '../core/services';
+import { pushUndoAtom } from '../core/undo';
+import { localeAtom } from '../settings/locale';
 import { createStoredAtom } from '../storage/stored-atoms';
 import { verseReferenceSchema } from './verse-reference-schema';
+
+export const MAX_BOOKMARK_NOTE_LENGTH = 500;
+
+const bookmarkSchema = verseReferenceSchema.safeExtend({
+  note: z.string().min(1).max(MAX_BOOKMARK_NOTE_LENGTH).optional(),
+});
+
+export type Bookmark = z.infer<typeof bookmarkSchema>;
 
 /** Newest first. */
 export const bookmarksAtom = createStoredAtom({
   key: 'quranBookmarks',
   version: 1,
-  schema: z.array(verseReferenceSchema),
+  schema: z.array(bookmarkSchema),
   defaultValue: [],
   isBackedUp: true,
   merge: (localBookmarks, remoteBookmarks) => mergeListsById(localBookmarks, remoteBookmarks, toVerseKey),
@@ -28,13 +38,26 @@ export const bookmarksAtom = createStoredAtom({
 const bookmarkKeysAtom = atom((get) => new Set(get(bookmarksAtom).map(toVerseKey)));
 
 export const toggleBookmarkAtom = atom(null, (get, set, { surah, ayah }: VerseReference) => {
-  const bookmarks = get(bookmarksAtom);
-  const otherBookmarks = bookmarks.filter((bookmark) => !isSameVerse(bookmark, { surah, ayah }));
-  set(
-    bookmarksAtom,
-    otherBookmarks.length < bookmarks.length ? otherBookmarks : [{ surah, ayah }, ...bookmarks],
-  );
+  const verse = { surah, ayah };
+  const omitVerse = (bookmarks: Bookmark[]): Bookmark[] =>
+    bookmarks.filter((bookmark) => !isSameVerse(bookmark, verse));
+  const removedBookmark = get(bookmarksAtom).find((bookmark) => isSameVerse(bookmark, verse));
+  set(bookmarksAtom, (bookmarks) => (removedBookmark ? omitVerse(bookmarks) : [verse, ...bookmarks]));
   get(servicesAtom).haptics.playPattern('selection');
+  if (removedBookmark?.note === undefined) return;
+  set(pushUndoAtom, {
+    message: get(localeAtom).t('quran.bookmarks.removedWithNote'),
+    undoChange: () => set(bookmarksAtom, (bookmarks) => [removedBookmark, ...omitVerse(bookmarks)]),
+  });
+});
+
+/** A blank `text` removes the note. */
+export const setBookmarkNoteAtom = atom(null, (_get, set, { surah, ayah }: VerseReference, text: string) => {
+  const note = text.trim();
+  const editedBookmark = note === '' ? { surah, ayah } : { surah, ayah, note };
+  set(bookmarksAtom, (bookmarks) =>
+    bookmarks.map((bookmark) => (isSameVerse(bookmark, editedBookmark) ? editedBookmark : bookmark)),
+  );
 });
 
 /** Renders its component again only when the bookmark of `verse` changes. */

@@ -7,13 +7,20 @@ import {
 import type { MushafData, MushafId } from '@remembrance/content/types/mushaf';
 import { atom } from 'jotai/vanilla';
 
+import { DEFAULT_MUSHAF_ID } from '../../domain/quran/mushaf-settings';
 import { servicesAtom } from '../core/services';
+import { startEditionDownloadAtom } from '../editions/edition-downloads';
 import { getEditionStatusAtom } from '../editions/edition-files';
 import { fetchEditionFileAtom } from '../editions/fetch-edition-file';
 import { getMushafDataAtom, mushafDataAtom, registeredFontFamiliesAtom, toFontFamily } from './loaded-mushaf';
-import { mushafIdAtom } from './mushaf-settings';
+import { mushafIdAtom, updateMushafSettingsAtom } from './mushaf-settings';
 
 export const mushafStatusAtom = atom((get) => get(getEditionStatusAtom(get(mushafIdAtom))));
+
+export const selectMushafAtom = atom(null, (_get, set, editionId: MushafId) => {
+  set(updateMushafSettingsAtom, { editionId });
+  if (editionId !== DEFAULT_MUSHAF_ID) void set(startEditionDownloadAtom, editionId);
+});
 
 const registerFontAtom = atom(null, async (get, set, editionId: MushafId, fileName: string) => {
   const fontFamily = toFontFamily(editionId, fileName);

@@ -1,10 +1,12 @@
 import { atom } from 'jotai/vanilla';
 
 import {
+  DEFAULT_MUSHAF_ID,
   DEFAULT_MUSHAF_SETTINGS,
   mushafSettingsSchema,
   type MushafSettings,
 } from '../../domain/quran/mushaf-settings';
+import { getEditionStatusAtom } from '../editions/edition-files';
 import { localeAtom } from '../settings/locale';
 import { createStoredAtom } from '../storage/stored-atoms';
 import { readerSettingsAtom } from './reader-settings';
@@ -21,9 +23,14 @@ export const updateMushafSettingsAtom = atom(null, (_get, set, changes: Partial<
   set(mushafSettingsAtom, (settings) => ({ ...settings, ...changes })),
 );
 
-export const mushafIdAtom = atom((get) => get(mushafSettingsAtom).editionId);
+/** The chosen edition, or the default if the choice is neither on the phone nor being downloaded. */
+export const mushafIdAtom = atom((get) => {
+  const { editionId } = get(mushafSettingsAtom);
+  if (editionId === DEFAULT_MUSHAF_ID) return editionId;
+  const status = get(getEditionStatusAtom(editionId));
+  return status === 'remote' || status === 'notOffered' ? DEFAULT_MUSHAF_ID : editionId;
+});
 
-/** Until the user chooses a layout, readers of Arabic get the mushaf. */
 export const readerModeAtom = atom(
   (get) => get(readerSettingsAtom).mode ?? (get(localeAtom).readsArabic ? 'mushaf' : 'verses'),
 );

@@ -1,0 +1,75 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { VerseReference } from '@remembrance/content/types/quran';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+
+import { isSameVerse } from '../../domain/quran/verse-reference';
+import { useReducedMotion } from '../../ui/reduced-motion';
+import type { MoveToVerse, ReaderPosition } from './use-reader-position';
+
+/** A verse is viewable while it is whole or fills 15% of the list. */
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 15, minimumViewTime: 0 };
+
+type ListProps = Pick<
+  FlashListProps<VerseReference>,
+  'onLoad' | 'viewabilityConfig' | 'onViewableItemsChanged'
+> & {
+  ref: RefObject<FlashListRef<VerseReference> | null>;
+};
+
+/**
+ * Returns the props that keep a list of a surah's verses at `position`, and that report the user's scrolling to
+ * `onMove`. `layoutKey` must change with whatever changes the height of the rows.
+ */
+export function useVerseListPosition(
+  position: ReaderPosition,
+  layoutKey: string,
+  onMove: MoveToVerse,
+): ListProps {
+  const listRef = useRef<FlashListRef<VerseReference>>(null);
+  /** The last scroll that this hook started, until the user scrolls away from its verse. */
+  const scrollRequestRef = useRef<{ isFinished: boolean } | null>({ isFinished: false });
+  const [isLoaded, setIsLoaded] = useState(false);
+  const isFocused = useIsFocused();
+  const isMotionReduced = useReducedMotion();
+  const isReady = isLoaded && isFocused;
+
+  const scrollToPosition = useEffectEvent(async (animated: boolean) => {
+    const request = { isFinished: false };
+    scrollRequestRef.current = request;
+    if (position.ayah === 1) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    else
+      await listRef.current?.scrollToIndex({
+        index: position.ayah - 1,
+        animated: animated && !isMotionReduced,
+      });
+    request.isFinished = true;
+  });
+  const followPosition = useEffectEvent(() => {
+    if (isReady && position.cause !== 'scroll') void scrollToPosition(position.cause === 'step');
+  });
+  useLayoutEffect(() => followPosition(), [position]);
+  // Also places the first position: FlashList's initialScrollIndex misses when rows exceed its size estimate.
+  useLayoutEffect(() => {
+    if (isReady) void scrollToPosition(false);
+  }, [isReady, layoutKey]);
+
+  const reportViewableVerses = (verses: VerseReference[]): void => {
+    const [firstVerse] = verses;
+    const request = scrollRequestRef.current;
+    if (!isReady || request?.isFinished === false || firstVerse === undefined) return;
+    // The last verses cannot reach the top, so a requested verse stays the position while it is viewable.
+    const positionCandidates = request === null ? [firstVerse] : verses;
+    if (positionCandidates.some((verse) => isSameVerse(verse, position))) return;
+    scrollRequestRef.current = null;
+    onMove(firstVerse, 'scroll');
+  };
+
+  return {
+    ref: listRef,
+    onLoad: () => setIsLoaded(true),
+    viewabilityConfig: VIEWABILITY_CONFIG,
+    onViewableItemsChanged: ({ viewableItems }) =>
+      reportViewableVerses(viewableItems.map((token) => token.item)),
+  };
+}

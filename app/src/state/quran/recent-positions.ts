@@ -1,0 +1,61 @@
+import { getPageNumber } from '@remembrance/content/quran/positions';
+import type { VerseReference } from '@remembrance/content/types/quran';
+import { atom } from 'jotai/vanilla';
+import { z } from 'zod';
+
+import { isSameVerse } from '../../domain/quran/verse-reference';
+import { createStoredAtom } from '../storage/stored-atoms';
+import { verseReferenceSchema } from './verse-reference-schema';
+
+const MAX_EARLIER_VERSE_COUNT = 2;
+
+/** Where "continue reading" leads. */
+export const lastReadVerseAtom = createStoredAtom({
+  key: 'quranLastReadVerse',
+  version: 1,
+  schema: verseReferenceSchema.nullable(),
+  defaultValue: null,
+  isBackedUp: true,
+});
+
+/** The other recent positions, newest first. */
+export const earlierVersesAtom = createStoredAtom({
+  key: 'quranEarlierVerses',
+  version: 1,
+  schema: z.array(verseReferenceSchema).max(MAX_EARLIER_VERSE_COUNT),
+  defaultValue: [],
+  isBackedUp: true,
+});
+
+export interface PositionChange {
+  verse: VerseReference;
+  /** The recent position that `verse` replaces. */
+  replacedVerse: VerseReference | null;
+  /** False for a verse that was only opened. It goes last, so that looking it up displaces no other reading. */
+  hasMoved: boolean;
+  /** A reading that began at a shortcut never changes `lastReadVerseAtom`. */
+  isShortcut: boolean;
+}
+
+/** Records a position, and returns the recent position that already stood for it, if there is one. */
+export const recordPositionAtom = atom(
+  null,
+  (get, set, change: PositionChange): VerseReference | undefined => {
+    const { replacedVerse, hasMoved, isShortcut } = change;
+    const verse = { surah: change.verse.surah, ayah: change.verse.ayah };
+    const maxCount = MAX_EARLIER_VERSE_COUNT + (isShortcut ? 0 : 1);
+    const verses = [isShortcut ? null : get(lastReadVerseAtom), ...get(earlierVersesAtom)].filter(
+      (recent) => recent !== null,
+    );
+    const isOnSamePage = (recent: VerseReference): boolean => getPageNumber(recent) === getPageNumber(verse);
+    if (!hasMoved && verses.some(isOnSamePage)) return verses.find(isOnSamePage);
+
+    const otherVerses = verses
+      .filter((recent) => !isSameVerse(replacedVerse, recent) && !isOnSamePage(recent))
+      .slice(0, maxCount - 1);
+    const newVerses = hasMoved ? [verse, ...otherVerses] : [...otherVerses, verse];
+    if (!isShortcut) set(lastReadVerseAtom, newVerses.shift() ?? null);
+    set(earlierVersesAtom, newVerses);
+    return undefined;
+  },
+);

@@ -1,0 +1,40 @@
+import { loadBundledLayout } from '@remembrance/content/quran/mushaf-pages';
+import { splitMushafWords } from '@remembrance/content/quran/quran-format';
+import { listVerses } from '@remembrance/content/quran/verses';
+
+/** Every token of the fake editions. */
+export const FAKE_GLYPH = '\ufc41\ufc42';
+
+const FONT_FILE = { byteCount: 250_000 };
+
+/** Has the text of the first two surahs only. */
+function createDataFile(fields) {
+  const verses = [...listVerses(1), ...listVerses(2)].map(({ text }) =>
+    Array(splitMushafWords(text).length + 1)
+      .fill(FAKE_GLYPH)
+      .join('|'),
+  );
+  return {
+    byteCount: 900_000,
+    text: JSON.stringify({ ...loadBundledLayout(), verses, basmala: null, ...fields }),
+  };
+}
+
+/** Returns the fakes of a server with both mushafs. In its IndoPak, page 3 starts at 2:5 instead of 2:6. */
+export function createMushafFakes() {
+  const pageFonts = Array.from({ length: 10 }, (_, index) => [`p${index + 1}.ttf`, FONT_FILE]);
+  const editionFiles = {
+    'mushaf-madinah': {
+      'pages.json': createDataFile({ hasPageFonts: true }),
+      ...Object.fromEntries(pageFonts),
+    },
+    'mushaf-indopak': {
+      'pages.json': createDataFile({
+        hasPageFonts: false,
+        pageStartIndexes: loadBundledLayout().pageStartIndexes.with(2, 11),
+      }),
+      'font.ttf': FONT_FILE,
+    },
+  };
+  return { mediaSource: { editionFiles } };
+}

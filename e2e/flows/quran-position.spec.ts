@@ -1,0 +1,59 @@
+import type { Page } from '@playwright/test';
+
+import { DEFAULT_READER_SETTINGS } from '../../app/src/domain/quran/reader-settings';
+import { expect, test } from '../support/fixtures';
+
+/** Longer than the delay of the last scroll event, and than FlashList's scroll to an index. */
+const SCROLL_SETTLE_MS = 1000;
+
+async function expectVerse160(page: Page) {
+  await page.waitForTimeout(SCROLL_SETTLE_MS);
+  await expect(page.getByText('Verse 160 of 286')).toBeVisible();
+  await expect(page.getByLabel(/^Verse 160,/)).toBeInViewport();
+}
+
+test.describe('after scrolling to 2:160', () => {
+  test.beforeEach(async ({ page, openApp }) => {
+    await openApp('quran/2/159');
+    await expect(page.getByLabel(/^Verse 159,/)).toBeInViewport();
+    await page.waitForTimeout(SCROLL_SETTLE_MS);
+    await page.getByLabel(/^Verse 160,/).evaluate((verse) => verse.scrollIntoView());
+    await page.getByText('Verse 160 of 286').waitFor();
+  });
+
+  test('keeps the verse when the translation is turned off', async ({ page, pressControl }) => {
+    await pressControl('Reading settings');
+    await pressControl('Translation', 'switch');
+    await pressControl('Close');
+
+    await expectVerse160(page);
+  });
+
+  test('keeps the verse when the text size changes', async ({ page, pressControl }) => {
+    await pressControl('Reading settings');
+    for (let step = 0; step < 4; step++) await pressControl('Increase');
+    await pressControl('Close');
+
+    await expectVerse160(page);
+  });
+
+  test('keeps the verse after a visit to the player', async ({ page, pressControl, t }) => {
+    await pressControl('Listen');
+    await pressControl(t('player.open', { details: '' }));
+    await pressControl(/^(Back|Close)/);
+
+    await expectVerse160(page);
+  });
+});
+
+test('shows the same page beside its facing page on a tablet in landscape', async ({ page, openApp }) => {
+  await openApp('quran/67', {
+    storedValues: { quranReaderSettings: { ...DEFAULT_READER_SETTINGS, mode: 'mushaf' } },
+  });
+
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await page.waitForTimeout(SCROLL_SETTLE_MS);
+
+  await expect(page.getByRole('heading', { name: 'Surah Al-Mulk' })).toBeInViewport();
+  await expect(page.getByRole('link', { name: /^Verse 8,/ })).toHaveCount(2);
+});
