@@ -37,3 +37,8 @@ defineScene('widgets-after-isha-estimated', async ({ openApp, pressControl, t })
   });
   await pressControl(t('widgets.names.PrayerTimesWidget'), 'radio');
 });
+defineScene('widgets-countdown-refused', async ({ openApp, pressControl, page, t }) => {
+  await openApp('widgets', { fakes: { widgets: { allowsCountdown: false } } });
+  await pressControl(t('widgets.countdown.title'), 'switch');
+  await page.getByText(t('common.openSettings')).scrollIntoViewIfNeeded();
+});
