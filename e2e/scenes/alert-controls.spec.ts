@@ -47,3 +47,9 @@ defineScene('alerts-status-reminders-end-first', async ({ openApp, page, t }) =>
   await openApp('alert-status', { storedValues: createStoredReminders(Object.fromEntries(entries)) });
   await page.getByText(t('alerts.status.scheduleHint')).scrollIntoViewIfNeeded();
 });
+defineScene('recitation-downloads-waiting-for-wifi', async ({ openApp, pressControl, page, t }) => {
+  await openApp('reciters/alafasy', { fakes: { network: { hasWifi: false } } });
+  await pressControl(t('downloads.downloadAll'));
+  await page.getByRole('button', { name: t('downloads.confirmDownload.confirm'), exact: true }).click();
+  await page.getByRole('button', { name: t('downloads.wifi.useMobileData') }).scrollIntoViewIfNeeded();
+});

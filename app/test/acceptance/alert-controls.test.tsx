@@ -143,3 +143,14 @@ describe('a row label', () => {
     expect(screen.getByText('45 minutes before suhoor ends')).toBeOnTheScreen();
   });
 });
+
+it('waits for Wi-Fi with "Download all" until the user agrees to use mobile data', async () => {
+  const { services } = await renderApp({ link: 'reciters/alafasy', fakes: { network: { hasWifi: false } } });
+  await pressButton('Download all');
+  await pressButton('Download');
+  expect(services.downloader.tasks).toHaveLength(0);
+
+  await pressButton('Use mobile data');
+
+  expect(services.downloader.tasks).toHaveLength(114);
+});

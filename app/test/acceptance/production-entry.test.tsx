@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { createScenarioServices } from '../../../dev/scenario';
 import { STACK_SCREENS } from '../../src/navigation/stack-screens';
-import { endProcess, launchApp, startProcess } from '../production/app-process';
+import { endProcess, launchApp, resetTimers, startProcess } from '../production/app-process';
 import { deliverDueNotifications } from '../production/mock-notifications';
 import { mockPhone } from '../production/mock-phone';
 
@@ -18,11 +18,13 @@ const SCREEN_PARAMETERS = {
   ShareCard: { kind: 'verse', surah: 2, ayah: 152 },
 };
 const TAB_NAMES = ['Home', 'Adhkar', 'Quran', 'Prayer', 'More'];
+const BEFORE_MAGHRIB = Date.parse('2027-01-09T16:09:00+02:00');
 const AFTER_MAGHRIB = new Date('2027-01-09T17:15:00+02:00');
 const isAndroid = Platform.OS === 'android';
 
 /** Returns a phone whose user has finished the first launch in Cairo. */
 function setUpPhone() {
+  resetTimers(BEFORE_MAGHRIB);
   const phone = mockPhone();
   for (const [key, text] of createScenarioServices().storage.entries) phone.storageEntries.set(key, text);
   phone.notifications.isPermitted = true;
@@ -47,20 +49,17 @@ async function deliverUntil(phone, time: Date) {
 
 beforeAll(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = true;
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
   // The backend has only its catalog, and the app logs a warning for each other request.
   jest.spyOn(console, 'warn').mockImplementation();
   jest.spyOn(console, 'error');
 });
 
-beforeEach(() => {
-  jest.setSystemTime(new Date('2027-01-09T16:09:00+02:00'));
-  console.error.mockClear();
-});
+beforeEach(() => void console.error.mockClear());
 
 afterAll(endProcess);
 
 it('goes from the first launch to scheduled adhans', async () => {
+  resetTimers(BEFORE_MAGHRIB);
   const phone = mockPhone();
   const { pressButton, enterText } = await launchApp(phone);
 
@@ -129,7 +128,6 @@ if (isAndroid) {
   describe('the widget task', () => {
     let phone;
     beforeAll(async () => {
-      jest.setSystemTime(new Date('2027-01-09T16:09:00+02:00'));
       phone = setUpPhone();
       await deliverUntil(phone, new Date('2027-01-19T16:00:00+02:00'));
       const widget = { widgetName: 'NextPrayerWidget', widgetId: 1, width: 160, height: 160 };

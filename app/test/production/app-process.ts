@@ -3,13 +3,15 @@ const SETTLING_MS = 500;
 
 let unmountApp: (() => Promise<void>) | undefined;
 
+/** Discards every pending timer and sets the clock to `now`. */
+export function resetTimers(now: number) {
+  jest.useFakeTimers({ now, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+}
+
 export async function endProcess() {
   await unmountApp?.();
   unmountApp = undefined;
-  // Clearing the timers also resets the clock.
-  const now = Date.now();
-  jest.clearAllTimers();
-  jest.setSystemTime(now);
+  resetTimers(Date.now());
   jest.resetModules();
 }
 
@@ -34,7 +36,10 @@ export async function startProcess(phone, { launchUrl = null, appState = 'backgr
 /** Starts a process in the foreground, and mounts the component that app/index.ts registers. */
 export async function launchApp(phone, { launchUrl = null } = {}) {
   const reactNative = await startProcess(phone, { launchUrl, appState: 'active' });
+  const now = Date.now();
   const testingLibrary = require('@testing-library/react-native/pure');
+  // The library installs fake timers at the real time when it loads.
+  resetTimers(now);
   const { act, cleanup, fireEvent, render } = testingLibrary;
   const runAndSettle = async (action: () => unknown = () => undefined) => {
     await act(async () => void (await action()));

@@ -13,11 +13,12 @@ export const downloadSchema = z.object({
   /** Unique to one attempt, so that a late event of an earlier attempt matches no record. */
   taskId: z.string(),
   status: z.enum(['active', 'paused', 'unavailable', 'storageFull']),
+  requiresWifi: z.boolean().optional(),
 });
 
 export type Download = z.infer<typeof downloadSchema>;
 
-export type DownloadRequest = Pick<Download, 'reciterId' | 'surah' | 'byteCount'>;
+export type DownloadRequest = Pick<Download, 'reciterId' | 'surah' | 'byteCount' | 'requiresWifi'>;
 
 export type DownloadStatus = Download['status'] | 'remote' | 'ready';
 

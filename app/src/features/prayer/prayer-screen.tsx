@@ -35,6 +35,8 @@ interface PrayerScreenProps {
   getAlertLabel: (name: PrayerName) => string;
   /** Returns the settings that a prayer's sheet shows below the offset. */
   renderAlertSettings: (name: PrayerName) => ReactNode;
+  /** Shown above the times. */
+  notice: ReactNode;
   footer: ReactNode;
 }
 
@@ -52,6 +54,7 @@ export function PrayerScreen({
   renderAlertIcon,
   getAlertLabel,
   renderAlertSettings,
+  notice,
   footer,
 }: PrayerScreenProps): ReactNode {
   const { t, formatTime } = useLocale();
@@ -91,6 +94,7 @@ export function PrayerScreen({
       artwork={!hasLargeText && <SunArc times={todayTimes} />}
       header={<PrayerHeader schedule={schedule} />}
     >
+      {notice}
       <StalePositionBanner />
       <MethodUpgradeCard />
       <MethodOfferCard />

@@ -1,6 +1,6 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { hasSpaceFor, type DownloadRequest } from '../../domain/downloads/download';
 import { sumByteCounts } from '../../domain/recitation/reciter';
@@ -10,6 +10,8 @@ import { storageUsageAtom } from '../../state/downloads/download-summary';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
 import { Banner } from '../../ui/feedback/banner';
+import { ListSection } from '../../ui/lists/list-section';
+import { SwitchRow } from '../../ui/lists/switch-row';
 import { Sheet } from '../../ui/sheets/sheet';
 import { useDeferredAction } from '../../ui/sheets/use-deferred-action';
 import { Card } from '../../ui/surfaces/card';
@@ -28,6 +30,8 @@ export function DownloadAllSheet({ requests, isVisible, onClose }: DownloadAllSh
   const { freeByteCount } = useAtomValue(storageUsageAtom);
   const startDownloads = useSetAtom(startDownloadsAtom);
   const { closeThenRun, runDeferredAction } = useDeferredAction(onClose);
+  const [allowsMobileData, setAllowsMobileData] = useState(false);
+  const startAll = (): void => startDownloads(requests.map((request) => ({ ...request, requiresWifi: !allowsMobileData })));
   const byteCount = sumByteCounts(requests);
   const hasSpace = hasSpaceFor(byteCount, freeByteCount);
   const size = formatByteCount(byteCount, locale);
@@ -42,7 +46,7 @@ export function DownloadAllSheet({ requests, isVisible, onClose }: DownloadAllSh
           icon={DownloadSimpleIcon}
           label={t('downloads.confirmDownload.confirm')}
           isDisabled={!hasSpace}
-          onPress={() => closeThenRun(() => startDownloads(requests))}
+          onPress={() => closeThenRun(startAll)}
         />
       }
     >
@@ -60,6 +64,16 @@ export function DownloadAllSheet({ requests, isVisible, onClose }: DownloadAllSh
           ]}
         />
       </Card>
+      {hasSpace && (
+        <ListSection>
+          <SwitchRow
+            title={t('downloads.wifi.useMobileData')}
+            subtitle={t('downloads.wifi.hint')}
+            value={allowsMobileData}
+            onChange={setAllowsMobileData}
+          />
+        </ListSection>
+      )}
     </Sheet>
   );
 }

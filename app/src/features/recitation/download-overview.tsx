@@ -2,6 +2,7 @@ import { useAtomValue, useSetAtom } from 'jotai/react';
 import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
 import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
+import { WifiHighIcon } from 'phosphor-react-native/src/icons/WifiHigh';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,14 +11,16 @@ import type { DownloadRequest } from '../../domain/downloads/download';
 import { sumByteCounts } from '../../domain/recitation/reciter';
 import { formatByteCount } from '../../i18n/format-byte-count';
 import {
+  allowMobileDataAtom,
   pauseDownloadsAtom,
   removeDownloadsAtom,
   resumeDownloadsAtom,
 } from '../../state/downloads/download-actions';
-import { getDownloadRequestsAtom, getDownloadSummaryAtom } from '../../state/downloads/download-summary';
+import { getDownloadRequestsAtom, getDownloadSummaryAtom, getRequestsWaitingForWifiAtom } from '../../state/downloads/download-summary';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
 import { Chip } from '../../ui/controls/chip';
+import { Banner } from '../../ui/feedback/banner';
 import { ProgressBar } from '../../ui/feedback/progress-bar';
 import { HighlightCard } from '../../ui/surfaces/highlight-card';
 import { Text } from '../../ui/text/text';
@@ -56,6 +59,22 @@ function ProgressCard({ ready, requests }: Record<'ready' | 'requests', Download
         />
       </View>
     </HighlightCard>
+  );
+}
+
+function WifiBanner({ reciterId }: { reciterId: string }): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
+  const requests = useAtomValue(getRequestsWaitingForWifiAtom(reciterId));
+  const allowMobileData = useSetAtom(allowMobileDataAtom);
+  if (requests.length === 0) return null;
+  return (
+    <Banner
+      icon={WifiHighIcon}
+      title={t('downloads.wifi.waiting')}
+      message={t('downloads.wifi.remaining', { size: formatByteCount(sumByteCounts(requests), locale) })}
+      action={{ label: t('downloads.wifi.useMobileData'), onPress: () => allowMobileData(requests) }}
+    />
   );
 }
 
@@ -103,6 +122,7 @@ export function DownloadOverview({ reciterId }: { reciterId: string }): ReactNod
           ))}
         </View>
       )}
+      <WifiBanner reciterId={reciterId} />
       <DownloadAllSheet
         requests={missing}
         isVisible={isSheetVisible}

@@ -9,6 +9,7 @@ import { formatByteCount } from '../../i18n/format-byte-count';
 import { isOnlineAtom } from '../../state/core/device';
 import { removeDownloadsAtom } from '../../state/downloads/download-actions';
 import { getDownloadStatusAtom, getReceivedByteCountAtom } from '../../state/downloads/downloads';
+import { getIsWaitingForWifiAtom } from '../../state/downloads/wifi';
 import { formatSurahTitle } from '../../state/recitation/format-surah-title';
 import { playRecordingAtom } from '../../state/recitation/player-controls';
 import { useLocale } from '../../state/settings/locale';
@@ -25,6 +26,7 @@ function useStatusText(request: DownloadRequest, status: DownloadStatus): string
   const locale = useLocale();
   const { t, formatDetails } = locale;
   const isOnline = useAtomValue(isOnlineAtom);
+  const isWaitingForWifi = useAtomValue(getIsWaitingForWifiAtom(request));
   const receivedByteCount = useAtomValue(getReceivedByteCountAtom(request));
   const total = formatByteCount(request.byteCount, locale);
   const progress = t('downloads.sizeOfTotal', { size: formatByteCount(receivedByteCount, locale), total });
@@ -32,6 +34,7 @@ function useStatusText(request: DownloadRequest, status: DownloadStatus): string
   if (status === 'remote' || status === 'ready') return total;
   if (status === 'paused') return formatDetails([t('downloads.status.paused'), progress]);
   if (status === 'storageFull') return t('downloads.status.storageFull');
+  if (isWaitingForWifi) return t('downloads.wifi.waiting');
   if (!isOnline) return t('downloads.status.offline');
   if (status === 'unavailable') return t('recitation.errors.unavailable');
   return receivedByteCount > 0 ? progress : formatDetails([t('downloads.status.queued'), total]);

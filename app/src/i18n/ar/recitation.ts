@@ -97,6 +97,12 @@ export const downloads: ArabicCatalog<typeof english.downloads> = {
     delete: 'حذف تلاوة {{name}}',
   },
   notification: { title: 'تنزيل التلاوات', body: 'للاستماع دون اتصال' },
+  wifi: {
+    waiting: 'بانتظار شبكة واي فاي',
+    remaining: 'بقي للتنزيل {{size}}.',
+    useMobileData: 'استخدام بيانات الهاتف',
+    hint: 'عند إيقافه ينتظر التنزيل شبكة واي فاي',
+  },
   downloadAll: 'تنزيل الكل',
   downloadRest: 'تنزيل الباقي',
   pauseAll: 'إيقاف الكل',
@@ -105,7 +111,7 @@ export const downloads: ArabicCatalog<typeof english.downloads> = {
   deleteAll: 'حذف الكل',
   confirmDownload: {
     title: 'تنزيل {{size}}؟',
-    message: 'يستمر التنزيل في الخلفية. استخدم شبكة واي فاي إن كانت باقتك محدودة.',
+    message: 'يستمر التنزيل في الخلفية.',
     noSpace: 'لا تكفي مساحة الهاتف. أفرغ بعضها، أو نزّل ما تحتاج إليه من السور.',
     surahs: 'السور',
     size: 'الحجم',

@@ -90,6 +90,12 @@ export const downloads = {
     delete: 'Delete {{name}}',
   },
   notification: { title: 'Recitation downloads', body: 'For listening without a connection' },
+  wifi: {
+    waiting: 'Waiting for Wi-Fi',
+    remaining: '{{size}} left to download.',
+    useMobileData: 'Use mobile data',
+    hint: 'When off, the download waits for Wi-Fi',
+  },
   downloadAll: 'Download all',
   downloadRest: 'Download the rest',
   pauseAll: 'Pause all',
@@ -98,7 +104,7 @@ export const downloads = {
   deleteAll: 'Delete all',
   confirmDownload: {
     title: 'Download {{size}}?',
-    message: 'Downloading continues while the app is in the background. Use Wi-Fi if your data is limited.',
+    message: 'Downloading continues while the app is in the background.',
     noSpace: 'This phone does not have enough space. Free some, or download single surahs.',
     surahs: 'Surahs',
     size: 'Size',

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { SuggestedAdhkarCard } from '../../features/adhkar/suggested-adhkar-card';
+import { AlertProblemLine } from '../../features/alerts/alert-problem-line';
 import { BackupNoticeBanner } from '../../features/backup/backup-notice-banner';
 import { DamageNoticeCard } from '../../features/backup/damage-notice-card';
 import { SightingPrompt } from '../../features/calendar/sighting-prompt';
@@ -20,6 +21,7 @@ export function HomeTab(): ReactNode {
     <HomeScreen>
       <IsolatedSections>
         <DamageNoticeCard />
+        <AlertProblemLine showsOnlyBlocking />
         <StalePositionBanner />
         <MethodUpgradeCard />
         <MethodOfferCard />

@@ -21,12 +21,8 @@ export function PrayerTab(): ReactNode {
           renderAlertIcon={(prayer) => <PrayerAlertIcon prayer={prayer} />}
           getAlertLabel={(prayer) => t('adhan.modeLabel', { mode: t(`adhan.modes.${getAlertMode(prayer)}`) })}
           renderAlertSettings={(prayer) => <PrayerAlertSettings prayer={prayer} />}
-          footer={
-            <>
-              <AlertProblemLine />
-              <PrayerAlertFooter />
-            </>
-          }
+          notice={<AlertProblemLine />}
+          footer={<PrayerAlertFooter />}
         />
       )}
     </LocationGate>

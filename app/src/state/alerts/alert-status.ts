@@ -37,10 +37,15 @@ export const alertProblemAtom = atom((get): AlertProblem | null => {
   return permissions.allowsExactAlarms ? null : 'inexactAlarms';
 });
 
+/** The alerts that the user has asked for, without the app's own single notices. */
+const chosenSeriesAtom = atom((get) =>
+  get(alertSeriesAtom).filter(({ kind, recurrence }) => kind !== 'reminder' || recurrence.type !== 'once'),
+);
+
 /** `alertProblemAtom`, but null for a user who has turned every alert off. */
 export const activeAlertProblemAtom = atom((get) => {
   const problem = get(alertProblemAtom);
-  return problem === null || problem === 'pausedForTravel' || get(alertSeriesAtom).length > 0
+  return problem === null || problem === 'pausedForTravel' || get(chosenSeriesAtom).length > 0
     ? problem
     : null;
 });
@@ -62,6 +67,6 @@ export const nextSuhoorAlarmTimeAtom = atom((get) => {
 
 export const nextAlertAtom = atom((get) => {
   const now = get(nowAtom);
-  const seriesList = get(alertSeriesAtom).map((series) => applyLedger(series, get(adhanLedgerAtom), now));
+  const seriesList = get(chosenSeriesAtom).map((series) => applyLedger(series, get(adhanLedgerAtom), now));
   return findNextAlert(seriesList, now, get(deviceTimeZoneAtom));
 });

@@ -60,6 +60,16 @@ export const resumeDownloadsAtom = atom(null, (get, set, references: RecordingRe
   void set(reconcileDownloadsAtom);
 });
 
+export const allowMobileDataAtom = atom(null, (get, set, references: RecordingReference[]) => {
+  const { downloader } = get(servicesAtom);
+  for (const download of listDownloads(get, references)) {
+    set(getDownloadAtom(download), { ...download, requiresWifi: false });
+    // The condition of a native task cannot change, so the reconciliation replaces the task.
+    if (downloader.waitsForWifi) downloader.stopTask(download.taskId);
+  }
+  void set(reconcileDownloadsAtom);
+});
+
 /** Cancels the unfinished downloads among `references` and deletes the finished ones. */
 export const removeDownloadsAtom = atom(null, (get, set, references: RecordingReference[]) => {
   const { mediaFiles } = get(servicesAtom);

@@ -6,6 +6,7 @@ import { createAtomFamily } from '../core/atom-family';
 import { servicesAtom } from '../core/services';
 import { downloadedRecitersAtom, getReciterAtom } from '../recitation/reciters';
 import { downloadCollection, getDownloadStatusAtom } from './downloads';
+import { getIsWaitingForWifiAtom } from './wifi';
 
 /** One request for each recording of the reciter, in surah order. */
 export const getDownloadRequestsAtom = createAtomFamily((reciterId: string) =>
@@ -27,6 +28,10 @@ export const getDownloadSummaryAtom = createAtomFamily((reciterId: string) =>
     }
     return summary;
   }),
+);
+
+export const getRequestsWaitingForWifiAtom = createAtomFamily((reciterId: string) =>
+  atom((get) => get(getDownloadSummaryAtom(reciterId)).active.filter((request) => get(getIsWaitingForWifiAtom(request)))),
 );
 
 /** `reciters` are those with a finished or unfinished download, each with only its finished recordings. */

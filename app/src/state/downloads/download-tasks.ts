@@ -23,6 +23,7 @@ import {
   getReceivedByteCountAtom,
   invalidateFilePathsAtom,
 } from './downloads';
+import { isHeldForWifi } from './wifi';
 
 /** Stops the task and deletes its partial file. */
 export const discardTaskAtom = atom(null, (get, _set, taskId: string) => {
@@ -53,9 +54,9 @@ export function canContinuePartialFile(get: Getter, download: Download): boolean
 
 function submitTask(get: Getter, download: Download): void {
   const { downloader, mediaFiles, mediaSource } = get(servicesAtom);
-  const { taskId } = download;
+  const { taskId, requiresWifi } = download;
   const destinationUri = mediaFiles.getFileUri(getPartialPath(taskId));
-  downloader.startTask({ taskId, url: mediaSource.getRecitationUrl(download), destinationUri });
+  downloader.startTask({ taskId, url: mediaSource.getRecitationUrl(download), destinationUri, requiresWifi });
 }
 
 /**
@@ -91,6 +92,7 @@ export const startTaskAtom = atom(null, (get, set, request: DownloadRequest) => 
   const download: Download = { ...request, taskId, status: 'active' };
   set(getDownloadAtom(download), download);
   set(getReceivedByteCountAtom(download), 0);
+  if (isHeldForWifi(get, download)) return;
   try {
     mediaFiles.createDirectory(PARTIAL_DIRECTORY);
     submitTask(get, download);

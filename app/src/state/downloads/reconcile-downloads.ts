@@ -14,6 +14,7 @@ import {
   startTaskAtom,
 } from './download-tasks';
 import { downloadCollection, getDownloadAtom, getReceivedByteCountAtom, isDownloaded } from './downloads';
+import { isHeldForWifi, isOnWifiAtom } from './wifi';
 
 /** Handles a download whose task finished, failed or was dropped while JavaScript was not running. */
 const recoverDownloadAtom = atom(null, (get, set, download: Download) => {
@@ -22,7 +23,7 @@ const recoverDownloadAtom = atom(null, (get, set, download: Download) => {
   if (isDownloaded(get, download)) set(getDownloadAtom(download), undefined);
   else if (byteCount === download.byteCount) set(completeDownloadAtom, download);
   // Android refuses to start a transfer from the background.
-  else if (download.status === 'active' && get(isForegroundAtom)) {
+  else if (download.status === 'active' && get(isForegroundAtom) && !isHeldForWifi(get, download)) {
     if (canContinuePartialFile(get, download)) restorePausedTask(get, download);
     else set(startTaskAtom, download);
   }
@@ -32,8 +33,9 @@ const synchronizeTaskAtom = atom(null, (get, set, download: Download, task: Down
   const { downloader } = get(servicesAtom);
   // A restored task reports no bytes until it has resumed.
   if (task.receivedByteCount > 0) set(getReceivedByteCountAtom(download), task.receivedByteCount);
-  if (download.status === 'paused' && task.state === 'running') downloader.pauseTask(task.taskId);
-  if (download.status === 'active' && task.state === 'paused' && get(isForegroundAtom))
+  const shouldRun = download.status === 'active' && !isHeldForWifi(get, download);
+  if (!shouldRun && task.state === 'running') downloader.pauseTask(task.taskId);
+  if (shouldRun && task.state === 'paused' && get(isForegroundAtom))
     downloader.resumeTask(task.taskId);
 });
 
@@ -60,8 +62,11 @@ const applyTaskListAtom = atom(null, (get, set, downloads: Download[], tasks: Do
   set(deleteOrphansAtom, tasks);
 });
 
-/** Makes the downloader's tasks and the partial files agree with the stored queue. */
+/** Makes the downloader's tasks and the partial files agree with the stored queue and the network. */
 export const reconcileDownloadsAtom = atom(null, async (get, set) => {
   const downloads = get(downloadCollection.recordsAtom);
-  set(applyTaskListAtom, downloads, await get(servicesAtom).downloader.listTasks());
+  const { downloader, network } = get(servicesAtom);
+  const [tasks, isOnWifi] = await Promise.all([downloader.listTasks(), network.isOnWifi()]);
+  set(isOnWifiAtom, isOnWifi);
+  set(applyTaskListAtom, downloads, tasks);
 });

@@ -51,6 +51,7 @@ export const recitationModule: StateModule = {
   },
   startDeferredSubscriptions(store) {
     startDownloadWatchdog(store);
+    store.get(servicesAtom).network.subscribe(() => void store.set(reconcileDownloadsAtom));
     store.set(applyNotificationTextsAtom);
     store.sub(localeAtom, () => store.set(applyNotificationTextsAtom));
   },
