@@ -2,7 +2,11 @@ import { FORGIVENESS_ID } from '@remembrance/content/adhkar/entry-ids';
 import { screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
-import { ADHANS_OFF, ALL_SOUND_FILE_NAMES, createStoredReminders } from '../../../dev/fakes/alert/alert-scenarios';
+import {
+  ADHANS_OFF,
+  ALL_SOUND_FILE_NAMES,
+  createStoredReminders,
+} from '../../../dev/fakes/alert/alert-scenarios';
 import { DEFAULT_SUHOOR_ALARM } from '../../src/domain/alerts/suhoor-alarm';
 import { selectedPhraseAtom } from '../../src/state/tasbih/phrases';
 import { enterText, pressButton, pressByRole, renderApp, runAndSettle } from '../render-app';
@@ -83,7 +87,9 @@ describe('an opened reminder', () => {
       storedValues: { tasbihPhrases: [], ...createStoredReminders({ istighfar: {} }) },
     });
 
-    await runAndSettle(() => services.notifications.openNotification(findPending(services, /^Seeking forgiveness/)));
+    await runAndSettle(() =>
+      services.notifications.openNotification(findPending(services, /^Seeking forgiveness/)),
+    );
 
     expect((await loadStore()).get(selectedPhraseAtom).id).toBe(FORGIVENESS_ID);
   });
@@ -115,7 +121,10 @@ describe('saving a new reminder', () => {
   });
 
   it('offers to turn on an equal reminder that is off', async () => {
-    const { services } = await addReminder('charity', createStoredReminders({ Charity: { isEnabled: false } }));
+    const { services } = await addReminder(
+      'charity',
+      createStoredReminders({ Charity: { isEnabled: false } }),
+    );
 
     await pressButton('Turn it on');
 

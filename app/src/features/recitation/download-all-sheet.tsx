@@ -31,7 +31,8 @@ export function DownloadAllSheet({ requests, isVisible, onClose }: DownloadAllSh
   const startDownloads = useSetAtom(startDownloadsAtom);
   const { closeThenRun, runDeferredAction } = useDeferredAction(onClose);
   const [allowsMobileData, setAllowsMobileData] = useState(false);
-  const startAll = (): void => startDownloads(requests.map((request) => ({ ...request, requiresWifi: !allowsMobileData })));
+  const startAll = (): void =>
+    startDownloads(requests.map((request) => ({ ...request, requiresWifi: !allowsMobileData })));
   const byteCount = sumByteCounts(requests);
   const hasSpace = hasSpaceFor(byteCount, freeByteCount);
   const size = formatByteCount(byteCount, locale);

@@ -16,7 +16,11 @@ import {
   removeDownloadsAtom,
   resumeDownloadsAtom,
 } from '../../state/downloads/download-actions';
-import { getDownloadRequestsAtom, getDownloadSummaryAtom, getRequestsWaitingForWifiAtom } from '../../state/downloads/download-summary';
+import {
+  getDownloadRequestsAtom,
+  getDownloadSummaryAtom,
+  getRequestsWaitingForWifiAtom,
+} from '../../state/downloads/download-summary';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
 import { Chip } from '../../ui/controls/chip';

@@ -31,7 +31,9 @@ export const getDownloadSummaryAtom = createAtomFamily((reciterId: string) =>
 );
 
 export const getRequestsWaitingForWifiAtom = createAtomFamily((reciterId: string) =>
-  atom((get) => get(getDownloadSummaryAtom(reciterId)).active.filter((request) => get(getIsWaitingForWifiAtom(request)))),
+  atom((get) =>
+    get(getDownloadSummaryAtom(reciterId)).active.filter((request) => get(getIsWaitingForWifiAtom(request))),
+  ),
 );
 
 /** `reciters` are those with a finished or unfinished download, each with only its finished recordings. */

@@ -35,8 +35,7 @@ const synchronizeTaskAtom = atom(null, (get, set, download: Download, task: Down
   if (task.receivedByteCount > 0) set(getReceivedByteCountAtom(download), task.receivedByteCount);
   const shouldRun = download.status === 'active' && !isHeldForWifi(get, download);
   if (!shouldRun && task.state === 'running') downloader.pauseTask(task.taskId);
-  if (shouldRun && task.state === 'paused' && get(isForegroundAtom))
-    downloader.resumeTask(task.taskId);
+  if (shouldRun && task.state === 'paused' && get(isForegroundAtom)) downloader.resumeTask(task.taskId);
 });
 
 const deleteOrphansAtom = atom(null, (get, set, tasks: DownloaderTask[]) => {

@@ -47,10 +47,13 @@ it('leaves the wait to an operating system that supports it', async () => {
   expect(downloader.tasks).toMatchObject([{ requiresWifi: true }, { requiresWifi: true }]);
 });
 
-it.each([false, true])('uses mobile data once the user agrees, with waitsForWifi %s', async (waitsForWifi) => {
-  const { downloader, runAction, requests } = await startWifiDownloads({ hasWifi: false, waitsForWifi });
+it.each([false, true])(
+  'uses mobile data once the user agrees, with waitsForWifi %s',
+  async (waitsForWifi) => {
+    const { downloader, runAction, requests } = await startWifiDownloads({ hasWifi: false, waitsForWifi });
 
-  await runAction(allowMobileDataAtom, requests);
+    await runAction(allowMobileDataAtom, requests);
 
-  expect(downloader.tasks).toMatchObject(Array(2).fill({ state: 'running', requiresWifi: false }));
-});
+    expect(downloader.tasks).toMatchObject(Array(2).fill({ state: 'running', requiresWifi: false }));
+  },
+);

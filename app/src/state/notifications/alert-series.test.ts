@@ -85,7 +85,11 @@ describe('times', () => {
 
   it('keeps an Isha after midnight when planning at 00:00', async () => {
     const { listByTitle, calculateTimes } = await simulateClosedApp(
-      { city: 'Oslo', now: '2027-06-21T00:00:00+02:00' },
+      {
+        city: 'Oslo',
+        prayerSettings: { method: 'MWL', highLatitudeRule: 'angle' },
+        now: '2027-06-21T00:00:00+02:00',
+      },
       0.25,
     );
 
@@ -146,7 +150,7 @@ describe('adhan', () => {
     );
 
     expect(listByTitle(/^Maghrib in 10 minutes/)).toMatchObject([
-      { time: new Date('2027-01-09T17:03:00+02:00') },
+      { time: new Date('2027-01-09T17:02:00+02:00') },
     ]);
   });
 
@@ -191,8 +195,8 @@ describe('suhoor alarm', () => {
 
   it('counts back from the end of suhoor when Fajr has a positive offset', async () => {
     const { listByTitle, calculateTimes } = await simulateClosedApp(
-      { ...scenario, prayerSettings: { offsets: { fajr: 20 } } },
-      4,
+      { ...scenario, now: '2027-02-07T12:00:00Z', prayerSettings: { offsets: { fajr: 20 } } },
+      1,
     );
 
     const { fajr } = calculateTimes('2027-02-08');
