@@ -22,6 +22,10 @@ const ANDROID_BACKUP_RULES = {
   include: ['database', 'sharedpref', 'file'].map((domain) => ({ $: { domain, path: '.' } })),
   exclude: [
     { $: { domain: 'sharedpref', path: 'SecureStore.xml' } },
+    // The city and the times of the scheduled adhans reveal the GPS position.
+    {
+      $: { domain: 'sharedpref', path: 'expo.modules.notifications.SharedPreferencesNotificationsStore.xml' },
+    },
     ...EXCLUDED_DIRECTORIES.map((directory) => ({ $: { domain: 'file', path: directory } })),
   ],
 };

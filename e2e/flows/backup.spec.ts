@@ -31,11 +31,7 @@ async function expectUserValues(page) {
   expect(storedValues).toEqual(Object.values(USER_VALUES));
 }
 
-test('acceptance check 12: a reinstalled app restores its data from the real server', async ({
-  page,
-  openApp,
-  pressControl,
-}) => {
+test('a reinstalled app restores its data from the real server', async ({ page, openApp, pressControl }) => {
   const email = `${randomUUID()}@example.com`;
   await openApp('backup', { apiUrl: backend.origin, storedValues: USER_VALUES });
   await signIn({ page, pressControl }, email);

@@ -25,7 +25,8 @@ async function importFile(pickedText: string) {
 }
 
 /** Relaunches a test device with its screens. */
-function renderDevice({ services: { storage, backupStore, clock } }, link = 'backup') {
+async function renderDevice({ services: { storage, backupStore, clock } }, link = 'backup') {
+  await runAndSettle();
   return renderSignedIn(
     { storage: { entries: new Map(storage.entries) }, backupStore },
     { link, now: clock.getNow().toISOString() },
@@ -118,7 +119,7 @@ describe('truncated prayer settings', () => {
     await screen.findByText('Your prayer settings were reset');
 
     await pressButton('Restore from a backup');
-    await restoreBackup('Restore this backup');
+    await restoreBackup('Restore the latest backup');
 
     expect(services.storage.entries.get('data/prayerSettings')).toBe(expectedText);
   });

@@ -49,6 +49,7 @@ describe('Android', () => {
       expect(listRules(rules.include)).toEqual(['database:.', 'sharedpref:.', 'file:.']);
       expect(listRules(rules.exclude)).toEqual([
         'sharedpref:SecureStore.xml',
+        'sharedpref:expo.modules.notifications.SharedPreferencesNotificationsStore.xml',
         'file:recitations',
         'file:editions',
         'file:device-only',

@@ -1,44 +1,18 @@
+import { disk, fileTexts } from '../../../test/file-system-mock';
 import { deviceOnlyStorage } from './device-only-storage';
 
-const mockFileTexts = new Map();
-const mockDisk = { isFull: false };
-
-jest.mock('expo-file-system', () => ({
-  Paths: { document: 'file:///documents' },
-  Directory: jest.fn(() => ({
-    exists: mockFileTexts.size > 0,
-    list: () => [...mockFileTexts.keys()].map((uri) => ({ name: uri.split('/').at(-1) })),
-  })),
-  File: jest.fn((...segments) => {
-    const uri = segments.join('/');
-    return {
-      uri,
-      exists: mockFileTexts.has(uri),
-      create: () => mockFileTexts.set(uri, ''),
-      delete: () => mockFileTexts.delete(uri),
-      textSync: () => mockFileTexts.get(uri),
-      writeSync(text) {
-        mockFileTexts.set(uri, mockDisk.isFull ? '' : text);
-        if (mockDisk.isFull) throw new Error('No space left on device');
-      },
-      moveSync(destination) {
-        mockFileTexts.set(destination.uri, mockFileTexts.get(uri));
-        mockFileTexts.delete(uri);
-      },
-    };
-  }),
-}));
+jest.mock('expo-file-system', () => require('../../../test/file-system-mock').fileSystemMock);
 
 const ENTRY = ['data/gpsLocation', 'text'];
 
 beforeEach(async () => {
-  mockFileTexts.clear();
-  mockDisk.isFull = false;
+  fileTexts.clear();
+  disk.isFull = false;
   await deviceOnlyStorage.writeEntries([ENTRY]);
 });
 
 it('writes into the directory that the system does not back up', () => {
-  expect([...mockFileTexts.keys()]).toEqual(['file:///documents/device-only/data.gpsLocation']);
+  expect([...fileTexts.keys()]).toEqual(['file:///documents/device-only/data.gpsLocation']);
 });
 
 it('reads the entries with a key prefix', async () => {
@@ -54,7 +28,7 @@ it('removes an entry and ignores an absent key', async () => {
 });
 
 it('keeps the stored text when a write fails', async () => {
-  mockDisk.isFull = true;
+  disk.isFull = true;
 
   await expect(deviceOnlyStorage.writeEntries([['data/gpsLocation', 'new text']])).rejects.toThrow('full');
 

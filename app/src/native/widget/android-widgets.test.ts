@@ -2,11 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppRegistry, NativeModules, Platform } from 'react-native';
 
 import { createTestSnapshot, SNAPSHOT_NOW } from '../../../test/create-test-snapshot';
+import { fileSystemMock, fileTexts } from '../../../test/file-system-mock';
 import { WIDGET_NAMES } from '../../domain/widgets/widget-snapshot';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('expo-file-system', () => require('../../../test/file-system-mock').fileSystemMock);
 
 const SIZE = { width: 320, height: 180 };
 const nativeModule = {
@@ -34,9 +36,9 @@ const listTextProps = (node) =>
   node.type === 'TextWidget' ? [node.props] : node.children.flatMap(listTextProps);
 const listTexts = (node) => listTextProps(node).map(({ text }) => text);
 
-beforeEach(async () => {
+beforeEach(() => {
   jest.useFakeTimers({ now: SNAPSHOT_NOW });
-  await AsyncStorage.clear();
+  fileTexts.clear();
   nativeModule.drawWidgetById.mockClear();
 });
 
@@ -44,9 +46,19 @@ it.each(WIDGET_NAMES)('makes %s ask to open the app before the first snapshot', 
   expect(listTexts((await refreshWidget(name)).light)).toEqual(['افتح التطبيق\nOpen the app']);
 });
 
+it('leaves no snapshot in the storage that the system backs up', async () => {
+  await AsyncStorage.setItem('widgets/snapshot-v1', '{}');
+
+  await androidWidgets.writeSnapshot(createTestSnapshot('en'));
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
 it('asks to open the app when the snapshot cannot be read', async () => {
   await androidWidgets.writeSnapshot(createTestSnapshot('en'));
-  AsyncStorage.getItem.mockRejectedValueOnce(new Error('database is locked'));
+  fileSystemMock.File.mockImplementationOnce(() => {
+    throw new Error('Read failed');
+  });
 
   expect(listTexts((await refreshWidget('PrayerTimesWidget')).light)).toEqual(['افتح التطبيق\nOpen the app']);
 });

@@ -16,6 +16,7 @@ import {
 import { consoleLogger } from '../../services/console-logger';
 import type { HomeScreenWidgets } from '../../services/widget-services';
 import { renderAndroidWidget } from '../../widgets/android/render-android-widget';
+import { deviceOnlyStorage } from '../backup/device-only-storage';
 
 /** Change the version with the shape of WidgetSnapshot: after an update, the handler can run before the app. */
 const SNAPSHOT_KEY = 'widgets/snapshot-v1';
@@ -23,8 +24,8 @@ const SNAPSHOT_KEY = 'widgets/snapshot-v1';
 /** Resolves to null for a missing or unreadable snapshot, so that a prompt replaces the previous image. */
 async function readSnapshot(): Promise<WidgetSnapshot | null> {
   try {
-    const text = await AsyncStorage.getItem(SNAPSHOT_KEY);
-    return text === null ? null : (JSON.parse(text) as WidgetSnapshot);
+    const [entry] = await deviceOnlyStorage.readEntries(SNAPSHOT_KEY);
+    return entry ? (JSON.parse(entry[1]) as WidgetSnapshot) : null;
   } catch (error) {
     consoleLogger.logWarning(`Reading key=${SNAPSHOT_KEY} failed`, error);
     return null;
@@ -39,7 +40,9 @@ function renderCurrentContent(snapshot: WidgetSnapshot | null, widgetInfo: Widge
 export const androidWidgets: HomeScreenWidgets = {
   platform: 'android',
   async writeSnapshot(snapshot) {
-    await AsyncStorage.setItem(SNAPSHOT_KEY, JSON.stringify(snapshot));
+    // The city and the times reveal the GPS position, so the snapshot must leave AsyncStorage, which is backed up.
+    await deviceOnlyStorage.writeEntries([[SNAPSHOT_KEY, JSON.stringify(snapshot)]]);
+    await AsyncStorage.removeItem('widgets/snapshot-v1');
     await Promise.all(
       WIDGET_NAMES.map((widgetName) =>
         requestWidgetUpdate({

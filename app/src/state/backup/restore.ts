@@ -11,6 +11,7 @@ import { reloadForDirectionAtom } from '../launch/reload';
 import { clearUndoStackAtom } from '../core/undo';
 import { manualLocationAtom } from '../location/location';
 import { localeAtom } from '../settings/locale';
+import { completeOnboardingStepAtom } from '../settings/onboarding';
 import { writeAtomicallyAtom } from '../storage/atomic-write';
 import { acknowledgeDamageAtom, repairInvalidTextsAtom } from '../storage/damaged-data';
 import { DATA_KEY_PREFIX, repositoryAtom } from '../storage/repository';
@@ -26,7 +27,7 @@ import {
   hasDivergedAtom,
   syncStateAtom,
 } from './backup-state';
-import { skipRestoredStepsAtom } from './first-launch';
+import { isFirstLaunchAtom } from './first-launch';
 import { listRollbackChanges } from './rollback-copies';
 
 /** A validated backup. `etag` is of the account's current document. */
@@ -100,7 +101,7 @@ export const restoreBackupAtom = createBackupAction(async (get, set, candidate: 
     ...addMissingLocation(get, candidate.backup.records),
     ...(await createSyncRecords(get, candidate)),
   ]);
-  set(skipRestoredStepsAtom);
+  if (get(isFirstLaunchAtom)) set(completeOnboardingStepAtom, 'language');
   void set(backUpIfDueAtom);
   get(servicesAtom).toast.showMessage(get(localeAtom).t('backup.restore.done'), 'success');
   await set(reloadForDirectionAtom, get(localeAtom).isRightToLeft);
