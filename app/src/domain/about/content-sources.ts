@@ -21,6 +21,8 @@ export const CONTENT_SOURCES = {
       url: 'https://github.com/abualif120/malaysia-waktu-solat-dataset',
     },
     { id: 'cities', licence: 'CC BY 4.0', url: 'https://www.geonames.org' },
+    { id: 'borders', licence: 'ISC', url: 'https://github.com/rapideditor/country-coder' },
+    { id: 'timeZoneRules', licence: 'MIT', url: 'https://momentjs.com/timezone' },
     { id: 'timeZones', licence: 'CC0, ODbL', url: 'https://github.com/photostructure/tz-lookup' },
     { id: 'magneticModel', licence: 'MIT', url: 'https://github.com/dpyeates/magvar' },
   ],

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useLocale } from '../../state/settings/locale';
 import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
-import { formatCityRegion } from './format-location';
+import { formatCityRegions } from './format-location';
 
 export function CityList({
   title,
@@ -16,6 +16,7 @@ export function CityList({
   onSelect: (city: City) => void;
 }): ReactNode {
   const locale = useLocale();
+  const regions = formatCityRegions(cities, locale);
   return (
     <ListSection title={title}>
       {cities.map((city, index) => (
@@ -23,7 +24,7 @@ export function CityList({
         <ListRow
           key={index}
           title={locale.localize(city.name)}
-          subtitle={formatCityRegion(city, cities, locale)}
+          subtitle={regions[index]}
           onPress={() => onSelect(city)}
         />
       ))}

@@ -1,25 +1,26 @@
 import { getCountryName } from '@remembrance/content/cities/cities';
+import { toCityKey } from '@remembrance/content/cities/city-key';
 import type { City } from '@remembrance/content/types/city';
 
 import type { Coordinates } from '../../domain/location/coordinates';
 import type { Locale } from '../../i18n/locale';
 
-/** Returns the country of `city`, and what else distinguishes it from its namesakes among `cities`. */
-export function formatCityRegion(city: City, cities: City[], locale: Locale): string {
+/** Returns the country of each city, and what else distinguishes it from its namesakes among `cities`. */
+export function formatCityRegions(cities: City[], locale: Locale): string[] {
   const { language, localize, formatDetails } = locale;
-  const namesakes = cities.filter(
-    (other) =>
-      other !== city &&
-      other.countryCode === city.countryCode &&
-      localize(other.name) === localize(city.name),
-  );
-  const details = [getCountryName(city.countryCode, language)];
-  const province = city.stateCode ?? (namesakes.length > 0 ? city.provinceName : null);
-  if (province !== null) details.push(province);
-  if (namesakes.some((other) => other.provinceName === city.provinceName)) {
-    details.push(formatCoordinates(city, locale));
-  }
-  return formatDetails(details);
+  const keys = cities.map(({ countryCode, name }) => countryCode + toCityKey(localize(name)));
+  return cities.map((city, index) => {
+    const namesakes = cities.filter(
+      (other, otherIndex) => other !== city && keys[otherIndex] === keys[index],
+    );
+    const details = [getCountryName(city.countryCode, language)];
+    const province = city.stateCode ?? (namesakes.length > 0 ? city.provinceName : null);
+    if (province !== null) details.push(province);
+    if (namesakes.some((other) => other.provinceName === city.provinceName)) {
+      details.push(formatCoordinates(city, locale));
+    }
+    return formatDetails(details);
+  });
 }
 
 export function formatCoordinates(

@@ -120,7 +120,9 @@ export const about: ArabicCatalog<typeof english.about> = {
       title: 'التقاويم الهجرية الوطنية',
       credit: 'التواريخ المنشورة من جمع abualif120 و MihrabHQ، والتوقعات بمكتبة Astronomy Engine',
     },
-    cities: { title: 'المدن', credit: 'مختارات من GeoNames' },
+    cities: { title: 'المدن', credit: 'مختارات من GeoNames، وبعض الأسماء ترجمة آلية' },
+    borders: { title: 'حدود الدول', credit: 'مكتبة country-coder، لاختيار الإعدادات الافتراضية فقط' },
+    timeZoneRules: { title: 'قواعد المناطق الزمنية', credit: 'قاعدة بيانات IANA من مكتبة Moment Timezone' },
     timeZones: { title: 'حدود المناطق الزمنية', credit: 'مكتبة tz-lookup من بيانات مساهمي OpenStreetMap' },
     magneticModel: {
       title: 'الشمال الجغرافي',

@@ -124,7 +124,9 @@ export const about = {
       title: 'National Hijri calendars',
       credit: 'Published dates collected by abualif120 and MihrabHQ; predictions with Astronomy Engine',
     },
-    cities: { title: 'Cities', credit: 'A selection from GeoNames' },
+    cities: { title: 'Cities', credit: 'A selection from GeoNames. Some names are model-translated.' },
+    borders: { title: 'Country borders', credit: 'country-coder, used only to choose default settings' },
+    timeZoneRules: { title: 'Time zone rules', credit: 'The IANA database, from Moment Timezone' },
     timeZones: { title: 'Time zone boundaries', credit: 'tz-lookup, from data © OpenStreetMap contributors' },
     magneticModel: {
       title: 'True north',
