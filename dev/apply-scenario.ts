@@ -1,7 +1,7 @@
 import { getMajorCity } from '@remembrance/content/cities/major-cities';
 
 import { createCityLocation } from '../app/src/domain/location/user-location';
-import { getDefaultPrayerSettings } from '../app/src/domain/prayer/prayer-settings';
+import { applyUserChanges, getDefaultPrayerSettings } from '../app/src/domain/prayer/prayer-settings';
 import { DEFAULT_DISPLAY_SETTINGS } from '../app/src/domain/settings/display-settings';
 import { encodeStoredValue } from '../app/src/domain/storage/stored-format';
 import { STATE_MODULES } from '../app/src/state/state-modules';
@@ -40,11 +40,8 @@ export function applyScenario(services: FakeServices, scenario: Scenario): FakeS
   if (city) storeValue(services, 'manualLocation', createCityLocation(city));
   if (!isFirstLaunch) {
     const defaults = getDefaultPrayerSettings(city?.countryCode ?? '');
-    storeValue(services, 'prayerSettings', {
-      ...defaults,
-      ...prayerSettings,
-      offsets: { ...defaults.offsets, ...prayerSettings?.offsets },
-    });
+    const offsets = { ...defaults.offsets, ...prayerSettings?.offsets };
+    storeValue(services, 'prayerSettings', applyUserChanges(defaults, { ...prayerSettings, offsets }));
     storeValue(services, 'onboardingStep', 'complete');
   }
   for (const [key, value] of Object.entries(scenario.storedValues ?? {})) storeValue(services, key, value);

@@ -42,8 +42,8 @@ describe('first launch', () => {
 
 describe('the sheet of a prayer', () => {
   it.each([
-    ['Dhuhr', { city: 'Amman' }, 'This time follows “Ministry of Awqaf, Jordan”.'],
-    ['Dhuhr', { city: 'Baghdad' }, 'This time follows “Iraq (approximate)”.'],
+    ['Dhuhr', { city: 'Amman' }, 'This time follows the method “Ministry of Awqaf, Jordan”.'],
+    ['Dhuhr', { city: 'Baghdad' }, 'This time follows the method “Iraq (approximate)”.'],
     ['Isha', { city: 'Makkah', now: RAMADAN }, /^In Ramadan, “Umm al-Qura” sets Isha later, 120 minutes/],
     ['Isha', { city: 'Amsterdam', now: '2027-06-13T10:00:00Z' }, /estimated by the rule “By twilight angle”/],
     ['Isha', { prayerSettings: { offsets: { isha: 5 } } }, /with your adjustment of .?\+5.? min/],

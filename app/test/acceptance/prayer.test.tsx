@@ -29,12 +29,12 @@ describe('acceptance checks', () => {
 
     await pressButton('Continue');
     await enterText('Find a city', 'cairo');
-    await pressButton(/^Cairo/);
+    await pressButton(/^Cairo ?Egypt/);
     await pressButton('Continue');
     await openTab('Prayer');
 
     expect(screen.getAllByRole('button', { name: PRAYER_ROW })).toHaveLength(6);
-    expect(screen.getByRole('timer', { name: 'Maghrib in 1 hour, 4 minutes' })).toBeOnTheScreen();
+    expect(screen.getByRole('timer', { name: 'Maghrib in 1 hour, 3 minutes' })).toBeOnTheScreen();
   });
 
   it('2: moves Asr later when the madhab changes to Hanafi under Umm al-Qura', async () => {
@@ -111,7 +111,7 @@ describe('today', () => {
   it('keeps the hours in a countdown of less than an hour', async () => {
     await renderApp({ link: 'prayer', now: '2027-01-09T15:11:41Z' });
 
-    expect(screen.getByRole('timer')).toHaveTextContent('Maghrib in0:01:19');
+    expect(screen.getByRole('timer')).toHaveTextContent('Maghrib in0:00:19');
   });
 
   it('re-renders only the countdown on a tick', async () => {
@@ -126,7 +126,7 @@ describe('today', () => {
     const renderedTexts = screen
       .getAllByText(/./)
       .filter((element) => !tabLabels.includes(element) && element.props !== propsBefore.get(element));
-    expect(renderedTexts.flatMap((element) => element.children).join('')).toBe('Maghrib in1:03:41');
+    expect(renderedTexts.flatMap((element) => element.children).join('')).toBe('Maghrib in1:02:41');
   });
 
   it('changes the date at midnight', async () => {

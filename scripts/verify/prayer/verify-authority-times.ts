@@ -25,7 +25,7 @@ export function readAuthorityCities(): AuthorityCity[] {
 }
 
 /** Pakistan's table prints the zenith in place of Dhuhr, which begins a minute later. */
-function replaceZenithWithDhuhr(city: AuthorityCity): AuthorityCity {
+export function replaceZenithWithDhuhr(city: AuthorityCity): AuthorityCity {
   if (city.countryCode !== 'PK') return city;
   const dhuhrIndex = PRAYER_TIME_NAMES.indexOf('dhuhr');
   return {

@@ -56,6 +56,17 @@ it('keeps the Dhuhr of Karachi a minute after the zenith', () => {
   expect(differenceInMinutes(getDhuhr('PK'), getDhuhr('EG'))).toBe(1);
 });
 
+it('puts the Maghrib of Amman at the minute of its zone', () => {
+  const { maghrib } = calculatePrayerTimes(
+    '2027-02-08',
+    { ...AMMAN, elevationMeters: 757 },
+    getDefaultPrayerSettings('JO'),
+  );
+
+  // Calculated at the zone's point and horizon in MihrabHQ/mihrab-methods: 32.017° N, 35.832° E, 1.24° lower.
+  expect(formatClock(maghrib, AMMAN.timeZone)).toBe('18:23');
+});
+
 describe('elevation', () => {
   const getMaghrib = (countryCode: string, elevationMeters?: number) =>
     calculatePrayerTimes('2027-02-08', { ...AMMAN, elevationMeters }, getDefaultPrayerSettings(countryCode))

@@ -25,7 +25,7 @@ export const prayer = {
   asrOptions: { shafi: '{{time}} Standard', hanafi: '{{time}} Hanafi' },
   timesStep: {
     title: 'Which times does your mosque use?',
-    hint: 'Not sure? Keep the first one. You can change it later in More.',
+    hint: 'Not sure? Keep the first one. You can change it later.',
   },
   upgrade: {
     title: 'Your prayer times have changed',
@@ -36,7 +36,7 @@ export const prayer = {
     decline: 'Change back',
   },
   origin: {
-    method: 'This time follows “{{method}}”.',
+    method: 'This time follows the method “{{method}}”.',
     interval: '“{{method}}” sets Isha {{minutes}} minutes after Maghrib.',
     ramadanInterval: 'In Ramadan, “{{method}}” sets Isha later, {{minutes}} minutes after Maghrib.',
     methodRule: 'This time is estimated by the rule that “{{method}}” has for places far from the equator.',
@@ -45,7 +45,7 @@ export const prayer = {
       'The sun barely rises or sets here on this day, so this time is estimated from the nearest place where it does.',
   },
   adjustedOrigin: {
-    method: 'This time follows “{{method}}”, with your adjustment of {{offset}}.',
+    method: 'This time follows the method “{{method}}”, with your adjustment of {{offset}}.',
     interval: '“{{method}}” sets Isha {{minutes}} minutes after Maghrib, and you adjusted it by {{offset}}.',
     ramadanInterval:
       'In Ramadan, “{{method}}” sets Isha later, {{minutes}} minutes after Maghrib, and you adjusted it by {{offset}}.',

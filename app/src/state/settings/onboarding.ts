@@ -13,12 +13,7 @@ export const onboardingStepsAtom = atom((get): OnboardingStep[] => {
 /** Takes the completed step, so that completing it twice skips nothing. */
 export const completeOnboardingStepAtom = atom(null, (get, set, completedStep: OnboardingStep) => {
   const steps = get(onboardingStepsAtom);
-  // A backup restored from the language step can supply the location and its times.
-  const isRestored = completedStep === 'language' && get(locationAtom) !== null;
-  set(
-    onboardingStepAtom,
-    isRestored ? 'notifications' : (steps[steps.indexOf(completedStep) + 1] ?? 'complete'),
-  );
+  set(onboardingStepAtom, steps[steps.indexOf(completedStep) + 1] ?? 'complete');
 });
 
 export const returnFromOnboardingStepAtom = atom(null, (get, set, currentStep: OnboardingStep) => {
