@@ -10,7 +10,7 @@ const IMMUTABLE_FILES = [RECITATION, 'recitations/sample/001.json', 'adhan/sampl
 const MUTABLE_FILES = ['catalog.json', 'feed/daily.json'];
 
 const { server, mediaDirectory } = await setUpBackend();
-for (const file of [...IMMUTABLE_FILES, ...MUTABLE_FILES, '.hidden']) {
+for (const file of [...IMMUTABLE_FILES, ...MUTABLE_FILES, 'editions/catalog.json', '.hidden']) {
   await mkdir(path.dirname(path.join(mediaDirectory, file)), { recursive: true });
   await writeFile(path.join(mediaDirectory, file), '0123456789');
 }
@@ -49,6 +49,10 @@ for (const file of MUTABLE_FILES) {
     assert.equal((await requestMedia(file)).headers['cache-control'], 'public, max-age=300');
   });
 }
+
+it('makes a cache revalidate the edition catalog', async () => {
+  assert.equal((await requestMedia('editions/catalog.json')).headers['cache-control'], 'public, no-cache');
+});
 
 for (const file of ['recitations/sample/002.mp3', '.hidden']) {
   it(`answers an uncacheable 404 for ${file}`, async () => {

@@ -68,3 +68,18 @@ it('rejects a feed above the size limit', async () => {
 
   await expect(mediaSource.fetchDailyFeed()).rejects.toThrow(`more than ${MAX_DAILY_FEED_BYTES} bytes`);
 });
+
+it('lists no editions for a server that has published none', async () => {
+  bodiesByPath = {};
+
+  expect(await mediaSource.listEditions()).toEqual([]);
+});
+
+it('rejects an edition file name that is not safe in a path', async () => {
+  const files = [{ name: '../x', byteCount: 1, sha256: '0'.repeat(64) }];
+  bodiesByPath = {
+    '/media/editions/catalog.json': JSON.stringify({ editions: [{ id: 'en-itani', files }] }),
+  };
+
+  await expect(mediaSource.listEditions()).rejects.toThrow('name');
+});

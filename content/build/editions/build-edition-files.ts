@@ -24,5 +24,5 @@ export async function* buildEditionFiles(
   const { source } = edition;
   if (source.format === 'madinahPageFonts') yield* buildMadinahFiles();
   else if (source.format === 'digitalKhatt') yield* buildDigitalKhattFiles(source, readImportFile);
-  else yield* splitText(await buildEditionText(edition, source, readImportFile));
+  else yield* splitText(await buildEditionText(edition, readImportFile));
 }

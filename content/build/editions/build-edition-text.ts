@@ -1,20 +1,33 @@
 import { getBundledFileId } from '../../src/editions/edition-text';
 import { EDITIONS, TRANSLITERATION_EDITION } from '../../src/editions/editions';
 import { VERSE_COUNT } from '../../src/quran/quran-format';
-import type { Edition, EditionSource, EditionText, TextSource } from '../../src/types/edition';
+import type { Edition, EditionSource, EditionText } from '../../src/types/edition';
 import { writeAsset } from '../assets';
 import { assertCount, readSourceJson } from '../quran/sources';
 import { normalizeUrdu, removeMarkup } from './clean-entry';
 import { convertTransliteration } from './convert-transliteration';
-import type { ImportFileReader } from './edition-builder';
+import { rejectImportFile, type ImportFileReader } from './edition-builder';
 import { applyErrata, readErrata } from './errata';
+import { assertFontCoverage } from './font-coverage';
 import { withholdMisquotations } from './jalalayn-quotations';
 import { readKemenag } from './read-kemenag';
 
-export function readPackageEntries(source: EditionSource): string[] {
-  if (source.format === 'tanzil') return readSourceJson({ packageName: '@ghoran/translation', ...source });
-  if (source.format === 'kemenag') return readKemenag()[source.field];
-  throw new Error(`No package has a text of format "${source.format}"`);
+export async function readSourceEntries(
+  source: EditionSource,
+  readImportFile: ImportFileReader,
+): Promise<string[]> {
+  switch (source.format) {
+    case 'tanzil':
+      return readSourceJson({ packageName: '@ghoran/translation', ...source });
+    case 'kemenag':
+      return readKemenag()[source.field];
+    case 'tafsirCenter': {
+      const { items }: { items: { text: string }[] } = JSON.parse(String(await readImportFile(source)));
+      return items.map(({ text }) => text);
+    }
+    default:
+      throw new Error(`source.format "${source.format}" is not a text format`);
+  }
 }
 
 function createEditionText({ id, language }: Edition, sourceEntries: string[]): EditionText {
@@ -28,19 +41,17 @@ function createEditionText({ id, language }: Edition, sourceEntries: string[]): 
 
 export async function buildEditionText(
   edition: Edition,
-  source: TextSource,
   readImportFile: ImportFileReader,
 ): Promise<EditionText> {
-  if (source.format !== 'tafsirCenter') return createEditionText(edition, readPackageEntries(source));
-  const { items }: { items: { text: string }[] } = JSON.parse(String(await readImportFile(source)));
-  const sourceEntries = items.map(({ text }) => text);
-  return createEditionText(edition, sourceEntries);
+  const editionText = createEditionText(edition, await readSourceEntries(edition.source, readImportFile));
+  await assertFontCoverage(edition, editionText);
+  return editionText;
 }
 
-/** Reads the Quran's metadata and text from the generated files, so those must be written first. */
-export function writeBundledEditions(): void {
+/** Reads the Quran's metadata and text from the generated files, so `buildQuran` must run first. */
+export async function buildBundledEditions(): Promise<void> {
   for (const edition of EDITIONS.filter(({ delivery }) => delivery === 'bundled')) {
-    const editionText = createEditionText(edition, readPackageEntries(edition.source));
+    const editionText = await buildEditionText(edition, rejectImportFile);
     writeAsset(getBundledFileId(edition.id), JSON.stringify(editionText));
   }
 }

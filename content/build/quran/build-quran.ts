@@ -1,5 +1,4 @@
 import { VERSE_COUNT, type QuranMetadata } from '../../src/quran/quran-format';
-import { writeBundledEditions } from '../editions/build-edition-text';
 import { copyGeneratedFile, writeGeneratedJson, writeGeneratedText } from '../files';
 import { createMetadata } from './create-metadata';
 import { createSearchIndex } from './create-search-index';
@@ -32,6 +31,5 @@ export function buildQuran(): void {
   writeGeneratedJson('quran/search/arabic.json', texts);
   writeGeneratedJson('quran/search/modern-spellings.json', modernSpellings);
 
-  writeBundledEditions();
   copyGeneratedFile(resolveVerifiedSource(SOURCES.font), 'fonts/uthmanic-hafs.ttf');
 }

@@ -2,7 +2,8 @@ import { readBundledText } from '@remembrance/content/editions/edition-text';
 import { getEdition } from '@remembrance/content/editions/editions';
 import { nodeContentReader } from '@remembrance/content/files/node-content-reader';
 
-import { readPackageEntries } from '../../../content/build/editions/build-edition-text';
+import { readSourceEntries } from '../../../content/build/editions/build-edition-text';
+import { rejectImportFile } from '../../../content/build/editions/edition-builder';
 import { parseVerseIndex, readErrata } from '../../../content/build/editions/errata';
 import { readReferenceJson } from '../read-reference';
 
@@ -25,7 +26,7 @@ function toComparableText(text: string): string {
 
 /** Counts the verses that the app corrects, and checks each correction against the later Saheeh International. */
 export async function verifyTranslation(): Promise<string[]> {
-  const sourceEntries = readPackageEntries(getEdition(EDITION_ID).source);
+  const sourceEntries = await readSourceEntries(getEdition(EDITION_ID).source, rejectImportFile);
   const entries = await readBundledText(EDITION_ID, nodeContentReader);
   const correctedEntries = entries.filter((entry, verseIndex) => entry !== sourceEntries[verseIndex]);
   console.log(`translation-corrections: ${correctedEntries.length}`);

@@ -1,0 +1,65 @@
+import { getBundledEntry } from '@remembrance/content/editions/test/bundled-texts';
+import { screen } from '@testing-library/react-native';
+
+import { createSampleEditionFiles, getSampleEntry } from '../../../dev/fakes/media/sample-edition-files';
+import { DEFAULT_READER_SETTINGS } from '../../src/domain/quran/reader-settings';
+import { pressButton, pressByRole, renderApp } from '../render-app';
+
+const mediaSource = { editionFiles: createSampleEditionFiles(['ru-kuliev', 'en-mukhtasar']) };
+
+const chooseTranslations = (...translationIds: string[]) => ({
+  quranReaderSettings: { ...DEFAULT_READER_SETTINGS, translationIds },
+});
+
+it('shows Urdu below English in its own font and direction, offline', async () => {
+  await renderApp({
+    link: 'quran/112',
+    storedValues: chooseTranslations('en-sahih', 'ur-jalandhry'),
+    fakes: { network: { isConnected: false } },
+  });
+
+  expect(await screen.findByText(`1 ${getBundledEntry('en-sahih', 112, 1)}`)).toBeOnTheScreen();
+  expect(screen.getByText(`1 ${getBundledEntry('ur-jalandhry', 112, 1)}`)).toHaveStyle({
+    fontFamily: 'NotoNastaliqUrdu_400Regular',
+    writingDirection: 'rtl',
+  });
+});
+
+it('says that a faulty verse is withheld', async () => {
+  await renderApp({ link: 'quran/13', storedValues: chooseTranslations('bn-muhiuddin') });
+
+  expect(await screen.findByText(/^Muhiuddin Khan: our copy of this verse is faulty/)).toBeOnTheScreen();
+});
+
+it('reads a translation again after a failed read', async () => {
+  const { services } = await renderApp({
+    link: 'quran/112',
+    fakes: { contentReader: { isUnreadable: true } },
+  });
+  await screen.findByText('Saheeh International could not be opened.');
+  services.contentReader.isUnreadable = false;
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText(`1 ${getBundledEntry('en-sahih', 112, 1)}`)).toBeOnTheScreen();
+});
+
+it('gives an English reader al-Mukhtasar with one tap in the tafsir sheet', async () => {
+  await renderApp({ link: 'quran/1', fakes: { mediaSource } });
+  await pressButton(/^Verse 2,/);
+
+  await pressButton('Download Tafsir al-Mukhtasar');
+
+  expect(await screen.findByText(getSampleEntry('en-mukhtasar', 1))).toBeOnTheScreen();
+});
+
+it('deletes a downloaded translation after a confirmation', async () => {
+  const { services } = await renderApp({ link: 'translations', fakes: { mediaSource } });
+  await pressByRole('checkbox', /Russian/);
+  await screen.findByText(/^Downloaded/);
+
+  await pressButton('Delete Elmir Kuliev');
+  await pressButton('Delete');
+
+  expect(services.mediaFiles.files).toEqual({});
+});

@@ -1,0 +1,61 @@
+import { getEdition } from '@remembrance/content/editions/editions';
+
+import { DEFAULT_READER_SETTINGS } from '../../app/src/domain/quran/reader-settings';
+import { createSampleEditionFiles } from '../../dev/fakes/media/sample-edition-files';
+import { defineScene, type SceneContext } from '../support/define-scene';
+
+const mediaSource = {
+  editionFiles: createSampleEditionFiles([
+    'hi-farooq',
+    'fa-fooladvand',
+    'ru-kuliev',
+    'es-garcia',
+    'en-mukhtasar',
+  ]),
+};
+
+function createScenario(readerSettings = {}) {
+  const quranReaderSettings = { ...DEFAULT_READER_SETTINGS, mode: 'verses', ...readerSettings };
+  return { storedValues: { quranReaderSettings }, fakes: { mediaSource } };
+}
+
+async function openTafsirSheet({ openApp, pressControl, page, t }: SceneContext) {
+  await openApp('quran/4', createScenario());
+  await pressControl(`${t('quran.verse', { ayah: 1 })},`);
+  await page
+    .getByRole('dialog')
+    .getByText(t('quran.verse', { ayah: 1 }))
+    .waitFor();
+}
+
+defineScene('editions-translations', ({ openApp }) => openApp('translations', createScenario()));
+
+defineScene('editions-translations-offline', async ({ openApp, page, t }) => {
+  await openApp('translations', { fakes: { network: { isConnected: false } } });
+  await page.getByText(t('editions.offline')).scrollIntoViewIfNeeded();
+});
+
+defineScene('editions-download-states', async ({ openApp, pressControl, page, language }) => {
+  const chooseEdition = (editionId: string) => pressControl(getEdition(editionId).name[language], 'checkbox');
+  await openApp('translations', { fakes: { mediaSource, fileFetcher: { maxResponseCount: 6 } } });
+  await chooseEdition('hi-farooq');
+  await chooseEdition('fa-fooladvand');
+  await page.evaluate(() => (window.fakes.mediaFiles.freeByteCount = 0));
+  await chooseEdition('es-garcia');
+});
+
+defineScene('editions-two-translations', async ({ openApp, page, t }) => {
+  const translationIds = ['bn-muhiuddin', 'ur-jalandhry'];
+  await openApp(
+    'quran/67',
+    createScenario({ translationIds, showsTranslation: true, showsTransliteration: true }),
+  );
+  await page.getByRole('button', { name: `${t('quran.verse', { ayah: 1 })},` }).waitFor();
+});
+
+defineScene('editions-tafsir-long-verse', openTafsirSheet);
+
+defineScene('editions-tafsir-choices', async (context) => {
+  await openTafsirSheet(context);
+  await context.pressControl(getEdition('ar-muyassar').name[context.language]);
+});
