@@ -5,7 +5,7 @@ import { estimateDurationSeconds } from './duration';
 import { AFTER_ADHAN_ID, DEFAULT_TASBIH_IDS, IFTAR_ID } from './entry-ids';
 import releasedIds from './released-ids.json';
 import { resolveDhikrText } from './resolve-text';
-import { formatSource, GRADE_NAMES, GRADER_NAMES } from './source-names';
+import { formatSource } from './source-names';
 
 const catalog = listAllAdhkar();
 const hadithEntries = catalog.filter(({ kind }) => kind === 'hadith');

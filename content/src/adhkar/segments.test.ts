@@ -57,6 +57,18 @@ describe('an excerpt of a verse', () => {
     }
   });
 
+  it.each([
+    ['travel-riding', 'Exalted is He'],
+    ['quranic-supplications-hear-and-obey', 'We hear'],
+    ['quranic-supplications-sovereignty', 'O Allah'],
+    ['quranic-supplications-reliance', 'Sufficient for me'],
+    ['quranic-supplications-yusuf', 'Creator of'],
+    ['quranic-supplications-yunus', 'There is no deity'],
+    ['distress-sufficient', 'Sufficient for us'],
+  ])('starts the meaning of %s at "%s"', (id, expected) => {
+    expect(getMeaning(id).slice(0, expected.length)).toBe(expected);
+  });
+
   it('respells only the opening of the transliterated word at which it starts', () => {
     for (const { surah, firstAyah, firstWord } of excerpts.map(({ passage }) => passage)) {
       const word = getBundledEntry('en-transliteration', surah, firstAyah).split(' ')[
