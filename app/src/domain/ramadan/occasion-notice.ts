@@ -5,7 +5,7 @@ import type { IslamicDay } from './islamic-day';
 import { getLastTenNightNumber, getOccasionDay, type OccasionDay } from './occasions';
 
 export type OccasionNotice =
-  { kind: 'night'; nightNumber: number; hasBegun: boolean } | ({ kind: 'day' } & OccasionDay);
+  { kind: 'night'; nightNumber: number; hasBegun: boolean } | ({ kind: 'day'; hasBegun: boolean } & OccasionDay);
 
 /** Returns the one occasion that Home marks. A yearly occasion is also announced during the day before it. */
 export function getOccasionNotice(
@@ -25,5 +25,5 @@ export function getOccasionNotice(
   const prefersNext =
     occasion === null ? nextOccasion?.name !== 'whiteDays' : nextOccasion?.name === 'arafah';
   const shownOccasion = prefersNext ? nextOccasion : occasion;
-  return shownOccasion && { kind: 'day', ...shownOccasion };
+  return shownOccasion && { kind: 'day', hasBegun: !prefersNext, ...shownOccasion };
 }

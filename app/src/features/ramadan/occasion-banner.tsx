@@ -40,13 +40,13 @@ function describeNotice(notice: OccasionNotice, today: CivilDate, locale: Locale
     };
   }
   const day = notice.date > today ? 'tomorrow' : 'today';
+  const dayLabel = t(notice.isExpected ? `occasions.expectedDay.${day}` : `calendar.${day}`);
+  // Eid's note says "No fasting", which must not appear during a fast.
+  const isLastFast = notice.name === 'eidAlFitr' && !notice.hasBegun;
   return {
     icon: OCCASION_ICONS[notice.name],
     title: t(`occasions.names.${notice.name}`),
-    message: formatDetails([
-      t(notice.isExpected ? `occasions.expectedDay.${day}` : `calendar.${day}`),
-      formatOccasionNote(notice, locale),
-    ]),
+    message: isLastFast ? dayLabel : formatDetails([dayLabel, formatOccasionNote(notice, locale)]),
     supplication:
       notice.name === 'arafah' ? { dhikrId: ARAFAH_ID, label: t('occasions.arafahSupplication') } : undefined,
   };
