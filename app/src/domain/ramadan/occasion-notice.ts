@@ -5,7 +5,8 @@ import type { IslamicDay } from './islamic-day';
 import { getLastTenNightNumber, getOccasionDay, type OccasionDay } from './occasions';
 
 export type OccasionNotice =
-  { kind: 'night'; nightNumber: number; hasBegun: boolean } | ({ kind: 'day'; hasBegun: boolean } & OccasionDay);
+  | { kind: 'night'; nightNumber: number; hasBegun: boolean }
+  | ({ kind: 'day'; hasBegun: boolean } & OccasionDay);
 
 /** Returns the one occasion that Home marks. A yearly occasion is also announced during the day before it. */
 export function getOccasionNotice(
