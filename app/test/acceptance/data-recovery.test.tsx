@@ -83,6 +83,16 @@ describe('an imported file', () => {
     expect(screen.getByText(expectedName)).toBeOnTheScreen();
   });
 
+  it('that is a picture is refused as not a backup', async () => {
+    const bytes = Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex');
+    const pickFile = async () => ({ byteCount: bytes.length, readBytes: async () => bytes });
+    await renderApp({ link: 'backup', fakes: { backupFiles: { pickFile } } });
+
+    await pressButton('Import from a file');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/This is not a Remembrance backup/);
+  });
+
   it('with a damaged khatmah leaves the next launch its adhans', async () => {
     const app = await importFile(createKhatmahText('0027-01-03'));
     await pressButton('Restore to this phone');

@@ -18,7 +18,7 @@ import { useBackupFormatters } from './use-backup-formatters';
 
 export function RestoreSection({ runner }: { runner: ActionRunner }): ReactNode {
   const { t } = useLocale();
-  const { formatBackupTime, formatBackupTimeParts } = useBackupFormatters();
+  const { formatBackupTimeParts } = useBackupFormatters();
   const { runningAction, runAction, reviewBackup } = runner;
   const conflict = useAtomValue(conflictAtom);
   const [writeTimes, setWriteTimes] = useState<string[]>([]);

@@ -14,7 +14,7 @@ import { localeAtom } from '../settings/locale';
 import { completeOnboardingStepAtom } from '../settings/onboarding';
 import { writeAtomicallyAtom } from '../storage/atomic-write';
 import { acknowledgeDamageAtom, repairInvalidTextsAtom } from '../storage/damaged-data';
-import { DATA_KEY_PREFIX, repositoryAtom } from '../storage/repository';
+import { DATA_KEY_PREFIX } from '../storage/repository';
 import { listStorageChanges } from '../storage/storage-changes';
 import { backUpIfDueAtom } from './back-up';
 import { createBackupAction, runExclusively } from './backup-action';
