@@ -1,14 +1,20 @@
 import type { Edition } from '@remembrance/content/types/edition';
 import { useAtomValue } from 'jotai/react';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { CheckSquareIcon } from 'phosphor-react-native/src/icons/CheckSquare';
 import { CircleIcon } from 'phosphor-react-native/src/icons/Circle';
+import { SquareIcon } from 'phosphor-react-native/src/icons/Square';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatByteCount } from '../../i18n/format-byte-count';
 import type { Locale } from '../../i18n/locale';
 import { isOnlineAtom } from '../../state/core/device';
-import { getEditionStateAtom, type EditionState } from '../../state/editions/edition-files';
+import {
+  getEditionStateAtom,
+  getEditionStatusAtom,
+  type EditionState,
+} from '../../state/editions/edition-files';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icons/icon';
@@ -16,6 +22,11 @@ import { ROW_STYLE, RowContent } from '../../ui/lists/row-content';
 import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
 import { EditionActions } from './edition-actions';
+
+const ICONS_BY_ROLE = {
+  radio: { selected: CheckCircleIcon, unselected: CircleIcon },
+  checkbox: { selected: CheckSquareIcon, unselected: SquareIcon },
+};
 
 function formatStatus(
   { status, byteCount, storedByteCount }: EditionState,
@@ -58,7 +69,7 @@ interface EditionRowProps {
   edition: Edition;
   title: string;
   subtitle?: string;
-  /** Follows the texts. Omitted with large text, which needs the width. */
+  /** Follows the texts. Omitted with large text and during a download, which need the width. */
   annotation?: ReactNode;
   role: 'radio' | 'checkbox';
   isSelected: boolean;
@@ -76,6 +87,8 @@ export function EditionRow({
   onSelect,
 }: EditionRowProps): ReactNode {
   const { hasLargeText } = useTheme();
+  const status = useAtomValue(getEditionStatusAtom(edition.id));
+  const showsAnnotation = !hasLargeText && (status === 'remote' || status === 'ready');
   return (
     <View style={!hasLargeText && styles.container}>
       <Touchable
@@ -85,14 +98,14 @@ export function EditionRow({
         style={[ROW_STYLE, !hasLargeText && styles.choice]}
       >
         {isSelected ? (
-          <Icon icon={CheckCircleIcon} size={24} weight="fill" color="primary" />
+          <Icon icon={ICONS_BY_ROLE[role].selected} size={24} weight="fill" color="primary" />
         ) : (
-          <Icon icon={CircleIcon} size={24} weight="light" color="outline" />
+          <Icon icon={ICONS_BY_ROLE[role].unselected} size={24} weight="light" color="outline" />
         )}
         <RowContent title={title} subtitle={subtitle}>
           <EditionStatusText edition={edition} />
         </RowContent>
-        {!hasLargeText && annotation}
+        {showsAnnotation && annotation}
       </Touchable>
       {edition.delivery !== 'bundled' && <EditionActions edition={edition} />}
     </View>

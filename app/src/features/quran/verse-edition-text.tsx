@@ -5,6 +5,7 @@ import { useAtom, useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 
+import { truncateText } from '../../domain/adhkar/truncate-text';
 import { getEditionTextAtom } from '../../state/editions/edition-texts';
 import { useLocale } from '../../state/settings/locale';
 import { Banner } from '../../ui/feedback/banner';
@@ -31,13 +32,15 @@ function formatVerseNumbers({ firstAyah, lastAyah }: EditionPassage): string {
   return firstAyah === lastAyah ? `${firstAyah}` : `${firstAyah}–${lastAyah}`;
 }
 
-interface VerseEditionTextProps extends Pick<ScriptTextProps, 'scale' | 'numberOfLines'> {
+interface VerseEditionTextProps extends Pick<ScriptTextProps, 'scale'> {
   edition: Edition;
   verse: VerseReference;
+  /** Shows only the opening words, within this many characters. */
+  maxLength?: number;
 }
 
 /** A verse in a translation or the transliteration, or a note that it is withheld. Nothing until it is loaded. */
-export function VerseEditionText({ edition, verse, ...textProps }: VerseEditionTextProps): ReactNode {
+export function VerseEditionText({ edition, verse, scale, maxLength }: VerseEditionTextProps): ReactNode {
   const { t, localize } = useLocale();
   const styles = useStyles();
   const editionText = useAtomValue(getEditionTextAtom(edition.id)).value;
@@ -55,12 +58,12 @@ export function VerseEditionText({ edition, verse, ...textProps }: VerseEditionT
     <ScriptText
       language={edition.language}
       color={isTranslation ? 'textSecondary' : 'accentText'}
-      {...textProps}
+      scale={scale}
     >
       {isTranslation && (
         <NativeText style={styles.verseNumbers}>{`${formatVerseNumbers(passage)}  `}</NativeText>
       )}
-      {passage.text}
+      {maxLength === undefined ? passage.text : truncateText(passage.text, maxLength)}
     </ScriptText>
   );
 }

@@ -92,13 +92,11 @@ export const preferredTafsirAtom = atom(
 );
 
 /** The checked row of the tafsir list. */
-export const selectedTafsirAtom = atom((get) => {
-  const editions = get(getOfferedEditionsAtom('tafsir'));
-  const preferredEdition = get(preferredTafsirAtom);
-  return editions.includes(preferredEdition)
-    ? preferredEdition
-    : editions.find(({ delivery }) => delivery === 'bundled');
-});
+export const selectedTafsirAtom = atom(
+  (get) =>
+    findChosenEdition(get, 'tafsir', get(preferredTafsirAtom).id) ??
+    listEditions('tafsir').find(({ delivery }) => delivery === 'bundled'),
+);
 
 export const selectTafsirAtom = atom(null, (_get, set, edition: Edition) => {
   set(updateReaderSettingsAtom, { tafsirId: edition.id });

@@ -16,7 +16,7 @@ export const SCRIPT_TYPEFACES = {
   nastaliq: {
     fontFamily: 'NotoNastaliqUrdu_400Regular',
     direction: 'rtl',
-    sizeFactor: 1.07,
+    sizeFactor: 1.15,
     lineHeightEm: 2.5,
   },
   bengali: {
