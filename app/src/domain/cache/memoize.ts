@@ -1,5 +1,5 @@
 /** Returns `calculateValue` with a cache of every result. */
-export function memoize<Key, Value>(calculateValue: (key: Key) => Value): (key: Key) => Value {
+export function memoizeFunction<Key, Value>(calculateValue: (key: Key) => Value): (key: Key) => Value {
   const cache = new Map<Key, Value>();
   return (key) => {
     const value = cache.get(key) ?? calculateValue(key);

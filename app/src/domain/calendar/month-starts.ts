@@ -9,7 +9,7 @@ import {
 } from '@remembrance/content/hijri/month-run';
 import { loadNationalCalendars } from '@remembrance/content/hijri/national-calendars';
 
-import { memoize } from '../cache/memoize';
+import { memoizeFunction } from '../cache/memoize';
 
 /** Returns the epoch day on which the Hijri month `monthIndex` starts. */
 export type MonthStartResolver = (monthIndex: number) => number;
@@ -17,7 +17,7 @@ export type MonthStartResolver = (monthIndex: number) => number;
 const UNIX_EPOCH_JULIAN_DAY = 2_440_588;
 const ummAlQura = new IslamicUmalquraCalendar();
 
-const getUmmAlQuraStart: MonthStartResolver = memoize((monthIndex) => {
+const getUmmAlQuraStart: MonthStartResolver = memoizeFunction((monthIndex) => {
   const { year, month } = fromMonthIndex(monthIndex);
   return ummAlQura.toJulianDay(new CalendarDate(ummAlQura, year, month, 1)) - UNIX_EPOCH_JULIAN_DAY;
 });
@@ -47,6 +47,6 @@ export function overrideMonthStarts(getBaseStart: MonthStartResolver, runs: Mont
 }
 
 /** Returns the starts of a calendar before announcements and the offset. Outside its table they are Umm al-Qura's. */
-export const getPredictedStartResolver = memoize((calendarId: string) =>
+export const getPredictedStartResolver = memoizeFunction((calendarId: string) =>
   overrideMonthStarts(getUmmAlQuraStart, loadNationalCalendars()[calendarId] ?? []),
 );

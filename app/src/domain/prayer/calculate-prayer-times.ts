@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
-import { memoize } from '../cache/memoize';
+import { memoizeFunction } from '../cache/memoize';
 import { fromEpochDay, toEpochDay, type CivilDate } from '../calendar/civil-date';
 import { getRamadanCertainty } from '../calendar/day-certainty';
 import { createHijriCalendar, isRamadan } from '../calendar/hijri';
@@ -39,14 +39,14 @@ export function createPrayerCalculator(location: PrayerLocation, settings: Praye
   const calculateMethodTimes = createMethodCalculator(location, settings);
   const hijriCalendar = createHijriCalendar(settings);
 
-  const getMethodTimes = memoize((epochDay: number) =>
+  const getMethodTimes = memoizeFunction((epochDay: number) =>
     calculateMethodTimes(
       toSolarEpochDay(epochDay, location),
       isRamadan(fromEpochDay(epochDay), hijriCalendar),
     ),
   );
 
-  const getPrayerTimes = memoize((epochDay: number): PrayerTimes => {
+  const getPrayerTimes = memoizeFunction((epochDay: number): PrayerTimes => {
     const days = getNeighborhood(getMethodTimes, epochDay);
     const { epochMinutes, estimatedTimeNames } = days.current;
     const date = fromEpochDay(epochDay);

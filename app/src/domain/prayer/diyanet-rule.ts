@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
-import { memoize } from '../cache/memoize';
+import { memoizeFunction } from '../cache/memoize';
 import type { Estimator, EstimatorContext } from './estimator';
 import { getMarginMs } from './method-parameters';
 import { mapPrayerTimeNames, type PrayerTimeName, type TwilightName } from './prayer-times';
@@ -114,7 +114,7 @@ function calculateTwilightMinute(
 
 /** Diyanet's rules for Europe, which docs/prayer-times.md lists. */
 export function createDiyanetEstimator(context: EstimatorContext): Estimator {
-  const getSummer = memoize((solstice: number) => findSummer(context, solstice));
+  const getSummer = memoizeFunction((solstice: number) => findSummer(context, solstice));
   return (epochDay) => {
     const summer = getSummer(findSummerSolstice(epochDay, context.location.latitude));
     const trueMinutes = getUnlimitedMinutes(context, epochDay);

@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { memoize } from '../cache/memoize';
+import { memoizeFunction } from '../cache/memoize';
 import { createEstimator, getNightMs, MAX_NIGHT_PORTIONS } from './high-latitude-rules';
 import { getMarginMs, resolveMethod, type MethodParameters } from './method-parameters';
 import { getMethod, type PrayerSettings } from './prayer-settings';
@@ -40,7 +40,7 @@ export function createMethodCalculator(
   settings: PrayerSettings,
 ): (epochDay: number, isRamadan: boolean) => MethodTimes {
   const method = resolveMethod(getMethod(settings), location);
-  const getSolarDay = memoize((epochDay: number) =>
+  const getSolarDay = memoizeFunction((epochDay: number) =>
     calculateSolarDay(epochDay, location, method, settings.madhab),
   );
   const context = { location, method, getSolarDay };
