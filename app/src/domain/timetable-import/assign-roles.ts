@@ -1,0 +1,128 @@
+import { listRegionalMethods } from '../prayer/country-methods';
+import { PRAYER_NAMES, type PrayerName } from '../prayer/prayer-times';
+import type { ColumnRole, ImportContext } from './import-types';
+import type { MatchedColumn } from './match-column';
+import { calculateMedian, sortBy } from './statistics';
+
+/** A start time is at most this far from the calculated one of the same convention. */
+const MAX_MARGIN_MINUTES = 12;
+/** An imsak that is only a precaution precedes Fajr by less. */
+const MAX_IMSAK_MARGIN_MINUTES = 15;
+
+export interface RoleAssignment {
+  index: number;
+  role: ColumnRole;
+  /** Set if the user must confirm the role. */
+  doubt?: 'fajrOrIqamah' | 'columnRole';
+}
+
+interface PrayerColumns {
+  name: PrayerName;
+  start?: MatchedColumn;
+  iqamah?: MatchedColumn;
+  /** True if another column could be the start. */
+  isStartAmbiguous?: boolean;
+}
+
+function isHanafiAsr({ times, isRounded, label }: MatchedColumn): boolean {
+  const offset = calculateMedian(times.map(({ minute, reference }) => minute - reference.hanafiAsr));
+  return label !== 'iqamah' && !isRounded && Math.abs(offset) <= MAX_MARGIN_MINUTES / 2;
+}
+
+/** Of two Asr starts, keeps that of the user's madhab. */
+function omitOtherAsr(columns: MatchedColumn[], { settings }: ImportContext): MatchedColumn[] {
+  const shafiColumn = columns.find(({ offset }) => offset <= MAX_MARGIN_MINUTES);
+  const hanafiColumn = columns.find(isHanafiAsr);
+  if (shafiColumn === undefined || hanafiColumn === undefined) return columns;
+  return columns.filter((column) => column !== (settings.madhab === 'hanafi' ? shafiColumn : hanafiColumn));
+}
+
+/** `columns` are one prayer's, the earliest first. */
+function splitColumns(name: PrayerName, columns: MatchedColumn[]): PrayerColumns {
+  const marker = columns.find(({ label }) => label === 'imsak' || label === 'sunset');
+  const labelledIqamah = columns.find(({ label }) => label === 'iqamah');
+  const others = columns.filter((column) => column !== marker && column.label !== 'iqamah');
+  const first = others.find(({ label }) => label === 'start') ?? others[0];
+  if (first === undefined) return { name, start: marker, iqamah: labelledIqamah };
+
+  const followsMarker = marker !== undefined && first.offset - marker.offset >= MAX_IMSAK_MARGIN_MINUTES;
+  if (followsMarker && first.label === 'sabah') return { name, start: marker, iqamah: labelledIqamah };
+  const later = others.slice(others.indexOf(first) + 1).filter(({ label }) => label !== 'start');
+  return {
+    name,
+    start: first,
+    iqamah: labelledIqamah ?? later.at(-1),
+    isStartAmbiguous: first.label !== 'start' && (followsMarker || later.length > (labelledIqamah ? 0 : 1)),
+  };
+}
+
+/** A start that is a round time well after the calculated one is the congregation's time. */
+function looksLikeIqamah({ start, iqamah }: PrayerColumns): boolean {
+  return (
+    iqamah === undefined &&
+    start?.isRounded === true &&
+    start.label !== 'start' &&
+    start.offset > MAX_MARGIN_MINUTES / 2
+  );
+}
+
+function findFajrDoubt(
+  { label, isRounded, offset, times }: MatchedColumn,
+  { location }: ImportContext,
+): RoleAssignment['doubt'] {
+  if (label === 'start') return undefined;
+  if (label === 'imsak' && offset < -MAX_MARGIN_MINUTES / 2) return 'columnRole';
+  const hasOneMethod = listRegionalMethods(location.countryCode).length === 1;
+  const isLate = hasOneMethod
+    ? offset > MAX_MARGIN_MINUTES
+    : calculateMedian(times.map(({ minute, reference }) => minute - reference.latestFajr)) >
+      MAX_MARGIN_MINUTES / 2;
+  return (isRounded && offset > 2) || isLate ? 'fajrOrIqamah' : undefined;
+}
+
+/** Decides which column is each prayer's start and iqamah. `isTitledIqamah`: the file's name or title says so. */
+export function assignRoles(
+  columns: MatchedColumn[],
+  context: ImportContext,
+  isTitledIqamah: boolean,
+): RoleAssignment[] {
+  const sortedColumns = sortBy(columns, ({ offset }) => offset);
+  const prayers = PRAYER_NAMES.map((name) => {
+    const prayerColumns = sortedColumns.filter((column) => column.name === name);
+    return splitColumns(name, name === 'asr' ? omitOtherAsr(prayerColumns, context) : prayerColumns);
+  });
+  const iqamahCount = prayers.filter(({ iqamah }) => iqamah !== undefined).length;
+  const roundedCount = prayers.filter(looksLikeIqamah).length;
+  const hasOnlyIqamah = iqamahCount === 0 && roundedCount >= (isTitledIqamah ? 2 : 4);
+  const mayHaveOnlyIqamah = iqamahCount === 0 && !hasOnlyIqamah && (isTitledIqamah || roundedCount >= 2);
+
+  function findStartDoubt(prayer: PrayerColumns, start: MatchedColumn): RoleAssignment['doubt'] {
+    // One unlabelled pair can also be an imsak and Fajr, or a sunset and Maghrib.
+    const isOnlyPair = iqamahCount < 3 && prayer.iqamah !== undefined && prayer.iqamah.label !== 'iqamah';
+    if (prayer.isStartAmbiguous || isOnlyPair) return 'columnRole';
+    const mayBeIqamah = mayHaveOnlyIqamah && start.label !== 'start' && start.offset > MAX_MARGIN_MINUTES / 2;
+    if (prayer.name !== 'fajr') return mayBeIqamah ? 'columnRole' : undefined;
+    if (prayer.iqamah !== undefined && start.label !== 'imsak') return undefined;
+    return mayBeIqamah ? 'fajrOrIqamah' : findFajrDoubt(start, context);
+  }
+
+  const assignments: RoleAssignment[] = [];
+  for (const prayer of prayers) {
+    const { name } = prayer;
+    const isStartIqamah = hasOnlyIqamah || (iqamahCount > 0 && looksLikeIqamah(prayer));
+    const [start, iqamah] = isStartIqamah ? [undefined, prayer.start] : [prayer.start, prayer.iqamah];
+    if (start)
+      assignments.push({
+        index: start.index,
+        role: { kind: 'start', name },
+        doubt: findStartDoubt(prayer, start),
+      });
+    if (iqamah) assignments.push({ index: iqamah.index, role: { kind: 'iqamah', name } });
+  }
+  const [sunrise] = sortBy(
+    columns.filter(({ name }) => name === 'sunrise'),
+    ({ offset }) => Math.abs(offset),
+  );
+  if (sunrise) assignments.push({ index: sunrise.index, role: { kind: 'start', name: 'sunrise' } });
+  return assignments;
+}

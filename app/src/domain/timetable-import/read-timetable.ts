@@ -1,0 +1,105 @@
+import { assignRoles } from './assign-roles';
+import { chooseDatings } from './choose-dates';
+import { findTable, type Table } from './find-table';
+import { readHeaderHints, type HeaderHints } from './header-hints';
+import {
+  TimetableImportError,
+  type Grid,
+  type ImportAnswers,
+  type ImportContext,
+  type ImportedColumn,
+  type ImportQuestion,
+  type TimetableReading,
+} from './import-types';
+import { listDates } from './list-datings';
+import { matchColumn, type MatchedColumn } from './match-column';
+import { readRows } from './read-rows';
+import { createReferenceCalculator, isInRange } from './reference-day';
+import { sampleRows } from './sample-rows';
+import { calculateShare } from './statistics';
+
+const SAMPLE_ROW_COUNT = 62;
+
+type TimeColumn = Omit<ImportedColumn, 'role'> & { hints: HeaderHints };
+
+/** Returns the columns in which most numbers are times. */
+function listTimeColumns({ rows, headers }: Table): TimeColumn[] {
+  return headers.flatMap((header, index) => {
+    const numericRows = rows.filter(({ cells }) => /\p{N}/u.test(cells[index] ?? ''));
+    const timeRows = numericRows.filter(({ minutes }) => minutes[index]?.length);
+    const sampleText = timeRows[0]?.cells[index];
+    if (sampleText === undefined || timeRows.length < 0.75 * numericRows.length) return [];
+    return [{ index, header, sampleText, hints: readHeaderHints(header) }];
+  });
+}
+
+/** Sunrise and sunset do not depend on a method, so they show whether the table is of this place and these dates. */
+function fitsSun(timeColumns: TimeColumn[], matchedColumns: MatchedColumn[]): boolean {
+  const isInRangeAs = (index: number, expectedName: string): boolean =>
+    matchedColumns.some(
+      ({ name, times, ...column }) =>
+        column.index === index &&
+        name === expectedName &&
+        calculateShare(times, ({ minute, reference }) => isInRange(minute, reference.ranges[name])) > 0.3,
+    );
+  const solarColumns = timeColumns.filter(
+    ({ hints }) => hints.name === 'sunrise' || hints.name === 'maghrib',
+  );
+  if (solarColumns.length > 0)
+    return solarColumns.every(({ index, hints }) => isInRangeAs(index, hints.name ?? ''));
+  return matchedColumns.length >= 0.7 * timeColumns.length && matchedColumns.length >= 2;
+}
+
+/** Reads a mosque's timetable. Throws a TimetableImportError if no day of `grid` can be used. */
+export function readTimetable(
+  grid: Grid,
+  context: ImportContext,
+  answers: ImportAnswers = {},
+): TimetableReading {
+  const { firstDate, columnRoles = {} } = answers;
+  const table = findTable(grid);
+  const getReference = createReferenceCalculator(context);
+
+  const datings = chooseDatings(table, context, getReference, firstDate);
+  const [dating = []] = datings;
+  const dates = listDates(dating);
+  if (new Set(dates).size < 0.8 * dates.length) throw new TimetableImportError('repeatedDates');
+
+  const samples = sampleRows(table, dating, getReference, SAMPLE_ROW_COUNT);
+  const timeColumns = listTimeColumns(table);
+  const prayerColumns = timeColumns.filter(({ hints }) => hints.label !== 'other');
+  const matchedColumns = prayerColumns.flatMap(
+    ({ index, hints }) => matchColumn(samples, index, hints) ?? [],
+  );
+  if (!fitsSun(prayerColumns, matchedColumns)) throw new TimetableImportError('timesMismatch');
+  if (datings.length === 1 && dates.every((date) => date < context.today))
+    throw new TimetableImportError('ended');
+
+  const isTitledIqamah = [context.fileName, table.title].some(
+    (text) => readHeaderHints(text).label === 'iqamah',
+  );
+  const assignments = assignRoles(matchedColumns, context, isTitledIqamah).filter(
+    ({ index, role }) =>
+      !(index in columnRoles) &&
+      !Object.values(columnRoles).some((answer) => answer?.kind === role.kind && answer.name === role.name),
+  );
+  const columns = timeColumns.map(({ index, header, sampleText }) => ({
+    index,
+    header,
+    sampleText,
+    role: columnRoles[index] ?? assignments.find((assignment) => assignment.index === index)?.role ?? null,
+  }));
+
+  const questions = matchedColumns.flatMap(({ index, isCertain }): ImportQuestion[] => {
+    const kind = isCertain
+      ? assignments.find((assignment) => assignment.index === index)?.doubt
+      : 'columnRole';
+    return kind === undefined || index in columnRoles ? [] : [{ kind, columnIndex: index }];
+  });
+  if (datings.length > 1)
+    questions.unshift({
+      kind: 'firstDate',
+      suggestions: datings.flatMap((option) => listDates(option).slice(0, 1)),
+    });
+  return { columns, rows: readRows(table, dating, columns, getReference, context), questions };
+}
