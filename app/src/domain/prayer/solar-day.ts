@@ -39,6 +39,7 @@ export interface SolarDay {
 interface DayContext {
   epochDay: number;
   meanNoon: number;
+  noonPosition: SunPosition;
   latitude: number;
   method: MethodParameters;
 }
@@ -64,29 +65,46 @@ function calculateDepressions(
   };
 }
 
-/** Returns the sun's position as the method takes it for `name`, whose event is near `timestamp`. */
+/** Returns the sun's position as the method takes it for `name`, given its position at that event. */
 function getMethodSunPosition(
   { epochDay, meanNoon, method }: DayContext,
   name: PrayerTimeName | 'noonShadow',
-  timestamp: number,
+  eventPosition: SunPosition,
 ): SunPosition {
   const instant = method.sunInstants?.[name];
-  if (instant === undefined) return calculateSunPosition(timestamp);
-  const midnight =
-    instant.clock === 'universal' ? epochDay * millisecondsInDay : meanNoon - millisecondsInDay / 2;
-  const position = calculateSunPosition(midnight + instant.hour * millisecondsInHour);
-  const { onlyValue } = instant;
-  return onlyValue ? { ...calculateSunPosition(timestamp), [onlyValue]: position[onlyValue] } : position;
+  if (instant === undefined) return eventPosition;
+  const { clock, hour, onlyValue } = instant;
+  const midnight = clock === 'universal' ? epochDay * millisecondsInDay : meanNoon - millisecondsInDay / 2;
+  const position = calculateSunPosition(midnight + hour * millisecondsInHour);
+  return onlyValue ? { ...eventPosition, [onlyValue]: position[onlyValue] } : position;
+}
+
+function estimateEvent(
+  context: DayContext,
+  name: PrayerTimeName,
+  altitude: number,
+  position: SunPosition,
+): number {
+  const { declination, equationOfTimeMs } = getMethodSunPosition(context, name, position);
+  const hourAngleMs = calculateHourAngleMs(context.latitude, declination, altitude);
+  return context.meanNoon - equationOfTimeMs + HOUR_ANGLE_SIGNS[name] * hourAngleMs;
 }
 
 /** Returns the timestamp at which the sun passes `altitude`, on the side of noon that `name` is on. */
 function calculateEvent(context: DayContext, name: PrayerTimeName, altitude: number): number {
-  const refineEstimate = (timestamp: number): number => {
-    const { declination, equationOfTimeMs } = getMethodSunPosition(context, name, timestamp);
-    const hourAngleMs = calculateHourAngleMs(context.latitude, declination, altitude);
-    return context.meanNoon - equationOfTimeMs + HOUR_ANGLE_SIGNS[name] * hourAngleMs;
-  };
-  return refineEstimate(refineEstimate(context.meanNoon));
+  const firstEstimate = estimateEvent(context, name, altitude, context.noonPosition);
+  return estimateEvent(context, name, altitude, calculateSunPosition(firstEstimate));
+}
+
+/** adhan takes the sun's position at the event itself. */
+function canUseAdhan(method: MethodParameters, name: PrayerTimeName): boolean {
+  return method.sunInstants?.[name] === undefined;
+}
+
+function calculateAngleExcess(context: DayContext, name: TwilightName, angle: number): number {
+  const { declination } = getMethodSunPosition(context, name, context.noonPosition);
+  const divergenceDegrees = canUseAdhan(context.method, name) ? ADHAN_DIVERGENCE_DEGREES : 0;
+  return calculateMidnightDepression(context.latitude, declination) - angle - divergenceDegrees;
 }
 
 /** Calculates the day whose mean solar noon is on the UTC day `epochDay`. */
@@ -98,25 +116,17 @@ export function calculateSolarDay(
 ): SolarDay {
   const { longitude } = location;
   const meanNoon = epochDay * millisecondsInDay + getMeanNoonUtcMinute(longitude) * millisecondsInMinute;
+  const noonPosition = calculateSunPosition(meanNoon);
   const depressions = calculateDepressions(method, location.elevationMeters);
-  const latitude = clampLatitude(
-    location.latitude,
-    calculateSunPosition(meanNoon).declination,
-    depressions.maghrib,
-  );
-  const context = { epochDay, meanNoon, latitude, method };
-  const getDeclination = (name: TwilightName | 'noonShadow'): number =>
-    getMethodSunPosition(context, name, meanNoon).declination;
-  // adhan takes the sun's position at the event itself.
-  const canUseAdhan = (name: PrayerTimeName): boolean => method.sunInstants?.[name] === undefined;
+  const latitude = clampLatitude(location.latitude, noonPosition.declination, depressions.maghrib);
+  const context = { epochDay, meanNoon, noonPosition, latitude, method };
+  const angleExcess = {
+    fajr: calculateAngleExcess(context, 'fajr', depressions.fajr),
+    isha: calculateAngleExcess(context, 'isha', depressions.isha),
+  };
 
-  const getAngleExcess = (name: TwilightName): number =>
-    calculateMidnightDepression(latitude, getDeclination(name)) -
-    depressions[name] -
-    (canUseAdhan(name) ? ADHAN_DIVERGENCE_DEGREES : 0);
-  const angleExcess = { fajr: getAngleExcess('fajr'), isha: getAngleExcess('isha') };
-
-  const noonAltitude = 90 - Math.abs(latitude - getDeclination('noonShadow'));
+  const noonAltitude =
+    90 - Math.abs(latitude - getMethodSunPosition(context, 'noonShadow', noonPosition).declination);
   const getAsrAltitude = method.hasRefractedAsr ? calculateRefractedAsrAltitude : calculateAsrAltitude;
   const altitudes = {
     fajr: -depressions.fajr,
@@ -127,7 +137,7 @@ export function calculateSolarDay(
     isha: -depressions.isha,
   };
 
-  const adhanEvents = canUseAdhan('isha')
+  const adhanEvents = canUseAdhan(method, 'isha')
     ? calculateAdhanEvents(epochDay, { latitude, longitude }, method, {
         fajr: angleExcess.fajr >= 0 ? depressions.fajr : UNREACHABLE_ANGLE,
         isha: angleExcess.isha >= 0 ? depressions.isha : UNREACHABLE_ANGLE,
@@ -135,7 +145,8 @@ export function calculateSolarDay(
     : {};
   const events = mapPrayerTimeNames(
     (name) =>
-      (canUseAdhan(name) ? adhanEvents[name] : undefined) ?? calculateEvent(context, name, altitudes[name]),
+      (canUseAdhan(method, name) ? adhanEvents[name] : undefined) ??
+      calculateEvent(context, name, altitudes[name]),
   );
   return { events, angleExcess, latitude };
 }
