@@ -14,7 +14,8 @@ export function formatCityRegions(cities: City[], locale: Locale): string[] {
       (other, otherIndex) => other !== city && keys[otherIndex] === keys[index],
     );
     const details = [getCountryName(city.countryCode, language)];
-    const province = city.stateCode ?? (namesakes.length > 0 ? city.provinceName : null);
+    const isProvinceDistinctive = namesakes.some((other) => other.provinceName !== city.provinceName);
+    const province = city.stateCode ?? (isProvinceDistinctive ? city.provinceName : null);
     if (province !== null) details.push(province);
     if (namesakes.some((other) => other.provinceName === city.provinceName)) {
       details.push(formatCoordinates(city, locale));
