@@ -9,9 +9,9 @@ import type { StorageEntry } from '../../services/device-services';
 import { servicesAtom } from '../core/services';
 import { reloadForDirectionAtom } from '../launch/reload';
 import { clearUndoStackAtom } from '../core/undo';
-import { manualLocationAtom } from '../location/location';
+import { locationAtom, manualLocationAtom } from '../location/location';
 import { localeAtom } from '../settings/locale';
-import { completeOnboardingStepAtom } from '../settings/onboarding';
+import { onboardingStepAtom } from '../settings/settings';
 import { writeAtomicallyAtom } from '../storage/atomic-write';
 import { acknowledgeDamageAtom, repairInvalidTextsAtom } from '../storage/damaged-data';
 import { DATA_KEY_PREFIX } from '../storage/repository';
@@ -101,7 +101,7 @@ export const restoreBackupAtom = createBackupAction(async (get, set, candidate: 
     ...addMissingLocation(get, candidate.backup.records),
     ...(await createSyncRecords(get, candidate)),
   ]);
-  if (get(isFirstLaunchAtom)) set(completeOnboardingStepAtom, 'language');
+  if (get(isFirstLaunchAtom)) set(onboardingStepAtom, get(locationAtom) ? 'notifications' : 'location');
   void set(backUpIfDueAtom);
   get(servicesAtom).toast.showMessage(get(localeAtom).t('backup.restore.done'), 'success');
   await set(reloadForDirectionAtom, get(localeAtom).isRightToLeft);
