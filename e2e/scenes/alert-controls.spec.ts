@@ -30,6 +30,11 @@ defineScene('alerts-adhan-bar', async ({ openApp, pressControl, t }) => {
   await openApp(`adhan/maghrib/${Date.parse(MAGHRIB)}`, { now: MAGHRIB, fakes });
   await pressControl(t('common.back'));
 });
+defineScene('alerts-adhan-bar-qibla', async ({ openApp, pressControl, t }) => {
+  await openApp(`adhan/maghrib/${Date.parse(MAGHRIB)}`, { now: MAGHRIB });
+  await pressControl(t('common.back'));
+  await pressControl(t('qibla.title'));
+});
 defineScene('alerts-reminder-added', async (context) => {
   await addReminder(context, {});
   await expect(context.page.getByText(getReminderName(context), { exact: true })).toBeInViewport();

@@ -68,7 +68,7 @@ export function RootNavigator({ startsAtHome, onReady }: RootNavigatorProps): Re
         <Stack.Navigator
           screenOptions={{ headerShown: false }}
           layout={({ state, children }) => (
-            <AdhanDock isAdhanScreenOpen={state.routes[state.index]?.name === 'Adhan'}>{children}</AdhanDock>
+            <AdhanDock routeName={state.routes[state.index]?.name}>{children}</AdhanDock>
           )}
         >
           <Stack.Screen name="Tabs" component={TabsRoute} />

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
 import { AdhkarListScreen } from '../features/adhkar/list/adhkar-list-screen';
+import { AdhanBar } from '../features/alerts/adhan-dock';
 import { MiniPlayer } from '../features/recitation/mini-player';
 import { MoreScreen } from '../features/settings/more-screen';
 import type { TabRoutes } from '../routes/root-routes';
@@ -24,7 +25,8 @@ export function TabNavigator(): ReactNode {
           <ErrorBoundary>
             <MiniPlayer />
           </ErrorBoundary>
-          <TabBar {...props} />
+          <AdhanBar />
+<TabBar {...props} />
         </>
       )}
     >

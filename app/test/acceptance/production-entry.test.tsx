@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { createScenarioServices } from '../../../dev/scenario';
 import { STACK_SCREENS } from '../../src/navigation/stack-screens';
 import { endProcess, launchApp, resetTimers, startProcess } from '../production/app-process';
-import { deliverDueNotifications } from '../production/mock-notifications';
+import { DEFAULT_ACTION_IDENTIFIER, deliverDueNotifications } from '../production/mock-notifications';
 import { mockPhone } from '../production/mock-phone';
 
 /** The route parameters of each screen that requires some. */
@@ -76,8 +76,7 @@ it('goes from the first launch to scheduled adhans', async () => {
 
 describe('a cold start from an adhan notification', () => {
   async function launchFromNotification(phone, notification) {
-    const actionIdentifier = 'expo.modules.notifications.actions.DEFAULT';
-    phone.notifications.lastResponse = { notification, actionIdentifier };
+    phone.notifications.lastResponse = { notification, actionIdentifier: DEFAULT_ACTION_IDENTIFIER };
     return (await launchApp(phone)).navigation.getCurrentRoute();
   }
 

@@ -1,3 +1,5 @@
+export const DEFAULT_ACTION_IDENTIFIER = 'expo.modules.notifications.actions.DEFAULT';
+
 /** The notifications that the operating system holds, which outlast a process of the app. */
 export function createNotificationSystem() {
   return {
@@ -22,7 +24,11 @@ export function deliverDueNotifications(system) {
 
 export function createNotificationsModule(system) {
   return {
-    ...jest.requireActual('expo-notifications'),
+    DEFAULT_ACTION_IDENTIFIER,
+    SchedulableTriggerInputTypes: { DATE: 'date', DAILY: 'daily', WEEKLY: 'weekly' },
+    AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+    AndroidAudioUsage: { ALARM: 4, NOTIFICATION: 5 },
+    AndroidAudioContentType: { SONIFICATION: 4 },
     getPermissionsAsync: async () => ({
       status: system.isPermitted ? 'granted' : 'undetermined',
       canAskAgain: true,

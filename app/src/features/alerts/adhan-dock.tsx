@@ -2,7 +2,6 @@ import { useAtomValue, useSetAtom } from 'jotai/react';
 import { StopCircleIcon } from 'phosphor-react-native/src/icons/StopCircle';
 import type { ReactNode } from 'react';
 
-import type { AdhanCall } from '../../domain/adhan/adhan-link';
 import { useRootNavigation } from '../../routes/root-routes';
 import { playingAdhanAtom } from '../../state/adhan/adhan-playback';
 import { stopSoundAtom } from '../../state/player/sound';
@@ -11,10 +10,15 @@ import { IconButton } from '../../ui/controls/icon-button';
 import { BottomDock } from '../../ui/screen/bottom-dock';
 import { PlaybackBar } from '../../ui/surfaces/playback-bar';
 
-function AdhanBar({ prayer, time }: AdhanCall): ReactNode {
+/** The playing adhan and its Stop button. Renders nothing while none plays. */
+export function AdhanBar(): ReactNode {
   const { t, formatDetails } = useLocale();
   const { navigate } = useRootNavigation();
   const stopSound = useSetAtom(stopSoundAtom);
+  const adhan = useAtomValue(playingAdhanAtom);
+  if (adhan === null) return null;
+
+  const { prayer, time } = adhan;
   const title = t('adhan.label', { prayer: t(`prayer.names.${prayer}`) });
   return (
     <PlaybackBar
@@ -36,16 +40,8 @@ function AdhanBar({ prayer, time }: AdhanCall): ReactNode {
   );
 }
 
-interface AdhanDockProps {
-  /** The adhan screen has its own Stop button. */
-  isAdhanScreenOpen: boolean;
-  children: ReactNode;
-}
-
-/** Keeps a Stop button below every screen while the adhan plays. */
-export function AdhanDock({ isAdhanScreenOpen, children }: AdhanDockProps): ReactNode {
-  const adhan = useAtomValue(playingAdhanAtom);
-  return (
-    <BottomDock content={adhan && !isAdhanScreenOpen ? <AdhanBar {...adhan} /> : null}>{children}</BottomDock>
-  );
+/** Keeps AdhanBar below the screen of `routeName`. The tabs and the adhan screen have their own Stop button. */
+export function AdhanDock({ routeName, children }: { routeName: string | undefined; children: ReactNode }): ReactNode {
+  const isVisible = useAtomValue(playingAdhanAtom) !== null && routeName !== 'Tabs' && routeName !== 'Adhan';
+  return <BottomDock content={isVisible ? <AdhanBar /> : null}>{children}</BottomDock>;
 }
