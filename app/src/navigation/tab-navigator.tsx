@@ -26,7 +26,7 @@ export function TabNavigator(): ReactNode {
             <MiniPlayer />
           </ErrorBoundary>
           <AdhanBar />
-<TabBar {...props} />
+          <TabBar {...props} />
         </>
       )}
     >

@@ -13,6 +13,7 @@ function createStorageModule(entries: Map<string, string>) {
     getAllKeys: async () => [...entries.keys()],
     getItem: async (key) => entries.get(key) ?? null,
     setItem: async (key, text) => void entries.set(key, text),
+    removeItem: async (key) => void entries.delete(key),
     multiGet: async (keys) => keys.map((key) => [key, entries.get(key) ?? null]),
     multiSet: async (pairs) => pairs.forEach(([key, text]) => entries.set(key, text)),
     multiRemove: async (keys) => keys.forEach((key) => entries.delete(key)),
@@ -42,7 +43,7 @@ async function fetchFromBackend(url: string) {
   const reciters = await createScenarioServices().mediaSource.listReciters();
   return {
     status: url.endsWith('/media/catalog.json') ? 200 : 404,
-    text: async () => JSON.stringify({ reciters }),
+    text: async () => JSON.stringify({ reciters, adhanVoices: [] }),
   };
 }
 
@@ -88,6 +89,7 @@ export function mockPhone() {
 
   const moduleFactories = {
     '@react-native-async-storage/async-storage': () => createStorageModule(phone.storageEntries),
+    '@react-native-community/datetimepicker': () => ({}),
     burnt: () => ({ toast: jest.fn() }),
     expo: () => ({
       ...jest.requireActual('expo'),
@@ -97,7 +99,10 @@ export function mockPhone() {
     }),
     'expo-alternate-app-icons': () => ({ getAppIconName: () => null }),
     'expo-asset': createAssetModule,
-    'expo-audio': () => ({}),
+    'expo-audio': () => ({
+      setAudioModeAsync: async () => undefined,
+      createAudioPlaylist: () => ({ addListener: createSubscription }),
+    }),
     'expo-background-task': () => ({
       registerTaskAsync: jest.fn(),
       BackgroundTaskResult: { Success: 1, Failed: 2 },

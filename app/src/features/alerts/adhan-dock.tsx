@@ -41,7 +41,13 @@ export function AdhanBar(): ReactNode {
 }
 
 /** Keeps AdhanBar below the screen of `routeName`. The tabs and the adhan screen have their own Stop button. */
-export function AdhanDock({ routeName, children }: { routeName: string | undefined; children: ReactNode }): ReactNode {
+export function AdhanDock({
+  routeName,
+  children,
+}: {
+  routeName: string | undefined;
+  children: ReactNode;
+}): ReactNode {
   const isVisible = useAtomValue(playingAdhanAtom) !== null && routeName !== 'Tabs' && routeName !== 'Adhan';
   return <BottomDock content={isVisible ? <AdhanBar /> : null}>{children}</BottomDock>;
 }
