@@ -13,7 +13,6 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  locales: { en: './locales/en.json', ar: './locales/ar.json' },
   ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
   android: { package: APPLICATION_ID },
   plugins: [

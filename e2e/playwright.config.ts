@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { LANGUAGES } from '@remembrance/content/types/language';
 
 import { findChromium } from '../scripts/find-chromium';
 import type { VariantOptions } from './support/fixtures';
@@ -40,10 +41,10 @@ export default defineConfig<VariantOptions>({
   },
   projects: [
     { name: 'flows', testDir: 'flows', use: PHONE },
-    createSceneProject('en', PHONE),
-    createSceneProject('ar', { ...PHONE, language: 'ar' }),
-    createSceneProject('en-small', SMALL_PHONE),
-    createSceneProject('ar-small', { ...SMALL_PHONE, language: 'ar' }),
+    ...LANGUAGES.flatMap((language) => [
+      createSceneProject(language, { ...PHONE, language }),
+      createSceneProject(`${language}-small`, { ...SMALL_PHONE, language }),
+    ]),
   ],
   webServer: previewUrl
     ? undefined

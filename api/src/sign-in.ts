@@ -14,7 +14,7 @@ export const codeSchema = z.string().regex(/^\d+$/).length(CODE_LENGTH);
 export const challengeRequestSchema = z.object({
   email: emailSchema,
   /** An absent or unsupported language selects English. */
-  language: z.enum(['en', 'ar']).default('en').catch('en'),
+  language: z.string().default('en').catch('en'),
 });
 
 export type ChallengeRequest = z.infer<typeof challengeRequestSchema>;

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@remembrance/content/types/language';
 import { AndroidConfig, withInfoPlist, withPlugins, type ConfigPlugin } from 'expo/config-plugins';
 
 import englishStrings from '../locales/en.json';
@@ -51,7 +52,7 @@ const withImageSaving: ConfigPlugin = (config) =>
 const withDevice: ConfigPlugin = (config) =>
   withPlugins(config, [
     withImageSaving,
-    ['expo-localization', { supportedLocales: ['en', 'ar'] }],
+    ['expo-localization', { supportedLocales: [...LANGUAGES] }],
     [
       'expo-location',
       {

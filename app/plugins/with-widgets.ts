@@ -1,12 +1,11 @@
+import { LANGUAGES, type Language } from '@remembrance/content/types/language';
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withPlugins, withStringsXml, type ConfigPlugin } from 'expo/config-plugins';
+import { readFileSync } from 'node:fs';
 import type { Widget as AndroidWidget } from 'react-native-android-widget';
 
-import arabicLocale from '../locales/ar.json';
-import englishLocale from '../locales/en.json';
 import { WIDGET_NAMES, type WidgetName } from '../src/domain/widgets/widget-snapshot';
-import { widgets as arabicTexts } from '../src/i18n/ar/widgets';
-import { widgets as englishTexts } from '../src/i18n/en/widgets';
+import { createLocale } from '../src/i18n/locale';
 
 /** Android ignores a shorter period. */
 const UPDATE_PERIOD_MS = 30 * 60 * 1000;
@@ -45,32 +44,37 @@ const ANDROID_FONT_PATHS = [
   require.resolve('@expo-google-fonts/amiri/400Regular/Amiri_400Regular.ttf'),
 ];
 
+const english = createLocale({ language: 'en' });
+
 /** The texts of the system's widget picker. iOS looks one up by its English text, Android by `resourceName`. */
-const PICKER_TEXTS = WIDGET_NAMES.flatMap((name) => [
-  { resourceName: `${name}_label`, en: englishTexts.names[name], ar: arabicTexts.names[name] },
-  {
-    resourceName: `${name}_summary`,
-    en: englishTexts.descriptions[name],
-    ar: arabicTexts.descriptions[name],
-  },
-]);
+function listPickerTexts(language: Language): { resourceName: string; englishText: string; text: string }[] {
+  const { t } = createLocale({ language });
+  return WIDGET_NAMES.flatMap((name) => [
+    { resourceName: `${name}_label`, key: `widgets.names.${name}` as const },
+    { resourceName: `${name}_summary`, key: `widgets.descriptions.${name}` as const },
+  ]).map(({ resourceName, key }) => ({ resourceName, englishText: english.t(key), text: t(key) }));
+}
 
 /** Returns the contents of the locale file of `language`, with the picker's texts added. */
-function extendLocale(language: 'en' | 'ar'): NonNullable<ExpoConfig['locales']>[string] {
-  const { ios, android } = language === 'ar' ? arabicLocale : englishLocale;
-  const iosStrings = Object.fromEntries(PICKER_TEXTS.map((texts) => [texts.en, texts[language]]));
+function extendLocale(language: Language): NonNullable<ExpoConfig['locales']>[string] {
+  const { ios, android } = JSON.parse(readFileSync(require.resolve(`../locales/${language}.json`), 'utf8'));
+  const pickerTexts = listPickerTexts(language);
+  const iosStrings = Object.fromEntries(pickerTexts.map(({ englishText, text }) => [englishText, text]));
   const androidStrings = Object.fromEntries(
-    PICKER_TEXTS.map((texts) => [texts.resourceName, texts[language]]),
+    pickerTexts.map(({ resourceName, text }) => [resourceName, text]),
   );
   return { ios: { ...ios, 'Localizable.strings': iosStrings }, android: { ...android, ...androidStrings } };
 }
 
 const withPickerTexts: ConfigPlugin = (config) =>
   withStringsXml(
-    { ...config, locales: { en: extendLocale('en'), ar: extendLocale('ar') } },
+    {
+      ...config,
+      locales: Object.fromEntries(LANGUAGES.map((language) => [language, extendLocale(language)])),
+    },
     (stringsConfig) => {
-      const items = PICKER_TEXTS.map(({ resourceName, en }) =>
-        AndroidConfig.Resources.buildResourceItem({ name: resourceName, value: en }),
+      const items = listPickerTexts('en').map(({ resourceName, text }) =>
+        AndroidConfig.Resources.buildResourceItem({ name: resourceName, value: text }),
       );
       stringsConfig.modResults = AndroidConfig.Strings.setStringItem(items, stringsConfig.modResults);
       return stringsConfig;
@@ -88,8 +92,8 @@ const withWidgets: ConfigPlugin = (config) =>
         groupIdentifier: `group.${config.ios?.bundleIdentifier}`,
         widgets: WIDGET_NAMES.map((name) => ({
           name,
-          displayName: englishTexts.names[name],
-          description: englishTexts.descriptions[name],
+          displayName: english.t(`widgets.names.${name}`),
+          description: english.t(`widgets.descriptions.${name}`),
           // No initialLayout: expo-widgets 58.0.34 bundles it without Metro's module system, which fails the build.
           ios: { supportedFamilies: IOS_FAMILIES[name] },
         })),

@@ -1,4 +1,5 @@
 import { writeAssetIndex } from './assets';
+import { buildLanguagePacks } from './build-language-packs';
 import { buildCities } from './cities/build-cities';
 import { buildBundledEditions } from './editions/build-edition-text';
 import { buildHijri } from './hijri/build-hijri';
@@ -11,6 +12,7 @@ async function main(): Promise<void> {
   buildTimeZones();
   buildHijri();
   buildQuran();
+  buildLanguagePacks();
   await buildBundledEditions();
   await buildMushaf();
   writeAssetIndex();

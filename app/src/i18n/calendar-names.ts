@@ -7,7 +7,7 @@ export interface CalendarNames {
   weekdays: NameList;
   gregorian: NameList;
   hijri: NameList;
-  weekdaySeparator: string;
+  joinWeekday: (weekday: string, date: string) => string;
 }
 
 export function createNameList(longNames: string, shortNames = longNames): NameList {

@@ -42,7 +42,7 @@ export function createDateFormatters(
     formatWeekday,
     formatDayAndMonth,
     formatWeekdayAndDate: (date, width) =>
-      formatWeekday(getWeekday(date), width) + names.weekdaySeparator + formatDayAndMonth(date, width),
+      names.joinWeekday(formatWeekday(getWeekday(date), width), formatDayAndMonth(date, width)),
     formatDate: (date) => `${formatDayAndMonth(date)} ${formatDigits(toDateParts(date).year)}`,
     formatHijriDayAndMonth,
     formatHijriDate: (hijriDate) => `${formatHijriDayAndMonth(hijriDate)} ${formatDigits(hijriDate.year)}`,

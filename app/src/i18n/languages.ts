@@ -1,59 +1,27 @@
-import type { Language } from '@remembrance/content/types/language';
+import { EDITION_LANGUAGES } from '@remembrance/content/editions/edition-languages';
+import { LANGUAGES, type Language } from '@remembrance/content/types/language';
 
-import { arabicCalendarNames } from './ar/calendar-names';
-import { arabicCatalog } from './ar/catalog';
-import type { CalendarNames } from './calendar-names';
-import { englishCalendarNames } from './en/calendar-names';
-import { englishCatalog } from './en/catalog';
-import type { NumberSymbols } from './number-formatters';
+import { arabic } from './ar/language';
+import { bengali } from './bn/language';
+import { english } from './en/language';
+import { french } from './fr/language';
+import { indonesian } from './id/language';
+import type { LanguageDefinition } from './language-definition';
+import { malay } from './ms/language';
+import { turkish } from './tr/language';
+import { urdu } from './ur/language';
 
-export interface LanguageDefinition {
-  /** The language's name in the language itself. */
-  nativeName: string;
-  isRightToLeft: boolean;
-  /** True if its users need no translation or transliteration of Arabic. */
-  readsArabic: boolean;
-  /** A bundled translation of the Quran. It also gives the meaning of the passages in adhkar and cards. */
-  defaultTranslationId: string;
-  /** Offered in the tafsir sheet while it is not on the phone. */
-  defaultTafsirId: string;
-  westernNumbers: NumberSymbols;
-  /** The language's own digits, which the user can turn off. */
-  nativeNumbers?: NumberSymbols;
-  /** Joins short facts on one line. */
-  detailSeparator: string;
-  /** The form of the weekday names in a list inside a sentence. */
-  weekdayListWidth: 'long' | 'short';
-  /** Metro evaluates an imported module on its first use, so only the active language's texts are loaded. */
-  loadTexts: () => { catalog: object; calendarNames: CalendarNames };
-}
-
-const DECIMAL_POINT: NumberSymbols = { digits: '0123456789', groupSeparator: ',', decimalSeparator: '.' };
-
-export const LANGUAGE_DEFINITIONS: Record<Language, LanguageDefinition> = {
-  en: {
-    nativeName: 'English',
-    isRightToLeft: false,
-    readsArabic: false,
-    defaultTranslationId: 'en-sahih',
-    defaultTafsirId: 'en-mukhtasar',
-    westernNumbers: DECIMAL_POINT,
-    detailSeparator: ' · ',
-    weekdayListWidth: 'short',
-    loadTexts: () => ({ catalog: englishCatalog, calendarNames: englishCalendarNames }),
-  },
-  ar: {
-    nativeName: 'العربية',
-    isRightToLeft: true,
-    readsArabic: true,
-    defaultTranslationId: 'en-sahih',
-    defaultTafsirId: 'ar-muyassar',
-    westernNumbers: DECIMAL_POINT,
-    nativeNumbers: { digits: '٠١٢٣٤٥٦٧٨٩', groupSeparator: '٬', decimalSeparator: '٫' },
-    // A middle dot beside Arabic-Indic digits reads as a zero.
-    detailSeparator: '، ',
-    // The short names lack the definite article.
-    weekdayListWidth: 'long',
-    loadTexts: () => ({ catalog: arabicCatalog, calendarNames: arabicCalendarNames }),
-  },
+/** Metro evaluates an imported module on its first use, so only the active language is loaded. */
+export const LANGUAGE_LOADERS: Record<Language, () => LanguageDefinition> = {
+  en: () => english,
+  ar: () => arabic,
+  id: () => indonesian,
+  ur: () => urdu,
+  tr: () => turkish,
+  fr: () => french,
+  bn: () => bengali,
+  ms: () => malay,
 };
+
+/** Each language's own name and script, which load none of its texts. */
+export const LANGUAGE_OPTIONS = LANGUAGES.map((code) => ({ ...EDITION_LANGUAGES[code], code }));

@@ -1,9 +1,10 @@
 import { localizeText } from '@remembrance/content/text/localize-text';
-import { LANGUAGES, type Language, type LocalizedText } from '@remembrance/content/types/language';
+import { LANGUAGES, type Language, type TranslatableText } from '@remembrance/content/types/language';
 
 import type { DisplaySettings } from '../domain/settings/display-settings';
 import { createDateFormatters, type DateFormatters } from './date-formatters';
-import { LANGUAGE_DEFINITIONS, type LanguageDefinition } from './languages';
+import type { LanguageDefinition } from './language-definition';
+import { LANGUAGE_LOADERS } from './languages';
 import { createNumberFormatters, type NumberFormatters } from './number-formatters';
 import { createTimeFormatters, type TimeFormatters } from './time-formatters';
 import { createTranslator, localizeDigits, type Translator } from './translator';
@@ -11,16 +12,20 @@ import { createTranslator, localizeDigits, type Translator } from './translator'
 export interface LocaleOptions {
   language: Language;
   digitStyle?: DisplaySettings['digitStyle'];
+  /** Selects the digits while `digitStyle` is null. */
+  countryCode?: string;
   uses24HourClock?: boolean;
 }
 
 export interface Locale extends LanguageDefinition, NumberFormatters, TimeFormatters, DateFormatters {
   language: Language;
   usesNativeDigits: boolean;
+  /** An ICU locale with the user's digits. */
+  numberLocale: string;
   uses24HourClock: boolean;
   t: Translator;
   /** Returns `text` in this language, or in English. */
-  localize: (text: LocalizedText) => string;
+  localize: (text: TranslatableText) => string;
   /** Joins short facts on one line: "Juz 29 · Page 562". */
   formatDetails: (details: string[]) => string;
 }
@@ -32,25 +37,30 @@ export function resolveLanguage(languageCodes: string[]): Language {
 
 export function createLocale({
   language,
-  digitStyle = 'arabicIndic',
+  digitStyle = null,
+  countryCode = '',
   uses24HourClock = false,
 }: LocaleOptions): Locale {
-  const definition = LANGUAGE_DEFINITIONS[language];
-  const { catalog, calendarNames } = definition.loadTexts();
-  const nativeNumbers = digitStyle === 'western' ? undefined : definition.nativeNumbers;
-  const numberFormatters = createNumberFormatters(nativeNumbers ?? definition.westernNumbers);
+  const definition = LANGUAGE_LOADERS[language]();
+  const { catalog, calendarNames, timeSeparator, westernNumberCountries } = definition;
+  const defaultDigitStyle = westernNumberCountries?.includes(countryCode) ? 'western' : 'native';
+  const nativeNumbers =
+    (digitStyle ?? defaultDigitStyle) === 'western' ? undefined : definition.nativeNumbers;
+  const numberSymbols = nativeNumbers ?? definition.westernNumbers;
+  const numberFormatters = createNumberFormatters(numberSymbols);
   const messages = nativeNumbers ? localizeDigits(catalog, numberFormatters.formatDigits) : catalog;
   const t = createTranslator(language, messages, numberFormatters);
   return {
     ...definition,
     language,
     usesNativeDigits: nativeNumbers !== undefined,
+    numberLocale: numberSymbols.locale,
     uses24HourClock,
     t,
     localize: (text) => localizeText(text, language),
     formatDetails: (details) => details.join(definition.detailSeparator),
     ...numberFormatters,
-    ...createTimeFormatters(t, numberFormatters, uses24HourClock),
+    ...createTimeFormatters(t, numberFormatters, uses24HourClock, timeSeparator),
     ...createDateFormatters(calendarNames, numberFormatters),
   };
 }

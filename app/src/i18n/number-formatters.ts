@@ -1,6 +1,8 @@
 export interface NumberSymbols {
   /** The ten digits, from zero. */
   digits: string;
+  /** An ICU locale that uses these digits. */
+  locale: string;
   groupSeparator: string;
   decimalSeparator: string;
 }

@@ -29,15 +29,17 @@ export function createTimeFormatters(
   t: Translator,
   { formatDigits }: NumberFormatters,
   uses24HourClock: boolean,
+  timeSeparator: string,
 ): TimeFormatters {
   const dayPeriods = { am: t('calendar.am'), pm: t('calendar.pm') };
 
   const toTimeParts = (minuteOfDay: number): TimeParts => {
     const hour = Math.floor(minuteOfDay / 60);
     const minute = padTwoDigits(minuteOfDay % 60);
-    if (uses24HourClock) return { clock: formatDigits(`${padTwoDigits(hour)}:${minute}`), dayPeriod: '' };
+    if (uses24HourClock)
+      return { clock: formatDigits(`${padTwoDigits(hour)}${timeSeparator}${minute}`), dayPeriod: '' };
     return {
-      clock: formatDigits(`${hour % 12 || 12}:${minute}`),
+      clock: formatDigits(`${hour % 12 || 12}${timeSeparator}${minute}`),
       dayPeriod: hour < 12 ? dayPeriods.am : dayPeriods.pm,
     };
   };

@@ -1,5 +1,6 @@
-import { useAtomValue } from 'jotai/react';
-import { useMemo, type ReactNode } from 'react';
+import { EDITION_LANGUAGES } from '@remembrance/content/editions/edition-languages';
+import { useAtomValue, useSetAtom } from 'jotai/react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 
 import { appearanceAtom } from '../state/appearance/appearance';
@@ -9,10 +10,14 @@ import { displaySettingsAtom } from '../state/settings/settings';
 import { ThemeProvider } from '../ui/theme';
 import { ACCENTS, BASE_COLORS } from '../ui/tokens/colors';
 import { createControlLabels } from './control-labels';
+import { loadInterfaceFontsAtom, typesetLanguageAtom } from './fonts';
 
 /** Builds the theme from the user's settings. */
 export function AppThemeProvider({ children }: { children: ReactNode }): ReactNode {
-  const { t, isRightToLeft } = useLocale();
+  const { t, language, isRightToLeft } = useLocale();
+  const typesetLanguage = useAtomValue(typesetLanguageAtom);
+  const loadInterfaceFonts = useSetAtom(loadInterfaceFontsAtom);
+  useEffect(() => void loadInterfaceFonts(), [language, loadInterfaceFonts]);
   const { theme, textScalePercent } = useAtomValue(displaySettingsAtom);
   const { accentId } = useAtomValue(appearanceAtom);
   const wallpaper = useAtomValue(wallpaperAtom);
@@ -25,6 +30,7 @@ export function AppThemeProvider({ children }: { children: ReactNode }): ReactNo
       accentColors={ACCENTS[accentId]}
       wallpaper={wallpaper}
       isRightToLeft={isRightToLeft}
+      language={EDITION_LANGUAGES[typesetLanguage]}
       appTextScale={textScalePercent / 100}
       labels={labels}
     >

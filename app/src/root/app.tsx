@@ -14,7 +14,7 @@ import { completeLaunch, type StoreLoader } from '../state/create-app-store';
 import { wasReloadedAtom } from '../state/launch/launch-links';
 import { ReducedMotionProvider } from '../ui/reduced-motion';
 import { AppThemeProvider } from './app-theme-provider';
-import { FONT_SOURCES } from './fonts';
+import { FONT_SOURCES, loadInterfaceFontsAtom } from './fonts';
 import { LoadFailureScreen } from './load-failure-screen';
 import { UndoProvider } from './undo-provider';
 import { UnsavedChangesNotice } from './unsaved-changes-notice';
@@ -24,6 +24,12 @@ interface AppProps {
   /** Selects the language of the message for a store that failed to load. */
   deviceLocale: DeviceLocale;
   onFirstFrame?: () => void;
+}
+
+async function loadStoreAndFonts(loadStore: StoreLoader): Promise<Store> {
+  const store = await loadStore();
+  await store.set(loadInterfaceFontsAtom);
+  return store;
 }
 
 function LoadedApp({ store, deviceLocale }: { store: Store; deviceLocale: DeviceLocale }): ReactNode {
@@ -65,7 +71,7 @@ export function App({ loadStore, deviceLocale, onFirstFrame }: AppProps): ReactN
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const [store, setStore] = useState<Store | 'loading' | 'failed'>('loading');
   const startLoading = useCallback(
-    () => void loadStore().then(setStore, () => setStore('failed')),
+    () => void loadStoreAndFonts(loadStore).then(setStore, () => setStore('failed')),
     [loadStore],
   );
   useEffect(startLoading, [startLoading]);

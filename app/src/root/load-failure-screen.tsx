@@ -1,3 +1,4 @@
+import { EDITION_LANGUAGES } from '@remembrance/content/editions/edition-languages';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
@@ -21,6 +22,8 @@ export function LoadFailureScreen({
     <ThemeProvider
       colorScheme={colorScheme}
       isRightToLeft={isRightToLeft}
+      // Only the default fonts are loaded. The system's draw any other script.
+      language={EDITION_LANGUAGES.en}
       appTextScale={1}
       labels={createControlLabels(t)}
     >

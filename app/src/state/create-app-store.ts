@@ -5,6 +5,7 @@ import { readDeviceStateAtom } from './core/device';
 import { startIsolatedSubscriptions } from './core/isolated-subscriptions';
 import { servicesAtom } from './core/services';
 import { stateModulesAtom, type RefreshReason } from './core/state-module';
+import { loadLanguagePackAtom } from './settings/locale';
 import { STATE_MODULES } from './state-modules';
 import { applyCommittedChangesAtom, journalAtom } from './storage/atomic-write';
 import { Journal } from './storage/journal';
@@ -47,6 +48,7 @@ export async function createAppStore(services: Services): Promise<Store> {
   store.set(repositoryAtom, new Repository(entries, writeQueue, logger));
   store.set(journalAtom, journal);
   if (interruptedChanges !== null) await store.set(applyCommittedChangesAtom, interruptedChanges);
+  await store.set(loadLanguagePackAtom);
 
   for (const module of STATE_MODULES) startIsolatedSubscriptions(store, module.startSubscriptions);
   services.appLifecycle.subscribe((isForeground) => {

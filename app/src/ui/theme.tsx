@@ -10,6 +10,7 @@ import {
   type ColorScheme,
 } from './tokens/colors';
 import { adaptColorsToWallpaper } from './tokens/contrast';
+import { getInterfaceTypeface, type InterfaceTypeface, type TextLanguage } from './tokens/scripts';
 import { MAX_TEXT_SCALE } from './tokens/typography';
 
 /** From this text scale, rows that hold two texts side by side stack them. */
@@ -37,12 +38,14 @@ interface ThemeOptions {
   colorOverrides?: Partial<Colors>;
   wallpaper?: Wallpaper | null;
   isRightToLeft: boolean;
+  /** The interface language. Its interface fonts must be loaded. */
+  language: TextLanguage;
   /** The in-app text size, which multiplies the system's. */
   appTextScale: number;
   labels: ControlLabels;
 }
 
-export interface Theme extends ThemeOptions {
+export interface Theme extends ThemeOptions, InterfaceTypeface {
   colors: Colors;
   textScale: number;
   hasLargeText: boolean;
@@ -56,6 +59,7 @@ export function ThemeProvider({
   colorOverrides,
   wallpaper,
   isRightToLeft,
+  language,
   appTextScale,
   labels,
   children,
@@ -71,13 +75,25 @@ export function ThemeProvider({
       accentColors,
       wallpaper,
       isRightToLeft,
+      language,
+      ...getInterfaceTypeface(language.script),
       appTextScale,
       labels,
       colors,
       textScale,
       hasLargeText,
     };
-  }, [colorScheme, accentColors, colorOverrides, wallpaper, isRightToLeft, appTextScale, labels, fontScale]);
+  }, [
+    colorScheme,
+    accentColors,
+    colorOverrides,
+    wallpaper,
+    isRightToLeft,
+    language,
+    appTextScale,
+    labels,
+    fontScale,
+  ]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

@@ -1,3 +1,4 @@
+import { findLanguagePack } from '../text/language-packs';
 import type { Language } from '../types/language';
 
 /** The value type of each file in `content/adhkar/languages/<language>/`. Each file maps an ID to a value. */
@@ -40,5 +41,6 @@ export function loadLanguageFile<Name extends LanguageFileName>(
   language: Language,
 ): Record<string, LanguageFileValues[Name]> {
   const loaders: FileLoaders = FILE_LOADERS[language] ?? {};
-  return loaders[fileName]?.() ?? {};
+  const packFile = findLanguagePack(language)?.adhkar[fileName] ?? {};
+  return loaders[fileName]?.() ?? (packFile as Record<string, LanguageFileValues[Name]>);
 }

@@ -2,7 +2,7 @@ import { localizeText } from '../text/localize-text';
 import type { CollectionId, DhikrSource, Grade, GraderId } from '../types/adhkar';
 import type { Language, LocalizedText } from '../types/language';
 
-const COLLECTION_NAMES: Record<CollectionId, LocalizedText> = {
+export const COLLECTION_NAMES: Record<CollectionId, LocalizedText> = {
   bukhari: { en: 'Bukhari', ar: 'البخاري' },
   muslim: { en: 'Muslim', ar: 'مسلم' },
   abudawud: { en: 'Abu Dawud', ar: 'أبو داود' },

@@ -1,6 +1,7 @@
-import type { Language, LocalizedText } from '../types/language';
+import type { Language, TranslatableText } from '../types/language';
+import { findLanguagePack } from './language-packs';
 
-/** Falls back to English. */
-export function localizeText(text: LocalizedText, language: Language): string {
-  return text[language] ?? text.en;
+/** Returns the text's own version in `language`, else that of the language's pack, else the English one. */
+export function localizeText(text: TranslatableText, language: Language): string {
+  return text[language] ?? findLanguagePack(language)?.texts[text.en] ?? text.en;
 }

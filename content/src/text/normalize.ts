@@ -1,4 +1,6 @@
 const EASTERN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const BENGALI_DIGITS = /[\u09e6-\u09ef]/g;
+const BENGALI_ZERO = 0x09e6;
 
 /** Combining marks, Quranic annotation signs, tatweel, apostrophes and invisible formatting characters. */
 const IGNORED_CHARACTERS = /[\p{M}\p{Cf}\u0640\u06d6-\u06ed\u02b9-\u02bf'`‘’]/gu;
@@ -25,10 +27,12 @@ const LETTER_EQUIVALENTS: Record<string, string> = {
 };
 const EQUIVALENT_LETTERS = new RegExp(`[${Object.keys(LETTER_EQUIVALENTS).join('')}]`, 'g');
 
-/** Replaces Arabic-Indic and Persian digits in `text` with ASCII digits. */
+/** Replaces Arabic-Indic, Persian and Bengali digits in `text` with ASCII digits. */
 export function normalizeDigits(text: string): string {
-  // Both Unicode ranges start at a multiple of 16.
-  return text.replace(EASTERN_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+  // Both ranges of EASTERN_DIGITS start at a multiple of 16.
+  return text
+    .replace(EASTERN_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(BENGALI_DIGITS, (digit) => String(digit.charCodeAt(0) - BENGALI_ZERO));
 }
 
 /** Replaces ASCII digits in `text` with Arabic-Indic digits. */

@@ -59,7 +59,8 @@ export interface WidgetEntry {
 
 export interface WidgetSnapshot {
   isRightToLeft: boolean;
-  usesArabicIndicDigits: boolean;
+  /** A locale with the user's digits, for the countdowns that iOS formats. */
+  timerLocale: string;
   /** Each timeline is in chronological order and ends with a prompt. */
   timelines: Record<WidgetName, WidgetEntry[]>;
 }

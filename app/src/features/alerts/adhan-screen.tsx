@@ -22,6 +22,7 @@ import { ScreenHeader } from '../../ui/screen/screen-header';
 import { SkyScreen } from '../../ui/screen/sky-screen';
 import { Card } from '../../ui/surfaces/card';
 import { ArabicText } from '../../ui/text/arabic-text';
+import { ScriptText } from '../../ui/text/script-text';
 import { Text } from '../../ui/text/text';
 import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { useFormatOccurrence } from './use-format-occurrence';
@@ -66,9 +67,9 @@ function SupplicationCard(): ReactNode {
       <ArabicText align="center">{dhikr.text}</ArabicText>
       <StarDivider />
       {!readsArabic && (
-        <Text color="textSecondary" align="center">
+        <ScriptText color="textSecondary" align="center">
           {getHadithMeaning(dhikr, language)}
-        </Text>
+        </ScriptText>
       )}
       <Text variant="caption" color="textSecondary" align="center">
         {formatCitation(dhikr, locale)}

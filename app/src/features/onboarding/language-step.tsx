@@ -1,15 +1,13 @@
-import { LANGUAGES } from '@remembrance/content/types/language';
 import { useSetAtom } from 'jotai/react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { LANGUAGE_DEFINITIONS } from '../../i18n/languages';
+import { LANGUAGE_OPTIONS } from '../../i18n/languages';
 import { useRootNavigation } from '../../routes/root-routes';
 import { changeLanguageAtom, useLocale } from '../../state/settings/locale';
 import { updateDisplaySettingsAtom } from '../../state/settings/settings';
 import { Button } from '../../ui/controls/button';
-import { ChoiceRow } from '../../ui/lists/choice-row';
-import { ListSection } from '../../ui/lists/list-section';
+import { LanguageGrid } from '../../ui/controls/language-grid';
 import { Skyline } from '../../ui/ornaments/skyline';
 import { StarDivider } from '../../ui/ornaments/star-divider';
 import { SkyScreen } from '../../ui/screen/sky-screen';
@@ -50,16 +48,12 @@ export function LanguageStep({ onComplete }: { onComplete: () => void }): ReactN
         <Text role="heading" variant="heading" align="center">
           {t('onboarding.chooseLanguage')}
         </Text>
-        <ListSection>
-          {LANGUAGES.map((option) => (
-            <ChoiceRow
-              key={option}
-              title={LANGUAGE_DEFINITIONS[option].nativeName}
-              isSelected={option === language}
-              onSelect={() => updateSettings({ language: option })}
-            />
-          ))}
-        </ListSection>
+        <LanguageGrid
+          label={t('onboarding.chooseLanguage')}
+          options={LANGUAGE_OPTIONS}
+          value={language}
+          onChange={(option) => updateSettings({ language: option })}
+        />
       </View>
       <StepIndicator step="language" />
       <View>
@@ -78,8 +72,8 @@ const useStyles = createStylesHook(({ hasLargeText }) => ({
   header: {
     gap: 10,
     paddingHorizontal: 28,
-    paddingTop: hasLargeText ? GAP : 48,
-    paddingBottom: hasLargeText ? 64 : 190,
+    paddingTop: hasLargeText ? GAP : 24,
+    paddingBottom: hasLargeText ? 64 : 150,
   },
   choices: { flexGrow: 1, gap: GAP, paddingTop: 8 },
 }));

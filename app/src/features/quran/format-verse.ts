@@ -34,8 +34,12 @@ export function formatVerseQuotation(locale: Locale, verse: VerseReference, tran
 }
 
 /** Writes "The Cow · 286 verses". A name that needs no meaning gets the place of revelation. */
-export function formatSurahDetails({ t, readsArabic, formatDetails }: Locale, surah: Surah): string {
-  const needsMeaning = !readsArabic && surah.meaning !== surah.name.en;
-  const description = needsMeaning ? surah.meaning : t(`quran.revelation.${surah.revelation}`);
+export function formatSurahDetails(
+  { t, readsArabic, localize, formatDetails }: Locale,
+  surah: Surah,
+): string {
+  const meaning = localize({ en: surah.meaning });
+  const needsMeaning = !readsArabic && meaning !== localize(surah.name);
+  const description = needsMeaning ? meaning : t(`quran.revelation.${surah.revelation}`);
   return formatDetails([description, t('quran.verseCount', { count: surah.verseCount })]);
 }

@@ -9,6 +9,7 @@ import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
 import { useCardStyle } from '../../ui/surfaces/card';
 import { ArabicText } from '../../ui/text/arabic-text';
+import { ScriptText } from '../../ui/text/script-text';
 import { Text } from '../../ui/text/text';
 import { createStylesHook } from '../../ui/theme';
 
@@ -31,9 +32,9 @@ export function IftarCard(): ReactNode {
         {dhikr.text}
       </ArabicText>
       {!readsArabic && (
-        <Text variant="caption" color="textSecondary" align="center">
+        <ScriptText variant="caption" color="textSecondary" align="center">
           {getHadithMeaning(dhikr, language)}
-        </Text>
+        </ScriptText>
       )}
       <Text variant="label" color="accentText" align="center">
         {formatDetails([t('ramadan.iftarSupplication'), ...citations])}

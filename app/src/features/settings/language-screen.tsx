@@ -1,22 +1,19 @@
-import { LANGUAGES } from '@remembrance/content/types/language';
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import type { ReactNode } from 'react';
 
 import { DIGIT_STYLES, TIME_FORMATS } from '../../domain/settings/display-settings';
-import { LANGUAGE_DEFINITIONS } from '../../i18n/languages';
+import { LANGUAGE_OPTIONS } from '../../i18n/languages';
 import { changeLanguageAtom, useLocale } from '../../state/settings/locale';
 import { displaySettingsAtom, updateDisplaySettingsAtom } from '../../state/settings/settings';
+import { LanguageGrid } from '../../ui/controls/language-grid';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
-import { ChoiceRow } from '../../ui/lists/choice-row';
-import { ListSection, SectionTitle } from '../../ui/lists/list-section';
+import { SectionTitle } from '../../ui/lists/list-section';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { TimesPreview } from './times-preview';
 
-const DIGIT_SAMPLES = { arabicIndic: '١٢٣', western: '123' };
-
 export function LanguageScreen(): ReactNode {
-  const { t, language, nativeNumbers } = useLocale();
+  const { t, language, nativeNumbers, westernNumbers, usesNativeDigits } = useLocale();
   const settings = useAtomValue(displaySettingsAtom);
   const updateSettings = useSetAtom(updateDisplaySettingsAtom);
   const changeLanguage = useSetAtom(changeLanguageAtom);
@@ -25,16 +22,13 @@ export function LanguageScreen(): ReactNode {
       <ScreenHeader title={t('settings.language.title')} />
       <ScreenScrollView>
         <TimesPreview />
-        <ListSection title={t('settings.language.label')}>
-          {LANGUAGES.map((option) => (
-            <ChoiceRow
-              key={option}
-              title={LANGUAGE_DEFINITIONS[option].nativeName}
-              isSelected={option === language}
-              onSelect={() => changeLanguage(option)}
-            />
-          ))}
-        </ListSection>
+        <SectionTitle title={t('settings.language.label')} />
+        <LanguageGrid
+          label={t('settings.language.label')}
+          options={LANGUAGE_OPTIONS}
+          value={language}
+          onChange={changeLanguage}
+        />
         <SectionTitle title={t('settings.language.timeFormat')} />
         <SegmentedControl
           label={t('settings.language.timeFormat')}
@@ -50,8 +44,11 @@ export function LanguageScreen(): ReactNode {
             <SectionTitle title={t('settings.language.digits')} />
             <SegmentedControl
               label={t('settings.language.digits')}
-              options={DIGIT_STYLES.map((value) => ({ value, label: DIGIT_SAMPLES[value] }))}
-              value={settings.digitStyle}
+              options={DIGIT_STYLES.map((value) => ({
+                value,
+                label: (value === 'native' ? nativeNumbers : westernNumbers).digits.slice(1, 4),
+              }))}
+              value={usesNativeDigits ? 'native' : 'western'}
               onChange={(digitStyle) => updateSettings({ digitStyle })}
             />
           </>

@@ -19,7 +19,8 @@ export const clock: Clock = {
 };
 
 export const deviceLocale: DeviceLocale = {
-  getLanguageCodes: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
+  // On Android, `languageCode` can be the obsolete "in" for Indonesian. The tag has "id".
+  getLanguageCodes: () => getLocales().flatMap(({ languageTag }) => languageTag.split('-', 1)),
   uses24HourClock: () => getCalendars()[0].uses24hourClock ?? false,
   // Both platforms number Sunday as 1.
   getFirstWeekday: () => (getCalendars()[0].firstWeekday ?? 1) - 1,

@@ -19,8 +19,8 @@ function isExtensionRightToLeft(): boolean {
   return locale?.textDirection === 'rtl';
 }
 
-function getLayoutOptions({ isRightToLeft, usesArabicIndicDigits }: WidgetSnapshot): IosLayoutOptions {
-  return { reversesRows: isRightToLeft !== isExtensionRightToLeft(), usesArabicIndicDigits };
+function getLayoutOptions({ isRightToLeft, timerLocale }: WidgetSnapshot): IosLayoutOptions {
+  return { reversesRows: isRightToLeft !== isExtensionRightToLeft(), timerLocale };
 }
 
 export const iosWidgets: HomeScreenWidgets = {

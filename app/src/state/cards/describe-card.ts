@@ -61,7 +61,7 @@ export function describeCard(
   return {
     text: card.text,
     quran: null,
-    meaning: card.translation ?? null,
+    meaning: card.translation ? locale.localize({ en: card.translation }) : null,
     citation: card.source ? locale.localize(card.source) : null,
   };
 }

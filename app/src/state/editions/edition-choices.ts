@@ -3,7 +3,7 @@ import type { Edition } from '@remembrance/content/types/edition';
 import { atom, type Getter } from 'jotai/vanilla';
 
 import { MAX_TRANSLATION_COUNT } from '../../domain/quran/reader-settings';
-import { LANGUAGE_DEFINITIONS } from '../../i18n/languages';
+import { LANGUAGE_LOADERS } from '../../i18n/languages';
 import { createAtomFamily } from '../core/atom-family';
 import { readerSettingsAtom, showsTranslationAtom, updateReaderSettingsAtom } from '../quran/reader-settings';
 import { languageAtom } from '../settings/locale';
@@ -40,7 +40,7 @@ const downloadIfMissingAtom = atom(null, (get, set, edition: Edition) => {
 });
 
 export const defaultTranslationIdAtom = atom(
-  (get) => LANGUAGE_DEFINITIONS[get(languageAtom)].defaultTranslationId,
+  (get) => LANGUAGE_LOADERS[get(languageAtom)]().defaultTranslationId,
 );
 
 const chosenTranslationsAtom = atom((get) => {
@@ -88,7 +88,7 @@ export const toggleTranslationAtom = atom(null, (get, set, edition: Edition) => 
 export const preferredTafsirAtom = atom(
   (get) =>
     findChosenEdition(get, 'tafsir', get(readerSettingsAtom).tafsirId) ??
-    getEdition(LANGUAGE_DEFINITIONS[get(languageAtom)].defaultTafsirId),
+    getEdition(LANGUAGE_LOADERS[get(languageAtom)]().defaultTafsirId),
 );
 
 /** The checked row of the tafsir list. */

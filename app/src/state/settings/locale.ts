@@ -1,3 +1,4 @@
+import { loadLanguagePack } from '@remembrance/content/text/language-packs';
 import type { Language } from '@remembrance/content/types/language';
 import { useAtomValue } from 'jotai/react';
 import { atom } from 'jotai/vanilla';
@@ -6,6 +7,7 @@ import { createLocale, resolveLanguage, type Locale } from '../../i18n/locale';
 import { deviceUses24HourClockAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
 import { reloadForDirectionAtom } from '../launch/reload';
+import { locationAtom } from '../location/location';
 import { displaySettingsAtom, updateDisplaySettingsAtom } from './settings';
 
 export const languageAtom = atom(
@@ -20,13 +22,31 @@ const uses24HourClockAtom = atom((get) => {
   return timeFormat === 'system' ? get(deviceUses24HourClockAtom) : timeFormat === '24';
 });
 
-export const localeAtom = atom((get) =>
-  createLocale({
+const countryCodeAtom = atom((get) => get(locationAtom)?.countryCode);
+
+/** Increases when a language pack arrives, so that the locale's dependents read their content texts again. */
+const packRevisionAtom = atom(0);
+
+export const localeAtom = atom((get) => {
+  get(packRevisionAtom);
+  return createLocale({
     language: get(languageAtom),
     digitStyle: get(digitStyleAtom),
+    countryCode: get(countryCodeAtom),
     uses24HourClock: get(uses24HourClockAtom),
-  }),
-);
+  });
+});
+
+/** Loads the content texts of the current language. After a failure they are in English. */
+export const loadLanguagePackAtom = atom(null, async (get, set) => {
+  const { contentReader, logger } = get(servicesAtom);
+  try {
+    if (await loadLanguagePack(get(languageAtom), contentReader))
+      set(packRevisionAtom, (revision) => revision + 1);
+  } catch (error) {
+    logger.logError('loadLanguagePack failed', error);
+  }
+});
 
 export function useLocale(): Locale {
   return useAtomValue(localeAtom);

@@ -3,7 +3,7 @@ import type { StateModule } from '../core/state-module';
 import { locationAtom } from '../location/location';
 import { declinedCountryCodesAtom } from '../location/method-offer';
 import { completeUpgradeAtom, replacedDefaultsAtom } from '../prayer/settings-upgrade';
-import { languageAtom, localeAtom } from './locale';
+import { languageAtom, loadLanguagePackAtom, localeAtom } from './locale';
 import { displaySettingsAtom, onboardingStepAtom, prayerSettingsAtom } from './settings';
 
 export const settingsModule: StateModule = {
@@ -19,6 +19,7 @@ export const settingsModule: StateModule = {
       store.get(servicesAtom).layoutDirection.setRightToLeft(store.get(localeAtom).isRightToLeft);
     applyDirection();
     store.sub(languageAtom, applyDirection);
+    store.sub(languageAtom, () => void store.set(loadLanguagePackAtom));
 
     const completeUpgrade = (): void => store.set(completeUpgradeAtom);
     completeUpgrade();

@@ -12,13 +12,15 @@ import { migratePrayerSettings } from '../../domain/prayer/upgrade-prayer-settin
 import {
   DEFAULT_DISPLAY_SETTINGS,
   displaySettingsSchema,
+  migrateDisplaySettings,
   type DisplaySettings,
 } from '../../domain/settings/display-settings';
 import { createStoredAtom } from '../storage/stored-atoms';
 
 export const displaySettingsAtom = createStoredAtom({
   key: 'displaySettings',
-  version: 1,
+  version: 2,
+  migrate: migrateDisplaySettings,
   schema: displaySettingsSchema,
   defaultValue: DEFAULT_DISPLAY_SETTINGS,
   isBackedUp: true,

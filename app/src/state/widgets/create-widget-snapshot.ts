@@ -111,10 +111,10 @@ function createTimelines(inputs: WidgetInputs): Timelines {
 }
 
 export function createWidgetSnapshot(inputs: WidgetInputs): WidgetSnapshot {
-  const { isRightToLeft, formatDigits } = inputs.locale;
+  const { isRightToLeft, numberLocale } = inputs.locale;
   return {
     isRightToLeft,
-    usesArabicIndicDigits: formatDigits(0) !== '0',
+    timerLocale: numberLocale,
     timelines: createTimelines(inputs),
   };
 }

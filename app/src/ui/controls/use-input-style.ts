@@ -1,16 +1,15 @@
 import type { TextStyle } from 'react-native';
 
 import { useTheme } from '../theme';
-import { FONT_FAMILIES } from '../tokens/typography';
 
 const INPUT_FONT_SIZE = 16;
 
 /** Returns the text style of a TextInput. Unlike Text, an input aligns by physical side. */
 export function useInputStyle(): TextStyle {
-  const { colors, textScale, isRightToLeft } = useTheme();
+  const { colors, textScale, isRightToLeft, fontFamilies } = useTheme();
   return {
     color: colors.text,
-    fontFamily: FONT_FAMILIES.regular,
+    fontFamily: fontFamilies.regular,
     fontSize: INPUT_FONT_SIZE * textScale,
     textAlign: isRightToLeft ? 'right' : 'left',
     outlineWidth: 0,

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 
-import { SCRIPT_TYPEFACES, type ScriptName } from '../tokens/scripts';
+import { useTheme } from '../theme';
+import { SCRIPT_TYPEFACES, type TextLanguage } from '../tokens/scripts';
 import { TEXT_VARIANTS } from '../tokens/typography';
 import { createOverhangStyle } from './arabic-text';
 import { useScriptFonts } from './script-fonts';
 import { useTextStyle, type TextProps } from './text';
 
 export interface ScriptTextProps extends Omit<TextProps, 'weight' | 'direction'> {
-  /** `code` selects the screen reader's voice. */
-  language: { code: string; script: ScriptName };
+  /** The default is the interface language. */
+  language?: TextLanguage;
 }
 
 function TypesetText({
@@ -21,7 +22,7 @@ function TypesetText({
   scaling,
   style,
   ...props
-}: ScriptTextProps): ReactNode {
+}: ScriptTextProps & { language: TextLanguage }): ReactNode {
   const { fontFamily, direction, sizeFactor, lineHeightEm } = SCRIPT_TYPEFACES[script];
   const isFontReady = useScriptFonts([script]);
   const fontSize = TEXT_VARIANTS[variant].fontSize * sizeFactor;
@@ -45,5 +46,7 @@ function TypesetText({
 
 /** Text in any language, with the font, direction and line height of its script. The font loads on first use. */
 export function ScriptText(props: ScriptTextProps): ReactNode {
-  return <TypesetText key={props.language.script} {...props} />;
+  const theme = useTheme();
+  const language = props.language ?? theme.language;
+  return <TypesetText key={language.script} {...props} language={language} />;
 }

@@ -33,11 +33,11 @@ export function useTextStyle(
   metrics: TextMetrics,
   { weight, color = 'text', align = 'start', direction, scale = 1, scaling = 'full' }: TextStyleOptions,
 ): TextStyle {
-  const { colors, textScale, isRightToLeft } = useTheme();
+  const { colors, textScale, isRightToLeft, fontFamilies } = useTheme();
   const sizeFactor = scale * Math.min(textScale, TEXT_SCALE_LIMITS[scaling], metrics.maxScale);
   return {
     color: colors[color],
-    fontFamily: FONT_FAMILIES[weight ?? metrics.font],
+    fontFamily: fontFamilies[weight ?? metrics.font],
     fontSize: metrics.fontSize * sizeFactor,
     lineHeight: Math.round(metrics.lineHeight * sizeFactor),
     // The default alignment is the start of the text node's layout direction, which `direction` sets.
@@ -79,14 +79,19 @@ export function Text({
   children,
   ...props
 }: TextProps): ReactNode {
-  const textStyle = useTextStyle(TEXT_VARIANTS[variant], {
-    weight,
-    color,
-    align,
-    direction,
-    scale,
-    scaling,
-  });
+  const metrics = TEXT_VARIANTS[variant];
+  const lineHeight = metrics.lineHeight * useTheme().lineHeightFactor;
+  const textStyle = useTextStyle(
+    { ...metrics, lineHeight },
+    {
+      weight,
+      color,
+      align,
+      direction,
+      scale,
+      scaling,
+    },
+  );
   const descenderStyle = textStyle.writingDirection === 'rtl' && createDescenderStyle(textStyle);
   const isAlert = props.role === 'alert';
   const isAnnounced = isAlert || props['aria-live'] === 'polite';

@@ -34,3 +34,33 @@ export const SCRIPT_TYPEFACES = {
 } as const satisfies Record<string, Typeface>;
 
 export type ScriptName = keyof typeof SCRIPT_TYPEFACES;
+
+export interface TextLanguage {
+  /** Selects the screen reader's voice. */
+  code: string;
+  script: ScriptName;
+}
+
+export interface InterfaceTypeface {
+  fontFamilies: Record<keyof typeof FONT_FAMILIES, string>;
+  /** Multiplies the line height of interface text. */
+  lineHeightFactor: number;
+}
+
+function createNotoTypeface(name: string, lineHeightFactor: number): InterfaceTypeface {
+  const [regular, semibold] = [`${name}_400Regular`, `${name}_600SemiBold`];
+  return {
+    fontFamilies: { ...FONT_FAMILIES, light: regular, regular, medium: semibold, semibold },
+    lineHeightFactor,
+  };
+}
+
+/** The scripts that Readex Pro lacks. Nastaliq is too tall for controls, which use Naskh letters. */
+const INTERFACE_TYPEFACES: Partial<Record<ScriptName, InterfaceTypeface>> = {
+  nastaliq: createNotoTypeface('NotoSansArabic', 1.12),
+  bengali: createNotoTypeface('NotoSansBengali', 1.04),
+};
+
+export function getInterfaceTypeface(script: ScriptName): InterfaceTypeface {
+  return INTERFACE_TYPEFACES[script] ?? { fontFamilies: FONT_FAMILIES, lineHeightFactor: 1 };
+}

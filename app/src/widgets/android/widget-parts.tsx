@@ -23,6 +23,9 @@ interface FittedTextProps {
   maxLines?: number;
 }
 
+/** Readex Pro lacks these, and the letters of two fonts do not join, so the system's font draws such a text. */
+const URDU_LETTERS = /[\u0679-\u06d3]/;
+
 /** Text that shrinks to fit its box. Android shrinks text only in a box whose size does not depend on it. */
 export function FittedText({
   text,
@@ -41,7 +44,7 @@ export function FittedText({
         width: 'match_parent',
         height: height ?? 'match_parent',
         color,
-        fontFamily: FONT_FAMILIES[font],
+        fontFamily: font !== 'amiri' && URDU_LETTERS.test(text) ? undefined : FONT_FAMILIES[font],
         fontSize: maxFontSize,
         textAlign: align,
         adjustsFontSizeToFit: true,

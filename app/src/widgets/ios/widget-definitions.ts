@@ -7,25 +7,25 @@ import { renderIosWidget, type IosWidgetProps } from './widget-layout';
 
 export interface IosLayoutOptions {
   reversesRows: boolean;
-  usesArabicIndicDigits: boolean;
+  timerLocale: string;
 }
 
 export function createIosWidgetProps(
   content: WidgetContent,
-  { reversesRows, usesArabicIndicDigits }: IosLayoutOptions,
+  { reversesRows, timerLocale }: IosLayoutOptions,
 ): IosWidgetProps {
   return {
     content,
     colorsByScheme: { light: getWidgetColors(content, 'light'), dark: getWidgetColors(content, 'dark') },
     reversesRows,
-    timerLocale: usesArabicIndicDigits ? 'ar_EG' : 'en_US',
+    timerLocale,
   };
 }
 
 /** The props of WidgetKit's placeholder and of a widget without a timeline. Without them, the layout throws. */
 const INITIAL_PROPS = createIosWidgetProps(INITIAL_PROMPT, {
   reversesRows: false,
-  usesArabicIndicDigits: false,
+  timerLocale: 'en_US',
 });
 
 export const IOS_WIDGETS = WIDGET_NAMES.map((name) => ({
