@@ -1,6 +1,8 @@
 import type { Texts } from './list-texts';
 
 const PLACEHOLDER = /{{\w+}}/g;
+/** An email address, a package name or a product name. */
+const IDENTIFIER = /@|\([a-z-]+\)|[a-z][A-Z]/;
 /** A shorter text can be the same in two languages of one script: "Ramadan", "Ayat al-Kursi". */
 const MIN_DISTINCT_WORD_COUNT = 2;
 
@@ -22,18 +24,17 @@ export function expandPlurals(englishTexts: Texts, pluralCategories: string[]): 
 }
 
 function listPlaceholders(key: string, text: string): string {
-  // These forms can spell their number out.
-  const mayOmitCount = /_(zero|one|two)$/.test(key);
-  return [...new Set(text.match(PLACEHOLDER))]
-    .filter((name) => !(mayOmitCount && name === '{{count}}'))
-    .sort()
-    .join();
+  const placeholders = new Set(text.match(PLACEHOLDER));
+  // These plural forms can spell their number out, and a surah's name makes its number optional.
+  if (/_(zero|one|two)$/.test(key)) placeholders.delete('{{count}}');
+  if (placeholders.has('{{name}}')) placeholders.delete('{{surah}}');
+  return [...placeholders].sort().join();
 }
 
 /** Proper names and abbreviations start with a capital, so only lower-case words count in a Latin script. */
 function isUntranslated(text: string, englishText: string, isLatin: boolean): boolean {
   const wording = text.replace(PLACEHOLDER, '');
-  if (text !== englishText || /[@(]/.test(wording)) return false;
+  if (text !== englishText || IDENTIFIER.test(wording)) return false;
   return isLatin
     ? (wording.match(/(^| )[a-z]{2,}(?![\p{L}‘’-])/gu) ?? []).length >= MIN_DISTINCT_WORD_COUNT
     : /[a-z]{3}/.test(wording);
