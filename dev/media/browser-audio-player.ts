@@ -9,6 +9,7 @@ import type { AudioPlayer } from '../../app/src/services/media-services';
 /** Plays aloud in the preview, on an audio element that browser tests can inspect. */
 export class BrowserAudioPlayer implements AudioPlayer {
   private readonly element = document.body.appendChild(new Audio());
+  private playTrack: AudioPlayer['skipToTrack'] | undefined;
   private stopReporting: (() => void) | undefined;
 
   /** `resolveUrl` converts a track's URI to one that the browser can load. */
@@ -33,6 +34,7 @@ export class BrowserAudioPlayer implements AudioPlayer {
 
     const interval = setInterval(() => reportStatus(), STATUS_INTERVAL_MS);
     this.stopReporting = () => clearInterval(interval);
+    this.playTrack = playTrack;
     element.onended = () => playTrack(trackIndex + 1, 0);
     this.setOptions(queue);
     playTrack(queue.startIndex, queue.startPositionMs);
@@ -51,8 +53,17 @@ export class BrowserAudioPlayer implements AudioPlayer {
     this.element.currentTime = positionMs / 1000;
   }
 
-  setOptions({ rate, isLooping }: AudioOptions): void {
-    Object.assign(this.element, { defaultPlaybackRate: rate, playbackRate: rate, loop: isLooping });
+  skipToTrack(trackIndex: number, positionMs: number): void {
+    this.playTrack?.(trackIndex, positionMs);
+  }
+
+  setOptions({ rate, isLooping, isMuted }: AudioOptions): void {
+    Object.assign(this.element, {
+      defaultPlaybackRate: rate,
+      playbackRate: rate,
+      loop: isLooping,
+      muted: isMuted,
+    });
   }
 
   stopPlayback(): void {

@@ -38,6 +38,8 @@ export interface AudioPlayer {
   resumePlayback(): void;
   /** No later status has a position from before the seek. */
   seekTo(positionMs: number): void;
+  /** Plays another track of the queue from `positionMs`. No later status is of the track before it. */
+  skipToTrack(trackIndex: number, positionMs: number): void;
   setOptions(options: AudioOptions): void;
   /** Discards the queue and its lock-screen controls. */
   stopPlayback(): void;

@@ -48,6 +48,10 @@ export class FakeAudioPlayer implements AudioPlayer {
     this.status = { ...this.status, positionMs };
   }
 
+  skipToTrack(trackIndex: number, positionMs: number): void {
+    this.reportStatus({ state: 'buffering', trackIndex, positionMs });
+  }
+
   setOptions(options: AudioOptions): void {
     this.queue &&= { ...this.queue, ...options };
   }

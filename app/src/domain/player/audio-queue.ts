@@ -12,6 +12,7 @@ export interface AudioOptions {
   rate: number;
   /** Repeats the current track instead of advancing. */
   isLooping: boolean;
+  isMuted: boolean;
 }
 
 export interface AudioQueue extends AudioOptions {

@@ -14,8 +14,6 @@ export const recitationTrackSchema = z.object({
 
 export type RecitationTrack = z.infer<typeof recitationTrackSchema>;
 
-export type PlaybackError = 'needsConnection' | 'unavailable';
-
 export function createRecitationTrack(reciter: Reciter, surah: number): RecitationTrack {
   const durationMs = findRecording(reciter, surah)?.durationMs ?? 0;
   return { reciterId: reciter.id, reciterName: reciter.name, surah, durationMs };

@@ -24,3 +24,7 @@ export function getVerseRange(timings: VerseTimings, firstAyah: number, lastAyah
   const lastVerse = timings[lastAyah - 1];
   return firstVerse && lastVerse ? { startMs: firstVerse.startMs, endMs: lastVerse.endMs } : null;
 }
+
+export function isWithinRange({ startMs, endMs }: TimeRange, positionMs: number): boolean {
+  return positionMs >= startMs && positionMs < endMs;
+}

@@ -4,21 +4,20 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 
 import { useRootNavigation } from '../../routes/root-routes';
+import { formatSequenceStep } from '../../state/recitation/format-sequence';
 import { formatSurahTitle } from '../../state/recitation/format-surah-title';
 import {
   playbackErrorAtom,
-  playbackStateAtom,
+  playbackStatusAtom,
   positionSecondsAtom,
+  sequenceAtom,
   trackAtom,
-  verseRepeatAtom,
 } from '../../state/recitation/playback';
-import { closePlayerAtom } from '../../state/recitation/playback-actions';
-import { playNextSurahAtom } from '../../state/recitation/player-controls';
+import { closePlayerAtom, playNextSurahAtom } from '../../state/recitation/player-controls';
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
 import { ProgressBar } from '../../ui/feedback/progress-bar';
 import { PlaybackBar } from '../../ui/surfaces/playback-bar';
-import { formatPass, formatRepeatedVerses } from './format-verse-repeat';
 import { PlayButton } from './play-button';
 
 function PositionLine({ durationMs }: { durationMs: number }): ReactNode {
@@ -40,17 +39,15 @@ export function MiniPlayer(): ReactNode {
   const { t, localize, formatDetails } = locale;
   const { navigate } = useRootNavigation();
   const track = useAtomValue(trackAtom);
-  const state = useAtomValue(playbackStateAtom);
+  const state = useAtomValue(playbackStatusAtom);
   const error = useAtomValue(playbackErrorAtom);
-  const repeat = useAtomValue(verseRepeatAtom);
+  const sequence = useAtomValue(sequenceAtom);
   const playNextSurah = useSetAtom(playNextSurahAtom);
   const closePlayer = useSetAtom(closePlayerAtom);
   if (track === null) return null;
 
   const title = formatSurahTitle(track.surah, locale);
-  const description = repeat
-    ? formatDetails([formatRepeatedVerses(repeat, locale), formatPass(repeat, locale)])
-    : localize(track.reciterName);
+  const description = sequence ? formatSequenceStep(sequence, locale) : localize(track.reciterName);
   const subtitle = error ? t(`recitation.errors.${error}`) : description;
   return (
     <PlaybackBar
@@ -63,7 +60,7 @@ export function MiniPlayer(): ReactNode {
       controls={
         <>
           <PlayButton />
-          {state === 'paused' ? (
+          {state === 'paused' || sequence ? (
             <IconButton
               icon={XIcon}
               size={22}

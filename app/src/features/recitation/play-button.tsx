@@ -5,8 +5,8 @@ import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { pauseRecitationAtom, playbackErrorAtom, playbackStateAtom } from '../../state/recitation/playback';
-import { resumeRecitationAtom } from '../../state/recitation/player-controls';
+import { playbackErrorAtom, playbackStatusAtom } from '../../state/recitation/playback';
+import { pauseRecitationAtom, resumeRecitationAtom } from '../../state/recitation/player-controls';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
 import { createStylesHook, useTheme } from '../../ui/theme';
@@ -24,7 +24,7 @@ export function PlayButton({ isLarge = false }: { isLarge?: boolean }): ReactNod
   const { t } = useLocale();
   const { colors } = useTheme();
   const styles = useStyles();
-  const state = useAtomValue(playbackStateAtom);
+  const state = useAtomValue(playbackStatusAtom);
   const error = useAtomValue(playbackErrorAtom);
   const pauseRecitation = useSetAtom(pauseRecitationAtom);
   const resumeRecitation = useSetAtom(resumeRecitationAtom);

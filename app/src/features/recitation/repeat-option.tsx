@@ -2,14 +2,13 @@ import { useAtomValue, useSetAtom } from 'jotai/react';
 import { RepeatIcon } from 'phosphor-react-native/src/icons/Repeat';
 import { useState, type ReactNode } from 'react';
 
-import { verseRepeatAtom } from '../../state/recitation/playback';
+import { formatPass, formatSequenceStep } from '../../state/recitation/format-sequence';
+import { sequenceAtom } from '../../state/recitation/playback';
 import { setRepeatsSurahAtom } from '../../state/recitation/player-controls';
-import { currentAyahAtom } from '../../state/recitation/playing-verse';
+import { currentAyahAtom, hasTimingsAtom } from '../../state/recitation/playing-verse';
 import { recitationSettingsAtom } from '../../state/recitation/recitation-settings';
-import { verseTimingsAtom } from '../../state/recitation/verse-timings';
 import { useLocale } from '../../state/settings/locale';
 import { ChoiceSheet } from './choice-sheet';
-import { formatPass, formatRepeatedVerses } from './format-verse-repeat';
 import { OptionButton } from './option-button';
 import { VerseRepeatSheet } from './verse-repeat-sheet';
 
@@ -19,8 +18,8 @@ export function RepeatOption({ surah }: { surah: number }): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const { repeatsSurah } = useAtomValue(recitationSettingsAtom);
-  const verseRepeat = useAtomValue(verseRepeatAtom);
-  const hasTimings = useAtomValue(verseTimingsAtom) !== null;
+  const sequence = useAtomValue(sequenceAtom);
+  const hasTimings = useAtomValue(hasTimingsAtom);
   const currentAyah = useAtomValue(currentAyahAtom);
   const setRepeatsSurah = useSetAtom(setRepeatsSurahAtom);
   const [visibleSheet, setVisibleSheet] = useState<'mode' | 'verses' | null>(null);
@@ -42,7 +41,7 @@ export function RepeatOption({ surah }: { surah: number }): ReactNode {
     {
       value: 'verses',
       title: t('player.repeat.verses'),
-      subtitle: verseRepeat ? formatRepeatedVerses(verseRepeat, locale) : t('player.repeat.versesHint'),
+      subtitle: sequence ? formatSequenceStep(sequence, locale) : t('player.repeat.versesHint'),
     },
   ];
   const surahMode = repeatsSurah ? 'surah' : 'off';
@@ -52,14 +51,14 @@ export function RepeatOption({ surah }: { surah: number }): ReactNode {
       <OptionButton
         icon={RepeatIcon}
         title={t('player.repeat.title')}
-        value={verseRepeat ? formatPass(verseRepeat, locale) : surahModeText}
+        value={sequence ? formatPass(sequence, locale) : surahModeText}
         onPress={() => setVisibleSheet('mode')}
       />
       <ChoiceSheet
         isVisible={visibleSheet === 'mode'}
         title={t('player.repeat.title')}
         options={options.filter(({ value }) => hasTimings || value !== 'verses')}
-        selectedValue={verseRepeat ? 'verses' : surahMode}
+        selectedValue={sequence ? 'verses' : surahMode}
         onSelect={selectMode}
         onClose={() => setVisibleSheet(null)}
       />

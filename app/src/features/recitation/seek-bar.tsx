@@ -2,8 +2,8 @@ import { useAtomValue, useSetAtom } from 'jotai/react';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { positionSecondsAtom, seekRecitationAtom } from '../../state/recitation/playback';
-import { skipPositionAtom } from '../../state/recitation/player-controls';
+import { positionSecondsAtom } from '../../state/recitation/playback';
+import { seekRecitationAtom, skipPositionAtom } from '../../state/recitation/player-controls';
 import { useLocale } from '../../state/settings/locale';
 import { Slider } from '../../ui/controls/slider';
 import { Text } from '../../ui/text/text';

@@ -2,11 +2,11 @@ import { useAtom, useAtomValue } from 'jotai/react';
 import { MoonIcon } from 'phosphor-react-native/src/icons/Moon';
 import { useState, type ReactNode } from 'react';
 
+import type { SleepTimerSetting } from '../../domain/player/playback-state';
 import {
   remainingSleepMinutesAtom,
   SLEEP_TIMER_MINUTES,
   sleepTimerAtom,
-  type SleepTimerSetting,
 } from '../../state/recitation/sleep-timer';
 import { useLocale } from '../../state/settings/locale';
 import { ChoiceSheet } from './choice-sheet';

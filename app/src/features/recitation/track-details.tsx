@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import type { RecitationTrack } from '../../domain/recitation/recitation-track';
 import { useRootNavigation } from '../../routes/root-routes';
 import { formatSurahTitle } from '../../state/recitation/format-surah-title';
-import { playbackErrorAtom, playbackStateAtom } from '../../state/recitation/playback';
+import { playbackErrorAtom, playbackStatusAtom } from '../../state/recitation/playback';
 import { currentAyahAtom } from '../../state/recitation/playing-verse';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
@@ -20,7 +20,7 @@ import { preventNameBreaks } from './prevent-name-breaks';
 function useStatusText(verseCount: number): string {
   const { t } = useLocale();
   const error = useAtomValue(playbackErrorAtom);
-  const state = useAtomValue(playbackStateAtom);
+  const state = useAtomValue(playbackStatusAtom);
   const ayah = useAtomValue(currentAyahAtom);
   if (error !== null) return t(`recitation.errors.${error}`);
   if (state === 'buffering') return t('recitation.loading');

@@ -5,7 +5,7 @@ import { RepeatIcon } from 'phosphor-react-native/src/icons/Repeat';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PASS_COUNTS, type VerseRepeatRequest } from '../../domain/recitation/verse-repeat';
+import type { StepRequest } from '../../domain/recitation/passage-sequence';
 import { formatSurahTitle } from '../../state/recitation/format-surah-title';
 import { repeatVersesAtom } from '../../state/recitation/playback-actions';
 import { useLocale } from '../../state/settings/locale';
@@ -16,6 +16,7 @@ import { StepperRow } from '../../ui/lists/stepper-row';
 import { Sheet } from '../../ui/sheets/sheet';
 import { useDeferredAction } from '../../ui/sheets/use-deferred-action';
 
+const PASS_COUNTS = [2, 3, 5, 10, null];
 const DEFAULT_PASS_COUNT = 3;
 
 interface VerseRepeatSheetProps extends VerseReference {
@@ -37,13 +38,13 @@ export function VerseRepeatSheet({
   const { t, formatNumber } = locale;
   const repeatVerses = useSetAtom(repeatVersesAtom);
   const { closeThenRun, runDeferredAction } = useDeferredAction(onClose);
-  const [editedRequest, setEditedRequest] = useState<VerseRepeatRequest | null>(null);
-  const request = editedRequest ?? { firstAyah: ayah, lastAyah: ayah, passCount: DEFAULT_PASS_COUNT };
+  const [editedRequest, setEditedRequest] = useState<StepRequest | null>(null);
+  const request = editedRequest ?? { surah, firstAyah: ayah, lastAyah: ayah, passCount: DEFAULT_PASS_COUNT };
   const { firstAyah, lastAyah } = request;
   const { verseCount } = getSurah(surah);
 
   const startRepeating = (): void => {
-    repeatVerses(surah, request);
+    repeatVerses(request);
     closeThenRun(() => onStarted?.());
   };
   const handleDismissed = (): void => {
@@ -88,7 +89,7 @@ export function VerseRepeatSheet({
           <Chip
             key={passCount}
             role="radio"
-            label={passCount === Infinity ? t('player.repeat.endless') : formatNumber(passCount)}
+            label={passCount === null ? t('player.repeat.endless') : formatNumber(passCount)}
             isSelected={passCount === request.passCount}
             onPress={() => setEditedRequest({ ...request, passCount })}
             style={styles.chip}

@@ -16,6 +16,8 @@ export const recitation: ArabicCatalog<typeof english.recitation> = {
   errors: {
     needsConnection: 'يلزم الاتصال. نزّل السورة لتسمعها دون إنترنت',
     unavailable: 'الصوت غير متاح',
+    needsTimings: 'يلزم الاتصال مرة واحدة لتشغيل السورة آيةً آية',
+    noTimings: 'تلاوة هذا القارئ سور كاملة فقط. يُرجى اختيار قارئ آخر.',
   },
   shortErrors: { needsConnection: 'يلزم الاتصال بالإنترنت', unavailable: 'الصوت غير متاح' },
   catalogErrors: {
@@ -57,6 +59,8 @@ export const player: ArabicCatalog<typeof english.player> = {
     start: 'ابدأ التكرار',
     passOfTotal: 'المرة {{pass}} من {{total}}',
     passNumber: 'المرة {{pass}}',
+    yourTurn: 'دورك الآن',
+    ended: 'انتهى التكرار',
   },
   sleep: {
     title: 'مؤقّت النوم',

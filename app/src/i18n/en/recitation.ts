@@ -13,6 +13,8 @@ export const recitation = {
   errors: {
     needsConnection: 'Needs connection — download for offline use',
     unavailable: 'Audio unavailable',
+    needsTimings: 'Connect once to play this surah verse by verse',
+    noTimings: 'This reciter plays whole surahs only. Choose another.',
   },
   shortErrors: { needsConnection: 'Needs connection', unavailable: 'Audio unavailable' },
   catalogErrors: {
@@ -54,6 +56,8 @@ export const player = {
     start: 'Start repeating',
     passOfTotal: 'Round {{pass}} of {{total}}',
     passNumber: 'Round {{pass}}',
+    yourTurn: 'Your turn',
+    ended: 'The repeat has ended',
   },
   sleep: {
     title: 'Sleep timer',

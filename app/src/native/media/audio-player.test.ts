@@ -199,3 +199,24 @@ it('reports nothing after it has stopped', async () => {
 
   expect(statuses.at(-1).state).toBe('playing');
 });
+
+it('plays another track only after it has loaded and the seek has ended', async () => {
+  const { player, playlist, emitStatus } = await startPlaying();
+  playlist.play.mockClear();
+
+  player.skipToTrack(0, 30_000);
+  await emitStatus({ currentIndex: 1 });
+  expect(playlist.play).not.toHaveBeenCalled();
+  await emitStatus({ currentIndex: 0 });
+
+  expect(playlist.seekTo).toHaveBeenLastCalledWith(30);
+  expect(playlist.play).toHaveBeenCalledTimes(1);
+});
+
+it('mutes the playlist', async () => {
+  const { player, playlist } = await startPlaying();
+
+  player.setOptions({ rate: 1, isLooping: true, isMuted: true });
+
+  expect(playlist.muted).toBe(true);
+});

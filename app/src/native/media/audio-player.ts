@@ -27,6 +27,7 @@ export function createAudioPlayer(): AudioPlayer {
     pausePlayback: () => session?.pausePlayback(),
     resumePlayback: () => session?.resumePlayback(),
     seekTo: (positionMs) => void session?.seekTo(positionMs),
+    skipToTrack: (trackIndex, positionMs) => session?.skipToTrack(trackIndex, positionMs),
     setOptions: (options) => session?.setOptions(options),
     stopPlayback,
   };

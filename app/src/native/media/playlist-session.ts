@@ -20,8 +20,10 @@ export class PlaylistSession {
   /** iOS ignores a seek until the track has loaded, so the first seek and play wait for that. */
   private hasStarted = false;
   /** True from a request to play until there is sound. Both platforms report that interval as a pause. */
-  private isAboutToPlay = true;
+  private isPlayPending = true;
+  private previousTrackIndex = 0;
   private hasTrackLoaded = false;
+  private hasLockScreenControls = false;
   private pendingSeekCount = 0;
   private isCheckingSkippedTrack = false;
   private isReleased = false;
@@ -47,7 +49,7 @@ export class PlaylistSession {
   }
 
   resumePlayback(): void {
-    this.isAboutToPlay = true;
+    this.isPlayPending = true;
     this.reportStatus({ state: 'buffering' });
     if (this.hasStarted) this.playlist.play();
   }
@@ -63,7 +65,18 @@ export class PlaylistSession {
     this.pendingSeekCount--;
   }
 
-  setOptions({ rate, isLooping }: AudioOptions): void {
+  /** Pauses until the track has loaded and the seek has ended, so that its opening is not heard. */
+  skipToTrack(trackIndex: number, positionMs: number): void {
+    this.previousTrackIndex = this.status.trackIndex;
+    this.hasStarted = false;
+    this.isPlayPending = true;
+    this.playlist.pause();
+    this.playlist.skipTo(trackIndex);
+    this.reportStatus({ state: 'buffering', trackIndex, positionMs });
+  }
+
+  setOptions({ rate, isLooping, isMuted }: AudioOptions): void {
+    this.playlist.muted = isMuted;
     this.playlist.playbackRate = rate;
     this.playlist.loop = isLooping ? 'single' : 'none';
   }
@@ -78,7 +91,7 @@ export class PlaylistSession {
 
   private reportStatus(changes: Partial<AudioStatus>): void {
     this.status = { ...this.status, ...changes };
-    if (this.status.state === 'playing') this.isAboutToPlay = false;
+    if (this.status.state === 'playing') this.isPlayPending = false;
     if (!this.isReleased) this.onStatus(this.status);
   }
 
@@ -89,12 +102,13 @@ export class PlaylistSession {
 
   private handleNativeStatus(nativeStatus: AudioPlaylistStatus): void {
     const { currentIndex, isLoaded } = nativeStatus;
-    // Statuses of track 0 can arrive after skipTo().
-    if (this.isReleased || (!this.hasStarted && currentIndex < this.queue.startIndex)) return;
+    const isOtherTrack = !this.hasStarted && currentIndex !== this.status.trackIndex;
+    // After skipTo(), statuses of the previous track can arrive, and iOS reports track 0 while it rebuilds its queue.
+    const isStale = currentIndex === this.previousTrackIndex || currentIndex < this.status.trackIndex;
+    if (this.isReleased || (isOtherTrack && isStale)) return;
 
     // Android adds `error`, which the library's types omit. iOS skips a track that fails to load.
-    if ('error' in nativeStatus || (!this.hasStarted && currentIndex > this.queue.startIndex))
-      this.reportStatus({ state: 'failed' });
+    if ('error' in nativeStatus || isOtherTrack) this.reportStatus({ state: 'failed' });
     else if (this.hasStarted) this.forwardStatus(nativeStatus);
     else if (isLoaded) this.startPlayback().catch(() => this.reportStatus({ state: 'failed' }));
   }
@@ -105,12 +119,20 @@ export class PlaylistSession {
     if (this.status.positionMs > 0) await this.seekTo(this.status.positionMs);
     await this.audioModePromise;
     if (this.isReleased) return;
-    const canSkip = this.queue.tracks.length > 1;
-    this.playlist.setActiveForLockScreen(true, this.getMetadata(this.status.trackIndex), {
-      showNextTrack: canSkip,
-      showPreviousTrack: canSkip,
-    });
+    this.showLockScreenControls();
     if (this.status.state !== 'paused') this.playlist.play();
+  }
+
+  private showLockScreenControls(): void {
+    const metadata = this.getMetadata(this.status.trackIndex);
+    const canSkip = this.queue.tracks.length > 1;
+    if (this.hasLockScreenControls) this.playlist.updateLockScreenMetadata(metadata);
+    else
+      this.playlist.setActiveForLockScreen(true, metadata, {
+        showNextTrack: canSkip,
+        showPreviousTrack: canSkip,
+      });
+    this.hasLockScreenControls = true;
   }
 
   private forwardStatus(nativeStatus: AudioPlaylistStatus): void {
@@ -133,7 +155,7 @@ export class PlaylistSession {
   private resolveState({ didJustFinish, playing, isBuffering }: AudioPlaylistStatus): AudioStatus['state'] {
     if (didJustFinish) return 'ended';
     if (playing && !isBuffering) return 'playing';
-    if (this.isAboutToPlay || this.status.state === 'paused') return this.status.state;
+    if (this.isPlayPending || this.status.state === 'paused') return this.status.state;
     return isBuffering ? 'buffering' : 'paused';
   }
 

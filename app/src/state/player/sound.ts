@@ -19,7 +19,7 @@ export const playingSoundIdAtom = atom((get) => get(soundIdAtom));
 export const playSoundAtom = atom(null, (get, set, { id, ...track }: Sound) => {
   set(
     acquirePlayerAtom,
-    { tracks: [track], startIndex: 0, startPositionMs: 0, rate: 1, isLooping: false },
+    { tracks: [track], startIndex: 0, startPositionMs: 0, rate: 1, isLooping: false, isMuted: false },
     {
       onRelease: () => set(soundIdAtom, null),
       onStatus({ state }) {

@@ -1,10 +1,11 @@
 import { createTestPlayer } from '../../../test/create-test-player';
 import { BUFFERING_TIMEOUT_MS } from '../player/player';
 import { playingSoundIdAtom, playSoundAtom, stopSoundAtom } from '../player/sound';
-import { playbackErrorAtom, playbackStateAtom, trackAtom } from './playback';
+import { playbackErrorAtom, playbackStatusAtom, trackAtom } from './playback';
 import { playSurahAtom } from './playback-actions';
-import { resumeRecitationAtom } from './player-controls';
+import { playNextSurahAtom, resumeRecitationAtom } from './player-controls';
 import { playingVerseAtom } from './playing-verse';
+import { sleepTimerAtom } from './sleep-timer';
 
 const ADHAN = { id: 'adhan', uri: 'adhan_makkah_full', title: 'Maghrib' };
 
@@ -45,6 +46,56 @@ describe('source', () => {
     await runAction(playSurahAtom, 67, 12);
 
     expect(store.get(playingVerseAtom)).toEqual({ surah: 67, ayah: 12 });
+  });
+});
+
+describe('without a connection', () => {
+  async function downloadTwoSurahs() {
+    const player = await createTestPlayer();
+    await player.downloadSurah(108);
+    await player.downloadSurah(112);
+    return player;
+  }
+
+  it('advances to the next downloaded surah', async () => {
+    const { store, network, runAction, advanceSeconds } = await downloadTwoSurahs();
+    network.setOnline(false);
+    await runAction(playSurahAtom, 108);
+
+    await advanceSeconds(31);
+
+    expect([store.get(trackAtom).surah, store.get(playbackStatusAtom)]).toEqual([112, 'playing']);
+  });
+
+  it('advances to the next downloaded surah when the connection drops during playback', async () => {
+    const { store, network, runAction, advanceSeconds } = await downloadTwoSurahs();
+    await runAction(playSurahAtom, 108);
+    network.setOnline(false);
+
+    await advanceSeconds(31);
+
+    expect([store.get(trackAtom).surah, store.get(playbackStatusAtom)]).toEqual([112, 'playing']);
+  });
+
+  it('obeys the "End of surah" timer instead of advancing', async () => {
+    const { store, network, runAction, advanceSeconds } = await downloadTwoSurahs();
+    await runAction(playSurahAtom, 108);
+    await runAction(sleepTimerAtom, 'endOfSurah');
+    network.setOnline(false);
+
+    await advanceSeconds(31);
+
+    expect(store.get(playbackStatusAtom)).toBe('paused');
+  });
+
+  it('skips to the next downloaded surah', async () => {
+    const { store, network, runAction } = await downloadTwoSurahs();
+    network.setOnline(false);
+    await runAction(playSurahAtom, 108);
+
+    await runAction(playNextSurahAtom);
+
+    expect(store.get(trackAtom).surah).toBe(112);
   });
 });
 
@@ -92,7 +143,7 @@ describe('errors', () => {
 
     await runAction(resumeRecitationAtom);
 
-    expect(store.get(playbackStateAtom)).toBe('playing');
+    expect(store.get(playbackStatusAtom)).toBe('playing');
   });
 
   it('retries from the verse that was requested', async () => {
@@ -144,6 +195,6 @@ describe('sounds', () => {
 
     await runAction(stopSoundAtom);
 
-    expect(store.get(playbackStateAtom)).toBe('playing');
+    expect(store.get(playbackStatusAtom)).toBe('playing');
   });
 });

@@ -2,22 +2,17 @@ import { atom } from 'jotai/vanilla';
 import { z } from 'zod';
 
 import type { AudioOptions } from '../../domain/player/audio-queue';
-import {
-  recitationTrackSchema,
-  type PlaybackError,
-  type RecitationTrack,
-} from '../../domain/recitation/recitation-track';
-import type { VerseRepeat } from '../../domain/recitation/verse-repeat';
+import { CLOSED_PLAYBACK, type LoadError, type PlaybackState } from '../../domain/player/playback-state';
+import { passageSequenceSchema, type PassageSequence } from '../../domain/recitation/passage-sequence';
+import { recitationTrackSchema, type RecitationTrack } from '../../domain/recitation/recitation-track';
 import { isOnlineAtom } from '../core/device';
-import { servicesAtom } from '../core/services';
 import { createStoredAtom } from '../storage/stored-atoms';
 import { recitationSettingsAtom } from './recitation-settings';
 
 /** The most playback that is repeated after the system ends the app without notice. */
 const POSITION_SAVE_INTERVAL_MS = 5000;
 
-/** The surah in the player, or null when the player is closed. */
-export const trackAtom = createStoredAtom<RecitationTrack | null>({
+const savedTrackAtom = createStoredAtom<RecitationTrack | null>({
   key: 'recitationTrack',
   version: 1,
   schema: recitationTrackSchema.nullable(),
@@ -25,7 +20,7 @@ export const trackAtom = createStoredAtom<RecitationTrack | null>({
   isBackedUp: false,
 });
 
-export const savedPositionMsAtom = createStoredAtom({
+const savedPositionMsAtom = createStoredAtom({
   key: 'recitationPositionMs',
   version: 1,
   schema: z.number().nonnegative(),
@@ -33,60 +28,63 @@ export const savedPositionMsAtom = createStoredAtom({
   isBackedUp: false,
 });
 
-const livePositionMsAtom = atom<number | null>(null);
+const savedSequenceAtom = createStoredAtom<PassageSequence | null>({
+  key: 'recitationSequence',
+  version: 1,
+  schema: passageSequenceSchema.nullable(),
+  defaultValue: null,
+  isBackedUp: false,
+});
 
-export const positionMsAtom = atom((get) => get(livePositionMsAtom) ?? get(savedPositionMsAtom));
+export const PLAYBACK_DEFINITIONS = [savedTrackAtom, savedPositionMsAtom, savedSequenceAtom].map(
+  ({ definition }) => definition,
+);
+
+const livePlaybackAtom = atom<PlaybackState | null>(null);
+
+/** The whole state of the recitation, which starts as the stored one. Only `dispatchPlaybackAtom` writes it. */
+export const playbackAtom = atom(
+  (get): PlaybackState =>
+    get(livePlaybackAtom) ?? {
+      ...CLOSED_PLAYBACK,
+      track: get(savedTrackAtom),
+      positionMs: get(savedPositionMsAtom),
+      sequence: get(savedSequenceAtom),
+    },
+  (get, set, state: PlaybackState) => {
+    const unsavedMs = state.positionMs - get(savedPositionMsAtom);
+    if (state.status !== 'playing' || unsavedMs < 0 || unsavedMs >= POSITION_SAVE_INTERVAL_MS)
+      set(savedPositionMsAtom, state.positionMs);
+    set(savedTrackAtom, state.track);
+    set(savedSequenceAtom, state.sequence);
+    set(livePlaybackAtom, state);
+  },
+);
+
+export const trackAtom = atom((get) => get(playbackAtom).track);
+export const sequenceAtom = atom((get) => get(playbackAtom).sequence);
+export const playbackStatusAtom = atom((get) => get(playbackAtom).status);
+export const playbackErrorAtom = atom((get) => get(playbackAtom).error);
+export const hasQueueAtom = atom((get) => get(playbackAtom).queue !== null);
+export const positionMsAtom = atom((get) => get(playbackAtom).positionMs);
 
 /** For display: changes once a second, not on each status. */
 export const positionSecondsAtom = atom((get) => Math.floor(get(positionMsAtom) / 1000));
 
-export const savePositionAtom = atom(null, (_get, set, positionMs: number) => {
-  set(livePositionMsAtom, positionMs);
-  set(savedPositionMsAtom, positionMs);
+/** False when the player is closed or only remembers a position from earlier. */
+export const isPlayerInUseAtom = atom((get) => {
+  const { queue, status, error, sequence } = get(playbackAtom);
+  return queue !== null || status !== 'paused' || error !== null || sequence !== null;
 });
-
-export const advancePositionAtom = atom(null, (get, set, positionMs: number) => {
-  const isSaveDue = Math.abs(positionMs - get(savedPositionMsAtom)) >= POSITION_SAVE_INTERVAL_MS;
-  if (isSaveDue) set(savePositionAtom, positionMs);
-  else set(livePositionMsAtom, positionMs);
-});
-
-export const playbackStateAtom = atom<'paused' | 'buffering' | 'playing'>('paused');
-
-export const playbackErrorAtom = atom<PlaybackError | null>(null);
 
 /** The cause to report when audio cannot be loaded now. */
-export const loadErrorAtom = atom((get): PlaybackError =>
+export const loadErrorAtom = atom((get): LoadError =>
   get(isOnlineAtom) ? 'unavailable' : 'needsConnection',
 );
 
-/** True while the audio player holds the recitation's queue, whether it is playing or paused. */
-export const hasQueueAtom = atom(false);
-
-/** False when the player is closed or only remembers a position from earlier. */
-export const isPlayerInUseAtom = atom(
-  (get) => get(hasQueueAtom) || get(playbackStateAtom) !== 'paused' || get(playbackErrorAtom) !== null,
-);
-
-export const verseRepeatAtom = atom<VerseRepeat | null>(null);
-
 export const audioOptionsAtom = atom((get): AudioOptions => {
   const { rate, repeatsSurah } = get(recitationSettingsAtom);
-  // Looping keeps the player in the surah when a repeated range ends with its last verse.
-  return { rate, isLooping: repeatsSurah || get(verseRepeatAtom) !== null };
-});
-
-export const pauseRecitationAtom = atom(null, (get, set) => {
-  set(playbackStateAtom, 'paused');
-  set(savePositionAtom, get(positionMsAtom));
-  if (get(hasQueueAtom)) get(servicesAtom).audioPlayer.pausePlayback();
-});
-
-/** Moves within the surah. A position outside the repeated verses ends the repetition. */
-export const seekRecitationAtom = atom(null, (get, set, requestedMs: number) => {
-  const positionMs = Math.max(0, Math.min(requestedMs, get(trackAtom)?.durationMs ?? 0));
-  const repeat = get(verseRepeatAtom);
-  if (repeat && (positionMs < repeat.startMs || positionMs >= repeat.endMs)) set(verseRepeatAtom, null);
-  set(savePositionAtom, positionMs);
-  if (get(hasQueueAtom)) get(servicesAtom).audioPlayer.seekTo(positionMs);
+  const sequence = get(sequenceAtom);
+  // Looping keeps the player in the surah when a step ends with its last verse.
+  return { rate, isLooping: repeatsSurah || sequence !== null, isMuted: sequence?.isMuted ?? false };
 });

@@ -1,18 +1,14 @@
 import { createTestPlayer } from '../../../test/create-test-player';
 import { flushPromises } from '../../../test/create-test-store';
+import { playbackStatusAtom, positionMsAtom, sequenceAtom, trackAtom } from './playback';
+import { playSurahAtom, repeatVersesAtom } from './playback-actions';
 import {
+  closePlayerAtom,
   pauseRecitationAtom,
-  playbackStateAtom,
-  positionMsAtom,
-  seekRecitationAtom,
-  trackAtom,
-  verseRepeatAtom,
-} from './playback';
-import { closePlayerAtom, playSurahAtom, repeatVersesAtom } from './playback-actions';
-import {
   playNextSurahAtom,
   playPreviousSurahAtom,
   resumeRecitationAtom,
+  seekRecitationAtom,
   selectReciterAtom,
   setRepeatsSurahAtom,
 } from './player-controls';
@@ -36,7 +32,7 @@ describe('controls', () => {
 
     audioPlayer.pausePlayback();
 
-    expect(store.get(playbackStateAtom)).toBe('paused');
+    expect(store.get(playbackStatusAtom)).toBe('paused');
   });
 
   it.each([
@@ -67,7 +63,7 @@ describe('controls', () => {
 
     await advanceSeconds(70);
 
-    expect([store.get(playbackStateAtom), store.get(positionMsAtom)]).toEqual(['paused', 0]);
+    expect([store.get(playbackStatusAtom), store.get(positionMsAtom)]).toEqual(['paused', 0]);
   });
 
   it('applies a new speed to the playing surah', async () => {
@@ -142,7 +138,7 @@ describe('controls', () => {
 
     await runAction(selectReciterAtom, 'husary');
 
-    expect([store.get(trackAtom).reciterId, store.get(playbackStateAtom)]).toEqual(['husary', 'paused']);
+    expect([store.get(trackAtom).reciterId, store.get(playbackStatusAtom)]).toEqual(['husary', 'paused']);
   });
 
   it.each([
@@ -174,18 +170,18 @@ describe('repetition', () => {
     const { store, runAction, advanceSeconds, recordAyahs } = await createTestPlayer();
     const ayahs = recordAyahs();
 
-    await runAction(repeatVersesAtom, 67, { firstAyah: 3, lastAyah: 4, passCount: 2 });
+    await runAction(repeatVersesAtom, { surah: 67, firstAyah: 3, lastAyah: 4, passCount: 2 });
     await advanceSeconds(60);
 
     expect(ayahs).toEqual([3, 4, 3, 4, 3]);
-    expect(store.get(playbackStateAtom)).toBe('paused');
+    expect(store.get(playbackStatusAtom)).toBe('paused');
   });
 
   it('repeats the last verses without leaving the surah', async () => {
     const { runAction, advanceSeconds, recordAyahs } = await createTestPlayer();
     const ayahs = recordAyahs();
 
-    await runAction(repeatVersesAtom, 112, { firstAyah: 3, lastAyah: 4, passCount: Infinity });
+    await runAction(repeatVersesAtom, { surah: 112, firstAyah: 3, lastAyah: 4, passCount: null });
     await advanceSeconds(55);
 
     expect(ayahs).toEqual([3, 4, 3, 4, 3, 4]);
@@ -193,11 +189,11 @@ describe('repetition', () => {
 
   it('ends with a seek outside the range', async () => {
     const { store, runAction } = await createTestPlayer();
-    await runAction(repeatVersesAtom, 67, { firstAyah: 3, lastAyah: 4, passCount: 2 });
+    await runAction(repeatVersesAtom, { surah: 67, firstAyah: 3, lastAyah: 4, passCount: 2 });
 
     await runAction(seekRecitationAtom, 100_000);
 
-    expect(store.get(verseRepeatAtom)).toBeNull();
+    expect(store.get(sequenceAtom)).toBeNull();
   });
 
   it('repeats the whole surah', async () => {

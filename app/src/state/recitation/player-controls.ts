@@ -1,18 +1,11 @@
 import { atom } from 'jotai/vanilla';
 
-import type { RecordingReference } from '../../domain/recitation/reciter';
-import { servicesAtom } from '../core/services';
-import {
-  hasQueueAtom,
-  playbackErrorAtom,
-  playbackStateAtom,
-  positionMsAtom,
-  seekRecitationAtom,
-  trackAtom,
-  verseRepeatAtom,
-} from './playback';
-import { openSurahAtom, playSurahAtom, unresolvedRequestAtom } from './playback-actions';
-import { currentAyahAtom } from './playing-verse';
+import { createRecitationTrack } from '../../domain/recitation/recitation-track';
+import { findRecording, type RecordingReference } from '../../domain/recitation/reciter';
+import { dispatchPlaybackAtom } from './dispatch-playback';
+import { positionMsAtom, trackAtom } from './playback';
+import { playSurahAtom } from './playback-actions';
+import { listPlayableSurahs } from './recitation-queue';
 import { updateRecitationSettingsAtom } from './recitation-settings';
 import { selectedReciterAtom } from './reciters';
 
@@ -20,32 +13,35 @@ import { selectedReciterAtom } from './reciters';
 const RESTART_THRESHOLD_MS = 3000;
 export const SKIP_INTERVAL_MS = 10_000;
 
-/** Opens the player's surah again. Another reciter's recording continues at the same verse, not the same time. */
-const reopenSurahAtom = atom(null, (get, set, shouldPlay: boolean) => {
+const applySelectedReciterAtom = atom(null, (get, set) => {
   const track = get(trackAtom);
-  if (track === null) return;
-  const isSameReciter = track.reciterId === get(selectedReciterAtom).id;
-  const start = isSameReciter ? { positionMs: get(positionMsAtom) } : { ayah: get(currentAyahAtom) ?? 1 };
-  const repeat = get(verseRepeatAtom) ?? undefined;
-  void set(openSurahAtom, {
-    surah: track.surah,
-    repeat,
-    ...start,
-    ...get(unresolvedRequestAtom),
-    shouldPlay,
+  const reciter = get(selectedReciterAtom);
+  if (track === null || track.reciterId === reciter.id) return;
+  set(dispatchPlaybackAtom, {
+    type: 'reciterChanged',
+    track: createRecitationTrack(reciter, track.surah),
+    hasTimings: findRecording(reciter, track.surah)?.hasTimings !== false,
   });
 });
 
+export const pauseRecitationAtom = atom(null, (_get, set) => set(dispatchPlaybackAtom, { type: 'paused' }));
+
 /** Continues after a pause, a restart of the app, an adhan or an error. */
-export const resumeRecitationAtom = atom(null, (get, set) => {
-  if (get(hasQueueAtom)) get(servicesAtom).audioPlayer.resumePlayback();
-  else set(reopenSurahAtom, true);
+export const resumeRecitationAtom = atom(null, (_get, set) => {
+  // A restored backup or a new catalog can have changed the selected reciter.
+  set(applySelectedReciterAtom);
+  set(dispatchPlaybackAtom, { type: 'resumed' });
 });
 
-export const selectReciterAtom = atom(null, (get, set, reciterId: string) => {
+export const seekRecitationAtom = atom(null, (_get, set, positionMs: number) =>
+  set(dispatchPlaybackAtom, { type: 'seeked', positionMs }),
+);
+
+export const closePlayerAtom = atom(null, (_get, set) => set(dispatchPlaybackAtom, { type: 'closed' }));
+
+export const selectReciterAtom = atom(null, (_get, set, reciterId: string) => {
   set(updateRecitationSettingsAtom, { reciterId });
-  if (get(trackAtom)?.reciterId === reciterId) return;
-  set(reopenSurahAtom, get(playbackStateAtom) !== 'paused' || get(playbackErrorAtom) !== null);
+  set(applySelectedReciterAtom);
 });
 
 export const playRecordingAtom = atom(null, (_get, set, { reciterId, surah }: RecordingReference) => {
@@ -53,18 +49,19 @@ export const playRecordingAtom = atom(null, (_get, set, { reciterId, surah }: Re
   set(playSurahAtom, surah);
 });
 
-/** After the reciter's last surah comes the first. */
+/** After the last playable surah comes the first. */
 export const playNextSurahAtom = atom(null, (get, set) => {
   const currentSurah = get(trackAtom)?.surah ?? 0;
-  const { recordings } = get(selectedReciterAtom);
-  const recording = recordings.find(({ surah }) => surah > currentSurah) ?? recordings[0];
-  if (recording) set(playSurahAtom, recording.surah);
+  const surahs = listPlayableSurahs(get, get(selectedReciterAtom));
+  const nextSurah = surahs.find((surah) => surah > currentSurah) ?? surahs[0];
+  if (nextSurah) set(playSurahAtom, nextSurah);
 });
 
 export const playPreviousSurahAtom = atom(null, (get, set) => {
   const currentSurah = get(trackAtom)?.surah ?? 0;
-  const recording = get(selectedReciterAtom).recordings.findLast(({ surah }) => surah < currentSurah);
-  if (recording && get(positionMsAtom) <= RESTART_THRESHOLD_MS) set(playSurahAtom, recording.surah);
+  const surahs = listPlayableSurahs(get, get(selectedReciterAtom));
+  const previousSurah = surahs.findLast((surah) => surah < currentSurah);
+  if (previousSurah && get(positionMsAtom) <= RESTART_THRESHOLD_MS) set(playSurahAtom, previousSurah);
   else set(seekRecitationAtom, 0);
 });
 
@@ -72,8 +69,8 @@ export const skipPositionAtom = atom(null, (get, set, direction: -1 | 1) =>
   set(seekRecitationAtom, get(positionMsAtom) + direction * SKIP_INTERVAL_MS),
 );
 
-/** Replaces any repetition of verses. */
+/** Replaces any sequence. */
 export const setRepeatsSurahAtom = atom(null, (_get, set, repeatsSurah: boolean) => {
-  set(verseRepeatAtom, null);
+  set(dispatchPlaybackAtom, { type: 'sequenceCancelled' });
   set(updateRecitationSettingsAtom, { repeatsSurah });
 });

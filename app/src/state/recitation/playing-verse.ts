@@ -1,15 +1,13 @@
 import type { VerseReference } from '@remembrance/content/types/quran';
 import { atom } from 'jotai/vanilla';
 
-import { findAyahAtPosition } from '../../domain/recitation/verse-timings';
-import { hasQueueAtom, positionMsAtom, trackAtom } from './playback';
-import { verseTimingsAtom } from './verse-timings';
+import { getCurrentAyah, getTrackTimings } from '../../domain/player/playback-state';
+import { hasQueueAtom, playbackAtom, trackAtom } from './playback';
+
+export const hasTimingsAtom = atom((get) => getTrackTimings(get(playbackAtom)) !== null);
 
 /** The verse at the player's position, or null without timings. */
-export const currentAyahAtom = atom((get) => {
-  const timings = get(verseTimingsAtom);
-  return timings && findAyahAtPosition(timings, get(positionMsAtom));
-});
+export const currentAyahAtom = atom((get) => getCurrentAyah(get(playbackAtom)));
 
 const queuedSurahAtom = atom((get) => (get(hasQueueAtom) ? get(trackAtom)?.surah : undefined));
 

@@ -11,10 +11,10 @@ import { downloadCollection, invalidateFilePathsAtom } from '../downloads/downlo
 import { storeMissingTimingsAtom } from '../downloads/offline-timings';
 import { reconcileDownloadsAtom } from '../downloads/reconcile-downloads';
 import { localeAtom } from '../settings/locale';
-import { audioOptionsAtom, hasQueueAtom, savedPositionMsAtom, trackAtom } from './playback';
+import { loadTrackTimingsAtom } from './dispatch-playback';
+import { audioOptionsAtom, hasQueueAtom, PLAYBACK_DEFINITIONS } from './playback';
 import { recitationSettingsAtom } from './recitation-settings';
 import { catalogAtom, catalogTimestampAtom, refreshCatalogAtom } from './reciters';
-import { loadVerseTimingsAtom } from './verse-timings';
 
 const CATALOG_MAX_AGE_MS = millisecondsInDay;
 
@@ -23,7 +23,9 @@ const applyAudioOptionsAtom = atom(null, (get) => {
 });
 
 const handleConnectionChangeAtom = atom(null, (get, set) => {
-  if (get(isOnlineAtom) && get(isForegroundAtom)) set(retryUnavailableDownloadsAtom);
+  if (!get(isOnlineAtom)) return;
+  if (get(isForegroundAtom)) set(retryUnavailableDownloadsAtom);
+  void set(storeMissingTimingsAtom);
 });
 
 const applyNotificationTextsAtom = atom(null, (get) => {
@@ -39,13 +41,15 @@ export const recitationModule: StateModule = {
     recitationSettingsAtom.definition,
     catalogAtom.definition,
     catalogTimestampAtom.definition,
-    trackAtom.definition,
-    savedPositionMsAtom.definition,
+    ...PLAYBACK_DEFINITIONS,
     downloadCollection.definition,
   ],
   startSubscriptions(store) {
     const { downloader } = store.get(servicesAtom);
-    downloader.subscribe((event) => store.set(handleDownloadEventAtom, event));
+    downloader.subscribe((event) => {
+      store.set(handleDownloadEventAtom, event);
+      if (event.type === 'done') void store.set(storeMissingTimingsAtom);
+    });
     store.sub(audioOptionsAtom, () => store.set(applyAudioOptionsAtom));
     store.sub(isOnlineAtom, () => store.set(handleConnectionChangeAtom));
   },
@@ -60,7 +64,7 @@ export const recitationModule: StateModule = {
     await store.set(reconcileDownloadsAtom);
     if (!store.get(isForegroundAtom)) return;
 
-    void store.set(loadVerseTimingsAtom);
+    void store.set(loadTrackTimingsAtom);
     if (!(await store.get(servicesAtom).network.isOnline())) return;
 
     store.set(retryUnavailableDownloadsAtom);

@@ -1,13 +1,12 @@
 import { atom } from 'jotai/vanilla';
 
+import { createRecitationTrack } from '../../domain/recitation/recitation-track';
 import type { Reciter } from '../../domain/recitation/reciter';
-import { isOnlineAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
-import { isDownloaded } from '../downloads/downloads';
 import { playingSoundIdAtom, playSoundAtom, stopSoundAtom } from '../player/sound';
 import { localeAtom } from '../settings/locale';
 import { loadErrorAtom } from './playback';
-import { createAudioTrack } from './recitation-queue';
+import { createAudioTrack, listPlayableSurahs } from './recitation-queue';
 
 const SOUND_ID_PREFIX = 'reciterPreview:';
 
@@ -18,17 +17,15 @@ export const previewedReciterIdAtom = atom((get) => {
 
 /** Plays the reciter's first surah or, without a connection, the first one that is downloaded. */
 export const playPreviewAtom = atom(null, (get, set, reciter: Reciter) => {
-  const recording = reciter.recordings.find(
-    ({ surah }) => get(isOnlineAtom) || isDownloaded(get, { reciterId: reciter.id, surah }),
-  );
-  if (recording === undefined) {
+  const [surah] = listPlayableSurahs(get, reciter);
+  if (surah === undefined) {
     const message = get(localeAtom).t(`recitation.shortErrors.${get(loadErrorAtom)}`);
     get(servicesAtom).toast.showMessage(message, 'error');
     return;
   }
   set(playSoundAtom, {
     id: SOUND_ID_PREFIX + reciter.id,
-    ...createAudioTrack(get, reciter, recording.surah),
+    ...createAudioTrack(get, createRecitationTrack(reciter, surah)),
   });
 });
 

@@ -1,7 +1,7 @@
 import { createTestPlayer } from '../../../test/create-test-player';
-import { pauseRecitationAtom, playbackStateAtom } from './playback';
-import { closePlayerAtom, playSurahAtom } from './playback-actions';
-import { resumeRecitationAtom } from './player-controls';
+import { playbackStatusAtom } from './playback';
+import { playSurahAtom } from './playback-actions';
+import { closePlayerAtom, pauseRecitationAtom, resumeRecitationAtom } from './player-controls';
 import { sleepTimerAtom } from './sleep-timer';
 
 describe('sleep timer', () => {
@@ -45,6 +45,6 @@ describe('sleep timer', () => {
     await runAction(resumeRecitationAtom);
     await advanceSeconds(1);
 
-    expect(store.get(playbackStateAtom)).toBe('playing');
+    expect(store.get(playbackStatusAtom)).toBe('playing');
   });
 });
