@@ -14,7 +14,7 @@ import { EXCLUDED_DIRECTORIES } from '../src/domain/storage/excluded-directories
 
 import { validateApiUrl } from './validate-api-url';
 
-/** The default is 6 MB. A restore also needs room for its journal and the rollback copies. */
+/** The default is 6 MB. A restore also needs room for its write-ahead log and the rollback copies. */
 const ANDROID_STORAGE_LIMIT_MB = 500;
 
 /** AsyncStorage is in the database domain. The token's key stays in the Keystore, so a copy would be unreadable. */

@@ -7,8 +7,8 @@ import { servicesAtom } from './core/services';
 import { stateModulesAtom, type RefreshReason } from './core/state-module';
 import { loadLanguagePackAtom } from './settings/locale';
 import { STATE_MODULES } from './state-modules';
-import { applyCommittedChangesAtom, journalAtom } from './storage/atomic-write';
-import { Journal } from './storage/journal';
+import { applyCommittedChangesAtom, writeAheadLogAtom } from './storage/atomic-write';
+import { WriteAheadLog } from './storage/write-ahead-log';
 import { hasUnsavedChangesAtom, Repository, repositoryAtom } from './storage/repository';
 import { RoutedStorage } from './storage/routed-storage';
 import { WriteQueue } from './storage/write-queue';
@@ -37,16 +37,16 @@ export async function createAppStore(services: Services): Promise<Store> {
   const writeQueue = new WriteQueue(routedStorage, clock, logger, (isSaved) =>
     store.set(hasUnsavedChangesAtom, !isSaved),
   );
-  const journal = new Journal(storage, writeQueue, logger);
+  const writeAheadLog = new WriteAheadLog(storage, writeQueue, logger);
   const [entries, interruptedChanges] = await Promise.all([
     routedStorage.loadDataEntries(),
-    journal.readInterruptedChanges(),
+    writeAheadLog.readInterruptedChanges(),
   ]);
 
   store.set(servicesAtom, services);
   store.set(stateModulesAtom, STATE_MODULES);
   store.set(repositoryAtom, new Repository(entries, writeQueue, logger));
-  store.set(journalAtom, journal);
+  store.set(writeAheadLogAtom, writeAheadLog);
   if (interruptedChanges !== null) await store.set(applyCommittedChangesAtom, interruptedChanges);
   await store.set(loadLanguagePackAtom);
 

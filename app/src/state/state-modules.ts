@@ -7,6 +7,7 @@ import { cardsModule } from './cards/cards-module';
 import { deviceModule } from './core/device';
 import type { StateModule } from './core/state-module';
 import { editionsModule } from './editions/editions-module';
+import { journalModule } from './journal/journal-module';
 import { khatmahModule } from './khatmah/khatmah-module';
 import { launchLinksModule } from './launch/launch-links';
 import { locationModule } from './location/location-module';
@@ -31,6 +32,7 @@ export const STATE_MODULES: StateModule[] = [
   khatmahModule,
   recitationModule,
   cardsModule,
+  journalModule,
   alertsModule,
   widgetsModule,
   backupModule,

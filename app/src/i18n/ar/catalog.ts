@@ -7,6 +7,7 @@ import * as backup from './backup';
 import * as cards from './cards';
 import * as common from './common';
 import * as editions from './editions';
+import * as journal from './journal';
 import * as location from './location';
 import * as prayer from './prayer';
 import * as quran from './quran';
@@ -24,6 +25,7 @@ export const arabicCatalog: ArabicCatalog<typeof englishCatalog> = {
   ...cards,
   ...common,
   ...editions,
+  ...journal,
   ...location,
   ...prayer,
   ...quran,

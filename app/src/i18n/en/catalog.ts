@@ -5,6 +5,7 @@ import * as backup from './backup';
 import * as cards from './cards';
 import * as common from './common';
 import * as editions from './editions';
+import * as journal from './journal';
 import * as location from './location';
 import * as prayer from './prayer';
 import * as quran from './quran';
@@ -22,6 +23,7 @@ export const englishCatalog = {
   ...cards,
   ...common,
   ...editions,
+  ...journal,
   ...location,
   ...prayer,
   ...quran,

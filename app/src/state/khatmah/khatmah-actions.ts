@@ -8,6 +8,7 @@ import {
   type KhatmahGoal,
 } from '../../domain/khatmah/khatmah-plan';
 import { pushUndoAtom } from '../core/undo';
+import { recordJournalPageAtom } from '../journal/record-activity';
 import { todayAtom } from '../prayer/today';
 import { paginationAtom } from '../quran/loaded-mushaf';
 import { localeAtom } from '../settings/locale';
@@ -20,12 +21,13 @@ export const startKhatmahAtom = atom(null, (get, set, goal: KhatmahGoal) =>
 
 export const deleteKhatmahAtom = atom(null, (_get, set) => set(khatmahPlanAtom, null));
 
-export const recordPageReadAtom = atom(null, (get, set, page: number) =>
+export const recordPageReadAtom = atom(null, (get, set, page: number) => {
   set(
     khatmahPlanAtom,
     (plan) => plan && recordPageRead(plan, getPageRange(page, get(paginationAtom)), get(todayAtom)),
-  ),
-);
+  );
+  set(recordJournalPageAtom, page);
+});
 
 export const recordPageHeardAtom = atom(null, (get, set, page: number) =>
   set(khatmahPlanAtom, (plan) => plan && recordPageHeard(plan, getPageRange(page, get(paginationAtom)))),
@@ -37,6 +39,7 @@ export const markPageReadAtom = atom(null, (get, set, page: number): number => {
   const { start, end: pageEnd } = getPageRange(page, get(paginationAtom));
   const end = progress?.portion.unreadPageCount ? Math.min(pageEnd, progress.portionEnd) : pageEnd;
   set(khatmahPlanAtom, (plan) => plan && recordPageRead(plan, { start, end }, get(todayAtom)));
+  set(recordJournalPageAtom, page);
   return end;
 });
 

@@ -2,20 +2,21 @@ import type { KeyValueStorage, Logger, StorageEntry } from '../../services/devic
 import type { StorageChange } from './storage-changes';
 import type { WriteQueue } from './write-queue';
 
-const JOURNAL_KEY_PREFIX = 'journal/';
-const CHANGE_KEY_PREFIX = `${JOURNAL_KEY_PREFIX}changes/`;
-const RESERVE_KEY_PREFIX = `${JOURNAL_KEY_PREFIX}reserve/`;
-const COMMIT_KEY = `${JOURNAL_KEY_PREFIX}commit`;
+/** Released versions wrote this prefix, and a restore that one of them began must still complete. */
+const LOG_KEY_PREFIX = 'journal/';
+const CHANGE_KEY_PREFIX = `${LOG_KEY_PREFIX}changes/`;
+const RESERVE_KEY_PREFIX = `${LOG_KEY_PREFIX}reserve/`;
+const COMMIT_KEY = `${LOG_KEY_PREFIX}commit`;
 
 /** Marks a removal. It is not JSON, so no stored text equals it. */
 const REMOVAL_TEXT = 'removed';
 
-function toJournalEntries(keyPrefix: string, changes: StorageChange[]): StorageEntry[] {
+function toLogEntries(keyPrefix: string, changes: StorageChange[]): StorageEntry[] {
   return changes.map(([key, text]) => [keyPrefix + key, text ?? REMOVAL_TEXT]);
 }
 
-/** A write-ahead log that makes a set of changes atomic, which AsyncStorage does not. */
-export class Journal {
+/** Makes a set of changes atomic, which AsyncStorage does not. */
+export class WriteAheadLog {
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly writeQueue: WriteQueue,
@@ -28,9 +29,9 @@ export class Journal {
    */
   async commitChanges(changes: StorageChange[]): Promise<void> {
     await this.removeEntries();
-    const reserveEntries = toJournalEntries(RESERVE_KEY_PREFIX, changes);
+    const reserveEntries = toLogEntries(RESERVE_KEY_PREFIX, changes);
     try {
-      await this.storage.writeEntries(toJournalEntries(CHANGE_KEY_PREFIX, changes));
+      await this.storage.writeEntries(toLogEntries(CHANGE_KEY_PREFIX, changes));
       // A second copy proves, before the commit, that there is room to apply the changes.
       await this.storage.writeEntries(reserveEntries);
       await this.storage.removeEntries(reserveEntries.map(([key]) => key));
@@ -42,20 +43,20 @@ export class Journal {
     }
   }
 
-  /** Writes committed `changes` to their own keys and clears the journal. The write queue retries a failure. */
+  /** Writes committed `changes` to their own keys and clears the log. The write queue retries a failure. */
   async applyChanges(changes: StorageChange[]): Promise<void> {
     for (const [key, text] of changes) this.writeQueue.enqueueWrite(key, text);
     // Enqueued last in the same batch, so the commit key outlasts every change.
     this.writeQueue.enqueueWrite(COMMIT_KEY, null);
     // Entries without a commit key have no effect, and the next launch removes them.
     await this.removeEntries().catch((error: unknown) =>
-      this.logger.logWarning('Clearing the journal failed', error),
+      this.logger.logWarning('Clearing the write-ahead log failed', error),
     );
   }
 
   /** Returns the changes of an interrupted run: none if it had not committed, and null if there was no such run. */
   async readInterruptedChanges(): Promise<StorageChange[] | null> {
-    const entries = await this.storage.readEntries(JOURNAL_KEY_PREFIX);
+    const entries = await this.storage.readEntries(LOG_KEY_PREFIX);
     if (entries.length === 0) return null;
     if (!entries.some(([key]) => key === COMMIT_KEY)) return [];
     return entries
@@ -64,9 +65,9 @@ export class Journal {
   }
 
   private async removeEntries(): Promise<void> {
-    // The journal must outlast every unsaved write.
+    // The log must outlast every unsaved write.
     if (!(await this.writeQueue.flushWrites())) throw this.writeQueue.lastError;
-    const entries = await this.storage.readEntries(JOURNAL_KEY_PREFIX);
+    const entries = await this.storage.readEntries(LOG_KEY_PREFIX);
     await this.storage.removeEntries(entries.map(([key]) => key));
   }
 }

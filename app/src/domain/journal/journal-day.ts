@@ -1,0 +1,60 @@
+import type { CivilDate } from '../calendar/civil-date';
+import { PRAYER_NAMES, type PrayerName } from '../prayer/prayer-times';
+
+export const PRAYER_STATUSES = ['onTime', 'congregation', 'madeUp', 'missed'] as const;
+
+/** "owed" is a day of Ramadan to make up. "notOwed" is a paused day of Ramadan that the user chose not to count. */
+export const FAST_STATUSES = ['fasted', 'makeUp', 'owed', 'notOwed'] as const;
+
+export const OPTIONAL_PRAYERS = ['sunnah', 'witr', 'tarawih'] as const;
+export const RECORDED_ROUTINES = ['morning', 'evening', 'after-prayer', 'sleep'] as const;
+
+/** Each is either done on a day or unknown. */
+export const ACTIVITIES = [...OPTIONAL_PRAYERS, ...RECORDED_ROUTINES, 'revision'] as const;
+
+export type PrayerStatus = (typeof PRAYER_STATUSES)[number];
+export type FastStatus = (typeof FAST_STATUSES)[number];
+export type OptionalPrayer = (typeof OPTIONAL_PRAYERS)[number];
+export type Activity = (typeof ACTIVITIES)[number];
+
+/** Has no instant, so no change of time zone or of the prayer times can move a record. */
+export interface JournalDay {
+  /** The date whose timetable lists the prayers, also for an Isha after midnight. */
+  date: CivilDate;
+  /** A prayer without a status is unknown, not missed. */
+  prayers: Partial<Record<PrayerName, PrayerStatus>>;
+  fast?: FastStatus;
+  activities: Activity[];
+  pageCount: number;
+  isPaused: boolean;
+}
+
+export function createEmptyDay(date: CivilDate): JournalDay {
+  return { date, prayers: {}, activities: [], pageCount: 0, isPaused: false };
+}
+
+export function setActivity(day: JournalDay, activity: Activity, isDone: boolean): JournalDay {
+  const otherActivities = day.activities.filter((candidate) => candidate !== activity);
+  return { ...day, activities: isDone ? [...otherActivities, activity] : otherActivities };
+}
+
+export function isPrayed(status: PrayerStatus | undefined): boolean {
+  return status !== undefined && status !== 'missed';
+}
+
+/** Keeps what either side has recorded. In a conflict `local` wins, unless only `remote` has the prayer prayed. */
+export function mergeDays(local: JournalDay, remote: JournalDay): JournalDay {
+  const mergePrayer = (prayer: PrayerName): PrayerStatus | undefined =>
+    isPrayed(local.prayers[prayer])
+      ? local.prayers[prayer]
+      : (remote.prayers[prayer] ?? local.prayers[prayer]);
+  return {
+    date: local.date,
+    prayers: Object.fromEntries(PRAYER_NAMES.map((prayer) => [prayer, mergePrayer(prayer)])),
+    fast: local.fast ?? remote.fast,
+    activities: [...new Set([...local.activities, ...remote.activities])],
+    // Both counts can include the same pages, so a sum would grow with each merge.
+    pageCount: Math.max(local.pageCount, remote.pageCount),
+    isPaused: local.isPaused || remote.isPaused,
+  };
+}

@@ -1,0 +1,1 @@
+export const journal = { backupLabel: 'Journal days' } as const;

@@ -1,0 +1,35 @@
+import { atom } from 'jotai/vanilla';
+
+import type { CivilDate } from '../../domain/calendar/civil-date';
+import type { JournalDay } from '../../domain/journal/journal-day';
+import {
+  getMonthId,
+  getRecordMonthId,
+  mergeMonthRecords,
+  monthRecordSchema,
+  updateMonthRecord,
+} from '../../domain/journal/month-record';
+import { createStoredCollection } from '../storage/stored-atoms';
+import { isJournalEnabledAtom } from './journal-settings';
+
+export const journalMonths = createStoredCollection({
+  key: 'journalMonths',
+  version: 1,
+  schema: monthRecordSchema,
+  isBackedUp: true,
+  getRecordId: getRecordMonthId,
+  merge: mergeMonthRecords,
+  summary: { icon: 'calendar', getLabel: (t) => t('journal.backupLabel'), countItems: (rows) => rows.length },
+});
+
+/** Records nothing while the journal is turned off. */
+export const updateJournalDayAtom = atom(
+  null,
+  (get, set, date: CivilDate, changeDay: (day: JournalDay) => JournalDay) => {
+    if (!get(isJournalEnabledAtom)) return;
+    set(journalMonths.getRecordAtom(getMonthId(date)), (record) => {
+      const newRecord = updateMonthRecord(record ?? [], date, changeDay);
+      return newRecord.length > 0 ? newRecord : undefined;
+    });
+  },
+);

@@ -1,0 +1,43 @@
+import { atom } from 'jotai/vanilla';
+import { z } from 'zod';
+
+import type { CategoryId } from '../../domain/adhkar/categories';
+import { RECORDED_ROUTINES, setActivity } from '../../domain/journal/journal-day';
+import { storedDateSchema } from '../../domain/storage/stored-date';
+import { prayerScheduleAtom } from '../prayer/prayer-times';
+import { todayAtom } from '../prayer/today';
+import { createStoredAtom } from '../storage/stored-atoms';
+import { updateJournalDayAtom } from './journal-records';
+import { isJournalEnabledAtom } from './journal-settings';
+
+/** The pages counted on `date`, so that a page that is turned twice counts once. */
+export const countedPagesAtom = createStoredAtom({
+  key: 'journalCountedPages',
+  version: 1,
+  schema: z.object({ date: storedDateSchema, pages: z.array(z.int()) }).nullable(),
+  defaultValue: null,
+  isBackedUp: false,
+});
+
+/** Ignores a category that is not a daily routine. `isFinished` is false when the user undoes the completion. */
+export const recordRoutineAtom = atom(null, (get, set, categoryId: CategoryId, isFinished: boolean) => {
+  const routine = RECORDED_ROUTINES.find((routineId) => routineId === categoryId);
+  if (routine === undefined) return;
+  const lastPrayer = get(prayerScheduleAtom)?.period.previous;
+  // Between midnight and Fajr, only the morning adhkar belong to the new date.
+  const date = routine === 'morning' || lastPrayer === undefined ? get(todayAtom) : lastPrayer.date;
+  set(updateJournalDayAtom, date, (day) => setActivity(day, routine, isFinished));
+});
+
+export const recordJournalPageAtom = atom(null, (get, set, page: number) => {
+  const date = get(todayAtom);
+  const countedPages = get(countedPagesAtom);
+  const pages = countedPages?.date === date ? countedPages.pages : [];
+  if (!get(isJournalEnabledAtom) || pages.includes(page)) return;
+  set(countedPagesAtom, { date, pages: [...pages, page] });
+  set(updateJournalDayAtom, date, (day) => ({ ...day, pageCount: day.pageCount + 1 }));
+});
+
+export const recordRevisionAtom = atom(null, (get, set) =>
+  set(updateJournalDayAtom, get(todayAtom), (day) => setActivity(day, 'revision', true)),
+);
