@@ -34,6 +34,17 @@ describe('the page fonts', () => {
     );
   });
 
+  it('registers no font for a page that the recitation turns in the background', async () => {
+    const { services } = await renderMushaf('quran/1');
+    await pressButton('Listen');
+
+    await runAndSettle(() => services.appLifecycle.setForeground(false));
+    await runAndSettle(() => services.clock.advanceBy(71_000));
+
+    expect(screen.getByText('Juz 1 · Page 2')).toBeOnTheScreen();
+    expect(services.fontRegistry.fontFamilies).not.toContain('mushaf-madinah-p3');
+  });
+
   it.each([
     ['is still downloading', { fileFetcher: { maxResponseCount: 1 } }],
     ['cannot be registered', { fontRegistry: { isFailing: true } }],

@@ -1,12 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
 import { getPageNumber } from '@remembrance/content/quran/positions';
 import type { VerseReference } from '@remembrance/content/types/quran';
-import { useStore } from 'jotai/react';
+import { useAtomValue, useStore } from 'jotai/react';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { isForegroundAtom } from '../../state/core/device';
 import { paginationAtom } from '../../state/quran/loaded-mushaf';
 import { playingVerseAtom } from '../../state/recitation/playing-verse';
+import { useIsOnScreen } from './use-is-on-screen';
 
 /** One turn of two facing pages. */
 const MAX_TURNED_PAGE_COUNT = 2;
@@ -55,14 +54,12 @@ export function useReaderPosition(
   onPageRead?: (page: number) => void,
 ): [ReaderPosition, MoveToVerse] {
   const [position, setPosition] = useState<ReaderPosition>({ ...initialVerse, cause: 'jump' });
-  const store = useStore();
-  const isFocused = useIsFocused();
+  const pagination = useAtomValue(paginationAtom);
+  const isOnScreen = useIsOnScreen();
 
   const moveToVerse: MoveToVerse = (verse, cause) => {
-    const fromPage = getPageNumber(position, store.get(paginationAtom));
-    const toPage = getPageNumber(verse, store.get(paginationAtom));
-    // The recitation also moves the position while the app is in the background.
-    const isOnScreen = isFocused && store.get(isForegroundAtom);
+    const fromPage = getPageNumber(position, pagination);
+    const toPage = getPageNumber(verse, pagination);
     if (isOnScreen && cause !== 'jump' && toPage - fromPage <= MAX_TURNED_PAGE_COUNT) {
       for (let page = fromPage; page < toPage; page++) onPageRead?.(page);
     }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { getPageNumber, getPageStart } from '@remembrance/content/quran/positions';
 import type { VerseReference } from '@remembrance/content/types/quran';
 import { useAtomValue } from 'jotai/react';
@@ -16,6 +15,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { calculatePageWidth, countFacingPages, type Size } from '../../../domain/quran/page-metrics';
 import { paginationAtom } from '../../../state/quran/loaded-mushaf';
 import { createStylesHook } from '../../../ui/theme';
+import { useIsOnScreen } from '../use-is-on-screen';
 import type { ReaderViewProps } from '../use-reader-position';
 import { MushafPage, type PageOptions } from './mushaf-page';
 import { useMushafLoading } from './use-mushaf-loading';
@@ -37,7 +37,7 @@ function SpreadList({
   ...pageOptions
 }: MushafPagerProps & { size: Size; facingPageCount: number }): ReactNode {
   const styles = useStyles();
-  const isFocused = useIsFocused();
+  const isOnScreen = useIsOnScreen();
   const pagination = useAtomValue(paginationAtom);
   const spreadCount = pagination.pageStartIndexes.length / facingPageCount;
   const currentSpread = Math.ceil(getPageNumber(position, pagination) / facingPageCount);
@@ -65,19 +65,19 @@ function SpreadList({
 
   const scrollToCurrentSpread = (): void =>
     scrollViewRef.current?.scrollTo({ x: toOffset(currentSpread), animated: false });
-  const restoreOffset = useEffectEvent(scrollToCurrentSpread);
+  const restoreOffset = useEffectEvent(() => {
+ if (isOnScreen) scrollToCurrentSpread();
+ });
   const requestedSpread = position.cause === 'scroll' ? null : currentSpread;
   useEffect(() => {
     if (requestedSpread !== null) restoreOffset();
   }, [requestedSpread]);
-  useEffect(() => {
-    if (isFocused) restoreOffset();
-  }, [isFocused]);
+  useEffect(() => restoreOffset(), [isOnScreen]);
 
   const reportOffset = (offset: number): void => {
     const spread = spreadCount - Math.round(offset / size.width);
     // Events are asynchronous: a late one, from the previous page or an unmounted list, must not move the position.
-    if (!isFocused || scrollViewRef.current === null || spread === scrolledSpreadRef.current) return;
+    if (!isOnScreen || scrollViewRef.current === null || spread === scrolledSpreadRef.current) return;
     scrolledSpreadRef.current = spread;
     if (spread !== currentSpread && isValidSpread(spread))
       onMove(getPageStart(toFirstPage(spread), pagination), 'scroll');
