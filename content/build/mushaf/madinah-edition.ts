@@ -9,7 +9,7 @@ import type { BuiltFile } from '../editions/edition-builder';
 import { resolvePackageFile } from '../files';
 import { assertCount } from '../quran/sources';
 import { createLayout } from './create-layout';
-import { loadFontMetrics } from './font-metrics';
+import { loadFontMetrics, type FontMetrics } from './font-metrics';
 import { readDisplayWords, readGlyphCodes, readMadinahPlacement } from './madinah-placement';
 
 /** Of the 604 WOFF2 files, in page order. */
@@ -27,16 +27,29 @@ const GLYPH_COUNTS: Record<string, number> = {
   '36:22:1': 2,
 };
 
+const HIZB_MARK = '\u06de';
+
+/** Follows a hizb mark, which would otherwise overlap its word. The page fonts have no space, so the system's is used. */
+const SPACE = { text: '\u00a0', widthEm: 0.25 };
+
 /** Returns the glyph codes of each of `words`, and then the code of the ornament. */
 function splitGlyphCodes(codes: string, words: string[], verseKey: string): string[] {
   const remainingCodes = [...codes];
   const wordCodes = words.map((word, index) => {
     const glyphCount =
       GLYPH_COUNTS[`${verseKey}:${index + 1}`] ?? 1 + (word.match(SIGN_PATTERN)?.length ?? 0);
-    return remainingCodes.splice(0, glyphCount).join('');
+    const [firstCode, ...otherCodes] = remainingCodes.splice(0, glyphCount);
+    return [firstCode, word.startsWith(HIZB_MARK) ? SPACE.text : '', ...otherCodes].join('');
   });
   assertCount(`ornament glyph in ${verseKey}`, remainingCodes.length, 1);
   return [...wordCodes, ...remainingCodes];
+}
+
+function measureToken(token: string, font: FontMetrics): number {
+  return token
+    .split(SPACE.text)
+    .map(font.measureText)
+    .reduce((sum, widthEm) => sum + SPACE.widthEm + widthEm);
 }
 
 function readCompressedFonts(): Buffer[] {
@@ -69,7 +82,8 @@ export async function* buildMadinahFiles(pages?: number[]): AsyncGenerator<Built
     const content = new Uint8Array(await decompress(compressedFont));
     const font = await loadFontMetrics(content, name);
     verses.forEach((verse, verseIndex) => {
-      if (verse.page === page) verseWidthsEm[verseIndex] = verse.tokens.map(font.measureText);
+      if (verse.page === page)
+        verseWidthsEm[verseIndex] = verse.tokens.map((token) => measureToken(token, font));
     });
     yield { name, content };
   }

@@ -1,6 +1,7 @@
 import { MUSHAF_DATA_FILE_NAME } from '@remembrance/content/quran/mushaf-files';
 import { toVerseIndex } from '@remembrance/content/quran/positions';
-import { TOKEN_SEPARATOR, type MushafData } from '@remembrance/content/types/mushaf';
+import { splitMushafWords } from '@remembrance/content/quran/quran-format';
+import type { MushafData } from '@remembrance/content/types/mushaf';
 import { isDeepStrictEqual } from 'node:util';
 
 import { fitLine } from '../../../app/src/domain/quran/line-fit';
@@ -14,6 +15,7 @@ import { buildMadinahFiles } from '../../../content/build/mushaf/madinah-edition
 import { placeVerses } from '../../../content/build/mushaf/word-range-layout';
 import { readReferenceJson } from '../read-reference';
 
+const GLYPH_CODE_PATTERN = /[\ufc41-\ufdff]/g;
 const SCREEN_WIDTHS = [320, 360, 375, 390, 412, 430];
 
 /** The most that a printed line may be condensed or stretched to fill the page. */
@@ -53,11 +55,7 @@ function verifyLayout(printedPages: TypesetPage[]): string[] {
   const failedVerses = verses.filter(({ surah, ayah, page, lines, tokens }, verseIndex) => {
     const expectedLines = lines
       // In 37:130, one word of the reference holds two of the app's.
-      .flatMap((line, wordIndex) =>
-        String(tokens[wordIndex])
-          .split(/\s/)
-          .map(() => line),
-      )
+      .flatMap((line, wordIndex) => splitMushafWords(String(tokens[wordIndex])).map(() => line))
       .filter((_, wordIndex) => wordIndex !== JOINED_WORD_INDEXES[`${surah}:${ayah}`])
       .map((line) => describeLine(page, line, centeredLines.has(`${page}:${line}`)));
     return actualLayouts.some((layout) => !isDeepStrictEqual(layout[verseIndex], expectedLines));
@@ -93,7 +91,7 @@ async function buildMadinahData(): Promise<MushafData> {
 
 export async function verifyMushaf(): Promise<string[]> {
   const data = await buildMadinahData();
-  console.log(`print-glyphs-in-font: ${data.verses.join('').replaceAll(TOKEN_SEPARATOR, '').length}`);
+  console.log(`print-glyphs-in-font: ${data.verses.join('').match(GLYPH_CODE_PATTERN)?.length}`);
   const printedPages = data.pages.map((_, index) => typesetEditionPage(data, index + 1, `p${index + 1}`));
   return [...verifyLayout(printedPages), ...verifyFit(printedPages)];
 }

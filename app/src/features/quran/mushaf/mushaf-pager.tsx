@@ -66,8 +66,8 @@ function SpreadList({
   const scrollToCurrentSpread = (): void =>
     scrollViewRef.current?.scrollTo({ x: toOffset(currentSpread), animated: false });
   const restoreOffset = useEffectEvent(() => {
- if (isOnScreen) scrollToCurrentSpread();
- });
+    if (isOnScreen) scrollToCurrentSpread();
+  });
   const requestedSpread = position.cause === 'scroll' ? null : currentSpread;
   useEffect(() => {
     if (requestedSpread !== null) restoreOffset();

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 
 /** The tallest and lowest marks of every mushaf font fit within this height. */
-const BOX_HEIGHT_EM = 2.6;
+const BOX_HEIGHT_EM = 2.8;
 
-/** No glyph reaches further beyond its word. */
-const OVERHANG_EM = 1;
+/** The furthest that a glyph reaches beyond its word is 1.77 em, on page 548. */
+const OVERHANG_EM = 1.8;
 
 interface MushafTextProps {
   text: string;
