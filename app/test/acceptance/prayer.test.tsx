@@ -102,10 +102,14 @@ describe('today', () => {
     expect(screen.getByRole('timer', { name: /^Isha in/ })).toBeOnTheScreen();
   });
 
-  it('shows sunrise on Home while Fajr can still be prayed', async () => {
+  it('counts down to sunrise on Home during Fajr, and names the next prayer', async () => {
     await renderApp({ now: '2027-01-09T03:40:00Z' });
 
-    expect(screen.getByRole('timer', { name: /Sunrise 6:52 AM$/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('timer', {
+        name: /^Fajr now · Sunrise in 1 hour, 12 minutes, 6:52 AM, Dhuhr at 12:0\d PM$/,
+      }),
+    ).toBeOnTheScreen();
   });
 
   it('keeps the hours in a countdown of less than an hour', async () => {

@@ -5,10 +5,24 @@ import { fromEpochDay, toEpochDay, type CivilDate } from '../calendar/civil-date
 import { getRamadanCertainty } from '../calendar/day-certainty';
 import { createHijriCalendar, isRamadan } from '../calendar/hijri';
 import { getUtcOffsetMinutes } from '../calendar/time-zone';
+import {
+  getIqamahTimes,
+  getStarts,
+  hasUsableImport,
+  toEpochMinutes,
+  type DaySources,
+  type MosqueSchedule,
+} from '../mosque/mosque-times';
 import { limitOffsets } from './limit-offsets';
 import { createMethodCalculator, type Neighborhood } from './method-times';
 import type { PrayerSettings } from './prayer-settings';
-import type { PrayerLocation, PrayerTimes } from './prayer-times';
+import {
+  mapPrayerTimeNames,
+  PRAYER_TIME_NAMES,
+  type PrayerLocation,
+  type PrayerTimeName,
+  type PrayerTimes,
+} from './prayer-times';
 import { getMeanNoonUtcMinute } from './solar-day';
 
 /** Returns the times of `date`, a date in the location's time zone. Results are memoized. */
@@ -29,8 +43,12 @@ function toDate(epochMinutes: number): Date {
 }
 
 /** Creates a calculator for many dates. Adjacent dates share their solar calculations. */
-export function createPrayerCalculator(location: PrayerLocation, settings: PrayerSettings): PrayerCalculator {
-  const { latitude, longitude } = location;
+export function createPrayerCalculator(
+  location: PrayerLocation,
+  settings: PrayerSettings,
+  mosque?: MosqueSchedule,
+): PrayerCalculator {
+  const { latitude, longitude, timeZone } = location;
   if (!(Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180)) {
     throw new RangeError(
       `latitude must be within ±90 and longitude within ±180, received ${latitude}, ${longitude}`,
@@ -46,30 +64,50 @@ export function createPrayerCalculator(location: PrayerLocation, settings: Praye
     ),
   );
 
-  const getPrayerTimes = memoizeFunction((epochDay: number): PrayerTimes => {
+  const getCertainty = memoizeFunction((date: CivilDate) => getRamadanCertainty(date, hijriCalendar));
+
+  const getSources = memoizeFunction((epochDay: number): DaySources => {
     const days = getNeighborhood(getMethodTimes, epochDay);
-    const { epochMinutes, estimatedTimeNames } = days.current;
     const date = fromEpochDay(epochDay);
-    const ramadanCertainty = getRamadanCertainty(date, hijriCalendar);
-    const mayBeRamadan = ramadanCertainty !== 'no';
-    const appliedOffsets = limitOffsets(settings.offsets, days, mayBeRamadan);
-    const suhoorEnd = epochMinutes.fajr + Math.min(0, appliedOffsets.fajr);
+    const offsets = limitOffsets(settings.offsets, days, getCertainty(date) !== 'no');
+    const importedDay = mosque?.findDay(date);
     return {
-      fajr: toDate(epochMinutes.fajr + appliedOffsets.fajr),
-      sunrise: toDate(epochMinutes.sunrise + appliedOffsets.sunrise),
-      dhuhr: toDate(epochMinutes.dhuhr + appliedOffsets.dhuhr),
-      asr: toDate(epochMinutes.asr + appliedOffsets.asr),
-      maghrib: toDate(epochMinutes.maghrib + appliedOffsets.maghrib),
-      isha: toDate(epochMinutes.isha + appliedOffsets.isha),
       date,
-      isRamadan: days.current.isRamadan,
-      mayBeRamadan,
-      isAwaitingAnnouncement: ramadanCertainty === 'maybe',
+      calculated: mapPrayerTimeNames((name) => days.current.epochMinutes[name] + offsets[name]),
+      imported: importedDay && toEpochMinutes(importedDay, date, timeZone),
+    };
+  });
+
+  function getUsableSources(epochDay: number): DaySources {
+    const sources = getSources(epochDay);
+    const isUsable = !sources.imported || hasUsableImport(getNeighborhood(getSources, epochDay));
+    return isUsable ? sources : { ...sources, imported: undefined };
+  }
+
+  const getPrayerTimes = memoizeFunction((epochDay: number): PrayerTimes => {
+    const methodTimes = getMethodTimes(epochDay);
+    const { epochMinutes } = methodTimes;
+    const sources = getUsableSources(epochDay);
+    const { date, imported } = sources;
+    const starts = getStarts(sources);
+    const isImported = (name: PrayerTimeName): boolean => imported?.start[name] !== undefined;
+    const estimatedTimeNames = methodTimes.estimatedTimeNames.filter((name) => !isImported(name));
+    const suhoorEnd = imported?.start.fajr ?? Math.min(epochMinutes.fajr, starts.fajr);
+    return {
+      ...mapPrayerTimeNames((name) => toDate(starts[name])),
+      date,
+      isRamadan: methodTimes.isRamadan,
+      mayBeRamadan: getCertainty(date) !== 'no',
+      isAwaitingAnnouncement: getCertainty(date) === 'maybe',
       suhoorEnd: toDate(suhoorEnd),
       imsak: toDate(suhoorEnd - settings.imsakMarginMinutes),
-      appliedOffsets,
+      appliedOffsets: mapPrayerTimeNames((name) =>
+        isImported(name) ? 0 : starts[name] - epochMinutes[name],
+      ),
       estimatedTimeNames,
       isEstimated: estimatedTimeNames.length > 0,
+      importedTimeNames: PRAYER_TIME_NAMES.filter(isImported),
+      iqamah: mosque ? getIqamahTimes(sources, getSources(epochDay + 1), mosque.iqamahRules, timeZone) : {},
     };
   });
 

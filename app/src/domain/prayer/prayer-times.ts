@@ -25,14 +25,18 @@ export interface PrayerTimes extends Record<PrayerTimeName, Date> {
   mayBeRamadan: boolean;
   /** True on the day after 29 Sha‘ban or 29 Ramadan, until the user reports the announcement. */
   isAwaitingAnnouncement: boolean;
-  /** The earlier of `fajr` and Fajr without the user's offset. */
+  /** The imported Fajr, or the earlier of `fajr` and Fajr without the user's offset. */
   suhoorEnd: Date;
   imsak: Date;
-  /** The user's offsets in minutes, after the limits of `limitOffsets`. */
+  /** The user's offsets in minutes, after the limits of `limitOffsets`. An imported time has none. */
   appliedOffsets: Record<PrayerTimeName, number>;
   /** The times that come from a high-latitude convention instead of the sun's position. */
   estimatedTimeNames: PrayerTimeName[];
   isEstimated: boolean;
+  /** The times that come from the mosque's timetable. */
+  importedTimeNames: PrayerTimeName[];
+  /** On a Friday, `dhuhr` is the mosque's time of Jumu‘ah. */
+  iqamah: Partial<Record<PrayerName, Date>>;
 }
 
 export function mapPrayerTimeNames<Value>(

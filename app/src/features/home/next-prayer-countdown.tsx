@@ -3,14 +3,13 @@ import { useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getNightTimes } from '../../domain/prayer/night-times';
-import { getCountdownTarget, type CountdownTarget } from '../../domain/ramadan/countdown-target';
-import type { Locale } from '../../i18n/locale';
+import { getLeadingEvent } from '../../domain/prayer/leading-event';
 import { nowAtom } from '../../state/core/device';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { useLocale } from '../../state/settings/locale';
 import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
+import { formatEventNote, formatEventTitle } from './format-leading-event';
 
 function DurationPart({ value, unit }: { value: string; unit: string }): ReactNode {
   return (
@@ -25,42 +24,20 @@ function DurationPart({ value, unit }: { value: string; unit: string }): ReactNo
   );
 }
 
-/** Returns the one fact that is shown beside the target's time, or null. */
-function formatTargetNote(
-  now: Date,
-  target: CountdownTarget,
-  { period, location, calculateTimes }: PrayerSchedule,
-  { t, formatTime }: Locale,
-): string | null {
-  const { estimatedTimeNames, imsak, sunrise, isAwaitingAnnouncement } = calculateTimes(target.date);
-  if (isAwaitingAnnouncement) return t('ramadan.ifFasting');
-  if (estimatedTimeNames.includes(target.prayerName)) return t('prayer.estimated');
-  if (target.kind === 'suhoorEnd' && imsak < target.time) {
-    return t('ramadan.imsakAt', { time: formatTime(imsak, location.timeZone) });
-  }
-  if (period.name === 'fajr') return t('prayer.sunriseAt', { time: formatTime(sunrise, location.timeZone) });
-  const { lastThird } = getNightTimes(period.previous.date, calculateTimes);
-  if (period.name !== 'isha' || now >= lastThird) return null;
-  return t('prayer.lastThirdAt', { time: formatTime(lastThird, location.timeZone) });
-}
-
-/** Counts down to the next prayer or, in Ramadan, to the end of suhoor or to iftar. */
+/** Counts down to the event of `getLeadingEvent`. */
 export function NextPrayerCountdown({ schedule }: { schedule: PrayerSchedule }): ReactNode {
   const locale = useLocale();
   const { t, usesNativeDigits, formatDigits, formatTime, formatSpokenDuration, formatDetails } = locale;
   const { hasLargeText } = useTheme();
   const now = useAtomValue(nowAtom);
-  const target = getCountdownTarget(now, schedule.period, schedule.calculateTimes);
+  const event = getLeadingEvent(now, schedule.period, schedule.calculateTimes);
 
-  const totalMinutes = differenceInMinutes(target.time, now, { roundingMethod: 'ceil' });
+  const totalMinutes = differenceInMinutes(event.time, now, { roundingMethod: 'ceil' });
   const hours = Math.floor(totalMinutes / 60);
   const minutes = String(totalMinutes % 60).padStart(hours > 0 && !usesNativeDigits ? 2 : 1, '0');
-  const title =
-    target.kind === 'prayer'
-      ? t('prayer.countdown', { prayer: t(`prayer.names.${target.prayerName}`) })
-      : t(`ramadan.countdown.${target.kind}`);
-  const time = formatTime(target.time, schedule.location.timeZone);
-  const note = formatTargetNote(now, target, schedule, locale);
+  const title = formatEventTitle(event, locale);
+  const time = formatTime(event.time, schedule.location.timeZone);
+  const note = formatEventNote(now, event, schedule, locale);
   const details = note === null ? [time] : [time, note];
 
   return (

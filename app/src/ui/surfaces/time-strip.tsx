@@ -9,6 +9,8 @@ export interface TimeStripItem {
   label: string;
   time: string;
   isHighlighted?: boolean;
+  /** Tells a screen reader what the highlight means. */
+  statusLabel?: string;
 }
 
 /** A day's prayer times in one row, or one below another with large text. */
@@ -24,11 +26,11 @@ export function TimeStrip({
   const timeColor = isOnArtwork ? 'onArtwork' : 'text';
   return (
     <View style={styles.strip}>
-      {items.map(({ label, time, isHighlighted }) => (
+      {items.map(({ label, time, isHighlighted, statusLabel }) => (
         <View
           key={label}
           accessible
-          aria-label={`${label} ${time}`}
+          aria-label={[`${label} ${time}`, statusLabel].filter(Boolean).join(', ')}
           style={[styles.item, isHighlighted && styles.highlighted]}
         >
           <Text variant="caption" color={isHighlighted ? 'accentText' : labelColor} style={styles.label}>

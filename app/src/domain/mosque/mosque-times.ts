@@ -1,0 +1,111 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import type { CivilDate } from '../calendar/civil-date';
+import { findNearestInstant, toInstant } from '../calendar/local-time';
+import { getNameOnDate } from '../prayer/jumuah';
+import type { Neighborhood } from '../prayer/method-times';
+import {
+  PRAYER_NAMES,
+  PRAYER_TIME_NAMES,
+  type PrayerName,
+  type PrayerTimeName,
+  type PrayerTimes,
+} from '../prayer/prayer-times';
+import type { IqamahRule, IqamahRules } from './iqamah-rule';
+import type { MosqueDay } from './mosque-day';
+
+/** A sunrise or Maghrib further than this from the calculated one belongs to another place or time zone. */
+const MAX_SOLAR_DEVIATION_MINUTES = 45;
+/** A mosque can start the Friday sermon before Dhuhr. */
+const MAX_JUMUAH_LEAD_MINUTES = 60;
+
+/** What a mosque adds to the calculated times. */
+export interface MosqueSchedule {
+  iqamahRules: IqamahRules;
+  findDay: (date: CivilDate) => MosqueDay | undefined;
+}
+
+/** The two sources of one date's times, in minutes since the Unix epoch. */
+export interface DaySources {
+  date: CivilDate;
+  calculated: Record<PrayerTimeName, number>;
+  imported?: MosqueDay;
+}
+
+/** Converts the wall-clock minutes of `day` to minutes since the Unix epoch. */
+export function toEpochMinutes(day: MosqueDay, date: CivilDate, timeZone: string): MosqueDay {
+  const convertMinutes = (minutes: MosqueDay['start']): MosqueDay['start'] =>
+    Object.fromEntries(
+      Object.entries(minutes).map(([name, minute]) => [
+        name,
+        toInstant(date, minute, timeZone).getTime() / millisecondsInMinute,
+      ]),
+    );
+  return { start: convertMinutes(day.start), iqamah: convertMinutes(day.iqamah) };
+}
+
+export function getStarts({ calculated, imported }: DaySources): Record<PrayerTimeName, number> {
+  return imported ? { ...calculated, ...imported.start } : calculated;
+}
+
+/** True if `current` has imported times that agree with the sun and keep the prayers in order. */
+export function hasUsableImport({ previous, current, next }: Neighborhood<DaySources>): boolean {
+  const { calculated, imported } = current;
+  if (imported === undefined) return false;
+  const starts = getStarts(current);
+  const maghrib = imported.start.maghrib ?? imported.iqamah.maghrib ?? calculated.maghrib;
+  const deviations = [starts.sunrise - calculated.sunrise, maghrib - calculated.maghrib];
+  const sequence = [
+    getStarts(previous).isha,
+    ...PRAYER_TIME_NAMES.map((name) => starts[name]),
+    getStarts(next).fajr,
+  ];
+  return (
+    deviations.every((minutes) => Math.abs(minutes) <= MAX_SOLAR_DEVIATION_MINUTES) &&
+    sequence.every((minute, index) => minute > (sequence[index - 1] ?? -Infinity))
+  );
+}
+
+function applyRule(rule: IqamahRule, start: number, timeZone: string): number | undefined {
+  if (rule.kind === 'delay') return start + rule.minutes;
+  const instant = findNearestInstant([rule.minuteOfDay], new Date(start * millisecondsInMinute), timeZone);
+  return instant && instant.getTime() / millisecondsInMinute;
+}
+
+/**
+ * Returns the iqamah of each prayer of `day` that has one within its time. An imported iqamah precedes a rule,
+ * except for Jumu‘ah, whose row in a timetable often repeats the Dhuhr of other days.
+ */
+export function getIqamahTimes(
+  day: DaySources,
+  nextDay: DaySources,
+  rules: IqamahRules,
+  timeZone: string,
+): PrayerTimes['iqamah'] {
+  const starts = getStarts(day);
+  const ends: Record<PrayerName, number> = {
+    fajr: starts.sunrise,
+    dhuhr: starts.asr,
+    asr: starts.maghrib,
+    maghrib: starts.isha,
+    isha: getStarts(nextDay).fajr,
+  };
+
+  function findIqamah(name: PrayerName): number | undefined {
+    const congregationName = getNameOnDate(name, day.date);
+    const isJumuah = congregationName === 'jumuah';
+    const rule = rules[congregationName];
+    const importedMinute = day.imported?.iqamah[name];
+    if (importedMinute !== undefined && !(isJumuah && rule)) return Math.max(importedMinute, starts[name]);
+    const minute = rule && applyRule(rule, starts[name], timeZone);
+    const earliestMinute = starts[name] - (isJumuah ? MAX_JUMUAH_LEAD_MINUTES : 0);
+    return minute !== undefined && minute >= earliestMinute && minute < ends[name] ? minute : undefined;
+  }
+
+  const iqamah: PrayerTimes['iqamah'] = {};
+  for (const name of PRAYER_NAMES) {
+    const minute = findIqamah(name);
+    if (minute !== undefined) iqamah[name] = new Date(minute * millisecondsInMinute);
+  }
+  return iqamah;
+}

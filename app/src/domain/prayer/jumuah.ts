@@ -1,0 +1,12 @@
+import { FRIDAY, getWeekday, type CivilDate } from '../calendar/civil-date';
+import { PRAYER_NAMES, type PrayerTimeName } from './prayer-times';
+
+/** The prayers for which a mosque sets a time. */
+export const CONGREGATION_NAMES = [...PRAYER_NAMES, 'jumuah'] as const;
+
+export type CongregationName = (typeof CONGREGATION_NAMES)[number];
+
+/** Returns "jumuah" for the Dhuhr of a Friday, otherwise `name`. */
+export function getNameOnDate<Name extends PrayerTimeName>(name: Name, date: CivilDate): Name | 'jumuah' {
+  return name === 'dhuhr' && getWeekday(date) === FRIDAY ? 'jumuah' : name;
+}

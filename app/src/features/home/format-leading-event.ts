@@ -1,0 +1,57 @@
+import { getNameOnDate } from '../../domain/prayer/jumuah';
+import { findPendingIqamah, type LeadingEvent } from '../../domain/prayer/leading-event';
+import { getNightTimes } from '../../domain/prayer/night-times';
+import type { Locale } from '../../i18n/locale';
+import { formatPrayerName } from '../../state/prayer/format-prayer-name';
+import type { PrayerSchedule } from '../../state/prayer/prayer-times';
+
+function isJumuah({ prayerName, date }: LeadingEvent): boolean {
+  return getNameOnDate(prayerName, date) === 'jumuah';
+}
+
+export function formatEventTitle(event: LeadingEvent, { t }: Locale): string {
+  const prayer = formatPrayerName(event.prayerName, event.date, t);
+  switch (event.kind) {
+    case 'prayer':
+      return t('prayer.countdown', { prayer });
+    case 'iqamah':
+      return isJumuah(event) ? t('prayer.jumuahCountdown') : t('prayer.iqamahCountdown', { prayer });
+    case 'fajrEnd':
+      return t('prayer.fajrEndCountdown');
+    default:
+      return t(`ramadan.countdown.${event.kind}`);
+  }
+}
+
+/** Returns the one fact that is shown beside the event's time, or null. */
+export function formatEventNote(
+  now: Date,
+  event: LeadingEvent,
+  { period, location, calculateTimes }: PrayerSchedule,
+  locale: Locale,
+): string | null {
+  const { t } = locale;
+  const formatTime = (time: Date): string => locale.formatTime(time, location.timeZone);
+  const { next, previous } = period;
+  const nextPrayerText = t('prayer.prayerAt', {
+    prayer: formatPrayerName(next.name, next.date, t),
+    time: formatTime(next.time),
+  });
+  if (event.kind === 'iqamah' || event.kind === 'fajrEnd') return nextPrayerText;
+
+  const { estimatedTimeNames, imsak, sunrise, iqamah, isAwaitingAnnouncement } = calculateTimes(event.date);
+  const pendingIqamah = findPendingIqamah(now, period, calculateTimes);
+  if (isAwaitingAnnouncement) return t('ramadan.ifFasting');
+  if (pendingIqamah) return t('prayer.iqamahAt', { time: formatTime(pendingIqamah) });
+  if (estimatedTimeNames.includes(event.prayerName)) return t('prayer.estimated');
+  if (period.name === 'fajr') return t('prayer.sunriseAt', { time: formatTime(sunrise) });
+  if (next.name !== event.prayerName) return nextPrayerText;
+  if (event.kind === 'suhoorEnd' && imsak < event.time)
+    return t('ramadan.imsakAt', { time: formatTime(imsak) });
+  if (isJumuah(event) && iqamah.dhuhr && iqamah.dhuhr > event.time) {
+    return t('prayer.mosqueAt', { time: formatTime(iqamah.dhuhr) });
+  }
+  const { lastThird } = getNightTimes(previous.date, calculateTimes);
+  if (period.name !== 'isha' || now >= lastThird) return null;
+  return t('prayer.lastThirdAt', { time: formatTime(lastThird) });
+}
