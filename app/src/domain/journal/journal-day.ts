@@ -10,7 +10,7 @@ export const OPTIONAL_PRAYERS = ['sunnah', 'witr', 'tarawih'] as const;
 export const RECORDED_ROUTINES = ['morning', 'evening', 'after-prayer', 'sleep'] as const;
 
 /** Each is either done on a day or unknown. */
-export const ACTIVITIES = [...OPTIONAL_PRAYERS, ...RECORDED_ROUTINES, 'revision'] as const;
+export const ACTIVITIES = [...OPTIONAL_PRAYERS, ...RECORDED_ROUTINES] as const;
 
 export type PrayerStatus = (typeof PRAYER_STATUSES)[number];
 export type FastStatus = (typeof FAST_STATUSES)[number];
@@ -25,12 +25,13 @@ export interface JournalDay {
   prayers: Partial<Record<PrayerName, PrayerStatus>>;
   fast?: FastStatus;
   activities: Activity[];
-  pageCount: number;
+  readPageCount: number;
+  revisedPageCount: number;
   isPaused: boolean;
 }
 
 export function createEmptyDay(date: CivilDate): JournalDay {
-  return { date, prayers: {}, activities: [], pageCount: 0, isPaused: false };
+  return { date, prayers: {}, activities: [], readPageCount: 0, revisedPageCount: 0, isPaused: false };
 }
 
 export function setActivity(day: JournalDay, activity: Activity, isDone: boolean): JournalDay {
@@ -53,8 +54,9 @@ export function mergeDays(local: JournalDay, remote: JournalDay): JournalDay {
     prayers: Object.fromEntries(PRAYER_NAMES.map((prayer) => [prayer, mergePrayer(prayer)])),
     fast: local.fast ?? remote.fast,
     activities: [...new Set([...local.activities, ...remote.activities])],
-    // Both counts can include the same pages, so a sum would grow with each merge.
-    pageCount: Math.max(local.pageCount, remote.pageCount),
+    // Both sides can include the same pages, so a sum would grow with each merge.
+    readPageCount: Math.max(local.readPageCount, remote.readPageCount),
+    revisedPageCount: Math.max(local.revisedPageCount, remote.revisedPageCount),
     isPaused: local.isPaused || remote.isPaused,
   };
 }

@@ -32,7 +32,6 @@ const ACTIVITY_CODES: Record<Activity, string> = {
   evening: 'e',
   'after-prayer': 'a',
   sleep: 's',
-  revision: 'r',
 };
 
 /** Returns the YYYY-MM at the start of a date or of a row. */
@@ -42,12 +41,12 @@ export function getMonthId(dateOrRow: string): string {
 
 const rowSchema = z.templateLiteral([
   z.iso.date(),
-  z.string().regex(/^,[-tcmx]{5},[-fmon],[SWTmeasr]{0,8},\d{1,4},[-p]$/),
+  z.string().regex(/^,[-tcmx]{5},[-fmon],[SWTmeas]{0,7},\d{1,6},\d{1,6},[-p]$/),
 ]);
 
 /**
  * The days of one Gregorian month, each as a row of comma-separated fields: date, five prayers, fast, activities,
- * page count, pause. Example: "2027-01-09,tcc--,f,Wme,12,-". Startup reads every stored text, and a day as a JSON
+ * pages read, pages revised, pause. Example: "2027-01-09,tcc--,f,Wme,12,0,-". Startup reads every stored text, and a day as a JSON
  * object is eight times as long.
  */
 export const monthRecordSchema = z
@@ -65,7 +64,8 @@ export function getRecordMonthId([firstRow = '']: MonthRecord): string {
   return getMonthId(firstRow);
 }
 
-function encodeDay({ date, prayers, fast, activities, pageCount, isPaused }: JournalDay): string {
+function encodeDay(day: JournalDay): string {
+  const { date, prayers, fast, activities, readPageCount, revisedPageCount, isPaused } = day;
   const statuses = PRAYER_NAMES.map((prayer) => prayers[prayer]);
   const sortedActivities = ACTIVITIES.filter((activity) => activities.includes(activity));
   return [
@@ -73,13 +73,15 @@ function encodeDay({ date, prayers, fast, activities, pageCount, isPaused }: Jou
     statuses.map((status) => (status ? PRAYER_CODES[status] : NO_VALUE_CODE)).join(''),
     fast ? FAST_CODES[fast] : NO_VALUE_CODE,
     sortedActivities.map((activity) => ACTIVITY_CODES[activity]).join(''),
-    pageCount,
+    readPageCount,
+    revisedPageCount,
     isPaused ? PAUSED_CODE : NO_VALUE_CODE,
   ].join(',');
 }
 
 export function decodeDay(row: string): JournalDay {
-  const [date = '', prayerCodes = '', fastCode, activityCodes = '', pageCount, pauseCode] = row.split(',');
+  const [date = '', prayerCodes = '', fastCode, activityCodes = '', readCount, revisedCount, pauseCode] =
+    row.split(',');
   const prayerEntries = PRAYER_NAMES.map((prayer, index) => [
     prayer,
     PRAYER_STATUSES.find((status) => PRAYER_CODES[status] === prayerCodes[index]),
@@ -89,7 +91,8 @@ export function decodeDay(row: string): JournalDay {
     prayers: Object.fromEntries(prayerEntries),
     fast: FAST_STATUSES.find((status) => FAST_CODES[status] === fastCode),
     activities: ACTIVITIES.filter((activity) => activityCodes.includes(ACTIVITY_CODES[activity])),
-    pageCount: Number(pageCount),
+    readPageCount: Number(readCount),
+    revisedPageCount: Number(revisedCount),
     isPaused: pauseCode === PAUSED_CODE,
   };
 }

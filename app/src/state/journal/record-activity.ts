@@ -35,9 +35,13 @@ export const recordJournalPageAtom = atom(null, (get, set, page: number) => {
   const pages = countedPages?.date === date ? countedPages.pages : [];
   if (!get(isJournalEnabledAtom) || pages.includes(page)) return;
   set(countedPagesAtom, { date, pages: [...pages, page] });
-  set(updateJournalDayAtom, date, (day) => ({ ...day, pageCount: day.pageCount + 1 }));
+  set(updateJournalDayAtom, date, (day) => ({ ...day, readPageCount: day.readPageCount + 1 }));
 });
 
-export const recordRevisionAtom = atom(null, (get, set) =>
-  set(updateJournalDayAtom, get(todayAtom), (day) => setActivity(day, 'revision', true)),
+/** Adds `pageCount` whole pages of memorization revision to today. It is negative when a revision is undone. */
+export const recordRevisedPagesAtom = atom(null, (get, set, pageCount: number) =>
+  set(updateJournalDayAtom, get(todayAtom), (day) => ({
+    ...day,
+    revisedPageCount: Math.max(0, day.revisedPageCount + pageCount),
+  })),
 );
