@@ -15,6 +15,8 @@ const REPLACEMENTS: [RegExp, string][] = [
   // A hyphen splits two letters that would read as a digraph.
   [/(sy|[tdsgṡż])h/g, '$1-h'],
   [/([Ss])y/g, '$1h'],
+  // The source splits "ny" and "sy", which are digraphs only in Indonesian.
+  [/(n|sh?)-y/g, '$1y'],
   [/([Gg])/g, '$1h'],
   [/ṡ/g, 'th'],
   [/Ṡ/g, 'Th'],

@@ -49,6 +49,7 @@ describe('the transliteration', () => {
     ['uses English digraphs', 113, 4, 'sharrin-naffāthāti'],
     ['tells a hamza from an ayn', 2, 5, 'Ulā’ika ‘alā'],
     ['splits a false digraph', 55, 64, 'Mud-hāmmatān'],
+    ['joins what only Indonesian splits', 2, 201, 'fid-dunyā'],
     ['restores a negation that its source omits', 16, 49, 'hum lā yastakbirūn'],
   ])('%s', (_, surah, ayah, expectedText) => {
     expect(getBundledEntry('en-transliteration', surah, ayah)).toContain(expectedText);
