@@ -1,6 +1,6 @@
 import { getAdjacentVerse } from '@remembrance/content/quran/positions';
 import type { VerseReference } from '@remembrance/content/types/quran';
-import { useAtomValue, useSetAtom } from 'jotai/react';
+import { useSetAtom } from 'jotai/react';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';

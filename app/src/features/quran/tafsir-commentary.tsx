@@ -26,13 +26,17 @@ import { EditionErrorBanner } from './verse-edition-text';
 
 /** Shown while the preferred tafsir is on the server and not yet on the phone. */
 function TafsirOffer({ edition }: { edition: Edition }): ReactNode {
-  const { t, localize } = useLocale();
+  const { t, language, localize, formatDetails } = useLocale();
   const styles = useStyles();
   const status = useAtomValue(getEditionStatusAtom(edition.id));
   if (status === 'ready' || status === 'notOffered') return null;
+  const title =
+    status === 'remote' && edition.language.code === language
+      ? t('editions.getTafsir')
+      : formatDetails([localize(edition.name), localize(edition.language.name)]);
   return (
     <View style={styles.offer}>
-      <RowContent title={status === 'remote' ? t('editions.getTafsir') : localize(edition.name)}>
+      <RowContent title={title}>
         <EditionStatusText edition={edition} />
       </RowContent>
       <EditionDownloadButton edition={edition} />
