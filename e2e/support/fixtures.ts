@@ -62,6 +62,7 @@ export const test = baseTest.extend<VariantOptions & AppFixtures>({
     if (reusesPage) reusedPage = page;
     else await page.close();
     expect(errors.filter((error) => expectedError === null || !error.includes(expectedError))).toEqual([]);
+    if (expectedError !== null) expect(errors).not.toEqual([]);
   },
 
   t: ({ language }, provide) => provide(createLocale({ language }).t),

@@ -5,7 +5,7 @@ import { createSampleEditionFiles } from '../../../../dev/fakes/media/sample-edi
 import type { Scenario } from '../../../../dev/scenario';
 import { createTestStore, flushPromises } from '../../../test/create-test-store';
 import { DEFAULT_READER_SETTINGS, migrateReaderSettings } from '../../domain/quran/reader-settings';
-import { LANGUAGE_DEFINITIONS } from '../../i18n/languages';
+import { LANGUAGE_LOADERS } from '../../i18n/languages';
 import { findCommentary } from './commentary';
 import { refreshEditionCatalogAtom } from './edition-catalog';
 import { selectTafsirAtom, shownTranslationsAtom, toggleTranslationAtom } from './edition-choices';
@@ -40,9 +40,11 @@ it('reads no edition at launch', async () => {
   expect(services.contentReader.readFileIds.filter((fileId) => fileId.startsWith('editions/'))).toEqual([]);
 });
 
-it.each(Object.entries(LANGUAGE_DEFINITIONS))(
+it.each(Object.entries(LANGUAGE_LOADERS))(
   'gives %s a bundled translation and a tafsir',
-  (_, language) => {
+  (_, loadLanguage) => {
+    const language = loadLanguage();
+
     expect(getEdition(language.defaultTranslationId)).toMatchObject({
       kind: 'translation',
       delivery: 'bundled',
