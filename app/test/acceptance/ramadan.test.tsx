@@ -154,7 +154,7 @@ describe('suhoor', () => {
     const { services } = await renderApp({ now: FIRST_NIGHT, link: 'ramadan' });
 
     await pressByRole('switch', 'Suhoor alarm');
-    await pressButton('Increase: Before Fajr');
+    await pressButton('Increase: Before suhoor ends');
     services.clock.setNow(toWinterInstant('2027-02-08', '12:00'));
 
     expect(screen.getByText('Alarm at 4:23 AM')).toBeOnTheScreen();

@@ -41,7 +41,7 @@ function FooterLink({ icon, text, onPress }: FooterLinkProps): ReactNode {
 
 /** Says on the Prayer tab until when the adhan is scheduled, or that the user has silenced it. */
 export function PrayerAlertFooter(): ReactNode {
-  const { t, formatDayAndMonth, formatDetails } = useLocale();
+  const { t, formatDayAndMonth } = useLocale();
   const navigation = useRootNavigation();
   const problem = useAtomValue(alertProblemAtom);
   const isMuted = useAtomValue(activeMuteEndAtom) !== null;

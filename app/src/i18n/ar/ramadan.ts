@@ -28,7 +28,7 @@ export const ramadan: ArabicCatalog<typeof english.ramadan> = {
   suhoorFooter: 'وقت الإمساك احتياطي، ولك أن تأكل وتشرب حتى طلوع الفجر.',
   alarm: 'منبّه السحور',
   alarmHint: 'يوقظك في أيام صيام رمضان فقط',
-  alarmLead: 'قبل الفجر',
+  alarmLead: 'قبل انتهاء السحور',
   alarmTime: 'يرنّ عند {{time}}',
   imsakMargin: 'احتياط الإمساك',
   timetable: 'إمساكية رمضان',

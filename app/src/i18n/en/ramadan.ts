@@ -17,7 +17,7 @@ export const ramadan = {
   suhoorFooter: 'Imsak is a precaution. You may eat and drink until suhoor ends, at Fajr.',
   alarm: 'Suhoor alarm',
   alarmHint: 'Only on Ramadan’s fasting days',
-  alarmLead: 'Before Fajr',
+  alarmLead: 'Before suhoor ends',
   alarmTime: 'Alarm at {{time}}',
   imsakMargin: 'Imsak margin',
   timetable: 'Ramadan timetable',

@@ -1,7 +1,7 @@
-import { LANGUAGES } from '@remembrance/content/types/language';
 import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 
+import { isExtensionRightToLeft } from '../../domain/widgets/extension-direction';
 import { getRemainingEntries, type WidgetSnapshot } from '../../domain/widgets/widget-snapshot';
 import type { HomeScreenWidgets } from '../../services/widget-services';
 import {
@@ -11,16 +11,8 @@ import {
   type IosLayoutOptions,
 } from '../../widgets/ios/widget-definitions';
 
-/** The widget extension takes the direction of the first system language that it has a localization for. */
-function isExtensionRightToLeft(): boolean {
-  const locale = getLocales().find(({ languageCode }) =>
-    LANGUAGES.some((language) => language === languageCode),
-  );
-  return locale?.textDirection === 'rtl';
-}
-
 function getLayoutOptions({ isRightToLeft, timerLocale }: WidgetSnapshot): IosLayoutOptions {
-  return { reversesRows: isRightToLeft !== isExtensionRightToLeft(), timerLocale };
+  return { reversesRows: isRightToLeft !== isExtensionRightToLeft(getLocales()), timerLocale };
 }
 
 export const iosWidgets: HomeScreenWidgets = {
