@@ -107,16 +107,18 @@ const createReaderScenario = (mode: string) => ({
 defineScene('recitation-reader-repeating', async ({ openApp, pressControl, page, t }) => {
   await openApp('quran/67/1', createReaderScenario('verses'));
   await pressControl(new RegExp(`^${t('quran.verse', { ayah: 1 })}[,،]`));
-  await pressControl(t('player.repeat.versesTitle'));
+  await pressControl(t('recitation.selectVerses'));
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await pressControl(t('player.repeat.title'));
   await page.getByRole('button', { name: t('player.repeat.start') }).click();
   await page.getByRole('dialog').first().waitFor({ state: 'detached' });
-  await page.getByRole('button', { name: t('player.pause') }).waitFor();
+  await page.getByRole('button', { name: t('player.pause'), exact: true }).waitFor();
 });
 // Verse 12 ends page 562, and each verse of the fake server lasts 10 seconds.
 defineScene('recitation-mushaf-following', async ({ openApp, pressControl, page, t }) => {
   await openApp('quran/67/12', createReaderScenario('mushaf'));
   await pressControl(t('quran.reader.listen'));
-  await page.getByRole('button', { name: t('player.pause') }).waitFor();
+  await page.getByRole('button', { name: t('player.pause'), exact: true }).waitFor();
   await page.evaluate(() => window.fakes.clock.advanceBy(30_000));
   await page
     .getByRole('link', { name: new RegExp(`^${t('quran.verse', { ayah: 15 })}[,،]`) })

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 
 import { NotificationsStep } from '../features/alerts/notifications-step';
 import { LocationStep } from '../features/location/location-step';
-import { DoubleTapGuard } from '../features/onboarding/double-tap-guard';
 import { LanguageStep } from '../features/onboarding/language-step';
 import { StepScreen } from '../features/onboarding/step-screen';
 import { TimesStep } from '../features/onboarding/times-step';
 import { locationAtom } from '../state/location/location';
 import { completeOnboardingStepAtom } from '../state/settings/onboarding';
 import type { OnboardingStep } from '../state/settings/settings';
+import { DoubleTapGuard } from '../ui/screen/double-tap-guard';
 
 function CurrentStep({ step }: { step: OnboardingStep }): ReactNode {
   const location = useAtomValue(locationAtom);

@@ -6,6 +6,7 @@ import type { AlertRoutes } from './alert-routes';
 import type { AppearanceRoutes } from './appearance-routes';
 import type { BackupRoutes } from './backup-routes';
 import type { CardRoutes } from './card-routes';
+import type { MemorizationRoutes } from './memorization-routes';
 import type { PrayerRoutes } from './prayer-routes';
 import type { QuranRoutes } from './quran-routes';
 import type { RamadanRoutes } from './ramadan-routes';
@@ -26,6 +27,7 @@ export type StackRoutes = AdhkarRoutes &
   AppearanceRoutes &
   BackupRoutes &
   CardRoutes &
+  MemorizationRoutes &
   PrayerRoutes &
   QuranRoutes &
   RamadanRoutes &

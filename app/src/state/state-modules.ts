@@ -11,6 +11,7 @@ import { journalModule } from './journal/journal-module';
 import { khatmahModule } from './khatmah/khatmah-module';
 import { launchLinksModule } from './launch/launch-links';
 import { locationModule } from './location/location-module';
+import { memorizationModule } from './memorization/memorization-module';
 import { quranModule } from './quran/quran-module';
 import { recitationModule } from './recitation/recitation-module';
 import { settingsModule } from './settings/settings-module';
@@ -31,6 +32,7 @@ export const STATE_MODULES: StateModule[] = [
   editionsModule,
   khatmahModule,
   recitationModule,
+  memorizationModule,
   cardsModule,
   journalModule,
   alertsModule,

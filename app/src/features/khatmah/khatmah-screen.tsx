@@ -8,14 +8,12 @@ import { ScreenHeader } from '../../ui/screen/screen-header';
 import { PlanCompletion } from './plan-completion';
 import { PlanForm } from './plan-form';
 import { PlanOverview } from './plan-overview';
-import { ReminderSection } from './reminder-section';
 
-export function KhatmahScreen({ permissionBanner }: { permissionBanner: ReactNode }): ReactNode {
+export function KhatmahScreen({ reminderSection }: { reminderSection: ReactNode }): ReactNode {
   const { t } = useLocale();
   const plan = useAtomValue(khatmahPlanAtom);
   const progress = useAtomValue(khatmahProgressAtom);
   const isInProgress = progress !== null && !progress.isComplete;
-  const reminderSection = <ReminderSection permissionBanner={permissionBanner} />;
   return (
     <Screen>
       <ScreenHeader title={t('khatmah.title')} />

@@ -4,6 +4,7 @@ import type { Surah, VerseReference } from '@remembrance/content/types/quran';
 
 import type { Locale } from '../../i18n/locale';
 import type { Commentary } from '../../state/editions/commentary';
+import { formatPassageVerses } from '../../state/recitation/format-sequence';
 
 /** Writes "Al-Baqarah 2:255". */
 export function formatVerseTitle({ t, localize }: Locale, { surah, ayah }: VerseReference): string {
@@ -11,17 +12,10 @@ export function formatVerseTitle({ t, localize }: Locale, { surah, ayah }: Verse
 }
 
 /** Writes "Tafsir al-Muyassar · Verses 1–4". */
-export function formatTafsirTitle(
-  { t, localize, formatDetails }: Locale,
-  { edition, passage }: Commentary,
-): string {
+export function formatTafsirTitle(locale: Locale, { edition, passage }: Commentary): string {
+  const { localize, formatDetails } = locale;
   if (passage === null) return localize(edition.name);
-  const { firstAyah, lastAyah } = passage;
-  const range =
-    firstAyah === lastAyah
-      ? t('quran.verse', { ayah: firstAyah })
-      : t('quran.verseRange', { firstAyah, lastAyah });
-  return formatDetails([localize(edition.name), range]);
+  return formatDetails([localize(edition.name), formatPassageVerses(passage, locale)]);
 }
 
 /** Returns the verse in standard Unicode with its reference, for use outside the app. */

@@ -15,8 +15,8 @@ import { RecentPositions } from './recent-positions';
 
 const SECTIONS = ['surahs', 'juz', 'hizb', 'bookmarks'] as const;
 
-/** The surahs, juz, hizb quarters or bookmarks, under "continue reading" and `khatmahCard`. */
-export function QuranIndex({ khatmahCard }: { khatmahCard: ReactNode }): ReactNode {
+/** The surahs, juz, hizb quarters or bookmarks, under "continue reading" and `planCards`. */
+export function QuranIndex({ planCards }: { planCards: ReactNode }): ReactNode {
   const { t } = useLocale();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('surahs');
   const bookmarks = useAtomValue(bookmarksAtom);
@@ -35,7 +35,7 @@ export function QuranIndex({ khatmahCard }: { khatmahCard: ReactNode }): ReactNo
       ListHeaderComponent={
         <View style={styles.header}>
           <RecentPositions />
-          {khatmahCard}
+          {planCards}
           <SegmentedControl
             label={t('quran.sections.label')}
             options={SECTIONS.map((value) => ({ value, label: t(`quran.sections.${value}`) }))}

@@ -1,21 +1,23 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { VerseReference } from '@remembrance/content/types/quran';
-import { useAtomValue } from 'jotai/react';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 
+import type { MoveToVerse, ReaderViewProps } from '../../domain/quran/reader-view';
 import { isSameVerse } from '../../domain/quran/verse-reference';
+import type { Passage } from '../../domain/recitation/passage-sequence';
 import { useScreenWakeLock } from '../../state/core/use-screen-wake-lock';
-import { readerModeAtom } from '../../state/quran/mushaf-settings';
 import { Screen } from '../../ui/screen/screen';
 import { ReaderHeader } from './reader-header';
 import { ReaderTheme } from './reader-theme';
 import { ReaderToolbar } from './reader-toolbar';
-import { MushafView, VersesView } from './reader-view';
-import { TafsirSheet, type TafsirSheetProps } from './tafsir-sheet';
-import { useReaderPosition, type MoveToVerse, type ReaderViewProps } from './use-reader-position';
+import { ReaderView } from './reader-view';
+import { SelectionBar } from './selection-bar';
+import { TafsirSheet } from './tafsir-sheet';
+import { useReaderPosition } from './use-reader-position';
 import { useRecentPosition } from './use-recent-position';
+import { useVerseSelection } from './use-verse-selection';
 
-export interface QuranReaderProps extends Pick<TafsirSheetProps, 'renderPlaybackActions'> {
+export interface QuranReaderProps {
   initialVerse: VerseReference;
   /** Highlights `initialVerse` while it is the position, so that it can be found on its page. */
   highlightsInitialVerse?: boolean;
@@ -23,6 +25,8 @@ export interface QuranReaderProps extends Pick<TafsirSheetProps, 'renderPlayback
   playbackBar: ReactNode;
   /** Renders below the header. */
   renderPlanBar?: (position: VerseReference, moveToVerse: MoveToVerse) => ReactNode;
+  renderPlaybackActions: (verse: VerseReference, onStarted: () => void, onSelect: () => void) => ReactNode;
+  renderSelectionActions: (passage: Passage, clearSelection: () => void) => ReactNode;
   onPageRead?: (page: number) => void;
 }
 
@@ -41,13 +45,15 @@ export function QuranReader({
   playbackBar,
   renderPlanBar,
   renderPlaybackActions,
+  renderSelectionActions,
   onPageRead,
 }: QuranReaderProps): ReactNode {
-  const mode = useAtomValue(readerModeAtom);
   const [isFullScreen, toggleFullScreen] = useFullScreen();
   const [position, moveToVerse] = useReaderPosition(initialVerse, onPageRead);
   const [tafsir, setTafsir] = useState({ isVisible: false, verse: initialVerse });
   const openTafsir = useCallback((verse: VerseReference) => setTafsir({ isVisible: true, verse }), []);
+  const { selection, selectVerse, clearSelection } = useVerseSelection();
+  const hasToolbar = !isFullScreen && selection === null;
   useRecentPosition(position, isShortcut);
   useScreenWakeLock(useIsFocused());
 
@@ -60,8 +66,9 @@ export function QuranReader({
   const viewProps: ReaderViewProps = {
     position,
     selectedVerse: tafsir.isVisible ? tafsir.verse : highlightedVerse,
+    highlightedVerses: selection?.verses,
     onMove: moveToVerse,
-    onVersePress: openTafsir,
+    onVersePress: selection ? selectVerse : openTafsir,
   };
 
   return (
@@ -69,20 +76,23 @@ export function QuranReader({
       <Screen hasPlainBackground>
         {!isFullScreen && <ReaderHeader position={position} />}
         {!isFullScreen && renderPlanBar?.(position, moveToVerse)}
-        {mode === 'mushaf' ? (
-          <MushafView {...viewProps} hasPageNumber={isFullScreen} onMarginPress={toggleFullScreen} />
-        ) : (
-          <VersesView {...viewProps} />
-        )}
-        {!isFullScreen && (
+        <ReaderView {...viewProps} hasPageNumber={isFullScreen} onMarginPress={toggleFullScreen} />
+        {hasToolbar && (
           <ReaderToolbar position={position} onMove={moveToVerse} onFullScreen={toggleFullScreen} />
         )}
-        {!isFullScreen && playbackBar}
+        {hasToolbar && playbackBar}
+        {selection && (
+          <SelectionBar passage={selection.passage} onClose={clearSelection}>
+            {renderSelectionActions(selection.passage, clearSelection)}
+          </SelectionBar>
+        )}
         <TafsirSheet
           {...tafsir}
           onStep={stepTafsir}
           onClose={() => setTafsir((current) => ({ ...current, isVisible: false }))}
-          renderPlaybackActions={renderPlaybackActions}
+          renderPlaybackActions={(verse, onStarted) =>
+            renderPlaybackActions(verse, onStarted, () => selectVerse(verse))
+          }
         />
       </Screen>
     </ReaderTheme>

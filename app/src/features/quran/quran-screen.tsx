@@ -13,7 +13,7 @@ import { SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { QuranIndex } from './quran-index';
 import { SearchResults } from './search-results';
 
-export function QuranScreen({ khatmahCard }: { khatmahCard: ReactNode }): ReactNode {
+export function QuranScreen({ planCards }: { planCards: ReactNode }): ReactNode {
   const { t } = useLocale();
   const { hasLargeText } = useTheme();
   const navigation = useRootNavigation();
@@ -39,7 +39,7 @@ export function QuranScreen({ khatmahCard }: { khatmahCard: ReactNode }): ReactN
         />
       </View>
       {deferredQuery === '' ? (
-        <QuranIndex khatmahCard={khatmahCard} />
+        <QuranIndex planCards={planCards} />
       ) : (
         <SearchResults query={deferredQuery} onClear={() => setQuery('')} />
       )}

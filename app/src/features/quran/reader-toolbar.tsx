@@ -1,22 +1,18 @@
 import { getPageNumber, getPageStart, isValidPage } from '@remembrance/content/quran/positions';
 import { getSurah } from '@remembrance/content/quran/surahs';
-import { useAtomValue, useSetAtom } from 'jotai/react';
-import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
+import { useAtomValue } from 'jotai/react';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { CaretUpDownIcon } from 'phosphor-react-native/src/icons/CaretUpDown';
 import { CornersOutIcon } from 'phosphor-react-native/src/icons/CornersOut';
-import { PlayCircleIcon } from 'phosphor-react-native/src/icons/PlayCircle';
-import { RowsIcon } from 'phosphor-react-native/src/icons/Rows';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { parseIntegerInput } from '../../domain/input/parse-number-input';
 import { countFacingPages } from '../../domain/quran/page-metrics';
+import type { ReaderViewProps } from '../../domain/quran/reader-view';
 import { paginationAtom } from '../../state/quran/loaded-mushaf';
 import { readerModeAtom } from '../../state/quran/mushaf-settings';
-import { updateReaderSettingsAtom } from '../../state/quran/reader-settings';
-import { playSurahAtom } from '../../state/recitation/playback-actions';
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Touchable } from '../../ui/controls/touchable';
@@ -26,8 +22,9 @@ import { NumberSheet } from '../../ui/sheets/number-sheet';
 import { Text } from '../../ui/text/text';
 import { createStylesHook } from '../../ui/theme';
 import { BORDER_WIDTH, MIN_TARGET_SIZE } from '../../ui/tokens/layout';
+import { ListenButton } from './listen-button';
 import { PageSlider } from './mushaf/page-slider';
-import type { ReaderViewProps } from './use-reader-position';
+import { ReaderModeButton } from './reader-mode-button';
 
 type ReaderToolbarProps = Pick<ReaderViewProps, 'position' | 'onMove'>;
 
@@ -131,9 +128,6 @@ export function ReaderToolbar({
   const { t } = useLocale();
   const styles = useStyles();
   const isMushaf = useAtomValue(readerModeAtom) === 'mushaf';
-  const otherMode = isMushaf ? 'verses' : 'mushaf';
-  const updateSettings = useSetAtom(updateReaderSettingsAtom);
-  const playSurah = useSetAtom(playSurahAtom);
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const sliderRow = isMushaf && (
@@ -152,22 +146,10 @@ export function ReaderToolbar({
     <>
       {!isLandscape && sliderRow}
       <View style={[styles.toolbar, !isMushaf && styles.bordered]}>
-        <IconButton
-          icon={isMushaf ? RowsIcon : BookOpenIcon}
-          color="primary"
-          label={t(`quran.reader.switchTo.${otherMode}`)}
-          onPress={() => updateSettings({ mode: otherMode })}
-        />
+        <ReaderModeButton />
         {isMushaf ? <PageControls {...props} /> : <VerseControls {...props} />}
         {isLandscape && sliderRow}
-        <IconButton
-          icon={PlayCircleIcon}
-          size={34}
-          weight="fill"
-          color="primary"
-          label={t('quran.reader.listen')}
-          onPress={() => playSurah(props.position.surah, props.position.ayah)}
-        />
+        <ListenButton position={props.position} />
       </View>
     </>
   );

@@ -3,17 +3,21 @@ import type { ReactNode } from 'react';
 
 import { ZOOM_PERCENT } from '../../domain/quran/mushaf-settings';
 import { TEXT_SIZE_PERCENT } from '../../domain/quran/reader-settings';
-import { mushafSettingsAtom, updateMushafSettingsAtom } from '../../state/quran/mushaf-settings';
+import type { ReaderViewProps } from '../../domain/quran/reader-view';
+import {
+  mushafSettingsAtom,
+  readerModeAtom,
+  updateMushafSettingsAtom,
+} from '../../state/quran/mushaf-settings';
 import { readerSettingsAtom, updateReaderSettingsAtom } from '../../state/quran/reader-settings';
 import type { PageOptions } from './mushaf/mushaf-page';
 import { MushafPager } from './mushaf/mushaf-pager';
 import { PinchView } from './pinch-view';
-import type { ReaderViewProps } from './use-reader-position';
 import { VerseEditionsGate } from './verse-editions-gate';
 import { VerseList } from './verse-list';
 
 /** The mushaf, which a pinch zooms. */
-export function MushafView(props: ReaderViewProps & PageOptions): ReactNode {
+function MushafView(props: ReaderViewProps & PageOptions): ReactNode {
   const { zoomPercent } = useAtomValue(mushafSettingsAtom);
   const updateSettings = useSetAtom(updateMushafSettingsAtom);
   return (
@@ -28,7 +32,7 @@ export function MushafView(props: ReaderViewProps & PageOptions): ReactNode {
 }
 
 /** The verses of one surah, whose text size a pinch changes. */
-export function VersesView(props: ReaderViewProps): ReactNode {
+function VersesView(props: ReaderViewProps): ReactNode {
   const { textSizePercent } = useAtomValue(readerSettingsAtom);
   const updateSettings = useSetAtom(updateReaderSettingsAtom);
   return (
@@ -42,4 +46,9 @@ export function VersesView(props: ReaderViewProps): ReactNode {
       </VerseEditionsGate>
     </PinchView>
   );
+}
+
+/** The mushaf or the verse list, as the user has chosen. */
+export function ReaderView(props: ReaderViewProps & PageOptions): ReactNode {
+  return useAtomValue(readerModeAtom) === 'mushaf' ? <MushafView {...props} /> : <VersesView {...props} />;
 }

@@ -3,27 +3,13 @@ import type { VerseReference } from '@remembrance/content/types/quran';
 import { useAtomValue, useStore } from 'jotai/react';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import type { MoveToVerse, ReaderPosition } from '../../domain/quran/reader-view';
 import { paginationAtom } from '../../state/quran/loaded-mushaf';
 import { playingVerseAtom } from '../../state/recitation/playing-verse';
 import { useIsOnScreen } from './use-is-on-screen';
 
 /** One turn of two facing pages. */
 const MAX_TURNED_PAGE_COUNT = 2;
-
-export interface ReaderPosition extends VerseReference {
-  /** The view reports a "scroll". It animates to a "step" and moves at once to a "jump". */
-  cause: 'scroll' | 'step' | 'jump';
-}
-
-export type MoveToVerse = (verse: VerseReference, cause: ReaderPosition['cause']) => void;
-
-/** The props that the verse list and the mushaf pager share. */
-export interface ReaderViewProps {
-  position: ReaderPosition;
-  selectedVerse: VerseReference | null;
-  onMove: MoveToVerse;
-  onVersePress: (verse: VerseReference) => void;
-}
 
 function useRecitationFollowing(position: VerseReference, moveToVerse: MoveToVerse): void {
   const store = useStore();

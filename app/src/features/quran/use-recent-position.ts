@@ -3,8 +3,8 @@ import type { VerseReference } from '@remembrance/content/types/quran';
 import { useSetAtom } from 'jotai/react';
 import { useEffect, useRef } from 'react';
 
+import type { ReaderPosition } from '../../domain/quran/reader-view';
 import { recordPositionAtom } from '../../state/quran/recent-positions';
-import type { ReaderPosition } from './use-reader-position';
 
 interface RecordedPosition {
   position: ReaderPosition;

@@ -8,14 +8,19 @@ import { playingVerseAtom } from '../../state/recitation/playing-verse';
 import { useTheme } from '../../ui/theme';
 
 /**
- * Returns the background color of a selected or playing verse, otherwise undefined. When the recitation
+ * Returns the background color of a playing, selected or highlighted verse, otherwise undefined. When the recitation
  * advances, only the two affected verses render again.
  */
-export function useVerseHighlight({ surah, ayah }: VerseReference, isSelected: boolean): string | undefined {
+export function useVerseHighlight(
+  { surah, ayah }: VerseReference,
+  isSelected: boolean,
+  isHighlighted: boolean,
+): string | undefined {
   const { colors } = useTheme();
   const isPlaying = useAtomValue(
     useMemo(() => atom((get) => isSameVerse(get(playingVerseAtom), { surah, ayah })), [surah, ayah]),
   );
   if (isPlaying) return colors.accentContainer;
-  return isSelected ? colors.primaryContainer : undefined;
+  if (isSelected) return colors.primaryContainer;
+  return isHighlighted ? colors.accentContainer : undefined;
 }

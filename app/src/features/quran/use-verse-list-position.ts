@@ -3,9 +3,9 @@ import type { VerseReference } from '@remembrance/content/types/quran';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 
+import type { MoveToVerse, ReaderPosition } from '../../domain/quran/reader-view';
 import { isSameVerse } from '../../domain/quran/verse-reference';
 import { useReducedMotion } from '../../ui/reduced-motion';
-import type { MoveToVerse, ReaderPosition } from './use-reader-position';
 
 /** A verse is viewable while it is whole or fills 15% of the list. */
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 15, minimumViewTime: 0 };

@@ -5,15 +5,16 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import type { ReaderViewProps } from '../../domain/quran/reader-view';
 import { isSameVerse, toVerseKey } from '../../domain/quran/verse-reference';
 import { useLocale } from '../../state/settings/locale';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { useTheme } from '../../ui/theme';
 import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { formatSurahDetails } from './format-verse';
+import { findFirstHiddenIndex } from './mushaf/verse-marks';
 import { SurahBanner } from './surah-banner';
 import { SurahCard } from './surah-card';
-import type { ReaderViewProps } from './use-reader-position';
 import { useVerseListPosition } from './use-verse-list-position';
 import { useVerseScale } from './use-verse-scale';
 import { VerseRow } from './verse-row';
@@ -47,7 +48,14 @@ function NextSurahCard({ surah, onPress }: { surah: number; onPress: () => void 
 }
 
 /** The verses of `position.surah`. Give it that surah as its `key`. */
-export function VerseList({ position, selectedVerse, onMove, onVersePress }: ReaderViewProps): ReactNode {
+export function VerseList({
+  position,
+  selectedVerse,
+  highlightedVerses = [],
+  hiddenWords,
+  onMove,
+  onVersePress,
+}: ReaderViewProps): ReactNode {
   const { surah } = position;
   const layoutKey = [useVerseScale(), useTheme().textScale, useWindowDimensions().width].join();
   const positionProps = useVerseListPosition(position, layoutKey, onMove);
@@ -62,7 +70,13 @@ export function VerseList({ position, selectedVerse, onMove, onVersePress }: Rea
       data={verses}
       keyExtractor={toVerseKey}
       renderItem={({ item }) => (
-        <VerseRow verse={item} isSelected={isSameVerse(selectedVerse, item)} onPress={onVersePress} />
+        <VerseRow
+          verse={item}
+          isSelected={isSameVerse(selectedVerse, item)}
+          isHighlighted={highlightedVerses.some((verse) => isSameVerse(verse, item))}
+          firstHiddenIndex={findFirstHiddenIndex(item, hiddenWords)}
+          onPress={onVersePress}
+        />
       )}
       ListHeaderComponent={<SurahOpening surah={surah} />}
       ListFooterComponent={

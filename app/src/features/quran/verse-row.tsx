@@ -1,5 +1,5 @@
 import { isSajdaVerse } from '@remembrance/content/quran/positions';
-import { getStandardText, getVerse } from '@remembrance/content/quran/verses';
+import { getVerse } from '@remembrance/content/quran/verses';
 import type { VerseReference } from '@remembrance/content/types/quran';
 import { useAtomValue } from 'jotai/react';
 import { BookmarkSimpleIcon } from 'phosphor-react-native/src/icons/BookmarkSimple';
@@ -17,6 +17,8 @@ import { QuranPassage } from '../../ui/text/quran-passage';
 import { Text } from '../../ui/text/text';
 import { createStylesHook } from '../../ui/theme';
 import { BORDER_WIDTH, GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { HiddenVerseText } from './hidden-verse-text';
+import { getSpokenText } from './mushaf/verse-marks';
 import { useVerseHighlight } from './use-verse-highlight';
 import { useVerseScale } from './use-verse-scale';
 import { VerseEditionText } from './verse-edition-text';
@@ -24,6 +26,9 @@ import { VerseEditionText } from './verse-edition-text';
 interface VerseRowProps {
   verse: VerseReference;
   isSelected: boolean;
+  isHighlighted: boolean;
+  /** Infinity if no word is hidden. A verse with a hidden word has no translation or transliteration. */
+  firstHiddenIndex: number;
   onPress: (verse: VerseReference) => void;
 }
 
@@ -38,11 +43,18 @@ function VerseTag({ icon, label }: { icon: IconComponent; label: string }): Reac
   );
 }
 
-export const VerseRow = memo(function VerseRow({ verse, isSelected, onPress }: VerseRowProps): ReactNode {
+export const VerseRow = memo(function VerseRow({
+  verse,
+  isSelected,
+  isHighlighted,
+  firstHiddenIndex,
+  onPress,
+}: VerseRowProps): ReactNode {
   const { t } = useLocale();
   const styles = useStyles();
   const editions = useAtomValue(verseEditionsAtom);
-  const backgroundColor = useVerseHighlight(verse, isSelected);
+  const backgroundColor = useVerseHighlight(verse, isSelected, isHighlighted);
+  const isHidden = firstHiddenIndex !== Infinity;
   const { surah, ayah } = verse;
   const translations = useVerseTranslations(verse);
   const bookmarkLabel = useIsBookmarked(verse) ? t('quran.bookmarks.label') : null;
@@ -55,9 +67,9 @@ export const VerseRow = memo(function VerseRow({ verse, isSelected, onPress }: V
       aria-label={[
         t('quran.verse', { ayah }),
         bookmarkLabel,
-        getStandardText(surah, ayah),
+        getSpokenText(verse, firstHiddenIndex),
         sajdaLabel,
-        ...translations,
+        ...(isHidden ? [] : translations),
       ]
         .filter(Boolean)
         .join(', ')}
@@ -67,10 +79,15 @@ export const VerseRow = memo(function VerseRow({ verse, isSelected, onPress }: V
       style={[styles.row, { backgroundColor }]}
     >
       {bookmarkLabel !== null && <VerseTag icon={BookmarkSimpleIcon} label={bookmarkLabel} />}
-      <QuranPassage verses={[getVerse(surah, ayah)]} scale={scale} />
-      {editions.map((edition) => (
-        <VerseEditionText key={edition.id} edition={edition} verse={verse} scale={editionScale} />
-      ))}
+      {isHidden ? (
+        <HiddenVerseText verse={verse} firstHiddenIndex={firstHiddenIndex} scale={scale} />
+      ) : (
+        <QuranPassage verses={[getVerse(surah, ayah)]} scale={scale} />
+      )}
+      {!isHidden &&
+        editions.map((edition) => (
+          <VerseEditionText key={edition.id} edition={edition} verse={verse} scale={editionScale} />
+        ))}
       {sajdaLabel !== null && <VerseTag icon={MosqueIcon} label={sajdaLabel} />}
     </Touchable>
   );

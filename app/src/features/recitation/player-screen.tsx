@@ -10,7 +10,7 @@ import type { RecitationTrack } from '../../domain/recitation/recitation-track';
 import { useRootNavigation } from '../../routes/root-routes';
 import { getDownloadRequestsAtom } from '../../state/downloads/download-summary';
 import { trackAtom } from '../../state/recitation/playback';
-import { currentAyahAtom } from '../../state/recitation/playing-verse';
+import { currentAyahAtom, hasTimingsAtom } from '../../state/recitation/playing-verse';
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
 import { EmptyState } from '../../ui/feedback/empty-state';
@@ -21,6 +21,7 @@ import { ScreenHeader } from '../../ui/screen/screen-header';
 import { useTheme } from '../../ui/theme';
 import { HIGHLIGHT_GRADIENT } from '../../ui/tokens/colors';
 import { DownloadButton } from './download-button';
+import { PlayingVerseText } from './playing-verse-text';
 import { RepeatOption } from './repeat-option';
 import { SeekBar } from './seek-bar';
 import { SleepTimerOption } from './sleep-timer-option';
@@ -30,9 +31,21 @@ import { TrackDetails } from './track-details';
 import { TransportControls } from './transport-controls';
 
 const BACKDROP_COLORS = [HIGHLIGHT_GRADIENT[1], HIGHLIGHT_GRADIENT[0]];
-/** The height of the header, the details and the controls. The medallion takes what is left. */
+/** The height of the header, the details and the controls. The verse takes what is left. */
 const CONTROLS_HEIGHT = 470;
+const MIN_VERSE_HEIGHT = 160;
 const MIN_MEDALLION_SIZE = 120;
+
+/** The playing verse or, for a recording without timings, the name of the surah. */
+function TrackText({ surah }: { surah: number }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const hasTimings = useAtomValue(hasTimingsAtom);
+  const freeHeight = height - insets.top - insets.bottom - CONTROLS_HEIGHT;
+  if (hasTimings) return <PlayingVerseText surah={surah} height={Math.max(freeHeight, MIN_VERSE_HEIGHT)} />;
+  const size = Math.min(width * 0.78, freeHeight);
+  return size >= MIN_MEDALLION_SIZE && <SurahMedallion arabicName={getSurah(surah).name.ar} size={size} />;
+}
 
 function HeaderActions({ track: { reciterId, surah } }: { track: RecitationTrack }): ReactNode {
   const { t } = useLocale();
@@ -76,11 +89,9 @@ export function PlayerScreen(): ReactNode {
   const { t } = useLocale();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
   const track = useAtomValue(trackAtom);
   if (track === null) return <EmptyPlayer />;
 
-  const medallionSize = Math.min(width * 0.78, height - insets.top - insets.bottom - CONTROLS_HEIGHT);
   return (
     <Screen hasArtworkHeader>
       <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
@@ -97,9 +108,7 @@ export function PlayerScreen(): ReactNode {
       </View>
       <ScreenScrollView alwaysBounceVertical={false}>
         <View style={styles.artwork}>
-          {medallionSize >= MIN_MEDALLION_SIZE && (
-            <SurahMedallion arabicName={getSurah(track.surah).name.ar} size={medallionSize} />
-          )}
+          <TrackText surah={track.surah} />
           <TrackDetails track={track} />
         </View>
         <SeekBar durationMs={track.durationMs} />

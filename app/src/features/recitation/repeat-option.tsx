@@ -20,15 +20,15 @@ export function RepeatOption({ surah }: { surah: number }): ReactNode {
   const { repeatsSurah } = useAtomValue(recitationSettingsAtom);
   const sequence = useAtomValue(sequenceAtom);
   const hasTimings = useAtomValue(hasTimingsAtom);
-  const currentAyah = useAtomValue(currentAyahAtom);
+  const currentAyah = useAtomValue(currentAyahAtom) ?? 1;
   const setRepeatsSurah = useSetAtom(setRepeatsSurahAtom);
   const [visibleSheet, setVisibleSheet] = useState<'mode' | 'verses' | null>(null);
   // Fixed when the sheet opens, because playback continues behind it.
-  const [initialVerse, setInitialVerse] = useState({ surah, ayah: 1 });
+  const [initialPassage, setInitialPassage] = useState({ surah, firstAyah: 1, lastAyah: 1 });
 
   const selectMode = (mode: RepeatMode): void => {
     if (mode === 'verses') {
-      setInitialVerse({ surah, ayah: currentAyah ?? 1 });
+      setInitialPassage({ surah, firstAyah: currentAyah, lastAyah: currentAyah });
       setVisibleSheet('verses');
     } else {
       setRepeatsSurah(mode === 'surah');
@@ -63,7 +63,7 @@ export function RepeatOption({ surah }: { surah: number }): ReactNode {
         onClose={() => setVisibleSheet(null)}
       />
       <VerseRepeatSheet
-        {...initialVerse}
+        initialPassage={initialPassage}
         isVisible={visibleSheet === 'verses'}
         onClose={() => setVisibleSheet(null)}
       />

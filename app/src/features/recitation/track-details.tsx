@@ -41,7 +41,7 @@ export function TrackDetails({ track }: { track: RecitationTrack }): ReactNode {
   const reciterName = localize(track.reciterName);
   return (
     <View style={styles.details}>
-      <Text role="heading" variant="title" color="onArtwork" align="center">
+      <Text role="heading" variant="heading" color="onArtwork" align="center">
         {formatSurahTitle(track.surah, locale)}
       </Text>
       <Text

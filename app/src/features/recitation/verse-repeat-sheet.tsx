@@ -1,35 +1,34 @@
-import { getSurah } from '@remembrance/content/quran/surahs';
-import type { VerseReference } from '@remembrance/content/types/quran';
 import { useSetAtom } from 'jotai/react';
 import { RepeatIcon } from 'phosphor-react-native/src/icons/Repeat';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { StepRequest } from '../../domain/recitation/passage-sequence';
+import type { Passage, StepRequest } from '../../domain/recitation/passage-sequence';
+import { listAyahFields } from '../../state/recitation/ayah-fields';
 import { formatSurahTitle } from '../../state/recitation/format-surah-title';
 import { repeatVersesAtom } from '../../state/recitation/playback-actions';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
 import { Chip } from '../../ui/controls/chip';
 import { ListSection, SectionTitle } from '../../ui/lists/list-section';
-import { StepperRow } from '../../ui/lists/stepper-row';
+import { NumberRow } from '../../ui/lists/number-row';
 import { Sheet } from '../../ui/sheets/sheet';
 import { useDeferredAction } from '../../ui/sheets/use-deferred-action';
 
 const PASS_COUNTS = [2, 3, 5, 10, null];
 const DEFAULT_PASS_COUNT = 3;
 
-interface VerseRepeatSheetProps extends VerseReference {
+interface VerseRepeatSheetProps {
+  initialPassage: Passage;
   isVisible: boolean;
   onClose: () => void;
   /** Called after the sheet is dismissed. */
   onStarted?: () => void;
 }
 
-/** Chooses a range, which starts as the one verse `ayah`, and how often to play it. */
+/** Chooses a range and how often to play it. */
 export function VerseRepeatSheet({
-  surah,
-  ayah,
+  initialPassage,
   isVisible,
   onClose,
   onStarted,
@@ -39,9 +38,12 @@ export function VerseRepeatSheet({
   const repeatVerses = useSetAtom(repeatVersesAtom);
   const { closeThenRun, runDeferredAction } = useDeferredAction(onClose);
   const [editedRequest, setEditedRequest] = useState<StepRequest | null>(null);
-  const request = editedRequest ?? { surah, firstAyah: ayah, lastAyah: ayah, passCount: DEFAULT_PASS_COUNT };
-  const { firstAyah, lastAyah } = request;
-  const { verseCount } = getSurah(surah);
+  const request = editedRequest ?? { ...initialPassage, passCount: DEFAULT_PASS_COUNT };
+  const ayahFields = listAyahFields(
+    request,
+    (passage) => setEditedRequest({ ...request, ...passage }),
+    locale,
+  );
 
   const startRepeating = (): void => {
     repeatVerses(request);
@@ -56,32 +58,15 @@ export function VerseRepeatSheet({
     <Sheet
       isVisible={isVisible}
       title={t('player.repeat.versesTitle')}
-      subtitle={formatSurahTitle(surah, locale)}
+      subtitle={formatSurahTitle(request.surah, locale)}
       onClose={onClose}
       onDismissed={handleDismissed}
       footer={<Button icon={RepeatIcon} label={t('player.repeat.start')} onPress={startRepeating} />}
     >
       <ListSection>
-        <StepperRow
-          title={t('player.repeat.firstAyah')}
-          value={firstAyah}
-          valueText={formatNumber(firstAyah)}
-          min={1}
-          max={verseCount}
-          onChange={(value) =>
-            setEditedRequest({ ...request, firstAyah: value, lastAyah: Math.max(value, lastAyah) })
-          }
-        />
-        <StepperRow
-          title={t('player.repeat.lastAyah')}
-          value={lastAyah}
-          valueText={formatNumber(lastAyah)}
-          min={1}
-          max={verseCount}
-          onChange={(value) =>
-            setEditedRequest({ ...request, firstAyah: Math.min(value, firstAyah), lastAyah: value })
-          }
-        />
+        {ayahFields.map((field) => (
+          <NumberRow key={field.title} {...field} />
+        ))}
       </ListSection>
       <SectionTitle title={t('player.repeat.passCount')} />
       <View role="radiogroup" aria-label={t('player.repeat.passCount')} style={styles.chips}>

@@ -9,6 +9,7 @@ import * as common from './common';
 import * as editions from './editions';
 import * as journal from './journal';
 import * as location from './location';
+import * as memorization from './memorization';
 import * as prayer from './prayer';
 import * as quran from './quran';
 import * as ramadan from './ramadan';
@@ -27,6 +28,7 @@ export const arabicCatalog: ArabicCatalog<typeof englishCatalog> = {
   ...editions,
   ...journal,
   ...location,
+  ...memorization,
   ...prayer,
   ...quran,
   ...ramadan,

@@ -13,6 +13,8 @@ export const recitation: ArabicCatalog<typeof english.recitation> = {
   changeReciter: 'تغيير القارئ: {{name}}',
   listen: 'استمع إلى {{name}}',
   playFromHere: 'استمع من هنا',
+  selectVerses: 'تكرار أو حفظ',
+  selectionHint: 'لمسة على آخر آية تحدّد المقطع',
   errors: {
     needsConnection: 'يلزم الاتصال. نزّل السورة لتسمعها دون إنترنت',
     unavailable: 'الصوت غير متاح',
@@ -33,6 +35,7 @@ export const player: ArabicCatalog<typeof english.player> = {
   close: 'إغلاق المشغّل',
   play: 'تشغيل',
   pause: 'إيقاف مؤقت',
+  pauseRecitation: 'إيقاف التلاوة مؤقتًا',
   next: 'السورة التالية',
   previous: 'السورة السابقة',
   rewind: 'رجوع 10 ثوانٍ',

@@ -7,6 +7,7 @@ import * as common from './common';
 import * as editions from './editions';
 import * as journal from './journal';
 import * as location from './location';
+import * as memorization from './memorization';
 import * as prayer from './prayer';
 import * as quran from './quran';
 import * as ramadan from './ramadan';
@@ -25,6 +26,7 @@ export const englishCatalog = {
   ...editions,
   ...journal,
   ...location,
+  ...memorization,
   ...prayer,
   ...quran,
   ...ramadan,

@@ -10,6 +10,8 @@ export const recitation = {
   changeReciter: 'Change reciter: {{name}}',
   listen: 'Listen to {{name}}',
   playFromHere: 'Play from here',
+  selectVerses: 'Repeat or learn',
+  selectionHint: 'Tap the last verse',
   errors: {
     needsConnection: 'Needs connection — download for offline use',
     unavailable: 'Audio unavailable',
@@ -30,6 +32,7 @@ export const player = {
   close: 'Close player',
   play: 'Play',
   pause: 'Pause',
+  pauseRecitation: 'Pause the recitation',
   next: 'Next surah',
   previous: 'Previous surah',
   rewind: 'Back 10 seconds',

@@ -1,17 +1,19 @@
 import { useSetAtom } from 'jotai/react';
 import type { ReactNode } from 'react';
 
-import { PermissionBanner } from '../../features/alerts/permission-banner';
+import { DailyReminderSection } from '../../features/alerts/daily-reminder-section';
 import { KhatmahReaderBar } from '../../features/khatmah/khatmah-reader-bar';
 import { KhatmahScreen } from '../../features/khatmah/khatmah-screen';
+import { PracticeChips } from '../../features/memorization/practice-chips';
 import { QuranReader, type QuranReaderProps } from '../../features/quran/quran-reader';
 import { ReaderScreen } from '../../features/quran/reader-screen';
 import { TranslationsScreen } from '../../features/quran/translations-screen';
 import { ReaderPlaybackBar } from '../../features/recitation/reader-playback-bar';
-import { VersePlaybackActions } from '../../features/recitation/verse-playback-actions';
+import { RepeatChip, VersePlaybackActions } from '../../features/recitation/verse-playback-actions';
 import type { QuranRoutes } from '../../routes/quran-routes';
 import type { RouteProps } from '../../routes/root-routes';
 import { recordPageReadAtom } from '../../state/khatmah/khatmah-actions';
+import { khatmahReminderAtom } from '../../state/khatmah/khatmah-reminder';
 import type { ScreenDefinitions } from '../screen-definitions';
 
 /** Returns what the khatmah and the recitation add to the reader. */
@@ -26,7 +28,15 @@ function useReaderProps({
       <KhatmahReaderBar position={position} isPinned={isPlanBarPinned} onMove={onMove} />
     ),
     playbackBar: <ReaderPlaybackBar />,
-    renderPlaybackActions: (verse, onStarted) => <VersePlaybackActions {...verse} onStarted={onStarted} />,
+    renderPlaybackActions: (verse, onStarted, onSelect) => (
+      <VersePlaybackActions {...verse} onSelect={onSelect} onStarted={onStarted} />
+    ),
+    renderSelectionActions: (passage, clearSelection) => (
+      <>
+        <RepeatChip passage={passage} onStarted={clearSelection} />
+        <PracticeChips passage={passage} onOpened={clearSelection} />
+      </>
+    ),
   };
 }
 
@@ -38,7 +48,7 @@ function QuranReaderRoute({ route }: RouteProps<'QuranReader'>): ReactNode {
 }
 
 function KhatmahRoute(): ReactNode {
-  return <KhatmahScreen permissionBanner={<PermissionBanner />} />;
+  return <KhatmahScreen reminderSection={<DailyReminderSection reminderAtom={khatmahReminderAtom} />} />;
 }
 
 function KhatmahReaderRoute({ route }: RouteProps<'KhatmahReader'>): ReactNode {

@@ -1,14 +1,13 @@
-import { minutesInDay } from 'date-fns/constants';
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
 
+import { dailyReminderSchema } from '../alerts/daily-reminder';
 import { createStoredAtom } from '../storage/stored-atoms';
 import { khatmahProgressAtom } from './khatmah';
 
 export const khatmahReminderAtom = createStoredAtom({
   key: 'khatmahReminder',
   version: 1,
-  schema: z.object({ isEnabled: z.boolean(), minuteOfDay: z.int().min(0).lt(minutesInDay) }),
+  schema: dailyReminderSchema,
   defaultValue: { isEnabled: false, minuteOfDay: 20 * 60 },
   isBackedUp: true,
 });

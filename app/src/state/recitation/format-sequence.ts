@@ -1,7 +1,7 @@
 import { getCurrentStep, type Passage, type PassageSequence } from '../../domain/recitation/passage-sequence';
 import type { Locale } from '../../i18n/locale';
 
-export function formatPassageVerses({ firstAyah, lastAyah }: Passage, { t }: Locale): string {
+export function formatPassageVerses({ firstAyah, lastAyah }: Omit<Passage, 'surah'>, { t }: Locale): string {
   return firstAyah === lastAyah
     ? t('quran.verse', { ayah: firstAyah })
     : t('quran.verseRange', { firstAyah, lastAyah });

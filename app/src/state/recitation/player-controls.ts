@@ -1,10 +1,12 @@
+import type { VerseReference } from '@remembrance/content/types/quran';
 import { atom } from 'jotai/vanilla';
 
 import { createRecitationTrack } from '../../domain/recitation/recitation-track';
 import { findRecording, type RecordingReference } from '../../domain/recitation/reciter';
 import { dispatchPlaybackAtom } from './dispatch-playback';
-import { positionMsAtom, trackAtom } from './playback';
+import { playbackAtom, positionMsAtom, trackAtom } from './playback';
 import { playSurahAtom } from './playback-actions';
+import { currentAyahAtom } from './playing-verse';
 import { listPlayableSurahs } from './recitation-queue';
 import { updateRecitationSettingsAtom } from './recitation-settings';
 import { selectedReciterAtom } from './reciters';
@@ -31,6 +33,14 @@ export const resumeRecitationAtom = atom(null, (_get, set) => {
   // A restored backup or a new catalog can have changed the selected reciter.
   set(applySelectedReciterAtom);
   set(dispatchPlaybackAtom, { type: 'resumed' });
+});
+
+/** Resumes a sequence in the surah, or a recitation that is paused at the verse. Otherwise plays from the verse. */
+export const playFromReaderAtom = atom(null, (get, set, { surah, ayah }: VerseReference) => {
+  const { track, sequence, queue } = get(playbackAtom);
+  const isAtVerse = queue !== null && (get(currentAyahAtom) ?? ayah) === ayah;
+  if (track?.surah === surah && (sequence !== null || isAtVerse)) set(resumeRecitationAtom);
+  else set(playSurahAtom, surah, ayah);
 });
 
 export const seekRecitationAtom = atom(null, (_get, set, positionMs: number) =>

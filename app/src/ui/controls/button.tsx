@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconComponent } from '../icons/icon';
-import { Text } from '../text/text';
+import { Text, type TextProps } from '../text/text';
 import { useTheme } from '../theme';
 import type { ColorName } from '../tokens/colors';
 import { BUTTON_HEIGHT } from '../tokens/layout';
@@ -12,10 +12,12 @@ const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   secondary: { background: 'primaryContainer', foreground: 'primary' },
   destructive: { background: 'errorContainer', foreground: 'error' },
+  primaryOnArtwork: { background: 'onArtworkAccent', foreground: 'artworkPanel' },
+  secondaryOnArtwork: { background: 'artworkOverlay', foreground: 'onArtwork' },
   plain: { background: null, foreground: 'primary' },
 } as const satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
 
-export interface ButtonProps {
+export interface ButtonProps extends Pick<TextProps, 'scaling'> {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
@@ -33,6 +35,7 @@ export function Button({
   icon,
   isDisabled,
   isBusy,
+  scaling,
   style,
 }: ButtonProps): ReactNode {
   const { colors, hasLargeText } = useTheme();
@@ -50,7 +53,14 @@ export function Button({
       ) : (
         icon && !hasLargeText && <Icon icon={icon} size={20} color={foreground} />
       )}
-      <Text variant="headline" scale={0.95} color={foreground} align="center" style={styles.label}>
+      <Text
+        variant="headline"
+        scale={0.95}
+        scaling={scaling}
+        color={foreground}
+        align="center"
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,11 +1,9 @@
-import { splitMushafWords } from '@remembrance/content/quran/quran-format';
-import { getStandardText, getVerse } from '@remembrance/content/quran/verses';
 import type { LineSegment, TextLine } from '@remembrance/content/types/mushaf';
-import type { VerseReference } from '@remembrance/content/types/quran';
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { fitLine, type LineMetrics } from '../../../domain/quran/line-fit';
+import type { VerseMarks } from '../../../domain/quran/reader-view';
 import { isSameVerse } from '../../../domain/quran/verse-reference';
 import { useIsBookmarked } from '../../../state/quran/bookmarks';
 import { useLocale } from '../../../state/settings/locale';
@@ -13,18 +11,12 @@ import { Touchable } from '../../../ui/controls/touchable';
 import { createStylesHook, useTheme } from '../../../ui/theme';
 import { useVerseHighlight } from '../use-verse-highlight';
 import { MushafText } from './mushaf-text';
-import { findFirstHiddenIndex, type VerseMarks } from './verse-marks';
+import { findFirstHiddenIndex, getSpokenText } from './verse-marks';
 
 interface MushafLineProps extends VerseMarks {
   line: TextLine;
   fontFamily: string;
   metrics: LineMetrics;
-}
-
-/** Returns the words that are not hidden, as Unicode text. */
-function getSpokenText({ surah, ayah }: VerseReference, firstHiddenIndex: number): string {
-  if (firstHiddenIndex === Infinity) return getStandardText(surah, ayah);
-  return splitMushafWords(getVerse(surah, ayah).text).slice(0, firstHiddenIndex).join(' ');
 }
 
 /** Screen readers get the whole verse from its first segment and skip the others. */
@@ -42,9 +34,7 @@ function VerseSegment({
   const styles = useStyles();
   const { surah, ayah, words, firstWordIndex, ornament } = segment;
   const isHighlighted = highlightedVerses.some((verse) => isSameVerse(verse, segment));
-  const backgroundColor =
-    useVerseHighlight(segment, isSameVerse(selectedVerse, segment)) ??
-    (isHighlighted ? colors.accentContainer : undefined);
+  const backgroundColor = useVerseHighlight(segment, isSameVerse(selectedVerse, segment), isHighlighted);
   const ornamentColor = useIsBookmarked(segment) ? colors.primary : colors.accentText;
   const firstHiddenIndex = findFirstHiddenIndex(segment, hiddenWords);
   const isVerseStart = firstWordIndex === 0;

@@ -4,6 +4,7 @@ import { Fragment, memo, useEffect, useRef, type ComponentRef, type ReactNode } 
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { calculateLineMetrics, PAGE_MARGIN } from '../../../domain/quran/page-metrics';
+import type { VerseMarks } from '../../../domain/quran/reader-view';
 import { isSameVerse } from '../../../domain/quran/verse-reference';
 import { useLocale } from '../../../state/settings/locale';
 import { Touchable } from '../../../ui/controls/touchable';
@@ -13,7 +14,6 @@ import { FRAME_INSETS, IlluminatedFrame } from './illuminated-frame';
 import { PAGE_HEAD_HEIGHT, PageHead } from './page-head';
 import { PageLines } from './page-lines';
 import { useTypesetPage } from './use-typeset-page';
-import type { VerseMarks } from './verse-marks';
 
 const NO_INSETS = { horizontal: 0, vertical: 0 };
 const PAGE_NUMBER_SIZE = 38;

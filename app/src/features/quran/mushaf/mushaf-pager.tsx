@@ -13,10 +13,10 @@ import {
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { calculatePageWidth, countFacingPages, type Size } from '../../../domain/quran/page-metrics';
+import type { ReaderViewProps } from '../../../domain/quran/reader-view';
 import { paginationAtom } from '../../../state/quran/loaded-mushaf';
 import { createStylesHook } from '../../../ui/theme';
 import { useIsOnScreen } from '../use-is-on-screen';
-import type { ReaderViewProps } from '../use-reader-position';
 import { MushafPage, type PageOptions } from './mushaf-page';
 import { useMushafLoading } from './use-mushaf-loading';
 

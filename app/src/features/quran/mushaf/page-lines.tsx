@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { LineMetrics } from '../../../domain/quran/line-fit';
+import type { VerseMarks } from '../../../domain/quran/reader-view';
 import { useTheme } from '../../../ui/theme';
 import { SurahBanner } from '../surah-banner';
 import { MushafLine } from './mushaf-line';
 import { MushafText } from './mushaf-text';
 import type { TypesetPage } from './typeset-page';
-import type { VerseMarks } from './verse-marks';
 
 const BANNER_MARGIN = 2;
 

@@ -4,6 +4,7 @@ import { useAtomValue } from 'jotai/react';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { ReaderViewProps } from '../../../domain/quran/reader-view';
 import { paginationAtom } from '../../../state/quran/loaded-mushaf';
 import { useLocale } from '../../../state/settings/locale';
 import { Slider } from '../../../ui/controls/slider';
@@ -11,7 +12,6 @@ import { Text } from '../../../ui/text/text';
 import { createStylesHook } from '../../../ui/theme';
 import { CONTROL_RADIUS } from '../../../ui/tokens/layout';
 import { useJuzAndPage } from '../use-juz-and-page';
-import type { ReaderViewProps } from '../use-reader-position';
 
 /** Runs from the first page on the right. It names the page under the thumb, and opens it on release. */
 export function PageSlider({ position, onMove }: Pick<ReaderViewProps, 'position' | 'onMove'>): ReactNode {

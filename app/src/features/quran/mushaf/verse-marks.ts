@@ -1,21 +1,9 @@
 import { toVerseIndex } from '@remembrance/content/quran/positions';
-import type { WordPosition } from '@remembrance/content/types/mushaf';
+import { splitMushafWords } from '@remembrance/content/quran/quran-format';
+import { getStandardText, getVerse } from '@remembrance/content/quran/verses';
 import type { VerseReference } from '@remembrance/content/types/quran';
 
-/** The words from `firstWord` to the end of `lastVerse`. */
-export interface HiddenWords {
-  firstWord: WordPosition;
-  lastVerse: VerseReference;
-}
-
-/** How a page draws its verses, and what a tap on one does. */
-export interface VerseMarks {
-  selectedVerse: VerseReference | null;
-  highlightedVerses?: readonly VerseReference[];
-  /** Each keeps its space and is drawn as a rule. The verse ornaments stay. */
-  hiddenWords?: HiddenWords;
-  onVersePress: (verse: VerseReference) => void;
-}
+import type { HiddenWords } from '../../../domain/quran/reader-view';
 
 /** Returns the index of the first hidden word of `verse`, or Infinity if none is hidden. */
 export function findFirstHiddenIndex(verse: VerseReference, hiddenWords: HiddenWords | undefined): number {
@@ -24,4 +12,10 @@ export function findFirstHiddenIndex(verse: VerseReference, hiddenWords: HiddenW
   const firstVerseIndex = toVerseIndex(hiddenWords.firstWord);
   if (verseIndex < firstVerseIndex || verseIndex > toVerseIndex(hiddenWords.lastVerse)) return Infinity;
   return verseIndex === firstVerseIndex ? hiddenWords.firstWord.wordIndex : 0;
+}
+
+/** Returns the words that are not hidden, as Unicode text. */
+export function getSpokenText({ surah, ayah }: VerseReference, firstHiddenIndex: number): string {
+  if (firstHiddenIndex === Infinity) return getStandardText(surah, ayah);
+  return splitMushafWords(getVerse(surah, ayah).text).slice(0, firstHiddenIndex).join(' ');
 }

@@ -4,16 +4,21 @@ import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import type { ReactNode } from 'react';
 
 import { requestNotificationPermissionAtom } from '../../state/alerts/alert-permissions';
-import { khatmahReminderAtom } from '../../state/khatmah/khatmah-reminder';
+import type { DailyReminder } from '../../state/alerts/daily-reminder';
 import { useLocale } from '../../state/settings/locale';
+import type { StoredAtom } from '../../state/storage/stored-atoms';
 import { ListSection } from '../../ui/lists/list-section';
 import { SwitchRow } from '../../ui/lists/switch-row';
 import { TimeRow } from '../../ui/lists/time-row';
+import { PermissionBanner } from './permission-banner';
 
-/** `permissionBanner` is shown while the reminder is enabled. */
-export function ReminderSection({ permissionBanner }: { permissionBanner: ReactNode }): ReactNode {
+export function DailyReminderSection({
+  reminderAtom,
+}: {
+  reminderAtom: StoredAtom<DailyReminder>;
+}): ReactNode {
   const { t, formatMinuteOfDay } = useLocale();
-  const [reminder, setReminder] = useAtom(khatmahReminderAtom);
+  const [reminder, setReminder] = useAtom(reminderAtom);
   const requestPermission = useSetAtom(requestNotificationPermissionAtom);
   const setEnabled = (isEnabled: boolean): void => {
     setReminder({ ...reminder, isEnabled });
@@ -38,7 +43,7 @@ export function ReminderSection({ permissionBanner }: { permissionBanner: ReactN
           />
         )}
       </ListSection>
-      {reminder.isEnabled && permissionBanner}
+      {reminder.isEnabled && <PermissionBanner />}
     </>
   );
 }

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+
+import type { CivilDate } from '../calendar/civil-date';
+import { storedDateSchema } from '../storage/stored-date';
+
+/** Zero-based verse indexes in the whole Quran. `end` is exclusive. */
+export interface VerseSpan {
+  start: number;
+  end: number;
+}
+
+/** Memorized verses that share one schedule. A list of them is sorted and has no overlap. */
+export const memorizedSpanSchema = z
+  .object({
+    start: z.int().nonnegative(),
+    end: z.int(),
+    dueDate: storedDateSchema,
+    /** Null until the first revision. */
+    revisedDate: storedDateSchema.nullable(),
+    /** Returns on `dueDate` even if other spans have been due for longer. */
+    hasPriority: z.boolean(),
+  })
+  .refine(({ start, end }) => start < end);
+
+export type MemorizedSpan = z.infer<typeof memorizedSpanSchema>;
+
+/** Returns the parts of `spans` that lie within the second argument. */
+export function clipSpans<Span extends VerseSpan>(spans: Span[], { start, end }: VerseSpan): Span[] {
+  return spans
+    .filter((span) => span.start < end && span.end > start)
+    .map((span) => ({ ...span, start: Math.max(span.start, start), end: Math.min(span.end, end) }));
+}
+
+/** Removes the verses of the second argument from `spans`, and inserts `replacements`, which lie within them. */
+export function spliceSpans(
+  spans: MemorizedSpan[],
+  { start, end }: VerseSpan,
+  replacements: MemorizedSpan[] = [],
+): MemorizedSpan[] {
+  return [
+    ...clipSpans(spans, { start: 0, end: start }),
+    ...replacements,
+    ...clipSpans(spans, { start: end, end: Infinity }),
+  ];
+}
+
+/** Where `spans` overlap, the later element wins. */
+function flattenSpans(spans: MemorizedSpan[]): MemorizedSpan[] {
+  return spans.reduce<MemorizedSpan[]>((flatSpans, span) => spliceSpans(flatSpans, span, [span]), []);
+}
+
+/** New verses are due `today`. Those that were already memorized keep their schedule. */
+export function addSpan(
+  spans: MemorizedSpan[],
+  { start, end }: VerseSpan,
+  today: CivilDate,
+): MemorizedSpan[] {
+  const newSpan = { start, end, dueDate: today, revisedDate: null, hasPriority: false };
+  return spliceSpans(spans, newSpan, flattenSpans([newSpan, ...clipSpans(spans, newSpan)]));
+}
+
+/** Keeps every verse of both lists, with the schedule of its latest revision. */
+export function mergeSpans(localSpans: MemorizedSpan[], remoteSpans: MemorizedSpan[]): MemorizedSpan[] {
+  return flattenSpans(
+    [...remoteSpans, ...localSpans].sort((first, second) =>
+      (first.revisedDate ?? '').localeCompare(second.revisedDate ?? ''),
+    ),
+  );
+}
+
+export function countVerses(spans: VerseSpan[]): number {
+  return spans.reduce((total, { start, end }) => total + end - start, 0);
+}
+
+export function containsSpan(spans: VerseSpan[], span: VerseSpan): boolean {
+  return countVerses(clipSpans(spans, span)) === countVerses([span]);
+}

@@ -1,0 +1,24 @@
+import { getVerse } from '@remembrance/content/quran/verses';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Passage } from '../../domain/recitation/passage-sequence';
+import { StarDivider } from '../../ui/ornaments/star-divider';
+import { Card } from '../../ui/surfaces/card';
+import { QuranPassage } from '../../ui/text/quran-passage';
+
+/** The first and last verse of `passage`, by which the user recognizes it. */
+export function PassagePreview({ passage: { surah, firstAyah, lastAyah } }: { passage: Passage }): ReactNode {
+  const renderVerse = (ayah: number): ReactNode => (
+    <QuranPassage verses={[getVerse(surah, ayah)]} align="center" scale={0.88} />
+  );
+  return (
+    <Card style={styles.card}>
+      {renderVerse(firstAyah)}
+      {lastAyah > firstAyah && <StarDivider />}
+      {lastAyah > firstAyah && renderVerse(lastAyah)}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 4, paddingVertical: 8 } });

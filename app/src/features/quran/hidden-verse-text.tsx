@@ -1,0 +1,50 @@
+import { splitMushafWords } from '@remembrance/content/quran/quran-format';
+import { getVerse } from '@remembrance/content/quran/verses';
+import type { VerseReference } from '@remembrance/content/types/quran';
+import { Fragment, type ReactNode } from 'react';
+import { Text as NativeText } from 'react-native';
+
+import { ArabicText } from '../../ui/text/arabic-text';
+import { formatVerseOrnament } from '../../ui/text/verse-ornament';
+import { createStylesHook } from '../../ui/theme';
+
+/** Not "transparent", whose value is 0: Android reads that as an unset color. */
+const INVISIBLE_COLOR = '#FFFFFF00';
+
+interface HiddenVerseTextProps {
+  verse: VerseReference;
+  firstHiddenIndex: number;
+  scale: number;
+}
+
+/** A verse whose words from `firstHiddenIndex` are drawn as blocks, so that revealing one moves no other. */
+export function HiddenVerseText({
+  verse: { surah, ayah },
+  firstHiddenIndex,
+  scale,
+}: HiddenVerseTextProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ArabicText aria-hidden variant="quran" scale={scale}>
+      {splitMushafWords(getVerse(surah, ayah).text).map((word, index) => (
+        <Fragment key={index}>
+          {index > 0 && ' '}
+          {index < firstHiddenIndex ? (
+            word
+          ) : (
+            <NativeText testID="hidden-word" style={styles.hiddenWord}>
+              {word}
+            </NativeText>
+          )}
+        </Fragment>
+      ))}
+      {'\u00a0'}
+      <NativeText style={styles.ornament}>{formatVerseOrnament(ayah)}</NativeText>
+    </ArabicText>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  hiddenWord: { color: INVISIBLE_COLOR, backgroundColor: colors.border },
+  ornament: { color: colors.accentText },
+}));
