@@ -20,6 +20,9 @@ const MAX_LINE_SCALE = 1.12;
 /** Widens the gaps of a centered line to about those of a justified one. */
 const CENTERED_WIDTH_RATIO = 1.06;
 
+/** Keeps the short lines of an opening page clear of the corners of its frame. */
+const MIN_CENTERED_PAGE_WIDTH_EM = 14;
+
 function calculateSpacedWidthEm({ widthEm, tokenCount }: TextLine, spacing: WordSpacing): number {
   return widthEm + spacing.spaceWidthEm * (tokenCount - 1);
 }
@@ -28,7 +31,8 @@ function calculateSpacedWidthEm({ widthEm, tokenCount }: TextLine, spacing: Word
 export function calculatePageWidthEm(lines: MushafLine[], spacing: WordSpacing): number {
   const textLines = lines.filter((line) => line.kind === 'text');
   const widestEm = Math.max(...textLines.map((line) => calculateSpacedWidthEm(line, spacing)));
-  if (textLines.every((line) => line.isCentered)) return widestEm * CENTERED_WIDTH_RATIO;
+  if (textLines.every((line) => line.isCentered))
+    return Math.max(MIN_CENTERED_PAGE_WIDTH_EM, widestEm * CENTERED_WIDTH_RATIO);
   return Math.max(spacing.medianLineWidthEm, widestEm * MIN_LINE_SCALE);
 }
 

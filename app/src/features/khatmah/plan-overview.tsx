@@ -75,7 +75,7 @@ export function PlanOverview({
   progress: KhatmahProgress;
   reminderSection: ReactNode;
 }): ReactNode {
-  const { t, formatNumber } = useLocale();
+  const { t } = useLocale();
   const navigation = useRootNavigation();
   const setReadVerseCount = useSetAtom(setReadVerseCountAtom);
   const deleteKhatmah = useSetAtom(deleteKhatmahAtom);
