@@ -5,6 +5,7 @@ import { ALERT_SCREENS } from './screens/alert-screens';
 import { APPEARANCE_SCREENS } from './screens/appearance-screens';
 import { BACKUP_SCREENS } from './screens/backup-screens';
 import { CARD_SCREENS } from './screens/card-screens';
+import { JOURNAL_SCREENS } from './screens/journal-screens';
 import { MEMORIZATION_SCREENS } from './screens/memorization-screens';
 import { PRAYER_SCREENS } from './screens/prayer-screens';
 import { QURAN_SCREENS } from './screens/quran-screens';
@@ -18,6 +19,7 @@ export const STACK_SCREENS: ScreenDefinitions<StackRoutes> = {
   ...APPEARANCE_SCREENS,
   ...BACKUP_SCREENS,
   ...CARD_SCREENS,
+  ...JOURNAL_SCREENS,
   ...MEMORIZATION_SCREENS,
   ...PRAYER_SCREENS,
   ...QURAN_SCREENS,

@@ -6,6 +6,7 @@ import type { AlertRoutes } from './alert-routes';
 import type { AppearanceRoutes } from './appearance-routes';
 import type { BackupRoutes } from './backup-routes';
 import type { CardRoutes } from './card-routes';
+import type { JournalRoutes } from './journal-routes';
 import type { MemorizationRoutes } from './memorization-routes';
 import type { PrayerRoutes } from './prayer-routes';
 import type { QuranRoutes } from './quran-routes';
@@ -27,6 +28,7 @@ export type StackRoutes = AdhkarRoutes &
   AppearanceRoutes &
   BackupRoutes &
   CardRoutes &
+  JournalRoutes &
   MemorizationRoutes &
   PrayerRoutes &
   QuranRoutes &

@@ -94,25 +94,41 @@ describe('a cold start from an adhan notification', () => {
   });
 });
 
-it(`snoozes a prayer ${isAndroid ? 'without opening the app' : 'on a cold start'}`, async () => {
-  const phone = setUpPhone();
-  const [notification] = await deliverUntil(phone, AFTER_MAGHRIB);
-  const { identifier, content } = notification.request;
-  const [action] = phone.notifications.categories.get(content.categoryIdentifier);
+describe(`a button of the adhan, pressed ${isAndroid ? 'with the app closed' : 'for a cold start'}`, () => {
+  async function pressMaghribButton(phone, title: RegExp) {
+    const [notification] = await deliverUntil(phone, AFTER_MAGHRIB);
+    const { identifier, content } = notification.request;
+    const actions = phone.notifications.categories.get(content.categoryIdentifier);
+    const action = actions.find(({ buttonTitle }) => title.test(buttonTitle));
+    expect(action.options.opensAppToForeground).toBe(!isAndroid);
 
-  if (isAndroid) {
-    const request = { identifier, content: { dataString: JSON.stringify(content.data) } };
-    const data = { actionIdentifier: action.identifier, notification: { request } };
-    await runTask(phone, 'handle-notification-action', { data });
-  } else {
-    phone.notifications.lastResponse = { actionIdentifier: action.identifier, notification };
-    await launchApp(phone);
+    if (isAndroid) {
+      const request = { identifier, content: { dataString: JSON.stringify(content.data) } };
+      const data = { actionIdentifier: action.identifier, notification: { request } };
+      await runTask(phone, 'handle-notification-action', { data });
+    } else {
+      phone.notifications.lastResponse = { actionIdentifier: action.identifier, notification };
+      await launchApp(phone);
+    }
   }
 
-  expect(action.options.opensAppToForeground).toBe(!isAndroid);
-  expect(listPending(phone, /^Reminder: Maghrib/)).toMatchObject([
-    { trigger: { date: new Date('2027-01-09T17:25:00+02:00') } },
-  ]);
+  it('snoozes the prayer', async () => {
+    const phone = setUpPhone();
+
+    await pressMaghribButton(phone, /^Remind me/);
+
+    expect(listPending(phone, /^Reminder: Maghrib/)).toMatchObject([
+      { trigger: { date: new Date('2027-01-09T17:25:00+02:00') } },
+    ]);
+  });
+
+  it('stores the prayer in the journal', async () => {
+    const phone = setUpPhone();
+
+    await pressMaghribButton(phone, /^Prayed$/);
+
+    expect(phone.storageEntries.get('data/journalMonths/2027-01')).toContain('2027-01-09,---t-,');
+  });
 });
 
 it('extends the schedule in the background task', async () => {

@@ -15,6 +15,7 @@ export const ACTIVITIES = [...OPTIONAL_PRAYERS, ...RECORDED_ROUTINES] as const;
 export type PrayerStatus = (typeof PRAYER_STATUSES)[number];
 export type FastStatus = (typeof FAST_STATUSES)[number];
 export type OptionalPrayer = (typeof OPTIONAL_PRAYERS)[number];
+type RecordedRoutine = (typeof RECORDED_ROUTINES)[number];
 export type Activity = (typeof ACTIVITIES)[number];
 
 /** Has no instant, so no change of time zone or of the prayer times can move a record. */
@@ -34,9 +35,21 @@ export function createEmptyDay(date: CivilDate): JournalDay {
   return { date, prayers: {}, activities: [], readPageCount: 0, revisedPageCount: 0, isPaused: false };
 }
 
+export function setMembership<Item>(items: Item[], item: Item, isMember: boolean): Item[] {
+  const otherItems = items.filter((candidate) => candidate !== item);
+  return isMember ? [...otherItems, item] : otherItems;
+}
+
 export function setActivity(day: JournalDay, activity: Activity, isDone: boolean): JournalDay {
-  const otherActivities = day.activities.filter((candidate) => candidate !== activity);
-  return { ...day, activities: isDone ? [...otherActivities, activity] : otherActivities };
+  return { ...day, activities: setMembership(day.activities, activity, isDone) };
+}
+
+export function listRoutines({ activities }: JournalDay): RecordedRoutine[] {
+  return RECORDED_ROUTINES.filter((routine) => activities.includes(routine));
+}
+
+export function isFasted(status: FastStatus | undefined): boolean {
+  return status === 'fasted' || status === 'makeUp';
 }
 
 export function isPrayed(status: PrayerStatus | undefined): boolean {

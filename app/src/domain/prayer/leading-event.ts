@@ -1,3 +1,4 @@
+import type { CivilDate } from '../calendar/civil-date';
 import { getCountdownTarget, type CountdownTarget } from '../ramadan/countdown-target';
 import type { PrayerCalculator } from './calculate-prayer-times';
 import type { PrayerPeriod } from './prayer-period';
@@ -17,13 +18,14 @@ export function findPendingIqamah(
   return iqamah !== undefined && now < iqamah ? iqamah : null;
 }
 
-/** In order of priority: the start or end of a Ramadan fast, the iqamah, the end of Fajr, the next prayer. */
+/** In order of priority: the start or end of a fast, the iqamah, the end of Fajr, the next prayer. */
 export function getLeadingEvent(
   now: Date,
   period: PrayerPeriod,
   calculateTimes: PrayerCalculator,
+  plannedFastDates?: CivilDate[],
 ): LeadingEvent {
-  const target = getCountdownTarget(now, period, calculateTimes);
+  const target = getCountdownTarget(now, period, calculateTimes, plannedFastDates);
   if (target.kind !== 'prayer') return target;
 
   const { name: prayerName, date } = period.previous;

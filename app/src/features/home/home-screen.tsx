@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai/react';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 
 import { useRootNavigation } from '../../routes/root-routes';
 import { prayerScheduleAtom } from '../../state/prayer/prayer-times';
@@ -9,10 +9,13 @@ import { Button } from '../../ui/controls/button';
 import { Skyline } from '../../ui/ornaments/skyline';
 import { SkyScreen } from '../../ui/screen/sky-screen';
 import { HomeHeader } from './home-header';
-import { TodayTimes } from './today-times';
+import { TodayTimes, type TodayTimesProps } from './today-times';
 
 /** `children` are the sections of other features. */
-export function HomeScreen({ children }: { children: ReactNode }): ReactNode {
+export function HomeScreen({
+  renderLogButton,
+  children,
+}: PropsWithChildren<Pick<TodayTimesProps, 'renderLogButton'>>): ReactNode {
   const { t } = useLocale();
   const navigation = useRootNavigation();
   const schedule = useAtomValue(prayerScheduleAtom);
@@ -24,7 +27,7 @@ export function HomeScreen({ children }: { children: ReactNode }): ReactNode {
       header={<HomeHeader schedule={schedule} />}
     >
       {schedule ? (
-        <TodayTimes schedule={schedule} />
+        <TodayTimes schedule={schedule} renderLogButton={renderLogButton} />
       ) : (
         <Button
           icon={MapPinIcon}

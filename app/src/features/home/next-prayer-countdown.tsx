@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getLeadingEvent } from '../../domain/prayer/leading-event';
 import { nowAtom } from '../../state/core/device';
+import { plannedFastDatesAtom } from '../../state/journal/planned-fasts';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { useLocale } from '../../state/settings/locale';
 import { Text } from '../../ui/text/text';
@@ -30,7 +31,8 @@ export function NextPrayerCountdown({ schedule }: { schedule: PrayerSchedule }):
   const { t, usesNativeDigits, formatDigits, formatTime, formatSpokenDuration, formatDetails } = locale;
   const { hasLargeText } = useTheme();
   const now = useAtomValue(nowAtom);
-  const event = getLeadingEvent(now, schedule.period, schedule.calculateTimes);
+  const plannedFastDates = useAtomValue(plannedFastDatesAtom);
+  const event = getLeadingEvent(now, schedule.period, schedule.calculateTimes, plannedFastDates);
 
   const totalMinutes = differenceInMinutes(event.time, now, { roundingMethod: 'ceil' });
   const hours = Math.floor(totalMinutes / 60);

@@ -20,9 +20,11 @@ import { SuhoorSection, type SuhoorAlarmSlots } from './suhoor-section';
 interface RamadanScreenProps extends SuhoorAlarmSlots {
   /** The calendar's question about the announcement. */
   sightingPrompt: ReactNode;
+  /** The journal's control for today's fast. */
+  fastLog: ReactNode;
 }
 
-export function RamadanScreen({ sightingPrompt, ...alarmSlots }: RamadanScreenProps): ReactNode {
+export function RamadanScreen({ sightingPrompt, fastLog, ...alarmSlots }: RamadanScreenProps): ReactNode {
   const { t } = useLocale();
   const navigation = useRootNavigation();
   const location = useAtomValue(locationAtom);
@@ -32,6 +34,7 @@ export function RamadanScreen({ sightingPrompt, ...alarmSlots }: RamadanScreenPr
       <ScreenScrollView>
         {sightingPrompt}
         <RamadanCard />
+        {fastLog}
         {location === null && (
           <Banner
             icon={MapPinIcon}

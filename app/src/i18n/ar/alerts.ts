@@ -106,7 +106,7 @@ export const alerts: ArabicCatalog<typeof english.alerts> = {
     ramadanOnly: 'في رمضان فقط',
     lead: 'قبل انتهاء السحور',
     leadSummary: 'قبل انتهاء السحور بـ{{duration}}',
-    hint: 'يعمل في ليالي رمضان فقط.',
+    hint: 'يعمل في ليالي رمضان، ويعمل دائمًا لكل صيام مجدول في سجل العبادات.',
     notificationTitle: 'حان وقت السحور',
     notificationBody: 'ينتهي السحور الساعة {{time}}.',
   },

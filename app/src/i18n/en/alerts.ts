@@ -108,7 +108,7 @@ export const alerts = {
     ramadanOnly: 'In Ramadan only',
     lead: 'Before suhoor ends',
     leadSummary: '{{duration}} before suhoor ends',
-    hint: 'It sounds on the fasting days of Ramadan only.',
+    hint: 'It sounds on the fasting days of Ramadan. A fast that you plan in the journal always has it.',
     notificationTitle: 'Time for suhoor',
     notificationBody: 'Suhoor ends at {{time}}.',
   },

@@ -5,6 +5,7 @@ import { PermissionBanner } from '../../features/alerts/permission-banner';
 import { SuhoorSoundRow } from '../../features/alerts/suhoor-alarm-row';
 import { CalendarScreen } from '../../features/calendar/calendar-screen';
 import { SightingPrompt } from '../../features/calendar/sighting-prompt';
+import { TodayFastCard } from '../../features/journal/today-fast-row';
 import { LocationGate } from '../../features/location/location-gate';
 import { ComingOccasions } from '../../features/ramadan/coming-occasions';
 import { RamadanScreen } from '../../features/ramadan/ramadan-screen';
@@ -23,6 +24,7 @@ function RamadanRoute(): ReactNode {
   return (
     <RamadanScreen
       sightingPrompt={<SightingPrompt />}
+      fastLog={<TodayFastCard />}
       permissionBanner={<PermissionBanner />}
       soundRow={<SuhoorSoundRow />}
     />

@@ -2,16 +2,19 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { atom } from 'jotai/vanilla';
 
 import type { AlertSeries } from '../../domain/notifications/alert-series';
+import { plannedFastDatesAtom } from '../journal/planned-fasts';
 import { prayerCalculatorAtom } from '../prayer/prayer-times';
 import { timeZoneAtom } from '../prayer/today';
 import { localeAtom } from '../settings/locale';
 import { suhoorAlarmAtom } from './suhoor-alarm';
 import { createToneChannel } from './tone-channel';
 
+/** `isEnabled` applies to Ramadan. A planned fast always has the alarm. */
 export const suhoorSeriesAtom = atom((get): AlertSeries[] => {
   const { isEnabled, leadMinutes, soundId } = get(suhoorAlarmAtom);
   const calculateTimes = get(prayerCalculatorAtom);
-  if (!isEnabled || calculateTimes === null) return [];
+  const plannedDates = get(plannedFastDatesAtom);
+  if ((!isEnabled && plannedDates.length === 0) || calculateTimes === null) return [];
 
   const { t, formatTime } = get(localeAtom);
   const timeZone = get(timeZoneAtom);
@@ -25,7 +28,8 @@ export const suhoorSeriesAtom = atom((get): AlertSeries[] => {
       type: 'solar',
       getTime(date) {
         const { mayBeRamadan, suhoorEnd } = calculateTimes(date);
-        return mayBeRamadan ? addMinutes(suhoorEnd, -leadMinutes) : null;
+        const hasAlarm = mayBeRamadan ? isEnabled : plannedDates.includes(date);
+        return hasAlarm ? addMinutes(suhoorEnd, -leadMinutes) : null;
       },
     },
     createContent(_time, date) {
@@ -33,7 +37,7 @@ export const suhoorSeriesAtom = atom((get): AlertSeries[] => {
       const body = t(isAwaitingAnnouncement ? 'sighting.suhoorBody' : 'alerts.suhoor.notificationBody', {
         time: formatTime(suhoorEnd, timeZone),
       });
-      return { title, body, link: 'ramadan', channel };
+      return { title, body, link: plannedDates.includes(date) ? 'journal/fasts' : 'ramadan', channel };
     },
   };
   return [series];

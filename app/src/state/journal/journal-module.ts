@@ -1,8 +1,23 @@
 import type { StateModule } from '../core/state-module';
+import { fastReminderSeriesAtom } from './fast-reminders';
+import { journalPauseAtom } from './journal-pause';
 import { journalMonths } from './journal-records';
 import { journalSettingsAtom } from './journal-settings';
+import { prayerBalancesAtom, startingFastCountAtom } from './make-up';
+import { storedPlannedFastsAtom } from './planned-fasts';
+import { prayedAction } from './prayer-log';
 import { countedPagesAtom } from './record-activity';
 
 export const journalModule: StateModule = {
-  storedDefinitions: [journalSettingsAtom.definition, journalMonths.definition, countedPagesAtom.definition],
+  storedDefinitions: [
+    journalSettingsAtom.definition,
+    journalMonths.definition,
+    journalPauseAtom.definition,
+    countedPagesAtom.definition,
+    prayerBalancesAtom.definition,
+    startingFastCountAtom.definition,
+    storedPlannedFastsAtom.definition,
+  ],
+  alertSeriesAtom: fastReminderSeriesAtom,
+  notificationActions: [prayedAction],
 };

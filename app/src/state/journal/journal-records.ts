@@ -10,7 +10,7 @@ import {
   updateMonthRecord,
 } from '../../domain/journal/month-record';
 import { createStoredCollection } from '../storage/stored-atoms';
-import { isJournalEnabledAtom } from './journal-settings';
+import { hasLoggedAtom, isJournalEnabledAtom, updateJournalSettingsAtom } from './journal-settings';
 
 export const journalMonths = createStoredCollection({
   key: 'journalMonths',
@@ -31,5 +31,14 @@ export const updateJournalDayAtom = atom(
       const newRecord = updateMonthRecord(record ?? [], date, changeDay);
       return newRecord.length > 0 ? newRecord : undefined;
     });
+  },
+);
+
+/** For a change that the user makes, as opposed to one that records itself. */
+export const logJournalDayAtom = atom(
+  null,
+  (get, set, date: CivilDate, changeDay: (day: JournalDay) => JournalDay) => {
+    set(updateJournalDayAtom, date, changeDay);
+    if (!get(hasLoggedAtom)) set(updateJournalSettingsAtom, { hasLogged: true });
   },
 );

@@ -1,6 +1,11 @@
 import { atom } from 'jotai/vanilla';
 
-import { DEFAULT_JOURNAL_SETTINGS, journalSettingsSchema } from '../../domain/journal/journal-settings';
+import { OPTIONAL_PRAYERS } from '../../domain/journal/journal-day';
+import {
+  DEFAULT_JOURNAL_SETTINGS,
+  journalSettingsSchema,
+  type JournalSettings,
+} from '../../domain/journal/journal-settings';
 import { createStoredAtom } from '../storage/stored-atoms';
 
 export const journalSettingsAtom = createStoredAtom({
@@ -13,3 +18,14 @@ export const journalSettingsAtom = createStoredAtom({
 });
 
 export const isJournalEnabledAtom = atom((get) => get(journalSettingsAtom).isEnabled);
+
+export const hasLoggedAtom = atom((get) => get(journalSettingsAtom).hasLogged);
+
+/** The optional rows that are turned on, in display order. */
+export const optionalPrayersAtom = atom((get) =>
+  OPTIONAL_PRAYERS.filter((prayer) => get(journalSettingsAtom).optionalPrayers.includes(prayer)),
+);
+
+export const updateJournalSettingsAtom = atom(null, (_get, set, changes: Partial<JournalSettings>) =>
+  set(journalSettingsAtom, (settings) => ({ ...settings, ...changes })),
+);

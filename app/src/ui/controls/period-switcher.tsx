@@ -12,6 +12,8 @@ interface PeriodSwitcherProps {
   previousLabel: string;
   nextLabel: string;
   onStep: (step: -1 | 1) => void;
+  /** The direction in which there is no further period. */
+  disabledStep?: -1 | 1;
   isOnArtwork?: boolean;
   scaling?: TextProps['scaling'];
 }
@@ -23,6 +25,7 @@ export function PeriodSwitcher({
   previousLabel,
   nextLabel,
   onStep,
+  disabledStep,
   isOnArtwork,
   scaling,
 }: PeriodSwitcherProps): ReactNode {
@@ -35,6 +38,7 @@ export function PeriodSwitcher({
         color={color}
         isDirectional
         label={previousLabel}
+        isDisabled={disabledStep === -1}
         onPress={() => onStep(-1)}
       />
       <View accessible style={styles.titles}>
@@ -65,6 +69,7 @@ export function PeriodSwitcher({
         color={color}
         isDirectional
         label={nextLabel}
+        isDisabled={disabledStep === 1}
         onPress={() => onStep(1)}
       />
     </View>

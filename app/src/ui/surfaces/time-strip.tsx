@@ -11,6 +11,8 @@ export interface TimeStripItem {
   isHighlighted?: boolean;
   /** Tells a screen reader what the highlight means. */
   statusLabel?: string;
+  /** A control after the time, with its own press target. */
+  accessory?: ReactNode;
 }
 
 /** A day's prayer times in one row, or one below another with large text. */
@@ -26,19 +28,21 @@ export function TimeStrip({
   const timeColor = isOnArtwork ? 'onArtwork' : 'text';
   return (
     <View style={styles.strip}>
-      {items.map(({ label, time, isHighlighted, statusLabel }) => (
-        <View
-          key={label}
-          accessible
-          aria-label={[`${label} ${time}`, statusLabel].filter(Boolean).join(', ')}
-          style={[styles.item, isHighlighted && styles.highlighted]}
-        >
-          <Text variant="caption" color={isHighlighted ? 'accentText' : labelColor} style={styles.label}>
-            {label}
-          </Text>
-          <Text weight="medium" scale={1.05} color={isHighlighted ? 'accentText' : timeColor}>
-            {time}
-          </Text>
+      {items.map(({ label, time, isHighlighted, statusLabel, accessory }) => (
+        <View key={label} style={[styles.item, isHighlighted && styles.highlighted]}>
+          <View
+            accessible
+            aria-label={[`${label} ${time}`, statusLabel].filter(Boolean).join(', ')}
+            style={styles.texts}
+          >
+            <Text variant="caption" color={isHighlighted ? 'accentText' : labelColor} style={styles.label}>
+              {label}
+            </Text>
+            <Text weight="medium" scale={1.05} color={isHighlighted ? 'accentText' : timeColor}>
+              {time}
+            </Text>
+          </View>
+          {accessory !== undefined && <View style={styles.accessory}>{accessory}</View>}
         </View>
       ))}
     </View>
@@ -50,6 +54,10 @@ const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
   item: hasLargeText
     ? { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: GAP, paddingVertical: 2 }
     : { flexGrow: 1, minWidth: '17%', alignItems: 'center', paddingHorizontal: 2, paddingVertical: 6 },
+  texts: hasLargeText
+    ? { flexGrow: 1, width: 0, flexDirection: 'row', alignItems: 'center', gap: 8 }
+    : { alignItems: 'center' },
+  accessory: hasLargeText ? { marginEnd: -8 } : { marginTop: -4, marginBottom: -6 },
   label: hasLargeText ? { flexGrow: 1, width: 0 } : {},
   highlighted: { borderRadius: CONTROL_RADIUS, backgroundColor: colors.accentContainer },
 }));

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import type { CivilDate } from '../calendar/civil-date';
+import { PRAYER_NAMES, type PrayerName } from '../prayer/prayer-times';
+import type { JournalDay } from './journal-day';
+
+/** Each is about 80 years. */
+export const MAX_STARTING_PRAYER_COUNT = 30_000;
+export const MAX_STARTING_FAST_COUNT = 2500;
+
+/** The prayers from before the journal. Two counts, so that a merge does not bring back those made up. */
+const prayerBalanceSchema = z.object({ startingCount: z.int().min(0), madeUpCount: z.int().min(0) });
+
+export const prayerBalancesSchema = z.partialRecord(z.enum(PRAYER_NAMES), prayerBalanceSchema);
+
+export type PrayerBalance = z.infer<typeof prayerBalanceSchema>;
+export type PrayerBalances = z.infer<typeof prayerBalancesSchema>;
+
+export function getPrayerBalance(balances: PrayerBalances, prayer: PrayerName): PrayerBalance {
+  return balances[prayer] ?? { startingCount: 0, madeUpCount: 0 };
+}
+
+export function countRemaining({ startingCount, madeUpCount }: PrayerBalance): number {
+  return Math.max(0, startingCount - madeUpCount);
+}
+
+export function mergePrayerBalances(local: PrayerBalances, remote: PrayerBalances): PrayerBalances {
+  const mergeBalance = (prayer: PrayerName): PrayerBalance => {
+    const balances = [getPrayerBalance(local, prayer), getPrayerBalance(remote, prayer)];
+    return {
+      startingCount: Math.max(...balances.map(({ startingCount }) => startingCount)),
+      madeUpCount: Math.max(...balances.map(({ madeUpCount }) => madeUpCount)),
+    };
+  };
+  return Object.fromEntries(PRAYER_NAMES.map((prayer) => [prayer, mergeBalance(prayer)]));
+}
+
+export function listMissedDates(days: JournalDay[], prayer: PrayerName): CivilDate[] {
+  return days.filter((day) => !day.isPaused && day.prayers[prayer] === 'missed').map(({ date }) => date);
+}
+
+/**
+ * `days` are in date order, because a make-up fast settles only a day before it. A paused day is counted here
+ * once the user has marked it.
+ */
+export function countOwedFasts(days: JournalDay[], startingCount: number): number {
+  return days.reduce((count, { fast }) => {
+    if (fast === 'owed') return count + 1;
+    return fast === 'makeUp' ? Math.max(0, count - 1) : count;
+  }, startingCount);
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import { parseIntegerInput } from '../../domain/input/parse-number-input';
+import { useLocale } from '../../state/settings/locale';
+import { NumberSheet } from '../../ui/sheets/number-sheet';
+import type { SheetProps } from '../../ui/sheets/sheet';
+
+interface StartingBalanceSheetProps extends Pick<SheetProps, 'isVisible' | 'title' | 'onClose'> {
+  max: number;
+  onSubmit: (count: number) => void;
+}
+
+export function StartingBalanceSheet(props: StartingBalanceSheetProps): ReactNode {
+  const { t } = useLocale();
+  return (
+    <NumberSheet
+      {...props}
+      label={t('journal.makeUp.startingBalance')}
+      rangeMessage={t('journal.makeUp.range', { max: props.max })}
+      submitLabel={t('common.save')}
+      min={0}
+      parseNumber={parseIntegerInput}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+export type JournalRoutes = {
+  Journal: undefined;
+  JournalFasts: undefined;
+  JournalOwedFasts: undefined;
+  JournalOwedPrayers: undefined;
+  JournalSettings: undefined;
+};

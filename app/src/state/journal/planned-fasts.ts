@@ -1,0 +1,55 @@
+import { atom } from 'jotai/vanilla';
+import { z } from 'zod';
+
+import { addCivilDays, type CivilDate } from '../../domain/calendar/civil-date';
+import { getRamadanCertainty } from '../../domain/calendar/day-certainty';
+import { getPlanRestriction, plannedFastSchema, type PlannedFast } from '../../domain/journal/fast-rules';
+import { mergeListsById } from '../../domain/storage/merge-lists';
+import { requestNotificationPermissionAtom } from '../alerts/alert-permissions';
+import { hijriCalendarAtom } from '../calendar/hijri-calendar';
+import { todayAtom } from '../prayer/today';
+import { createStoredAtom } from '../storage/stored-atoms';
+import { isJournalEnabledAtom } from './journal-settings';
+import { isLoggingOfferedAtom } from './prayer-log';
+
+export const storedPlannedFastsAtom = createStoredAtom<PlannedFast[]>({
+  key: 'journalPlannedFasts',
+  version: 1,
+  schema: z.array(plannedFastSchema),
+  defaultValue: [],
+  isBackedUp: true,
+  merge: (localFasts, remoteFasts) => mergeListsById(localFasts, remoteFasts, ({ date }) => date),
+});
+
+/** Leaves out a plan whose date a later announcement has made an Eid, a day of Tashriq or a day of Ramadan. */
+export const plannedFastsAtom = atom((get) =>
+  get(storedPlannedFastsAtom).filter(
+    ({ date }) => get(isJournalEnabledAtom) && getPlanRestriction(date, get(hijriCalendarAtom)) === null,
+  ),
+);
+
+export const plannedFastDatesAtom = atom((get) => get(plannedFastsAtom).map(({ date }) => date));
+
+/** The status that one tap gives to today's fast. Undefined unless today is planned or may be in Ramadan. */
+export const todayFastKindAtom = atom((get): PlannedFast['kind'] | undefined => {
+  if (!get(isLoggingOfferedAtom)) return undefined;
+  const today = get(todayAtom);
+  if (getRamadanCertainty(today, get(hijriCalendarAtom)) !== 'no') return 'fasted';
+  return get(plannedFastsAtom).find(({ date }) => date === today)?.kind;
+});
+
+/** Does nothing on a date with a `PlanRestriction`. Also discards the plans of past days. */
+export const planFastAtom = atom(null, (get, set, plan: PlannedFast) => {
+  if (getPlanRestriction(plan.date, get(hijriCalendarAtom)) !== null) return;
+  // Yesterday's Maghrib can be after midnight.
+  const yesterday = addCivilDays(get(todayAtom), -1);
+  set(storedPlannedFastsAtom, (plans) => [
+    ...plans.filter(({ date }) => date >= yesterday && date !== plan.date),
+    plan,
+  ]);
+  void set(requestNotificationPermissionAtom);
+});
+
+export const cancelPlannedFastAtom = atom(null, (_get, set, date: CivilDate) =>
+  set(storedPlannedFastsAtom, (plans) => plans.filter((plan) => plan.date !== date)),
+);

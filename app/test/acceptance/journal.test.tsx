@@ -1,0 +1,286 @@
+// production-entry.test.tsx also presses "Prayed" through the native adapters of both platforms.
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createJournalValues } from '../../../dev/journal-values';
+import { createScenarioServices } from '../../../dev/scenario';
+import { markAllDoneAtom } from '../../src/state/adhkar/counts';
+import { createAppStore, refreshAppStore } from '../../src/state/create-app-store';
+import { recordRevisedPagesAtom } from '../../src/state/journal/record-activity';
+import { recordPageReadAtom } from '../../src/state/khatmah/khatmah-actions';
+import { setLocationAtom } from '../../src/state/location/location';
+import { getCityLocation } from '../create-test-alerts';
+import { createAnnouncement } from '../create-test-calendar';
+import { ALL_ON_TIME, TODAY } from '../create-test-journal';
+import { enterText, pressButton, pressByRole, relaunchApp, renderApp, runAndSettle } from '../render-app';
+import { restoreOnNewPhone } from '../restore-on-new-phone';
+
+const IN_RAMADAN = '2027-02-15T12:30:00+02:00';
+const FAJR_LOGGED = { [TODAY]: { prayers: { fajr: 'onTime' } } };
+
+/** Renders the app for a user who has logged `days`. */
+const renderJournal = ({ days = {}, settings = {}, storedValues = {}, ...options } = {}) =>
+  renderApp({ ...options, storedValues: { ...createJournalValues(days, settings), ...storedValues } });
+
+/** The week and the month can both have the day. */
+const getDay = (name: string | RegExp) => screen.getAllByLabelText(name)[0];
+const openDay = (name: RegExp) => fireEvent.press(getDay(name));
+const pressMark = (name: string) => pressByRole('checkbox', name);
+
+describe('Home', () => {
+  it('has only a way in for a user who has never logged, also in Ramadan', async () => {
+    await renderApp({ now: IN_RAMADAN });
+    expect(screen.queryByRole('checkbox')).toBeNull();
+
+    await pressButton(/^Journal/);
+
+    expect(screen.getByText('Your journal starts today')).toBeOnTheScreen();
+  });
+
+  it('logs a prayer with one tap and undoes that with a second', async () => {
+    await renderJournal({ days: FAJR_LOGGED });
+
+    await pressMark('Prayed Asr');
+    expect(screen.getByText('2 of 3 prayers this week')).toBeOnTheScreen();
+
+    await pressMark('Asr on time');
+    expect(screen.getByText('1 of 3 prayers this week')).toBeOnTheScreen();
+  });
+
+  it('offers every status on a long press', async () => {
+    await renderJournal();
+
+    await fireEvent(screen.getByLabelText('Prayed Dhuhr'), 'longPress');
+    await pressByRole('radio', 'In congregation');
+
+    expect(screen.getByLabelText('Dhuhr in congregation')).toBeChecked();
+  });
+
+  it('logs an Isha after midnight on its own day', async () => {
+    await renderJournal({ now: '2027-01-10T00:30:00+02:00' });
+
+    await pressMark('Prayed Isha');
+    await pressButton(/^Journal/);
+
+    expect(getDay('Saturday, 9 January: Isha on time.')).toBeOnTheScreen();
+  });
+
+  it('logs the fast of a day of Ramadan with one tap', async () => {
+    await renderJournal({ now: IN_RAMADAN });
+
+    await pressMark('Fasted today');
+
+    expect(screen.getByLabelText('Fasted today')).toBeChecked();
+  });
+});
+
+describe('the Prayer tab', () => {
+  it('has a mark only for the prayers whose time has begun', async () => {
+    await renderApp({ link: 'prayer' });
+
+    expect(screen.getAllByRole('checkbox')).toHaveLength(3);
+  });
+
+  it('offers the after-prayer adhkar after a log', async () => {
+    await renderApp({ link: 'prayer' });
+
+    await pressMark('Prayed Asr');
+
+    expect(screen.getByRole('button', { name: /^After-prayer adhkar/ })).toBeOnTheScreen();
+  });
+
+  it('logs a status in the sheet of a prayer', async () => {
+    await renderApp({ link: 'prayer' });
+
+    await pressButton(/^Fajr, /);
+    await pressByRole('radio', 'Made up');
+    await pressButton('Close');
+
+    expect(screen.getByLabelText('Fajr made up')).toBeChecked();
+  });
+});
+
+describe('"Prayed" on the notification', () => {
+  it('is stored with the app closed, as on Android', async () => {
+    const services = createScenarioServices({});
+    await refreshAppStore(await createAppStore(services), 'background');
+    services.clock.setNow('2027-01-09T17:15:00+02:00');
+
+    await services.notifications.pressAction(services.notifications.listDelivered().at(-1), 'Prayed');
+
+    await renderApp({ link: 'journal', fakes: { storage: { entries: new Map(services.storage.entries) } } });
+    expect(getDay('Saturday, 9 January: Maghrib on time.')).toBeOnTheScreen();
+  });
+
+  it('is handled on a cold start, as on iOS', async () => {
+    const launchAction = {
+      actionId: 'prayed',
+      notificationId: 'id',
+      prayerReference: { prayer: 'asr', date: TODAY },
+    };
+
+    await renderApp({ fakes: { notifications: { launchAction } } });
+
+    expect(screen.getByLabelText('Asr on time')).toBeChecked();
+  });
+});
+
+describe('the journal', () => {
+  it('reads a day as one sentence, with the adhkar and the Quran that recorded themselves', async () => {
+    const store = await (await renderJournal({ link: 'journal', days: FAJR_LOGGED })).loadStore();
+
+    await runAndSettle(() => {
+      store.set(markAllDoneAtom, 'evening');
+      store.set(recordPageReadAtom, 3);
+      store.set(recordRevisedPagesAtom, 2);
+    });
+
+    expect(
+      getDay('Saturday, 9 January: Fajr on time, Evening adhkar, Read 1 page, Revised 2 pages.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('edits a day of an earlier, empty month', async () => {
+    await renderJournal({ link: 'journal', days: FAJR_LOGGED });
+    await pressButton('Previous month');
+    expect(screen.getByText('Tap any past day to fill it in')).toBeOnTheScreen();
+
+    await openDay(/^Tuesday, 15 December/);
+    await pressByRole('radio', 'Isha in congregation');
+    await pressButton('Close');
+
+    expect(getDay('Tuesday, 15 December: Isha in congregation.')).toBeOnTheScreen();
+  });
+
+  it('counts the days of the Hijri month that have all five prayers', async () => {
+    const days = {
+      '2027-01-08': { prayers: ALL_ON_TIME },
+      '2027-01-10': { prayers: ALL_ON_TIME },
+      ...FAJR_LOGGED,
+    };
+
+    await renderJournal({ link: 'journal', now: '2027-01-12T12:00:00Z', days });
+
+    expect(screen.getByText('All five on 1 day')).toBeOnTheScreen();
+  });
+
+  it('keeps a record on its day after travel across midnight', async () => {
+    const location = await getCityLocation('Auckland');
+    const store = await (await renderJournal({ link: 'journal', days: FAJR_LOGGED })).loadStore();
+
+    await runAndSettle(() => store.set(setLocationAtom, location));
+
+    expect(getDay('Saturday, 9 January: Fajr on time.')).toBeOnTheScreen();
+    expect(getDay('Sunday, 10 January: Nothing recorded.')).toBeEnabled();
+  });
+
+  it.each([
+    ['outside Ramadan', undefined, /^Saturday, 9 January/, 0],
+    ['in Ramadan', IN_RAMADAN, /^Monday, 15 February/, 1],
+  ])('offers the optional rows that apply %s', async (_period, now, dayName, tarawihCount) => {
+    await renderJournal({ link: 'journal', now, settings: { optionalPrayers: ['witr', 'tarawih'] } });
+
+    await openDay(dayName);
+    await pressMark('Witr');
+
+    expect(screen.getByRole('checkbox', { name: 'Witr' })).toBeChecked();
+    expect(screen.queryAllByRole('checkbox', { name: /Tarawih|Sunnah/ })).toHaveLength(tarawihCount);
+  });
+
+  it('offers the paused days of Ramadan as fasts to make up', async () => {
+    const { services } = await renderJournal({ link: 'journal', now: IN_RAMADAN });
+    await pressButton('Pause the journal');
+    await pressButton('Pause');
+    await relaunchApp(services, { link: 'journal', now: '2027-02-21T04:00:00+02:00' });
+
+    await pressButton('Resume');
+    await pressButton('Add to fasts to make up');
+
+    expect(screen.getByRole('button', { name: /^Fasts to make up.*6$/ })).toBeOnTheScreen();
+  });
+
+  it('summarizes Ramadan after Eid', async () => {
+    await renderJournal({ now: '2027-03-11T10:00:00Z', days: { '2027-02-10': { fast: 'fasted' } } });
+
+    await pressButton(/See your Ramadan/);
+
+    expect(screen.getByText('Your Ramadan 1448')).toBeOnTheScreen();
+  });
+
+  it('returns after a restore on a new phone', async () => {
+    await restoreOnNewPhone(await renderJournal({ days: FAJR_LOGGED }));
+
+    expect(screen.getByLabelText('Fajr on time')).toBeChecked();
+  });
+
+  it('leaves Home when it is turned off', async () => {
+    await renderJournal({ link: 'journal/settings', days: FAJR_LOGGED });
+
+    await pressByRole('switch', 'Keep a journal');
+    await pressButton('Back');
+
+    expect(screen.getByRole('timer')).toBeOnTheScreen();
+    expect([screen.queryByRole('checkbox'), screen.queryByText('Journal')]).toEqual([null, null]);
+  });
+
+  it.each([
+    ['Cancel', true],
+    ['Erase', false],
+  ])('is erased only after a confirmation (%s)', async (answer, isKept) => {
+    const { services } = await renderJournal({ link: 'journal/settings', days: FAJR_LOGGED });
+
+    await pressButton('Erase the journal');
+    await pressButton(answer);
+
+    expect(services.storage.entries.has('data/journalMonths/2027-01')).toBe(isKept);
+  });
+});
+
+it('counts down a starting balance of prayers that is typed in Arabic-Indic digits', async () => {
+  await renderJournal({ link: 'journal/make-up/prayers' });
+  await pressButton(/^Fajr/);
+  await enterText('Starting balance', '٤٠');
+  await pressButton('Save');
+
+  await pressButton('Made up one Fajr');
+
+  expect(screen.getByText('To make up: 39')).toBeOnTheScreen();
+});
+
+describe('fasts', () => {
+  it('counts a day not fasted until a make-up fast is logged', async () => {
+    await renderJournal({ link: 'journal/make-up/fasts', days: { '2026-02-20': { fast: 'owed' } } });
+    expect(screen.getByText('1')).toBeOnTheScreen();
+
+    await pressMark('Fasted today');
+
+    expect(screen.queryByText('1')).toBeNull();
+  });
+
+  it('gives a planned day the iftar countdown', async () => {
+    const { services } = await renderApp({ link: 'journal/fasts' });
+
+    await pressButton(/^Monday, 11 January/);
+    await pressButton('Voluntary fast');
+    await relaunchApp(services, { now: '2027-01-11T10:00:00+02:00' });
+
+    expect(screen.getByRole('timer', { name: /^Iftar in/ })).toBeOnTheScreen();
+  });
+
+  it('offers no plan on Eid or the days of Tashriq', async () => {
+    const prayerSettings = { hijriAnnouncements: [createAnnouncement(12, '2027-05-07')] };
+
+    await renderApp({ link: 'journal/fasts', now: '2027-05-14T10:00:00Z', prayerSettings });
+
+    expect(screen.getAllByText(/No fasting on this day/)).toHaveLength(4);
+    expect(screen.queryByRole('button', { name: /1[6-9] May/ })).toBeNull();
+  });
+
+  it('schedules the reminder that is turned on', async () => {
+    const { services } = await renderApp({ link: 'journal/fasts' });
+
+    await pressByRole('switch', 'Mondays');
+    await runAndSettle(() => services.clock.setNow('2027-01-10T20:00:00+02:00'));
+
+    expect(services.notifications.listDelivered().map(({ title }) => title)).toContain('Tomorrow is Monday');
+  });
+});
