@@ -53,7 +53,8 @@ export interface Compass {
   subscribe(listener: (sample: CompassSample) => void): Unsubscribe;
 }
 
-export type HapticPattern = 'selection' | 'tap' | 'success';
+/** `success` marks a reached target, and the longer `completion` the last of a series of targets. */
+export type HapticPattern = 'selection' | 'tap' | 'success' | 'completion';
 
 export interface Haptics {
   playPattern(pattern: HapticPattern): void;

@@ -43,10 +43,16 @@ export function listAllAdhkar(): Dhikr[] {
   return ADHKAR_CATEGORY_IDS.flatMap(listAdhkar);
 }
 
+/** Returns the category that the entry ID `id` names. Loads nothing, so the entry may not exist. */
+export function findCategoryId(id: string): AdhkarCategoryId | undefined {
+  return (
+    CATEGORY_ID_BY_UNPREFIXED_ID.get(id) ?? ADHKAR_CATEGORY_IDS.find((prefix) => id.startsWith(`${prefix}-`))
+  );
+}
+
 /** Loads only the category of `id`. Returns null for an unknown `id`, such as one from a deep link. */
 export function findDhikr(id: string): Dhikr | null {
-  const categoryId =
-    CATEGORY_ID_BY_UNPREFIXED_ID.get(id) ?? ADHKAR_CATEGORY_IDS.find((prefix) => id.startsWith(`${prefix}-`));
+  const categoryId = findCategoryId(id);
   if (categoryId === undefined) return null;
   return listAdhkar(categoryId).find((dhikr) => dhikr.id === id) ?? null;
 }

@@ -1,29 +1,41 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { z } from 'zod';
 
-import type { CivilDate } from '../calendar/civil-date';
+import { addCivilDays, type CivilDate } from '../calendar/civil-date';
 import type { PrayerOccurrence } from '../prayer/prayer-period';
-import type { CategoryId } from './categories';
+import { CLOCK_DAWN_HOUR } from './suggestion';
+
+/** Shorter than the interval from Maghrib to Isha. */
+const IDLE_TIMEOUT_MINUTES = 45;
 
 export const counterSchema = z.object({
-  /** The result of `getPeriodKey` at the last tap. In any other period the count is 0. */
+  /** Identifies the period of the last tap. In any other period the count is 0. */
   periodKey: z.string(),
   count: z.int().positive(),
 });
 
 export type Counter = z.infer<typeof counterSchema>;
 
-/**
- * Returns a key that changes when the counters of `categoryId` start again: at each prayer, at Fajr or at
- * midnight. `lastPrayer` is null without a location.
- */
-export function getPeriodKey(
-  categoryId: CategoryId,
-  today: CivilDate,
-  lastPrayer: Pick<PrayerOccurrence, 'name' | 'date'> | null,
-): string {
-  if (lastPrayer === null) return today;
-  if (categoryId === 'after-prayer') return `${lastPrayer.date}/${lastPrayer.name}`;
-  return categoryId === 'evening' || categoryId === 'sleep' ? lastPrayer.date : today;
+export const counterActivitySchema = z.object({ periodKey: z.string(), countedAt: z.iso.datetime() });
+
+/** The period and the minute of the last tap in a category. */
+export type CounterActivity = z.infer<typeof counterActivitySchema>;
+
+/** Returns a period key that changes at each prayer. */
+export function getPrayerPeriodKey({ date, name }: Pick<PrayerOccurrence, 'name' | 'date'>): string {
+  return `${date}/${name}`;
+}
+
+/** Returns a period key that changes IDLE_TIMEOUT_MINUTES after the last tap. */
+export function getActivityPeriodKey(activity: CounterActivity | null, now: Date): string {
+  return activity !== null && differenceInMinutes(now, activity.countedAt) < IDLE_TIMEOUT_MINUTES
+    ? activity.periodKey
+    : now.toISOString();
+}
+
+/** Returns a period key that changes at CLOCK_DAWN_HOUR. */
+export function getNightPeriodKey(today: CivilDate, minuteOfDay: number): string {
+  return minuteOfDay < CLOCK_DAWN_HOUR * 60 ? addCivilDays(today, -1) : today;
 }
 
 /** Returns the count in the period `periodKey`. An edit can lower `repeatTarget` below the stored count. */

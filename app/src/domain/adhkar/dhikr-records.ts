@@ -6,6 +6,7 @@ export const MAX_PERSONAL_ENTRY_COUNT = 1000;
 export const MAX_TEXT_LENGTH = 2000;
 /** The limit for a text that was longer than MAX_TEXT_LENGTH in the catalog, such as a whole surah. */
 export const MAX_LONG_TEXT_LENGTH = 5000;
+export const MAX_TITLE_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 500;
 
 export const DHIKR_COLORS = ['green', 'blue', 'purple', 'rose', 'orange'] as const;
@@ -13,6 +14,8 @@ export const DHIKR_COLORS = ['green', 'blue', 'purple', 'rose', 'orange'] as con
 export type DhikrColor = (typeof DHIKR_COLORS)[number];
 
 const editableFieldsSchema = z.object({
+  /** Absent if the user has written none. */
+  title: z.string().min(1).max(MAX_TITLE_LENGTH).optional(),
   text: z.string().min(1).max(MAX_LONG_TEXT_LENGTH),
   repeatTarget: targetSchema,
   color: z.enum(DHIKR_COLORS).nullable(),

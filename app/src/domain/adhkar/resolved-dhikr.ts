@@ -1,13 +1,31 @@
-import type { Dhikr } from '@remembrance/content/types/adhkar';
+import type { Dhikr, QuranPassage } from '@remembrance/content/types/adhkar';
 
 import { PERSONAL_CATEGORY_ID, type CategoryId } from './categories';
 import type { EditableFields, Override, PersonalEntry } from './dhikr-records';
 
-/** Only the catalog's own wording, where `userText` is null, may be shown with its citation and meaning. */
+const MAX_CARD_WORD_COUNT = 200;
+
+/** Only the catalog's own wording, where `userText` is null, may be shown with its title, citation and meaning. */
 type Wording = { userText: null; original: Dhikr } | { userText: string; original: Dhikr | null };
 
 /** A catalog entry with the user's changes, or an entry of My Adhkar. */
 export type ResolvedDhikr = { id: string; categoryId: CategoryId } & Omit<EditableFields, 'text'> & Wording;
+
+/** Returns the catalog entry whose wording `dhikr` has, or null if the user wrote or changed the text. */
+export function getUneditedOriginal(dhikr: ResolvedDhikr): Dhikr | null {
+  return dhikr.userText === null ? dhikr.original : null;
+}
+
+export function getPassage(dhikr: ResolvedDhikr): QuranPassage | null {
+  const original = getUneditedOriginal(dhikr);
+  return original?.kind === 'quran' ? original.passage : null;
+}
+
+/** Returns the passage of `dhikr` if it is too long for a card, and is read in the Quran reader. */
+export function getLongPassage(dhikr: ResolvedDhikr): QuranPassage | null {
+  const passage = getPassage(dhikr);
+  return passage && passage.wordCount > MAX_CARD_WORD_COUNT ? passage : null;
+}
 
 /** Returns null for a deleted entry. */
 export function resolveCatalogEntry(original: Dhikr, override: Override = {}): ResolvedDhikr | null {
@@ -15,6 +33,7 @@ export function resolveCatalogEntry(original: Dhikr, override: Override = {}): R
   return {
     id: original.id,
     categoryId: original.categoryId,
+    title: override.title,
     repeatTarget: override.repeatTarget ?? original.repeatTarget,
     color: override.color ?? null,
     note: override.note ?? '',
@@ -29,18 +48,19 @@ export function resolvePersonalEntry(
   entry: PersonalEntry,
   original: Dhikr | null,
 ): ResolvedDhikr {
-  const { text, repeatTarget, color, note, origin } = entry;
+  const { title, text, repeatTarget, color, note, origin } = entry;
   const wording: Wording =
     original !== null && !origin?.isEdited ? { userText: null, original } : { userText: text, original };
-  return { id, categoryId: PERSONAL_CATEGORY_ID, repeatTarget, color, note, ...wording };
+  return { id, categoryId: PERSONAL_CATEGORY_ID, title, repeatTarget, color, note, ...wording };
 }
 
 /** Returns the `fields` that differ from `defaults`, so that a catalog update reaches the others. */
 export function createOverride(
-  { text, repeatTarget, color, note }: EditableFields,
+  { title, text, repeatTarget, color, note }: EditableFields,
   defaults: Pick<EditableFields, 'text' | 'repeatTarget'>,
 ): Override | undefined {
   const override: Override = {
+    ...(title !== undefined && { title }),
     ...(text !== defaults.text && { text }),
     ...(repeatTarget !== defaults.repeatTarget && { repeatTarget }),
     ...(color !== null && { color }),

@@ -8,6 +8,9 @@ import type { PrayerTimeName } from '../prayer/prayer-times';
 const AFTER_PRAYER_MINUTES = 45;
 const BEFORE_FAJR_MINUTES = 60;
 
+/** Replaces the time of Fajr without a location. */
+export const CLOCK_DAWN_HOUR = 4;
+
 const CATEGORY_BY_PERIOD: Record<PrayerTimeName, AdhkarCategoryId> = {
   fajr: 'morning',
   sunrise: 'morning',
@@ -30,7 +33,7 @@ export function suggestCategoryByPeriod(now: Date, period: PrayerPeriod): Adhkar
 /** The suggestion without a location. */
 export function suggestCategoryByClock(minuteOfDay: number): AdhkarCategoryId {
   const hour = minuteOfDay / 60;
-  if (hour < 4 || hour >= 20) return 'sleep';
+  if (hour < CLOCK_DAWN_HOUR || hour >= 20) return 'sleep';
   if (hour < 12) return 'morning';
   return hour < 15 ? 'praise' : 'evening';
 }

@@ -11,3 +11,8 @@ export function formatProgress(
     ? t('adhkar.progress.total', { count: totalCount })
     : t('adhkar.progress.partial', { done: doneCount, total: totalCount });
 }
+
+/** Writes "5 min", or "Done" for 0 `minutes`. */
+export function formatRemainingTime(minutes: number, t: Translator): string {
+  return minutes === 0 ? t('adhkar.progress.complete') : t('calendar.minutesShort', { minutes });
+}

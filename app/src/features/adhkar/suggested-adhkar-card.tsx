@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useRootNavigation } from '../../routes/root-routes';
 import { getProgressAtom } from '../../state/adhkar/progress';
+import { getRemainingMinutesAtom } from '../../state/adhkar/remaining-time';
 import { suggestedCategoryIdAtom } from '../../state/adhkar/suggestion';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
@@ -15,16 +16,15 @@ import { Icon } from '../../ui/icons/icon';
 import { HighlightCard } from '../../ui/surfaces/highlight-card';
 import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
-import { formatProgress } from './format-progress';
 
 /** Leads from Home to the category for this time of day. */
 export function SuggestedAdhkarCard(): ReactNode {
-  const { t } = useLocale();
+  const { t, formatDetails } = useLocale();
   const { hasLargeText } = useTheme();
   const navigation = useRootNavigation();
   const categoryId = useAtomValue(suggestedCategoryIdAtom);
-  const progress = useAtomValue(getProgressAtom(categoryId));
-  const { doneCount, totalCount, fraction, isComplete } = progress;
+  const { doneCount, totalCount, fraction, isComplete } = useAtomValue(getProgressAtom(categoryId));
+  const minutes = useAtomValue(getRemainingMinutesAtom(categoryId));
   return (
     <Touchable onPress={() => navigation.navigate('AdhkarCategory', { categoryId })}>
       <HighlightCard style={styles.card}>
@@ -36,9 +36,12 @@ export function SuggestedAdhkarCard(): ReactNode {
             {t(`adhkar.titles.${categoryId}`)}
           </Text>
           <Text variant="caption" color="onArtworkSecondary">
-            {doneCount > 0 && !isComplete
-              ? t('adhkar.progress.remaining', { remaining: totalCount - doneCount, total: totalCount })
-              : formatProgress(progress, t)}
+            {isComplete
+              ? t('adhkar.progress.complete')
+              : formatDetails([
+                  t('adhkar.progress.remaining', { remaining: totalCount - doneCount }),
+                  t('adhkar.progress.duration', { minutes }),
+                ])}
           </Text>
         </View>
         {!hasLargeText && <Icon icon={ArrowRightIcon} size={20} color="onArtwork" isDirectional />}

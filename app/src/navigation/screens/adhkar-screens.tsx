@@ -7,6 +7,7 @@ import { RuqyahScreen } from '../../features/adhkar/list/ruqyah-screen';
 import { SearchScreen } from '../../features/adhkar/list/search-screen';
 import { MissingTargetScreen } from '../../features/adhkar/missing-target-screen';
 import { ReaderScreen } from '../../features/adhkar/reader/reader-screen';
+import { ReaderPlaybackBar } from '../../features/recitation/reader-playback-bar';
 import { PhraseFormScreen } from '../../features/tasbih/phrase-form-screen';
 import { TasbihScreen } from '../../features/tasbih/tasbih-screen';
 import type { AdhkarRoutes } from '../../routes/adhkar-routes';
@@ -23,6 +24,7 @@ function CategoryRoute({ route: { params } }: RouteProps<'AdhkarCategory'>): Rea
       key={`${category.id}/${params.dhikrId}`}
       categoryId={category.id}
       dhikrId={params.dhikrId}
+      playbackBar={<ReaderPlaybackBar />}
     />
   );
 }
@@ -37,7 +39,8 @@ function DhikrFormRoute({ route }: RouteProps<'DhikrForm'>): ReactNode {
 }
 
 export const ADHKAR_SCREENS: ScreenDefinitions<AdhkarRoutes> = {
-  AdhkarCategory: { getComponent: () => CategoryRoute, link: 'adhkar/:categoryId' },
+  // From iOS 26, a swipe anywhere on the screen would go back instead of finishing a card.
+  AdhkarCategory: { getComponent: () => CategoryRoute, link: 'adhkar/:categoryId', options: { fullScreenGestureEnabled: false } },
   AdhkarSearch: { getComponent: () => SearchScreen, link: 'adhkar/search' },
   AdhkarOrder: { getComponent: () => OrderRoute },
   DhikrForm: { getComponent: () => DhikrFormRoute },

@@ -1,7 +1,7 @@
 import type { StateModule } from '../core/state-module';
 import { deleteExpiredCountersAtom } from './counts';
 import { storedReaderSettingsAtom } from './reader-settings';
-import { counters, orders, overrides, personalEntries } from './records';
+import { afterPrayerActivityAtom, counters, orders, overrides, personalEntries } from './records';
 
 export const adhkarModule: StateModule = {
   storedDefinitions: [
@@ -9,6 +9,7 @@ export const adhkarModule: StateModule = {
     overrides.definition,
     orders.definition,
     counters.definition,
+    afterPrayerActivityAtom.definition,
     storedReaderSettingsAtom.definition,
   ],
   async refreshState(store) {

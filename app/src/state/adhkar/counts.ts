@@ -1,19 +1,38 @@
 import { atom, type Getter, type Setter } from 'jotai/vanilla';
 
 import { CATEGORY_IDS, type CategoryId } from '../../domain/adhkar/categories';
-import { getCurrentCount, getPeriodKey } from '../../domain/adhkar/counter';
+import { getActivityPeriodKey, getCurrentCount, getNightPeriodKey, getPrayerPeriodKey } from '../../domain/adhkar/counter';
 import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
+import { getMinuteOfDay } from '../../domain/calendar/local-time';
 import { createAtomFamily } from '../core/atom-family';
-import { servicesAtom } from '../core/services';
+import { nowAtom } from '../core/device';
 import { pushUndoAtom } from '../core/undo';
 import { prayerScheduleAtom } from '../prayer/prayer-times';
-import { todayAtom } from '../prayer/today';
+import { timeZoneAtom, todayAtom } from '../prayer/today';
 import { localeAtom } from '../settings/locale';
-import { counters } from './records';
+import { getDueAdhkarAtom } from './listed-adhkar';
+import { afterPrayerActivityAtom, counters } from './records';
 import { getCategoryAdhkarAtom } from './resolved-adhkar';
 
+/** The atom's value changes when the counters of `categoryId` start again. */
 const getPeriodKeyAtom = createAtomFamily((categoryId: CategoryId) =>
-  atom((get) => getPeriodKey(categoryId, get(todayAtom), get(prayerScheduleAtom)?.period.previous ?? null)),
+  atom((get): string => {
+    const lastPrayer = get(prayerScheduleAtom)?.period.previous;
+    switch (categoryId) {
+      case 'after-prayer':
+        return lastPrayer
+          ? getPrayerPeriodKey(lastPrayer)
+          : getActivityPeriodKey(get(afterPrayerActivityAtom), get(nowAtom));
+      case 'evening':
+      case 'sleep':
+        return (
+          lastPrayer?.date ??
+          getNightPeriodKey(get(todayAtom), getMinuteOfDay(get(nowAtom), get(timeZoneAtom)))
+        );
+      default:
+        return get(todayAtom);
+    }
+  }),
 );
 
 export function readCount(get: Getter, { id, categoryId, repeatTarget }: ResolvedDhikr): number {
@@ -30,35 +49,41 @@ export function isDhikrDone(get: Getter, dhikr: ResolvedDhikr): boolean {
 function writeCount(get: Getter, set: Setter, { id, categoryId }: ResolvedDhikr, count: number): void {
   const periodKey = get(getPeriodKeyAtom(categoryId));
   set(counters.getRecordAtom(id), count > 0 ? { periodKey, count } : undefined);
+  if (categoryId === 'after-prayer' && get(prayerScheduleAtom) === null)
+    set(afterPrayerActivityAtom, { periodKey, countedAt: get(nowAtom).toISOString() });
 }
 
-/** Ignores a tap beyond the target. Returns true if this tap reached the target. */
-export const incrementCountAtom = atom(null, (get, set, dhikr: ResolvedDhikr): boolean => {
-  const count = readCount(get, dhikr) + 1;
-  if (count > dhikr.repeatTarget) return false;
-  writeCount(get, set, dhikr, count);
-  const hasReachedTarget = count === dhikr.repeatTarget;
-  get(servicesAtom).haptics.playPattern(hasReachedTarget ? 'success' : 'tap');
-  return hasReachedTarget;
-});
+/** Adds `step` to the count, up to `repeatTarget`. */
+export const incrementCountAtom = atom(null, (get, set, dhikr: ResolvedDhikr, step: number = 1) =>
+  writeCount(get, set, dhikr, Math.min(readCount(get, dhikr) + step, dhikr.repeatTarget)),
+);
 
-export const decrementCountAtom = atom(null, (get, set, dhikr: ResolvedDhikr) => {
-  writeCount(get, set, dhikr, readCount(get, dhikr) - 1);
-  get(servicesAtom).haptics.playPattern('selection');
-});
+export const decrementCountAtom = atom(null, (get, set, dhikr: ResolvedDhikr, step: number = 1) =>
+  writeCount(get, set, dhikr, readCount(get, dhikr) - step),
+);
 
-/** Resets every counter of `categoryId` and offers Undo. */
-export const resetCountsAtom = atom(null, (get, set, categoryId: CategoryId) => {
-  const records = get(getCategoryAdhkarAtom(categoryId))
-    .map(({ id }) => ({ id, counter: get(counters.getRecordAtom(id)) }))
-    .filter(({ counter }) => counter !== undefined);
-  for (const { id } of records) set(counters.getRecordAtom(id), undefined);
+/** Shows `message` in the undo bar, which restores the current counters of `adhkar`. */
+function offerCounterUndo(get: Getter, set: Setter, adhkar: ResolvedDhikr[], message: string): void {
+  const records = adhkar.map(({ id }) => ({ id, counter: get(counters.getRecordAtom(id)) }));
   set(pushUndoAtom, {
-    message: get(localeAtom).t('adhkar.reader.countersReset'),
+    message,
     undoChange() {
       for (const { id, counter } of records) set(counters.getRecordAtom(id), counter);
     },
   });
+}
+
+export const resetCountsAtom = atom(null, (get, set, categoryId: CategoryId) => {
+  const adhkar = get(getCategoryAdhkarAtom(categoryId));
+  offerCounterUndo(get, set, adhkar, get(localeAtom).t('adhkar.reader.countersReset'));
+  for (const { id } of adhkar) set(counters.getRecordAtom(id), undefined);
+});
+
+/** Finishes the adhkar that make up the progress of `categoryId`. */
+export const markAllDoneAtom = atom(null, (get, set, categoryId: CategoryId) => {
+  const adhkar = get(getDueAdhkarAtom(categoryId));
+  offerCounterUndo(get, set, adhkar, get(localeAtom).t('adhkar.reader.allMarkedDone'));
+  for (const dhikr of adhkar) writeCount(get, set, dhikr, dhikr.repeatTarget);
 });
 
 export const deleteExpiredCountersAtom = atom(null, (get, set) => {

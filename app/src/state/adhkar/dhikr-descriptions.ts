@@ -9,7 +9,7 @@ import type { Locale } from '../../i18n/locale';
 import { createAtomFamily } from '../core/atom-family';
 import { localeAtom } from '../settings/locale';
 import { formatCitation } from './format-citation';
-import { getCategoryAdhkarAtom, getDhikrAtom } from './resolved-adhkar';
+import { getCategoryAdhkarAtom } from './resolved-adhkar';
 
 /** A dhikr outside the reader: in shared text, an image, a notification or a widget. */
 export interface DhikrDescription {
@@ -41,14 +41,6 @@ export function describeDhikr(
   const meaning = getDhikrMeaning(dhikr.original, locale.language, translation) || null;
   return { ...fields, text: plainText, quran, meaning, citation: formatCitation(dhikr.original, locale) };
 }
-
-/** The atom's value is null for an unknown or deleted `id`. */
-export const getDhikrDescriptionAtom = createAtomFamily((id: string) =>
-  atom((get) => {
-    const dhikr = get(getDhikrAtom(id));
-    return dhikr && describeDhikr(dhikr, get(localeAtom));
-  }),
-);
 
 /** The atom's value is empty for an unknown `categoryId`. */
 export const getCategoryDescriptionsAtom = createAtomFamily((categoryId: string) =>

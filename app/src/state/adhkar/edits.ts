@@ -42,9 +42,9 @@ export const addEntryAtom = atom(
 );
 
 export const copyToMyAdhkarAtom = atom(null, (get, set, dhikr: ResolvedDhikr) => {
-  const { repeatTarget, color, note, original, userText } = dhikr;
+  const { title, repeatTarget, color, note, original, userText } = dhikr;
   const origin = original && { id: original.id, isEdited: userText !== null };
-  if (set(addEntryAtom, { text: getPlainText(dhikr), repeatTarget, color, note }, origin))
+  if (set(addEntryAtom, { title, text: getPlainText(dhikr), repeatTarget, color, note }, origin))
     get(servicesAtom).toast.showMessage(get(localeAtom).t('adhkar.mine.copied'), 'success');
 });
 

@@ -10,7 +10,7 @@ import type {
 
 import type { Locale } from '../../i18n/locale';
 
-function formatPassage(
+export function formatPassage(
   { surah, firstAyah, lastAyah }: QuranPassage,
   { t, localize, formatDigits }: Locale,
 ): string {
@@ -30,7 +30,7 @@ function formatGradedSource(source: DhikrSource, { t, language, localize, format
 }
 
 /** Returns the verse reference and every hadith source of `dhikr`, each with its grade and grader. */
-export function listCitations(dhikr: Dhikr, locale: Locale): string[] {
+function listCitations(dhikr: Dhikr, locale: Locale): string[] {
   return [
     ...(dhikr.kind === 'quran' ? [formatPassage(dhikr.passage, locale)] : []),
     ...dhikr.sources.map((source) => formatGradedSource(source, locale)),

@@ -1,13 +1,14 @@
-import { atom, type Atom, type Getter } from 'jotai/vanilla';
+import { findCategoryId } from '@remembrance/content/adhkar/catalog';
+import { ENTRY_COUNTS } from '@remembrance/content/adhkar/entry-counts';
+import { atom } from 'jotai/vanilla';
 
-import type { CategoryId } from '../../domain/adhkar/categories';
-import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
+import { PERSONAL_CATEGORY_ID, type CategoryId } from '../../domain/adhkar/categories';
 import { createAtomFamily } from '../core/atom-family';
 import { isDhikrDone } from './counts';
-import { lastPrayerNameAtom } from './last-prayer';
-import { getCategoryAdhkarAtom } from './resolved-adhkar';
-
-const BRANCH_COUNT = 6;
+import { getDueAdhkarAtom } from './listed-adhkar';
+import { getScopeAtom, hidesDisputedAtom } from './reader-settings';
+import { counters, overrides, personalEntries } from './records';
+import { createSumAtom } from './sum-atom';
 
 export interface CategoryProgress {
   doneCount: number;
@@ -17,43 +18,38 @@ export interface CategoryProgress {
   isComplete: boolean;
 }
 
-/** False for an after-prayer dhikr of other prayers than the last one. */
-function isDhikrDue(get: Getter, { categoryId, original }: ResolvedDhikr): boolean {
-  if (categoryId !== 'after-prayer' || original?.prayers === undefined) return true;
-  const prayerName = get(lastPrayerNameAtom);
-  return prayerName === null || original.prayers.some((name) => name === prayerName);
-}
-
-/** The adhkar that make up the progress of a category. */
-export const getDueAdhkarAtom = createAtomFamily((categoryId: CategoryId) =>
-  atom((get) => get(getCategoryAdhkarAtom(categoryId)).filter((dhikr) => isDhikrDue(get, dhikr))),
-);
-
-/** Counts through a tree of atoms, so that a tap recomputes one path and not all of `adhkar`. */
-function createDoneCountAtom(adhkar: ResolvedDhikr[]): Atom<number> {
-  if (adhkar.length <= BRANCH_COUNT)
-    return atom((get) => adhkar.filter((dhikr) => isDhikrDone(get, dhikr)).length);
-  const branchSize = Math.ceil(adhkar.length / BRANCH_COUNT);
-  const branchAtoms = Array.from({ length: BRANCH_COUNT }, (_, index) =>
-    createDoneCountAtom(adhkar.slice(index * branchSize, (index + 1) * branchSize)),
-  );
-  return atom((get) => branchAtoms.reduce((sum, branchAtom) => sum + get(branchAtom), 0));
+function createProgress(doneCount: number, totalCount: number): CategoryProgress {
+  const fraction = totalCount === 0 ? 0 : doneCount / totalCount;
+  return { doneCount, totalCount, fraction, isComplete: fraction === 1 };
 }
 
 export const getProgressAtom = createAtomFamily((categoryId: CategoryId) => {
   const adhkarAtom = getDueAdhkarAtom(categoryId);
-  const treeAtom = atom((get) => createDoneCountAtom(get(adhkarAtom)));
-  return atom((get): CategoryProgress => {
-    const doneCount = get(get(treeAtom));
-    const totalCount = get(adhkarAtom).length;
-    const fraction = totalCount === 0 ? 0 : doneCount / totalCount;
-    return { doneCount, totalCount, fraction, isComplete: fraction === 1 };
-  });
+  const doneCountAtom = createSumAtom(
+    (get) => get(adhkarAtom),
+    (get, dhikr) => Number(isDhikrDone(get, dhikr)),
+  );
+  return atom((get) => createProgress(get(doneCountAtom), get(adhkarAtom).length));
 });
 
-/** Returns the index of the first due and unfinished dhikr at or after `startIndex`, or -1. */
-export function findUnfinishedIndex(get: Getter, adhkar: ResolvedDhikr[], startIndex: number): number {
-  return adhkar.findIndex(
-    (dhikr, index) => index >= startIndex && isDhikrDue(get, dhikr) && !isDhikrDone(get, dhikr),
+/** The categories that have a counter or an override. */
+const modifiedCategoryIdsAtom = atom((get) => {
+  const dhikrIds = [...get(counters.idsAtom), ...get(overrides.idsAtom)];
+  return new Set(dhikrIds.map((id): CategoryId => findCategoryId(id) ?? PERSONAL_CATEGORY_ID));
+});
+
+/** Has the value of `getProgressAtom`, and loads a category only if its entry count does not determine it. */
+export const getProgressSummaryAtom = createAtomFamily((categoryId: CategoryId) => {
+  const needsEntriesAtom = atom(
+    (get) =>
+      categoryId === 'after-prayer' ||
+      get(hidesDisputedAtom) ||
+      get(getScopeAtom(categoryId)) !== 'all' ||
+      get(modifiedCategoryIdsAtom).has(categoryId),
   );
-}
+  return atom((get) => {
+    if (get(needsEntriesAtom)) return get(getProgressAtom(categoryId));
+    const isPersonal = categoryId === PERSONAL_CATEGORY_ID;
+    return createProgress(0, isPersonal ? get(personalEntries.idsAtom).length : ENTRY_COUNTS[categoryId]);
+  });
+});

@@ -1,18 +1,24 @@
 import { atom } from 'jotai/vanilla';
 
+import { isRoutineId, type CategoryId, type RoutineId } from '../../domain/adhkar/categories';
 import {
   DEFAULT_READER_SETTINGS,
   readerSettingsSchema,
   type ReaderSettings,
+  type Scope,
 } from '../../domain/adhkar/reader-settings';
+import { isRecord } from '../../domain/storage/stored-format';
+import { createAtomFamily } from '../core/atom-family';
 import { localeAtom } from '../settings/locale';
 import { createStoredAtom } from '../storage/stored-atoms';
 
 export const storedReaderSettingsAtom = createStoredAtom({
   key: 'adhkarReaderSettings',
-  version: 1,
+  version: 2,
   schema: readerSettingsSchema,
   defaultValue: DEFAULT_READER_SETTINGS,
+  // Version 1 has no showsArabic, hidesDisputed or scopes.
+  migrate: (settings) => (isRecord(settings) ? { ...DEFAULT_READER_SETTINGS, ...settings } : settings),
   isBackedUp: true,
 });
 
@@ -21,12 +27,21 @@ export const readerSettingsAtom = atom(
   (get) => {
     const settings = get(storedReaderSettingsAtom);
     const needsTranslation = !get(localeAtom).readsArabic;
-    return {
-      ...settings,
-      showsTranslation: settings.showsTranslation ?? needsTranslation,
-      showsTransliteration: settings.showsTransliteration ?? needsTranslation,
-    };
+    const showsTranslation = settings.showsTranslation ?? needsTranslation;
+    const showsTransliteration = settings.showsTransliteration ?? needsTranslation;
+    const showsArabic = settings.showsArabic || !(showsTranslation || showsTransliteration);
+    return { ...settings, showsArabic, showsTranslation, showsTransliteration };
   },
   (_get, set, changes: Partial<ReaderSettings>) =>
     set(storedReaderSettingsAtom, (settings) => ({ ...settings, ...changes })),
+);
+
+export const hidesDisputedAtom = atom((get) => get(storedReaderSettingsAtom).hidesDisputed);
+
+export const getScopeAtom = createAtomFamily((categoryId: CategoryId) =>
+  atom((get): Scope => (isRoutineId(categoryId) ? get(storedReaderSettingsAtom).scopes[categoryId] : 'all')),
+);
+
+export const selectScopeAtom = atom(null, (get, set, routineId: RoutineId, scope: Scope) =>
+  set(readerSettingsAtom, { scopes: { ...get(storedReaderSettingsAtom).scopes, [routineId]: scope } }),
 );

@@ -1,11 +1,11 @@
-import { counterSchema } from '../../domain/adhkar/counter';
+import { counterActivitySchema, counterSchema } from '../../domain/adhkar/counter';
 import {
   MAX_PERSONAL_ENTRY_COUNT,
   orderSchema,
   overrideSchema,
   personalEntrySchema,
 } from '../../domain/adhkar/dhikr-records';
-import { createStoredCollection } from '../storage/stored-atoms';
+import { createStoredAtom, createStoredCollection } from '../storage/stored-atoms';
 
 /** One record per entry of My Adhkar. */
 export const personalEntries = createStoredCollection({
@@ -38,5 +38,14 @@ export const counters = createStoredCollection({
   key: 'adhkarCounters',
   version: 1,
   schema: counterSchema,
+  isBackedUp: false,
+});
+
+/** Without a location, it separates the counters of one prayer from those of the next. */
+export const afterPrayerActivityAtom = createStoredAtom({
+  key: 'afterPrayerActivity',
+  version: 1,
+  schema: counterActivitySchema.nullable(),
+  defaultValue: null,
   isBackedUp: false,
 });

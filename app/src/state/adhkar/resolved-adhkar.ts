@@ -1,12 +1,15 @@
 import { findDhikr, listAdhkar } from '@remembrance/content/adhkar/catalog';
+import { getDhikrTitle } from '@remembrance/content/adhkar/localized-texts';
 import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
 import type { Dhikr } from '@remembrance/content/types/adhkar';
+import type { Language } from '@remembrance/content/types/language';
 import { atom, type Getter } from 'jotai/vanilla';
 
 import { PERSONAL_CATEGORY_ID, type CategoryId } from '../../domain/adhkar/categories';
 import type { PersonalEntry } from '../../domain/adhkar/dhikr-records';
 import { applyOrder } from '../../domain/adhkar/order';
 import {
+  getUneditedOriginal,
   resolveCatalogEntry,
   resolvePersonalEntry,
   type ResolvedDhikr,
@@ -63,4 +66,10 @@ export const getDhikrAtom = createAtomFamily((id: string) =>
 /** Returns the recited words in standard Unicode. A Quran entry loads its surah. */
 export function getPlainText(dhikr: ResolvedDhikr): string {
   return dhikr.userText === null ? resolveDhikrText(dhikr.original).plainText : dhikr.userText;
+}
+
+/** Returns the user's title, else the catalog's while the text is unchanged, else null. */
+export function findTitle(dhikr: ResolvedDhikr, language: Language): string | null {
+  const original = getUneditedOriginal(dhikr);
+  return dhikr.title ?? (original && getDhikrTitle(original, language));
 }

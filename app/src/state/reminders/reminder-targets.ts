@@ -1,6 +1,5 @@
-import { findDhikr, getDhikr } from '@remembrance/content/adhkar/catalog';
+import { getDhikr } from '@remembrance/content/adhkar/catalog';
 import { BLESSINGS_ID, FORGIVENESS_ID, GLORIFICATION_ID } from '@remembrance/content/adhkar/entry-ids';
-import { getDhikrTitle } from '@remembrance/content/adhkar/localized-texts';
 import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
 import { useAtomValue } from 'jotai/react';
 import { atom, type Getter } from 'jotai/vanilla';
@@ -8,7 +7,7 @@ import { useMemo } from 'react';
 
 import type { ReminderTarget } from '../../domain/reminders/reminder';
 import { getCategoryAtom } from '../adhkar/categories';
-import { getDhikrDescriptionAtom } from '../adhkar/dhikr-descriptions';
+import { findTitle, getDhikrAtom, getPlainText } from '../adhkar/resolved-adhkar';
 import { localeAtom } from '../settings/locale';
 import { getTasbihPhraseAtom } from '../tasbih/phrases';
 
@@ -44,12 +43,11 @@ export function describeTarget(get: Getter, target: ReminderTarget): TargetDescr
       );
     }
     case 'dhikr': {
-      const dhikr = get(getDhikrDescriptionAtom(target.id));
-      const original = findDhikr(target.id);
+      const dhikr = get(getDhikrAtom(target.id));
       return (
         dhikr && {
-          title: original ? getDhikrTitle(original, language) : createTitle(dhikr.text),
-          body: createBody(dhikr.text),
+          title: findTitle(dhikr, language) ?? createTitle(getPlainText(dhikr)),
+          body: createBody(getPlainText(dhikr)),
           link: `adhkar/${dhikr.categoryId}?dhikrId=${encodeURIComponent(dhikr.id)}`,
         }
       );

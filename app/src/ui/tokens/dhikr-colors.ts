@@ -6,3 +6,14 @@ export const DHIKR_PALETTE = {
   rose: { light: { strong: '#A3365F', tint: '#FDF2F5' }, dark: { strong: '#F0A0BC', tint: '#291A20' } },
   orange: { light: { strong: '#9E4E12', tint: '#FEF4EA' }, dark: { strong: '#F2B078', tint: '#281E15' } },
 } as const;
+
+/** Replaces colors of the dark scheme in the eyes-free reader. */
+export const EYES_FREE_COLORS = {
+  background: '#040807',
+  border: '#1A2320',
+  text: '#D8CCAE',
+  textSecondary: '#8A9791',
+  primary: '#4E9A82',
+  accent: '#B08F4F',
+  accentText: '#B39A66',
+};

@@ -46,12 +46,12 @@ export function EditDhikrScreen({ dhikrId }: { dhikrId: string }): ReactNode {
   const dhikr = useAtomValue(getDhikrAtom(dhikrId));
   const updateDhikr = useSetAtom(updateDhikrAtom);
   if (dhikr === null) return <MissingTargetScreen />;
-  const { repeatTarget, color, note } = dhikr;
+  const { title, repeatTarget, color, note } = dhikr;
   return (
     <Screen>
       <ScreenHeader title={t('adhkar.form.editTitle')} subtitle={t(`adhkar.titles.${dhikr.categoryId}`)} />
       <DhikrForm
-        initialFields={{ text: getPlainText(dhikr), repeatTarget, color, note }}
+        initialFields={{ title, text: getPlainText(dhikr), repeatTarget, color, note }}
         notice={dhikr.userText === null ? t('adhkar.form.citationNotice') : undefined}
         onSave={(fields) => updateDhikr(dhikr, fields)}
       />

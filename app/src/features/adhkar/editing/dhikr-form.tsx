@@ -2,7 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type TextInputInstance } from 'react-native';
 
 import { getMaxTextLength, parseDhikrInput, type DhikrInput } from '../../../domain/adhkar/dhikr-form';
-import { MAX_NOTE_LENGTH, type EditableFields } from '../../../domain/adhkar/dhikr-records';
+import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH, type EditableFields } from '../../../domain/adhkar/dhikr-records';
 import { getTextDirection } from '../../../domain/adhkar/text-direction';
 import { getTargetError, getTextFieldMessages } from '../../../state/adhkar/field-messages';
 import { useLocale } from '../../../state/settings/locale';
@@ -26,10 +26,11 @@ interface DhikrFormProps {
 export function DhikrForm({ initialFields, notice, onSave }: DhikrFormProps): ReactNode {
   const { t, formatDigits } = useLocale();
   const leaveForm = useLeaveForm();
-  const initialInput = { ...initialFields, repeatTarget: formatDigits(initialFields.repeatTarget) };
+  const initialInput = { ...initialFields, title: initialFields.title ?? '', repeatTarget: formatDigits(initialFields.repeatTarget) };
   const [input, setInput] = useState<DhikrInput>(initialInput);
   const [saveStatus, setSaveStatus] = useState<'editing' | 'rejected' | 'saved'>('editing');
   const textRef = useRef<TextInputInstance>(null);
+  const titleRef = useRef<TextInputInstance>(null);
   const targetRef = useRef<TextInputInstance>(null);
   const noteRef = useRef<TextInputInstance>(null);
   const maxTextLength = getMaxTextLength(initialFields.text);
@@ -43,7 +44,7 @@ export function DhikrForm({ initialFields, notice, onSave }: DhikrFormProps): Re
       onSave(fields);
       leaveForm();
     } else {
-      const fieldRefs = { text: textRef, repeatTarget: targetRef, note: noteRef };
+      const fieldRefs = { text: textRef, title: titleRef, repeatTarget: targetRef, note: noteRef };
       fieldRefs[invalidField].current?.focus();
     }
   };
@@ -65,6 +66,13 @@ export function DhikrForm({ initialFields, notice, onSave }: DhikrFormProps): Re
             { maxLength: maxTextLength, reportsEmpty: saveStatus === 'rejected' },
             t,
           )}
+        />
+        <TextField
+          ref={titleRef}
+          label={t('adhkar.form.title')}
+          value={input.title}
+          onChangeText={(title) => updateInput({ title })}
+          error={getTextFieldMessages(input.title ?? '', { maxLength: MAX_TITLE_LENGTH, reportsEmpty: false }, t).error}
         />
         <CountField
           ref={targetRef}

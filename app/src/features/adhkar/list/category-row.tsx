@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { CategoryId } from '../../../domain/adhkar/categories';
 import { useRootNavigation } from '../../../routes/root-routes';
-import { getProgressAtom } from '../../../state/adhkar/progress';
+import { getProgressSummaryAtom } from '../../../state/adhkar/progress';
 import { useLocale } from '../../../state/settings/locale';
 import { CATEGORY_ICONS } from '../../../ui/icons/category-icons';
 import { ListRow } from '../../../ui/lists/list-row';
@@ -20,7 +20,7 @@ export function CategoryRow({
   const { t, formatNumber } = useLocale();
   const { hasLargeText } = useTheme();
   const navigation = useRootNavigation();
-  const progress = useAtomValue(getProgressAtom(categoryId));
+  const progress = useAtomValue(getProgressSummaryAtom(categoryId));
   // With large text the status is below the title, where a bare number is unclear.
   const status =
     progress.doneCount === 0 && !hasLargeText

@@ -2,56 +2,60 @@ import { useAtomValue } from 'jotai/react';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
+import type { RoutineId } from '../../../domain/adhkar/categories';
 import { useRootNavigation } from '../../../routes/root-routes';
-import { getProgressAtom } from '../../../state/adhkar/progress';
+import { getProgressSummaryAtom } from '../../../state/adhkar/progress';
 import { prayerScheduleAtom } from '../../../state/prayer/prayer-times';
 import { useLocale } from '../../../state/settings/locale';
 import { Touchable } from '../../../ui/controls/touchable';
 import { ProgressRing } from '../../../ui/feedback/progress-ring';
 import { Icon } from '../../../ui/icons/icon';
-import { Gradient } from '../../../ui/ornaments/gradient';
-import { Sky } from '../../../ui/ornaments/sky';
 import { StarPattern } from '../../../ui/ornaments/star-pattern';
 import { ArabicText } from '../../../ui/text/arabic-text';
 import { Text } from '../../../ui/text/text';
 import { createStylesHook, useTheme } from '../../../ui/theme';
-import { SKY_GRADIENTS, SKY_STOP_OFFSETS, type SkyName } from '../../../ui/tokens/colors';
+import { SKY_GRADIENTS, type SkyName } from '../../../ui/tokens/colors';
 import { CARD_RADIUS } from '../../../ui/tokens/layout';
 import { formatProgress } from '../format-progress';
 
-export const TILE_CATEGORY_IDS = ['morning', 'evening', 'after-prayer', 'sleep'] as const;
-
-type TileCategoryId = (typeof TILE_CATEGORY_IDS)[number];
-
-const SKY_NAMES: Record<TileCategoryId, SkyName> = {
+const SKY_NAMES: Record<RoutineId, SkyName> = {
   morning: 'sunrise',
   evening: 'maghrib',
   'after-prayer': 'asr',
   sleep: 'isha',
 };
 
-/** Lies outside the tile, so that the light last color stays clear of the white text. */
-const GRADIENT_END = { x: 0.6, y: 1.45 };
+/** Dots in a 170 by 128 box, between the two texts of the tile. */
+const STARS_PATH = 'M18 62h.1M44 70h.1M71 61h.1M88 73h.1M109 64h.1M134 72h.1M156 63h.1M85 104h.1M85 8h.1';
+
+/** The light last color lies outside the tile, so that it stays clear of the white text. */
+function createGradient(skyName: SkyName, isRightToLeft: boolean): string {
+  const [firstColor, middleColor, lastColor] = SKY_GRADIENTS[skyName];
+  return `linear-gradient(${isRightToLeft ? 200 : 160}deg, ${firstColor} 0%, ${middleColor} 75%, ${lastColor} 125%)`;
+}
 
 function TileArtwork({ skyName }: { skyName: SkyName }): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
-  if (skyName === 'isha') return <Sky name={skyName} />;
+  if (skyName !== 'isha') return <StarPattern color={colors.onArtwork} tileSize={48} />;
   return (
-    <View style={styles.artwork}>
-      <Gradient colors={SKY_GRADIENTS[skyName]} offsets={SKY_STOP_OFFSETS} end={GRADIENT_END} />
-      <StarPattern color={colors.onArtwork} tileSize={48} />
+    <View style={styles.stars}>
+      <Svg width="100%" height="100%" viewBox="0 0 170 128">
+        <Path d={STARS_PATH} stroke={colors.onArtwork} strokeOpacity={0.6} strokeWidth={1.6} strokeLinecap="round" />
+      </Svg>
     </View>
   );
 }
 
 /** One of the four daily categories, under the sky of its hour. */
-export function CategoryTile({ categoryId }: { categoryId: TileCategoryId }): ReactNode {
+export function CategoryTile({ categoryId }: { categoryId: RoutineId }): ReactNode {
   const { t, formatDetails } = useLocale();
+  const { isRightToLeft } = useTheme();
   const styles = useStyles();
   const navigation = useRootNavigation();
-  const progress = useAtomValue(getProgressAtom(categoryId));
+  const progress = useAtomValue(getProgressSummaryAtom(categoryId));
   const lastPrayer = useAtomValue(prayerScheduleAtom)?.period.previous;
   const status =
     categoryId === 'after-prayer' && progress.doneCount === 0 && lastPrayer
@@ -61,7 +65,7 @@ export function CategoryTile({ categoryId }: { categoryId: TileCategoryId }): Re
     <Touchable
       aria-label={formatDetails([t(`adhkar.titles.${categoryId}`), status])}
       onPress={() => navigation.navigate('AdhkarCategory', { categoryId })}
-      style={styles.tile}
+      style={[styles.tile, { backgroundImage: createGradient(SKY_NAMES[categoryId], isRightToLeft) }]}
     >
       <TileArtwork skyName={SKY_NAMES[categoryId]} />
       <ArabicText color="onArtwork">{t(`adhkar.tiles.${categoryId}.calligraphy`)}</ArabicText>
@@ -88,7 +92,7 @@ export function CategoryTile({ categoryId }: { categoryId: TileCategoryId }): Re
   );
 }
 
-const useStyles = createStylesHook(({ hasLargeText, isRightToLeft }) => ({
+const useStyles = createStylesHook(({ hasLargeText }) => ({
   tile: {
     flexGrow: 1,
     width: hasLargeText ? '100%' : '40%',
@@ -100,7 +104,7 @@ const useStyles = createStylesHook(({ hasLargeText, isRightToLeft }) => ({
     borderRadius: CARD_RADIUS,
     overflow: 'hidden',
   },
-  artwork: { position: 'absolute', inset: 0, transform: [{ scaleX: isRightToLeft ? -1 : 1 }] },
+  stars: { position: 'absolute', inset: 0 },
   footer: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   texts: { flex: 1 },
 }));

@@ -1,88 +1,81 @@
-import {
-  getDhikrInstruction,
-  getDhikrTitle,
-  getDhikrVirtue,
-} from '@remembrance/content/adhkar/localized-texts';
-import { useAtomValue } from 'jotai/react';
-import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
-import { ScalesIcon } from 'phosphor-react-native/src/icons/Scales';
-import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
+import { getDhikrInstruction } from '@remembrance/content/adhkar/localized-texts';
+import { getVerse } from '@remembrance/content/quran/verses';
+import type { QuranPassage as Passage } from '@remembrance/content/types/adhkar';
+import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
+import { getLongPassage, getUneditedOriginal, type ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
 import { getTextDirection } from '../../../domain/adhkar/text-direction';
-import { formatDispute } from '../../../state/adhkar/format-citation';
-import { readerSettingsAtom } from '../../../state/adhkar/reader-settings';
 import { useLocale } from '../../../state/settings/locale';
-import { Icon, type IconComponent } from '../../../ui/icons/icon';
+import { Button } from '../../../ui/controls/button';
+import { QuranPassage } from '../../../ui/text/quran-passage';
 import { Text } from '../../../ui/text/text';
-import { createStylesHook, useTheme } from '../../../ui/theme';
-import { CatalogText, UserText } from './recited-text';
+import { createStylesHook } from '../../../ui/theme';
+import { RecitedText } from './recited-text';
+import { SourceButton } from './source-button';
 
-function Remark({ icon, text }: { icon: IconComponent; text: string }): ReactNode {
-  const { hasLargeText } = useTheme();
-  const styles = useStyles();
+export interface CardHandlers {
+  onTap: (dhikr: ResolvedDhikr) => void;
+  onOpenSheet: (name: 'dhikrMenu' | 'sources', dhikr: ResolvedDhikr) => void;
+}
+
+function SurahOpening({ passage, onOpen }: { passage: Passage; onOpen: () => void }): ReactNode {
+  const { t } = useLocale();
   return (
-    <View style={styles.remark}>
-      {!hasLargeText && <Icon icon={icon} size={18} weight="duotone" color="accentText" />}
-      <Text
-        variant="caption"
-        color="textSecondary"
-        direction={getTextDirection(text)}
-        style={styles.remarkText}
-      >
-        {text}
+    <>
+      <QuranPassage
+        verses={[0, 1].map((offset) => getVerse(passage.surah, passage.firstAyah + offset))}
+        align="center"
+      />
+      <Button variant="secondary" icon={BookOpenIcon} label={t('adhkar.reader.readSurah')} onPress={onOpen} />
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('adhkar.reader.readSurahHint')}
       </Text>
-    </View>
+    </>
   );
 }
 
 /** The texts of a card. They do not depend on the count, so a tap does not render them again. */
-export const CardBody = memo(function CardBody({ dhikr }: { dhikr: ResolvedDhikr }): ReactNode {
-  const locale = useLocale();
+export const CardBody = memo(function CardBody({
+  dhikr,
+  onTap,
+  onOpenSheet,
+}: { dhikr: ResolvedDhikr } & CardHandlers): ReactNode {
+  const { t, language } = useLocale();
   const styles = useStyles();
-  const { showsVirtue } = useAtomValue(readerSettingsAtom);
-  const { original, userText, note } = dhikr;
-  const instruction = original && getDhikrInstruction(original, locale.language);
-  const virtue = original && getDhikrVirtue(original, locale.language);
+  const original = getUneditedOriginal(dhikr);
+  const instruction = original && getDhikrInstruction(original, language);
+  const longPassage = getLongPassage(dhikr);
   return (
-    <View style={styles.body}>
-      {original && (
-        <View>
-          <Text role="heading" variant="caption" weight="medium" color="primary" align="center">
-            {getDhikrTitle(original, locale.language)}
+    <>
+      {instruction !== null && (
+        <Text variant="caption" color="textSecondary">
+          {instruction}
+        </Text>
+      )}
+      {longPassage ? (
+        <SurahOpening passage={longPassage} onOpen={() => onTap(dhikr)} />
+      ) : (
+        <RecitedText dhikr={dhikr} />
+      )}
+      {dhikr.note !== '' && (
+        <View style={styles.note}>
+          <Text variant="caption" color="textSecondary" direction={getTextDirection(dhikr.note)}>
+            {dhikr.note}
           </Text>
-          {instruction !== null && (
-            <Text variant="caption" color="textSecondary" align="center">
-              {instruction}
-            </Text>
-          )}
         </View>
       )}
-      {userText === null ? (
-        <>
-          <CatalogText original={original} />
-          {showsVirtue && virtue !== null && <Remark icon={SparkleIcon} text={virtue} />}
-          {original.dispute && <Remark icon={ScalesIcon} text={formatDispute(original.dispute, locale)} />}
-        </>
-      ) : (
-        <UserText text={userText} />
+      {original && <SourceButton original={original} onPress={() => onOpenSheet('sources', dhikr)} />}
+      {original === null && dhikr.original !== null && (
+        <Text variant="caption" color="textSecondary">
+          {t('adhkar.reader.edited')}
+        </Text>
       )}
-      {note !== '' && <Remark icon={NotePencilIcon} text={note} />}
-    </View>
+    </>
   );
 });
 
 const useStyles = createStylesHook(({ colors }) => ({
-  body: { gap: 8 },
-  remark: {
-    flexDirection: 'row',
-    gap: 8,
-    paddingHorizontal: 12,
-    paddingVertical: 10,
-    borderRadius: 12,
-    backgroundColor: colors.background,
-  },
-  remarkText: { flex: 1 },
+  note: { paddingHorizontal: 12, paddingVertical: 10, borderRadius: 12, backgroundColor: colors.background },
 }));

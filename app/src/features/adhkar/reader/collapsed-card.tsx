@@ -1,11 +1,14 @@
+import { useAtomValue } from 'jotai/react';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
+import { getPassage, type ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
+import { readerSettingsAtom } from '../../../state/adhkar/reader-settings';
 import { useLocale } from '../../../state/settings/locale';
 import { Touchable } from '../../../ui/controls/touchable';
 import { Icon } from '../../../ui/icons/icon';
+import { Text } from '../../../ui/text/text';
 import { createStylesHook } from '../../../ui/theme';
 import { CARD_PADDING, CARD_RADIUS, GAP } from '../../../ui/tokens/layout';
 import { DhikrExcerpt } from '../dhikr-excerpt';
@@ -21,14 +24,16 @@ interface CollapsedCardProps {
   onOpenMenu: () => void;
 }
 
-/** A finished dhikr. */
+/** A finished dhikr. A Quran passage shows its name, which loads no surah. */
 export function CollapsedCard({ dhikr, onExpand, onOpenMenu }: CollapsedCardProps): ReactNode {
   const locale = useLocale();
   const styles = useStyles();
   const { strong } = useCardColors(dhikr.color);
+  const { showsArabic } = useAtomValue(readerSettingsAtom);
+  const name = formatDhikrName(dhikr, locale);
   return (
     <Touchable
-      aria-label={locale.t('adhkar.reader.doneLabel', { name: formatDhikrName(dhikr, locale) })}
+      aria-label={locale.t('adhkar.reader.doneLabel', { name })}
       aria-valuetext={locale.t('adhkar.progress.partial', {
         done: dhikr.repeatTarget,
         total: dhikr.repeatTarget,
@@ -41,12 +46,13 @@ export function CollapsedCard({ dhikr, onExpand, onOpenMenu }: CollapsedCardProp
       <View style={[styles.check, { backgroundColor: strong }]}>
         <Icon icon={CheckIcon} size={13} weight="bold" color="onPrimary" />
       </View>
-      <DhikrExcerpt
+      {showsArabic && getPassage(dhikr) === null ? (<DhikrExcerpt
         dhikr={dhikr}
         reservedWidth={2 * CARD_PADDING + CHECK_SIZE + GAP}
         color="textSecondary"
         style={styles.excerpt}
-      />
+      />) : (
+<Text color="textSecondary" scaling="limited" numberOfLines={1} style={styles.excerpt}>{name}</Text>)}
     </Touchable>
   );
 }

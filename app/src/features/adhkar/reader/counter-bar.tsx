@@ -1,103 +1,91 @@
-import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { useAtomValue, useSetAtom } from 'jotai/react';
+import { atom } from 'jotai/vanilla';
+import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
+import { findUndoTarget, markDoneAtom, undoCountAtom } from '../../../state/adhkar/reader-actions';
+import type { ReaderSession } from '../../../state/adhkar/reader-session';
 import { useLocale } from '../../../state/settings/locale';
-import { Icon } from '../../../ui/icons/icon';
+import { IconButton } from '../../../ui/controls/icon-button';
 import { Text } from '../../../ui/text/text';
-import { createStylesHook, useTheme } from '../../../ui/theme';
-import { CARD_RADIUS } from '../../../ui/tokens/layout';
-import { formatDhikrName } from '../format-dhikr';
-import { useCardColors } from './use-card-colors';
+import { createStylesHook } from '../../../ui/theme';
+import { BORDER_WIDTH, BUTTON_HEIGHT, CARD_RADIUS, GAP } from '../../../ui/tokens/layout';
+import type { CardHandlers } from './card-body';
+import { COUNT_BUTTON_HEIGHT, CountButton } from './count-button';
 
-const TINT_ALPHA_HEX = '2E';
-
-interface CounterBarProps {
-  dhikr: ResolvedDhikr;
-  count: number;
-  onPress: () => void;
-  onLongPress: () => void;
+interface CounterBarProps extends Pick<CardHandlers, 'onTap'> {
+  session: ReaderSession;
 }
 
-/** Shows the count, and is the button through which a screen reader counts. */
-export function CounterBar({ dhikr, count, onPress, onLongPress }: CounterBarProps): ReactNode {
-  const locale = useLocale();
-  const { t, formatNumber } = locale;
+/** The undo, count and done buttons for the current dhikr. It extends into the bottom safe area. */
+export function CounterBar({ session, onTap }: CounterBarProps): ReactNode {
+  const { t } = useLocale();
   const styles = useStyles();
-  const { strong } = useCardColors(dhikr.color);
-  const { colorScheme, hasLargeText } = useTheme();
-  // The dark theme tints the bar, because a solid light color is too bright at night.
-  const isTinted = colorScheme === 'dark';
-  const foreground = isTinted ? 'text' : 'onPrimary';
-  const backgroundColor = isTinted ? strong + TINT_ALPHA_HEX : strong;
-  const isDone = count === dhikr.repeatTarget;
+  const insets = useSafeAreaInsets();
+  const dhikr = useAtomValue(session.currentDhikrAtom);
+  const isReading = useAtomValue(session.pauseAtom)?.reason === 'reading';
+  const canUndo = useAtomValue(
+    useMemo(() => atom((get) => findUndoTarget(get, session) !== undefined), [session]),
+  );
+  const undoCount = useSetAtom(undoCountAtom);
+  const markDone = useSetAtom(markDoneAtom);
   return (
-    <Pressable
-      role="button"
-      aria-label={t(isDone ? 'adhkar.reader.doneLabel' : 'adhkar.reader.countLabel', {
-        name: formatDhikrName(dhikr, locale),
-      })}
-      aria-valuetext={t('adhkar.progress.partial', { done: count, total: dhikr.repeatTarget })}
-      aria-live="polite"
-      onPress={onPress}
-      onLongPress={onLongPress}
-      style={({ pressed }) => [styles.bar, { backgroundColor }, pressed && styles.pressed]}
-    >
-      <View style={styles.track}>
-        <View
-          style={[
-            styles.fill,
-            isTinted && { backgroundColor: strong, opacity: 0.26 },
-            { width: `${(count / dhikr.repeatTarget) * 100}%` },
-          ]}
-        />
-      </View>
-      {isDone && <Icon icon={CheckCircleIcon} weight="fill" color={foreground} />}
-      {!isDone && hasLargeText && <Icon icon={PlusIcon} weight="bold" color={foreground} />}
-      {!hasLargeText && (
-        <Text color={foreground} style={styles.label}>
-          {t(isDone ? 'common.done' : 'adhkar.reader.tapToCount')}
-        </Text>
-      )}
-      <View style={styles.figures}>
-        {count > 0 && (
-          <Text variant="title" weight="medium" color={foreground}>
-            {formatNumber(count)}
+    <View style={[styles.bar, { marginBottom: -insets.bottom, paddingBottom: insets.bottom + GAP }]}>
+      <IconButton
+        icon={ArrowUUpLeftIcon}
+        color="primary"
+        isDirectional
+        label={t('adhkar.reader.undoCount')}
+        isDisabled={!canUndo}
+        onPress={() => undoCount(session)}
+        style={styles.sideButton}
+      />
+      {dhikr ? (
+        <CountButton dhikr={dhikr} isReading={isReading} onPress={() => onTap(dhikr)} />
+      ) : (
+        <View style={styles.allDone}>
+          <Text weight="medium" color="primary" align="center" scaling="limited">
+            {t('adhkar.reader.allDone')}
           </Text>
-        )}
-        <Text weight="medium" color={foreground}>
-          {count > 0
-            ? t('adhkar.reader.ofTarget', { target: dhikr.repeatTarget })
-            : t('adhkar.reader.repetitions', { count: dhikr.repeatTarget })}
-        </Text>
-      </View>
-    </Pressable>
+        </View>
+      )}
+      <IconButton
+        icon={CheckIcon}
+        color="primary"
+        label={t('adhkar.reader.markDone')}
+        isDisabled={dhikr === null}
+        onPress={() => dhikr && markDone(session, dhikr)}
+        style={styles.sideButton}
+      />
+    </View>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, colorScheme }) => ({
   bar: {
-    minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 8,
-    paddingHorizontal: 20,
-    borderRadius: CARD_RADIUS,
-    overflow: 'hidden',
+    gap: GAP,
+    paddingTop: GAP,
+    paddingHorizontal: 16,
+    borderTopWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
   },
-  pressed: { opacity: 0.85 },
-  track: { position: 'absolute', inset: 0, flexDirection: 'row' },
-  fill: { backgroundColor: colors.onArtwork, opacity: 0.13 },
-  label: { flex: 1 },
-  figures: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    alignItems: 'baseline',
-    columnGap: 5,
+  sideButton: {
+    width: BUTTON_HEIGHT,
+    height: BUTTON_HEIGHT,
+    borderRadius: BUTTON_HEIGHT / 2,
+    backgroundColor: colorScheme === 'dark' ? colors.border : colors.surfaceVariant,
+  },
+  allDone: {
+    flex: 1,
+    minHeight: COUNT_BUTTON_HEIGHT,
+    justifyContent: 'center',
+    borderRadius: CARD_RADIUS,
+    backgroundColor: colors.primaryContainer,
   },
 }));

@@ -1,34 +1,27 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useStore } from 'jotai/react';
+import { useAtomValue } from 'jotai/react';
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
-import { findUnfinishedIndex } from '../../../state/adhkar/progress';
+import type { ReaderSession } from '../../../state/adhkar/reader-session';
 import { GAP, SCREEN_MARGIN } from '../../../ui/tokens/layout';
+import type { CardHandlers } from './card-body';
+import { CompletionState } from './completion-state';
 import { DhikrCard } from './dhikr-card';
-import { CURRENT_CARD_OFFSET, useAutoAdvance } from './use-auto-advance';
+import { useScrollSync } from './use-scroll-sync';
 
-interface DhikrListProps {
-  adhkar: ResolvedDhikr[];
-  linkedDhikrId?: string;
-  footer: ReactElement;
-  onOpenMenu: (dhikr: ResolvedDhikr) => void;
+interface DhikrListProps extends CardHandlers {
+  session: ReaderSession;
+  header: ReactElement | null;
 }
 
-export function DhikrList({ adhkar, linkedDhikrId, footer, onOpenMenu }: DhikrListProps): ReactNode {
-  const store = useStore();
+export function DhikrList({ session, header, onTap, onOpenSheet }: DhikrListProps): ReactNode {
+  const adhkar = useAtomValue(session.adhkarAtom);
+  const currentId = useAtomValue(session.currentDhikrAtom)?.id;
+  const expandedId = useAtomValue(session.expandedIdAtom);
   const listRef = useRef<FlashListRef<ResolvedDhikr>>(null);
-  const { advancePastDhikr, correctScrollOffset } = useAutoAdvance(listRef);
-
-  // The initialScrollIndex prop opens at a later card when cards are much taller than FlashList's estimate.
-  const scrollToInitialCard = (): void => {
-    const linkedIndex = adhkar.findIndex(({ id }) => id === linkedDhikrId);
-    const index = linkedIndex === -1 ? findUnfinishedIndex(store.get, adhkar, 0) : linkedIndex;
-    const viewOffset = index === linkedIndex || index === 0 ? 0 : CURRENT_CARD_OFFSET;
-    if (index === -1) listRef.current?.scrollToEnd({ animated: false });
-    else void listRef.current?.scrollToIndex({ index, viewOffset, animated: false });
-  };
+  const scrollHandlers = useScrollSync(listRef, session);
 
   // Shows a card that was added, restored or moved.
   const previousAdhkarRef = useRef(adhkar);
@@ -44,14 +37,16 @@ export function DhikrList({ adhkar, linkedDhikrId, footer, onOpenMenu }: DhikrLi
     ({ item }) => (
       <View style={styles.cell}>
         <DhikrCard
+          session={session}
           dhikr={item}
-          isLinked={item.id === linkedDhikrId}
-          onFinish={advancePastDhikr}
-          onOpenMenu={onOpenMenu}
+          isCurrent={item.id === currentId}
+          isExpanded={item.id === expandedId}
+          onTap={onTap}
+          onOpenSheet={onOpenSheet}
         />
       </View>
     ),
-    [linkedDhikrId, advancePastDhikr, onOpenMenu],
+    [session, currentId, expandedId, onTap, onOpenSheet],
   );
 
   return (
@@ -60,10 +55,11 @@ export function DhikrList({ adhkar, linkedDhikrId, footer, onOpenMenu }: DhikrLi
       data={adhkar}
       keyExtractor={({ id }) => id}
       renderItem={renderCard}
-      onLoad={scrollToInitialCard}
-      onCommitLayoutEffect={correctScrollOffset}
-      ListFooterComponent={footer}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.cell}
+      ListFooterComponent={<CompletionState session={session} />}
       ListFooterComponentStyle={styles.cell}
+      {...scrollHandlers}
     />
   );
 }

@@ -10,11 +10,10 @@ import { ScreenScrollView } from '../../../ui/screen/screen';
 
 interface EmptyCategoryProps {
   categoryId: CategoryId;
-  onAdd: () => void;
   onRestore: () => void;
 }
 
-export function EmptyCategory({ categoryId, onAdd, onRestore }: EmptyCategoryProps): ReactNode {
+export function EmptyCategory({ categoryId, onRestore }: EmptyCategoryProps): ReactNode {
   const { t } = useLocale();
   const navigation = useRootNavigation();
   return (
@@ -24,7 +23,7 @@ export function EmptyCategory({ categoryId, onAdd, onRestore }: EmptyCategoryPro
           icon={CATEGORY_ICONS[categoryId]}
           title={t('adhkar.mine.emptyTitle')}
           message={t('adhkar.mine.emptyMessage')}
-          action={{ icon: PlusIcon, label: t('adhkar.mine.add'), onPress: onAdd }}
+          action={{ icon: PlusIcon, label: t('adhkar.mine.add'), onPress: () => navigation.navigate('DhikrForm') }}
           secondaryAction={{
             label: t('adhkar.mine.browse'),
             onPress: () => navigation.popTo('Tabs', { screen: 'Adhkar' }),

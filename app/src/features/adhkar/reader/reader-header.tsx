@@ -1,75 +1,64 @@
 import { useAtomValue } from 'jotai/react';
-import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
-import { TextAaIcon } from 'phosphor-react-native/src/icons/TextAa';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { CategoryId } from '../../../domain/adhkar/categories';
+import { isRoutineId } from '../../../domain/adhkar/categories';
 import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
-import { getDueAdhkarAtom, getProgressAtom } from '../../../state/adhkar/progress';
+import { getDueAdhkarAtom } from '../../../state/adhkar/listed-adhkar';
+import { getProgressAtom } from '../../../state/adhkar/progress';
+import type { ReaderSession } from '../../../state/adhkar/reader-session';
+import { getScopeAtom } from '../../../state/adhkar/reader-settings';
+import { getRemainingMinutesAtom } from '../../../state/adhkar/remaining-time';
 import { useCount } from '../../../state/adhkar/use-count';
 import { useLocale } from '../../../state/settings/locale';
-import { IconButton } from '../../../ui/controls/icon-button';
 import { ProgressBar } from '../../../ui/feedback/progress-bar';
 import { ScreenHeader } from '../../../ui/screen/screen-header';
-import { createStylesHook } from '../../../ui/theme';
+import { createStylesHook, useTheme } from '../../../ui/theme';
 import { GAP, SCREEN_MARGIN } from '../../../ui/tokens/layout';
+import { formatProgress, formatRemainingTime } from '../format-progress';
 
 /** A longer category has one continuous bar. */
-const MAX_SEGMENT_COUNT = 40;
+const MAX_SEGMENT_COUNT = 25;
 const BAR_HEIGHT = 4;
 
-const Segment = memo(function Segment({ dhikr }: { dhikr: ResolvedDhikr }): ReactNode {
+const Segment = memo(function Segment({
+  dhikr,
+  isCurrent,
+}: {
+  dhikr: ResolvedDhikr;
+  isCurrent: boolean;
+}): ReactNode {
   const styles = useStyles();
-  const count = useCount(dhikr);
-  return (
-    <View
-      style={[styles.segment, count > 0 && styles.started, count === dhikr.repeatTarget && styles.done]}
-    />
-  );
+  const isDone = useCount(dhikr) === dhikr.repeatTarget;
+  return <View style={[styles.segment, isCurrent && styles.current, isDone && styles.done]} />;
 });
 
-interface ReaderHeaderProps {
-  categoryId: CategoryId;
-  onOpenOptions: () => void;
-  onOpenMenu: () => void;
-}
-
 /** The title and the progress of a category. */
-export function ReaderHeader({ categoryId, onOpenOptions, onOpenMenu }: ReaderHeaderProps): ReactNode {
-  const { t } = useLocale();
+export function ReaderHeader({ session, actions }: { session: ReaderSession; actions: ReactNode }): ReactNode {
+  const { categoryId } = session;
+  const { t, formatDetails } = useLocale();
+  const { hasLargeText } = useTheme();
   const styles = useStyles();
-  const { doneCount, totalCount, fraction } = useAtomValue(getProgressAtom(categoryId));
+  const progress = useAtomValue(getProgressAtom(categoryId));
+  const minutes = useAtomValue(getRemainingMinutesAtom(categoryId));
+  const scope = useAtomValue(getScopeAtom(categoryId));
   const adhkar = useAtomValue(getDueAdhkarAtom(categoryId));
+  const currentDhikr = useAtomValue(session.currentDhikrAtom);
+  const details = [
+    scope === 'essentials' && !hasLargeText && t('adhkar.scopes.essentials'),
+    formatProgress(progress, t),
+    isRoutineId(categoryId) && !progress.isComplete && formatRemainingTime(minutes, t),
+  ].filter((detail) => detail !== false);
   return (
     <>
-      <ScreenHeader
-        title={t(`adhkar.titles.${categoryId}`)}
-        subtitle={
-          doneCount === 0
-            ? t('adhkar.progress.total', { count: totalCount })
-            : t('adhkar.progress.partial', { done: doneCount, total: totalCount })
-        }
-        actionCount={2}
-        actions={
-          <>
-            <IconButton icon={TextAaIcon} label={t('adhkar.options.title')} onPress={onOpenOptions} />
-            <IconButton
-              icon={DotsThreeIcon}
-              weight="bold"
-              label={t('adhkar.reader.categoryMenu')}
-              onPress={onOpenMenu}
-            />
-          </>
-        }
-      />
+      <ScreenHeader title={t(`adhkar.titles.${categoryId}`)} subtitle={formatDetails(details)} actions={actions} />
       <View style={styles.progress}>
-        {totalCount > MAX_SEGMENT_COUNT ? (
-          <ProgressBar label={t('adhkar.progress.label')} progress={fraction} height={BAR_HEIGHT} />
+        {adhkar.length > MAX_SEGMENT_COUNT ? (
+          <ProgressBar label={t('adhkar.progress.label')} progress={progress.fraction} height={BAR_HEIGHT} />
         ) : (
           <View aria-hidden style={styles.segments}>
             {adhkar.map((dhikr) => (
-              <Segment key={dhikr.id} dhikr={dhikr} />
+              <Segment key={dhikr.id} dhikr={dhikr} isCurrent={dhikr === currentDhikr} />
             ))}
           </View>
         )}
@@ -82,6 +71,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   progress: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: GAP },
   segments: { flexDirection: 'row', gap: 3 },
   segment: { flex: 1, height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2, backgroundColor: colors.border },
-  started: { backgroundColor: colors.accent },
+  current: { backgroundColor: colors.accent },
   done: { backgroundColor: colors.primary },
 }));

@@ -1,5 +1,6 @@
 import { useAtom } from 'jotai/react';
-import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
+import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
+import { ScalesIcon } from 'phosphor-react-native/src/icons/Scales';
 import { SubtitlesIcon } from 'phosphor-react-native/src/icons/Subtitles';
 import { TextAaIcon } from 'phosphor-react-native/src/icons/TextAa';
 import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
@@ -16,6 +17,9 @@ import { Sheet, type SheetProps } from '../../../ui/sheets/sheet';
 export function ReaderOptionsSheet(sheetProps: Pick<SheetProps, 'isVisible' | 'onClose'>): ReactNode {
   const { t } = useLocale();
   const [settings, updateSettings] = useAtom(readerSettingsAtom);
+  // A card needs one text, so the transliteration replaces the Arabic if nothing else is shown.
+  const showArabic = (showsArabic: boolean): void =>
+    updateSettings({ showsArabic, ...(!showsArabic && !settings.showsTranslation && { showsTransliteration: true }) });
   return (
     <Sheet title={t('adhkar.options.title')} {...sheetProps}>
       <ListSection footer={t('adhkar.options.credit')}>
@@ -27,6 +31,7 @@ export function ReaderOptionsSheet(sheetProps: Pick<SheetProps, 'isVisible' | 'o
           onChange={(textSizePercent) => updateSettings({ textSizePercent })}
           {...TEXT_SIZE_PERCENT_RANGE}
         />
+        <SwitchRow icon={BookOpenTextIcon} title={t('adhkar.options.arabic')} value={settings.showsArabic} onChange={showArabic} />
         <SwitchRow
           icon={TranslateIcon}
           title={t('adhkar.options.translation')}
@@ -39,11 +44,14 @@ export function ReaderOptionsSheet(sheetProps: Pick<SheetProps, 'isVisible' | 'o
           value={settings.showsTransliteration}
           onChange={(showsTransliteration) => updateSettings({ showsTransliteration })}
         />
+      </ListSection>
+      <ListSection>
         <SwitchRow
-          icon={SparkleIcon}
-          title={t('adhkar.options.virtue')}
-          value={settings.showsVirtue}
-          onChange={(showsVirtue) => updateSettings({ showsVirtue })}
+          icon={ScalesIcon}
+          title={t('adhkar.options.hideDisputed')}
+          subtitle={t('adhkar.options.hideDisputedHint')}
+          value={settings.hidesDisputed}
+          onChange={(hidesDisputed) => updateSettings({ hidesDisputed })}
         />
       </ListSection>
     </Sheet>

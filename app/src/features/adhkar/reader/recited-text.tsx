@@ -1,69 +1,46 @@
-import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
-import { getDhikrMeaning, getDhikrTransliteration } from '@remembrance/content/adhkar/segments';
-import type { Dhikr } from '@remembrance/content/types/adhkar';
+import { listSegments } from '@remembrance/content/adhkar/segments';
+import type { Dhikr, DhikrSegment } from '@remembrance/content/types/adhkar';
 import { useAtomValue } from 'jotai/react';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
+import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
 import { splitByDirection } from '../../../domain/adhkar/text-direction';
 import { readerSettingsAtom } from '../../../state/adhkar/reader-settings';
-import { usePassageTranslation, useTransliteration } from '../../../state/editions/passage-editions';
-import { useLocale } from '../../../state/settings/locale';
-import { StarDivider } from '../../../ui/ornaments/star-divider';
 import { ArabicText } from '../../../ui/text/arabic-text';
 import { QuranPassage } from '../../../ui/text/quran-passage';
 import { Text } from '../../../ui/text/text';
+import { InterleavedText, NeedMarker, SegmentArabic, type TextLayout } from './interleaved-text';
 
-const ENGLISH_TEXT_PROPS = {
-  direction: 'ltr',
-  align: 'center',
-  accessibilityLanguage: 'en',
-} as const;
-
-/** Adds a zero-width space, because a line does not break before the marks for ayn and hamza. */
-function allowHyphenBreaks(transliteration: string): string {
-  return transliteration.replace(/-(?=[‘’])/g, '-\u200b');
+/** Joins each run of phrases that no need marker interrupts. */
+function joinPhrases(segments: DhikrSegment[]): DhikrSegment[] {
+  const paragraphs: DhikrSegment[] = [];
+  for (const segment of segments) {
+    const lastParagraph = paragraphs.at(-1);
+    if (lastParagraph?.kind === 'phrase' && !lastParagraph.isFollowedByNeed)
+      paragraphs.splice(-1, 1, { ...segment, text: `${lastParagraph.text} ${segment.text}` });
+    else paragraphs.push(segment);
+  }
+  return paragraphs;
 }
 
-/** The wording of a catalog entry, with the transliteration and meaning that the reader's options select. */
-export function CatalogText({ original }: { original: Dhikr }): ReactNode {
-  const { textSizePercent, showsTranslation, showsTransliteration } = useAtomValue(readerSettingsAtom);
-  const { language } = useLocale();
-  const { text, quran } = resolveDhikrText(original);
-  const translation = usePassageTranslation(showsTranslation && quran !== null);
-  const transliteration = useTransliteration(showsTransliteration && quran !== null);
-  const scale = textSizePercent / 100;
+function ContinuousArabic({ original, scale }: { original: Dhikr; scale: number }): ReactNode {
+  const segments = listSegments(original);
+  const verses = segments.filter((segment) => segment.kind === 'verse');
   return (
     <>
-      {quran?.basmala && (
-        <ArabicText variant="quran" align="center" scale={scale * 0.85}>
-          {quran.basmala}
-        </ArabicText>
-      )}
-      {quran ? (
-        <QuranPassage verses={quran.verses} align="center" scale={scale} />
-      ) : (
-        <ArabicText align="center" scale={scale}>
-          {text}
-        </ArabicText>
-      )}
-      {(showsTransliteration || showsTranslation) && <StarDivider />}
-      {showsTransliteration && (
-        <Text {...ENGLISH_TEXT_PROPS} color="accentText" scale={scale * 0.94}>
-          {allowHyphenBreaks(getDhikrTransliteration(original, transliteration))}
-        </Text>
-      )}
-      {showsTranslation && (
-        <Text {...ENGLISH_TEXT_PROPS} color="textSecondary" scale={scale}>
-          {getDhikrMeaning(original, language, translation)}
-        </Text>
-      )}
+      {joinPhrases(segments.filter(({ kind }) => kind !== 'verse')).map((segment, index) => (
+        <Fragment key={index}>
+          <SegmentArabic segment={segment} align="center" scale={scale} />
+          <NeedMarker segment={segment} />
+        </Fragment>
+      ))}
+      {verses.length > 0 && <QuranPassage verses={verses} align="center" scale={scale} />}
     </>
   );
 }
 
 /** A text that the user wrote. Each paragraph takes the direction and font of its own language. */
-export function UserText({ text }: { text: string }): ReactNode {
-  const scale = useAtomValue(readerSettingsAtom).textSizePercent / 100;
+function UserText({ text, scale }: { text: string; scale: number }): ReactNode {
   return splitByDirection(text).map((block, index) =>
     block.direction === 'rtl' ? (
       <ArabicText key={index} align="center" scale={scale}>
@@ -74,5 +51,21 @@ export function UserText({ text }: { text: string }): ReactNode {
         {block.text}
       </Text>
     ),
+  );
+}
+
+/** The words of `dhikr`, in the forms that the reading options select. */
+export function RecitedText({
+  dhikr,
+  align = 'start',
+  scale = 1,
+}: { dhikr: ResolvedDhikr } & Partial<TextLayout>): ReactNode {
+  const { textSizePercent, showsTranslation, showsTransliteration } = useAtomValue(readerSettingsAtom);
+  const textScale = (scale * textSizePercent) / 100;
+  if (dhikr.userText !== null) return <UserText text={dhikr.userText} scale={textScale} />;
+  return showsTranslation || showsTransliteration ? (
+    <InterleavedText original={dhikr.original} align={align} scale={textScale} />
+  ) : (
+    <ContinuousArabic original={dhikr.original} scale={textScale} />
   );
 }

@@ -1,0 +1,89 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useAtomValue } from 'jotai/react';
+import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
+import { EyeClosedIcon } from 'phosphor-react-native/src/icons/EyeClosed';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { TextAaIcon } from 'phosphor-react-native/src/icons/TextAa';
+import { use, type ReactElement, type ReactNode } from 'react';
+
+import { isRoutineId, PERSONAL_CATEGORY_ID, type CategoryId } from '../../../domain/adhkar/categories';
+import { useRootNavigation } from '../../../routes/root-routes';
+import type { ReaderSession } from '../../../state/adhkar/reader-session';
+import { getScopeAtom, hidesDisputedAtom } from '../../../state/adhkar/reader-settings';
+import { useLocale } from '../../../state/settings/locale';
+import { IconButton } from '../../../ui/controls/icon-button';
+import { Screen, ScreenBarContext } from '../../../ui/screen/screen';
+import { useTheme } from '../../../ui/theme';
+import type { CardHandlers } from './card-body';
+import { CounterBar } from './counter-bar';
+import { DhikrList } from './dhikr-list';
+import { ReaderHeader } from './reader-header';
+import type { OpenSheet } from './reader-sheet';
+import { ScopeSwitch } from './scope-switch';
+
+function renderListHeader(categoryId: CategoryId): ReactElement | null {
+  return isRoutineId(categoryId) ? <ScopeSwitch routineId={categoryId} /> : null;
+}
+
+interface CardListScreenProps extends Pick<CardHandlers, 'onTap'> {
+  session: ReaderSession;
+  banner: ReactNode;
+  playbackBar: ReactNode;
+  onOpenSheet: OpenSheet;
+  onEyesFree: () => void;
+}
+
+export function CardListScreen({
+  session,
+  banner,
+  playbackBar,
+  onTap,
+  onOpenSheet,
+  onEyesFree,
+}: CardListScreenProps): ReactNode {
+  const { categoryId } = session;
+  const { t } = useLocale();
+  const { hasLargeText } = useTheme();
+  const { navigate } = useRootNavigation();
+  const scope = useAtomValue(getScopeAtom(categoryId));
+  const hidesDisputed = useAtomValue(hidesDisputedAtom);
+  const isFocused = useIsFocused();
+  const screenBar = use(ScreenBarContext);
+  const isPersonal = categoryId === PERSONAL_CATEGORY_ID;
+  const actions = (
+    <>
+      {isPersonal && (
+        <IconButton icon={PlusIcon} label={t('adhkar.mine.add')} onPress={() => navigate('DhikrForm')} />
+      )}
+      {!isPersonal && !hasLargeText && (
+        <IconButton icon={EyeClosedIcon} label={t('adhkar.eyesFree.title')} onPress={onEyesFree} />
+      )}
+      <IconButton icon={TextAaIcon} label={t('adhkar.options.title')} onPress={() => onOpenSheet('options')} />
+      <IconButton
+        icon={DotsThreeIcon}
+        weight="bold"
+        label={t('adhkar.reader.categoryMenu')}
+        onPress={() => onOpenSheet('categoryMenu')}
+      />
+    </>
+  );
+  return (
+    // The undo bar goes above the counter: below it, Undo would appear under the counting finger.
+    <ScreenBarContext value={null}>
+      <Screen>
+        <ReaderHeader session={session} actions={actions} />
+        {banner}
+        <DhikrList
+          key={`${scope}/${hidesDisputed}`}
+          session={session}
+          header={renderListHeader(categoryId)}
+          onTap={onTap}
+          onOpenSheet={onOpenSheet}
+        />
+        {playbackBar}
+        {isFocused && screenBar}
+        <CounterBar session={session} onTap={onTap} />
+      </Screen>
+    </ScreenBarContext>
+  );
+}

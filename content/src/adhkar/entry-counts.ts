@@ -1,0 +1,30 @@
+import type { AdhkarCategoryId } from '../types/adhkar';
+
+/** The length of each `listAdhkar` result, for a screen that loads no category. */
+export const ENTRY_COUNTS: Record<AdhkarCategoryId, number> = {
+  morning: 25,
+  evening: 24,
+  'after-prayer': 16,
+  sleep: 19,
+  waking: 7,
+  home: 9,
+  food: 10,
+  travel: 14,
+  'daily-life': 35,
+  ablution: 4,
+  adhan: 4,
+  mosque: 6,
+  'in-prayer': 42,
+  istikhara: 1,
+  praise: 18,
+  'quranic-supplications': 49,
+  supplications: 52,
+  'ruqyah-quran': 24,
+  'ruqyah-sunnah': 16,
+  distress: 23,
+  illness: 9,
+  funeral: 14,
+  weather: 9,
+  fasting: 7,
+  'hajj-umrah': 12,
+};
