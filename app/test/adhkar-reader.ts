@@ -1,4 +1,4 @@
-import { getDhikr } from '@remembrance/content/adhkar/catalog';
+import { getDhikr, getHadithDhikr } from '@remembrance/content/adhkar/catalog';
 import { getDhikrTitle } from '@remembrance/content/adhkar/localized-texts';
 import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
 import { screen } from '@testing-library/react-native';
@@ -8,9 +8,10 @@ import { enterText, pressButton, renderApp } from './render-app';
 
 export const getTitle = (dhikrId: string) => getDhikrTitle(getDhikr(dhikrId), 'en');
 export const getText = (dhikrId: string) => resolveDhikrText(getDhikr(dhikrId)).plainText;
+export const getFirstPhrase = (dhikrId: string) => getHadithDhikr(dhikrId).phrases[0].text;
 export const getCounter = (name: string) => screen.getByLabelText(new RegExp(`^(Count|Done): ${name}$`));
 export const listCardNames = () =>
-  screen.getAllByLabelText(/^Count: /).map(({ props }) => props.accessibilityLabel.replace('Count: ', ''));
+  screen.getAllByLabelText(/^Options: /).map(({ props }) => props.accessibilityLabel.replace('Options: ', ''));
 
 /** Opens the category of `dhikrId` with that card moved to the top. */
 export function renderCard(dhikrId: string) {

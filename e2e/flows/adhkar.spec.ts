@@ -3,9 +3,10 @@ import { getDhikr, listAdhkar } from '@remembrance/content/adhkar/catalog';
 import { getDhikrTitle } from '@remembrance/content/adhkar/localized-texts';
 
 import { expect, test } from '../support/fixtures';
+import { swipeBetween, swipeLeft } from '../support/swipe';
 
-/** The lowest position of a card's title when the card is at the top of the list, or follows a collapsed one. */
-const FIRST_TITLE_Y = 145;
+/** The lowest position of a card's title when the card follows the scope switch, or another card. */
+const FIRST_TITLE_Y = 201;
 const SECOND_TITLE_Y = 217;
 
 async function expectTitleNear(page: Page, dhikrId: string, maxY: number) {
@@ -20,7 +21,7 @@ async function expectTitleNear(page: Page, dhikrId: string, maxY: number) {
 test('a link opens the reader at its dhikr', async ({ openApp, page }) => {
   await openApp('adhkar/morning?dhikrId=morning-hasbiyallah');
 
-  await expectTitleNear(page, 'morning-hasbiyallah', FIRST_TITLE_Y);
+  await expectTitleNear(page, 'morning-hasbiyallah', SECOND_TITLE_Y);
 });
 
 test('a tap on the text finishes a card, and the next card moves below its collapsed row', async ({
@@ -53,4 +54,49 @@ test('a drag changes the order of the reader', async ({ openApp, page, pressCont
   await pressControl('Done');
 
   await expectTitleNear(page, second!.id, FIRST_TITLE_Y);
+});
+
+test('a swipe finishes a card of three repetitions', async ({ openApp, page }) => {
+  await openApp('adhkar/sleep');
+
+  await swipeLeft(page);
+
+  await expect(page.getByRole('button', { name: 'Done: Surah al-Ikhlas' })).toBeVisible();
+});
+
+test('a swipe up finishes a dhikr in eyes-free mode', async ({ openApp, page, pressControl }) => {
+  await openApp('adhkar/sleep');
+  await pressControl('Eyes-free mode');
+
+  await swipeBetween(page, { x: 195, y: 720 }, { x: 195, y: 500 });
+
+  await expect(page.getByRole('button', { name: 'Done: Surah al-Ikhlas' })).toBeVisible();
+});
+
+test('the counter follows the card that is scrolled into view', async ({ openApp, page }) => {
+  await openApp('adhkar/sleep');
+  await page.getByText(/^Say, "He is Allah/).waitFor();
+
+  await page.getByRole('heading', { name: 'Surah al-Falaq' }).evaluate((title) => title.scrollIntoView());
+
+  await expect(page.getByRole('button', { name: 'Count: Surah al-Falaq' })).toBeInViewport();
+});
+
+test('finishing the last card scrolls back to a skipped one', async ({ openApp, page, pressControl }) => {
+  await openApp('adhkar/morning?dhikrId=morning-salawat');
+
+  await pressControl('Mark as done');
+  await page.evaluate('fakes.clock.advanceBy(1000)');
+
+  await expectTitleNear(page, 'morning-ayat-al-kursi', FIRST_TITLE_Y);
+});
+
+test('the text size stepper stays in place from 100% to 200%', async ({ openApp, page }) => {
+  await openApp('settings/appearance');
+  const button = page.getByRole('button', { name: 'Increase: Text size' });
+  const initialBox = await button.boundingBox();
+
+  while (await button.isEnabled()) await button.click();
+
+  expect(await button.boundingBox()).toEqual(initialBox);
 });

@@ -78,6 +78,7 @@ defineShareScene(
   { kind: 'verse', surah: 2, ayah: 255 },
   { backgroundId: 'dawn', imageFormat: 'story' },
 );
+defineShareScene('series', { kind: 'dhikr', catalogId: 'sleep-al-mulk' }, {});
 defineShareScene('longest', { kind: 'verse', surah: 2, ayah: 282 }, {});
 
 defineScene('cards-share-feed-image', async (context) => {

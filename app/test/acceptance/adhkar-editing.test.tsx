@@ -18,7 +18,7 @@ it('marks an edited text, and neither shows nor copies its citation', async () =
   expect(screen.getByText(/Abu Dawud 5088/)).toBeOnTheScreen();
 
   await editText(getTitle('morning-no-harm'), 'My wording');
-  await chooseCardAction(getTitle('morning-no-harm'), 'Copy text');
+  await chooseCardAction('My wording', 'Copy text');
 
   expect(screen.getByText('Edited by you')).toBeOnTheScreen();
   expect(screen.queryByText(/Abu Dawud 5088/)).toBeNull();

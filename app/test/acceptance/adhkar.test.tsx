@@ -5,7 +5,7 @@ import {
   chooseCardAction,
   editText,
   getCounter,
-  getText,
+  getFirstPhrase,
   getTitle,
   listCardNames,
   renderCard,
@@ -44,7 +44,7 @@ it('acceptance check 4: keeps a green entry with a target of 10 after a relaunch
 it('acceptance check 5: edits the copy of an evening card and leaves the original unchanged', async () => {
   await renderCard('evening-no-harm');
 
-  await fireEvent(screen.getByText(getText('evening-no-harm')), 'longPress');
+  await fireEvent(screen.getByText(getFirstPhrase('evening-no-harm')), 'longPress');
   await pressButton('Copy to My Adhkar');
   await pressButton('Back');
   await openTab('Adhkar');
@@ -54,7 +54,7 @@ it('acceptance check 5: edits the copy of an evening card and leaves the origina
 
   await pressButton('Back');
   await pressButton(/^Evening adhkar/);
-  expect(screen.getByText(getText('evening-no-harm'))).toBeOnTheScreen();
+  expect(screen.getByText(getFirstPhrase('evening-no-harm'))).toBeOnTheScreen();
 });
 
 it('acceptance check 6: returns a deleted card in the original order after "Restore defaults"', async () => {

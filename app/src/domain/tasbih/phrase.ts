@@ -1,3 +1,4 @@
+import type { EditionLanguage } from '@remembrance/content/types/edition';
 import { z } from 'zod';
 
 import { targetSchema } from '../adhkar/form-fields';
@@ -21,7 +22,7 @@ export interface TasbihPhrase {
   id: string;
   text: string;
   /** Null for a text that the user wrote or edited. */
-  meaning: string | null;
+  meaning: { text: string; language: EditionLanguage } | null;
   target: number;
 }
 

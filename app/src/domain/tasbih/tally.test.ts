@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { BEAD_COUNT, getRoundProgress } from './tally';
+import { BEAD_COUNT, changeTallyTarget, getRoundProgress, getTallyProgress } from './tally';
 
 it.each([
   [0, 0, 0],
@@ -27,4 +27,15 @@ it('fills the ring only at the target', () => {
 
 it('counts one bead at the first tap of a long round', () => {
   expect(getRoundProgress(1, 1000).countedBeadCount).toBe(1);
+});
+
+it('keeps the number of rounds through any change of target', () => {
+  const targetArbitrary = fc.integer({ min: 1, max: 100 });
+  fc.assert(
+    fc.property(fc.nat(500), targetArbitrary, targetArbitrary, (sessionCount, oldTarget, newTarget) => {
+      const tally = changeTallyTarget({ sessionCount, lifetimeCount: 0 }, oldTarget, newTarget);
+
+      expect(getTallyProgress(tally, newTarget).roundCount).toBe(Math.floor(sessionCount / oldTarget));
+    }),
+  );
 });

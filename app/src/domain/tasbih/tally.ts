@@ -6,6 +6,8 @@ export const tallySchema = z.object({
   /** The taps since the last reset. */
   sessionCount: z.int().nonnegative(),
   lifetimeCount: z.int().nonnegative(),
+  /** The part of the session that was counted towards earlier targets. */
+  earlier: z.object({ tapCount: z.int().nonnegative(), roundCount: z.int().nonnegative() }).optional(),
 });
 
 export type Tally = z.infer<typeof tallySchema>;
@@ -20,16 +22,32 @@ export interface RoundProgress {
   countedBeadCount: number;
 }
 
-export function addToTally({ sessionCount, lifetimeCount }: Tally, step: 1 | -1): Tally {
-  return { sessionCount: sessionCount + step, lifetimeCount: Math.max(0, lifetimeCount + step) };
+export function addToLifetime(tally: Tally, step: 1 | -1): Tally {
+  return { ...tally, lifetimeCount: Math.max(0, tally.lifetimeCount + step) };
 }
 
-export function getRoundProgress(sessionCount: number, target: number): RoundProgress {
-  if (sessionCount === 0) return { count: 0, roundCount: 0, countedBeadCount: 0 };
-  const count = ((sessionCount - 1) % target) + 1;
+export function addToTally(tally: Tally, step: 1 | -1): Tally {
+  return { ...addToLifetime(tally, step), sessionCount: tally.sessionCount + step };
+}
+
+export function getRoundProgress(tapCount: number, target: number): RoundProgress {
+  if (tapCount <= 0) return { count: 0, roundCount: 0, countedBeadCount: 0 };
+  const count = ((tapCount - 1) % target) + 1;
   return {
     count,
-    roundCount: Math.floor(sessionCount / target),
+    roundCount: Math.floor(tapCount / target),
     countedBeadCount: Math.max(1, Math.floor((count * BEAD_COUNT) / target)),
   };
+}
+
+export function getTallyProgress({ sessionCount, earlier }: Tally, target: number): RoundProgress {
+  const progress = getRoundProgress(sessionCount - (earlier?.tapCount ?? 0), target);
+  return { ...progress, roundCount: progress.roundCount + (earlier?.roundCount ?? 0) };
+}
+
+/** Keeps the number of finished rounds. The round in progress continues if its count is below `newTarget`. */
+export function changeTallyTarget(tally: Tally, oldTarget: number, newTarget: number): Tally {
+  const { count, roundCount } = getTallyProgress(tally, oldTarget);
+  const continuedCount = count < Math.min(oldTarget, newTarget) ? count : 0;
+  return { ...tally, earlier: { tapCount: tally.sessionCount - continuedCount, roundCount } };
 }

@@ -8,6 +8,7 @@ import { tasbihPhrasesAtom } from '../../state/tasbih/phrases';
 import { Touchable } from '../../ui/controls/touchable';
 import { useCardStyle } from '../../ui/surfaces/card';
 import { ArabicText } from '../../ui/text/arabic-text';
+import { ScriptText } from '../../ui/text/script-text';
 import { Text } from '../../ui/text/text';
 import { EmptyTargetList } from './empty-target-list';
 import { useSelectTarget } from './use-select-target';
@@ -31,9 +32,9 @@ export function TargetPhraseList(): ReactNode {
         </Text>
       )}
       {!readsArabic && meaning !== null && (
-        <Text variant="caption" color="textSecondary" align="center">
-          {meaning}
-        </Text>
+        <ScriptText language={meaning.language} variant="caption" color="textSecondary" align="center">
+          {meaning.text}
+        </ScriptText>
       )}
     </Touchable>
   ));

@@ -1,6 +1,6 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { TextAaIcon } from 'phosphor-react-native/src/icons/TextAa';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { TEXT_SCALE_PERCENT_RANGE, THEME_PREFERENCES } from '../../domain/settings/display-settings';
 import { useLocale } from '../../state/settings/locale';
@@ -10,6 +10,7 @@ import { ListSection, SectionTitle } from '../../ui/lists/list-section';
 import { StepperRow } from '../../ui/lists/stepper-row';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
+import { ThemeProvider, useTheme } from '../../ui/theme';
 import { AccentSection } from './accent-section';
 import { BackgroundSection } from './background-section';
 import { IconSection } from './icon-section';
@@ -18,7 +19,11 @@ export function AppearanceScreen(): ReactNode {
   const { t } = useLocale();
   const settings = useAtomValue(displaySettingsAtom);
   const updateSettings = useSetAtom(updateDisplaySettingsAtom);
+  const theme = useTheme();
+  // The stepper and all above it keep their size, so that it stays under the finger.
+  const [initialTextScale] = useState(theme.appTextScale);
   return (
+<ThemeProvider {...theme} appTextScale={initialTextScale}>
     <Screen>
       <ScreenHeader title={t('appearance.title')} />
       <ScreenScrollView>
@@ -39,10 +44,11 @@ export function AppearanceScreen(): ReactNode {
             onChange={(textScalePercent) => updateSettings({ textScalePercent })}
           />
         </ListSection>
-        <AccentSection />
+<ThemeProvider {...theme}>
+<AccentSection />
         <IconSection />
-        <BackgroundSection />
+        <BackgroundSection /></ThemeProvider>
       </ScreenScrollView>
-    </Screen>
+    </Screen></ThemeProvider>
   );
 }

@@ -29,6 +29,8 @@ interface CardImageProps {
   backgroundId: BackgroundId;
   feedImageUrl?: string;
   previewHeight: number;
+  /** Gives every image of a series the panel, whatever its length. */
+  isInSeries: boolean;
 }
 
 /**
@@ -43,6 +45,7 @@ export function CardImage({
   backgroundId,
   feedImageUrl,
   previewHeight,
+  isInSeries,
 }: CardImageProps): ReactNode {
   const styles = useStyles();
   const toPoints = (pixels: number): number => pixels / PixelRatio.get();
@@ -53,7 +56,7 @@ export function CardImage({
   const previewScale = previewHeight / height;
 
   const meaningLength = showsMeaning ? (description.meaning?.length ?? 0) : 0;
-  const hasPanel = description.text.length + meaningLength > maxLength;
+  const hasPanel = isInSeries || description.text.length + meaningLength > maxLength;
   const area = hasPanel ? panel : TEXT_AREAS[variant];
   const padding = hasPanel ? toPoints(PANEL_PADDING_PIXELS) : 0;
 
@@ -67,7 +70,7 @@ export function CardImage({
             style={hasPanel && [styles.panel, { padding, backgroundColor: background.baseColor }]}
           >
             <FittedBox
-              key={`${format}-${showsMeaning}`}
+              key={`${format}/${meaningLength}/${description.citation}`}
               width={toPoints(area.width) - 2 * padding}
               height={toPoints(area.height) - 2 * padding}
               maxScale={toPoints(pixelsPerPoint)}

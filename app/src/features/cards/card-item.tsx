@@ -13,17 +13,18 @@ import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
 import { CARD_PADDING } from '../../ui/tokens/layout';
 import { SurfaceCardText } from './card-text';
-import { LikeButton } from './like-button';
+import { LikeButton, type LikeButtonProps } from './like-button';
 
 interface CardItemProps {
   card: Card;
   title: string;
   banner?: ReactNode;
   footer?: ReactNode;
+  guardLikePress?: LikeButtonProps['guardPress'];
 }
 
 /** A card on Home or in a list, with like and share. */
-export function CardItem({ card, title, banner, footer }: CardItemProps): ReactNode {
+export function CardItem({ card, title, banner, footer, guardLikePress }: CardItemProps): ReactNode {
   const locale = useLocale();
   const { navigate } = useRootNavigation();
   const { hasLargeText } = useTheme();
@@ -37,7 +38,7 @@ export function CardItem({ card, title, banner, footer }: CardItemProps): ReactN
         <Text role="heading" variant="caption" weight="medium" color="accentText" style={styles.title}>
           {hasCitationInTitle ? locale.formatDetails([title, citation]) : title}
         </Text>
-        <LikeButton card={card} />
+        <LikeButton card={card} guardPress={guardLikePress} />
         <IconButton
           icon={ExportIcon}
           size={22}

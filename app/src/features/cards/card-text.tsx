@@ -6,6 +6,7 @@ import type { CardDescription } from '../../state/cards/describe-card';
 import { StarDivider } from '../../ui/ornaments/star-divider';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { QuranPassage } from '../../ui/text/quran-passage';
+import { ScriptText } from '../../ui/text/script-text';
 import { Text, type TextProps } from '../../ui/text/text';
 
 const TEXT_GAP = 6;
@@ -26,9 +27,10 @@ interface CardTextProps {
 type WordingProps = Pick<TextProps, 'color' | 'scale' | 'scaling'> & Pick<CardTextProps, 'description'>;
 
 function Wording({ description, ...styleProps }: WordingProps): ReactNode {
-  const { quran } = description;
+  const { isQuran, segments } = description;
   const textProps = { ...styleProps, align: 'center' } as const;
-  if (quran === null) {
+  if (description.text === '') return null;
+  if (!isQuran) {
     const lines = description.text.split('\n');
     return splitByDirection(lines.join(lines.length > MAX_LINE_COUNT ? ' ' : '\n')).map(
       ({ text, direction }, index) =>
@@ -43,18 +45,21 @@ function Wording({ description, ...styleProps }: WordingProps): ReactNode {
         ),
     );
   }
+  const verses = segments.flatMap(({ text, ayah }) => (ayah === undefined ? [] : { text, ayah }));
+  // A basmala, or the first part of a verse that continues in the next image.
+  const unnumberedTexts = segments.flatMap(({ text, ayah }) => (ayah === undefined && text !== '' ? text : []));
   return (
     <>
-      {quran.basmala !== null && (
-        <ArabicText variant="quran" {...textProps}>
-          {quran.basmala}
+      {unnumberedTexts.map((text) => (
+        <ArabicText key={text} variant="quran" {...textProps}>
+          {text}
         </ArabicText>
-      )}
-      <QuranPassage
-        verses={quran.verses}
+      ))}
+      {verses.length > 0 && (<QuranPassage
+        verses={verses}
         ornamentColor={textProps.color === 'onArtwork' ? 'onArtworkAccent' : 'accent'}
         {...textProps}
-      />
+      />)}
     </>
   );
 }
@@ -65,9 +70,9 @@ export function SurfaceCardText({ description, showsMeaning }: CardTextProps): R
     <View style={{ gap: TEXT_GAP }}>
       <Wording description={description} scale={0.88} />
       {showsMeaning && description.meaning !== null ? (
-        <Text color="textSecondary" align="center" direction="ltr">
+        <ScriptText language={description.meaningLanguage} color="textSecondary" align="center">
           {description.meaning}
-        </Text>
+        </ScriptText>
       ) : (
         <StarDivider />
       )}
@@ -94,16 +99,15 @@ export function ArtworkCardText({
         </View>
       </View>
       {meaning !== null && (
-        <Text
+        <ScriptText
+          language={description.meaningLanguage}
           color="onArtworkSecondary"
-          weight="light"
           align="center"
-          direction="ltr"
           scale={scale}
           scaling={scaling}
         >
           {meaning}
-        </Text>
+        </ScriptText>
       )}
       {citation !== null && (
         <Text variant="caption" color="onArtworkAccent" align="center" scale={scale} scaling={scaling}>

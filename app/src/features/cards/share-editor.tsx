@@ -10,11 +10,13 @@ import type { BackgroundId } from '../../domain/appearance/appearance';
 import { IMAGE_FORMATS, IMAGE_SIZES } from '../../domain/cards/card-settings';
 import { cardSettingsAtom, updateCardSettingsAtom } from '../../state/cards/card-settings';
 import { formatSharedText, type CardDescription } from '../../state/cards/describe-card';
+import { describeImages } from '../../state/cards/describe-images';
 import { copyTextAtom, shareTextAtom, shareViewImageAtom } from '../../state/core/sharing';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
 import { Chip } from '../../ui/controls/chip';
 import { IconButton } from '../../ui/controls/icon-button';
+import { PeriodSwitcher } from '../../ui/controls/period-switcher';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { ThumbnailOption } from '../../ui/controls/thumbnail-option';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
@@ -24,7 +26,8 @@ import { BackgroundOptions } from './background-options';
 import { CardImage } from './card-image';
 import { useFeedImageUrl } from './use-feed-image-url';
 
-const MAX_PREVIEW_HEIGHT_FRACTION = 0.5;
+/** The preview takes the height that the options leave. The screen scrolls only if that is less than this. */
+const MIN_PREVIEW_HEIGHT = 140;
 
 export function ShareEditor({
   description,
@@ -33,8 +36,9 @@ export function ShareEditor({
   description: CardDescription;
   imageKey?: string;
 }): ReactNode {
-  const { t, readsArabic } = useLocale();
-  const { width, height } = useWindowDimensions();
+  const locale = useLocale();
+  const { t, readsArabic } = locale;
+  const { width } = useWindowDimensions();
   const { backgroundId, imageFormat } = useAtomValue(cardSettingsAtom);
   const updateSettings = useSetAtom(updateCardSettingsAtom);
   const shareViewImage = useSetAtom(shareViewImageAtom);
@@ -44,11 +48,19 @@ export function ShareEditor({
   const [usesFeedImage, setUsesFeedImage] = useState(feedImageUrl !== undefined);
   const [showsMeaning, setShowsMeaning] = useState(!readsArabic);
   const [isSharing, setIsSharing] = useState(false);
+  const [requestedImageIndex, setRequestedImageIndex] = useState(0);
+  const [availableHeight, setAvailableHeight] = useState(MIN_PREVIEW_HEIGHT);
   const imageView = useRef<ViewInstance>(null);
 
   const size = IMAGE_SIZES[imageFormat];
   const fullWidthHeight = ((width - 2 * SCREEN_MARGIN) * size.height) / size.width;
   const text = formatSharedText(description, showsMeaning);
+  const images = describeImages(description, { format: imageFormat, showsMeaning }, locale);
+  const imageIndex = Math.min(requestedImageIndex, images.length - 1);
+  const imagePosition = { imageNumber: imageIndex + 1, imageCount: images.length };
+
+  const stepImage = (step: number): void =>
+    setRequestedImageIndex((imageIndex + step + images.length) % images.length);
 
   const selectBackground = (id: BackgroundId): void => {
     updateSettings({ backgroundId: id });
@@ -60,6 +72,7 @@ export function ShareEditor({
     setIsSharing(true);
     await shareViewImage(imageView.current, { fileName: 'card', size });
     setIsSharing(false);
+    stepImage(1);
   };
 
   return (
@@ -71,17 +84,27 @@ export function ShareEditor({
         }
       />
       <ScreenScrollView contentContainerStyle={styles.content}>
-        <View style={styles.preview}>
+        <View style={styles.previewArea} onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}>
+<View style={styles.preview}>
           <CardImage
             ref={imageView}
-            description={description}
+            description={images[imageIndex] ?? description}
+            isInSeries={images.length > 1}
             showsMeaning={showsMeaning}
             format={imageFormat}
             backgroundId={backgroundId}
             feedImageUrl={usesFeedImage ? feedImageUrl : undefined}
-            previewHeight={Math.min(fullWidthHeight, height * MAX_PREVIEW_HEIGHT_FRACTION)}
+            previewHeight={Math.min(fullWidthHeight, availableHeight)}
           />
-        </View>
+        </View></View>
+        {images.length > 1 && (
+          <PeriodSwitcher
+            title={t('cards.imagePosition', imagePosition)}
+            previousLabel={t('cards.previousImage')}
+            nextLabel={t('cards.nextImage')}
+            onStep={stepImage}
+          />
+        )}
         <View role="radiogroup" aria-label={t('cards.background')} style={styles.strip}>
           <ScrollView
             horizontal
@@ -128,7 +151,7 @@ export function ShareEditor({
       <ScreenFooter>
         <Button
           icon={ExportIcon}
-          label={t('common.shareImage')}
+          label={images.length > 1 ? t('cards.shareNumberedImage', imagePosition) : t('common.shareImage')}
           isBusy={isSharing}
           onPress={() => void shareImage()}
         />
@@ -140,7 +163,8 @@ export function ShareEditor({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: 4 },
-  preview: { flexGrow: 1, justifyContent: 'center' },
+  previewArea: { flexGrow: 1, minHeight: MIN_PREVIEW_HEIGHT },
+  preview: { position: 'absolute', inset: 0, justifyContent: 'center' },
   strip: { marginHorizontal: -SCREEN_MARGIN },
   stripContent: { paddingHorizontal: SCREEN_MARGIN },
   thumbnail: { width: 68, height: 68 },

@@ -11,8 +11,9 @@ import { Icon } from '../../ui/icons/icon';
 import { Text } from '../../ui/text/text';
 import { createStylesHook } from '../../ui/theme';
 import { MIN_TARGET_SIZE } from '../../ui/tokens/layout';
+import { PhraseMeaning } from './phrase-meaning';
 
-/** The button that edits a phrase, beside its meaning in English. */
+/** The button that edits a phrase, beside its meaning. */
 export function PhraseCaption({ phrase: { id, meaning } }: { phrase: TasbihPhrase }): ReactNode {
   const { t, readsArabic } = useLocale();
   const styles = useStyles();
@@ -20,9 +21,7 @@ export function PhraseCaption({ phrase: { id, meaning } }: { phrase: TasbihPhras
   const editPhrase = (): void => navigation.navigate('TasbihPhraseForm', { phraseId: id });
   return !readsArabic && meaning !== null ? (
     <View style={styles.meaningRow}>
-      <Text color="textSecondary" align="center" style={styles.meaning}>
-        {meaning}
-      </Text>
+      <PhraseMeaning meaning={meaning} style={styles.meaning} />
       <IconButton
         icon={PencilSimpleIcon}
         size={18}

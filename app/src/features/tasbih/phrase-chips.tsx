@@ -1,6 +1,6 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import { useRef, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import {
   ScrollView,
   useWindowDimensions,
@@ -9,6 +9,7 @@ import {
   type ScrollViewInstance,
 } from 'react-native';
 
+import { SEQUENCE_IDS } from '../../domain/tasbih/sequence';
 import { useRootNavigation } from '../../routes/root-routes';
 import { useLocale } from '../../state/settings/locale';
 import { selectPhraseAtom, tasbihPhrasesAtom } from '../../state/tasbih/phrases';
@@ -24,7 +25,7 @@ const RESERVED_WIDTH = 104;
 /** The mean width of a label's character, with its share of the chip's padding. */
 const CHARACTER_WIDTH = 9.2;
 
-export function PhraseChips({ selectedId }: { selectedId: string }): ReactNode {
+export const PhraseChips = memo(function PhraseChips({ selectedId }: { selectedId: string }): ReactNode {
   const { t } = useLocale();
   const styles = useStyles();
   const { textScale } = useTheme();
@@ -37,7 +38,14 @@ export function PhraseChips({ selectedId }: { selectedId: string }): ReactNode {
   // A phrase that a link, the form or the list selected can be outside the visible chips.
   const revealedId = selectedId === pressedId ? null : selectedId;
   const revealChip = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
-    scrollViewRef.current?.scrollTo({ x: layout.x - SCREEN_MARGIN, animated: false });
+    scrollViewRef.current?.scrollTo({ x: layout.x - SCREEN_MARGIN - (maxWidth - layout.width) / 2, animated: false });
+  const chips = [
+    ...SEQUENCE_IDS.map((id) => ({ id, label: t(`tasbih.sequences.${id}`) })),
+    ...phrases.map((phrase) => ({
+      id: phrase.id,
+      label: formatPhraseLabel(phrase, maxWidth / (CHARACTER_WIDTH * textScale), t),
+    })),
+  ];
 
   return (
     <View style={styles.row}>
@@ -48,12 +56,12 @@ export function PhraseChips({ selectedId }: { selectedId: string }): ReactNode {
         style={styles.scroller}
         contentContainerStyle={styles.chips}
       >
-        {phrases.map(({ id, text }) => (
+        {chips.map(({ id, label }) => (
           // onLayout fires only for a new layout, so the chip to reveal is mounted again.
           <View key={`${id}/${id === revealedId}`} onLayout={id === revealedId ? revealChip : undefined}>
             <Chip
               role="radio"
-              label={formatPhraseLabel(text, maxWidth / (CHARACTER_WIDTH * textScale))}
+              label={label}
               isSelected={id === selectedId}
               onPress={() => {
                 setPressedId(id);
@@ -73,7 +81,7 @@ export function PhraseChips({ selectedId }: { selectedId: string }): ReactNode {
       />
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors, isRightToLeft }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingEnd: SCREEN_MARGIN },

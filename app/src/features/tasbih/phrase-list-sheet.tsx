@@ -10,6 +10,7 @@ import {
   selectPhraseAtom,
   tasbihPhrasesAtom,
 } from '../../state/tasbih/phrases';
+import { selectedSequenceIdAtom } from '../../state/tasbih/sequences';
 import { Button } from '../../ui/controls/button';
 import { Sheet, type SheetProps } from '../../ui/sheets/sheet';
 import { PhraseOption } from './phrase-option';
@@ -19,6 +20,7 @@ export function PhraseListSheet(sheetProps: Pick<SheetProps, 'isVisible' | 'onCl
   const { t } = useLocale();
   const phrases = useAtomValue(tasbihPhrasesAtom);
   const selectedPhrase = useAtomValue(selectedPhraseAtom);
+  const isSequenceSelected = useAtomValue(selectedSequenceIdAtom) !== null;
   const selectPhrase = useSetAtom(selectPhraseAtom);
   const canRestore = useAtomValue(restorablePhrasesAtom).length > 0;
   const restorePhrases = useSetAtom(restorePhrasesAtom);
@@ -29,7 +31,7 @@ export function PhraseListSheet(sheetProps: Pick<SheetProps, 'isVisible' | 'onCl
           <PhraseOption
             key={phrase.id}
             phrase={phrase}
-            isSelected={phrase.id === selectedPhrase?.id}
+            isSelected={!isSequenceSelected && phrase.id === selectedPhrase?.id}
             onSelect={() => {
               selectPhrase(phrase.id);
               sheetProps.onClose();

@@ -16,6 +16,7 @@ import { useCardStyle } from '../../ui/surfaces/card';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { Text } from '../../ui/text/text';
 import { createStylesHook } from '../../ui/theme';
+import { PhraseMeaning } from './phrase-meaning';
 
 const MAX_EXCERPT_LENGTH = 90;
 
@@ -27,7 +28,7 @@ interface PhraseOptionProps {
 
 /** A phrase with its meaning, target and lifetime total. */
 export function PhraseOption({ phrase, isSelected, onSelect }: PhraseOptionProps): ReactNode {
-  const { t, readsArabic, formatDetails } = useLocale();
+  const { t, formatDetails } = useLocale();
   const cardStyle = useCardStyle();
   const styles = useStyles();
   const { lifetimeCount } = useAtomValue(getTallyAtom(phrase.id));
@@ -48,11 +49,7 @@ export function PhraseOption({ phrase, isSelected, onSelect }: PhraseOptionProps
           {text}
         </Text>
       )}
-      {!readsArabic && phrase.meaning !== null && (
-        <Text variant="caption" color="textSecondary" align="center">
-          {phrase.meaning}
-        </Text>
-      )}
+      <PhraseMeaning meaning={phrase.meaning} variant="caption" />
       <View style={styles.footer}>
         <Icon icon={BeadsIcon} size={18} color="accentText" />
         <Text variant="caption" color="accentText" style={styles.details}>

@@ -8,17 +8,19 @@ import { useScreenWakeLock } from '../../state/core/use-screen-wake-lock';
 import { useLocale } from '../../state/settings/locale';
 import { openPhraseAtom } from '../../state/tasbih/open-phrase';
 import { restorePhrasesAtom, selectedPhraseAtom } from '../../state/tasbih/phrases';
+import { selectedSequenceIdAtom } from '../../state/tasbih/sequences';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { BeadsIcon } from '../../ui/icons/beads-icon';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { LatticeBackdrop } from './lattice-backdrop';
-import { PhraseActions } from './phrase-actions';
-import { TasbihCounter } from './tasbih-counter';
+import { PhraseActions, SequenceActions } from './phrase-actions';
+import { PhraseCounter, SequenceCounter } from './tasbih-counters';
 
 export function TasbihScreen({ navigation, route: { params } }: RouteProps<'Tasbih'>): ReactNode {
   const { t } = useLocale();
   const phrase = useAtomValue(selectedPhraseAtom);
+  const sequenceId = useAtomValue(selectedSequenceIdAtom);
   const openPhrase = useSetAtom(openPhraseAtom);
   const restorePhrases = useSetAtom(restorePhrasesAtom);
   useScreenWakeLock(useIsFocused());
@@ -32,11 +34,11 @@ export function TasbihScreen({ navigation, route: { params } }: RouteProps<'Tasb
       <ScreenHeader
         title={t('tasbih.title')}
         actionCount={2}
-        actions={phrase && <PhraseActions phrase={phrase} />}
+        actions={sequenceId ? <SequenceActions sequenceId={sequenceId} /> : phrase && <PhraseActions phrase={phrase} />}
       />
-      {phrase ? (
-        <TasbihCounter phrase={phrase} />
-      ) : (
+      {sequenceId && <SequenceCounter sequenceId={sequenceId} />}
+      {!sequenceId && phrase && <PhraseCounter phrase={phrase} />}
+      {!sequenceId && !phrase && (
         <ScreenScrollView>
           <EmptyState
             icon={BeadsIcon}

@@ -25,8 +25,13 @@ async function createCounter(dhikrId: string, scenario: Scenario = {}) {
 }
 
 describe('the day of worship', () => {
-  it('continues a sleep count of 20 at 23:59 with 21 at 00:01', async () => {
-    const { services, tapCard, getCount } = await createCounter('sleep-subhanallah', {
+  it.each([
+    ['sleep-subhanallah', 'Cairo'],
+    ['sleep-subhanallah', null],
+    ['after-prayer-subhanallah', null],
+  ])('continues %s from 20 at 23:59 with 21 at 00:01 (city: %s)', async (dhikrId, city) => {
+    const { services, tapCard, getCount } = await createCounter(dhikrId, {
+      city,
       now: toCairoInstant('09T23:59'),
     });
     tapCard(20);
@@ -47,8 +52,10 @@ describe('the day of worship', () => {
     ['after-prayer-subhanallah', '09T23:59', '10T00:01', 1, 'Cairo'],
     ['morning-no-harm', '09T00:00', '09T23:59', 1, 'Cairo'],
     ['morning-no-harm', '09T23:59', '10T00:00', 0, 'Cairo'],
-    ['sleep-subhanallah', '09T23:59', '10T00:00', 0, null],
-    ['after-prayer-subhanallah', '09T06:00', '09T23:59', 1, null],
+    ['sleep-subhanallah', '09T23:59', '10T03:59', 1, null],
+    ['sleep-subhanallah', '09T23:59', '10T04:00', 0, null],
+    ['after-prayer-subhanallah', '09T05:10', '09T05:54', 1, null],
+    ['after-prayer-subhanallah', '09T05:10', '09T05:55', 0, null],
   ])(
     'a tap on %s at %s leaves at %s a count of %i (city: %s)',
     async (dhikrId, tapTime, readTime, expected, city) => {

@@ -7,6 +7,7 @@ import { getMinuteOfDay } from '../../domain/calendar/local-time';
 import { createAtomFamily } from '../core/atom-family';
 import { nowAtom } from '../core/device';
 import { pushUndoAtom } from '../core/undo';
+import { recordRoutineAtom } from '../journal/record-activity';
 import { prayerScheduleAtom } from '../prayer/prayer-times';
 import { timeZoneAtom, todayAtom } from '../prayer/today';
 import { localeAtom } from '../settings/locale';
@@ -62,28 +63,36 @@ export const decrementCountAtom = atom(null, (get, set, dhikr: ResolvedDhikr, st
   writeCount(get, set, dhikr, readCount(get, dhikr) - step),
 );
 
-/** Shows `message` in the undo bar, which restores the current counters of `adhkar`. */
-function offerCounterUndo(get: Getter, set: Setter, adhkar: ResolvedDhikr[], message: string): void {
+/** Returns a function that restores the current counters of `adhkar`. */
+function captureCounters(get: Getter, set: Setter, adhkar: ResolvedDhikr[]): () => void {
   const records = adhkar.map(({ id }) => ({ id, counter: get(counters.getRecordAtom(id)) }));
-  set(pushUndoAtom, {
-    message,
-    undoChange() {
-      for (const { id, counter } of records) set(counters.getRecordAtom(id), counter);
-    },
-  });
+  return () => {
+    for (const { id, counter } of records) set(counters.getRecordAtom(id), counter);
+  };
 }
 
+/** Resets every counter of `categoryId` and offers Undo. */
 export const resetCountsAtom = atom(null, (get, set, categoryId: CategoryId) => {
-  const adhkar = get(getCategoryAdhkarAtom(categoryId));
-  offerCounterUndo(get, set, adhkar, get(localeAtom).t('adhkar.reader.countersReset'));
+  const adhkar = get(getCategoryAdhkarAtom(categoryId)).filter((dhikr) => readCount(get, dhikr) > 0);
+  const restoreCounters = captureCounters(get, set, adhkar);
   for (const { id } of adhkar) set(counters.getRecordAtom(id), undefined);
+  set(pushUndoAtom, { message: get(localeAtom).t('adhkar.reader.countersReset'), undoChange: restoreCounters });
 });
 
-/** Finishes the adhkar that make up the progress of `categoryId`. */
+/** Finishes the adhkar that make up the progress of `categoryId`, and offers Undo. */
 export const markAllDoneAtom = atom(null, (get, set, categoryId: CategoryId) => {
-  const adhkar = get(getDueAdhkarAtom(categoryId));
-  offerCounterUndo(get, set, adhkar, get(localeAtom).t('adhkar.reader.allMarkedDone'));
+  const adhkar = get(getDueAdhkarAtom(categoryId)).filter((dhikr) => !isDhikrDone(get, dhikr));
+  if (adhkar.length === 0) return;
+  const restoreCounters = captureCounters(get, set, adhkar);
   for (const dhikr of adhkar) writeCount(get, set, dhikr, dhikr.repeatTarget);
+  set(recordRoutineAtom, categoryId, true);
+  set(pushUndoAtom, {
+    message: get(localeAtom).t('adhkar.reader.allMarkedDone'),
+    undoChange() {
+      restoreCounters();
+      set(recordRoutineAtom, categoryId, false);
+    },
+  });
 });
 
 export const deleteExpiredCountersAtom = atom(null, (get, set) => {

@@ -11,7 +11,8 @@ import {
   type EditableFields,
 } from '../../domain/adhkar/dhikr-records';
 import { undoLastChangeAtom } from '../core/undo';
-import { getDhikrDescriptionAtom } from './dhikr-descriptions';
+import { localeAtom } from '../settings/locale';
+import { describeDhikr } from './dhikr-descriptions';
 import { addEntryAtom, copyToMyAdhkarAtom, deleteDhikrAtom, updateDhikrAtom } from './edits';
 import { overrides } from './records';
 import { getCategoryAdhkarAtom, getDhikrAtom, getPlainText } from './resolved-adhkar';
@@ -41,7 +42,7 @@ describe('overrides', () => {
 
     editDhikr(store, { text: 'Changed' });
 
-    expect(store.get(getDhikrDescriptionAtom(DHIKR_ID))).toMatchObject({
+    expect(describeDhikr(readDhikr(store), store.get(localeAtom))).toMatchObject({
       text: 'Changed',
       citation: null,
       meaning: null,
@@ -54,17 +55,17 @@ describe('overrides', () => {
 
     editDhikr(store, { text: CATALOG_TEXT });
 
-    expect(store.get(getDhikrDescriptionAtom(DHIKR_ID))?.citation).toContain(
+    expect(describeDhikr(readDhikr(store), store.get(localeAtom)).citation).toContain(
       'Abu Dawud 5088 (Sahih, al-Albani)',
     );
   });
 
-  it('describes a deleted dhikr as null', async () => {
+  it('resolves a deleted dhikr to null', async () => {
     const { store } = await createTestStore();
 
     store.set(deleteDhikrAtom, readDhikr(store));
 
-    expect(store.get(getDhikrDescriptionAtom(DHIKR_ID))).toBeNull();
+    expect(readDhikr(store)).toBeNull();
   });
 
   it('keeps earlier edits when a deletion is undone', async () => {

@@ -3,6 +3,8 @@ import { atom, type Getter } from 'jotai/vanilla';
 
 import { getLongPassage, type ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
 import { servicesAtom } from '../core/services';
+import { DOUBLE_TAP_INTERVAL_MS } from '../core/use-double-tap-guard';
+import { recordRoutineAtom } from '../journal/record-activity';
 import { decrementCountAtom, incrementCountAtom, isDhikrDone, readCount } from './counts';
 import { getProgressAtom } from './progress';
 import { isDhikrPending, type ReaderSession, type TapPause } from './reader-session';
@@ -10,9 +12,6 @@ import { estimateRepetitionSeconds } from './remaining-time';
 
 /** Keeps a finished card under the finger for longer than a double tap takes. */
 export const ADVANCE_DELAY_MS = 400;
-
-/** Covers the second tap of a double tap on a button that closed the screen above the reader. */
-const RETURN_PAUSE_MS = 500;
 
 /** A fast reader takes this fraction of the estimated time. */
 const FAST_PACE_FACTOR = 0.45;
@@ -49,9 +48,10 @@ const startPauseAtom = atom(
   },
 );
 
+/** Ignores the second tap of a double tap on a button that closed the screen above the reader. */
 export const pauseAfterReturnAtom = atom(null, (get, set, session: ReaderSession) => {
   if (get(session.pauseAtom) === null)
-    set(startPauseAtom, session, { reason: 'returning', durationMs: RETURN_PAUSE_MS });
+    set(startPauseAtom, session, { reason: 'returning', durationMs: DOUBLE_TAP_INTERVAL_MS });
 });
 
 /** Makes `dhikr`, which is in view, the current one, and expands it if it is done. */
@@ -83,7 +83,9 @@ export const countDhikrAtom = atom(
     set(incrementCountAtom, dhikr, step);
     if (!isDhikrDone(get, dhikr)) return haptics.playPattern('tap');
 
-    haptics.playPattern(get(getProgressAtom(session.categoryId)).isComplete ? 'completion' : 'success');
+    const { isComplete } = get(getProgressAtom(session.categoryId));
+    haptics.playPattern(isComplete ? 'completion' : 'success');
+    if (isComplete) set(recordRoutineAtom, session.categoryId, true);
     set(session.expandedIdAtom, dhikr.id);
     set(session.completionsAtom, (completions) => [{ dhikrId: dhikr.id, step }, ...completions]);
     set(startPauseAtom, session, { reason: 'finishing', durationMs: ADVANCE_DELAY_MS, onTimeout: advance });
@@ -117,7 +119,10 @@ export const undoCountAtom = atom(null, (get, set, session: ReaderSession) => {
   if (dhikr === undefined || get(session.pauseAtom)?.reason === 'returning') return;
   const isCurrent = dhikr === get(session.currentDhikrAtom);
   const completions = get(session.completionsAtom);
+  const progressAtom = getProgressAtom(session.categoryId);
+  const wasComplete = get(progressAtom).isComplete;
   set(decrementCountAtom, dhikr, completions.find(({ dhikrId }) => dhikrId === dhikr.id)?.step);
+  if (wasComplete && !get(progressAtom).isComplete) set(recordRoutineAtom, session.categoryId, false);
   set(
     session.completionsAtom,
     completions.filter(({ dhikrId }) => dhikrId !== dhikr.id),

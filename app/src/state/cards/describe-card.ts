@@ -1,6 +1,7 @@
 import { findDhikr, getDhikr } from '@remembrance/content/adhkar/catalog';
-import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
-import { getDhikrMeaning, type PassageTranslation } from '@remembrance/content/adhkar/segments';
+import { getTranslationLanguage } from '@remembrance/content/adhkar/meaning-language';
+import type { PassageTranslation } from '@remembrance/content/adhkar/segments';
+import { EDITION_LANGUAGES } from '@remembrance/content/editions/edition-languages';
 import { getVerseEntry } from '@remembrance/content/editions/edition-text';
 import { isValidReference } from '@remembrance/content/quran/positions';
 import { getSurah } from '@remembrance/content/quran/surahs';
@@ -8,10 +9,9 @@ import { getStandardText, getVerse } from '@remembrance/content/quran/verses';
 import type { Card, CatalogCard, VerseCard } from '@remembrance/content/types/cards';
 
 import type { Locale } from '../../i18n/locale';
-import type { DhikrDescription } from '../adhkar/dhikr-descriptions';
-import { formatCitation } from '../adhkar/format-citation';
+import { describeCatalogWording, describePlainText, type WordingDescription } from '../adhkar/dhikr-descriptions';
 
-export type CardDescription = Pick<DhikrDescription, 'text' | 'quran' | 'meaning' | 'citation'>;
+export type CardDescription = WordingDescription;
 
 /** False for a reference, from a feed or a backup, to a verse or an entry that the app does not have. */
 export function hasCardContent(card: Card): boolean {
@@ -24,10 +24,14 @@ function describeVerse(
   { t, localize }: Locale,
   translation: PassageTranslation | null,
 ): CardDescription {
+  const verse = getVerse(surah, ayah);
+  const meaning = translation ? getVerseEntry(translation.text, verse) : '';
   return {
     text: `﴿${getStandardText(surah, ayah)}﴾`,
-    meaning: (translation && getVerseEntry(translation.text, { surah, ayah })) || null,
-    quran: { basmala: null, verses: [getVerse(surah, ayah)] },
+    isQuran: true,
+    meaning: meaning || null,
+    meaningLanguage: getTranslationLanguage(translation),
+    segments: [{ ...verse, meaning }],
     citation: t('quran.verseTitle', { name: localize(getSurah(surah).name), surah, ayah }),
   };
 }
@@ -38,16 +42,10 @@ function describeCatalogEntry(
   translation: PassageTranslation | null,
 ): CardDescription {
   const dhikr = getDhikr(catalogId);
-  const { plainText, quran } = resolveDhikrText(dhikr);
   // The other sources support an occasion or a count, which a card does not show.
   const wordingSources =
     dhikr.kind === 'quran' ? [] : dhikr.sources.filter((source, index) => index === 0 || 'wording' in source);
-  return {
-    text: plainText,
-    quran,
-    meaning: getDhikrMeaning(dhikr, locale.language, translation) || null,
-    citation: formatCitation({ ...dhikr, sources: wordingSources }, locale),
-  };
+  return describeCatalogWording({ ...dhikr, sources: wordingSources }, locale, translation);
 }
 
 /** Throws unless `hasCardContent(card)`. A Quran passage has a meaning only with a `translation`. */
@@ -58,10 +56,10 @@ export function describeCard(
 ): CardDescription {
   if (card.kind === 'verse') return describeVerse(card, locale, translation);
   if ('catalogId' in card) return describeCatalogEntry(card, locale, translation);
+  const meaning = card.translation ? locale.localize({ en: card.translation }) : null;
   return {
-    text: card.text,
-    quran: null,
-    meaning: card.translation ? locale.localize({ en: card.translation }) : null,
+    ...describePlainText(card.text, meaning),
+    meaningLanguage: meaning === card.translation ? EDITION_LANGUAGES.en : undefined,
     citation: card.source ? locale.localize(card.source) : null,
   };
 }

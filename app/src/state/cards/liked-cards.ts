@@ -33,7 +33,7 @@ const deleteLikeAtom = createDeleteAction(likedCards, (get, { card }) => {
   return {
     message: locale.t('backup.deletions.likeRemoved'),
     // The list has no Quran font, so it names a passage by its citation.
-    title: (description.quran && description.citation) ?? description.text,
+    title: (description.isQuran ? description.citation : null) ?? description.text,
   };
 });
 

@@ -1,6 +1,9 @@
 import { findDhikr } from '@remembrance/content/adhkar/catalog';
 import { DEFAULT_TASBIH_IDS } from '@remembrance/content/adhkar/entry-ids';
 import { getHadithMeaning } from '@remembrance/content/adhkar/localized-texts';
+import { getMeaningLanguage } from '@remembrance/content/adhkar/meaning-language';
+import type { HadithDhikr } from '@remembrance/content/types/adhkar';
+import type { Language } from '@remembrance/content/types/language';
 import { atom, type Getter } from 'jotai/vanilla';
 import { z } from 'zod';
 
@@ -13,6 +16,8 @@ import {
   type StoredPhrase,
   type TasbihPhrase,
 } from '../../domain/tasbih/phrase';
+import { SEQUENCE_IDS } from '../../domain/tasbih/sequence';
+import { changeTallyTarget } from '../../domain/tasbih/tally';
 import { createAtomFamily } from '../core/atom-family';
 import { servicesAtom } from '../core/services';
 import { pushUndoAtom } from '../core/undo';
@@ -48,10 +53,18 @@ export const selectedPhraseIdAtom = createStoredAtom({
   isBackedUp: false,
 });
 
-function findCatalogWording(get: Getter, id: string): Pick<TasbihPhrase, 'text' | 'meaning'> | null {
+type PhraseWording = Pick<TasbihPhrase, 'text' | 'meaning'>;
+
+export function getPhraseWording(dhikr: HadithDhikr, language: Language): PhraseWording {
+  return {
+    text: dhikr.text,
+    meaning: { text: getHadithMeaning(dhikr, language), language: getMeaningLanguage(dhikr, language, null) },
+  };
+}
+
+function findCatalogWording(get: Getter, id: string): PhraseWording | null {
   const dhikr = findDhikr(id);
-  if (dhikr?.kind !== 'hadith') return null;
-  return { text: dhikr.text, meaning: getHadithMeaning(dhikr, get(localeAtom).language) };
+  return dhikr?.kind === 'hadith' ? getPhraseWording(dhikr, get(localeAtom).language) : null;
 }
 
 export const tasbihPhrasesAtom = atom((get) =>
@@ -74,9 +87,10 @@ export const selectedPhraseAtom = atom((get) => {
 
 export const canAddPhraseAtom = atom((get) => get(storedPhrasesAtom).length < MAX_PHRASE_COUNT);
 
-/** Ignores an unknown `id`, which a deep link can contain. */
+/** Selects a phrase or a sequence. Ignores an unknown `id`, which a deep link can contain. */
 export const selectPhraseAtom = atom(null, (get, set, id: string) => {
-  if (get(getTasbihPhraseAtom(id)) !== null) set(selectedPhraseIdAtom, id);
+  const isSequenceId = SEQUENCE_IDS.some((sequenceId) => sequenceId === id);
+  if (isSequenceId || get(getTasbihPhraseAtom(id)) !== null) set(selectedPhraseIdAtom, id);
 });
 
 export const addPhraseAtom = atom(null, (get, set, fields: PhraseFields) => {
@@ -87,6 +101,9 @@ export const addPhraseAtom = atom(null, (get, set, fields: PhraseFields) => {
 
 export const updatePhraseAtom = atom(null, (get, set, id: string, { text, target }: PhraseFields) => {
   const updatedPhrase = { id, text: text === findCatalogWording(get, id)?.text ? null : text, target };
+  const oldTarget = get(getTasbihPhraseAtom(id))?.target ?? target;
+  if (oldTarget !== target)
+    set(tallies.getRecordAtom(id), (tally) => tally && changeTallyTarget(tally, oldTarget, target));
   set(storedPhrasesAtom, (phrases) => phrases.map((phrase) => (phrase.id === id ? updatedPhrase : phrase)));
 });
 

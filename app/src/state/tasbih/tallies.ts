@@ -1,7 +1,7 @@
 import { atom } from 'jotai/vanilla';
 
 import type { TasbihPhrase } from '../../domain/tasbih/phrase';
-import { addToTally, EMPTY_TALLY, tallySchema } from '../../domain/tasbih/tally';
+import { addToTally, EMPTY_TALLY, getTallyProgress, tallySchema } from '../../domain/tasbih/tally';
 import { createAtomFamily } from '../core/atom-family';
 import { servicesAtom } from '../core/services';
 import { createStoredCollection } from '../storage/stored-atoms';
@@ -29,14 +29,16 @@ export const getTallyAtom = createAtomFamily((phraseId: string) =>
 export const incrementTallyAtom = atom(null, (get, set, { id, target }: TasbihPhrase) => {
   const tally = addToTally(get(getTallyAtom(id)), 1);
   set(tallies.getRecordAtom(id), tally);
-  get(servicesAtom).haptics.playPattern(tally.sessionCount % target === 0 ? 'success' : 'tap');
+  get(servicesAtom).haptics.playPattern(getTallyProgress(tally, target).count === target ? 'success' : 'tap');
 });
 
-export const decrementTallyAtom = atom(null, (get, set, phraseId: string) => {
-  const tally = get(getTallyAtom(phraseId));
-  if (tally.sessionCount > 0) set(tallies.getRecordAtom(phraseId), addToTally(tally, -1));
+/** Does not undo a tap that was counted towards an earlier target. */
+export const decrementTallyAtom = atom(null, (get, set, { id, target }: TasbihPhrase) => {
+  const tally = get(getTallyAtom(id));
+  if (getTallyProgress(tally, target).count > 0) set(tallies.getRecordAtom(id), addToTally(tally, -1));
 });
 
-export const resetSessionAtom = atom(null, (get, set, phraseId: string) =>
-  set(tallies.getRecordAtom(phraseId), { ...get(getTallyAtom(phraseId)), sessionCount: 0 }),
-);
+export const resetSessionAtom = atom(null, (get, set, phraseId: string) => {
+  const { lifetimeCount } = get(getTallyAtom(phraseId));
+  set(tallies.getRecordAtom(phraseId), { sessionCount: 0, lifetimeCount });
+});

@@ -2,7 +2,7 @@ import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
+import { getPassage, type ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
 import { findTitle } from '../../../state/adhkar/resolved-adhkar';
 import { useLocale } from '../../../state/settings/locale';
 import { IconButton } from '../../../ui/controls/icon-button';
@@ -11,6 +11,7 @@ import { Text } from '../../../ui/text/text';
 import { createStylesHook } from '../../../ui/theme';
 import { MIN_TARGET_SIZE } from '../../../ui/tokens/layout';
 import { formatDhikrName } from '../format-dhikr';
+import { ListenButton } from './listen-buttons';
 
 interface CardHeaderProps {
   dhikr: ResolvedDhikr;
@@ -42,6 +43,7 @@ export function CardHeader({ dhikr, count, onTap, onOpenMenu }: CardHeaderProps)
           {repetitions}
         </Text>
       </Touchable>
+      {getPassage(dhikr) && <ListenButton dhikr={dhikr} name={name} />}
       <IconButton
         icon={DotsThreeIcon}
         weight="bold"

@@ -17,11 +17,13 @@ import { useTheme } from '../../../ui/theme';
 import type { CardHandlers } from './card-body';
 import { CounterBar } from './counter-bar';
 import { DhikrList } from './dhikr-list';
+import { RuqyahListenButton } from './listen-buttons';
 import { ReaderHeader } from './reader-header';
 import type { OpenSheet } from './reader-sheet';
 import { ScopeSwitch } from './scope-switch';
 
 function renderListHeader(categoryId: CategoryId): ReactElement | null {
+  if (categoryId === 'ruqyah-quran') return <RuqyahListenButton />;
   return isRoutineId(categoryId) ? <ScopeSwitch routineId={categoryId} /> : null;
 }
 

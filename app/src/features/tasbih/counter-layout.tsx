@@ -1,87 +1,76 @@
-import { useAtomValue, useSetAtom } from 'jotai/react';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { TasbihPhrase } from '../../domain/tasbih/phrase';
 import { getRoundProgress } from '../../domain/tasbih/tally';
 import { useLocale } from '../../state/settings/locale';
-import { getTallyAtom, incrementTallyAtom } from '../../state/tasbih/tallies';
 import { StatRow } from '../../ui/surfaces/stat-row';
 import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
 import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { BeadRing } from './bead-ring';
-import { PhraseCaption } from './phrase-caption';
 import { PhraseChips } from './phrase-chips';
 import { PhraseHeading } from './phrase-heading';
 
 /** At this ring width, the count has the size of the display variant. */
 const BASE_RING_WIDTH = 250;
 
-function CountButton({ phrase, onPress }: { phrase: TasbihPhrase; onPress: () => void }): ReactNode {
+interface CountButtonProps {
+  count: number;
+  target: number;
+  onTap: () => void;
+}
+
+function CountButton({ count, target, onTap }: CountButtonProps): ReactNode {
   const { t, formatNumber } = useLocale();
   const window = useWindowDimensions();
-  const { sessionCount } = useAtomValue(getTallyAtom(phrase.id));
-  const { count, countedBeadCount } = getRoundProgress(sessionCount, phrase.target);
+  const { countedBeadCount } = getRoundProgress(count, target);
   const ringWidth = Math.min(window.width * 0.82, window.height * 0.38);
   return (
     <Pressable
       role="button"
       aria-label={t('tasbih.countLabel')}
-      aria-valuetext={t('adhkar.progress.partial', { done: count, total: phrase.target })}
+      aria-valuetext={t('adhkar.progress.partial', { done: count, total: target })}
       aria-live="polite"
-      onPress={onPress}
+      onPress={onTap}
       style={({ pressed }) => pressed && styles.pressed}
     >
       <BeadRing width={ringWidth} countedBeadCount={countedBeadCount}>
         <Text variant="display" scale={ringWidth / BASE_RING_WIDTH} scaling="none">
           {formatNumber(count)}
         </Text>
-        <Text color="textSecondary">{t('tasbih.ofTarget', { target: phrase.target })}</Text>
+        <Text color="textSecondary">{t('tasbih.ofTarget', { target })}</Text>
       </BeadRing>
     </Pressable>
   );
 }
 
-function TallyStats({ phrase }: { phrase: TasbihPhrase }): ReactNode {
-  const { t, formatNumber } = useLocale();
-  const { sessionCount, lifetimeCount } = useAtomValue(getTallyAtom(phrase.id));
-  const { roundCount } = getRoundProgress(sessionCount, phrase.target);
-  return (
-    <View style={styles.stats}>
-      <StatRow
-        stats={[
-          { label: t('tasbih.rounds'), value: formatNumber(roundCount) },
-          { label: t('tasbih.session'), value: formatNumber(sessionCount) },
-          { label: t('tasbih.lifetime'), value: formatNumber(lifetimeCount) },
-        ]}
-      />
-    </View>
-  );
+interface CounterLayoutProps extends CountButtonProps, Pick<ComponentProps<typeof StatRow>, 'stats'> {
+  /** The ID of a phrase or a sequence. */
+  selectedId: string;
+  text: string;
+  caption: ReactNode;
 }
 
-export function TasbihCounter({ phrase }: { phrase: TasbihPhrase }): ReactNode {
+export function CounterLayout({ selectedId, text, caption, count, target, stats, onTap }: CounterLayoutProps): ReactNode {
   const { t } = useLocale();
   const { hasLargeText } = useTheme();
-  const incrementTally = useSetAtom(incrementTallyAtom);
-  const countTap = (): void => incrementTally(phrase);
   return (
     // Without the bounce, a finger that slides during a tap still counts.
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <Pressable accessible={false} tabIndex={-1} onPress={countTap} style={styles.tapArea}>
+      <Pressable accessible={false} tabIndex={-1} onPress={onTap} style={styles.tapArea}>
         <View style={styles.heading}>
-          <PhraseHeading text={phrase.text} />
-          {!hasLargeText && <PhraseCaption phrase={phrase} />}
+          <PhraseHeading text={text} />
+          {!hasLargeText && caption}
         </View>
-        <CountButton phrase={phrase} onPress={countTap} />
+        <CountButton count={count} target={target} onTap={onTap} />
         <Text variant="caption" color="textSecondary" align="center">
           {t('tasbih.tapHint')}
         </Text>
         {/* Above the ring, a large caption would push the count off the screen. */}
-        {hasLargeText && <PhraseCaption phrase={phrase} />}
+        {hasLargeText && caption}
       </Pressable>
-      <PhraseChips selectedId={phrase.id} />
-      <TallyStats phrase={phrase} />
+      <PhraseChips selectedId={selectedId} />
+      <View style={styles.stats}><StatRow stats={stats} /></View>
     </ScrollView>
   );
 }
