@@ -11,7 +11,9 @@ export const getText = (dhikrId: string) => resolveDhikrText(getDhikr(dhikrId)).
 export const getFirstPhrase = (dhikrId: string) => getHadithDhikr(dhikrId).phrases[0].text;
 export const getCounter = (name: string) => screen.getByLabelText(new RegExp(`^(Count|Done): ${name}$`));
 export const listCardNames = () =>
-  screen.getAllByLabelText(/^Options: /).map(({ props }) => props.accessibilityLabel.replace('Options: ', ''));
+  screen
+    .getAllByLabelText(/^Options: /)
+    .map(({ props }) => props.accessibilityLabel.replace('Options: ', ''));
 
 /** Opens the category of `dhikrId` with that card moved to the top. */
 export function renderCard(dhikrId: string) {

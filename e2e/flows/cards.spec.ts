@@ -40,7 +40,9 @@ test.describe('sharing al-Mulk', () => {
       await expect(content).toHaveCSS('opacity', '1');
       const fontSizes = await content
         .locator('[dir]')
-        .evaluateAll((texts) => texts.map((text) => parseFloat(getComputedStyle(text).fontSize) * devicePixelRatio));
+        .evaluateAll((texts) =>
+          texts.map((text) => parseFloat(getComputedStyle(text).fontSize) * devicePixelRatio),
+        );
       expect(Math.min(...fontSizes)).toBeGreaterThan(22);
       await pressControl('Next image');
     }

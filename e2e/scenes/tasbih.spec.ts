@@ -11,7 +11,9 @@ const TASBIH_SESSION = {
 
 defineScene('tasbih', ({ openApp }) => openApp('tasbih', TASBIH_SESSION));
 defineScene('tasbih-sequence', ({ openApp }) =>
-  openApp('tasbih?phraseId=sequence-takbir', { storedValues: { 'tasbihSequenceTapCounts/sequence-takbir': 45 } }),
+  openApp('tasbih?phraseId=sequence-takbir', {
+    storedValues: { 'tasbihSequenceTapCounts/sequence-takbir': 45 },
+  }),
 );
 defineScene('tasbih-long-phrase', async ({ openApp, page, t }) => {
   await openApp('tasbih?phraseId=praise-salawat', {

@@ -24,7 +24,11 @@ it('keeps 100 rapid taps after backgrounding and a relaunch', async () => {
 
 it('renders neither another card nor the screen again at a tap', async () => {
   await renderMyAdhkar([{ repeatTarget: 3 }, {}]);
-  const elements = [getCounter('Entry 0'), screen.getByLabelText('Options: Entry 1'), screen.getByLabelText('Add a dhikr')];
+  const elements = [
+    getCounter('Entry 0'),
+    screen.getByLabelText('Options: Entry 1'),
+    screen.getByLabelText('Add a dhikr'),
+  ];
   const previousProps = elements.map(({ props }) => props);
 
   await fireEvent.press(getCounter('Entry 0'));

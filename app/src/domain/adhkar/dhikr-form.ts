@@ -1,4 +1,10 @@
-import { MAX_LONG_TEXT_LENGTH, MAX_NOTE_LENGTH, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH, type EditableFields } from './dhikr-records';
+import {
+  MAX_LONG_TEXT_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_TEXT_LENGTH,
+  MAX_TITLE_LENGTH,
+  type EditableFields,
+} from './dhikr-records';
 import { countCharacters, findTextError, parseTarget } from './form-fields';
 
 /** The form's values as typed. */

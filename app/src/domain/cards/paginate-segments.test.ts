@@ -4,8 +4,14 @@ import { getWeightedLength, paginateSegments, type CardSegment } from './paginat
 
 const MAX_LENGTH = 100;
 
-const textArbitrary = fc.string({ unit: fc.constantFrom('word', 'نص', ' ', ', ', '\n'), maxLength: 150, size: 'max' });
-const segmentsArbitrary = fc.array(fc.record({ text: textArbitrary, meaning: textArbitrary }), { maxLength: 4 });
+const textArbitrary = fc.string({
+  unit: fc.constantFrom('word', 'نص', ' ', ', ', '\n'),
+  maxLength: 150,
+  size: 'max',
+});
+const segmentsArbitrary = fc.array(fc.record({ text: textArbitrary, meaning: textArbitrary }), {
+  maxLength: 4,
+});
 
 const joinLetters = (segments: CardSegment[], field: 'text' | 'meaning') =>
   segments.map((segment) => segment[field].replace(/\s/g, '')).join('');
@@ -13,7 +19,9 @@ const joinLetters = (segments: CardSegment[], field: 'text' | 'meaning') =>
 it.each(['text', 'meaning'] as const)('keeps every letter of each %s in order', (field) => {
   fc.assert(
     fc.property(segmentsArbitrary, (segments) => {
-      expect(joinLetters(paginateSegments(segments, MAX_LENGTH).flat(), field)).toBe(joinLetters(segments, field));
+      expect(joinLetters(paginateSegments(segments, MAX_LENGTH).flat(), field)).toBe(
+        joinLetters(segments, field),
+      );
     }),
   );
 });
@@ -33,5 +41,8 @@ it('splits a long verse at a pause mark, and numbers only its last part', () => 
 
   const pages = paginateSegments([{ text: `${clause}\u06da ${clause}`, meaning: '', ayah: 7 }], MAX_LENGTH);
 
-  expect(pages).toEqual([[{ text: `${clause}\u06da`, meaning: '' }], [{ text: clause, meaning: '', ayah: 7 }]]);
+  expect(pages).toEqual([
+    [{ text: `${clause}\u06da`, meaning: '' }],
+    [{ text: clause, meaning: '', ayah: 7 }],
+  ]);
 });

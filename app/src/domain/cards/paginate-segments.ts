@@ -58,7 +58,8 @@ function splitSegment({ text, meaning, ayah }: CardSegment, maxLength: number): 
 
 /** Distributes `segments` over pages whose `getWeightedLength` is at most about `maxLength`. */
 export function paginateSegments(segments: CardSegment[], maxLength: number): CardSegment[][] {
-  const fitsOnePage = (group: CardSegment[]): boolean => getWeightedLength(group) <= maxLength * OVERSIZE_FACTOR;
+  const fitsOnePage = (group: CardSegment[]): boolean =>
+    getWeightedLength(group) <= maxLength * OVERSIZE_FACTOR;
   if (fitsOnePage(segments)) return [segments];
   const groupSegments = (items: CardSegment[]): CardSegment[][] =>
     groupByLength(items, (item) => getWeightedLength([item]), maxLength);

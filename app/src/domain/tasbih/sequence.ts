@@ -35,7 +35,8 @@ export function locateNextTap(sequenceId: SequenceId, tapCount: number): Sequenc
   const roundLength = steps.reduce((sum, { target }) => sum + target, 0);
   let count = tapCount % roundLength;
   for (const [stepIndex, step] of steps.entries()) {
-    if (count < step.target) return { ...step, stepIndex, count, roundCount: Math.floor(tapCount / roundLength) };
+    if (count < step.target)
+      return { ...step, stepIndex, count, roundCount: Math.floor(tapCount / roundLength) };
     count -= step.target;
   }
   throw new RangeError(`tapCount must be a finite number, received ${tapCount}`);

@@ -23,32 +23,34 @@ export function AppearanceScreen(): ReactNode {
   // The stepper and all above it keep their size, so that it stays under the finger.
   const [initialTextScale] = useState(theme.appTextScale);
   return (
-<ThemeProvider {...theme} appTextScale={initialTextScale}>
-    <Screen>
-      <ScreenHeader title={t('appearance.title')} />
-      <ScreenScrollView>
-        <SectionTitle title={t('appearance.theme')} />
-        <SegmentedControl
-          label={t('appearance.theme')}
-          options={THEME_PREFERENCES.map((value) => ({ value, label: t(`appearance.themes.${value}`) }))}
-          value={settings.theme}
-          onChange={(theme) => updateSettings({ theme })}
-        />
-        <ListSection footer={t('appearance.textSizeHint')}>
-          <StepperRow
-            icon={TextAaIcon}
-            title={t('appearance.textSize')}
-            value={settings.textScalePercent}
-            valueText={t('appearance.percent', { percent: settings.textScalePercent })}
-            {...TEXT_SCALE_PERCENT_RANGE}
-            onChange={(textScalePercent) => updateSettings({ textScalePercent })}
+    <ThemeProvider {...theme} appTextScale={initialTextScale}>
+      <Screen>
+        <ScreenHeader title={t('appearance.title')} />
+        <ScreenScrollView>
+          <SectionTitle title={t('appearance.theme')} />
+          <SegmentedControl
+            label={t('appearance.theme')}
+            options={THEME_PREFERENCES.map((value) => ({ value, label: t(`appearance.themes.${value}`) }))}
+            value={settings.theme}
+            onChange={(theme) => updateSettings({ theme })}
           />
-        </ListSection>
-<ThemeProvider {...theme}>
-<AccentSection />
-        <IconSection />
-        <BackgroundSection /></ThemeProvider>
-      </ScreenScrollView>
-    </Screen></ThemeProvider>
+          <ListSection footer={t('appearance.textSizeHint')}>
+            <StepperRow
+              icon={TextAaIcon}
+              title={t('appearance.textSize')}
+              value={settings.textScalePercent}
+              valueText={t('appearance.percent', { percent: settings.textScalePercent })}
+              {...TEXT_SCALE_PERCENT_RANGE}
+              onChange={(textScalePercent) => updateSettings({ textScalePercent })}
+            />
+          </ListSection>
+          <ThemeProvider {...theme}>
+            <AccentSection />
+            <IconSection />
+            <BackgroundSection />
+          </ThemeProvider>
+        </ScreenScrollView>
+      </Screen>
+    </ThemeProvider>
   );
 }

@@ -47,7 +47,9 @@ function Wording({ description, ...styleProps }: WordingProps): ReactNode {
   }
   const verses = segments.flatMap(({ text, ayah }) => (ayah === undefined ? [] : { text, ayah }));
   // A basmala, or the first part of a verse that continues in the next image.
-  const unnumberedTexts = segments.flatMap(({ text, ayah }) => (ayah === undefined && text !== '' ? text : []));
+  const unnumberedTexts = segments.flatMap(({ text, ayah }) =>
+    ayah === undefined && text !== '' ? text : [],
+  );
   return (
     <>
       {unnumberedTexts.map((text) => (
@@ -55,11 +57,13 @@ function Wording({ description, ...styleProps }: WordingProps): ReactNode {
           {text}
         </ArabicText>
       ))}
-      {verses.length > 0 && (<QuranPassage
-        verses={verses}
-        ornamentColor={textProps.color === 'onArtwork' ? 'onArtworkAccent' : 'accent'}
-        {...textProps}
-      />)}
+      {verses.length > 0 && (
+        <QuranPassage
+          verses={verses}
+          ornamentColor={textProps.color === 'onArtwork' ? 'onArtworkAccent' : 'accent'}
+          {...textProps}
+        />
+      )}
     </>
   );
 }

@@ -20,7 +20,12 @@ export interface LikeButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function LikeButton({ card, isOnArtwork = false, guardPress = (action) => action(), style }: LikeButtonProps): ReactNode {
+export function LikeButton({
+  card,
+  isOnArtwork = false,
+  guardPress = (action) => action(),
+  style,
+}: LikeButtonProps): ReactNode {
   const { t } = useLocale();
   const isLiked = useAtomValue(likedCards.getRecordAtom(getCardId(card))) !== undefined;
   const toggleLike = useSetAtom(toggleCardLikeAtom);

@@ -84,19 +84,23 @@ export function ShareEditor({
         }
       />
       <ScreenScrollView contentContainerStyle={styles.content}>
-        <View style={styles.previewArea} onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}>
-<View style={styles.preview}>
-          <CardImage
-            ref={imageView}
-            description={images[imageIndex] ?? description}
-            isInSeries={images.length > 1}
-            showsMeaning={showsMeaning}
-            format={imageFormat}
-            backgroundId={backgroundId}
-            feedImageUrl={usesFeedImage ? feedImageUrl : undefined}
-            previewHeight={Math.min(fullWidthHeight, availableHeight)}
-          />
-        </View></View>
+        <View
+          style={styles.previewArea}
+          onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
+        >
+          <View style={styles.preview}>
+            <CardImage
+              ref={imageView}
+              description={images[imageIndex] ?? description}
+              isInSeries={images.length > 1}
+              showsMeaning={showsMeaning}
+              format={imageFormat}
+              backgroundId={backgroundId}
+              feedImageUrl={usesFeedImage ? feedImageUrl : undefined}
+              previewHeight={Math.min(fullWidthHeight, availableHeight)}
+            />
+          </View>
+        </View>
         {images.length > 1 && (
           <PeriodSwitcher
             title={t('cards.imagePosition', imagePosition)}

@@ -18,7 +18,12 @@ interface CounterActionsProps {
 }
 
 /** The header's reset and menu buttons, with their sheets. */
-export function CounterActions({ menuTitle, otherActions = [], onUndo, onReset }: CounterActionsProps): ReactNode {
+export function CounterActions({
+  menuTitle,
+  otherActions = [],
+  onUndo,
+  onReset,
+}: CounterActionsProps): ReactNode {
   const { t } = useLocale();
   const [visibleSheet, setVisibleSheet] = useState<'menu' | 'phrases' | 'reset' | null>(null);
   const closeSheet = (): void => setVisibleSheet(null);
@@ -29,9 +34,23 @@ export function CounterActions({ menuTitle, otherActions = [], onUndo, onReset }
   ];
   return (
     <>
-      <IconButton icon={ArrowCounterClockwiseIcon} label={t('tasbih.reset')} onPress={() => setVisibleSheet('reset')} />
-      <IconButton icon={DotsThreeIcon} weight="bold" label={t('tasbih.menu')} onPress={() => setVisibleSheet('menu')} />
-      <ActionSheet isVisible={visibleSheet === 'menu'} title={menuTitle} actions={actions} onClose={closeSheet} />
+      <IconButton
+        icon={ArrowCounterClockwiseIcon}
+        label={t('tasbih.reset')}
+        onPress={() => setVisibleSheet('reset')}
+      />
+      <IconButton
+        icon={DotsThreeIcon}
+        weight="bold"
+        label={t('tasbih.menu')}
+        onPress={() => setVisibleSheet('menu')}
+      />
+      <ActionSheet
+        isVisible={visibleSheet === 'menu'}
+        title={menuTitle}
+        actions={actions}
+        onClose={closeSheet}
+      />
       <PhraseListSheet isVisible={visibleSheet === 'phrases'} onClose={closeSheet} />
       <ConfirmSheet
         isVisible={visibleSheet === 'reset'}

@@ -51,7 +51,15 @@ interface CounterLayoutProps extends CountButtonProps, Pick<ComponentProps<typeo
   caption: ReactNode;
 }
 
-export function CounterLayout({ selectedId, text, caption, count, target, stats, onTap }: CounterLayoutProps): ReactNode {
+export function CounterLayout({
+  selectedId,
+  text,
+  caption,
+  count,
+  target,
+  stats,
+  onTap,
+}: CounterLayoutProps): ReactNode {
   const { t } = useLocale();
   const { hasLargeText } = useTheme();
   return (
@@ -70,7 +78,9 @@ export function CounterLayout({ selectedId, text, caption, count, target, stats,
         {hasLargeText && caption}
       </Pressable>
       <PhraseChips selectedId={selectedId} />
-      <View style={styles.stats}><StatRow stats={stats} /></View>
+      <View style={styles.stats}>
+        <StatRow stats={stats} />
+      </View>
     </ScrollView>
   );
 }

@@ -11,7 +11,11 @@ const VOWEL_MARKS = /[\u064b-\u0652\u0670]/g;
 const RIGHT_TO_LEFT_MARK = '\u200f';
 
 /** Returns the name of an unedited built-in phrase, or the opening of the user's text without vowel marks. */
-export function formatPhraseLabel({ id, text, meaning }: TasbihPhrase, maxLength: number, t: Translator): string {
+export function formatPhraseLabel(
+  { id, text, meaning }: TasbihPhrase,
+  maxLength: number,
+  t: Translator,
+): string {
   const builtInId = DEFAULT_TASBIH_IDS.find((defaultId) => defaultId === id);
   if (builtInId && meaning !== null) return t(`tasbih.labels.${builtInId}`);
   const label = truncateText(text, maxLength).replace(VOWEL_MARKS, '');

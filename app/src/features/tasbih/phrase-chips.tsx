@@ -38,7 +38,10 @@ export const PhraseChips = memo(function PhraseChips({ selectedId }: { selectedI
   // A phrase that a link, the form or the list selected can be outside the visible chips.
   const revealedId = selectedId === pressedId ? null : selectedId;
   const revealChip = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
-    scrollViewRef.current?.scrollTo({ x: layout.x - SCREEN_MARGIN - (maxWidth - layout.width) / 2, animated: false });
+    scrollViewRef.current?.scrollTo({
+      x: layout.x - SCREEN_MARGIN - (maxWidth - layout.width) / 2,
+      animated: false,
+    });
   const chips = [
     ...SEQUENCE_IDS.map((id) => ({ id, label: t(`tasbih.sequences.${id}`) })),
     ...phrases.map((phrase) => ({

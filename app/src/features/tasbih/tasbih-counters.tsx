@@ -41,7 +41,10 @@ export function SequenceCounter({ sequenceId }: { sequenceId: SequenceId }): Rea
   const incrementSequence = useSetAtom(incrementSequenceAtom);
   const { phraseId, stepIndex, count, target, roundCount } = getSequencePosition(sequenceId, tapCount);
   const { text, meaning } = getPhraseWording(getHadithDhikr(phraseId), language);
-  const stepText = t('adhkar.progress.partial', { done: stepIndex + 1, total: SEQUENCE_STEPS[sequenceId].length });
+  const stepText = t('adhkar.progress.partial', {
+    done: stepIndex + 1,
+    total: SEQUENCE_STEPS[sequenceId].length,
+  });
   return (
     <CounterLayout
       selectedId={sequenceId}

@@ -34,7 +34,13 @@ export function TasbihScreen({ navigation, route: { params } }: RouteProps<'Tasb
       <ScreenHeader
         title={t('tasbih.title')}
         actionCount={2}
-        actions={sequenceId ? <SequenceActions sequenceId={sequenceId} /> : phrase && <PhraseActions phrase={phrase} />}
+        actions={
+          sequenceId ? (
+            <SequenceActions sequenceId={sequenceId} />
+          ) : (
+            phrase && <PhraseActions phrase={phrase} />
+          )
+        }
       />
       {sequenceId && <SequenceCounter sequenceId={sequenceId} />}
       {!sequenceId && phrase && <PhraseCounter phrase={phrase} />}

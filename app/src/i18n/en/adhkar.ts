@@ -176,7 +176,8 @@ export const adhkar = {
     targetError: 'Enter a whole number from {{min}} to {{max}}.',
     color: 'Colour',
     note: 'Note (optional)',
-    citationNotice: 'If you change the words, the card is marked as edited and loses its original title and source.',
+    citationNotice:
+      'If you change the words, the card is marked as edited and loses its original title and source.',
   },
   colors: {
     none: 'No colour',

@@ -40,7 +40,11 @@ function DhikrFormRoute({ route }: RouteProps<'DhikrForm'>): ReactNode {
 
 export const ADHKAR_SCREENS: ScreenDefinitions<AdhkarRoutes> = {
   // From iOS 26, a swipe anywhere on the screen would go back instead of finishing a card.
-  AdhkarCategory: { getComponent: () => CategoryRoute, link: 'adhkar/:categoryId', options: { fullScreenGestureEnabled: false } },
+  AdhkarCategory: {
+    getComponent: () => CategoryRoute,
+    link: 'adhkar/:categoryId',
+    options: { fullScreenGestureEnabled: false },
+  },
   AdhkarSearch: { getComponent: () => SearchScreen, link: 'adhkar/search' },
   AdhkarOrder: { getComponent: () => OrderRoute },
   DhikrForm: { getComponent: () => DhikrFormRoute },

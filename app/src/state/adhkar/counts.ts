@@ -1,7 +1,12 @@
 import { atom, type Getter, type Setter } from 'jotai/vanilla';
 
 import { CATEGORY_IDS, type CategoryId } from '../../domain/adhkar/categories';
-import { getActivityPeriodKey, getCurrentCount, getNightPeriodKey, getPrayerPeriodKey } from '../../domain/adhkar/counter';
+import {
+  getActivityPeriodKey,
+  getCurrentCount,
+  getNightPeriodKey,
+  getPrayerPeriodKey,
+} from '../../domain/adhkar/counter';
 import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
 import { getMinuteOfDay } from '../../domain/calendar/local-time';
 import { createAtomFamily } from '../core/atom-family';
@@ -76,7 +81,10 @@ export const resetCountsAtom = atom(null, (get, set, categoryId: CategoryId) => 
   const adhkar = get(getCategoryAdhkarAtom(categoryId)).filter((dhikr) => readCount(get, dhikr) > 0);
   const restoreCounters = captureCounters(get, set, adhkar);
   for (const { id } of adhkar) set(counters.getRecordAtom(id), undefined);
-  set(pushUndoAtom, { message: get(localeAtom).t('adhkar.reader.countersReset'), undoChange: restoreCounters });
+  set(pushUndoAtom, {
+    message: get(localeAtom).t('adhkar.reader.countersReset'),
+    undoChange: restoreCounters,
+  });
 });
 
 /** Finishes the adhkar that make up the progress of `categoryId`, and offers Undo. */

@@ -1,6 +1,11 @@
 import { getMeaningLanguage } from '@remembrance/content/adhkar/meaning-language';
 import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
-import { getDhikrMeaning, listSegmentMeanings, listSegments, type PassageTranslation } from '@remembrance/content/adhkar/segments';
+import {
+  getDhikrMeaning,
+  listSegmentMeanings,
+  listSegments,
+  type PassageTranslation,
+} from '@remembrance/content/adhkar/segments';
 import type { Dhikr } from '@remembrance/content/types/adhkar';
 import type { EditionLanguage } from '@remembrance/content/types/edition';
 import { atom } from 'jotai/vanilla';
@@ -51,7 +56,10 @@ export function describeCatalogWording(
     isQuran: original.kind === 'quran',
     meaning: getDhikrMeaning(original, locale.language, translation) || null,
     meaningLanguage: getMeaningLanguage(original, locale.language, translation),
-    segments: listSegments(original).map((segment, index) => ({ ...segment, meaning: meanings[index] ?? '' })),
+    segments: listSegments(original).map((segment, index) => ({
+      ...segment,
+      meaning: meanings[index] ?? '',
+    })),
     citation: formatCitation(original, locale),
   };
 }

@@ -95,7 +95,9 @@ describe('counting', () => {
 
 describe('undo', () => {
   it('returns to the finished dhikr with the count that it had before "done"', async () => {
-    const { services, tapCounter, markDone, undoCount, listCounts, getCurrentDhikr } = await openEntries([33, 33]);
+    const { services, tapCounter, markDone, undoCount, listCounts, getCurrentDhikr } = await openEntries([
+      33, 33,
+    ]);
     tapCounter(5);
     markDone();
     services.clock.advanceBy(ADVANCE_DELAY_MS);
@@ -163,17 +165,20 @@ it('lists no disputed dhikr while the setting hides them', async () => {
   expect(listIds()).toEqual(listAdhkar('morning').flatMap(({ id, dispute }) => (dispute ? [] : id)));
 });
 
-it.each([false, true])('summarizes the exact progress of each category (hidesDisputed: %s)', async (hidesDisputed) => {
-  const storedValues = {
-    ...createEntryValues([{}, {}]),
-    ...createCounterValue('iftar', 1),
-    'adhkarOverrides/sleep-al-mulk': { isDeleted: true },
-  };
-  const { store } = await createTestStore({ storedValues });
-  store.set(selectScopeAtom, 'evening', 'essentials');
-  store.set(readerSettingsAtom, { hidesDisputed });
+it.each([false, true])(
+  'summarizes the exact progress of each category (hidesDisputed: %s)',
+  async (hidesDisputed) => {
+    const storedValues = {
+      ...createEntryValues([{}, {}]),
+      ...createCounterValue('iftar', 1),
+      'adhkarOverrides/sleep-al-mulk': { isDeleted: true },
+    };
+    const { store } = await createTestStore({ storedValues });
+    store.set(selectScopeAtom, 'evening', 'essentials');
+    store.set(readerSettingsAtom, { hidesDisputed });
 
-  const summaries = CATEGORY_IDS.map((id) => store.get(getProgressSummaryAtom(id)));
+    const summaries = CATEGORY_IDS.map((id) => store.get(getProgressSummaryAtom(id)));
 
-  expect(summaries).toEqual(CATEGORY_IDS.map((id) => store.get(getProgressAtom(id))));
-});
+    expect(summaries).toEqual(CATEGORY_IDS.map((id) => store.get(getProgressAtom(id))));
+  },
+);

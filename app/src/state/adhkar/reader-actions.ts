@@ -65,7 +65,8 @@ export const selectDhikrAtom = atom(null, (get, set, session: ReaderSession, dhi
 const advanceAtom = atom(null, (get, set, session: ReaderSession, finishedId: string) => {
   const adhkar = get(session.adhkarAtom);
   const nextIndex = adhkar.findIndex(({ id }) => id === finishedId) + 1;
-  const nextDhikr = [...adhkar.slice(nextIndex), ...adhkar].find((dhikr) => isDhikrPending(get, dhikr)) ?? null;
+  const nextDhikr =
+    [...adhkar.slice(nextIndex), ...adhkar].find((dhikr) => isDhikrPending(get, dhikr)) ?? null;
   set(session.selectionAtom, nextDhikr && { dhikrId: nextDhikr.id, isInView: false });
   set(startPauseAtom, session, { reason: 'reading', durationMs: getReadingPauseMs(nextDhikr) });
 });

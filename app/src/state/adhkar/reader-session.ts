@@ -48,7 +48,9 @@ export function isDhikrPending(get: Getter, dhikr: ResolvedDhikr): boolean {
 
 /** The dhikr `linkedId` starts as the current one, and is listed even if the settings leave it out. */
 export function createReaderSession(categoryId: CategoryId, linkedId: string | null = null): ReaderSession {
-  const selectionAtom = atom<Selection | null>(linkedId === null ? null : { dhikrId: linkedId, isInView: false });
+  const selectionAtom = atom<Selection | null>(
+    linkedId === null ? null : { dhikrId: linkedId, isInView: false },
+  );
   const expandedIdAtom = atom(linkedId);
   const adhkarAtom = atom((get) =>
     get(getCategoryAdhkarAtom(categoryId)).filter(

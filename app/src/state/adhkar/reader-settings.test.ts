@@ -6,7 +6,10 @@ import { readerSettingsAtom, storedReaderSettingsAtom } from './reader-settings'
 it('reads version 1 with its text size, the Arabic and all adhkar', () => {
   const envelope = storageFixture['data/adhkarReaderSettings'];
 
-  const decodedValue = decodeStoredValue(JSON.stringify(envelope), storedReaderSettingsAtom.definition.format);
+  const decodedValue = decodeStoredValue(
+    JSON.stringify(envelope),
+    storedReaderSettingsAtom.definition.format,
+  );
 
   expect(decodedValue).toMatchObject({
     isValid: true,

@@ -9,7 +9,11 @@ import { getStandardText, getVerse } from '@remembrance/content/quran/verses';
 import type { Card, CatalogCard, VerseCard } from '@remembrance/content/types/cards';
 
 import type { Locale } from '../../i18n/locale';
-import { describeCatalogWording, describePlainText, type WordingDescription } from '../adhkar/dhikr-descriptions';
+import {
+  describeCatalogWording,
+  describePlainText,
+  type WordingDescription,
+} from '../adhkar/dhikr-descriptions';
 
 export type CardDescription = WordingDescription;
 

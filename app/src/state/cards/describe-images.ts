@@ -12,11 +12,17 @@ export function describeImages(
   { format, showsMeaning }: { format: ImageFormat; showsMeaning: boolean },
   { t, formatDetails }: Locale,
 ): CardDescription[] {
-  const segments = description.segments.map((segment) => (showsMeaning ? segment : { ...segment, meaning: '' }));
+  const segments = description.segments.map((segment) =>
+    showsMeaning ? segment : { ...segment, meaning: '' },
+  );
   const pages = paginateSegments(segments, MAX_IMAGE_LENGTHS[format]);
   if (pages.length === 1) return [description];
   return pages.map((page, index) => {
-    const joinTexts = (field: 'text' | 'meaning'): string => page.map((segment) => segment[field]).join(' ').trim();
+    const joinTexts = (field: 'text' | 'meaning'): string =>
+      page
+        .map((segment) => segment[field])
+        .join(' ')
+        .trim();
     const position = t('cards.position', { cardNumber: index + 1, cardCount: pages.length });
     return {
       ...description,

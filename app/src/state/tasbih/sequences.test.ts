@@ -8,7 +8,11 @@ const PHRASE_IDS = ['praise-subhanallah', 'praise-alhamdulillah', 'praise-allahu
 async function countSequence(tapCount: number) {
   const { store, services } = await createTestStore();
   for (let index = 0; index < tapCount; index++) store.set(incrementSequenceAtom, 'sequence-takbir');
-  return { store, services, listTotals: () => PHRASE_IDS.map((id) => store.get(getTallyAtom(id)).lifetimeCount) };
+  return {
+    store,
+    services,
+    listTotals: () => PHRASE_IDS.map((id) => store.get(getTallyAtom(id)).lifetimeCount),
+  };
 }
 
 it.each([
@@ -17,9 +21,12 @@ it.each([
   [99, 2, 33, 0],
   [100, 2, 34, 1],
   [101, 0, 1, 1],
-])('shows %i taps as step %i with a count of %i after %i rounds', (tapCount, stepIndex, count, roundCount) => {
-  expect(getSequencePosition('sequence-takbir', tapCount)).toMatchObject({ stepIndex, count, roundCount });
-});
+])(
+  'shows %i taps as step %i with a count of %i after %i rounds',
+  (tapCount, stepIndex, count, roundCount) => {
+    expect(getSequencePosition('sequence-takbir', tapCount)).toMatchObject({ stepIndex, count, roundCount });
+  },
+);
 
 it('adds each tap to the lifetime total of its phrase', async () => {
   const { listTotals } = await countSequence(100);

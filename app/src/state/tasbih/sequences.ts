@@ -1,7 +1,12 @@
 import { atom, type Getter, type Setter } from 'jotai/vanilla';
 import { z } from 'zod';
 
-import { getSequencePosition, locateNextTap, SEQUENCE_IDS, type SequenceId } from '../../domain/tasbih/sequence';
+import {
+  getSequencePosition,
+  locateNextTap,
+  SEQUENCE_IDS,
+  type SequenceId,
+} from '../../domain/tasbih/sequence';
 import { addToLifetime } from '../../domain/tasbih/tally';
 import { createAtomFamily } from '../core/atom-family';
 import { servicesAtom } from '../core/services';

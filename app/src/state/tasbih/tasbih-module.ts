@@ -4,5 +4,10 @@ import { sequenceTapCounts } from './sequences';
 import { tallies } from './tallies';
 
 export const tasbihModule: StateModule = {
-  storedDefinitions: [storedPhrasesAtom.definition, selectedPhraseIdAtom.definition, tallies.definition, sequenceTapCounts.definition],
+  storedDefinitions: [
+    storedPhrasesAtom.definition,
+    selectedPhraseIdAtom.definition,
+    tallies.definition,
+    sequenceTapCounts.definition,
+  ],
 };

@@ -26,7 +26,11 @@ interface DhikrFormProps {
 export function DhikrForm({ initialFields, notice, onSave }: DhikrFormProps): ReactNode {
   const { t, formatDigits } = useLocale();
   const leaveForm = useLeaveForm();
-  const initialInput = { ...initialFields, title: initialFields.title ?? '', repeatTarget: formatDigits(initialFields.repeatTarget) };
+  const initialInput = {
+    ...initialFields,
+    title: initialFields.title ?? '',
+    repeatTarget: formatDigits(initialFields.repeatTarget),
+  };
   const [input, setInput] = useState<DhikrInput>(initialInput);
   const [saveStatus, setSaveStatus] = useState<'editing' | 'rejected' | 'saved'>('editing');
   const textRef = useRef<TextInputInstance>(null);
@@ -72,7 +76,10 @@ export function DhikrForm({ initialFields, notice, onSave }: DhikrFormProps): Re
           label={t('adhkar.form.title')}
           value={input.title}
           onChangeText={(title) => updateInput({ title })}
-          error={getTextFieldMessages(input.title ?? '', { maxLength: MAX_TITLE_LENGTH, reportsEmpty: false }, t).error}
+          error={
+            getTextFieldMessages(input.title ?? '', { maxLength: MAX_TITLE_LENGTH, reportsEmpty: false }, t)
+              .error
+          }
         />
         <CountField
           ref={targetRef}

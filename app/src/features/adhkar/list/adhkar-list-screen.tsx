@@ -1,6 +1,6 @@
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PERSONAL_CATEGORY_ID, ROUTINE_IDS } from '../../../domain/adhkar/categories';
 import { useRootNavigation } from '../../../routes/root-routes';
@@ -9,9 +9,9 @@ import { IconButton } from '../../../ui/controls/icon-button';
 import { BeadsIcon } from '../../../ui/icons/beads-icon';
 import { ListRow } from '../../../ui/lists/list-row';
 import { ListSection } from '../../../ui/lists/list-section';
-import { Screen } from '../../../ui/screen/screen';
+import { DeferredContent } from '../../../ui/screen/deferred-content';
+import { Screen, ScreenScrollView } from '../../../ui/screen/screen';
 import { TabHeader } from '../../../ui/screen/screen-header';
-import { GAP, SCREEN_MARGIN } from '../../../ui/tokens/layout';
 import { CategoryRow } from './category-row';
 import { CategoryTile } from './category-tile';
 
@@ -25,40 +25,16 @@ const GROUPS = [
   { name: 'occasions', categoryIds: ['distress', 'illness', 'funeral', 'weather', 'fasting', 'hajj-umrah'] },
 ] as const;
 
-function DailyCategories(): ReactNode {
+export function AdhkarListScreen(): ReactNode {
   const { t } = useLocale();
   const navigation = useRootNavigation();
-  return (
-    <View style={styles.daily}>
-      <View style={styles.tiles}>
-        {ROUTINE_IDS.map((categoryId) => (
-          <CategoryTile key={categoryId} categoryId={categoryId} />
-        ))}
-      </View>
-      <ListSection>
-        <CategoryRow categoryId={PERSONAL_CATEGORY_ID} />
-        <ListRow icon={BeadsIcon} title={t('tasbih.title')} onPress={() => navigation.navigate('Tasbih')} />
-      </ListSection>
-    </View>
-  );
-}
-
-function CategoryGroup({ name, categoryIds }: (typeof GROUPS)[number]): ReactNode {
-  const { t } = useLocale();
-  return (
-    <View style={styles.group}>
-    <ListSection title={t(`adhkar.groups.${name}`)}>
+  const [firstSection, ...otherSections] = GROUPS.map(({ name, categoryIds }) => (
+    <ListSection key={name} title={t(`adhkar.groups.${name}`)}>
       {categoryIds.map((categoryId) => (
         <CategoryRow key={categoryId} categoryId={categoryId} />
       ))}
     </ListSection>
-    </View>
-  );
-}
-
-export function AdhkarListScreen(): ReactNode {
-  const { t } = useLocale();
-  const navigation = useRootNavigation();
+  ));
   return (
     <Screen>
       <TabHeader
@@ -71,22 +47,23 @@ export function AdhkarListScreen(): ReactNode {
           />
         }
       />
-      <FlatList
-        data={GROUPS}
-        keyExtractor={({ name }) => name}
-        renderItem={({ item }) => <CategoryGroup {...item} />}
-        ListHeaderComponent={DailyCategories}
-        initialNumToRender={1}
-        windowSize={3}
-        contentContainerStyle={styles.content}
-      />
+      <ScreenScrollView>
+        <View style={styles.tiles}>
+          {ROUTINE_IDS.map((categoryId) => (
+            <CategoryTile key={categoryId} categoryId={categoryId} />
+          ))}
+        </View>
+        <ListSection>
+          <CategoryRow categoryId={PERSONAL_CATEGORY_ID} />
+          <ListRow icon={BeadsIcon} title={t('tasbih.title')} onPress={() => navigation.navigate('Tasbih')} />
+        </ListSection>
+        {firstSection}
+        <DeferredContent>{otherSections}</DeferredContent>
+      </ScreenScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: SCREEN_MARGIN },
-  daily: { gap: GAP },
-  group: { paddingTop: GAP },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
 });

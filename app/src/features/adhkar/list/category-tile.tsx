@@ -43,7 +43,13 @@ function TileArtwork({ skyName }: { skyName: SkyName }): ReactNode {
   return (
     <View style={styles.stars}>
       <Svg width="100%" height="100%" viewBox="0 0 170 128">
-        <Path d={STARS_PATH} stroke={colors.onArtwork} strokeOpacity={0.6} strokeWidth={1.6} strokeLinecap="round" />
+        <Path
+          d={STARS_PATH}
+          stroke={colors.onArtwork}
+          strokeOpacity={0.6}
+          strokeWidth={1.6}
+          strokeLinecap="round"
+        />
       </Svg>
     </View>
   );

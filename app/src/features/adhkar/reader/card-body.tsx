@@ -5,7 +5,11 @@ import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getLongPassage, getUneditedOriginal, type ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
+import {
+  getLongPassage,
+  getUneditedOriginal,
+  type ResolvedDhikr,
+} from '../../../domain/adhkar/resolved-dhikr';
 import { getTextDirection } from '../../../domain/adhkar/text-direction';
 import { useLocale } from '../../../state/settings/locale';
 import { Button } from '../../../ui/controls/button';

@@ -38,7 +38,11 @@ export function CardHeader({ dhikr, count, onTap, onOpenMenu }: CardHeaderProps)
         </Text>
       )}
       {/* A screen reader counts a card other than the current one through this button. */}
-      <Touchable aria-label={locale.formatDetails([repetitions, name])} onPress={onTap} style={styles.repetitions}>
+      <Touchable
+        aria-label={locale.formatDetails([repetitions, name])}
+        onPress={onTap}
+        style={styles.repetitions}
+      >
         <Text variant="caption" color={dhikr.repeatTarget > 1 ? 'accentText' : 'textSecondary'}>
           {repetitions}
         </Text>

@@ -60,7 +60,11 @@ export function CardListScreen({
       {!isPersonal && !hasLargeText && (
         <IconButton icon={EyeClosedIcon} label={t('adhkar.eyesFree.title')} onPress={onEyesFree} />
       )}
-      <IconButton icon={TextAaIcon} label={t('adhkar.options.title')} onPress={() => onOpenSheet('options')} />
+      <IconButton
+        icon={TextAaIcon}
+        label={t('adhkar.options.title')}
+        onPress={() => onOpenSheet('options')}
+      />
       <IconButton
         icon={DotsThreeIcon}
         weight="bold"

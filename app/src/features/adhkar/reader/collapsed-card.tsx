@@ -46,13 +46,18 @@ export function CollapsedCard({ dhikr, onExpand, onOpenMenu }: CollapsedCardProp
       <View style={[styles.check, { backgroundColor: strong }]}>
         <Icon icon={CheckIcon} size={13} weight="bold" color="onPrimary" />
       </View>
-      {showsArabic && getPassage(dhikr) === null ? (<DhikrExcerpt
-        dhikr={dhikr}
-        reservedWidth={2 * CARD_PADDING + CHECK_SIZE + GAP}
-        color="textSecondary"
-        style={styles.excerpt}
-      />) : (
-<Text color="textSecondary" scaling="limited" numberOfLines={1} style={styles.excerpt}>{name}</Text>)}
+      {showsArabic && getPassage(dhikr) === null ? (
+        <DhikrExcerpt
+          dhikr={dhikr}
+          reservedWidth={2 * CARD_PADDING + CHECK_SIZE + GAP}
+          color="textSecondary"
+          style={styles.excerpt}
+        />
+      ) : (
+        <Text color="textSecondary" scaling="limited" numberOfLines={1} style={styles.excerpt}>
+          {name}
+        </Text>
+      )}
     </Touchable>
   );
 }

@@ -25,7 +25,9 @@ export function CompletionState({ session }: { session: ReaderSession }): ReactN
     <EmptyState
       icon={CheckCircleIcon}
       title={t('adhkar.reader.completeTitle')}
-      message={t(scope === 'all' ? 'adhkar.reader.completeMessage' : 'adhkar.reader.essentialsCompleteMessage')}
+      message={t(
+        scope === 'all' ? 'adhkar.reader.completeMessage' : 'adhkar.reader.essentialsCompleteMessage',
+      )}
       action={{ label: t('common.done'), onPress: closeReader }}
     />
   );

@@ -23,7 +23,11 @@ export function EmptyCategory({ categoryId, onRestore }: EmptyCategoryProps): Re
           icon={CATEGORY_ICONS[categoryId]}
           title={t('adhkar.mine.emptyTitle')}
           message={t('adhkar.mine.emptyMessage')}
-          action={{ icon: PlusIcon, label: t('adhkar.mine.add'), onPress: () => navigation.navigate('DhikrForm') }}
+          action={{
+            icon: PlusIcon,
+            label: t('adhkar.mine.add'),
+            onPress: () => navigation.navigate('DhikrForm'),
+          }}
           secondaryAction={{
             label: t('adhkar.mine.browse'),
             onPress: () => navigation.popTo('Tabs', { screen: 'Adhkar' }),

@@ -23,7 +23,8 @@ const SHORT_DHIKR_SECONDS = 3;
 /** At this ring size, the count has the size of the display variant. */
 const BASE_RING_SIZE = 190;
 
-const isShortDhikr = (dhikr: ResolvedDhikr): boolean => estimateRepetitionSeconds(dhikr) <= SHORT_DHIKR_SECONDS;
+const isShortDhikr = (dhikr: ResolvedDhikr): boolean =>
+  estimateRepetitionSeconds(dhikr) <= SHORT_DHIKR_SECONDS;
 
 const ScrollingText = memo(function ScrollingText({ dhikr }: { dhikr: ResolvedDhikr }): ReactNode {
   return (

@@ -10,7 +10,13 @@ import { EYES_FREE_COLORS } from '../../../ui/tokens/dhikr-colors';
 import { EyesFreeCounter } from './eyes-free-counter';
 import { ReaderHeader } from './reader-header';
 
-export function EyesFreeScreen({ session, onExit }: { session: ReaderSession; onExit: () => void }): ReactNode {
+export function EyesFreeScreen({
+  session,
+  onExit,
+}: {
+  session: ReaderSession;
+  onExit: () => void;
+}): ReactNode {
   const { t } = useLocale();
   return (
     <ThemeProvider {...useTheme()} colorScheme="dark" colorOverrides={EYES_FREE_COLORS} wallpaper={null}>

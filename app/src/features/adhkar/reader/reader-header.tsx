@@ -34,7 +34,13 @@ const Segment = memo(function Segment({
 });
 
 /** The title and the progress of a category. */
-export function ReaderHeader({ session, actions }: { session: ReaderSession; actions: ReactNode }): ReactNode {
+export function ReaderHeader({
+  session,
+  actions,
+}: {
+  session: ReaderSession;
+  actions: ReactNode;
+}): ReactNode {
   const { categoryId } = session;
   const { t, formatDetails } = useLocale();
   const { hasLargeText } = useTheme();
@@ -51,7 +57,11 @@ export function ReaderHeader({ session, actions }: { session: ReaderSession; act
   ].filter((detail) => detail !== false);
   return (
     <>
-      <ScreenHeader title={t(`adhkar.titles.${categoryId}`)} subtitle={formatDetails(details)} actions={actions} />
+      <ScreenHeader
+        title={t(`adhkar.titles.${categoryId}`)}
+        subtitle={formatDetails(details)}
+        actions={actions}
+      />
       <View style={styles.progress}>
         {adhkar.length > MAX_SEGMENT_COUNT ? (
           <ProgressBar label={t('adhkar.progress.label')} progress={progress.fraction} height={BAR_HEIGHT} />

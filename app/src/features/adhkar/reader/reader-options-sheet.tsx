@@ -19,7 +19,10 @@ export function ReaderOptionsSheet(sheetProps: Pick<SheetProps, 'isVisible' | 'o
   const [settings, updateSettings] = useAtom(readerSettingsAtom);
   // A card needs one text, so the transliteration replaces the Arabic if nothing else is shown.
   const showArabic = (showsArabic: boolean): void =>
-    updateSettings({ showsArabic, ...(!showsArabic && !settings.showsTranslation && { showsTransliteration: true }) });
+    updateSettings({
+      showsArabic,
+      ...(!showsArabic && !settings.showsTranslation && { showsTransliteration: true }),
+    });
   return (
     <Sheet title={t('adhkar.options.title')} {...sheetProps}>
       <ListSection footer={t('adhkar.options.credit')}>
@@ -31,7 +34,12 @@ export function ReaderOptionsSheet(sheetProps: Pick<SheetProps, 'isVisible' | 'o
           onChange={(textSizePercent) => updateSettings({ textSizePercent })}
           {...TEXT_SIZE_PERCENT_RANGE}
         />
-        <SwitchRow icon={BookOpenTextIcon} title={t('adhkar.options.arabic')} value={settings.showsArabic} onChange={showArabic} />
+        <SwitchRow
+          icon={BookOpenTextIcon}
+          title={t('adhkar.options.arabic')}
+          value={settings.showsArabic}
+          onChange={showArabic}
+        />
         <SwitchRow
           icon={TranslateIcon}
           title={t('adhkar.options.translation')}

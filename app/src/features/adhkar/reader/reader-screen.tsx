@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useAtomValue, useSetAtom } from 'jotai/react';
+import { useAtomValue } from 'jotai/react';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,9 +25,9 @@ interface ReaderScreenProps {
 
 export function ReaderScreen({ categoryId, dhikrId, playbackBar }: ReaderScreenProps): ReactNode {
   const { t } = useLocale();
-  const [session] = useState(() => createReaderSession(categoryId, dhikrId));
+  const [session, setSession] = useState(() => createReaderSession(categoryId, dhikrId));
+  const [restartCount, setRestartCount] = useState(0);
   const adhkar = useAtomValue(session.adhkarAtom);
-  const setSelection = useSetAtom(session.selectionAtom);
   const handleTap = useDhikrTap(session);
   const [isEyesFree, setIsEyesFree] = useState(false);
   const [sheet, setSheet] = useState<SheetState | null>(null);
@@ -36,6 +36,12 @@ export function ReaderScreen({ categoryId, dhikrId, playbackBar }: ReaderScreenP
   );
   const openSheet = useCallback<OpenSheet>((name, dhikr) => setSheet({ name, dhikr, isVisible: true }), []);
   useScreenWakeLock(useIsFocused());
+
+  /** Mounts a new list, which opens at the first unfinished card. */
+  const restartSession = (): void => {
+    setSession(createReaderSession(categoryId));
+    setRestartCount(restartCount + 1);
+  };
 
   if (isEyesFree) return <EyesFreeScreen session={session} onExit={() => setIsEyesFree(false)} />;
 
@@ -51,6 +57,7 @@ export function ReaderScreen({ categoryId, dhikrId, playbackBar }: ReaderScreenP
     <>
       {adhkar.length > 0 ? (
         <CardListScreen
+          key={restartCount}
           session={session}
           banner={banner}
           playbackBar={playbackBar}
@@ -72,7 +79,7 @@ export function ReaderScreen({ categoryId, dhikrId, playbackBar }: ReaderScreenP
           onClose={() => setSheet({ ...sheet, isVisible: false })}
           onOpenSheet={openSheet}
           onEyesFree={() => setIsEyesFree(true)}
-          onRestart={() => setSelection(null)}
+          onRestart={restartSession}
         />
       )}
     </>

@@ -40,7 +40,12 @@ export function SourceButton({ original, onPress }: { original: Dhikr; onPress: 
     <Touchable onPress={onPress} style={styles.button}>
       {grade !== null && (
         <View style={[styles.badge, original.dispute && styles.disputedBadge]}>
-          <Text variant="caption" weight="medium" scale={0.92} color={original.dispute ? 'accentText' : 'primary'}>
+          <Text
+            variant="caption"
+            weight="medium"
+            scale={0.92}
+            color={original.dispute ? 'accentText' : 'primary'}
+          >
             {grade}
           </Text>
         </View>

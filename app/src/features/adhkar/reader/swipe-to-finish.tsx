@@ -12,7 +12,13 @@ export const DRAG_START_DISTANCE = 24;
 export const FINISH_DISTANCE = 80;
 
 /** Lets `children` be dragged to either side, and calls `onFinish` after a drag of FINISH_DISTANCE. */
-export function SwipeToFinish({ onFinish, children }: { onFinish: () => void; children: ReactNode }): ReactNode {
+export function SwipeToFinish({
+  onFinish,
+  children,
+}: {
+  onFinish: () => void;
+  children: ReactNode;
+}): ReactNode {
   const styles = useStyles();
   const duration = useReducedMotion() ? 0 : MOTION_DURATION_MS;
   const [translateX] = useState(() => new Animated.Value(0));

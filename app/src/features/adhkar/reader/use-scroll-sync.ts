@@ -13,7 +13,10 @@ import { COLLAPSED_CARD_HEIGHT } from './collapsed-card';
 const CURRENT_CARD_OFFSET = -(COLLAPSED_CARD_HEIGHT + GAP);
 
 type List = FlashListRef<ResolvedDhikr>;
-type ListHandlers = Pick<FlashListProps<ResolvedDhikr>, 'onLoad' | 'onScroll' | 'onScrollBeginDrag' | 'onCommitLayoutEffect'>;
+type ListHandlers = Pick<
+  FlashListProps<ResolvedDhikr>,
+  'onLoad' | 'onScroll' | 'onScrollBeginDrag' | 'onCommitLayoutEffect'
+>;
 
 /** True if half of the card is visible, or it fills a third of the list. */
 function isCardInView(list: List, index: number): boolean {
