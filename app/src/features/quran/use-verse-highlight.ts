@@ -7,6 +7,10 @@ import { isSameVerse } from '../../domain/quran/verse-reference';
 import { playingVerseAtom } from '../../state/recitation/playing-verse';
 import { useTheme } from '../../ui/theme';
 
+/** In hexadecimal. An opaque highlight would cover the marks that reach into it from adjacent mushaf lines. */
+const ACCENT_ALPHA = '1F';
+const PRIMARY_ALPHA = '18';
+
 /**
  * Returns the background color of a playing, selected or highlighted verse, otherwise undefined. When the recitation
  * advances, only the two affected verses render again.
@@ -20,7 +24,7 @@ export function useVerseHighlight(
   const isPlaying = useAtomValue(
     useMemo(() => atom((get) => isSameVerse(get(playingVerseAtom), { surah, ayah })), [surah, ayah]),
   );
-  if (isPlaying) return colors.accentContainer;
-  if (isSelected) return colors.primaryContainer;
-  return isHighlighted ? colors.accentContainer : undefined;
+  if (isPlaying) return colors.accent + ACCENT_ALPHA;
+  if (isSelected) return colors.primary + PRIMARY_ALPHA;
+  return isHighlighted ? colors.accent + ACCENT_ALPHA : undefined;
 }

@@ -93,7 +93,14 @@ export function MushafLine({ line, ...segmentProps }: MushafLineProps): ReactNod
 
 const useStyles = createStylesHook(({ colors }) => ({
   line: { direction: 'rtl', flexDirection: 'row' },
-  segment: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', borderRadius: 4 },
+  segment: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    borderRadius: 4,
+    // The boxes of its words overlap other verses.
+    pointerEvents: 'box-only',
+  },
   gap: { flexGrow: 1 },
   rule: { height: 2, marginHorizontal: 2, borderRadius: 1, backgroundColor: colors.border },
 }));

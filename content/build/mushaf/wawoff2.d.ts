@@ -1,3 +1,0 @@
-declare module 'wawoff2' {
-  export function decompress(woff2Data: Uint8Array): Promise<Uint8Array>;
-}
