@@ -36,7 +36,7 @@ export function createNumberFormatters({
   };
 
   return {
-    formatDigits: (value) => localizeCharacters(String(value), /\d/g),
+    formatDigits: digits.startsWith('0') ? String : (value) => localizeCharacters(String(value), /\d/g),
     formatNumber,
     formatSignedNumber: (value) => (value > 0 ? '+' : '') + formatNumber(value),
   };
