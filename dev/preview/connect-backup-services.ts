@@ -20,8 +20,8 @@ const browserSessionStore: SessionStore = {
 };
 
 const browserFiles: BackupFiles = {
-  async shareFile(fileName, text) {
-    const href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+  async shareFile(fileName, text, mimeType) {
+    const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
     Object.assign(document.createElement('a'), { href, download: fileName }).click();
     URL.revokeObjectURL(href);
   },
@@ -32,7 +32,11 @@ const browserFiles: BackupFiles = {
       input.onchange = () => {
         const file = input.files?.item(0) ?? null;
         resolve(
-          file && { byteCount: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) },
+          file && {
+            name: file.name,
+            byteCount: file.size,
+            readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+          },
         );
       };
       input.click();

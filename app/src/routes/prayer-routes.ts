@@ -9,6 +9,8 @@ export type PrayerRoutes = {
   CalculationSettings: undefined;
   MethodSettings: undefined;
   MosqueSettings: undefined;
+  MyMosque: undefined;
+  TimetableImport: undefined;
   HijriSettings: undefined;
   LanguageSettings: undefined;
 };

@@ -58,14 +58,17 @@ export interface SessionStore {
   writeSignedOutTokens(tokens: string[]): Promise<void>;
 }
 
+export type SharedFileType = 'application/json' | 'text/csv' | 'text/calendar';
+
 export interface PickedFile {
+  name: string;
   byteCount: number;
   readBytes(): Promise<Uint8Array>;
 }
 
 export interface BackupFiles {
-  /** Opens the share sheet with a JSON file. */
-  shareFile(fileName: string, text: string): Promise<void>;
+  /** Opens the share sheet with a text file. */
+  shareFile(fileName: string, text: string, mimeType: SharedFileType): Promise<void>;
   /** Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
 }

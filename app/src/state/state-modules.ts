@@ -12,6 +12,7 @@ import { khatmahModule } from './khatmah/khatmah-module';
 import { launchLinksModule } from './launch/launch-links';
 import { locationModule } from './location/location-module';
 import { memorizationModule } from './memorization/memorization-module';
+import { mosqueModule } from './mosque/mosque-module';
 import { quranModule } from './quran/quran-module';
 import { recitationModule } from './recitation/recitation-module';
 import { settingsModule } from './settings/settings-module';
@@ -24,6 +25,7 @@ export const STATE_MODULES: StateModule[] = [
   launchLinksModule,
   settingsModule,
   locationModule,
+  mosqueModule,
   calendarModule,
   appearanceModule,
   adhkarModule,

@@ -42,6 +42,7 @@ class FakeBackupFiles implements BackupFiles {
   readonly sharedFiles: { fileName: string; text: string }[] = [];
   /** The content of the file that the user picks. Null cancels the picker. */
   pickedText: string | null = null;
+  pickedFileName = 'picked';
 
   async shareFile(fileName: string, text: string): Promise<void> {
     this.sharedFiles.push({ fileName, text });
@@ -50,7 +51,7 @@ class FakeBackupFiles implements BackupFiles {
   async pickFile(): Promise<PickedFile | null> {
     if (this.pickedText === null) return null;
     const bytes = new TextEncoder().encode(this.pickedText);
-    return { byteCount: bytes.length, readBytes: async () => bytes };
+    return { name: this.pickedFileName, byteCount: bytes.length, readBytes: async () => bytes };
   }
 }
 

@@ -11,7 +11,7 @@ const MIN_PERCENT_WITHIN_2_MINUTES = 99;
 /** Each timetable is fitted from this many evenly spaced days, one at a time. */
 const FITTED_DAY_COUNT = 12;
 
-/** Fits the five prayers of one day, with the country withheld, and compares them on the other days. */
+/** Fits the five prayers of one day and compares them on the other days. */
 function compareAfterFitting(
   timetable: ReferenceTimetable,
   day: ReferenceTimetable['days'][number],
@@ -21,7 +21,7 @@ function compareAfterFitting(
   );
   const { settings } = fitPrayerSettings({
     date: day.date,
-    location: { ...timetable, countryCode: '' },
+    location: timetable,
     currentSettings: getDefaultPrayerSettings(''),
     mosqueTimes,
     confirmedNames: PRAYER_NAMES,

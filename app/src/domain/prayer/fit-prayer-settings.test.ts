@@ -1,9 +1,11 @@
+import { getMajorCity } from '@remembrance/content/cities/major-cities';
 import { addMinutes } from 'date-fns/addMinutes';
 import fc from 'fast-check';
 
+import { toInstant } from '../calendar/local-time';
 import { calculatePrayerTimes } from './calculate-prayer-times';
+import { listRegionalMethods } from './country-methods';
 import { fitPrayerSettings } from './fit-prayer-settings';
-import { PRESET_METHOD_IDS } from './methods';
 import { getDefaultPrayerSettings, MADHABS, NO_OFFSETS } from './prayer-settings';
 import { mapPrayerTimeNames, PRAYER_NAMES } from './prayer-times';
 
@@ -30,9 +32,9 @@ const fitTimes = (mosqueTimes, request = {}) =>
   });
 
 it('finds the method and madhab that need no offsets', () => {
-  const { settings } = fitTimes(calculateMosqueTimes({ method: 'Turkey', madhab: 'hanafi' }));
+  const { settings } = fitTimes(calculateMosqueTimes({ method: 'DiyanetEurope', madhab: 'hanafi' }));
 
-  expect(settings).toMatchObject({ method: 'Turkey', madhab: 'hanafi', offsets: NO_OFFSETS });
+  expect(settings).toMatchObject({ method: 'DiyanetEurope', madhab: 'hanafi', offsets: NO_OFFSETS });
 });
 
 it('prefers the method of the country on a tie', () => {
@@ -64,8 +66,8 @@ it.each([
 
 it('adopts a method with a later Fajr once Fajr is confirmed', () => {
   expect(
-    fitTimes(calculateMosqueTimes({ method: 'ISNA' }), { confirmedNames: ['fajr'] }).settings.method,
-  ).toBe('ISNA');
+    fitTimes(calculateMosqueTimes({ method: 'France15' }), { confirmedNames: ['fajr'] }).settings.method,
+  ).toBe('France15');
 });
 
 it('does not delay the Fajr of another season to match Isha', () => {
@@ -142,7 +144,7 @@ it('does not move Maghrib before sunset in Ramadan, even when confirmed', () => 
 
 it('reproduces the times of any method, madhab and offsets', () => {
   const settings = fc.record({
-    method: fc.constantFrom(...PRESET_METHOD_IDS),
+    method: fc.constantFrom(...listRegionalMethods('FR')),
     madhab: fc.constantFrom(...MADHABS),
     offsets: fc.record(mapPrayerTimeNames(() => fc.integer({ min: -20, max: 20 }))),
   });
@@ -156,4 +158,43 @@ it('reproduces the times of any method, madhab and offsets', () => {
     }),
     { numRuns: 25 },
   );
+});
+
+describe('with the defaults of a city', () => {
+  function fitInCity(cityName: string, date: string, clockTimes: Record<string, string>, currentSettings?) {
+    const location = getMajorCity(cityName);
+    const entries = Object.entries(clockTimes).map(([name, text]) => [
+      name,
+      toInstant(date, Number(text.slice(0, 2)) * 60 + Number(text.slice(3)), location.timeZone),
+    ]);
+    return fitTimes(Object.fromEntries(entries), {
+      date,
+      location,
+      currentSettings: currentSettings ?? getDefaultPrayerSettings(location.countryCode),
+    });
+  }
+
+  it('measures a shorter fast from the current Fajr', () => {
+    const { settings } = fitInCity('New York City', '2027-02-17', { fajr: '05:15' });
+
+    const { fastShortenings } = fitInCity('New York City', '2027-02-17', { fajr: '05:35' }, settings);
+
+    expect(fastShortenings).toEqual([{ name: 'fajr', minutes: 20 }]);
+  });
+
+  it('fits Isha alone with an offset', () => {
+    const { settings } = fitInCity('Cairo', DATE, { isha: '18:44' });
+
+    expect(settings).toMatchObject({ method: 'Egyptian', offsets: { ...NO_OFFSETS, isha: 10 } });
+  });
+
+  it('keeps the only method of a country', () => {
+    const clockTimes = { fajr: '06:54', dhuhr: '13:16', asr: '15:39', maghrib: '18:01', isha: '19:34' };
+
+    expect(fitInCity('Istanbul', DATE, clockTimes)).toMatchObject({
+      settings: { method: 'Turkey' },
+      fastShortenings: [],
+      unexplainedNames: [],
+    });
+  });
 });

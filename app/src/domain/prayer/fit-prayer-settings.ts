@@ -2,10 +2,9 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { addCivilDays, type CivilDate } from '../calendar/civil-date';
 import { calculatePrayerTimes } from './calculate-prayer-times';
-import { PRESET_METHOD_IDS } from './methods';
+import { getDefaultMethod, listRegionalMethods } from './country-methods';
 import {
   applyUserChanges,
-  getDefaultPrayerSettings,
   MADHABS,
   MAX_OFFSET_MINUTES,
   NO_OFFSETS,
@@ -19,7 +18,7 @@ import {
   type PrayerTimes,
 } from './prayer-times';
 
-/** A Fajr that is later than the country's method by more than this may be an iqamah time. */
+/** A Fajr that is later than the current one, or the country's, by more than this may be an iqamah time. */
 const MAX_UNCONFIRMED_FAJR_DELAY_MINUTES = 5;
 
 /** Methods diverge with the seasons, so the end of suhoor is compared on these days after the fitted one. */
@@ -44,7 +43,7 @@ export interface FitRequest {
 
 export interface FastShortening {
   name: 'fajr' | 'maghrib';
-  /** Compared with the country's method. */
+  /** The larger of the differences from the current time and from the country's method. */
   minutes: number;
 }
 
@@ -64,16 +63,19 @@ interface Candidate {
 }
 
 function getCountrySettings({ location, currentSettings }: FitRequest): PrayerSettings {
-  const { method } = getDefaultPrayerSettings(location.countryCode);
-  return { ...currentSettings, method, offsets: NO_OFFSETS };
+  return { ...currentSettings, method: getDefaultMethod(location.countryCode), offsets: NO_OFFSETS };
 }
 
 function findFastShortenings(request: FitRequest): FastShortening[] {
-  const { date, location, mosqueTimes } = request;
-  const { fajr, maghrib } = calculatePrayerTimes(date, location, getCountrySettings(request));
+  const { date, location, currentSettings, mosqueTimes } = request;
+  const baselines = [currentSettings, getCountrySettings(request)].map((settings) =>
+    calculatePrayerTimes(date, location, settings),
+  );
+  const listDelays = (name: PrayerName): number[] =>
+    baselines.map((times) => differenceInMinutes(mosqueTimes[name] ?? times[name], times[name]));
   const shortenings: FastShortening[] = [
-    { name: 'fajr', minutes: differenceInMinutes(mosqueTimes.fajr ?? fajr, fajr) },
-    { name: 'maghrib', minutes: differenceInMinutes(maghrib, mosqueTimes.maghrib ?? maghrib) },
+    { name: 'fajr', minutes: Math.max(...listDelays('fajr')) },
+    { name: 'maghrib', minutes: -Math.min(...listDelays('maghrib')) },
   ];
   return shortenings.filter(
     ({ name, minutes }) => minutes > (name === 'fajr' ? MAX_UNCONFIRMED_FAJR_DELAY_MINUTES : 0),
@@ -102,34 +104,17 @@ function createCandidate(
   };
 }
 
-/** Returns, for each season, the minutes by which suhoor ends later under `settings` than under `baseline`. */
-function listSuhoorDelays(
-  { date, location }: FitRequest,
-  settings: PrayerSettings,
-  baseline: PrayerSettings,
-): number[] {
-  return SEASON_DAY_OFFSETS.map((dayOffset) => {
-    const seasonDate = addCivilDays(date, dayOffset);
-    return differenceInMinutes(
-      calculatePrayerTimes(seasonDate, location, settings).suhoorEnd,
-      calculatePrayerTimes(seasonDate, location, baseline).suhoorEnd,
-    );
-  });
-}
-
-/** Returns false if, in any season, `candidate` moves the end of suhoor further than the entered times justify. */
-function hasAcceptableSuhoor(request: FitRequest, candidate: Candidate, isFajrFitted: boolean): boolean {
-  if (!isFajrFitted) {
-    return listSuhoorDelays(request, candidate.settings, request.currentSettings).every(
-      (minutes) => Math.abs(minutes) <= MAX_UNCONFIRMED_FAJR_DELAY_MINUTES,
-    );
-  }
-  return (
-    request.confirmedNames.includes('fajr') ||
-    candidate.totalOffsetMinutes <= MAX_ROUNDING_TOTAL_MINUTES ||
-    listSuhoorDelays(request, candidate.settings, getCountrySettings(request)).every(
-      (minutes) => minutes <= MAX_UNCONFIRMED_FAJR_DELAY_MINUTES,
-    )
+/** True if the new method of `candidate` ends suhoor late in some season, and nothing shows it to be the mosque's. */
+function risksLateSuhoor(request: FitRequest, { settings, totalOffsetMinutes }: Candidate): boolean {
+  const { date, location, currentSettings, confirmedNames } = request;
+  if (settings.method === currentSettings.method || confirmedNames.includes('fajr')) return false;
+  if (totalOffsetMinutes <= MAX_ROUNDING_TOTAL_MINUTES) return false;
+  return SEASON_DAY_OFFSETS.map((dayOffset) => addCivilDays(date, dayOffset)).some(
+    (seasonDate) =>
+      differenceInMinutes(
+        calculatePrayerTimes(seasonDate, location, settings).suhoorEnd,
+        calculatePrayerTimes(seasonDate, location, getCountrySettings(request)).suhoorEnd,
+      ) > MAX_UNCONFIRMED_FAJR_DELAY_MINUTES,
   );
 }
 
@@ -144,14 +129,12 @@ function fitTimes(
   const targetTimes = { ...calculatePrayerTimes(date, location, currentSettings) };
   for (const name of names) targetTimes[name] = mosqueTimes[name] ?? targetTimes[name];
 
-  // The sort is stable, so these orders decide a tie.
-  const methods = new Set([
-    getDefaultPrayerSettings(location.countryCode).method,
-    currentSettings.method,
-    ...PRESET_METHOD_IDS,
-  ]);
+  // A method decides the end of suhoor, so only Fajr can change it. The sort is stable, so the default wins a tie.
+  const methods = names.includes('fajr')
+    ? listRegionalMethods(location.countryCode)
+    : [currentSettings.method];
   const madhabChanges = names.includes('asr') ? MADHABS.map((madhab) => ({ madhab })) : [{}];
-  const best = [...methods]
+  const best = methods
     .flatMap((method) =>
       madhabChanges.map((changes) =>
         createCandidate(request, applyUserChanges(currentSettings, { ...changes, method }), targetTimes),
@@ -164,7 +147,7 @@ function fitTimes(
         Number(first.delaysIftar) - Number(second.delaysIftar) ||
         first.totalOffsetMinutes - second.totalOffsetMinutes,
     )
-    .find((candidate) => hasAcceptableSuhoor(request, candidate, names.includes('fajr')));
+    .find((candidate) => !risksLateSuhoor(request, candidate));
 
   if (best === undefined) return { settings: currentSettings, unexplainedNames: names };
   if (best.unmatchedNames.length === 0) return { settings: best.settings, unexplainedNames: [] };
@@ -176,7 +159,7 @@ function fitTimes(
   return { ...remainingFit, unexplainedNames: [...best.unmatchedNames, ...remainingFit.unexplainedNames] };
 }
 
-/** Finds the method, madhab and smallest offsets that reproduce `mosqueTimes` on `date`. */
+/** Finds the regional method, the madhab and the smallest offsets that reproduce `mosqueTimes` on `date`. */
 export function fitPrayerSettings(request: FitRequest): FitResult {
   const fastShortenings = findFastShortenings(request);
   const isUnconfirmed = (name: PrayerName): boolean =>

@@ -50,7 +50,7 @@ export function getDefaultPrayerSettings(countryCode: string): PrayerSettings {
   };
 }
 
-export function hasOffsets({ offsets }: PrayerSettings): boolean {
+export function hasOffsets({ offsets }: Pick<PrayerSettings, 'offsets'>): boolean {
   return Object.values(offsets).some((minutes) => minutes !== 0);
 }
 

@@ -2,7 +2,7 @@ import { getNameOnDate } from '../../domain/prayer/jumuah';
 import { findPendingIqamah, type LeadingEvent } from '../../domain/prayer/leading-event';
 import { getNightTimes } from '../../domain/prayer/night-times';
 import type { Locale } from '../../i18n/locale';
-import { formatPrayerName } from '../../state/prayer/format-prayer-name';
+import { formatIqamah, formatPrayerName } from '../../state/prayer/format-prayer-name';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 
 function isJumuah({ prayerName, date }: LeadingEvent): boolean {
@@ -40,9 +40,10 @@ export function formatEventNote(
   if (event.kind === 'iqamah' || event.kind === 'fajrEnd') return nextPrayerText;
 
   const { estimatedTimeNames, imsak, sunrise, iqamah, isAwaitingAnnouncement } = calculateTimes(event.date);
-  const pendingIqamah = findPendingIqamah(now, period, calculateTimes);
   if (isAwaitingAnnouncement) return t('ramadan.ifFasting');
-  if (pendingIqamah) return t('prayer.iqamahAt', { time: formatTime(pendingIqamah) });
+  if (findPendingIqamah(now, period, calculateTimes)) {
+    return formatIqamah(previous.name, calculateTimes(previous.date), location.timeZone, locale);
+  }
   if (estimatedTimeNames.includes(event.prayerName)) return t('prayer.estimated');
   if (period.name === 'fajr') return t('prayer.sunriseAt', { time: formatTime(sunrise) });
   if (next.name !== event.prayerName) return nextPrayerText;

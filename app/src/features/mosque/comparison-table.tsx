@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PRAYER_NAMES, type PrayerTimes } from '../../domain/prayer/prayer-times';
+import { PRAYER_TIME_NAMES, type PrayerTimes } from '../../domain/prayer/prayer-times';
 import { useLocale } from '../../state/settings/locale';
 import { ListSection } from '../../ui/lists/list-section';
 import { Text } from '../../ui/text/text';
@@ -32,7 +32,7 @@ export function ComparisonTable({ timesBefore, timesAfter, timeZone }: Compariso
           </Text>
         ))}
       </View>
-      {PRAYER_NAMES.map((name) => {
+      {PRAYER_TIME_NAMES.map((name) => {
         const prayer = t(`prayer.names.${name}`);
         const before = formatTime(timesBefore[name], timeZone);
         const after = formatTime(timesAfter[name], timeZone);

@@ -5,12 +5,15 @@ import { View } from 'react-native';
 
 import type { UserLocation } from '../../domain/location/user-location';
 import { listRegionalMethods } from '../../domain/prayer/country-methods';
+import { useRootNavigation } from '../../routes/root-routes';
+import { hasActiveTimetableAtom } from '../../state/mosque/timetable';
 import { useMadhabOptions } from '../../state/prayer/use-times-preview';
 import { useLocale } from '../../state/settings/locale';
 import { prayerSettingsAtom, updatePrayerSettingsAtom } from '../../state/settings/settings';
 import { Button } from '../../ui/controls/button';
 import { IconButton } from '../../ui/controls/icon-button';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
+import { Banner } from '../../ui/feedback/banner';
 import { Skyline } from '../../ui/ornaments/skyline';
 import { ScreenFooter } from '../../ui/screen/screen';
 import { SkyScreen } from '../../ui/screen/sky-screen';
@@ -35,6 +38,8 @@ export function TimesStep({
   const settings = useAtomValue(prayerSettingsAtom);
   const updateSettings = useSetAtom(updatePrayerSettingsAtom);
   const madhabOptions = useMadhabOptions();
+  const hasActiveTimetable = useAtomValue(hasActiveTimetableAtom);
+  const navigation = useRootNavigation();
   const goBack = useStepBack('times');
   // A restored method from outside the region stays in the list after another is selected.
   const [methods] = useState(() => [
@@ -53,6 +58,14 @@ export function TimesStep({
         />
       </View>
     </View>
+  );
+
+  const importButton = (
+    <Button
+      variant="plain"
+      label={t('timetableImport.link')}
+      onPress={() => navigation.navigate('TimetableImport')}
+    />
   );
 
   return (
@@ -75,6 +88,7 @@ export function TimesStep({
           {!hasLargeText && madhabChoice}
           <StepIndicator step="times" />
           <Button label={t('common.continue')} onPress={onComplete} />
+          {!hasLargeText && importButton}
         </ScreenFooter>
       }
     >
@@ -86,6 +100,7 @@ export function TimesStep({
           {t('settings.calculation.preview', { city: localize(location.cityName) })}
         </Text>
       </View>
+      {hasActiveTimetable && <Banner tone="success" message={t('myMosque.inUse')} />}
       <View role="radiogroup" aria-label={t('settings.calculation.method')} style={styles.methods}>
         {methods.map((method) => (
           <MethodCard
@@ -97,6 +112,7 @@ export function TimesStep({
         ))}
       </View>
       {hasLargeText && madhabChoice}
+      {hasLargeText && importButton}
       <Text variant="caption" color="textSecondary" align="center">
         {t('prayer.timesStep.hint')}
       </Text>

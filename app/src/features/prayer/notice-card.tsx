@@ -9,10 +9,10 @@ interface NoticeCardProps extends RowContentProps {
   acceptLabel: string;
   declineLabel: string;
   onAnswer: (isAccepted: boolean) => void;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
-/** A change of method that the user can accept or decline. */
+/** A notice with an offer that the user can accept or decline. */
 export function NoticeCard({
   acceptLabel,
   declineLabel,

@@ -7,23 +7,26 @@ import { View } from 'react-native';
 
 import { formatLocationName } from '../../i18n/format-location-name';
 import { useRootNavigation } from '../../routes/root-routes';
+import { formatPrayerName } from '../../state/prayer/format-prayer-name';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
+import { timesSourceLabelAtom } from '../../state/prayer/times-source';
 import { foreignTimeZoneLabelAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
-import { prayerSettingsAtom } from '../../state/settings/settings';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icons/icon';
 import { Text } from '../../ui/text/text';
-import { createStylesHook } from '../../ui/theme';
-import { GAP, MIN_TARGET_SIZE, SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { createStylesHook, useTheme } from '../../ui/theme';
+import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { SecondsCountdown } from './seconds-countdown';
 
+/** With large text it collapses to two lines, which leaves the screen to the times. */
 export function PrayerHeader({ schedule: { location, period } }: { schedule: PrayerSchedule }): ReactNode {
   const { t, localize } = useLocale();
   const styles = useStyles();
   const navigation = useRootNavigation();
-  const { method } = useAtomValue(prayerSettingsAtom);
+  const { hasLargeText } = useTheme();
+  const sourceLabel = useAtomValue(timesSourceLabelAtom);
   const timeZoneLabel = useAtomValue(foreignTimeZoneLabelAtom);
   const cityName = formatLocationName(location, { t, localize });
   return (
@@ -35,16 +38,18 @@ export function PrayerHeader({ schedule: { location, period } }: { schedule: Pra
           style={styles.locationButton}
         >
           <View style={styles.cityRow}>
-            <Text variant="headline" color="onArtwork" style={styles.cityName}>
+            <Text variant="headline" color="onArtwork" scaling="limited" style={styles.cityName}>
               {cityName}
             </Text>
             <Icon icon={CaretDownIcon} size={14} color="onArtwork" />
           </View>
-          <Text variant="caption" color="onArtwork">
-            {t(`settings.methods.${method}`)}
-          </Text>
+          {!hasLargeText && (
+            <Text variant="caption" color="onArtwork">
+              {sourceLabel}
+            </Text>
+          )}
           {timeZoneLabel !== null && (
-            <Text variant="label" color="onArtwork">
+            <Text variant="label" color="onArtwork" scaling="limited">
               {timeZoneLabel}
             </Text>
           )}
@@ -65,7 +70,7 @@ export function PrayerHeader({ schedule: { location, period } }: { schedule: Pra
         </View>
       </View>
       <SecondsCountdown
-        title={t('prayer.countdown', { prayer: t(`prayer.names.${period.next.name}`) })}
+        title={t('prayer.countdown', { prayer: formatPrayerName(period.next.name, period.next.date, t) })}
         target={period.next.time}
       />
     </View>
@@ -73,14 +78,14 @@ export function PrayerHeader({ schedule: { location, period } }: { schedule: Pra
 }
 
 const useStyles = createStylesHook(({ hasLargeText }) => ({
-  // The larger gap holds the top of the sun's arc, which large text omits.
-  header: { gap: hasLargeText ? GAP : 46, paddingTop: 4, paddingBottom: 44 },
+  // The gap holds the top of the sun's arc, which large text omits.
+  header: hasLargeText ? { paddingBottom: 20 } : { gap: 46, paddingTop: 4, paddingBottom: 44 },
   topRow: {
-    flexDirection: hasLargeText ? 'column-reverse' : 'row',
+    flexDirection: 'row',
     paddingStart: SCREEN_MARGIN,
     paddingEnd: 8,
   },
-  locationButton: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TARGET_SIZE },
+  locationButton: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
   cityRow: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   cityName: { flexShrink: 1 },
   actions: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'flex-end' },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { PrayerTimeName, PrayerTimes } from '../../domain/prayer/prayer-times';
+import { formatIqamah, formatPrayerName } from '../../state/prayer/format-prayer-name';
 import { formatOffset } from '../../state/prayer/format-prayer-settings';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
@@ -11,7 +12,12 @@ import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { CONTROL_RADIUS, GAP } from '../../ui/tokens/layout';
 
-const STATUS_COLORS = { past: 'textSecondary', next: 'accentText', upcoming: 'text' } as const;
+const STATUS_COLORS = {
+  past: 'textSecondary',
+  current: 'primary',
+  next: 'accentText',
+  upcoming: 'text',
+} as const;
 
 export type PrayerRowStatus = keyof typeof STATUS_COLORS;
 
@@ -41,13 +47,15 @@ export function PrayerRow({
   const { t, formatTime, formatTimeParts, formatDetails } = locale;
   const { hasLargeText } = useTheme();
   const styles = useStyles();
-  const title = t(`prayer.names.${name}`);
+  const title = formatPrayerName(name, times.date, t);
   const { clock, dayPeriod } = formatTimeParts(times[name], timeZone);
   const notes = [
+    status === 'current' && t('prayer.current'),
     isTomorrow && t('calendar.tomorrow'),
     times.estimatedTimeNames.includes(name) && t('prayer.estimated'),
     times.appliedOffsets[name] !== 0 && formatOffset(times.appliedOffsets[name], locale),
-  ].filter((note) => note !== false);
+    formatIqamah(name, times, timeZone, locale),
+  ].filter((note) => typeof note === 'string');
   const label = [
     title,
     formatTime(times[name], timeZone),
@@ -73,10 +81,12 @@ export function PrayerRow({
       <View style={styles.mainLine}>
         {!hasLargeText && <Icon icon={PRAYER_ICONS[name]} weight="duotone" color={textProps.color} />}
         <View style={styles.texts}>
-          <Text variant="headline" {...textProps}>
-            {title}
-          </Text>
-          {!hasLargeText && notesText}
+          <View style={!hasLargeText && styles.titles}>
+            <Text variant="headline" {...textProps}>
+              {title}
+            </Text>
+            {!hasLargeText && notesText}
+          </View>
           <View style={styles.time}>
             <Text variant="headline" {...textProps}>
               {clock}
@@ -103,7 +113,8 @@ const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
   },
   nextRow: { backgroundColor: colors.accentContainer },
   mainLine: { flexDirection: 'row', alignItems: 'center', gap: hasLargeText ? 8 : GAP },
-  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  titles: { flexGrow: 1, width: 0 },
   time: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end', alignItems: 'baseline', gap: 4 },
   trailing: { minWidth: 22, alignItems: 'flex-end' },
 }));

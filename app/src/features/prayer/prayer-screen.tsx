@@ -1,14 +1,24 @@
+import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { addCivilDays, type CivilDate } from '../../domain/calendar/civil-date';
 import { getNightTimes } from '../../domain/prayer/night-times';
-import { PRAYER_TIME_NAMES, type PrayerName, type PrayerTimeName } from '../../domain/prayer/prayer-times';
+import {
+  PRAYER_TIME_NAMES,
+  type PrayerName,
+  type PrayerTimeName,
+  type PrayerTimes,
+} from '../../domain/prayer/prayer-times';
 import { getIslamicDay } from '../../domain/ramadan/islamic-day';
+import { useRootNavigation } from '../../routes/root-routes';
+import { formatPrayerName } from '../../state/prayer/format-prayer-name';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
 import { Banner } from '../../ui/feedback/banner';
+import { ListRow } from '../../ui/lists/list-row';
+import { ListSection } from '../../ui/lists/list-section';
 import { SkyScreen } from '../../ui/screen/sky-screen';
 import { Sheet } from '../../ui/sheets/sheet';
 import { Card } from '../../ui/surfaces/card';
@@ -16,6 +26,7 @@ import { StatRow } from '../../ui/surfaces/stat-row';
 import { useTheme } from '../../ui/theme';
 import { GAP } from '../../ui/tokens/layout';
 import { DaySwitcher } from './day-switcher';
+import { DaytimeIntervalsSection } from './daytime-intervals-section';
 import { MadhabControl } from './madhab-control';
 import { MethodOfferCard } from './method-offer-card';
 import { MethodUpgradeCard } from './method-upgrade-card';
@@ -26,6 +37,7 @@ import { PrayerRow, type PrayerRowStatus } from './prayer-row';
 import { StalePositionBanner } from './stale-position-banner';
 import { SunArc } from './sun-arc';
 import { TimeOriginText } from './time-origin-text';
+import { TimetableEndCard } from './timetable-end-card';
 
 interface PrayerScreenProps {
   schedule: PrayerSchedule;
@@ -35,6 +47,8 @@ interface PrayerScreenProps {
   getAlertLabel: (name: PrayerName) => string;
   /** Returns the settings that a prayer's sheet shows below the offset. */
   renderAlertSettings: (name: PrayerName) => ReactNode;
+  /** Returns the last section of a prayer's sheet. */
+  renderIqamahSettings: (name: PrayerName, times: PrayerTimes) => ReactNode;
   /** Shown above the times. */
   notice: ReactNode;
   footer: ReactNode;
@@ -54,11 +68,13 @@ export function PrayerScreen({
   renderAlertIcon,
   getAlertLabel,
   renderAlertSettings,
+  renderIqamahSettings,
   notice,
   footer,
 }: PrayerScreenProps): ReactNode {
   const { t, formatTime } = useLocale();
   const { hasLargeText } = useTheme();
+  const navigation = useRootNavigation();
   const [dayOffset, setDayOffset] = useDayOffset(schedule.todayTimes.date);
   const [sheet, setSheet] = useState<{ name: PrayerTimeName; isVisible: boolean }>({
     name: 'fajr',
@@ -81,10 +97,13 @@ export function PrayerScreen({
   const getRowTimes = (name: PrayerTimeName): typeof times =>
     dayOffset === 0 && name === period.next.name ? calculateTimes(period.next.date) : times;
   const sheetTimes = getRowTimes(sheet.name);
+  const isSheetTimeCalculated = !sheetTimes.importedTimeNames.includes(sheet.name);
 
   const getRowStatus = (name: PrayerTimeName): PrayerRowStatus => {
     if (dayOffset !== 0) return 'upcoming';
     if (name === period.next.name) return 'next';
+    if (name === period.previous.name && name === period.name && times.date === period.previous.date)
+      return 'current';
     return times[name] <= calculateTimes(period.previous.date)[period.name] ? 'past' : 'upcoming';
   };
 
@@ -98,6 +117,7 @@ export function PrayerScreen({
       <StalePositionBanner />
       <MethodUpgradeCard />
       <MethodOfferCard />
+      <TimetableEndCard />
       <DaySwitcher
         date={times.date}
         isToday={dayOffset === 0}
@@ -143,17 +163,27 @@ export function PrayerScreen({
         <Button variant="secondary" label={t('prayer.backToToday')} onPress={() => setDayOffset(0)} />
       )}
       <OffsetsBanner />
+      <ListSection>
+        <ListRow
+          icon={MosqueIcon}
+          title={t('myMosque.title')}
+          subtitle={t('myMosque.subtitle')}
+          onPress={() => navigation.navigate('MyMosque')}
+        />
+      </ListSection>
+      <DaytimeIntervalsSection times={times} timeZone={timeZone} />
 
       <Sheet
         isVisible={sheet.isVisible}
-        title={t(`prayer.names.${sheet.name}`)}
+        title={formatPrayerName(sheet.name, sheetTimes.date, t)}
         subtitle={formatTime(sheetTimes[sheet.name], timeZone)}
         onClose={() => setSheet({ ...sheet, isVisible: false })}
       >
         <TimeOriginText name={sheet.name} times={sheetTimes} location={schedule.location} />
-        {sheet.name === 'asr' && <MadhabControl date={sheetTimes.date} />}
-        <OffsetEditor name={sheet.name} times={sheetTimes} timeZone={timeZone} />
+        {isSheetTimeCalculated && sheet.name === 'asr' && <MadhabControl date={sheetTimes.date} />}
+        {isSheetTimeCalculated && <OffsetEditor name={sheet.name} times={sheetTimes} timeZone={timeZone} />}
         {sheet.name !== 'sunrise' && renderAlertSettings(sheet.name)}
+        {sheet.name !== 'sunrise' && renderIqamahSettings(sheet.name, sheetTimes)}
       </Sheet>
     </SkyScreen>
   );

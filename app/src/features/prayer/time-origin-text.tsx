@@ -25,12 +25,14 @@ export function TimeOriginText({ name, times, location }: TimeOriginTextProps): 
   const offset = times.appliedOffsets[name];
   return (
     <Text variant="caption" color="textSecondary">
-      {t(`prayer.${offset === 0 ? 'origin' : 'adjustedOrigin'}.${origin.kind}`, {
-        method: formatMethod(settings.method, locale),
-        rule: t(`settings.calculation.highLatitudeRules.${settings.highLatitudeRule}`),
-        minutes: 'minutes' in origin ? origin.minutes : 0,
-        offset: formatOffset(offset, locale),
-      })}
+      {times.importedTimeNames.includes(name)
+        ? t('prayer.importedOrigin')
+        : t(`prayer.${offset === 0 ? 'origin' : 'adjustedOrigin'}.${origin.kind}`, {
+            method: formatMethod(settings.method, locale),
+            rule: t(`settings.calculation.highLatitudeRules.${settings.highLatitudeRule}`),
+            minutes: 'minutes' in origin ? origin.minutes : 0,
+            offset: formatOffset(offset, locale),
+          })}
     </Text>
   );
 }

@@ -8,8 +8,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { FRIDAY, getWeekday } from '../../domain/calendar/civil-date';
 import { useRootNavigation } from '../../routes/root-routes';
-import { todayAtom } from '../../state/prayer/today';
 import { lastReadVerseAtom } from '../../state/quran/recent-positions';
+import { islamicDayAtom } from '../../state/ramadan/islamic-day';
 import { useLocale } from '../../state/settings/locale';
 import { Chip } from '../../ui/controls/chip';
 import { formatVerseTitle } from './format-verse';
@@ -23,7 +23,8 @@ export function QuranShortcuts(): ReactNode {
   const { t, localize } = locale;
   const lastReadVerse = useAtomValue(lastReadVerseAtom);
   const navigation = useRootNavigation();
-  const isFriday = getWeekday(useAtomValue(todayAtom)) === FRIDAY;
+  // Friday begins at Thursday's Maghrib.
+  const isFriday = getWeekday(useAtomValue(islamicDayAtom).date) === FRIDAY;
   const surahs = isFriday ? [AL_KAHF, YASIN, AL_MULK] : [YASIN, AL_MULK];
   const shortcuts = [
     ...surahs.map((surah) => ({ label: localize(getSurah(surah).name), params: { surah } })),

@@ -1,5 +1,6 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
+import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
 import { SunHorizonIcon } from 'phosphor-react-native/src/icons/SunHorizon';
 import type { ReactNode } from 'react';
 
@@ -7,10 +8,12 @@ import { resolveMethod } from '../../domain/prayer/method-parameters';
 import { getMethod, HIGH_LATITUDE_RULES, MADHABS } from '../../domain/prayer/prayer-settings';
 import { useRootNavigation } from '../../routes/root-routes';
 import { locationAtom } from '../../state/location/location';
+import { hasActiveTimetableAtom } from '../../state/mosque/timetable';
 import { formatMethod } from '../../state/prayer/format-prayer-settings';
 import { useTimesDescription } from '../../state/prayer/use-times-preview';
 import { useLocale } from '../../state/settings/locale';
 import { prayerSettingsAtom, updatePrayerSettingsAtom } from '../../state/settings/settings';
+import { Banner } from '../../ui/feedback/banner';
 import { ChoiceRow } from '../../ui/lists/choice-row';
 import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
@@ -26,13 +29,14 @@ export function CalculationScreen(): ReactNode {
   const updateSettings = useSetAtom(updatePrayerSettingsAtom);
   const describeTimes = useTimesDescription();
   const location = useAtomValue(locationAtom);
+  const hasActiveTimetable = useAtomValue(hasActiveTimetableAtom);
   const method = location ? resolveMethod(getMethod(settings), location) : getMethod(settings);
   const hasHighLatitudeRule = method.highLatitudeRule === undefined;
   return (
     <Screen>
       <ScreenHeader title={t('settings.calculation.title')} />
       <ScreenScrollView>
-        <TimesPreview />
+        {hasActiveTimetable ? <Banner tone="success" message={t('myMosque.inUse')} /> : <TimesPreview />}
         <ListSection>
           <ListRow
             icon={SunHorizonIcon}
@@ -42,6 +46,12 @@ export function CalculationScreen(): ReactNode {
           />
           <ListRow
             icon={MosqueIcon}
+            title={t('myMosque.title')}
+            subtitle={t('myMosque.subtitle')}
+            onPress={() => navigation.navigate('MyMosque')}
+          />
+          <ListRow
+            icon={SlidersHorizontalIcon}
             title={t('mosque.title')}
             subtitle={t('mosque.subtitle')}
             onPress={() => navigation.navigate('MosqueSettings')}

@@ -19,9 +19,9 @@ import { formatLocationName } from '../../i18n/format-location-name';
 import { useRootNavigation } from '../../routes/root-routes';
 import { backupStatusAtom } from '../../state/backup/backup-state';
 import { locationAtom } from '../../state/location/location';
+import { timesSourceLabelAtom } from '../../state/prayer/times-source';
 import { hijriTodayAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
-import { prayerSettingsAtom } from '../../state/settings/settings';
 import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
@@ -31,7 +31,7 @@ export function MoreScreen(): ReactNode {
   const { t, localize, formatHijriDate } = useLocale();
   const { navigate } = useRootNavigation();
   const location = useAtomValue(locationAtom);
-  const { method } = useAtomValue(prayerSettingsAtom);
+  const timesSourceLabel = useAtomValue(timesSourceLabelAtom);
   const hijriToday = useAtomValue(hijriTodayAtom);
   const backupStatus = useAtomValue(backupStatusAtom);
   return (
@@ -60,7 +60,7 @@ export function MoreScreen(): ReactNode {
           <ListRow
             icon={MosqueIcon}
             title={t('settings.calculation.title')}
-            subtitle={t(`settings.methods.${method}`)}
+            subtitle={timesSourceLabel}
             onPress={() => navigate('CalculationSettings')}
           />
           <ListRow

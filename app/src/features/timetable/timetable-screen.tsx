@@ -56,15 +56,13 @@ export function TimetableScreen({
     return initialMonth ?? getCalendarMonth(todayTimes.date, calendar, hijriCalendar);
   });
 
+  const days = useMemo(
+    () => createTimetable(month, hijriCalendar, calculateTimes),
+    [month, hijriCalendar, calculateTimes],
+  );
   const timetable = useMemo(
-    () =>
-      formatTimetable(
-        month,
-        createTimetable(month, hijriCalendar, calculateTimes),
-        location.timeZone,
-        locale,
-      ),
-    [month, hijriCalendar, calculateTimes, location.timeZone, locale],
+    () => formatTimetable(month, days, location.timeZone, locale),
+    [month, days, location.timeZone, locale],
   );
   const city = localize(location.cityName);
   // Today's UTC offset would be wrong for a month on the other side of a DST change.
@@ -116,6 +114,8 @@ export function TimetableScreen({
       <TimetableShareSheet
         isVisible={isSharing}
         timetable={timetable}
+        days={days.map(({ times }) => times)}
+        location={location}
         locationLabel={locationLabel}
         onClose={() => setIsSharing(false)}
       />

@@ -52,6 +52,16 @@ export const prayer: ArabicCatalog<typeof english.prayer> = {
     accept: 'اعتماد الجديدة',
     decline: 'إعادة السابقة',
   },
+  kahfReminder: { title: 'الكهف يوم الجمعة', body: 'تُستحب قراءة سورة الكهف قبل مغرب يوم الجمعة.' },
+  intervals: {
+    title: 'الضحى وأوقات الكراهة',
+    names: { rising: 'بعد الشروق', duha: 'الضحى', zenith: 'استواء الشمس', setting: 'قبل الغروب' },
+    recommended: 'صلاة نافلة',
+    disliked: 'وقت كراهة',
+    range: '{{start}} – {{end}}',
+    hint: 'الكراهة في صلاة النافلة، وتُترك كذلك بعد أداء الفجر والعصر، وبين المذاهب خلاف في التفاصيل.',
+  },
+  importedOrigin: 'هذا الوقت من جدول مسجدك.',
   origin: {
     method: 'هذا الوقت محسوب بطريقة «{{method}}».',
     interval: 'العشاء في طريقة «{{method}}» بعد المغرب بـ{{minutes}} دقيقة.',
@@ -100,6 +110,10 @@ export const timetable: ArabicCatalog<typeof english.timetable> = {
   suhoorLegend: 'يبدأ الصوم عند الوقت المبيَّن في عمود السحور، قبل الفجر المعدَّل.',
   offsets: 'التعديلات: {{offsets}}',
   share: 'مشاركة الجدول',
+  exportCsv: 'ملف CSV',
+  exportCsvHint: 'لجداول البيانات أو لهاتف آخر',
+  exportCalendar: 'ملف تقويم',
+  exportCalendarHint: 'يضيف الصلوات إلى تطبيق التقويم',
 };
 
 export const qibla: ArabicCatalog<typeof english.qibla> = {

@@ -8,6 +8,7 @@ import * as editions from './editions';
 import * as journal from './journal';
 import * as location from './location';
 import * as memorization from './memorization';
+import * as mosque from './mosque';
 import * as prayer from './prayer';
 import * as quran from './quran';
 import * as ramadan from './ramadan';
@@ -27,6 +28,7 @@ export const englishCatalog = {
   ...journal,
   ...location,
   ...memorization,
+  ...mosque,
   ...prayer,
   ...quran,
   ...ramadan,

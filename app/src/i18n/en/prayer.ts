@@ -50,6 +50,19 @@ export const prayer = {
     accept: 'Keep new',
     decline: 'Change back',
   },
+  kahfReminder: {
+    title: 'Al-Kahf on Friday',
+    body: 'Read Surah Al-Kahf before Friday’s Maghrib. Tap to open it.',
+  },
+  intervals: {
+    title: 'Duha and disliked times',
+    names: { rising: 'After sunrise', duha: 'Duha', zenith: 'Sun at its peak', setting: 'Before sunset' },
+    recommended: 'Voluntary prayer',
+    disliked: 'Disliked time',
+    range: '{{start}} – {{end}}',
+    hint: 'The disliked times concern voluntary prayers, which are also left after praying Fajr and Asr. The schools differ in the details.',
+  },
+  importedOrigin: 'This time comes from your mosque’s timetable.',
   origin: {
     method: 'This time follows the method “{{method}}”.',
     interval: '“{{method}}” sets Isha {{minutes}} minutes after Maghrib.',
@@ -102,6 +115,10 @@ export const timetable = {
   suhoorLegend: 'The fast starts at the Suhoor time, before the adjusted Fajr.',
   offsets: 'Adjusted: {{offsets}}',
   share: 'Share timetable',
+  exportCsv: 'CSV file',
+  exportCsvHint: 'For a spreadsheet, or another phone',
+  exportCalendar: 'Calendar file',
+  exportCalendarHint: 'Adds the prayers to a calendar app',
 } as const;
 
 export const qibla = {

@@ -81,7 +81,7 @@ export const onboarding = {
 
 export const mosque = {
   title: 'Match my mosque',
-  subtitle: 'Follow your mosque’s timetable',
+  subtitle: 'From one day’s start times',
   entryTitle: 'Copy today’s start times',
   entryMessage: 'Use the adhan times on your mosque’s timetable, not the iqamah times.',
   emptyTimeHint: 'Digits are enough: 520 means 5:20. A prayer that you leave empty keeps its time.',
@@ -90,9 +90,9 @@ export const mosque = {
   findMatch: 'Find the match',
   shortensFast: 'This shortens the fast by {{duration}}',
   fajrWarning:
-    'Fajr at {{time}} is later than your country’s method, so suhoor would end later. If it is the iqamah time, leave it off and Fajr stays as it is.',
+    'Fajr at {{time}} is later than your current time or your country’s method, so suhoor would end later. If it is the iqamah time, leave it off and Fajr stays as it is.',
   maghribWarning:
-    'Maghrib at {{time}} is earlier than your country’s method, so you would break the fast earlier. Leave it off and Maghrib stays as it is.',
+    'Maghrib at {{time}} is earlier than your current time or your country’s method, so you would break the fast earlier. Leave it off and Maghrib stays as it is.',
   confirmStart: '{{prayer}} really starts at {{time}}',
   unexplained:
     'No calculation gives {{prayer}} at {{time}} here, so it stays as it is. Check that it is the start time, and check your city.',

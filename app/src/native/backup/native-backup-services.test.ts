@@ -51,7 +51,7 @@ describe('sessionStore', () => {
 
 describe('backupFiles', () => {
   it('shares a JSON file from the cache directory', async () => {
-    await backupFiles.shareFile('backup.json', '{}');
+    await backupFiles.shareFile('backup.json', '{}', 'application/json');
 
     expect(mockFileTexts.get('file:///cache/backup.json')).toBe('{}');
     expect(shareAsync).toHaveBeenCalledWith('file:///cache/backup.json', {

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { AlertProblemLine } from '../../features/alerts/alert-problem-line';
 import { CoordinatesScreen } from '../../features/location/coordinates-screen';
 import { LocationGate } from '../../features/location/location-gate';
 import { LocationScreen } from '../../features/location/location-screen';
 import { TimeZoneScreen } from '../../features/location/time-zone-screen';
-import { MosqueScreen } from '../../features/mosque/mosque-screen';
+import { ImportScreen } from '../../features/mosque/import/import-screen';
+import { MatchMosqueScreen } from '../../features/mosque/match-mosque-screen';
+import { MyMosqueScreen } from '../../features/mosque/my-mosque-screen';
 import { StalePositionBanner } from '../../features/prayer/stale-position-banner';
 import { QiblaScreen } from '../../features/qibla/qibla-screen';
 import { CalculationScreen } from '../../features/settings/calculation-screen';
@@ -45,11 +48,31 @@ function TimeZoneRoute(): ReactNode {
   );
 }
 
-function MosqueRoute(): ReactNode {
+function MatchMosqueRoute(): ReactNode {
   const { t } = useLocale();
   return (
     <LocationGate header={<ScreenHeader title={t('mosque.title')} />}>
-      {(schedule) => <MosqueScreen schedule={schedule} />}
+      {(schedule) => <MatchMosqueScreen schedule={schedule} />}
+    </LocationGate>
+  );
+}
+
+function MyMosqueRoute(): ReactNode {
+  const { t } = useLocale();
+  return (
+    <LocationGate header={<ScreenHeader title={t('myMosque.title')} />}>
+      {(schedule) => (
+        <MyMosqueScreen schedule={schedule} alertNotice={<AlertProblemLine showsOnlyBlocking />} />
+      )}
+    </LocationGate>
+  );
+}
+
+function TimetableImportRoute(): ReactNode {
+  const { t } = useLocale();
+  return (
+    <LocationGate header={<ScreenHeader title={t('timetableImport.title')} />}>
+      {({ location }) => <ImportScreen location={location} />}
     </LocationGate>
   );
 }
@@ -62,7 +85,9 @@ export const PRAYER_SCREENS: ScreenDefinitions<PrayerRoutes> = {
   TimeZone: { getComponent: () => TimeZoneRoute, link: 'location/time-zone' },
   CalculationSettings: { getComponent: () => CalculationScreen, link: 'settings/prayer-times' },
   MethodSettings: { getComponent: () => MethodScreen, link: 'settings/method' },
-  MosqueSettings: { getComponent: () => MosqueRoute, link: 'settings/mosque' },
+  MosqueSettings: { getComponent: () => MatchMosqueRoute, link: 'settings/mosque' },
+  MyMosque: { getComponent: () => MyMosqueRoute, link: 'mosque' },
+  TimetableImport: { getComponent: () => TimetableImportRoute, link: 'mosque/import' },
   HijriSettings: { getComponent: () => HijriScreen, link: 'settings/hijri' },
   LanguageSettings: { getComponent: () => LanguageScreen, link: 'settings/language' },
 };

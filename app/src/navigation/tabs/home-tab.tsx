@@ -12,6 +12,7 @@ import { KhatmahHomeCard } from '../../features/khatmah/khatmah-home-card';
 import { MethodOfferCard } from '../../features/prayer/method-offer-card';
 import { MethodUpgradeCard } from '../../features/prayer/method-upgrade-card';
 import { StalePositionBanner } from '../../features/prayer/stale-position-banner';
+import { TimetableEndCard } from '../../features/prayer/timetable-end-card';
 import { QuranShortcuts } from '../../features/quran/quran-shortcuts';
 import { OccasionSection } from '../../features/ramadan/occasion-section';
 import { IsolatedSections } from '../error-boundary';
@@ -25,6 +26,7 @@ export function HomeTab(): ReactNode {
         <StalePositionBanner />
         <MethodUpgradeCard />
         <MethodOfferCard />
+        <TimetableEndCard />
         <BackupNoticeBanner />
         <SightingPrompt />
         <OccasionSection />

@@ -12,6 +12,7 @@ import { PRAYER_NAMES, type PrayerName } from '../../domain/prayer/prayer-times'
 import { createToneChannel } from '../alerts/tone-channel';
 import { servicesAtom } from '../core/services';
 import { locationAtom } from '../location/location';
+import { formatIqamah, formatPrayerName } from '../prayer/format-prayer-name';
 import { prayerCalculatorAtom } from '../prayer/prayer-times';
 import { timeZoneAtom } from '../prayer/today';
 import { localeAtom } from '../settings/locale';
@@ -43,25 +44,29 @@ export function getAdhanChannel(get: Getter, prayer: PrayerName): NotificationCh
 
 function createAdhanSeries(get: Getter, { prayer, city, calculateTimes }: PrayerContext): AlertSeries | null {
   if (get(adhanSettingsAtom)[prayer].mode === 'off') return null;
-  const { t, formatTime, formatDetails } = get(localeAtom);
+  const locale = get(localeAtom);
+  const { t, formatTime, formatDetails } = locale;
   const timeZone = get(timeZoneAtom);
-  const prayerName = t(`prayer.names.${prayer}`);
-  const onTimeBody = t('adhan.notificationBody', { prayer: prayerName, city });
   const channel = getAdhanChannel(get, prayer);
   return {
     key: prayer,
     kind: 'adhan',
-    label: t('adhan.label', { prayer: prayerName }),
+    label: t('adhan.label', { prayer: t(`prayer.names.${prayer}`) }),
     recurrence: {
       type: 'solar',
       getTime: (date) => calculateTimes(date)[prayer],
       getDeadline: (date) => getAdhanDeadline({ prayer, date }, calculateTimes),
     },
     createContent(triggerTime, date) {
-      const time = calculateTimes(date)[prayer];
+      const times = calculateTimes(date);
+      const time = times[prayer];
+      const prayerName = formatPrayerName(prayer, date, t);
+      const bodyKey = triggerTime > time ? 'adhan.lateNotificationBody' : 'adhan.notificationBody';
       return {
         title: formatDetails([prayerName, formatTime(time, timeZone)]),
-        body: triggerTime > time ? t('adhan.lateNotificationBody', { prayer: prayerName, city }) : onTimeBody,
+        body: [t(bodyKey, { prayer: prayerName, city }), formatIqamah(prayer, times, timeZone, locale)]
+          .filter(Boolean)
+          .join('\n'),
         link: createAdhanLink({ prayer, time }),
         channel,
         prayerReference: { prayer, date },
@@ -78,22 +83,18 @@ function createAdvanceSeries(
   if (mode === 'off' || advanceMinutes === 0) return null;
   const { t, formatTime, formatDetails, formatSpokenDuration } = get(localeAtom);
   const timeZone = get(timeZoneAtom);
-  const prayerName = t(`prayer.names.${prayer}`);
-  const title = t('adhan.advance.notificationTitle', {
-    prayer: prayerName,
-    duration: formatSpokenDuration(advanceMinutes),
-  });
+  const duration = formatSpokenDuration(advanceMinutes);
   const channel = createToneChannel(t, mode === 'silent' ? 'silent' : toneId);
   return {
     key: `before-${prayer}`,
     kind: 'reminder',
-    label: t('adhan.advance.label', { prayer: prayerName }),
+    label: t('adhan.advance.label', { prayer: t(`prayer.names.${prayer}`) }),
     recurrence: {
       type: 'solar',
       getTime: (date) => addMinutes(calculateTimes(date)[prayer], -advanceMinutes),
     },
-    createContent: (time) => ({
-      title,
+    createContent: (time, date) => ({
+      title: t('adhan.advance.notificationTitle', { prayer: formatPrayerName(prayer, date, t), duration }),
       body: formatDetails([formatTime(addMinutes(time, advanceMinutes), timeZone), city]),
       link: 'prayer',
       channel,

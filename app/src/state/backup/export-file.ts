@@ -12,5 +12,9 @@ export const exportBackupFileAtom = createBackupAction(async (get) => {
     createdAt: clock.getNow().toISOString(),
     records: collectBackupRecords(get),
   });
-  await backupFiles.shareFile(getBackupFileName(getCivilDate(clock.getNow(), clock.getTimeZone())), text);
+  await backupFiles.shareFile(
+    getBackupFileName(getCivilDate(clock.getNow(), clock.getTimeZone())),
+    text,
+    'application/json',
+  );
 });

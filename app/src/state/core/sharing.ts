@@ -1,5 +1,6 @@
 import { atom, type Getter } from 'jotai/vanilla';
 
+import type { SharedFileType } from '../../services/backup-services';
 import type { ViewImageOptions } from '../../services/device-services';
 import { localeAtom } from '../settings/locale';
 import { servicesAtom } from './services';
@@ -20,6 +21,12 @@ export const shareTextAtom = atom(null, (get, _set, text: string) =>
 
 export const shareViewImageAtom = atom(null, (get, _set, view: object, options: ViewImageOptions) =>
   reportShareFailure(get, get(servicesAtom).shareSheet.shareViewImage(view, options)),
+);
+
+export const shareFileAtom = atom(
+  null,
+  (get, _set, fileName: string, text: string, mimeType: SharedFileType) =>
+    reportShareFailure(get, get(servicesAtom).backupFiles.shareFile(fileName, text, mimeType)),
 );
 
 export const copyTextAtom = atom(null, async (get, _set, text: string) => {

@@ -5,6 +5,7 @@ import type { StateModule } from '../core/state-module';
 import { INITIAL_PRAYER_SETTINGS, prayerSettingsAtom } from '../settings/settings';
 import { gpsLocationAtom, locationAtom, manualLocationAtom, refreshPositionAtom } from './location';
 import { needsLocationUpgradeAtom, upgradeLocationsAtom } from './location-upgrade';
+import { gpsPlacePositionsAtom, savedPlacesAtom } from './saved-places';
 import { savedCitiesAtom, unofferedCountryCodeAtom } from './travel';
 
 export const locationModule: StateModule = {
@@ -12,6 +13,8 @@ export const locationModule: StateModule = {
     manualLocationAtom.definition,
     gpsLocationAtom.definition,
     savedCitiesAtom.definition,
+    savedPlacesAtom.definition,
+    gpsPlacePositionsAtom.definition,
     unofferedCountryCodeAtom.definition,
   ],
   startSubscriptions(store) {

@@ -3,7 +3,7 @@ import { getMajorCity } from '@remembrance/content/cities/major-cities';
 import { createScenarioServices } from '../../../../dev/scenario';
 import { createTestStore, flushPromises } from '../../../test/create-test-store';
 import { getDefaultPrayerSettings } from '../../domain/prayer/prayer-settings';
-import { prayerSettingsAtom } from '../settings/settings';
+import { onboardingStepAtom, prayerSettingsAtom } from '../settings/settings';
 import {
   chooseCityAtom,
   isPositionStaleAtom,
@@ -29,6 +29,7 @@ async function createGpsStore(firstPosition = CAIRO) {
     fakes: { geolocation: { position: firstPosition } },
   });
   await store.set(locateDeviceAtom);
+  store.set(onboardingStepAtom, 'complete');
   const reopenAt = async (position) => {
     services.geolocation.position = position;
     services.appLifecycle.setForeground(true);

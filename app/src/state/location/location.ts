@@ -3,7 +3,7 @@ import type { City } from '@remembrance/content/types/city';
 import { atom, type Getter } from 'jotai/vanilla';
 
 import type { Coordinates } from '../../domain/location/coordinates';
-import { applySavedTimeZone } from '../../domain/location/saved-cities';
+import { addSavedCity, applySavedTimeZone } from '../../domain/location/saved-cities';
 import {
   createCityLocation,
   createGpsLocation,
@@ -11,13 +11,12 @@ import {
   userLocationSchema,
   type UserLocation,
 } from '../../domain/location/user-location';
-import { applyCountryDefaults } from '../../domain/prayer/prayer-settings';
 import type { PositionError, PositionResult } from '../../services/device-services';
 import { deviceTimeZoneAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
-import { onboardingStepAtom, prayerSettingsAtom } from '../settings/settings';
 import { createStoredAtom } from '../storage/stored-atoms';
-import { recordMoveAtom, savedCitiesAtom } from './travel';
+import { switchPlaceSettingsAtom } from './place-settings';
+import { savedCitiesAtom } from './travel';
 
 export type { PositionError };
 
@@ -54,18 +53,12 @@ export const locationAtom = atom((get): UserLocation | null => {
   return location?.followsDeviceTimeZone ? { ...location, timeZone: get(deviceTimeZoneAtom) } : location;
 });
 
-const storeLocationAtom = atom(null, (get, set, location: UserLocation) => {
-  set(recordMoveAtom, get(locationAtom), location);
+/** Sets the location, and with it the prayer settings of its place. */
+export const setLocationAtom = atom(null, (get, set, location: UserLocation) => {
+  set(switchPlaceSettingsAtom, get(locationAtom), location);
+  if (location.mode === 'manual') set(savedCitiesAtom, (cities) => addSavedCity(cities, location));
   set(gpsLocationAtom, location.mode === 'gps' ? location : null);
   set(manualLocationAtom, location.mode === 'manual' ? location : null);
-});
-
-/** Sets the location. The first one, and any in the first launch, also sets its country's defaults. */
-export const setLocationAtom = atom(null, (get, set, location: UserLocation) => {
-  if (get(locationAtom) === null || get(onboardingStepAtom) !== 'complete') {
-    set(prayerSettingsAtom, (settings) => applyCountryDefaults(settings, location.countryCode));
-  }
-  set(storeLocationAtom, location);
 });
 
 export const chooseCityAtom = atom(null, (get, set, city: City) =>
@@ -116,14 +109,14 @@ export const refreshPositionAtom = atom(null, async (get, set) => {
   if (location === null || get(gpsLocationAtom) !== previousLocation) return;
   // A time zone that the user chose applies until the country changes.
   const keepsTimeZone = !followsDeviceTimeZone && countryCode === location.countryCode;
-  set(storeLocationAtom, keepsTimeZone ? { ...location, timeZone, followsDeviceTimeZone } : location);
+  set(setLocationAtom, keepsTimeZone ? { ...location, timeZone, followsDeviceTimeZone } : location);
 });
 
 /** Sets the location's time zone. Null follows the device's. */
 export const setTimeZoneAtom = atom(null, (get, set, timeZone: string | null) => {
   const location = get(locationAtom);
   if (location === null) return;
-  set(storeLocationAtom, {
+  set(setLocationAtom, {
     ...location,
     timeZone: timeZone ?? get(deviceTimeZoneAtom),
     followsDeviceTimeZone: timeZone === null,

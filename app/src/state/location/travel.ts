@@ -1,11 +1,9 @@
 import { atom } from 'jotai/vanilla';
 import { z } from 'zod';
 
-import { addSavedCity, removeSavedCity } from '../../domain/location/saved-cities';
+import { removeSavedCity } from '../../domain/location/saved-cities';
 import { userLocationSchema, type UserLocation } from '../../domain/location/user-location';
-import { getDefaultPrayerSettings } from '../../domain/prayer/prayer-settings';
 import { mergeListsById } from '../../domain/storage/merge-lists';
-import { prayerSettingsAtom } from '../settings/settings';
 import { createStoredAtom } from '../storage/stored-atoms';
 
 /** The manual locations that the user has chosen, most recent first. */
@@ -37,14 +35,3 @@ export const unofferedCountryCodeAtom = createStoredAtom({
   isBackedUp: false,
   isDeviceOnly: true,
 });
-
-export const recordMoveAtom = atom(
-  null,
-  (get, set, previousLocation: UserLocation | null, location: UserLocation) => {
-    if (location.mode === 'manual') set(savedCitiesAtom, (cities) => addSavedCity(cities, location));
-    if (previousLocation?.countryCode === location.countryCode) return;
-    const usesCountryMethod =
-      get(prayerSettingsAtom).method === getDefaultPrayerSettings(location.countryCode).method;
-    set(unofferedCountryCodeAtom, usesCountryMethod ? null : location.countryCode);
-  },
-);

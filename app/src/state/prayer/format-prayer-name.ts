@@ -1,9 +1,23 @@
 import type { CivilDate } from '../../domain/calendar/civil-date';
 import { getNameOnDate } from '../../domain/prayer/jumuah';
-import type { PrayerTimeName } from '../../domain/prayer/prayer-times';
+import type { PrayerTimeName, PrayerTimes } from '../../domain/prayer/prayer-times';
+import type { Locale } from '../../i18n/locale';
 import type { Translator } from '../../i18n/translator';
 
 /** Writes "Jumu‘ah" for the Dhuhr of a Friday. */
 export function formatPrayerName(name: PrayerTimeName, date: CivilDate, t: Translator): string {
   return t(`prayer.names.${getNameOnDate(name, date)}`);
+}
+
+/** Writes "Iqamah 1:15 PM", or "Mosque 1:15 PM" for Jumu‘ah. Null without an iqamah. */
+export function formatIqamah(
+  name: PrayerTimeName,
+  times: PrayerTimes,
+  timeZone: string,
+  { t, formatTime }: Locale,
+): string | null {
+  const iqamah = name !== 'sunrise' && times.iqamah[name];
+  if (!iqamah) return null;
+  const key = getNameOnDate(name, times.date) === 'jumuah' ? 'prayer.mosqueAt' : 'prayer.iqamahAt';
+  return t(key, { time: formatTime(iqamah, timeZone) });
 }

@@ -6,13 +6,14 @@ import { getPrayerPeriod, type PrayerPeriod } from '../../domain/prayer/prayer-p
 import type { PrayerTimes } from '../../domain/prayer/prayer-times';
 import { nowAtom } from '../core/device';
 import { locationAtom } from '../location/location';
+import { mosqueScheduleAtom } from '../mosque/mosque';
 import { prayerSettingsAtom } from '../settings/settings';
 import { todayAtom } from './today';
 
-/** Null without a location. Its identity changes only with the location or the prayer settings. */
+/** Null without a location. Its identity changes only with the location, the prayer settings or the mosque. */
 export const prayerCalculatorAtom = atom((get) => {
   const location = get(locationAtom);
-  return location && createPrayerCalculator(location, get(prayerSettingsAtom));
+  return location && createPrayerCalculator(location, get(prayerSettingsAtom), get(mosqueScheduleAtom));
 });
 
 export interface PrayerSchedule {

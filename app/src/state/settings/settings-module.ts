@@ -2,6 +2,7 @@ import { servicesAtom } from '../core/services';
 import type { StateModule } from '../core/state-module';
 import { locationAtom } from '../location/location';
 import { declinedCountryCodesAtom } from '../location/method-offer';
+import { showsDaytimeIntervalsAtom } from '../prayer/daytime-intervals';
 import { completeUpgradeAtom, replacedDefaultsAtom } from '../prayer/settings-upgrade';
 import { languageAtom, loadLanguagePackAtom, localeAtom } from './locale';
 import { displaySettingsAtom, onboardingStepAtom, prayerSettingsAtom } from './settings';
@@ -10,6 +11,7 @@ export const settingsModule: StateModule = {
   storedDefinitions: [
     displaySettingsAtom.definition,
     prayerSettingsAtom.definition,
+    showsDaytimeIntervalsAtom.definition,
     declinedCountryCodesAtom.definition,
     replacedDefaultsAtom.definition,
     onboardingStepAtom.definition,

@@ -87,7 +87,10 @@ function createPrayerTimelines(inputs: WidgetInputs): Omit<Timelines, 'Remembran
   const intervals = listWidgetIntervals(today, timeZone, prayerContext.calculateTimes);
   const context = {
     ...prayerContext,
-    labels: mapPrayerTimeNames((name) => locale.t(`prayer.names.${name}`)),
+    labels: {
+      ...mapPrayerTimeNames((name) => locale.t(`prayer.names.${name}`)),
+      jumuah: locale.t('prayer.names.jumuah'),
+    },
   };
   const createTimeline = (formatContent: (interval: WidgetInterval) => WidgetContent): WidgetEntry[] => [
     ...intervals.map((interval) => ({

@@ -2,6 +2,7 @@ import { getWeekday } from '../../domain/calendar/civil-date';
 import { toHijriDate, type HijriCalendar } from '../../domain/calendar/hijri';
 import type { UserLocation } from '../../domain/location/user-location';
 import type { PrayerCalculator } from '../../domain/prayer/calculate-prayer-times';
+import { getNameOnDate } from '../../domain/prayer/jumuah';
 import { getPrayerPeriod } from '../../domain/prayer/prayer-period';
 import { PRAYER_TIME_NAMES, type PrayerTimeName } from '../../domain/prayer/prayer-times';
 import type { WidgetInterval } from '../../domain/widgets/widget-intervals';
@@ -26,7 +27,7 @@ export interface PrayerWidgetContext {
 
 interface FormatContext extends PrayerWidgetContext {
   /** Translated once for a whole snapshot, because `t` dominates the time to create one. */
-  labels: Record<PrayerTimeName, string>;
+  labels: Record<PrayerTimeName | 'jumuah', string>;
 }
 
 export function formatPrayerTimesWidget(
@@ -36,7 +37,7 @@ export function formatPrayerTimesWidget(
   const { t } = locale;
   const dayTimes = calculateTimes(date);
   const times = PRAYER_TIME_NAMES.map((name) => ({
-    label: labels[name],
+    label: labels[getNameOnDate(name, date)],
     time:
       locale.formatTimeParts(dayTimes[name], location.timeZone).clock +
       (dayTimes.estimatedTimeNames.includes(name) ? '*' : ''),
@@ -47,7 +48,7 @@ export function formatPrayerTimesWidget(
   if (next.date !== date) {
     details.push(
       t('widgets.prayerOnWeekday', {
-        prayer: labels[next.name],
+        prayer: labels[getNameOnDate(next.name, next.date)],
         weekday: locale.formatWeekday(getWeekday(next.date)),
         time: locale.formatTime(next.time, location.timeZone),
       }),
@@ -80,13 +81,14 @@ function formatSecondTime(
     return t('ramadan.imsakAt', { time: formatTime(imsak, timeZone) });
   }
   const prayer = isTargetNext ? getPrayerPeriod(next.time, timeZone, calculateTimes).next : next;
-  return `${labels[prayer.name]} ${formatTime(prayer.time, timeZone)}`;
+  return `${labels[getNameOnDate(prayer.name, prayer.date)]} ${formatTime(prayer.time, timeZone)}`;
 }
 
 export function formatNextPrayerWidget(interval: WidgetInterval, context: FormatContext): NextPrayerContent {
   const { kind, prayerName, time, date } = interval.target;
   const { t, formatTime, formatWeekdayAndDate, formatDetails } = context.locale;
-  const name = kind === 'prayer' ? context.labels[prayerName] : t(`ramadan.boundaries.${kind}`);
+  const name =
+    kind === 'prayer' ? context.labels[getNameOnDate(prayerName, date)] : t(`ramadan.boundaries.${kind}`);
   const { estimatedTimeNames, isAwaitingAnnouncement } = context.calculateTimes(date);
   const isEstimated = estimatedTimeNames.includes(prayerName);
   const texts = {

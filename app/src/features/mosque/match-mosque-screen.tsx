@@ -20,7 +20,7 @@ type Step =
   | { name: 'review'; mosqueTimes: MosqueTimes }
   | { name: 'applied'; previousSettings: PrayerSettings };
 
-export function MosqueScreen({
+export function MatchMosqueScreen({
   schedule: { location, todayTimes, calculateTimes },
 }: {
   schedule: PrayerSchedule;

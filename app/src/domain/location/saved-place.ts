@@ -1,0 +1,90 @@
+import { z } from 'zod';
+
+import { NO_OFFSETS, prayerSettingsSchema } from '../prayer/prayer-settings';
+import { calculateDistanceKm, hasSameCoordinates } from './coordinates';
+import { userLocationSchema, type UserLocation } from './user-location';
+
+/** Over this distance, prayer times differ by about a minute. */
+const PLACE_RADIUS_KM = 25;
+
+export const placePositionSchema = userLocationSchema.pick({
+  latitude: true,
+  longitude: true,
+  countryCode: true,
+});
+
+/** The prayer settings that belong to a place. The calendar and the imsak margin belong to the user. */
+export const placeSettingsSchema = prayerSettingsSchema.pick({
+  method: true,
+  methodSource: true,
+  customAngles: true,
+  madhab: true,
+  madhabSource: true,
+  highLatitudeRule: true,
+  offsets: true,
+});
+
+const departureStateSchema = z.object({
+  settings: placeSettingsSchema,
+  /** True if the offer of the country's method had no answer yet. */
+  isOfferPending: z.boolean(),
+});
+
+export const savedPlaceSchema = z.object({
+  /** The coordinates of a manual location, or a random ID for a GPS location. */
+  id: z.string().min(1),
+  /** Absent for a GPS location, because a saved place is backed up. */
+  manualPosition: placePositionSchema.optional(),
+  /** Absent for the current place, whose state is in the prayer settings. */
+  departureState: departureStateSchema.optional(),
+});
+
+export type PlacePosition = z.infer<typeof placePositionSchema>;
+export type DepartureState = z.infer<typeof departureStateSchema>;
+export type SavedPlace = z.infer<typeof savedPlaceSchema>;
+
+/** A saved place whose position this device knows. */
+export interface LocatedPlace extends SavedPlace {
+  position: PlacePosition;
+  hasMosque: boolean;
+}
+
+function isNearby({ position }: LocatedPlace, location: UserLocation): boolean {
+  return (
+    position.countryCode === location.countryCode &&
+    calculateDistanceKm(position, location) <= PLACE_RADIUS_KM
+  );
+}
+
+/**
+ * Returns the place of `location`. Two manual locations are two places. A GPS location shares the nearest place
+ * within PLACE_RADIUS_KM, preferring one with a mosque.
+ */
+export function findSavedPlace(places: LocatedPlace[], location: UserLocation): LocatedPlace | undefined {
+  return places
+    .filter((place) =>
+      place.manualPosition && location.mode === 'manual'
+        ? hasSameCoordinates(place.position, location)
+        : isNearby(place, location),
+    )
+    .sort(
+      (first, second) =>
+        Number(second.hasMosque) - Number(first.hasMosque) ||
+        calculateDistanceKm(first.position, location) - calculateDistanceKm(second.position, location),
+    )[0];
+}
+
+/**
+ * Returns the state in which the user left the place of `location`. A new place takes that of the first of `places`
+ * in its country, with the offsets only if that one is nearby. Undefined in a new country.
+ */
+export function findArrivalState(places: LocatedPlace[], location: UserLocation): DepartureState | undefined {
+  const ownState = findSavedPlace(places, location)?.departureState;
+  if (ownState) return ownState;
+  const place = places.find(
+    ({ position, departureState }) => departureState && position.countryCode === location.countryCode,
+  );
+  const state = place?.departureState;
+  if (!state || isNearby(place, location)) return state;
+  return { ...state, settings: { ...state.settings, offsets: NO_OFFSETS } };
+}

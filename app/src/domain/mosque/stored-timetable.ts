@@ -1,0 +1,106 @@
+import { daysInWeek } from 'date-fns/constants';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { z } from 'zod';
+
+import { addCivilDays, type CivilDate } from '../calendar/civil-date';
+import { toInstant } from '../calendar/local-time';
+import type { PrayerCalculator } from '../prayer/calculate-prayer-times';
+import { PRAYER_NAMES, PRAYER_TIME_NAMES, type PrayerTimeName } from '../prayer/prayer-times';
+import { storedDateSchema } from '../storage/stored-date';
+import { MAX_TIMETABLE_DAY_COUNT, type ImportedRow } from '../timetable-import/import-types';
+import type { MosqueDay } from './mosque-day';
+
+/** Covers an authority's margin, and the distance from the mosque. */
+const MAX_SOLAR_MARGIN_MINUTES = 8;
+
+/**
+ * By date, the six starts and five iqamahs of a `MosqueDay`, separated by commas. The first screen needs the
+ * timetable, so each day is a text that is decoded on use.
+ */
+export const storedTimetableSchema = z.record(
+  storedDateSchema,
+  z.string().regex(/^((-?\d{1,4})?,){10}(-?\d{1,4})?$/),
+);
+
+export type StoredTimetable = z.infer<typeof storedTimetableSchema>;
+
+export interface DateRange {
+  first: CivilDate;
+  last: CivilDate;
+}
+
+function encodeDay({ start, iqamah }: MosqueDay): string {
+  return [
+    ...PRAYER_TIME_NAMES.map((name) => start[name]),
+    ...PRAYER_NAMES.map((name) => iqamah[name]),
+  ].join();
+}
+
+function decodeMinutes(names: readonly PrayerTimeName[], fields: string[]): MosqueDay['start'] {
+  return Object.fromEntries(
+    names.flatMap((name, index) => (fields[index] ? [[name, Number(fields[index])]] : [])),
+  );
+}
+
+export function findTimetableDay(timetable: StoredTimetable, date: CivilDate): MosqueDay | undefined {
+  const fields = timetable[date]?.split(',');
+  return (
+    fields && {
+      start: decodeMinutes(PRAYER_TIME_NAMES, fields),
+      iqamah: decodeMinutes(PRAYER_NAMES, fields.slice(PRAYER_TIME_NAMES.length)),
+    }
+  );
+}
+
+function hasMinutes(minutes: MosqueDay['start']): boolean {
+  return Object.keys(minutes).length > 0;
+}
+
+/**
+ * Adds the rows without a fault. A row without starts, or without iqamahs, keeps the stored ones of its date.
+ * Past MAX_TIMETABLE_DAY_COUNT, the earliest days are dropped.
+ */
+export function mergeRows(timetable: StoredTimetable, rows: ImportedRow[]): StoredTimetable {
+  const days = new Map(Object.entries(timetable));
+  for (const { date, times, fault } of rows) {
+    if (date === null || fault !== null || ![times.start, times.iqamah].some(hasMinutes)) continue;
+    const storedDay = findTimetableDay(timetable, date) ?? times;
+    const start = hasMinutes(times.start) ? times.start : storedDay.start;
+    const iqamah = hasMinutes(times.iqamah) ? times.iqamah : storedDay.iqamah;
+    days.set(date, encodeDay({ start, iqamah }));
+  }
+  const entries = [...days].sort(([firstDate], [secondDate]) => (firstDate < secondDate ? -1 : 1));
+  return Object.fromEntries(entries.slice(-MAX_TIMETABLE_DAY_COUNT));
+}
+
+/** Null for an empty timetable. */
+export function getDateRange(timetable: StoredTimetable): DateRange | null {
+  const dates = Object.keys(timetable).sort();
+  const [first, last] = [dates[0], dates.at(-1)];
+  return first && last ? { first, last } : null;
+}
+
+/** Returns the first date from `fromDate` after which the timetable has no day for over a week. */
+export function findEndDate(timetable: StoredTimetable, fromDate: CivilDate): CivilDate | undefined {
+  const dates = Object.keys(timetable).sort();
+  return dates.find((date, index) => {
+    const nextDate = dates[index + 1];
+    return date >= fromDate && (nextDate === undefined || nextDate > addCivilDays(date, daysInWeek + 1));
+  });
+}
+
+/** True if the last day of `timetable` has the sunrise and Maghrib of the location of `calculateTimes`. */
+export function matchesSun(
+  timetable: StoredTimetable,
+  calculateTimes: PrayerCalculator,
+  timeZone: string,
+): boolean {
+  const date = getDateRange(timetable)?.last;
+  if (date === undefined) return false;
+  return (['sunrise', 'maghrib'] as const).every((name) => {
+    const minute = findTimetableDay(timetable, date)?.start[name];
+    if (minute === undefined) return false;
+    const deviation = differenceInMinutes(toInstant(date, minute, timeZone), calculateTimes(date)[name]);
+    return Math.abs(deviation) <= MAX_SOLAR_MARGIN_MINUTES;
+  });
+}

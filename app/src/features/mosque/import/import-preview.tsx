@@ -1,0 +1,90 @@
+import { useMemo, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { getDateRange, mergeRows, type DateRange } from '../../../domain/mosque/stored-timetable';
+import { useLocale } from '../../../state/settings/locale';
+import { Button } from '../../../ui/controls/button';
+import { DoubleTapGuard } from '../../../ui/screen/double-tap-guard';
+import { SectionTitle } from '../../../ui/lists/list-section';
+import { ScreenFooter } from '../../../ui/screen/screen';
+import { HighlightCard } from '../../../ui/surfaces/highlight-card';
+import { Text } from '../../../ui/text/text';
+import { GAP, SCREEN_MARGIN } from '../../../ui/tokens/layout';
+import { formatDateRange } from '../format-date-range';
+import { ImportReview, type ImportReviewProps } from './import-review';
+import { PreviewTableHeader, PreviewTableRow } from './preview-table';
+
+interface ImportPreviewProps extends ImportReviewProps {
+  /** Says why the latest answer was refused. */
+  failureBanner: ReactNode;
+  onStartOver: () => void;
+  onApply: (range: DateRange) => void;
+}
+
+export function ImportPreview({
+  draft,
+  failureBanner,
+  onAnswer,
+  onStartOver,
+  onApply,
+}: ImportPreviewProps): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
+  const { rows, columns, questions } = draft.reading;
+  const timetable = useMemo(() => mergeRows({}, rows), [rows]);
+  const range = getDateRange(timetable);
+  const hasIqamah = columns.some(({ role }) => role?.kind === 'iqamah');
+
+  const header = (
+    <View style={styles.header}>
+      <HighlightCard accessible>
+        <Text variant="caption" color="onArtworkAccent" align="center" numberOfLines={1}>
+          {draft.context.fileName || t('myMosque.timetable')}
+        </Text>
+        <Text variant="heading" color="onArtwork" align="center">
+          {t('timetableImport.dayCount', { count: Object.keys(timetable).length })}
+        </Text>
+        {range && (
+          <Text variant="caption" color="onArtworkSecondary" align="center">
+            {formatDateRange(range, locale)}
+          </Text>
+        )}
+      </HighlightCard>
+      <ImportReview draft={draft} onAnswer={onAnswer} />
+      <Button variant="plain" label={t('timetableImport.startOver')} onPress={onStartOver} />
+      <SectionTitle title={t(hasIqamah ? 'timetableImport.timesWithIqamah' : 'timetableImport.times')} />
+      <PreviewTableHeader />
+    </View>
+  );
+
+  return (
+    <>
+      <FlatList
+        data={rows}
+        keyExtractor={({ rowNumber }) => String(rowNumber)}
+        renderItem={({ item }) => <PreviewTableRow row={item} />}
+        ListHeaderComponent={header}
+        contentContainerStyle={styles.content}
+      />
+      <ScreenFooter>
+        {failureBanner}
+        {questions.length > 0 && (
+          <Text variant="caption" color="textSecondary" align="center" scaling="limited">
+            {t('timetableImport.questions.unanswered')}
+          </Text>
+        )}
+        <Button
+          label={t('timetableImport.apply')}
+          isDisabled={questions.length > 0 || range === null}
+          onPress={() => range && onApply(range)}
+        />
+      </ScreenFooter>
+      <DoubleTapGuard />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: GAP },
+  header: { gap: GAP },
+});

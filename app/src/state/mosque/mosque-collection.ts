@@ -1,0 +1,11 @@
+import { mosqueSchema } from '../../domain/mosque/mosque';
+import { createStoredCollection } from '../storage/stored-atoms';
+
+/** The ID of a record is that of its saved place. */
+export const mosqueCollection = createStoredCollection({
+  key: 'mosques',
+  version: 1,
+  schema: mosqueSchema,
+  isBackedUp: true,
+  summary: { icon: 'mosque', getLabel: (t) => t('myMosque.backupLabel'), countItems: () => 1 },
+});

@@ -1,0 +1,49 @@
+import { atom } from 'jotai/vanilla';
+
+import { EMPTY_MOSQUE, type Mosque } from '../../domain/mosque/mosque';
+import { getDateRange, matchesSun } from '../../domain/mosque/stored-timetable';
+import { createPrayerCalculator } from '../../domain/prayer/calculate-prayer-times';
+import { getDefaultPrayerSettings } from '../../domain/prayer/prayer-settings';
+import { locationAtom } from '../location/location';
+import { restorePlaceSettingsAtom } from '../location/place-settings';
+import { gpsPlacePositionsAtom, savedPlacesAtom, setGpsPlacePositionAtom } from '../location/saved-places';
+import { mosqueAtom } from './mosque';
+import { mosqueCollection } from './mosque-collection';
+
+/** The mosque of a GPS place from a backup, which holds no position. */
+export interface UnlinkedMosque {
+  placeId: string;
+  mosque: Mosque;
+  /** True if the backup was made at its place. */
+  wasCurrent: boolean;
+}
+
+/** Empty while the current place has a mosque of its own. */
+export const unlinkedMosquesAtom = atom((get): UnlinkedMosque[] => {
+  if (get(mosqueAtom) !== EMPTY_MOSQUE) return [];
+  return get(savedPlacesAtom)
+    .filter(({ id, manualPosition }) => !manualPosition && !get(gpsPlacePositionsAtom)[id])
+    .flatMap(({ id, departureState }) => {
+      const mosque = get(mosqueCollection.getRecordAtom(id));
+      return mosque ? [{ placeId: id, mosque, wasCurrent: departureState === undefined }] : [];
+    });
+});
+
+/** Gives the mosque's place the current position. */
+export const linkMosqueAtom = atom(null, (get, set, { placeId, wasCurrent }: UnlinkedMosque) => {
+  const location = get(locationAtom);
+  if (location === null) return;
+  set(setGpsPlacePositionAtom, placeId, location);
+  if (!wasCurrent) set(restorePlaceSettingsAtom, location);
+});
+
+/** The unlinked mosque whose timetable is of the current location or, without a timetable, that was current. */
+export const matchingMosqueAtom = atom((get) => {
+  const location = get(locationAtom);
+  if (location === null) return undefined;
+  return get(unlinkedMosquesAtom).find(({ mosque: { timetable }, wasCurrent }) => {
+    if (getDateRange(timetable) === null) return wasCurrent;
+    const calculateTimes = createPrayerCalculator(location, getDefaultPrayerSettings(location.countryCode));
+    return matchesSun(timetable, calculateTimes, location.timeZone);
+  });
+});

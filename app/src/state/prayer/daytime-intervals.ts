@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+import { createStoredAtom } from '../storage/stored-atoms';
+
+/** Whether the Prayer tab shows Duha and the disliked times. */
+export const showsDaytimeIntervalsAtom = createStoredAtom({
+  key: 'showsDaytimeIntervals',
+  version: 1,
+  schema: z.boolean(),
+  defaultValue: false,
+  isBackedUp: true,
+});

@@ -1,0 +1,64 @@
+import { getMajorCity } from '@remembrance/content/cities/major-cities';
+
+import { EMPTY_MOSQUE, type Mosque } from '../src/domain/mosque/mosque';
+import { mergeRows } from '../src/domain/mosque/stored-timetable';
+import {
+  calculateDays,
+  createContext,
+  formatMinute,
+  toIqamahMinute,
+} from '../src/domain/timetable-import/test/create-timetable';
+
+/** A mosque whose Fajr is 4 minutes before the calculated one and whose Isha is 6 minutes after it. */
+export function createMosqueDays(cityName = 'Cairo', firstDate = '2027-01-01', dayCount = 31) {
+  return calculateDays(createContext(firstDate, getMajorCity(cityName)), firstDate, dayCount).map(
+    ({ date, minutes }) => {
+      const start = { ...minutes, fajr: minutes.fajr - 4, isha: minutes.isha + 6 };
+      return {
+        date,
+        times: { start, iqamah: { fajr: toIqamahMinute(start.fajr), isha: toIqamahMinute(start.isha) } },
+      };
+    },
+  );
+}
+
+export function createMosqueCsv(days = createMosqueDays()) {
+  return [
+    'Date,Fajr,Sunrise,Zuhr,Asr,Maghrib,Isha,Fajr Jamaat,Isha Jamaat',
+    ...days.map(({ date, times }) =>
+      [date, ...[times.start, times.iqamah].flatMap(Object.values).map(formatMinute)].join(),
+    ),
+  ].join('\n');
+}
+
+export function createStoredTimetable(days = createMosqueDays()) {
+  return mergeRows(
+    {},
+    days.map((day, index) => ({ ...day, rowNumber: index + 1, fault: null })),
+  );
+}
+
+/** The stored values of a phone whose saved place `cityName` has `mosque`. */
+export function createMosqueValues(mosque: Partial<Mosque>, cityName = 'Cairo') {
+  const { latitude, longitude, countryCode } = getMajorCity(cityName);
+  return {
+    savedPlaces: [{ id: 'home', manualPosition: { latitude, longitude, countryCode } }],
+    'mosques/home': { ...EMPTY_MOSQUE, ...mosque },
+  };
+}
+
+/** Maghrib is before sunset on 9 January, and the iqamah of Isha is before its start on 20 January. */
+export function createFaultyCsv() {
+  const days = createMosqueDays();
+  days[8].times.start.maghrib -= 9;
+  days[19].times.iqamah.isha -= 45;
+  return createMosqueCsv(days);
+}
+
+/** Has day numbers without a month, and one Fajr column, which holds the iqamah. */
+export function createAmbiguousCsv() {
+  const lines = createMosqueDays().map(({ times: { start, iqamah } }, index) =>
+    [index + 1, ...Object.values({ ...start, fajr: iqamah.fajr + 15 }).map(formatMinute)].join(),
+  );
+  return ['Day,Fajr,Sunrise,Zuhr,Asr,Maghrib,Isha', ...lines].join('\n');
+}
