@@ -1,3 +1,5 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
 import { createAnnouncement } from '../../../test/create-test-calendar';
 import { createTestJournal } from '../../../test/create-test-journal';
 import { FAST_REMINDERS } from '../../domain/journal/journal-settings';
@@ -42,7 +44,7 @@ describe('a planned fast', () => {
 
     expect(getCountdownTarget(store.get(nowAtom), period, calculateTimes, ['2027-01-09'])).toMatchObject({
       kind: 'iftar',
-      time: new Date('2027-01-09T17:13:00+02:00'),
+      time: addMinutes(calculateTimes('2027-01-09').maghrib, 5),
     });
   });
 
