@@ -10,7 +10,7 @@ import { Icon } from '../../ui/icons/icon';
 import { PRAYER_ICONS } from '../../ui/icons/prayer-icons';
 import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
-import { CONTROL_RADIUS, GAP } from '../../ui/tokens/layout';
+import { CONTROL_RADIUS, GAP, MIN_TARGET_SIZE } from '../../ui/tokens/layout';
 
 const STATUS_COLORS = {
   past: 'textSecondary',
@@ -30,6 +30,8 @@ interface PrayerRowProps {
   trailing: ReactNode;
   /** Describes `trailing` to a screen reader. */
   trailingLabel?: string;
+  /** A control after the row, with its own press target. Null keeps its space empty. */
+  accessory?: ReactNode;
   onPress: () => void;
 }
 
@@ -41,6 +43,7 @@ export function PrayerRow({
   status,
   trailing,
   trailingLabel,
+  accessory,
   onPress,
 }: PrayerRowProps): ReactNode {
   const locale = useLocale();
@@ -73,43 +76,44 @@ export function PrayerRow({
     </Text>
   );
   return (
-    <Touchable
-      aria-label={label.join(', ')}
-      onPress={onPress}
-      style={[styles.row, status === 'next' && styles.nextRow]}
-    >
-      <View style={styles.mainLine}>
-        {!hasLargeText && <Icon icon={PRAYER_ICONS[name]} weight="duotone" color={textProps.color} />}
-        <View style={styles.texts}>
-          <View style={!hasLargeText && styles.titles}>
-            <Text variant="headline" {...textProps}>
-              {title}
-            </Text>
-            {!hasLargeText && notesText}
+    <View style={[styles.container, status === 'next' && styles.nextRow]}>
+      <Touchable aria-label={label.join(', ')} onPress={onPress} style={styles.row}>
+        <View style={styles.mainLine}>
+          {!hasLargeText && <Icon icon={PRAYER_ICONS[name]} weight="duotone" color={textProps.color} />}
+          <View style={styles.texts}>
+            <View style={!hasLargeText && styles.titles}>
+              <Text variant="headline" {...textProps}>
+                {title}
+              </Text>
+              {!hasLargeText && notesText}
+            </View>
+            <View style={styles.time}>
+              <Text variant="headline" {...textProps}>
+                {clock}
+              </Text>
+              <Text variant="label" {...textProps}>
+                {dayPeriod}
+              </Text>
+            </View>
           </View>
-          <View style={styles.time}>
-            <Text variant="headline" {...textProps}>
-              {clock}
-            </Text>
-            <Text variant="label" {...textProps}>
-              {dayPeriod}
-            </Text>
-          </View>
+          <View style={styles.trailing}>{trailing}</View>
         </View>
-        <View style={styles.trailing}>{trailing}</View>
-      </View>
-      {hasLargeText && notesText}
-    </Touchable>
+        {hasLargeText && notesText}
+      </Touchable>
+      {accessory !== undefined && <View style={styles.accessory}>{accessory}</View>}
+    </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
+  container: { flexDirection: 'row', alignItems: 'center', borderRadius: CONTROL_RADIUS },
+  accessory: { width: MIN_TARGET_SIZE, marginStart: -8, marginEnd: 4 },
   row: {
+    flex: 1,
     minHeight: 52,
     justifyContent: 'center',
     paddingHorizontal: hasLargeText ? 10 : 14,
     paddingVertical: hasLargeText ? 10 : 4,
-    borderRadius: CONTROL_RADIUS,
   },
   nextRow: { backgroundColor: colors.accentContainer },
   mainLine: { flexDirection: 'row', alignItems: 'center', gap: hasLargeText ? 8 : GAP },

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { addCivilDays, type CivilDate } from '../../domain/calendar/civil-date';
+import type { PrayerReference } from '../../domain/notifications/notification-request';
 import { getNightTimes } from '../../domain/prayer/night-times';
 import {
   PRAYER_TIME_NAMES,
@@ -49,6 +50,12 @@ interface PrayerScreenProps {
   renderAlertSettings: (name: PrayerName) => ReactNode;
   /** Returns the last section of a prayer's sheet. */
   renderIqamahSettings: (name: PrayerName, times: PrayerTimes) => ReactNode;
+  /** Returns the journal's control beside a prayer's row. */
+  renderLogButton?: (reference: PrayerReference) => ReactNode;
+  /** Returns the journal's choices at the top of a prayer's sheet. */
+  renderLogChoices: (reference: PrayerReference) => ReactNode;
+  /** Shown below the times. */
+  adhkarOffer: ReactNode;
   /** Shown above the times. */
   notice: ReactNode;
   footer: ReactNode;
@@ -69,6 +76,9 @@ export function PrayerScreen({
   getAlertLabel,
   renderAlertSettings,
   renderIqamahSettings,
+  renderLogButton,
+  renderLogChoices,
+  adhkarOffer,
   notice,
   footer,
 }: PrayerScreenProps): ReactNode {
@@ -134,10 +144,15 @@ export function PrayerScreen({
             status={getRowStatus(name)}
             trailing={name !== 'sunrise' && renderAlertIcon(name)}
             trailingLabel={name === 'sunrise' ? undefined : getAlertLabel(name)}
+            accessory={
+              renderLogButton &&
+              (name === 'sunrise' ? null : renderLogButton({ prayer: name, date: times.date }))
+            }
             onPress={() => setSheet({ name, isVisible: true })}
           />
         ))}
       </View>
+      {adhkarOffer}
       <Card style={styles.card}>
         {fastTimes.mayBeRamadan && (
           <StatRow
@@ -179,6 +194,7 @@ export function PrayerScreen({
         subtitle={formatTime(sheetTimes[sheet.name], timeZone)}
         onClose={() => setSheet({ ...sheet, isVisible: false })}
       >
+        {sheet.name !== 'sunrise' && renderLogChoices({ prayer: sheet.name, date: sheetTimes.date })}
         <TimeOriginText name={sheet.name} times={sheetTimes} location={schedule.location} />
         {isSheetTimeCalculated && sheet.name === 'asr' && <MadhabControl date={sheetTimes.date} />}
         {isSheetTimeCalculated && <OffsetEditor name={sheet.name} times={sheetTimes} timeZone={timeZone} />}

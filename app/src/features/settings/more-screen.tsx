@@ -9,6 +9,7 @@ import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { MoonStarsIcon } from 'phosphor-react-native/src/icons/MoonStars';
 import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
+import { NotebookIcon } from 'phosphor-react-native/src/icons/Notebook';
 import { PaletteIcon } from 'phosphor-react-native/src/icons/Palette';
 import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
 import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
@@ -40,6 +41,7 @@ export function MoreScreen(): ReactNode {
       <ScreenScrollView>
         <ListSection title={t('settings.sections.worship')}>
           <ListRow icon={AlarmIcon} title={t('reminders.title')} onPress={() => navigate('Reminders')} />
+          <ListRow icon={NotebookIcon} title={t('journal.title')} onPress={() => navigate('Journal')} />
           <ListRow icon={MoonStarsIcon} title={t('ramadan.title')} onPress={() => navigate('Ramadan')} />
           <ListRow icon={BookOpenTextIcon} title={t('khatmah.title')} onPress={() => navigate('Khatmah')} />
           <ListRow icon={HeadphonesIcon} title={t('recitation.title')} onPress={() => navigate('Reciters')} />

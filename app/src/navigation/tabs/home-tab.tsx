@@ -1,3 +1,4 @@
+import { useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 
 import { SuggestedAdhkarCard } from '../../features/adhkar/suggested-adhkar-card';
@@ -8,6 +9,8 @@ import { SightingPrompt } from '../../features/calendar/sighting-prompt';
 import { DailyCardSection } from '../../features/cards/daily-card-section';
 import { HomeScreen } from '../../features/home/home-screen';
 import { HomeTiles } from '../../features/home/home-tiles';
+import { HomeAfterPrayerOffer } from '../../features/journal/after-prayer-offer';
+import { JournalHomeCard } from '../../features/journal/journal-home-card';
 import { KhatmahHomeCard } from '../../features/khatmah/khatmah-home-card';
 import { MethodOfferCard } from '../../features/prayer/method-offer-card';
 import { MethodUpgradeCard } from '../../features/prayer/method-upgrade-card';
@@ -15,12 +18,18 @@ import { StalePositionBanner } from '../../features/prayer/stale-position-banner
 import { TimetableEndCard } from '../../features/prayer/timetable-end-card';
 import { QuranShortcuts } from '../../features/quran/quran-shortcuts';
 import { OccasionSection } from '../../features/ramadan/occasion-section';
+import { hasLoggedAtom } from '../../state/journal/journal-settings';
+import { isLoggingOfferedAtom } from '../../state/journal/prayer-log';
 import { IsolatedSections } from '../error-boundary';
+import { renderLogButton } from './journal-slots';
 
 export function HomeTab(): ReactNode {
+  const hasLogged = useAtomValue(hasLoggedAtom);
+  const isLoggingOffered = useAtomValue(isLoggingOfferedAtom);
   return (
-    <HomeScreen>
+    <HomeScreen renderLogButton={hasLogged && isLoggingOffered ? renderLogButton : undefined}>
       <IsolatedSections>
+        <HomeAfterPrayerOffer />
         <DamageNoticeCard />
         <AlertProblemLine showsOnlyBlocking />
         <StalePositionBanner />
@@ -31,9 +40,11 @@ export function HomeTab(): ReactNode {
         <SightingPrompt />
         <OccasionSection />
         <SuggestedAdhkarCard />
+        {hasLogged && <JournalHomeCard />}
         <QuranShortcuts />
         <HomeTiles />
         <KhatmahHomeCard />
+        {!hasLogged && <JournalHomeCard />}
         <DailyCardSection />
       </IsolatedSections>
     </HomeScreen>

@@ -21,7 +21,7 @@ import { localeAtom } from '../settings/locale';
 import { currentWeekAtom, getJournalDayAtom, getJournalDaysAtom } from './journal-days';
 import { isJournalPausedAtom } from './journal-pause';
 import { logJournalDayAtom } from './journal-records';
-import { hasLoggedAtom, isJournalEnabledAtom } from './journal-settings';
+import { isJournalEnabledAtom } from './journal-settings';
 
 const ADHKAR_OFFER_MINUTES = 20;
 
@@ -32,8 +32,6 @@ export const latestPrayerAtom = atom((get): PrayerReference => {
 });
 
 export const isLoggingOfferedAtom = atom((get) => get(isJournalEnabledAtom) && !get(isJournalPausedAtom));
-
-export const hasHomeMarksAtom = atom((get) => get(isLoggingOfferedAtom) && get(hasLoggedAtom));
 
 export const weekCountsAtom = atom((get) => {
   const days = get(getJournalDaysAtom(get(currentWeekAtom)));
