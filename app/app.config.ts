@@ -11,9 +11,19 @@ const config: ExpoConfig = {
   scheme: 'remembrance',
   version: '1.0.0',
   platforms: ['ios', 'android'],
-  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    supportsTablet: true,
+    // Multitasking would require the upside-down orientation, which the Qibla compass cannot detect on iOS.
+    requireFullScreen: true,
+    infoPlist: {
+      UISupportedInterfaceOrientations: ['Portrait', 'LandscapeLeft', 'LandscapeRight'].map(
+        (name) => `UIInterfaceOrientation${name}`,
+      ),
+    },
+  },
   android: { package: APPLICATION_ID },
   plugins: [
     './plugins/with-device.ts',

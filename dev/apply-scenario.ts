@@ -32,6 +32,7 @@ export function applyScenario(services: FakeServices, scenario: Scenario): FakeS
   } = scenario;
   const city = cityQuery === null || isFirstLaunch ? null : getMajorCity(cityQuery);
 
+  if (Number.isNaN(Date.parse(now))) throw new RangeError(`now must be an ISO instant, received "${now}"`);
   services.clock.setNow(now);
   services.clock.timeZone = scenario.deviceTimeZone ?? city?.timeZone ?? 'Africa/Cairo';
 

@@ -54,5 +54,15 @@ function startPreview(): void {
   ));
 }
 
-if (window.innerWidth > MAX_PHONE_WIDTH) registerRootComponent(PhoneFrame);
-else startPreview();
+const isFramedOrTested = window.self !== window.top || window.scenario !== undefined;
+
+try {
+  if (isFramedOrTested || window.innerWidth <= MAX_PHONE_WIDTH) startPreview();
+  else registerRootComponent(PhoneFrame);
+} catch (error) {
+  registerRootComponent(() => (
+    <pre role="alert" style={{ padding: 20, whiteSpace: 'pre-wrap' }}>
+      {`The preview cannot start with the parameters ${window.location.search}\n\n${error}`}
+    </pre>
+  ));
+}

@@ -45,6 +45,8 @@ export default defineConfig<VariantOptions>({
       createSceneProject(language, { ...PHONE, language }),
       createSceneProject(`${language}-small`, { ...SMALL_PHONE, language }),
     ]),
+    createSceneProject('tablet', { viewport: { width: 1180, height: 820 } }),
+    createSceneProject('landscape', { viewport: { width: 844, height: 390 } }),
   ],
   webServer: previewUrl
     ? undefined

@@ -1,3 +1,4 @@
+import { DAILY_FEED_KEY } from '@remembrance/api/daily-feed';
 import { EDITION_CATALOG_KEY } from '@remembrance/api/edition-catalog';
 import { mkdir, rm, symlink } from 'node:fs/promises';
 import path from 'node:path';
@@ -8,8 +9,10 @@ import { writeSampleMedia } from './write-sample-media';
 
 const SAMPLE_DIRECTORY = path.join(__dirname, '../../.cache/sample-media');
 
-async function linkEditions(mediaDirectory: string): Promise<void> {
-  const directoryName = path.dirname(EDITION_CATALOG_KEY);
+/** The editions, the daily feed and its images. */
+const LINKED_DIRECTORY_NAMES = [path.dirname(EDITION_CATALOG_KEY), path.dirname(DAILY_FEED_KEY), 'bg'];
+
+async function linkDirectory(mediaDirectory: string, directoryName: string): Promise<void> {
   const targetPath = path.join(mediaDirectory, directoryName);
   const linkPath = path.join(SAMPLE_DIRECTORY, directoryName);
   await mkdir(targetPath, { recursive: true });
@@ -19,13 +22,13 @@ async function linkEditions(mediaDirectory: string): Promise<void> {
 
 /**
  * Returns MEDIA_DIRECTORY if an import has put recitations in it, and otherwise a directory with sample tones and
- * the editions of MEDIA_DIRECTORY.
+ * the editions and the feed of MEDIA_DIRECTORY.
  */
 export async function prepareDevMediaDirectory(): Promise<string> {
   const mediaDirectory = getMediaDirectory();
   const { reciters } = await readCatalog(mediaDirectory);
   if (reciters.length > 0) return mediaDirectory;
   await writeSampleMedia(SAMPLE_DIRECTORY);
-  await linkEditions(mediaDirectory);
+  for (const name of LINKED_DIRECTORY_NAMES) await linkDirectory(mediaDirectory, name);
   return SAMPLE_DIRECTORY;
 }

@@ -36,7 +36,7 @@ export function createDateFormatters(
   };
 
   const formatHijriDayAndMonth = ({ month, day }: DateParts, width: NameWidth = 'long'): string =>
-    `${formatDigits(day)} ${names.hijri[width][month - 1]}`;
+    formatDigits(`${day} ${names.hijri[width][month - 1]}`);
 
   return {
     formatWeekday,

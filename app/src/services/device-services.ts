@@ -49,6 +49,8 @@ export interface Geolocation {
 }
 
 export interface Compass {
+  /** False if the samples are right only while the display is upright. */
+  reportsDisplayRotation: boolean;
   isAvailable(): Promise<boolean>;
   subscribe(listener: (sample: CompassSample) => void): Unsubscribe;
 }

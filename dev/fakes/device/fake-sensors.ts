@@ -22,6 +22,7 @@ export class FakeGeolocation implements Geolocation {
 
 /** A phone that lies flat with its top edge toward `magneticHeading`. */
 export class FakeCompass implements Compass {
+  reportsDisplayRotation = true;
   hasSensor = true;
   magneticHeading = 107;
   intensityMicrotesla = 45;

@@ -17,9 +17,13 @@ export interface SunPosition {
   equationOfTimeMs: number;
 }
 
+export function toJulianCenturies(timestamp: number): number {
+  return (timestamp - J2000_TIMESTAMP) / millisecondsInDay / DAYS_IN_JULIAN_CENTURY;
+}
+
 /** Meeus, Astronomical Algorithms, chapter 25 (low accuracy) and formula 28.3. adhan exports neither value. */
 export function calculateSunPosition(timestamp: number): SunPosition {
-  const centuries = (timestamp - J2000_TIMESTAMP) / millisecondsInDay / DAYS_IN_JULIAN_CENTURY;
+  const centuries = toJulianCenturies(timestamp);
   const meanLongitude = toRadians(280.46646 + 36000.76983 * centuries);
   const meanAnomaly = toRadians(357.52911 + 35999.05029 * centuries);
   const eccentricity = 0.016708634 - 0.000042037 * centuries;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
 import { getTextDirection } from '../../domain/adhkar/text-direction';
 import { truncateText } from '../../domain/adhkar/truncate-text';
 import { getPlainText } from '../../state/adhkar/resolved-adhkar';
+import { useContentWidth } from '../../ui/screen/content-width';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { Text, type TextProps } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
@@ -41,7 +41,7 @@ export function DhikrExcerpt({
   ...textProps
 }: DhikrExcerptProps): ReactNode {
   const { textScale } = useTheme();
-  const lineWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN - reservedWidth;
+  const lineWidth = useContentWidth() - 2 * SCREEN_MARGIN - reservedWidth;
   const text = getDistinctText(dhikr);
   const isArabic = getTextDirection(text) === 'rtl';
   const excerpt = truncateText(

@@ -4,7 +4,7 @@ import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewInstance } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewInstance } from 'react-native';
 
 import type { BackgroundId } from '../../domain/appearance/appearance';
 import { IMAGE_FORMATS, IMAGE_SIZES } from '../../domain/cards/card-settings';
@@ -19,6 +19,7 @@ import { IconButton } from '../../ui/controls/icon-button';
 import { PeriodSwitcher } from '../../ui/controls/period-switcher';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { ThumbnailOption } from '../../ui/controls/thumbnail-option';
+import { useContentWidth } from '../../ui/screen/content-width';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { SCREEN_MARGIN } from '../../ui/tokens/layout';
@@ -38,7 +39,7 @@ export function ShareEditor({
 }): ReactNode {
   const locale = useLocale();
   const { t, readsArabic } = locale;
-  const { width } = useWindowDimensions();
+  const width = useContentWidth();
   const { backgroundId, imageFormat } = useAtomValue(cardSettingsAtom);
   const updateSettings = useSetAtom(updateCardSettingsAtom);
   const shareViewImage = useSetAtom(shareViewImageAtom);

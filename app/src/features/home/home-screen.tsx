@@ -8,6 +8,7 @@ import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
 import { Skyline } from '../../ui/ornaments/skyline';
 import { SkyScreen } from '../../ui/screen/sky-screen';
+import { CurrentSkyline } from './current-skyline';
 import { HomeHeader } from './home-header';
 import { TodayTimes, type TodayTimesProps } from './today-times';
 
@@ -23,7 +24,7 @@ export function HomeScreen({
   return (
     <SkyScreen
       skyName={skyName}
-      artwork={<Skyline name={skyName} />}
+      artwork={schedule ? <CurrentSkyline schedule={schedule} /> : <Skyline name={skyName} />}
       header={<HomeHeader schedule={schedule} />}
     >
       {schedule ? (

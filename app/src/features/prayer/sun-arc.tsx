@@ -1,10 +1,11 @@
 import { useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { PrayerTimes } from '../../domain/prayer/prayer-times';
 import { nowAtom } from '../../state/core/device';
+import { useSkyLayout } from '../../ui/screen/content-width';
 import { useTheme } from '../../ui/theme';
 import { SUN_COLOR } from '../../ui/tokens/colors';
 import { SCREEN_MARGIN, SHEET_RADIUS } from '../../ui/tokens/layout';
@@ -16,7 +17,7 @@ const HEIGHT = ARC_HEIGHT + HALO_RADIUS;
 /** The sun's progress from sunrise to Maghrib, with a dot at Dhuhr and at Asr. */
 export function SunArc({ times }: { times: PrayerTimes }): ReactNode {
   const { colors, isRightToLeft } = useTheme();
-  const { width } = useWindowDimensions();
+  const { width } = useSkyLayout();
   const now = useAtomValue(nowAtom);
 
   const getArcPoint = (time: Date): { cx: number; cy: number } => {

@@ -37,6 +37,7 @@ export function QiblaCompass({ position, bearingDegrees, distanceKm }: QiblaComp
 
   const getInstruction = (): string => {
     if (status === 'unavailable') return t('qibla.staticBearing', { degrees: roundedBearing });
+    if (status === 'rotated') return t('qibla.turnUpright');
     if (reading === undefined) return t('qibla.waiting');
     if (reading.isAligned) return t('qibla.aligned');
     return t(reading.turnDegrees > 0 ? 'qibla.turnRight' : 'qibla.turnLeft', {

@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai/react';
-import { useWindowDimensions } from 'react-native';
 
 import { readerSettingsAtom } from '../../state/quran/reader-settings';
+import { useContentWidth } from '../../ui/screen/content-width';
 import { useTheme } from '../../ui/theme';
 import { SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { ARABIC_TEXT_VARIANTS } from '../../ui/tokens/typography';
@@ -14,6 +14,6 @@ export function useVerseScale(): number {
   const { textSizePercent } = useAtomValue(readerSettingsAtom);
   const { fontSize, maxScale } = ARABIC_TEXT_VARIANTS.quran;
   const widestWordWidth = WIDEST_WORD_EM * fontSize * Math.min(useTheme().textScale, maxScale);
-  const lineWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const lineWidth = useContentWidth() - 2 * SCREEN_MARGIN;
   return Math.min(textSizePercent / 100, lineWidth / widestWordWidth);
 }

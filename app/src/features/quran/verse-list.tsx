@@ -8,6 +8,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReaderViewProps } from '../../domain/quran/reader-view';
 import { isSameVerse, toVerseKey } from '../../domain/quran/verse-reference';
 import { useLocale } from '../../state/settings/locale';
+import { CONTENT_COLUMN_STYLE } from '../../ui/screen/content-width';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { useTheme } from '../../ui/theme';
 import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
@@ -67,6 +68,7 @@ export function VerseList({
   return (
     <FlashList
       {...positionProps}
+      style={CONTENT_COLUMN_STYLE}
       data={verses}
       keyExtractor={toVerseKey}
       renderItem={({ item }) => (

@@ -1,13 +1,7 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { memo, useRef, useState, type ReactNode } from 'react';
-import {
-  ScrollView,
-  useWindowDimensions,
-  View,
-  type LayoutChangeEvent,
-  type ScrollViewInstance,
-} from 'react-native';
+import { ScrollView, View, type LayoutChangeEvent, type ScrollViewInstance } from 'react-native';
 
 import { SEQUENCE_IDS } from '../../domain/tasbih/sequence';
 import { useRootNavigation } from '../../routes/root-routes';
@@ -15,6 +9,7 @@ import { useLocale } from '../../state/settings/locale';
 import { selectPhraseAtom, tasbihPhrasesAtom } from '../../state/tasbih/phrases';
 import { Chip } from '../../ui/controls/chip';
 import { IconButton } from '../../ui/controls/icon-button';
+import { useContentWidth } from '../../ui/screen/content-width';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { BORDER_WIDTH, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { formatPhraseLabel } from './format-phrase';
@@ -29,7 +24,7 @@ export const PhraseChips = memo(function PhraseChips({ selectedId }: { selectedI
   const { t } = useLocale();
   const styles = useStyles();
   const { textScale } = useTheme();
-  const maxWidth = useWindowDimensions().width - RESERVED_WIDTH;
+  const maxWidth = useContentWidth() - RESERVED_WIDTH;
   const navigation = useRootNavigation();
   const phrases = useAtomValue(tasbihPhrasesAtom);
   const selectPhrase = useSetAtom(selectPhraseAtom);

@@ -1,52 +1,47 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useLocale } from '../../state/settings/locale';
 import { createStarPath } from '../../ui/ornaments/star-path';
+import { useContentWidth } from '../../ui/screen/content-width';
 import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import type { ColorName } from '../../ui/tokens/colors';
+import { MIN_FONT_SIZE, TEXT_VARIANTS } from '../../ui/tokens/typography';
 import type { TimetableRow } from './format-timetable';
 
-/** The screen width at which the grid's text has its nominal size. */
+/** The screen width at which the times have their nominal size. */
 const REFERENCE_WIDTH = 390;
 const STAR_PATH = createStarPath(5, 5, 5);
 
 /** A row with an occasion is taller. */
 export const GRID_ROW_HEIGHT = 42;
 
-/** The grid's text size follows the screen width, because its columns cannot wrap. */
-function useGridTextProps(): { scale: number; scaling: 'none'; numberOfLines: number } {
-  return {
-    scale: Math.min(1.1, useWindowDimensions().width / REFERENCE_WIDTH),
-    scaling: 'none',
-    numberOfLines: 1,
-  };
-}
+/** The grid's columns cannot wrap, so large text gets a card for each day instead. */
+const GRID_TEXT_PROPS = { scaling: 'none', numberOfLines: 1 } as const;
+const MIN_TIME_SCALE = MIN_FONT_SIZE / TEXT_VARIANTS.caption.fontSize;
 
 export function GridHeader({ columnTitles }: { columnTitles: string[] }): ReactNode {
   const { t } = useLocale();
   const styles = useStyles();
-  const textProps = useGridTextProps();
-  const scale = textProps.scale * (columnTitles.length > 6 ? 0.88 : 1);
   return (
     <View aria-hidden style={[styles.row, styles.header]}>
-      <Text variant="label" color="textSecondary" {...textProps} scale={scale} style={styles.dayCell}>
+      <Text variant="label" color="textSecondary" {...GRID_TEXT_PROPS} style={styles.dayCell}>
         {t('timetable.day')}
       </Text>
       {columnTitles.map((title) => (
-        <Text
-          key={title}
-          variant="label"
-          color="textSecondary"
-          align="center"
-          {...textProps}
-          scale={scale}
-          style={styles.timeCell}
-        >
-          {title}
-        </Text>
+        <View key={title} style={styles.timeCell}>
+          <Text
+            variant="label"
+            color="textSecondary"
+            align="center"
+            {...GRID_TEXT_PROPS}
+            style={styles.columnTitle}
+          >
+            {title}
+          </Text>
+        </View>
       ))}
     </View>
   );
@@ -54,13 +49,12 @@ export function GridHeader({ columnTitles }: { columnTitles: string[] }): ReactN
 
 function OccasionMark({ label, color }: { label: string; color: ColorName }): ReactNode {
   const { colors } = useTheme();
-  const textProps = useGridTextProps();
   return (
     <View style={useStyles().occasion}>
       <Svg width={10} height={10}>
         <Path d={STAR_PATH} fill={colors[color]} />
       </Svg>
-      <Text variant="label" color={color} {...textProps}>
+      <Text variant="label" color={color} {...GRID_TEXT_PROPS}>
         {label}
       </Text>
     </View>
@@ -78,9 +72,11 @@ export function GridRow({
 }): ReactNode {
   const { t, uses24HourClock, formatWeekdayAndDate, formatHijriDayAndMonth } = useLocale();
   const styles = useStyles();
-  const textProps = useGridTextProps();
   const isDense = (uses24HourClock && row.cells.length > 6) || row.cells.some(({ time }) => time.length > 5);
-  const timeScale = textProps.scale * (isDense ? 0.88 : 0.98);
+  const timeScale = Math.max(
+    MIN_TIME_SCALE,
+    Math.min(1.1, useContentWidth() / REFERENCE_WIDTH) * (isDense ? 0.88 : 0.98),
+  );
   const color = isToday ? 'onPrimary' : 'text';
   const labels = [
     isToday && t('calendar.today'),
@@ -101,29 +97,18 @@ export function GridRow({
         isToday && styles.today,
       ]}
     >
-      <View style={[styles.dayCell, styles.dates]}>
-        <Text
-          variant="caption"
-          weight="medium"
-          color={color}
-          {...textProps}
-          style={{ width: 19 * textProps.scale }}
-        >
-          {row.dayNumber}
-        </Text>
-        <View>
-          {[row.weekday, row.otherDate].map((text) => (
-            <Text
-              key={text}
-              variant="label"
-              color={isToday ? color : 'textSecondary'}
-              {...textProps}
-              scale={textProps.scale * 0.9}
-            >
-              {text}
-            </Text>
-          ))}
+      <View style={styles.dayCell}>
+        <View style={styles.dates}>
+          <Text variant="caption" weight="medium" color={color} {...GRID_TEXT_PROPS}>
+            {row.dayNumber}
+          </Text>
+          <Text variant="label" color={color} {...GRID_TEXT_PROPS}>
+            {row.weekday}
+          </Text>
         </View>
+        <Text variant="label" color={isToday ? color : 'textSecondary'} {...GRID_TEXT_PROPS}>
+          {row.otherDate}
+        </Text>
       </View>
       <View style={styles.details}>
         <View style={styles.times}>
@@ -134,7 +119,7 @@ export function GridRow({
               weight={isHighlighted ? 'semibold' : 'regular'}
               color={isHighlighted && !isToday ? 'accentText' : color}
               align="center"
-              {...textProps}
+              {...GRID_TEXT_PROPS}
               scale={timeScale}
               style={styles.timeCell}
             >
@@ -164,10 +149,12 @@ const useStyles = createStylesHook(({ colors, colorScheme }) => ({
   friday: { backgroundColor: colorScheme === 'dark' ? colors.surface : colors.surfaceVariant },
   occasionRow: { marginVertical: 1.5, paddingVertical: 5, backgroundColor: colors.accentContainer },
   today: { backgroundColor: colors.primary },
-  dayCell: { width: '19%' },
-  dates: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  dayCell: { width: 62 },
+  dates: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   details: { flex: 1 },
   times: { flexDirection: 'row' },
   timeCell: { flex: 1 },
+  // A long title extends over the free space of the shorter ones beside it.
+  columnTitle: { width: 64, maxWidth: 64, alignSelf: 'center' },
   occasion: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 5 },
 }));

@@ -121,6 +121,7 @@ export const qibla: ArabicCatalog<typeof english.qibla> = {
   turnRight: 'استدر يمينًا {{degrees}}°',
   turnLeft: 'استدر يسارًا {{degrees}}°',
   aligned: 'أنت في اتجاه القبلة',
+  turnUpright: 'البوصلة تعمل في الوضع الرأسي',
   holdFlat: 'أمسك الهاتف أفقيًا',
   lowAccuracy: 'دقة البوصلة منخفضة',
   waiting: 'جارٍ تحديد الشمال…',

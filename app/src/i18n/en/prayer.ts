@@ -126,6 +126,7 @@ export const qibla = {
   turnRight: 'Turn right {{degrees}}°',
   turnLeft: 'Turn left {{degrees}}°',
   aligned: 'Facing the Qibla',
+  turnUpright: 'Turn the screen upright',
   holdFlat: 'Hold the phone flat',
   lowAccuracy: 'Compass accuracy is low',
   waiting: 'Finding north…',

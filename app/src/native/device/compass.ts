@@ -8,6 +8,8 @@ const UPDATE_INTERVAL_MS = 100;
 
 /** Reads the raw sensors, because the heading of expo-location requires the location permission. */
 export const compass: Compass = {
+  // iOS reports how the device is held, not how the display is rotated, and nothing while it lies flat.
+  reportsDisplayRotation: Platform.OS === 'android',
   isAvailable: async () => (await Magnetometer.isAvailableAsync()) && Accelerometer.isAvailableAsync(),
   subscribe(listener) {
     // At rest and face up, the accelerometer reads z = -1 on iOS and z = +1 on Android.
@@ -24,7 +26,6 @@ export const compass: Compass = {
         listener({ magneticField: { x, y, z }, up, displayRotationDegrees }),
       ),
     ];
-    // Android 16 ignores the portrait lock on tablets and open foldables. iOS keeps the app in portrait.
     if (Platform.OS === 'android') {
       DeviceMotion.setUpdateInterval(UPDATE_INTERVAL_MS);
       subscriptions.push(

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { Coordinates } from '../../domain/location/coordinates';
 import { calculateGeomagneticField, calculateHeading } from '../../domain/qibla/heading';
@@ -6,7 +7,7 @@ import { updateQiblaReading, type QiblaReading } from '../../domain/qibla/qibla-
 import { useServices } from '../core/services';
 
 export type CompassState =
-  | { status: 'waiting' | 'unavailable' | 'uncalibrated'; reading?: undefined }
+  | { status: 'waiting' | 'unavailable' | 'uncalibrated' | 'rotated'; reading?: undefined }
   | { status: 'active'; reading: QiblaReading };
 
 /** Follows the compass while `isActive` is true, with a haptic each time the heading reaches `bearingDegrees`. */
@@ -15,16 +16,21 @@ export function useQiblaCompass(
   bearingDegrees: number,
   isActive: boolean,
 ): CompassState {
-  const { compass, clock, haptics } = useServices();
+  const { compass, clock, haptics, logger } = useServices();
+  const { width, height } = useWindowDimensions();
+  const isRotationUnknown = width > height && !compass.reportsDisplayRotation;
   const [isAvailable, setIsAvailable] = useState<boolean | null>(null);
   const [state, setState] = useState<CompassState>({ status: 'waiting' });
 
   useEffect(() => {
-    compass.isAvailable().then(setIsAvailable, () => setIsAvailable(false));
-  }, [compass]);
+    compass.isAvailable().then(setIsAvailable, (error: unknown) => {
+      logger.logWarning('compass.isAvailable failed', error);
+      setIsAvailable(false);
+    });
+  }, [compass, logger]);
 
   useEffect(() => {
-    if (!isActive || !isAvailable) return undefined;
+    if (!isActive || !isAvailable || isRotationUnknown) return undefined;
     const field = calculateGeomagneticField({ latitude, longitude }, clock.getNow());
     let previousReading: QiblaReading | null = null;
     return compass.subscribe((sample) => {
@@ -35,7 +41,18 @@ export function useQiblaCompass(
       previousReading = reading;
       setState({ status: 'active', reading });
     });
-  }, [compass, clock, haptics, isActive, isAvailable, latitude, longitude, bearingDegrees]);
+  }, [
+    compass,
+    clock,
+    haptics,
+    isActive,
+    isAvailable,
+    isRotationUnknown,
+    latitude,
+    longitude,
+    bearingDegrees,
+  ]);
 
-  return isAvailable === false ? { status: 'unavailable' } : state;
+  if (isAvailable === false) return { status: 'unavailable' };
+  return isRotationUnknown ? { status: 'rotated' } : state;
 }

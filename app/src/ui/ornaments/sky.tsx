@@ -5,12 +5,13 @@ import Svg, { Circle } from 'react-native-svg';
 import { BASE_COLORS, SKY_GRADIENTS, SKY_STOP_OFFSETS, type SkyName } from '../tokens/colors';
 import { Gradient } from './gradient';
 
-const STAR_COUNTS: Partial<Record<SkyName, number>> = { isha: 44, fajr: 14 };
+const STAR_COUNTS: Partial<Record<SkyName, number>> = { isha: 12, fajr: 6 };
 
-/** Quadratic residues scatter the stars without a visible lattice, identically on every render. */
+/** Quadratic residues scatter the stars, identically on every render, over the side margins, which hold no text. */
 function createStar(index: number): { cx: string; cy: string; r: number; opacity: number } {
+  const edgePercent = 0.8 + ((index * index * 37 + index * 61 + 13) % 97) / 45;
   return {
-    cx: `${((index * index * 37 + index * 61 + 13) % 97) + 1.5}%`,
+    cx: `${index % 2 === 0 ? edgePercent : 100 - edgePercent}%`,
     cy: `${((index * index * 17 + index * 29 + 7) % 67) + 2}%`,
     r: 0.5 + (index % 3) * 0.25,
     opacity: 0.3 + (index % 4) * 0.13,

@@ -2,23 +2,41 @@ import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 
+import { useSkyLayout } from '../screen/content-width';
 import { useTheme } from '../theme';
 import { SUN_COLOR, type SkyName } from '../tokens/colors';
 
 const WIDTH = 390;
 const HEIGHT = 300;
 
-/** The sun's center, the crescent's position and the silhouette's color in each period. */
-const SCENES: Record<SkyName, { color: string; sun?: { x: number; y: number }; moon?: string }> = {
-  fajr: { color: '#2B2447', moon: 'translate(330 108)' },
-  sunrise: { color: '#27506F', sun: { x: 352, y: 206 } },
-  dhuhr: { color: '#174A74', sun: { x: 336, y: 134 } },
-  asr: { color: '#53384A', sun: { x: 262, y: 192 } },
-  maghrib: { color: '#33203F', sun: { x: 222, y: 292 } },
-  isha: { color: '#060C1A', moon: 'translate(330 96)' },
+const HORIZON_Y = 262;
+/** The distance from the horizon of a sun at the zenith. */
+const ZENITH_HEIGHT = 160;
+const MOON = { x: 308, y: 160, radius: 17 };
+
+/** The silhouette's color in each period, with the sun's position and usual altitude in degrees by day. */
+const SCENES: Record<SkyName, { color: string; sun?: { x: number; altitude: number } }> = {
+  fajr: { color: '#2B2447' },
+  sunrise: { color: '#27506F', sun: { x: 350, altitude: 20 } },
+  dhuhr: { color: '#174A74', sun: { x: 336, altitude: 53 } },
+  asr: { color: '#53384A', sun: { x: 262, altitude: 26 } },
+  maghrib: { color: '#33203F', sun: { x: 222, altitude: -11 } },
+  isha: { color: '#060C1A' },
 };
 
-const CRESCENT_PATH = 'M14 0a18 18 0 1 0 17 26a15 15 0 0 1-17-26z';
+/** Around the mosque, where no header has text. */
+const STAR_PATH = 'M236 176h.1M262 150h.1M274 196h.1M338 188h.1M352 144h.1M378 166h.1M222 214h.1M384 206h.1';
+
+/** Returns the lit part of the moon: the limb on its lit side, then back along the terminator. */
+function createMoonPath(elongation: number): string {
+  const { x, y, radius } = MOON;
+  const cosine = Math.cos((elongation * Math.PI) / 180);
+  const isRightLit = elongation < 180;
+  const isGibbous = cosine < 0;
+  const limb = `A${radius} ${radius} 0 0 ${Number(isRightLit)} ${x} ${y + radius}`;
+  const terminator = `A${(radius * Math.abs(cosine)).toFixed(2)} ${radius} 0 0 ${Number(isRightLit === isGibbous)} ${x} ${y - radius}`;
+  return `M${x} ${y - radius}${limb}${terminator}z`;
+}
 
 const DISTANT_CITY_PATH =
   'M0 300v-42h22v-10h22v14h18v-8h20c0-9 7-12 13-17v-7h2v7c6 5 13 8 13 17h12v7h26v-11h24v8h14c0-7 5-9 9-13v-5h2v5c4 4 9 6 9 13h10v-6h26v8h149v40z';
@@ -48,13 +66,32 @@ const MOSQUE_PATH = [
   createMinaretPath(369),
 ].join('');
 
-/** A mosque and the sun or crescent of a prayer period, along the bottom of its parent. */
-export function Skyline({ name }: { name: SkyName }): ReactNode {
+interface SkylineProps {
+  name: SkyName;
+  /** In degrees. The default is usual for the period. */
+  sunAltitude?: number;
+  /** In degrees: 0 is new, 90 is lit on the right and 180 is full. The default is a crescent. */
+  moonElongation?: number;
+}
+
+/** A mosque and the sun or moon of a prayer period, along the bottom of its parent. */
+export function Skyline({ name, sunAltitude, moonElongation = 300 }: SkylineProps): ReactNode {
   const { isRightToLeft } = useTheme();
+  const { isColumn, width } = useSkyLayout();
   const glowId = useId();
-  const { color, sun, moon } = SCENES[name];
+  const { color, sun } = SCENES[name];
+  const altitude = sunAltitude ?? sun?.altitude ?? 0;
+  const sunY = HORIZON_Y - ZENITH_HEIGHT * Math.sin((altitude * Math.PI) / 180);
+  const isNight = sun === undefined || name === 'maghrib';
   return (
-    <View aria-hidden style={[styles.skyline, isRightToLeft && styles.mirrored]}>
+    <View
+      aria-hidden
+      style={[
+        styles.skyline,
+        isColumn && { height: (width * HEIGHT) / WIDTH },
+        isRightToLeft && styles.mirrored,
+      ]}
+    >
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="xMaxYMax slice">
         <Defs>
           <RadialGradient id={glowId}>
@@ -64,11 +101,18 @@ export function Skyline({ name }: { name: SkyName }): ReactNode {
         </Defs>
         {sun && (
           <G>
-            <Circle cx={sun.x} cy={sun.y} r={84} fill={`url(#${glowId})`} />
-            <Circle cx={sun.x} cy={sun.y} r={25} fill={SUN_COLOR} />
+            <Circle cx={sun.x} cy={sunY} r={84} fill={`url(#${glowId})`} />
+            {!isNight && <Circle cx={sun.x} cy={sunY} r={25} fill={SUN_COLOR} />}
           </G>
         )}
-        {moon && <Path d={CRESCENT_PATH} transform={moon} fill={SUN_COLOR} />}
+        {isNight && (
+          <G fill={SUN_COLOR}>
+            <Path d={STAR_PATH} stroke={SUN_COLOR} strokeWidth={1.6} strokeLinecap="round" opacity={0.6} />
+            <Circle cx={MOON.x} cy={MOON.y} r={MOON.radius} opacity={0.1} />
+            {/* The mirrored skyline must not turn a waxing moon into a waning one. */}
+            <Path d={createMoonPath(isRightToLeft ? 360 - moonElongation : moonElongation)} />
+          </G>
+        )}
         <Path d={DISTANT_CITY_PATH} fill={color} opacity={0.35} />
         <Path d={`M0 270h${WIDTH}v30H0z`} fill={color} />
         <Path d={MOSQUE_PATH} fill={color} />

@@ -7,14 +7,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WallpaperImage } from '../backgrounds/wallpaper-image';
 import { useTheme } from '../theme';
 import { GAP, SCREEN_MARGIN } from '../tokens/layout';
+import { CONTENT_COLUMN_STYLE } from './content-width';
 
 /** A bar, such as the undo bar, that the focused screen shows below its content. */
 export const ScreenBarContext = createContext<ReactNode>(null);
 
 interface ScreenProps {
-  /** The content draws dark artwork under the status bar and applies the top inset itself. */
+  /** The content draws dark artwork under the status bar and applies the top and side insets and the width limit itself. */
   hasArtworkHeader?: boolean;
-  /** Omits the user's wallpaper, for Quran text that lies directly on the background. */
+  /** Omits the user's wallpaper and the width limit, for Quran text that lies directly on the background. */
   hasPlainBackground?: boolean;
   children: ReactNode;
 }
@@ -41,17 +42,21 @@ export function Screen({
   const isFocused = useIsFocused();
   const bar = use(ScreenBarContext);
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const isStandard = !hasArtworkHeader && !hasPlainBackground;
   const padding = {
     paddingTop: hasArtworkHeader ? 0 : insets.top,
     paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+    paddingHorizontal: hasArtworkHeader ? 0 : Math.max(insets.left, insets.right),
   };
   return (
     // Android draws edge to edge and does not resize the window for the keyboard, so both platforms pad.
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
-      {!hasArtworkHeader && !hasPlainBackground && <WallpaperImage />}
+      {isStandard && <WallpaperImage />}
       <View style={[styles.fill, padding]}>
-        {children}
-        {isFocused && bar}
+        <View style={[styles.fill, isStandard && CONTENT_COLUMN_STYLE]}>
+          {children}
+          {isFocused && bar}
+        </View>
       </View>
     </KeyboardAvoidingView>
   );

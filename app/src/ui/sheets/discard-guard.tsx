@@ -1,8 +1,11 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, useRoute, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { useTheme } from '../theme';
 import { ConfirmSheet } from './confirm-sheet';
+
+/** The route keys of the forms that `useLeaveForm` is closing. */
+const savedRouteKeys = new Set<string>();
 
 /**
  * Asks before a back button or gesture leaves a form while `hasChanges` is true. A form that has been saved
@@ -10,12 +13,13 @@ import { ConfirmSheet } from './confirm-sheet';
  */
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
   const navigation = useNavigation();
+  const route = useRoute();
   const { labels } = useTheme();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
     // An action that was already offered to this screen is not prevented again.
-    if (action.payload === SAVED_FORM_PAYLOAD) navigation.dispatch(action);
+    if (savedRouteKeys.has(route.key)) navigation.dispatch(action);
     else setBlockedAction(action);
   });
 
@@ -33,10 +37,13 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactNode
   );
 }
 
-const SAVED_FORM_PAYLOAD = { count: 1 };
-
 /** Returns a function that pops the current screen without the question of DiscardGuard. */
 export function useLeaveForm(): () => void {
   const navigation = useNavigation();
-  return () => navigation.dispatch({ type: 'POP', payload: SAVED_FORM_PAYLOAD });
+  const route = useRoute();
+  return () => {
+    savedRouteKeys.add(route.key);
+    navigation.goBack();
+    savedRouteKeys.delete(route.key);
+  };
 }

@@ -5,6 +5,7 @@ import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView,
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../controls/icon-button';
+import { CONTENT_COLUMN_STYLE } from '../screen/content-width';
 import { Text } from '../text/text';
 import { createStylesHook, useTheme } from '../theme';
 import { BORDER_WIDTH, GAP, SCREEN_MARGIN, SHEET_RADIUS } from '../tokens/layout';
@@ -114,6 +115,7 @@ export function Sheet({ isVisible, onDismissed, ...panelProps }: SheetProps): Re
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       animationType="fade"
       onRequestClose={panelProps.onClose}
       onDismiss={onDismissed}
@@ -127,6 +129,7 @@ const useStyles = createStylesHook(({ colors, isRightToLeft }) => ({
   overlay: { flex: 1, direction: isRightToLeft ? 'rtl' : 'ltr', backgroundColor: colors.scrim },
   growing: { flexGrow: 1 },
   panel: {
+    ...CONTENT_COLUMN_STYLE,
     flexShrink: 1,
     borderTopLeftRadius: SHEET_RADIUS,
     borderTopRightRadius: SHEET_RADIUS,

@@ -4,7 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle }
 import { Announcement } from '../feedback/announcement';
 import { useTheme } from '../theme';
 import type { ColorName } from '../tokens/colors';
-import { FONT_FAMILIES, TEXT_SCALE_LIMITS, TEXT_VARIANTS } from '../tokens/typography';
+import { FONT_FAMILIES, MIN_FONT_SIZE, TEXT_SCALE_LIMITS, TEXT_VARIANTS } from '../tokens/typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TEXT_VARIANTS;
@@ -34,7 +34,9 @@ export function useTextStyle(
   { weight, color = 'text', align = 'start', direction, scale = 1, scaling = 'full' }: TextStyleOptions,
 ): TextStyle {
   const { colors, textScale, isRightToLeft, fontFamilies } = useTheme();
-  const sizeFactor = scale * Math.min(textScale, TEXT_SCALE_LIMITS[scaling], metrics.maxScale);
+  const requestedFactor = scale * Math.min(textScale, TEXT_SCALE_LIMITS[scaling], metrics.maxScale);
+  const sizeFactor =
+    scaling === 'none' ? requestedFactor : Math.max(requestedFactor, MIN_FONT_SIZE / metrics.fontSize);
   return {
     color: colors[color],
     fontFamily: fontFamilies[weight ?? metrics.font],

@@ -9,6 +9,7 @@ export const FONT_FAMILIES = {
 } as const;
 
 export const MAX_TEXT_SCALE = 2;
+export const MIN_FONT_SIZE = 11;
 
 export const TEXT_SCALE_LIMITS = {
   full: MAX_TEXT_SCALE,
