@@ -29,7 +29,7 @@ async function openMemorization({ openApp }: SceneContext, mode = 'mushaf', link
 async function startRecall(context: SceneContext, mode: string, actions: string[]) {
   await openMemorization(context, mode);
   for (const action of ['title', ...actions])
-    await context.pressControl(context.t(`memorization.recall.${action}`));
+    await context.pressControl(new RegExp(`^${context.t(`memorization.recall.${action}`)}$`));
 }
 
 defineScene('memorization-empty', ({ openApp }) => openApp('memorization'));
@@ -62,6 +62,7 @@ defineScene('memorization-selection', async (context) => {
   const pressVerse = (ayah: number) => pressControl(new RegExp(`^${t('quran.verse', { ayah })}[,،]`), 'link');
   await openMemorization(context, 'mushaf', 'quran/67');
   await pressVerse(1);
+  await page.getByRole('dialog').waitFor();
   await pressControl(t('recitation.selectVerses'));
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await pressVerse(4);

@@ -107,6 +107,7 @@ const createReaderScenario = (mode: string) => ({
 defineScene('recitation-reader-repeating', async ({ openApp, pressControl, page, t }) => {
   await openApp('quran/67/1', createReaderScenario('verses'));
   await pressControl(new RegExp(`^${t('quran.verse', { ayah: 1 })}[,،]`));
+  await page.getByRole('dialog').waitFor();
   await pressControl(t('recitation.selectVerses'));
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await pressControl(t('player.repeat.title'));

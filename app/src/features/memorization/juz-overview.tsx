@@ -98,7 +98,7 @@ export function JuzOverview(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 6, paddingTop: 12, paddingBottom: 10 },
+  card: { padding: 6, paddingTop: 12, paddingBottom: 10 },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -72,11 +72,10 @@ function DailyPagesSection(): ReactNode {
   const pageCount = useAtomValue(dailyPageCountAtom);
   const updateSettings = useSetAtom(updateMemorizationSettingsAtom);
   return (
-    <ListSection title={t('memorization.revision.title')}>
+    <ListSection title={t('memorization.revision.title')} footer={t('memorization.revision.dailyPagesHint')}>
       <StepperRow
         icon={BookOpenIcon}
         title={t('memorization.revision.dailyPages')}
-        subtitle={t('memorization.revision.dailyPagesHint')}
         value={pageCount}
         valueText={formatNumber(pageCount)}
         min={1}

@@ -17,7 +17,7 @@ interface HiddenVerseTextProps {
   scale: number;
 }
 
-/** A verse whose words from `firstHiddenIndex` are drawn as blocks, so that revealing one moves no other. */
+/** A verse whose words from `firstHiddenIndex` are drawn as rules, so that revealing one moves no other. */
 export function HiddenVerseText({
   verse: { surah, ayah },
   firstHiddenIndex,
@@ -45,6 +45,10 @@ export function HiddenVerseText({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  hiddenWord: { color: INVISIBLE_COLOR, backgroundColor: colors.border },
+  hiddenWord: {
+    color: INVISIBLE_COLOR,
+    textDecorationLine: 'line-through',
+    textDecorationColor: colors.outline,
+  },
   ornament: { color: colors.accentText },
 }));

@@ -30,7 +30,7 @@ export const memorization = {
     nextDate: 'Next: {{date}}',
     more: 'Revise more',
     dailyPages: 'Pages a day',
-    dailyPagesHint: 'A missed day never adds more',
+    dailyPagesHint: 'A missed day never adds pages to the next.',
     saved: 'Revision saved',
     question: 'How did it go?',
     ratings: { hard: 'Hard', good: 'Good', easy: 'Easy' },

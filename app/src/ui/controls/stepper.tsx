@@ -7,6 +7,7 @@ import { Text } from '../text/text';
 import { createStylesHook, useTheme } from '../theme';
 import { MIN_TARGET_SIZE } from '../tokens/layout';
 import { IconButton } from './icon-button';
+import { Touchable } from './touchable';
 
 export interface StepperProps {
   /** Names the value for screen readers. The buttons are "Decrease: <label>" and "Increase: <label>". */
@@ -17,11 +18,27 @@ export interface StepperProps {
   max: number;
   step?: number;
   onChange: (value: number) => void;
+  /** Makes the value a button. */
+  onValuePress?: () => void;
 }
 
-export function Stepper({ label, value, valueText, min, max, step = 1, onChange }: StepperProps): ReactNode {
+export function Stepper({
+  label,
+  value,
+  valueText,
+  min,
+  max,
+  step = 1,
+  onChange,
+  onValuePress,
+}: StepperProps): ReactNode {
   const { labels } = useTheme();
   const styles = useStyles();
+  const valueElement = (
+    <Text weight="medium" align="center" aria-live="polite" style={styles.value}>
+      {valueText}
+    </Text>
+  );
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -33,9 +50,17 @@ export function Stepper({ label, value, valueText, min, max, step = 1, onChange 
         isDisabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <Text weight="medium" align="center" aria-live="polite" style={styles.value}>
-        {valueText}
-      </Text>
+      {onValuePress ? (
+        <Touchable
+          aria-label={`${label}: ${valueText}`}
+          onPress={() => onValuePress()}
+          style={styles.valueButton}
+        >
+          {valueElement}
+        </Touchable>
+      ) : (
+        valueElement
+      )}
       <IconButton
         icon={PlusIcon}
         size={18}
@@ -49,12 +74,20 @@ export function Stepper({ label, value, valueText, min, max, step = 1, onChange 
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, textScale }) => ({
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: MIN_TARGET_SIZE / 2,
     backgroundColor: colors.primaryContainer,
   },
-  value: { minWidth: 52 },
+  value: { minWidth: 52 * textScale },
+  valueButton: {
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    borderRadius: 14,
+    borderWidth: 4,
+    borderColor: colors.primaryContainer,
+    backgroundColor: colors.surface,
+  },
 }));

@@ -18,7 +18,7 @@ export function NumberRow({
   const { title, min, max, onChange } = rowProps;
   return (
     <>
-      <StepperRow {...rowProps} />
+      <StepperRow {...rowProps} onValuePress={() => setIsSheetVisible(true)} />
       <NumberSheet
         {...{ title, label, rangeMessage, submitLabel, min, max, parseNumber }}
         isVisible={isSheetVisible}
