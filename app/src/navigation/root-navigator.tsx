@@ -7,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAtomValue } from 'jotai/react';
 import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { Dimensions } from 'react-native';
 
 import { AdhanDock } from '../features/alerts/adhan-dock';
 import type { RootRoutes, StackRoutes } from '../routes/root-routes';
@@ -21,6 +22,14 @@ import { useNotificationLinks } from './use-notification-links';
 import { useSignInResumption } from './use-sign-in-resumption';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
+
+const MIN_TABLET_SIZE = 600;
+
+/** A tablet rotates on every screen, and a phone only in the Quran reader. */
+function getDefaultOrientation(): 'default' | 'portrait_up' {
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) >= MIN_TABLET_SIZE ? 'default' : 'portrait_up';
+}
 
 function TabsRoute(): ReactNode {
   const onboardingStep = useAtomValue(onboardingStepAtom);
@@ -66,7 +75,7 @@ export function RootNavigator({ startsAtHome, onReady }: RootNavigatorProps): Re
     >
       <PickerProvider>
         <Stack.Navigator
-          screenOptions={{ headerShown: false }}
+          screenOptions={{ headerShown: false, orientation: getDefaultOrientation() }}
           layout={({ state, children }) => (
             <AdhanDock routeName={state.routes[state.index]?.name}>{children}</AdhanDock>
           )}

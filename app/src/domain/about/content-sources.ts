@@ -4,7 +4,7 @@ export const CONTENT_SOURCES = {
     { id: 'quranText', licence: null, url: 'https://qurancomplex.gov.sa' },
     { id: 'searchText', licence: 'CC BY 3.0', url: 'https://tanzil.net' },
     { id: 'sharedText', licence: null, url: 'https://qul.tarteel.ai' },
-    { id: 'mushafLayout', licence: 'ISC', url: 'https://github.com/tarekeldeeb/quran-madina-html' },
+    { id: 'mushafLayout', licence: 'MIT', url: 'https://github.com/adelpro/open-quran-view' },
     { id: 'quranIndex', licence: 'MIT', url: 'https://quran-center.github.io/quran-meta' },
   ],
   adhkar: [
@@ -14,6 +14,7 @@ export const CONTENT_SOURCES = {
   ],
   prayer: [
     { id: 'prayerTimes', licence: 'MIT', url: 'https://github.com/batoulapps/adhan-js' },
+    { id: 'methods', licence: 'MPL 2.0', url: 'https://github.com/MihrabHQ/mihrab-methods' },
     { id: 'hijriCalendar', licence: 'Apache 2.0', url: 'https://github.com/adobe/react-spectrum' },
     {
       id: 'hijriMonths',

@@ -40,8 +40,11 @@ function useReaderProps({
   };
 }
 
-/** From iOS 26, a swipe anywhere goes back, in the same direction as turning to the next mushaf page. */
-const READER_OPTIONS = { fullScreenGestureEnabled: false };
+const READER_OPTIONS = {
+  // From iOS 26, a swipe anywhere goes back, in the same direction as turning to the next mushaf page.
+  fullScreenGestureEnabled: false,
+  orientation: 'default',
+} as const;
 
 function QuranReaderRoute({ route }: RouteProps<'QuranReader'>): ReactNode {
   return <ReaderScreen params={route.params} {...useReaderProps({ isPlanBarPinned: false })} />;
