@@ -1,4 +1,4 @@
-export const SEQUENCE_IDS = ['sequence-takbir', 'sequence-tahlil'] as const;
+export const SEQUENCE_IDS = ['sequence-tahlil', 'sequence-takbir'] as const;
 
 export type SequenceId = (typeof SEQUENCE_IDS)[number];
 

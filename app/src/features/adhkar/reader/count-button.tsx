@@ -74,11 +74,14 @@ export function CountButton({ dhikr, isReading, onPress }: CountButtonProps): Re
         </Text>
       )}
       <View style={styles.figures}>
+        {count > 0 && (
         <Text variant="title" weight="medium" color={color} scaling="none">
           {formatNumber(count)}
-        </Text>
+        </Text>)}
         <Text weight="medium" color={color} scaling="limited">
-          {t('adhkar.reader.ofTarget', { target: dhikr.repeatTarget })}
+          {count > 0
+            ? t('adhkar.reader.ofTarget', { target: dhikr.repeatTarget })
+            : t('adhkar.reader.repetitions', { count: dhikr.repeatTarget })}
         </Text>
       </View>
     </Pressable>

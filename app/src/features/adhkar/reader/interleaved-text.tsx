@@ -12,7 +12,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { readerSettingsAtom } from '../../../state/adhkar/reader-settings';
-import { usePassageTranslation, useTransliteration } from '../../../state/editions/passage-editions';
+import { usePassageEditions } from '../../../state/adhkar/use-passage-editions';
 import { useLocale } from '../../../state/settings/locale';
 import { ArabicText } from '../../../ui/text/arabic-text';
 import { QuranPassage } from '../../../ui/text/quran-passage';
@@ -59,8 +59,7 @@ export function InterleavedText({ original, align, scale }: { original: Dhikr } 
   const { t, language } = useLocale();
   const styles = useStyles();
   const { showsArabic, showsTranslation, showsTransliteration } = useAtomValue(readerSettingsAtom);
-  const translation = usePassageTranslation(showsTranslation && original.kind === 'quran');
-  const transliteration = useTransliteration(showsTransliteration && original.kind === 'quran');
+  const { translation, transliteration } = usePassageEditions(original.kind === 'quran');
   const meanings = showsTranslation ? listSegmentMeanings(original, language, translation) : [];
   const transliterations = showsTransliteration
     ? listSegmentTransliterations(original, transliteration).map(allowHyphenBreaks)

@@ -2,9 +2,11 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useAtomValue, useStore } from 'jotai/react';
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 
-import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
+import { getPassage, type ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
+import { isDhikrDone } from '../../../state/adhkar/counts';
 import { selectDhikrAtom } from '../../../state/adhkar/reader-actions';
 import { isDhikrPending, type ReaderSession } from '../../../state/adhkar/reader-session';
+import { usePassageEditions } from '../../../state/adhkar/use-passage-editions';
 import { useReducedMotion } from '../../../ui/reduced-motion';
 import { GAP } from '../../../ui/tokens/layout';
 import { COLLAPSED_CARD_HEIGHT } from './collapsed-card';
@@ -84,11 +86,16 @@ export function useScrollSync(listRef: RefObject<List | null>, session: ReaderSe
     store.set(session.expandedIdAtom, null);
   };
 
+  // A Quran card above the target grows when its editions arrive, and pushes the target down.
+  const previousDhikr = useAtomValue(session.adhkarAtom)[findIndex(scrollTarget) - 1];
+  const { translation, transliteration } = usePassageEditions(
+    previousDhikr !== undefined && getPassage(previousDhikr) !== null && !isDhikrDone(store.get, previousDhikr),
+  );
   const handleJump = useEffectEvent(() => void scrollToCurrentCard(!isMotionReduced));
   useEffect(() => {
     // The first scroll waits for onLoad.
     if (isLoadedRef.current && scrollTarget !== undefined) handleJump();
-  }, [scrollTarget]);
+  }, [scrollTarget, translation, transliteration]);
 
   return {
     // The initialScrollIndex prop opens at a later card when cards are much taller than FlashList's estimate.
