@@ -24,6 +24,15 @@ test('a link opens the reader at its dhikr', async ({ openApp, page }) => {
   await expectTitleNear(page, 'morning-hasbiyallah', SECOND_TITLE_Y);
 });
 
+test('a link to the card after a Quran passage keeps the counter on it', async ({ openApp, page }) => {
+  await openApp('adhkar/morning?dhikrId=morning-al-ikhlas');
+
+  await page.getByText(/^Say, "He is Allah/).waitFor();
+
+  await expectTitleNear(page, 'morning-al-ikhlas', SECOND_TITLE_Y);
+  await expect(page.getByRole('button', { name: 'Count: Surah al-Ikhlas' })).toBeVisible();
+});
+
 test('a tap on the text finishes a card, and the next card moves below its collapsed row', async ({
   openApp,
   page,

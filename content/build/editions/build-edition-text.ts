@@ -3,6 +3,7 @@ import { EDITIONS, TRANSLITERATION_EDITION } from '../../src/editions/editions';
 import { VERSE_COUNT } from '../../src/quran/quran-format';
 import type { Edition, EditionSource, EditionText } from '../../src/types/edition';
 import { writeAsset } from '../assets';
+import { writeGeneratedJson } from '../files';
 import { assertCount, readSourceJson } from '../quran/sources';
 import { normalizeUrdu, removeMarkup } from './clean-entry';
 import { convertTransliteration } from './convert-transliteration';
@@ -10,6 +11,7 @@ import { rejectImportFile, type ImportFileReader } from './edition-builder';
 import { applyErrata, readErrata } from './errata';
 import { assertFontCoverage } from './font-coverage';
 import { withholdMisquotations } from './jalalayn-quotations';
+import { keepPassageVerses } from './keep-passage-verses';
 import { readKemenag } from './read-kemenag';
 
 export async function readSourceEntries(
@@ -53,5 +55,7 @@ export async function buildBundledEditions(): Promise<void> {
   for (const edition of EDITIONS.filter(({ delivery }) => delivery === 'bundled')) {
     const editionText = await buildEditionText(edition, rejectImportFile);
     writeAsset(getBundledFileId(edition.id), JSON.stringify(editionText));
+    if (edition === TRANSLITERATION_EDITION)
+      writeGeneratedJson('passage-transliteration.json', keepPassageVerses(editionText));
   }
 }

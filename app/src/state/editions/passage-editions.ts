@@ -1,6 +1,5 @@
 import type { PassageTranslation } from '@remembrance/content/adhkar/segments';
 import { TRANSLITERATION_EDITION } from '@remembrance/content/editions/editions';
-import type { EditionText } from '@remembrance/content/types/edition';
 import { useAtomValue } from 'jotai/react';
 import { atom } from 'jotai/vanilla';
 
@@ -23,8 +22,4 @@ const nullAtom = atom(null);
 
 export function usePassageTranslation(isShown: boolean): PassageTranslation | null {
   return useAtomValue(isShown ? passageTranslationAtom : nullAtom);
-}
-
-export function useTransliteration(isShown: boolean): EditionText | null {
-  return useAtomValue(isShown ? transliterationAtom : nullAtom);
 }

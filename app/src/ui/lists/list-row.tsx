@@ -1,9 +1,8 @@
-import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '../controls/touchable';
-import { Icon } from '../icons/icon';
+import { Caret } from '../icons/caret';
 import { Text } from '../text/text';
 import { useTheme } from '../theme';
 import { ROW_STYLE, RowContent, type RowContentProps } from './row-content';
@@ -40,7 +39,7 @@ export function ListRow({
     <>
       <RowContent {...contentProps}>{hasLargeText && valueText}</RowContent>
       {!hasLargeText && valueText}
-      {hasCaret && <Icon icon={CaretRightIcon} size={16} color="textSecondary" isDirectional />}
+      {hasCaret && <Caret />}
     </>
   );
   return (

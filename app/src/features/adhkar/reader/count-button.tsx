@@ -75,9 +75,10 @@ export function CountButton({ dhikr, isReading, onPress }: CountButtonProps): Re
       )}
       <View style={styles.figures}>
         {count > 0 && (
-        <Text variant="title" weight="medium" color={color} scaling="none">
-          {formatNumber(count)}
-        </Text>)}
+          <Text variant="title" weight="medium" color={color} scaling="none">
+            {formatNumber(count)}
+          </Text>
+        )}
         <Text weight="medium" color={color} scaling="limited">
           {count > 0
             ? t('adhkar.reader.ofTarget', { target: dhikr.repeatTarget })

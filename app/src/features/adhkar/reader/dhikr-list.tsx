@@ -11,6 +11,10 @@ import { CompletionState } from './completion-state';
 import { DhikrCard } from './dhikr-card';
 import { useScrollSync } from './use-scroll-sync';
 
+// One card often fills the screen, so FlashList's defaults would mount cards that are far out of view.
+const DRAW_DISTANCE = 150;
+const OVERRIDE_PROPS = { initialDrawBatchSize: 1 };
+
 interface DhikrListProps extends CardHandlers {
   session: ReaderSession;
   header: ReactElement | null;
@@ -55,6 +59,8 @@ export function DhikrList({ session, header, onTap, onOpenSheet }: DhikrListProp
       data={adhkar}
       keyExtractor={({ id }) => id}
       renderItem={renderCard}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={OVERRIDE_PROPS}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.cell}
       ListFooterComponent={<CompletionState session={session} />}

@@ -1,4 +1,5 @@
 import { getMeaningLanguage } from '@remembrance/content/adhkar/meaning-language';
+import { loadPassageTransliteration } from '@remembrance/content/adhkar/passage-transliteration';
 import {
   hasWholeVerseMeaning,
   listSegmentMeanings,
@@ -12,7 +13,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { readerSettingsAtom } from '../../../state/adhkar/reader-settings';
-import { usePassageEditions } from '../../../state/adhkar/use-passage-editions';
+import { usePassageTranslation } from '../../../state/editions/passage-editions';
 import { useLocale } from '../../../state/settings/locale';
 import { ArabicText } from '../../../ui/text/arabic-text';
 import { QuranPassage } from '../../../ui/text/quran-passage';
@@ -59,10 +60,13 @@ export function InterleavedText({ original, align, scale }: { original: Dhikr } 
   const { t, language } = useLocale();
   const styles = useStyles();
   const { showsArabic, showsTranslation, showsTransliteration } = useAtomValue(readerSettingsAtom);
-  const { translation, transliteration } = usePassageEditions(original.kind === 'quran');
+  const isQuran = original.kind === 'quran';
+  const translation = usePassageTranslation(showsTranslation && isQuran);
   const meanings = showsTranslation ? listSegmentMeanings(original, language, translation) : [];
   const transliterations = showsTransliteration
-    ? listSegmentTransliterations(original, transliteration).map(allowHyphenBreaks)
+    ? listSegmentTransliterations(original, isQuran ? loadPassageTransliteration() : null).map(
+        allowHyphenBreaks,
+      )
     : [];
   return (
     <>

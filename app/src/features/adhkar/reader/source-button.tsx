@@ -1,7 +1,6 @@
 import { findPrimarySource, getOverallGrade } from '@remembrance/content/adhkar/gradings';
 import { formatSource, GRADE_NAMES } from '@remembrance/content/adhkar/source-names';
 import type { Dhikr } from '@remembrance/content/types/adhkar';
-import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -9,7 +8,7 @@ import type { Locale } from '../../../i18n/locale';
 import { formatPassage } from '../../../state/adhkar/format-citation';
 import { useLocale } from '../../../state/settings/locale';
 import { Touchable } from '../../../ui/controls/touchable';
-import { Icon } from '../../../ui/icons/icon';
+import { Caret } from '../../../ui/icons/caret';
 import { Text } from '../../../ui/text/text';
 import { createStylesHook, useTheme } from '../../../ui/theme';
 import { BORDER_WIDTH, CARD_PADDING } from '../../../ui/tokens/layout';
@@ -53,7 +52,7 @@ export function SourceButton({ original, onPress }: { original: Dhikr; onPress: 
       <Text variant="caption" color="textSecondary" scale={0.92} style={!hasLargeText && styles.details}>
         {locale.formatDetails(details)}
       </Text>
-      {!hasLargeText && <Icon icon={CaretRightIcon} size={15} color="textSecondary" isDirectional />}
+      {!hasLargeText && <Caret />}
     </Touchable>
   );
 }

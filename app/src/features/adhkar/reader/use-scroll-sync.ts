@@ -6,7 +6,8 @@ import { getPassage, type ResolvedDhikr } from '../../../domain/adhkar/resolved-
 import { isDhikrDone } from '../../../state/adhkar/counts';
 import { selectDhikrAtom } from '../../../state/adhkar/reader-actions';
 import { isDhikrPending, type ReaderSession } from '../../../state/adhkar/reader-session';
-import { usePassageEditions } from '../../../state/adhkar/use-passage-editions';
+import { readerSettingsAtom } from '../../../state/adhkar/reader-settings';
+import { usePassageTranslation } from '../../../state/editions/passage-editions';
 import { useReducedMotion } from '../../../ui/reduced-motion';
 import { GAP } from '../../../ui/tokens/layout';
 import { COLLAPSED_CARD_HEIGHT } from './collapsed-card';
@@ -86,16 +87,19 @@ export function useScrollSync(listRef: RefObject<List | null>, session: ReaderSe
     store.set(session.expandedIdAtom, null);
   };
 
-  // A Quran card above the target grows when its editions arrive, and pushes the target down.
+  // A Quran card above the target grows when its translation arrives, and pushes the target down.
   const previousDhikr = useAtomValue(session.adhkarAtom)[findIndex(scrollTarget) - 1];
-  const { translation, transliteration } = usePassageEditions(
-    previousDhikr !== undefined && getPassage(previousDhikr) !== null && !isDhikrDone(store.get, previousDhikr),
+  const translation = usePassageTranslation(
+    useAtomValue(readerSettingsAtom).showsTranslation &&
+      previousDhikr !== undefined &&
+      getPassage(previousDhikr) !== null &&
+      !isDhikrDone(store.get, previousDhikr),
   );
   const handleJump = useEffectEvent(() => void scrollToCurrentCard(!isMotionReduced));
   useEffect(() => {
     // The first scroll waits for onLoad.
     if (isLoadedRef.current && scrollTarget !== undefined) handleJump();
-  }, [scrollTarget, translation, transliteration]);
+  }, [scrollTarget, translation]);
 
   return {
     // The initialScrollIndex prop opens at a later card when cards are much taller than FlashList's estimate.
