@@ -1,6 +1,6 @@
 export const memorization = {
   title: 'Memorization',
-  invitation: 'Learn new verses and keep what you know',
+  invitation: 'Learn by heart, and revise',
   memorizedVerses: 'Memorized verses',
   emptyTitle: 'What do you know by heart?',
   emptyMessage: 'Mark it, and each day brings a passage to revise.',

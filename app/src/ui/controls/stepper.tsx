@@ -86,6 +86,7 @@ const useStyles = createStylesHook(({ colors, textScale }) => ({
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
     borderRadius: 14,
+    marginHorizontal: -4,
     borderWidth: 4,
     borderColor: colors.primaryContainer,
     backgroundColor: colors.surface,
