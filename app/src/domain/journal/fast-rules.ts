@@ -46,7 +46,7 @@ export function findFastReminder(
     (name) => enabledReminders.includes(name) && candidates.includes(name),
   );
   const restriction = getPlanRestriction(date, hijriCalendar);
-  // Arafah is the day before Eid, so it is unannounced for most users. Its reminder then asks them to check.
+  // An early announcement would make the expected Arafah an Eid. Its reminder then asks the user to check.
   return restriction === null || (restriction === 'unannounced' && reminder === 'arafah')
     ? reminder
     : undefined;

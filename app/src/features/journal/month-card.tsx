@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai/react';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { addCalendarMonths, getCalendarMonth, getMonthRange } from '../../domain/calendar/calendar-month';
 import type { CivilDate } from '../../domain/calendar/civil-date';
@@ -16,6 +16,7 @@ import { useLocale } from '../../state/settings/locale';
 import { PeriodSwitcher } from '../../ui/controls/period-switcher';
 import { Touchable } from '../../ui/controls/touchable';
 import { Card } from '../../ui/surfaces/card';
+import { createStylesHook } from '../../ui/theme';
 import { MIN_TARGET_SIZE } from '../../ui/tokens/layout';
 import { formatDaySentence } from './format-journal';
 import { PrayerMark } from './prayer-mark';
@@ -36,6 +37,7 @@ function formatMonthCount(days: JournalDay[], t: Translator): string {
 export function MonthCard({ onSelectDate }: { onSelectDate: (date: CivilDate) => void }): ReactNode {
   const locale = useLocale();
   const { t } = locale;
+  const styles = useStyles();
   const starSize = Math.min(MAX_STAR_SIZE, useWindowDimensions().width * STAR_WIDTH_FRACTION);
   const today = useAtomValue(todayAtom);
   const hijriCalendar = useAtomValue(hijriCalendarAtom);
@@ -81,8 +83,8 @@ export function MonthCard({ onSelectDate }: { onSelectDate: (date: CivilDate) =>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(() => ({
   card: { paddingHorizontal: 12, paddingTop: 10, paddingBottom: 8 },
   stars: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: 4 },
   star: { width: '9.99%', height: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
-});
+}));

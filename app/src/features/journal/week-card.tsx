@@ -1,7 +1,7 @@
 import { daysInWeek } from 'date-fns/constants';
 import { useAtomValue } from 'jotai/react';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { addCivilDays } from '../../domain/calendar/civil-date';
 import { PRAYER_STATUSES, type JournalDay } from '../../domain/journal/journal-day';
@@ -10,7 +10,7 @@ import { useLocale } from '../../state/settings/locale';
 import { PeriodSwitcher } from '../../ui/controls/period-switcher';
 import { Card } from '../../ui/surfaces/card';
 import { Text } from '../../ui/text/text';
-import { useTheme } from '../../ui/theme';
+import { createStylesHook, useTheme } from '../../ui/theme';
 import { formatDateRange } from './format-journal';
 import { PrayerMark } from './prayer-mark';
 import { WeekGrid, type WeekViewProps } from './week-grid';
@@ -21,13 +21,14 @@ const MIN_GRID_WINDOW_WIDTH = 350;
 /** Explains "missed" only if one of `days` has it. */
 function StatusLegend({ days }: { days: JournalDay[] }): ReactNode {
   const { t } = useLocale();
+  const styles = useStyles();
   const hasMissed = days.some(({ prayers }) => Object.values(prayers).includes('missed'));
   return (
     <View aria-hidden style={styles.legend}>
       {PRAYER_STATUSES.filter((status) => status !== 'missed' || hasMissed).map((status) => (
         <View key={status} style={styles.legendItem}>
-          <PrayerMark kind={status} size={18} />
-          <Text variant="caption" scale={0.92} color="textSecondary">
+          <PrayerMark kind={status} size={17} />
+          <Text variant="label" color="textSecondary">
             {t(`journal.statuses.${status}`)}
           </Text>
         </View>
@@ -40,6 +41,7 @@ export function WeekCard({ onSelectDate }: Pick<WeekViewProps, 'onSelectDate'>):
   const locale = useLocale();
   const { t } = locale;
   const { hasLargeText } = useTheme();
+  const styles = useStyles();
   const isList = useWindowDimensions().width < MIN_GRID_WINDOW_WIDTH || hasLargeText;
   const currentWeek = useAtomValue(currentWeekAtom);
   const [weekOffset, setWeekOffset] = useState(0);
@@ -64,8 +66,8 @@ export function WeekCard({ onSelectDate }: Pick<WeekViewProps, 'onSelectDate'>):
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(() => ({
   card: { paddingHorizontal: 12, paddingTop: 4, paddingBottom: 0 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 16, rowGap: 4 },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-});
+  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 11, rowGap: 4 },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+}));

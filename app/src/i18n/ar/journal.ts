@@ -121,7 +121,7 @@ export const journal = {
     restrictions: {
       ramadan: 'من أيام رمضان',
       forbidden: 'لا صيام في هذا اليوم',
-      unannounced: 'يلزم تأكيد أول الشهر في التقويم لجدولة هذا اليوم',
+      unannounced: 'يتوقف على إعلان أول الشهر، ويمكن تحديده في التقويم',
     },
     reminders: 'التذكير في المساء السابق',
     reminderDays: {

@@ -94,7 +94,7 @@ export const journal = {
     restrictions: {
       ramadan: 'A day of Ramadan',
       forbidden: 'No fasting on this day',
-      unannounced: 'Confirm the first day of the month in the calendar to plan this day',
+      unannounced: 'Depends on the announcement, which you can set in the calendar',
     },
     reminders: 'Remind me the evening before',
     reminderDays: {

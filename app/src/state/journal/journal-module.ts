@@ -1,6 +1,6 @@
 import type { StateModule } from '../core/state-module';
 import { fastReminderSeriesAtom } from './fast-reminders';
-import { journalPauseAtom } from './journal-pause';
+import { daytimeResumeDateAtom, journalPauseAtom } from './journal-pause';
 import { journalMonths } from './journal-records';
 import { journalSettingsAtom } from './journal-settings';
 import { prayerBalancesAtom, startingFastCountAtom } from './make-up';
@@ -13,6 +13,7 @@ export const journalModule: StateModule = {
     journalSettingsAtom.definition,
     journalMonths.definition,
     journalPauseAtom.definition,
+    daytimeResumeDateAtom.definition,
     countedPagesAtom.definition,
     prayerBalancesAtom.definition,
     startingFastCountAtom.definition,

@@ -80,9 +80,9 @@ describe('the adhan', () => {
 });
 
 describe('a pause from 28 Sha‘ban to 3 Ramadan', () => {
-  async function endPause() {
+  async function endPause(clockTime = '04:00') {
     const { store, openAppAt } = await createPausedJournal({ now: '2027-02-05T12:00:00+02:00' });
-    await openAppAt('2027-02-11T04:00:00+02:00');
+    await openAppAt(`2027-02-11T${clockTime}:00+02:00`);
     store.set(resumeJournalAtom);
     return store;
   }
@@ -92,6 +92,12 @@ describe('a pause from 28 Sha‘ban to 3 Ramadan', () => {
 
     expect(store.get(pausedRamadanDatesAtom)).toEqual(['2027-02-08', '2027-02-09', '2027-02-10']);
     expect(store.get(owedFastCountAtom)).toBe(0);
+  });
+
+  it('also offers the day on which it ends after Fajr', async () => {
+    const store = await endPause('13:00');
+
+    expect(store.get(pausedRamadanDatesAtom).at(-1)).toBe('2027-02-11');
   });
 
   it.each([

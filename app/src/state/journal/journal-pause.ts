@@ -6,6 +6,8 @@ import { toInstant } from '../../domain/calendar/local-time';
 import { isMutedAt } from '../../domain/notifications/mute';
 import { storedDateSchema } from '../../domain/storage/stored-date';
 import { adhanMuteEndAtom, muteEndAtom, unmuteAdhanAtom } from '../adhan/adhan-mute';
+import { nowAtom } from '../core/device';
+import { prayerScheduleAtom } from '../prayer/prayer-times';
 import { timeZoneAtom, todayAtom } from '../prayer/today';
 import { createStoredAtom } from '../storage/stored-atoms';
 import { updateJournalDayAtom } from './journal-records';
@@ -18,6 +20,15 @@ export const journalPauseAtom = createStoredAtom({
   key: 'journalPause',
   version: 1,
   schema: z.object({ startDate: storedDateSchema, muteEnd: z.iso.datetime().nullable() }).nullable(),
+  defaultValue: null,
+  isBackedUp: true,
+});
+
+/** The date on which the latest pause ended, if that was after Fajr and so too late to begin the day's fast. */
+export const daytimeResumeDateAtom = createStoredAtom({
+  key: 'journalDaytimeResumeDate',
+  version: 1,
+  schema: storedDateSchema.nullable(),
   defaultValue: null,
   isBackedUp: true,
 });
@@ -45,8 +56,12 @@ export const pauseJournalAtom = atom(null, (get, set, { mutesAdhan }: { mutesAdh
 export const resumeJournalAtom = atom(null, (get, set) => {
   const pause = get(journalPauseAtom);
   if (pause === null) return;
-  for (let date = pause.startDate; date < get(todayAtom); date = addCivilDays(date, 1))
+  const today = get(todayAtom);
+  for (let date = pause.startDate; date < today; date = addCivilDays(date, 1))
     set(updateJournalDayAtom, date, (day) => ({ ...day, isPaused: true }));
+  const fajr = get(prayerScheduleAtom)?.todayTimes.fajr;
+  const wasPausedAtFajr = pause.startDate < today && (fajr === undefined || get(nowAtom) >= fajr);
+  set(daytimeResumeDateAtom, wasPausedAtFajr ? today : null);
   if (pause.muteEnd === get(adhanMuteEndAtom)) set(unmuteAdhanAtom);
   set(journalPauseAtom, null);
 });

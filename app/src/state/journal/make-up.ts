@@ -20,7 +20,8 @@ import { createAtomFamily } from '../core/atom-family';
 import { pushUndoAtom } from '../core/undo';
 import { localeAtom } from '../settings/locale';
 import { createStoredAtom } from '../storage/stored-atoms';
-import { isInCurrentPause } from './journal-pause';
+import { getJournalDayAtom } from './journal-days';
+import { daytimeResumeDateAtom, isInCurrentPause } from './journal-pause';
 import { journalMonths, logJournalDayAtom } from './journal-records';
 import { setPrayerStatusAtom } from './prayer-log';
 
@@ -100,13 +101,14 @@ export const owedFastCountAtom = atom((get) =>
 );
 
 /** The days of Ramadan in an ended pause for which the user has not said whether they are to be made up. */
-export const pausedRamadanDatesAtom = atom((get) =>
-  get(storedDaysAtom)
-    .filter(
-      ({ date, isPaused, fast }) => isPaused && fast === undefined && isRamadan(date, get(hijriCalendarAtom)),
-    )
-    .map(({ date }) => date),
-);
+export const pausedRamadanDatesAtom = atom((get) => {
+  const resumeDate = get(daytimeResumeDateAtom);
+  const pausedDays = get(storedDaysAtom).filter(({ date, isPaused }) => isPaused && date !== resumeDate);
+  if (resumeDate !== null) pausedDays.push(get(getJournalDayAtom(resumeDate)));
+  return pausedDays
+    .filter(({ date, fast }) => fast === undefined && isRamadan(date, get(hijriCalendarAtom)))
+    .map(({ date }) => date);
+});
 
 export const markPausedRamadanDaysAtom = atom(null, (get, set, fast: 'owed' | 'notOwed') => {
   for (const date of get(pausedRamadanDatesAtom)) set(logJournalDayAtom, date, (day) => ({ ...day, fast }));
