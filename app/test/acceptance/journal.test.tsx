@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createJournalValues } from '../../../dev/journal-values';
 import { createScenarioServices } from '../../../dev/scenario';
+import { DEFAULT_READER_SETTINGS } from '../../src/domain/quran/reader-settings';
 import { markAllDoneAtom } from '../../src/state/adhkar/counts';
 import { createAppStore, refreshAppStore } from '../../src/state/create-app-store';
 import { recordRevisedPagesAtom } from '../../src/state/journal/record-activity';
@@ -137,6 +138,16 @@ describe('the journal', () => {
     expect(
       getDay('Saturday, 9 January: Fajr on time, Evening adhkar, Read 1 page, Revised 2 pages.'),
     ).toBeOnTheScreen();
+  });
+
+  it('shows a page that is turned in the mushaf without a khatmah', async () => {
+    const storedValues = { quranReaderSettings: { ...DEFAULT_READER_SETTINGS, mode: 'mushaf' } };
+    const { services } = await renderApp({ link: 'quran/2', storedValues });
+
+    await pressButton('Next page');
+    await relaunchApp(services, { link: 'journal' });
+
+    expect(getDay('Saturday, 9 January: Read 1 page.')).toBeOnTheScreen();
   });
 
   it('edits a day of an earlier, empty month', async () => {
