@@ -62,3 +62,10 @@ export function createAmbiguousCsv() {
   );
   return ['Day,Fajr,Sunrise,Zuhr,Asr,Maghrib,Isha', ...lines].join('\n');
 }
+
+/** Has the times of 8 to 10 January, without dates or a header. */
+export function createUndatedCsv() {
+  return createMosqueDays('Cairo', '2027-01-08', 3)
+    .map(({ times: { start, iqamah } }) => [...Object.values(start), iqamah.isha].map(formatMinute).join())
+    .join('\n');
+}

@@ -3,6 +3,7 @@ import {
   createFaultyCsv,
   createMosqueValues,
   createStoredTimetable,
+  createUndatedCsv,
 } from '../../app/test/mosque-fixtures';
 import { defineScene, type SceneContext } from '../support/define-scene';
 
@@ -37,7 +38,7 @@ defineScene('my-mosque-import-paste', async ({ openApp, pressControl, page, t })
   await pressControl(t('timetableImport.paste'));
   await page.getByLabel(t('timetableImport.pasteLabel')).fill(createAmbiguousCsv());
 });
-defineScene('my-mosque-import-question', (context) => previewFile(context, createAmbiguousCsv()));
+defineScene('my-mosque-import-question', (context) => previewFile(context, createUndatedCsv()));
 defineScene('my-mosque-import-faults', (context) => previewFile(context, createFaultyCsv()));
 defineScene('my-mosque-import-times', async (context) => {
   await previewFile(context, createFaultyCsv());

@@ -1,4 +1,5 @@
 import { DEFAULT_TONE_ID, WAKING_TONE_ID } from '../alerts/tones';
+import { FRIDAY } from '../calendar/civil-date';
 import { ALL_WEEKDAYS } from '../notifications/recurrence';
 import type { Reminder, ReminderSchedule, ReminderTarget } from './reminder';
 
@@ -50,6 +51,7 @@ export const BUILT_IN_REMINDERS: Reminder[] = [
   createBuiltInReminder('istighfar', { kind: 'istighfar' }, DEFAULT_SCHEDULES.interval),
   createBuiltInReminder('salawat', { kind: 'salawat' }, { type: 'time', minuteOfDay: 11 * 60 }),
   createBuiltInReminder('glorification', { kind: 'glorification' }, DEFAULT_SCHEDULES.time),
+  { ...createBuiltInReminder('friday-kahf', { kind: 'kahf' }), weekdays: [FRIDAY] },
   createBuiltInReminder(
     'last-third',
     { kind: 'lastThird' },

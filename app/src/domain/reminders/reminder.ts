@@ -25,7 +25,7 @@ const offsetMinutesSchema = z.int().min(-MAX_REMINDER_OFFSET_MINUTES).max(MAX_RE
 
 const targetSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.enum(ITEM_KINDS), id: z.string().min(1) }),
-  z.object({ kind: z.enum([...PHRASE_KINDS, ...NIGHT_TIME_NAMES, 'custom']) }),
+  z.object({ kind: z.enum([...PHRASE_KINDS, ...NIGHT_TIME_NAMES, 'kahf', 'custom']) }),
 ]);
 
 const scheduleSchema = z.discriminatedUnion('type', [

@@ -3,7 +3,7 @@ import { StopCircleIcon } from 'phosphor-react-native/src/icons/StopCircle';
 import type { ReactNode } from 'react';
 
 import { useRootNavigation } from '../../routes/root-routes';
-import { playingAdhanAtom } from '../../state/adhan/adhan-playback';
+import { adhanNameFormatterAtom, playingAdhanAtom } from '../../state/adhan/adhan-playback';
 import { stopSoundAtom } from '../../state/player/sound';
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
@@ -16,10 +16,11 @@ export function AdhanBar(): ReactNode {
   const { navigate } = useRootNavigation();
   const stopSound = useSetAtom(stopSoundAtom);
   const adhan = useAtomValue(playingAdhanAtom);
+  const formatAdhanName = useAtomValue(adhanNameFormatterAtom);
   if (adhan === null) return null;
 
   const { prayer, time } = adhan;
-  const title = t('adhan.label', { prayer: t(`prayer.names.${prayer}`) });
+  const title = t('adhan.label', { prayer: formatAdhanName(adhan) });
   return (
     <PlaybackBar
       label={formatDetails([title, t('adhan.playing')])}

@@ -9,7 +9,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { parseAdhanLink, type AdhanCall } from '../../domain/adhan/adhan-link';
 import type { AlertRoutes } from '../../routes/alert-routes';
-import { autoplayAdhanAtom, playAdhanAtom, playingAdhanAtom } from '../../state/adhan/adhan-playback';
+import {
+  adhanNameFormatterAtom,
+  autoplayAdhanAtom,
+  playAdhanAtom,
+  playingAdhanAtom,
+} from '../../state/adhan/adhan-playback';
 import { getPrayerVoiceAtom } from '../../state/adhan/adhan-settings';
 import { formatCitation } from '../../state/adhkar/format-citation';
 import { stopSoundAtom } from '../../state/player/sound';
@@ -88,6 +93,7 @@ interface AdhanScreenProps {
 export function AdhanScreen({ linkParameters, fallback }: AdhanScreenProps): ReactNode {
   const { t } = useLocale();
   const formatOccurrence = useFormatOccurrence();
+  const formatAdhanName = useAtomValue(adhanNameFormatterAtom);
   const adhanCall = parseAdhanLink(linkParameters);
   if (adhanCall === null) return fallback;
 
@@ -97,7 +103,7 @@ export function AdhanScreen({ linkParameters, fallback }: AdhanScreenProps): Rea
       <ScreenHeader title={t('adhan.title')} isOnArtwork />
       <View style={styles.titles}>
         <Text role="heading" variant="title" scale={1.35} scaling="none" color="onArtwork">
-          {t(`prayer.names.${prayer}`)}
+          {formatAdhanName(adhanCall)}
         </Text>
         <Text color="onArtwork">{formatOccurrence(time)}</Text>
       </View>

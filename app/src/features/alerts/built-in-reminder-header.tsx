@@ -13,6 +13,7 @@ import { PhraseCard } from './phrase-card';
 const SKY_NAMES: Record<Reminder['id'], SkyName> = {
   morning: 'sunrise',
   evening: 'asr',
+  'friday-kahf': 'dhuhr',
   'last-third': 'fajr',
 };
 

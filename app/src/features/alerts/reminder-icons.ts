@@ -19,6 +19,7 @@ export const TARGET_KIND_ICONS: Record<ReminderTarget['kind'], IconComponent> = 
   istighfar: DropIcon,
   salawat: MosqueIcon,
   glorification: BeadsIcon,
+  kahf: BookOpenIcon,
   lastThird: MoonStarsIcon,
   midnight: MoonIcon,
   custom: BellIcon,

@@ -10,6 +10,7 @@ import type { CivilDate } from '../../domain/calendar/civil-date';
 import { PRAYER_TIME_NAMES, type PrayerTimeName, type PrayerTimes } from '../../domain/prayer/prayer-times';
 import { useRootNavigation } from '../../routes/root-routes';
 import { hijriCalendarAtom } from '../../state/calendar/hijri-calendar';
+import { formatPrayerName } from '../../state/prayer/format-prayer-name';
 import { prayerCalculatorAtom } from '../../state/prayer/prayer-times';
 import { timeZoneAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
@@ -35,7 +36,7 @@ function PrayerTimeRow({ name, times }: { name: PrayerTimeName; times: PrayerTim
     <View accessible style={ROW_STYLE}>
       <RowContent
         icon={PRAYER_ICONS[name]}
-        title={t(`prayer.names.${name}`)}
+        title={formatPrayerName(name, times.date, t)}
         subtitle={times.estimatedTimeNames.includes(name) ? t('prayer.estimated') : undefined}
       >
         {hasLargeText && timeText}

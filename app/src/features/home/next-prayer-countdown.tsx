@@ -48,7 +48,7 @@ export function NextPrayerCountdown({ schedule }: { schedule: PrayerSchedule }):
       role="timer"
       aria-label={`${title} ${formatSpokenDuration(totalMinutes)}, ${details.join(', ')}`}
     >
-      <Text variant="headline" weight="regular" color="onArtwork">
+      <Text variant="headline" weight="regular" color="onArtwork" scaling="limited">
         {title}
       </Text>
       <View style={styles.duration}>

@@ -27,7 +27,7 @@ interface IqamahRowProps {
 }
 
 function IqamahRow({ name, times, timeZone, onPress }: IqamahRowProps): ReactNode {
-  const { t, formatTime, formatDetails } = useLocale();
+  const { t, formatTime } = useLocale();
   const { iqamahRules, alertLeadMinutes, timetable } = useAtomValue(mosqueAtom);
   const prayer = toPrayerName(name);
   const iqamah = times.iqamah[prayer];
@@ -51,7 +51,7 @@ function IqamahRow({ name, times, timeZone, onPress }: IqamahRowProps): ReactNod
     <ListRow
       icon={name === 'jumuah' ? MosqueIcon : PRAYER_ICONS[name]}
       title={t(`prayer.names.${name}`)}
-      subtitle={source && formatDetails([source, ...alerts])}
+      subtitle={source && [source, ...alerts].join('\n')}
       value={iqamah ? formatTime(iqamah, timeZone) : missingText}
       onPress={onPress}
     />

@@ -9,7 +9,11 @@ import { StyleSheet } from 'react-native';
 import { PRAYER_NAMES } from '../../domain/prayer/prayer-times';
 import { formatLocationName } from '../../i18n/format-location-name';
 import { useRootNavigation } from '../../routes/root-routes';
-import { removeTimetableAtom, timetableRangeAtom } from '../../state/mosque/timetable';
+import {
+  hasActiveTimetableAtom,
+  removeTimetableAtom,
+  timetableRangeAtom,
+} from '../../state/mosque/timetable';
 import { formatPrayerName } from '../../state/prayer/format-prayer-name';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { timesSourceLabelAtom } from '../../state/prayer/times-source';
@@ -36,6 +40,7 @@ export function MyMosqueScreen({ schedule, alertNotice }: MyMosqueScreenProps): 
   const { t, formatTimeParts, formatDetails } = locale;
   const { navigate } = useRootNavigation();
   const range = useAtomValue(timetableRangeAtom);
+  const hasActiveTimetable = useAtomValue(hasActiveTimetableAtom);
   const sourceLabel = useAtomValue(timesSourceLabelAtom);
   const removeTimetable = useSetAtom(removeTimetableAtom);
   const { location, todayTimes } = schedule;
@@ -72,7 +77,7 @@ export function MyMosqueScreen({ schedule, alertNotice }: MyMosqueScreenProps): 
             subtitle={t('timetableImport.subtitle')}
             onPress={() => navigate('TimetableImport')}
           />
-          {!range && (
+          {!hasActiveTimetable && (
             <ListRow
               icon={SlidersHorizontalIcon}
               title={t('mosque.title')}

@@ -119,6 +119,12 @@ const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
   mainLine: { flexDirection: 'row', alignItems: 'center', gap: hasLargeText ? 8 : GAP },
   texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   titles: { flexGrow: 1, width: 0 },
-  time: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end', alignItems: 'baseline', gap: 4 },
+  time: {
+    flexGrow: hasLargeText ? 1 : 0,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    alignItems: 'baseline',
+    gap: 4,
+  },
   trailing: { minWidth: 22, alignItems: 'flex-end' },
 }));

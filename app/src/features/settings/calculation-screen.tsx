@@ -50,12 +50,14 @@ export function CalculationScreen(): ReactNode {
             subtitle={t('myMosque.subtitle')}
             onPress={() => navigation.navigate('MyMosque')}
           />
-          <ListRow
-            icon={SlidersHorizontalIcon}
-            title={t('mosque.title')}
-            subtitle={t('mosque.subtitle')}
-            onPress={() => navigation.navigate('MosqueSettings')}
-          />
+          {!hasActiveTimetable && (
+            <ListRow
+              icon={SlidersHorizontalIcon}
+              title={t('mosque.title')}
+              subtitle={t('mosque.subtitle')}
+              onPress={() => navigation.navigate('MosqueSettings')}
+            />
+          )}
         </ListSection>
         <ListSection title={t('settings.calculation.madhab')}>
           {MADHABS.map((madhab) => (

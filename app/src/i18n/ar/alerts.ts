@@ -184,6 +184,7 @@ export const reminders: ArabicCatalog<typeof english.reminders> = {
     istighfar: 'الاستغفار',
     salawat: 'الصلاة على النبي',
     glorification: 'التسبيح',
+    kahf: 'سورة الكهف',
     category: 'قسم من الأذكار',
     dhikr: 'ذكر أو دعاء محدد',
     tasbih: 'ذكر من المسبحة',
@@ -195,6 +196,7 @@ export const reminders: ArabicCatalog<typeof english.reminders> = {
     tasbih: 'اضغط لفتح المسبحة.',
     lastThird: 'وقت للقيام والدعاء والاستغفار.',
     midnight: 'انتصف الليل ما بين المغرب والفجر.',
+    kahf: 'تُستحب قراءتها قبل مغرب يوم الجمعة.',
     custom: 'حان موعد تذكيرك.',
   },
   schedule: {

@@ -52,7 +52,6 @@ export const prayer: ArabicCatalog<typeof english.prayer> = {
     accept: 'اعتماد الجديدة',
     decline: 'إعادة السابقة',
   },
-  kahfReminder: { title: 'الكهف يوم الجمعة', body: 'تُستحب قراءة سورة الكهف قبل مغرب يوم الجمعة.' },
   intervals: {
     title: 'الضحى وأوقات الكراهة',
     names: { rising: 'بعد الشروق', duha: 'الضحى', zenith: 'استواء الشمس', setting: 'قبل الغروب' },

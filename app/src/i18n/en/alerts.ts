@@ -187,6 +187,7 @@ export const reminders = {
     istighfar: 'Seeking forgiveness',
     salawat: 'Blessings on the Prophet',
     glorification: 'Glorifying Allah',
+    kahf: 'Surah Al-Kahf',
     category: 'A section of adhkar',
     dhikr: 'One dhikr or supplication',
     tasbih: 'A tasbih phrase',
@@ -198,6 +199,7 @@ export const reminders = {
     tasbih: 'Tap to open the tasbih.',
     lastThird: 'A time for prayer, supplication and seeking forgiveness.',
     midnight: 'The middle of the night between Maghrib and Fajr.',
+    kahf: 'Read it before Friday’s Maghrib. Tap to open.',
     custom: 'It is time for your reminder.',
   },
   schedule: {

@@ -50,17 +50,13 @@ export const prayer = {
     accept: 'Keep new',
     decline: 'Change back',
   },
-  kahfReminder: {
-    title: 'Al-Kahf on Friday',
-    body: 'Read Surah Al-Kahf before Friday’s Maghrib. Tap to open it.',
-  },
   intervals: {
     title: 'Duha and disliked times',
     names: { rising: 'After sunrise', duha: 'Duha', zenith: 'Sun at its peak', setting: 'Before sunset' },
     recommended: 'Voluntary prayer',
     disliked: 'Disliked time',
     range: '{{start}} – {{end}}',
-    hint: 'The disliked times concern voluntary prayers, which are also left after praying Fajr and Asr. The schools differ in the details.',
+    hint: 'The disliked times concern voluntary prayers, which are also avoided once you have prayed Fajr or Asr. The schools differ in the details.',
   },
   importedOrigin: 'This time comes from your mosque’s timetable.',
   origin: {

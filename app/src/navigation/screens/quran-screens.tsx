@@ -61,7 +61,10 @@ function KhatmahReaderRoute({ route }: RouteProps<'KhatmahReader'>): ReactNode {
 export const QURAN_SCREENS: ScreenDefinitions<QuranRoutes> = {
   QuranReader: {
     getComponent: () => QuranReaderRoute,
-    link: { path: 'quran/:surah/:ayah?', parse: { surah: Number, ayah: Number } },
+    link: {
+      path: 'quran/:surah/:ayah?',
+      parse: { surah: Number, ayah: Number, isShortcut: (text: string) => text === 'true' },
+    },
     options: READER_OPTIONS,
   },
   QuranTranslations: { getComponent: () => TranslationsScreen, link: 'translations' },

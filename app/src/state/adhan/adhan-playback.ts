@@ -3,9 +3,12 @@ import { atom } from 'jotai/vanilla';
 
 import { shouldAutoplayAdhan, type AdhanCall } from '../../domain/adhan/adhan-link';
 import { getToneFileName } from '../../domain/alerts/tones';
+import { getCivilDate } from '../../domain/calendar/local-time';
 import { isMutedAt } from '../../domain/notifications/mute';
 import { servicesAtom } from '../core/services';
 import { playingSoundIdAtom, playSoundAtom } from '../player/sound';
+import { formatPrayerName } from '../prayer/format-prayer-name';
+import { timeZoneAtom } from '../prayer/today';
 import { localeAtom } from '../settings/locale';
 import { muteEndAtom } from './adhan-mute';
 import { adhanSettingsAtom, getPrayerVoiceAtom } from './adhan-settings';
@@ -19,6 +22,13 @@ export const playingAdhanAtom = atom((get) =>
   get(playingSoundIdAtom) === ADHAN_SOUND_ID ? get(latestCallAtom) : null,
 );
 
+/** A function that names the prayer of an adhan. */
+export const adhanNameFormatterAtom = atom((get) => {
+  const { t } = get(localeAtom);
+  const timeZone = get(timeZoneAtom);
+  return ({ prayer, time }: AdhanCall) => formatPrayerName(prayer, getCivilDate(time, timeZone), t);
+});
+
 export const playAdhanAtom = atom(null, (get, set, call: AdhanCall) => {
   const { t } = get(localeAtom);
   const voice = get(getPrayerVoiceAtom(call.prayer));
@@ -28,7 +38,7 @@ export const playAdhanAtom = atom(null, (get, set, call: AdhanCall) => {
   set(latestCallAtom, call);
   set(playSoundAtom, {
     id: ADHAN_SOUND_ID,
-    title: t('adhan.label', { prayer: t(`prayer.names.${call.prayer}`) }),
+    title: t('adhan.label', { prayer: get(adhanNameFormatterAtom)(call) }),
     uri: get(servicesAtom).bundledSounds.getUri(fileName),
   });
 });

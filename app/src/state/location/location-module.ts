@@ -3,6 +3,7 @@ import { isForegroundAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
 import type { StateModule } from '../core/state-module';
 import { INITIAL_PRAYER_SETTINGS, prayerSettingsAtom } from '../settings/settings';
+import { currentPlaceAtom, reconcilePlaceSettingsAtom } from './current-place';
 import { gpsLocationAtom, locationAtom, manualLocationAtom, refreshPositionAtom } from './location';
 import { needsLocationUpgradeAtom, upgradeLocationsAtom } from './location-upgrade';
 import { gpsPlacePositionsAtom, savedPlacesAtom } from './saved-places';
@@ -27,6 +28,7 @@ export const locationModule: StateModule = {
     };
     replaceMissingSettings();
     store.sub(prayerSettingsAtom, replaceMissingSettings);
+    store.sub(currentPlaceAtom, () => store.set(reconcilePlaceSettingsAtom));
   },
   startDeferredSubscriptions(store) {
     // A restored backup can be of an older version.

@@ -5,6 +5,7 @@ import {
   createMosqueValues,
   createStoredTimetable,
 } from '../../../test/mosque-fixtures';
+import { BUILT_IN_REMINDERS } from '../../domain/reminders/default-reminders';
 import { undoLastChangeAtom } from '../core/undo';
 import { locationAtom } from '../location/location';
 import { prayerScheduleAtom } from '../prayer/prayer-times';
@@ -119,6 +120,18 @@ describe('from Thursday to Friday', () => {
       deliverUntil(`2027-01-08T${time}Z`, 'Jumu‘ah at your mosque').length;
 
     expect([countAlertsAt('10:29'), countAlertsAt('10:30')]).toEqual([0, 1]);
+  });
+
+  it('reminds of al-Kahf once, with a link to it', async () => {
+    const reminder = { ...BUILT_IN_REMINDERS.find(({ id }) => id === 'friday-kahf'), isEnabled: true };
+    const { deliverUntil } = await createTestAlerts({
+      now: '2027-01-07T00:00:00Z',
+      storedValues: { 'reminders/friday-kahf': reminder },
+    });
+
+    expect(deliverUntil('2027-01-08T20:00:00Z', 'Surah Al-Kahf')).toMatchObject([
+      { link: 'quran/18?isShortcut=true' },
+    ]);
   });
 
   it('names Friday’s adhan Jumu‘ah', async () => {

@@ -1,23 +1,17 @@
 import { atom } from 'jotai/vanilla';
 
-import { findSavedPlace } from '../../domain/location/saved-place';
 import { EMPTY_MOSQUE, isEmptyMosque, type Mosque } from '../../domain/mosque/mosque';
 import type { MosqueSchedule } from '../../domain/mosque/mosque-times';
 import { findTimetableDay } from '../../domain/mosque/stored-timetable';
+import { currentPlaceAtom } from '../location/current-place';
 import { locationAtom } from '../location/location';
-import { ensurePlaceAtom, locatedPlacesAtom, setGpsPlacePositionAtom } from '../location/saved-places';
+import { ensurePlaceAtom, setGpsPlacePositionAtom } from '../location/saved-places';
 import { mosqueCollection } from './mosque-collection';
-
-/** Undefined until the current place is saved. */
-export const currentPlaceIdAtom = atom((get) => {
-  const location = get(locationAtom);
-  return location ? findSavedPlace(get(locatedPlacesAtom), location)?.id : undefined;
-});
 
 /** The mosque of the current place. */
 export const mosqueAtom = atom((get): Mosque => {
-  const placeId = get(currentPlaceIdAtom);
-  return (placeId === undefined ? undefined : get(mosqueCollection.getRecordAtom(placeId))) ?? EMPTY_MOSQUE;
+  const place = get(currentPlaceAtom);
+  return (place && get(mosqueCollection.getRecordAtom(place.id))) ?? EMPTY_MOSQUE;
 });
 
 export const mosqueScheduleAtom = atom((get): MosqueSchedule | undefined => {

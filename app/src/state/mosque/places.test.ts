@@ -2,11 +2,18 @@ import { getMajorCity } from '@remembrance/content/cities/major-cities';
 
 import { createTestDevice } from '../../../test/create-test-device';
 import { createMosqueDays, createStoredTimetable } from '../../../test/mosque-fixtures';
+import releasedStorage from '../../../test/released-formats/storage-v1.json';
 import { EMPTY_MOSQUE } from '../../domain/mosque/mosque';
 import { NO_OFFSETS } from '../../domain/prayer/prayer-settings';
 import { exportBackupFileAtom } from '../backup/export-file';
 import { loadBackupFileAtom } from '../backup/restore-sources';
-import { chooseCityAtom, locateDeviceAtom, refreshPositionAtom } from '../location/location';
+import {
+  chooseCityAtom,
+  locateDeviceAtom,
+  locationAtom,
+  refreshPositionAtom,
+  setLocationAtom,
+} from '../location/location';
 import { answerMethodOfferAtom, methodOfferAtom } from '../location/method-offer';
 import { prayerSettingsAtom, updatePrayerSettingsAtom } from '../settings/settings';
 import { repositoryAtom } from '../storage/repository';
@@ -15,6 +22,7 @@ import { linkMosqueAtom, unlinkedMosquesAtom } from './unlinked-mosques';
 
 const HOME_SETTINGS = { method: 'MWL', madhab: 'hanafi', offsets: { ...NO_OFFSETS, isha: 7 } };
 const IQAMAH_MOSQUE = { ...EMPTY_MOSQUE, iqamahRules: { asr: { kind: 'delay', minutes: 15 } } };
+const EAST_LONDON = { latitude: 51.55, longitude: 0.02 };
 const LEEDS = { latitude: 53.81234, longitude: -1.54321 };
 const createMosque = (cityName: string) => ({
   ...IQAMAH_MOSQUE,
@@ -109,11 +117,39 @@ describe('a saved city', () => {
     ]);
   });
 
+  it('has its settings after a backup that was made elsewhere is restored in it by GPS', async () => {
+    const phone = await createPhone({ prayerSettings: HOME_SETTINGS });
+    phone.chooseCity('Makkah');
+    const newPhone = await createPhone({
+      fakes: { backupFiles: { pickedText: await phone.exportBackup() } },
+    });
+    await newPhone.receiveFix(EAST_LONDON, locateDeviceAtom);
+
+    await newPhone.restoreFrom(loadBackupFileAtom);
+
+    expect(newPhone.store.get(prayerSettingsAtom)).toMatchObject(HOME_SETTINGS);
+  });
+
+  it('keeps the settings of a released version through a look at another city', async () => {
+    const entries = new Map(
+      Object.entries(releasedStorage).map(([key, value]) => [key, JSON.stringify(value)]),
+    );
+    const { store, chooseCity } = await createPhone({ isFirstLaunch: true, fakes: { storage: { entries } } });
+    const [location, { method, offsets }] = [store.get(locationAtom), store.get(prayerSettingsAtom)];
+    expect(offsets).toEqual(releasedStorage['data/prayerSettings'].value.offsets);
+    chooseCity('Makkah');
+    store.set(answerMethodOfferAtom, true);
+
+    store.set(setLocationAtom, location);
+
+    expect(store.get(prayerSettingsAtom)).toMatchObject({ method, offsets });
+  });
+
   it('shares its mosque with a GPS position in it', async () => {
     const { store, receiveFix } = await createPhone();
     store.set(updateMosqueAtom, IQAMAH_MOSQUE);
 
-    await receiveFix({ latitude: 51.55, longitude: 0.02 }, locateDeviceAtom);
+    await receiveFix(EAST_LONDON, locateDeviceAtom);
 
     expect(store.get(mosqueAtom)).toEqual(IQAMAH_MOSQUE);
   });

@@ -3,9 +3,10 @@ import { atom } from 'jotai/vanilla';
 import { getDateRange, mergeRows } from '../../domain/mosque/stored-timetable';
 import type { ImportedRow } from '../../domain/timetable-import/import-types';
 import { pushUndoAtom } from '../core/undo';
+import { currentPlaceAtom } from '../location/current-place';
 import { todayAtom } from '../prayer/today';
 import { localeAtom } from '../settings/locale';
-import { currentPlaceIdAtom, mosqueAtom, updateMosqueAtom, updatePlaceMosqueAtom } from './mosque';
+import { mosqueAtom, updateMosqueAtom, updatePlaceMosqueAtom } from './mosque';
 
 /** Null if the current place has no timetable. */
 export const timetableRangeAtom = atom((get) => getDateRange(get(mosqueAtom).timetable));
@@ -21,7 +22,7 @@ export const saveImportedRowsAtom = atom(null, (get, set, rows: ImportedRow[]) =
 );
 
 export const removeTimetableAtom = atom(null, (get, set) => {
-  const placeId = get(currentPlaceIdAtom);
+  const placeId = get(currentPlaceAtom)?.id;
   if (placeId === undefined || get(timetableRangeAtom) === null) return;
   const { timetable } = get(mosqueAtom);
   set(updatePlaceMosqueAtom, placeId, { timetable: {} });

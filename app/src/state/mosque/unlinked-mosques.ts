@@ -5,7 +5,6 @@ import { getDateRange, matchesSun } from '../../domain/mosque/stored-timetable';
 import { createPrayerCalculator } from '../../domain/prayer/calculate-prayer-times';
 import { getDefaultPrayerSettings } from '../../domain/prayer/prayer-settings';
 import { locationAtom } from '../location/location';
-import { restorePlaceSettingsAtom } from '../location/place-settings';
 import { gpsPlacePositionsAtom, savedPlacesAtom, setGpsPlacePositionAtom } from '../location/saved-places';
 import { mosqueAtom } from './mosque';
 import { mosqueCollection } from './mosque-collection';
@@ -30,11 +29,9 @@ export const unlinkedMosquesAtom = atom((get): UnlinkedMosque[] => {
 });
 
 /** Gives the mosque's place the current position. */
-export const linkMosqueAtom = atom(null, (get, set, { placeId, wasCurrent }: UnlinkedMosque) => {
+export const linkMosqueAtom = atom(null, (get, set, { placeId }: UnlinkedMosque) => {
   const location = get(locationAtom);
-  if (location === null) return;
-  set(setGpsPlacePositionAtom, placeId, location);
-  if (!wasCurrent) set(restorePlaceSettingsAtom, location);
+  if (location) set(setGpsPlacePositionAtom, placeId, location);
 });
 
 /** The unlinked mosque whose timetable is of the current location or, without a timetable, that was current. */

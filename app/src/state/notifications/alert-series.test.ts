@@ -14,7 +14,7 @@ import { getCivilDate, getMinuteOfDay } from '../../domain/calendar/local-time';
 import { createKhatmahPlan } from '../../../test/create-khatmah-plan';
 import { prayerCalculatorAtom } from '../prayer/prayer-times';
 
-const ADHAN_TITLE = /^(Fajr|Dhuhr|Asr|Maghrib|Isha) ·/;
+const ADHAN_TITLE = /^(Fajr|Dhuhr|Jumu‘ah|Asr|Maghrib|Isha) ·/;
 
 /** Launches once, then returns a query of what the phone delivers in `dayCount` days with the app closed. */
 async function simulateClosedApp(scenario: Scenario, dayCount: number) {

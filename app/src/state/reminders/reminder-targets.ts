@@ -16,7 +16,12 @@ const MAX_BODY_LENGTH = 200;
 const MAX_TITLE_WORD_COUNT = 8;
 
 const PHRASE_IDS = { istighfar: FORGIVENESS_ID, salawat: BLESSINGS_ID, glorification: GLORIFICATION_ID };
-const LINKS = { lastThird: 'adhkar/waking', midnight: 'prayer', custom: 'reminders' };
+const LINKS = {
+  kahf: 'quran/18?isShortcut=true',
+  lastThird: 'adhkar/waking',
+  midnight: 'prayer',
+  custom: 'reminders',
+};
 
 export interface TargetDescription {
   title: string;
@@ -70,6 +75,7 @@ export function describeTarget(get: Getter, target: ReminderTarget): TargetDescr
         body: createBody(resolveDhikrText(getDhikr(PHRASE_IDS[target.kind])).plainText),
         link: `tasbih?phraseId=${PHRASE_IDS[target.kind]}`,
       };
+    case 'kahf':
     case 'lastThird':
     case 'midnight':
     case 'custom':

@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 
 import { getDateRange, mergeRows, type DateRange } from '../../../domain/mosque/stored-timetable';
 import { useLocale } from '../../../state/settings/locale';
@@ -53,14 +53,15 @@ export function ImportPreview({
       <ImportReview draft={draft} onAnswer={onAnswer} />
       <Button variant="plain" label={t('timetableImport.startOver')} onPress={onStartOver} />
       <SectionTitle title={t(hasIqamah ? 'timetableImport.timesWithIqamah' : 'timetableImport.times')} />
-      <PreviewTableHeader />
     </View>
   );
 
   return (
     <>
-      <FlatList
-        data={rows}
+      <SectionList
+        sections={[{ data: rows }]}
+        renderSectionHeader={() => <PreviewTableHeader />}
+        stickySectionHeadersEnabled
         keyExtractor={({ rowNumber }) => String(rowNumber)}
         renderItem={({ item }) => <PreviewTableRow row={item} />}
         ListHeaderComponent={header}

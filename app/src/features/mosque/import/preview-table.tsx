@@ -17,7 +17,7 @@ export function PreviewTableHeader(): ReactNode {
   const styles = useStyles();
   if (hasLargeText) return null;
   return (
-    <View aria-hidden style={[styles.row, styles.cells]}>
+    <View aria-hidden style={[styles.row, styles.cells, styles.header]}>
       <View style={styles.dateCell} />
       {PRAYER_TIME_NAMES.map((name) => (
         <Text key={name} {...CELL_PROPS} variant="label" color="textSecondary" style={styles.cell}>
@@ -98,6 +98,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderBottomWidth: BORDER_WIDTH,
     borderColor: colors.border,
   },
+  header: { backgroundColor: colors.background },
   faultyRow: { backgroundColor: colors.errorContainer },
   cells: { flexDirection: 'row' },
   dateCell: { width: 52, paddingTop: 2 },

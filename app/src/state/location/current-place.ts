@@ -1,0 +1,26 @@
+import { atom } from 'jotai/vanilla';
+
+import { findSavedPlace, placeSettingsSchema } from '../../domain/location/saved-place';
+import { prayerSettingsAtom } from '../settings/settings';
+import { locationAtom } from './location';
+import { restorePlaceSettingsAtom } from './place-settings';
+import { locatedPlacesAtom, savedPlacesAtom, setDepartureStateAtom } from './saved-places';
+
+/** Undefined until the place of the location is saved. */
+export const currentPlaceAtom = atom((get) => {
+  const location = get(locationAtom);
+  return location ? findSavedPlace(get(locatedPlacesAtom), location) : undefined;
+});
+
+/**
+ * A restored backup can have been made at another place. Returns the prayer settings to that place, and loads the
+ * current place's own.
+ */
+export const reconcilePlaceSettingsAtom = atom(null, (get, set) => {
+  const location = get(locationAtom);
+  if (location === null || get(currentPlaceAtom)?.departureState === undefined) return;
+  const backupPlace = get(savedPlacesAtom).find(({ departureState }) => departureState === undefined);
+  const settings = placeSettingsSchema.parse(get(prayerSettingsAtom));
+  if (backupPlace) set(setDepartureStateAtom, backupPlace, { settings, isOfferPending: false });
+  set(restorePlaceSettingsAtom, location);
+});
