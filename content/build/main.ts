@@ -5,6 +5,7 @@ import { buildBundledEditions } from './editions/build-edition-text';
 import { buildHijri } from './hijri/build-hijri';
 import { buildMushaf } from './mushaf/build-mushaf';
 import { buildQuran } from './quran/build-quran';
+import { buildSearchIndexes } from './search/build-search-indexes';
 import { buildTimeZones } from './time-zones/build-time-zones';
 
 async function main(): Promise<void> {
@@ -15,6 +16,7 @@ async function main(): Promise<void> {
   buildLanguagePacks();
   await buildBundledEditions();
   await buildMushaf();
+  await buildSearchIndexes();
   writeAssetIndex();
 }
 

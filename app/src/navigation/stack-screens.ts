@@ -11,6 +11,7 @@ import { PRAYER_SCREENS } from './screens/prayer-screens';
 import { QURAN_SCREENS } from './screens/quran-screens';
 import { RAMADAN_SCREENS } from './screens/ramadan-screens';
 import { RECITATION_SCREENS } from './screens/recitation-screens';
+import { SEARCH_SCREENS } from './screens/search-screens';
 import { WIDGET_SCREENS } from './screens/widget-screens';
 
 export const STACK_SCREENS: ScreenDefinitions<StackRoutes> = {
@@ -25,5 +26,6 @@ export const STACK_SCREENS: ScreenDefinitions<StackRoutes> = {
   ...QURAN_SCREENS,
   ...RAMADAN_SCREENS,
   ...RECITATION_SCREENS,
+  ...SEARCH_SCREENS,
   ...WIDGET_SCREENS,
 };

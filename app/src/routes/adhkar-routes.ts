@@ -3,7 +3,6 @@ import type { CategoryId } from '../domain/adhkar/categories';
 export type AdhkarRoutes = {
   /** Opens at `dhikrId`, or at the first unfinished dhikr. */
   AdhkarCategory: { categoryId: string; dhikrId?: string };
-  AdhkarSearch: undefined;
   /** Opens at `dhikrId`. */
   AdhkarOrder: { categoryId: CategoryId; dhikrId?: string };
   /** Edits `dhikrId`, or adds an entry to My Adhkar. */

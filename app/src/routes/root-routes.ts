@@ -12,6 +12,7 @@ import type { PrayerRoutes } from './prayer-routes';
 import type { QuranRoutes } from './quran-routes';
 import type { RamadanRoutes } from './ramadan-routes';
 import type { RecitationRoutes } from './recitation-routes';
+import type { SearchRoutes } from './search-routes';
 import type { WidgetRoutes } from './widget-routes';
 
 export type TabRoutes = {
@@ -34,6 +35,7 @@ export type StackRoutes = AdhkarRoutes &
   QuranRoutes &
   RamadanRoutes &
   RecitationRoutes &
+  SearchRoutes &
   WidgetRoutes;
 
 export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & StackRoutes;

@@ -15,6 +15,7 @@ import { memorizationModule } from './memorization/memorization-module';
 import { mosqueModule } from './mosque/mosque-module';
 import { quranModule } from './quran/quran-module';
 import { recitationModule } from './recitation/recitation-module';
+import { searchModule } from './search/search-module';
 import { settingsModule } from './settings/settings-module';
 import { tasbihModule } from './tasbih/tasbih-module';
 import { widgetsModule } from './widgets/widgets-module';
@@ -37,6 +38,7 @@ export const STATE_MODULES: StateModule[] = [
   memorizationModule,
   cardsModule,
   journalModule,
+  searchModule,
   alertsModule,
   widgetsModule,
   backupModule,

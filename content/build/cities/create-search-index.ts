@@ -1,6 +1,6 @@
 import type { CitySearchIndex } from '../../src/cities/city-format';
 import { listShortCityKeys, toCityKey, toCityWords } from '../../src/cities/city-key';
-import type { SortedIndex } from '../../src/cities/sorted-index';
+import type { SortedIndex } from '../../src/search/sorted-index';
 import type { CityRegion } from '../../src/types/city';
 import { ARABIC_LETTER } from './choose-arabic-name';
 import type { CountryNames } from './create-country-names';

@@ -1,7 +1,6 @@
 import { VERSE_COUNT, type QuranMetadata } from '../../src/quran/quran-format';
 import { copyGeneratedFile, writeGeneratedJson, writeGeneratedText } from '../files';
 import { createMetadata } from './create-metadata';
-import { createSearchIndex } from './create-search-index';
 import { assertCount, readSourceJson, resolveVerifiedSource, SOURCES } from './sources';
 
 /** Writes one file per surah, and a module of loaders, because Metro resolves only literal paths. */
@@ -26,10 +25,6 @@ export function buildQuran(): void {
   const standardTexts = readSourceJson<{ text: string }[]>(SOURCES.standardText).map(({ text }) => text);
   writeVerses('display', displayTexts, metadata);
   writeVerses('standard', standardTexts, metadata);
-
-  const { texts, modernSpellings } = createSearchIndex(displayTexts, readSourceJson(SOURCES.simpleText));
-  writeGeneratedJson('quran/search/arabic.json', texts);
-  writeGeneratedJson('quran/search/modern-spellings.json', modernSpellings);
 
   copyGeneratedFile(resolveVerifiedSource(SOURCES.font), 'fonts/uthmanic-hafs.ttf');
 }

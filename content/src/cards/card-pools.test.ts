@@ -1,10 +1,12 @@
 import { findDhikr, getDhikr } from '../adhkar/catalog';
 import { findPrimarySource } from '../adhkar/gradings';
 import { resolveDhikrText } from '../adhkar/resolve-text';
+import { nodeContentReader } from '../files/node-content-reader';
 import { isValidReference } from '../quran/positions';
 import { getBundledEntry } from '../editions/test/bundled-texts';
-import { findVerseMatches } from '../quran/search-verses';
+import { loadVerseSearchIndex } from '../quran/search-verses';
 import { getStandardText } from '../quran/verses';
+import { findPhrase } from '../search/phrase-index';
 import { normalizeSearchText } from '../text/normalize';
 import { CARD_KINDS } from '../types/cards';
 import { listCards } from './card-pools';
@@ -71,6 +73,8 @@ it('has each status in both languages, with no source', () => {
   }
 });
 
-it('has no status that is an uncredited verse', () => {
-  expect(STATUS_CARDS.filter(({ text }) => findVerseMatches(text, []).length > 0)).toEqual([]);
+it('has no status that is an uncredited verse', async () => {
+  const { arabic, parseQuery } = await loadVerseSearchIndex('ar', nodeContentReader);
+
+  expect(STATUS_CARDS.filter(({ text }) => findPhrase(arabic.phrases, parseQuery(text)).length > 0)).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import type { CityRegion } from '../types/city';
-import type { SortedIndex } from './sorted-index';
+import type { SortedIndex } from '../search/sorted-index';
 
 export const CITY_FILE_IDS = {
   table: 'cities/table.json',

@@ -10,9 +10,6 @@ const ARABIC_EQUIVALENTS: Record<string, string> = {
   ژ: 'ز',
   ڤ: 'ف',
   گ: 'ك',
-  ں: 'ن',
-  ۃ: 'ه',
-  ے: 'ي',
 };
 const NON_ARABIC_LETTERS = new RegExp(`[${Object.keys(ARABIC_EQUIVALENTS).join('')}]`, 'g');
 

@@ -1,6 +1,6 @@
 import type { CitySearchIndex, CityTable } from './city-format';
 import { listShortCityKeys } from './city-key';
-import { findCorrectedRanges, findPrefixRange, type PrefixRange } from './sorted-index';
+import { findCorrectedRanges, findPrefixRange, type PrefixRange } from '../search/sorted-index';
 
 export const MAX_RESULT_COUNT = 30;
 

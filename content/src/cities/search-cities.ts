@@ -12,7 +12,7 @@ import {
   type Matches,
   type NameQuery,
 } from './match-city-name';
-import { findPrefixRange, type SortedIndex } from './sorted-index';
+import { findPrefixRange, type SortedIndex } from '../search/sorted-index';
 
 const MAX_QUERY_LENGTH = 100;
 const MAX_COUNTRY_RESULT_COUNT = 20;

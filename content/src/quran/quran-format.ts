@@ -31,6 +31,3 @@ export function isOpeningPage(page: number): boolean {
 export function splitMushafWords(text: string): string[] {
   return text.match(/(\u06de\s)?\S+/g) ?? [];
 }
-
-/** The modern spellings of each normalized Uthmani word that differs from them. */
-export type ModernSpellings = Record<string, string[]>;

@@ -1,71 +1,68 @@
-import { normalizeSearchText } from '../text/normalize';
-import type { EditionText } from '../types/edition';
+import type { ContentReader } from '../files/content-reader';
+import type { SearchQuery } from '../search/search-query';
+import { loadLanguagePack } from '../text/language-packs';
+import type { Language } from '../types/language';
 import type { Pagination } from '../types/mushaf';
 import type { Surah, VerseMatch, VerseReference } from '../types/quran';
-import { getPageStart, isValidPage, isValidReference } from './positions';
-import { AYAT_AL_KURSI } from './quran-format';
-import { searchSurahs, toNameKey } from './search-surahs';
-import { findVerseMatches, MAX_QUERY_LENGTH } from './search-verses';
-import { listSurahs } from './surahs';
+import { createPassageIndex, findNamedVerses, listEndingVerses, type PassageIndex } from './search/named-passages';
+import { classifyWords, type ReferenceWords } from './search/reference-words';
+import { resolveReference, type RangeViolation } from './search/resolve-reference';
+import { createSurahIndex, findSurahsByMeaning, findSurahsByName, type SurahIndex } from './search/search-surahs';
+import { findVerseMatches, isTranslatedText, loadVerseSearchIndex, type VerseSearchIndex } from './search-verses';
+import { loadQuranMetadata } from './surahs';
 
-const SURAH_PREFIX = /^(?:s(?:u|oo)ra[ht]?|سوره) /;
-const PAGE_QUERY = /^(?:page|صفحه|الصفحه) (\d+)$/;
-/** The surah is the last number before the verse ("al baqarah 2 255"), or else a name. */
-const VERSE_QUERY = /^(?:\D+ (?=\d+ \d+$))?(.+?) (?:(?:verse|ayah?|ayat|ايه|الايه) )?(\d+)$/;
-const AYAT_AL_KURSI_KEY = /^(?:aia[ht]?[aiu]l|aiat|ايه|ايت)?(?:(?:al)?kursi|الكرسي)$/;
-
-/** The query has a number that is out of range. */
-export type RangeViolation = { kind: 'surah' | 'page' } | { kind: 'ayah'; surah: Surah };
+export interface QuranSearchIndex extends VerseSearchIndex {
+  surahs: SurahIndex;
+  passages: PassageIndex;
+}
 
 export interface QuranSearchResult {
   surahs: Surah[];
-  /** The verse that the query names. */
-  reference: VerseReference | null;
+  /** The verses that the query names, by their numbers or by a popular name. */
+  passage: VerseReference[];
+  /** The other verses that have the words of the query. */
   verses: VerseMatch[];
+  /** The query is a reference, or the name of a surah or passage. */
+  isDirectMatch: boolean;
   rangeViolation: RangeViolation | null;
 }
 
-const EMPTY_RESULT: QuranSearchResult = { surahs: [], reference: null, verses: [], rangeViolation: null };
+const EMPTY_RESULT = { surahs: [], passage: [], verses: [], rangeViolation: null };
 
-function isNumber(text: string): boolean {
-  return /^\d+$/.test(text);
+export async function loadQuranSearchIndex(language: Language, reader: ContentReader): Promise<QuranSearchIndex> {
+  const [verseIndex] = await Promise.all([loadVerseSearchIndex(language, reader), loadLanguagePack(language, reader)]);
+  return { ...verseIndex, surahs: createSurahIndex(language), passages: createPassageIndex() };
 }
 
-function findSurah(numberOrName: string): Surah | undefined {
-  return isNumber(numberOrName) ? listSurahs()[Number(numberOrName) - 1] : searchSurahs(numberOrName)[0];
-}
-
-/** Resolves "36", "2 255", "baqarah 255" and "page 50". Returns null for any other `normalizedQuery`. */
-function resolveNumbers(normalizedQuery: string, pagination?: Pagination): Partial<QuranSearchResult> | null {
-  const [, pageText] = PAGE_QUERY.exec(normalizedQuery) ?? [];
-  if (pageText !== undefined) {
-    const page = Number(pageText);
-    return isValidPage(page, pagination)
-      ? { reference: getPageStart(page, pagination) }
-      : { rangeViolation: { kind: 'page' } };
-  }
-
-  const [, surahText = normalizedQuery, ayahText] = VERSE_QUERY.exec(normalizedQuery) ?? [];
-  if (ayahText === undefined && !isNumber(surahText)) return null;
-  const surah = findSurah(surahText);
-  if (surah === undefined) return isNumber(surahText) ? { rangeViolation: { kind: 'surah' } } : null;
-  if (ayahText === undefined) return { surahs: [surah] };
-  const reference = { surah: surah.number, ayah: Number(ayahText) };
-  return isValidReference(reference) ? { reference } : { rangeViolation: { kind: 'ayah', surah } };
-}
-
-/** Searches references, surah names and verse text with one `query`. */
-export function searchQuran(
-  query: string,
-  translation: EditionText,
-  pagination?: Pagination,
-): QuranSearchResult {
-  if (query.length > MAX_QUERY_LENGTH) return EMPTY_RESULT;
-  const normalizedQuery = normalizeSearchText(query).replace(SURAH_PREFIX, '');
-  const result = resolveNumbers(normalizedQuery, pagination) ?? {
-    surahs: searchSurahs(normalizedQuery),
-    reference: AYAT_AL_KURSI_KEY.test(toNameKey(normalizedQuery)) ? AYAT_AL_KURSI : null,
-    verses: findVerseMatches(query, translation),
+function searchText(index: QuranSearchIndex, query: SearchQuery, words: ReferenceWords): QuranSearchResult {
+  const { name, hasLabel } = words;
+  const mayBeName = hasLabel('surah') || !isTranslatedText(index, query);
+  const { surahs, isWholeName } = findSurahsByName(index.surahs, name, mayBeName);
+  const passage =
+    hasLabel('last') && isWholeName
+      ? surahs.slice(0, 1).flatMap(listEndingVerses)
+      : findNamedVerses(index.passages, words, mayBeName && hasLabel('verse'));
+  const meaningMatches = findSurahsByMeaning(index.surahs, query);
+  const matches = findVerseMatches(index, query);
+  const isOutsidePassage = (match: VerseMatch): boolean =>
+    !passage.some(({ surah, ayah }) => surah === match.surah && ayah === match.ayah);
+  return {
+    surahs: [...new Set(isWholeName || mayBeName ? [...surahs, ...meaningMatches] : [...meaningMatches, ...surahs])],
+    passage,
+    verses: passage.length > 0 ? matches.filter(isOutsidePassage) : matches,
+    isDirectMatch: isWholeName || hasLabel('surah') || passage.length > 0,
+    rangeViolation: null,
   };
-  return { ...EMPTY_RESULT, ...result };
+}
+
+/** Searches references, surah names, passage names and verse text with one `query`. */
+export function searchQuran(
+  index: QuranSearchIndex,
+  query: SearchQuery,
+  pagination: Pagination = loadQuranMetadata(),
+): QuranSearchResult {
+  const words = classifyWords(query.allWords);
+  const findSurah = (name: string): Surah | undefined => findSurahsByName(index.surahs, name, true).surahs[0];
+  const reference = resolveReference(query, words, { index, findSurah, pagination });
+  return reference ? { ...EMPTY_RESULT, ...reference, isDirectMatch: true } : searchText(index, query, words);
 }

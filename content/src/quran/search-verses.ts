@@ -1,134 +1,179 @@
 import { readBundledText } from '../editions/edition-text';
-import { createCachedLoader, type ContentReader } from '../files/content-reader';
-import { normalizeSearchText } from '../text/normalize';
+import { TRANSLITERATION_EDITION } from '../editions/editions';
+import { createCachedLoader, readJsonFile, type ContentReader } from '../files/content-reader';
+import { listSynonyms } from '../search/english-synonyms';
+import {
+  ARABIC_INDEX_FILE_ID,
+  getEditionIndexFileId,
+  listSearchedTranslations,
+  type RecitedTextIndex,
+} from '../search/index-files';
+import { findPhraseRange, findRecitedWordRanges, findWordRanges } from '../search/match-ranges';
+import { findDocuments, hasWord, listMatchedWords } from '../search/match-words';
+import { findConsonants, findPhrase, findPhraseParts } from '../search/phrase-index';
+import { createQueryParser, type QueryParser, type SearchQuery } from '../search/search-query';
+import type { WordIndex } from '../search/word-index';
 import type { EditionText } from '../types/edition';
-import type { TextRange, VerseMatch } from '../types/quran';
-import { toVerseIndex, toVerseReference } from './positions';
-import type { ModernSpellings } from './quran-format';
-import { getVerse } from './verses';
+import type { Language } from '../types/language';
+import type { TextRange, VerseMatch, VerseReference } from '../types/quran';
+import { listReferences } from './search/list-references';
+import { listSurahs } from './surahs';
 
-export const SEARCHED_TRANSLATION_ID = 'en-sahih';
-
-/** The longest verse has about 1,200 characters in Arabic and 1,400 in English. */
-export const MAX_QUERY_LENGTH = 2000;
-
-const ARABIC_WORDS = /[\u0621-\u064a]+/g;
-const ENGLISH_WORDS = /[a-z]+/g;
-
-/** Dagger alif, alif wasla and the Quranic annotation signs, which no modern spelling needs. */
+/** Dagger alif, alif wasla and the Quranic annotation signs: the query has the long vowels of the mushaf. */
 const UTHMANI_MARKS = /[\u0653-\u065e\u0670\u0671\u06d6-\u06ed]/;
 
-/** Normalized spellings that people type, each with the spelling of the search text. */
-const TYPED_SPELLINGS = [
-  ['سموات', 'سماوات'],
-  ['رحمان', 'رحمن'],
-  ['داود', 'داوود'],
-  ['اسحق', 'اسحاق'],
-  ['رووف', 'رءوف'],
-  ['مسوول', 'مسيول'],
-  ['فادرتم', 'فاداراتم'],
-] as const;
-
-function loadSearchTexts(): string[] {
-  return require('../../generated/quran/search/arabic.json');
+interface RecitedSource extends RecitedTextIndex {
+  editionId: VerseMatch['editionId'];
 }
 
-interface SearchCorpus {
-  field: VerseMatch['field'];
+interface TranslationSource {
+  editionId: string;
+  words: WordIndex;
   texts: EditionText;
 }
 
-/** Returns the verse in normalized modern spelling, with one word for each word of its display text. */
-export function getSearchText(surah: number, ayah: number): string {
-  return String(loadSearchTexts()[toVerseIndex({ surah, ayah })]);
+export interface VerseSearchIndex {
+  arabic: RecitedSource;
+  transliteration: RecitedSource;
+  translations: TranslationSource[];
+  /** The word index of each source. */
+  wordIndexes: WordIndex[];
+  parseQuery: QueryParser;
+  /** By verse index. */
+  references: VerseReference[];
 }
 
-/** Returns the verses whose `field` matches every regular expression in `patternSources`. */
-function findMatches({ field, texts }: SearchCorpus, patternSources: string[]): VerseMatch[] {
-  const patterns = [...new Set(patternSources)].map(
-    (source) => new RegExp(source, field === 'text' ? '' : 'i'),
-  );
-  const matches: VerseMatch[] = [];
-  texts.forEach((text, verseIndex) => {
-    if (patterns.every((pattern) => pattern.test(text)))
-      matches.push({ ...toVerseReference(verseIndex), field, searchedText: text, patterns });
+type SourceMatches = Pick<VerseMatch, 'editionId' | 'listRanges'> & { verseIndexes: number[] };
+
+export async function loadVerseSearchIndex(language: Language, reader: ContentReader): Promise<VerseSearchIndex> {
+  const readRecitedSource = async (editionId: string | null, fileId: string): Promise<RecitedSource> => ({
+    editionId,
+    ...(await readJsonFile<RecitedTextIndex>(reader, fileId)),
   });
-  return matches;
+  const [arabic, transliteration, ...translations] = await Promise.all([
+    readRecitedSource(null, ARABIC_INDEX_FILE_ID),
+    readRecitedSource(TRANSLITERATION_EDITION.id, getEditionIndexFileId(TRANSLITERATION_EDITION.id)),
+    ...listSearchedTranslations(language).map(async ({ id }) => ({
+      editionId: id,
+      words: await readJsonFile<WordIndex>(reader, getEditionIndexFileId(id)),
+      texts: await readBundledText(id, reader),
+    })),
+  ]);
+  const wordIndexes = [...translations, arabic, transliteration].map(({ words }) => words);
+  return {
+    arabic,
+    transliteration,
+    translations,
+    wordIndexes,
+    parseQuery: createQueryParser(language, wordIndexes),
+    references: listSurahs().flatMap(({ number, verseCount }) => listReferences(number, 1, verseCount)),
+  };
 }
 
-/** Matches `wordPatterns` as a phrase or, if no verse has that phrase, in any order. */
-function findWords(corpus: SearchCorpus, wordPatterns: string[], separatorPattern: string): VerseMatch[] {
-  const phraseMatches = findMatches(corpus, [wordPatterns.join(separatorPattern)]);
-  return phraseMatches.length > 0 || wordPatterns.length === 1
-    ? phraseMatches
-    : findMatches(corpus, wordPatterns);
-}
-
-function toModernWordPattern(word: string): string {
-  return TYPED_SPELLINGS.reduce((result, [typed, indexed]) => result.replace(typed, indexed), word);
-}
-
-function toUthmaniWordPattern(word: string): string {
-  const modernSpellings: ModernSpellings = require('../../generated/quran/search/modern-spellings.json');
-  return `(?:${[toModernWordPattern(word), ...(modernSpellings[word] ?? [])].join('|')})`;
-}
-
-/** Uthmani spellings apply only where needed, because some are also modern words with another meaning. */
-function searchArabic(words: string[], hasUthmaniMarks: boolean): VerseMatch[] {
-  const corpus: SearchCorpus = { field: 'text', texts: loadSearchTexts() };
-  // The space is optional because spellings differ in where they join words.
-  const modernMatches = hasUthmaniMarks ? [] : findWords(corpus, words.map(toModernWordPattern), ' ?');
-  return modernMatches.length > 0 ? modernMatches : findWords(corpus, words.map(toUthmaniWordPattern), ' ?');
-}
-
-/** Each word matches the start of a word, with or without apostrophes: "quran" finds "Qur'an". */
-function searchEnglish(words: string[], translation: EditionText): VerseMatch[] {
-  return findWords(
-    { field: 'translation', texts: translation },
-    words.map((word) => `\\b${[...word].join("'?")}`),
-    '\\W+',
+/** Whether `query` has only ordinary words of a translation, which are not to be read as transliterated Arabic. */
+export function isTranslatedText({ translations }: VerseSearchIndex, query: SearchQuery): boolean {
+  return translations.some(({ words }) =>
+    query.words.every(({ text }) => hasWord(words, text) && listSynonyms(text).length === 0),
   );
 }
 
-/** Returns every verse whose Arabic text or English `translation` matches `query`, in mushaf order. */
-export function findVerseMatches(query: string, translation: EditionText): VerseMatch[] {
-  if (query.length > MAX_QUERY_LENGTH) return [];
-  const normalizedQuery = normalizeSearchText(query);
-  const arabicWords = normalizedQuery.match(ARABIC_WORDS);
-  if (arabicWords) return searchArabic(arabicWords, UTHMANI_MARKS.test(query));
-  const englishWords = normalizedQuery.match(ENGLISH_WORDS);
-  return englishWords ? searchEnglish(englishWords, translation) : [];
+function listRecitedRanges(text: string, words: WordIndex, query: SearchQuery): TextRange[] {
+  const wordRanges = findRecitedWordRanges(text, listMatchedWords(words, query));
+  if (query.allWords.length === 1 && wordRanges.length > 0) return wordRanges;
+  const phraseRange = findPhraseRange(text, query.consonantKey);
+  return phraseRange ? [phraseRange] : wordRanges;
 }
 
-const loadSearchedTranslation = createCachedLoader((reader) =>
-  readBundledText(SEARCHED_TRANSLATION_ID, reader),
-);
+/** Returns the verses that have every word of `query`, and `key` in their entry of `keys`. */
+function findOrderedWords(words: WordIndex, query: SearchQuery, keys: string[], key: string): number[] {
+  return findDocuments(words, query).filter((verseIndex) => keys[verseIndex]?.includes(key));
+}
 
+function findSimilarPhrase({ words, phrases }: RecitedSource, query: SearchQuery): number[] {
+  return [
+    ...findOrderedWords(words, query, phrases.consonantKeys, query.consonantKey),
+    ...findConsonants(phrases, query.consonantKey),
+  ];
+}
+
+/** Matches of whole words come first. */
+function findExactPhrase(source: RecitedSource, query: SearchQuery): number[] {
+  const { words, phrases } = source;
+  return [
+    ...(query.allWords.length === 1 ? findDocuments(words, query) : findOrderedWords(words, query, phrases.soundKeys, query.soundKey)),
+    ...findPhrase(phrases, query),
+    ...(UTHMANI_MARKS.test(query.input) ? findSimilarPhrase(source, query) : []),
+  ];
+}
+
+/** The verses that have the query as it was typed come first. */
+function searchTranslation(
+  { editionId, words, texts }: TranslationSource,
+  query: SearchQuery,
+  maxMissingWordCount: number,
+): SourceMatches {
+  const verseIndexes = findDocuments(words, query, maxMissingWordCount);
+  const phrase = query.input.toLowerCase();
+  const phraseIndexes =
+    query.allWords.length > 1
+      ? verseIndexes.filter((verseIndex) => texts[verseIndex]?.toLowerCase().includes(phrase))
+      : [];
+  const listWords = (): string[] => listMatchedWords(words, query).flatMap((word) => [word, ...listSynonyms(word)]);
+  return {
+    editionId,
+    verseIndexes: [...phraseIndexes, ...verseIndexes],
+    listRanges: (text) => findWordRanges(text, listWords()),
+  };
+}
+
+/** Returns the ways to search for `query`, from the strictest to the loosest. */
+function listSearchPasses(index: VerseSearchIndex, query: SearchQuery): (() => SourceMatches[])[] {
+  const transliterations = isTranslatedText(index, query) ? [] : [index.transliteration];
+  const searchRecited = (
+    findVerses: (source: RecitedSource) => number[],
+    sources = [index.arabic, ...transliterations],
+  ): SourceMatches[] =>
+    sources.map((source) => ({
+      editionId: source.editionId,
+      verseIndexes: findVerses(source),
+      listRanges: (text) => listRecitedRanges(text, source.words, query),
+    }));
+  const searchTranslations = (maxMissingWordCount: number): SourceMatches[] =>
+    index.translations.map((source) => searchTranslation(source, query, maxMissingWordCount));
+  return [
+    () => [
+      ...searchRecited((source) => findExactPhrase(source, query), [index.arabic]),
+      ...searchTranslations(0),
+      ...searchRecited((source) => findExactPhrase(source, query), transliterations),
+    ],
+    () => searchRecited((source) => findSimilarPhrase(source, query)),
+    () => searchRecited(({ words }) => findDocuments(words, query)),
+    () => searchRecited(({ phrases }) => findPhraseParts(phrases, query.consonantKey)),
+    // People quote other translations, so one word in three may differ.
+    () => (query.words.length < 3 ? [] : searchTranslations(Math.floor(query.words.length / 3))),
+  ];
+}
+
+/** Returns each verse whose Arabic text, translation or transliteration matches `query`, best first. */
+export function findVerseMatches(index: VerseSearchIndex, query: SearchQuery): VerseMatch[] {
+  const matches = new Map<number, VerseMatch>();
+  for (const runPass of listSearchPasses(index, query)) {
+    for (const { editionId, verseIndexes, listRanges } of runPass()) {
+      verseIndexes.forEach((verseIndex) => {
+        const reference = index.references[verseIndex];
+        if (reference && !matches.has(verseIndex))
+          matches.set(verseIndex, { surah: reference.surah, ayah: reference.ayah, editionId, listRanges });
+      });
+    }
+    if (matches.size > 0) break;
+  }
+  return [...matches.values()];
+}
+
+const loadEnglishIndex = createCachedLoader((reader) => loadVerseSearchIndex('en', reader));
+
+/** Searches the Arabic text, the English translation and the transliteration. */
 export async function searchVerses(query: string, reader: ContentReader): Promise<VerseMatch[]> {
-  return findVerseMatches(query, await loadSearchedTranslation(reader));
-}
-
-function findRanges(text: string, patterns: RegExp[]): TextRange[] {
-  const anyPattern = new RegExp(patterns.map((pattern) => pattern.source).join('|'), 'gi');
-  return [...text.matchAll(anyPattern)].map((match) => ({
-    start: match.index,
-    end: match.index + match[0].length,
-  }));
-}
-
-/**
- * Returns the ordered, disjoint ranges of `match` in the display text or translation. Arabic ranges are whole
- * words, because a style change inside a word breaks its joining on phones.
- */
-export function listMatchRanges(match: VerseMatch): TextRange[] {
-  const { surah, ayah, field, searchedText, patterns } = match;
-  const searchRanges = findRanges(searchedText, patterns);
-  if (field === 'translation') return searchRanges;
-
-  const isWordMatched = findRanges(searchedText, [/[^ ]+/]).map((word) =>
-    searchRanges.some((range) => range.start < word.end && word.start < range.end),
-  );
-  return findRanges(getVerse(surah, ayah).text, [/[^ ]+/])
-    .map(({ start, end }, index) => ({ start, end: isWordMatched[index + 1] ? end + 1 : end }))
-    .filter((_, index) => isWordMatched[index]);
+  const index = await loadEnglishIndex(reader);
+  return findVerseMatches(index, index.parseQuery(query));
 }

@@ -2,9 +2,12 @@ const EASTERN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const BENGALI_DIGITS = /[\u09e6-\u09ef]/g;
 const BENGALI_ZERO = 0x09e6;
 
-/** Combining marks, Quranic annotation signs, tatweel, apostrophes and invisible formatting characters. */
-const IGNORED_CHARACTERS = /[\p{M}\p{Cf}\u0640\u06d6-\u06ed\u02b9-\u02bf'`‘’]/gu;
-const SEPARATORS = /[^\p{L}\p{N}]+/gu;
+/**
+ * Combining marks, Quranic annotation signs, tatweel, apostrophes and invisible formatting characters. The
+ * Bengali anusvara and vowel signs stay: Unicode classes them as marks, but they are letters of the word.
+ */
+const IGNORED_CHARACTERS = /[\p{M}\p{Cf}\u0640\u06d6-\u06ed\u02b9-\u02bf'`‘’](?<![\u0982\u09be-\u09c8])/gu;
+const SEPARATORS = /[^\p{L}\p{M}\p{N}]+/gu;
 
 /** Letters that NFKD does not decompose, with the letter that people type in their place. */
 const LETTER_EQUIVALENTS: Record<string, string> = {
@@ -14,7 +17,13 @@ const LETTER_EQUIVALENTS: Record<string, string> = {
   ة: 'ه',
   ہ: 'ه',
   ھ: 'ه',
+  ۃ: 'ه',
+  ے: 'ي',
+  ں: 'ن',
   ک: 'ك',
+  // The long Bengali vowel signs sound like the short ones.
+  '\u09c0': '\u09bf',
+  '\u09c2': '\u09c1',
   ı: 'i',
   ø: 'o',
   ł: 'l',

@@ -30,9 +30,8 @@ export interface TextRange {
 }
 
 export interface VerseMatch extends VerseReference {
-  field: 'text' | 'translation';
-  /** The search text or the translation of the verse. */
-  searchedText: string;
-  /** What matched, for `listMatchRanges`. */
-  patterns: RegExp[];
+  /** The translation or transliteration that matched, or null for the Arabic text. */
+  editionId: string | null;
+  /** Returns the ordered, disjoint ranges of the matched words in the verse's `text` of that edition. */
+  listRanges: (text: string) => TextRange[];
 }

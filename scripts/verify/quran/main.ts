@@ -5,7 +5,7 @@ import { verifyVerses } from './verify-verses';
 
 async function main(): Promise<void> {
   const failures = [
-    ...verifyVerses(),
+    ...(await verifyVerses()),
     ...(await verifyTranslation()),
     ...(await verifyTafsir()),
     ...(await verifyMushaf()),

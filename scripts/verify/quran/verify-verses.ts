@@ -1,5 +1,6 @@
+import { nodeContentReader } from '@remembrance/content/files/node-content-reader';
 import { VERSE_COUNT } from '@remembrance/content/quran/quran-format';
-import { findVerseMatches } from '@remembrance/content/quran/search-verses';
+import { findVerseMatches, loadVerseSearchIndex, type VerseSearchIndex } from '@remembrance/content/quran/search-verses';
 import { getStandardText, getVerse } from '@remembrance/content/quran/verses';
 import { normalizeSearchText } from '@remembrance/content/text/normalize';
 
@@ -22,22 +23,23 @@ function toLetters(text: string): string {
   return normalizeSearchText(removeLayoutCharacters(text)).replaceAll('ء', '');
 }
 
-const CHECKS: Record<string, (verse: ReferenceVerse) => boolean> = {
+const CHECKS: Record<string, (verse: ReferenceVerse, searchIndex: VerseSearchIndex) => boolean> = {
   'identical-verses': ({ sora, aya_no, aya_text }) =>
     removeLayoutCharacters(getVerse(sora, aya_no).text) === removeLayoutCharacters(aya_text),
   // The two encodings use different code points for their marks.
   'shared-verses-with-identical-letters': ({ sora, aya_no, aya_text }) =>
     toLetters(getStandardText(sora, aya_no)) === toLetters(aya_text),
-  'pasted-verses-found': ({ sora, aya_no, aya_text }) =>
-    findVerseMatches(aya_text, []).some(({ surah, ayah }) => surah === sora && ayah === aya_no),
+  'pasted-verses-found': ({ sora, aya_no, aya_text }, searchIndex) =>
+    findVerseMatches(searchIndex, searchIndex.parseQuery(aya_text)).some(({ surah, ayah }) => surah === sora && ayah === aya_no),
 };
 
-export function verifyVerses(): string[] {
+export async function verifyVerses(): Promise<string[]> {
   const verses = readReferenceJson<ReferenceVerse[]>('quran/hafsData_v18.json');
   if (verses.length !== VERSE_COUNT)
     return [`Expected ${VERSE_COUNT} reference verses, received ${verses.length}`];
+  const searchIndex = await loadVerseSearchIndex('en', nodeContentReader);
   return Object.entries(CHECKS).flatMap(([checkName, isCorrect]) => {
-    const failedVerses = verses.filter((verse) => !isCorrect(verse));
+    const failedVerses = verses.filter((verse) => !isCorrect(verse, searchIndex));
     console.log(`${checkName}: ${verses.length - failedVerses.length}`);
     return failedVerses.map(({ sora, aya_no }) => `${checkName} fails at ${sora}:${aya_no}`);
   });

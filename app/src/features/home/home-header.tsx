@@ -1,5 +1,6 @@
 import { useAtomValue } from 'jotai/react';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,6 +12,7 @@ import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { foreignTimeZoneLabelAtom, hijriTodayAtom, todayAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
 import { displaySettingsAtom } from '../../state/settings/settings';
+import { IconButton } from '../../ui/controls/icon-button';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icons/icon';
 import { Text } from '../../ui/text/text';
@@ -77,6 +79,14 @@ function LocationButton({ cityName }: { cityName: string }): ReactNode {
   );
 }
 
+function SearchButton(): ReactNode {
+  const { t } = useLocale();
+  const navigation = useRootNavigation();
+  return (
+    <IconButton icon={MagnifyingGlassIcon} size={20} color="onArtwork" label={t('search.title')} onPress={() => navigation.navigate('Search')} style={useStyles().searchButton} />
+  );
+}
+
 export function HomeHeader({ schedule }: { schedule: PrayerSchedule | null }): ReactNode {
   const { t, localize } = useLocale();
   const { hasLargeText } = useTheme();
@@ -85,7 +95,10 @@ export function HomeHeader({ schedule }: { schedule: PrayerSchedule | null }): R
     <View style={styles.header}>
       <View style={styles.topRow}>
         <TodayDates />
+<View style={styles.actions}>
         {schedule && <LocationButton cityName={formatLocationName(schedule.location, { t, localize })} />}
+<SearchButton />
+</View>
       </View>
       {schedule ? (
         <NextPrayerCountdown schedule={schedule} />
@@ -119,8 +132,10 @@ const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
   dates: { flexShrink: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
   gregorianRow: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   gregorianDate: { flexShrink: 1 },
+  actions: { maxWidth: hasLargeText ? '100%' : '55%', flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
+  searchButton: { borderRadius: MIN_TARGET_SIZE / 2, backgroundColor: colors.artworkOverlay },
   locationButton: {
-    maxWidth: hasLargeText ? '100%' : '45%',
+    flexShrink: 1,
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

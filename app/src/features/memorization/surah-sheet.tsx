@@ -1,9 +1,8 @@
-import { searchSurahs } from '@remembrance/content/quran/search-surahs';
+import { createSurahIndex, searchSurahs, type SurahIndex } from '@remembrance/content/quran/search/search-surahs';
 import { listSurahs } from '@remembrance/content/quran/surahs';
-import { normalizeSearchText } from '@remembrance/content/text/normalize';
 import type { Surah } from '@remembrance/content/types/quran';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 
 import { parseIntegerInput } from '../../domain/input/parse-number-input';
 import { useLocale } from '../../state/settings/locale';
@@ -20,18 +19,19 @@ interface SurahSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
   onSelect: (surah: number) => void;
 }
 
-function filterSurahs(query: string): readonly Surah[] {
+function filterSurahs(index: SurahIndex, query: string): readonly Surah[] {
   if (query === '') return listSurahs();
   const surahNumber = parseIntegerInput(query);
-  if (surahNumber === null) return searchSurahs(normalizeSearchText(query));
+  if (surahNumber === null) return searchSurahs(index, query);
   return listSurahs().filter(({ number }) => number === surahNumber);
 }
 
 function SurahSearch({ onSelect }: Pick<SurahSheetProps, 'onSelect'>): ReactNode {
-  const { t, localize, formatDigits } = useLocale();
+  const { t, language, localize, formatDigits } = useLocale();
+  const index = useMemo(() => createSurahIndex(language), [language]);
   const [query, setQuery] = useState('');
   const rowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
-  const surahs = filterSurahs(query.trim()).slice(0, rowCount);
+  const surahs = filterSurahs(index, query.trim()).slice(0, rowCount);
   return (
     <>
       <SearchField placeholder={t('memorization.searchSurahs')} value={query} onChangeText={setQuery} />

@@ -4,9 +4,9 @@ import { BookmarkSimpleIcon } from 'phosphor-react-native/src/icons/BookmarkSimp
 import type { ReactNode } from 'react';
 
 import { toggleBookmarkAtom, useIsBookmarked } from '../../state/quran/bookmarks';
+import { formatVerseTitle } from '../../state/quran/format-titles';
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
-import { formatVerseTitle } from './format-verse';
 
 export function BookmarkButton({ verse }: { verse: VerseReference }): ReactNode {
   const locale = useLocale();

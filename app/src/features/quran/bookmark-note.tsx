@@ -3,6 +3,7 @@ import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 import { useState, type ReactNode } from 'react';
 
 import { MAX_BOOKMARK_NOTE_LENGTH, setBookmarkNoteAtom, type Bookmark } from '../../state/quran/bookmarks';
+import { formatVerseTitle } from '../../state/quran/format-titles';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
 import { TextField } from '../../ui/controls/text-field';
@@ -12,7 +13,6 @@ import { Sheet } from '../../ui/sheets/sheet';
 import { Text } from '../../ui/text/text';
 import { createStylesHook } from '../../ui/theme';
 import { BORDER_WIDTH, CARD_PADDING, MIN_TARGET_SIZE } from '../../ui/tokens/layout';
-import { formatVerseTitle } from './format-verse';
 
 /** The note of `bookmark`, which opens its editor. The editor saves however it is closed, so no text is lost. */
 export function BookmarkNote({ bookmark }: { bookmark: Bookmark }): ReactNode {

@@ -11,6 +11,7 @@ import { View } from 'react-native';
 
 import type { QuranRoutes } from '../../routes/quran-routes';
 import { useRootNavigation } from '../../routes/root-routes';
+import { formatSurahDetails, formatVerseTitle } from '../../state/quran/format-titles';
 import { paginationAtom } from '../../state/quran/loaded-mushaf';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
@@ -20,7 +21,6 @@ import { ArabicText } from '../../ui/text/arabic-text';
 import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { BORDER_WIDTH, GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
-import { formatSurahDetails, formatVerseTitle } from './format-verse';
 import { formatQuarter, QuarterMark } from './quarter-mark';
 
 interface IndexRowProps {

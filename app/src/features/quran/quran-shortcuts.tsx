@@ -8,11 +8,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { FRIDAY, getWeekday } from '../../domain/calendar/civil-date';
 import { useRootNavigation } from '../../routes/root-routes';
+import { formatVerseTitle } from '../../state/quran/format-titles';
 import { lastReadVerseAtom } from '../../state/quran/recent-positions';
 import { islamicDayAtom } from '../../state/ramadan/islamic-day';
 import { useLocale } from '../../state/settings/locale';
 import { Chip } from '../../ui/controls/chip';
-import { formatVerseTitle } from './format-verse';
 
 const AL_KAHF = 18;
 const YASIN = 36;

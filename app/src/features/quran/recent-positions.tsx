@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { isSameVerse, toVerseKey } from '../../domain/quran/verse-reference';
 import { useRootNavigation } from '../../routes/root-routes';
+import { formatVerseTitle } from '../../state/quran/format-titles';
 import { paginationAtom } from '../../state/quran/loaded-mushaf';
 import { earlierVersesAtom, lastReadVerseAtom } from '../../state/quran/recent-positions';
 import { useLocale } from '../../state/settings/locale';
 import { Chip } from '../../ui/controls/chip';
-import { formatVerseTitle } from './format-verse';
 import { SurahCard } from './surah-card';
 
 /** The "continue reading" card, with the two earlier positions below it. */

@@ -1,65 +1,49 @@
-import {
-  searchQuran,
-  type QuranSearchResult,
-  type RangeViolation,
-} from '@remembrance/content/quran/search-quran';
-import { SEARCHED_TRANSLATION_ID } from '@remembrance/content/quran/search-verses';
-import { useAtomValue } from 'jotai/react';
+import { searchQuran, type QuranSearchIndex, type QuranSearchResult } from '@remembrance/content/quran/search-quran';
+import { useAtom, useAtomValue } from 'jotai/react';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Locale } from '../../i18n/locale';
-import { getEditionTextAtom } from '../../state/editions/edition-texts';
 import { paginationAtom } from '../../state/quran/loaded-mushaf';
+import { formatRangeViolation } from '../../state/search/format-range-violation';
+import { quranIndexAtom } from '../../state/search/search-indexes';
 import { useLocale } from '../../state/settings/locale';
+import { Banner } from '../../ui/feedback/banner';
 import { EmptyState } from '../../ui/feedback/empty-state';
+import { LoadingIndicator } from '../../ui/feedback/loading-indicator';
 import { ScreenScrollView } from '../../ui/screen/screen';
 import { Text } from '../../ui/text/text';
 import { SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { QuranList, type QuranListItem } from './quran-list';
 
-function formatEmptyMessage(
-  { t, localize }: Locale,
-  violation: RangeViolation | null,
-  pageCount: number,
-): string {
-  if (violation === null) return t('quran.search.emptyMessage');
-  if (violation.kind !== 'ayah') return t(`quran.search.${violation.kind}Range`, { page: pageCount });
-  const { name, verseCount } = violation.surah;
-  return t('quran.search.ayahRange', {
-    name: localize(name),
-    verses: t('quran.verseCount', { count: verseCount }),
-  });
+interface SearchResultsProps {
+  query: string;
+  onClear: () => void;
 }
 
-function toListItems({ surahs, reference, verses }: QuranSearchResult): QuranListItem[] {
+function toListItems({ surahs, passage, verses }: QuranSearchResult): QuranListItem[] {
   return [
     ...surahs.map((surah) => ({ kind: 'surah', surah }) as const),
-    ...(reference ? [{ kind: 'verse', verse: reference } as const] : []),
+    ...passage.map((verse) => ({ kind: 'verse', verse }) as const),
     ...verses.map((match) => ({ kind: 'verse', verse: match, match }) as const),
   ];
 }
 
-export function SearchResults({ query, onClear }: { query: string; onClear: () => void }): ReactNode {
+function LoadedResults({ index, query, onClear }: SearchResultsProps & { index: QuranSearchIndex }): ReactNode {
   const locale = useLocale();
-  const translation = useAtomValue(getEditionTextAtom(SEARCHED_TRANSLATION_ID));
   const pagination = useAtomValue(paginationAtom);
-  const result = useMemo(
-    () => searchQuran(query, translation.value ?? [], pagination),
-    [query, translation, pagination],
-  );
+  const result = useMemo(() => searchQuran(index, index.parseQuery(query), pagination), [index, query, pagination]);
   const items = useMemo(() => toListItems(result), [result]);
 
-  if (items.length === 0 && translation.status === 'loading') return null;
   if (items.length === 0) {
+    const { rangeViolation } = result;
     return (
       <ScreenScrollView>
         <EmptyState
           isCompact
           icon={MagnifyingGlassIcon}
           title={locale.t('quran.search.emptyTitle')}
-          message={formatEmptyMessage(locale, result.rangeViolation, pagination.pageStartIndexes.length)}
+          message={rangeViolation ? formatRangeViolation(locale, rangeViolation) : locale.t('quran.search.emptyMessage')}
           secondaryAction={{ label: locale.t('quran.search.clear'), onPress: onClear }}
         />
       </ScreenScrollView>
@@ -75,6 +59,18 @@ export function SearchResults({ query, onClear }: { query: string; onClear: () =
         </Text>
       }
     />
+  );
+}
+
+export function SearchResults(props: SearchResultsProps): ReactNode {
+  const { t } = useLocale();
+  const [{ status, value: index }, reloadIndex] = useAtom(quranIndexAtom);
+  if (status === 'loaded') return <LoadedResults index={index} {...props} />;
+  if (status === 'loading') return <LoadingIndicator label={t('search.loading')} />;
+  return (
+    <ScreenScrollView>
+      <Banner tone="error" message={t('search.failedTitle')} action={{ label: t('common.retry'), onPress: reloadIndex }} />
+    </ScreenScrollView>
   );
 }
 

@@ -4,11 +4,11 @@ import { useWindowDimensions } from 'react-native';
 
 import { toVerseKey } from '../../domain/quran/verse-reference';
 import { useRootNavigation } from '../../routes/root-routes';
+import { formatVerseTitle } from '../../state/quran/format-titles';
 import { useLocale } from '../../state/settings/locale';
 import { Sheet } from '../../ui/sheets/sheet';
 import { useDeferredAction } from '../../ui/sheets/use-deferred-action';
 import { useTheme } from '../../ui/theme';
-import { formatVerseTitle } from './format-verse';
 import { TafsirActions } from './tafsir-actions';
 import { TafsirChoices } from './tafsir-choices';
 import { TafsirCommentary } from './tafsir-commentary';

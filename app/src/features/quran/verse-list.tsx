@@ -7,12 +7,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ReaderViewProps } from '../../domain/quran/reader-view';
 import { isSameVerse, toVerseKey } from '../../domain/quran/verse-reference';
+import { formatSurahDetails } from '../../state/quran/format-titles';
 import { useLocale } from '../../state/settings/locale';
 import { CONTENT_COLUMN_STYLE } from '../../ui/screen/content-width';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { useTheme } from '../../ui/theme';
 import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
-import { formatSurahDetails } from './format-verse';
 import { findFirstHiddenIndex } from './mushaf/verse-marks';
 import { SurahBanner } from './surah-banner';
 import { SurahCard } from './surah-card';

@@ -1,26 +1,30 @@
-import { listMatchRanges } from '@remembrance/content/quran/search-verses';
+import { getVerseEntry } from '@remembrance/content/editions/edition-text';
+import { getEdition } from '@remembrance/content/editions/editions';
 import { getVerse } from '@remembrance/content/quran/verses';
-import type { TextRange, VerseMatch, VerseReference } from '@remembrance/content/types/quran';
+import type { VerseMatch, VerseReference } from '@remembrance/content/types/quran';
 import { useAtomValue } from 'jotai/react';
 import { Fragment, type ReactNode } from 'react';
 import { Text as NativeText, View } from 'react-native';
 
 import { useRootNavigation } from '../../routes/root-routes';
 import { shownTranslationsAtom } from '../../state/editions/edition-choices';
+import { getEditionTextAtom } from '../../state/editions/edition-texts';
+import { formatVerseTitle } from '../../state/quran/format-titles';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
 import { useCardStyle } from '../../ui/surfaces/card';
 import { ArabicText } from '../../ui/text/arabic-text';
+import { ScriptText } from '../../ui/text/script-text';
 import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { CARD_PADDING, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { BookmarkButton } from './bookmark-button';
-import { formatVerseTitle } from './format-verse';
 import { useJuzAndPage } from './use-juz-and-page';
 import { VerseEditionText } from './verse-edition-text';
 
-function HighlightedText({ text, ranges }: { text: string; ranges: TextRange[] }): ReactNode {
+function HighlightedText({ text, match }: { text: string; match?: VerseMatch }): ReactNode {
   const styles = useStyles();
+  const ranges = match?.listRanges(text) ?? [];
   return (
     <>
       {ranges.map(({ start, end }, index) => (
@@ -34,14 +38,26 @@ function HighlightedText({ text, ranges }: { text: string; ranges: TextRange[] }
   );
 }
 
+/** The translation or transliteration in which `match` was found. */
+function MatchedEditionText({ match, editionId }: { match: VerseMatch; editionId: string }): ReactNode {
+  const editionText = useAtomValue(getEditionTextAtom(editionId)).value;
+  if (editionText === undefined) return null;
+  return (
+    <ScriptText language={getEdition(editionId).language} color="textSecondary" scale={0.94}>
+      <HighlightedText text={getVerseEntry(editionText, match)} match={match} />
+    </ScriptText>
+  );
+}
+
 interface VersePreviewRowProps {
   verse: VerseReference;
   match?: VerseMatch;
   footer?: ReactNode;
+  onOpen?: () => void;
 }
 
 /** A bookmark or search result, which opens the reader at `verse`. */
-export function VersePreviewRow({ verse, match, footer }: VersePreviewRowProps): ReactNode {
+export function VersePreviewRow({ verse, match, footer, onOpen }: VersePreviewRowProps): ReactNode {
   const locale = useLocale();
   const { hasLargeText } = useTheme();
   const styles = useStyles();
@@ -49,11 +65,13 @@ export function VersePreviewRow({ verse, match, footer }: VersePreviewRowProps):
   const navigation = useRootNavigation();
   const [translation] = useAtomValue(shownTranslationsAtom);
   const { surah, ayah } = verse;
-  const listRanges = (field: VerseMatch['field']): TextRange[] =>
-    match?.field === field ? listMatchRanges(match) : [];
+  const openReader = (): void => {
+    navigation.navigate('QuranReader', { surah, ayah });
+    onOpen?.();
+  };
   return (
     <View style={[cardStyle, styles.row]}>
-      <Touchable onPress={() => navigation.navigate('QuranReader', { surah, ayah })} style={styles.verse}>
+      <Touchable onPress={openReader} style={styles.verse}>
         <View>
           <Text weight="medium" color="primary" style={styles.title}>
             {formatVerseTitle(locale, verse)}
@@ -63,12 +81,10 @@ export function VersePreviewRow({ verse, match, footer }: VersePreviewRowProps):
           </Text>
         </View>
         <ArabicText variant="quran" scale={hasLargeText ? 1 : 0.8}>
-          <HighlightedText text={getVerse(surah, ayah).text} ranges={listRanges('text')} />
+          <HighlightedText text={getVerse(surah, ayah).text} match={match?.editionId === null ? match : undefined} />
         </ArabicText>
-        {match?.field === 'translation' ? (
-          <Text direction="ltr" color="textSecondary" scale={0.94}>
-            <HighlightedText text={match.searchedText} ranges={listRanges('translation')} />
-          </Text>
+        {match?.editionId ? (
+<MatchedEditionText match={match} editionId={match.editionId} />
         ) : (
           translation && <VerseEditionText edition={translation} verse={verse} scale={0.94} />
         )}

@@ -66,12 +66,10 @@ export const adhkar: ArabicCatalog<typeof english.adhkar> = {
   search: {
     title: 'البحث في الأذكار',
     placeholder: 'ذكر أو مناسبة',
-    promptTitle: 'ابحث عن أي ذكر',
     promptMessage: 'اكتب بالتشكيل أو من دونه، بالعربية أو بالإنجليزية.',
     emptyTitle: 'لم نجد ذكرًا مطابقًا',
     emptyMessage: 'جرّب كلمات أقل، أو اسم المناسبة.',
     clear: 'مسح البحث',
-    categories: 'الأقسام',
     resultCount_zero: 'لا نتائج',
     resultCount_one: 'نتيجة واحدة',
     resultCount_two: 'نتيجتان',

@@ -15,6 +15,7 @@ import * as prayer from './prayer';
 import * as quran from './quran';
 import * as ramadan from './ramadan';
 import * as recitation from './recitation';
+import * as search from './search';
 import * as settings from './settings';
 import * as widgets from './widgets';
 
@@ -35,6 +36,7 @@ export const arabicCatalog: ArabicCatalog<typeof englishCatalog> = {
   ...quran,
   ...ramadan,
   ...recitation,
+  ...search,
   ...settings,
   ...widgets,
 };

@@ -59,12 +59,10 @@ export const adhkar = {
   search: {
     title: 'Search adhkar',
     placeholder: 'Word or topic',
-    promptTitle: 'Find any dhikr',
     promptMessage: 'Type in English or Arabic, with or without vowel marks.',
     emptyTitle: 'No dhikr matches',
     emptyMessage: 'Try fewer words, or the name of the occasion.',
     clear: 'Clear search',
-    categories: 'Categories',
     resultCount_one: '{{count}} result',
     resultCount_other: '{{count}} results',
   },

@@ -13,6 +13,7 @@ import * as prayer from './prayer';
 import * as quran from './quran';
 import * as ramadan from './ramadan';
 import * as recitation from './recitation';
+import * as search from './search';
 import * as settings from './settings';
 import * as widgets from './widgets';
 
@@ -33,6 +34,7 @@ export const englishCatalog = {
   ...quran,
   ...ramadan,
   ...recitation,
+  ...search,
   ...settings,
   ...widgets,
 };

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { AddDhikrScreen, EditDhikrScreen } from '../../features/adhkar/editing/dhikr-form-screens';
 import { OrderScreen } from '../../features/adhkar/editing/order-screen';
 import { RuqyahScreen } from '../../features/adhkar/list/ruqyah-screen';
-import { SearchScreen } from '../../features/adhkar/list/search-screen';
 import { MissingTargetScreen } from '../../features/adhkar/missing-target-screen';
 import { ReaderScreen } from '../../features/adhkar/reader/reader-screen';
 import { ReaderPlaybackBar } from '../../features/recitation/reader-playback-bar';
@@ -45,7 +44,6 @@ export const ADHKAR_SCREENS: ScreenDefinitions<AdhkarRoutes> = {
     link: 'adhkar/:categoryId',
     options: { fullScreenGestureEnabled: false },
   },
-  AdhkarSearch: { getComponent: () => SearchScreen, link: 'adhkar/search' },
   AdhkarOrder: { getComponent: () => OrderRoute },
   DhikrForm: { getComponent: () => DhikrFormRoute },
   Ruqyah: { getComponent: () => RuqyahScreen, link: 'ruqyah' },

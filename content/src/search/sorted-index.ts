@@ -19,6 +19,15 @@ const MIN_CHARACTER = '\u0000';
 const MAX_CHARACTER = '\uffff';
 /** The letters of one alphabet differ only in these bits of their code. */
 const ALPHABET_MASK = 0xff;
+/** A shorter key is one error from too many others. */
+const MIN_CORRECTED_LENGTH = 4;
+
+export function createSortedIndex<Value>(entries: [key: string, value: Value][]): SortedIndex<Value> {
+  const sortedEntries = [...entries].sort(
+    (first, second) => Number(first[0] > second[0]) - Number(first[0] < second[0]),
+  );
+  return { keys: sortedEntries.map(([key]) => key), values: sortedEntries.map(([, value]) => value) };
+}
 
 /** Returns the first index from `start` to `end` whose key is not less than `key`. */
 function findLowerBound(keys: string[], key: string, start: number, end: number): number {
@@ -85,4 +94,20 @@ export function findCorrectedRanges(keys: string[], key: string): PrefixRange[] 
     bounds = findPrefixRange(keys, head + letter, bounds);
   }
   return ranges.filter(({ start, end }) => start < end);
+}
+
+export function listExactValues<Value>({ keys, values }: SortedIndex<Value>, key: string): Value[] {
+  const { start, exactEnd } = findPrefixRange(keys, key);
+  return values.slice(start, exactEnd);
+}
+
+export function listPrefixValues<Value>({ keys, values }: SortedIndex<Value>, prefix: string): Value[] {
+  const { start, end } = findPrefixRange(keys, prefix);
+  return values.slice(start, end);
+}
+
+/** Returns the values whose key is one typing error from `key`. */
+export function listCorrectedValues<Value>({ keys, values }: SortedIndex<Value>, key: string): Value[] {
+  if (key.length < MIN_CORRECTED_LENGTH) return [];
+  return findCorrectedRanges(keys, key).flatMap(({ start, exactEnd }) => values.slice(start, exactEnd));
 }

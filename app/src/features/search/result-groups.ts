@@ -1,0 +1,39 @@
+import type { VerseMatch, VerseReference } from '@remembrance/content/types/quran';
+
+import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
+import type { SearchTarget } from '../../state/search/recent-results';
+import type { SearchResult } from '../../state/search/search';
+
+const GROUP_NAMES = ['screens', 'categories', 'adhkar', 'surahs', 'verses'] as const;
+
+export type GroupName = (typeof GROUP_NAMES)[number];
+
+export type ResultEntry =
+  | { kind: 'row'; target: SearchTarget; subtitle?: string }
+  | { kind: 'dhikr'; dhikr: ResolvedDhikr }
+  | { kind: 'verse'; verse: VerseReference; match?: VerseMatch };
+
+export interface ResultGroup {
+  name: GroupName;
+  entries: ResultEntry[];
+}
+
+/** Returns the groups that have a result. The surah or passage that the query names comes first. */
+export function listResultGroups({ screens = [], categories, adhkar, quran }: SearchResult): ResultGroup[] {
+  const { surahs = [], passage = [], verses = [], isDirectMatch = false, rangeViolation = null } = quran ?? {};
+  if (rangeViolation) return [];
+  const entries: Record<GroupName, ResultEntry[]> = {
+    screens: screens.map(({ name, term }) => ({ kind: 'row', target: { kind: 'screen', name }, subtitle: term })),
+    categories: categories.map((id) => ({ kind: 'row', target: { kind: 'category', id } })),
+    adhkar: adhkar.map((dhikr) => ({ kind: 'dhikr', dhikr })),
+    surahs: surahs.map(({ number }) => ({ kind: 'row', target: { kind: 'surah', surah: number } })),
+    verses: [
+      ...passage.map((verse) => ({ kind: 'verse', verse }) as const),
+      ...verses.map((match) => ({ kind: 'verse', verse: match, match }) as const),
+    ],
+  };
+  const leadingNames: GroupName[] = isDirectMatch ? [passage.length > 0 ? 'verses' : 'surahs'] : [];
+  return [...new Set([...leadingNames, ...GROUP_NAMES])]
+    .map((name) => ({ name, entries: entries[name] }))
+    .filter((group) => group.entries.length > 0);
+}

@@ -1,0 +1,46 @@
+import { listSearchedLanguages } from '@remembrance/content/search/language-rules';
+import { findDocuments } from '@remembrance/content/search/match-words';
+import type { SearchQuery } from '@remembrance/content/search/search-query';
+import { createWordIndex, type SearchField } from '@remembrance/content/search/word-index';
+import { atom } from 'jotai/vanilla';
+
+import { createLocale, type Locale } from '../../i18n/locale';
+import { localeAtom } from '../settings/locale';
+import { SCREEN_NAMES, SCREEN_TITLE_KEYS, type ScreenName } from './searched-screens';
+
+const FIELD_WEIGHTS = { title: 100, term: 80, context: 50, action: 10 };
+const TERM_SEPARATOR = /[,،]\s*/;
+
+export interface ScreenMatch {
+  name: ScreenName;
+  /** The setting or subject of the screen that matched. */
+  term?: string;
+}
+
+/** Returns a document for each title and each term. A term is shown only in the interface language. */
+function listDocuments({ t }: Locale, showsTerms: boolean): { match: ScreenMatch; fields: SearchField[] }[] {
+  const actionField = { text: t('search.actionTerms'), weight: FIELD_WEIGHTS.action };
+  return SCREEN_NAMES.flatMap((name) => {
+    const title = t(SCREEN_TITLE_KEYS[name]);
+    const termDocuments = t(`search.screenTerms.${name}`)
+      .split(TERM_SEPARATOR)
+      .map((term) => ({
+        match: showsTerms ? { name, term } : { name },
+        fields: [{ text: term, weight: FIELD_WEIGHTS.term }, { text: title, weight: FIELD_WEIGHTS.context }, actionField],
+      }));
+    return [{ match: { name }, fields: [{ text: title, weight: FIELD_WEIGHTS.title }, actionField] }, ...termDocuments];
+  });
+}
+
+export const screenSearchAtom = atom((get) => {
+  const locale = get(localeAtom);
+  const documents = listSearchedLanguages(locale.language).flatMap((language) =>
+    language === locale.language ? listDocuments(locale, true) : listDocuments(createLocale({ language }), false),
+  );
+  const wordIndex = createWordIndex(documents.map(({ fields }) => fields), locale.language);
+  const findScreens = (query: SearchQuery): ScreenMatch[] =>
+    findDocuments(wordIndex, query)
+      .flatMap((index) => documents[index]?.match ?? [])
+      .filter((match, index, matches) => matches.findIndex(({ name }) => name === match.name) === index);
+  return { wordIndex, findScreens };
+});

@@ -1,0 +1,85 @@
+import { searchQuran, type QuranSearchResult } from '@remembrance/content/quran/search-quran';
+import { createQueryParser } from '@remembrance/content/search/search-query';
+import { normalizeSearchText } from '@remembrance/content/text/normalize';
+import { atom, type Getter } from 'jotai/vanilla';
+
+import type { CategoryId } from '../../domain/adhkar/categories';
+import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
+import { isSameVerse } from '../../domain/quran/verse-reference';
+import type { Resource, ResourceAtom } from '../core/resource-atom';
+import { paginationAtom } from '../quran/loaded-mushaf';
+import { languageAtom, localeAtom } from '../settings/locale';
+import { createAdhkarSearch } from './adhkar-search';
+import { screenSearchAtom, type ScreenMatch } from './screen-search';
+import { adhkarIndexAtom, quranIndexAtom } from './search-indexes';
+import { listTopicVerses, TOPIC_IDS, type TopicId } from './topics';
+
+export type SearchScope = 'all' | 'adhkar';
+
+/** The scope 'adhkar' has no `screens` or `quran`. */
+export interface SearchResult {
+  categories: CategoryId[];
+  adhkar: ResolvedDhikr[];
+  screens?: ScreenMatch[];
+  quran?: QuranSearchResult;
+}
+
+export type SearchFunction = (input: string) => SearchResult;
+
+const topicIdsByLabelAtom = atom((get) => {
+  const { t } = get(localeAtom);
+  return new Map(TOPIC_IDS.map((id) => [normalizeSearchText(t(`search.topics.${id}`)), id]));
+});
+
+function addTopicVerses(result: QuranSearchResult, topicId: TopicId): QuranSearchResult {
+  const passage = listTopicVerses(topicId);
+  const verses = result.verses.filter((match) => !passage.some((verse) => isSameVerse(verse, match)));
+  return { ...result, surahs: [], passage, verses, isDirectMatch: false };
+}
+
+function getAdhkarSearch(get: Getter): Resource<SearchFunction> {
+  const adhkarIndex = get(adhkarIndexAtom);
+  if (adhkarIndex.status !== 'loaded') return adhkarIndex;
+  const topicIds = get(topicIdsByLabelAtom);
+  const { wordIndexes, findCategories, findAdhkar } = createAdhkarSearch(get, adhkarIndex.value);
+  const parseQuery = createQueryParser(get(languageAtom), wordIndexes);
+  const search: SearchFunction = (input) => {
+    const query = parseQuery(topicIds.get(normalizeSearchText(input)) ?? input);
+    return { categories: findCategories(query), adhkar: findAdhkar(query) };
+  };
+  return { status: 'loaded', value: search };
+}
+
+function getFullSearch(get: Getter): Resource<SearchFunction> {
+  const adhkarIndex = get(adhkarIndexAtom);
+  const quranIndex = get(quranIndexAtom);
+  if (adhkarIndex.status !== 'loaded') return adhkarIndex;
+  if (quranIndex.status !== 'loaded') return quranIndex;
+  const topicIds = get(topicIdsByLabelAtom);
+  const pagination = get(paginationAtom);
+  const { wordIndexes, findCategories, findAdhkar } = createAdhkarSearch(get, adhkarIndex.value);
+  const { wordIndex, findScreens } = get(screenSearchAtom);
+  const parseQuery = createQueryParser(get(languageAtom), [...wordIndexes, ...quranIndex.value.wordIndexes, wordIndex]);
+  const search: SearchFunction = (input) => {
+    const query = parseQuery(input);
+    const topicId = topicIds.get(normalizeSearchText(query.input));
+    const adhkarQuery = topicId ? parseQuery(topicId) : query;
+    const quran = searchQuran(quranIndex.value, query, pagination);
+    return {
+      categories: findCategories(adhkarQuery),
+      adhkar: findAdhkar(adhkarQuery),
+      screens: findScreens(query),
+      quran: topicId ? addTopicVerses(quran, topicId) : quran,
+    };
+  };
+  return { status: 'loaded', value: search };
+}
+
+/** Reading an atom loads the indexes of its scope. */
+export const SEARCH_ATOMS: Record<SearchScope, ResourceAtom<SearchFunction>> = {
+  adhkar: atom(getAdhkarSearch, (_get, set) => set(adhkarIndexAtom)),
+  all: atom(getFullSearch, (_get, set) => {
+    set(adhkarIndexAtom);
+    set(quranIndexAtom);
+  }),
+};

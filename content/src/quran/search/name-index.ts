@@ -1,0 +1,37 @@
+import { splitWords } from '../../search/language-rules';
+import { createSortedIndex, listCorrectedValues, listExactValues, type SortedIndex } from '../../search/sorted-index';
+import { toConsonantKey, toNameKey } from '../../search/spelling';
+import { classifyWords } from './reference-words';
+
+/** The Arabic article, also as each language writes it before a sun letter: "ash", "asy", "ach". */
+const ARTICLE = /^(?:(?:[aeu]l|[ae](?:[cdstz]h|sy|dz|ts|[dnrstz])|আ[লনরসতদযশ]) |ال(?=..))/;
+
+/** Finds a value by an Arabic name in any spelling. */
+export interface NameIndex<Value> {
+  names: SortedIndex<Value>;
+  consonants: SortedIndex<Value>;
+}
+
+/** Returns the keys of `normalizedName` with and without its article. */
+export function listNameKeys(normalizedName: string): string[] {
+  return [...new Set([normalizedName, normalizedName.replace(ARTICLE, '')])].map(toNameKey).filter(Boolean);
+}
+
+/** Labels such as "verse" are left out of a name, as they are left out of a query. */
+export function createNameIndex<Value>(entries: [names: string[], value: Value][]): NameIndex<Value> {
+  const keyEntries = entries.flatMap(([names, value]) => {
+    const keys = names.flatMap((name) => listNameKeys(classifyWords(splitWords(name)).name));
+    return [...new Set(keys)].map((key): [string, Value] => [key, value]);
+  });
+  return {
+    names: createSortedIndex(keyEntries),
+    consonants: createSortedIndex(keyEntries.map(([key, value]) => [toConsonantKey(key), value])),
+  };
+}
+
+/** Returns the values whose name differs from one of `keys` in one vowel, then in its vowels, then in one letter. */
+export function findSimilarNames<Value>({ names, consonants }: NameIndex<Value>, keys: string[]): Value[] {
+  const consonantMatches = keys.flatMap((key) => listExactValues(consonants, toConsonantKey(key)));
+  const corrections = keys.flatMap((key) => listCorrectedValues(names, key));
+  return [...corrections.filter((value) => consonantMatches.includes(value)), ...consonantMatches, ...corrections];
+}

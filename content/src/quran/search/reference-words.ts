@@ -1,0 +1,70 @@
+import { splitWords } from '../../search/language-rules';
+
+/** The words of the interface languages that surround a name or number in a reference. */
+const LABEL_WORDS = {
+  surah:
+    'surah sura surat soorah soora sorah sourate sourat soura sure suresi suratul suratun suratur suratus suratut ' +
+    'suratu suratal chapter سورة السورة سورت সূরা',
+  verse:
+    'verse verses verset versets v ayah ayahs aya ayat ayats ayatul ayatal ayet ayeti ayetel ayetleri ' +
+    'آية الآية آيات الآيات آيت আয়াত আয়াতুল',
+  juz: 'juz juzz juzu juzuk jus djouz jouz cüz para parah sipara جزء الجزء جز پارہ سپارہ পারা',
+  hizb: 'hizb hizib hizip حزب الحزب হিযব',
+  page: 'page pg p halaman hal muka sayfa صفحة الصفحة পৃষ্ঠা',
+  first: 'first beginning premiers ilk pertama awal أول أوائل فواتح بداية پہلی প্রথম',
+  last: 'last end ending derniers dernier son terakhir akhir آخر الأخير أواخر خواتيم خواتم نهاية آخری শেষ',
+  other: 'q qs quran no number of the from de du la e i th st nd rd sharif shareef şerif من رقم کی نمبر شریف',
+};
+
+export type Label = keyof typeof LABEL_WORDS;
+
+/** A compound number is the sum of its words: "الثاني عشر" is 12. */
+const NUMBER_WORDS = {
+  1: 'one الأول الحادي',
+  2: 'two deux iki الثاني آيتين آيتان دو দুই',
+  3: 'three trois tiga üç الثالث ثلاث তিন',
+  4: 'four الرابع',
+  5: 'five الخامس',
+  6: 'السادس',
+  7: 'السابع',
+  8: 'الثامن',
+  9: 'التاسع',
+  10: 'ten dix sepuluh العاشر عشر دس দশ',
+  20: 'العشرون العشرين والعشرون والعشرين',
+  30: 'thirty الثلاثون الثلاثين',
+};
+
+function invertWordLists(wordLists: Record<string, string>): Map<string, string> {
+  return new Map(Object.entries(wordLists).flatMap(([key, text]) => splitWords(text).map((word) => [word, key])));
+}
+
+const LABELS_BY_WORD = invertWordLists(LABEL_WORDS);
+const NUMBERS_BY_WORD = invertWordLists(NUMBER_WORDS);
+
+export interface ReferenceWords {
+  hasLabel: (label: Label) => boolean;
+  numbers: number[];
+  /** The remaining words. */
+  name: string;
+}
+
+/** Divides "surah al kahf verse 10" into its labels, the name "al kahf" and the number 10. */
+export function classifyWords(normalizedWords: string[]): ReferenceWords {
+  // A number can touch a word, as in "juz30".
+  const words = normalizedWords.join(' ').match(/\d+|[^\d ]+/g) ?? [];
+  const labels = words.flatMap((word) => LABELS_BY_WORD.get(word) ?? []);
+  const numbers: number[] = [];
+  const nameWords: string[] = [];
+  let spelledNumber = 0;
+  // Alone or after "surah", a number word can be a name: তিন is "three" and At-Tin.
+  const hasNumberWords = labels.some((label) => label !== 'surah' && label !== 'other');
+  for (const word of words) {
+    if (/^\d/.test(word)) numbers.push(Number(word));
+    else if (hasNumberWords && NUMBERS_BY_WORD.has(word)) spelledNumber += Number(NUMBERS_BY_WORD.get(word));
+    else if (!LABELS_BY_WORD.has(word)) nameWords.push(word);
+  }
+  if (spelledNumber > 0) numbers.push(spelledNumber);
+  // The Turkish name "Şûrâ" is also a label.
+  const name = labels.length === words.length ? (words[0] ?? '') : nameWords.join(' ');
+  return { hasLabel: (label) => labels.includes(label), numbers, name };
+}

@@ -1,0 +1,63 @@
+import { findDocuments } from '../../search/match-words';
+import { createQueryParser, type QueryParser, type SearchQuery } from '../../search/search-query';
+import { listExactValues, listPrefixValues } from '../../search/sorted-index';
+import { createWordIndex, type WordIndex } from '../../search/word-index';
+import { localizeText } from '../../text/localize-text';
+import type { Language } from '../../types/language';
+import type { Surah } from '../../types/quran';
+import { getSurah, listSurahs } from '../surahs';
+import { createNameIndex, findSimilarNames, listNameKeys, type NameIndex } from './name-index';
+import { classifyWords } from './reference-words';
+import { SURAH_ALIASES } from './surah-aliases';
+
+export interface SurahIndex extends NameIndex<Surah> {
+  meanings: WordIndex;
+  parseQuery: QueryParser;
+}
+
+function listNames({ number, name }: Surah, language: Language): string[] {
+  // Turkish and South Asian spellings have s for the letter tha: "Kausar".
+  const names = [name.en, name.en.replaceAll('th', 's'), name.ar, localizeText(name, language)];
+  return [...new Set(names), ...(SURAH_ALIASES[number] ?? [])];
+}
+
+export function createSurahIndex(language: Language): SurahIndex {
+  const meaningDocuments = listSurahs().map(({ meaning }) => [
+    { text: `${meaning} ${localizeText({ en: meaning }, language)}`, weight: 1 },
+  ]);
+  const meanings = createWordIndex(meaningDocuments, language);
+  return {
+    ...createNameIndex(listSurahs().map((surah) => [listNames(surah, language), surah])),
+    meanings,
+    parseQuery: createQueryParser(language, [meanings]),
+  };
+}
+
+export interface SurahMatches {
+  surahs: Surah[];
+  /** The first surah has the whole name, in some spelling. */
+  isWholeName: boolean;
+}
+
+/** Returns the surahs named `normalizedName`, then those whose name starts with it, then those with a similar name. */
+export function findSurahsByName(index: SurahIndex, normalizedName: string, includesSimilar: boolean): SurahMatches {
+  const keys = listNameKeys(normalizedName);
+  const exactMatches = keys.flatMap((key) => listExactValues(index.names, key));
+  const prefixMatches = keys.flatMap((key) => listPrefixValues(index.names, key));
+  const similarMatches = includesSimilar && exactMatches.length === 0 ? findSimilarNames(index, keys) : [];
+  return {
+    surahs: [...new Set([...exactMatches, ...prefixMatches, ...similarMatches])],
+    isWholeName: exactMatches.length > 0,
+  };
+}
+
+export function findSurahsByMeaning({ meanings }: SurahIndex, query: SearchQuery): Surah[] {
+  return findDocuments(meanings, query).map((surahIndex) => getSurah(surahIndex + 1));
+}
+
+/** Searches only names and their meanings, which needs no file. */
+export function searchSurahs(index: SurahIndex, input: string): Surah[] {
+  const query = index.parseQuery(input);
+  const { surahs } = findSurahsByName(index, classifyWords(query.allWords).name, true);
+  return [...new Set([...surahs, ...findSurahsByMeaning(index, query)])];
+}

@@ -1,0 +1,39 @@
+import { listEditions } from '../editions/editions';
+import type { Edition } from '../types/edition';
+import type { Language } from '../types/language';
+import { listSearchedLanguages } from './language-rules';
+import type { PhraseIndex } from './phrase-index';
+import type { WordIndex } from './word-index';
+
+/** The Arabic text of the Quran, or its transliteration. A document is a verse. */
+export interface RecitedTextIndex {
+  words: WordIndex;
+  phrases: PhraseIndex;
+}
+
+/** The part of the adhkar index that all languages share. A document is an element of `entries`. */
+export interface AdhkarPhraseFile {
+  entries: { id: string; wordingId: string }[];
+  phrases: PhraseIndex;
+}
+
+export const ARABIC_INDEX_FILE_ID = 'search/quran.json';
+export const ADHKAR_PHRASE_FILE_ID = 'search/adhkar.json';
+
+/** The file has a `WordIndex` for a translation, and a `RecitedTextIndex` for the transliteration. */
+export function getEditionIndexFileId(editionId: string): string {
+  return `search/quran-${editionId}.json`;
+}
+
+/** The file has a `WordIndex`. */
+export function getAdhkarWordFileId(language: Language): string {
+  return `search/adhkar-${language}.json`;
+}
+
+/** Returns the bundled translations that are searched in an interface `language`, its own first. */
+export function listSearchedTranslations(language: Language): Edition[] {
+  const bundledEditions = listEditions('translation').filter(({ delivery }) => delivery === 'bundled');
+  return listSearchedLanguages(language).flatMap((code) =>
+    bundledEditions.filter((edition) => edition.language.code === code),
+  );
+}

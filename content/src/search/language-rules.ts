@@ -1,0 +1,109 @@
+import { normalizeSearchText } from '../text/normalize';
+import type { Language } from '../types/language';
+
+/** The patterns apply to normalized words. */
+interface LanguageRules {
+  /** Words that do not narrow a search, separated by spaces. */
+  fillerWords: string;
+  prefix?: RegExp;
+  /** A prefix that is often a root letter too. It is removed from indexed words, never from a query. */
+  ambiguousPrefix?: RegExp;
+  removeSuffix: (word: string) => string;
+}
+
+const LANGUAGE_RULES: Record<Language, LanguageRules> = {
+  en: {
+    fillerWords:
+      'dua duas duaa doa dhikr zikr zikir adhkar azkar athkar supplication supplications invocation ' +
+      'a an the of for to in into on at by with from about against and or when while during upon if what ' +
+      'which how is are am be do does should can i im me my we our you your it its this that some someone ' +
+      'something say said recite read get getting feel feeling having verse verses surah',
+    removeSuffix: (word) =>
+      word.replace(
+        /(?<=...)(?:(?<=(.))\1)?(?:i?ness|(?<!even)ings?|ie[sd]|ed|(?<=....)(?:es?|y|ly|ful)|(?<!s)s)$/,
+        '',
+      ),
+  },
+  ar: {
+    fillerWords:
+      'دعاء الدعاء دعا أدعية الأدعية ذكر الذكر أذكار الأذكار ما ماذا يقال يقول يقوله أقول نقول عند عندما ' +
+      'حين أثناء وقت إذا في من إلى على عن مع أو و يا لمن سورة',
+    prefix: /^(?:[وف]?[بك]?ال(?!له)|[وف]?لل)(?=..)/,
+    ambiguousPrefix: /^(?:يا|[وف][بكلس]|[وفبكلس])(?=...)/,
+    removeSuffix: (word) =>
+      word.replace(/(?<=..)ت(?:ه|ها|هم|ك|كم|ي|نا)?$/, 'ه').replace(/(?<=...)(?:ون|ين|ها|هم|كم|ي|ا)$/, ''),
+  },
+  id: {
+    fillerWords: 'dzikir bacaan untuk ketika saat waktu agar supaya yang dan atau di ke dari pada mau akan hendak saya tentang',
+    prefix: /^(?:ber|ter|per|me[mn]?|di|ke)(?=....)/,
+    removeSuffix: (word) => word.replace(/(?<=....)(?:k?an|nya|lah|[km]u)$/, ''),
+  },
+  ur: {
+    fillerWords: 'دعائیں کی کا کے کو سے میں پر اور یا لیے لئے ہے ہیں کیا جب پڑھنے والی ہونے کرنے سورت',
+    removeSuffix: (word) => word.replace(/(?<=..)(?:[نت][اي])$|(?<=...)(?:ون|ين|ي)$/, ''),
+  },
+  tr: {
+    fillerWords: 'duası dualar duaları zikri zikirler zikirleri için ile ve veya bir bu ne nasıl okunacak okunan okunur karşı hakkında suresi',
+    removeSuffix: (word) =>
+      word.replace(/(?<=...)(?:l[ae]r[i]?|[dt][ae]n?|n?[iu]n|s?[iu]|y?[ae]|[aeiu]?rken|m[ae]k)$/, ''),
+  },
+  fr: {
+    fillerWords: 'doua douaa douas invocations le la les un une de du des au aux à en pour contre quand lors lorsque dans sur et ou que qui se je mon ma mes dire sourate verset',
+    removeSuffix: (word) => word.replace(/(?<=....)(?:ant|[ei]r|ee?s?|ies?|[sx])$/, ''),
+  },
+  bn: {
+    fillerWords: 'দোয়া দোআ দুআ দুয়া জিকির যিকির আমল জন্য সময় এবং ও বা এর কি থেকে পড়ার করার আমার সূরা',
+    removeSuffix: (word) => word.replace(/(?<=..)(?:যের|দের|ের|কে|তে|র|ে)$/, ''),
+  },
+  ms: {
+    fillerWords: 'bacaan untuk ketika semasa apabila bila waktu agar supaya yang dan atau di ke dari daripada pada hendak nak saya tentang',
+    prefix: /^(?:ber|ter|per|me[mn]?|di|ke)(?=....)/,
+    removeSuffix: (word) => word.replace(/(?<=....)(?:k?an|nya|lah|[km]u)$/, ''),
+  },
+};
+
+/** A French article or pronoun before an apostrophe, as in "l’eau". */
+const ELISION = /(^|\s)(?:[cdjlmnst]|qu)['’]/gi;
+
+/** Returns the normalized words of `text`. */
+export function splitWords(text: string): string[] {
+  const normalizedText = normalizeSearchText(text.replace(ELISION, '$1'));
+  return normalizedText === '' ? [] : normalizedText.split(' ');
+}
+
+/** English and Arabic are searched in every interface language. */
+export function listSearchedLanguages(language: Language): Language[] {
+  return [...new Set<Language>([language, 'en', 'ar'])];
+}
+
+export interface WordAnalyzer {
+  fillerWords: Set<string>;
+  /** Returns the forms of `word` without its affixes, other than `word` itself. */
+  listStems: (word: string) => string[];
+  /** Returns `word` and every stem under which it is indexed. */
+  listIndexKeys: (word: string) => string[];
+}
+
+export function createWordAnalyzer(language: Language): WordAnalyzer {
+  const ruleSets = listSearchedLanguages(language).map((code) => LANGUAGE_RULES[code]);
+  const listStems = (word: string): string[] => {
+    const stems = new Set<string>();
+    for (const { prefix, removeSuffix } of ruleSets) {
+      stems.add(removeSuffix(word));
+      if (prefix?.test(word)) stems.add(removeSuffix(word.replace(prefix, '')));
+    }
+    stems.delete(word);
+    return [...stems];
+  };
+  return {
+    fillerWords: new Set(ruleSets.flatMap(({ fillerWords }) => splitWords(fillerWords))),
+    listStems,
+    listIndexKeys: (word) => {
+      // Of a prefix with two letters, the second can be the root letter.
+      const shortForms = ruleSets.flatMap(({ ambiguousPrefix }) =>
+        ambiguousPrefix?.test(word) ? [word.slice(1), word.replace(ambiguousPrefix, '')] : [],
+      );
+      return [...new Set([word, ...shortForms].flatMap((form) => [form, ...listStems(form)]))];
+    },
+  };
+}

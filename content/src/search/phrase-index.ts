@@ -1,0 +1,70 @@
+import { normalizeSearchText } from '../text/normalize';
+import type { SearchQuery } from './search-query';
+import { toConsonantKey, toSoundKey } from './spelling';
+
+const TRIGRAM_LENGTH = 3;
+
+// A shorter key occurs by chance across word boundaries.
+const MIN_SOUND_KEY_LENGTH = 6;
+const MIN_CONSONANT_KEY_LENGTH = 5;
+const MIN_PART_LENGTH = 7;
+
+/** Finds recited words, in Arabic or transliterated, however they are divided. It is plain JSON. */
+export interface PhraseIndex {
+  soundKeys: string[];
+  consonantKeys: string[];
+  /** For each three consecutive consonants, the indexes of their documents as character codes. */
+  postings: Record<string, string>;
+}
+
+function listTrigrams(key: string): string[] {
+  const trigrams = [];
+  for (let end = TRIGRAM_LENGTH; end <= key.length; end++) trigrams.push(key.slice(end - TRIGRAM_LENGTH, end));
+  return trigrams;
+}
+
+export function createPhraseIndex(texts: readonly string[]): PhraseIndex {
+  const soundKeys = texts.map((text) => toSoundKey(normalizeSearchText(text)));
+  const consonantKeys = soundKeys.map(toConsonantKey);
+  const postings: PhraseIndex['postings'] = {};
+  consonantKeys.forEach((key, documentIndex) => {
+    for (const trigram of new Set(listTrigrams(key)))
+      postings[trigram] = (postings[trigram] ?? '') + String.fromCharCode(documentIndex);
+  });
+  return { soundKeys, consonantKeys, postings };
+}
+
+/** Returns the documents whose entry of `keys` contains `key`, among those with the rarest trigram of `consonantKey`. */
+function findSubstring({ postings }: PhraseIndex, consonantKey: string, keys: string[], key: string): number[] {
+  if (consonantKey.length < TRIGRAM_LENGTH) return [];
+  const candidates = listTrigrams(consonantKey)
+    .map((trigram) => postings[trigram] ?? '')
+    .reduce((shortest, current) => (current.length < shortest.length ? current : shortest));
+  const documentIndexes = [];
+  for (let offset = 0; offset < candidates.length; offset++) {
+    const documentIndex = candidates.charCodeAt(offset);
+    if (keys[documentIndex]?.includes(key)) documentIndexes.push(documentIndex);
+  }
+  return documentIndexes;
+}
+
+/** Returns the documents that have the consonants and vowels of `query`. */
+export function findPhrase(index: PhraseIndex, { soundKey, consonantKey }: SearchQuery): number[] {
+  return soundKey.length < MIN_SOUND_KEY_LENGTH ? [] : findSubstring(index, consonantKey, index.soundKeys, soundKey);
+}
+
+/** Returns the documents that contain `consonantKey`, with any vowels. */
+export function findConsonants(index: PhraseIndex, consonantKey: string): number[] {
+  if (consonantKey.length < MIN_CONSONANT_KEY_LENGTH) return [];
+  return findSubstring(index, consonantKey, index.consonantKeys, consonantKey);
+}
+
+/** Halves `consonantKey` until a part matches: for a long phrase with an error, or one that spans documents. */
+export function findPhraseParts(index: PhraseIndex, consonantKey: string): number[] {
+  const middle = Math.floor(consonantKey.length / 2);
+  if (middle < MIN_PART_LENGTH) return [];
+  return [consonantKey.slice(0, middle), consonantKey.slice(middle)].flatMap((part) => {
+    const documentIndexes = findConsonants(index, part);
+    return documentIndexes.length > 0 ? documentIndexes : findPhraseParts(index, part);
+  });
+}

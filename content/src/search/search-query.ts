@@ -1,0 +1,57 @@
+import type { Language } from '../types/language';
+import { createWordAnalyzer, splitWords } from './language-rules';
+import { findPrefixRange, listExactValues, type SortedIndex } from './sorted-index';
+import { toConsonantKey, toNameKey } from './spelling';
+
+/** The longest verse has about 1,200 characters in Arabic and 1,400 in English. */
+const MAX_QUERY_LENGTH = 2000;
+/** Later words count only as part of the phrase. */
+const MAX_WORD_COUNT = 12;
+
+/** In a text, the next word can absorb the last n or l of a phrase. */
+const OPEN_ENDING = /[nl]$(?<= .*)/;
+
+export interface QueryWord {
+  text: string;
+  stems: string[];
+  /** No searched text has the word, so it may have a typing error. */
+  isUnknown: boolean;
+}
+
+export interface SearchQuery {
+  /** As typed. */
+  input: string;
+  /** Normalized. */
+  allWords: string[];
+  /** Without the filler words, unless there are no others. */
+  words: QueryWord[];
+  soundKey: string;
+  consonantKey: string;
+}
+
+export type QueryParser = (input: string) => SearchQuery;
+
+function isKnownWord(forms: SortedIndex<number>, text: string, stems: string[]): boolean {
+  const { start, end } = findPrefixRange(forms.keys, text);
+  return start < end || stems.some((stem) => listExactValues(forms, stem).length > 0);
+}
+
+/**
+ * `indexes` are all those that the query will run on: a word that one of them has is corrected in none.
+ * An `input` above `MAX_QUERY_LENGTH` gives an empty query.
+ */
+export function createQueryParser(language: Language, indexes: { forms: SortedIndex<number> }[]): QueryParser {
+  const { fillerWords, listStems } = createWordAnalyzer(language);
+  const parseWord = (text: string): QueryWord => {
+    const stems = listStems(text);
+    return { text, stems, isUnknown: !indexes.some(({ forms }) => isKnownWord(forms, text, stems)) };
+  };
+  return (typedInput) => {
+    const input = typedInput.length > MAX_QUERY_LENGTH ? '' : typedInput.trim();
+    const allWords = splitWords(input);
+    const topicWords = allWords.filter((word) => !fillerWords.has(word));
+    const words = (topicWords.length > 0 ? topicWords : allWords).slice(0, MAX_WORD_COUNT).map(parseWord);
+    const soundKey = toNameKey(allWords.join(' ').replace(OPEN_ENDING, ''));
+    return { input, allWords, words, soundKey, consonantKey: toConsonantKey(soundKey) };
+  };
+}
