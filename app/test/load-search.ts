@@ -7,6 +7,7 @@ import { flushPromises } from './create-test-store';
 export async function loadSearch(store: Store, scope: SearchScope = 'all'): Promise<SearchFunction> {
   while (store.get(SEARCH_ATOMS[scope]).status === 'loading') await flushPromises();
   const { value: search } = store.get(SEARCH_ATOMS[scope]);
-  if (search === undefined) throw new Error(`The search indexes of scope=${scope} are unreadable; run npm ci`);
+  if (search === undefined)
+    throw new Error(`The search indexes of scope=${scope} are unreadable; run npm ci`);
   return search;
 }

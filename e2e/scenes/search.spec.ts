@@ -14,7 +14,9 @@ const QUERIES = {
 };
 
 defineScene('search-start', ({ openApp }) => openApp('search'));
-defineScene('search-recent', ({ openApp }) => openApp('search', { storedValues: { searchRecentResults: RECENT_RESULTS } }));
+defineScene('search-recent', ({ openApp }) =>
+  openApp('search', { storedValues: { searchRecentResults: RECENT_RESULTS } }),
+);
 for (const [name, queries] of Object.entries(QUERIES)) {
   defineScene(`search-${name}`, async ({ openApp, page, language, t }) => {
     await openApp('search');

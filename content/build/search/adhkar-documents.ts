@@ -33,33 +33,52 @@ function getArabicText(dhikr: Dhikr, modernTexts: EditionText): string {
 }
 
 export function listArabicFields(modernTexts: EditionText): SearchField[] {
-  return listAllAdhkar().map((dhikr) => ({ text: getArabicText(dhikr, modernTexts), weight: FIELD_WEIGHTS.text }));
+  return listAllAdhkar().map((dhikr) => ({
+    text: getArabicText(dhikr, modernTexts),
+    weight: FIELD_WEIGHTS.text,
+  }));
 }
 
-export function listLanguageFields(language: Language, translation: PassageTranslation | null): SearchField[][] {
+export function listLanguageFields(
+  language: Language,
+  translation: PassageTranslation | null,
+): SearchField[][] {
   const { fillerWords } = createWordAnalyzer(language);
   const createTopicField = (text: string, position: number): SearchField => {
-    const furtherWords = splitWords(text).filter((word) => !fillerWords.has(word)).slice(1);
+    const furtherWords = splitWords(text)
+      .filter((word) => !fillerWords.has(word))
+      .slice(1);
     const penalty = furtherWords.length * PENALTY_PER_WORD + position * PENALTY_PER_POSITION;
     return { text, weight: FIELD_WEIGHTS.topic - Math.min(penalty, MAX_PENALTY) };
   };
   return listAllAdhkar().map((dhikr) => {
-    const surahName = dhikr.kind === 'quran' ? localizeText(getSurah(dhikr.passage.surah).name, language) : '';
+    const surahName =
+      dhikr.kind === 'quran' ? localizeText(getSurah(dhikr.passage.surah).name, language) : '';
     return [
       createTopicField(getDhikrTitle(dhikr, language), 0),
-      ...listDhikrKeywords(dhikr, language).map((keyword, index) => createTopicField(keyword, FIRST_KEYWORD_POSITION + index)),
-      { text: [surahName, ...listCategoryKeywords(dhikr.categoryId, language)].join(' '), weight: FIELD_WEIGHTS.context },
+      ...listDhikrKeywords(dhikr, language).map((keyword, index) =>
+        createTopicField(keyword, FIRST_KEYWORD_POSITION + index),
+      ),
+      {
+        text: [surahName, ...listCategoryKeywords(dhikr.categoryId, language)].join(' '),
+        weight: FIELD_WEIGHTS.context,
+      },
       { text: getDhikrMeaning(dhikr, language, translation), weight: FIELD_WEIGHTS.text },
     ];
   });
 }
 
-export function createAdhkarPhraseFile(modernTexts: EditionText, transliteration: EditionText): AdhkarPhraseFile {
+export function createAdhkarPhraseFile(
+  modernTexts: EditionText,
+  transliteration: EditionText,
+): AdhkarPhraseFile {
   const adhkar = listAllAdhkar();
   return {
     entries: adhkar.map(({ id, wordingId }) => ({ id, wordingId })),
     phrases: createPhraseIndex(
-      adhkar.map((dhikr) => `${getArabicText(dhikr, modernTexts)} ${getDhikrTransliteration(dhikr, transliteration)}`),
+      adhkar.map(
+        (dhikr) => `${getArabicText(dhikr, modernTexts)} ${getDhikrTransliteration(dhikr, transliteration)}`,
+      ),
     ),
   };
 }

@@ -33,8 +33,11 @@ export async function buildSearchIndexes(): Promise<void> {
   for (const language of LANGUAGES) {
     await loadLanguagePack(language, nodeContentReader);
     const edition = listSearchedTranslations(language).find(({ language: { code } }) => code === language);
-    const translation = edition ? { id: edition.id, text: await readBundledText(edition.id, nodeContentReader) } : null;
-    if (translation) writeIndex(getEditionIndexFileId(translation.id), createTranslationIndex(translation, language));
+    const translation = edition
+      ? { id: edition.id, text: await readBundledText(edition.id, nodeContentReader) }
+      : null;
+    if (translation)
+      writeIndex(getEditionIndexFileId(translation.id), createTranslationIndex(translation, language));
     adhkarFields.set(language, listLanguageFields(language, translation));
   }
 

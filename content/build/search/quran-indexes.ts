@@ -22,7 +22,9 @@ const MODERN_VARIANTS = [
 ] as const;
 
 function listModernVariants(word: string): string[] {
-  return MODERN_VARIANTS.filter(([part]) => word.includes(part)).map(([part, variant]) => word.replace(part, variant));
+  return MODERN_VARIANTS.filter(([part]) => word.includes(part)).map(([part, variant]) =>
+    word.replace(part, variant),
+  );
 }
 
 /** `variants` are words that find the verse although `text` lacks them. */
@@ -37,10 +39,10 @@ function createVerseDocument(text: string, variants: string[] = []): SearchField
 export function createArabicIndex(modernTexts: string[], uthmaniTexts: string[]): RecitedTextIndex {
   const modernWords = new Set(modernTexts.flatMap(splitWords));
   const documents = modernTexts.map((text, verseIndex) =>
-    createVerseDocument(
-      text,
-[...splitWords(text).flatMap(listModernVariants), ...splitWords(uthmaniTexts[verseIndex] ?? '').filter((word) => !modernWords.has(word))],
-    ),
+    createVerseDocument(text, [
+      ...splitWords(text).flatMap(listModernVariants),
+      ...splitWords(uthmaniTexts[verseIndex] ?? '').filter((word) => !modernWords.has(word)),
+    ]),
   );
   return { words: createWordIndex(documents, 'ar'), phrases: createPhraseIndex(modernTexts) };
 }

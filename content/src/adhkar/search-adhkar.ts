@@ -34,7 +34,10 @@ function listDocuments(matches: DocumentMatch[], minScore = 0): number[] {
 function findPartialTopics(words: WordIndex, query: SearchQuery): number[] {
   if (query.words.length < 2) return [];
   const matches = rankDocuments(words, query, Math.ceil(query.words.length / 2));
-  return listDocuments(matches, Math.max(MIN_TOPIC_SCORE, MIN_PARTIAL_SCORE_RATIO * (matches[0]?.score ?? 0)));
+  return listDocuments(
+    matches,
+    Math.max(MIN_TOPIC_SCORE, MIN_PARTIAL_SCORE_RATIO * (matches[0]?.score ?? 0)),
+  );
 }
 
 /** Returns document indexes, best first, with repetitions. */

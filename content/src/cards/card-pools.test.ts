@@ -76,5 +76,7 @@ it('has each status in both languages, with no source', () => {
 it('has no status that is an uncredited verse', async () => {
   const { arabic, parseQuery } = await loadVerseSearchIndex('ar', nodeContentReader);
 
-  expect(STATUS_CARDS.filter(({ text }) => findPhrase(arabic.phrases, parseQuery(text)).length > 0)).toEqual([]);
+  expect(STATUS_CARDS.filter(({ text }) => findPhrase(arabic.phrases, parseQuery(text)).length > 0)).toEqual(
+    [],
+  );
 });

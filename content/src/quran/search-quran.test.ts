@@ -11,12 +11,20 @@ beforeAll(async () => {
 });
 
 describe('surah names', () => {
-  it.each(['yasin', 'Yaseen', 'ya-sin', 'Yassine', 'Yasin Suresi', 'يس', '36', '٣٦', ' Surah Yā Sīn ', 'سورۃ ياسين'])(
-    'ranks surah 36 first for "%s"',
-    (query) => {
-      expect(search(query).surahs[0].number).toBe(36);
-    },
-  );
+  it.each([
+    'yasin',
+    'Yaseen',
+    'ya-sin',
+    'Yassine',
+    'Yasin Suresi',
+    'يس',
+    '36',
+    '٣٦',
+    ' Surah Yā Sīn ',
+    'سورۃ ياسين',
+  ])('ranks surah 36 first for "%s"', (query) => {
+    expect(search(query).surahs[0].number).toBe(36);
+  });
 
   it.each(['baqara', 'al baqarah', 'albaqarah', 'Bakara', 'Al-Baqoroh', 'baqarha', 'البقره', 'بقرة', 'cow'])(
     'ranks surah 2 first for "%s"',
@@ -50,15 +58,34 @@ describe('surah names', () => {
 
 describe('references', () => {
   it.each([
-    '2:255', '2 255', '٢:٢٥٥', '2.255', 'Q2:255', 'baqarah 255', 'Al-Baqarah 2:255', 'surah 2 verse 255',
-    'سورة البقرة آية ٢٥٥', 'Bakara suresi 255. ayet', 'ayatul kursi', 'Ayat al-Kursi', 'Ayetel Kürsi', 'آية الكرسي', 'the throne verse',
+    '2:255',
+    '2 255',
+    '٢:٢٥٥',
+    '2.255',
+    'Q2:255',
+    'baqarah 255',
+    'Al-Baqarah 2:255',
+    'surah 2 verse 255',
+    'سورة البقرة آية ٢٥٥',
+    'Bakara suresi 255. ayet',
+    'ayatul kursi',
+    'Ayat al-Kursi',
+    'Ayetel Kürsi',
+    'آية الكرسي',
+    'the throne verse',
   ])('resolves "%s" to 2:255', (query) => {
     expect(listPassageKeys(query)).toEqual(['2:255']);
   });
 
   it.each([
-    '2:285-286', 'baqarah 285–286', 'Al-Baqarah 2:285-286', 'baqarah 285 to 300', 'البقرة من ٢٨٥ إلى ٢٨٦',
-    'last two verses of Al-Baqarah', 'خواتيم سورة البقرة', 'Amenerrasulü',
+    '2:285-286',
+    'baqarah 285–286',
+    'Al-Baqarah 2:285-286',
+    'baqarah 285 to 300',
+    'البقرة من ٢٨٥ إلى ٢٨٦',
+    'last two verses of Al-Baqarah',
+    'خواتيم سورة البقرة',
+    'Amenerrasulü',
   ])('resolves "%s" to 2:285 and 2:286', (query) => {
     expect(listPassageKeys(query)).toEqual(['2:285', '2:286']);
   });
@@ -87,6 +114,9 @@ describe('references', () => {
   });
 });
 
-it.each(['', '(', '.*', '\\', 'a'.repeat(10_000), 'الله '.repeat(2000)])('returns an empty result for invalid query %#', (query) => {
-  expect(search(query)).toMatchObject({ surahs: [], passage: [], verses: [], rangeViolation: null });
-});
+it.each(['', '(', '.*', '\\', 'a'.repeat(10_000), 'الله '.repeat(2000)])(
+  'returns an empty result for invalid query %#',
+  (query) => {
+    expect(search(query)).toMatchObject({ surahs: [], passage: [], verses: [], rangeViolation: null });
+  },
+);

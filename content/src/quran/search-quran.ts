@@ -1,14 +1,30 @@
 import type { ContentReader } from '../files/content-reader';
+import { hasWord } from '../search/match-words';
 import type { SearchQuery } from '../search/search-query';
 import { loadLanguagePack } from '../text/language-packs';
 import type { Language } from '../types/language';
 import type { Pagination } from '../types/mushaf';
 import type { Surah, VerseMatch, VerseReference } from '../types/quran';
-import { createPassageIndex, findNamedVerses, listEndingVerses, type PassageIndex } from './search/named-passages';
+import {
+  createPassageIndex,
+  findNamedVerses,
+  listEndingVerses,
+  type PassageIndex,
+} from './search/named-passages';
 import { classifyWords, type ReferenceWords } from './search/reference-words';
 import { resolveReference, type RangeViolation } from './search/resolve-reference';
-import { createSurahIndex, findSurahsByMeaning, findSurahsByName, type SurahIndex } from './search/search-surahs';
-import { findVerseMatches, isTranslatedText, loadVerseSearchIndex, type VerseSearchIndex } from './search-verses';
+import {
+  createSurahIndex,
+  findSurahsByMeaning,
+  findSurahsByName,
+  type SurahIndex,
+} from './search/search-surahs';
+import {
+  findVerseMatches,
+  isTranslatedText,
+  loadVerseSearchIndex,
+  type VerseSearchIndex,
+} from './search-verses';
 import { loadQuranMetadata } from './surahs';
 
 export interface QuranSearchIndex extends VerseSearchIndex {
@@ -29,14 +45,21 @@ export interface QuranSearchResult {
 
 const EMPTY_RESULT = { surahs: [], passage: [], verses: [], rangeViolation: null };
 
-export async function loadQuranSearchIndex(language: Language, reader: ContentReader): Promise<QuranSearchIndex> {
-  const [verseIndex] = await Promise.all([loadVerseSearchIndex(language, reader), loadLanguagePack(language, reader)]);
+export async function loadQuranSearchIndex(
+  language: Language,
+  reader: ContentReader,
+): Promise<QuranSearchIndex> {
+  const [verseIndex] = await Promise.all([
+    loadVerseSearchIndex(language, reader),
+    loadLanguagePack(language, reader),
+  ]);
   return { ...verseIndex, surahs: createSurahIndex(language), passages: createPassageIndex() };
 }
 
 function searchText(index: QuranSearchIndex, query: SearchQuery, words: ReferenceWords): QuranSearchResult {
   const { name, hasLabel } = words;
-  const mayBeName = hasLabel('surah') || !isTranslatedText(index, query);
+  const mayBeName =
+    hasLabel('surah') || !(isTranslatedText(index, query) || hasWord(index.arabic.words, name));
   const { surahs, isWholeName } = findSurahsByName(index.surahs, name, mayBeName);
   const passage =
     hasLabel('last') && isWholeName
@@ -47,7 +70,9 @@ function searchText(index: QuranSearchIndex, query: SearchQuery, words: Referenc
   const isOutsidePassage = (match: VerseMatch): boolean =>
     !passage.some(({ surah, ayah }) => surah === match.surah && ayah === match.ayah);
   return {
-    surahs: [...new Set(isWholeName || mayBeName ? [...surahs, ...meaningMatches] : [...meaningMatches, ...surahs])],
+    surahs: [
+      ...new Set(isWholeName || mayBeName ? [...surahs, ...meaningMatches] : [...meaningMatches, ...surahs]),
+    ],
     passage,
     verses: passage.length > 0 ? matches.filter(isOutsidePassage) : matches,
     isDirectMatch: isWholeName || hasLabel('surah') || passage.length > 0,

@@ -48,7 +48,14 @@ it.each([
 });
 
 it('finds a phrase in both of the mushaf’s spellings of ta marbuta', async () => {
-  expect((await listVerseKeys('رحمة الله')).sort()).toEqual(['11:73', '2:218', '30:50', '39:53', '3:107', '7:56']);
+  expect((await listVerseKeys('رحمة الله')).sort()).toEqual([
+    '11:73',
+    '2:218',
+    '30:50',
+    '39:53',
+    '3:107',
+    '7:56',
+  ]);
 });
 
 it('does not read a modern word as the Uthmani spelling of another', async () => {
@@ -69,11 +76,15 @@ it.each([
   ['translation', (surah, ayah) => getBundledEntry('en-sahih', surah, ayah)],
 ])('finds a verse from the first words of its %s', (_name, getText) =>
   fc.assert(
-    fc.asyncProperty(fc.nat(6235).map(toVerseReference), fc.integer({ min: 2, max: 200 }), async (verse, wordCount) => {
-      const query = getText(verse.surah, verse.ayah).split(' ').slice(0, wordCount).join(' ');
+    fc.asyncProperty(
+      fc.nat(6235).map(toVerseReference),
+      fc.integer({ min: 2, max: 200 }),
+      async (verse, wordCount) => {
+        const query = getText(verse.surah, verse.ayah).split(' ').slice(0, wordCount).join(' ');
 
-      expect(await listVerseKeys(query)).toContain(toVerseKey(verse));
-    }),
+        expect(await listVerseKeys(query)).toContain(toVerseKey(verse));
+      },
+    ),
   ),
 );
 

@@ -45,7 +45,10 @@ export interface VerseSearchIndex {
 
 type SourceMatches = Pick<VerseMatch, 'editionId' | 'listRanges'> & { verseIndexes: number[] };
 
-export async function loadVerseSearchIndex(language: Language, reader: ContentReader): Promise<VerseSearchIndex> {
+export async function loadVerseSearchIndex(
+  language: Language,
+  reader: ContentReader,
+): Promise<VerseSearchIndex> {
   const readRecitedSource = async (editionId: string | null, fileId: string): Promise<RecitedSource> => ({
     editionId,
     ...(await readJsonFile<RecitedTextIndex>(reader, fileId)),
@@ -100,7 +103,9 @@ function findSimilarPhrase({ words, phrases }: RecitedSource, query: SearchQuery
 function findExactPhrase(source: RecitedSource, query: SearchQuery): number[] {
   const { words, phrases } = source;
   return [
-    ...(query.allWords.length === 1 ? findDocuments(words, query) : findOrderedWords(words, query, phrases.soundKeys, query.soundKey)),
+    ...(query.allWords.length === 1
+      ? findDocuments(words, query)
+      : findOrderedWords(words, query, phrases.soundKeys, query.soundKey)),
     ...findPhrase(phrases, query),
     ...(UTHMANI_MARKS.test(query.input) ? findSimilarPhrase(source, query) : []),
   ];
@@ -118,7 +123,8 @@ function searchTranslation(
     query.allWords.length > 1
       ? verseIndexes.filter((verseIndex) => texts[verseIndex]?.toLowerCase().includes(phrase))
       : [];
-  const listWords = (): string[] => listMatchedWords(words, query).flatMap((word) => [word, ...listSynonyms(word)]);
+  const listWords = (): string[] =>
+    listMatchedWords(words, query).flatMap((word) => [word, ...listSynonyms(word)]);
   return {
     editionId,
     verseIndexes: [...phraseIndexes, ...verseIndexes],

@@ -34,7 +34,8 @@ const LANGUAGE_RULES: Record<Language, LanguageRules> = {
       word.replace(/(?<=..)ت(?:ه|ها|هم|ك|كم|ي|نا)?$/, 'ه').replace(/(?<=...)(?:ون|ين|ها|هم|كم|ي|ا)$/, ''),
   },
   id: {
-    fillerWords: 'dzikir bacaan untuk ketika saat waktu agar supaya yang dan atau di ke dari pada mau akan hendak saya tentang',
+    fillerWords:
+      'dzikir bacaan untuk ketika saat waktu agar supaya yang dan atau di ke dari pada mau akan hendak saya tentang',
     prefix: /^(?:ber|ter|per|me[mn]?|di|ke)(?=....)/,
     removeSuffix: (word) => word.replace(/(?<=....)(?:k?an|nya|lah|[km]u)$/, ''),
   },
@@ -43,12 +44,14 @@ const LANGUAGE_RULES: Record<Language, LanguageRules> = {
     removeSuffix: (word) => word.replace(/(?<=..)(?:[نت][اي])$|(?<=...)(?:ون|ين|ي)$/, ''),
   },
   tr: {
-    fillerWords: 'duası dualar duaları zikri zikirler zikirleri için ile ve veya bir bu ne nasıl okunacak okunan okunur karşı hakkında suresi',
+    fillerWords:
+      'duası dualar duaları zikri zikirler zikirleri için ile ve veya bir bu ne nasıl okunacak okunan okunur karşı hakkında suresi',
     removeSuffix: (word) =>
       word.replace(/(?<=...)(?:l[ae]r[i]?|[dt][ae]n?|n?[iu]n|s?[iu]|y?[ae]|[aeiu]?rken|m[ae]k)$/, ''),
   },
   fr: {
-    fillerWords: 'doua douaa douas invocations le la les un une de du des au aux à en pour contre quand lors lorsque dans sur et ou que qui se je mon ma mes dire sourate verset',
+    fillerWords:
+      'doua douaa douas invocations le la les un une de du des au aux à en pour contre quand lors lorsque dans sur et ou que qui se je mon ma mes dire sourate verset',
     removeSuffix: (word) => word.replace(/(?<=....)(?:ant|[ei]r|ee?s?|ies?|[sx])$/, ''),
   },
   bn: {
@@ -56,7 +59,8 @@ const LANGUAGE_RULES: Record<Language, LanguageRules> = {
     removeSuffix: (word) => word.replace(/(?<=..)(?:যের|দের|ের|কে|তে|র|ে)$/, ''),
   },
   ms: {
-    fillerWords: 'bacaan untuk ketika semasa apabila bila waktu agar supaya yang dan atau di ke dari daripada pada hendak nak saya tentang',
+    fillerWords:
+      'bacaan untuk ketika semasa apabila bila waktu agar supaya yang dan atau di ke dari daripada pada hendak nak saya tentang',
     prefix: /^(?:ber|ter|per|me[mn]?|di|ke)(?=....)/,
     removeSuffix: (word) => word.replace(/(?<=....)(?:k?an|nya|lah|[km]u)$/, ''),
   },

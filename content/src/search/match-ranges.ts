@@ -33,13 +33,17 @@ function toConsonants(normalizedWord: string): string {
 }
 
 export function findWordRanges(text: string, normalizedWords: string[]): TextRange[] {
-  return joinRanges(listWordRanges(text).filter(({ normalizedWord }) => normalizedWords.includes(normalizedWord)));
+  return joinRanges(
+    listWordRanges(text).filter(({ normalizedWord }) => normalizedWords.includes(normalizedWord)),
+  );
 }
 
 /** Compares consonants, because the mushaf does not spell every word as `normalizedWords` do. */
 export function findRecitedWordRanges(text: string, normalizedWords: string[]): TextRange[] {
   const keys = new Set(normalizedWords.map(toConsonants));
-  return joinRanges(listWordRanges(text).filter(({ normalizedWord }) => keys.has(toConsonants(normalizedWord))));
+  return joinRanges(
+    listWordRanges(text).filter(({ normalizedWord }) => keys.has(toConsonants(normalizedWord))),
+  );
 }
 
 /** Returns the range of the first words of `text` that contain `consonantKey`, or null. */

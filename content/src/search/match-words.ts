@@ -57,7 +57,11 @@ function scoreWord(index: WordIndex, word: QueryWord): Map<number, number> {
 }
 
 /** Returns the documents that lack at most `maxMissingWordCount` words of `query`, best first. */
-export function rankDocuments(index: WordIndex, query: SearchQuery, maxMissingWordCount = 0): DocumentMatch[] {
+export function rankDocuments(
+  index: WordIndex,
+  query: SearchQuery,
+  maxMissingWordCount = 0,
+): DocumentMatch[] {
   const wordScores = query.words
     .map((word) => scoreWord(index, word))
     .sort((first, second) => first.size - second.size);

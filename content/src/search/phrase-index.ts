@@ -8,6 +8,8 @@ const TRIGRAM_LENGTH = 3;
 const MIN_SOUND_KEY_LENGTH = 6;
 const MIN_CONSONANT_KEY_LENGTH = 5;
 const MIN_PART_LENGTH = 7;
+/** This many consonants identify a phrase without its vowels. */
+const DISTINCT_CONSONANT_COUNT = 9;
 
 /** Finds recited words, in Arabic or transliterated, however they are divided. It is plain JSON. */
 export interface PhraseIndex {
@@ -19,7 +21,8 @@ export interface PhraseIndex {
 
 function listTrigrams(key: string): string[] {
   const trigrams = [];
-  for (let end = TRIGRAM_LENGTH; end <= key.length; end++) trigrams.push(key.slice(end - TRIGRAM_LENGTH, end));
+  for (let end = TRIGRAM_LENGTH; end <= key.length; end++)
+    trigrams.push(key.slice(end - TRIGRAM_LENGTH, end));
   return trigrams;
 }
 
@@ -35,7 +38,12 @@ export function createPhraseIndex(texts: readonly string[]): PhraseIndex {
 }
 
 /** Returns the documents whose entry of `keys` contains `key`, among those with the rarest trigram of `consonantKey`. */
-function findSubstring({ postings }: PhraseIndex, consonantKey: string, keys: string[], key: string): number[] {
+function findSubstring(
+  { postings }: PhraseIndex,
+  consonantKey: string,
+  keys: string[],
+  key: string,
+): number[] {
   if (consonantKey.length < TRIGRAM_LENGTH) return [];
   const candidates = listTrigrams(consonantKey)
     .map((trigram) => postings[trigram] ?? '')
@@ -48,9 +56,12 @@ function findSubstring({ postings }: PhraseIndex, consonantKey: string, keys: st
   return documentIndexes;
 }
 
-/** Returns the documents that have the consonants and vowels of `query`. */
+/** Returns the documents that have the phrase of `query`. */
 export function findPhrase(index: PhraseIndex, { soundKey, consonantKey }: SearchQuery): number[] {
-  return soundKey.length < MIN_SOUND_KEY_LENGTH ? [] : findSubstring(index, consonantKey, index.soundKeys, soundKey);
+  if (consonantKey.length >= DISTINCT_CONSONANT_COUNT) return findConsonants(index, consonantKey);
+  return soundKey.length < MIN_SOUND_KEY_LENGTH
+    ? []
+    : findSubstring(index, consonantKey, index.soundKeys, soundKey);
 }
 
 /** Returns the documents that contain `consonantKey`, with any vowels. */

@@ -40,7 +40,10 @@ function isKnownWord(forms: SortedIndex<number>, text: string, stems: string[]):
  * `indexes` are all those that the query will run on: a word that one of them has is corrected in none.
  * An `input` above `MAX_QUERY_LENGTH` gives an empty query.
  */
-export function createQueryParser(language: Language, indexes: { forms: SortedIndex<number> }[]): QueryParser {
+export function createQueryParser(
+  language: Language,
+  indexes: { forms: SortedIndex<number> }[],
+): QueryParser {
   const { fillerWords, listStems } = createWordAnalyzer(language);
   const parseWord = (text: string): QueryWord => {
     const stems = listStems(text);

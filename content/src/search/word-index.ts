@@ -45,7 +45,9 @@ export function createWordIndex(documents: SearchField[][], language: Language):
     words,
     postings: [...postingsByWord.values()],
     forms: createSortedIndex(
-      words.flatMap((word, wordIndex) => listIndexKeys(word).map((key): [string, number] => [key, wordIndex])),
+      words.flatMap((word, wordIndex) =>
+        listIndexKeys(word).map((key): [string, number] => [key, wordIndex]),
+      ),
     ),
     spellings: createSortedIndex(words.map((word, wordIndex) => [toNameKey(word), wordIndex])),
   };

@@ -1,6 +1,10 @@
 import { nodeContentReader } from '@remembrance/content/files/node-content-reader';
 import { VERSE_COUNT } from '@remembrance/content/quran/quran-format';
-import { findVerseMatches, loadVerseSearchIndex, type VerseSearchIndex } from '@remembrance/content/quran/search-verses';
+import {
+  findVerseMatches,
+  loadVerseSearchIndex,
+  type VerseSearchIndex,
+} from '@remembrance/content/quran/search-verses';
 import { getStandardText, getVerse } from '@remembrance/content/quran/verses';
 import { normalizeSearchText } from '@remembrance/content/text/normalize';
 
@@ -30,7 +34,9 @@ const CHECKS: Record<string, (verse: ReferenceVerse, searchIndex: VerseSearchInd
   'shared-verses-with-identical-letters': ({ sora, aya_no, aya_text }) =>
     toLetters(getStandardText(sora, aya_no)) === toLetters(aya_text),
   'pasted-verses-found': ({ sora, aya_no, aya_text }, searchIndex) =>
-    findVerseMatches(searchIndex, searchIndex.parseQuery(aya_text)).some(({ surah, ayah }) => surah === sora && ayah === aya_no),
+    findVerseMatches(searchIndex, searchIndex.parseQuery(aya_text)).some(
+      ({ surah, ayah }) => surah === sora && ayah === aya_no,
+    ),
 };
 
 export async function verifyVerses(): Promise<string[]> {

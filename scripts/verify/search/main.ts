@@ -19,15 +19,21 @@ type ReferenceQuery = { query: string } & (
   | { kind: 'verse' | 'dhikr'; expected: string }
 );
 
-async function isAnswered({ kind, query, expected }: ReferenceQuery, search: SearchFunction): Promise<boolean> {
+async function isAnswered(
+  { kind, query, expected }: ReferenceQuery,
+  search: SearchFunction,
+): Promise<boolean> {
   if (kind === 'city') {
     const cities = await searchCities(query, nodeContentReader);
-    return cities.slice(0, MAX_RANKS.city).some((city) => calculateDistanceKm(city, expected) <= MAX_CITY_DISTANCE_KM);
+    return cities
+      .slice(0, MAX_RANKS.city)
+      .some((city) => calculateDistanceKm(city, expected) <= MAX_CITY_DISTANCE_KM);
   }
   const { categories, adhkar, quran } = search(query);
   const { surahs = [], passage = [], verses = [] } = quran ?? {};
   if (kind === 'surah') return surahs.slice(0, MAX_RANKS.surah).some(({ number }) => number === expected);
-  if (kind === 'verse') return [...passage, ...verses].some(({ surah, ayah }) => `${surah}:${ayah}` === expected);
+  if (kind === 'verse')
+    return [...passage, ...verses].some(({ surah, ayah }) => `${surah}:${ayah}` === expected);
   const ids = [...categories, ...adhkar.map(({ id }) => id)];
   return ids.slice(0, MAX_RANKS.dhikr).some((id) => new RegExp(expected).test(id));
 }
@@ -38,10 +44,14 @@ async function main(): Promise<void> {
   const passedQueries: ReferenceQuery[] = [];
   for (const reference of queries) {
     if (await isAnswered(reference, search)) passedQueries.push(reference);
-    else console.log(`miss: ${reference.kind} "${reference.query}", expected ${JSON.stringify(reference.expected)}`);
+    else
+      console.log(
+        `miss: ${reference.kind} "${reference.query}", expected ${JSON.stringify(reference.expected)}`,
+      );
   }
   for (const kind of new Set(queries.map((reference) => reference.kind))) {
-    const countKind = (references: ReferenceQuery[]): number => references.filter((reference) => reference.kind === kind).length;
+    const countKind = (references: ReferenceQuery[]): number =>
+      references.filter((reference) => reference.kind === kind).length;
     console.log(`${kind}-passes: ${countKind(passedQueries)} of ${countKind(queries)}`);
   }
   const passPercent = (100 * passedQueries.length) / queries.length;

@@ -83,7 +83,14 @@ function SearchButton(): ReactNode {
   const { t } = useLocale();
   const navigation = useRootNavigation();
   return (
-    <IconButton icon={MagnifyingGlassIcon} size={20} color="onArtwork" label={t('search.title')} onPress={() => navigation.navigate('Search')} style={useStyles().searchButton} />
+    <IconButton
+      icon={MagnifyingGlassIcon}
+      size={20}
+      color="onArtwork"
+      label={t('search.title')}
+      onPress={() => navigation.navigate('Search')}
+      style={useStyles().searchButton}
+    />
   );
 }
 
@@ -95,10 +102,10 @@ export function HomeHeader({ schedule }: { schedule: PrayerSchedule | null }): R
     <View style={styles.header}>
       <View style={styles.topRow}>
         <TodayDates />
-<View style={styles.actions}>
-        {schedule && <LocationButton cityName={formatLocationName(schedule.location, { t, localize })} />}
-<SearchButton />
-</View>
+        <View style={styles.actions}>
+          {schedule && <LocationButton cityName={formatLocationName(schedule.location, { t, localize })} />}
+          <SearchButton />
+        </View>
       </View>
       {schedule ? (
         <NextPrayerCountdown schedule={schedule} />
@@ -132,7 +139,12 @@ const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
   dates: { flexShrink: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
   gregorianRow: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   gregorianDate: { flexShrink: 1 },
-  actions: { maxWidth: hasLargeText ? '100%' : '55%', flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
+  actions: {
+    maxWidth: hasLargeText ? '100%' : '55%',
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 6,
+  },
   searchButton: { borderRadius: MIN_TARGET_SIZE / 2, backgroundColor: colors.artworkOverlay },
   locationButton: {
     flexShrink: 1,

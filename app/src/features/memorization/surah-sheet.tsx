@@ -1,4 +1,8 @@
-import { createSurahIndex, searchSurahs, type SurahIndex } from '@remembrance/content/quran/search/search-surahs';
+import {
+  createSurahIndex,
+  searchSurahs,
+  type SurahIndex,
+} from '@remembrance/content/quran/search/search-surahs';
 import { listSurahs } from '@remembrance/content/quran/surahs';
 import type { Surah } from '@remembrance/content/types/quran';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';

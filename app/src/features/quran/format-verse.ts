@@ -21,4 +21,3 @@ export function formatVerseQuotation(locale: Locale, verse: VerseReference, tran
     `[${formatVerseTitle(locale, verse)}]`,
   ].join('\n');
 }
-

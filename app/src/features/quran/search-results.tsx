@@ -1,4 +1,8 @@
-import { searchQuran, type QuranSearchIndex, type QuranSearchResult } from '@remembrance/content/quran/search-quran';
+import {
+  searchQuran,
+  type QuranSearchIndex,
+  type QuranSearchResult,
+} from '@remembrance/content/quran/search-quran';
 import { useAtom, useAtomValue } from 'jotai/react';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { useMemo, type ReactNode } from 'react';
@@ -29,10 +33,17 @@ function toListItems({ surahs, passage, verses }: QuranSearchResult): QuranListI
   ];
 }
 
-function LoadedResults({ index, query, onClear }: SearchResultsProps & { index: QuranSearchIndex }): ReactNode {
+function LoadedResults({
+  index,
+  query,
+  onClear,
+}: SearchResultsProps & { index: QuranSearchIndex }): ReactNode {
   const locale = useLocale();
   const pagination = useAtomValue(paginationAtom);
-  const result = useMemo(() => searchQuran(index, index.parseQuery(query), pagination), [index, query, pagination]);
+  const result = useMemo(
+    () => searchQuran(index, index.parseQuery(query), pagination),
+    [index, query, pagination],
+  );
   const items = useMemo(() => toListItems(result), [result]);
 
   if (items.length === 0) {
@@ -43,7 +54,11 @@ function LoadedResults({ index, query, onClear }: SearchResultsProps & { index: 
           isCompact
           icon={MagnifyingGlassIcon}
           title={locale.t('quran.search.emptyTitle')}
-          message={rangeViolation ? formatRangeViolation(locale, rangeViolation) : locale.t('quran.search.emptyMessage')}
+          message={
+            rangeViolation
+              ? formatRangeViolation(locale, rangeViolation)
+              : locale.t('quran.search.emptyMessage')
+          }
           secondaryAction={{ label: locale.t('quran.search.clear'), onPress: onClear }}
         />
       </ScreenScrollView>
@@ -69,7 +84,11 @@ export function SearchResults(props: SearchResultsProps): ReactNode {
   if (status === 'loading') return <LoadingIndicator label={t('search.loading')} />;
   return (
     <ScreenScrollView>
-      <Banner tone="error" message={t('search.failedTitle')} action={{ label: t('common.retry'), onPress: reloadIndex }} />
+      <Banner
+        tone="error"
+        message={t('search.failedTitle')}
+        action={{ label: t('common.retry'), onPress: reloadIndex }}
+      />
     </ScreenScrollView>
   );
 }

@@ -81,10 +81,13 @@ export function VersePreviewRow({ verse, match, footer, onOpen }: VersePreviewRo
           </Text>
         </View>
         <ArabicText variant="quran" scale={hasLargeText ? 1 : 0.8}>
-          <HighlightedText text={getVerse(surah, ayah).text} match={match?.editionId === null ? match : undefined} />
+          <HighlightedText
+            text={getVerse(surah, ayah).text}
+            match={match?.editionId === null ? match : undefined}
+          />
         </ArabicText>
         {match?.editionId ? (
-<MatchedEditionText match={match} editionId={match.editionId} />
+          <MatchedEditionText match={match} editionId={match.editionId} />
         ) : (
           translation && <VerseEditionText edition={translation} verse={verse} scale={0.94} />
         )}

@@ -20,10 +20,20 @@ export interface ResultGroup {
 
 /** Returns the groups that have a result. The surah or passage that the query names comes first. */
 export function listResultGroups({ screens = [], categories, adhkar, quran }: SearchResult): ResultGroup[] {
-  const { surahs = [], passage = [], verses = [], isDirectMatch = false, rangeViolation = null } = quran ?? {};
+  const {
+    surahs = [],
+    passage = [],
+    verses = [],
+    isDirectMatch = false,
+    rangeViolation = null,
+  } = quran ?? {};
   if (rangeViolation) return [];
   const entries: Record<GroupName, ResultEntry[]> = {
-    screens: screens.map(({ name, term }) => ({ kind: 'row', target: { kind: 'screen', name }, subtitle: term })),
+    screens: screens.map(({ name, term }) => ({
+      kind: 'row',
+      target: { kind: 'screen', name },
+      subtitle: term,
+    })),
     categories: categories.map((id) => ({ kind: 'row', target: { kind: 'category', id } })),
     adhkar: adhkar.map((dhikr) => ({ kind: 'dhikr', dhikr })),
     surahs: surahs.map(({ number }) => ({ kind: 'row', target: { kind: 'surah', surah: number } })),

@@ -22,7 +22,8 @@ export interface ResultCards {
   VerseCard: ComponentType<{ verse: VerseReference; match?: VerseMatch; onOpen: () => void }>;
 }
 
-type ListItem = { kind: 'title' | 'showAll'; group: ResultGroup } | (ResultEntry & { index: number; count: number });
+type ListItem =
+  { kind: 'title' | 'showAll'; group: ResultGroup } | (ResultEntry & { index: number; count: number });
 
 function listGroupItems(group: ResultGroup, isExpanded: boolean): ListItem[] {
   const entries = isExpanded ? group.entries : group.entries.slice(0, COLLAPSED_ENTRY_COUNT);
@@ -43,7 +44,9 @@ export function ResultList({ groups, cards: { DhikrCard, VerseCard } }: ResultLi
   const { t } = useLocale();
   const recordResult = useSetAtom(recordResultAtom);
   const [expandedNames, setExpandedNames] = useState<GroupName[]>([]);
-  const items = groups.flatMap((group) => listGroupItems(group, group === groups.at(-1) || expandedNames.includes(group.name)));
+  const items = groups.flatMap((group) =>
+    listGroupItems(group, group === groups.at(-1) || expandedNames.includes(group.name)),
+  );
 
   const renderItem = ({ item }: { item: ListItem }): ReactElement => {
     switch (item.kind) {
@@ -71,25 +74,33 @@ export function ResultList({ groups, cards: { DhikrCard, VerseCard } }: ResultLi
           </View>
         );
       case 'dhikr':
-        return <DhikrCard dhikr={item.dhikr} onOpen={() => recordResult({ kind: 'dhikr', id: item.dhikr.id })} />;
+        return (
+          <DhikrCard dhikr={item.dhikr} onOpen={() => recordResult({ kind: 'dhikr', id: item.dhikr.id })} />
+        );
       case 'verse':
-        return <VerseCard verse={item.verse} match={item.match} onOpen={() => recordResult({ kind: 'verse', verse: item.verse })} />;
+        return (
+          <VerseCard
+            verse={item.verse}
+            match={item.match}
+            onOpen={() => recordResult({ kind: 'verse', verse: item.verse })}
+          />
+        );
     }
   };
   const resultCount = groups.reduce((count, { entries }) => count + entries.length, 0);
   return (
-<>
-<Announcement isAlert message={t('adhkar.search.resultCount', { count: resultCount })} />
-    <FlashList
-      data={items}
-      getItemType={(item) => item.kind}
-      renderItem={renderItem}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
-    />
-</>
+    <>
+      <Announcement isAlert message={t('adhkar.search.resultCount', { count: resultCount })} />
+      <FlashList
+        data={items}
+        getItemType={(item) => item.kind}
+        renderItem={renderItem}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      />
+    </>
   );
 }
 

@@ -43,13 +43,19 @@ const SearchBody = memo(function SearchBody({
   if (status === 'failed') {
     return (
       <ScreenScrollView>
-        <EmptyState isCompact icon={WarningCircleIcon} title={t('search.failedTitle')} action={{ label: t('common.retry'), onPress: reloadIndexes }} />
+        <EmptyState
+          isCompact
+          icon={WarningCircleIcon}
+          title={t('search.failedTitle')}
+          action={{ label: t('common.retry'), onPress: reloadIndexes }}
+        />
       </ScreenScrollView>
     );
   }
   // A new query starts at the top, with its groups collapsed.
   if (groups.length > 0) return <ResultList key={query} groups={groups} cards={cards} />;
-  if (query.length < MIN_FINISHED_QUERY_LENGTH) return <SearchSuggestions scope={scope} onSelectTopic={onChangeQuery} />;
+  if (query.length < MIN_FINISHED_QUERY_LENGTH)
+    return <SearchSuggestions scope={scope} onSelectTopic={onChangeQuery} />;
   if (status === 'loading') return <LoadingIndicator label={t('search.loading')} />;
   const violation = result?.quran?.rangeViolation;
   return (
@@ -58,7 +64,9 @@ const SearchBody = memo(function SearchBody({
         isCompact
         icon={MagnifyingGlassIcon}
         title={t(scope === 'all' ? 'quran.search.emptyTitle' : 'adhkar.search.emptyTitle')}
-        message={violation ? formatRangeViolation(locale, violation) : t(`${MESSAGE_PREFIXES[scope]}.emptyMessage`)}
+        message={
+          violation ? formatRangeViolation(locale, violation) : t(`${MESSAGE_PREFIXES[scope]}.emptyMessage`)
+        }
         secondaryAction={{ label: t('adhkar.search.clear'), onPress: () => onChangeQuery('') }}
       />
     </ScreenScrollView>

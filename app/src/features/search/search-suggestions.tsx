@@ -31,7 +31,9 @@ export function SearchSuggestions({ scope, onSelectTopic }: SearchSuggestionsPro
     ({ kind }) => scope === 'all' || kind === 'dhikr' || kind === 'category',
   );
   // With large text the tiles wrap by themselves.
-  const topicRows = hasLargeText ? [TOPIC_IDS] : [TOPIC_IDS.slice(0, TOPICS_PER_ROW), TOPIC_IDS.slice(TOPICS_PER_ROW)];
+  const topicRows = hasLargeText
+    ? [TOPIC_IDS]
+    : [TOPIC_IDS.slice(0, TOPICS_PER_ROW), TOPIC_IDS.slice(TOPICS_PER_ROW)];
   return (
     <ScreenScrollView keyboardDismissMode="on-drag">
       <View style={styles.topics}>
@@ -39,7 +41,12 @@ export function SearchSuggestions({ scope, onSelectTopic }: SearchSuggestionsPro
         {topicRows.map((topicIds) => (
           <View key={topicIds[0]} style={styles.topicRow}>
             {topicIds.map((id) => (
-              <Tile key={id} icon={TOPIC_ICONS[id]} label={t(`search.topics.${id}`)} onPress={() => onSelectTopic(t(`search.topics.${id}`))} />
+              <Tile
+                key={id}
+                icon={TOPIC_ICONS[id]}
+                label={t(`search.topics.${id}`)}
+                onPress={() => onSelectTopic(t(`search.topics.${id}`))}
+              />
             ))}
           </View>
         ))}

@@ -18,7 +18,11 @@ import { SCREEN_ICONS } from './search-icons';
 
 const MAX_EXCERPT_LENGTH = 48;
 
-function RecordedRow({ target, onOpen, ...content }: RowContentProps & { target: SearchTarget; onOpen: () => void }): ReactNode {
+function RecordedRow({
+  target,
+  onOpen,
+  ...content
+}: RowContentProps & { target: SearchTarget; onOpen: () => void }): ReactNode {
   const recordResult = useSetAtom(recordResultAtom);
   const openTarget = (): void => {
     onOpen();
@@ -51,7 +55,9 @@ export function TargetRow({ target, subtitle }: { target: SearchTarget; subtitle
   const { navigate, dispatch } = useRootNavigation();
   // The overloads of `navigate` do not accept a union of this many names.
   const openScreen = (name: ScreenName): void =>
-    name === 'Prayer' ? navigate('Tabs', { screen: name }, { pop: true }) : dispatch(CommonActions.navigate(name satisfies keyof StackRoutes));
+    name === 'Prayer'
+      ? navigate('Tabs', { screen: name }, { pop: true })
+      : dispatch(CommonActions.navigate(name satisfies keyof StackRoutes));
   switch (target.kind) {
     case 'dhikr':
       return <DhikrRow dhikrId={target.id} />;

@@ -28,7 +28,8 @@ export const search = {
   hizbRange: 'The Quran has 60 hizbs.',
   /** What people look for on each screen, separated by commas. The term that matches is shown below its title. */
   screenTerms: {
-    Prayer: 'Prayer times, Salah times, Namaz times, Fajr, Sunrise, Dhuhr, Asr, Maghrib, Isha, Last third of the night',
+    Prayer:
+      'Prayer times, Salah times, Namaz times, Fajr, Sunrise, Dhuhr, Asr, Maghrib, Isha, Last third of the night',
     Timetable: 'Monthly prayer times, Prayer schedule, Print',
     Qibla: 'Qibla direction, Compass, Kaaba, Mecca',
     Calendar: 'Islamic calendar, Hijri months, Eid, Occasions, Moon sighting',
@@ -55,7 +56,8 @@ export const search = {
     MosqueSettings: 'Adjust prayer times, Wrong prayer times, Offset in minutes',
     TimetableImport: 'Import a mosque timetable, CSV',
     HijriSettings: 'Adjust the Hijri date, Islamic date, Umm al-Qura',
-    Appearance: 'Dark mode, Light mode, Night mode, Theme, Text size, Font size, Colour, Background, Wallpaper, App icon',
+    Appearance:
+      'Dark mode, Light mode, Night mode, Theme, Text size, Font size, Colour, Background, Wallpaper, App icon',
     LanguageSettings: 'App language, 24-hour clock, Time format, Digits, Numbers',
     Widgets: 'Home screen, Lock screen',
     Backup: 'Restore, Sign in, Log in, Account, Export my data, New phone',

@@ -23,7 +23,9 @@ export interface AdhkarSearch {
 const categoryIndexAtom = atom((get) => {
   const language = get(languageAtom);
   const listKeywords = (id: CategoryId): string[] =>
-    id === PERSONAL_CATEGORY_ID ? [] : listSearchedLanguages(language).flatMap((code) => listCategoryKeywords(id, code));
+    id === PERSONAL_CATEGORY_ID
+      ? []
+      : listSearchedLanguages(language).flatMap((code) => listCategoryKeywords(id, code));
   const documents = get(categoriesAtom).map(({ id, title }) => [
     { text: title, weight: FIELD_WEIGHTS.topic },
     { text: listKeywords(id).join(' '), weight: FIELD_WEIGHTS.context },
@@ -39,7 +41,9 @@ function getOwnText({ title, userText, note }: ResolvedDhikr): string {
 /** Searches what the reader shows: no deleted or hidden entry, and the user's wording in place of the catalog's. */
 export function createAdhkarSearch(get: Getter, catalogIndex: AdhkarIndex): AdhkarSearch {
   const categoryIndex = get(categoryIndexAtom);
-  const adhkar = CATEGORY_IDS.flatMap((id) => get(getCategoryAdhkarAtom(id))).filter((dhikr) => !isDhikrHidden(get, dhikr));
+  const adhkar = CATEGORY_IDS.flatMap((id) => get(getCategoryAdhkarAtom(id))).filter(
+    (dhikr) => !isDhikrHidden(get, dhikr),
+  );
   const ownAdhkar = adhkar.filter((dhikr) => getOwnText(dhikr) !== '');
   const ownIndex = createWordIndex(
     ownAdhkar.map((dhikr) => [{ text: getOwnText(dhikr), weight: FIELD_WEIGHTS.topic }]),
@@ -53,7 +57,8 @@ export function createAdhkarSearch(get: Getter, catalogIndex: AdhkarIndex): Adhk
   }
   return {
     wordIndexes: [catalogIndex.words, categoryIndex, ownIndex],
-    findCategories: (query) => findDocuments(categoryIndex, query).flatMap((index) => CATEGORY_IDS[index] ?? []),
+    findCategories: (query) =>
+      findDocuments(categoryIndex, query).flatMap((index) => CATEGORY_IDS[index] ?? []),
     findAdhkar: (query) => {
       const ownMatches = findDocuments(ownIndex, query).flatMap((index) => ownAdhkar[index] ?? []);
       const catalogIds = searchAdhkar(catalogIndex, query, (id) => uneditedByCatalogId.has(id));

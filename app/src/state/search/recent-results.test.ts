@@ -17,7 +17,10 @@ it('moves a result that is opened again to the top', async () => {
 
 it('leaves out a deleted dhikr', async () => {
   const { store } = await createTestStore({
-    storedValues: { searchRecentResults: [{ kind: 'dhikr', id: 'iftar' }], 'adhkarOverrides/iftar': { isDeleted: true } },
+    storedValues: {
+      searchRecentResults: [{ kind: 'dhikr', id: 'iftar' }],
+      'adhkarOverrides/iftar': { isDeleted: true },
+    },
   });
 
   expect(store.get(listedRecentResultsAtom)).toEqual([]);

@@ -36,7 +36,9 @@ export function getTargetKey(target: SearchTarget): string {
 }
 
 export const recordResultAtom = atom(null, (get, set, target: SearchTarget) => {
-  const otherTargets = get(recentResultsAtom).filter((recent) => getTargetKey(recent) !== getTargetKey(target));
+  const otherTargets = get(recentResultsAtom).filter(
+    (recent) => getTargetKey(recent) !== getTargetKey(target),
+  );
   set(recentResultsAtom, [searchTargetSchema.parse(target), ...otherTargets].slice(0, MAX_RECENT_COUNT));
 });
 

@@ -26,18 +26,30 @@ function listDocuments({ t }: Locale, showsTerms: boolean): { match: ScreenMatch
       .split(TERM_SEPARATOR)
       .map((term) => ({
         match: showsTerms ? { name, term } : { name },
-        fields: [{ text: term, weight: FIELD_WEIGHTS.term }, { text: title, weight: FIELD_WEIGHTS.context }, actionField],
+        fields: [
+          { text: term, weight: FIELD_WEIGHTS.term },
+          { text: title, weight: FIELD_WEIGHTS.context },
+          actionField,
+        ],
       }));
-    return [{ match: { name }, fields: [{ text: title, weight: FIELD_WEIGHTS.title }, actionField] }, ...termDocuments];
+    return [
+      { match: { name }, fields: [{ text: title, weight: FIELD_WEIGHTS.title }, actionField] },
+      ...termDocuments,
+    ];
   });
 }
 
 export const screenSearchAtom = atom((get) => {
   const locale = get(localeAtom);
   const documents = listSearchedLanguages(locale.language).flatMap((language) =>
-    language === locale.language ? listDocuments(locale, true) : listDocuments(createLocale({ language }), false),
+    language === locale.language
+      ? listDocuments(locale, true)
+      : listDocuments(createLocale({ language }), false),
   );
-  const wordIndex = createWordIndex(documents.map(({ fields }) => fields), locale.language);
+  const wordIndex = createWordIndex(
+    documents.map(({ fields }) => fields),
+    locale.language,
+  );
   const findScreens = (query: SearchQuery): ScreenMatch[] =>
     findDocuments(wordIndex, query)
       .flatMap((index) => documents[index]?.match ?? [])

@@ -28,9 +28,14 @@ describe('adhkar', () => {
     expect(await searchDhikrIds('GRANDMOTHER', storedValues)).toEqual([DHIKR_ID]);
   });
 
-  it.each([{ isDeleted: true }, { text: 'Changed' }])('omits the catalog wording of an entry with the override %j', async (override) => {
-    expect(await searchDhikrIds(CATALOG_TEXT, { [`adhkarOverrides/${DHIKR_ID}`]: override })).not.toContain(DHIKR_ID);
-  });
+  it.each([{ isDeleted: true }, { text: 'Changed' }])(
+    'omits the catalog wording of an entry with the override %j',
+    async (override) => {
+      expect(await searchDhikrIds(CATALOG_TEXT, { [`adhkarOverrides/${DHIKR_ID}`]: override })).not.toContain(
+        DHIKR_ID,
+      );
+    },
+  );
 
   it('omits a disputed entry while those are hidden', async () => {
     const dhikr = listAllAdhkar().find(({ dispute }) => dispute !== undefined);

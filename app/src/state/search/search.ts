@@ -59,7 +59,11 @@ function getFullSearch(get: Getter): Resource<SearchFunction> {
   const pagination = get(paginationAtom);
   const { wordIndexes, findCategories, findAdhkar } = createAdhkarSearch(get, adhkarIndex.value);
   const { wordIndex, findScreens } = get(screenSearchAtom);
-  const parseQuery = createQueryParser(get(languageAtom), [...wordIndexes, ...quranIndex.value.wordIndexes, wordIndex]);
+  const parseQuery = createQueryParser(get(languageAtom), [
+    ...wordIndexes,
+    ...quranIndex.value.wordIndexes,
+    wordIndex,
+  ]);
   const search: SearchFunction = (input) => {
     const query = parseQuery(input);
     const topicId = topicIds.get(normalizeSearchText(query.input));

@@ -39,4 +39,3 @@ export const SCREEN_TITLE_KEYS = {
 export type ScreenName = keyof typeof SCREEN_TITLE_KEYS;
 
 export const SCREEN_NAMES = Object.keys(SCREEN_TITLE_KEYS) as ScreenName[];
-

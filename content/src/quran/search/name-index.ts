@@ -1,5 +1,10 @@
 import { splitWords } from '../../search/language-rules';
-import { createSortedIndex, listCorrectedValues, listExactValues, type SortedIndex } from '../../search/sorted-index';
+import {
+  createSortedIndex,
+  listCorrectedValues,
+  listExactValues,
+  type SortedIndex,
+} from '../../search/sorted-index';
 import { toConsonantKey, toNameKey } from '../../search/spelling';
 import { classifyWords } from './reference-words';
 
@@ -33,5 +38,9 @@ export function createNameIndex<Value>(entries: [names: string[], value: Value][
 export function findSimilarNames<Value>({ names, consonants }: NameIndex<Value>, keys: string[]): Value[] {
   const consonantMatches = keys.flatMap((key) => listExactValues(consonants, toConsonantKey(key)));
   const corrections = keys.flatMap((key) => listCorrectedValues(names, key));
-  return [...corrections.filter((value) => consonantMatches.includes(value)), ...consonantMatches, ...corrections];
+  return [
+    ...corrections.filter((value) => consonantMatches.includes(value)),
+    ...consonantMatches,
+    ...corrections,
+  ];
 }

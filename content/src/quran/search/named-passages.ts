@@ -48,15 +48,23 @@ function indexPassages(passages: NamedPassage[]): NameIndex<VerseReference[]> {
 }
 
 export function createPassageIndex(): PassageIndex {
-  return { properNames: indexPassages(PROPER_NAMES), verseNames: indexPassages([...PROPER_NAMES, ...VERSE_NAMES]) };
+  return {
+    properNames: indexPassages(PROPER_NAMES),
+    verseNames: indexPassages([...PROPER_NAMES, ...VERSE_NAMES]),
+  };
 }
 
 /** Returns the verses that have the popular name in `words`. */
-export function findNamedVerses(index: PassageIndex, { name, hasLabel }: ReferenceWords, includesSimilar: boolean): VerseReference[] {
+export function findNamedVerses(
+  index: PassageIndex,
+  { name, hasLabel }: ReferenceWords,
+  includesSimilar: boolean,
+): VerseReference[] {
   const nameIndex = hasLabel('verse') ? index.verseNames : index.properNames;
   const keys = listNameKeys(name);
   const exactMatches = keys.flatMap((key) => listExactValues(nameIndex.names, key));
-  const passages = includesSimilar && exactMatches.length === 0 ? findSimilarNames(nameIndex, keys) : exactMatches;
+  const passages =
+    includesSimilar && exactMatches.length === 0 ? findSimilarNames(nameIndex, keys) : exactMatches;
   return [...new Set(passages)].flat();
 }
 

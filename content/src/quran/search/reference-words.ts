@@ -35,7 +35,9 @@ const NUMBER_WORDS = {
 };
 
 function invertWordLists(wordLists: Record<string, string>): Map<string, string> {
-  return new Map(Object.entries(wordLists).flatMap(([key, text]) => splitWords(text).map((word) => [word, key])));
+  return new Map(
+    Object.entries(wordLists).flatMap(([key, text]) => splitWords(text).map((word) => [word, key])),
+  );
 }
 
 const LABELS_BY_WORD = invertWordLists(LABEL_WORDS);

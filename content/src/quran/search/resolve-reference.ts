@@ -22,9 +22,7 @@ const TRAILING_RANGE_WORD = new RegExp(`(?:^| )(?:${RANGE_WORDS})$`);
 export type RangeViolation = { kind: 'surah' | Division; count: number } | { kind: 'ayah'; surah: Surah };
 
 export type ResolvedReference =
-  | { surahs: Surah[] }
-  | { passage: VerseReference[] }
-  | { rangeViolation: RangeViolation };
+  { surahs: Surah[] } | { passage: VerseReference[] } | { rangeViolation: RangeViolation };
 
 interface ReferenceContext {
   index: VerseSearchIndex;
@@ -48,7 +46,9 @@ function resolveDivision(kind: Division, number: number, pagination: Pagination)
 function findNamedJuz(name: string, { index, findSurah }: ReferenceContext): number | undefined {
   const key = toNameKey(name);
   const juzIndex = loadQuranMetadata().juzStartIndexes.findIndex((verseIndex) =>
-    [index.arabic, index.transliteration].some(({ phrases }) => phrases.soundKeys[verseIndex]?.startsWith(key)),
+    [index.arabic, index.transliteration].some(({ phrases }) =>
+      phrases.soundKeys[verseIndex]?.startsWith(key),
+    ),
   );
   if (juzIndex !== -1) return juzIndex + 1;
   const surah = findSurah(name);
@@ -69,7 +69,8 @@ function findDivisionNumber(
 
 /** A range that runs past the surah ends with it. */
 function resolveVerses(surah: Surah, firstAyah: number, lastAyah = firstAyah): ResolvedReference {
-  if (!isValidReference({ surah: surah.number, ayah: firstAyah })) return { rangeViolation: { kind: 'ayah', surah } };
+  if (!isValidReference({ surah: surah.number, ayah: firstAyah }))
+    return { rangeViolation: { kind: 'ayah', surah } };
   const endAyah = Math.max(firstAyah, Math.min(lastAyah, surah.verseCount));
   return { passage: listReferences(surah.number, firstAyah, endAyah) };
 }
@@ -104,7 +105,8 @@ export function resolveReference(
   const surah = context.findSurah(name);
   if (surah === undefined) return null;
   if (hasLabel('first')) return resolveVerses(surah, 1, firstNumber);
-  if (hasLabel('last')) return resolveVerses(surah, Math.max(1, surah.verseCount - firstNumber + 1), surah.verseCount);
+  if (hasLabel('last'))
+    return resolveVerses(surah, Math.max(1, surah.verseCount - firstNumber + 1), surah.verseCount);
   // "Al-Baqarah 2:255" has the surah's number too.
   const hasSurahNumber = numbers.length > (isRange ? 2 : 1);
   return hasSurahNumber ? resolveNumbers(numbers) : resolveVerses(surah, firstNumber, secondNumber);

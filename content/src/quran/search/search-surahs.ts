@@ -40,7 +40,11 @@ export interface SurahMatches {
 }
 
 /** Returns the surahs named `normalizedName`, then those whose name starts with it, then those with a similar name. */
-export function findSurahsByName(index: SurahIndex, normalizedName: string, includesSimilar: boolean): SurahMatches {
+export function findSurahsByName(
+  index: SurahIndex,
+  normalizedName: string,
+  includesSimilar: boolean,
+): SurahMatches {
   const keys = listNameKeys(normalizedName);
   const exactMatches = keys.flatMap((key) => listExactValues(index.names, key));
   const prefixMatches = keys.flatMap((key) => listPrefixValues(index.names, key));

@@ -25,11 +25,13 @@ export function DhikrResultCard({ dhikr, onOpen }: { dhikr: ResolvedDhikr; onOpe
   const navigation = useRootNavigation();
   const cardStyle = useCardStyle();
   const { showsTranslation } = useAtomValue(readerSettingsAtom);
-  const { id, categoryId, title: categoryTitle, meaning, meaningLanguage } = describeDhikr(
-    dhikr,
-    locale,
-    usePassageTranslation(showsTranslation),
-  );
+  const {
+    id,
+    categoryId,
+    title: categoryTitle,
+    meaning,
+    meaningLanguage,
+  } = describeDhikr(dhikr, locale, usePassageTranslation(showsTranslation));
   const title = findTitle(dhikr, locale.language);
   const openReader = (): void => {
     navigation.navigate('AdhkarCategory', { categoryId, dhikrId: id });
