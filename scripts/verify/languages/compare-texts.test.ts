@@ -16,6 +16,11 @@ it('accepts a complete translation', () => {
   expect(compareTexts(englishTexts, texts, rules)).toEqual([]);
 });
 
+it('does not check calligraphy against the font of the language', () => {
+  const arabicTexts = { 'tile.calligraphy': 'أذكار الصباح' };
+  expect(compareTexts(arabicTexts, { ...arabicTexts }, { ...rules, hasCharacter: () => false })).toEqual([]);
+});
+
 it.each([
   [{ title: undefined }, 'title: missing'],
   [{ pages_one: undefined }, 'pages_one: missing'],

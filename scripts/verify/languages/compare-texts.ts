@@ -5,6 +5,8 @@ const PLACEHOLDER = /{{\w+}}/g;
 const IDENTIFIER = /@|\([a-z-]+\)|[a-z][A-Z]/;
 /** A shorter text can be the same in two languages of one script: "Ramadan", "Ayat al-Kursi". */
 const MIN_DISTINCT_WORD_COUNT = 2;
+/** These texts are Arabic in every language, and `ArabicText` sets them in its own font. */
+const CALLIGRAPHY_KEY = /calligraphy$/i;
 
 export interface TextRules {
   pluralCategories: string[];
@@ -50,6 +52,7 @@ export function compareTexts(englishTexts: Texts, texts: Texts, rules: TextRules
     if (expected !== actual) return [`${key}: expected the placeholders "${expected}", received "${actual}"`];
     if (texts !== englishTexts && isUntranslated(text, englishText, rules.isLatin))
       return [`${key}: untranslated`];
+    if (CALLIGRAPHY_KEY.test(key)) return [];
     const absentCharacters = [...text.replace(PLACEHOLDER, '')].filter(
       (character) => !rules.hasCharacter(character),
     );
