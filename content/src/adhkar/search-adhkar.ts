@@ -44,7 +44,7 @@ function findPartialTopics(words: WordIndex, query: SearchQuery): number[] {
 function rankEntries({ words, phrases }: AdhkarIndex, query: SearchQuery): number[] {
   const wordMatches = rankDocuments(words, query);
   const closeMatches = [...listDocuments(wordMatches, MIN_TOPIC_SCORE), ...findPhrase(phrases, query)];
-  if (closeMatches.length > 0) return [...closeMatches, ...listDocuments(wordMatches)];
+  if (closeMatches.length > 0 || query.isStrict) return [...closeMatches, ...listDocuments(wordMatches)];
   if (wordMatches.length > 0) return [...findPartialTopics(words, query), ...listDocuments(wordMatches)];
   return [
     ...findConsonants(phrases, query.consonantKey),
@@ -53,14 +53,21 @@ function rankEntries({ words, phrases }: AdhkarIndex, query: SearchQuery): numbe
   ];
 }
 
+interface SearchOptions {
+  isListed?: (id: string) => boolean;
+  /** Entries that come before the matches. */
+  leadingIds?: string[];
+}
+
 /** Returns the IDs of the catalog entries that match `query`, best first: of each wording, the best that `isListed`. */
 export function searchAdhkar(
   index: AdhkarIndex,
   query: SearchQuery,
-  isListed: (id: string) => boolean = () => true,
+  { isListed = () => true, leadingIds = [] }: SearchOptions = {},
 ): string[] {
+  const leadingIndexes = leadingIds.map((leadingId) => index.entries.findIndex(({ id }) => id === leadingId));
   const idsByWordingId = new Map<string, string>();
-  new Set(rankEntries(index, query)).forEach((documentIndex) => {
+  leadingIndexes.concat(rankEntries(index, query)).forEach((documentIndex) => {
     const entry = index.entries[documentIndex];
     if (entry && !idsByWordingId.has(entry.wordingId) && isListed(entry.id))
       idsByWordingId.set(entry.wordingId, entry.id);

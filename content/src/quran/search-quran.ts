@@ -43,6 +43,8 @@ export interface QuranSearchResult {
   rangeViolation: RangeViolation | null;
 }
 
+const MIN_ORDINARY_WORD_LENGTH = 4;
+
 const EMPTY_RESULT = { surahs: [], passage: [], verses: [], rangeViolation: null };
 
 export async function loadQuranSearchIndex(
@@ -65,13 +67,19 @@ function searchText(index: QuranSearchIndex, query: SearchQuery, words: Referenc
     hasLabel('last') && isWholeName
       ? surahs.slice(0, 1).flatMap(listEndingVerses)
       : findNamedVerses(index.passages, words, mayBeName && hasLabel('verse'));
+  // An ordinary word or the name of a passage is not the start of a surah's name.
+  const keepsNames =
+    isWholeName || name.length < MIN_ORDINARY_WORD_LENGTH || (mayBeName && passage.length === 0);
+  const nameMatches = keepsNames ? surahs : [];
   const meaningMatches = findSurahsByMeaning(index.surahs, query);
-  const matches = findVerseMatches(index, query);
+  const matches = findVerseMatches(index, passage.length > 0 ? { ...query, isStrict: true } : query);
   const isOutsidePassage = (match: VerseMatch): boolean =>
     !passage.some(({ surah, ayah }) => surah === match.surah && ayah === match.ayah);
   return {
     surahs: [
-      ...new Set(isWholeName || mayBeName ? [...surahs, ...meaningMatches] : [...meaningMatches, ...surahs]),
+      ...new Set(
+        isWholeName || mayBeName ? [...nameMatches, ...meaningMatches] : [...meaningMatches, ...nameMatches],
+      ),
     ],
     passage,
     verses: passage.length > 0 ? matches.filter(isOutsidePassage) : matches,
@@ -87,7 +95,6 @@ export function searchQuran(
   pagination: Pagination = loadQuranMetadata(),
 ): QuranSearchResult {
   const words = classifyWords(query.allWords);
-  const findSurah = (name: string): Surah | undefined => findSurahsByName(index.surahs, name, true).surahs[0];
-  const reference = resolveReference(query, words, { index, findSurah, pagination });
+  const reference = resolveReference(query, words, { index, surahIndex: index.surahs, pagination });
   return reference ? { ...EMPTY_RESULT, ...reference, isDirectMatch: true } : searchText(index, query, words);
 }

@@ -171,7 +171,7 @@ export function findVerseMatches(index: VerseSearchIndex, query: SearchQuery): V
           matches.set(verseIndex, { surah: reference.surah, ayah: reference.ayah, editionId, listRanges });
       });
     }
-    if (matches.size > 0) break;
+    if (matches.size > 0 || query.isStrict) break;
   }
   return [...matches.values()];
 }

@@ -55,6 +55,7 @@ const SYNONYMS: Record<string, string> = {
   kaaba: 'kabah',
   'jerusalem quds': 'aqsa',
   'masjid mosque': 'masjid mosque mosques',
+  ummah: 'nation',
   // Worship
   'salah salat namaz solat': 'prayer prayers',
   zakat: 'zakah',
@@ -105,7 +106,8 @@ const SYNONYMS: Record<string, string> = {
   'ghibah backbiting gossip': 'backbite',
   'shahid martyr': 'martyrs martyred',
   // The hereafter
-  'jannah jannat': 'paradise',
+  'jannah jannat heaven': 'paradise',
+  'judgement judgment': 'judgement recompense resurrection',
   jahannam: 'hell hellfire',
   'akhirah afterlife': 'hereafter',
   'qiyamah qiyamat': 'resurrection',

@@ -11,6 +11,13 @@ interface LanguageRules {
   removeSuffix: (word: string) => string;
 }
 
+const BRITISH_ENDING = /(?<=...)our$/;
+
+const MALAY_AFFIXES = {
+  prefix: /^(?:ber|ter|per|me[mn]?|di|ke)(?=....)/,
+  removeSuffix: (word: string) => word.replace(/(?<=....)(?:k?an|nya|lah|[km]u)$/, ''),
+};
+
 const LANGUAGE_RULES: Record<Language, LanguageRules> = {
   en: {
     fillerWords:
@@ -19,10 +26,12 @@ const LANGUAGE_RULES: Record<Language, LanguageRules> = {
       'which how is are am be do does should can i im me my we our you your it its this that some someone ' +
       'something say said recite read get getting feel feeling having verse verses surah',
     removeSuffix: (word) =>
-      word.replace(
-        /(?<=...)(?:(?<=(.))\1)?(?:i?ness|(?<!even)ings?|ie[sd]|ed|(?<=....)(?:es?|y|ly|ful)|(?<!s)s)$/,
-        '',
-      ),
+      word
+        .replace(
+          /(?<=...)(?:(?<=(.))\1)?(?:i?ness|(?<!even)ings?|ie[sd]|ed|(?<=....)(?:es?|y|ly|ful)|(?<!s)s)$/,
+          '',
+        )
+        .replace(BRITISH_ENDING, 'or'),
   },
   ar: {
     fillerWords:
@@ -36,8 +45,7 @@ const LANGUAGE_RULES: Record<Language, LanguageRules> = {
   id: {
     fillerWords:
       'dzikir bacaan untuk ketika saat waktu agar supaya yang dan atau di ke dari pada mau akan hendak saya tentang',
-    prefix: /^(?:ber|ter|per|me[mn]?|di|ke)(?=....)/,
-    removeSuffix: (word) => word.replace(/(?<=....)(?:k?an|nya|lah|[km]u)$/, ''),
+    ...MALAY_AFFIXES,
   },
   ur: {
     fillerWords: 'دعائیں کی کا کے کو سے میں پر اور یا لیے لئے ہے ہیں کیا جب پڑھنے والی ہونے کرنے سورت',
@@ -61,8 +69,7 @@ const LANGUAGE_RULES: Record<Language, LanguageRules> = {
   ms: {
     fillerWords:
       'bacaan untuk ketika semasa apabila bila waktu agar supaya yang dan atau di ke dari daripada pada hendak nak saya tentang',
-    prefix: /^(?:ber|ter|per|me[mn]?|di|ke)(?=....)/,
-    removeSuffix: (word) => word.replace(/(?<=....)(?:k?an|nya|lah|[km]u)$/, ''),
+    ...MALAY_AFFIXES,
   },
 };
 

@@ -6,9 +6,14 @@ import type { WordIndex } from './word-index';
 /** The share of a word's weight that each kind of match gets. */
 const MATCH_FACTORS = { exact: 1, stem: 0.9, spelling: 0.8, correction: 0.6, prefix: 0.5 };
 
+/** A prefix that starts with the article needs one more letter. */
 const MIN_PREFIX_LENGTH = 3;
+const ARABIC_ARTICLE = 'ال';
 /** Shorter words often sound like an unrelated word: "ship" and "sheep". */
 const MIN_RESPELLED_LENGTH = 5;
+
+/** A word that the index lacks counts like one that is in one document in twenty. */
+const ABSENT_WORD_RARITY = 3;
 
 export interface DocumentMatch {
   documentIndex: number;
@@ -38,22 +43,35 @@ function matchWord(
     addMatches(listValues(spellings, key), MATCH_FACTORS.spelling);
   }
   if (isUnknown) addMatches(listCorrectedValues(forms, text), MATCH_FACTORS.correction);
-  if (text.length >= MIN_PREFIX_LENGTH) addMatches(forms.values.slice(exactEnd, end), MATCH_FACTORS.prefix);
+  if (text.length >= MIN_PREFIX_LENGTH + Number(text.startsWith(ARABIC_ARTICLE)))
+    addMatches(forms.values.slice(exactEnd, end), MATCH_FACTORS.prefix);
   return factors;
 }
 
-/** Returns the best score of `word` in each document that has it, by the document's index. */
-function scoreWord(index: WordIndex, word: QueryWord): Map<number, number> {
-  const scores = new Map<number, number>();
-  matchWord(index, word).forEach((factor, wordIndex) => {
+interface WordScores {
+  /** The documents that have the word. */
+  documentIndexes: number[];
+  /** By document index; 0 for a document without the word. */
+  scores: Uint8Array;
+  rarity: number;
+}
+
+function scoreWord(index: WordIndex, factors: Map<number, number>): WordScores {
+  const documentIndexes: number[] = [];
+  const scores = new Uint8Array(index.documentCount);
+  factors.forEach((factor, wordIndex) => {
     const postings = index.postings[wordIndex] ?? '';
     for (let offset = 0; offset < postings.length; offset += 2) {
       const documentIndex = postings.charCodeAt(offset);
       const score = factor * postings.charCodeAt(offset + 1);
-      if (score > (scores.get(documentIndex) ?? 0)) scores.set(documentIndex, score);
+      const bestScore = scores[documentIndex] ?? 0;
+      if (bestScore === 0) documentIndexes.push(documentIndex);
+      if (score > bestScore) scores[documentIndex] = score;
     }
   });
-  return scores;
+  const rarity =
+    factors.size === 0 ? ABSENT_WORD_RARITY : Math.log(1 + index.documentCount / documentIndexes.length);
+  return { documentIndexes, scores, rarity };
 }
 
 /** Returns the documents that lack at most `maxMissingWordCount` words of `query`, best first. */
@@ -62,30 +80,32 @@ export function rankDocuments(
   query: SearchQuery,
   maxMissingWordCount = 0,
 ): DocumentMatch[] {
-  const wordScores = query.words
-    .map((word) => scoreWord(index, word))
-    .sort((first, second) => first.size - second.size);
-  const getRarity = ({ size }: Map<number, number>): number =>
-    size === 0 ? 1 : Math.log(1 + index.documentCount / size);
-  const totalRarity = wordScores.reduce((sum, scores) => sum + getRarity(scores), 0);
+  const wordFactors = query.words.map((word) => matchWord(index, word));
+  if (wordFactors.filter(({ size }) => size === 0).length > maxMissingWordCount) return [];
+  const wordScores = wordFactors
+    .map((factors) => scoreWord(index, factors))
+    .sort((first, second) => first.documentIndexes.length - second.documentIndexes.length);
+  const totalRarity = wordScores.reduce((sum, { rarity }) => sum + rarity, 0);
 
-  const candidates = new Map<number, DocumentMatch>();
-  wordScores.forEach((scores, rarerWordCount) => {
-    const share = getRarity(scores) / totalRarity;
-    scores.forEach((score, documentIndex) => {
-      const match = candidates.get(documentIndex);
-      if (match) {
-        match.score += share * score;
-        match.missingWordCount--;
-      } else if (rarerWordCount <= maxMissingWordCount) {
-        const missingWordCount = wordScores.length - 1;
-        candidates.set(documentIndex, { documentIndex, score: share * score, missingWordCount });
-      }
+  const matches: DocumentMatch[] = [];
+  const isScored = new Uint8Array(index.documentCount);
+  const scoreDocument = (documentIndex: number): void => {
+    if (isScored[documentIndex]) return;
+    isScored[documentIndex] = 1;
+    const match = { documentIndex, score: 0, missingWordCount: 0 };
+    wordScores.forEach(({ scores, rarity }) => {
+      const score = scores[documentIndex];
+      if (score) match.score += (score * rarity) / totalRarity;
+      else match.missingWordCount++;
     });
-  });
-  return [...candidates.values()]
-    .filter(({ missingWordCount }) => missingWordCount <= maxMissingWordCount)
-    .sort((first, second) => second.score - first.score || first.documentIndex - second.documentIndex);
+    if (match.missingWordCount <= maxMissingWordCount) matches.push(match);
+  };
+  // A match has at least one of these rarest words.
+  for (const { documentIndexes } of wordScores.slice(0, maxMissingWordCount + 1))
+    documentIndexes.forEach(scoreDocument);
+  return matches.sort(
+    (first, second) => second.score - first.score || first.documentIndex - second.documentIndex,
+  );
 }
 
 /** Returns the indexes of the documents of `rankDocuments`. */

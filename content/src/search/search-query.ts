@@ -11,6 +11,9 @@ const MAX_WORD_COUNT = 12;
 /** In a text, the next word can absorb the last n or l of a phrase. */
 const OPEN_ENDING = /[nl]$(?<= .*)/;
 
+/** Titles before a name, which the texts do not repeat: "prophet Musa". */
+const HONORIFICS = new Set(['prophet', 'prophete', 'nabi', 'hazrat', 'hz', 'سيدنا', 'حضرت', 'হযরত']);
+
 export interface QueryWord {
   text: string;
   stems: string[];
@@ -27,6 +30,8 @@ export interface SearchQuery {
   words: QueryWord[];
   soundKey: string;
   consonantKey: string;
+  /** The query has a direct answer, so texts that only resemble it, or have only a part of it, are left out. */
+  isStrict?: boolean;
 }
 
 export type QueryParser = (input: string) => SearchQuery;
@@ -52,7 +57,9 @@ export function createQueryParser(
   return (typedInput) => {
     const input = typedInput.length > MAX_QUERY_LENGTH ? '' : typedInput.trim();
     const allWords = splitWords(input);
-    const topicWords = allWords.filter((word) => !fillerWords.has(word));
+    const topicWords = allWords.filter(
+      (word, index) => !fillerWords.has(word) && !(HONORIFICS.has(word) && index < allWords.length - 1),
+    );
     const words = (topicWords.length > 0 ? topicWords : allWords).slice(0, MAX_WORD_COUNT).map(parseWord);
     const soundKey = toNameKey(allWords.join(' ').replace(OPEN_ENDING, ''));
     return { input, allWords, words, soundKey, consonantKey: toConsonantKey(soundKey) };

@@ -53,7 +53,14 @@ export function toNameKey(normalizedText: string): string {
   return toSoundKey(normalizedText).replace(/h$(?<=...[aiu]h)/, '');
 }
 
-/** Returns the consonants of `soundKey`. Every ta equals ta marbuta, because a query may divide its words otherwise. */
+/**
+ * Returns the consonants of `soundKey`. Every ta equals ta marbuta, because a query may divide its words otherwise,
+ * and t equals s, because the letter tha is written as either.
+ */
 export function toConsonantKey(soundKey: string): string {
-  return soundKey.replace(VOWELS, '').replaceAll('ت', 'ه').replace(REPEATED_LETTERS, '$1');
+  return soundKey
+    .replace(VOWELS, '')
+    .replaceAll('ت', 'ه')
+    .replaceAll('t', 's')
+    .replace(REPEATED_LETTERS, '$1');
 }

@@ -5,7 +5,7 @@ import { toNameKey } from './spelling';
 
 export interface SearchField {
   text: string;
-  /** An integer from 1 to 100. */
+  /** An integer from 10 to 100. */
   weight: number;
 }
 

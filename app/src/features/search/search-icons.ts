@@ -40,6 +40,7 @@ export const SCREEN_ICONS: Record<ScreenName, IconComponent> = {
   Calendar: CalendarDotsIcon,
   Ramadan: MoonStarsIcon,
   Tasbih: BeadsIcon,
+  Quran: BookOpenTextIcon,
   Khatmah: BookOpenTextIcon,
   Memorization: SealCheckIcon,
   Reciters: HeadphonesIcon,

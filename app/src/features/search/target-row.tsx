@@ -55,7 +55,7 @@ export function TargetRow({ target, subtitle }: { target: SearchTarget; subtitle
   const { navigate, dispatch } = useRootNavigation();
   // The overloads of `navigate` do not accept a union of this many names.
   const openScreen = (name: ScreenName): void =>
-    name === 'Prayer'
+    name === 'Prayer' || name === 'Quran'
       ? navigate('Tabs', { screen: name }, { pop: true })
       : dispatch(CommonActions.navigate(name satisfies keyof StackRoutes));
   switch (target.kind) {

@@ -12,6 +12,7 @@ import { categoriesAtom } from '../adhkar/categories';
 import { isDhikrHidden } from '../adhkar/listed-adhkar';
 import { getCategoryAdhkarAtom } from '../adhkar/resolved-adhkar';
 import { languageAtom } from '../settings/locale';
+import { TOPIC_DHIKR_IDS, TOPIC_IDS } from './topics';
 
 export interface AdhkarSearch {
   wordIndexes: WordIndex[];
@@ -61,7 +62,11 @@ export function createAdhkarSearch(get: Getter, catalogIndex: AdhkarIndex): Adhk
       findDocuments(categoryIndex, query).flatMap((index) => CATEGORY_IDS[index] ?? []),
     findAdhkar: (query) => {
       const ownMatches = findDocuments(ownIndex, query).flatMap((index) => ownAdhkar[index] ?? []);
-      const catalogIds = searchAdhkar(catalogIndex, query, (id) => uneditedByCatalogId.has(id));
+      const topicId = TOPIC_IDS.find((id) => id === query.input);
+      const catalogIds = searchAdhkar(catalogIndex, query, {
+        isListed: (id) => uneditedByCatalogId.has(id),
+        leadingIds: topicId && TOPIC_DHIKR_IDS[topicId],
+      });
       return [...new Set([...ownMatches, ...catalogIds.flatMap((id) => uneditedByCatalogId.get(id) ?? [])])];
     },
   };

@@ -8,7 +8,7 @@ import { createLocale, type Locale } from '../../i18n/locale';
 import { localeAtom } from '../settings/locale';
 import { SCREEN_NAMES, SCREEN_TITLE_KEYS, type ScreenName } from './searched-screens';
 
-const FIELD_WEIGHTS = { title: 100, term: 80, context: 50, action: 10 };
+const FIELD_WEIGHTS = { title: 100, term: 80, context: 50, other: 10 };
 const TERM_SEPARATOR = /[,،]\s*/;
 
 export interface ScreenMatch {
@@ -19,21 +19,22 @@ export interface ScreenMatch {
 
 /** Returns a document for each title and each term. A term is shown only in the interface language. */
 function listDocuments({ t }: Locale, showsTerms: boolean): { match: ScreenMatch; fields: SearchField[] }[] {
-  const actionField = { text: t('search.actionTerms'), weight: FIELD_WEIGHTS.action };
+  const actionField = { text: t('search.actionTerms'), weight: FIELD_WEIGHTS.other };
   return SCREEN_NAMES.flatMap((name) => {
     const title = t(SCREEN_TITLE_KEYS[name]);
-    const termDocuments = t(`search.screenTerms.${name}`)
-      .split(TERM_SEPARATOR)
-      .map((term) => ({
-        match: showsTerms ? { name, term } : { name },
-        fields: [
-          { text: term, weight: FIELD_WEIGHTS.term },
-          { text: title, weight: FIELD_WEIGHTS.context },
-          actionField,
-        ],
-      }));
+    const terms = t(`search.screenTerms.${name}`);
+    // The words of a query can come from several terms: "dark theme".
+    const otherWords = { text: `${terms} ${t('search.actionTerms')}`, weight: FIELD_WEIGHTS.other };
+    const termDocuments = terms.split(TERM_SEPARATOR).map((term) => ({
+      match: showsTerms ? { name, term } : { name },
+      fields: [
+        { text: term, weight: FIELD_WEIGHTS.term },
+        { text: title, weight: FIELD_WEIGHTS.context },
+        actionField,
+      ],
+    }));
     return [
-      { match: { name }, fields: [{ text: title, weight: FIELD_WEIGHTS.title }, actionField] },
+      { match: { name }, fields: [{ text: title, weight: FIELD_WEIGHTS.title }, otherWords] },
       ...termDocuments,
     ];
   });

@@ -65,14 +65,16 @@ function getFullSearch(get: Getter): Resource<SearchFunction> {
     wordIndex,
   ]);
   const search: SearchFunction = (input) => {
-    const query = parseQuery(input);
+    const parsedQuery = parseQuery(input);
+    const screens = findScreens(parsedQuery);
+    const query = { ...parsedQuery, isStrict: screens.length > 0 };
     const topicId = topicIds.get(normalizeSearchText(query.input));
     const adhkarQuery = topicId ? parseQuery(topicId) : query;
     const quran = searchQuran(quranIndex.value, query, pagination);
     return {
       categories: findCategories(adhkarQuery),
       adhkar: findAdhkar(adhkarQuery),
-      screens: findScreens(query),
+      screens,
       quran: topicId ? addTopicVerses(quran, topicId) : quran,
     };
   };

@@ -6,6 +6,7 @@ export const SCREEN_TITLE_KEYS = {
   Calendar: 'hijriCalendar.title',
   Ramadan: 'ramadan.title',
   Tasbih: 'tasbih.title',
+  Quran: 'common.tabs.Quran',
   Khatmah: 'khatmah.title',
   Memorization: 'memorization.title',
   Reciters: 'recitation.title',

@@ -5,6 +5,16 @@ export const TOPIC_IDS = ['worry', 'illness', 'gratitude', 'debt', 'travel', 'fa
 
 export type TopicId = (typeof TOPIC_IDS)[number];
 
+/** The entries that lead the results of each topic. */
+export const TOPIC_DHIKR_IDS: Record<TopicId, string[]> = {
+  worry: ['distress-worry', 'distress-sorrow', 'distress-yunus'],
+  illness: ['illness-remove-harm', 'illness-healing', 'illness-visiting'],
+  gratitude: ['quranic-supplications-gratitude', 'morning-blessings'],
+  debt: ['distress-debt', 'distress-worry'],
+  travel: ['travel-riding', 'travel-journey', 'travel-those-staying'],
+  family: ['quranic-supplications-family', 'quranic-supplications-parents', 'quranic-supplications-prayer'],
+};
+
 /** Verses on each need, most of which do not have its name. */
 const TOPIC_VERSES: Record<TopicId, [surah: number, ayah: number][]> = {
   worry: [

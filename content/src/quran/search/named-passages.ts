@@ -14,6 +14,8 @@ const PROPER_NAMES: NamedPassage[] = [
   ['Dua Yunus, Doa Nabi Yunus, دعاء يونس, دعاء ذي النون, দোয়া ইউনুস', 21, 87],
   ['Hüvallahüllezi', 59, 22, 24],
   ['Laylatul Qadr, Laylat al-Qadr, Shab-e-Qadr, Night of Power', 97, 1, 5],
+  ['at-Tahajjud, التهجد', 17, 79],
+  ['at-Tawhid, التوحيد', 112, 1, 4],
   ['Seribu Dinar', 65, 2, 3],
   ['Ashabul Kahf, Ashab al-Kahf, Seven Sleepers, أهل الكهف', 18, 9],
   ['Isra Miraj, Isra and Miraj, الإسراء والمعراج', 17, 1],

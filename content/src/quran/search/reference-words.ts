@@ -2,19 +2,25 @@ import { splitWords } from '../../search/language-rules';
 
 /** The words of the interface languages that surround a name or number in a reference. */
 const LABEL_WORDS = {
-  surah:
-    'surah sura surat soorah soora sorah sourate sourat soura sure suresi suratul suratun suratur suratus suratut ' +
-    'suratu suratal chapter سورة السورة سورت সূরা',
+  surah: 'sure suresi chapter سورة السورة سورت সূরা',
   verse:
-    'verse verses verset versets v ayah ayahs aya ayat ayats ayatul ayatal ayet ayeti ayetel ayetleri ' +
+    'verse verses verset versets v ayah ayahs aya ayat ayats ayatul aytul ayatal ayet ayeti ayetel ayetleri ' +
     'آية الآية آيات الآيات آيت আয়াত আয়াতুল',
-  juz: 'juz juzz juzu juzuk jus djouz jouz cüz para parah sipara جزء الجزء جز پارہ سپارہ পারা',
+  juz: 'juz juzz juzu juzuk jus djouz jouz cüz part para parah sipara جزء الجزء جز پارہ سپارہ পারা',
   hizb: 'hizb hizib hizip حزب الحزب হিযব',
   page: 'page pg p halaman hal muka sayfa صفحة الصفحة পৃষ্ঠা',
   first: 'first beginning premiers ilk pertama awal أول أوائل فواتح بداية پہلی প্রথম',
   last: 'last end ending derniers dernier son terakhir akhir آخر الأخير أواخر خواتيم خواتم نهاية آخری শেষ',
-  other: 'q qs quran no number of the from de du la e i th st nd rd sharif shareef şerif من رقم کی نمبر شریف',
+  other:
+    'q qs quran no number of the from de du la e i th st nd rd sharif shareef şerif من رقم کی نمبر شریف ' +
+    'read open listen play full pdf mp3 baca bacaan oku lire قراءة تلاوة مكتوبة كاملة',
 };
+
+/** The other Latin spellings: "surah", "soorat", "sourate", "suratun". */
+const SURAH_LABEL = /^s(?:u|o[ou]?)ra(?:h|te?|t[au](?:sh|sy|[lnrstz])?)?$/;
+
+/** A number or "suratul" can touch the next word: "juz30", "suratulmulk". */
+const TOKEN = /\d+|suratul|[^\d ]+/g;
 
 export type Label = keyof typeof LABEL_WORDS;
 
@@ -43,6 +49,10 @@ function invertWordLists(wordLists: Record<string, string>): Map<string, string>
 const LABELS_BY_WORD = invertWordLists(LABEL_WORDS);
 const NUMBERS_BY_WORD = invertWordLists(NUMBER_WORDS);
 
+function findLabel(word: string): string | undefined {
+  return SURAH_LABEL.test(word) ? 'surah' : LABELS_BY_WORD.get(word);
+}
+
 export interface ReferenceWords {
   hasLabel: (label: Label) => boolean;
   numbers: number[];
@@ -52,9 +62,8 @@ export interface ReferenceWords {
 
 /** Divides "surah al kahf verse 10" into its labels, the name "al kahf" and the number 10. */
 export function classifyWords(normalizedWords: string[]): ReferenceWords {
-  // A number can touch a word, as in "juz30".
-  const words = normalizedWords.join(' ').match(/\d+|[^\d ]+/g) ?? [];
-  const labels = words.flatMap((word) => LABELS_BY_WORD.get(word) ?? []);
+  const words = normalizedWords.join(' ').match(TOKEN) ?? [];
+  const labels = words.flatMap((word) => findLabel(word) ?? []);
   const numbers: number[] = [];
   const nameWords: string[] = [];
   let spelledNumber = 0;
@@ -63,8 +72,11 @@ export function classifyWords(normalizedWords: string[]): ReferenceWords {
   for (const word of words) {
     if (/^\d/.test(word)) numbers.push(Number(word));
     else if (hasNumberWords && NUMBERS_BY_WORD.has(word)) spelledNumber += Number(NUMBERS_BY_WORD.get(word));
-    else if (!LABELS_BY_WORD.has(word)) nameWords.push(word);
+    else if (findLabel(word) === undefined) nameWords.push(word);
   }
+  // "verse 255 of surah 2" has the surah's number last.
+  if (nameWords.length === 0 && labels[0] === 'verse' && labels.includes('surah'))
+    numbers.unshift(...numbers.splice(-1));
   if (spelledNumber > 0) numbers.push(spelledNumber);
   // The Turkish name "Şûrâ" is also a label.
   const name = labels.length === words.length ? (words[0] ?? '') : nameWords.join(' ');

@@ -9,6 +9,7 @@ import type { VerseSearchIndex } from '../search-verses';
 import { listSurahs, loadQuranMetadata } from '../surahs';
 import { listReferences } from './list-references';
 import type { ReferenceWords } from './reference-words';
+import { findSurahsByName, type SurahIndex } from './search-surahs';
 
 const DIVISIONS = ['juz', 'hizb', 'page'] as const;
 type Division = (typeof DIVISIONS)[number];
@@ -21,12 +22,15 @@ const TRAILING_RANGE_WORD = new RegExp(`(?:^| )(?:${RANGE_WORDS})$`);
 /** The query has a number that is out of range. */
 export type RangeViolation = { kind: 'surah' | Division; count: number } | { kind: 'ayah'; surah: Surah };
 
-export type ResolvedReference =
-  { surahs: Surah[] } | { passage: VerseReference[] } | { rangeViolation: RangeViolation };
+export interface ResolvedReference {
+  surahs?: Surah[];
+  passage?: VerseReference[];
+  rangeViolation?: RangeViolation;
+}
 
 interface ReferenceContext {
   index: VerseSearchIndex;
-  findSurah: (name: string) => Surah | undefined;
+  surahIndex: SurahIndex;
   pagination: Pagination;
 }
 
@@ -43,7 +47,7 @@ function resolveDivision(kind: Division, number: number, pagination: Pagination)
 }
 
 /** A juz is named after its first words, as "amma" is, or after a surah that ends in it. */
-function findNamedJuz(name: string, { index, findSurah }: ReferenceContext): number | undefined {
+function findNamedJuz(name: string, { index, surahIndex }: ReferenceContext): number | undefined {
   const key = toNameKey(name);
   const juzIndex = loadQuranMetadata().juzStartIndexes.findIndex((verseIndex) =>
     [index.arabic, index.transliteration].some(({ phrases }) =>
@@ -51,8 +55,11 @@ function findNamedJuz(name: string, { index, findSurah }: ReferenceContext): num
     ),
   );
   if (juzIndex !== -1) return juzIndex + 1;
-  const surah = findSurah(name);
-  return surah && getJuzNumber({ surah: surah.number, ayah: surah.verseCount });
+  const {
+    surahs: [surah],
+    isWholeName,
+  } = findSurahsByName(surahIndex, name, false);
+  return surah && isWholeName ? getJuzNumber({ surah: surah.number, ayah: surah.verseCount }) : undefined;
 }
 
 function findDivisionNumber(
@@ -102,12 +109,15 @@ export function resolveReference(
   const isVerseCount = hasLabel('first') || hasLabel('last');
   if (name === '') return isVerseCount ? null : resolveNumbers(numbers);
 
-  const surah = context.findSurah(name);
+  const [surah] = findSurahsByName(context.surahIndex, name, true).surahs;
   if (surah === undefined) return null;
   if (hasLabel('first')) return resolveVerses(surah, 1, firstNumber);
   if (hasLabel('last'))
     return resolveVerses(surah, Math.max(1, surah.verseCount - firstNumber + 1), surah.verseCount);
   // "Al-Baqarah 2:255" has the surah's number too.
-  const hasSurahNumber = numbers.length > (isRange ? 2 : 1);
-  return hasSurahNumber ? resolveNumbers(numbers) : resolveVerses(surah, firstNumber, secondNumber);
+  if (numbers.length > (isRange ? 2 : 1)) return resolveNumbers(numbers);
+  const verses = resolveVerses(surah, firstNumber, secondNumber);
+  // The number in "Yasin 36" can be the surah's own.
+  if (isRange || hasLabel('verse') || firstNumber !== surah.number) return verses;
+  return { surahs: [surah], passage: verses.passage ?? [] };
 }

@@ -16,14 +16,15 @@ export interface SurahIndex extends NameIndex<Surah> {
 }
 
 function listNames({ number, name }: Surah, language: Language): string[] {
-  // Turkish and South Asian spellings have s for the letter tha: "Kausar".
-  const names = [name.en, name.en.replaceAll('th', 's'), name.ar, localizeText(name, language)];
+  // Turkish and South Asian spellings have s for the letter tha, and t for ta marbuta: "Kausar", "Qiyamat".
+  const regionalName = name.en.replaceAll('th', 's').replace(/ah$/, 'at');
+  const names = [name.en, regionalName, name.ar, localizeText(name, language)];
   return [...new Set(names), ...(SURAH_ALIASES[number] ?? [])];
 }
 
 export function createSurahIndex(language: Language): SurahIndex {
   const meaningDocuments = listSurahs().map(({ meaning }) => [
-    { text: `${meaning} ${localizeText({ en: meaning }, language)}`, weight: 1 },
+    { text: `${meaning} ${localizeText({ en: meaning }, language)}`, weight: 100 },
   ]);
   const meanings = createWordIndex(meaningDocuments, language);
   return {
