@@ -2,6 +2,7 @@ import { listAdhkar } from '@remembrance/content/adhkar/catalog';
 import fc from 'fast-check';
 
 import { createCounterValue, createEntryValues } from '../../../test/adhkar-fixtures';
+import { createTestJournal } from '../../../test/create-test-journal';
 import { createTestStore } from '../../../test/create-test-store';
 import { CATEGORY_IDS, ROUTINE_IDS, type CategoryId } from '../../domain/adhkar/categories';
 import { undoLastChangeAtom } from '../core/undo';
@@ -182,3 +183,26 @@ it.each([false, true])(
     expect(summaries).toEqual(CATEGORY_IDS.map((id) => store.get(getProgressAtom(id))));
   },
 );
+
+describe('the journal', () => {
+  async function finishSleepAdhkar() {
+    const { store, readDay } = await createTestJournal();
+    const session = createReaderSession('sleep');
+    for (const dhikr of store.get(session.adhkarAtom)) store.set(markDoneAtom, session, dhikr);
+    return { store, session, readDay };
+  }
+
+  it('records a finished routine', async () => {
+    const { readDay } = await finishSleepAdhkar();
+
+    expect(readDay().activities).toEqual(['sleep']);
+  });
+
+  it('drops a routine whose last count is undone', async () => {
+    const { store, session, readDay } = await finishSleepAdhkar();
+
+    store.set(undoCountAtom, session);
+
+    expect(readDay().activities).toEqual([]);
+  });
+});
