@@ -11,8 +11,8 @@ import { rejectImportFile, type ImportFileReader } from './edition-builder';
 import { applyErrata, readErrata } from './errata';
 import { assertFontCoverage } from './font-coverage';
 import { withholdMisquotations } from './jalalayn-quotations';
-import { keepPassageVerses } from './keep-passage-verses';
 import { readKemenag } from './read-kemenag';
+import { selectPassageVerses } from './select-passage-verses';
 
 export async function readSourceEntries(
   source: EditionSource,
@@ -56,6 +56,6 @@ export async function buildBundledEditions(): Promise<void> {
     const editionText = await buildEditionText(edition, rejectImportFile);
     writeAsset(getBundledFileId(edition.id), JSON.stringify(editionText));
     if (edition === TRANSLITERATION_EDITION)
-      writeGeneratedJson('passage-transliteration.json', keepPassageVerses(editionText));
+      writeGeneratedJson('passage-transliteration.json', selectPassageVerses(editionText));
   }
 }

@@ -76,8 +76,8 @@ export const countDhikrAtom = atom(
   null,
   (get, set, session: ReaderSession, dhikr: ResolvedDhikr, maxStep: number) => {
     const step = Math.min(maxStep, dhikr.repeatTarget - readCount(get, dhikr));
-    const advance = (): void => set(advanceAtom, session, dhikr.id);
-    if (step === 0) return get(session.pauseAtom) === null ? advance() : undefined;
+    const advanceSession = (): void => set(advanceAtom, session, dhikr.id);
+    if (step === 0) return get(session.pauseAtom) === null ? advanceSession() : undefined;
 
     const { haptics } = get(servicesAtom);
     set(selectDhikrAtom, session, dhikr);
@@ -89,7 +89,11 @@ export const countDhikrAtom = atom(
     if (isComplete) set(recordRoutineAtom, session.categoryId, true);
     set(session.expandedIdAtom, dhikr.id);
     set(session.completionsAtom, (completions) => [{ dhikrId: dhikr.id, step }, ...completions]);
-    set(startPauseAtom, session, { reason: 'finishing', durationMs: ADVANCE_DELAY_MS, onTimeout: advance });
+    set(startPauseAtom, session, {
+      reason: 'finishing',
+      durationMs: ADVANCE_DELAY_MS,
+      onTimeout: advanceSession,
+    });
   },
 );
 

@@ -57,12 +57,10 @@ export function createReaderSession(categoryId: CategoryId, linkedId: string | n
       (dhikr) => dhikr.id === linkedId || isDhikrListed(get, dhikr, get(getScopeAtom(categoryId))),
     ),
   );
-  const selectedDhikrAtom = atom((get) => {
-    const selectedId = get(selectionAtom)?.dhikrId;
-    return get(adhkarAtom).find(({ id }) => id === selectedId);
-  });
+  const adhkarByIdAtom = atom((get) => new Map(get(adhkarAtom).map((dhikr) => [dhikr.id, dhikr])));
   const currentDhikrAtom = atom((get) => {
-    const selectedDhikr = get(selectedDhikrAtom);
+    const selection = get(selectionAtom);
+    const selectedDhikr = selection && get(adhkarByIdAtom).get(selection.dhikrId);
     if (selectedDhikr && (!isDhikrDone(get, selectedDhikr) || selectedDhikr.id === get(expandedIdAtom)))
       return selectedDhikr;
     return get(adhkarAtom).find((dhikr) => isDhikrPending(get, dhikr)) ?? null;

@@ -2,7 +2,7 @@ import { estimateDurationSeconds, estimateTextSeconds } from '@remembrance/conte
 import { secondsInMinute } from 'date-fns/constants';
 import { atom, type Atom } from 'jotai/vanilla';
 
-import type { CategoryId } from '../../domain/adhkar/categories';
+import { PERSONAL_CATEGORY_ID, type CategoryId } from '../../domain/adhkar/categories';
 import type { Scope } from '../../domain/adhkar/reader-settings';
 import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
 import { createAtomFamily } from '../core/atom-family';
@@ -19,6 +19,8 @@ export function estimateRepetitionSeconds(dhikr: ResolvedDhikr): number {
 }
 
 function createMinutesAtom(categoryId: CategoryId, scope: Scope): Atom<number> {
+  // The estimate would count the words of up to 1,000 long texts.
+  if (categoryId === PERSONAL_CATEGORY_ID) return atom(0);
   const secondsAtom = createSumAtom(
     (get) => listDueAdhkar(get, categoryId, scope),
     (get, dhikr) => (dhikr.repeatTarget - readCount(get, dhikr)) * estimateRepetitionSeconds(dhikr),
@@ -26,7 +28,7 @@ function createMinutesAtom(categoryId: CategoryId, scope: Scope): Atom<number> {
   return atom((get) => Math.ceil(get(secondsAtom) / secondsInMinute));
 }
 
-/** The minutes that the unfinished repetitions of each scope take, rounded up. */
+/** The minutes that the unfinished repetitions of each scope take, rounded up. My Adhkar has no estimate, so 0. */
 export const getScopeMinutesAtoms = createAtomFamily(
   (categoryId: CategoryId): Record<Scope, Atom<number>> => ({
     essentials: createMinutesAtom(categoryId, 'essentials'),

@@ -2,7 +2,6 @@ import { useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isRoutineId } from '../../../domain/adhkar/categories';
 import { getProgressAtom } from '../../../state/adhkar/progress';
 import type { ReaderSession } from '../../../state/adhkar/reader-session';
 import { getScopeAtom } from '../../../state/adhkar/reader-settings';
@@ -35,7 +34,7 @@ export function ReaderHeader({
   const details = [
     scope === 'essentials' && !hasLargeText && t('adhkar.scopes.essentials'),
     formatProgress(progress, t),
-    isRoutineId(categoryId) && !progress.isComplete && formatRemainingTime(minutes, t),
+    minutes > 0 && formatRemainingTime(minutes, t),
   ].filter((detail) => detail !== false);
   return (
     <>

@@ -5,12 +5,12 @@ import type { EditionText } from '../../src/types/edition';
 const BASMALA_INDEX = 0;
 
 /** Empties each entry of `editionText` that is neither the basmala nor in a passage of the adhkar catalog. */
-export function keepPassageVerses(editionText: EditionText): EditionText {
-  const keptIndexes = new Set([BASMALA_INDEX]);
+export function selectPassageVerses(editionText: EditionText): EditionText {
+  const passageIndexes = new Set([BASMALA_INDEX]);
   for (const dhikr of listAllAdhkar()) {
     if (dhikr.kind !== 'quran') continue;
     const { surah, firstAyah, lastAyah } = dhikr.passage;
-    for (let ayah = firstAyah; ayah <= lastAyah; ayah++) keptIndexes.add(toVerseIndex({ surah, ayah }));
+    for (let ayah = firstAyah; ayah <= lastAyah; ayah++) passageIndexes.add(toVerseIndex({ surah, ayah }));
   }
-  return editionText.map((entry, index) => (keptIndexes.has(index) ? entry : ''));
+  return editionText.map((entry, index) => (passageIndexes.has(index) ? entry : ''));
 }
