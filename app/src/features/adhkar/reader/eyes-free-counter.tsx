@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   text: { flexGrow: 1, justifyContent: 'center', gap: 8, padding: SCREEN_MARGIN },
   ring: { alignItems: 'center', paddingTop: GAP },
   raisedRing: { flexGrow: 1 },
-  hints: { margin: SCREEN_MARGIN, marginBottom: SCREEN_MARGIN },
+  hints: { margin: SCREEN_MARGIN },
 });
