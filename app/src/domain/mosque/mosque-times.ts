@@ -3,7 +3,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { CivilDate } from '../calendar/civil-date';
 import { findNearestInstant, toInstant } from '../calendar/local-time';
 import { getNameOnDate } from '../prayer/jumuah';
-import type { Neighborhood } from '../prayer/method-times';
+import type { AdjacentDays } from '../prayer/method-times';
 import {
   PRAYER_NAMES,
   PRAYER_TIME_NAMES,
@@ -49,7 +49,7 @@ export function getStarts({ calculated, imported }: DaySources): Record<PrayerTi
 }
 
 /** True if `current` has imported times that agree with the sun and keep the prayers in order. */
-export function hasUsableImport({ previous, current, next }: Neighborhood<DaySources>): boolean {
+export function hasUsableImport({ previous, current, next }: AdjacentDays<DaySources>): boolean {
   const { calculated, imported } = current;
   if (imported === undefined) return false;
   const starts = getStarts(current);

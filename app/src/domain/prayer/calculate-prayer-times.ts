@@ -14,7 +14,7 @@ import {
   type MosqueSchedule,
 } from '../mosque/mosque-times';
 import { limitOffsets } from './limit-offsets';
-import { createMethodCalculator, type Neighborhood } from './method-times';
+import { createMethodCalculator, type AdjacentDays } from './method-times';
 import type { PrayerSettings } from './prayer-settings';
 import {
   mapPrayerTimeNames,
@@ -28,7 +28,7 @@ import { getMeanNoonUtcMinute } from './solar-day';
 /** Returns the times of `date`, a date in the location's time zone. Results are memoized. */
 export type PrayerCalculator = (date: CivilDate) => PrayerTimes;
 
-function getNeighborhood<Day>(getDay: (epochDay: number) => Day, epochDay: number): Neighborhood<Day> {
+function getAdjacentDays<Day>(getDay: (epochDay: number) => Day, epochDay: number): AdjacentDays<Day> {
   return { previous: getDay(epochDay - 1), current: getDay(epochDay), next: getDay(epochDay + 1) };
 }
 
@@ -67,7 +67,7 @@ export function createPrayerCalculator(
   const getCertainty = memoizeFunction((date: CivilDate) => getRamadanCertainty(date, hijriCalendar));
 
   const getSources = memoizeFunction((epochDay: number): DaySources => {
-    const days = getNeighborhood(getMethodTimes, epochDay);
+    const days = getAdjacentDays(getMethodTimes, epochDay);
     const date = fromEpochDay(epochDay);
     const offsets = limitOffsets(settings.offsets, days, getCertainty(date) !== 'no');
     const importedDay = mosque?.findDay(date);
@@ -80,7 +80,7 @@ export function createPrayerCalculator(
 
   function getUsableSources(epochDay: number): DaySources {
     const sources = getSources(epochDay);
-    const isUsable = !sources.imported || hasUsableImport(getNeighborhood(getSources, epochDay));
+    const isUsable = !sources.imported || hasUsableImport(getAdjacentDays(getSources, epochDay));
     return isUsable ? sources : { ...sources, imported: undefined };
   }
 

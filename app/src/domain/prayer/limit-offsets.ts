@@ -1,4 +1,4 @@
-import type { MethodTimes, Neighborhood } from './method-times';
+import type { MethodTimes, AdjacentDays } from './method-times';
 import { mapPrayerTimeNames, type PrayerTimeName } from './prayer-times';
 
 type Offsets = Record<PrayerTimeName, number>;
@@ -23,7 +23,7 @@ export function getApproachedTimeName(name: PrayerTimeName, offset: number): Pra
  */
 export function limitOffsets(
   offsets: Offsets,
-  days: Neighborhood<MethodTimes>,
+  days: AdjacentDays<MethodTimes>,
   mayBeRamadan: boolean,
 ): Offsets {
   const requestedOffsets = mayBeRamadan ? { ...offsets, maghrib: Math.max(0, offsets.maghrib) } : offsets;

@@ -15,7 +15,7 @@ import { calculateSolarDay } from './solar-day';
 /** Added to every Maghrib, which ends the fast, to cover the distance to the authority's reference point. */
 const MAGHRIB_SAFETY_MS = 15_000;
 
-export interface Neighborhood<Day> {
+export interface AdjacentDays<Day> {
   previous: Day;
   current: Day;
   next: Day;

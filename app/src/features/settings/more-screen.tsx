@@ -43,8 +43,6 @@ export function MoreScreen(): ReactNode {
           <ListRow icon={AlarmIcon} title={t('reminders.title')} onPress={() => navigate('Reminders')} />
           <ListRow icon={NotebookIcon} title={t('journal.title')} onPress={() => navigate('Journal')} />
           <ListRow icon={MoonStarsIcon} title={t('ramadan.title')} onPress={() => navigate('Ramadan')} />
-          <ListRow icon={BookOpenTextIcon} title={t('khatmah.title')} onPress={() => navigate('Khatmah')} />
-          <ListRow icon={HeadphonesIcon} title={t('recitation.title')} onPress={() => navigate('Reciters')} />
           <ListRow icon={HeartIcon} title={t('cards.dailyTitle')} onPress={() => navigate('DailyCards')} />
         </ListSection>
         <ListSection title={t('settings.sections.prayer')}>
@@ -71,6 +69,10 @@ export function MoreScreen(): ReactNode {
             subtitle={formatHijriDate(hijriToday)}
             onPress={() => navigate('HijriSettings')}
           />
+        </ListSection>
+        <ListSection title={t('common.tabs.Quran')}>
+          <ListRow icon={BookOpenTextIcon} title={t('khatmah.title')} onPress={() => navigate('Khatmah')} />
+          <ListRow icon={HeadphonesIcon} title={t('recitation.title')} onPress={() => navigate('Reciters')} />
         </ListSection>
         <ListSection title={t('settings.sections.app')}>
           <ListRow icon={PaletteIcon} title={t('appearance.title')} onPress={() => navigate('Appearance')} />
