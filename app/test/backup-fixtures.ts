@@ -2,6 +2,7 @@ import { getMajorCity } from '@remembrance/content/cities/major-cities';
 
 import { createStoredReminders } from '../../dev/fakes/alert/alert-scenarios';
 import { createCityLocation } from '../src/domain/location/user-location';
+import { STATE_MODULES } from '../src/state/state-modules';
 import { createEntryValues } from './adhkar-fixtures';
 
 export const SESSION = { token: 'token of this phone', email: 'name@example.com' };
@@ -32,9 +33,17 @@ export const USER_VALUES = {
   savedCities: [createCityLocation(getMajorCity('Istanbul'))],
 };
 
-/** Returns a version 1 document of `storedValues`. `fields` replace its top-level fields. */
+function getCurrentVersion(key: string) {
+  const definitions = STATE_MODULES.flatMap((module) => module.storedDefinitions);
+  return definitions.find((definition) => definition.key === key.split('/')[0])?.format.version ?? 1;
+}
+
+/** Returns a document of `storedValues`. `fields` replace its top-level fields. */
 export function createBackupText(storedValues: object = USER_VALUES, fields: object = {}) {
-  const entries = Object.entries(storedValues).map(([key, value]) => [key, { version: 1, value }]);
+  const entries = Object.entries(storedValues).map(([key, value]) => [
+    key,
+    { version: getCurrentVersion(key), value },
+  ]);
   return JSON.stringify({
     format: 'remembrance-backup',
     schemaVersion: 1,

@@ -13,7 +13,7 @@ import {
 } from '../adhkar-reader';
 import { enterText, openTab, pressButton, pressByRole, relaunchApp, renderApp } from '../render-app';
 
-it('acceptance check 3: marks a morning card as done after 3 taps, and keeps the count at a 4th', async () => {
+it('marks a morning card as done after 3 taps, and keeps the count at a 4th', async () => {
   const { services } = await renderApp({ link: 'adhkar/morning' });
   const title = getTitle('morning-al-ikhlas');
 
@@ -25,7 +25,7 @@ it('acceptance check 3: marks a morning card as done after 3 taps, and keeps the
   expect(services.haptics.playedPatterns).toEqual(['tap', 'tap', 'success']);
 });
 
-it('acceptance check 4: keeps a green entry with a target of 10 after a relaunch', async () => {
+it('keeps a green entry with a target of 10 after a relaunch', async () => {
   const { services } = await renderMyAdhkar([]);
   expect(screen.getByText('No entries yet')).toBeOnTheScreen();
 
@@ -41,7 +41,7 @@ it('acceptance check 4: keeps a green entry with a target of 10 after a relaunch
   expect(getCounter('Test entry')).toHaveStyle({ backgroundColor: DHIKR_PALETTE.green.light.strong });
 });
 
-it('acceptance check 5: edits the copy of an evening card and leaves the original unchanged', async () => {
+it('edits the copy of an evening card and leaves the original unchanged', async () => {
   await renderCard('evening-no-harm');
 
   await fireEvent(screen.getByText(getFirstPhrase('evening-no-harm')), 'longPress');
@@ -57,7 +57,7 @@ it('acceptance check 5: edits the copy of an evening card and leaves the origina
   expect(screen.getByText(getFirstPhrase('evening-no-harm'))).toBeOnTheScreen();
 });
 
-it('acceptance check 6: returns a deleted card in the original order after "Restore defaults"', async () => {
+it('returns a deleted card in the original order after "Restore defaults"', async () => {
   const expectedNames = ['Ayat al-Kursi', 'Surah al-Ikhlas', 'Surah al-Falaq', 'Surah an-Nas'];
   await renderCard('morning-al-ikhlas');
 

@@ -20,8 +20,8 @@ function deliverUntil({ clock, notifications }: FakeServices, time: string, titl
   return notifications.listDelivered().filter((notification) => notification.title.startsWith(title));
 }
 
-describe('acceptance checks', () => {
-  it('7: sounds Fajr 2 minutes after its computed time with the second voice', async () => {
+describe('a scheduled alert', () => {
+  it('sounds Fajr 2 minutes after its computed time with the second voice', async () => {
     const { services } = await renderApp({
       link: 'prayer',
       now: '2027-01-09T03:00:00+02:00',
@@ -43,7 +43,7 @@ describe('acceptance checks', () => {
     ]);
   });
 
-  it('8: delivers a custom reminder on Fridays at 10:00 only', async () => {
+  it('delivers a custom reminder on Fridays at 10:00 only', async () => {
     const { services } = await renderApp({ link: 'reminders' });
 
     await pressButton('Add reminder');

@@ -23,8 +23,8 @@ it('loads no city data at startup', async () => {
   expect(Object.keys(require.cache).filter((filePath) => filePath.includes('generated/cities'))).toEqual([]);
 });
 
-describe('acceptance checks', () => {
-  it('1: shows six times and a countdown after an offline first launch with a manual city', async () => {
+describe('first launch and settings', () => {
+  it('shows six times and a countdown after an offline first launch with a manual city', async () => {
     await renderApp({ isFirstLaunch: true, fakes: { network: { isConnected: false } } });
 
     await pressButton('Continue');
@@ -37,7 +37,7 @@ describe('acceptance checks', () => {
     expect(screen.getByRole('timer', { name: 'Maghrib in 1 hour, 3 minutes' })).toBeOnTheScreen();
   });
 
-  it('2: moves Asr later when the madhab changes to Hanafi under Umm al-Qura', async () => {
+  it('moves Asr later when the madhab changes to Hanafi under Umm al-Qura', async () => {
     const riyadh = { latitude: 24.6877, longitude: 46.7219 };
     await renderApp({
       isFirstLaunch: true,
@@ -60,7 +60,7 @@ describe('acceptance checks', () => {
     expect(screen.getByRole('button', { name: /^Asr, 3:4\d PM/ })).toBeOnTheScreen();
   });
 
-  it('9: advances the Hijri date on Home by an offset of +1', async () => {
+  it('advances the Hijri date on Home by an offset of +1', async () => {
     await renderApp({ link: 'settings/hijri' });
 
     await pressButton('Increase: Adjust by days');
@@ -69,7 +69,7 @@ describe('acceptance checks', () => {
     expect(screen.getByText('2 Sha‘ban 1448')).toBeOnTheScreen();
   });
 
-  it('9: hides the Hijri date on Home when its visibility is off', async () => {
+  it('hides the Hijri date on Home when its visibility is off', async () => {
     await renderApp({ link: 'settings/hijri' });
 
     await pressByRole('switch', 'Show on Home');

@@ -14,6 +14,7 @@ const SCREEN_PARAMETERS = {
   AdhkarOrder: { categoryId: 'morning' },
   KhatmahReader: { surah: 1, ayah: 1 },
   QuranReader: { surah: 1 },
+  Recall: { span: { start: 0, end: 7 } },
   ReciterDownloads: { reciterId: 'alafasy' },
   ShareCard: { kind: 'verse', surah: 2, ayah: 152 },
 };

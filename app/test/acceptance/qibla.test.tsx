@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 
 import { pressButton, renderApp, runAndSettle } from '../render-app';
 
@@ -77,5 +77,17 @@ describe('Qibla', () => {
     await pressButton('Qibla');
 
     expect(screen.getByText('Are you still in Cairo?')).toBeOnTheScreen();
+  });
+});
+
+describe('Qibla in landscape, where the compass does not know the display’s rotation', () => {
+  const portraitWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...portraitWindow, width: 1180, height: 820 } }));
+  afterAll(() => Dimensions.set({ window: portraitWindow }));
+
+  it('asks for an upright screen instead of giving a direction', async () => {
+    await renderApp({ link: 'qibla', fakes: { compass: { reportsDisplayRotation: false } } });
+
+    expect(screen.getByText('Turn the screen upright')).toBeOnTheScreen();
   });
 });

@@ -15,7 +15,7 @@ async function scrollToPage(page) {
 }
 
 describe('tafsir sheet', () => {
-  it('acceptance check 11: shares the verse text, reference and commentary', async () => {
+  it('shares the verse text, reference and commentary', async () => {
     const { services } = await renderApp({ link: 'quran/112', fakes: { network: { isConnected: false } } });
 
     await pressButton(/^Verse 4,/);

@@ -22,8 +22,8 @@ async function spyOnTranslations(loadStore) {
   return jest.spyOn((await loadStore()).get(localeAtom), 't');
 }
 
-describe('acceptance checks', () => {
-  it('10: plays a downloaded surah offline and continues on the lock screen', async () => {
+describe('a downloaded surah', () => {
+  it('plays a downloaded surah offline and continues on the lock screen', async () => {
     const { services } = await renderApp({ link: 'reciters' });
     const { audioPlayer, downloader, network, appLifecycle, clock } = services;
     await pressByRole('radio', /^Mahmoud Khalil/);
