@@ -42,14 +42,14 @@ export function createDraft(grid: Grid, context: ImportContext): ImportDraft {
 export function applyAnswers(draft: ImportDraft, answers: ImportAnswers): ImportDraft {
   const reading = readTimetable(draft.grid, draft.context, answers);
   const openKeys = reading.questions.map(getQuestionKey);
-  const keptQuestions = draft.askedQuestions.filter(
+  const remainingQuestions = draft.askedQuestions.filter(
     (question) => isAnswered(question, answers) || openKeys.includes(getQuestionKey(question)),
   );
   return {
     ...draft,
     answers,
     reading,
-    askedQuestions: mergeListsById(keptQuestions, reading.questions, getQuestionKey),
+    askedQuestions: mergeListsById(remainingQuestions, reading.questions, getQuestionKey),
   };
 }
 
