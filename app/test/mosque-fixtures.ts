@@ -50,8 +50,10 @@ export function createMosqueValues(mosque: Partial<Mosque>, cityName = 'Cairo') 
 /** Maghrib is before sunset on 9 January, and the iqamah of Isha is before its start on 20 January. */
 export function createFaultyCsv() {
   const days = createMosqueDays();
-  days[8].times.start.maghrib -= 9;
-  days[19].times.iqamah.isha -= 45;
+  for (const { date, times } of days) {
+    if (date === '2027-01-09') times.start.maghrib -= 9;
+    if (date === '2027-01-20') times.iqamah.isha -= 45;
+  }
   return createMosqueCsv(days);
 }
 
