@@ -26,9 +26,11 @@ declare global {
 
 /** A browser clips an input to its line box, which would cut the dots off a final ya. */
 const INPUT_STYLE = '<style>input { line-height: 1.75 !important }</style>';
+/** The defaults of a native view, which react-native-web does not give to an Svg. */
+const SVG_STYLE = '<style>svg { position: relative; flex-shrink: 0 }</style>';
 
 function startPreview(): void {
-  document.head.insertAdjacentHTML('beforeend', INPUT_STYLE);
+  document.head.insertAdjacentHTML('beforeend', INPUT_STYLE + SVG_STYLE);
   const scenario = window.scenario ?? readScenario(window.location.search);
   const fakes = createPreviewServices(scenario);
   window.fakes = fakes;

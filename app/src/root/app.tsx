@@ -2,7 +2,6 @@ import { useFonts } from 'expo-font';
 import { Provider } from 'jotai/react';
 import type { Store } from 'jotai/vanilla';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashBoundary } from '../navigation/crash-boundary';
@@ -83,16 +82,14 @@ export function App({ loadStore, deviceLocale, onFirstFrame }: AppProps): ReactN
   if (!isReady) return null;
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        {store === 'failed' ? (
-          <LoadFailureScreen deviceLocale={deviceLocale} onRetry={startLoading} />
-        ) : (
-          <ReducedMotionProvider>
-            <LoadedApp store={store} deviceLocale={deviceLocale} />
-          </ReducedMotionProvider>
-        )}
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      {store === 'failed' ? (
+        <LoadFailureScreen deviceLocale={deviceLocale} onRetry={startLoading} />
+      ) : (
+        <ReducedMotionProvider>
+          <LoadedApp store={store} deviceLocale={deviceLocale} />
+        </ReducedMotionProvider>
+      )}
+    </SafeAreaProvider>
   );
 }

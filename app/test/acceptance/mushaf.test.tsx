@@ -1,7 +1,6 @@
 import { getStandardText } from '@remembrance/content/quran/verses';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { DEFAULT_READER_SETTINGS } from '../../src/domain/quran/reader-settings';
 import { SEPIA_COLORS } from '../../src/ui/tokens/colors';
@@ -105,11 +104,31 @@ it('hides the bars after a tap on the margin', async () => {
   expect(screen.getAllByRole('button')).toEqual([screen.getByRole('button', { name: 'Show the controls' })]);
 });
 
+/** Each argument holds the x coordinates of the fingers at one moment. */
+async function pinchReader(start: number[], ...moves: number[][]) {
+  const reader = screen.getByTestId('reader-pinch');
+  const createEvent = (xs: number[]) => ({
+    nativeEvent: { touches: xs.map((pageX) => ({ pageX, pageY: 300 })) },
+  });
+  await fireEvent(reader, 'responderGrant', createEvent(start));
+  for (const move of moves) await fireEvent(reader, 'responderMove', createEvent(move));
+  await fireEvent(reader, 'responderRelease', createEvent([]));
+}
+
+it('keeps the size of a pinch whose fingers lift one after the other', async () => {
+  await renderMushaf('quran/1');
+  const [{ fontSize }] = listGlyphStyles();
+
+  await pinchReader([100, 200], [50, 250], [60]);
+
+  expect(listGlyphStyles()[0].fontSize).toBeGreaterThanOrEqual(2 * fontSize);
+});
+
 it('enlarges the text after a pinch', async () => {
   await renderMushaf('quran/1');
   const [{ fontSize }] = listGlyphStyles();
 
-  await runAndSettle(() => fireGestureHandler(getByGestureTestId('reader-pinch'), [{ scale: 2 }]));
+  await pinchReader([100, 200], [50, 250]);
 
   expect(listGlyphStyles()[0].fontSize).toBeGreaterThanOrEqual(2 * fontSize);
 });

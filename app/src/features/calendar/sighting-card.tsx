@@ -65,7 +65,7 @@ export function SightingCard({
 
   return (
     <View style={styles.card}>
-      <Gradient colors={DUSK_GRADIENT} end={{ x: 0.6, y: 1 }} />
+      <Gradient colors={DUSK_GRADIENT} angleDegrees={160} />
       <View style={styles.heading}>
         <View style={styles.texts}>
           <Text role="heading" variant="headline" color="onArtwork">

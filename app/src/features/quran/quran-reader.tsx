@@ -34,7 +34,11 @@ export interface QuranReaderProps {
 function useFullScreen(): [boolean, () => void] {
   const navigation = useNavigation();
   const [isFullScreen, setIsFullScreen] = useState(false);
-  useEffect(() => navigation.setOptions({ statusBarHidden: isFullScreen }), [navigation, isFullScreen]);
+  useEffect(() => {
+    if (!isFullScreen) return;
+    navigation.setOptions({ statusBarHidden: true });
+    return () => navigation.setOptions({ statusBarHidden: false });
+  }, [navigation, isFullScreen]);
   return [isFullScreen, useCallback(() => setIsFullScreen((current) => !current), [])];
 }
 
@@ -50,7 +54,7 @@ export function QuranReader({
 }: QuranReaderProps): ReactNode {
   const [isFullScreen, toggleFullScreen] = useFullScreen();
   const [position, moveToVerse] = useReaderPosition(initialVerse, onPageRead);
-  const [tafsir, setTafsir] = useState({ isVisible: false, verse: initialVerse });
+  const [tafsir, setTafsir] = useState<{ isVisible: boolean; verse: VerseReference } | null>(null);
   const openTafsir = useCallback((verse: VerseReference) => setTafsir({ isVisible: true, verse }), []);
   const { selection, selectVerse, clearSelection } = useVerseSelection();
   const hasToolbar = !isFullScreen && selection === null;
@@ -65,7 +69,7 @@ export function QuranReader({
     highlightsInitialVerse && isSameVerse(position, initialVerse) ? initialVerse : null;
   const viewProps: ReaderViewProps = {
     position,
-    selectedVerse: tafsir.isVisible ? tafsir.verse : highlightedVerse,
+    selectedVerse: tafsir?.isVisible ? tafsir.verse : highlightedVerse,
     highlightedVerses: selection?.verses,
     onMove: moveToVerse,
     onVersePress: selection ? selectVerse : openTafsir,
@@ -86,14 +90,16 @@ export function QuranReader({
             {renderSelectionActions(selection.passage, clearSelection)}
           </SelectionBar>
         )}
-        <TafsirSheet
-          {...tafsir}
-          onStep={stepTafsir}
-          onClose={() => setTafsir((current) => ({ ...current, isVisible: false }))}
-          renderPlaybackActions={(verse, onStarted) =>
-            renderPlaybackActions(verse, onStarted, () => selectVerse(verse))
-          }
-        />
+        {tafsir && (
+          <TafsirSheet
+            {...tafsir}
+            onStep={stepTafsir}
+            onClose={() => setTafsir((current) => current && { ...current, isVisible: false })}
+            renderPlaybackActions={(verse, onStarted) =>
+              renderPlaybackActions(verse, onStarted, () => selectVerse(verse))
+            }
+          />
+        )}
       </Screen>
     </ReaderTheme>
   );

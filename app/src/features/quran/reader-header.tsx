@@ -29,7 +29,7 @@ function PositionBookmarkButton({ position }: { position: VerseReference }): Rea
 
 export function ReaderHeader({ position }: { position: VerseReference }): ReactNode {
   const locale = useLocale();
-  const [isSettingsVisible, setIsSettingsVisible] = useState(false);
+  const [settingsSheet, setSettingsSheet] = useState<{ isVisible: boolean } | null>(null);
   return (
     <>
       <ScreenHeader
@@ -41,13 +41,15 @@ export function ReaderHeader({ position }: { position: VerseReference }): ReactN
             <IconButton
               icon={TextAaIcon}
               label={locale.t('quran.reader.settings')}
-              onPress={() => setIsSettingsVisible(true)}
+              onPress={() => setSettingsSheet({ isVisible: true })}
             />
             <PositionBookmarkButton position={position} />
           </>
         }
       />
-      <ReaderSettingsSheet isVisible={isSettingsVisible} onClose={() => setIsSettingsVisible(false)} />
+      {settingsSheet && (
+        <ReaderSettingsSheet {...settingsSheet} onClose={() => setSettingsSheet({ isVisible: false })} />
+      )}
     </>
   );
 }

@@ -2,7 +2,7 @@ import { SURAH_COUNT } from '@remembrance/content/quran/quran-format';
 import { getSurah, hasOpeningBasmala } from '@remembrance/content/quran/surahs';
 import { getBasmala } from '@remembrance/content/quran/verses';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ReaderViewProps } from '../../domain/quran/reader-view';
@@ -20,7 +20,7 @@ import { useVerseListPosition } from './use-verse-list-position';
 import { useVerseScale } from './use-verse-scale';
 import { VerseRow } from './verse-row';
 
-function SurahOpening({ surah }: { surah: number }): ReactNode {
+const SurahOpening = memo(function SurahOpening({ surah }: { surah: number }): ReactNode {
   const scale = useVerseScale();
   return (
     <View style={styles.opening}>
@@ -32,7 +32,7 @@ function SurahOpening({ surah }: { surah: number }): ReactNode {
       )}
     </View>
   );
-}
+});
 
 function NextSurahCard({ surah, onPress }: { surah: number; onPress: () => void }): ReactNode {
   const locale = useLocale();

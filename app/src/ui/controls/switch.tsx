@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Animated, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useReducedMotion } from '../reduced-motion';
 import { useTheme } from '../theme';
 import { MIN_TARGET_SIZE, MOTION_DURATION_MS } from '../tokens/layout';
 import { Touchable } from './touchable';
@@ -17,12 +17,26 @@ interface SwitchProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Returns a value that starts at `target` and animates to each later `target`. */
+function useAnimatedTarget(target: number): Animated.Value {
+  const duration = useReducedMotion() ? 0 : MOTION_DURATION_MS;
+  const [value] = useState(() => new Animated.Value(target));
+  const previousTargetRef = useRef(target);
+  useEffect(() => {
+    if (target === previousTargetRef.current) return;
+    previousTargetRef.current = target;
+    Animated.timing(value, { toValue: target, duration, useNativeDriver: true }).start();
+  }, [value, target, duration]);
+  return value;
+}
+
 export function Switch({ label, value, onChange, children, style }: SwitchProps): ReactNode {
   const { colors, isRightToLeft } = useTheme();
-  const thumbOffset = value ? THUMB_TRAVEL * (isRightToLeft ? -1 : 1) : 0;
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(thumbOffset, { duration: MOTION_DURATION_MS }) }],
-  }));
+  const translateX = useAnimatedTarget(value ? THUMB_TRAVEL * (isRightToLeft ? -1 : 1) : 0);
+  const thumbStyle = {
+    backgroundColor: value ? colors.onPrimary : colors.outline,
+    transform: [{ translateX }],
+  };
   return (
     <Touchable
       role="switch"
@@ -33,9 +47,7 @@ export function Switch({ label, value, onChange, children, style }: SwitchProps)
     >
       {children}
       <View style={[styles.track, { backgroundColor: value ? colors.primary : colors.border }]}>
-        <Animated.View
-          style={[styles.thumb, { backgroundColor: value ? colors.onPrimary : colors.outline }, thumbStyle]}
-        />
+        <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
     </Touchable>
   );

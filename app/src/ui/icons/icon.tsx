@@ -26,9 +26,7 @@ export function Icon({
   isDirectional = false,
 }: IconProps): ReactNode {
   const { colors, isRightToLeft } = useTheme();
-  return (
-    <View aria-hidden style={isDirectional && isRightToLeft && MIRRORED_STYLE}>
-      <Glyph size={size} color={colors[color]} weight={weight} />
-    </View>
-  );
+  const glyph = <Glyph aria-hidden size={size} color={colors[color]} weight={weight} />;
+  // An Svg would apply the transform twice: to its view and to its content.
+  return isDirectional && isRightToLeft ? <View style={MIRRORED_STYLE}>{glyph}</View> : glyph;
 }

@@ -1,28 +1,25 @@
 import type { ReactNode } from 'react';
-import { LinearGradient, Stop } from 'react-native-svg';
-
-import { SvgFill } from './svg-fill';
+import { StyleSheet, View } from 'react-native';
 
 interface GradientProps {
-  /** Opaque colors. */
   colors: readonly string[];
   /** From 0 to 1, one per color. The default is even spacing. */
   offsets?: readonly number[];
-  /** The end point in fractions of the parent's size; the start is the top left corner. */
-  end?: { x: number; y: number };
+  /** The direction, clockwise from upward. The default is downward. */
+  angleDegrees?: number;
 }
 
-/** Fills its parent with a linear gradient, from top to bottom by default. */
-export function Gradient({ colors, offsets, end = { x: 0, y: 1 } }: GradientProps): ReactNode {
-  return (
-    <SvgFill
-      renderPaint={(paintId) => (
-        <LinearGradient id={paintId} x1={0} y1={0} x2={end.x} y2={end.y}>
-          {colors.map((color, index) => (
-            <Stop key={index} offset={offsets?.[index] ?? index / (colors.length - 1)} stopColor={color} />
-          ))}
-        </LinearGradient>
-      )}
-    />
+/** Returns a `backgroundImage`. */
+export function createGradient({ colors, offsets, angleDegrees = 180 }: GradientProps): string {
+  const stops = colors.map(
+    (color, index) => `${color} ${Math.round(100 * (offsets?.[index] ?? index / (colors.length - 1)))}%`,
   );
+  return `linear-gradient(${angleDegrees}deg, ${stops.join(', ')})`;
 }
+
+/** Fills its parent with a linear gradient. */
+export function Gradient(props: GradientProps): ReactNode {
+  return <View style={[styles.fill, { backgroundImage: createGradient(props) }]} />;
+}
+
+const styles = StyleSheet.create({ fill: { position: 'absolute', inset: 0, pointerEvents: 'none' } });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { Gradient } from '../ornaments/gradient';
+import { createGradient } from '../ornaments/gradient';
 import { StarPattern } from '../ornaments/star-pattern';
 import { useTheme } from '../theme';
 import { HIGHLIGHT_GRADIENT } from '../tokens/colors';
@@ -12,7 +12,6 @@ export function HighlightCard({ style, children, ...props }: ViewProps): ReactNo
   const { colors } = useTheme();
   return (
     <View style={[styles.card, style]} {...props}>
-      <Gradient colors={HIGHLIGHT_GRADIENT} end={{ x: 1, y: 0.4 }} />
       <StarPattern color={colors.onArtworkAccent} />
       {children}
     </View>
@@ -25,5 +24,6 @@ const styles = StyleSheet.create({
     borderRadius: CARD_RADIUS,
     overflow: 'hidden',
     backgroundColor: HIGHLIGHT_GRADIENT[0],
+    backgroundImage: createGradient({ colors: HIGHLIGHT_GRADIENT, offsets: [0, 0.83], angleDegrees: 135 }),
   },
 });

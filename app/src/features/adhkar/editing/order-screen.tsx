@@ -1,6 +1,7 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { useCallback, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
@@ -66,37 +67,39 @@ export function OrderScreen({
       <Text variant="caption" color="textSecondary" align="center" scaling="limited" style={styles.content}>
         {t('adhkar.order.hint')}
       </Text>
-      <Animated.ScrollView
-        ref={scrollViewRef}
-        contentContainerStyle={styles.content}
-        onContentSizeChange={recordContentSize}
-      >
-        <Sortable.Grid
-          key={pageIndex}
-          data={pageAdhkar}
-          renderItem={({ item, index }) => (
-            <View onLayout={({ nativeEvent }) => recordRowHeight(index, nativeEvent.layout.height)}>
-              <OrderRow
-                dhikr={item}
-                index={firstIndex + index}
-                isLast={firstIndex + index === totalCount - 1}
-                onMove={moveAndAnnounce}
-              />
-            </View>
-          )}
-          rowGap={ROW_GAP}
-          customHandle
-          scrollableRef={scrollViewRef}
-          overDrag="vertical"
-          activeItemScale={1.02}
-          inactiveItemOpacity={1}
-          dragActivationDelay={0}
-          itemEntering={null}
-          itemExiting={null}
-          onDragStart={() => haptics.playPattern('selection')}
-          onDragEnd={({ key, toIndex }) => moveAndAnnounce(key, firstIndex + toIndex)}
-        />
-      </Animated.ScrollView>
+      <GestureHandlerRootView>
+        <Animated.ScrollView
+          ref={scrollViewRef}
+          contentContainerStyle={styles.content}
+          onContentSizeChange={recordContentSize}
+        >
+          <Sortable.Grid
+            key={pageIndex}
+            data={pageAdhkar}
+            renderItem={({ item, index }) => (
+              <View onLayout={({ nativeEvent }) => recordRowHeight(index, nativeEvent.layout.height)}>
+                <OrderRow
+                  dhikr={item}
+                  index={firstIndex + index}
+                  isLast={firstIndex + index === totalCount - 1}
+                  onMove={moveAndAnnounce}
+                />
+              </View>
+            )}
+            rowGap={ROW_GAP}
+            customHandle
+            scrollableRef={scrollViewRef}
+            overDrag="vertical"
+            activeItemScale={1.02}
+            inactiveItemOpacity={1}
+            dragActivationDelay={0}
+            itemEntering={null}
+            itemExiting={null}
+            onDragStart={() => haptics.playPattern('selection')}
+            onDragEnd={({ key, toIndex }) => moveAndAnnounce(key, firstIndex + toIndex)}
+          />
+        </Animated.ScrollView>
+      </GestureHandlerRootView>
       <ScreenFooter>
         {pageCount > 1 && (
           <PeriodSwitcher

@@ -12,6 +12,7 @@ import { useLocale } from '../../../state/settings/locale';
 import { Touchable } from '../../../ui/controls/touchable';
 import { ProgressRing } from '../../../ui/feedback/progress-ring';
 import { Icon } from '../../../ui/icons/icon';
+import { createGradient } from '../../../ui/ornaments/gradient';
 import { StarPattern } from '../../../ui/ornaments/star-pattern';
 import { ArabicText } from '../../../ui/text/arabic-text';
 import { Text } from '../../../ui/text/text';
@@ -31,10 +32,7 @@ const SKY_NAMES: Record<RoutineId, SkyName> = {
 const STARS_PATH = 'M18 62h.1M44 70h.1M71 61h.1M88 73h.1M109 64h.1M134 72h.1M156 63h.1M85 104h.1M85 8h.1';
 
 /** The light last color lies outside the tile, so that it stays clear of the white text. */
-function createGradient(skyName: SkyName, isRightToLeft: boolean): string {
-  const [firstColor, middleColor, lastColor] = SKY_GRADIENTS[skyName];
-  return `linear-gradient(${isRightToLeft ? 200 : 160}deg, ${firstColor} 0%, ${middleColor} 75%, ${lastColor} 125%)`;
-}
+const SKY_OFFSETS = [0, 0.75, 1.25];
 
 function TileArtwork({ skyName }: { skyName: SkyName }): ReactNode {
   const { colors } = useTheme();
@@ -67,11 +65,16 @@ export function CategoryTile({ categoryId }: { categoryId: RoutineId }): ReactNo
     categoryId === 'after-prayer' && progress.doneCount === 0 && lastPrayer
       ? t('adhkar.progress.since', { prayer: t(`prayer.names.${lastPrayer.name}`) })
       : formatProgress(progress, t);
+  const backgroundImage = createGradient({
+    colors: SKY_GRADIENTS[SKY_NAMES[categoryId]],
+    offsets: SKY_OFFSETS,
+    angleDegrees: isRightToLeft ? 200 : 160,
+  });
   return (
     <Touchable
       aria-label={formatDetails([t(`adhkar.titles.${categoryId}`), status])}
       onPress={() => navigation.navigate('AdhkarCategory', { categoryId })}
-      style={[styles.tile, { backgroundImage: createGradient(SKY_NAMES[categoryId], isRightToLeft) }]}
+      style={[styles.tile, { backgroundImage }]}
     >
       <TileArtwork skyName={SKY_NAMES[categoryId]} />
       <ArabicText color="onArtwork">{t(`adhkar.tiles.${categoryId}.calligraphy`)}</ArabicText>
