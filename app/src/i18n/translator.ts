@@ -14,12 +14,15 @@ declare module 'i18next' {
 
 export type Translator = TFunction;
 
+/** Group 1 captures a Latin identifier, such as "UTF-8" or "MP3", whose digits are not a number. */
+const IDENTIFIER_OR_NUMBER = /(\d*[a-z]\w*(?:[-.]\w+)*)|\d+/gi;
+
 /** Returns `catalog` with `formatDigits` applied to the literal numbers of its messages. */
 export function localizeDigits(catalog: object, formatDigits: NumberFormatters['formatDigits']): object {
   const entries = Object.entries(catalog).map(([key, value]: [string, string | object]) => [
     key,
     typeof value === 'string'
-      ? value.replace(/\b\d+(\.\d+)?\b/g, (literal) => formatDigits(literal))
+      ? value.replace(IDENTIFIER_OR_NUMBER, (match, identifier?: string) => identifier ?? formatDigits(match))
       : localizeDigits(value, formatDigits),
   ]);
   return Object.fromEntries(entries);
