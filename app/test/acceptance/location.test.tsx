@@ -16,7 +16,7 @@ describe('first launch', () => {
     await pressByRole('radio', 'العربية');
     await pressButton('متابعة');
 
-    expect(screen.getByText('أين تصلّي؟')).toBeOnTheScreen();
+    expect(screen.getByText('ما مدينتك؟')).toBeOnTheScreen();
     expect(services.layoutDirection.isRightToLeft).toBe(true);
   });
 

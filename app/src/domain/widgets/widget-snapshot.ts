@@ -70,7 +70,7 @@ export function createPrompt(message: string, path = ''): PromptContent {
 }
 
 /** Shown before the app has written a snapshot, when the user's language is unknown. */
-export const INITIAL_PROMPT = createPrompt('افتح التطبيق\nOpen the app');
+export const INITIAL_PROMPT = createPrompt('فتح التطبيق\nOpen the app');
 
 /** Returns the entry that applies at `now`, followed by the later ones. */
 export function getRemainingEntries(timeline: WidgetEntry[], now: Date): WidgetEntry[] {

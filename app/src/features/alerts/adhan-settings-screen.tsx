@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { PRAYER_NAMES, type PrayerName } from '../../domain/prayer/prayer-times';
 import { adhanSettingsAtom, getPrayerVoiceAtom } from '../../state/adhan/adhan-settings';
+import { formatSalahName } from '../../state/prayer/format-prayer-name';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { useLocale } from '../../state/settings/locale';
 import { PRAYER_ICONS } from '../../ui/icons/prayer-icons';
@@ -36,7 +37,7 @@ function PrayerSummaryRow({ prayer, onPress }: { prayer: PrayerName; onPress: ()
   return (
     <ListRow
       icon={PRAYER_ICONS[prayer]}
-      title={t(`prayer.names.${prayer}`)}
+      title={formatSalahName(prayer, t)}
       subtitle={details.length > 0 ? details.join('\n') : undefined}
       value={hasLargeText ? undefined : modeName}
       onPress={onPress}
@@ -74,7 +75,7 @@ export function AdhanSettingsScreen({ schedule, renderOffsetEditor }: AdhanSetti
       </ScreenScrollView>
       <Sheet
         isVisible={sheet.isVisible}
-        title={t(`prayer.names.${sheet.prayer}`)}
+        title={formatSalahName(sheet.prayer, t)}
         subtitle={formatTime(schedule.todayTimes[sheet.prayer], schedule.location.timeZone)}
         onClose={() => setSheet({ ...sheet, isVisible: false })}
       >

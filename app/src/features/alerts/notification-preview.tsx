@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { installedIconIdAtom } from '../../state/appearance/app-icon';
+import { formatSalahName } from '../../state/prayer/format-prayer-name';
 import { prayerScheduleAtom, type PrayerSchedule } from '../../state/prayer/prayer-times';
 import { useLocale } from '../../state/settings/locale';
 import { APP_ICON_IMAGES } from '../../ui/icons/app-icon-images';
@@ -16,7 +17,7 @@ import { CARD_PADDING, GAP, SHEET_RADIUS } from '../../ui/tokens/layout';
 function NotificationCard({ schedule: { location, period } }: { schedule: PrayerSchedule }): ReactNode {
   const { t, localize, formatTime, formatDetails } = useLocale();
   const iconId = useAtomValue(installedIconIdAtom);
-  const prayer = t(`prayer.names.${period.next.name}`);
+  const prayer = formatSalahName(period.next.name, t);
   return (
     <Card style={styles.notification}>
       <Image source={APP_ICON_IMAGES[iconId]} style={styles.appIcon} />

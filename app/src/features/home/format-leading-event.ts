@@ -2,7 +2,7 @@ import { getNameOnDate } from '../../domain/prayer/jumuah';
 import { findPendingIqamah, type LeadingEvent } from '../../domain/prayer/leading-event';
 import { getNightTimes } from '../../domain/prayer/night-times';
 import type { Locale } from '../../i18n/locale';
-import { formatIqamah, formatPrayerName } from '../../state/prayer/format-prayer-name';
+import { formatIqamah, formatPrayerName, formatSalahName } from '../../state/prayer/format-prayer-name';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 
 function isJumuah({ prayerName, date }: LeadingEvent): boolean {
@@ -10,12 +10,13 @@ function isJumuah({ prayerName, date }: LeadingEvent): boolean {
 }
 
 export function formatEventTitle(event: LeadingEvent, { t }: Locale): string {
-  const prayer = formatPrayerName(event.prayerName, event.date, t);
   switch (event.kind) {
     case 'prayer':
-      return t('prayer.countdown', { prayer });
+      return t('prayer.countdown', { prayer: formatPrayerName(event.prayerName, event.date, t) });
     case 'iqamah':
-      return isJumuah(event) ? t('prayer.jumuahCountdown') : t('prayer.iqamahCountdown', { prayer });
+      return isJumuah(event)
+        ? t('prayer.jumuahCountdown')
+        : t('prayer.iqamahCountdown', { prayer: formatSalahName(event.prayerName, t) });
     case 'fajrEnd':
       return t('prayer.fajrEndCountdown');
     default:

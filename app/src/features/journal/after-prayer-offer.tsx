@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useRootNavigation } from '../../routes/root-routes';
 import { suggestedCategoryIdAtom } from '../../state/adhkar/suggestion';
 import { recentlyPrayedAtom } from '../../state/journal/prayer-log';
-import { formatPrayerName } from '../../state/prayer/format-prayer-name';
+import { formatSalahNameOnDate } from '../../state/prayer/format-prayer-name';
 import { useLocale } from '../../state/settings/locale';
 import { BeadsIcon } from '../../ui/icons/beads-icon';
 import { ListRow } from '../../ui/lists/list-row';
@@ -20,7 +20,7 @@ export function AfterPrayerOffer(): ReactNode {
       <ListRow
         icon={BeadsIcon}
         title={t('journal.routines.after-prayer')}
-        subtitle={t('journal.logged', { prayer: formatPrayerName(reference.prayer, reference.date, t) })}
+        subtitle={t('journal.logged', { prayer: formatSalahNameOnDate(reference.prayer, reference.date, t) })}
         onPress={() => navigation.navigate('AdhkarCategory', { categoryId: 'after-prayer' })}
       />
     </ListSection>

@@ -3,7 +3,7 @@ import type { DateRange } from '../../domain/journal/journal-dates';
 import { listRoutines, OPTIONAL_PRAYERS, type JournalDay } from '../../domain/journal/journal-day';
 import { PRAYER_NAMES } from '../../domain/prayer/prayer-times';
 import type { Locale } from '../../i18n/locale';
-import { formatPrayerName } from '../../state/prayer/format-prayer-name';
+import { formatSalahNameOnDate } from '../../state/prayer/format-prayer-name';
 
 export function formatQuranFacts({ readPageCount, revisedPageCount }: JournalDay, { t }: Locale): string[] {
   return [
@@ -22,7 +22,7 @@ export function formatDayFacts(day: JournalDay, locale: Locale): string[] {
   const prayerFacts = PRAYER_NAMES.flatMap((prayer) => {
     const status = day.prayers[prayer];
     return status
-      ? t(`journal.prayerFacts.${status}`, { prayer: formatPrayerName(prayer, day.date, t) })
+      ? t(`journal.prayerFacts.${status}`, { prayer: formatSalahNameOnDate(prayer, day.date, t) })
       : [];
   });
   const optionalPrayers = OPTIONAL_PRAYERS.filter((prayer) => day.activities.includes(prayer));

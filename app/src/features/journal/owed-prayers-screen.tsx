@@ -10,6 +10,7 @@ import {
   owedPrayerTotalAtom,
   setPrayerBalanceAtom,
 } from '../../state/journal/make-up';
+import { formatSalahName } from '../../state/prayer/format-prayer-name';
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
 import { PRAYER_ICONS } from '../../ui/icons/prayer-icons';
@@ -27,7 +28,7 @@ function OwedPrayerRow({ prayer, onPress }: { prayer: PrayerName; onPress: () =>
   const { colors } = useTheme();
   const total = useAtomValue(getOwedPrayerCountAtom(prayer));
   const makeUpPrayer = useSetAtom(makeUpPrayerAtom);
-  const title = t(`prayer.names.${prayer}`);
+  const title = formatSalahName(prayer, t);
   return (
     <ListRow
       icon={PRAYER_ICONS[prayer]}
@@ -75,7 +76,7 @@ export function OwedPrayersScreen(): ReactNode {
       </JournalGate>
       <StartingBalanceSheet
         isVisible={sheet.isVisible}
-        title={t(`prayer.names.${sheet.prayer}`)}
+        title={formatSalahName(sheet.prayer, t)}
         max={MAX_STARTING_PRAYER_COUNT}
         onSubmit={(count) => setBalance(sheet.prayer, count)}
         onClose={() => setSheet({ ...sheet, isVisible: false })}

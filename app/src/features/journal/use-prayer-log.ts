@@ -5,7 +5,7 @@ import type { PrayerStatus } from '../../domain/journal/journal-day';
 import type { PrayerReference } from '../../domain/notifications/notification-request';
 import { getJournalDayAtom } from '../../state/journal/journal-days';
 import { latestPrayerAtom, setPrayerStatusAtom } from '../../state/journal/prayer-log';
-import { formatPrayerName } from '../../state/prayer/format-prayer-name';
+import { formatSalahNameOnDate } from '../../state/prayer/format-prayer-name';
 import { todayAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
 
@@ -24,7 +24,7 @@ export function usePrayerLog(reference: PrayerReference): PrayerLog {
   const latestPrayer = useAtomValue(latestPrayerAtom);
   const setStatus = useSetAtom(setPrayerStatusAtom);
   return {
-    prayerName: formatPrayerName(reference.prayer, reference.date, t),
+    prayerName: formatSalahNameOnDate(reference.prayer, reference.date, t),
     status,
     canLog: status !== undefined || hasPrayerBegun(reference, latestPrayer),
     toggleStatus: (choice) => setStatus(reference, choice === status ? undefined : choice),

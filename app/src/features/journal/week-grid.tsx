@@ -14,6 +14,7 @@ import { PRAYER_NAMES } from '../../domain/prayer/prayer-times';
 import { hijriCalendarAtom } from '../../state/calendar/hijri-calendar';
 import { optionalPrayersAtom } from '../../state/journal/journal-settings';
 import { latestPrayerAtom } from '../../state/journal/prayer-log';
+import { formatSalahName } from '../../state/prayer/format-prayer-name';
 import { todayAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
@@ -135,7 +136,7 @@ export function WeekGrid({ days, onSelectDate }: WeekViewProps): ReactNode {
         <ColumnCells
           prayerCells={PRAYER_NAMES.map((prayer) => (
             <Text key={prayer} variant="caption" scale={1.06} scaling="none" style={styles.label}>
-              {t(`prayer.names.${prayer}`)}
+              {formatSalahName(prayer, t)}
             </Text>
           ))}
           starCells={starLabels.map((label) => (

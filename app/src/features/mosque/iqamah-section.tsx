@@ -11,6 +11,7 @@ import {
 } from '../../domain/prayer/jumuah';
 import type { PrayerTimes } from '../../domain/prayer/prayer-times';
 import { mosqueAtom } from '../../state/mosque/mosque';
+import { formatSalahName } from '../../state/prayer/format-prayer-name';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { useLocale } from '../../state/settings/locale';
 import { PRAYER_ICONS } from '../../ui/icons/prayer-icons';
@@ -50,7 +51,7 @@ function IqamahRow({ name, times, timeZone, onPress }: IqamahRowProps): ReactNod
   return (
     <ListRow
       icon={name === 'jumuah' ? MosqueIcon : PRAYER_ICONS[name]}
-      title={t(`prayer.names.${name}`)}
+      title={formatSalahName(name, t)}
       subtitle={source && [source, ...alerts].join('\n')}
       value={iqamah ? formatTime(iqamah, timeZone) : missingText}
       onPress={onPress}
@@ -87,7 +88,7 @@ export function IqamahSection({ schedule }: { schedule: PrayerSchedule }): React
       </ListSection>
       <Sheet
         isVisible={sheet.isVisible}
-        title={t(`prayer.names.${sheet.name}`)}
+        title={formatSalahName(sheet.name, t)}
         subtitle={t('iqamah.adhanAt', {
           time: formatTime(getTimes(sheet.name)[sheetPrayer], location.timeZone),
         })}

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { getDateRange } from '../../domain/mosque/stored-timetable';
 import { CONGREGATION_NAMES } from '../../domain/prayer/jumuah';
 import { linkMosqueAtom, unlinkedMosquesAtom } from '../../state/mosque/unlinked-mosques';
+import { formatSalahName } from '../../state/prayer/format-prayer-name';
 import { useLocale } from '../../state/settings/locale';
 import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
@@ -31,7 +32,7 @@ export function UnlinkedMosquesSection(): ReactNode {
             subtitle={
               range
                 ? formatDateRange(range, locale)
-                : formatDetails(names.map((name) => t(`prayer.names.${name}`)))
+                : formatDetails(names.map((name) => formatSalahName(name, t)))
             }
             onPress={() => linkMosque(unlinkedMosque)}
           />

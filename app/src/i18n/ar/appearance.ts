@@ -29,7 +29,7 @@ export const appearance: ArabicCatalog<typeof english.appearance> = {
     photo: 'صورتي',
     changePhoto: 'تغيير الصورة',
     removePhoto: 'إزالة الصورة',
-    photoFailed: 'تعذّر فتح الصورة. تحقّق من إذن الصور ومن مساحة الهاتف، أو اختر إحدى الخلفيات أدناه.',
+    photoFailed: 'تعذّر فتح الصورة. يُرجى التحقق من إذن الصور ومساحة الهاتف، أو اختيار إحدى الخلفيات أدناه.',
     names: {
       mihrab: 'محراب',
       lanterns: 'فوانيس',
@@ -52,10 +52,10 @@ export const appearance: ArabicCatalog<typeof english.appearance> = {
     names: { emerald: 'زمرّد', night: 'ليل', ivory: 'عاج', dusk: 'شفق' },
     failed: 'تعذّر تغيير الأيقونة',
     confirmTitle: 'تغيير الأيقونة؟',
-    confirmMessage: 'قد يغلق الهاتف التطبيق لتغييرها، فافتحه بعدها من أيقونته الجديدة.',
-    confirm: 'غيّر الأيقونة',
+    confirmMessage: 'قد يغلق الهاتف التطبيق لتغييرها، ويمكن فتحه بعدها من أيقونته الجديدة.',
+    confirm: 'تغيير الأيقونة',
     notInstalled: 'أيقونتك المحفوظة: {{name}}.',
-    apply: 'اعتمدها',
+    apply: 'اعتماد',
   },
 };
 
@@ -78,7 +78,7 @@ export const about: ArabicCatalog<typeof english.about> = {
     },
     backup: {
       title: 'النسخ الاحتياطي باختيارك',
-      message: 'إن سجّلت الدخول ببريدك حفظ خادمنا نسخة من أذكارك وإعداداتك إلى أن تحذفها.',
+      message: 'عند الدخول ببريدك يحفظ خادمنا نسخة من أذكارك وإعداداتك إلى حين حذفها بطلبك.',
     },
   },
   sources: {
@@ -111,22 +111,23 @@ export const about: ArabicCatalog<typeof english.about> = {
     },
     selection: { title: 'اختيار الأذكار', credit: 'على نهج «حصن المسلم» لسعيد القحطاني.' },
     meanings: {
-      title: 'المعاني الإنجليزية والرسائل',
-      credit: 'ترجم نموذج لغوي معاني الأذكار وكتب نطقها وصاغ الرسائل، ولم يراجعها أحد من أهل العلم.',
+      title: 'المعاني والترجمات',
+      credit:
+        'نصوص الواجهة بغير الإنجليزية ومعاني الأذكار ونطقها ترجمة آلية، والرسائل مكتوبة آليًا، ولم يراجعها أحد من أهل العلم.',
     },
     prayerTimes: { title: 'حساب المواقيت', credit: 'مكتبة Adhan من Batoul Apps' },
     methods: { title: 'طرق الحساب المحلية', credit: 'معايير وثّقها مشروع MihrabHQ' },
     hijriCalendar: { title: 'تقويم أم القرى', credit: 'مكتبة Internationalized Date من Adobe' },
     hijriMonths: {
       title: 'التقاويم الهجرية الوطنية',
-      credit: 'التواريخ المنشورة من جمع abualif120 و MihrabHQ، والتوقعات بمكتبة Astronomy Engine',
+      credit: 'التواريخ المنشورة من جمع abualif120 وMihrabHQ، والتوقعات بمكتبة Astronomy Engine',
     },
     cities: { title: 'المدن', credit: 'مختارات من GeoNames، وبعض الأسماء ترجمة آلية' },
     borders: { title: 'حدود الدول', credit: 'مكتبة country-coder، لاختيار الإعدادات الافتراضية فقط' },
     timeZoneRules: { title: 'قواعد المناطق الزمنية', credit: 'قاعدة بيانات IANA من مكتبة Moment Timezone' },
     timeZones: { title: 'حدود المناطق الزمنية', credit: 'مكتبة tz-lookup من بيانات مساهمي OpenStreetMap' },
     magneticModel: {
-      title: 'الشمال الجغرافي',
+      title: 'الشمال الحقيقي',
       credit: 'النموذج المغناطيسي العالمي، عبر مكتبة magvar لدارن ييتس',
     },
     fonts: { title: 'الخطوط', credit: 'الخط الأميري وخطوط Readex Pro وNoto وOnest' },

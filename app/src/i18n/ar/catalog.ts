@@ -15,11 +15,12 @@ import * as prayer from './prayer';
 import * as quran from './quran';
 import * as ramadan from './ramadan';
 import * as recitation from './recitation';
+import * as reminders from './reminders';
 import * as search from './search';
 import * as settings from './settings';
 import * as widgets from './widgets';
 
-/** Model-translated. Literal numbers use ASCII digits, which `createTranslator` converts. */
+/** Model-translated. Literal numbers use ASCII digits, which `localizeDigits` converts. */
 export const arabicCatalog: ArabicCatalog<typeof englishCatalog> = {
   ...adhkar,
   ...alerts,
@@ -36,6 +37,7 @@ export const arabicCatalog: ArabicCatalog<typeof englishCatalog> = {
   ...quran,
   ...ramadan,
   ...recitation,
+  ...reminders,
   ...search,
   ...settings,
   ...widgets,

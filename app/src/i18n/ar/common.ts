@@ -18,14 +18,14 @@ export const common: ArabicCatalog<typeof english.common> = {
   delete: 'حذف',
   undo: 'تراجع',
   done: 'تم',
-  retry: 'أعد المحاولة',
+  retry: 'إعادة المحاولة',
   share: 'مشاركة',
   shareImage: 'مشاركة الصورة',
   shareFailed: 'تعذّرت المشاركة',
   copy: 'نسخ',
   copied: 'تم النسخ',
-  openSettings: 'افتح الإعدادات',
-  discardTitle: 'هل تريد تجاهل التعديلات؟',
+  openSettings: 'فتح الإعدادات',
+  discardTitle: 'تجاهل التعديلات؟',
   discardMessage: 'لم تُحفظ تعديلاتك بعد.',
   discard: 'تجاهل',
   keepEditing: 'متابعة التعديل',
@@ -33,9 +33,10 @@ export const common: ArabicCatalog<typeof english.common> = {
   crashTitle: 'حدث خطأ غير متوقع',
   crashMessage: 'أذكارك وإعداداتك محفوظة.',
   loadFailedTitle: 'تعذّر فتح بياناتك',
-  loadFailedMessage: 'لم يتغيّر شيء منها ولم يُحذف. افتح قفل الهاتف أو أفرغ بعض المساحة ثم أعد المحاولة.',
+  loadFailedMessage:
+    'لم يتغيّر شيء منها ولم يُحذف. يُرجى فتح قفل الهاتف أو إفراغ بعض المساحة ثم إعادة المحاولة.',
   saveFailedTitle: 'لم تُحفظ آخر تغييراتك بعد',
-  saveFailedMessage: 'ربما امتلأ الهاتف. أفرغ بعض المساحة قبل إغلاق التطبيق.',
+  saveFailedMessage: 'ربما امتلأت الذاكرة. يُرجى إفراغ بعض المساحة قبل إغلاق التطبيق.',
 };
 
 export const calendar: ArabicCatalog<typeof english.calendar> = {

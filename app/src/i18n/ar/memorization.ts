@@ -81,7 +81,7 @@ export const memorization: ArabicCatalog<typeof english.memorization> = {
     explanation: 'تخرج الآية من هذه القائمة عند تسميعها دون مساعدة.',
     remove: 'إزالة {{verse}} من هذه القائمة',
     removed: 'أُزيلت الآية من القائمة',
-    emptyTitle: 'لا آيات تحتاج إلى تثبيت',
+    emptyTitle: 'لا توجد آيات للتثبيت',
     emptyMessage: 'تظهر هنا كل آية احتاج تسميعها إلى مساعدة.',
   },
 };

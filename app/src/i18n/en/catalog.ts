@@ -13,6 +13,7 @@ import * as prayer from './prayer';
 import * as quran from './quran';
 import * as ramadan from './ramadan';
 import * as recitation from './recitation';
+import * as reminders from './reminders';
 import * as search from './search';
 import * as settings from './settings';
 import * as widgets from './widgets';
@@ -34,6 +35,7 @@ export const englishCatalog = {
   ...quran,
   ...ramadan,
   ...recitation,
+  ...reminders,
   ...search,
   ...settings,
   ...widgets,

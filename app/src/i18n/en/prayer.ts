@@ -8,6 +8,8 @@ export const prayer = {
     isha: 'Isha',
     jumuah: 'Jumu‘ah',
   },
+  /** The prayer itself, whereas `names.fajr` is its time: Sabah and İmsak in Turkish. */
+  fajrSalah: 'Fajr',
   imsak: 'Imsak',
   suhoorEnd: 'Suhoor ends',
   midnight: 'Midnight',

@@ -43,7 +43,7 @@ beforeEach(() => {
 });
 
 it.each(WIDGET_NAMES)('makes %s ask to open the app before the first snapshot', async (name) => {
-  expect(listTexts((await refreshWidget(name)).light)).toEqual(['افتح التطبيق\nOpen the app']);
+  expect(listTexts((await refreshWidget(name)).light)).toEqual(['فتح التطبيق\nOpen the app']);
 });
 
 it('leaves no snapshot in the storage that the system backs up', async () => {
@@ -60,7 +60,7 @@ it('asks to open the app when the snapshot cannot be read', async () => {
     throw new Error('Read failed');
   });
 
-  expect(listTexts((await refreshWidget('PrayerTimesWidget')).light)).toEqual(['افتح التطبيق\nOpen the app']);
+  expect(listTexts((await refreshWidget('PrayerTimesWidget')).light)).toEqual(['فتح التطبيق\nOpen the app']);
 });
 
 it('redraws every widget when a snapshot is written', async () => {

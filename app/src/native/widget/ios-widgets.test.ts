@@ -49,7 +49,7 @@ beforeEach(() => {
 });
 
 it.each(WIDGET_NAMES)('makes %s ask to open the app before the first snapshot', (name) => {
-  expect(listTexts(renderWidget(name))).toEqual(['افتح التطبيق\nOpen the app']);
+  expect(listTexts(renderWidget(name))).toEqual(['فتح التطبيق\nOpen the app']);
 });
 
 describe('with an English snapshot', () => {

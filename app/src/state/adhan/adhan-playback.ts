@@ -7,7 +7,7 @@ import { getCivilDate } from '../../domain/calendar/local-time';
 import { isMutedAt } from '../../domain/notifications/mute';
 import { servicesAtom } from '../core/services';
 import { playingSoundIdAtom, playSoundAtom } from '../player/sound';
-import { formatPrayerName } from '../prayer/format-prayer-name';
+import { formatSalahNameOnDate } from '../prayer/format-prayer-name';
 import { timeZoneAtom } from '../prayer/today';
 import { localeAtom } from '../settings/locale';
 import { muteEndAtom } from './adhan-mute';
@@ -26,7 +26,7 @@ export const playingAdhanAtom = atom((get) =>
 export const adhanNameFormatterAtom = atom((get) => {
   const { t } = get(localeAtom);
   const timeZone = get(timeZoneAtom);
-  return ({ prayer, time }: AdhanCall) => formatPrayerName(prayer, getCivilDate(time, timeZone), t);
+  return ({ prayer, time }: AdhanCall) => formatSalahNameOnDate(prayer, getCivilDate(time, timeZone), t);
 });
 
 export const playAdhanAtom = atom(null, (get, set, call: AdhanCall) => {

@@ -12,7 +12,7 @@ import { PRAYER_NAMES, type PrayerName } from '../../domain/prayer/prayer-times'
 import { createToneChannel } from '../alerts/tone-channel';
 import { servicesAtom } from '../core/services';
 import { locationAtom } from '../location/location';
-import { formatIqamah, formatPrayerName } from '../prayer/format-prayer-name';
+import { formatIqamah, formatSalahName, formatSalahNameOnDate } from '../prayer/format-prayer-name';
 import { prayerCalculatorAtom } from '../prayer/prayer-times';
 import { timeZoneAtom } from '../prayer/today';
 import { localeAtom } from '../settings/locale';
@@ -51,7 +51,7 @@ function createAdhanSeries(get: Getter, { prayer, city, calculateTimes }: Prayer
   return {
     key: prayer,
     kind: 'adhan',
-    label: t('adhan.label', { prayer: t(`prayer.names.${prayer}`) }),
+    label: t('adhan.label', { prayer: formatSalahName(prayer, t) }),
     recurrence: {
       type: 'solar',
       getTime: (date) => calculateTimes(date)[prayer],
@@ -60,7 +60,7 @@ function createAdhanSeries(get: Getter, { prayer, city, calculateTimes }: Prayer
     createContent(triggerTime, date) {
       const times = calculateTimes(date);
       const time = times[prayer];
-      const prayerName = formatPrayerName(prayer, date, t);
+      const prayerName = formatSalahNameOnDate(prayer, date, t);
       const bodyKey = triggerTime > time ? 'adhan.lateNotificationBody' : 'adhan.notificationBody';
       return {
         title: formatDetails([prayerName, formatTime(time, timeZone)]),
@@ -88,13 +88,16 @@ function createAdvanceSeries(
   return {
     key: `before-${prayer}`,
     kind: 'reminder',
-    label: t('adhan.advance.label', { prayer: t(`prayer.names.${prayer}`) }),
+    label: t('adhan.advance.label', { prayer: formatSalahName(prayer, t) }),
     recurrence: {
       type: 'solar',
       getTime: (date) => addMinutes(calculateTimes(date)[prayer], -advanceMinutes),
     },
     createContent: (time, date) => ({
-      title: t('adhan.advance.notificationTitle', { prayer: formatPrayerName(prayer, date, t), duration }),
+      title: t('adhan.advance.notificationTitle', {
+        prayer: formatSalahNameOnDate(prayer, date, t),
+        duration,
+      }),
       body: formatDetails([formatTime(addMinutes(time, advanceMinutes), timeZone), city]),
       link: 'prayer',
       channel,

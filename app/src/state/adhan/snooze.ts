@@ -9,7 +9,7 @@ import { prayerReferenceSchema, type PrayerReference } from '../../domain/notifi
 import { createToneChannel } from '../alerts/tone-channel';
 import { servicesAtom } from '../core/services';
 import type { NotificationAction } from '../core/state-module';
-import { formatPrayerName } from '../prayer/format-prayer-name';
+import { formatSalahNameOnDate } from '../prayer/format-prayer-name';
 import { prayerCalculatorAtom } from '../prayer/prayer-times';
 import { timeZoneAtom } from '../prayer/today';
 import { localeAtom } from '../settings/locale';
@@ -62,7 +62,7 @@ export const snoozeSeriesAtom = atom((get): AlertSeries[] => {
   const setting = get(adhanSettingsAtom)[prayer];
   const toneId = prayer === 'fajr' ? WAKING_TONE_ID : setting.toneId;
   const content = {
-    title: t('adhan.snooze.title', { prayer: formatPrayerName(prayer, date, t) }),
+    title: t('adhan.snooze.title', { prayer: formatSalahNameOnDate(prayer, date, t) }),
     body: t('adhan.snooze.body', {
       next: t(`prayer.names.${end.name}`),
       time: formatTime(end.time, get(timeZoneAtom)),

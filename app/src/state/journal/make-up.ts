@@ -18,6 +18,7 @@ import { PRAYER_NAMES, type PrayerName } from '../../domain/prayer/prayer-times'
 import { hijriCalendarAtom } from '../calendar/hijri-calendar';
 import { createAtomFamily } from '../core/atom-family';
 import { pushUndoAtom } from '../core/undo';
+import { formatSalahName } from '../prayer/format-prayer-name';
 import { localeAtom } from '../settings/locale';
 import { createStoredAtom } from '../storage/stored-atoms';
 import { getJournalDayAtom } from './journal-days';
@@ -83,7 +84,7 @@ export const setPrayerBalanceAtom = atom(null, (get, set, prayer: PrayerName, re
 /** Marks the oldest missed `prayer` as made up, or else takes one from its starting balance. Offers Undo. */
 export const makeUpPrayerAtom = atom(null, (get, set, prayer: PrayerName) => {
   const { t } = get(localeAtom);
-  const message = t('journal.prayerFacts.madeUp', { prayer: t(`prayer.names.${prayer}`) });
+  const message = t('journal.prayerFacts.madeUp', { prayer: formatSalahName(prayer, t) });
   const [date] = readMissedDates(get, prayer);
   const balance = getPrayerBalance(get(prayerBalancesAtom), prayer);
   if (date !== undefined) {

@@ -14,7 +14,7 @@ import { getProgressAtom } from '../adhkar/progress';
 import { nowAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
 import type { NotificationAction } from '../core/state-module';
-import { formatPrayerName } from '../prayer/format-prayer-name';
+import { formatSalahNameOnDate } from '../prayer/format-prayer-name';
 import { prayerScheduleAtom } from '../prayer/prayer-times';
 import { todayAtom } from '../prayer/today';
 import { localeAtom } from '../settings/locale';
@@ -85,7 +85,7 @@ export const prayedAction: NotificationAction = {
     const status = readPrayerStatus(get, reference);
     set(setPrayerStatusAtom, reference, status === 'missed' ? 'madeUp' : (status ?? 'onTime'));
     const { t } = get(localeAtom);
-    const prayer = formatPrayerName(reference.prayer, reference.date, t);
+    const prayer = formatSalahNameOnDate(reference.prayer, reference.date, t);
     get(servicesAtom).toast.showMessage(t('journal.logged', { prayer }), 'success');
   }),
 };

@@ -14,6 +14,7 @@ import { adhanSettingsAtom } from '../adhan/adhan-settings';
 import { requestNotificationPermissionAtom } from '../alerts/alert-permissions';
 import { createToneChannel } from '../alerts/tone-channel';
 import { locationAtom } from '../location/location';
+import { formatSalahName } from '../prayer/format-prayer-name';
 import { prayerCalculatorAtom } from '../prayer/prayer-times';
 import { localeAtom } from '../settings/locale';
 import { mosqueAtom, updateMosqueAtom } from './mosque';
@@ -42,7 +43,7 @@ export const iqamahSeriesAtom = atom((get) => {
     if (leadMinutes === undefined) return [];
     const prayerName = toPrayerName(name);
     const { mode, toneId } = get(adhanSettingsAtom)[prayerName];
-    const values = { prayer: t(`prayer.names.${name}`), duration: formatSpokenDuration(leadMinutes) };
+    const values = { prayer: formatSalahName(name, t), duration: formatSpokenDuration(leadMinutes) };
     return [
       {
         key: `iqamah-${name}`,

@@ -1,10 +1,11 @@
 import type { ColumnRole, ImportedColumn } from '../../../domain/timetable-import/import-types';
 import type { Translator } from '../../../i18n/translator';
+import { formatSalahName } from '../../../state/prayer/format-prayer-name';
 
 /** Writes "Fajr start", "Sunrise", "Asr iqamah" or "Not used". */
 export function formatRole(role: ColumnRole | null, t: Translator): string {
   if (role === null) return t('timetableImport.roles.none');
-  const prayer = t(`prayer.names.${role.name}`);
+  const prayer = role.kind === 'iqamah' ? formatSalahName(role.name, t) : t(`prayer.names.${role.name}`);
   return role.name === 'sunrise' ? prayer : t(`timetableImport.roles.${role.kind}`, { prayer });
 }
 
