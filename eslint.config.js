@@ -44,7 +44,11 @@ const partialZones = [
     from: './content/src',
     except: ['./hijri', './text', './time-zones', './types'],
   },
-  { target: ['./app/src/services', './app/src/native'], from: './content/src', except: ['./files'] },
+  {
+    target: ['./app/src/services', './app/src/native'],
+    from: './content/src',
+    except: ['./files', './types'],
+  },
 ];
 
 const BARREL_IMPORTS = ['phosphor-react-native', 'date-fns'].map((name) => ({

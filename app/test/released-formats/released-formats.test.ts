@@ -18,6 +18,8 @@ const findFormat = (key: string) =>
 
 /** By key, the current form of each fixture value that a migration changes. */
 const EXPECTED_MIGRATIONS = {
+  // A card shows no virtue box, so nothing is left to hide.
+  adhkarReaderSettings: ({ showsVirtue: _, ...value }) => expect.objectContaining(value),
   khatmahPlan: ({ goal, startDate, progressDate }) =>
     expect.objectContaining({ goal, startDate, progressDate, readVerseCount: 745, dayStartVerseCount: 633 }),
   adhanSettings: (value) =>
