@@ -9,7 +9,7 @@ const config: ExpoConfig = {
   name: 'Remembrance',
   slug: 'remembrance',
   scheme: 'remembrance',
-  version: '1.0.0',
+  version: '2.0.0',
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   ios: {
