@@ -35,7 +35,7 @@ export const prayer: ArabicCatalog<typeof english.prayer> = {
   estimatedNotice:
     'لا تظهر كل علامات الأوقات هنا في هذا اليوم، فبعض المواقيت تقديرية. والعبرة بتوقيت مسجدك إن اختلف.',
   noLocationTitle: 'ما مدينتك؟',
-  noLocationMessage: 'باختيار مدينتك تظهر مواقيت الصلاة واتجاه القبلة.',
+  noLocationMessage: 'بتحديدها تظهر مواقيت الصلاة واتجاه القبلة.',
   chooseLocation: 'تحديد الموقع',
   approximate: 'تقريبية',
   approximateMethod: '{{method}} (تقريبية)',
@@ -126,7 +126,7 @@ export const qibla: ArabicCatalog<typeof english.qibla> = {
   lowAccuracy: 'دقة البوصلة منخفضة',
   waiting: 'جارٍ تحديد الشمال…',
   staticBearing: '{{degrees}}° من الشمال',
-  staticHint: 'بدءًا من الشمال، باتجاه عقارب الساعة',
+  staticHint: 'باتجاه عقارب الساعة',
   noCompass: 'لا توجد بوصلة في هذا الهاتف. بتوجيه أعلاه نحو الشمال يدلّ السهم على القبلة.',
   calibrate: 'قراءة البوصلة غير دقيقة. يُرجى تحريك الهاتف على شكل ∞ بعيدًا عن المعادن.',
   degrees: '{{degrees}}°',
