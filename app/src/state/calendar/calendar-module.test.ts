@@ -21,6 +21,17 @@ describe('after a move to Pakistan', () => {
   });
 });
 
+it('does not apply an offset that corrects Umm al-Qura to the calendar of another country', async () => {
+  const { store } = await createTestStore({
+    now: '2027-03-10T10:00:00Z',
+    prayerSettings: { hijriOffset: -1 },
+  });
+
+  store.set(setLocationAtom, { ...store.get(locationAtom), countryCode: 'PK' });
+
+  expect(store.get(hijriTodayAtom)).toEqual({ year: 1448, month: 10, day: 1 });
+});
+
 describe('version 1 settings in Malaysia', () => {
   it.each([
     [0, 'MY', 30],

@@ -11,6 +11,8 @@ const applyCountryCalendarAtom = atom(null, (get, set) => {
   const settings = get(prayerSettingsAtom);
   const location = get(locationAtom);
   if (location === null || settings.hijriCalendarSource === 'user') return;
+  // The offset corrects the current calendar. Under another one it would move the date twice.
+  if (settings.hijriOffset !== 0) return;
   const hijriCalendarId = getCountryCalendarId(location.countryCode);
   if (hijriCalendarId !== settings.hijriCalendarId) set(prayerSettingsAtom, { ...settings, hijriCalendarId });
 });
