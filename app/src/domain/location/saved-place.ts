@@ -88,3 +88,13 @@ export function findArrivalState(places: LocatedPlace[], location: UserLocation)
   if (!state || isNearby(place, location)) return state;
   return { ...state, settings: { ...state.settings, offsets: NO_OFFSETS } };
 }
+
+/** True for a GPS location without a saved place whose `settings` are still those of `findArrivalState`. */
+export function isTransientLocation(
+  places: LocatedPlace[],
+  location: UserLocation,
+  settings: DepartureState['settings'],
+): boolean {
+  if (location.mode !== 'gps' || findSavedPlace(places, location)) return false;
+  return JSON.stringify(findArrivalState(places, location)?.settings) === JSON.stringify(settings);
+}

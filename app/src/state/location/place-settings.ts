@@ -1,6 +1,6 @@
 import { atom } from 'jotai/vanilla';
 
-import { findArrivalState, findSavedPlace, placeSettingsSchema } from '../../domain/location/saved-place';
+import { findArrivalState, findSavedPlace, isTransientLocation, placeSettingsSchema } from '../../domain/location/saved-place';
 import type { UserLocation } from '../../domain/location/user-location';
 import { getDefaultMethod } from '../../domain/prayer/country-methods';
 import { applyCountryDefaults, NO_OFFSETS } from '../../domain/prayer/prayer-settings';
@@ -37,12 +37,14 @@ export const switchPlaceSettingsAtom = atom(
   (get, set, previousLocation: UserLocation | null, location: UserLocation) => {
     if (previousLocation === null) return set(enterCountryAtom, location.countryCode, true);
 
-    const previousPlace = set(ensurePlaceAtom, previousLocation);
-    if (findSavedPlace(get(locatedPlacesAtom), location)?.id === previousPlace.id) return;
-    set(setDepartureStateAtom, previousPlace, {
-      settings: placeSettingsSchema.parse(get(prayerSettingsAtom)),
-      isOfferPending: get(unofferedCountryCodeAtom) === previousLocation.countryCode,
-    });
+    const settings = placeSettingsSchema.parse(get(prayerSettingsAtom));
+    // A saved copy of inherited settings would miss later changes, and could hide a nearby place with offsets.
+    if (!isTransientLocation(get(locatedPlacesAtom), previousLocation, settings)) {
+      const previousPlace = set(ensurePlaceAtom, previousLocation);
+      if (findSavedPlace(get(locatedPlacesAtom), location)?.id === previousPlace.id) return;
+      const isOfferPending = get(unofferedCountryCodeAtom) === previousLocation.countryCode;
+      set(setDepartureStateAtom, previousPlace, { settings, isOfferPending });
+    }
     if (!set(restorePlaceSettingsAtom, location)) set(enterCountryAtom, location.countryCode, false);
   },
 );

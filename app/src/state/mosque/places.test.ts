@@ -24,6 +24,7 @@ const HOME_SETTINGS = { method: 'MWL', madhab: 'hanafi', offsets: { ...NO_OFFSET
 const IQAMAH_MOSQUE = { ...EMPTY_MOSQUE, iqamahRules: { asr: { kind: 'delay', minutes: 15 } } };
 const EAST_LONDON = { latitude: 51.55, longitude: 0.02 };
 const LEEDS = { latitude: 53.81234, longitude: -1.54321 };
+const YORK = { latitude: 53.96, longitude: -1.08 };
 const createMosque = (cityName: string) => ({
   ...IQAMAH_MOSQUE,
   timetable: createStoredTimetable(createMosqueDays(cityName)),
@@ -177,6 +178,35 @@ describe('a GPS place', () => {
       HOME_SETTINGS,
       createMosque('Leeds'),
     ]);
+  });
+
+  it('gives a later change of its madhab to a position that the user only passes through', async () => {
+    const { store, receiveFix } = await createGpsPhone();
+    for (const position of [YORK, LEEDS]) await receiveFix(position);
+    store.set(updatePrayerSettingsAtom, { madhab: 'shafi' });
+
+    await receiveFix(YORK);
+
+    expect(store.get(prayerSettingsAtom).madhab).toBe('shafi');
+  });
+
+  it('keeps its offsets near its edge after a move just beyond it', async () => {
+    const { store, receiveFix } = await createGpsPhone(EMPTY_MOSQUE);
+
+    for (const latitude of [54, 54.1, 54]) await receiveFix({ ...LEEDS, latitude });
+
+    expect(store.get(prayerSettingsAtom)).toMatchObject(HOME_SETTINGS);
+  });
+
+  it('has its offsets once the user links it after a restore of a backup that was made elsewhere', async () => {
+    const phone = await createGpsPhone(EMPTY_MOSQUE);
+    await phone.receiveFix(YORK);
+    const { store, receiveFix } = await restoreOnNewPhone(phone);
+    await receiveFix(LEEDS, locateDeviceAtom);
+
+    store.set(linkMosqueAtom, store.get(unlinkedMosquesAtom)[0]);
+
+    expect(store.get(prayerSettingsAtom)).toMatchObject(HOME_SETTINGS);
   });
 
   it('puts neither its position nor its name in the app’s or the phone’s backup', async () => {

@@ -3,16 +3,17 @@ import { atom } from 'jotai/vanilla';
 import { EMPTY_MOSQUE, type Mosque } from '../../domain/mosque/mosque';
 import { getDateRange, matchesSun } from '../../domain/mosque/stored-timetable';
 import { createPrayerCalculator } from '../../domain/prayer/calculate-prayer-times';
-import { getDefaultPrayerSettings } from '../../domain/prayer/prayer-settings';
+import { getDefaultPrayerSettings, hasOffsets, NO_OFFSETS, type PrayerSettings } from '../../domain/prayer/prayer-settings';
 import { locationAtom } from '../location/location';
 import { gpsPlacePositionsAtom, savedPlacesAtom, setGpsPlacePositionAtom } from '../location/saved-places';
 import { mosqueAtom } from './mosque';
 import { mosqueCollection } from './mosque-collection';
 
-/** The mosque of a GPS place from a backup, which holds no position. */
+/** The mosque and the offsets of a GPS place from a backup, which holds no position. */
 export interface UnlinkedMosque {
   placeId: string;
   mosque: Mosque;
+  offsets: PrayerSettings['offsets'];
   /** True if the backup was made at its place. */
   wasCurrent: boolean;
 }
@@ -24,7 +25,9 @@ export const unlinkedMosquesAtom = atom((get): UnlinkedMosque[] => {
     .filter(({ id, manualPosition }) => !manualPosition && !get(gpsPlacePositionsAtom)[id])
     .flatMap(({ id, departureState }) => {
       const mosque = get(mosqueCollection.getRecordAtom(id));
-      return mosque ? [{ placeId: id, mosque, wasCurrent: departureState === undefined }] : [];
+      const offsets = departureState?.settings.offsets ?? NO_OFFSETS;
+      if (!mosque && !hasOffsets({ offsets })) return [];
+      return [{ placeId: id, mosque: mosque ?? EMPTY_MOSQUE, offsets, wasCurrent: departureState === undefined }];
     });
 });
 
