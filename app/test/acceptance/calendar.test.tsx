@@ -97,7 +97,7 @@ describe.each([
         showsQuestion: screen.queryByText(question) !== null,
       }).toEqual({
         hasSoundedAlarm: mayBeFast,
-        widgetDate: hijriDate,
+        widgetDate: answer ? hijriDate : hijriDate.replace('1448', '(expected)'),
         showsIftar: mayBeFast,
         showsNoFasting: isEid,
         showsQuestion: answer === null,

@@ -35,6 +35,11 @@ export function getRamadanCertainty(date: CivilDate, hijriCalendar: HijriCalenda
   return isRamadan(date, hijriCalendar) ? 'yes' : 'no';
 }
 
+/** True on both dates on which Ramadan or Shawwal can start, until the announcement. */
+export function isHijriDateExpected(date: CivilDate, hijriCalendar: HijriCalendar): boolean {
+  return findSighting(date, hijriCalendar)?.isAnnounced === false;
+}
+
 export function getEidCertainty(date: CivilDate, hijriCalendar: HijriCalendar): Certainty {
   return getRangeCertainty(date, [EID_AL_FITR, EID_AL_ADHA], hijriCalendar);
 }

@@ -41,7 +41,7 @@ export function formatEventNote(
   if (event.kind === 'iqamah' || event.kind === 'fajrEnd') return nextPrayerText;
 
   const { estimatedTimeNames, imsak, sunrise, iqamah, isAwaitingAnnouncement } = calculateTimes(event.date);
-  if (isAwaitingAnnouncement) return t('ramadan.ifFasting');
+  if (isAwaitingAnnouncement && event.kind !== 'prayer') return t('ramadan.ifFasting');
   if (findPendingIqamah(now, period, calculateTimes)) {
     return formatIqamah(previous.name, calculateTimes(previous.date), location.timeZone, locale);
   }

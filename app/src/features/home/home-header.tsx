@@ -7,9 +7,8 @@ import { View } from 'react-native';
 
 import { formatLocationName } from '../../i18n/format-location-name';
 import { useRootNavigation } from '../../routes/root-routes';
-import { currentSightingAtom } from '../../state/calendar/sighting';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
-import { foreignTimeZoneLabelAtom, hijriTodayAtom, todayAtom } from '../../state/prayer/today';
+import { foreignTimeZoneLabelAtom, hijriTodayLabelAtom, todayAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
 import { displaySettingsAtom } from '../../state/settings/settings';
 import { IconButton } from '../../ui/controls/icon-button';
@@ -21,15 +20,12 @@ import { GAP, MIN_TARGET_SIZE, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { NextPrayerCountdown } from './next-prayer-countdown';
 
 function TodayDates(): ReactNode {
-  const { t, formatHijriDate, formatWeekdayAndDate } = useLocale();
+  const { t, formatWeekdayAndDate } = useLocale();
   const navigation = useRootNavigation();
   const { isHijriDateVisible } = useAtomValue(displaySettingsAtom);
-  const hijriToday = useAtomValue(hijriTodayAtom);
+  const hijriLabel = useAtomValue(hijriTodayLabelAtom);
   const today = useAtomValue(todayAtom);
   const timeZoneLabel = useAtomValue(foreignTimeZoneLabelAtom);
-  const sighting = useAtomValue(currentSightingAtom);
-  const isExpected = sighting !== null && !sighting.isAnnounced && today >= sighting.earlyStartDate;
-  const hijriText = formatHijriDate(hijriToday);
   const styles = useStyles();
   return (
     <Touchable
@@ -39,7 +35,7 @@ function TodayDates(): ReactNode {
     >
       {isHijriDateVisible && (
         <Text variant="headline" color="onArtwork">
-          {isExpected ? t('occasions.expectedName', { name: hijriText }) : hijriText}
+          {hijriLabel}
         </Text>
       )}
       <View style={styles.gregorianRow}>

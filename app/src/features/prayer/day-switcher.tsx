@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 
 import type { CivilDate } from '../../domain/calendar/civil-date';
-import { toHijriDate } from '../../domain/calendar/hijri';
+import { formatHijriDay } from '../../state/calendar/format-calendar';
 import { hijriCalendarAtom } from '../../state/calendar/hijri-calendar';
 import { useLocale } from '../../state/settings/locale';
 import { PeriodSwitcher } from '../../ui/controls/period-switcher';
@@ -15,16 +15,17 @@ interface DaySwitcherProps {
 }
 
 export function DaySwitcher({ date, isToday, onStep }: DaySwitcherProps): ReactNode {
-  const { t, formatDayAndMonth, formatWeekdayAndDate, formatHijriDate, formatHijriDayAndMonth } = useLocale();
+  const locale = useLocale();
+  const { t, formatDayAndMonth, formatWeekdayAndDate } = locale;
   const { hasLargeText } = useTheme();
-  const hijriDate = toHijriDate(date, useAtomValue(hijriCalendarAtom));
+  const hijriCalendar = useAtomValue(hijriCalendarAtom);
   const todayTitle = hasLargeText
     ? t('calendar.today')
     : t('prayer.todayDate', { date: formatDayAndMonth(date) });
   return (
     <PeriodSwitcher
       title={isToday ? todayTitle : formatWeekdayAndDate(date, hasLargeText ? 'short' : 'long')}
-      subtitle={hasLargeText ? formatHijriDayAndMonth(hijriDate) : formatHijriDate(hijriDate)}
+      subtitle={formatHijriDay(date, hijriCalendar, locale, hasLargeText ? 'short' : 'long')}
       previousLabel={t('prayer.previousDay')}
       nextLabel={t('prayer.nextDay')}
       onStep={onStep}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MAX_HIJRI_OFFSET_DAYS } from '../../domain/calendar/hijri-settings';
-import { hijriTodayAtom, todayAtom } from '../../state/prayer/today';
+import { hijriTodayLabelAtom, todayAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
 import {
   displaySettingsAtom,
@@ -22,8 +22,8 @@ import { Text } from '../../ui/text/text';
 import { HijriCalendarSection } from './hijri-calendar-section';
 
 export function HijriScreen(): ReactNode {
-  const { t, formatHijriDate, formatWeekdayAndDate, formatSignedNumber } = useLocale();
-  const hijriToday = useAtomValue(hijriTodayAtom);
+  const { t, formatWeekdayAndDate, formatSignedNumber } = useLocale();
+  const hijriLabel = useAtomValue(hijriTodayLabelAtom);
   const today = useAtomValue(todayAtom);
   const { hijriOffset } = useAtomValue(prayerSettingsAtom);
   const { isHijriDateVisible } = useAtomValue(displaySettingsAtom);
@@ -35,7 +35,7 @@ export function HijriScreen(): ReactNode {
       <ScreenScrollView>
         <HighlightCard style={styles.preview}>
           <Text variant="heading" color="onArtwork" align="center" aria-live="polite">
-            {formatHijriDate(hijriToday)}
+            {hijriLabel}
           </Text>
           <StarDivider color="onArtworkAccent" />
           <Text color="onArtworkSecondary" align="center">

@@ -21,7 +21,7 @@ import { useRootNavigation } from '../../routes/root-routes';
 import { backupStatusAtom } from '../../state/backup/backup-state';
 import { locationAtom } from '../../state/location/location';
 import { timesSourceLabelAtom } from '../../state/prayer/times-source';
-import { hijriTodayAtom } from '../../state/prayer/today';
+import { hijriTodayLabelAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
 import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
@@ -29,11 +29,11 @@ import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { TabHeader } from '../../ui/screen/screen-header';
 
 export function MoreScreen(): ReactNode {
-  const { t, localize, formatHijriDate } = useLocale();
+  const { t, localize } = useLocale();
   const { navigate } = useRootNavigation();
   const location = useAtomValue(locationAtom);
   const timesSourceLabel = useAtomValue(timesSourceLabelAtom);
-  const hijriToday = useAtomValue(hijriTodayAtom);
+  const hijriLabel = useAtomValue(hijriTodayLabelAtom);
   const backupStatus = useAtomValue(backupStatusAtom);
   return (
     <Screen>
@@ -66,7 +66,7 @@ export function MoreScreen(): ReactNode {
           <ListRow
             icon={CalendarStarIcon}
             title={t('settings.hijri.title')}
-            subtitle={formatHijriDate(hijriToday)}
+            subtitle={hijriLabel}
             onPress={() => navigate('HijriSettings')}
           />
         </ListSection>

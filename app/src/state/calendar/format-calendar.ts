@@ -1,11 +1,26 @@
 import { getCountryName } from '@remembrance/content/cities/cities';
 
+import type { CivilDate } from '../../domain/calendar/civil-date';
+import { isHijriDateExpected } from '../../domain/calendar/day-certainty';
+import { toHijriDate, type HijriCalendar } from '../../domain/calendar/hijri';
 import { UMM_AL_QURA_ID } from '../../domain/calendar/hijri-settings';
 import type { OccasionDay } from '../../domain/ramadan/occasions';
 import type { Locale } from '../../i18n/locale';
 
 export function formatCalendarName(calendarId: string, { t, language }: Locale): string {
   return calendarId === UMM_AL_QURA_ID ? t('hijriCalendar.ummAlQura') : getCountryName(calendarId, language);
+}
+
+/** Writes the Hijri date of `date`, marked as expected while it awaits an announcement. "short" omits the year. */
+export function formatHijriDay(
+  date: CivilDate,
+  hijriCalendar: HijriCalendar,
+  { t, formatHijriDate, formatHijriDayAndMonth }: Locale,
+  length: 'long' | 'short' = 'long',
+): string {
+  const hijriDate = toHijriDate(date, hijriCalendar);
+  const text = length === 'long' ? formatHijriDate(hijriDate) : formatHijriDayAndMonth(hijriDate);
+  return isHijriDateExpected(date, hijriCalendar) ? t('occasions.expectedName', { name: text }) : text;
 }
 
 export function formatOccasionName({ name, isExpected }: OccasionDay, { t }: Locale): string {

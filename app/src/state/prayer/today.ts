@@ -3,6 +3,7 @@ import { atom } from 'jotai/vanilla';
 import { toHijriDate } from '../../domain/calendar/hijri';
 import { getCivilDate } from '../../domain/calendar/local-time';
 import { getUtcOffsetMinutes } from '../../domain/calendar/time-zone';
+import { formatHijriDay } from '../calendar/format-calendar';
 import { hijriCalendarAtom } from '../calendar/hijri-calendar';
 import { deviceTimeZoneAtom, nowAtom } from '../core/device';
 import { locationAtom } from '../location/location';
@@ -15,15 +16,24 @@ export const todayAtom = atom((get) => getCivilDate(get(nowAtom), get(timeZoneAt
 
 export const hijriTodayAtom = atom((get) => toHijriDate(get(todayAtom), get(hijriCalendarAtom)));
 
-/** The label of the location's time zone while its clock differs from the device's, otherwise null. */
+export const hijriTodayLabelAtom = atom((get) =>
+  formatHijriDay(get(todayAtom), get(hijriCalendarAtom), get(localeAtom)),
+);
+
+const utcOffsetMinutesAtom = atom((get) => getUtcOffsetMinutes(get(nowAtom), get(timeZoneAtom)));
+
+/** True while the location's clock differs from the device's. */
+export const isForeignTimeZoneAtom = atom(
+  (get) => get(utcOffsetMinutesAtom) !== getUtcOffsetMinutes(get(nowAtom), get(deviceTimeZoneAtom)),
+);
+
+/** The label of the location's time zone while it is foreign, otherwise null. */
 export const foreignTimeZoneLabelAtom = atom((get) => {
   const location = get(locationAtom);
-  if (location === null) return null;
-  const offsetMinutes = getUtcOffsetMinutes(get(nowAtom), location.timeZone);
-  if (offsetMinutes === getUtcOffsetMinutes(get(nowAtom), get(deviceTimeZoneAtom))) return null;
+  if (location === null || !get(isForeignTimeZoneAtom)) return null;
   const { t, formatUtcOffset, localize } = get(localeAtom);
   return t('location.cityTime', {
     city: localize(location.cityName),
-    offset: formatUtcOffset(offsetMinutes),
+    offset: formatUtcOffset(get(utcOffsetMinutesAtom)),
   });
 });

@@ -1,5 +1,6 @@
 import { getWeekday } from '../../domain/calendar/civil-date';
-import { toHijriDate, type HijriCalendar } from '../../domain/calendar/hijri';
+import { isHijriDateExpected } from '../../domain/calendar/day-certainty';
+import type { HijriCalendar } from '../../domain/calendar/hijri';
 import type { UserLocation } from '../../domain/location/user-location';
 import type { PrayerCalculator } from '../../domain/prayer/calculate-prayer-times';
 import { getNameOnDate } from '../../domain/prayer/jumuah';
@@ -13,6 +14,7 @@ import {
 } from '../../domain/widgets/widget-snapshot';
 import { formatLocationName } from '../../i18n/format-location-name';
 import type { Locale } from '../../i18n/locale';
+import { formatHijriDay } from '../calendar/format-calendar';
 
 // Android can keep showing an entry after it has ended, so no text here is relative to the present: each names
 // its date, and none says "today", "tomorrow" or "next".
@@ -57,6 +59,8 @@ export function formatPrayerTimesWidget(
   if (dayTimes.isEstimated) details.push(`*\u00a0${t('prayer.estimated')}`);
 
   const dateText = locale.formatWeekdayAndDate(date);
+  // The line fits the year or "expected", not both.
+  const hijriLength = isHijriDateExpected(date, hijriCalendar) ? 'short' : 'long';
   return {
     kind: 'prayerTimes',
     url: `${APP_URL}prayer`,
@@ -64,7 +68,7 @@ export function formatPrayerTimesWidget(
       ', ',
     ),
     date: dateText,
-    hijriDate: isHijriDateVisible ? locale.formatHijriDate(toHijriDate(date, hijriCalendar)) : '',
+    hijriDate: isHijriDateVisible ? formatHijriDay(date, hijriCalendar, locale, hijriLength) : '',
     times,
     footer: locale.formatDetails(details),
   };
@@ -95,7 +99,7 @@ export function formatNextPrayerWidget(interval: WidgetInterval, context: Format
     title: isEstimated ? formatDetails([name, t('prayer.estimated')]) : name,
     time: formatTime(time, context.location.timeZone),
     date: formatWeekdayAndDate(date),
-    footer: isAwaitingAnnouncement ? t('ramadan.ifFasting') : formatSecondTime(interval, context),
+    footer: isAwaitingAnnouncement && kind !== 'prayer' ? t('ramadan.ifFasting') : formatSecondTime(interval, context),
   };
   return {
     kind: 'nextPrayer',

@@ -168,3 +168,22 @@ describe('rewriting the snapshot', () => {
     expect(services.widgets.writeCount).toBe(1);
   });
 });
+
+describe('on the day that may be Eid', () => {
+  const SCENARIO = { now: '2027-03-09T12:00:00+02:00' };
+
+  it('marks the Hijri date as expected', async () => {
+    const { services } = await createTestStore(SCENARIO);
+
+    expect(readContent(services, 'PrayerTimesWidget').hijriDate).toBe('1 Shawwal (expected)');
+  });
+
+  it.each([
+    ['iftar', '2027-03-09T12:00:00+02:00', /^If fasting$/],
+    ['Isha', '2027-03-09T18:30:00+02:00', /^Fajr /],
+  ])('has under %s, at %s, the footer %s', async (_title, instant, expectedFooter) => {
+    const { services } = await createTestStore(SCENARIO);
+
+    expect(readContent(services, 'NextPrayerWidget', instant).footer).toMatch(expectedFooter);
+  });
+});
