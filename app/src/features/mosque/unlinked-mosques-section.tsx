@@ -5,7 +5,11 @@ import type { ReactNode } from 'react';
 import { getDateRange } from '../../domain/mosque/stored-timetable';
 import { CONGREGATION_NAMES } from '../../domain/prayer/jumuah';
 import type { Locale } from '../../i18n/locale';
-import { linkMosqueAtom, unlinkedMosquesAtom, type UnlinkedMosque } from '../../state/mosque/unlinked-mosques';
+import {
+  linkMosqueAtom,
+  unlinkedMosquesAtom,
+  type UnlinkedMosque,
+} from '../../state/mosque/unlinked-mosques';
 import { formatSalahName } from '../../state/prayer/format-prayer-name';
 import { formatOffsets } from '../../state/prayer/format-prayer-settings';
 import { useLocale } from '../../state/settings/locale';
@@ -13,7 +17,10 @@ import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
 import { formatDateRange } from './format-date-range';
 
-function describeMosque({ mosque, offsets }: UnlinkedMosque, locale: Locale): { title: string; subtitle: string } {
+function describeMosque(
+  { mosque, offsets }: UnlinkedMosque,
+  locale: Locale,
+): { title: string; subtitle: string } {
   const { t, formatDetails } = locale;
   const range = getDateRange(mosque.timetable);
   if (range) return { title: t('myMosque.timetable'), subtitle: formatDateRange(range, locale) };

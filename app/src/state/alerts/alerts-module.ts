@@ -11,9 +11,13 @@ import type { StateModule } from '../core/state-module';
 import { alertSeriesAtom, readSeriesAtoms } from '../notifications/alert-series';
 import { handleActionAtom } from '../notifications/handle-action';
 import { actionButtonsAtom } from '../notifications/notification-actions';
-import { adhanLedgerAtom, hasSchedulingFailedAtom } from '../notifications/notification-plan';
+import {
+  adhanLedgerAtom,
+  clearPendingAdhansIfForeignAtom,
+  hasSchedulingFailedAtom,
+} from '../notifications/notification-plan';
 import { reconcileNotificationsAtom, refreshAlertsAtom } from '../notifications/reconcile-notifications';
-import { todayAtom } from '../prayer/today';
+import { timeZoneAtom, todayAtom } from '../prayer/today';
 import { reminderSeriesAtom } from '../reminders/reminder-series';
 import { reminderCollection } from '../reminders/reminders';
 import { onboardingStepAtom } from '../settings/settings';
@@ -66,6 +70,7 @@ export const alertsModule: StateModule = {
       .notifications.subscribeToActions((response) => store.set(handleActionAtom, response));
   },
   startDeferredSubscriptions(store) {
+    store.sub(timeZoneAtom, () => store.set(clearPendingAdhansIfForeignAtom));
     subscribeToPlanInputs(store);
     startPausingForAdhans(store);
   },

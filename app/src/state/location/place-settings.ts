@@ -1,6 +1,11 @@
 import { atom } from 'jotai/vanilla';
 
-import { findArrivalState, findSavedPlace, isTransientLocation, placeSettingsSchema } from '../../domain/location/saved-place';
+import {
+  findArrivalState,
+  findSavedPlace,
+  isTransientLocation,
+  placeSettingsSchema,
+} from '../../domain/location/saved-place';
 import type { UserLocation } from '../../domain/location/user-location';
 import { getDefaultMethod } from '../../domain/prayer/country-methods';
 import { applyCountryDefaults, NO_OFFSETS } from '../../domain/prayer/prayer-settings';

@@ -3,7 +3,12 @@ import { atom } from 'jotai/vanilla';
 import { EMPTY_MOSQUE, type Mosque } from '../../domain/mosque/mosque';
 import { getDateRange, matchesSun } from '../../domain/mosque/stored-timetable';
 import { createPrayerCalculator } from '../../domain/prayer/calculate-prayer-times';
-import { getDefaultPrayerSettings, hasOffsets, NO_OFFSETS, type PrayerSettings } from '../../domain/prayer/prayer-settings';
+import {
+  getDefaultPrayerSettings,
+  hasOffsets,
+  NO_OFFSETS,
+  type PrayerSettings,
+} from '../../domain/prayer/prayer-settings';
 import { locationAtom } from '../location/location';
 import { gpsPlacePositionsAtom, savedPlacesAtom, setGpsPlacePositionAtom } from '../location/saved-places';
 import { mosqueAtom } from './mosque';
@@ -27,7 +32,9 @@ export const unlinkedMosquesAtom = atom((get): UnlinkedMosque[] => {
       const mosque = get(mosqueCollection.getRecordAtom(id));
       const offsets = departureState?.settings.offsets ?? NO_OFFSETS;
       if (!mosque && !hasOffsets({ offsets })) return [];
-      return [{ placeId: id, mosque: mosque ?? EMPTY_MOSQUE, offsets, wasCurrent: departureState === undefined }];
+      return [
+        { placeId: id, mosque: mosque ?? EMPTY_MOSQUE, offsets, wasCurrent: departureState === undefined },
+      ];
     });
 });
 

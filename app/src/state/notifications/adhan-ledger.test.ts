@@ -61,6 +61,20 @@ describe('a pending adhan whose new time has passed', () => {
     ]);
   });
 
+  it('keeps its own time through a look at a city on another clock', async () => {
+    const { openAppAt, chooseCity, deliverUntil } = await createTestAlerts({
+      now: '2027-01-09T16:30:00+02:00',
+    });
+
+    await chooseCity('Riyadh');
+    await openAppAt('2027-01-09T16:32:00+02:00');
+    await chooseCity('Cairo');
+
+    expect(deliverUntil(MIDNIGHT, 'Maghrib')).toMatchObject([
+      { time: new Date('2027-01-09T17:12:00+02:00') },
+    ]);
+  });
+
   it('does not sound hours late in a distant city', async () => {
     const { chooseCity, deliverUntil } = await createTestAlerts();
 

@@ -10,6 +10,7 @@ import { muteEndAtom } from '../adhan/adhan-mute';
 import { createToneChannel } from '../alerts/tone-channel';
 import { deviceTimeZoneAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
+import { isForeignTimeZoneAtom } from '../prayer/today';
 import { localeAtom } from '../settings/locale';
 import { createStoredAtom } from '../storage/stored-atoms';
 import { alertSeriesAtom } from './alert-series';
@@ -35,6 +36,14 @@ export const recordScheduledAdhansAtom = atom(null, (get, set, scheduled: AlertO
   const previousLedger = get(adhanLedgerAtom);
   const ledger = updateLedger(previousLedger, scheduled, now);
   if (JSON.stringify(ledger) !== JSON.stringify(previousLedger)) set(adhanLedgerAtom, ledger);
+});
+
+/**
+ * The user is not in a city of a foreign time zone. Without pending entries, a prayer that has begun there gets no
+ * late adhan, which would sound before its time at home and replace the adhan of that time.
+ */
+export const clearPendingAdhansIfForeignAtom = atom(null, (get, set) => {
+  if (get(isForeignTimeZoneAtom)) set(recordScheduledAdhansAtom, [], get(servicesAtom).clock.getNow());
 });
 
 export function createCurrentPlan(get: Getter, now: Date, allowsExactAlarms: boolean): NotificationPlan {

@@ -9,7 +9,7 @@ import { PRAYER_NAMES } from '../../domain/prayer/prayer-times';
 import { muteEndAtom, muteForHourAtom, muteUntilDateAtom, unmuteAdhanAtom } from '../adhan/adhan-mute';
 import { setLocationAtom } from '../location/location';
 import { prayerCalculatorAtom } from '../prayer/prayer-times';
-import { todayAtom } from '../prayer/today';
+import { isForeignTimeZoneAtom, todayAtom } from '../prayer/today';
 import { setPrayerOffsetAtom, updatePrayerSettingsAtom } from '../settings/settings';
 import { refreshAlertsAtom } from './reconcile-notifications';
 
@@ -87,7 +87,9 @@ async function simulateYear(platform, seed: number) {
 
     const closingTime = addMinutes(now, 2);
     const pendingKeys = comingPrayers.filter(({ time }) => time > now).map(({ key }) => key);
-    const isOwed = ({ key, time }) => pendingKeys.includes(key) && time > addMinutes(now, -OWED_MINUTES);
+    const isForeignCityChosen = visit.change === 'city' && store.get(isForeignTimeZoneAtom);
+    const isOwed = ({ key, time }) =>
+      !isForeignCityChosen && pendingKeys.includes(key) && time > addMinutes(now, -OWED_MINUTES);
     recordDuePrayers(
       listPrayers(store).filter(
         (prayer) => prayer.time <= closingTime && (prayer.time > now || isOwed(prayer)),

@@ -99,7 +99,10 @@ export function formatNextPrayerWidget(interval: WidgetInterval, context: Format
     title: isEstimated ? formatDetails([name, t('prayer.estimated')]) : name,
     time: formatTime(time, context.location.timeZone),
     date: formatWeekdayAndDate(date),
-    footer: isAwaitingAnnouncement && kind !== 'prayer' ? t('ramadan.ifFasting') : formatSecondTime(interval, context),
+    footer:
+      isAwaitingAnnouncement && kind !== 'prayer'
+        ? t('ramadan.ifFasting')
+        : formatSecondTime(interval, context),
   };
   return {
     kind: 'nextPrayer',
