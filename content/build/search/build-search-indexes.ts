@@ -21,7 +21,7 @@ function writeIndex(fileId: string, index: object): void {
   writeAsset(fileId, JSON.stringify(index));
 }
 
-/** Reads the output of the Quran, edition and language pack builds, so it runs after them. */
+/** Runs after the Quran, edition and language pack builds, because it reads their output. */
 export async function buildSearchIndexes(): Promise<void> {
   const modernTexts = readSourceJson(SOURCES.simpleText);
   const transliteration = await readBundledText(TRANSLITERATION_EDITION.id, nodeContentReader);

@@ -1,5 +1,7 @@
 import { nodeContentReader } from '../files/node-content-reader';
+import { loadLanguagePack } from '../text/language-packs';
 import { loadQuranSearchIndex, searchQuran } from './search-quran';
+import { createSurahIndex, searchSurahs } from './search/search-surahs';
 import { listSurahs } from './surahs';
 
 let search;
@@ -51,6 +53,16 @@ describe('surah names', () => {
     expect(misranked).toEqual([]);
   });
 
+  it.each([
+    ['bn', 'সূরা ইয়াসীন', 36],
+    ['ur', 'سورۃ کہف', 18],
+    ['fr', 'Sourate La Vache', 2],
+  ])('finds a surah in %s from "%s"', async (language, query, expectedNumber) => {
+    await loadLanguagePack(language, nodeContentReader);
+
+    expect(searchSurahs(createSurahIndex(language), query)[0].number).toBe(expectedNumber);
+  });
+
   it('does not read an English word as a misspelled name', () => {
     expect(search('milk').surahs).toEqual([]);
   });
@@ -65,7 +77,7 @@ describe('references', () => {
     'Q2:255',
     'baqarah 255',
     'Al-Baqarah 2:255',
-    'surah 2 verse 255',
+    'surah 2 verse 255', 'verse 255 of surah 2',
     'سورة البقرة آية ٢٥٥',
     'Bakara suresi 255. ayet',
     'ayatul kursi',

@@ -8,19 +8,22 @@ import {
   listSearchedTranslations,
   type RecitedTextIndex,
 } from '../search/index-files';
-import { findPhraseRange, findRecitedWordRanges, findWordRanges } from '../search/match-ranges';
+import { findWordRanges } from '../search/match-ranges';
 import { findDocuments, hasWord, listMatchedWords } from '../search/match-words';
-import { findConsonants, findPhrase, findPhraseParts } from '../search/phrase-index';
 import { createQueryParser, type QueryParser, type SearchQuery } from '../search/search-query';
 import type { WordIndex } from '../search/word-index';
 import type { EditionText } from '../types/edition';
 import type { Language } from '../types/language';
-import type { TextRange, VerseMatch, VerseReference } from '../types/quran';
+import type { VerseMatch, VerseReference } from '../types/quran';
+import { VERSE_COUNT } from './quran-format';
 import { listReferences } from './search/list-references';
+import { createRecitedSearch, listRecitedRanges } from './search/recited-search';
 import { listSurahs } from './surahs';
 
-/** Dagger alif, alif wasla and the Quranic annotation signs: the query has the long vowels of the mushaf. */
-const UTHMANI_MARKS = /[\u0653-\u065e\u0670\u0671\u06d6-\u06ed]/;
+const ARABIC_LETTER = /[\u0621-\u064a]/;
+const LATIN_LETTER = /[a-z]/;
+/** People quote other translations, so one word in this many may be missing from a loose match. */
+const WORDS_PER_MISSING_WORD = 3;
 
 interface RecitedSource extends RecitedTextIndex {
   editionId: VerseMatch['editionId'];
@@ -80,37 +83,6 @@ export function isTranslatedText({ translations }: VerseSearchIndex, query: Sear
   );
 }
 
-function listRecitedRanges(text: string, words: WordIndex, query: SearchQuery): TextRange[] {
-  const wordRanges = findRecitedWordRanges(text, listMatchedWords(words, query));
-  if (query.allWords.length === 1 && wordRanges.length > 0) return wordRanges;
-  const phraseRange = findPhraseRange(text, query.consonantKey);
-  return phraseRange ? [phraseRange] : wordRanges;
-}
-
-/** Returns the verses that have every word of `query`, and `key` in their entry of `keys`. */
-function findOrderedWords(words: WordIndex, query: SearchQuery, keys: string[], key: string): number[] {
-  return findDocuments(words, query).filter((verseIndex) => keys[verseIndex]?.includes(key));
-}
-
-function findSimilarPhrase({ words, phrases }: RecitedSource, query: SearchQuery): number[] {
-  return [
-    ...findOrderedWords(words, query, phrases.consonantKeys, query.consonantKey),
-    ...findConsonants(phrases, query.consonantKey),
-  ];
-}
-
-/** Matches of whole words come first. */
-function findExactPhrase(source: RecitedSource, query: SearchQuery): number[] {
-  const { words, phrases } = source;
-  return [
-    ...(query.allWords.length === 1
-      ? findDocuments(words, query)
-      : findOrderedWords(words, query, phrases.soundKeys, query.soundKey)),
-    ...findPhrase(phrases, query),
-    ...(UTHMANI_MARKS.test(query.input) ? findSimilarPhrase(source, query) : []),
-  ];
-}
-
 /** The verses that have the query as it was typed come first. */
 function searchTranslation(
   { editionId, words, texts }: TranslationSource,
@@ -132,48 +104,46 @@ function searchTranslation(
   };
 }
 
-/** Returns the ways to search for `query`, from the strictest to the loosest. */
-function listSearchPasses(index: VerseSearchIndex, query: SearchQuery): (() => SourceMatches[])[] {
-  const transliterations = isTranslatedText(index, query) ? [] : [index.transliteration];
-  const searchRecited = (
-    findVerses: (source: RecitedSource) => number[],
-    sources = [index.arabic, ...transliterations],
-  ): SourceMatches[] =>
-    sources.map((source) => ({
+/** Returns the text in the script of `query`, or null if `query` is not recited Arabic. */
+function selectRecitedSource(index: VerseSearchIndex, query: SearchQuery): RecitedSource | null {
+  if (ARABIC_LETTER.test(query.soundKey)) return index.arabic;
+  return LATIN_LETTER.test(query.soundKey) && !isTranslatedText(index, query) ? index.transliteration : null;
+}
+
+/** Returns the exact matches of each source or, if no source has one, the loose matches. */
+function searchSources(index: VerseSearchIndex, query: SearchQuery): SourceMatches[] {
+  const source = selectRecitedSource(index, query);
+  const recitedSearch = source && createRecitedSearch(source, query);
+  const searchTranslations = (maxMissingWordCount: number): SourceMatches[] => index.translations.map((translation) => searchTranslation(translation, query, maxMissingWordCount));
+  const collectMatches = (recitedIndexes: number[], translated: SourceMatches[]): SourceMatches[] => {
+    if (source === null) return translated;
+    const recited: SourceMatches = {
       editionId: source.editionId,
-      verseIndexes: findVerses(source),
+      verseIndexes: recitedIndexes,
       listRanges: (text) => listRecitedRanges(text, source.words, query),
-    }));
-  const searchTranslations = (maxMissingWordCount: number): SourceMatches[] =>
-    index.translations.map((source) => searchTranslation(source, query, maxMissingWordCount));
-  return [
-    () => [
-      ...searchRecited((source) => findExactPhrase(source, query), [index.arabic]),
-      ...searchTranslations(0),
-      ...searchRecited((source) => findExactPhrase(source, query), transliterations),
-    ],
-    () => searchRecited((source) => findSimilarPhrase(source, query)),
-    () => searchRecited(({ words }) => findDocuments(words, query)),
-    () => searchRecited(({ phrases }) => findPhraseParts(phrases, query.consonantKey)),
-    // People quote other translations, so one word in three may differ.
-    () => (query.words.length < 3 ? [] : searchTranslations(Math.floor(query.words.length / 3))),
-  ];
+    };
+    return source === index.arabic ? [recited, ...translated] : [...translated, recited];
+  };
+
+  const exactMatches = collectMatches(recitedSearch?.findExactMatches() ?? [], searchTranslations(0));
+  if (query.isStrict || exactMatches.some(({ verseIndexes }) => verseIndexes.length > 0)) return exactMatches;
+  const maxMissingWordCount = Math.floor(query.words.length / WORDS_PER_MISSING_WORD);
+  return collectMatches(recitedSearch?.findLooseMatches() ?? [], maxMissingWordCount > 0 ? searchTranslations(maxMissingWordCount) : []);
 }
 
 /** Returns each verse whose Arabic text, translation or transliteration matches `query`, best first. */
 export function findVerseMatches(index: VerseSearchIndex, query: SearchQuery): VerseMatch[] {
-  const matches = new Map<number, VerseMatch>();
-  for (const runPass of listSearchPasses(index, query)) {
-    for (const { editionId, verseIndexes, listRanges } of runPass()) {
-      verseIndexes.forEach((verseIndex) => {
-        const reference = index.references[verseIndex];
-        if (reference && !matches.has(verseIndex))
-          matches.set(verseIndex, { surah: reference.surah, ayah: reference.ayah, editionId, listRanges });
-      });
-    }
-    if (matches.size > 0 || query.isStrict) break;
+  const matches: VerseMatch[] = [];
+  const isListed = new Uint8Array(VERSE_COUNT);
+  for (const { editionId, verseIndexes, listRanges } of searchSources(index, query)) {
+    verseIndexes.forEach((verseIndex) => {
+      const reference = index.references[verseIndex];
+      if (reference === undefined || isListed[verseIndex]) return;
+      isListed[verseIndex] = 1;
+      matches.push({ surah: reference.surah, ayah: reference.ayah, editionId, listRanges });
+    });
   }
-  return [...matches.values()];
+  return matches;
 }
 
 const loadEnglishIndex = createCachedLoader((reader) => loadVerseSearchIndex('en', reader));

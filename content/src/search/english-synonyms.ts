@@ -30,6 +30,7 @@ const SYNONYMS: Record<string, string> = {
   uzair: 'ezra',
   'mohammed mohamed': 'muhammad',
   maryam: 'mary',
+  ibn: 'son',
   'masih christ': 'messiah',
   'firaun firon': 'pharaoh',
   jalut: 'goliath',

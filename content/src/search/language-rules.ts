@@ -23,7 +23,7 @@ const LANGUAGE_RULES: Record<Language, LanguageRules> = {
     fillerWords:
       'dua duas duaa doa dhikr zikr zikir adhkar azkar athkar supplication supplications invocation ' +
       'a an the of for to in into on at by with from about against and or when while during upon if what ' +
-      'which how is are am be do does should can i im me my we our you your it its this that some someone ' +
+      'which how is are am be do does should can will would shall i im me my we our you your it its this that some someone ' +
       'something say said recite read get getting feel feeling having verse verses surah',
     removeSuffix: (word) =>
       word
@@ -44,7 +44,7 @@ const LANGUAGE_RULES: Record<Language, LanguageRules> = {
   },
   id: {
     fillerWords:
-      'dzikir bacaan untuk ketika saat waktu agar supaya yang dan atau di ke dari pada mau akan hendak saya tentang',
+      'dzikir surat bacaan untuk ketika saat waktu agar supaya yang dan atau di ke dari pada mau akan hendak saya tentang',
     ...MALAY_AFFIXES,
   },
   ur: {

@@ -22,29 +22,29 @@ export interface DocumentMatch {
   missingWordCount: number;
 }
 
+function addFactors(factors: Map<number, number>, wordIndexes: number[], factor: number): void {
+  wordIndexes.forEach((wordIndex) => {
+    if (!factors.has(wordIndex)) factors.set(wordIndex, factor);
+  });
+}
+
 /** Returns the best factor of each indexed word that matches the query word, by the word's index. */
 function matchWord(
   { words, forms, spellings }: WordIndex,
   { text, stems, isUnknown }: QueryWord,
 ): Map<number, number> {
   const factors = new Map<number, number>();
-  const addMatches = (wordIndexes: number[], factor: number): void =>
-    wordIndexes.forEach((wordIndex) => {
-      if (!factors.has(wordIndex))
-        factors.set(wordIndex, words[wordIndex] === text ? MATCH_FACTORS.exact : factor);
-    });
-
   const { start, exactEnd, end } = findPrefixRange(forms.keys, text);
-  addMatches(forms.values.slice(start, exactEnd), MATCH_FACTORS.stem);
-  stems.forEach((stem) => addMatches(listExactValues(forms, stem), MATCH_FACTORS.stem));
+  for (const wordIndex of forms.values.slice(start, exactEnd)) factors.set(wordIndex, words[wordIndex] === text ? MATCH_FACTORS.exact : MATCH_FACTORS.stem);
+  stems.forEach((stem) => addFactors(factors, listExactValues(forms, stem), MATCH_FACTORS.stem));
   if (factors.size === 0 && (isUnknown || text.length >= MIN_RESPELLED_LENGTH)) {
     const key = toNameKey(text);
     const listValues = isUnknown && key.length >= MIN_RESPELLED_LENGTH ? listPrefixValues : listExactValues;
-    addMatches(listValues(spellings, key), MATCH_FACTORS.spelling);
+    addFactors(factors, listValues(spellings, key), MATCH_FACTORS.spelling);
   }
-  if (isUnknown) addMatches(listCorrectedValues(forms, text), MATCH_FACTORS.correction);
+  if (isUnknown) addFactors(factors, listCorrectedValues(forms, text), MATCH_FACTORS.correction);
   if (text.length >= MIN_PREFIX_LENGTH + Number(text.startsWith(ARABIC_ARTICLE)))
-    addMatches(forms.values.slice(exactEnd, end), MATCH_FACTORS.prefix);
+    addFactors(factors, forms.values.slice(exactEnd, end), MATCH_FACTORS.prefix);
   return factors;
 }
 
@@ -80,29 +80,31 @@ export function rankDocuments(
   query: SearchQuery,
   maxMissingWordCount = 0,
 ): DocumentMatch[] {
-  const wordFactors = query.words.map((word) => matchWord(index, word));
-  if (wordFactors.filter(({ size }) => size === 0).length > maxMissingWordCount) return [];
+  const wordFactors = [];
+  let absentWordCount = 0;
+  for (const word of query.words) {
+    const factors = matchWord(index, word);
+    if (factors.size === 0 && ++absentWordCount > maxMissingWordCount) return [];
+    wordFactors.push(factors);
+  }
   const wordScores = wordFactors
     .map((factors) => scoreWord(index, factors))
     .sort((first, second) => first.documentIndexes.length - second.documentIndexes.length);
   const totalRarity = wordScores.reduce((sum, { rarity }) => sum + rarity, 0);
 
-  const matches: DocumentMatch[] = [];
-  const isScored = new Uint8Array(index.documentCount);
-  const scoreDocument = (documentIndex: number): void => {
-    if (isScored[documentIndex]) return;
-    isScored[documentIndex] = 1;
-    const match = { documentIndex, score: 0, missingWordCount: 0 };
-    wordScores.forEach(({ scores, rarity }) => {
-      const score = scores[documentIndex];
-      if (score) match.score += (score * rarity) / totalRarity;
+  // A match has at least one of the rarest words.
+  const [rarestIndexes = [], ...otherIndexes] = wordScores.slice(0, maxMissingWordCount + 1).map(({ documentIndexes }) => documentIndexes);
+  const candidates = otherIndexes.length === 0 ? rarestIndexes : [...new Set(rarestIndexes.concat(...otherIndexes))];
+  let matches = candidates.map((documentIndex) => ({ documentIndex, score: 0, missingWordCount: 0 }));
+  for (const { scores, rarity } of wordScores) {
+    const share = rarity / totalRarity;
+    matches.forEach((match) => {
+      const score = scores[match.documentIndex];
+      if (score) match.score += share * score;
       else match.missingWordCount++;
     });
-    if (match.missingWordCount <= maxMissingWordCount) matches.push(match);
-  };
-  // A match has at least one of these rarest words.
-  for (const { documentIndexes } of wordScores.slice(0, maxMissingWordCount + 1))
-    documentIndexes.forEach(scoreDocument);
+    if (wordScores.length > 1) matches = matches.filter(({ missingWordCount }) => missingWordCount <= maxMissingWordCount);
+  }
   return matches.sort(
     (first, second) => second.score - first.score || first.documentIndex - second.documentIndex,
   );

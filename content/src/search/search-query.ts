@@ -1,6 +1,6 @@
 import type { Language } from '../types/language';
 import { createWordAnalyzer, splitWords } from './language-rules';
-import { findPrefixRange, listExactValues, type SortedIndex } from './sorted-index';
+import { hasPrefix, listExactValues, type SortedIndex } from './sorted-index';
 import { toConsonantKey, toNameKey } from './spelling';
 
 /** The longest verse has about 1,200 characters in Arabic and 1,400 in English. */
@@ -37,8 +37,7 @@ export interface SearchQuery {
 export type QueryParser = (input: string) => SearchQuery;
 
 function isKnownWord(forms: SortedIndex<number>, text: string, stems: string[]): boolean {
-  const { start, end } = findPrefixRange(forms.keys, text);
-  return start < end || stems.some((stem) => listExactValues(forms, stem).length > 0);
+  return hasPrefix(forms, text) || stems.some((stem) => listExactValues(forms, stem).length > 0);
 }
 
 /**

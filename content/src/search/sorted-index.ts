@@ -97,8 +97,14 @@ export function findCorrectedRanges(keys: string[], key: string): PrefixRange[] 
 }
 
 export function listExactValues<Value>({ keys, values }: SortedIndex<Value>, key: string): Value[] {
-  const { start, exactEnd } = findPrefixRange(keys, key);
-  return values.slice(start, exactEnd);
+  const start = findLowerBound(keys, key, 0, keys.length);
+  let end = start;
+  while (keys[end] === key) end++;
+  return values.slice(start, end);
+}
+
+export function hasPrefix({ keys }: SortedIndex<unknown>, prefix: string): boolean {
+  return keys[findLowerBound(keys, prefix, 0, keys.length)]?.startsWith(prefix) ?? false;
 }
 
 export function listPrefixValues<Value>({ keys, values }: SortedIndex<Value>, prefix: string): Value[] {

@@ -17,6 +17,11 @@ async function searchDhikrIds(query: string, storedValues = {}) {
   return search(query).adhkar.map(({ id }) => id);
 }
 
+async function createStoreInLanguage(language: string) {
+  const { store } = await createTestStore({ fakes: { deviceLocale: { languageCodes: [language] } } });
+  return store;
+}
+
 describe('adhkar', () => {
   it('finds a vowelled personal entry from a query without vowel marks', async () => {
     expect(await searchDhikrIds('تجريبي', createEntryValues([{ text: 'نَصٌّ تَجْرِيبِيٌّ' }]))).toEqual(['entry-0']);
@@ -60,12 +65,24 @@ describe('adhkar', () => {
   });
 });
 
+it.each([
+  ['id', 'doa untuk bepergian'],
+  ['ur', 'سفر کی دعا'],
+  ['tr', 'YOLCULUK DUASI'],
+  ['fr', 'invocation du voyage'],
+  ['bn', 'সফরের দোয়া'],
+])('finds the adhkar of travel in %s from "%s"', async (language, query) => {
+  const search = await loadSearch(await createStoreInLanguage(language), 'adhkar');
+
+  expect(search(query).adhkar[0].categoryId).toBe('travel');
+});
+
 describe.each(['en', 'ar'])('all groups in %s', (language) => {
   let search;
   let t;
 
   beforeAll(async () => {
-    const { store } = await createTestStore({ language });
+    const store = await createStoreInLanguage(language);
     search = await loadSearch(store);
     t = store.get(localeAtom).t;
   });
