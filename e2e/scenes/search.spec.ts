@@ -10,7 +10,7 @@ const QUERIES = {
   groups: { en: 'travel', ar: 'السفر' },
   settings: { en: 'prayer times', ar: 'مواقيت الصلاة' },
   surah: { en: 'Surah Rehman', ar: 'سورة الملك' },
-  verses: { en: 'kun fayakun', ar: 'امرأة فرعون' },
+  verses: { en: 'kun fayakun', ar: 'امرأة فرعون', ur: 'مکڑی', bn: 'মাকড়সা' },
 };
 
 defineScene('search-start', ({ openApp }) => openApp('search'));

@@ -29,7 +29,7 @@ function listModernVariants(word: string): string[] {
   );
 }
 
-/** `variants` are words that find the verse although `text` lacks them. */
+/** `variants` are other spellings and synonyms, which find the verse although `text` lacks them. */
 function createVerseDocument(text: string, variants: string[] = []): SearchField[] {
   return [
     { text, weight: TEXT_WEIGHT },

@@ -77,7 +77,8 @@ describe('references', () => {
     'Q2:255',
     'baqarah 255',
     'Al-Baqarah 2:255',
-    'surah 2 verse 255', 'verse 255 of surah 2',
+    'surah 2 verse 255',
+    'verse 255 of surah 2',
     'سورة البقرة آية ٢٥٥',
     'Bakara suresi 255. ayet',
     'ayatul kursi',
@@ -100,6 +101,10 @@ describe('references', () => {
     'Amenerrasulü',
   ])('resolves "%s" to 2:285 and 2:286', (query) => {
     expect(listPassageKeys(query)).toEqual(['2:285', '2:286']);
+  });
+
+  it.each(['24 hour', 'ألا إن حزب الله هم المفلحون ٢٢'])('does not read "%s" as a reference', (query) => {
+    expect(listPassageKeys(query)).toEqual([]);
   });
 
   it('reads a range after a name as verses of that surah', () => {

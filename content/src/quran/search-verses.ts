@@ -114,7 +114,8 @@ function selectRecitedSource(index: VerseSearchIndex, query: SearchQuery): Recit
 function searchSources(index: VerseSearchIndex, query: SearchQuery): SourceMatches[] {
   const source = selectRecitedSource(index, query);
   const recitedSearch = source && createRecitedSearch(source, query);
-  const searchTranslations = (maxMissingWordCount: number): SourceMatches[] => index.translations.map((translation) => searchTranslation(translation, query, maxMissingWordCount));
+  const searchTranslations = (maxMissingWordCount: number): SourceMatches[] =>
+    index.translations.map((translation) => searchTranslation(translation, query, maxMissingWordCount));
   const collectMatches = (recitedIndexes: number[], translated: SourceMatches[]): SourceMatches[] => {
     if (source === null) return translated;
     const recited: SourceMatches = {
@@ -128,7 +129,10 @@ function searchSources(index: VerseSearchIndex, query: SearchQuery): SourceMatch
   const exactMatches = collectMatches(recitedSearch?.findExactMatches() ?? [], searchTranslations(0));
   if (query.isStrict || exactMatches.some(({ verseIndexes }) => verseIndexes.length > 0)) return exactMatches;
   const maxMissingWordCount = Math.floor(query.words.length / WORDS_PER_MISSING_WORD);
-  return collectMatches(recitedSearch?.findLooseMatches() ?? [], maxMissingWordCount > 0 ? searchTranslations(maxMissingWordCount) : []);
+  return collectMatches(
+    recitedSearch?.findLooseMatches() ?? [],
+    maxMissingWordCount > 0 ? searchTranslations(maxMissingWordCount) : [],
+  );
 }
 
 /** Returns each verse whose Arabic text, translation or transliteration matches `query`, best first. */

@@ -13,6 +13,7 @@ interface LanguageRules {
 
 const BRITISH_ENDING = /(?<=...)our$/;
 
+/** Indonesian and Malay share them. */
 const MALAY_AFFIXES = {
   prefix: /^(?:ber|ter|per|me[mn]?|di|ke)(?=....)/,
   removeSuffix: (word: string) => word.replace(/(?<=....)(?:k?an|nya|lah|[km]u)$/, ''),
@@ -28,7 +29,7 @@ const LANGUAGE_RULES: Record<Language, LanguageRules> = {
     removeSuffix: (word) =>
       word
         .replace(
-          /(?<=...)(?:(?<=(.))\1)?(?:i?ness|(?<!even)ings?|ie[sd]|ed|(?<=....)(?:es?|y|ly|ful)|(?<!s)s)$/,
+          /(?<=...)(?:(?<=(.))\1)?(?:[ei]?ness|(?<!even)ings?|ie[sd]|ed|(?<=....)(?:es?|y|ly|ful)|(?<!s)s)$/,
           '',
         )
         .replace(BRITISH_ENDING, 'or'),

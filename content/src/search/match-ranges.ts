@@ -55,6 +55,7 @@ export function findPhraseRange(text: string, consonantKey: string): TextRange |
   const pattern = new RegExp([...consonantKey].join('+'));
   const match = pattern.exec(consonants.map(({ letter }) => letter).join(''));
   if (match === null) return null;
+  // A repeated first letter belongs to the word before the phrase.
   const first = consonants[match.index + Number(match[0][0] === match[0][1])];
   const last = consonants[match.index + match[0].length - 1];
   return first && last ? { start: first.range.start, end: last.range.end } : null;

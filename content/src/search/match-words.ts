@@ -35,7 +35,8 @@ function matchWord(
 ): Map<number, number> {
   const factors = new Map<number, number>();
   const { start, exactEnd, end } = findPrefixRange(forms.keys, text);
-  for (const wordIndex of forms.values.slice(start, exactEnd)) factors.set(wordIndex, words[wordIndex] === text ? MATCH_FACTORS.exact : MATCH_FACTORS.stem);
+  for (const wordIndex of forms.values.slice(start, exactEnd))
+    factors.set(wordIndex, words[wordIndex] === text ? MATCH_FACTORS.exact : MATCH_FACTORS.stem);
   stems.forEach((stem) => addFactors(factors, listExactValues(forms, stem), MATCH_FACTORS.stem));
   if (factors.size === 0 && (isUnknown || text.length >= MIN_RESPELLED_LENGTH)) {
     const key = toNameKey(text);
@@ -93,8 +94,11 @@ export function rankDocuments(
   const totalRarity = wordScores.reduce((sum, { rarity }) => sum + rarity, 0);
 
   // A match has at least one of the rarest words.
-  const [rarestIndexes = [], ...otherIndexes] = wordScores.slice(0, maxMissingWordCount + 1).map(({ documentIndexes }) => documentIndexes);
-  const candidates = otherIndexes.length === 0 ? rarestIndexes : [...new Set(rarestIndexes.concat(...otherIndexes))];
+  const [rarestIndexes = [], ...otherIndexes] = wordScores
+    .slice(0, maxMissingWordCount + 1)
+    .map(({ documentIndexes }) => documentIndexes);
+  const candidates =
+    otherIndexes.length === 0 ? rarestIndexes : [...new Set(rarestIndexes.concat(...otherIndexes))];
   let matches = candidates.map((documentIndex) => ({ documentIndex, score: 0, missingWordCount: 0 }));
   for (const { scores, rarity } of wordScores) {
     const share = rarity / totalRarity;
@@ -103,7 +107,8 @@ export function rankDocuments(
       if (score) match.score += share * score;
       else match.missingWordCount++;
     });
-    if (wordScores.length > 1) matches = matches.filter(({ missingWordCount }) => missingWordCount <= maxMissingWordCount);
+    if (wordScores.length > 1)
+      matches = matches.filter(({ missingWordCount }) => missingWordCount <= maxMissingWordCount);
   }
   return matches.sort(
     (first, second) => second.score - first.score || first.documentIndex - second.documentIndex,

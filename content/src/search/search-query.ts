@@ -26,7 +26,7 @@ export interface SearchQuery {
   input: string;
   /** Normalized. */
   allWords: string[];
-  /** Without the filler words, unless there are no others. */
+  /** Without filler words and numbers, unless there are no others. */
   words: QueryWord[];
   soundKey: string;
   consonantKey: string;
@@ -53,12 +53,13 @@ export function createQueryParser(
     const stems = listStems(text);
     return { text, stems, isUnknown: !indexes.some(({ forms }) => isKnownWord(forms, text, stems)) };
   };
+  // A pasted verse ends with its number.
+  const isTopicWord = (word: string, index: number, allWords: string[]): boolean =>
+    !fillerWords.has(word) && !/^\d+$/.test(word) && !(HONORIFICS.has(word) && index < allWords.length - 1);
   return (typedInput) => {
     const input = typedInput.length > MAX_QUERY_LENGTH ? '' : typedInput.trim();
     const allWords = splitWords(input);
-    const topicWords = allWords.filter(
-      (word, index) => !fillerWords.has(word) && !(HONORIFICS.has(word) && index < allWords.length - 1),
-    );
+    const topicWords = allWords.filter(isTopicWord);
     const words = (topicWords.length > 0 ? topicWords : allWords).slice(0, MAX_WORD_COUNT).map(parseWord);
     const soundKey = toNameKey(allWords.join(' ').replace(OPEN_ENDING, ''));
     return { input, allWords, words, soundKey, consonantKey: toConsonantKey(soundKey) };

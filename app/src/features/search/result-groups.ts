@@ -20,14 +20,7 @@ export interface ResultGroup {
 
 /** Returns the groups that have a result. The surah or passage that the query names comes first. */
 export function listResultGroups({ screens = [], categories, adhkar, quran }: SearchResult): ResultGroup[] {
-  const {
-    surahs = [],
-    passage = [],
-    verses = [],
-    isDirectMatch = false,
-    rangeViolation = null,
-  } = quran ?? {};
-  if (rangeViolation) return [];
+  const { surahs = [], passage = [], verses = [], isDirectMatch = false } = quran ?? {};
   const entries: Record<GroupName, ResultEntry[]> = {
     screens: screens.map(({ name, term }) => ({
       kind: 'row',

@@ -19,12 +19,18 @@ interface RecitedSearch {
 export function createRecitedSearch({ words, phrases }: RecitedTextIndex, query: SearchQuery): RecitedSearch {
   const { soundKey, consonantKey } = query;
   const wordMatches = findDocuments(words, query);
-  const filterByKey = (keys: string[], key: string): number[] => wordMatches.filter((verseIndex) => keys[verseIndex]?.includes(key));
-  const findWithAnyVowels = (): number[] => filterByKey(phrases.consonantKeys, consonantKey).concat(findConsonants(phrases, consonantKey));
+  const filterByKey = (keys: string[], key: string): number[] =>
+    wordMatches.filter((verseIndex) => keys[verseIndex]?.includes(key));
+  const findWithAnyVowels = (): number[] =>
+    filterByKey(phrases.consonantKeys, consonantKey).concat(findConsonants(phrases, consonantKey));
   return {
     findExactMatches() {
-      const orderedMatches = query.allWords.length === 1 ? wordMatches : filterByKey(phrases.soundKeys, soundKey);
-      return orderedMatches.concat(findPhrase(phrases, query), UTHMANI_MARKS.test(query.input) ? findWithAnyVowels() : []);
+      const orderedMatches =
+        query.allWords.length === 1 ? wordMatches : filterByKey(phrases.soundKeys, soundKey);
+      return orderedMatches.concat(
+        findPhrase(phrases, query),
+        UTHMANI_MARKS.test(query.input) ? findWithAnyVowels() : [],
+      );
     },
     findLooseMatches() {
       const phraseMatches = findWithAnyVowels();

@@ -5,7 +5,7 @@ import type { Pagination } from '../../types/mushaf';
 import type { Surah, VerseReference } from '../../types/quran';
 import { getJuzNumber, getJuzStart, getPageStart, getQuarterStart, isValidReference } from '../positions';
 import { JUZ_COUNT, QUARTER_COUNT, QUARTERS_PER_HIZB } from '../quran-format';
-import type { VerseSearchIndex } from '../search-verses';
+import { isTranslatedText, type VerseSearchIndex } from '../search-verses';
 import { listSurahs, loadQuranMetadata } from '../surahs';
 import { listReferences } from './list-references';
 import type { ReferenceWords } from './reference-words';
@@ -62,12 +62,13 @@ function findNamedJuz(name: string, { index, surahIndex }: ReferenceContext): nu
   return surah && isWholeName ? getJuzNumber({ surah: surah.number, ayah: surah.verseCount }) : undefined;
 }
 
+/** Several other words beside a number make the query a text, such as a pasted verse with the word حزب. */
 function findDivisionNumber(
   division: Division,
   { hasLabel, numbers, name }: ReferenceWords,
   context: ReferenceContext,
 ): number | undefined {
-  if (numbers.length > 0) return numbers[0];
+  if (numbers.length > 0) return name.includes(' ') ? undefined : numbers[0];
   if (division !== 'juz') return undefined;
   if (hasLabel('first')) return 1;
   if (hasLabel('last')) return JUZ_COUNT;
@@ -109,7 +110,11 @@ export function resolveReference(
   const isVerseCount = hasLabel('first') || hasLabel('last');
   if (name === '') return isVerseCount ? null : resolveNumbers(numbers);
 
-  const [surah] = findSurahsByName(context.surahIndex, name, true).surahs;
+  const [surah] = findSurahsByName(
+    context.surahIndex,
+    name,
+    hasLabel('surah') || !isTranslatedText(context.index, query),
+  ).surahs;
   if (surah === undefined) return null;
   if (hasLabel('first')) return resolveVerses(surah, 1, firstNumber);
   if (hasLabel('last'))
