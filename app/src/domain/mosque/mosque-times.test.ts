@@ -52,6 +52,15 @@ describe('imported starts', () => {
     ).toEqual([]);
   });
 
+  it.each([
+    ['are used', '17:23', ['maghrib']],
+    ['are ignored', '17:15', []],
+  ])('%s with a Maghrib at %s, where the sun sets at 17:24', (_title, maghrib, expectedNames) => {
+    const times = createCalculator({ start: { maghrib: parseMinute(maghrib) } })(RAMADAN_DATE);
+
+    expect(times.importedTimeNames).toEqual(expectedNames);
+  });
+
   it('never put the six times out of order', () => {
     const minutes = mapPrayerTimeNames(() => fc.integer({ min: -100, max: 1600 }));
     fc.assert(
@@ -89,6 +98,11 @@ describe('iqamah', () => {
       { start: { dhuhr: 735 }, iqamah: { dhuhr: 734 } },
       '12:15',
     ],
+    [
+      'is absent, not moved, when an offset puts the start after the imported time',
+      { start: {}, iqamah: { dhuhr: 745 }, offsets: { dhuhr: 30 } },
+      undefined,
+    ],
   ])('%s', (_title, mosque, expectedTime) => {
     expect(formatClock(createCalculator(mosque)(SATURDAY).iqamah.dhuhr)).toBe(expectedTime);
   });
@@ -99,6 +113,7 @@ describe('iqamah', () => {
       { start: {}, iqamah: { dhuhr: 765 }, iqamahRules: { jumuah: createFixedRule('13:15') } },
       '13:15',
     ],
+    ['is the imported time, also before the start', { start: {}, iqamah: { dhuhr: 730 } }, '12:10'],
     ['is not the Dhuhr rule', { iqamahRules: { dhuhr: createFixedRule('13:00') } }, undefined],
   ])('on a Friday %s', (_title, mosque, expectedTime) => {
     expect(formatClock(createCalculator(mosque)(FRIDAY).iqamah.dhuhr)).toBe(expectedTime);

@@ -16,6 +16,10 @@ import type { MosqueDay } from './mosque-day';
 
 /** A sunrise or Maghrib further than this from the calculated one belongs to another place or time zone. */
 const MAX_SOLAR_DEVIATION_MINUTES = 45;
+/** Covers rounding and the radius of a place. An earlier Maghrib would end the fast in daylight. */
+const MAX_MAGHRIB_LEAD_MINUTES = 3;
+/** A timetable can round an iqamah at the adhan to the minute before it. */
+const IQAMAH_ROUNDING_MINUTES = 1;
 /** A mosque can start the Friday sermon before Dhuhr. */
 const MAX_JUMUAH_LEAD_MINUTES = 60;
 
@@ -49,7 +53,10 @@ export function getStarts({ calculated, imported }: DaySources): Record<PrayerTi
 }
 
 /** True if `current` has imported times that agree with the sun and keep the prayers in order. */
-export function hasUsableImport({ previous, current, next }: AdjacentDays<DaySources>): boolean {
+export function hasUsableImport(
+  { previous, current, next }: AdjacentDays<DaySources>,
+  sunset: number,
+): boolean {
   const { calculated, imported } = current;
   if (imported === undefined) return false;
   const starts = getStarts(current);
@@ -61,6 +68,7 @@ export function hasUsableImport({ previous, current, next }: AdjacentDays<DaySou
     getStarts(next).fajr,
   ];
   return (
+    (imported.start.maghrib ?? sunset) >= sunset - MAX_MAGHRIB_LEAD_MINUTES &&
     deviations.every((minutes) => Math.abs(minutes) <= MAX_SOLAR_DEVIATION_MINUTES) &&
     sequence.every((minute, index) => minute > (sequence[index - 1] ?? -Infinity))
   );
@@ -96,9 +104,12 @@ export function getIqamahTimes(
     const isJumuah = congregationName === 'jumuah';
     const rule = rules[congregationName];
     const importedMinute = day.imported?.iqamah[name];
-    if (importedMinute !== undefined && !(isJumuah && rule)) return Math.max(importedMinute, starts[name]);
-    const minute = rule && applyRule(rule, starts[name], timeZone);
     const earliestMinute = starts[name] - (isJumuah ? MAX_JUMUAH_LEAD_MINUTES : 0);
+    if (importedMinute !== undefined && !(isJumuah && rule)) {
+      const isTooEarly = importedMinute < earliestMinute - IQAMAH_ROUNDING_MINUTES;
+      return isTooEarly ? undefined : Math.max(importedMinute, earliestMinute);
+    }
+    const minute = rule && applyRule(rule, starts[name], timeZone);
     return minute !== undefined && minute >= earliestMinute && minute < ends[name] ? minute : undefined;
   }
 

@@ -15,7 +15,8 @@ import {
 } from '../mosque/mosque-times';
 import { limitOffsets } from './limit-offsets';
 import { createMethodCalculator, type AdjacentDays } from './method-times';
-import type { PrayerSettings } from './prayer-settings';
+import { PRESET_METHODS } from './methods';
+import { getMethod, type PrayerSettings } from './prayer-settings';
 import {
   mapPrayerTimeNames,
   PRAYER_TIME_NAMES,
@@ -23,7 +24,7 @@ import {
   type PrayerTimeName,
   type PrayerTimes,
 } from './prayer-times';
-import { getMeanNoonUtcMinute } from './solar-day';
+import { calculateSolarDay, getMeanNoonUtcMinute } from './solar-day';
 
 /** Returns the times of `date`, a date in the location's time zone. Results are memoized. */
 export type PrayerCalculator = (date: CivilDate) => PrayerTimes;
@@ -36,6 +37,17 @@ function getAdjacentDays<Day>(getDay: (epochDay: number) => Day, epochDay: numbe
 function toSolarEpochDay(epochDay: number, { longitude, timeZone }: PrayerLocation): number {
   const utcOffset = getUtcOffsetMinutes(new Date(epochDay * millisecondsInDay), timeZone);
   return epochDay - Math.floor((getMeanNoonUtcMinute(longitude) + utcOffset) / minutesInDay);
+}
+
+/** Returns the sunset at sea level, without any method's margin, in minutes since the Unix epoch. */
+function calculateSunset(epochDay: number, location: PrayerLocation): number {
+  const { events } = calculateSolarDay(
+    toSolarEpochDay(epochDay, location),
+    location,
+    PRESET_METHODS.MWL,
+    'shafi',
+  );
+  return events.maghrib / millisecondsInMinute;
 }
 
 function toDate(epochMinutes: number): Date {
@@ -54,7 +66,7 @@ export function createPrayerCalculator(
       `latitude must be within ±90 and longitude within ±180, received ${latitude}, ${longitude}`,
     );
   }
-  const calculateMethodTimes = createMethodCalculator(location, settings);
+  const calculateMethodTimes = createMethodCalculator(location, getMethod(settings), settings);
   const hijriCalendar = createHijriCalendar(settings);
 
   const getMethodTimes = memoizeFunction((epochDay: number) =>
@@ -80,7 +92,9 @@ export function createPrayerCalculator(
 
   function getUsableSources(epochDay: number): DaySources {
     const sources = getSources(epochDay);
-    const isUsable = !sources.imported || hasUsableImport(getAdjacentDays(getSources, epochDay));
+    const isUsable =
+      !sources.imported ||
+      hasUsableImport(getAdjacentDays(getSources, epochDay), calculateSunset(epochDay, location));
     return isUsable ? sources : { ...sources, imported: undefined };
   }
 

@@ -2,8 +2,8 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import { memoizeFunction } from '../cache/memoize';
 import { createEstimator, getNightMs, MAX_NIGHT_PORTIONS } from './high-latitude-rules';
-import { getMarginMs, resolveMethod, type MethodParameters } from './method-parameters';
-import { getMethod, type PrayerSettings } from './prayer-settings';
+import { getMarginMs, resolveMethod, type Method, type MethodParameters } from './method-parameters';
+import type { PrayerSettings } from './prayer-settings';
 import {
   mapPrayerTimeNames,
   PRAYER_TIME_NAMES,
@@ -37,9 +37,10 @@ function roundWithMargin(method: MethodParameters, name: PrayerTimeName, timesta
 /** The returned function calculates the day whose mean solar noon is on the UTC day `epochDay`. */
 export function createMethodCalculator(
   location: PrayerLocation,
-  settings: PrayerSettings,
+  baseMethod: Method,
+  settings: Pick<PrayerSettings, 'madhab' | 'highLatitudeRule'>,
 ): (epochDay: number, isRamadan: boolean) => MethodTimes {
-  const method = resolveMethod(getMethod(settings), location);
+  const method = resolveMethod(baseMethod, location);
   const getSolarDay = memoizeFunction((epochDay: number) =>
     calculateSolarDay(epochDay, location, method, settings.madhab),
   );
