@@ -5,6 +5,7 @@ import { getEditionDirectory } from '../../domain/downloads/download-paths';
 import { sumByteCounts } from '../../domain/recitation/reciter';
 import type { PublishedEdition } from '../../services/media-services';
 import { servicesAtom } from '../core/services';
+import { unloadMushafAtom } from '../quran/loaded-mushaf';
 import {
   editionDownloadCollection,
   getEditionFilesAtom,
@@ -68,6 +69,7 @@ export const removeEditionAtom = atom(null, (get, set, editionId: string) => {
   const { mediaFiles } = get(servicesAtom);
   set(editionDownloadCollection.getRecordAtom(editionId), undefined);
   set(getStoredFileIdsAtom(editionId), new Set());
+  set(unloadMushafAtom, editionId);
   for (const path of mediaFiles.listPaths(getEditionDirectory(editionId))) mediaFiles.deleteFile(path);
 });
 

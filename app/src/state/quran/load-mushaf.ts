@@ -12,7 +12,7 @@ import { servicesAtom } from '../core/services';
 import { startEditionDownloadAtom } from '../editions/edition-downloads';
 import { getEditionStatusAtom } from '../editions/edition-files';
 import { fetchEditionFileAtom } from '../editions/fetch-edition-file';
-import { getMushafDataAtom, mushafDataAtom, registeredFontFamiliesAtom, toFontFamily } from './loaded-mushaf';
+import { getMushafDataAtom, getRegisteredFamiliesAtom, mushafDataAtom, toFontFamily } from './loaded-mushaf';
 import { mushafIdAtom, updateMushafSettingsAtom } from './mushaf-settings';
 
 export const mushafStatusAtom = atom((get) => get(getEditionStatusAtom(get(mushafIdAtom))));
@@ -24,11 +24,11 @@ export const selectMushafAtom = atom(null, (_get, set, editionId: MushafId) => {
 
 const registerFontAtom = atom(null, async (get, set, editionId: MushafId, fileName: string) => {
   const fontFamily = toFontFamily(editionId, fileName);
-  if (get(registeredFontFamiliesAtom).has(fontFamily)) return;
+  if (get(getRegisteredFamiliesAtom(editionId)).has(fontFamily)) return;
   const { contentReader, fontRegistry } = get(servicesAtom);
   const fileId = await set(fetchEditionFileAtom, editionId, fileName);
   await fontRegistry.registerFont(fontFamily, await contentReader.resolveFileUri(fileId));
-  set(registeredFontFamiliesAtom, (fontFamilies) => new Set(fontFamilies).add(fontFamily));
+  set(getRegisteredFamiliesAtom(editionId), (fontFamilies) => new Set(fontFamilies).add(fontFamily));
 });
 
 /** Reads the pages of the chosen mushaf, downloading them if need be. After a failure the bundled pages stay. */

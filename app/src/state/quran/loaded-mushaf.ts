@@ -7,11 +7,19 @@ import { createAtomFamily } from '../core/atom-family';
 import { mushafIdAtom } from './mushaf-settings';
 
 /** Null until the edition is read. An edition with one font is set only once that font is registered. */
-export const getMushafDataAtom = createAtomFamily((_editionId: MushafId) => atom<MushafData | null>(null));
+export const getMushafDataAtom = createAtomFamily((_editionId: string) => atom<MushafData | null>(null));
 
 export const mushafDataAtom = atom((get) => get(getMushafDataAtom(get(mushafIdAtom))));
 
-export const registeredFontFamiliesAtom = atom<ReadonlySet<string>>(new Set<string>());
+export const getRegisteredFamiliesAtom = createAtomFamily((_editionId: string) =>
+  atom<ReadonlySet<string>>(new Set<string>()),
+);
+
+/** iOS registers a font by its URL, so it can draw glyph codes in a fallback font once the file is deleted. */
+export const unloadMushafAtom = atom(null, (_get, set, editionId: string) => {
+  set(getMushafDataAtom(editionId), null);
+  set(getRegisteredFamiliesAtom(editionId), new Set());
+});
 
 /** The pages that the user sees, and to which every page number refers. */
 export const paginationAtom = atom((get): Pagination => get(mushafDataAtom) ?? loadQuranMetadata());
@@ -25,7 +33,8 @@ export const getPageFontFamilyAtom = createAtomFamily((page: number) =>
   atom((get) => {
     const data = get(mushafDataAtom);
     if (data === null) return null;
-    const fontFamily = toFontFamily(get(mushafIdAtom), getFontFileName(data, page));
-    return get(registeredFontFamiliesAtom).has(fontFamily) ? fontFamily : null;
+    const editionId = get(mushafIdAtom);
+    const fontFamily = toFontFamily(editionId, getFontFileName(data, page));
+    return get(getRegisteredFamiliesAtom(editionId)).has(fontFamily) ? fontFamily : null;
   }),
 );
