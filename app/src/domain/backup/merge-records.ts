@@ -18,11 +18,13 @@ function hashValue(value: unknown): string {
   return hashText(toCanonicalJson(value));
 }
 
-/** Hashes the records of each collection without a `merge` rule. A single value is a setting, and has no hash. */
+/** Hashes the records with `prefersEditedValue`. */
 export function hashRecords(records: BackupRecord[]): RecordHashes {
   return Object.fromEntries(
     records
-      .filter(({ key, format }) => key.includes('/') && format.merge === undefined)
+      .filter(
+        ({ key, format }) => format.prefersEditedValue ?? (key.includes('/') && format.merge === undefined),
+      )
       .map(({ key, value }) => [key, hashValue(value)]),
   );
 }
@@ -32,11 +34,10 @@ function mergeValues(
   remoteValue: unknown,
   context: MergeContext,
 ): unknown {
-  if (format.merge === undefined) {
-    const isUnchanged = context.baseHashes[key] === hashValue(value);
-    return isUnchanged || context.damagedKeys.includes(key) ? remoteValue : value;
-  }
-  const { success, data, error } = format.schema.safeParse(format.merge(value, remoteValue));
+  const prefersRemote = context.baseHashes[key] === hashValue(value) || context.damagedKeys.includes(key);
+  const [preferredValue, otherValue] = prefersRemote ? [remoteValue, value] : [value, remoteValue];
+  if (format.merge === undefined) return preferredValue;
+  const { success, data, error } = format.schema.safeParse(format.merge(preferredValue, otherValue));
   // Both values are valid, so only a limit on size can reject their union.
   if (!success) throw new BackupError('tooManyItems', { cause: error, definitionKey: key });
   return data;
@@ -44,7 +45,7 @@ function mergeValues(
 
 /**
  * Returns every key of both sides. Where both have a key, its `merge` rule decides. Without one, the local value
- * stays, unless it is damaged or is a record that only the other side has edited.
+ * stays, unless it is damaged or `prefersEditedValue` selects the remote one.
  */
 export function mergeRecords(
   localRecords: BackupRecord[],

@@ -56,12 +56,17 @@ function hasMinutes(minutes: MosqueDay['start']): boolean {
   return Object.keys(minutes).length > 0;
 }
 
-/**
- * Adds the rows without a fault. A row without starts, or without iqamahs, keeps the stored ones of its date.
- * Past MAX_TIMETABLE_DAY_COUNT, the earliest days are dropped.
- */
+/** Has the dates of both. Past MAX_TIMETABLE_DAY_COUNT, the earliest days are dropped. */
+export function mergeTimetables(preferred: StoredTimetable, other: StoredTimetable): StoredTimetable {
+  const entries = Object.entries({ ...other, ...preferred }).sort(([firstDate], [secondDate]) =>
+    firstDate < secondDate ? -1 : 1,
+  );
+  return Object.fromEntries(entries.slice(-MAX_TIMETABLE_DAY_COUNT));
+}
+
+/** Adds the rows without a fault. A row without starts, or without iqamahs, keeps the stored ones of its date. */
 export function mergeRows(timetable: StoredTimetable, rows: ImportedRow[]): StoredTimetable {
-  const days = new Map(Object.entries(timetable));
+  const days = new Map<CivilDate, string>();
   for (const { date, times, fault } of rows) {
     if (date === null || fault !== null || ![times.start, times.iqamah].some(hasMinutes)) continue;
     const storedDay = findTimetableDay(timetable, date) ?? times;
@@ -69,8 +74,7 @@ export function mergeRows(timetable: StoredTimetable, rows: ImportedRow[]): Stor
     const iqamah = hasMinutes(times.iqamah) ? times.iqamah : storedDay.iqamah;
     days.set(date, encodeDay({ start, iqamah }));
   }
-  const entries = [...days].sort(([firstDate], [secondDate]) => (firstDate < secondDate ? -1 : 1));
-  return Object.fromEntries(entries.slice(-MAX_TIMETABLE_DAY_COUNT));
+  return mergeTimetables(Object.fromEntries(days), timetable);
 }
 
 /** Null for an empty timetable. */

@@ -10,6 +10,11 @@ export interface StoredFormat<Value> {
   migrate?: (value: unknown, storedVersion: number) => unknown;
   /** Combines this device's value with a different one from the account. Without it, one of them is kept whole. */
   merge?(localValue: Value, remoteValue: Value): Value;
+  /**
+   * If only the other device has edited the value, the account's value is kept, or is the first argument of `merge`.
+   * The default is true only for a collection without `merge`.
+   */
+  prefersEditedValue?: boolean;
   /** For a record that contains its ID. A record that is stored under another ID is invalid. */
   getRecordId?(record: Value): string;
   /** For a collection. A restore or a merge that would exceed it is refused. */

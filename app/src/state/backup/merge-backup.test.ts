@@ -1,8 +1,16 @@
+import { VERSE_COUNT } from '@remembrance/content/quran/quran-format';
+
 import { createStoredReminders } from '../../../../dev/fakes/alert/alert-scenarios';
 import { createEntryValues } from '../../../test/adhkar-fixtures';
 import { USER_VALUES } from '../../../test/backup-fixtures';
 import { createAccount, createBackedUpDevice, createTestDevice } from '../../../test/create-test-device';
+import { EMPTY_MOSQUE } from '../../domain/mosque/mosque';
+import { journalPauseAtom } from '../journal/journal-pause';
+import { mosqueCollection } from '../mosque/mosque-collection';
+import { MAX_BOOKMARK_NOTE_LENGTH } from '../quran/bookmarks';
+import { lastReadVerseAtom } from '../quran/recent-positions';
 import { prayerSettingsAtom } from '../settings/settings';
+import { storedPhrasesAtom } from '../tasbih/phrases';
 import { collectBackupRecords } from './backup-records';
 import { mergeBackupAtom } from './merge-backup';
 import { loadCurrentBackupAtom, loadRollbackCopyAtom } from './restore-sources';
@@ -15,10 +23,22 @@ async function mergeDevices(localScenario, remoteScenario) {
   return { account, phone, error };
 }
 
+async function mergeStoredValues(key: string, localValue, remoteValue) {
+  const { phone } = await mergeDevices(
+    { storedValues: { [key]: localValue } },
+    { storedValues: { [key]: remoteValue } },
+  );
+  return collectBackupRecords(phone.store.get).find((record) => record.key === key).value;
+}
+
 const createVerse = (ayah: number) => ({ surah: 2, ayah });
 const createPhrase = (id: string) => ({ id, text: id, target: 33 });
 const createTally = (lifetimeCount: number) => ({ sessionCount: 0, lifetimeCount });
 const createPlan = (readVerseCount: number) => ({ ...USER_VALUES.khatmahPlan, readVerseCount });
+const createMosque = (minutes: number, prayer = 'fajr') => ({
+  ...EMPTY_MOSQUE,
+  iqamahRules: { [prayer]: { kind: 'delay', minutes } },
+});
 
 it.each([
   ['quranBookmarks', [1, 2].map(createVerse), [2, 3].map(createVerse), [1, 2, 3].map(createVerse)],
@@ -27,14 +47,64 @@ it.each([
   ['khatmahPlan', createPlan(120), createPlan(300), { readVerseCount: 300 }],
   ['savedCities', [], USER_VALUES.savedCities, USER_VALUES.savedCities],
 ])('merges %s by its own rule', async (key, localValue, remoteValue, expectedValue) => {
-  const { phone } = await mergeDevices(
-    { storedValues: { [key]: localValue } },
-    { storedValues: { [key]: remoteValue } },
-  );
+  expect(await mergeStoredValues(key, localValue, remoteValue)).toMatchObject(expectedValue);
+});
 
-  expect(collectBackupRecords(phone.store.get).find((record) => record.key === key).value).toMatchObject(
-    expectedValue,
-  );
+describe('a bookmark that both devices have', () => {
+  const LONGEST_NOTE = 'a'.repeat(MAX_BOOKMARK_NOTE_LENGTH);
+
+  it.each([
+    ['takes a note that only the account has', undefined, 'Remote', 'Remote'],
+    ['keeps a note that only this device has', 'Local', undefined, 'Local'],
+    ['joins two different notes', 'Local', 'Remote', 'Local\n\nRemote'],
+    ['does not repeat a note that the other one contains', 'Local', 'Local\n\nRemote', 'Local\n\nRemote'],
+    ['keeps the local note if both would exceed the limit', LONGEST_NOTE, 'Remote', LONGEST_NOTE],
+  ])('%s', async (_title, localNote, remoteNote, expectedNote) => {
+    const [localBookmarks, remoteBookmarks] = [localNote, remoteNote].map((note) => [
+      { ...createVerse(1), note },
+    ]);
+
+    const [bookmark] = await mergeStoredValues('quranBookmarks', localBookmarks, remoteBookmarks);
+
+    expect(bookmark.note).toBe(expectedNote);
+  });
+});
+
+it('keeps a new khatmah instead of the finished one before it', async () => {
+  const newPlan = { ...createPlan(200), startDate: '2027-01-05' };
+  const finishedPlan = { ...createPlan(VERSE_COUNT), startDate: '2026-12-01' };
+
+  expect(await mergeStoredValues('khatmahPlan', newPlan, finishedPlan)).toEqual(newPlan);
+});
+
+it('keeps the iqamah rules and the timetable days of both devices for one mosque', async () => {
+  const DAY = '360,440,720,850,990,1080,,,,,';
+  const localMosque = { ...createMosque(10), timetable: { '2027-01-31': DAY } };
+  const remoteMosque = { ...createMosque(20, 'isha'), timetable: { '2027-02-01': DAY } };
+
+  expect(await mergeStoredValues('mosques/place', localMosque, remoteMosque)).toMatchObject({
+    iqamahRules: { fajr: { minutes: 10 }, isha: { minutes: 20 } },
+    timetable: { '2027-01-31': DAY, '2027-02-01': DAY },
+  });
+});
+
+it.each([
+  ['the reading position', lastReadVerseAtom, createVerse(5), createVerse(138)],
+  ['a tasbih phrase', storedPhrasesAtom, [createPhrase('a')], [{ ...createPhrase('a'), text: 'Edited' }]],
+  ['a pause of the journal', journalPauseAtom, { startDate: '2027-01-02', muteEnd: null }, null],
+  ['an iqamah', mosqueCollection.getRecordAtom('place'), createMosque(10), createMosque(20)],
+])('takes %s that only the other device has changed', async (_title, storedAtom, baseValue, editedValue) => {
+  const { account, phone } = await createBackedUpDevice();
+  phone.store.set(storedAtom, baseValue);
+  await phone.backUpNow();
+  const otherPhone = await createTestDevice({ account });
+  await otherPhone.restoreFrom(loadCurrentBackupAtom);
+  otherPhone.store.set(storedAtom, editedValue);
+  await otherPhone.backUpNow();
+
+  await phone.store.set(mergeBackupAtom);
+
+  expect(phone.store.get(storedAtom)).toEqual(editedValue);
 });
 
 it('keeps the settings of this device', async () => {

@@ -22,6 +22,7 @@ export const journalPauseAtom = createStoredAtom({
   schema: z.object({ startDate: storedDateSchema, muteEnd: z.iso.datetime().nullable() }).nullable(),
   defaultValue: null,
   isBackedUp: true,
+  prefersEditedValue: true,
 });
 
 /** The date on which the latest pause ended, if that was after Fajr and so too late to begin the day's fast. */
@@ -31,6 +32,7 @@ export const daytimeResumeDateAtom = createStoredAtom({
   schema: storedDateSchema.nullable(),
   defaultValue: null,
   isBackedUp: true,
+  prefersEditedValue: true,
 });
 
 export const isJournalPausedAtom = atom((get) => get(journalPauseAtom) !== null);

@@ -4,7 +4,7 @@ import { PAGE_COUNT } from '@remembrance/content/types/quran';
 import { atom } from 'jotai/vanilla';
 import { z } from 'zod';
 
-import { khatmahPlanSchema, selectFurtherPlan } from '../../domain/khatmah/khatmah-plan';
+import { khatmahPlanSchema, selectFurtherPlan, type KhatmahPlan } from '../../domain/khatmah/khatmah-plan';
 import { calculateProgress, type KhatmahContext } from '../../domain/khatmah/khatmah-progress';
 import { countPages } from '../../domain/khatmah/portion-end';
 import { hijriCalendarAtom } from '../calendar/hijri-calendar';
@@ -33,6 +33,18 @@ function migratePlan(value: unknown): unknown {
   );
 }
 
+function isSuccessor(plan: KhatmahPlan | null, previousPlan: KhatmahPlan | null): boolean {
+  return (
+    plan !== null && previousPlan?.readVerseCount === VERSE_COUNT && plan.startDate > previousPlan.startDate
+  );
+}
+
+/** A finished plan yields to one that began after it. Otherwise the further plan stays. */
+function mergePlans(localPlan: KhatmahPlan | null, remotePlan: KhatmahPlan | null): KhatmahPlan | null {
+  if (isSuccessor(localPlan, remotePlan)) return localPlan;
+  return isSuccessor(remotePlan, localPlan) ? remotePlan : selectFurtherPlan(localPlan, remotePlan);
+}
+
 export const khatmahPlanAtom = createStoredAtom({
   key: 'khatmahPlan',
   version: 2,
@@ -44,7 +56,7 @@ export const khatmahPlanAtom = createStoredAtom({
   defaultValue: null,
   migrate: migratePlan,
   isBackedUp: true,
-  merge: selectFurtherPlan,
+  merge: mergePlans,
   summary: {
     icon: 'book',
     getLabel: (t) => t('backup.summary.items.khatmahPages'),

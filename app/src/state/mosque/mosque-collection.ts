@@ -1,4 +1,4 @@
-import { mosqueSchema } from '../../domain/mosque/mosque';
+import { mergeMosques, mosqueSchema } from '../../domain/mosque/mosque';
 import { createStoredCollection } from '../storage/stored-atoms';
 
 /** The ID of a record is that of its saved place. */
@@ -7,5 +7,7 @@ export const mosqueCollection = createStoredCollection({
   version: 1,
   schema: mosqueSchema,
   isBackedUp: true,
+  prefersEditedValue: true,
+  merge: mergeMosques,
   summary: { icon: 'mosque', getLabel: (t) => t('myMosque.backupLabel'), countItems: () => 1 },
 });

@@ -20,6 +20,23 @@ const bookmarkSchema = verseReferenceSchema.safeExtend({
 
 export type Bookmark = z.infer<typeof bookmarkSchema>;
 
+/** Returns `localNote` if the two notes together would exceed MAX_BOOKMARK_NOTE_LENGTH. */
+function mergeNotes(localNote = '', remoteNote = ''): string {
+  if (remoteNote.includes(localNote)) return remoteNote;
+  const joinedNote = `${localNote}\n\n${remoteNote}`;
+  return localNote.includes(remoteNote) || joinedNote.length > MAX_BOOKMARK_NOTE_LENGTH
+    ? localNote
+    : joinedNote;
+}
+
+function mergeBookmarks(localBookmarks: Bookmark[], remoteBookmarks: Bookmark[]): Bookmark[] {
+  const remoteNotes = new Map(remoteBookmarks.map((bookmark) => [toVerseKey(bookmark), bookmark.note]));
+  return mergeListsById(localBookmarks, remoteBookmarks, toVerseKey).map((bookmark) => ({
+    ...bookmark,
+    note: mergeNotes(bookmark.note, remoteNotes.get(toVerseKey(bookmark))) || undefined,
+  }));
+}
+
 /** Newest first. */
 export const bookmarksAtom = createStoredAtom({
   key: 'quranBookmarks',
@@ -27,7 +44,7 @@ export const bookmarksAtom = createStoredAtom({
   schema: z.array(bookmarkSchema),
   defaultValue: [],
   isBackedUp: true,
-  merge: (localBookmarks, remoteBookmarks) => mergeListsById(localBookmarks, remoteBookmarks, toVerseKey),
+  merge: mergeBookmarks,
   summary: {
     icon: 'bookmark',
     getLabel: (t) => t('backup.summary.items.bookmarks'),

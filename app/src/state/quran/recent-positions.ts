@@ -16,6 +16,7 @@ export const lastReadVerseAtom = createStoredAtom({
   schema: verseReferenceSchema.nullable(),
   defaultValue: null,
   isBackedUp: true,
+  prefersEditedValue: true,
 });
 
 /** The other recent positions, newest first. */
@@ -25,6 +26,7 @@ export const earlierVersesAtom = createStoredAtom({
   schema: z.array(verseReferenceSchema).max(MAX_EARLIER_VERSE_COUNT),
   defaultValue: [],
   isBackedUp: true,
+  prefersEditedValue: true,
 });
 
 export interface PositionChange {
