@@ -24,7 +24,7 @@ export const getOfferedEditionsAtom = createAtomFamily((kind: Edition['kind']) =
   }),
 );
 
-/** Ignores a choice that is neither on the phone nor being downloaded, as after a deletion or a restore. */
+/** Ignores a choice that is neither on the phone nor being downloaded, as after a restore while offline. */
 function findChosenEdition(
   get: Getter,
   kind: Edition['kind'],

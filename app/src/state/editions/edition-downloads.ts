@@ -2,10 +2,13 @@ import { atom, type Getter } from 'jotai/vanilla';
 
 import { hasSpaceFor } from '../../domain/downloads/download';
 import { getEditionDirectory } from '../../domain/downloads/download-paths';
+import { DEFAULT_MUSHAF_ID } from '../../domain/quran/mushaf-settings';
 import { sumByteCounts } from '../../domain/recitation/reciter';
 import type { PublishedEdition } from '../../services/media-services';
 import { servicesAtom } from '../core/services';
 import { unloadMushafAtom } from '../quran/loaded-mushaf';
+import { mushafSettingsAtom, updateMushafSettingsAtom } from '../quran/mushaf-settings';
+import { readerSettingsAtom, updateReaderSettingsAtom } from '../quran/reader-settings';
 import {
   editionDownloadCollection,
   getEditionFilesAtom,
@@ -64,12 +67,22 @@ export const pauseEditionDownloadAtom = atom(null, (_get, set, editionId: string
   ),
 );
 
-/** Cancels the download of the edition and deletes its files. */
+const deselectEditionAtom = atom(null, (get, set, editionId: string) => {
+  const { translationIds, tafsirId } = get(readerSettingsAtom);
+  if (translationIds.includes(editionId))
+    set(updateReaderSettingsAtom, { translationIds: translationIds.filter((id) => id !== editionId) });
+  if (tafsirId === editionId) set(updateReaderSettingsAtom, { tafsirId: null });
+  if (get(mushafSettingsAtom).editionId === editionId)
+    set(updateMushafSettingsAtom, { editionId: DEFAULT_MUSHAF_ID });
+});
+
+/** Cancels the download of the edition and deletes its files. It is deselected, or it would download again. */
 export const removeEditionAtom = atom(null, (get, set, editionId: string) => {
   const { mediaFiles } = get(servicesAtom);
   set(editionDownloadCollection.getRecordAtom(editionId), undefined);
   set(getStoredFileIdsAtom(editionId), new Set());
   set(unloadMushafAtom, editionId);
+  set(deselectEditionAtom, editionId);
   for (const path of mediaFiles.listPaths(getEditionDirectory(editionId))) mediaFiles.deleteFile(path);
 });
 

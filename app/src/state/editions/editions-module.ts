@@ -5,15 +5,25 @@ import type { StateModule } from '../core/state-module';
 import { editionCatalogAtom } from './edition-catalog';
 import { resumeEditionDownloadsAtom } from './edition-downloads';
 import { editionDownloadCollection } from './edition-files';
+import { downloadMissingChoicesAtom, missingChoicesAtom } from './missing-choices';
+
+function canDownload(store: Store): boolean {
+  return store.get(isOnlineAtom) && store.get(isForegroundAtom);
+}
 
 function resumeDownloads(store: Store): void {
-  if (store.get(isOnlineAtom) && store.get(isForegroundAtom)) store.set(resumeEditionDownloadsAtom);
+  if (!canDownload(store)) return;
+  store.set(resumeEditionDownloadsAtom);
+  store.set(downloadMissingChoicesAtom);
 }
 
 export const editionsModule: StateModule = {
   storedDefinitions: [editionCatalogAtom.definition, editionDownloadCollection.definition],
   startDeferredSubscriptions(store) {
     store.sub(isOnlineAtom, () => resumeDownloads(store));
+    store.sub(missingChoicesAtom, () => {
+      if (canDownload(store)) store.set(downloadMissingChoicesAtom);
+    });
   },
   refreshState: async (store) => resumeDownloads(store),
 };
