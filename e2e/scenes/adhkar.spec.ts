@@ -29,9 +29,9 @@ const PERSONAL_ENTRIES = createEntryValues([
 defineScene('adhkar-list', ({ openApp }) => openApp('adhkar', IN_PROGRESS));
 defineScene('adhkar-ruqyah', ({ openApp }) => openApp('ruqyah'));
 defineScene('adhkar-search', ({ openApp }) => openApp('adhkar/search'));
-defineScene('adhkar-search-results', async ({ openApp, page, language }) => {
+defineScene('adhkar-search-results', async ({ openApp, page, t }) => {
   await openApp('adhkar/search');
-  await page.getByRole('searchbox').fill(language === 'ar' ? 'الاستغفار' : 'forgiveness');
+  await page.getByRole('searchbox').fill(t('search.topics.worry'));
 });
 defineScene('adhkar-search-no-result', async ({ openApp, page }) => {
   await openApp('adhkar/search');

@@ -35,8 +35,8 @@ defineScene('editions-translations-offline', async ({ openApp, page, t }) => {
   await page.getByText(t('editions.offline')).scrollIntoViewIfNeeded();
 });
 
-defineScene('editions-download-states', async ({ openApp, pressControl, page, language }) => {
-  const chooseEdition = (editionId: string) => pressControl(getEdition(editionId).name[language], 'checkbox');
+defineScene('editions-download-states', async ({ openApp, pressControl, page, localize }) => {
+  const chooseEdition = (editionId: string) => pressControl(localize(getEdition(editionId).name), 'checkbox');
   await openApp('translations', { fakes: { mediaSource, fileFetcher: { maxResponseCount: 6 } } });
   await chooseEdition('hi-farooq');
   await chooseEdition('fa-fooladvand');
@@ -57,5 +57,5 @@ defineScene('editions-tafsir-long-verse', openTafsirSheet);
 
 defineScene('editions-tafsir-choices', async (context) => {
   await openTafsirSheet(context);
-  await context.pressControl(getEdition('ar-muyassar').name[context.language]);
+  await context.pressControl(context.localize(getEdition('ar-muyassar').name));
 });

@@ -1,5 +1,7 @@
+import { getSurah } from '@remembrance/content/quran/surahs';
+
 import { DEFAULT_READER_SETTINGS } from '../../app/src/domain/quran/reader-settings';
-import { defineScene } from '../support/define-scene';
+import { defineScene, type SceneContext } from '../support/define-scene';
 import { expect } from '../support/fixtures';
 
 function createScenario(settings = {}) {
@@ -31,17 +33,14 @@ for (const [name, scenario] of Object.entries({ bookmarks: createScenario(), 'bo
   });
 }
 
-const SEARCH_QUERIES = {
-  results: { en: 'the cave', ar: 'الكهف' },
-  'out-of-range': { en: '2:300', ar: '٢:٣٠٠' },
-};
-for (const [name, queries] of Object.entries(SEARCH_QUERIES)) {
-  defineScene(`quran-search-${name}`, async ({ openApp, page, language }) => {
-    await openApp('quran');
-    await page.getByRole('searchbox').fill(queries[language]);
-    await page.getByRole('radiogroup').waitFor({ state: 'detached' });
-  });
+async function searchQuran({ openApp, page }: SceneContext, query: string) {
+  await openApp('quran');
+  await page.getByRole('searchbox').fill(query);
+  await page.getByRole('radiogroup').waitFor({ state: 'detached' });
 }
+
+defineScene('quran-search-results', (context) => searchQuran(context, context.localize(getSurah(18).name)));
+defineScene('quran-search-out-of-range', (context) => searchQuran(context, '2:300'));
 
 defineScene('quran-verses', ({ openApp }) => openApp('quran/67', createScenario()));
 defineScene('quran-verses-surah-end', async ({ openApp, page, t }) => {

@@ -61,12 +61,12 @@ defineScene('recitation-repeat-verses', async (context) => {
   await context.page.getByRole('button', { name: context.t('player.repeat.start') }).waitFor();
 });
 
-defineScene('recitation-reciters', async ({ openApp, pressControl, t, language }) => {
+defineScene('recitation-reciters', async ({ openApp, pressControl, t, localize }) => {
   await openApp('reciters', {
     storedValues: SAVED_PLAYBACK,
     fakes: { mediaFiles: { files: createFiles([1, 2, 36, 67]) } },
   });
-  await pressControl(t('recitation.playPreview', { name: MANIFEST_RECITERS[0].name[language] }));
+  await pressControl(t('recitation.playPreview', { name: localize(MANIFEST_RECITERS[0].name) }));
 });
 defineScene('recitation-reciters-offline', ({ openApp }) => openApp('reciters', { fakes: OFFLINE }));
 

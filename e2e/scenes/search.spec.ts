@@ -1,4 +1,6 @@
-import { defineScene } from '../support/define-scene';
+import { getSurah } from '@remembrance/content/quran/surahs';
+
+import { defineScene, type SceneContext } from '../support/define-scene';
 
 const RECENT_RESULTS = [
   { kind: 'dhikr', id: 'travel-journey' },
@@ -6,25 +8,24 @@ const RECENT_RESULTS = [
   { kind: 'verse', verse: { surah: 2, ayah: 255 } },
   { kind: 'screen', name: 'Qibla' },
 ];
-const QUERIES = {
-  groups: { en: 'travel', ar: 'السفر' },
-  settings: { en: 'prayer times', ar: 'مواقيت الصلاة' },
-  surah: { en: 'Surah Rehman', ar: 'سورة الملك' },
-  verses: { en: 'kun fayakun', ar: 'امرأة فرعون', ur: 'مکڑی', bn: 'মাকড়সা' },
-};
+
+async function searchApp({ openApp, page, t }: SceneContext, query: string) {
+  await openApp('search');
+  await page.getByRole('searchbox').fill(query);
+  await page.getByText(t('search.topicsTitle')).waitFor({ state: 'detached' });
+  await page.getByLabel(t('search.loading')).waitFor({ state: 'detached' });
+}
 
 defineScene('search-start', ({ openApp }) => openApp('search'));
 defineScene('search-recent', ({ openApp }) =>
   openApp('search', { storedValues: { searchRecentResults: RECENT_RESULTS } }),
 );
-for (const [name, queries] of Object.entries(QUERIES)) {
-  defineScene(`search-${name}`, async ({ openApp, page, language, t }) => {
-    await openApp('search');
-    await page.getByRole('searchbox').fill(queries[language] ?? queries.en);
-    await page.getByText(t('search.topicsTitle')).waitFor({ state: 'detached' });
-    await page.getByLabel(t('search.loading')).waitFor({ state: 'detached' });
-  });
-}
+defineScene('search-groups', (context) => searchApp(context, context.t('search.topics.travel')));
+defineScene('search-settings', (context) => searchApp(context, context.t('settings.calculation.title')));
+defineScene('search-surah', (context) => searchApp(context, context.localize(getSurah(67).name)));
+defineScene('search-verses', (context) =>
+  searchApp(context, context.language === 'ar' ? 'امرأة فرعون' : 'kun fayakun'),
+);
 defineScene('search-no-result', async ({ openApp, page, t }) => {
   await openApp('search');
   await page.getByRole('searchbox').fill('xqxqx');

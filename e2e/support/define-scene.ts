@@ -28,8 +28,8 @@ function waitForPaint(page: Page) {
  * CAPTURE_SCREENSHOTS set, it also writes screenshots/<name>.<project>.<theme>.png.
  */
 export function defineScene(name: string, arrangeScene: (context: SceneContext) => Promise<unknown>) {
-  test(`scene:${name}`, async ({ page, t, language, openApp, pressControl }, { project }) => {
-    await arrangeScene({ page, t, language, openApp, pressControl });
+  test(`scene:${name}`, async ({ page, t, localize, language, openApp, pressControl }, { project }) => {
+    await arrangeScene({ page, t, localize, language, openApp, pressControl });
     await waitForPaint(page);
 
     for (const colorScheme of process.env.CAPTURE_SCREENSHOTS ? (['light', 'dark'] as const) : []) {

@@ -1,7 +1,9 @@
 import { test as baseTest, expect, type Browser, type Page } from '@playwright/test';
+import { nodeContentReader } from '@remembrance/content/files/node-content-reader';
+import { loadLanguagePack } from '@remembrance/content/text/language-packs';
 import type { Language } from '@remembrance/content/types/language';
 
-import { createLocale } from '../../app/src/i18n/locale';
+import { createLocale, type Locale } from '../../app/src/i18n/locale';
 import type { Translator } from '../../app/src/i18n/translator';
 import type { Scenario } from '../../dev/scenario';
 
@@ -17,6 +19,8 @@ export interface VariantOptions {
 export interface AppFixtures {
   /** Translates into the project's language. */
   t: Translator;
+  /** Returns a content name in the project's language. */
+  localize: Locale['localize'];
   /** Starts the app at the deep link `path`. */
   openApp: (path: string, scenario?: Scenario) => Promise<void>;
   /** Presses the first visible control of `role` whose name contains `name`, within the open sheet if any. */
@@ -66,6 +70,11 @@ export const test = baseTest.extend<VariantOptions & AppFixtures>({
   },
 
   t: ({ language }, provide) => provide(createLocale({ language }).t),
+
+  localize: async ({ language }, provide) => {
+    await loadLanguagePack(language, nodeContentReader);
+    await provide(createLocale({ language }).localize);
+  },
 
   openApp: ({ page, language, textScalePercent }, provide) =>
     provide(async (path, scenario = {}) => {

@@ -63,13 +63,16 @@ export class FakeDeviceLocale implements DeviceLocale {
 export class FakeLayoutDirection extends ListenerSet<boolean> implements LayoutDirection {
   isRightToLeft = false;
   reloadRequestCount = 0;
+  /** The direction that the app sets at launch. */
+  private launchedRightToLeft: boolean | undefined;
 
   setRightToLeft(isRightToLeft: boolean): void {
+    this.launchedRightToLeft ??= isRightToLeft;
     this.isRightToLeft = isRightToLeft;
     this.notifyListeners(isRightToLeft);
   }
 
-  async reloadIfChanged(): Promise<void> {
-    this.reloadRequestCount++;
+  async reloadIfChanged(isRightToLeft: boolean): Promise<void> {
+    if (isRightToLeft !== this.launchedRightToLeft) this.reloadRequestCount++;
   }
 }

@@ -6,6 +6,7 @@ import { useLocale } from '../../state/settings/locale';
 import { createStarPath } from '../../ui/ornaments/star-path';
 import { useContentWidth } from '../../ui/screen/content-width';
 import { Text } from '../../ui/text/text';
+import { estimateWidestWordEm } from '../../ui/text/word-width';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import type { ColorName } from '../../ui/tokens/colors';
 import { MIN_FONT_SIZE, TEXT_VARIANTS } from '../../ui/tokens/typography';
@@ -22,16 +23,29 @@ export const GRID_ROW_HEIGHT = 42;
 const GRID_TEXT_PROPS = { scaling: 'none', numberOfLines: 1 } as const;
 const MIN_TIME_SCALE = MIN_FONT_SIZE / TEXT_VARIANTS.caption.fontSize;
 
+const DAY_CELL_WIDTH = 62;
+/** The margins of the grid and the padding of a row. */
+const GRID_INSET = 26;
+const MIN_TITLE_GAP = 2;
+
+function hasAdjacentOverlap(titles: string[], contentWidth: number): boolean {
+  const columnWidth = (contentWidth - GRID_INSET - DAY_CELL_WIDTH) / titles.length;
+  const widths = titles.map((title) => estimateWidestWordEm(title) * TEXT_VARIANTS.label.fontSize);
+  return widths.some((width, index) => (width + (widths[index + 1] ?? 0)) / 2 + MIN_TITLE_GAP > columnWidth);
+}
+
+/** Titles that do not fit side by side alternate between two lines. */
 export function GridHeader({ columnTitles }: { columnTitles: string[] }): ReactNode {
   const { t } = useLocale();
   const styles = useStyles();
+  const isStaggered = hasAdjacentOverlap(columnTitles, useContentWidth());
   return (
     <View aria-hidden style={[styles.row, styles.header]}>
       <Text variant="label" color="textSecondary" {...GRID_TEXT_PROPS} style={styles.dayCell}>
         {t('timetable.day')}
       </Text>
-      {columnTitles.map((title) => (
-        <View key={title} style={styles.timeCell}>
+      {columnTitles.map((title, index) => (
+        <View key={title} style={[styles.timeCell, isStaggered && index % 2 === 1 && styles.raisedCell]}>
           <Text
             variant="label"
             color="textSecondary"
@@ -145,15 +159,16 @@ const useStyles = createStylesHook(({ colors, colorScheme }) => ({
     borderRadius: 12,
   },
   tallRow: { minHeight: GRID_ROW_HEIGHT },
-  header: { paddingVertical: 6 },
+  header: { alignItems: 'flex-end', paddingVertical: 6 },
   friday: { backgroundColor: colorScheme === 'dark' ? colors.surface : colors.surfaceVariant },
   occasionRow: { marginVertical: 1.5, paddingVertical: 5, backgroundColor: colors.accentContainer },
   today: { backgroundColor: colors.primary },
-  dayCell: { width: 62 },
+  dayCell: { width: DAY_CELL_WIDTH },
   dates: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   details: { flex: 1 },
   times: { flexDirection: 'row' },
   timeCell: { flex: 1 },
+  raisedCell: { paddingBottom: TEXT_VARIANTS.label.lineHeight },
   // A long title extends over the free space of the shorter ones beside it.
   columnTitle: { width: 64, maxWidth: 64, alignSelf: 'center' },
   occasion: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 5 },

@@ -26,9 +26,10 @@ export const storedReaderSettingsAtom = createStoredAtom({
 export const readerSettingsAtom = atom(
   (get) => {
     const settings = get(storedReaderSettingsAtom);
-    const needsTranslation = !get(localeAtom).readsArabic;
-    const showsTranslation = settings.showsTranslation ?? needsTranslation;
-    const showsTransliteration = settings.showsTransliteration ?? needsTranslation;
+    const { readsArabic, isRightToLeft } = get(localeAtom);
+    const showsTranslation = settings.showsTranslation ?? !readsArabic;
+    // Every right-to-left language of the app is written in Arabic letters.
+    const showsTransliteration = settings.showsTransliteration ?? !isRightToLeft;
     const showsArabic = settings.showsArabic || !(showsTranslation || showsTransliteration);
     return { ...settings, showsArabic, showsTranslation, showsTransliteration };
   },

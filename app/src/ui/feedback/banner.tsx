@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '../controls/touchable';
 import { Icon, type IconComponent } from '../icons/icon';
+import { ReadingText } from '../text/reading-text';
 import { Text, type TextProps } from '../text/text';
 import { useTheme } from '../theme';
 import { CONTROL_RADIUS, GAP, MIN_TARGET_SIZE } from '../tokens/layout';
@@ -25,12 +26,23 @@ interface BannerProps extends Pick<TextProps, 'scaling'> {
   icon?: IconComponent;
   title?: string;
   message: string;
+  /** True if `message` is content to read, such as a hadith, and not the app's own notice. */
+  isPassage?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
-export function Banner({ tone = 'notice', icon, title, message, action, scaling }: BannerProps): ReactNode {
+export function Banner({
+  tone = 'notice',
+  icon,
+  title,
+  message,
+  isPassage,
+  action,
+  scaling,
+}: BannerProps): ReactNode {
   const { colors, hasLargeText } = useTheme();
   const { background, foreground, defaultIcon } = TONES[tone];
+  const MessageText = isPassage ? ReadingText : Text;
   const isActionInline = !hasLargeText && (action?.label.length ?? 0) <= MAX_INLINE_ACTION_LENGTH;
   const actionButton = action && (
     <Touchable
@@ -54,13 +66,13 @@ export function Banner({ tone = 'notice', icon, title, message, action, scaling 
               {title}
             </Text>
           )}
-          <Text
+          <MessageText
             scaling={scaling}
             variant="caption"
             color={title === undefined ? foreground : 'textSecondary'}
           >
             {message}
-          </Text>
+          </MessageText>
         </View>
         {!isActionInline && actionButton}
       </View>

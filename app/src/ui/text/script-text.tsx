@@ -7,6 +7,7 @@ import { TEXT_VARIANTS } from '../tokens/typography';
 import { createOverhangStyle } from './arabic-text';
 import { useScriptFonts } from './script-fonts';
 import { useTextStyle, type TextProps } from './text';
+import { useWordFit } from './use-word-fit';
 
 export interface ScriptTextProps extends Omit<TextProps, 'weight' | 'direction'> {
   /** The default is the interface language. */
@@ -18,7 +19,7 @@ function TypesetText({
   variant = 'body',
   color,
   align,
-  scale,
+  scale = 1,
   scaling,
   style,
   ...props
@@ -30,6 +31,7 @@ function TypesetText({
     { ...TEXT_VARIANTS[variant], fontSize, lineHeight: fontSize * lineHeightEm },
     { color, align, direction, scale, scaling },
   );
+  const { fittedStyle, onLayout } = useWordFit(props.children, textStyle, fontSize * scale);
   // A phone does not measure a text again when its font arrives, so the family is set only then.
   const fontStyle = isFontReady ? { fontFamily } : { opacity: 0 };
   const overhangStyle =
@@ -38,7 +40,8 @@ function TypesetText({
     <NativeText
       allowFontScaling={false}
       accessibilityLanguage={code}
-      style={[textStyle, fontStyle, overhangStyle, style]}
+      onLayout={onLayout}
+      style={[fittedStyle, fontStyle, overhangStyle, style]}
       {...props}
     />
   );

@@ -5,8 +5,9 @@ import { Announcement } from '../feedback/announcement';
 import { useTheme } from '../theme';
 import type { ColorName } from '../tokens/colors';
 import { FONT_FAMILIES, MIN_FONT_SIZE, TEXT_SCALE_LIMITS, TEXT_VARIANTS } from '../tokens/typography';
+import { useWordFit } from './use-word-fit';
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends Omit<NativeTextProps, 'onLayout'> {
   variant?: keyof typeof TEXT_VARIANTS;
   weight?: 'light' | 'regular' | 'medium' | 'semibold';
   color?: ColorName;
@@ -75,7 +76,7 @@ export function Text({
   color,
   align,
   direction,
-  scale,
+  scale = 1,
   scaling,
   style,
   children,
@@ -94,12 +95,18 @@ export function Text({
       scaling,
     },
   );
-  const descenderStyle = textStyle.writingDirection === 'rtl' && createDescenderStyle(textStyle);
+  const { fittedStyle, onLayout } = useWordFit(children, textStyle, metrics.fontSize * scale);
+  const descenderStyle = textStyle.writingDirection === 'rtl' && createDescenderStyle(fittedStyle);
   const isAlert = props.role === 'alert';
   const isAnnounced = isAlert || props['aria-live'] === 'polite';
   return (
     <>
-      <NativeText allowFontScaling={false} style={[textStyle, descenderStyle, style]} {...props}>
+      <NativeText
+        allowFontScaling={false}
+        onLayout={onLayout}
+        style={[fittedStyle, descenderStyle, style]}
+        {...props}
+      >
         {typeof children === 'string' ? applyLigatureFont(children) : children}
       </NativeText>
       {isAnnounced && typeof children === 'string' && <Announcement message={children} isAlert={isAlert} />}

@@ -14,6 +14,7 @@ import { getTextDirection } from '../../../domain/adhkar/text-direction';
 import { useLocale } from '../../../state/settings/locale';
 import { Button } from '../../../ui/controls/button';
 import { QuranPassage } from '../../../ui/text/quran-passage';
+import { ReadingText } from '../../../ui/text/reading-text';
 import { Text } from '../../../ui/text/text';
 import { createStylesHook } from '../../../ui/theme';
 import { RecitedText } from './recited-text';
@@ -54,9 +55,9 @@ export const CardBody = memo(function CardBody({
   return (
     <>
       {instruction !== null && (
-        <Text variant="caption" color="textSecondary">
+        <ReadingText variant="caption" color="textSecondary">
           {instruction}
-        </Text>
+        </ReadingText>
       )}
       {longPassage ? (
         <SurahOpening passage={longPassage} onOpen={() => onTap(dhikr)} />

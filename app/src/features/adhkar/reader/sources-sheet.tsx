@@ -60,7 +60,13 @@ export function SourcesSheet({ original, ...sheetProps }: SourcesSheetProps): Re
     <Sheet title={getDhikrTitle(original, language)} {...sheetProps}>
       {original.dispute && <Banner icon={ScalesIcon} message={formatDispute(original.dispute, locale)} />}
       {virtue !== null && (
-        <Banner tone="success" icon={SparkleIcon} title={t('adhkar.sources.virtue')} message={virtue} />
+        <Banner
+          tone="success"
+          icon={SparkleIcon}
+          title={t('adhkar.sources.virtue')}
+          message={virtue}
+          isPassage
+        />
       )}
       <SectionTitle title={t('adhkar.sources.title')} />
       {original.kind === 'quran' && (
