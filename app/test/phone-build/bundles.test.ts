@@ -35,7 +35,7 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     );
   });
 
-  it('has only the six fonts of the interface and the five of other scripts', () => {
-    expect(new Set(assets.filter(({ ext }) => ext === 'ttf').map((asset) => asset.path)).size).toBe(11);
+  it('has only the six fonts of the interface and the seven of other scripts', () => {
+    expect(new Set(assets.filter(({ ext }) => ext === 'ttf').map((asset) => asset.path)).size).toBe(13);
   });
 });

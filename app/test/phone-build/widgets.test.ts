@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@remembrance/content/types/language';
 import { AndroidConfig } from 'expo/config-plugins';
 import { existsSync } from 'node:fs';
 
@@ -51,8 +52,10 @@ describe('the iOS widget extension', () => {
     );
   });
 
-  it('bundles the strings of both languages, as the app does', () => {
-    expect(readProject().match(/Localizable\.strings in Resources \*\/,/g)).toHaveLength(4);
+  it('bundles the strings of every language, as the app does', () => {
+    expect(readProject().match(/Localizable\.strings in Resources \*\/,/g)).toHaveLength(
+      2 * LANGUAGES.length,
+    );
   });
 
   it('opens a URL scheme of the app', () => {
