@@ -105,6 +105,10 @@ describe.each(['en', 'ar'])('all groups in %s', (language) => {
     expect(Math.min(adhkar.length, quran.passage.length)).toBeGreaterThanOrEqual(3);
   });
 
+  it('finds no adhkar for a reference that is out of range', () => {
+    expect(search('2:300').adhkar).toEqual([]);
+  });
+
   it('corrects in no group a word that another group has', () => {
     expect(search('spider').adhkar).toEqual([]);
   });

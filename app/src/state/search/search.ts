@@ -71,6 +71,8 @@ function getFullSearch(get: Getter): Resource<SearchFunction> {
     const topicId = topicIds.get(normalizeSearchText(query.input));
     const adhkarQuery = topicId ? parseQuery(topicId) : query;
     const quran = searchQuran(quranIndex.value, query, pagination);
+    // Numbers alone are a reference, not the verse numbers inside a dhikr.
+    if (query.soundKey === '') return { categories: [], adhkar: [], screens: [], quran };
     return {
       categories: findCategories(adhkarQuery),
       adhkar: findAdhkar(adhkarQuery),
