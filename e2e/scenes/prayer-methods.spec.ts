@@ -19,6 +19,15 @@ defineScene('methods-upgrade-notice', async ({ openApp, page, t }) => {
   });
   await page.getByText(t('prayer.upgrade.accept')).scrollIntoViewIfNeeded();
 });
+defineScene('methods-revision-notice', async ({ openApp, page, t }) => {
+  await openApp('prayer', {
+    city: 'Bandung',
+    now: '2027-03-09T10:00:00+07:00',
+    prayerSettings: { offsets: { maghrib: 4 } },
+    storedValues: { retainedPrayerMethod: 'Kemenag' },
+  });
+  await page.getByRole('button', { name: t('common.close') }).scrollIntoViewIfNeeded();
+});
 defineScene('methods-regional-list', ({ openApp }) => openApp('settings/method', { city: 'Lyon' }));
 defineScene('methods-asr-sheet', async ({ openApp, pressControl, t }) => {
   await openApp('prayer', { city: 'Baghdad' });

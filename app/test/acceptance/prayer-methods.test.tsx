@@ -107,3 +107,12 @@ it('shows on Home the times before and after an upgrade changed the method', asy
   expect(screen.getByText('Before: Muslim World League')).toBeOnTheScreen();
   expect(screen.getByLabelText('Maghrib 6:03')).toBeOnTheScreen();
 });
+
+it('shows on Home, until it is closed, the times before an upgrade revised the method', async () => {
+  await renderApp({ city: 'Bandung', storedValues: { retainedPrayerMethod: 'Kemenag' } });
+  expect(screen.getByLabelText('Maghrib 6:15')).toBeOnTheScreen();
+
+  await pressButton('Close');
+
+  expect(screen.queryByText('Your prayer times have changed')).toBeNull();
+});

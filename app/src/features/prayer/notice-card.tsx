@@ -7,7 +7,8 @@ import { Card } from '../../ui/surfaces/card';
 
 interface NoticeCardProps extends RowContentProps {
   acceptLabel: string;
-  declineLabel: string;
+  /** Absent for a notice that can only be acknowledged. */
+  declineLabel?: string;
   onAnswer: (isAccepted: boolean) => void;
   children?: ReactNode;
 }
@@ -27,12 +28,14 @@ export function NoticeCard({
       </View>
       {children}
       <View style={styles.actions}>
-        <Button
-          variant="secondary"
-          label={declineLabel}
-          onPress={() => onAnswer(false)}
-          style={styles.action}
-        />
+        {declineLabel !== undefined && (
+          <Button
+            variant="secondary"
+            label={declineLabel}
+            onPress={() => onAnswer(false)}
+            style={styles.action}
+          />
+        )}
         <Button label={acceptLabel} onPress={() => onAnswer(true)} style={styles.action} />
       </View>
     </Card>

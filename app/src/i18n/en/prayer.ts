@@ -47,6 +47,9 @@ export const prayer = {
   upgrade: {
     title: 'Your prayer times have changed',
     message: 'They now follow the method of your country.',
+    revised: 'Your method now follows its official timetable more closely.',
+    revisedWithOffsets:
+      'Your method now follows its official timetable more closely. Check whether you still need your adjustments.',
     before: 'Before: {{method}}',
     after: 'Now: {{method}}',
     accept: 'Keep new',
@@ -58,7 +61,7 @@ export const prayer = {
     recommended: 'Voluntary prayer',
     disliked: 'Disliked time',
     range: '{{start}} – {{end}}',
-    hint: 'The disliked times concern voluntary prayers, which are also avoided once you have prayed Fajr or Asr. The schools differ in the details.',
+    hint: 'Voluntary prayers are avoided at the three disliked times, and once you have prayed Fajr or Asr. In the Hanafi school, obligatory and make-up prayers are not prayed at those three times either, except that day’s Asr. The schools differ in the details.',
   },
   importedOrigin: 'This time comes from your mosque’s timetable.',
   origin: {

@@ -5,6 +5,7 @@ import { locationAtom, setLocationAtom } from '../location/location';
 import { answerMethodOfferAtom, methodOfferAtom } from '../location/method-offer';
 import { prayerSettingsAtom, updatePrayerSettingsAtom } from '../settings/settings';
 import { repositoryAtom } from '../storage/repository';
+import { retainedMethodAtom, timesBeforeRevisionAtom } from './method-revision';
 import { resetOffsetsAtom } from './offsets';
 import { answerUpgradeNoticeAtom, upgradeNoticeAtom } from './settings-upgrade';
 
@@ -130,6 +131,38 @@ describe('the upgrade from version 1', () => {
       methodSource: 'user',
       madhab: 'shafi',
     });
+  });
+});
+
+describe('the notice about a method that an upgrade revised', () => {
+  it.each([
+    ['Bandung', 'Kemenag', 'maghrib', '2027-01-09T11:15:00Z'],
+    ['Berlin', 'Turkey', 'isha', '2027-01-09T17:11:00Z'],
+  ])('has in %s, under %s, the %s of version 1', async (city, method, name, expectedTime) => {
+    const { store } = await upgradeStore(city, { method });
+
+    expect(store.get(timesBeforeRevisionAtom)[name]).toEqual(new Date(expectedTime));
+  });
+
+  it('is absent where no prayer moved by two minutes', async () => {
+    const { store } = await upgradeStore('Jakarta', { method: 'Kemenag' });
+
+    expect(store.get(timesBeforeRevisionAtom)).toBeNull();
+  });
+
+  it('is absent for a new user', async () => {
+    const { store } = await createTestStore({ city: 'Bandung' });
+
+    expect(store.get(timesBeforeRevisionAtom)).toBeNull();
+  });
+
+  it('is not repeated once dismissed', async () => {
+    const device = await upgradeStore('Bandung', { method: 'Kemenag' });
+    device.store.set(retainedMethodAtom, null);
+
+    const { store } = await relaunchStore(device);
+
+    expect(store.get(timesBeforeRevisionAtom)).toBeNull();
   });
 });
 

@@ -6,6 +6,7 @@ import { locationAtom } from '../location/location';
 import { unofferedCountryCodeAtom } from '../location/travel';
 import { prayerSettingsAtom, updatePrayerSettingsAtom } from '../settings/settings';
 import { createStoredAtom } from '../storage/stored-atoms';
+import { retainedMethodAtom } from './method-revision';
 
 /** The method and madhab that an upgrade replaced, until the user answers the notice about it. */
 export const replacedDefaultsAtom = createStoredAtom({
@@ -24,6 +25,7 @@ export const completeUpgradeAtom = atom(null, (get, set) => {
   const { method, madhab } = settings;
   const upgradedSettings = completeUpgrade(settings, location.countryCode);
   set(prayerSettingsAtom, upgradedSettings);
+  if (upgradedSettings.method === method) set(retainedMethodAtom, method);
   if (upgradedSettings.method !== method || upgradedSettings.madhab !== madhab) {
     set(replacedDefaultsAtom, { method, madhab });
   } else if (method === 'MWL' && hasOffsets(settings)) {

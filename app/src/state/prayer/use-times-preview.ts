@@ -4,6 +4,7 @@ import type { CivilDate } from '../../domain/calendar/civil-date';
 import { calculatePrayerTimes } from '../../domain/prayer/calculate-prayer-times';
 import { MADHABS, type PrayerSettings } from '../../domain/prayer/prayer-settings';
 import { PRAYER_NAMES, type PrayerName } from '../../domain/prayer/prayer-times';
+import type { Locale } from '../../i18n/locale';
 import { locationAtom } from '../location/location';
 import { useLocale } from '../settings/locale';
 import { prayerSettingsAtom } from '../settings/settings';
@@ -17,23 +18,31 @@ export interface PreviewTime {
 
 type DescribeTimes = (changes: Partial<PrayerSettings>, names: PrayerName[]) => string | undefined;
 
+export function listPreviewTimes(
+  times: Record<PrayerName, Date>,
+  timeZone: string,
+  { t, formatTimeParts }: Locale,
+): PreviewTime[] {
+  return PRAYER_NAMES.map((name) => ({
+    name,
+    label: t(`prayer.names.${name}`),
+    time: formatTimeParts(times[name], timeZone).clock,
+  }));
+}
+
 /**
  * Returns a function that lists the five prayers of `date`, by default today, under `changes`.
  * Without a location the list is empty.
  */
 export function useTimesPreview(date?: CivilDate): (changes?: Partial<PrayerSettings>) => PreviewTime[] {
-  const { t, formatTimeParts } = useLocale();
+  const locale = useLocale();
   const location = useAtomValue(locationAtom);
   const settings = useAtomValue(prayerSettingsAtom);
   const today = useAtomValue(todayAtom);
   return (changes) => {
     if (location === null) return [];
     const times = calculatePrayerTimes(date ?? today, location, { ...settings, ...changes });
-    return PRAYER_NAMES.map((name) => ({
-      name,
-      label: t(`prayer.names.${name}`),
-      time: formatTimeParts(times[name], location.timeZone).clock,
-    }));
+    return listPreviewTimes(times, location.timeZone, locale);
   };
 }
 

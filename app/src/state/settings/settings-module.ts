@@ -3,6 +3,7 @@ import type { StateModule } from '../core/state-module';
 import { locationAtom } from '../location/location';
 import { declinedCountryCodesAtom } from '../location/method-offer';
 import { showsDaytimeIntervalsAtom } from '../prayer/daytime-intervals';
+import { retainedMethodAtom } from '../prayer/method-revision';
 import { completeUpgradeAtom, replacedDefaultsAtom } from '../prayer/settings-upgrade';
 import { languageAtom, loadLanguagePackAtom, localeAtom } from './locale';
 import { displaySettingsAtom, onboardingStepAtom, prayerSettingsAtom } from './settings';
@@ -14,6 +15,7 @@ export const settingsModule: StateModule = {
     showsDaytimeIntervalsAtom.definition,
     declinedCountryCodesAtom.definition,
     replacedDefaultsAtom.definition,
+    retainedMethodAtom.definition,
     onboardingStepAtom.definition,
   ],
   startSubscriptions(store) {
