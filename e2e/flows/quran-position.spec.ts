@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { DEFAULT_READER_SETTINGS } from '../../app/src/domain/quran/reader-settings';
 import { expect, test } from '../support/fixtures';
+import { pinchOut } from '../support/swipe';
 
 /** Longer than the delay of the last scroll event, and than FlashList's scroll to an index. */
 const SCROLL_SETTLE_MS = 1000;
@@ -44,6 +45,24 @@ test.describe('after scrolling to 2:160', () => {
 
     await expectVerse160(page);
   });
+});
+
+test('opens at a verse that follows a much taller one', async ({ page, openApp }) => {
+  await openApp('quran/2/283');
+  await page.waitForTimeout(SCROLL_SETTLE_MS);
+
+  await expect(page.getByText('Verse 283 of 286')).toBeVisible();
+  await expect(page.getByLabel(/^Verse 283,/)).toBeInViewport({ ratio: 0.95 });
+});
+
+test('enlarges the verses with a pinch', async ({ page, openApp, pressControl }) => {
+  await openApp('quran/2/255');
+  await page.getByLabel(/^Verse 255,/).waitFor();
+
+  await pinchOut(page);
+  await pressControl('Reading settings');
+
+  await expect(page.getByText('150%')).toBeVisible();
 });
 
 test('shows the same page beside its facing page on a tablet in landscape', async ({ page, openApp }) => {

@@ -20,3 +20,13 @@ export async function swipeBetween(page: Page, start: Point, end: Point) {
 }
 
 export const swipeLeft = (page: Page) => swipeBetween(page, { x: 280, y: 420 }, { x: 120, y: 420 });
+
+/** Moves two fingers from 100 to 150 points apart. */
+export async function pinchOut(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  const listPoints = (span: number) =>
+    [-1, 1].map((side, id) => ({ id, x: 195 + (side * span) / 2, y: 420 }));
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: listPoints(100) });
+  await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: listPoints(150) });
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}

@@ -23,6 +23,9 @@ interface QuranListProps extends Pick<
   items: QuranListItem[];
 }
 
+/** One screen of surahs. FlashList's default of 2 takes a render and a layout for each pair of rows. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 10 };
+
 function renderItem({ item }: { item: QuranListItem }): ReactElement {
   if (item.kind === 'surah') return <SurahRow surah={item.surah} />;
   if (item.kind === 'juz') return <JuzRow juz={item.juz} />;
@@ -39,6 +42,7 @@ export function QuranList({ items, ...listProps }: QuranListProps): ReactNode {
       data={items}
       getItemType={(item) => item.kind}
       renderItem={renderItem}
+      overrideProps={OVERRIDE_PROPS}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

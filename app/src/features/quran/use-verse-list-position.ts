@@ -10,9 +10,12 @@ import { useReducedMotion } from '../../ui/reduced-motion';
 /** A verse is viewable while it is whole or fills 15% of the list. */
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 15, minimumViewTime: 0 };
 
+/** FlashList repeats its scroll to `initialScrollIndex` for 100 ms, and measures the rows above it meanwhile. */
+const INITIAL_SCROLL_DURATION_MS = 200;
+
 type ListProps = Pick<
   FlashListProps<VerseReference>,
-  'onLoad' | 'viewabilityConfig' | 'onViewableItemsChanged'
+  'initialScrollIndex' | 'getItemType' | 'onLoad' | 'viewabilityConfig' | 'onViewableItemsChanged'
 > & {
   ref: RefObject<FlashListRef<VerseReference> | null>;
 };
@@ -29,6 +32,8 @@ export function useVerseListPosition(
   const listRef = useRef<FlashListRef<VerseReference>>(null);
   /** The last scroll that this hook started, until the user scrolls away from its verse. */
   const scrollRequestRef = useRef<{ isFinished: boolean } | null>({ isFinished: false });
+  const [initialAyah] = useState(position.ayah);
+  const isInitialScrollRef = useRef(initialAyah > 1);
   const [isLoaded, setIsLoaded] = useState(false);
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
@@ -49,9 +54,12 @@ export function useVerseListPosition(
     if (isReady && position.cause !== 'scroll') void scrollToPosition(position.cause === 'step');
   });
   useLayoutEffect(() => followPosition(), [position]);
-  // Also places the first position: FlashList's initialScrollIndex misses when rows exceed its size estimate.
   useLayoutEffect(() => {
-    if (isReady) void scrollToPosition(false);
+    if (!isReady) return;
+    if (!isInitialScrollRef.current) return void scrollToPosition(false);
+    isInitialScrollRef.current = false;
+    const timeoutId = setTimeout(() => void scrollToPosition(false), INITIAL_SCROLL_DURATION_MS);
+    return () => clearTimeout(timeoutId);
   }, [isReady, layoutKey]);
 
   const reportViewableVerses = (verses: VerseReference[]): void => {
@@ -67,6 +75,9 @@ export function useVerseListPosition(
 
   return {
     ref: listRef,
+    initialScrollIndex: initialAyah > 1 ? initialAyah - 1 : undefined,
+    // FlashList estimates heights by type, and misses initialScrollIndex if the estimate above it changes.
+    getItemType: ({ ayah }) => (ayah < initialAyah ? 'earlier' : 'later'),
     onLoad: () => setIsLoaded(true),
     viewabilityConfig: VIEWABILITY_CONFIG,
     onViewableItemsChanged: ({ viewableItems }) =>
