@@ -2,8 +2,11 @@
 export function memoizeFunction<Key, Value>(calculateValue: (key: Key) => Value): (key: Key) => Value {
   const cache = new Map<Key, Value>();
   return (key) => {
-    const value = cache.get(key) ?? calculateValue(key);
-    cache.set(key, value);
+    let value = cache.get(key);
+    if (value === undefined) {
+      value = calculateValue(key);
+      cache.set(key, value);
+    }
     return value;
   };
 }

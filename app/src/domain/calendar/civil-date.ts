@@ -1,5 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { memoizeFunction } from '../cache/memoize';
+
 /** A Gregorian date without a time zone, as YYYY-MM-DD. String order is chronological order. */
 export type CivilDate = string;
 
@@ -21,13 +23,13 @@ export function fromDateParts({ year, month, day }: DateParts): CivilDate {
 }
 
 /** Returns the number of days from 1970-01-01 to `date`. */
-export function toEpochDay(date: CivilDate): number {
+export const toEpochDay = memoizeFunction((date: CivilDate): number => {
   const midnight = new Date(`${date}T00:00:00Z`);
   if (midnight.getUTCDate() !== Number(date.slice(8))) {
     throw new RangeError(`date must be a valid YYYY-MM-DD date, received "${date}"`);
   }
   return midnight.getTime() / millisecondsInDay;
-}
+});
 
 export function fromEpochDay(epochDay: number): CivilDate {
   const midnight = new Date(epochDay * millisecondsInDay);
