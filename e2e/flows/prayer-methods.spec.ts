@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 
-const PRAYERS = ['Fajr', 'Dhuhr', 'Asr', 'Maghrib', 'Isha'];
+const PRAYERS = ['Fajr', '(Dhuhr|Jumu‘ah)', 'Asr', 'Maghrib', 'Isha'];
 
 /** Each authority's times, as reproduced by MihrabHQ/mihrab-methods. */
 const OFFICIAL_DAYS = [
