@@ -107,10 +107,11 @@ describe('progress', () => {
   });
 
   it('counts one page after a double tap on "Mark as read"', async () => {
-    await renderWithPlan(0, { link: 'quran/1' });
+    const { services } = await renderWithPlan(0, { link: 'quran/1' });
 
-    for (const timeStamp of [1000, 1200])
-      await fireEvent.press(screen.getByText('Mark as read'), { timeStamp });
+    await fireEvent.press(screen.getByText('Mark as read'));
+    await runAndSettle(() => services.clock.advanceBy(200));
+    await fireEvent.press(screen.getByText('Mark as read'));
 
     expect(screen.getByText('20 pages left today')).toBeOnTheScreen();
   });

@@ -15,7 +15,7 @@ export interface TextRules {
 }
 
 /** Returns the English text for each key that a language needs, with a key for each of its plural forms. */
-export function expandPlurals(englishTexts: Texts, pluralCategories: string[]): Texts {
+function expandPlurals(englishTexts: Texts, pluralCategories: string[]): Texts {
   const entries = Object.entries(englishTexts).flatMap(([key, text]) => {
     if (key.endsWith('_one')) return [];
     return key.endsWith('_other')

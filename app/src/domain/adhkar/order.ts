@@ -1,10 +1,9 @@
+import { sortBy } from '../collections/sort-by';
+
 /** Sorts `items` by `orderedIds`. Items that it does not list follow, in their own order. */
 export function applyOrder<Item extends { id: string }>(items: Item[], orderedIds: string[] = []): Item[] {
   const indexById = new Map(orderedIds.map((id, index) => [id, index]));
-  return items
-    .map((item, index) => ({ item, sortKey: indexById.get(item.id) ?? orderedIds.length + index }))
-    .sort((first, second) => first.sortKey - second.sortKey)
-    .map(({ item }) => item);
+  return sortBy(items, ({ id }, index) => indexById.get(id) ?? orderedIds.length + index);
 }
 
 /** Returns `ids` with `movedId` at `toIndex`. */

@@ -1,5 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
+import { memoizeFunction } from '../cache/memoize';
+
 /**
  * Intl calls are slow, so the offset is sampled at this interval, and read exactly only between two samples that
  * differ. No zone changes its offset and changes it back within the interval.
@@ -41,15 +43,9 @@ export function createIntlResolver(timeZone: string): OffsetResolver | undefined
   const format = createZoneFormat(timeZone);
   if (format === undefined) return undefined;
 
-  const sampledOffsets = new Map<number, number>();
-  const getSampledOffset = (sampleIndex: number): number => {
-    let offset = sampledOffsets.get(sampleIndex);
-    if (offset === undefined) {
-      offset = readOffsetMinutes(format, sampleIndex * SAMPLE_INTERVAL_MS);
-      sampledOffsets.set(sampleIndex, offset);
-    }
-    return offset;
-  };
+  const getSampledOffset = memoizeFunction((sampleIndex: number) =>
+    readOffsetMinutes(format, sampleIndex * SAMPLE_INTERVAL_MS),
+  );
   return (timestamp) => {
     const sampleIndex = Math.floor(timestamp / SAMPLE_INTERVAL_MS);
     const offset = getSampledOffset(sampleIndex);

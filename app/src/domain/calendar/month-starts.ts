@@ -10,6 +10,7 @@ import {
 import { loadNationalCalendars } from '@remembrance/content/hijri/national-calendars';
 
 import { memoizeFunction } from '../cache/memoize';
+import { clampNumber } from '../math/clamp-number';
 
 /** Returns the epoch day on which the Hijri month `monthIndex` starts. */
 export type MonthStartResolver = (monthIndex: number) => number;
@@ -32,7 +33,7 @@ export function overrideMonthStarts(getBaseStart: MonthStartResolver, runs: Mont
 
   const clampAdjacentMonths = (monthIndex: number, direction: -1 | 1): void => {
     const dayCount = direction * (getStart(monthIndex + direction) - getStart(monthIndex));
-    const validDayCount = Math.min(Math.max(dayCount, MIN_MONTH_DAY_COUNT), MAX_MONTH_DAY_COUNT);
+    const validDayCount = clampNumber(dayCount, MIN_MONTH_DAY_COUNT, MAX_MONTH_DAY_COUNT);
     if (dayCount === validDayCount) return;
     overrides.set(monthIndex + direction, getStart(monthIndex) + direction * validDayCount);
     clampAdjacentMonths(monthIndex + direction, direction);

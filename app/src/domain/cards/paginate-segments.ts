@@ -1,3 +1,5 @@
+import { sumBy } from '../math/statistics';
+
 /** A phrase, a basmala or a verse with its own meaning. Either text can be empty. */
 export interface CardSegment {
   text: string;
@@ -17,7 +19,7 @@ const CLAUSE = /.+?(?:[,;.!?،؛؟۔।\u06d6-\u06d8\u06da]\s+|\n+|$)/gsu;
 const WORD = /\S{1,40}\s*/gu;
 
 export function getWeightedLength(segments: CardSegment[]): number {
-  return segments.reduce((sum, { text, meaning }) => sum + text.length + meaning.length * MEANING_WEIGHT, 0);
+  return sumBy(segments, ({ text, meaning }) => text.length + meaning.length * MEANING_WEIGHT);
 }
 
 /** Fills each group up to `maxLength`, in order. A longer item is a group of its own. */

@@ -1,6 +1,7 @@
 import { addCivilDays, type CivilDate } from '../calendar/civil-date';
 import { getRamadanCertainty } from '../calendar/day-certainty';
 import type { HijriCalendar } from '../calendar/hijri';
+import { sumBy } from '../math/statistics';
 import type { PrayerReference } from '../notifications/notification-request';
 import { PRAYER_NAMES } from '../prayer/prayer-times';
 import { isFasted, isPrayed, listRoutines, type JournalDay, type OptionalPrayer } from './journal-day';
@@ -43,7 +44,7 @@ export function countPrayed({ prayers }: JournalDay): number {
 /** Leaves out paused days. */
 export function calculateTotals(days: JournalDay[]): JournalTotals {
   const sumDays = (countDay: (day: JournalDay) => number): number =>
-    days.reduce((total, day) => total + (day.isPaused ? 0 : countDay(day)), 0);
+    sumBy(days, (day) => (day.isPaused ? 0 : countDay(day)));
   return {
     fastCount: sumDays(({ fast }) => Number(isFasted(fast))),
     prayedCount: sumDays(countPrayed),

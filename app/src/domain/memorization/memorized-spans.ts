@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { CivilDate } from '../calendar/civil-date';
+import { sumBy } from '../math/statistics';
 import { storedDateSchema } from '../storage/stored-date';
 
 /** Zero-based verse indexes in the whole Quran. `end` is exclusive. */
@@ -69,7 +70,7 @@ export function mergeSpans(localSpans: MemorizedSpan[], remoteSpans: MemorizedSp
 }
 
 export function countVerses(spans: VerseSpan[]): number {
-  return spans.reduce((total, { start, end }) => total + end - start, 0);
+  return sumBy(spans, ({ start, end }) => end - start);
 }
 
 export function containsSpan(spans: VerseSpan[], span: VerseSpan): boolean {

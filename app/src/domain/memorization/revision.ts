@@ -1,4 +1,5 @@
 import { addCivilDays, toEpochDay, type CivilDate } from '../calendar/civil-date';
+import { clampNumber } from '../math/clamp-number';
 import { clipSpans, spliceSpans, type MemorizedSpan, type VerseSpan } from './memorized-spans';
 
 export const RATINGS = ['hard', 'good', 'easy'] as const;
@@ -25,7 +26,7 @@ export interface RevisionContext extends RevisionBoundaries {
 
 export function suggestDailyPageCount(memorizedPageCount: number): number {
   const pageCount = Math.ceil(memorizedPageCount / SUGGESTED_CYCLE_DAY_COUNT);
-  return Math.max(SUGGESTED_PAGE_COUNT.min, Math.min(pageCount, SUGGESTED_PAGE_COUNT.max));
+  return clampNumber(pageCount, SUGGESTED_PAGE_COUNT.min, SUGGESTED_PAGE_COUNT.max);
 }
 
 /** Counts each page that has a verse of the span. */

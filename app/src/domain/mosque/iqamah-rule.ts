@@ -1,13 +1,13 @@
-import { minutesInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
+import { minuteOfDaySchema } from '../calendar/minute-of-day-schema';
 import { CONGREGATION_NAMES } from '../prayer/jumuah';
 
 export const MAX_IQAMAH_DELAY_MINUTES = 120;
 
 const iqamahRuleSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('delay'), minutes: z.int().min(0).max(MAX_IQAMAH_DELAY_MINUTES) }),
-  z.object({ kind: z.literal('fixed'), minuteOfDay: z.int().min(0).lt(minutesInDay) }),
+  z.object({ kind: z.literal('fixed'), minuteOfDay: minuteOfDaySchema }),
 ]);
 
 export const iqamahRulesSchema = z.partialRecord(z.enum(CONGREGATION_NAMES), iqamahRuleSchema.optional());

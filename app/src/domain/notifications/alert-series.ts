@@ -5,6 +5,7 @@ import type { NotificationContent } from './notification-request';
 import {
   listOccurrences,
   NEXT_OCCURRENCE_DAY_COUNT,
+  sortByTime,
   type Occurrence,
   type OccurrenceRange,
   type Recurrence,
@@ -28,10 +29,6 @@ export interface AlertOccurrence extends Occurrence {
 
 export function isUrgentSeries({ kind }: AlertSeries): boolean {
   return kind !== 'reminder';
-}
-
-export function sortByTime(occurrences: AlertOccurrence[]): AlertOccurrence[] {
-  return [...occurrences].sort((first, second) => first.time.getTime() - second.time.getTime());
 }
 
 export function listSeriesOccurrences(series: AlertSeries, range: OccurrenceRange): AlertOccurrence[] {

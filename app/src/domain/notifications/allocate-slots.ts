@@ -3,13 +3,12 @@ import { millisecondsInDay } from 'date-fns/constants';
 import {
   isUrgentSeries,
   listSeriesOccurrences,
-  sortByTime,
   type AlertOccurrence,
   type AlertSeries,
 } from './alert-series';
 import { getAudibleStart, splitByTriggerType, type MuteContext } from './mute';
 import type { RepeatingTrigger } from './notification-request';
-import { listRepeatingTriggers } from './recurrence';
+import { listRepeatingTriggers, sortByTime } from './recurrence';
 
 /** Two for the notices about the end of the schedule, and one for a test alert. */
 const RESERVED_SLOT_COUNT = 3;

@@ -1,6 +1,7 @@
 import { addSeconds } from 'date-fns/addSeconds';
 
 import { getCivilDate, getMinuteOfDay } from '../calendar/local-time';
+import { sortBy } from '../collections/sort-by';
 import { applyLedger, type AdhanLedger } from './adhan-ledger';
 import { isUrgentSeries, type AlertOccurrence, type AlertSeries } from './alert-series';
 import { allocateSlots, type SlotAllocation } from './allocate-slots';
@@ -112,9 +113,10 @@ export function planNotifications(input: PlanInput): NotificationPlan {
     ...listNoticeDrafts(scheduleEnd, input),
   ];
   return {
-    requests: drafts
-      .sort((first, second) => getSortTimestamp(first) - getSortTimestamp(second))
-      .map(({ key, ...request }) => ({ ...request, id: createNotificationId(key, request, input) })),
+    requests: sortBy(drafts, getSortTimestamp).map(({ key, ...request }) => ({
+      ...request,
+      id: createNotificationId(key, request, input),
+    })),
     occurrences: allocation.included,
     scheduledUntil: scheduleEnd.scheduledUntil,
     lastAdhanTime: scheduleEnd.lastAdhanTime,

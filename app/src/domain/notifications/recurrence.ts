@@ -2,6 +2,7 @@ import { daysInWeek, millisecondsInDay, minutesInDay } from 'date-fns/constants'
 
 import { addCivilDays, fromEpochDay, getWeekday, type CivilDate } from '../calendar/civil-date';
 import { getCivilDate, toInstant } from '../calendar/local-time';
+import { sortBy } from '../collections/sort-by';
 import type { RepeatingTrigger } from './notification-request';
 
 export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
@@ -35,6 +36,10 @@ export interface Occurrence {
   time: Date;
   /** The date that `time` belongs to. An Isha or a night alarm can be after that date's midnight. */
   date: CivilDate;
+}
+
+export function sortByTime<Item extends Occurrence>(occurrences: Item[]): Item[] {
+  return sortBy(occurrences, ({ time }) => time.getTime());
 }
 
 export interface OccurrenceRange {
@@ -86,9 +91,7 @@ export function listOccurrences(
     for (const time of listTimesOfDate(recurrence, date, deviceTimeZone).filter(isInRange))
       occurrencesByTimestamp.set(time.getTime(), { time, date });
   }
-  return [...occurrencesByTimestamp.values()]
-    .sort((first, second) => first.time.getTime() - second.time.getTime())
-    .slice(0, maxCount);
+  return sortByTime([...occurrencesByTimestamp.values()]).slice(0, maxCount);
 }
 
 /** Returns the first time in the 8 days after `now`, or null. */

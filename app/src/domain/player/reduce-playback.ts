@@ -1,5 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
+import { clampNumber } from '../math/clamp-number';
 import { isWithinRange } from '../recitation/verse-timings';
 import {
   chainTransition,
@@ -20,7 +21,7 @@ type TimedEvent = PlaybackEvent & { timestamp: number };
 
 /** A position outside the current step ends the sequence. */
 function seekPlayback(state: PlaybackState, requestedMs: number): Transition {
-  const positionMs = Math.max(0, Math.min(requestedMs, state.track?.durationMs ?? 0));
+  const positionMs = clampNumber(requestedMs, 0, state.track?.durationMs ?? 0);
   const range = getSequenceRange(state);
   const keepsSequence = range !== null && isWithinRange(range, positionMs);
   const transition = movePosition(state, positionMs);

@@ -1,6 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
 import { memoizeFunction } from '../cache/memoize';
+import { clampNumber } from '../math/clamp-number';
 import type { Estimator, EstimatorContext } from './estimator';
 import { getMarginMs } from './method-parameters';
 import { mapPrayerTimeNames, type PrayerTimeName, type TwilightName } from './prayer-times';
@@ -45,8 +46,8 @@ function getDayMinutes(context: EstimatorContext, epochDay: number): DayMinutes 
   const latestMaghrib = Math.min(dhuhr, solstice.dhuhr) + MAX_HALF_DAY_MINUTES;
   return {
     ...minutes,
-    sunrise: Math.min(Math.max(sunrise, earliestSunrise), dhuhr - MIN_HALF_DAY_MINUTES),
-    maghrib: Math.min(Math.max(maghrib, dhuhr + MIN_HALF_DAY_MINUTES), latestMaghrib),
+    sunrise: clampNumber(sunrise, earliestSunrise, dhuhr - MIN_HALF_DAY_MINUTES),
+    maghrib: clampNumber(maghrib, dhuhr + MIN_HALF_DAY_MINUTES, latestMaghrib),
   };
 }
 
@@ -94,7 +95,7 @@ function calculateTwilightMinute(
   epochDay: number,
   name: TwilightName,
 ): number {
-  const nearestSummerDay = Math.min(Math.max(epochDay, firstDay), lastDay);
+  const nearestSummerDay = clampNumber(epochDay, firstDay, lastDay);
   const estimate = estimateFromNight(getDayMinutes(context, nearestSummerDay), name, nightFraction);
   if (epochDay === nearestSummerDay) return estimate;
 

@@ -1,6 +1,8 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { addCivilDays, type CivilDate } from '../calendar/civil-date';
+import { clampNumber } from '../math/clamp-number';
+import { sumBy } from '../math/statistics';
 import { calculatePrayerTimes } from './calculate-prayer-times';
 import { getDefaultMethod, listRegionalMethods } from './country-methods';
 import {
@@ -92,13 +94,13 @@ function createCandidate(
   const offsets = mapPrayerTimeNames((name) => {
     if (name === 'sunrise') return baseSettings.offsets.sunrise;
     const offset = differenceInMinutes(targetTimes[name], baseTimes[name]);
-    return Math.max(-MAX_OFFSET_MINUTES, Math.min(MAX_OFFSET_MINUTES, offset));
+    return clampNumber(offset, -MAX_OFFSET_MINUTES, MAX_OFFSET_MINUTES);
   });
   const settings = { ...baseSettings, offsets };
   const times = calculatePrayerTimes(date, location, settings);
   return {
     settings,
-    totalOffsetMinutes: PRAYER_NAMES.reduce((total, name) => total + Math.abs(offsets[name]), 0),
+    totalOffsetMinutes: sumBy(PRAYER_NAMES, (name) => Math.abs(offsets[name])),
     delaysIftar: offsets.maghrib < MIN_PREFERRED_MAGHRIB_OFFSET,
     unmatchedNames: PRAYER_NAMES.filter((name) => differenceInMinutes(times[name], targetTimes[name]) !== 0),
   };

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { toDegrees, toRadians } from '../geometry/angles';
+import { clampNumber } from '../math/clamp-number';
 
 const J2000_TIMESTAMP = Date.UTC(2000, 0, 1, 12);
 const DAYS_IN_JULIAN_CENTURY = 36_525;
@@ -72,7 +73,7 @@ export function calculateHourAngleMs(latitude: number, declination: number, alti
   const cosine =
     (Math.sin(toRadians(altitude)) - Math.sin(latitudeRadians) * Math.sin(declinationRadians)) /
     (Math.cos(latitudeRadians) * Math.cos(declinationRadians));
-  return Math.acos(Math.max(-1, Math.min(1, cosine))) * MILLISECONDS_PER_RADIAN;
+  return Math.acos(clampNumber(cosine, -1, 1)) * MILLISECONDS_PER_RADIAN;
 }
 
 /** Returns the sun's altitude in degrees when a shadow exceeds its noon length by `shadowRatio` heights. */

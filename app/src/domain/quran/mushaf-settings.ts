@@ -1,6 +1,8 @@
 import { MUSHAF_IDS } from '@remembrance/content/types/mushaf';
 import { z } from 'zod';
 
+import { clampNumber } from '../math/clamp-number';
+
 /** Its pages are bundled, and its fonts download as they are needed. */
 export const DEFAULT_MUSHAF_ID = 'mushaf-madinah';
 
@@ -28,5 +30,5 @@ export interface PercentRange {
 
 /** Returns the step of `range` that is nearest to `percent` times `scale`. */
 export function scalePercent(percent: number, scale: number, { min, max, step }: PercentRange): number {
-  return Math.min(max, Math.max(min, Math.round((percent * scale) / step) * step));
+  return clampNumber(Math.round((percent * scale) / step) * step, min, max);
 }

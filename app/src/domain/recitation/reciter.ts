@@ -1,5 +1,7 @@
 import type { ManifestReciter } from '@remembrance/content/types/media';
 
+import { sumBy } from '../math/statistics';
+
 /** One surah by one reciter. */
 export interface RecordingReference {
   reciterId: string;
@@ -23,5 +25,5 @@ export function findRecording(reciter: Reciter | undefined, surah: number): Reco
 }
 
 export function sumByteCounts(items: { byteCount: number }[]): number {
-  return items.reduce((total, { byteCount }) => total + byteCount, 0);
+  return sumBy(items, ({ byteCount }) => byteCount);
 }

@@ -2,6 +2,7 @@ import { minutesInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { REMINDER_SOUND_IDS } from '../alerts/tones';
+import { minuteOfDaySchema } from '../calendar/minute-of-day-schema';
 import { PRAYER_TIME_NAMES } from '../prayer/prayer-times';
 
 export const MAX_USER_REMINDER_COUNT = 50;
@@ -16,10 +17,6 @@ export const ITEM_KINDS = ['category', 'dhikr', 'tasbih'] as const;
 export const PHRASE_KINDS = ['istighfar', 'salawat', 'glorification'] as const;
 const NIGHT_TIME_NAMES = ['lastThird', 'midnight'] as const;
 
-const minuteOfDaySchema = z
-  .int()
-  .min(0)
-  .max(minutesInDay - 1);
 /** Negative before the prayer. */
 const offsetMinutesSchema = z.int().min(-MAX_REMINDER_OFFSET_MINUTES).max(MAX_REMINDER_OFFSET_MINUTES);
 

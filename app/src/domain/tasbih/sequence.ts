@@ -1,3 +1,5 @@
+import { sumBy } from '../math/statistics';
+
 export const SEQUENCE_IDS = ['sequence-tahlil', 'sequence-takbir'] as const;
 
 export type SequenceId = (typeof SEQUENCE_IDS)[number];
@@ -32,7 +34,7 @@ export interface SequencePosition extends SequenceStep {
 /** Returns the step to which the tap after `tapCount` taps belongs. */
 export function locateNextTap(sequenceId: SequenceId, tapCount: number): SequencePosition {
   const steps = SEQUENCE_STEPS[sequenceId];
-  const roundLength = steps.reduce((sum, { target }) => sum + target, 0);
+  const roundLength = sumBy(steps, ({ target }) => target);
   let count = tapCount % roundLength;
   for (const [stepIndex, step] of steps.entries()) {
     if (count < step.target)

@@ -1,8 +1,9 @@
+import { sortBy } from '../collections/sort-by';
+import { calculateMedian } from '../math/statistics';
 import { listRegionalMethods } from '../prayer/country-methods';
 import { PRAYER_NAMES, type PrayerName } from '../prayer/prayer-times';
 import type { ColumnRole, ImportContext } from './import-types';
 import type { MatchedColumn } from './match-column';
-import { calculateMedian, sortBy } from './statistics';
 
 /** A start time is at most this far from the calculated one of the same convention. */
 const MAX_MARGIN_MINUTES = 12;

@@ -1,6 +1,7 @@
 import { normalizeSearchText } from '@remembrance/content/text/normalize';
 
 import { addCivilDays, FRIDAY, getWeekday, toDateParts, type CivilDate } from '../calendar/civil-date';
+import { calculateMean, calculateShare } from '../math/statistics';
 import { readDateTokens } from './date-words';
 import type { Table } from './find-table';
 import type { ImportContext } from './import-types';
@@ -8,7 +9,6 @@ import { listDates, listDayOffsets, listFirstDates, listWrittenDatings, type Dat
 import { isYear, listFridayIndexes, tokenizeColumns } from './read-date-columns';
 import type { ReferenceCalculator } from './reference-day';
 import { listOffsets, sampleRows } from './sample-rows';
-import { calculateMean, calculateShare } from './statistics';
 
 const RAMADAN_WORDS = /rama[dz]|رمضان|рама[дз]/;
 const MAX_DEVIATION_MINUTES = 30;

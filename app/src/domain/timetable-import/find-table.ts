@@ -1,9 +1,9 @@
 import { normalizeDigits } from '@remembrance/content/text/normalize';
 import { minutesInHour } from 'date-fns/constants';
 
+import { calculateMedian } from '../math/statistics';
 import { MAX_TIMETABLE_DAY_COUNT, TimetableImportError, type Grid } from './import-types';
 import { parseTimeCell } from './parse-time-cell';
-import { calculateMedian } from './statistics';
 
 const MAX_COLUMN_COUNT = 60;
 const MAX_HEADER_ROW_COUNT = 3;

@@ -9,6 +9,8 @@ import {
   type CivilDate,
 } from '../calendar/civil-date';
 import { createHijriCalendar, toHijriDate } from '../calendar/hijri';
+import { listPairs } from '../collections/list-pairs';
+import { calculateShare } from '../math/statistics';
 import type { ImportContext } from './import-types';
 import {
   listDateSeries,
@@ -16,7 +18,6 @@ import {
   type DateSeries,
   type TokenColumns,
 } from './read-date-columns';
-import { calculateShare, listPairs } from './statistics';
 
 /** A table without a month is taken for the previous month, this one or one of the next ten. */
 const MONTH_OFFSETS = Array.from({ length: 12 }, (_, index) => index - 1);

@@ -1,8 +1,9 @@
+import { sortBy } from '../collections/sort-by';
+import { calculateMean, calculateMedian, calculateShare } from '../math/statistics';
 import { PRAYER_TIME_NAMES, type PrayerTimeName } from '../prayer/prayer-times';
 import type { HeaderHints, HeaderLabel } from './header-hints';
 import { isInRange } from './reference-day';
 import { listTimes, type SampleRow, type SampleTime } from './sample-rows';
-import { calculateMean, calculateMedian, calculateShare, sortBy } from './statistics';
 
 /** Below a half, so that a year's table that ignores summer time still matches. */
 const MIN_IN_RANGE_SHARE = 0.35;

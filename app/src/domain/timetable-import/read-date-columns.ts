@@ -2,9 +2,10 @@ import { daysInWeek, monthsInYear } from 'date-fns/constants';
 
 import { memoizeFunction } from '../cache/memoize';
 import { fromEpochDay, toDateParts } from '../calendar/civil-date';
+import { listPairs } from '../collections/list-pairs';
+import { calculateShare } from '../math/statistics';
 import { readDateTokens, type DateTokens } from './date-words';
 import { fillMergedCells, type Table } from './find-table';
-import { calculateShare, listPairs } from './statistics';
 
 /** The share of rows that must follow a pattern, which allows for typing errors. */
 const MIN_SHARE = 0.8;

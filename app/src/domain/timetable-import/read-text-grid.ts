@@ -1,8 +1,8 @@
 import { parse } from 'papaparse';
 
+import { sortBy } from '../collections/sort-by';
 import { MAX_TIMETABLE_BYTES, TimetableImportError, type Grid } from './import-types';
 import { parseTimeCell } from './parse-time-cell';
-import { sortBy } from './statistics';
 
 const SAMPLE_CHARACTER_COUNT = 6000;
 /** Whitespace, except before the marker of a 12-hour time. */

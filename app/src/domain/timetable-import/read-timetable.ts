@@ -1,3 +1,4 @@
+import { calculateShare } from '../math/statistics';
 import { assignRoles } from './assign-roles';
 import { chooseDatings } from './choose-dates';
 import { findTable, type Table } from './find-table';
@@ -16,7 +17,6 @@ import { matchColumn, type MatchedColumn } from './match-column';
 import { readRows } from './read-rows';
 import { createReferenceCalculator, isInRange } from './reference-day';
 import { sampleRows } from './sample-rows';
-import { calculateShare } from './statistics';
 
 const SAMPLE_ROW_COUNT = 62;
 

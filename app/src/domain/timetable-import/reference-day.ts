@@ -3,11 +3,11 @@ import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 import { memoizeFunction } from '../cache/memoize';
 import { toEpochDay, type CivilDate } from '../calendar/civil-date';
 import { getUtcOffsetMinutes } from '../calendar/time-zone';
+import { sortBy } from '../collections/sort-by';
 import { createPrayerCalculator } from '../prayer/calculate-prayer-times';
 import { NO_OFFSETS, type PrayerSettings } from '../prayer/prayer-settings';
 import { mapPrayerTimeNames, type PrayerTimeName } from '../prayer/prayer-times';
 import type { ImportContext } from './import-types';
-import { sortBy } from './statistics';
 
 type DayMinutes = Record<PrayerTimeName, number>;
 

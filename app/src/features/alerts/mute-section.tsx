@@ -4,20 +4,16 @@ import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMe
 import { MoonIcon } from 'phosphor-react-native/src/icons/Moon';
 import { useState, type ReactNode } from 'react';
 
-import { addCivilDays, type CivilDate } from '../../domain/calendar/civil-date';
+import { addCivilDays } from '../../domain/calendar/civil-date';
 import { muteForHourAtom, muteUntilDateAtom } from '../../state/adhan/adhan-mute';
 import { useServices } from '../../state/core/services';
 import { todayAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
-import { DateTimeRow } from '../../ui/lists/date-time-row';
+import { DateRow } from '../../ui/lists/date-row';
 import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
 import { Sheet } from '../../ui/sheets/sheet';
-
-function toPickerValue(date: CivilDate): Date {
-  return new Date(`${date}T12:00:00Z`);
-}
 
 export function MuteSection(): ReactNode {
   const { t, formatDayAndMonth } = useLocale();
@@ -68,13 +64,12 @@ export function MuteSection(): ReactNode {
         }
       >
         <ListSection footer={t('adhan.mute.hint')}>
-          <DateTimeRow
-            mode="date"
+          <DateRow
             title={t('adhan.mute.resumeDate')}
-            value={toPickerValue(resumeDate)}
-            minimumValue={toPickerValue(tomorrow)}
+            date={resumeDate}
+            minimumDate={tomorrow}
             valueText={formatDayAndMonth(resumeDate)}
-            onChange={(value) => setPickedDate(value.toISOString().slice(0, 10))}
+            onChange={setPickedDate}
           />
         </ListSection>
       </Sheet>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { splitByDirection } from '../../domain/adhkar/text-direction';
+import { clampNumber } from '../../domain/math/clamp-number';
 import type { CardDescription } from '../../state/cards/describe-card';
 import { StarDivider } from '../../ui/ornaments/star-divider';
 import { ArabicText } from '../../ui/text/arabic-text';
@@ -93,7 +94,7 @@ export function ArtworkCardText({
 }: CardTextProps & Pick<TextProps, 'scaling'> & { scale: number }): ReactNode {
   const { text, citation } = description;
   const meaning = showsMeaning ? description.meaning : null;
-  const arabicScale = Math.min(MAX_ARABIC_SCALE, Math.max(1, Math.cbrt(SHORT_TEXT_LENGTH / text.length)));
+  const arabicScale = clampNumber(Math.cbrt(SHORT_TEXT_LENGTH / text.length), 1, MAX_ARABIC_SCALE);
   return (
     <View style={{ gap: TEXT_GAP * scale }}>
       <Wording description={description} color="onArtwork" scale={scale * arabicScale} scaling={scaling} />

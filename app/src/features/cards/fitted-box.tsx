@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
+import { clampNumber } from '../../domain/math/clamp-number';
+
 /** Bounds each reduction, because a step of one line can be far smaller or larger than its estimate. */
 const SHRINK_FACTOR_RANGE = { min: 0.8, max: 0.97 };
 
@@ -24,7 +26,7 @@ export function FittedBox({ width, height, maxScale, children }: FittedBoxProps)
     if (layout.height <= height) return;
     // The height of wrapped text grows with the square of its scale.
     const estimate = Math.sqrt(height / layout.height);
-    setScale(scale * Math.min(SHRINK_FACTOR_RANGE.max, Math.max(SHRINK_FACTOR_RANGE.min, estimate)));
+    setScale(scale * clampNumber(estimate, SHRINK_FACTOR_RANGE.min, SHRINK_FACTOR_RANGE.max));
   };
 
   return (

@@ -3,11 +3,12 @@ import { VERSE_COUNT } from '@remembrance/content/quran/quran-format';
 import type { VerseReference } from '@remembrance/content/types/quran';
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { useRef, type ReactNode } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { KhatmahProgress } from '../../domain/khatmah/khatmah-progress';
 import { useRootNavigation } from '../../routes/root-routes';
+import { useDoubleTapGuard } from '../../state/core/use-double-tap-guard';
 import { khatmahProgressAtom } from '../../state/khatmah/khatmah';
 import {
   countHeardPagesAtom,
@@ -44,7 +45,7 @@ function ActionButton({ page, progress, onMove }: ActionButtonProps): ReactNode 
   const navigation = useRootNavigation();
   const markPageRead = useSetAtom(markPageReadAtom);
   const countHeardPages = useSetAtom(countHeardPagesAtom);
-  const lastPressTimeMs = useRef(-Infinity);
+  const guardPress = useDoubleTapGuard(DOUBLE_TAP_TIMEOUT_MS);
   const { nextPage } = progress;
 
   const markAndAdvance = (): void => {
@@ -62,14 +63,9 @@ function ActionButton({ page, progress, onMove }: ActionButtonProps): ReactNode 
     return { label: t(isLastPage ? 'khatmah.finish' : 'khatmah.markPage'), runAction: markAndAdvance };
   };
   const { label, runAction } = getAction();
-  const handlePress = ({ timeStamp }: GestureResponderEvent): void => {
-    if (timeStamp - lastPressTimeMs.current < DOUBLE_TAP_TIMEOUT_MS) return;
-    lastPressTimeMs.current = timeStamp;
-    runAction();
-  };
 
   return (
-    <Touchable onPress={handlePress} style={useStyles().action}>
+    <Touchable onPress={() => guardPress(runAction)} style={useStyles().action}>
       <Text variant="caption" weight="medium" color="primary" scaling="limited" align="center">
         {label}
       </Text>

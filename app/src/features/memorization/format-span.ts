@@ -2,6 +2,7 @@ import { toVerseReference } from '@remembrance/content/quran/positions';
 import { getSurah } from '@remembrance/content/quran/surahs';
 import type { VerseReference } from '@remembrance/content/types/quran';
 
+import { clampNumber } from '../../domain/math/clamp-number';
 import type { VerseSpan } from '../../domain/memorization/memorized-spans';
 import type { Locale } from '../../i18n/locale';
 import { formatSurahTitle } from '../../state/recitation/format-surah-title';
@@ -28,5 +29,5 @@ export function formatSpan({ start, end }: VerseSpan, locale: Locale): string {
 /** Rounds so that only nothing is 0 and only the whole is 100. */
 export function toPercent(fraction: number): number {
   const percent = Number((fraction * 100).toFixed(4));
-  return percent === 0 || percent === 100 ? percent : Math.max(1, Math.min(Math.round(percent), 99));
+  return percent === 0 || percent === 100 ? percent : clampNumber(Math.round(percent), 1, 99);
 }

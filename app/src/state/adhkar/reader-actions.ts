@@ -2,6 +2,7 @@ import { millisecondsInSecond } from 'date-fns/constants';
 import { atom, type Getter } from 'jotai/vanilla';
 
 import { getLongPassage, type ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
+import { clampNumber } from '../../domain/math/clamp-number';
 import { servicesAtom } from '../core/services';
 import { DOUBLE_TAP_INTERVAL_MS } from '../core/use-double-tap-guard';
 import { recordRoutineAtom } from '../journal/record-activity';
@@ -22,7 +23,7 @@ function getReadingPauseMs(dhikr: ResolvedDhikr | null): number {
   const { min, max } = READING_PAUSE_RANGE_MS;
   if (dhikr === null || getLongPassage(dhikr) !== null) return min;
   const durationMs = estimateRepetitionSeconds(dhikr) * millisecondsInSecond * FAST_PACE_FACTOR;
-  return Math.min(max, Math.max(min, durationMs));
+  return clampNumber(durationMs, min, max);
 }
 
 const endPauseAtom = atom(null, (get, set, { pauseAtom }: ReaderSession) => {

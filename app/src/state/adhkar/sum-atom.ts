@@ -1,17 +1,18 @@
 import { atom, type Atom, type Getter } from 'jotai/vanilla';
 
+import { sumBy } from '../../domain/math/statistics';
+
 const BRANCH_COUNT = 6;
 
 type TermReader<Item> = (get: Getter, item: Item) => number;
 
 function createSumTree<Item>(items: Item[], readTerm: TermReader<Item>): Atom<number> {
-  if (items.length <= BRANCH_COUNT)
-    return atom((get) => items.reduce((sum, item) => sum + readTerm(get, item), 0));
+  if (items.length <= BRANCH_COUNT) return atom((get) => sumBy(items, (item) => readTerm(get, item)));
   const branchSize = Math.ceil(items.length / BRANCH_COUNT);
   const branchAtoms = Array.from({ length: BRANCH_COUNT }, (_, index) =>
     createSumTree(items.slice(index * branchSize, (index + 1) * branchSize), readTerm),
   );
-  return atom((get) => branchAtoms.reduce((sum, branchAtom) => sum + get(branchAtom), 0));
+  return atom((get) => sumBy(branchAtoms, (branchAtom) => get(branchAtom)));
 }
 
 /** Sums `readTerm` through a tree of atoms, so that a change to one term recomputes one path and not all. */

@@ -1,9 +1,9 @@
-import { minutesInDay } from 'date-fns/constants';
 import { atom, type Atom, type Getter } from 'jotai/vanilla';
 import { z } from 'zod';
 
 import { getWeekday } from '../../domain/calendar/civil-date';
 import { getCivilDate, getMinuteOfDay } from '../../domain/calendar/local-time';
+import { minuteOfDaySchema } from '../../domain/calendar/minute-of-day-schema';
 import type { AlertSeries } from '../../domain/notifications/alert-series';
 import { ALL_WEEKDAYS } from '../../domain/notifications/recurrence';
 import { deviceTimeZoneAtom, nowAtom } from '../core/device';
@@ -11,7 +11,7 @@ import { servicesAtom } from '../core/services';
 
 export const dailyReminderSchema = z.object({
   isEnabled: z.boolean(),
-  minuteOfDay: z.int().min(0).lt(minutesInDay),
+  minuteOfDay: minuteOfDaySchema,
 });
 
 export type DailyReminder = z.infer<typeof dailyReminderSchema>;

@@ -15,7 +15,7 @@ const pendingTimeAtom = atom((get) => {
 });
 
 /** The time of the pending "new daily content" notification, or null. */
-export const dailyContentNotificationTimeAtom = atom((get) => {
+const dailyContentNotificationTimeAtom = atom((get) => {
   const time = get(pendingTimeAtom);
   return time === null ? null : new Date(time);
 });

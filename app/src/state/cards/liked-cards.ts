@@ -3,6 +3,7 @@ import { atom } from 'jotai/vanilla';
 import { z } from 'zod';
 
 import { cardSchema, getCardId } from '../../domain/cards/card';
+import { sortBy } from '../../domain/collections/sort-by';
 import { servicesAtom } from '../core/services';
 import { localeAtom } from '../settings/locale';
 import { createDeleteAction } from '../storage/deleted-records';
@@ -20,12 +21,10 @@ export const likedCards = createStoredCollection({
 });
 
 /** Newest first. */
-export const likedCardListAtom = atom((get) =>
-  get(likedCards.recordsAtom)
-    .filter(({ card }) => hasCardContent(card))
-    .sort((first, second) => Date.parse(second.likedAt) - Date.parse(first.likedAt))
-    .map(({ card }) => card),
-);
+export const likedCardListAtom = atom((get) => {
+  const records = get(likedCards.recordsAtom).filter(({ card }) => hasCardContent(card));
+  return sortBy(records, ({ likedAt }) => -Date.parse(likedAt)).map(({ card }) => card);
+});
 
 const deleteLikeAtom = createDeleteAction(likedCards, (get, { card }) => {
   const locale = get(localeAtom);

@@ -14,6 +14,7 @@ import {
   type PrayerBalance,
 } from '../../domain/journal/make-up';
 import { decodeDay } from '../../domain/journal/month-record';
+import { sumBy } from '../../domain/math/statistics';
 import { PRAYER_NAMES, type PrayerName } from '../../domain/prayer/prayer-times';
 import { hijriCalendarAtom } from '../calendar/hijri-calendar';
 import { createAtomFamily } from '../core/atom-family';
@@ -65,7 +66,7 @@ export const getOwedPrayerCountAtom = createAtomFamily((prayer: PrayerName) =>
 );
 
 export const owedPrayerTotalAtom = atom((get) =>
-  PRAYER_NAMES.reduce((total, prayer) => total + get(getOwedPrayerCountAtom(prayer)), 0),
+  sumBy(PRAYER_NAMES, (prayer) => get(getOwedPrayerCountAtom(prayer))),
 );
 
 const updatePrayerBalanceAtom = atom(null, (_get, set, prayer: PrayerName, changes: Partial<PrayerBalance>) =>

@@ -2,6 +2,7 @@ import { atom, type Getter, type WritableAtom } from 'jotai/vanilla';
 import { z } from 'zod';
 
 import { isPastRetention } from '../../domain/backup/retention';
+import { sortBy } from '../../domain/collections/sort-by';
 import { decodeStoredValue, encodeStoredValue, exceedsRecordLimit } from '../../domain/storage/stored-format';
 import { hashText } from '../../domain/text/hash-text';
 import { servicesAtom } from '../core/services';
@@ -40,11 +41,12 @@ function listCollectionIds(get: Getter, collectionKey: string): string[] {
 }
 
 /** Newest first, without the records whose ID is in use again. */
-export const deletedRecordListAtom = atom((get) =>
-  get(deletedRecords.recordsAtom)
-    .filter(({ collectionKey, id }) => !listCollectionIds(get, collectionKey).includes(id))
-    .sort((first, second) => Date.parse(second.deletedAt) - Date.parse(first.deletedAt)),
-);
+export const deletedRecordListAtom = atom((get) => {
+  const records = get(deletedRecords.recordsAtom).filter(
+    ({ collectionKey, id }) => !listCollectionIds(get, collectionKey).includes(id),
+  );
+  return sortBy(records, ({ deletedAt }) => -Date.parse(deletedAt));
+});
 
 const eraseDeletedRecordAtom = atom(null, (_get, set, deletedRecord: DeletedRecord) =>
   set(deletedRecords.getRecordAtom(getDeletionId(deletedRecord)), undefined),

@@ -1,5 +1,7 @@
 import { useRef } from 'react';
 
+import { sumBy } from '../../../domain/math/statistics';
+
 export const ROW_GAP = 8;
 
 interface InitialRowHandlers {
@@ -17,7 +19,7 @@ export function useInitialRow(rowIndex: number, scrollToOffset: (y: number) => v
 
   const scrollIfMeasured = (): void => {
     const { rowHeights, contentHeight, hasScrolled } = layoutRef.current;
-    const offset = [...rowHeights.values()].reduce((sum, height) => sum + height + ROW_GAP, 0);
+    const offset = sumBy([...rowHeights.values()], (height) => height + ROW_GAP);
     if (hasScrolled || rowHeights.size < rowIndex || contentHeight <= offset) return;
     layoutRef.current.hasScrolled = true;
     scrollToOffset(offset);

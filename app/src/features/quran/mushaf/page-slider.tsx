@@ -4,6 +4,7 @@ import { useAtomValue } from 'jotai/react';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { clampNumber } from '../../../domain/math/clamp-number';
 import type { ReaderViewProps } from '../../../domain/quran/reader-view';
 import { paginationAtom } from '../../../state/quran/loaded-mushaf';
 import { useLocale } from '../../../state/settings/locale';
@@ -25,7 +26,7 @@ export function PageSlider({ position, onMove }: Pick<ReaderViewProps, 'position
   const firstVerse = getPageStart(page, pagination);
   const juzAndPage = useJuzAndPage(firstVerse);
   const openPage = (targetPage: number): void =>
-    onMove(getPageStart(Math.min(pageCount, Math.max(1, targetPage)), pagination), 'jump');
+    onMove(getPageStart(clampNumber(targetPage, 1, pageCount), pagination), 'jump');
   return (
     <View style={styles.container}>
       <Slider
