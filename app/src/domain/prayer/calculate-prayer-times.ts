@@ -108,7 +108,6 @@ export function createPrayerCalculator(
     const estimatedTimeNames = methodTimes.estimatedTimeNames.filter((name) => !isImported(name));
     const suhoorEnd = imported?.start.fajr ?? Math.min(epochMinutes.fajr, starts.fajr);
     return {
-      ...mapPrayerTimeNames((name) => toDate(starts[name])),
       date,
       isRamadan: methodTimes.isRamadan,
       mayBeRamadan: getCertainty(date) !== 'no',
@@ -122,6 +121,7 @@ export function createPrayerCalculator(
       isEstimated: estimatedTimeNames.length > 0,
       importedTimeNames: PRAYER_TIME_NAMES.filter(isImported),
       iqamah: mosque ? getIqamahTimes(sources, getSources(epochDay + 1), mosque.iqamahRules, timeZone) : {},
+      ...mapPrayerTimeNames((name) => toDate(starts[name])),
     };
   });
 
