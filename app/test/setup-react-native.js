@@ -24,10 +24,11 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
 
 require('@shopify/flash-list/jestSetup');
 
-// The tab view sets its state from a 32 ms timer after it mounts, which no test can wrap in act().
+// These set their state from a timer after they mount, which no test can wrap in act().
+const TIMER_COMPONENT_NAMES = ['BottomTabView', 'DoubleTapGuard'];
 const logError = console.error;
 console.error = (message, ...values) => {
-  if (!(values[0] === 'BottomTabView' && message.includes('act(...)'))) logError(message, ...values);
+  if (!(TIMER_COMPONENT_NAMES.includes(values[0]) && message.includes('act(...)'))) logError(message, ...values);
 };
 
 // react-native-sortables 1.10 passes dependency arrays for the web. Reanimated 4.7 ignores them and warns.

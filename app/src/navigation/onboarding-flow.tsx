@@ -9,9 +9,8 @@ import { TimesStep } from '../features/onboarding/times-step';
 import { locationAtom } from '../state/location/location';
 import { completeOnboardingStepAtom } from '../state/settings/onboarding';
 import type { OnboardingStep } from '../state/settings/settings';
-import { DoubleTapGuard } from '../ui/screen/double-tap-guard';
 
-function CurrentStep({ step }: { step: OnboardingStep }): ReactNode {
+export function OnboardingFlow({ step }: { step: OnboardingStep }): ReactNode {
   const location = useAtomValue(locationAtom);
   const completeStep = useSetAtom(completeOnboardingStepAtom);
   if (step === 'language') return <LanguageStep onComplete={() => completeStep(step)} />;
@@ -28,14 +27,5 @@ function CurrentStep({ step }: { step: OnboardingStep }): ReactNode {
     <StepScreen step="location">
       <LocationStep onComplete={() => completeStep('location')} />
     </StepScreen>
-  );
-}
-
-export function OnboardingFlow({ step }: { step: OnboardingStep }): ReactNode {
-  return (
-    <>
-      <CurrentStep step={step} />
-      <DoubleTapGuard key={step} />
-    </>
   );
 }

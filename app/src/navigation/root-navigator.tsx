@@ -16,6 +16,7 @@ import { useTheme } from '../ui/theme';
 import { LINKING } from './linking';
 import { OnboardingFlow } from './onboarding-flow';
 import { PickerProvider } from './picker-provider';
+import { ScreenChangeGuard } from './screen-change-guard';
 import { STACK_SCREENS } from './stack-screens';
 import { TabNavigator } from './tab-navigator';
 import { useNotificationLinks } from './use-notification-links';
@@ -77,7 +78,7 @@ export function RootNavigator({ startsAtHome, onReady }: RootNavigatorProps): Re
         <Stack.Navigator
           screenOptions={{ headerShown: false, orientation: getDefaultOrientation() }}
           layout={({ state, children }) => (
-            <AdhanDock routeName={state.routes[state.index]?.name}>{children}</AdhanDock>
+            <AdhanDock routeName={state.routes[state.index]?.name}>{children}<ScreenChangeGuard routeKey={state.routes[state.index]?.key} /></AdhanDock>
           )}
         >
           <Stack.Screen name="Tabs" component={TabsRoute} />

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../controls/icon-button';
 import { CONTENT_COLUMN_STYLE } from '../screen/content-width';
+import { DoubleTapGuard } from '../screen/double-tap-guard';
 import { Text } from '../text/text';
 import { createStylesHook, useTheme } from '../theme';
 import { BORDER_WIDTH, GAP, SCREEN_MARGIN, SHEET_RADIUS } from '../tokens/layout';
@@ -84,6 +85,7 @@ function SheetPanel({
         </ScrollView>
         {footer !== undefined && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
+      <DoubleTapGuard />
     </KeyboardAvoidingView>
   );
 }
