@@ -6,7 +6,7 @@ import { ProgressRing } from '../../ui/feedback/progress-ring';
 import { Text } from '../../ui/text/text';
 
 const VARIANTS = {
-  row: { ring: { size: 46 }, text: { variant: 'label', weight: 'medium', color: 'primary' } },
+  row: { ring: { size: 44 }, text: { variant: 'label', weight: 'medium', color: 'primary' } },
   artwork: {
     ring: { size: 132, strokeWidth: 7, color: 'onArtworkAccent', trackColor: 'artworkOverlay' },
     text: { variant: 'title', weight: 'regular', color: 'onArtwork' },

@@ -10,8 +10,6 @@ import { DailyCardSection } from '../../features/cards/daily-card-section';
 import { HomeScreen } from '../../features/home/home-screen';
 import { HomeTiles } from '../../features/home/home-tiles';
 import { HomeAfterPrayerOffer } from '../../features/journal/after-prayer-offer';
-import { JournalHomeCard } from '../../features/journal/journal-home-card';
-import { KhatmahHomeCard } from '../../features/khatmah/khatmah-home-card';
 import { MethodOfferCard } from '../../features/prayer/method-offer-card';
 import { MethodUpgradeCard } from '../../features/prayer/method-upgrade-card';
 import { StalePositionBanner } from '../../features/prayer/stale-position-banner';
@@ -21,6 +19,7 @@ import { OccasionSection } from '../../features/ramadan/occasion-section';
 import { hasLoggedAtom } from '../../state/journal/journal-settings';
 import { isLoggingOfferedAtom } from '../../state/journal/prayer-log';
 import { IsolatedSections } from '../error-boundary';
+import { DailyPracticeCard } from './daily-practice-card';
 import { renderLogButton } from './journal-slots';
 
 export function HomeTab(): ReactNode {
@@ -40,11 +39,10 @@ export function HomeTab(): ReactNode {
         <SightingPrompt />
         <OccasionSection />
         <SuggestedAdhkarCard />
-        {hasLogged && <JournalHomeCard />}
+        <DailyPracticeCard position="aboveShortcuts" />
         <QuranShortcuts />
         <HomeTiles />
-        <KhatmahHomeCard />
-        {!hasLogged && <JournalHomeCard />}
+        <DailyPracticeCard position="belowShortcuts" />
         <DailyCardSection />
       </IsolatedSections>
     </HomeScreen>

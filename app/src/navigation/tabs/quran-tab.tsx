@@ -1,22 +1,23 @@
 import type { ReactNode } from 'react';
 
-import { KhatmahCard } from '../../features/khatmah/khatmah-card';
-import { MemorizationCard } from '../../features/memorization/memorization-card';
+import { KhatmahRow } from '../../features/khatmah/khatmah-row';
+import { MemorizationRow } from '../../features/memorization/memorization-row';
 import { QuranScreen } from '../../features/quran/quran-screen';
+import { ListSection } from '../../ui/lists/list-section';
 import { ErrorBoundary } from '../error-boundary';
 
 export function QuranTab(): ReactNode {
   return (
     <QuranScreen
       planCards={
-        <>
+        <ListSection>
           <ErrorBoundary>
-            <KhatmahCard />
+            <KhatmahRow />
           </ErrorBoundary>
           <ErrorBoundary>
-            <MemorizationCard />
+            <MemorizationRow />
           </ErrorBoundary>
-        </>
+        </ListSection>
       }
     />
   );

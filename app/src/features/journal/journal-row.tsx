@@ -4,16 +4,13 @@ import type { ReactNode } from 'react';
 
 import { useRootNavigation } from '../../routes/root-routes';
 import { isJournalPausedAtom } from '../../state/journal/journal-pause';
-import { hasLoggedAtom, isJournalEnabledAtom } from '../../state/journal/journal-settings';
-import { todayFastKindAtom } from '../../state/journal/planned-fasts';
 import { weekCountsAtom } from '../../state/journal/prayer-log';
 import { recentRamadanAtom } from '../../state/journal/ramadan-totals';
 import { useLocale } from '../../state/settings/locale';
 import { ListRow } from '../../ui/lists/list-row';
-import { ListSection } from '../../ui/lists/list-section';
-import { TodayFastRow } from './today-fast-row';
 
-function JournalRow(): ReactNode {
+/** The entry point on Home. */
+export function JournalRow(): ReactNode {
   const { t } = useLocale();
   const { navigate } = useRootNavigation();
   const isPaused = useAtomValue(isJournalPausedAtom);
@@ -33,18 +30,5 @@ function JournalRow(): ReactNode {
       subtitle={formatSubtitle()}
       onPress={() => navigate('Journal')}
     />
-  );
-}
-
-export function JournalHomeCard(): ReactNode {
-  const isEnabled = useAtomValue(isJournalEnabledAtom);
-  const hasLogged = useAtomValue(hasLoggedAtom);
-  const fastKind = useAtomValue(todayFastKindAtom);
-  if (!isEnabled) return null;
-  return (
-    <ListSection>
-      {hasLogged && fastKind && <TodayFastRow kind={fastKind} />}
-      <JournalRow />
-    </ListSection>
   );
 }

@@ -7,7 +7,6 @@ import { hasMemorizedAtom } from '../../state/memorization/memorized';
 import { hasRevisedTodayAtom, todayRevisionAtom } from '../../state/memorization/revision';
 import { useLocale } from '../../state/settings/locale';
 import { ListRow } from '../../ui/lists/list-row';
-import { ListSection } from '../../ui/lists/list-section';
 import { formatSpan } from './format-span';
 
 function useStatusText(): string {
@@ -22,17 +21,15 @@ function useStatusText(): string {
 }
 
 /** The entry point on the Quran tab. */
-export function MemorizationCard(): ReactNode {
+export function MemorizationRow(): ReactNode {
   const { t } = useLocale();
   const { navigate } = useRootNavigation();
   return (
-    <ListSection>
       <ListRow
         icon={SealCheckIcon}
         title={t('memorization.title')}
         subtitle={useStatusText()}
         onPress={() => navigate('Memorization')}
       />
-    </ListSection>
   );
 }

@@ -3,6 +3,7 @@ import { useAtomValue } from 'jotai/react';
 import { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useRootNavigation } from '../../routes/root-routes';
 import { khatmahProgressAtom } from '../../state/khatmah/khatmah';
@@ -10,15 +11,13 @@ import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Touchable } from '../../ui/controls/touchable';
 import { ListRow } from '../../ui/lists/list-row';
-import { ListSection } from '../../ui/lists/list-section';
 import { ROW_STYLE, RowContent } from '../../ui/lists/row-content';
-import { Card } from '../../ui/surfaces/card';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { formatTodayStatus } from './format-khatmah';
 import { KhatmahRing } from './khatmah-ring';
 
 /** The plan's progress with a button to continue, or an invitation to start a plan. */
-export function KhatmahCard(): ReactNode {
+export function KhatmahRow(): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const { hasLargeText } = useTheme();
@@ -29,14 +28,12 @@ export function KhatmahCard(): ReactNode {
 
   if (progress === null) {
     return (
-      <ListSection>
         <ListRow
           icon={CalendarCheckIcon}
           title={t('khatmah.title')}
           subtitle={t('khatmah.invitation')}
           onPress={openPlan}
         />
-      </ListSection>
     );
   }
   const { isComplete, nextPage, readVerseCount } = progress;
@@ -45,7 +42,7 @@ export function KhatmahCard(): ReactNode {
     ...(progress.offeredEndDate === null ? [] : [t('khatmah.extensionTitle')]),
   ]);
   return (
-    <Card style={styles.card}>
+    <View style={styles.row}>
       <Touchable onPress={openPlan} style={styles.summary}>
         {!hasLargeText && <KhatmahRing variant="row" progress={progress} />}
         <RowContent
@@ -64,12 +61,13 @@ export function KhatmahCard(): ReactNode {
           style={styles.continueButton}
         />
       )}
-    </Card>
+    </View>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 3, paddingHorizontal: 14 },
-  summary: { ...ROW_STYLE, flex: 1 },
+const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  // The ring is wider than an IconBadge, so the margin and gap align the title with those of other rows.
+  summary: { ...ROW_STYLE, flex: 1, gap: 8, marginStart: hasLargeText ? 0 : -4 },
   continueButton: { backgroundColor: colors.primaryContainer },
 }));
