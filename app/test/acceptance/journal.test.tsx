@@ -12,6 +12,7 @@ import { setLocationAtom } from '../../src/state/location/location';
 import { getCityLocation } from '../create-test-alerts';
 import { createAnnouncement } from '../create-test-calendar';
 import { ALL_ON_TIME, TODAY } from '../create-test-journal';
+import { pressRapidly } from '../press-rapidly';
 import { enterText, pressButton, pressByRole, relaunchApp, renderApp, runAndSettle } from '../render-app';
 import { restoreOnNewPhone } from '../restore-on-new-phone';
 
@@ -253,6 +254,15 @@ it('counts down a starting balance of prayers that is typed in Arabic-Indic digi
   await pressButton('Save');
 
   await pressButton('Made up one Fajr');
+
+  expect(screen.getByText('To make up: 39')).toBeOnTheScreen();
+});
+
+it('logs one made-up prayer for a double tap', async () => {
+  const journalPrayerBalances = { fajr: { startingCount: 40, madeUpCount: 0 } };
+  await renderJournal({ link: 'journal/make-up/prayers', storedValues: { journalPrayerBalances } });
+
+  await pressRapidly(screen.getByRole('button', { name: 'Made up one Fajr' }), 2);
 
   expect(screen.getByText('To make up: 39')).toBeOnTheScreen();
 });

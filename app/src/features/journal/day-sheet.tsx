@@ -9,7 +9,7 @@ import type { CivilDate } from '../../domain/calendar/civil-date';
 import { toHijriDate } from '../../domain/calendar/hijri';
 import { isOptionalPrayerOffered } from '../../domain/journal/day-counts';
 import { listFastChoices } from '../../domain/journal/fast-rules';
-import { FAST_STATUSES, setActivity, type JournalDay } from '../../domain/journal/journal-day';
+import { FAST_STATUSES, PRAYER_STATUSES, setActivity, type JournalDay } from '../../domain/journal/journal-day';
 import { PRAYER_NAMES } from '../../domain/prayer/prayer-times';
 import { hijriCalendarAtom } from '../../state/calendar/hijri-calendar';
 import { getJournalDayAtom } from '../../state/journal/journal-days';
@@ -25,6 +25,7 @@ import { SwitchRow } from '../../ui/lists/switch-row';
 import { Sheet, type SheetProps } from '../../ui/sheets/sheet';
 import { formatQuranFacts, formatRoutineFacts } from './format-journal';
 import { PrayerStatusRow } from './prayer-status-row';
+import { StatusLegend } from './status-legend';
 
 /** The optional prayers and the fast. */
 function DayChips({ day }: { day: JournalDay }): ReactNode {
@@ -101,6 +102,7 @@ export function DaySheet({
           <PrayerStatusRow key={prayer} date={date} prayer={prayer} />
         ))}
       </ListSection>
+      <StatusLegend statuses={PRAYER_STATUSES} />
       <DayChips day={day} />
       <RecordedSection day={day} />
       <ListSection>

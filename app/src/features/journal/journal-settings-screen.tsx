@@ -1,5 +1,8 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
+import { MoonStarsIcon } from 'phosphor-react-native/src/icons/MoonStars';
+import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
 import { NotebookIcon } from 'phosphor-react-native/src/icons/Notebook';
+import { SunIcon } from 'phosphor-react-native/src/icons/Sun';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState, type ReactNode } from 'react';
 
@@ -14,6 +17,8 @@ import { SwitchRow } from '../../ui/lists/switch-row';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { ConfirmSheet } from '../../ui/sheets/confirm-sheet';
+
+const OPTIONAL_PRAYER_ICONS = { sunnah: SunIcon, witr: MoonStarsIcon, tarawih: MosqueIcon };
 
 export function JournalSettingsScreen(): ReactNode {
   const { t } = useLocale();
@@ -40,6 +45,7 @@ export function JournalSettingsScreen(): ReactNode {
             {OPTIONAL_PRAYERS.map((prayer) => (
               <SwitchRow
                 key={prayer}
+ icon={OPTIONAL_PRAYER_ICONS[prayer]}
                 title={t(`journal.optionalPrayers.${prayer}`)}
                 subtitle={t(`journal.settings.optionalHints.${prayer}`)}
                 value={optionalPrayers.includes(prayer)}

@@ -1,24 +1,46 @@
+import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../state/settings/locale';
+import type { IconComponent } from '../../ui/icons/icon';
+import { StarFrame } from '../../ui/ornaments/star-frame';
 import { HighlightCard } from '../../ui/surfaces/highlight-card';
 import { Text } from '../../ui/text/text';
+import { useTheme } from '../../ui/theme';
+import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 
-export function MakeUpTotal({ count, note }: { count: number; note?: string }): ReactNode {
+interface MakeUpTotalProps {
+  count: number;
+  /** Replaced by a check mark when `count` is 0. */
+  icon: IconComponent;
+  note?: string;
+}
+
+export function MakeUpTotal({ count, icon, note }: MakeUpTotalProps): ReactNode {
   const { t, formatNumber } = useLocale();
+  const { hasLargeText } = useTheme();
   return (
-    <HighlightCard accessible>
-      <Text variant="display" scale={0.8} color="onArtworkAccent" align="center">
-        {formatNumber(count)}
-      </Text>
-      <Text variant="headline" color="onArtwork" align="center">
-        {t('journal.makeUp.total')}
-      </Text>
-      {note !== undefined && (
-        <Text variant="caption" color="onArtworkSecondary" align="center">
-          {note}
+    <HighlightCard accessible style={styles.card}>
+      <View style={styles.texts}>
+        <Text variant="caption" color="onArtworkAccent">
+          {t('journal.makeUp.total')}
         </Text>
-      )}
+        <Text variant="display" scale={0.8} color="onArtwork">
+          {formatNumber(count)}
+        </Text>
+        {note !== undefined && (
+          <Text variant="caption" color="onArtworkSecondary">
+            {note}
+          </Text>
+        )}
+      </View>
+      {!hasLargeText && <StarFrame icon={count > 0 ? icon : SealCheckIcon} size={92} />}
     </HighlightCard>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: GAP, paddingHorizontal: SCREEN_MARGIN },
+  texts: { flex: 1 },
+});

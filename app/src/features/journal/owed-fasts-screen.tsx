@@ -1,6 +1,7 @@
 import { useAtom, useAtomValue } from 'jotai/react';
 import { CalendarPlusIcon } from 'phosphor-react-native/src/icons/CalendarPlus';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
+import { MoonIcon } from 'phosphor-react-native/src/icons/Moon';
 import { useState, type ReactNode } from 'react';
 
 import { listFastChoices } from '../../domain/journal/fast-rules';
@@ -30,7 +31,7 @@ export function OwedFastsScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={t('journal.makeUp.fasts')} />
       <JournalGate>
-        <MakeUpTotal count={useAtomValue(owedFastCountAtom)} note={useRamadanCountdown()} />
+        <MakeUpTotal icon={MoonIcon} count={useAtomValue(owedFastCountAtom)} note={useRamadanCountdown()} />
         <ListSection footer={t('journal.makeUp.fastsFooter')}>
           {todayChoices.includes('makeUp') && <TodayFastRow kind="makeUp" />}
           <ListRow

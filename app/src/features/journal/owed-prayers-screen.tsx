@@ -1,9 +1,11 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { useState, type ReactNode } from 'react';
 
 import { MAX_STARTING_PRAYER_COUNT } from '../../domain/journal/make-up';
 import { PRAYER_NAMES, type PrayerName } from '../../domain/prayer/prayer-times';
+import { useDoubleTapGuard } from '../../state/core/use-double-tap-guard';
 import {
   getOwedPrayerCountAtom,
   makeUpPrayerAtom,
@@ -28,6 +30,7 @@ function OwedPrayerRow({ prayer, onPress }: { prayer: PrayerName; onPress: () =>
   const { colors } = useTheme();
   const total = useAtomValue(getOwedPrayerCountAtom(prayer));
   const makeUpPrayer = useSetAtom(makeUpPrayerAtom);
+  const guardPress = useDoubleTapGuard();
   const title = formatSalahName(prayer, t);
   return (
     <ListRow
@@ -40,11 +43,11 @@ function OwedPrayerRow({ prayer, onPress }: { prayer: PrayerName; onPress: () =>
           icon={CheckIcon}
           size={20}
           weight="bold"
-          color="primary"
+          color={total > 0 ? 'onPrimary' : 'outline'}
           label={t('journal.makeUp.logOne', { prayer: title })}
           isDisabled={total === 0}
-          onPress={() => makeUpPrayer(prayer)}
-          style={{ backgroundColor: colors.primaryContainer }}
+          onPress={() => guardPress(() => makeUpPrayer(prayer))}
+          style={total > 0 && { backgroundColor: colors.primary }}
         />
       }
     />
@@ -63,7 +66,7 @@ export function OwedPrayersScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={t('journal.makeUp.prayers')} />
       <JournalGate>
-        <MakeUpTotal count={total} />
+        <MakeUpTotal icon={ClockCounterClockwiseIcon} count={total} />
         <ListSection footer={t('journal.makeUp.prayersFooter')}>
           {PRAYER_NAMES.map((prayer) => (
             <OwedPrayerRow

@@ -1,41 +1,21 @@
 import { daysInWeek } from 'date-fns/constants';
 import { useAtomValue } from 'jotai/react';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { addCivilDays } from '../../domain/calendar/civil-date';
-import { PRAYER_STATUSES, type JournalDay } from '../../domain/journal/journal-day';
+import { PRAYER_STATUSES } from '../../domain/journal/journal-day';
 import { currentWeekAtom, getJournalDaysAtom } from '../../state/journal/journal-days';
 import { useLocale } from '../../state/settings/locale';
 import { PeriodSwitcher } from '../../ui/controls/period-switcher';
 import { Card } from '../../ui/surfaces/card';
-import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { formatDateRange } from './format-journal';
-import { PrayerMark } from './prayer-mark';
+import { StatusLegend } from './status-legend';
 import { WeekGrid, type WeekViewProps } from './week-grid';
 import { WeekList } from './week-list';
 
 const MIN_GRID_WINDOW_WIDTH = 350;
-
-/** Explains "missed" only if one of `days` has it. */
-function StatusLegend({ days }: { days: JournalDay[] }): ReactNode {
-  const { t } = useLocale();
-  const styles = useStyles();
-  const hasMissed = days.some(({ prayers }) => Object.values(prayers).includes('missed'));
-  return (
-    <View aria-hidden style={styles.legend}>
-      {PRAYER_STATUSES.filter((status) => status !== 'missed' || hasMissed).map((status) => (
-        <View key={status} style={styles.legendItem}>
-          <PrayerMark kind={status} size={17} />
-          <Text variant="label" color="textSecondary">
-            {t(`journal.statuses.${status}`)}
-          </Text>
-        </View>
-      ))}
-    </View>
-  );
-}
 
 export function WeekCard({ onSelectDate }: Pick<WeekViewProps, 'onSelectDate'>): ReactNode {
   const locale = useLocale();
@@ -47,6 +27,7 @@ export function WeekCard({ onSelectDate }: Pick<WeekViewProps, 'onSelectDate'>):
   const [weekOffset, setWeekOffset] = useState(0);
   const week = { ...currentWeek, startDate: addCivilDays(currentWeek.startDate, weekOffset * daysInWeek) };
   const days = useAtomValue(getJournalDaysAtom(week));
+  const hasMissed = days.some(({ prayers }) => Object.values(prayers).includes('missed'));
   const WeekView = isList ? WeekList : WeekGrid;
   return (
     <>
@@ -61,13 +42,11 @@ export function WeekCard({ onSelectDate }: Pick<WeekViewProps, 'onSelectDate'>):
         />
         <WeekView days={days} onSelectDate={onSelectDate} />
       </Card>
-      {!isList && <StatusLegend days={days} />}
+      {!isList && <StatusLegend statuses={PRAYER_STATUSES.filter((status) => status !== 'missed' || hasMissed)} />}
     </>
   );
 }
 
 const useStyles = createStylesHook(() => ({
   card: { paddingHorizontal: 12, paddingTop: 4, paddingBottom: 0 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 11, rowGap: 4 },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: 5 },
 }));
