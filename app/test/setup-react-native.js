@@ -28,7 +28,8 @@ require('@shopify/flash-list/jestSetup');
 const TIMER_COMPONENT_NAMES = ['BottomTabView', 'DoubleTapGuard'];
 const logError = console.error;
 console.error = (message, ...values) => {
-  if (!(TIMER_COMPONENT_NAMES.includes(values[0]) && message.includes('act(...)'))) logError(message, ...values);
+  if (!(TIMER_COMPONENT_NAMES.includes(values[0]) && message.includes('act(...)')))
+    logError(message, ...values);
 };
 
 // react-native-sortables 1.10 passes dependency arrays for the web. Reanimated 4.7 ignores them and warns.

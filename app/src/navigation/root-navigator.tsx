@@ -78,7 +78,10 @@ export function RootNavigator({ startsAtHome, onReady }: RootNavigatorProps): Re
         <Stack.Navigator
           screenOptions={{ headerShown: false, orientation: getDefaultOrientation() }}
           layout={({ state, children }) => (
-            <AdhanDock routeName={state.routes[state.index]?.name}>{children}<ScreenChangeGuard routeKey={state.routes[state.index]?.key} /></AdhanDock>
+            <AdhanDock routeName={state.routes[state.index]?.name}>
+              {children}
+              <ScreenChangeGuard routeKey={state.routes[state.index]?.key} />
+            </AdhanDock>
           )}
         >
           <Stack.Screen name="Tabs" component={TabsRoute} />

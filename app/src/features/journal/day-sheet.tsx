@@ -9,7 +9,12 @@ import type { CivilDate } from '../../domain/calendar/civil-date';
 import { toHijriDate } from '../../domain/calendar/hijri';
 import { isOptionalPrayerOffered } from '../../domain/journal/day-counts';
 import { listFastChoices } from '../../domain/journal/fast-rules';
-import { FAST_STATUSES, PRAYER_STATUSES, setActivity, type JournalDay } from '../../domain/journal/journal-day';
+import {
+  FAST_STATUSES,
+  PRAYER_STATUSES,
+  setActivity,
+  type JournalDay,
+} from '../../domain/journal/journal-day';
 import { PRAYER_NAMES } from '../../domain/prayer/prayer-times';
 import { hijriCalendarAtom } from '../../state/calendar/hijri-calendar';
 import { getJournalDayAtom } from '../../state/journal/journal-days';

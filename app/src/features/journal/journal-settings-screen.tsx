@@ -45,7 +45,7 @@ export function JournalSettingsScreen(): ReactNode {
             {OPTIONAL_PRAYERS.map((prayer) => (
               <SwitchRow
                 key={prayer}
- icon={OPTIONAL_PRAYER_ICONS[prayer]}
+                icon={OPTIONAL_PRAYER_ICONS[prayer]}
                 title={t(`journal.optionalPrayers.${prayer}`)}
                 subtitle={t(`journal.settings.optionalHints.${prayer}`)}
                 value={optionalPrayers.includes(prayer)}

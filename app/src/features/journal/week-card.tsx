@@ -42,7 +42,9 @@ export function WeekCard({ onSelectDate }: Pick<WeekViewProps, 'onSelectDate'>):
         />
         <WeekView days={days} onSelectDate={onSelectDate} />
       </Card>
-      {!isList && <StatusLegend statuses={PRAYER_STATUSES.filter((status) => status !== 'missed' || hasMissed)} />}
+      {!isList && (
+        <StatusLegend statuses={PRAYER_STATUSES.filter((status) => status !== 'missed' || hasMissed)} />
+      )}
     </>
   );
 }

@@ -28,12 +28,12 @@ export function KhatmahRow(): ReactNode {
 
   if (progress === null) {
     return (
-        <ListRow
-          icon={CalendarCheckIcon}
-          title={t('khatmah.title')}
-          subtitle={t('khatmah.invitation')}
-          onPress={openPlan}
-        />
+      <ListRow
+        icon={CalendarCheckIcon}
+        title={t('khatmah.title')}
+        subtitle={t('khatmah.invitation')}
+        onPress={openPlan}
+      />
     );
   }
   const { isComplete, nextPage, readVerseCount } = progress;

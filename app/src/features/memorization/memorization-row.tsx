@@ -25,11 +25,11 @@ export function MemorizationRow(): ReactNode {
   const { t } = useLocale();
   const { navigate } = useRootNavigation();
   return (
-      <ListRow
-        icon={SealCheckIcon}
-        title={t('memorization.title')}
-        subtitle={useStatusText()}
-        onPress={() => navigate('Memorization')}
-      />
+    <ListRow
+      icon={SealCheckIcon}
+      title={t('memorization.title')}
+      subtitle={useStatusText()}
+      onPress={() => navigate('Memorization')}
+    />
   );
 }

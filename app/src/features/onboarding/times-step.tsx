@@ -7,11 +7,13 @@ import type { UserLocation } from '../../domain/location/user-location';
 import { listRegionalMethods } from '../../domain/prayer/country-methods';
 import { useRootNavigation } from '../../routes/root-routes';
 import { hasActiveTimetableAtom } from '../../state/mosque/timetable';
+import { useMethodSummary } from '../../state/prayer/use-method-summary';
 import { useMadhabOptions } from '../../state/prayer/use-times-preview';
 import { useLocale } from '../../state/settings/locale';
 import { prayerSettingsAtom, updatePrayerSettingsAtom } from '../../state/settings/settings';
 import { Button } from '../../ui/controls/button';
 import { IconButton } from '../../ui/controls/icon-button';
+import { MethodCard } from '../../ui/controls/method-card';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { Banner } from '../../ui/feedback/banner';
 import { Skyline } from '../../ui/ornaments/skyline';
@@ -20,7 +22,6 @@ import { SkyScreen } from '../../ui/screen/sky-screen';
 import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { GAP, MIN_TARGET_SIZE } from '../../ui/tokens/layout';
-import { MethodCard } from './method-card';
 import { StepIndicator } from './step-indicator';
 import { useStepBack } from './use-step-back';
 
@@ -35,6 +36,7 @@ export function TimesStep({
   const { t, localize } = useLocale();
   const { hasLargeText } = useTheme();
   const styles = useStyles();
+  const summarizeMethod = useMethodSummary();
   const settings = useAtomValue(prayerSettingsAtom);
   const updateSettings = useSetAtom(updatePrayerSettingsAtom);
   const madhabOptions = useMadhabOptions();
@@ -105,7 +107,7 @@ export function TimesStep({
         {methods.map((method) => (
           <MethodCard
             key={method}
-            method={method}
+            {...summarizeMethod(method)}
             isSelected={method === settings.method}
             onSelect={() => updateSettings({ method })}
           />

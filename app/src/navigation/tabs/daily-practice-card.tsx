@@ -10,7 +10,11 @@ import { isKhatmahCurrentAtom } from '../../state/khatmah/khatmah';
 import { ListSection } from '../../ui/lists/list-section';
 
 /** The khatmah and the journal on Home: above the shortcuts once either is in use, and below them until then. */
-export function DailyPracticeCard({ position }: { position: 'aboveShortcuts' | 'belowShortcuts' }): ReactNode {
+export function DailyPracticeCard({
+  position,
+}: {
+  position: 'aboveShortcuts' | 'belowShortcuts';
+}): ReactNode {
   const hasKhatmah = useAtomValue(isKhatmahCurrentAtom);
   const hasJournal = useAtomValue(isJournalEnabledAtom);
   const hasLogged = useAtomValue(hasLoggedAtom);

@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { ChoiceMark } from '../lists/choice-row';
 import { ScriptText } from '../text/script-text';
-import { createStylesHook } from '../theme';
-import { CONTROL_RADIUS } from '../tokens/layout';
 import type { TextLanguage } from '../tokens/scripts';
-import { Touchable } from './touchable';
+import { ChoiceGrid, ChoiceTile } from './choice-tile';
 
 interface LanguageGridProps<Code> {
   label: string;
@@ -22,38 +18,17 @@ export function LanguageGrid<Code extends string>({
   value,
   onChange,
 }: LanguageGridProps<Code>): ReactNode {
-  const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.grid}>
+    <ChoiceGrid label={label}>
       {options.map((option) => (
-        <Touchable
+        <ChoiceTile
           key={option.code}
-          role="radio"
-          aria-checked={option.code === value}
-          onPress={() => onChange(option.code)}
-          style={[styles.option, option.code === value && styles.selectedOption]}
+          isSelected={option.code === value}
+          onSelect={() => onChange(option.code)}
         >
           <ScriptText language={option}>{option.nativeName}</ScriptText>
-          <ChoiceMark isSelected={option.code === value} />
-        </Touchable>
+        </ChoiceTile>
       ))}
-    </View>
+    </ChoiceGrid>
   );
 }
-
-const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 8 },
-  option: {
-    width: hasLargeText ? '100%' : '48.8%',
-    minHeight: 50,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: 14,
-    borderRadius: CONTROL_RADIUS,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  selectedOption: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
-}));

@@ -16,6 +16,14 @@ export function SectionTitle({ title }: { title: string }): ReactNode {
   );
 }
 
+export function SectionFooter({ text }: { text: string }): ReactNode {
+  return (
+    <Text variant="caption" color="textSecondary" style={useStyles().footer}>
+      {text}
+    </Text>
+  );
+}
+
 export function Separator(): ReactNode {
   return <View style={useStyles().separator} />;
 }
@@ -42,11 +50,7 @@ export function ListSection({
           </Fragment>
         ))}
       </Card>
-      {footer !== undefined && (
-        <Text variant="caption" color="textSecondary" style={styles.footer}>
-          {footer}
-        </Text>
-      )}
+      {footer !== undefined && <SectionFooter text={footer} />}
     </View>
   );
 }

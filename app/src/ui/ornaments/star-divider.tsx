@@ -6,7 +6,9 @@ import { useTheme } from '../theme';
 import type { ColorName } from '../tokens/colors';
 import { createStarPath } from './star-path';
 
-const STAR_PATH = createStarPath(60, 7, 6);
+/** At this size, the default ratio looks like a dot. */
+const INNER_RADIUS_RATIO = 0.62;
+const STAR_PATH = createStarPath(60, 7, 7, INNER_RADIUS_RATIO);
 
 export function StarDivider({ color = 'accent' }: { color?: ColorName }): ReactNode {
   const { colors } = useTheme();

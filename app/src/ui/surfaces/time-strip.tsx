@@ -50,10 +50,10 @@ export function TimeStrip({
 }
 
 const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
-  strip: hasLargeText ? {} : { flexDirection: 'row', flexWrap: 'wrap' },
+  strip: hasLargeText ? {} : { flexDirection: 'row', flexWrap: 'wrap', columnGap: 2 },
   item: hasLargeText
     ? { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: GAP, paddingVertical: 2 }
-    : { flexGrow: 1, minWidth: '17%', alignItems: 'center', paddingHorizontal: 2, paddingVertical: 6 },
+    : { flexGrow: 1, minWidth: '17%', alignItems: 'center', paddingHorizontal: 1, paddingVertical: 6 },
   texts: hasLargeText
     ? { flexGrow: 1, width: 0, flexDirection: 'row', alignItems: 'center', gap: 8 }
     : { alignItems: 'center' },

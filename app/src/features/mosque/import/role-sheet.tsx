@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { PRAYER_TIME_NAMES, type PrayerTimeName } from '../../../domain/prayer/prayer-times';
+import { PRAYER_NAMES, type PrayerTimeName } from '../../../domain/prayer/prayer-times';
 import { isSameRole } from '../../../domain/timetable-import/import-draft';
 import type { ColumnRole, ImportedColumn } from '../../../domain/timetable-import/import-types';
 import { useLocale } from '../../../state/settings/locale';
-import { ChoiceRow } from '../../../ui/lists/choice-row';
-import { ListSection } from '../../../ui/lists/list-section';
+import { ChoiceGrid, ChoiceTile } from '../../../ui/controls/choice-tile';
 import { Sheet } from '../../../ui/sheets/sheet';
+import { Text } from '../../../ui/text/text';
 import { formatColumnTitle, formatRole } from './format-import';
 
 export function listRoles(name: PrayerTimeName): ColumnRole[] {
@@ -18,6 +19,9 @@ export function listRoles(name: PrayerTimeName): ColumnRole[] {
       ];
 }
 
+/** In two columns, this order puts each prayer's start beside its iqamah. */
+const ROLE_OPTIONS = [...PRAYER_NAMES.flatMap(listRoles), ...listRoles('sunrise'), null];
+
 interface RoleSheetProps {
   isVisible: boolean;
   column: ImportedColumn;
@@ -27,26 +31,30 @@ interface RoleSheetProps {
 
 export function RoleSheet({ isVisible, column, onSelect, onClose }: RoleSheetProps): ReactNode {
   const { t, formatDigits } = useLocale();
+  const title = formatColumnTitle(column, t);
   return (
     <Sheet
       isVisible={isVisible}
-      title={formatColumnTitle(column, t)}
+      title={title}
       subtitle={t('timetableImport.sample', { time: formatDigits(column.sampleText) })}
       onClose={onClose}
     >
-      <ListSection>
-        {[null, ...PRAYER_TIME_NAMES.flatMap(listRoles)].map((role, index) => (
-          <ChoiceRow
+      <ChoiceGrid label={title}>
+        {ROLE_OPTIONS.map((role, index) => (
+          <ChoiceTile
             key={index}
-            title={formatRole(role, t)}
             isSelected={isSameRole(role, column.role)}
             onSelect={() => {
               onSelect(role);
               onClose();
             }}
-          />
+          >
+            <Text style={styles.label}>{formatRole(role, t)}</Text>
+          </ChoiceTile>
         ))}
-      </ListSection>
+      </ChoiceGrid>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ label: { flex: 1, paddingVertical: 4 } });

@@ -1,28 +1,25 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { isApproximateMethod } from '../../domain/prayer/methods';
-import type { PrayerSettings } from '../../domain/prayer/prayer-settings';
-import { useTimesPreview } from '../../state/prayer/use-times-preview';
-import { useLocale } from '../../state/settings/locale';
-import { Touchable } from '../../ui/controls/touchable';
-import { ChoiceMark } from '../../ui/lists/choice-row';
-import { useCardStyle } from '../../ui/surfaces/card';
-import { Text } from '../../ui/text/text';
-import { createStylesHook } from '../../ui/theme';
+import { ChoiceMark } from '../lists/choice-row';
+import { useCardStyle } from '../surfaces/card';
+import { Text } from '../text/text';
+import { createStylesHook } from '../theme';
+import { Touchable } from './touchable';
 
 interface MethodCardProps {
-  method: PrayerSettings['method'];
+  title: string;
+  /** A short remark beside `title`. */
+  note?: string;
+  times: { name: string; label: string; time: string }[];
   isSelected: boolean;
   onSelect: () => void;
 }
 
-/** A method with today's times. Fajr and Isha stand out, because methods differ most in them. */
-export function MethodCard({ method, isSelected, onSelect }: MethodCardProps): ReactNode {
-  const { t } = useLocale();
+/** A calculation method with its times. Fajr and Isha stand out, because methods differ most in them. */
+export function MethodCard({ title, note, times, isSelected, onSelect }: MethodCardProps): ReactNode {
   const cardStyle = useCardStyle();
   const styles = useStyles();
-  const previewTimes = useTimesPreview();
   return (
     <Touchable
       role="radio"
@@ -32,17 +29,17 @@ export function MethodCard({ method, isSelected, onSelect }: MethodCardProps): R
     >
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Text weight="medium">{t(`settings.methods.${method}`)}</Text>
-          {isApproximateMethod(method) && (
+          <Text weight="medium">{title}</Text>
+          {note !== undefined && (
             <Text variant="label" color="textSecondary">
-              {t('prayer.approximate')}
+              {note}
             </Text>
           )}
         </View>
         <ChoiceMark isSelected={isSelected} />
       </View>
       <View style={styles.times}>
-        {previewTimes({ method }).map(({ name, label, time }) => (
+        {times.map(({ name, label, time }) => (
           <View key={name} style={styles.time}>
             <Text variant="caption" color="textSecondary">
               {label}
