@@ -93,7 +93,8 @@ defineScene('recitation-downloads-progress', async ({ openApp, pressControl, pag
     [1, 1, 0.62, 0.3].forEach((fraction, index) => downloader.advanceTask(tasks[index], fraction));
     downloader.endTask(tasks[4], 'failed');
   });
-  await pressControl(new RegExp(t('downloads.actions.pause', { name: '.+' })));
+  // An accessible name has plain spaces where the text has non-breaking ones.
+  await pressControl(new RegExp(t('downloads.actions.pause', { name: '.+' }).replace(/\s/g, ' ')));
 });
 defineScene('recitation-downloads-delete', async ({ openApp, pressControl, t }) => {
   await openApp(`reciters/${reciterId}`, { fakes: { mediaFiles: { files: createFiles([1, 2]) } } });

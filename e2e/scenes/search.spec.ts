@@ -8,6 +8,7 @@ const RECENT_RESULTS = [
   { kind: 'verse', verse: { surah: 2, ayah: 255 } },
   { kind: 'screen', name: 'Qibla' },
 ];
+const VERSE_QUERIES = { en: 'kun fayakun', ar: 'امرأة فرعون', ur: 'مکڑی', bn: 'মাকড়সা' };
 
 async function searchApp({ openApp, page, t }: SceneContext, query: string) {
   await openApp('search');
@@ -24,7 +25,7 @@ defineScene('search-groups', (context) => searchApp(context, context.t('search.t
 defineScene('search-settings', (context) => searchApp(context, context.t('settings.calculation.title')));
 defineScene('search-surah', (context) => searchApp(context, context.localize(getSurah(67).name)));
 defineScene('search-verses', (context) =>
-  searchApp(context, context.language === 'ar' ? 'امرأة فرعون' : 'kun fayakun'),
+  searchApp(context, VERSE_QUERIES[context.language] ?? VERSE_QUERIES.en),
 );
 defineScene('search-no-result', async ({ openApp, page, t }) => {
   await openApp('search');

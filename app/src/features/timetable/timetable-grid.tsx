@@ -6,7 +6,7 @@ import { useLocale } from '../../state/settings/locale';
 import { createStarPath } from '../../ui/ornaments/star-path';
 import { useContentWidth } from '../../ui/screen/content-width';
 import { Text } from '../../ui/text/text';
-import { estimateWidestWordEm } from '../../ui/text/word-width';
+import { estimateTextWidthEm } from '../../ui/text/text-width';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import type { ColorName } from '../../ui/tokens/colors';
 import { MIN_FONT_SIZE, TEXT_VARIANTS } from '../../ui/tokens/typography';
@@ -30,7 +30,7 @@ const MIN_TITLE_GAP = 2;
 
 function hasAdjacentOverlap(titles: string[], contentWidth: number): boolean {
   const columnWidth = (contentWidth - GRID_INSET - DAY_CELL_WIDTH) / titles.length;
-  const widths = titles.map((title) => estimateWidestWordEm(title) * TEXT_VARIANTS.label.fontSize);
+  const widths = titles.map((title) => estimateTextWidthEm(title) * TEXT_VARIANTS.label.fontSize);
   return widths.some((width, index) => (width + (widths[index + 1] ?? 0)) / 2 + MIN_TITLE_GAP > columnWidth);
 }
 

@@ -70,6 +70,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: BUTTON_HEIGHT,
+    maxWidth: '100%',
     borderRadius: BUTTON_HEIGHT / 2,
     paddingHorizontal: 22,
     paddingVertical: 8,

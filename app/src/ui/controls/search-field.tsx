@@ -4,10 +4,15 @@ import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { Icon } from '../icons/icon';
+import { useContentWidth } from '../screen/content-width';
+import { estimateTextWidthEm } from '../text/text-width';
 import { createStylesHook, useTheme } from '../theme';
 import { CONTROL_RADIUS } from '../tokens/layout';
 import { IconButton } from './icon-button';
 import { useInputStyle } from './use-input-style';
+
+/** The screen margins, the icon and the paddings around the text. */
+const TEXT_INSET = 96;
 
 interface SearchFieldProps {
   /** Also the accessibility label. */
@@ -20,7 +25,8 @@ interface SearchFieldProps {
 export function SearchField({ placeholder, value, onChangeText, autoFocus }: SearchFieldProps): ReactNode {
   const { colors, colorScheme, labels } = useTheme();
   const styles = useStyles();
-  const inputStyle = useInputStyle();
+  // A placeholder cannot wrap, so it limits the growth of the text.
+  const inputStyle = useInputStyle((useContentWidth() - TEXT_INSET) / estimateTextWidthEm(placeholder));
   return (
     <View style={styles.field}>
       <Icon icon={MagnifyingGlassIcon} size={20} color="textSecondary" />

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { LayoutChangeEvent, TextProps, TextStyle } from 'react-native';
 
 import { MIN_FONT_SIZE } from '../tokens/typography';
-import { estimateWidestWordEm } from './word-width';
+import { estimateWidestWordEm } from './text-width';
 
 interface WordFit extends Pick<TextProps, 'onLayout'> {
   fittedStyle: TextStyle;

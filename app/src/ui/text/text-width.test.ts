@@ -1,4 +1,4 @@
-import { estimateWidestWordEm } from './word-width';
+import { estimateWidestWordEm } from './text-width';
 
 it('measures the widest word, which need not be the longest', () => {
   expect(estimateWidestWordEm('illimité maximum')).toBe(estimateWidestWordEm('maximum'));
