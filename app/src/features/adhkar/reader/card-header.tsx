@@ -69,7 +69,7 @@ const useStyles = createStylesHook(({ hasLargeText }) => ({
     marginTop: hasLargeText ? 0 : -12,
     marginBottom: -10,
   },
-  title: { flexGrow: 1, width: hasLargeText ? '100%' : 0, paddingEnd: 8 },
+  title: { flexGrow: 1, width: hasLargeText ? '100%' : 0, paddingEnd: 8, paddingVertical: 3 },
   repetitions: {
     flexGrow: hasLargeText ? 1 : 0,
     minHeight: MIN_TARGET_SIZE,
