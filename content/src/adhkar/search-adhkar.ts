@@ -1,6 +1,6 @@
 import { readJsonFile, type ContentReader } from '../files/content-reader';
 import { ADHKAR_PHRASE_FILE_ID, getAdhkarWordFileId, type AdhkarPhraseFile } from '../search/index-files';
-import { rankDocuments, type DocumentMatch } from '../search/match-words';
+import { getBestScore, listDocuments, rankDocuments } from '../search/match-words';
 import { findConsonants, findPhrase, findPhraseParts } from '../search/phrase-index';
 import type { SearchQuery } from '../search/search-query';
 import type { WordIndex } from '../search/word-index';
@@ -26,31 +26,25 @@ export async function loadAdhkarIndex(language: Language, reader: ContentReader)
   return { ...phraseFile, words };
 }
 
-function listDocuments(matches: DocumentMatch[], minScore = 0): number[] {
-  return matches.filter(({ score }) => score >= minScore).map(({ documentIndex }) => documentIndex);
-}
-
 /** Returns the entries whose topic is a part of `query`: "exam" for "exam tomorrow". */
 function findPartialTopics(words: WordIndex, query: SearchQuery): number[] {
   if (query.words.length < 2) return [];
-  const matches = rankDocuments(words, query, Math.ceil(query.words.length / 2));
-  return listDocuments(
-    matches,
-    Math.max(MIN_TOPIC_SCORE, MIN_PARTIAL_SCORE_RATIO * (matches[0]?.score ?? 0)),
-  );
+  const ranking = rankDocuments(words, query, Math.ceil(query.words.length / 2));
+  return listDocuments(ranking, Math.max(MIN_TOPIC_SCORE, MIN_PARTIAL_SCORE_RATIO * getBestScore(ranking)));
 }
 
 /** Returns document indexes, best first, with repetitions. */
 function rankEntries({ words, phrases }: AdhkarIndex, query: SearchQuery): number[] {
-  const wordMatches = rankDocuments(words, query);
-  const closeMatches = [...listDocuments(wordMatches, MIN_TOPIC_SCORE), ...findPhrase(phrases, query)];
-  if (closeMatches.length > 0 || query.isStrict) return [...closeMatches, ...listDocuments(wordMatches)];
-  if (wordMatches.length > 0) return [...findPartialTopics(words, query), ...listDocuments(wordMatches)];
-  return [
-    ...findConsonants(phrases, query.consonantKey),
-    ...findPartialTopics(words, query),
-    ...findPhraseParts(phrases, query.consonantKey),
-  ];
+  const ranking = rankDocuments(words, query);
+  const topicMatches = listDocuments(ranking, MIN_TOPIC_SCORE);
+  const textMatches = listDocuments(ranking).slice(topicMatches.length);
+  const closeMatches = topicMatches.concat(findPhrase(phrases, query));
+  if (closeMatches.length > 0 || query.isStrict) return closeMatches.concat(textMatches);
+  if (textMatches.length > 0) return findPartialTopics(words, query).concat(textMatches);
+  return findConsonants(phrases, query.consonantKey).concat(
+    findPartialTopics(words, query),
+    findPhraseParts(phrases, query.consonantKey),
+  );
 }
 
 interface SearchOptions {
@@ -63,13 +57,13 @@ interface SearchOptions {
 export function searchAdhkar(
   index: AdhkarIndex,
   query: SearchQuery,
-  { isListed = () => true, leadingIds = [] }: SearchOptions = {},
+  { isListed, leadingIds = [] }: SearchOptions = {},
 ): string[] {
   const leadingIndexes = leadingIds.map((leadingId) => index.entries.findIndex(({ id }) => id === leadingId));
   const idsByWordingId = new Map<string, string>();
   leadingIndexes.concat(rankEntries(index, query)).forEach((documentIndex) => {
     const entry = index.entries[documentIndex];
-    if (entry && !idsByWordingId.has(entry.wordingId) && isListed(entry.id))
+    if (entry && !idsByWordingId.has(entry.wordingId) && (isListed?.(entry.id) ?? true))
       idsByWordingId.set(entry.wordingId, entry.id);
   });
   return [...idsByWordingId.values()];

@@ -5,6 +5,7 @@ import { loadLanguagePack } from '../text/language-packs';
 import type { Language } from '../types/language';
 import type { Pagination } from '../types/mushaf';
 import type { Surah, VerseMatch, VerseReference } from '../types/quran';
+import { listNameKeys } from './search/name-index';
 import {
   createPassageIndex,
   findNamedVerses,
@@ -58,31 +59,38 @@ export async function loadQuranSearchIndex(
   return { ...verseIndex, surahs: createSurahIndex(language), passages: createPassageIndex() };
 }
 
+function findVersesOutside(
+  passage: VerseReference[],
+  index: QuranSearchIndex,
+  query: SearchQuery,
+): VerseMatch[] {
+  return findVerseMatches(index, { ...query, isStrict: true }).filter(
+    (match) => !passage.some(({ surah, ayah }) => surah === match.surah && ayah === match.ayah),
+  );
+}
+
 function searchText(index: QuranSearchIndex, query: SearchQuery, words: ReferenceWords): QuranSearchResult {
   const { name, hasLabel } = words;
   const mayBeName =
     hasLabel('surah') || !(isTranslatedText(index, query) || hasWord(index.arabic.words, name));
-  const { surahs, isWholeName } = findSurahsByName(index.surahs, name, mayBeName);
+  const nameKeys = listNameKeys(name);
+  const { surahs, isWholeName } = findSurahsByName(index.surahs, nameKeys, mayBeName);
+  const passageNames = hasLabel('verse') ? index.passages.verseNames : index.passages.properNames;
   const passage =
     hasLabel('last') && isWholeName
       ? surahs.slice(0, 1).flatMap(listEndingVerses)
-      : findNamedVerses(index.passages, words, mayBeName && hasLabel('verse'));
+      : findNamedVerses(passageNames, nameKeys, mayBeName && hasLabel('verse'));
   // An ordinary word or the name of a passage is not the start of a surah's name.
   const keepsNames =
     isWholeName || name.length < MIN_ORDINARY_WORD_LENGTH || (mayBeName && passage.length === 0);
   const nameMatches = keepsNames ? surahs : [];
   const meaningMatches = findSurahsByMeaning(index.surahs, query);
-  const matches = findVerseMatches(index, passage.length > 0 ? { ...query, isStrict: true } : query);
-  const isOutsidePassage = (match: VerseMatch): boolean =>
-    !passage.some(({ surah, ayah }) => surah === match.surah && ayah === match.ayah);
+  const surahMatches =
+    isWholeName || mayBeName ? nameMatches.concat(meaningMatches) : meaningMatches.concat(nameMatches);
   return {
-    surahs: [
-      ...new Set(
-        isWholeName || mayBeName ? [...nameMatches, ...meaningMatches] : [...meaningMatches, ...nameMatches],
-      ),
-    ],
+    surahs: [...new Set(surahMatches)],
     passage,
-    verses: passage.length > 0 ? matches.filter(isOutsidePassage) : matches,
+    verses: passage.length > 0 ? findVersesOutside(passage, index, query) : findVerseMatches(index, query),
     isDirectMatch: isWholeName || hasLabel('surah') || passage.length > 0,
     rangeViolation: null,
   };

@@ -9,15 +9,16 @@ import {
   type RecitedTextIndex,
 } from '../search/index-files';
 import { findWordRanges } from '../search/match-ranges';
-import { findDocuments, hasWord, listMatchedWords } from '../search/match-words';
+import { findDocuments, listMatchedWords } from '../search/match-words';
 import { createQueryParser, type QueryParser, type SearchQuery } from '../search/search-query';
 import type { WordIndex } from '../search/word-index';
+import { getWordMatches } from '../search/word-matches';
 import type { EditionText } from '../types/edition';
 import type { Language } from '../types/language';
 import type { VerseMatch, VerseReference } from '../types/quran';
 import { VERSE_COUNT } from './quran-format';
 import { listReferences } from './search/list-references';
-import { createRecitedSearch, listRecitedRanges } from './search/recited-search';
+import { findExactMatches, findLooseMatches, listRecitedRanges } from './search/recited-search';
 import { listSurahs } from './surahs';
 
 const ARABIC_LETTER = /[\u0621-\u064a]/;
@@ -32,7 +33,7 @@ interface RecitedSource extends RecitedTextIndex {
 interface TranslationSource {
   editionId: string;
   words: WordIndex;
-  texts: EditionText;
+  lowercaseTexts: EditionText;
 }
 
 export interface VerseSearchIndex {
@@ -62,7 +63,7 @@ export async function loadVerseSearchIndex(
     ...listSearchedTranslations(language).map(async ({ id }) => ({
       editionId: id,
       words: await readJsonFile<WordIndex>(reader, getEditionIndexFileId(id)),
-      texts: await readBundledText(id, reader),
+      lowercaseTexts: (await readBundledText(id, reader)).map((text) => text.toLowerCase()),
     })),
   ]);
   const wordIndexes = [...translations, arabic, transliteration].map(({ words }) => words);
@@ -79,29 +80,36 @@ export async function loadVerseSearchIndex(
 /** Whether `query` has only ordinary words of a translation, which are not to be read as transliterated Arabic. */
 export function isTranslatedText({ translations }: VerseSearchIndex, query: SearchQuery): boolean {
   return translations.some(({ words }) =>
-    query.words.every(({ text }) => hasWord(words, text) && listSynonyms(text).length === 0),
+    query.words.every((word) => getWordMatches(words, word).isExact && listSynonyms(word.text).length === 0),
   );
 }
 
-/** The verses that have the query as it was typed come first. */
-function searchTranslation(
-  { editionId, words, texts }: TranslationSource,
+/** Returns the matches of each translation that has one. The verses with the query as it was typed come first. */
+function searchTranslations(
+  { translations }: VerseSearchIndex,
   query: SearchQuery,
   maxMissingWordCount: number,
-): SourceMatches {
-  const verseIndexes = findDocuments(words, query, maxMissingWordCount);
-  const phrase = query.input.toLowerCase();
-  const phraseIndexes =
-    query.allWords.length > 1
-      ? verseIndexes.filter((verseIndex) => texts[verseIndex]?.toLowerCase().includes(phrase))
-      : [];
-  const listWords = (): string[] =>
-    listMatchedWords(words, query).flatMap((word) => [word, ...listSynonyms(word)]);
-  return {
-    editionId,
-    verseIndexes: [...phraseIndexes, ...verseIndexes],
-    listRanges: (text) => findWordRanges(text, listWords()),
-  };
+): SourceMatches[] {
+  const matches: SourceMatches[] = [];
+  for (const { editionId, words, lowercaseTexts } of translations) {
+    const verseIndexes = findDocuments(words, query, maxMissingWordCount);
+    if (verseIndexes.length === 0) continue;
+    const phrase = query.input.toLowerCase();
+    const phraseIndexes =
+      query.allWords.length > 1
+        ? verseIndexes.filter((verseIndex) => lowercaseTexts[verseIndex]?.includes(phrase))
+        : [];
+    matches.push({
+      editionId,
+      verseIndexes: phraseIndexes.concat(verseIndexes),
+      listRanges: (text) =>
+        findWordRanges(
+          text,
+          listMatchedWords(words, query).flatMap((word) => [word, ...listSynonyms(word)]),
+        ),
+    });
+  }
+  return matches;
 }
 
 /** Returns the text in the script of `query`, or null if `query` is not recited Arabic. */
@@ -110,36 +118,46 @@ function selectRecitedSource(index: VerseSearchIndex, query: SearchQuery): Recit
   return LATIN_LETTER.test(query.soundKey) && !isTranslatedText(index, query) ? index.transliteration : null;
 }
 
-/** Returns the exact matches of each source or, if no source has one, the loose matches. */
+/** The Arabic text ranks above the translations, and the transliteration below them. */
+function addRecitedMatches(
+  translatedMatches: SourceMatches[],
+  { editionId, words }: RecitedSource,
+  verseIndexes: number[],
+  query: SearchQuery,
+): SourceMatches[] {
+  if (verseIndexes.length === 0) return translatedMatches;
+  const matches: SourceMatches = {
+    editionId,
+    verseIndexes,
+    listRanges: (text) => listRecitedRanges(text, words, query),
+  };
+  return editionId === null ? [matches, ...translatedMatches] : [...translatedMatches, matches];
+}
+
+/** Returns the exact matches of each source that has one or, if none has, the loose matches. */
 function searchSources(index: VerseSearchIndex, query: SearchQuery): SourceMatches[] {
   const source = selectRecitedSource(index, query);
-  const recitedSearch = source && createRecitedSearch(source, query);
-  const searchTranslations = (maxMissingWordCount: number): SourceMatches[] =>
-    index.translations.map((translation) => searchTranslation(translation, query, maxMissingWordCount));
-  const collectMatches = (recitedIndexes: number[], translated: SourceMatches[]): SourceMatches[] => {
-    if (source === null) return translated;
-    const recited: SourceMatches = {
-      editionId: source.editionId,
-      verseIndexes: recitedIndexes,
-      listRanges: (text) => listRecitedRanges(text, source.words, query),
-    };
-    return source === index.arabic ? [recited, ...translated] : [...translated, recited];
-  };
+  const wordMatches = source ? findDocuments(source.words, query) : [];
 
-  const exactMatches = collectMatches(recitedSearch?.findExactMatches() ?? [], searchTranslations(0));
-  if (query.isStrict || exactMatches.some(({ verseIndexes }) => verseIndexes.length > 0)) return exactMatches;
+  let matches = searchTranslations(index, query, 0);
+  if (source)
+    matches = addRecitedMatches(matches, source, findExactMatches(source.phrases, query, wordMatches), query);
+  if (query.isStrict || matches.length > 0) return matches;
+
   const maxMissingWordCount = Math.floor(query.words.length / WORDS_PER_MISSING_WORD);
-  return collectMatches(
-    recitedSearch?.findLooseMatches() ?? [],
-    maxMissingWordCount > 0 ? searchTranslations(maxMissingWordCount) : [],
-  );
+  if (maxMissingWordCount > 0) matches = searchTranslations(index, query, maxMissingWordCount);
+  if (source)
+    matches = addRecitedMatches(matches, source, findLooseMatches(source.phrases, query, wordMatches), query);
+  return matches;
 }
 
 /** Returns each verse whose Arabic text, translation or transliteration matches `query`, best first. */
 export function findVerseMatches(index: VerseSearchIndex, query: SearchQuery): VerseMatch[] {
+  const sourceMatches = searchSources(index, query);
+  if (sourceMatches.length === 0) return [];
   const matches: VerseMatch[] = [];
   const isListed = new Uint8Array(VERSE_COUNT);
-  for (const { editionId, verseIndexes, listRanges } of searchSources(index, query)) {
+  for (const { editionId, verseIndexes, listRanges } of sourceMatches) {
     verseIndexes.forEach((verseIndex) => {
       const reference = index.references[verseIndex];
       if (reference === undefined || isListed[verseIndex]) return;

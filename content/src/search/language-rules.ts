@@ -77,8 +77,12 @@ const LANGUAGE_RULES: Record<Language, LanguageRules> = {
 /** A French article or pronoun before an apostrophe, as in "l’eau". */
 const ELISION = /(^|\s)(?:[cdjlmnst]|qu)['’]/gi;
 
+/** Words of the Latin and Arabic letters that normalization only lowercases, as most queries are. */
+const PLAIN_WORDS = /^[A-Za-zءابت-غف-وي]+(?: [A-Za-zءابت-غف-وي]+)*$/;
+
 /** Returns the normalized words of `text`. */
 export function splitWords(text: string): string[] {
+  if (PLAIN_WORDS.test(text)) return text.toLowerCase().split(' ');
   const normalizedText = normalizeSearchText(text.replace(ELISION, '$1'));
   return normalizedText === '' ? [] : normalizedText.split(' ');
 }

@@ -1,129 +1,98 @@
-import type { QueryWord, SearchQuery } from './search-query';
-import { findPrefixRange, listCorrectedValues, listExactValues, listPrefixValues } from './sorted-index';
-import { toNameKey } from './spelling';
+import type { SearchQuery } from './search-query';
+import { listExactValues } from './sorted-index';
 import type { WordIndex } from './word-index';
+import { getWordMatches, type WordMatches } from './word-matches';
 
-/** The share of a word's weight that each kind of match gets. */
-const MATCH_FACTORS = { exact: 1, stem: 0.9, spelling: 0.8, correction: 0.6, prefix: 0.5 };
+// A sort key has the negated score above the document's index, so that a typed array sorts without a comparator.
+const DOCUMENT_BITS = 16;
+const DOCUMENT_MASK = 2 ** DOCUMENT_BITS - 1;
+/** A sort key has the score in steps of 1 / `SCORE_SCALE`. */
+const SCORE_SCALE = 256;
 
-/** A prefix that starts with the article needs one more letter. */
-const MIN_PREFIX_LENGTH = 3;
-const ARABIC_ARTICLE = 'ال';
-/** Shorter words often sound like an unrelated word: "ship" and "sheep". */
-const MIN_RESPELLED_LENGTH = 5;
+/**
+ * The sort keys of the matching documents, best first. A document's score is the mean weight of the query's words in
+ * it, in which rare words count more.
+ */
+export type Ranking = Int32Array;
 
-/** A word that the index lacks counts like one that is in one document in twenty. */
-const ABSENT_WORD_RARITY = 3;
+const EMPTY_RANKING: Ranking = new Int32Array(0);
 
-export interface DocumentMatch {
-  documentIndex: number;
-  /** The mean weight of the query's words in the document, in which rare words count more. */
-  score: number;
-  missingWordCount: number;
+function toSortKey(scaledScore: number, documentIndex: number): number {
+  return (-scaledScore << DOCUMENT_BITS) | documentIndex;
 }
 
-function addFactors(factors: Map<number, number>, wordIndexes: number[], factor: number): void {
-  wordIndexes.forEach((wordIndex) => {
-    if (!factors.has(wordIndex)) factors.set(wordIndex, factor);
-  });
-}
-
-/** Returns the best factor of each indexed word that matches the query word, by the word's index. */
-function matchWord(
-  { words, forms, spellings }: WordIndex,
-  { text, stems, isUnknown }: QueryWord,
-): Map<number, number> {
-  const factors = new Map<number, number>();
-  const { start, exactEnd, end } = findPrefixRange(forms.keys, text);
-  for (const wordIndex of forms.values.slice(start, exactEnd))
-    factors.set(wordIndex, words[wordIndex] === text ? MATCH_FACTORS.exact : MATCH_FACTORS.stem);
-  stems.forEach((stem) => addFactors(factors, listExactValues(forms, stem), MATCH_FACTORS.stem));
-  if (factors.size === 0 && (isUnknown || text.length >= MIN_RESPELLED_LENGTH)) {
-    const key = toNameKey(text);
-    const listValues = isUnknown && key.length >= MIN_RESPELLED_LENGTH ? listPrefixValues : listExactValues;
-    addFactors(factors, listValues(spellings, key), MATCH_FACTORS.spelling);
-  }
-  if (isUnknown) addFactors(factors, listCorrectedValues(forms, text), MATCH_FACTORS.correction);
-  if (text.length >= MIN_PREFIX_LENGTH + Number(text.startsWith(ARABIC_ARTICLE)))
-    addFactors(factors, forms.values.slice(exactEnd, end), MATCH_FACTORS.prefix);
-  return factors;
-}
-
-interface WordScores {
-  /** The documents that have the word. */
-  documentIndexes: number[];
-  /** By document index; 0 for a document without the word. */
-  scores: Uint8Array;
-  rarity: number;
-}
-
-function scoreWord(index: WordIndex, factors: Map<number, number>): WordScores {
-  const documentIndexes: number[] = [];
-  const scores = new Uint8Array(index.documentCount);
-  factors.forEach((factor, wordIndex) => {
-    const postings = index.postings[wordIndex] ?? '';
-    for (let offset = 0; offset < postings.length; offset += 2) {
-      const documentIndex = postings.charCodeAt(offset);
-      const score = factor * postings.charCodeAt(offset + 1);
-      const bestScore = scores[documentIndex] ?? 0;
-      if (bestScore === 0) documentIndexes.push(documentIndex);
-      if (score > bestScore) scores[documentIndex] = score;
-    }
-  });
-  const rarity =
-    factors.size === 0 ? ABSENT_WORD_RARITY : Math.log(1 + index.documentCount / documentIndexes.length);
-  return { documentIndexes, scores, rarity };
-}
-
-/** Returns the documents that lack at most `maxMissingWordCount` words of `query`, best first. */
-export function rankDocuments(
-  index: WordIndex,
-  query: SearchQuery,
-  maxMissingWordCount = 0,
-): DocumentMatch[] {
-  const wordFactors = [];
-  let absentWordCount = 0;
-  for (const word of query.words) {
-    const factors = matchWord(index, word);
-    if (factors.size === 0 && ++absentWordCount > maxMissingWordCount) return [];
-    wordFactors.push(factors);
-  }
-  const wordScores = wordFactors
-    .map((factors) => scoreWord(index, factors))
-    .sort((first, second) => first.documentIndexes.length - second.documentIndexes.length);
-  const totalRarity = wordScores.reduce((sum, { rarity }) => sum + rarity, 0);
-
-  // A match has at least one of the rarest words.
-  const [rarestIndexes = [], ...otherIndexes] = wordScores
+/** A match has at least one of the `maxMissingWordCount + 1` rarest words, which are the first of `wordMatches`. */
+function listCandidates(wordMatches: WordMatches[], maxMissingWordCount: number): number[] {
+  if (maxMissingWordCount === 0) return wordMatches[0]?.documentIndexes ?? [];
+  const indexLists = wordMatches
     .slice(0, maxMissingWordCount + 1)
     .map(({ documentIndexes }) => documentIndexes);
-  const candidates =
-    otherIndexes.length === 0 ? rarestIndexes : [...new Set(rarestIndexes.concat(...otherIndexes))];
-  let matches = candidates.map((documentIndex) => ({ documentIndex, score: 0, missingWordCount: 0 }));
-  for (const { scores, rarity } of wordScores) {
-    const share = rarity / totalRarity;
-    matches.forEach((match) => {
-      const score = scores[match.documentIndex];
-      if (score) match.score += share * score;
-      else match.missingWordCount++;
-    });
-    if (wordScores.length > 1)
-      matches = matches.filter(({ missingWordCount }) => missingWordCount <= maxMissingWordCount);
+  return [...new Set(indexLists.reduce((allIndexes, indexes) => allIndexes.concat(indexes), []))];
+}
+
+function listSortKeys(wordMatches: WordMatches[], maxMissingWordCount: number): number[] {
+  const wordCount = wordMatches.length;
+  if (wordCount === 1 && wordMatches[0]) {
+    const { documentIndexes, scores } = wordMatches[0];
+    return documentIndexes.map((documentIndex) =>
+      toSortKey((scores[documentIndex] ?? 0) * SCORE_SCALE, documentIndex),
+    );
   }
-  return matches.sort(
-    (first, second) => second.score - first.score || first.documentIndex - second.documentIndex,
-  );
+  const scale = SCORE_SCALE / wordMatches.reduce((sum, { rarity }) => sum + rarity, 0);
+  const sortKeys: number[] = [];
+  listCandidates(wordMatches, maxMissingWordCount).forEach((documentIndex) => {
+    let weightedSum = 0;
+    let missingWordCount = 0;
+    for (let wordIndex = 0; wordIndex < wordCount; wordIndex++) {
+      const matches = wordMatches[wordIndex];
+      const score = matches?.scores[documentIndex];
+      if (score) weightedSum += matches.rarity * score;
+      else if (++missingWordCount > maxMissingWordCount) return;
+    }
+    sortKeys.push(toSortKey(Math.round(weightedSum * scale), documentIndex));
+  });
+  return sortKeys;
+}
+
+/** Ranks the documents that lack at most `maxMissingWordCount` words of `query`. */
+export function rankDocuments(index: WordIndex, query: SearchQuery, maxMissingWordCount = 0): Ranking {
+  if (index.documentCount === 0) return EMPTY_RANKING;
+  const wordMatches = [];
+  let absentWordCount = 0;
+  for (const word of query.words) {
+    const matches = getWordMatches(index, word);
+    if (matches.documentIndexes.length === 0 && ++absentWordCount > maxMissingWordCount) return EMPTY_RANKING;
+    wordMatches.push(matches);
+  }
+  wordMatches.sort((first, second) => first.documentIndexes.length - second.documentIndexes.length);
+  return new Int32Array(listSortKeys(wordMatches, maxMissingWordCount)).sort();
+}
+
+/** Returns 0 for an empty `ranking`. */
+export function getBestScore(ranking: Ranking): number {
+  return -((ranking[0] ?? 0) >> DOCUMENT_BITS) / SCORE_SCALE;
+}
+
+/** Returns the indexes of the documents of `ranking` that have at least `minScore`, best first. */
+export function listDocuments(ranking: Ranking, minScore = 0): number[] {
+  if (ranking.length === 0) return [];
+  const maxSortKey = toSortKey(Math.round(minScore * SCORE_SCALE), DOCUMENT_MASK);
+  const documentIndexes: number[] = [];
+  ranking.forEach((sortKey) => {
+    if (sortKey <= maxSortKey) documentIndexes.push(sortKey & DOCUMENT_MASK);
+  });
+  return documentIndexes;
 }
 
 /** Returns the indexes of the documents of `rankDocuments`. */
 export function findDocuments(index: WordIndex, query: SearchQuery, maxMissingWordCount = 0): number[] {
-  return rankDocuments(index, query, maxMissingWordCount).map(({ documentIndex }) => documentIndex);
+  return listDocuments(rankDocuments(index, query, maxMissingWordCount));
 }
 
 /** Returns the indexed words that match a word of `query`. */
 export function listMatchedWords(index: WordIndex, query: SearchQuery): string[] {
   return query.words
-    .flatMap((word) => [...matchWord(index, word).keys()])
+    .flatMap((word) => [...getWordMatches(index, word).factors.keys()])
     .flatMap((wordIndex) => index.words[wordIndex] ?? []);
 }
 

@@ -44,10 +44,12 @@ function findSubstring(
   keys: string[],
   key: string,
 ): number[] {
-  if (consonantKey.length < TRIGRAM_LENGTH) return [];
-  const candidates = listTrigrams(consonantKey)
-    .map((trigram) => postings[trigram] ?? '')
-    .reduce((shortest, current) => (current.length < shortest.length ? current : shortest));
+  let candidates = '';
+  for (let end = TRIGRAM_LENGTH; end <= consonantKey.length; end++) {
+    const documents = postings[consonantKey.slice(end - TRIGRAM_LENGTH, end)];
+    if (documents === undefined) return [];
+    if (candidates === '' || documents.length < candidates.length) candidates = documents;
+  }
   const documentIndexes = [];
   for (let offset = 0; offset < candidates.length; offset++) {
     const documentIndex = candidates.charCodeAt(offset);

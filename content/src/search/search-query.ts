@@ -2,6 +2,7 @@ import type { Language } from '../types/language';
 import { createWordAnalyzer, splitWords } from './language-rules';
 import { hasPrefix, listExactValues, type SortedIndex } from './sorted-index';
 import { toConsonantKey, toNameKey } from './spelling';
+import type { QueryWord } from './word-matches';
 
 /** The longest verse has about 1,200 characters in Arabic and 1,400 in English. */
 const MAX_QUERY_LENGTH = 2000;
@@ -9,17 +10,11 @@ const MAX_QUERY_LENGTH = 2000;
 const MAX_WORD_COUNT = 12;
 
 /** In a text, the next word can absorb the last n or l of a phrase. */
-const OPEN_ENDING = /[nl]$(?<= .*)/;
+const OPEN_ENDING = /[nl]$/;
+const NUMBER = /^\d+$/;
 
 /** Titles before a name, which the texts do not repeat: "prophet Musa". */
 const HONORIFICS = new Set(['prophet', 'prophete', 'nabi', 'hazrat', 'hz', 'سيدنا', 'حضرت', 'হযরত']);
-
-export interface QueryWord {
-  text: string;
-  stems: string[];
-  /** No searched text has the word, so it may have a typing error. */
-  isUnknown: boolean;
-}
 
 export interface SearchQuery {
   /** As typed. */
@@ -42,6 +37,7 @@ function isKnownWord(forms: SortedIndex<number>, text: string, stems: string[]):
 
 /**
  * `indexes` are all those that the query will run on: a word that one of them has is corrected in none.
+ * The parser reuses the words of its previous query, with their matches, so a keystroke looks up only the word that it changed.
  * An `input` above `MAX_QUERY_LENGTH` gives an empty query.
  */
 export function createQueryParser(
@@ -49,19 +45,25 @@ export function createQueryParser(
   indexes: { forms: SortedIndex<number> }[],
 ): QueryParser {
   const { fillerWords, listStems } = createWordAnalyzer(language);
+  let previousWords: QueryWord[] = [];
   const parseWord = (text: string): QueryWord => {
+    const previousWord = previousWords.find((word) => word.text === text);
+    if (previousWord) return previousWord;
     const stems = listStems(text);
-    return { text, stems, isUnknown: !indexes.some(({ forms }) => isKnownWord(forms, text, stems)) };
+    const isUnknown = !indexes.some(({ forms }) => isKnownWord(forms, text, stems));
+    return { text, stems, isUnknown, matchesByIndex: new Map() };
   };
   // A pasted verse ends with its number.
   const isTopicWord = (word: string, index: number, allWords: string[]): boolean =>
-    !fillerWords.has(word) && !/^\d+$/.test(word) && !(HONORIFICS.has(word) && index < allWords.length - 1);
+    !fillerWords.has(word) && !NUMBER.test(word) && !(HONORIFICS.has(word) && index < allWords.length - 1);
   return (typedInput) => {
     const input = typedInput.length > MAX_QUERY_LENGTH ? '' : typedInput.trim();
     const allWords = splitWords(input);
     const topicWords = allWords.filter(isTopicWord);
     const words = (topicWords.length > 0 ? topicWords : allWords).slice(0, MAX_WORD_COUNT).map(parseWord);
-    const soundKey = toNameKey(allWords.join(' ').replace(OPEN_ENDING, ''));
+    previousWords = words;
+    const phrase = allWords.join(' ');
+    const soundKey = toNameKey(allWords.length > 1 ? phrase.replace(OPEN_ENDING, '') : phrase);
     return { input, allWords, words, soundKey, consonantKey: toConsonantKey(soundKey) };
   };
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { findCorrectedRanges, findPrefixRange } from './sorted-index';
+import { createCorrectionIndex, findCorrections } from './correction-index';
+import { findCorrectedRanges, findPrefixRange, listCorrectedValues } from './sorted-index';
 
 const LETTERS = ['a', 'b', 'c'];
 const words = fc.string({ unit: fc.constantFrom(...LETTERS), minLength: 1, maxLength: 5 });
@@ -38,6 +39,18 @@ it('finds the same keys for a typing error as a scan for every edit', () => {
 
       const expectedKeys = keys.filter((key) => listSingleEdits(word).some((edit) => key.startsWith(edit)));
       expect(new Set(foundKeys)).toEqual(new Set(expectedKeys));
+    }),
+  );
+});
+
+it('finds the same corrections with and without a correction index', () => {
+  fc.assert(
+    fc.property(sortedKeys, words, (keys, word) => {
+      const index = { keys, values: keys };
+
+      expect(new Set(findCorrections(createCorrectionIndex(index), word))).toEqual(
+        new Set(listCorrectedValues(index, word)),
+      );
     }),
   );
 });

@@ -15,12 +15,10 @@ export interface PrefixRange extends KeyRange {
   exactEnd: number;
 }
 
-const MIN_CHARACTER = '\u0000';
-const MAX_CHARACTER = '\uffff';
 /** The letters of one alphabet differ only in these bits of their code. */
 const ALPHABET_MASK = 0xff;
 /** A shorter key is one error from too many others. */
-const MIN_CORRECTED_LENGTH = 4;
+export const MIN_CORRECTED_LENGTH = 4;
 
 export function createSortedIndex<Value>(entries: [key: string, value: Value][]): SortedIndex<Value> {
   const sortedEntries = [...entries].sort(
@@ -30,7 +28,7 @@ export function createSortedIndex<Value>(entries: [key: string, value: Value][])
 }
 
 /** Returns the first index from `start` to `end` whose key is not less than `key`. */
-function findLowerBound(keys: string[], key: string, start: number, end: number): number {
+export function findLowerBound(keys: string[], key: string, start = 0, end = keys.length): number {
   let low = start;
   let high = end;
   while (low < high) {
@@ -41,15 +39,34 @@ function findLowerBound(keys: string[], key: string, start: number, end: number)
   return low;
 }
 
-export function findPrefixRange(
-  keys: string[],
-  prefix: string,
-  bounds: KeyRange = { start: 0, end: keys.length },
-): PrefixRange {
-  const start = findLowerBound(keys, prefix, bounds.start, bounds.end);
+/** Returns the end of the keys that start with `prefix`, the first of which is at `start`. */
+function findPrefixEnd(keys: string[], prefix: string, start: number, end: number): number {
+  let low = start + 1;
+  let high = end;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (keys[middle]?.startsWith(prefix)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Returns the first index from `start` whose key is not `key`. */
+function findExactEnd(keys: string[], key: string, start: number): number {
+  let end = start;
+  while (keys[end] === key) end++;
+  return end;
+}
+
+export function findPrefixRange(keys: string[], prefix: string, bounds?: KeyRange): PrefixRange {
+  const maxEnd = bounds?.end ?? keys.length;
+  const start = findLowerBound(keys, prefix, bounds?.start ?? 0, maxEnd);
   if (!keys[start]?.startsWith(prefix)) return { start, exactEnd: start, end: start };
-  const end = findLowerBound(keys, prefix + MAX_CHARACTER, start, bounds.end);
-  return { start, exactEnd: findLowerBound(keys, prefix + MIN_CHARACTER, start, end), end };
+  return {
+    start,
+    exactEnd: findExactEnd(keys, prefix, start),
+    end: findPrefixEnd(keys, prefix, start, maxEnd),
+  };
 }
 
 /** Divides the keys in `bounds`, which start with `head`, by their next letter of the alphabet of `letterCode`. */
@@ -59,18 +76,24 @@ function listBranches(
   bounds: KeyRange,
   letterCode: number,
 ): (KeyRange & { prefix: string })[] {
-  const findLetter = (code: number): number =>
-    findLowerBound(keys, head + String.fromCharCode(code), bounds.start, bounds.end);
-  const alphabetEnd = findLetter(letterCode | ALPHABET_MASK);
+  const firstKey = head + String.fromCharCode(letterCode & ~ALPHABET_MASK);
+  const lastKey = head + String.fromCharCode(letterCode | ALPHABET_MASK);
+  const alphabetEnd = findLowerBound(keys, lastKey, bounds.start, bounds.end);
   const branches = [];
-  let start = findLetter(letterCode & ~ALPHABET_MASK);
+  let start = findLowerBound(keys, firstKey, bounds.start, alphabetEnd);
   while (start < alphabetEnd) {
     const prefix = (keys[start] ?? '').slice(0, head.length + 1);
-    const end = findLowerBound(keys, prefix + MAX_CHARACTER, start, alphabetEnd);
+    const end = findPrefixEnd(keys, prefix, start, alphabetEnd);
     branches.push({ prefix, start, end });
     start = end;
   }
   return branches;
+}
+
+/** Appends the range of `prefix` to `ranges`, unless it is empty. */
+function addPrefixRange(ranges: PrefixRange[], keys: string[], prefix: string, bounds: KeyRange): void {
+  const start = findLowerBound(keys, prefix, bounds.start, bounds.end);
+  if (keys[start]?.startsWith(prefix)) ranges.push(findPrefixRange(keys, prefix, bounds));
 }
 
 /** Returns the ranges for each text that is one deletion, transposition, substitution or insertion from `key`. */
@@ -81,30 +104,24 @@ export function findCorrectedRanges(keys: string[], key: string): PrefixRange[] 
     const head = key.slice(0, index);
     const letter = key.charAt(index);
     const tail = key.slice(index + 1);
-    ranges.push(
-      findPrefixRange(keys, head + tail, bounds),
-      findPrefixRange(keys, head + tail.charAt(0) + letter + tail.slice(1), bounds),
-    );
+    addPrefixRange(ranges, keys, head + tail, bounds);
+    addPrefixRange(ranges, keys, head + tail.charAt(0) + letter + tail.slice(1), bounds);
     for (const branch of listBranches(keys, head, bounds, letter.charCodeAt(0))) {
-      ranges.push(
-        findPrefixRange(keys, branch.prefix + tail, branch),
-        findPrefixRange(keys, branch.prefix + letter + tail, branch),
-      );
+      addPrefixRange(ranges, keys, branch.prefix + tail, branch);
+      addPrefixRange(ranges, keys, branch.prefix + letter + tail, branch);
     }
     bounds = findPrefixRange(keys, head + letter, bounds);
   }
-  return ranges.filter(({ start, end }) => start < end);
+  return ranges;
 }
 
 export function listExactValues<Value>({ keys, values }: SortedIndex<Value>, key: string): Value[] {
-  const start = findLowerBound(keys, key, 0, keys.length);
-  let end = start;
-  while (keys[end] === key) end++;
-  return values.slice(start, end);
+  const start = findLowerBound(keys, key);
+  return values.slice(start, findExactEnd(keys, key, start));
 }
 
 export function hasPrefix({ keys }: SortedIndex<unknown>, prefix: string): boolean {
-  return keys[findLowerBound(keys, prefix, 0, keys.length)]?.startsWith(prefix) ?? false;
+  return keys[findLowerBound(keys, prefix)]?.startsWith(prefix) ?? false;
 }
 
 export function listPrefixValues<Value>({ keys, values }: SortedIndex<Value>, prefix: string): Value[] {

@@ -34,7 +34,15 @@ const SOUNDS: Record<string, string> = {
 const ASSIMILATED_LETTERS = 'n(?= ?[lmr]| [vwy])|l(?= ?[dnrstz])';
 /** Spaces, and the verse numbers in a pasted passage. */
 const SEPARATORS = '[ 0-9]';
-const VARIABLE_LETTERS = new RegExp([ASSIMILATED_LETTERS, SEPARATORS, ...Object.keys(SOUNDS)].join('|'), 'g');
+const DIGRAPHS = Object.keys(SOUNDS).filter((letters) => letters.length > 1);
+/** A character class, which an interpreter tests faster than alternatives. */
+const SINGLE_LETTERS = `[${Object.keys(SOUNDS)
+  .filter((letters) => letters.length === 1)
+  .join('')}]`;
+const VARIABLE_LETTERS = new RegExp(
+  [ASSIMILATED_LETTERS, SEPARATORS, ...DIGRAPHS, SINGLE_LETTERS].join('|'),
+  'g',
+);
 /** It equals ta marbuta, because the mushaf writes رحمة also as رحمت. */
 const FINAL_TA = /ت(?= |$)/g;
 const REPEATED_LETTERS = /(.)\1+/g;

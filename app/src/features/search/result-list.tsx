@@ -23,13 +23,17 @@ export interface ResultCards {
 }
 
 type ListItem =
-  { kind: 'title' | 'showAll'; group: ResultGroup } | (ResultEntry & { index: number; count: number });
+  | { kind: 'title' | 'showAll'; group: ResultGroup }
+  | Exclude<ResultEntry, { kind: 'row' }>
+  | (Extract<ResultEntry, { kind: 'row' }> & { index: number; count: number });
 
 function listGroupItems(group: ResultGroup, isExpanded: boolean): ListItem[] {
   const entries = isExpanded ? group.entries : group.entries.slice(0, COLLAPSED_ENTRY_COUNT);
   return [
     { kind: 'title', group },
-    ...entries.map((entry, index) => ({ ...entry, index, count: entries.length })),
+    ...entries.map((entry, index) =>
+      entry.kind === 'row' ? { ...entry, index, count: entries.length } : entry,
+    ),
     ...(entries.length < group.entries.length ? [{ kind: 'showAll', group } as const] : []),
   ];
 }

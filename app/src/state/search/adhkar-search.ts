@@ -67,7 +67,10 @@ export function createAdhkarSearch(get: Getter, catalogIndex: AdhkarIndex): Adhk
         isListed: (id) => uneditedByCatalogId.has(id),
         leadingIds: topicId && TOPIC_DHIKR_IDS[topicId],
       });
-      return [...new Set([...ownMatches, ...catalogIds.flatMap((id) => uneditedByCatalogId.get(id) ?? [])])];
+      const catalogMatches = catalogIds
+        .map((id) => uneditedByCatalogId.get(id))
+        .filter((dhikr) => dhikr !== undefined);
+      return ownMatches.length === 0 ? catalogMatches : [...new Set(ownMatches.concat(catalogMatches))];
     },
   };
 }

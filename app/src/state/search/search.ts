@@ -1,6 +1,6 @@
 import { searchQuran, type QuranSearchResult } from '@remembrance/content/quran/search-quran';
+import { splitWords } from '@remembrance/content/search/language-rules';
 import { createQueryParser } from '@remembrance/content/search/search-query';
-import { normalizeSearchText } from '@remembrance/content/text/normalize';
 import { atom, type Getter } from 'jotai/vanilla';
 
 import type { CategoryId } from '../../domain/adhkar/categories';
@@ -28,7 +28,7 @@ export type SearchFunction = (input: string) => SearchResult;
 
 const topicIdsByLabelAtom = atom((get) => {
   const { t } = get(localeAtom);
-  return new Map(TOPIC_IDS.map((id) => [normalizeSearchText(t(`search.topics.${id}`)), id]));
+  return new Map(TOPIC_IDS.map((id) => [splitWords(t(`search.topics.${id}`)).join(' '), id]));
 });
 
 function addTopicVerses(result: QuranSearchResult, topicId: TopicId): QuranSearchResult {
@@ -44,7 +44,9 @@ function getAdhkarSearch(get: Getter): Resource<SearchFunction> {
   const { wordIndexes, findCategories, findAdhkar } = createAdhkarSearch(get, adhkarIndex.value);
   const parseQuery = createQueryParser(get(languageAtom), wordIndexes);
   const search: SearchFunction = (input) => {
-    const query = parseQuery(topicIds.get(normalizeSearchText(input)) ?? input);
+    const parsedQuery = parseQuery(input);
+    const topicId = topicIds.get(parsedQuery.allWords.join(' '));
+    const query = topicId ? parseQuery(topicId) : parsedQuery;
     return { categories: findCategories(query), adhkar: findAdhkar(query) };
   };
   return { status: 'loaded', value: search };
@@ -65,10 +67,10 @@ function getFullSearch(get: Getter): Resource<SearchFunction> {
     wordIndex,
   ]);
   const search: SearchFunction = (input) => {
-    const parsedQuery = parseQuery(input);
-    const screens = findScreens(parsedQuery);
-    const query = { ...parsedQuery, isStrict: screens.length > 0 };
-    const topicId = topicIds.get(normalizeSearchText(query.input));
+    const query = parseQuery(input);
+    const screens = findScreens(query);
+    query.isStrict = screens.length > 0;
+    const topicId = topicIds.get(query.allWords.join(' '));
     const adhkarQuery = topicId ? parseQuery(topicId) : query;
     const quran = searchQuran(quranIndex.value, query, pagination);
     // Numbers alone are a reference, not the verse numbers inside a dhikr.

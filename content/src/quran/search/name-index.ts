@@ -1,10 +1,6 @@
+import { createCorrectionIndex, findCorrections, type CorrectionIndex } from '../../search/correction-index';
 import { splitWords } from '../../search/language-rules';
-import {
-  createSortedIndex,
-  listCorrectedValues,
-  listExactValues,
-  type SortedIndex,
-} from '../../search/sorted-index';
+import { createSortedIndex, listExactValues, type SortedIndex } from '../../search/sorted-index';
 import { toConsonantKey, toNameKey } from '../../search/spelling';
 import { classifyWords } from './reference-words';
 
@@ -13,13 +9,16 @@ const ARTICLE = /^(?:(?:[aeu]l|[ae](?:[cdstz]h|sy|dz|ts|[dnrstz])|আ[লনর�
 
 /** Finds a value by an Arabic name in any spelling. */
 export interface NameIndex<Value> {
-  names: SortedIndex<Value>;
+  names: CorrectionIndex<Value>;
   consonants: SortedIndex<Value>;
 }
 
 /** Returns the keys of `normalizedName` with and without its article. */
 export function listNameKeys(normalizedName: string): string[] {
-  return [...new Set([normalizedName, normalizedName.replace(ARTICLE, '')])].map(toNameKey).filter(Boolean);
+  const bareName = normalizedName.replace(ARTICLE, '');
+  return (bareName === normalizedName ? [bareName] : [normalizedName, bareName])
+    .map(toNameKey)
+    .filter(Boolean);
 }
 
 /** Labels such as "verse" are left out of a name, as they are left out of a query. */
@@ -29,7 +28,7 @@ export function createNameIndex<Value>(entries: [names: string[], value: Value][
     return [...new Set(keys)].map((key): [string, Value] => [key, value]);
   });
   return {
-    names: createSortedIndex(keyEntries),
+    names: createCorrectionIndex(createSortedIndex(keyEntries)),
     consonants: createSortedIndex(keyEntries.map(([key, value]) => [toConsonantKey(key), value])),
   };
 }
@@ -37,10 +36,8 @@ export function createNameIndex<Value>(entries: [names: string[], value: Value][
 /** Returns the values whose name differs from one of `keys` in one vowel, then in its vowels, then in one letter. */
 export function findSimilarNames<Value>({ names, consonants }: NameIndex<Value>, keys: string[]): Value[] {
   const consonantMatches = keys.flatMap((key) => listExactValues(consonants, toConsonantKey(key)));
-  const corrections = keys.flatMap((key) => listCorrectedValues(names, key));
-  return [
-    ...corrections.filter((value) => consonantMatches.includes(value)),
-    ...consonantMatches,
-    ...corrections,
-  ];
+  const corrections = keys.flatMap((key) => findCorrections(names, key));
+  return corrections
+    .filter((value) => consonantMatches.includes(value))
+    .concat(consonantMatches, corrections);
 }

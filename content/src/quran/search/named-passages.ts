@@ -1,8 +1,7 @@
 import { listExactValues } from '../../search/sorted-index';
 import type { Surah, VerseReference } from '../../types/quran';
 import { listReferences } from './list-references';
-import { createNameIndex, findSimilarNames, listNameKeys, type NameIndex } from './name-index';
-import type { ReferenceWords } from './reference-words';
+import { createNameIndex, findSimilarNames, type NameIndex } from './name-index';
 
 type NamedPassage = [names: string, surah: number, firstAyah: number, lastAyah?: number];
 
@@ -56,14 +55,12 @@ export function createPassageIndex(): PassageIndex {
   };
 }
 
-/** Returns the verses that have the popular name in `words`. */
+/** Returns the verses whose popular name has one of `keys`. */
 export function findNamedVerses(
-  index: PassageIndex,
-  { name, hasLabel }: ReferenceWords,
+  nameIndex: NameIndex<VerseReference[]>,
+  keys: string[],
   includesSimilar: boolean,
 ): VerseReference[] {
-  const nameIndex = hasLabel('verse') ? index.verseNames : index.properNames;
-  const keys = listNameKeys(name);
   const exactMatches = keys.flatMap((key) => listExactValues(nameIndex.names, key));
   const passages =
     includesSimilar && exactMatches.length === 0 ? findSimilarNames(nameIndex, keys) : exactMatches;

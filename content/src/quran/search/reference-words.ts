@@ -63,17 +63,18 @@ export interface ReferenceWords {
 /** Divides "surah al kahf verse 10" into its labels, the name "al kahf" and the number 10. */
 export function classifyWords(normalizedWords: string[]): ReferenceWords {
   const words = normalizedWords.join(' ').match(TOKEN) ?? [];
-  const labels = words.flatMap((word) => findLabel(word) ?? []);
+  const wordLabels = words.map(findLabel);
+  const labels = wordLabels.filter((label) => label !== undefined);
   const numbers: number[] = [];
   const nameWords: string[] = [];
   let spelledNumber = 0;
   // Alone or after "surah", a number word can be a name: তিন is "three" and At-Tin.
   const hasNumberWords = labels.some((label) => label !== 'surah' && label !== 'other');
-  for (const word of words) {
+  words.forEach((word, index) => {
     if (/^\d/.test(word)) numbers.push(Number(word));
     else if (hasNumberWords && NUMBERS_BY_WORD.has(word)) spelledNumber += Number(NUMBERS_BY_WORD.get(word));
-    else if (findLabel(word) === undefined) nameWords.push(word);
-  }
+    else if (wordLabels[index] === undefined) nameWords.push(word);
+  });
   // "verse 255 of surah 2" has the surah's number last.
   if (nameWords.length === 0 && labels[0] === 'verse' && labels.includes('surah'))
     numbers.unshift(...numbers.splice(-1));

@@ -8,6 +8,7 @@ import { JUZ_COUNT, QUARTER_COUNT, QUARTERS_PER_HIZB } from '../quran-format';
 import { isTranslatedText, type VerseSearchIndex } from '../search-verses';
 import { listSurahs, loadQuranMetadata } from '../surahs';
 import { listReferences } from './list-references';
+import { listNameKeys } from './name-index';
 import type { ReferenceWords } from './reference-words';
 import { findSurahsByName, type SurahIndex } from './search-surahs';
 
@@ -58,7 +59,7 @@ function findNamedJuz(name: string, { index, surahIndex }: ReferenceContext): nu
   const {
     surahs: [surah],
     isWholeName,
-  } = findSurahsByName(surahIndex, name, false);
+  } = findSurahsByName(surahIndex, listNameKeys(name), false);
   return surah && isWholeName ? getJuzNumber({ surah: surah.number, ayah: surah.verseCount }) : undefined;
 }
 
@@ -112,7 +113,7 @@ export function resolveReference(
 
   const [surah] = findSurahsByName(
     context.surahIndex,
-    name,
+    listNameKeys(name),
     hasLabel('surah') || !isTranslatedText(context.index, query),
   ).surahs;
   if (surah === undefined) return null;

@@ -40,18 +40,13 @@ export interface SurahMatches {
   isWholeName: boolean;
 }
 
-/** Returns the surahs named `normalizedName`, then those whose name starts with it, then those with a similar name. */
-export function findSurahsByName(
-  index: SurahIndex,
-  normalizedName: string,
-  includesSimilar: boolean,
-): SurahMatches {
-  const keys = listNameKeys(normalizedName);
+/** Returns the surahs with one of the name's `keys`, then those whose name starts with one, then those with a similar name. */
+export function findSurahsByName(index: SurahIndex, keys: string[], includesSimilar: boolean): SurahMatches {
   const exactMatches = keys.flatMap((key) => listExactValues(index.names, key));
   const prefixMatches = keys.flatMap((key) => listPrefixValues(index.names, key));
   const similarMatches = includesSimilar && exactMatches.length === 0 ? findSimilarNames(index, keys) : [];
   return {
-    surahs: [...new Set([...exactMatches, ...prefixMatches, ...similarMatches])],
+    surahs: [...new Set(exactMatches.concat(prefixMatches, similarMatches))],
     isWholeName: exactMatches.length > 0,
   };
 }
@@ -63,6 +58,6 @@ export function findSurahsByMeaning({ meanings }: SurahIndex, query: SearchQuery
 /** Searches only names and their meanings, which needs no file. */
 export function searchSurahs(index: SurahIndex, input: string): Surah[] {
   const query = index.parseQuery(input);
-  const { surahs } = findSurahsByName(index, classifyWords(query.allWords).name, true);
+  const { surahs } = findSurahsByName(index, listNameKeys(classifyWords(query.allWords).name), true);
   return [...new Set([...surahs, ...findSurahsByMeaning(index, query)])];
 }
