@@ -100,6 +100,11 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['app/index.ts', 'app/src/**/*.{ts,tsx}', 'content/src/**/*.ts'],
+    ignores: ['app/src/services/console-logger.ts', ...TEST_FILES],
+    rules: { 'no-console': 'error' },
+  },
+  {
     files: ['app/src/{domain,i18n}/**/*.ts', 'content/**/*.ts', 'api/**/*.ts'],
     rules: {
       'no-restricted-imports': [

@@ -2,21 +2,20 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { FakeBackupStore } from '../../dev/fakes/backup/fake-backup-store';
 import type { BackupStore } from '../src/services/backup-services';
+import { createSerialQueue } from '../src/state/core/serial-queue';
 
 /** Creates a store of one account whose backups are in the JSON file at `filePath`. */
 export function createFileBackupStore(filePath: string): BackupStore {
-  let lastOperation: Promise<unknown> = Promise.resolve();
+  const queue = createSerialQueue();
 
   function runOnFile<Result>(operation: (store: BackupStore) => Promise<Result>): Promise<Result> {
-    const completion = Promise.allSettled([lastOperation]).then(async () => {
+    return queue.enqueueTask(async () => {
       const store = new FakeBackupStore({ getNow: () => new Date() });
       if (existsSync(filePath)) store.backups = JSON.parse(readFileSync(filePath, 'utf8'));
       const result = await operation(store);
       writeFileSync(filePath, JSON.stringify(store.backups));
       return result;
     });
-    lastOperation = completion;
-    return completion;
   }
 
   return {

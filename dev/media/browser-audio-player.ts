@@ -4,6 +4,7 @@ import {
   type AudioQueue,
   type AudioStatus,
 } from '../../app/src/domain/player/audio-queue';
+import { consoleLogger } from '../../app/src/services/console-logger';
 import type { AudioPlayer } from '../../app/src/services/media-services';
 
 /** Plays aloud in the preview, on an audio element that browser tests can inspect. */
@@ -46,7 +47,7 @@ export class BrowserAudioPlayer implements AudioPlayer {
 
   resumePlayback(): void {
     // The next status reports the failure.
-    this.element.play().catch(() => undefined);
+    this.element.play().catch((error: unknown) => consoleLogger.logWarning(`play() failed for src=${this.element.src}`, error));
   }
 
   seekTo(positionMs: number): void {

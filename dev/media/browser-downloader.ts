@@ -1,3 +1,4 @@
+import { consoleLogger } from '../../app/src/services/console-logger';
 import { FakeDownloader, type FakeTask } from '../fakes/media/fake-downloader';
 
 const STEP_COUNT = 10;
@@ -10,7 +11,10 @@ export class BrowserDownloader extends FakeDownloader {
 
   override startTask(request: Pick<FakeTask, 'taskId' | 'url' | 'destinationUri'>): FakeTask {
     const task = super.startTask(request);
-    this.runTask(task).catch(() => this.endTask(task, 'failed'));
+    this.runTask(task).catch((error: unknown) => {
+      consoleLogger.logWarning(`The download of url=${task.url} failed`, error);
+      this.endTask(task, 'failed');
+    });
     return task;
   }
 

@@ -15,6 +15,8 @@ export interface LocaleOptions {
   /** Selects the digits while `digitStyle` is null. */
   countryCode?: string;
   uses24HourClock?: boolean;
+  /** Called when `t` receives a key that the catalog lacks. */
+  onMissingKey?: (error: Error) => void;
 }
 
 export interface Locale extends LanguageDefinition, NumberFormatters, TimeFormatters, DateFormatters {
@@ -40,6 +42,7 @@ export function createLocale({
   digitStyle = null,
   countryCode = '',
   uses24HourClock = false,
+  onMissingKey,
 }: LocaleOptions): Locale {
   const definition = LANGUAGE_LOADERS[language]();
   const { catalog, calendarNames, timeSeparator, westernNumberCountries } = definition;
@@ -49,7 +52,7 @@ export function createLocale({
   const numberSymbols = nativeNumbers ?? definition.westernNumbers;
   const numberFormatters = createNumberFormatters(numberSymbols);
   const messages = nativeNumbers ? localizeDigits(catalog, numberFormatters.formatDigits) : catalog;
-  const t = createTranslator(language, messages, numberFormatters);
+  const t = createTranslator(language, messages, numberFormatters, onMissingKey);
   return {
     ...definition,
     language,

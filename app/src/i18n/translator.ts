@@ -33,6 +33,7 @@ export function createTranslator(
   language: Language,
   catalog: object,
   { formatNumber }: NumberFormatters,
+  onMissingKey?: (error: Error) => void,
 ): Translator {
   const numberFormatter: FormatterModule = {
     type: 'formatter',
@@ -51,7 +52,7 @@ export function createTranslator(
     interpolation: { escapeValue: false, alwaysFormat: true },
     saveMissing: true,
     missingKeyHandler: (_languages, _namespace, key) =>
-      console.error(`Missing translation: key=${key} language=${language}`),
+      onMissingKey?.(new Error(`Missing translation: key=${key} language=${language}`)),
   });
   return instance.t;
 }

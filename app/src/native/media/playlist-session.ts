@@ -11,6 +11,7 @@ import {
   type AudioQueue,
   type AudioStatus,
 } from '../../domain/player/audio-queue';
+import { consoleLogger } from '../../services/console-logger';
 import { isAudioAvailable } from './is-audio-available';
 
 /** One queue on a native playlist, from its creation to its release. */
@@ -61,7 +62,7 @@ export class PlaylistSession {
     }
     this.status = { ...this.status, positionMs };
     this.pendingSeekCount++;
-    await this.playlist.seekTo(positionMs / 1000).catch(() => this.reportStatus({ state: 'failed' }));
+    await this.playlist.seekTo(positionMs / 1000).catch((error: unknown) => this.reportFailure(`seekTo failed for positionMs=${positionMs}`, error));
     this.pendingSeekCount--;
   }
 
@@ -95,6 +96,11 @@ export class PlaylistSession {
     if (!this.isReleased) this.onStatus(this.status);
   }
 
+  private reportFailure(message: string, cause: unknown): void {
+    consoleLogger.logWarning(message, cause);
+    this.reportStatus({ state: 'failed' });
+  }
+
   private getMetadata(trackIndex: number): AudioMetadata {
     const track = this.queue.tracks[trackIndex];
     return { title: track?.title, artist: track?.subtitle };
@@ -110,7 +116,7 @@ export class PlaylistSession {
     // Android adds `error`, which the library's types omit. iOS skips a track that fails to load.
     if ('error' in nativeStatus || isOtherTrack) this.reportStatus({ state: 'failed' });
     else if (this.hasStarted) this.forwardStatus(nativeStatus);
-    else if (isLoaded) this.startPlayback().catch(() => this.reportStatus({ state: 'failed' }));
+    else if (isLoaded) this.startPlayback().catch((error: unknown) => this.reportFailure('startPlayback failed', error));
   }
 
   private async startPlayback(): Promise<void> {

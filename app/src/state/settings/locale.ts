@@ -29,11 +29,13 @@ const packRevisionAtom = atom(0);
 
 export const localeAtom = atom((get) => {
   get(packRevisionAtom);
+  const { logger } = get(servicesAtom);
   return createLocale({
     language: get(languageAtom),
     digitStyle: get(digitStyleAtom),
     countryCode: get(countryCodeAtom),
     uses24HourClock: get(uses24HourClockAtom),
+    onMissingKey: (error) => logger.logError('Translating a text failed', error),
   });
 });
 
