@@ -53,9 +53,15 @@ it('logs the outage once', async () => {
   assert.match(errorLines[0], /PostgreSQL is unreachable/);
 });
 
+it('answers 503 for a write in an outage', async () => {
+  const { device, etag } = await startInstanceInOutage();
+
+  assert.equal((await device.putBackup(createDocument('new'), { 'if-match': etag })).statusCode, 503);
+});
+
 it('has the same session and backup after a write failed in an outage', async () => {
   const { proxy, device, etag } = await startInstanceInOutage();
-  assert.equal((await device.putBackup(createDocument('new'), { 'if-match': etag })).statusCode, 503);
+  await device.putBackup(createDocument('new'), { 'if-match': etag });
 
   proxy.endOutage();
 

@@ -50,10 +50,17 @@ describe('POST /v1/sign-in-challenges', () => {
     });
   }
 
-  it('answers 503 for a rejected mail and does not count it against the address', async () => {
+  it('answers "mailUnavailable" for a rejected mail', async () => {
     const email = createEmail();
     inbox.rejectedRecipients.add(email);
+
     assert.equal((await requestCode({ email })).json().code, 'mailUnavailable');
+  });
+
+  it('does not count a rejected mail against the address', async () => {
+    const email = createEmail();
+    inbox.rejectedRecipients.add(email);
+    await requestCode({ email });
 
     inbox.rejectedRecipients.clear();
 

@@ -25,9 +25,14 @@ it('marks a morning card as done after 3 taps, and keeps the count at a 4th', as
   expect(services.haptics.playedPatterns).toEqual(['tap', 'tap', 'success']);
 });
 
+it('shows the empty state of My Adhkar without entries', async () => {
+  await renderMyAdhkar([]);
+
+  expect(screen.getByText('No entries yet')).toBeOnTheScreen();
+});
+
 it('keeps a green entry with a target of 10 after a relaunch', async () => {
   const { services } = await renderMyAdhkar([]);
-  expect(screen.getByText('No entries yet')).toBeOnTheScreen();
 
   await pressButton('Add a dhikr');
   await enterText('Text', 'Test entry');

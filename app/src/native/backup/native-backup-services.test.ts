@@ -33,9 +33,14 @@ jest.mock('expo-file-system', () => ({
 const SESSION = { token: 'token', email: 'name@example.com' };
 
 describe('sessionStore', () => {
-  it('reads a written session until it is removed', async () => {
+  it('reads a written session', async () => {
     await sessionStore.writeSession(SESSION);
+
     expect(await sessionStore.readSession()).toEqual(SESSION);
+  });
+
+  it('reads null after the session is removed', async () => {
+    await sessionStore.writeSession(SESSION);
 
     await sessionStore.removeSession();
 

@@ -102,11 +102,18 @@ it('updates the lock screen when the track changes', async () => {
   expect(playlist.updateLockScreenMetadata).toHaveBeenCalledWith({ title: 'third', artist: 'Reciter' });
 });
 
-it('seeks in seconds and plays only once the start track has loaded', async () => {
+it('does not play before the start track has loaded', async () => {
   const { playlist, emitStatus } = playQueue({ startPositionMs: 12_500 });
   await emitStatus({ currentIndex: 0 });
   await emitStatus({ isLoaded: false });
+
   expect(playlist.play).not.toHaveBeenCalled();
+});
+
+it('seeks in seconds and plays once the start track has loaded', async () => {
+  const { playlist, emitStatus } = playQueue({ startPositionMs: 12_500 });
+  await emitStatus({ currentIndex: 0 });
+  await emitStatus({ isLoaded: false });
 
   await emitStatus();
 
@@ -200,13 +207,22 @@ it('reports nothing after it has stopped', async () => {
   expect(statuses.at(-1).state).toBe('playing');
 });
 
-it('plays another track only after it has loaded and the seek has ended', async () => {
+it('does not play after a skip while the status is of the previous track', async () => {
   const { player, playlist, emitStatus } = await startPlaying();
   playlist.play.mockClear();
 
   player.skipToTrack(0, 30_000);
   await emitStatus({ currentIndex: 1 });
+
   expect(playlist.play).not.toHaveBeenCalled();
+});
+
+it('plays another track after it has loaded and the seek has ended', async () => {
+  const { player, playlist, emitStatus } = await startPlaying();
+  playlist.play.mockClear();
+
+  player.skipToTrack(0, 30_000);
+  await emitStatus({ currentIndex: 1 });
   await emitStatus({ currentIndex: 0 });
 
   expect(playlist.seekTo).toHaveBeenLastCalledWith(30);

@@ -114,10 +114,16 @@ describe('My Adhkar', () => {
     expect(listMyAdhkar(store).map(getPlainText)).toEqual(texts);
   });
 
+  it('omits a deleted entry from the list', async () => {
+    const { store } = await createTestStore({ storedValues: createEntryValues([{}, {}]) });
+    store.set(deleteDhikrAtom, readDhikr(store, 'entry-0'));
+
+    expect(listMyAdhkar(store).map(getPlainText)).toEqual(['Entry 1']);
+  });
+
   it('returns an entry to its position when its deletion is undone', async () => {
     const { store } = await createTestStore({ storedValues: createEntryValues([{}, {}]) });
     store.set(deleteDhikrAtom, readDhikr(store, 'entry-0'));
-    expect(listMyAdhkar(store).map(getPlainText)).toEqual(['Entry 1']);
 
     store.set(undoLastChangeAtom);
 

@@ -30,12 +30,20 @@ describe('the automatic backup', () => {
     expect(relaunchedPhone.getStatus()).toBe('on');
   });
 
+  it('has the status "failed" during a database outage', async () => {
+    const { account, phone } = await createBackedUpDevice();
+    phone.addEntry('Added');
+    account.errorCode = 'serverUnavailable';
+    await phone.runBackgroundTaskAfter(24);
+
+    expect(phone.getStatus()).toBe('failed');
+  });
+
   it('uploads at the first refresh after a database outage', async () => {
     const { account, phone, readRemoteText } = await createBackedUpDevice();
     phone.addEntry('Added');
     account.errorCode = 'serverUnavailable';
     await phone.runBackgroundTaskAfter(24);
-    expect(phone.getStatus()).toBe('failed');
 
     account.errorCode = null;
     await phone.runBackgroundTaskAfter(1);

@@ -108,11 +108,18 @@ describe('the remote backup is not overwritten', () => {
 });
 
 describe('replacing a conflicting backup', () => {
+  it('has the status "on" after it replaces the remote backup', async () => {
+    const { account } = await createBackedUpDevice();
+    const newPhone = await createTestDevice({ account });
+    await newPhone.backUpNow(newPhone.store.get(conflictAtom).etag);
+
+    expect(newPhone.getStatus()).toBe('on');
+  });
+
   it('keeps the replaced one as the previous backup', async () => {
     const { account } = await createBackedUpDevice();
     const newPhone = await createTestDevice({ account });
     await newPhone.backUpNow(newPhone.store.get(conflictAtom).etag);
-    expect(newPhone.getStatus()).toBe('on');
 
     await newPhone.restoreFrom(loadPreviousBackupAtom, 0);
 

@@ -85,10 +85,16 @@ it('retries a failed download when the connection returns', async () => {
   expect(getStatus()).toBe('active');
 });
 
+it('sets a completed download to "ready"', async () => {
+  const { downloader, getStatus } = await startDownload();
+  downloader.completeRunningTasks();
+
+  expect(getStatus()).toBe('ready');
+});
+
 it('returns a missing file to "remote"', async () => {
   const { store, downloader, mediaFiles, getStatus } = await startDownload();
   downloader.completeRunningTasks();
-  expect(getStatus()).toBe('ready');
 
   mediaFiles.files = {};
   await refreshAppStore(store, 'foreground');

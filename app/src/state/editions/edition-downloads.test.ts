@@ -77,11 +77,18 @@ it('resumes with the missing files after a relaunch', async () => {
   expect(services.fileFetcher.requestedUrls).toHaveLength(6);
 });
 
+it('sets a download that is started offline to "unavailable"', async () => {
+  const { store, services } = await createStore();
+  services.network.setOnline(false);
+  await store.set(startEditionDownloadAtom, EDITION_ID);
+
+  expect(store.get(stateAtom).status).toBe('unavailable');
+});
+
 it('finishes a download that was started offline when the connection returns', async () => {
   const { store, services } = await createStore();
   services.network.setOnline(false);
   await store.set(startEditionDownloadAtom, EDITION_ID);
-  expect(store.get(stateAtom).status).toBe('unavailable');
 
   services.network.setOnline(true);
   await flushPromises();

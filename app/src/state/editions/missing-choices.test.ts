@@ -41,9 +41,14 @@ it.each(CHOSEN_IDS)('downloads %s after a restore that chooses it', async (editi
   expect(store.get(getEditionStatusAtom(editionId))).toBe('ready');
 });
 
+it('reports a choice that is restored offline as "notOffered"', async () => {
+  const store = await restoreChoices({ isOnline: false });
+
+  expect(store.get(getEditionStatusAtom('ru-kuliev'))).toBe('notOffered');
+});
+
 it('downloads a choice that was restored offline once the connection returns', async () => {
   const store = await restoreChoices({ isOnline: false });
-  expect(store.get(getEditionStatusAtom('ru-kuliev'))).toBe('notOffered');
 
   store.set(isOnlineAtom, true);
   await flushPromises();

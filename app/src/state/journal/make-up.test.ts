@@ -40,16 +40,24 @@ describe('prayers to make up', () => {
     ]);
   });
 
-  it.each([
+  const OWED_FAJR_SCENARIOS = [
     ['a missed day', { days: { '2026-12-01': MISSED_FAJR } }],
     [
       'the starting balance',
       { storedValues: { journalPrayerBalances: { fajr: { startingCount: 1, madeUpCount: 0 } } } },
     ],
-  ])('return with Undo after one from %s is made up', async (_source, scenario) => {
+  ];
+
+  it.each(OWED_FAJR_SCENARIOS)('decrease when one from %s is made up', async (_source, scenario) => {
     const { store } = await createTestJournal(scenario);
     store.set(makeUpPrayerAtom, 'fajr');
+
     expect(store.get(fajrCountAtom)).toBe(0);
+  });
+
+  it.each(OWED_FAJR_SCENARIOS)('return with Undo after one from %s is made up', async (_source, scenario) => {
+    const { store } = await createTestJournal(scenario);
+    store.set(makeUpPrayerAtom, 'fajr');
 
     store.set(undoLastChangeAtom);
 

@@ -52,10 +52,16 @@ it('counts the week without paused days, days with no log and prayers still to c
 });
 
 describe('the offer of the after-prayer adhkar', () => {
+  it('starts when a prayer is logged', async () => {
+    const { store } = await createTestJournal();
+    store.set(togglePrayerAtom, ASR);
+
+    expect(store.get(recentlyPrayedAtom)).toEqual(ASR);
+  });
+
   it('ends after 20 minutes', async () => {
     const { store, openAppAt } = await createTestJournal();
     store.set(togglePrayerAtom, ASR);
-    expect(store.get(recentlyPrayedAtom)).toEqual(ASR);
 
     await openAppAt('2027-01-09T16:30:00+02:00');
 

@@ -47,6 +47,13 @@ async function createPhone(scenario = {}) {
   };
 }
 
+function createUpgradedDevice() {
+    const entries = new Map(
+      Object.entries(releasedStorage).map(([key, value]) => [key, JSON.stringify(value)]),
+    );
+return createPhone({ isFirstLaunch: true, fakes: { storage: { entries } } });
+}
+
 async function createGpsPhone(mosque = createMosque('Leeds')) {
   const phone = await createPhone();
   await phone.receiveFix(LEEDS, locateDeviceAtom);
@@ -131,13 +138,16 @@ describe('a saved city', () => {
     expect(newPhone.store.get(prayerSettingsAtom)).toMatchObject(HOME_SETTINGS);
   });
 
-  it('keeps the settings of a released version through a look at another city', async () => {
-    const entries = new Map(
-      Object.entries(releasedStorage).map(([key, value]) => [key, JSON.stringify(value)]),
-    );
-    const { store, chooseCity } = await createPhone({ isFirstLaunch: true, fakes: { storage: { entries } } });
-    const [location, { method, offsets }] = [store.get(locationAtom), store.get(prayerSettingsAtom)];
+  it('loads the offsets of a released version', async () => {
+    const { store } = await createUpgradedDevice();
+    const { offsets } = store.get(prayerSettingsAtom);
+
     expect(offsets).toEqual(releasedStorage['data/prayerSettings'].value.offsets);
+  });
+
+  it('restores the settings of a released version after a switch to another city and back', async () => {
+    const { store, chooseCity } = await createUpgradedDevice();
+    const [location, { method, offsets }] = [store.get(locationAtom), store.get(prayerSettingsAtom)];
     chooseCity('Makkah');
     store.set(answerMethodOfferAtom, true);
 

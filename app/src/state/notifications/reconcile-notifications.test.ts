@@ -165,11 +165,18 @@ describe('inputs', () => {
     );
   });
 
+  it('schedules nothing while the permission is denied', async () => {
+    const { services } = await createTestStore({
+      fakes: { alertPermissions: { notifications: 'denied' } },
+    });
+
+    expect(services.notifications.listPending()).toEqual([]);
+  });
+
   it('schedules once the permission is granted in the system settings', async () => {
     const { store, services } = await createTestStore({
       fakes: { alertPermissions: { notifications: 'denied' } },
     });
-    expect(services.notifications.listPending()).toEqual([]);
 
     services.alertPermissions.notifications = 'granted';
     await refreshAppStore(store, 'foreground');
@@ -202,11 +209,18 @@ describe('Android', () => {
     expect(services.notifications.listDelivered()).toHaveLength(5);
   });
 
-  it('reports a silenced channel only while an alert uses it', async () => {
+  it('ignores a silenced channel that no alert uses', async () => {
+    const { store } = await createTestStore({
+      fakes: { alertPermissions: { silencedChannelIds: ['alarm_tone_dew.wav'] } },
+    });
+
+    expect(store.get(alertProblemAtom)).toBeNull();
+  });
+
+  it('reports a silenced channel that an alert uses', async () => {
     const { store, services } = await createTestStore({
       fakes: { alertPermissions: { silencedChannelIds: ['alarm_tone_dew.wav'] } },
     });
-    expect(store.get(alertProblemAtom)).toBeNull();
 
     services.alertPermissions.silencedChannelIds = ['alarm_tone_calm.wav'];
     await refreshAppStore(store, 'foreground');

@@ -114,11 +114,18 @@ describe('passages from several surahs', () => {
     expect(store.get(playbackErrorAtom)).toBe('needsConnection');
   });
 
-  it('ask for another reciter if the selected one has no timings, and then start', async () => {
+  it('report "noTimings" if the selected reciter has no timings', async () => {
     const { store, runAction } = await createTestPlayer();
     await runAction(selectReciterAtom, 'muaiqly');
     await runAction(playSequenceAtom, { id: 'list', steps });
+
     expect(store.get(playbackErrorAtom)).toBe('noTimings');
+  });
+
+  it('start once a reciter with timings is selected', async () => {
+    const { store, runAction } = await createTestPlayer();
+    await runAction(selectReciterAtom, 'muaiqly');
+    await runAction(playSequenceAtom, { id: 'list', steps });
 
     await runAction(selectReciterAtom, 'husary');
 
