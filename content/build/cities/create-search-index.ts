@@ -1,6 +1,6 @@
 import type { CitySearchIndex } from '../../src/cities/city-format';
 import { listShortCityKeys, toCityKey, toCityWords } from '../../src/cities/city-key';
-import type { SortedIndex } from '../../src/search/sorted-index';
+import { createSortedIndex, type SortedIndex } from '../../src/search/sorted-index';
 import type { CityRegion } from '../../src/types/city';
 import { ARABIC_LETTER } from './choose-arabic-name';
 import type { CountryNames } from './create-country-names';
@@ -35,25 +35,17 @@ const COUNTRY_ALIASES: Record<string, string[]> = {
   US: ['USA', 'America', 'United States of America', 'أمريكا'],
 };
 
-function createSortedIndex<Item, Value>(
+function indexItems<Item, Value>(
   items: Item[],
   listKeys: (item: Item) => string[],
   getValue: (item: Item, index: number) => Value,
 ): SortedIndex<Value> {
-  const valuesByKey = new Map<string, Value[]>();
-  items.forEach((item, index) => {
-    for (const key of new Set(listKeys(item))) {
-      if (key !== '') valuesByKey.set(key, [...(valuesByKey.get(key) ?? []), getValue(item, index)]);
-    }
-  });
-  const sortedIndex: SortedIndex<Value> = { keys: [], values: [] };
-  for (const key of [...valuesByKey.keys()].sort()) {
-    for (const value of valuesByKey.get(key) ?? []) {
-      sortedIndex.keys.push(key);
-      sortedIndex.values.push(value);
-    }
-  }
-  return sortedIndex;
+  const entries = items.flatMap((item, index) =>
+    [...new Set(listKeys(item))]
+      .filter((key) => key !== '')
+      .map((key): [string, Value] => [key, getValue(item, index)]),
+  );
+  return createSortedIndex(entries);
 }
 
 function listAlternateNames({ source }: NamedCity): string[] {
@@ -106,10 +98,10 @@ export function createSearchIndex(
   const cityKeys = cities.map(listCityKeys);
   const getIndex = (_item: unknown, index: number): number => index;
   return {
-    names: createSortedIndex(cityKeys, ({ nameKeys }) => nameKeys, getIndex),
-    aliases: createSortedIndex(cityKeys, ({ aliasKeys }) => aliasKeys, getIndex),
-    regions: createSortedIndex(regions, listRegionKeys, getIndex),
-    countries: createSortedIndex(
+    names: indexItems(cityKeys, ({ nameKeys }) => nameKeys, getIndex),
+    aliases: indexItems(cityKeys, ({ aliasKeys }) => aliasKeys, getIndex),
+    regions: indexItems(regions, listRegionKeys, getIndex),
+    countries: indexItems(
       Object.entries(countryNames),
       ([code, names]) => [...Object.values(names), ...(COUNTRY_ALIASES[code] ?? [])].map(toCityKey),
       ([code]) => code,
