@@ -16,7 +16,7 @@ export function createAccount(...texts: string[]) {
   return Object.assign(new FakeBackupStore({ getNow: () => new Date() }), createRemoteBackups(...texts));
 }
 
-/** Launches a phone, which is signed in if it has an `account`. */
+/** Creates a device, which is signed in if it has an `account`. */
 export async function createTestDevice({
   account,
   ...scenario
@@ -67,9 +67,9 @@ export async function createTestDevice({
   };
 }
 
-/** Launches a phone whose one entry, "Original", is backed up. */
+/** Creates a device whose one entry, "Original", is backed up. */
 export async function createBackedUpDevice() {
   const account = createAccount();
-  const phone = await createTestDevice({ account, storedValues: createEntryValues([{ text: 'Original' }]) });
-  return { account, phone, readRemoteText: () => account.backups.at(-1).text };
+  const device = await createTestDevice({ account, storedValues: createEntryValues([{ text: 'Original' }]) });
+  return { account, device, readRemoteText: () => account.backups.at(-1).text };
 }

@@ -47,7 +47,11 @@ export class BrowserAudioPlayer implements AudioPlayer {
 
   resumePlayback(): void {
     // The next status reports the failure.
-    this.element.play().catch((error: unknown) => consoleLogger.logWarning(`play() failed for src=${this.element.src}`, error));
+    this.element
+      .play()
+      .catch((error: unknown) =>
+        consoleLogger.logWarning(`play() failed for src=${this.element.src}`, error),
+      );
   }
 
   seekTo(positionMs: number): void {

@@ -52,10 +52,10 @@ it('exports the data from the crash screen of a pushed screen', async () => {
 
 describe('the crash screen of a tab', () => {
   async function renderCrashAfterRestore() {
-    const phone = await createTestDevice({ fakes: { backupFiles: { pickedText: createBackupText() } } });
-    await phone.restoreFrom(loadBackupFileAtom);
+    const device = await createTestDevice({ fakes: { backupFiles: { pickedText: createBackupText() } } });
+    await device.restoreFrom(loadBackupFileAtom);
     injectFailure(prayerScheduleAtom);
-    return renderApp({ fakes: { storage: { entries: new Map(phone.services.storage.entries) } } });
+    return renderApp({ fakes: { storage: { entries: new Map(device.services.storage.entries) } } });
   }
 
   it('leaves the other tabs', async () => {

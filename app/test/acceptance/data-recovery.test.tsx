@@ -35,11 +35,11 @@ async function renderDevice({ services: { storage, backupStore, clock } }, link 
 
 describe('a restore', () => {
   it('leaves a dhikr recoverable after a second restore and an undo', async () => {
-    const { phone } = await createBackedUpDevice();
-    phone.addEntry('Backed up');
-    await phone.backUpNow();
-    phone.addEntry('Added');
-    const { services } = await renderDevice(phone);
+    const { device } = await createBackedUpDevice();
+    device.addEntry('Backed up');
+    await device.backUpNow();
+    device.addEntry('Added');
+    const { services } = await renderDevice(device);
     await restoreBackup('Restore the latest backup');
     await restoreBackup('Restore the previous backup');
     await restoreBackup(/^Undo the last restore/);
@@ -51,11 +51,11 @@ describe('a restore', () => {
   });
 
   it('of a previous backup leaves a day-old latest backup in the account', async () => {
-    const { phone } = await createBackedUpDevice();
-    phone.addEntry('Latest');
-    await phone.backUpNow();
-    await phone.runBackgroundTaskAfter(25);
-    const { services } = await renderDevice(phone);
+    const { device } = await createBackedUpDevice();
+    device.addEntry('Latest');
+    await device.backUpNow();
+    await device.runBackgroundTaskAfter(25);
+    const { services } = await renderDevice(device);
 
     await restoreBackup('Restore the previous backup');
 
@@ -119,13 +119,13 @@ describe('an imported file', () => {
 
 describe('truncated prayer settings', () => {
   it('are reported on Home, which leads to their backup', async () => {
-    const phone = await createTestDevice({
+    const device = await createTestDevice({
       account: createAccount(),
       prayerSettings: { offsets: { asr: 5 } },
     });
-    const expectedText = phone.services.storage.entries.get('data/prayerSettings');
-    phone.services.storage.entries.set('data/prayerSettings', expectedText.slice(0, 40));
-    const { services } = await renderDevice(phone, '');
+    const expectedText = device.services.storage.entries.get('data/prayerSettings');
+    device.services.storage.entries.set('data/prayerSettings', expectedText.slice(0, 40));
+    const { services } = await renderDevice(device, '');
     await screen.findByText('Your prayer settings were reset');
 
     await pressButton('Restore from a backup');
@@ -137,13 +137,13 @@ describe('truncated prayer settings', () => {
 
 describe('two phones', () => {
   it('make Home say that backup is paused, even after an offline relaunch', async () => {
-    const { account, phone } = await createBackedUpDevice();
+    const { account, device } = await createBackedUpDevice();
     account.backups = createRemoteBackups(createBackupText()).backups;
-    phone.addEntry('Added');
-    await phone.runBackgroundTaskAfter(10 * 24);
+    device.addEntry('Added');
+    await device.runBackgroundTaskAfter(10 * 24);
     account.errorCode = 'unreachable';
 
-    await renderDevice(phone, '');
+    await renderDevice(device, '');
 
     expect(screen.getByText('Backup is paused')).toBeOnTheScreen();
   });

@@ -32,7 +32,7 @@ it('calls a position far from any town "Near" the nearest one', async () => {
   expect(screen.getByRole('button', { name: 'Change location: Near Siwa Oasis' })).toBeOnTheScreen();
 });
 
-it('tells namesakes apart by their province', async () => {
+it('distinguishes cities of the same name by their province', async () => {
   await renderApp({ link: 'location' });
 
   await enterText('Find a city', 'Aurangabad');

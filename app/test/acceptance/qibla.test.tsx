@@ -80,7 +80,7 @@ describe('Qibla', () => {
   });
 });
 
-describe('Qibla in landscape, where the compass does not know the display’s rotation', () => {
+describe('Qibla in landscape, where the heading excludes the display’s rotation', () => {
   const portraitWindow = Dimensions.get('window');
   beforeAll(() => Dimensions.set({ window: { ...portraitWindow, width: 1180, height: 820 } }));
   afterAll(() => Dimensions.set({ window: portraitWindow }));

@@ -15,7 +15,7 @@ export const DETAILED_COUNTRY_CODES = new Set([
 /** In degrees of latitude: about 1 km for any two names, and 20 km for the same name. */
 const DUPLICATE_DISTANCES = { anyName: 0.01, sameName: 0.18 };
 
-const NEIGHBOUR_CELL_OFFSETS = [-1, 0, 1].flatMap((row) => [-1, 0, 1].map((column) => row * 360 + column));
+const ADJACENT_CELL_OFFSETS = [-1, 0, 1].flatMap((row) => [-1, 0, 1].map((column) => row * 360 + column));
 
 /** Returns the index of the one-degree grid cell of `city`. */
 function getCellIndex({ latitude, longitude }: RecentCity): number {
@@ -79,28 +79,28 @@ export function selectCities(): GeoNamesCity[] {
 
   for (const city of [...readRecentCities(), ...additionalCities]) {
     if (!DETAILED_COUNTRY_CODES.has(city.countryCode)) continue;
-    const namesake = citiesByName.get(city.name)?.find((other) => isSameCity(city, other));
-    if (namesake) {
-      selectedCities.add(namesake);
+    const existingCity = citiesByName.get(city.name)?.find((other) => isSameCity(city, other));
+    if (existingCity) {
+      selectedCities.add(existingCity);
       continue;
     }
 
-    const domesticNeighbour = findNearest(city, [citiesByCountry.get(city.countryCode)]);
-    if (domesticNeighbour === undefined) throw new Error(`No city has countryCode "${city.countryCode}"`);
-    if (isSameCity(city, domesticNeighbour)) {
-      domesticNeighbour.alternateNames += `,${city.name}`;
-      selectedCities.add(domesticNeighbour);
+    const nearestCityInCountry = findNearest(city, [citiesByCountry.get(city.countryCode)]);
+    if (nearestCityInCountry === undefined) throw new Error(`No city has countryCode "${city.countryCode}"`);
+    if (isSameCity(city, nearestCityInCountry)) {
+      nearestCityInCountry.alternateNames += `,${city.name}`;
+      selectedCities.add(nearestCityInCountry);
       continue;
     }
 
-    const cells = NEIGHBOUR_CELL_OFFSETS.map((offset) => citiesByCell.get(getCellIndex(city) + offset));
+    const cells = ADJACENT_CELL_OFFSETS.map((offset) => citiesByCell.get(getCellIndex(city) + offset));
     selectedCities.add({
       asciiName: city.name,
       alternateNames: '',
       seatLevel: Infinity,
       population: 0,
-      elevationMeters: (findNearest(city, cells) ?? domesticNeighbour).elevationMeters,
-      timeZone: domesticNeighbour.timeZone,
+      elevationMeters: (findNearest(city, cells) ?? nearestCityInCountry).elevationMeters,
+      timeZone: nearestCityInCountry.timeZone,
       ...city,
     });
   }

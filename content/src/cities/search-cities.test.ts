@@ -112,7 +112,7 @@ it.each([
   expect(findCities(query)[0]).toMatchObject(expectedRegion);
 });
 
-it('offers no namesake from another country than the one named', () => {
+it('offers no city of the same name from another country than the one named', () => {
   expect(findCities('Lahore, Brazil')).toEqual([]);
 });
 

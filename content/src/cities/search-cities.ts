@@ -108,7 +108,7 @@ function findCityIndexes(directory: CityDirectory, words: string[]): number[] {
   }
   if (cityIndexes.length > 0) return cityIndexes;
 
-  // A complete country name still applies, so that a namesake abroad is not offered.
+  // A complete country name still applies, to exclude cities of the same name in other countries.
   const nameQuery = nameQueries.findLast(({ allowsPrefix }) => allowsPrefix);
   return nameQuery ? rankMatches(table, matchLeadingName(searchIndex, nameQuery)) : [];
 }

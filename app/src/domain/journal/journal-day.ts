@@ -56,7 +56,7 @@ export function isPrayed(status: PrayerStatus | undefined): boolean {
   return status !== undefined && status !== 'missed';
 }
 
-/** Keeps what either side has recorded. In a conflict `local` wins, unless only `remote` has the prayer prayed. */
+/** Keeps what either side has recorded. In a conflict `local` has priority, unless only `remote` has the prayer prayed. */
 export function mergeDays(local: JournalDay, remote: JournalDay): JournalDay {
   const mergePrayer = (prayer: PrayerName): PrayerStatus | undefined =>
     isPrayed(local.prayers[prayer])

@@ -43,7 +43,7 @@ export type PlacePosition = z.infer<typeof placePositionSchema>;
 export type DepartureState = z.infer<typeof departureStateSchema>;
 export type SavedPlace = z.infer<typeof savedPlaceSchema>;
 
-/** A saved place whose position this device knows. */
+/** A saved place whose position is stored on this device. */
 export interface LocatedPlace extends SavedPlace {
   position: PlacePosition;
   hasMosque: boolean;

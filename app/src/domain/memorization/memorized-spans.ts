@@ -45,7 +45,7 @@ export function spliceSpans(
   ];
 }
 
-/** Where `spans` overlap, the later element wins. */
+/** Where `spans` overlap, the later element has priority. */
 function flattenSpans(spans: MemorizedSpan[]): MemorizedSpan[] {
   return spans.reduce<MemorizedSpan[]>((flatSpans, span) => spliceSpans(flatSpans, span, [span]), []);
 }

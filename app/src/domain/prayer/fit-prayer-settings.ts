@@ -131,7 +131,7 @@ function fitTimes(
   const targetTimes = { ...calculatePrayerTimes(date, location, currentSettings) };
   for (const name of names) targetTimes[name] = mosqueTimes[name] ?? targetTimes[name];
 
-  // A method decides the end of suhoor, so only Fajr can change it. The sort is stable, so the default wins a tie.
+  // A method decides the end of suhoor, so only Fajr can change it. The sort is stable, so a tie keeps the default.
   const methods = names.includes('fajr')
     ? listRegionalMethods(location.countryCode)
     : [currentSettings.method];

@@ -14,7 +14,7 @@ export interface RoleAssignment {
   index: number;
   role: ColumnRole;
   /** Set if the user must confirm the role. */
-  doubt?: 'fajrOrIqamah' | 'columnRole';
+  questionKind?: 'fajrOrIqamah' | 'columnRole';
 }
 
 interface PrayerColumns {
@@ -67,10 +67,10 @@ function looksLikeIqamah({ start, iqamah }: PrayerColumns): boolean {
   );
 }
 
-function findFajrDoubt(
+function findFajrQuestionKind(
   { label, isRounded, offset, times }: MatchedColumn,
   { location }: ImportContext,
-): RoleAssignment['doubt'] {
+): RoleAssignment['questionKind'] {
   if (label === 'start') return undefined;
   if (label === 'imsak' && offset < -MAX_MARGIN_MINUTES / 2) return 'columnRole';
   const hasOneMethod = listRegionalMethods(location.countryCode).length === 1;
@@ -97,14 +97,17 @@ export function assignRoles(
   const hasOnlyIqamah = iqamahCount === 0 && roundedCount >= (isTitledIqamah ? 2 : 4);
   const mayHaveOnlyIqamah = iqamahCount === 0 && !hasOnlyIqamah && (isTitledIqamah || roundedCount >= 2);
 
-  function findStartDoubt(prayer: PrayerColumns, start: MatchedColumn): RoleAssignment['doubt'] {
+  function findStartQuestionKind(
+    prayer: PrayerColumns,
+    start: MatchedColumn,
+  ): RoleAssignment['questionKind'] {
     // One unlabelled pair can also be an imsak and Fajr, or a sunset and Maghrib.
     const isOnlyPair = iqamahCount < 3 && prayer.iqamah !== undefined && prayer.iqamah.label !== 'iqamah';
     if (prayer.isStartAmbiguous || isOnlyPair) return 'columnRole';
     const mayBeIqamah = mayHaveOnlyIqamah && start.label !== 'start' && start.offset > MAX_MARGIN_MINUTES / 2;
     if (prayer.name !== 'fajr') return mayBeIqamah ? 'columnRole' : undefined;
     if (prayer.iqamah !== undefined && start.label !== 'imsak') return undefined;
-    return mayBeIqamah ? 'fajrOrIqamah' : findFajrDoubt(start, context);
+    return mayBeIqamah ? 'fajrOrIqamah' : findFajrQuestionKind(start, context);
   }
 
   const assignments: RoleAssignment[] = [];
@@ -116,7 +119,7 @@ export function assignRoles(
       assignments.push({
         index: start.index,
         role: { kind: 'start', name },
-        doubt: findStartDoubt(prayer, start),
+        questionKind: findStartQuestionKind(prayer, start),
       });
     if (iqamah) assignments.push({ index: iqamah.index, role: { kind: 'iqamah', name } });
   }

@@ -99,7 +99,7 @@ export function findTable(grid: Grid): Table {
   );
   const columnCount = Math.max(...rows.map(({ cells }) => cells.length));
   return {
-    // A header tells the half of the day even where the iqamah columns use another clock than the others.
+    // A header determines AM or PM even where the iqamah columns use another hour cycle than the others.
     rows: headerRows.length > 0 ? rows : apply24HourClock(rows),
     headers: Array.from({ length: columnCount }, (_, index) =>
       headerCells

@@ -43,7 +43,7 @@ function completeDates(series: DateSeries, firstYear: number): Dating {
   });
 }
 
-/** 1 if each row is one day from the next. Weekly rows count a little, which still tells 01/02 from 02/01. */
+/** 1 if each row is one day from the next. Weekly rows score low, which still distinguishes 01/02 from 02/01. */
 function calculateContinuity(dating: Dating): number {
   const steps = listPairs(listDates(dating).map(toEpochDay)).map(([previous, day]) =>
     Math.abs(day - previous),

@@ -58,8 +58,8 @@ export function matchColumn(samples: SampleRow[], index: number, hints: HeaderHi
 
   const { name, times, cost } = bestFit;
   const isRounded = times.length >= 5 && calculateShare(times, ({ minute }) => minute % 5 === 0) >= 0.75;
-  // A rounded time does not follow the sun, so its cost tells little.
-  const hasRival =
+  // A rounded time deviates from the calculated time, so its cost is less reliable.
+  const isAmbiguous =
     secondFit !== undefined && secondFit.cost - cost < MIN_COST_DIFFERENCE * (isRounded ? 10 : 1);
   return {
     index,
@@ -68,6 +68,6 @@ export function matchColumn(samples: SampleRow[], index: number, hints: HeaderHi
     times,
     offset: calculateMedian(times.map(({ minute, reference }) => minute - reference.times[name])),
     isRounded,
-    isCertain: hints.name === undefined ? !hasRival : hints.name === name,
+    isCertain: hints.name === undefined ? !isAmbiguous : hints.name === name,
   };
 }

@@ -92,7 +92,7 @@ export function readTimetable(
 
   const questions = matchedColumns.flatMap(({ index, isCertain }): ImportQuestion[] => {
     const kind = isCertain
-      ? assignments.find((assignment) => assignment.index === index)?.doubt
+      ? assignments.find((assignment) => assignment.index === index)?.questionKind
       : 'columnRole';
     return kind === undefined || index in columnRoles ? [] : [{ kind, columnIndex: index }];
   });

@@ -17,7 +17,7 @@ const SKY_NAMES: Record<Reminder['id'], SkyName> = {
   'last-third': 'fajr',
 };
 
-/** Identifies a built-in reminder in its form, by its words or by its `title` under the sky of its hour. */
+/** Identifies a built-in reminder in its form, by its phrase or by its `title` on a sky gradient. */
 export function BuiltInReminderHeader({ reminder, title }: { reminder: Reminder; title: string }): ReactNode {
   const { hasLargeText } = useTheme();
   const styles = useStyles();

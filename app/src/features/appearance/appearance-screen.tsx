@@ -20,7 +20,7 @@ export function AppearanceScreen(): ReactNode {
   const settings = useAtomValue(displaySettingsAtom);
   const updateSettings = useSetAtom(updateDisplaySettingsAtom);
   const theme = useTheme();
-  // The stepper and all above it keep their size, so that it stays under the finger.
+  // The stepper and all above it keep their size, so that it stays at the touch position.
   const [initialTextScale] = useState(theme.appTextScale);
   return (
     <ThemeProvider {...theme} appTextScale={initialTextScale}>

@@ -56,7 +56,7 @@ function LikedCards(): ReactNode {
   const { t } = useLocale();
   const { navigate } = useRootNavigation();
   const cards = useAtomValue(likedCardListAtom);
-  // Removing a card moves the heart of the next one under the finger.
+  // Removing a card moves the like button of the next one to the touch position.
   const guardLikePress = useDoubleTapGuard();
   if (cards.length === 0) {
     const action = {

@@ -25,7 +25,7 @@ import { createStylesHook } from '../../ui/theme';
 import { GAP, MIN_TARGET_SIZE } from '../../ui/tokens/layout';
 import { formatTodayStatus } from './format-khatmah';
 
-/** The button stays under the finger and acts on the next page, so a second press within this time is ignored. */
+/** The button keeps its position and acts on the next page, so a second press within this time is ignored. */
 const DOUBLE_TAP_TIMEOUT_MS = 700;
 
 interface KhatmahReaderBarProps {

@@ -5,19 +5,19 @@ import type { City } from '@remembrance/content/types/city';
 import type { Coordinates } from '../../domain/location/coordinates';
 import type { Locale } from '../../i18n/locale';
 
-/** Returns the country of each city, and what else distinguishes it from its namesakes among `cities`. */
+/** Returns the country of each city, and what else distinguishes it from `cities` of the same name. */
 export function formatCityRegions(cities: City[], locale: Locale): string[] {
   const { language, localize, formatDetails } = locale;
   const keys = cities.map(({ countryCode, name }) => countryCode + toCityKey(localize(name)));
   return cities.map((city, index) => {
-    const namesakes = cities.filter(
+    const sameNameCities = cities.filter(
       (other, otherIndex) => other !== city && keys[otherIndex] === keys[index],
     );
     const details = [getCountryName(city.countryCode, language)];
-    const isProvinceDistinctive = namesakes.some((other) => other.provinceName !== city.provinceName);
+    const isProvinceDistinctive = sameNameCities.some((other) => other.provinceName !== city.provinceName);
     const province = city.stateCode ?? (isProvinceDistinctive ? city.provinceName : null);
     if (province !== null) details.push(province);
-    if (namesakes.some((other) => other.provinceName === city.provinceName)) {
+    if (sameNameCities.some((other) => other.provinceName === city.provinceName)) {
       details.push(formatCoordinates(city, locale));
     }
     return formatDetails(details);

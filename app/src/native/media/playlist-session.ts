@@ -62,7 +62,9 @@ export class PlaylistSession {
     }
     this.status = { ...this.status, positionMs };
     this.pendingSeekCount++;
-    await this.playlist.seekTo(positionMs / 1000).catch((error: unknown) => this.reportFailure(`seekTo failed for positionMs=${positionMs}`, error));
+    await this.playlist
+      .seekTo(positionMs / 1000)
+      .catch((error: unknown) => this.reportFailure(`seekTo failed for positionMs=${positionMs}`, error));
     this.pendingSeekCount--;
   }
 
@@ -116,7 +118,8 @@ export class PlaylistSession {
     // Android adds `error`, which the library's types omit. iOS skips a track that fails to load.
     if ('error' in nativeStatus || isOtherTrack) this.reportStatus({ state: 'failed' });
     else if (this.hasStarted) this.forwardStatus(nativeStatus);
-    else if (isLoaded) this.startPlayback().catch((error: unknown) => this.reportFailure('startPlayback failed', error));
+    else if (isLoaded)
+      this.startPlayback().catch((error: unknown) => this.reportFailure('startPlayback failed', error));
   }
 
   private async startPlayback(): Promise<void> {

@@ -11,7 +11,7 @@ import { getProgressAtom } from './progress';
 import { isDhikrPending, type ReaderSession, type TapPause } from './reader-session';
 import { estimateRepetitionSeconds } from './remaining-time';
 
-/** Keeps a finished card under the finger for longer than a double tap takes. */
+/** Keeps a finished card at the touch position for longer than a double tap takes. */
 export const ADVANCE_DELAY_MS = 400;
 
 /** A fast reader takes this fraction of the estimated time. */

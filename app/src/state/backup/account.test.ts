@@ -4,45 +4,45 @@ import { backupErrorAtom, syncStateAtom } from './backup-state';
 
 describe('signOutAtom', () => {
   it('clears the ETag, also of an upload in progress', async () => {
-    const { phone } = await createBackedUpDevice();
-    phone.addEntry('Added');
+    const { device } = await createBackedUpDevice();
+    device.addEntry('Added');
 
-    await Promise.all([phone.backUpNow(), phone.store.set(signOutAtom)]);
+    await Promise.all([device.backUpNow(), device.store.set(signOutAtom)]);
 
-    expect(phone.store.get(syncStateAtom).etag).toBeNull();
+    expect(device.store.get(syncStateAtom).etag).toBeNull();
   });
 
   it('reports no error for a backup that starts during it', async () => {
-    const { phone } = await createBackedUpDevice();
+    const { device } = await createBackedUpDevice();
 
-    await Promise.all([phone.store.set(signOutAtom), phone.backUpNow()]);
+    await Promise.all([device.store.set(signOutAtom), device.backUpNow()]);
 
-    expect(phone.store.get(backupErrorAtom)).toBeNull();
+    expect(device.store.get(backupErrorAtom)).toBeNull();
   });
 
   it('removes the token while the server is unreachable', async () => {
-    const { phone } = await createBackedUpDevice();
-    phone.services.backupAccount.errorCode = 'unreachable';
+    const { device } = await createBackedUpDevice();
+    device.services.backupAccount.errorCode = 'unreachable';
 
-    await phone.store.set(signOutAtom);
+    await device.store.set(signOutAtom);
 
-    expect(phone.services.sessionStore.session).toBeNull();
+    expect(device.services.sessionStore.session).toBeNull();
   });
 });
 
 describe('a token signed out offline', () => {
   async function signOutOffline() {
-    const { phone } = await createBackedUpDevice();
-    const { token } = phone.services.sessionStore.session;
-    phone.services.backupAccount.errorCode = 'unreachable';
-    await phone.store.set(signOutAtom);
-    return { phone, token };
+    const { device } = await createBackedUpDevice();
+    const { token } = device.services.sessionStore.session;
+    device.services.backupAccount.errorCode = 'unreachable';
+    await device.store.set(signOutAtom);
+    return { device, token };
   }
 
   it('is revoked by a later launch', async () => {
-    const { phone, token } = await signOutOffline();
+    const { device, token } = await signOutOffline();
 
-    const { services } = await phone.relaunchApp();
+    const { services } = await device.relaunchApp();
 
     expect(services.backupAccount.revokedTokens).toEqual([token]);
   });
@@ -50,33 +50,33 @@ describe('a token signed out offline', () => {
   it.each([null, 'notSignedIn'])(
     'leaves secure storage once the server answers with errorCode %s',
     async (errorCode) => {
-      const { phone } = await signOutOffline();
-      phone.services.backupAccount.errorCode = errorCode;
+      const { device } = await signOutOffline();
+      device.services.backupAccount.errorCode = errorCode;
 
-      await phone.runBackgroundTaskAfter(1);
+      await device.runBackgroundTaskAfter(1);
 
-      expect(phone.services.sessionStore.signedOutTokens).toEqual([]);
+      expect(device.services.sessionStore.signedOutTokens).toEqual([]);
     },
   );
 });
 
 describe('a rejected token', () => {
   async function backUpWithRejectedToken() {
-    const { account, phone } = await createBackedUpDevice();
+    const { account, device } = await createBackedUpDevice();
     account.errorCode = 'notSignedIn';
-    await phone.backUpNow();
-    return phone;
+    await device.backUpNow();
+    return device;
   }
 
   it('is removed from secure storage', async () => {
-    const phone = await backUpWithRejectedToken();
+    const device = await backUpWithRejectedToken();
 
-    expect(phone.services.sessionStore.session).toBeNull();
+    expect(device.services.sessionStore.session).toBeNull();
   });
 
   it('leaves the local data unchanged', async () => {
-    const phone = await backUpWithRejectedToken();
+    const device = await backUpWithRejectedToken();
 
-    expect(phone.listEntryTexts()).toEqual(['Original']);
+    expect(device.listEntryTexts()).toEqual(['Original']);
   });
 });

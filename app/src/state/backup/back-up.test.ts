@@ -12,91 +12,91 @@ describe('the automatic backup', () => {
     [24, true],
     [-48, true],
   ])('after %d hours, uploads a change: %s', async (hourCount, isUploaded) => {
-    const { phone, readRemoteText } = await createBackedUpDevice();
-    phone.addEntry('Added');
+    const { device, readRemoteText } = await createBackedUpDevice();
+    device.addEntry('Added');
 
-    await phone.runBackgroundTaskAfter(hourCount);
+    await device.runBackgroundTaskAfter(hourCount);
 
     expect(readRemoteText().includes('Added')).toBe(isUploaded);
   });
 
   it('sends no request for unchanged data, even after a relaunch', async () => {
-    const { account, phone } = await createBackedUpDevice();
+    const { account, device } = await createBackedUpDevice();
     account.errorCode = 'unreachable';
-    const relaunchedPhone = await phone.relaunchApp();
+    const relaunchedDevice = await device.relaunchApp();
 
-    await relaunchedPhone.runBackgroundTaskAfter(48);
+    await relaunchedDevice.runBackgroundTaskAfter(48);
 
-    expect(relaunchedPhone.getStatus()).toBe('on');
+    expect(relaunchedDevice.getStatus()).toBe('on');
   });
 
   it('has the status "failed" during a database outage', async () => {
-    const { account, phone } = await createBackedUpDevice();
-    phone.addEntry('Added');
+    const { account, device } = await createBackedUpDevice();
+    device.addEntry('Added');
     account.errorCode = 'serverUnavailable';
-    await phone.runBackgroundTaskAfter(24);
+    await device.runBackgroundTaskAfter(24);
 
-    expect(phone.getStatus()).toBe('failed');
+    expect(device.getStatus()).toBe('failed');
   });
 
   it('uploads at the first refresh after a database outage', async () => {
-    const { account, phone, readRemoteText } = await createBackedUpDevice();
-    phone.addEntry('Added');
+    const { account, device, readRemoteText } = await createBackedUpDevice();
+    device.addEntry('Added');
     account.errorCode = 'serverUnavailable';
-    await phone.runBackgroundTaskAfter(24);
+    await device.runBackgroundTaskAfter(24);
 
     account.errorCode = null;
-    await phone.runBackgroundTaskAfter(1);
+    await device.runBackgroundTaskAfter(1);
 
     expect(readRemoteText()).toContain('Added');
   });
 
   it('clears the failure of a requested backup of unchanged data', async () => {
-    const { account, phone } = await createBackedUpDevice();
+    const { account, device } = await createBackedUpDevice();
     account.errorCode = 'unreachable';
-    await phone.backUpNow();
+    await device.backUpNow();
     account.errorCode = null;
 
-    await phone.runBackgroundTaskAfter(1);
+    await device.runBackgroundTaskAfter(1);
 
-    expect(phone.getStatus()).toBe('on');
+    expect(device.getStatus()).toBe('on');
   });
 
   it('reads the session again after secure storage was locked', async () => {
-    const phone = await createTestDevice({
+    const device = await createTestDevice({
       account: createAccount(),
       fakes: { sessionStore: { isLocked: true } },
     });
-    phone.services.sessionStore.isLocked = false;
+    device.services.sessionStore.isLocked = false;
 
-    await phone.runBackgroundTaskAfter(1);
+    await device.runBackgroundTaskAfter(1);
 
-    expect(phone.getStatus()).toBe('on');
+    expect(device.getStatus()).toBe('on');
   });
 });
 
 describe('backUpNowAtom', () => {
   it('keeps the previous backup when the data has not changed', async () => {
-    const { account, phone } = await createBackedUpDevice();
-    phone.addEntry('Added');
+    const { account, device } = await createBackedUpDevice();
+    device.addEntry('Added');
 
-    await phone.backUpNow();
-    await phone.backUpNow();
+    await device.backUpNow();
+    await device.backUpNow();
 
     expect(account.backups[0].text).not.toContain('Added');
   });
 
   it('includes a change made during an upload in the next one', async () => {
-    const { account, phone, readRemoteText } = await createBackedUpDevice();
+    const { account, device, readRemoteText } = await createBackedUpDevice();
     const writeBackup = account.writeBackup.bind(account);
     jest.spyOn(account, 'writeBackup').mockImplementationOnce((...parameters) => {
-      phone.addEntry('During');
+      device.addEntry('During');
       return writeBackup(...parameters);
     });
-    phone.addEntry('Before');
-    await phone.backUpNow();
+    device.addEntry('Before');
+    await device.backUpNow();
 
-    await phone.runBackgroundTaskAfter(24);
+    await device.runBackgroundTaskAfter(24);
 
     expect(readRemoteText()).toContain('During');
   });
@@ -105,11 +105,11 @@ describe('backUpNowAtom', () => {
     [null, 'Backed up'],
     ['unreachable', 'Not backed up'],
   ])('reports errorCode %s with the toast "%s"', async (errorCode, expectedMessage) => {
-    const { account, phone } = await createBackedUpDevice();
+    const { account, device } = await createBackedUpDevice();
     account.errorCode = errorCode;
 
-    await phone.backUpNow();
+    await device.backUpNow();
 
-    expect(phone.services.toast.messages).toEqual([expectedMessage]);
+    expect(device.services.toast.messages).toEqual([expectedMessage]);
   });
 });

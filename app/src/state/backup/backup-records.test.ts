@@ -162,13 +162,13 @@ describe('the largest valid adhkar', () => {
   });
 
   it('are restored without a storage value past the row limit of Android', async () => {
-    const phone = await createTestDevice({ account });
-    const writeEntries = jest.spyOn(phone.services.storage, 'writeEntries');
+    const device = await createTestDevice({ account });
+    const writeEntries = jest.spyOn(device.services.storage, 'writeEntries');
 
-    await phone.restoreFrom(loadCurrentBackupAtom);
+    await device.restoreFrom(loadCurrentBackupAtom);
 
     const byteCounts = writeEntries.mock.calls.flat(2).map(([, text]) => Buffer.byteLength(text));
-    expect(phone.listEntryTexts()).toHaveLength(MAX_PERSONAL_ENTRY_COUNT);
+    expect(device.listEntryTexts()).toHaveLength(MAX_PERSONAL_ENTRY_COUNT);
     expect(Math.max(...byteCounts)).toBeLessThan(ANDROID_ROW_LIMIT_BYTES);
   });
 });

@@ -8,11 +8,11 @@ import { backupErrorAtom } from './backup-state';
 async function startBackup(serverFields) {
   const context = await createBackedUpDevice();
   const writeBackup = jest.spyOn(Object.assign(context.account, serverFields), 'writeBackup');
-  context.phone.addEntry('Added');
-  void context.phone.backUpNow();
+  context.device.addEntry('Added');
+  void context.device.backUpNow();
   await flushPromises();
   const advanceSeconds = async (seconds: number) => {
-    context.phone.services.clock.advanceBy(seconds * 1000);
+    context.device.services.clock.advanceBy(seconds * 1000);
     await flushPromises();
   };
   return { ...context, writeBackup, advanceSeconds };
@@ -35,18 +35,18 @@ describe.each(['rateLimited', 'serverUnavailable'])('%s with a Retry-After', (er
   });
 
   it('is reported as a busy server after two retries', async () => {
-    const { phone, advanceSeconds } = await startBackup({ errorCode, retryAfterSeconds: 10 });
+    const { device, advanceSeconds } = await startBackup({ errorCode, retryAfterSeconds: 10 });
 
     await advanceSeconds(10);
     await advanceSeconds(10);
 
-    expect(phone.store.get(backupErrorAtom)).toMatchObject({ code: 'serverBusy', retryAfterSeconds: 10 });
+    expect(device.store.get(backupErrorAtom)).toMatchObject({ code: 'serverBusy', retryAfterSeconds: 10 });
   });
 
   it('suspends the automatic backup until it has passed', async () => {
-    const { phone, writeBackup } = await startBackup({ errorCode, retryAfterSeconds: 7200 });
+    const { device, writeBackup } = await startBackup({ errorCode, retryAfterSeconds: 7200 });
 
-    await phone.runBackgroundTaskAfter(1);
+    await device.runBackgroundTaskAfter(1);
 
     expect(writeBackup).toHaveBeenCalledTimes(1);
   });
@@ -54,30 +54,30 @@ describe.each(['rateLimited', 'serverUnavailable'])('%s with a Retry-After', (er
 
 describe('a server that hangs', () => {
   it('has its request aborted by a cancellation', async () => {
-    const { phone, writeBackup } = await startBackup({ isHanging: true });
+    const { device, writeBackup } = await startBackup({ isHanging: true });
 
-    phone.store.set(cancelRequestsAtom);
+    device.store.set(cancelRequestsAtom);
 
     expect(writeBackup.mock.lastCall[3].signal.aborted).toBe(true);
   });
 
   it('receives a canceled backup at the next refresh', async () => {
-    const { account, phone, readRemoteText } = await startBackup({ isHanging: true });
-    phone.store.set(cancelRequestsAtom);
+    const { account, device, readRemoteText } = await startBackup({ isHanging: true });
+    device.store.set(cancelRequestsAtom);
     await flushPromises();
     account.isHanging = false;
 
-    await phone.runBackgroundTaskAfter(1);
+    await device.runBackgroundTaskAfter(1);
 
     expect(readRemoteText()).toContain('Added');
   });
 
   it('does not delay a sign-out', async () => {
-    const { phone } = await startBackup({ isHanging: true });
+    const { device } = await startBackup({ isHanging: true });
 
-    await phone.store.set(signOutAtom);
+    await device.store.set(signOutAtom);
 
-    expect(phone.getStatus()).toBe('off');
+    expect(device.getStatus()).toBe('off');
   });
 });
 
@@ -85,9 +85,9 @@ it.each([
   [2, null],
   [7, 'failed'],
 ])('gives Home, after %d days of failed backups, the notice %s', async (dayCount, expectedNotice) => {
-  const { phone } = await startBackup({ errorCode: 'serverUnavailable' });
+  const { device } = await startBackup({ errorCode: 'serverUnavailable' });
 
-  await phone.runBackgroundTaskAfter(dayCount * 24);
+  await device.runBackgroundTaskAfter(dayCount * 24);
 
-  expect(phone.store.get(backupNoticeAtom)).toBe(expectedNotice);
+  expect(device.store.get(backupNoticeAtom)).toBe(expectedNotice);
 });

@@ -18,17 +18,17 @@ import { loadCurrentBackupAtom, loadRollbackCopyAtom } from './restore-sources';
 async function mergeDevices(localScenario, remoteScenario) {
   const account = createAccount();
   await createTestDevice({ account, ...remoteScenario });
-  const phone = await createTestDevice({ account, ...localScenario });
-  const { error } = await phone.store.set(mergeBackupAtom);
-  return { account, phone, error };
+  const device = await createTestDevice({ account, ...localScenario });
+  const { error } = await device.store.set(mergeBackupAtom);
+  return { account, device, error };
 }
 
 async function mergeStoredValues(key: string, localValue, remoteValue) {
-  const { phone } = await mergeDevices(
+  const { device } = await mergeDevices(
     { storedValues: { [key]: localValue } },
     { storedValues: { [key]: remoteValue } },
   );
-  return collectBackupRecords(phone.store.get).find((record) => record.key === key).value;
+  return collectBackupRecords(device.store.get).find((record) => record.key === key).value;
 }
 
 const createVerse = (ayah: number) => ({ surah: 2, ayah });
@@ -94,69 +94,72 @@ it.each([
   ['a pause of the journal', journalPauseAtom, { startDate: '2027-01-02', muteEnd: null }, null],
   ['an iqamah', mosqueCollection.getRecordAtom('place'), createMosque(10), createMosque(20)],
 ])('takes %s that only the other device has changed', async (_title, storedAtom, baseValue, editedValue) => {
-  const { account, phone } = await createBackedUpDevice();
-  phone.store.set(storedAtom, baseValue);
-  await phone.backUpNow();
-  const otherPhone = await createTestDevice({ account });
-  await otherPhone.restoreFrom(loadCurrentBackupAtom);
-  otherPhone.store.set(storedAtom, editedValue);
-  await otherPhone.backUpNow();
+  const { account, device } = await createBackedUpDevice();
+  device.store.set(storedAtom, baseValue);
+  await device.backUpNow();
+  const otherDevice = await createTestDevice({ account });
+  await otherDevice.restoreFrom(loadCurrentBackupAtom);
+  otherDevice.store.set(storedAtom, editedValue);
+  await otherDevice.backUpNow();
 
-  await phone.store.set(mergeBackupAtom);
+  await device.store.set(mergeBackupAtom);
 
-  expect(phone.store.get(storedAtom)).toEqual(editedValue);
+  expect(device.store.get(storedAtom)).toEqual(editedValue);
 });
 
 it('keeps the settings of this device', async () => {
-  const { phone } = await mergeDevices({ prayerSettings: { offsets: { asr: 5 } } }, {});
+  const { device } = await mergeDevices({ prayerSettings: { offsets: { asr: 5 } } }, {});
 
-  expect(phone.store.get(prayerSettingsAtom).offsets.asr).toBe(5);
+  expect(device.store.get(prayerSettingsAtom).offsets.asr).toBe(5);
 });
 
 it('takes the settings of the account when the local ones were reset', async () => {
-  const phone = await createTestDevice({ account: createAccount(), prayerSettings: { offsets: { asr: 5 } } });
-  phone.services.storage.entries.set('data/prayerSettings', '{"version":1,"val');
-  const damagedPhone = await phone.relaunchApp();
+  const device = await createTestDevice({
+    account: createAccount(),
+    prayerSettings: { offsets: { asr: 5 } },
+  });
+  device.services.storage.entries.set('data/prayerSettings', '{"version":1,"val');
+  const damagedDevice = await device.relaunchApp();
 
-  await damagedPhone.store.set(mergeBackupAtom);
+  await damagedDevice.store.set(mergeBackupAtom);
 
-  expect(damagedPhone.store.get(prayerSettingsAtom).offsets.asr).toBe(5);
+  expect(damagedDevice.store.get(prayerSettingsAtom).offsets.asr).toBe(5);
 });
 
 describe('a record that both devices have', () => {
   async function editOnOtherDevice() {
-    const { account, phone } = await createBackedUpDevice();
-    const otherPhone = await createTestDevice({ account });
-    await otherPhone.restoreFrom(loadCurrentBackupAtom);
-    otherPhone.addEntry('Remote edit', 'entry-0');
-    await otherPhone.backUpNow();
-    return phone;
+    const { account, device } = await createBackedUpDevice();
+    const otherDevice = await createTestDevice({ account });
+    await otherDevice.restoreFrom(loadCurrentBackupAtom);
+    otherDevice.addEntry('Remote edit', 'entry-0');
+    await otherDevice.backUpNow();
+    return device;
   }
 
   it('takes an edit that only the other device has made', async () => {
-    const phone = await editOnOtherDevice();
+    const device = await editOnOtherDevice();
 
-    await phone.store.set(mergeBackupAtom);
+    await device.store.set(mergeBackupAtom);
 
-    expect(phone.listEntryTexts()).toEqual(['Remote edit']);
+    expect(device.listEntryTexts()).toEqual(['Remote edit']);
   });
 
   it('keeps the local edit when both have edited it', async () => {
-    const phone = await editOnOtherDevice();
-    phone.addEntry('Local edit', 'entry-0');
+    const device = await editOnOtherDevice();
+    device.addEntry('Local edit', 'entry-0');
 
-    await phone.store.set(mergeBackupAtom);
+    await device.store.set(mergeBackupAtom);
 
-    expect(phone.listEntryTexts()).toEqual(['Local edit']);
+    expect(device.listEntryTexts()).toEqual(['Local edit']);
   });
 });
 
 it('can be undone', async () => {
-  const { phone } = await mergeDevices({}, { storedValues: createEntryValues([{}]) });
+  const { device } = await mergeDevices({}, { storedValues: createEntryValues([{}]) });
 
-  await phone.restoreFrom(loadRollbackCopyAtom);
+  await device.restoreFrom(loadRollbackCopyAtom);
 
-  expect(phone.listEntryTexts()).toEqual([]);
+  expect(device.listEntryTexts()).toEqual([]);
 });
 
 it.each([

@@ -23,41 +23,41 @@ const MAX_STEP_COUNT = 30;
 const selectItem = (items, index: number) => items[index % items.length];
 const selectEntry = ({ store }, index: number) => selectItem(store.get(getCategoryAdhkarAtom('mine')), index);
 
-/** `device.expectedTexts` has every text that the device has held, apart from those its user has edited. */
+/** `model.expectedTexts` has every text that `model.device` has held, apart from those its user has edited. */
 const OPERATIONS = {
-  addEntry: ({ phone }, { text }) => phone.addEntry(text),
-  editEntry({ phone, expectedTexts }, { text, index }) {
-    const entry = selectEntry(phone, index);
+  addEntry: ({ device }, { text }) => device.addEntry(text),
+  editEntry({ device, expectedTexts }, { text, index }) {
+    const entry = selectEntry(device, index);
     if (entry === undefined) return;
     expectedTexts.delete(entry.userText);
-    phone.addEntry(text, entry.id);
+    device.addEntry(text, entry.id);
   },
-  deleteEntry({ phone }, { index }) {
-    const entry = selectEntry(phone, index);
-    if (entry) phone.store.set(deleteDhikrAtom, entry);
+  deleteEntry({ device }, { index }) {
+    const entry = selectEntry(device, index);
+    if (entry) device.store.set(deleteDhikrAtom, entry);
   },
-  undoDeletion: ({ phone }) => phone.store.set(undoLastChangeAtom),
-  backUp: ({ phone }) => phone.backUpNow(),
-  replaceBackup: ({ phone }) => phone.backUpNow(phone.store.get(conflictAtom)?.etag),
-  keepBoth: ({ phone }) => phone.store.set(mergeBackupAtom),
-  restoreLatest: ({ phone }) => phone.restoreFrom(loadCurrentBackupAtom),
-  restorePrevious: ({ phone }, { index }) => phone.restoreFrom(loadPreviousBackupAtom, index % 2),
-  async undoRestore({ phone }, { index }) {
-    const copyCount = phone.store.get(rollbackCopiesAtom).length;
-    if (copyCount > 0) await phone.restoreFrom(loadRollbackCopyAtom, index % copyCount);
+  undoDeletion: ({ device }) => device.store.set(undoLastChangeAtom),
+  backUp: ({ device }) => device.backUpNow(),
+  replaceBackup: ({ device }) => device.backUpNow(device.store.get(conflictAtom)?.etag),
+  keepBoth: ({ device }) => device.store.set(mergeBackupAtom),
+  restoreLatest: ({ device }) => device.restoreFrom(loadCurrentBackupAtom),
+  restorePrevious: ({ device }, { index }) => device.restoreFrom(loadPreviousBackupAtom, index % 2),
+  async undoRestore({ device }, { index }) {
+    const copyCount = device.store.get(rollbackCopiesAtom).length;
+    if (copyCount > 0) await device.restoreFrom(loadRollbackCopyAtom, index % copyCount);
   },
-  async exportFile({ phone }, { fileTexts }) {
-    await phone.store.set(exportBackupFileAtom);
-    fileTexts.push(phone.services.backupFiles.sharedFiles.at(-1).text);
+  async exportFile({ device }, { fileTexts }) {
+    await device.store.set(exportBackupFileAtom);
+    fileTexts.push(device.services.backupFiles.sharedFiles.at(-1).text);
   },
-  async importFile({ phone }, { fileTexts, index }) {
+  async importFile({ device }, { fileTexts, index }) {
     if (fileTexts.length === 0) return;
-    phone.services.backupFiles.pickedText = selectItem(fileTexts, index);
-    await phone.restoreFrom(loadBackupFileAtom);
+    device.services.backupFiles.pickedText = selectItem(fileTexts, index);
+    await device.restoreFrom(loadBackupFileAtom);
   },
-  waitOneDay: ({ phone }) => phone.runBackgroundTaskAfter(24),
-  async relaunchApp(device) {
-    device.phone = await device.phone.relaunchApp();
+  waitOneDay: ({ device }) => device.runBackgroundTaskAfter(24),
+  async relaunchApp(model) {
+    model.device = await model.device.relaunchApp();
   },
 };
 
@@ -85,21 +85,21 @@ it('keeps every record recoverable on each device that has held it, without the 
     fc.asyncProperty(stepsArbitrary, async (steps) => {
       const account = createAccount();
       const fileTexts = [];
-      const createDevice = async () => ({
-        phone: await createTestDevice({ account, city: null }),
+      const createModel = async () => ({
+        device: await createTestDevice({ account, city: null }),
         expectedTexts: new Set(),
       });
-      const devices = [await createDevice(), await createDevice()];
+      const models = [await createModel(), await createModel()];
 
       for (const [stepIndex, { operationName, deviceIndex, index }] of steps.entries()) {
-        const device = devices[deviceIndex];
-        await OPERATIONS[operationName](device, { text: `Text ${stepIndex}`, index, fileTexts });
+        const model = models[deviceIndex];
+        await OPERATIONS[operationName](model, { text: `Text ${stepIndex}`, index, fileTexts });
         await flushPromises();
-        for (const text of device.phone.listEntryTexts()) device.expectedTexts.add(text);
+        for (const text of model.device.listEntryTexts()) model.expectedTexts.add(text);
       }
 
-      for (const { phone, expectedTexts } of devices)
-        expect(await listRecoverableTexts(phone)).toEqual(expect.arrayContaining([...expectedTexts]));
+      for (const { device, expectedTexts } of models)
+        expect(await listRecoverableTexts(device)).toEqual(expect.arrayContaining([...expectedTexts]));
     }),
     { numRuns: 30 },
   );

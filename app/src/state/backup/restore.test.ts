@@ -18,18 +18,18 @@ function createDeviceWithFile(pickedText = createBackupText()) {
 }
 
 async function restoreFile(pickedText?: string) {
-  const phone = await createDeviceWithFile(pickedText);
-  const errorCode = await phone.restoreFrom(loadBackupFileAtom);
-  phone.services.clock.advanceBy(1000);
+  const device = await createDeviceWithFile(pickedText);
+  const errorCode = await device.restoreFrom(loadBackupFileAtom);
+  device.services.clock.advanceBy(1000);
   await flushPromises();
-  return { ...phone, errorCode };
+  return { ...device, errorCode };
 }
 
 describe('a restore', () => {
   it('replaces the records and removes those that the backup lacks', async () => {
-    const phone = await restoreFile();
+    const device = await restoreFile();
 
-    expect(phone.listEntryTexts()).toEqual(['Test entry', 'Entry 1', 'Entry 2']);
+    expect(device.listEntryTexts()).toEqual(['Test entry', 'Entry 1', 'Entry 2']);
   });
 
   it('keeps the values that are not backed up', async () => {
@@ -45,12 +45,12 @@ describe('a restore', () => {
   });
 
   it('leaves a phone in GPS mode when the backup has a city', async () => {
-    const phone = await createDeviceWithFile(createBackupText({ manualLocation: ISTANBUL }));
-    await phone.store.set(locateDeviceAtom);
+    const device = await createDeviceWithFile(createBackupText({ manualLocation: ISTANBUL }));
+    await device.store.set(locateDeviceAtom);
 
-    await phone.restoreFrom(loadBackupFileAtom);
+    await device.restoreFrom(loadBackupFileAtom);
 
-    expect(phone.store.get(locationAtom).mode).toBe('gps');
+    expect(device.store.get(locationAtom).mode).toBe('gps');
   });
 
   it('uses the method of the country when the backup has no prayer settings', async () => {
@@ -80,34 +80,34 @@ describe('a restore', () => {
   });
 
   it('can be undone after a relaunch', async () => {
-    const phone = await (await restoreFile()).relaunchApp();
+    const device = await (await restoreFile()).relaunchApp();
 
-    await phone.restoreFrom(loadRollbackCopyAtom);
+    await device.restoreFrom(loadRollbackCopyAtom);
 
-    expect(phone.listEntryTexts()).toEqual(LOCAL_TEXTS);
+    expect(device.listEntryTexts()).toEqual(LOCAL_TEXTS);
   });
 
   it('refuses a document with a key that is not backed up', async () => {
-    const phone = await restoreFile(createBackupText({ gpsLocation: ISTANBUL }));
+    const device = await restoreFile(createBackupText({ gpsLocation: ISTANBUL }));
 
-    expect([phone.errorCode, phone.listEntryTexts()]).toEqual(['newerVersion', LOCAL_TEXTS]);
+    expect([device.errorCode, device.listEntryTexts()]).toEqual(['newerVersion', LOCAL_TEXTS]);
   });
 
   it.each([
     ['storageFull', new StorageFullError('No space left on device')],
     ['storageFailure', new Error('disk I/O error')],
   ])('reports %s for the write error %s', async (expectedCode, error) => {
-    const phone = await createDeviceWithFile();
-    jest.spyOn(phone.services.storage, 'writeEntries').mockRejectedValue(error);
+    const device = await createDeviceWithFile();
+    jest.spyOn(device.services.storage, 'writeEntries').mockRejectedValue(error);
 
-    expect(await phone.restoreFrom(loadBackupFileAtom)).toBe(expectedCode);
+    expect(await device.restoreFrom(loadBackupFileAtom)).toBe(expectedCode);
   });
 
   it('refuses an oversized file without reading it', async () => {
-    const phone = await createTestDevice();
-    phone.services.backupFiles.pickFile = async () => ({ byteCount: 2 ** 30 });
+    const device = await createTestDevice();
+    device.services.backupFiles.pickFile = async () => ({ byteCount: 2 ** 30 });
 
-    expect(await phone.restoreFrom(loadBackupFileAtom)).toBe('fileTooLarge');
+    expect(await device.restoreFrom(loadBackupFileAtom)).toBe('fileTooLarge');
   });
 });
 
@@ -129,18 +129,18 @@ describe('an interrupted restore', () => {
   const storageSnapshots = [];
 
   beforeAll(async () => {
-    const phone = await createSmallDevice();
-    const { storage } = phone.services;
-    localData = readData(phone);
+    const device = await createSmallDevice();
+    const { storage } = device.services;
+    localData = readData(device);
     storage.changes.subscribe(() => storageSnapshots.push(new Map(storage.entries)));
-    await phone.restoreFrom(loadBackupFileAtom);
-    restoredData = readData(phone);
+    await device.restoreFrom(loadBackupFileAtom);
+    restoredData = readData(device);
   });
 
-  function expectCompleteState(phone, isRestored: boolean) {
-    expect(readData(phone)).toEqual(isRestored ? restoredData : localData);
-    expect(listKeys(phone, 'rollbackCopies/')).toHaveLength(isRestored ? Object.keys(localData).length : 0);
-    expect(listKeys(phone, 'journal/')).toEqual([]);
+  function expectCompleteState(device, isRestored: boolean) {
+    expect(readData(device)).toEqual(isRestored ? restoredData : localData);
+    expect(listKeys(device, 'rollbackCopies/')).toHaveLength(isRestored ? Object.keys(localData).length : 0);
+    expect(listKeys(device, 'journal/')).toEqual([]);
   }
 
   it('leaves all of the old or all of the new data when the app is killed after any write', async () => {
@@ -148,35 +148,35 @@ describe('an interrupted restore', () => {
     expect(commitIndex).toBeGreaterThan(0);
 
     for (const [index, entries] of storageSnapshots.entries()) {
-      const phone = await createTestDevice({ fakes: { storage: { entries: new Map(entries) } } });
+      const device = await createTestDevice({ fakes: { storage: { entries: new Map(entries) } } });
 
-      expectCompleteState(phone, index >= commitIndex);
+      expectCompleteState(device, index >= commitIndex);
     }
   });
 
   it('leaves the data that its result reports when storage fails from any write on', async () => {
     for (const failureIndex of storageSnapshots.keys()) {
-      const phone = await createSmallDevice();
+      const device = await createSmallDevice();
       let writeIndex = 0;
-      phone.services.storage.changes.subscribe(() => {
+      device.services.storage.changes.subscribe(() => {
         if (writeIndex++ >= failureIndex) throw new Error('Write failed');
       });
 
-      const isRestored = (await phone.restoreFrom(loadBackupFileAtom)) === undefined;
+      const isRestored = (await device.restoreFrom(loadBackupFileAtom)) === undefined;
 
-      expect(readData(phone)).toEqual(isRestored ? restoredData : localData);
-      expectCompleteState(await phone.relaunchApp(), isRestored);
+      expect(readData(device)).toEqual(isRestored ? restoredData : localData);
+      expectCompleteState(await device.relaunchApp(), isRestored);
     }
   });
 
   it('is not repeated over a change made after its recovery', async () => {
     const entries = new Map(storageSnapshots.find((snapshot) => snapshot.has('journal/commit')));
-    const phone = await createTestDevice({ fakes: { storage: { entries, isFull: true } } });
-    phone.services.storage.isFull = false;
-    phone.addEntry('entry-0');
+    const device = await createTestDevice({ fakes: { storage: { entries, isFull: true } } });
+    device.services.storage.isFull = false;
+    device.addEntry('entry-0');
 
-    const relaunchedPhone = await phone.relaunchApp();
+    const relaunchedDevice = await device.relaunchApp();
 
-    expect(relaunchedPhone.listEntryTexts()).toEqual(['entry-0', 'Entry 1']);
+    expect(relaunchedDevice.listEntryTexts()).toEqual(['entry-0', 'Entry 1']);
   });
 });

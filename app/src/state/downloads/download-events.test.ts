@@ -46,7 +46,7 @@ const stepArbitrary = fc.oneof(
 );
 
 /** A phone on which the user, the system's downloader and relaunches act in any order. */
-class SimulatedPhone {
+class SimulatedDevice {
   /** Includes the tasks that have ended, whose callbacks can still arrive. */
   startedTasks = new Set();
 
@@ -72,7 +72,7 @@ class SimulatedPhone {
     if (transfer !== 'progress') downloader.endTask(task, transfer);
   }
 
-  /** Ends the app at once, so that writes which are still pending are lost. */
+  /** Terminates the app without flushing pending writes. */
   relaunchApp(taskOutcome) {
     const { storage, downloader, mediaFiles } = this.services;
     const files = { ...mediaFiles.files };
@@ -101,29 +101,29 @@ class SimulatedPhone {
 function assertForAnySteps(checkPhone) {
   return fc.assert(
     fc.asyncProperty(fc.array(stepArbitrary, { minLength: 4, maxLength: 24, size: 'max' }), async (steps) => {
-      const phone = new SimulatedPhone();
-      await phone.launchApp();
-      await checkPhone(phone, steps);
+      const device = new SimulatedDevice();
+      await device.launchApp();
+      await checkPhone(device, steps);
     }),
   );
 }
 
 it('never marks a partial file as ready', () =>
-  assertForAnySteps(async (phone, steps) => {
+  assertForAnySteps(async (device, steps) => {
     for (const step of steps) {
-      await phone.runStep(step);
-      for (const request of phone.listRequests('ready'))
-        expect(phone.services.mediaFiles.getByteCount(getAudioPath(request))).toBe(request.byteCount);
+      await device.runStep(step);
+      for (const request of device.listRequests('ready'))
+        expect(device.services.mediaFiles.getByteCount(getAudioPath(request))).toBe(request.byteCount);
     }
   }));
 
-it('leaves no download stuck, and no task or partial file behind', () =>
-  assertForAnySteps(async (phone, steps) => {
-    for (const step of steps) await phone.runStep(step);
-    const { clock, downloader, mediaFiles } = phone.services;
-    const unfinishedRequests = [...phone.listRequests('active'), ...phone.listRequests('paused')];
+it('ends with no stalled download, task or partial file', () =>
+  assertForAnySteps(async (device, steps) => {
+    for (const step of steps) await device.runStep(step);
+    const { clock, downloader, mediaFiles } = device.services;
+    const unfinishedRequests = [...device.listRequests('active'), ...device.listRequests('paused')];
 
-    if (phone.listRequests('paused').length > 0) phone.store.set(resumeDownloadsAtom, REQUESTS);
+    if (device.listRequests('paused').length > 0) device.store.set(resumeDownloadsAtom, REQUESTS);
     // One check restores a dropped task, and the next resumes it.
     for (const durationMs of [0, 10_000, 10_000]) {
       clock.advanceBy(durationMs);
@@ -131,6 +131,6 @@ it('leaves no download stuck, and no task or partial file behind', () =>
     }
     downloader.completeRunningTasks();
 
-    expect(phone.listRequests('ready')).toEqual(expect.arrayContaining(unfinishedRequests));
+    expect(device.listRequests('ready')).toEqual(expect.arrayContaining(unfinishedRequests));
     expect([downloader.tasks, mediaFiles.listPaths(PARTIAL_DIRECTORY)]).toEqual([[], []]);
   }));

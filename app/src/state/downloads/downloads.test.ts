@@ -40,7 +40,7 @@ async function startDownload() {
   };
 }
 
-it('hands all 114 surahs to the system at once', async () => {
+it('starts a native task for each of the 114 surahs immediately', async () => {
   const { store, downloader, runAction } = await startDownload();
 
   await runAction(startDownloadsAtom, store.get(getDownloadRequestsAtom('alafasy')));

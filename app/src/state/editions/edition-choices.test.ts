@@ -105,7 +105,7 @@ describe('translations', () => {
     expect(listShownIds()).toEqual(['en-sahih']);
   });
 
-  it('ignores a restored choice that the app does not know', async () => {
+  it('ignores a restored choice with an unknown ID', async () => {
     const quranReaderSettings = { ...DEFAULT_READER_SETTINGS, translationIds: ['xx-unknown', 'tr-yazir'] };
     const { listShownIds } = await createStore({ storedValues: { quranReaderSettings } });
 

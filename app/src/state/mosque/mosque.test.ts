@@ -18,14 +18,14 @@ const timetable = createStoredTimetable();
 const storedValues = createMosqueValues({ timetable });
 
 async function pickFile(pickedText: string | null) {
-  const phone = await createTestAlerts({ fakes: { backupFiles: { pickedText } } });
-  return { ...phone, result: await phone.store.set(readTimetableFileAtom, phone.store.get(locationAtom)) };
+  const device = await createTestAlerts({ fakes: { backupFiles: { pickedText } } });
+  return { ...device, result: await device.store.set(readTimetableFileAtom, device.store.get(locationAtom)) };
 }
 
 async function importTimetable() {
-  const phone = await pickFile(createMosqueCsv());
-  await phone.runAction(saveImportedRowsAtom, phone.result.draft.reading.rows);
-  return phone;
+  const device = await pickFile(createMosqueCsv());
+  await device.runAction(saveImportedRowsAtom, device.result.draft.reading.rows);
+  return device;
 }
 
 describe('an import', () => {

@@ -30,7 +30,7 @@ const createMosque = (cityName: string) => ({
   timetable: createStoredTimetable(createMosqueDays(cityName)),
 });
 
-async function createPhone(scenario = {}) {
+async function createDevice(scenario = {}) {
   const device = await createTestDevice({ city: 'London', ...scenario });
   const { store, services } = device;
   return {
@@ -48,30 +48,30 @@ async function createPhone(scenario = {}) {
 }
 
 function createUpgradedDevice() {
-    const entries = new Map(
-      Object.entries(releasedStorage).map(([key, value]) => [key, JSON.stringify(value)]),
-    );
-return createPhone({ isFirstLaunch: true, fakes: { storage: { entries } } });
+  const entries = new Map(
+    Object.entries(releasedStorage).map(([key, value]) => [key, JSON.stringify(value)]),
+  );
+  return createDevice({ isFirstLaunch: true, fakes: { storage: { entries } } });
 }
 
-async function createGpsPhone(mosque = createMosque('Leeds')) {
-  const phone = await createPhone();
-  await phone.receiveFix(LEEDS, locateDeviceAtom);
-  phone.store.set(updatePrayerSettingsAtom, HOME_SETTINGS);
-  phone.store.set(updateMosqueAtom, mosque);
-  return phone;
+async function createGpsDevice(mosque = createMosque('Leeds')) {
+  const device = await createDevice();
+  await device.receiveFix(LEEDS, locateDeviceAtom);
+  device.store.set(updatePrayerSettingsAtom, HOME_SETTINGS);
+  device.store.set(updateMosqueAtom, mosque);
+  return device;
 }
 
-async function restoreOnNewPhone(phone) {
-  const fakes = { backupFiles: { pickedText: await phone.exportBackup() } };
-  const newPhone = await createPhone({ city: null, deviceTimeZone: 'Europe/London', fakes });
-  await newPhone.restoreFrom(loadBackupFileAtom);
-  return newPhone;
+async function restoreOnNewDevice(device) {
+  const fakes = { backupFiles: { pickedText: await device.exportBackup() } };
+  const newDevice = await createDevice({ city: null, deviceTimeZone: 'Europe/London', fakes });
+  await newDevice.restoreFrom(loadBackupFileAtom);
+  return newDevice;
 }
 
 describe('a saved city', () => {
   it('keeps its settings when the method of another country is accepted', async () => {
-    const { store, chooseCity } = await createPhone({ prayerSettings: HOME_SETTINGS });
+    const { store, chooseCity } = await createDevice({ prayerSettings: HOME_SETTINGS });
     chooseCity('Makkah');
     store.set(answerMethodOfferAtom, true);
 
@@ -82,7 +82,7 @@ describe('a saved city', () => {
   });
 
   it.each(['Algiers', 'Lyon'])('does not pass its offsets or mosque to %s', async (cityName) => {
-    const { store, chooseCity } = await createPhone({ city: 'Paris', prayerSettings: HOME_SETTINGS });
+    const { store, chooseCity } = await createDevice({ city: 'Paris', prayerSettings: HOME_SETTINGS });
     store.set(updateMosqueAtom, IQAMAH_MOSQUE);
 
     chooseCity(cityName);
@@ -94,7 +94,7 @@ describe('a saved city', () => {
   });
 
   it('gives its method to a new place in its country after a trip abroad', async () => {
-    const { store, chooseCity } = await createPhone({ prayerSettings: HOME_SETTINGS });
+    const { store, chooseCity } = await createDevice({ prayerSettings: HOME_SETTINGS });
     chooseCity('Makkah');
     store.set(answerMethodOfferAtom, true);
 
@@ -104,7 +104,7 @@ describe('a saved city', () => {
   });
 
   it('repeats an unanswered offer on the next visit', async () => {
-    const { store, chooseCity } = await createPhone();
+    const { store, chooseCity } = await createDevice();
 
     for (const cityName of ['Makkah', 'London', 'Makkah']) chooseCity(cityName);
 
@@ -112,11 +112,11 @@ describe('a saved city', () => {
   });
 
   it('has its settings and mosque after a restore of a backup that was made elsewhere', async () => {
-    const phone = await createPhone({ prayerSettings: HOME_SETTINGS });
-    phone.store.set(updateMosqueAtom, createMosque('London'));
-    phone.chooseCity('Makkah');
+    const device = await createDevice({ prayerSettings: HOME_SETTINGS });
+    device.store.set(updateMosqueAtom, createMosque('London'));
+    device.chooseCity('Makkah');
 
-    const { store, chooseCity } = await restoreOnNewPhone(phone);
+    const { store, chooseCity } = await restoreOnNewDevice(device);
     chooseCity('London');
 
     expect([store.get(prayerSettingsAtom), store.get(mosqueAtom)]).toMatchObject([
@@ -126,16 +126,16 @@ describe('a saved city', () => {
   });
 
   it('has its settings after a backup that was made elsewhere is restored in it by GPS', async () => {
-    const phone = await createPhone({ prayerSettings: HOME_SETTINGS });
-    phone.chooseCity('Makkah');
-    const newPhone = await createPhone({
-      fakes: { backupFiles: { pickedText: await phone.exportBackup() } },
+    const device = await createDevice({ prayerSettings: HOME_SETTINGS });
+    device.chooseCity('Makkah');
+    const newDevice = await createDevice({
+      fakes: { backupFiles: { pickedText: await device.exportBackup() } },
     });
-    await newPhone.receiveFix(EAST_LONDON, locateDeviceAtom);
+    await newDevice.receiveFix(EAST_LONDON, locateDeviceAtom);
 
-    await newPhone.restoreFrom(loadBackupFileAtom);
+    await newDevice.restoreFrom(loadBackupFileAtom);
 
-    expect(newPhone.store.get(prayerSettingsAtom)).toMatchObject(HOME_SETTINGS);
+    expect(newDevice.store.get(prayerSettingsAtom)).toMatchObject(HOME_SETTINGS);
   });
 
   it('loads the offsets of a released version', async () => {
@@ -157,7 +157,7 @@ describe('a saved city', () => {
   });
 
   it('shares its mosque with a GPS position in it', async () => {
-    const { store, receiveFix } = await createPhone();
+    const { store, receiveFix } = await createDevice();
     store.set(updateMosqueAtom, IQAMAH_MOSQUE);
 
     await receiveFix(EAST_LONDON, locateDeviceAtom);
@@ -168,7 +168,7 @@ describe('a saved city', () => {
 
 describe('a GPS place', () => {
   it('does not follow the user through short moves', async () => {
-    const { store, receiveFix } = await createGpsPhone();
+    const { store, receiveFix } = await createGpsDevice();
 
     for (const latitude of [53.9, 54, 54.1]) await receiveFix({ ...LEEDS, latitude });
 
@@ -179,7 +179,7 @@ describe('a GPS place', () => {
   });
 
   it('has its settings and mosque on the user’s return', async () => {
-    const { store, receiveFix } = await createGpsPhone();
+    const { store, receiveFix } = await createGpsDevice();
     await receiveFix({ ...LEEDS, latitude: 55 });
 
     await receiveFix({ ...LEEDS, latitude: 53.85 });
@@ -191,7 +191,7 @@ describe('a GPS place', () => {
   });
 
   it('gives a later change of its madhab to a position that the user only passes through', async () => {
-    const { store, receiveFix } = await createGpsPhone();
+    const { store, receiveFix } = await createGpsDevice();
     for (const position of [YORK, LEEDS]) await receiveFix(position);
     store.set(updatePrayerSettingsAtom, { madhab: 'shafi' });
 
@@ -201,7 +201,7 @@ describe('a GPS place', () => {
   });
 
   it('keeps its offsets near its edge after a move just beyond it', async () => {
-    const { store, receiveFix } = await createGpsPhone(EMPTY_MOSQUE);
+    const { store, receiveFix } = await createGpsDevice(EMPTY_MOSQUE);
 
     for (const latitude of [54, 54.1, 54]) await receiveFix({ ...LEEDS, latitude });
 
@@ -209,9 +209,9 @@ describe('a GPS place', () => {
   });
 
   it('has its offsets once the user links it after a restore of a backup that was made elsewhere', async () => {
-    const phone = await createGpsPhone(EMPTY_MOSQUE);
-    await phone.receiveFix(YORK);
-    const { store, receiveFix } = await restoreOnNewPhone(phone);
+    const device = await createGpsDevice(EMPTY_MOSQUE);
+    await device.receiveFix(YORK);
+    const { store, receiveFix } = await restoreOnNewDevice(device);
     await receiveFix(LEEDS, locateDeviceAtom);
 
     store.set(linkMosqueAtom, store.get(unlinkedMosquesAtom)[0]);
@@ -220,7 +220,7 @@ describe('a GPS place', () => {
   });
 
   it('puts neither its position nor its name in the app’s or the phone’s backup', async () => {
-    const { store, services, chooseCity, exportBackup } = await createGpsPhone();
+    const { store, services, chooseCity, exportBackup } = await createGpsDevice();
     chooseCity('Makkah');
     await store.get(repositoryAtom).flushWrites();
 
@@ -231,7 +231,7 @@ describe('a GPS place', () => {
     ['a timetable', createMosque('Leeds')],
     ['only an iqamah', IQAMAH_MOSQUE],
   ])('regains a mosque with %s at the first fix after a restore', async (_title, mosque) => {
-    const { store, receiveFix } = await restoreOnNewPhone(await createGpsPhone(mosque));
+    const { store, receiveFix } = await restoreOnNewDevice(await createGpsDevice(mosque));
 
     await receiveFix(LEEDS, locateDeviceAtom);
 
@@ -239,7 +239,7 @@ describe('a GPS place', () => {
   });
 
   it('does not give a restored timetable to another city', async () => {
-    const { store, chooseCity } = await restoreOnNewPhone(await createGpsPhone());
+    const { store, chooseCity } = await restoreOnNewDevice(await createGpsDevice());
 
     chooseCity('Paris');
 
@@ -247,9 +247,9 @@ describe('a GPS place', () => {
   });
 
   it('is linked by the user after a restore of a backup that was made elsewhere', async () => {
-    const phone = await createGpsPhone(IQAMAH_MOSQUE);
-    phone.chooseCity('Makkah');
-    const { store, receiveFix } = await restoreOnNewPhone(phone);
+    const device = await createGpsDevice(IQAMAH_MOSQUE);
+    device.chooseCity('Makkah');
+    const { store, receiveFix } = await restoreOnNewDevice(device);
     await receiveFix(LEEDS, locateDeviceAtom);
 
     store.set(linkMosqueAtom, store.get(unlinkedMosquesAtom)[0]);

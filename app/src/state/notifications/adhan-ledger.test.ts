@@ -61,7 +61,7 @@ describe('a pending adhan whose new time has passed', () => {
     ]);
   });
 
-  it('keeps its own time through a look at a city on another clock', async () => {
+  it('keeps its time after a switch to a city in another time zone and back', async () => {
     const { openAppAt, chooseCity, deliverUntil } = await createTestAlerts({
       now: '2027-01-09T16:30:00+02:00',
     });

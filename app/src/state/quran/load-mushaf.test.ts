@@ -16,11 +16,11 @@ async function loadPage(store) {
 
 describe('a page whose mushaf was deleted after its font had loaded', () => {
   async function deleteLoadedMushaf() {
-    const phone = await createTestDevice({ fakes: createMushafFakes() });
-    await phone.store.set(refreshEditionCatalogAtom);
-    await loadPage(phone.store);
-    phone.store.set(removeEditionAtom, DEFAULT_MUSHAF_ID);
-    return phone;
+    const device = await createTestDevice({ fakes: createMushafFakes() });
+    await device.store.set(refreshEditionCatalogAtom);
+    await loadPage(device.store);
+    device.store.set(removeEditionAtom, DEFAULT_MUSHAF_ID);
+    return device;
   }
 
   it('is no longer drawn in that font', async () => {

@@ -71,7 +71,7 @@ export const positionMsAtom = atom((get) => get(playbackAtom).positionMs);
 /** For display: changes once a second, not on each status. */
 export const positionSecondsAtom = atom((get) => Math.floor(get(positionMsAtom) / 1000));
 
-/** False when the player is closed or only remembers a position from earlier. */
+/** False when the player is closed or has only a stored position. */
 export const isPlayerInUseAtom = atom((get) => {
   const { queue, status, error, sequence } = get(playbackAtom);
   return queue !== null || status !== 'paused' || error !== null || sequence !== null;

@@ -4,9 +4,9 @@ import { loadBackupFileAtom } from '../backup/restore-sources';
 import { acknowledgeDamageAtom, damagedKeysAtom } from './damaged-data';
 
 async function createDamagedDevice(key: string) {
-  const phone = await createTestDevice();
-  phone.services.storage.entries.set(`data/${key}`, '{"version":1,"val');
-  return phone.relaunchApp();
+  const device = await createTestDevice();
+  device.services.storage.entries.set(`data/${key}`, '{"version":1,"val');
+  return device.relaunchApp();
 }
 
 // The launch overwrites an invalid `prayerSettings`, and leaves an invalid `appearance` in storage.
@@ -18,20 +18,20 @@ describe.each(['prayerSettings', 'appearance'])('a truncated %s', (key) => {
   });
 
   it('is not reported again once acknowledged', async () => {
-    const phone = await createDamagedDevice(key);
-    phone.store.set(acknowledgeDamageAtom);
+    const device = await createDamagedDevice(key);
+    device.store.set(acknowledgeDamageAtom);
 
-    const { store } = await phone.relaunchApp();
+    const { store } = await device.relaunchApp();
 
     expect(store.get(damagedKeysAtom)).toEqual([]);
   });
 
   it('is not reported after a restore', async () => {
-    const phone = await createDamagedDevice(key);
-    phone.services.backupFiles.pickedText = createBackupText();
-    await phone.restoreFrom(loadBackupFileAtom);
+    const device = await createDamagedDevice(key);
+    device.services.backupFiles.pickedText = createBackupText();
+    await device.restoreFrom(loadBackupFileAtom);
 
-    const { store } = await phone.relaunchApp();
+    const { store } = await device.relaunchApp();
 
     expect(store.get(damagedKeysAtom)).toEqual([]);
   });

@@ -32,34 +32,34 @@ it.each([
   [30 * 24, ['Read Al-Kahf']],
   [30 * 24 + 1, []],
 ])('lists, %d hours after a deletion and a relaunch, %j', async (hourCount, expectedTitles) => {
-  const phone = await createTestDevice({ storedValues });
-  phone.store.set(deleteReminderAtom, 'kahf');
-  const relaunchedPhone = await phone.relaunchApp();
+  const device = await createTestDevice({ storedValues });
+  device.store.set(deleteReminderAtom, 'kahf');
+  const relaunchedDevice = await device.relaunchApp();
 
-  await relaunchedPhone.runBackgroundTaskAfter(hourCount);
+  await relaunchedDevice.runBackgroundTaskAfter(hourCount);
 
-  expect(listTitles(relaunchedPhone)).toEqual(expectedTitles);
+  expect(listTitles(relaunchedDevice)).toEqual(expectedTitles);
 });
 
 it('does not list a card that is liked again', async () => {
-  const phone = await createTestDevice({ storedValues });
-  phone.store.set(toggleCardLikeAtom, card);
+  const device = await createTestDevice({ storedValues });
+  device.store.set(toggleCardLikeAtom, card);
 
-  phone.store.set(toggleCardLikeAtom, card);
+  device.store.set(toggleCardLikeAtom, card);
 
-  expect(listTitles(phone)).toEqual([]);
+  expect(listTitles(device)).toEqual([]);
 });
 
 it('keeps listing a record whose collection has no room for it', async () => {
   const ids = Array.from({ length: MAX_USER_REMINDER_COUNT }, (_, index) => `reminder-${index}`);
-  const phone = await createTestDevice({
+  const device = await createTestDevice({
     storedValues: createStoredReminders(Object.fromEntries(ids.map((id) => [id, {}]))),
   });
-  const reminder = phone.store.get(reminderCollection.getRecordAtom('reminder-0'));
-  phone.store.set(deleteReminderAtom, 'reminder-0');
-  phone.store.set(saveReminderAtom, { ...reminder, id: 'added' });
+  const reminder = device.store.get(reminderCollection.getRecordAtom('reminder-0'));
+  device.store.set(deleteReminderAtom, 'reminder-0');
+  device.store.set(saveReminderAtom, { ...reminder, id: 'added' });
 
-  phone.store.set(undoLastChangeAtom);
+  device.store.set(undoLastChangeAtom);
 
-  expect(listTitles(phone)).toEqual(['reminder-0']);
+  expect(listTitles(device)).toEqual(['reminder-0']);
 });

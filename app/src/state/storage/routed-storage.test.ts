@@ -5,10 +5,10 @@ import { loadBackupFileAtom } from '../backup/restore-sources';
 import { locateDeviceAtom, locationAtom } from '../location/location';
 
 async function createLocatedDevice() {
-  const phone = await createTestDevice({ city: null });
-  await phone.store.set(locateDeviceAtom);
+  const device = await createTestDevice({ city: null });
+  await device.store.set(locateDeviceAtom);
   await flushPromises();
-  return phone;
+  return device;
 }
 
 const listKeysWithPosition = ({ storage, geolocation }) =>
@@ -16,12 +16,12 @@ const listKeysWithPosition = ({ storage, geolocation }) =>
 
 describe('a GPS position', () => {
   it('stays out of the storage that the system backs up, also through a restore', async () => {
-    const phone = await createLocatedDevice();
-    phone.services.backupFiles.pickedText = createBackupText();
+    const device = await createLocatedDevice();
+    device.services.backupFiles.pickedText = createBackupText();
 
-    await phone.restoreFrom(loadBackupFileAtom);
+    await device.restoreFrom(loadBackupFileAtom);
 
-    expect(listKeysWithPosition(phone.services)).toEqual([]);
+    expect(listKeysWithPosition(device.services)).toEqual([]);
   });
 
   it('is read by the next launch', async () => {

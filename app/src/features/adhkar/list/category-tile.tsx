@@ -53,7 +53,7 @@ function TileArtwork({ skyName }: { skyName: SkyName }): ReactNode {
   );
 }
 
-/** One of the four daily categories, under the sky of its hour. */
+/** One of the four daily categories, with the sky gradient of its time of day. */
 export function CategoryTile({ categoryId }: { categoryId: RoutineId }): ReactNode {
   const { t, formatDetails } = useLocale();
   const { isRightToLeft } = useTheme();

@@ -74,7 +74,7 @@ export function CardListScreen({
     </>
   );
   return (
-    // The undo bar goes above the counter: below it, Undo would appear under the counting finger.
+    // The undo bar goes above the counter: below it, Undo would appear at the touch position.
     <ScreenBarContext value={null}>
       <Screen>
         <ReaderHeader session={session} actions={actions} />

@@ -10,7 +10,7 @@ import { getScopeAtom } from '../../../state/adhkar/reader-settings';
 import { useLocale } from '../../../state/settings/locale';
 import { EmptyState } from '../../../ui/feedback/empty-state';
 
-/** Renders nothing until the category is complete. It arrives under the finger, so it offers no reset. */
+/** Renders nothing until the category is complete. It appears at the touch position, so it offers no reset. */
 export function CompletionState({ session }: { session: ReaderSession }): ReactNode {
   const { t } = useLocale();
   const store = useStore();
