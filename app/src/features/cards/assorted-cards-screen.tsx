@@ -78,8 +78,7 @@ export function AssortedCardsScreen(): ReactNode {
   );
 
   return (
-    <Screen hasArtworkHeader>
-      <CardBackground artwork={background.portrait} />
+    <Screen hasArtworkHeader backdrop={<CardBackground artwork={background.portrait} />}>
       <View style={{ paddingTop: insets.top }}>
         <HeaderScrim />
         <ScreenHeader

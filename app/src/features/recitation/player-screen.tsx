@@ -85,19 +85,24 @@ function EmptyPlayer(): ReactNode {
   );
 }
 
+function PlayerBackdrop(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+      <Gradient colors={BACKDROP_COLORS} offsets={[0, 0.6]} />
+      <StarPattern color={colors.onArtworkAccent} opacity={0.06} tileSize={78} />
+    </View>
+  );
+}
+
 export function PlayerScreen(): ReactNode {
   const { t } = useLocale();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const track = useAtomValue(trackAtom);
   if (track === null) return <EmptyPlayer />;
 
   return (
-    <Screen hasArtworkHeader>
-      <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
-        <Gradient colors={BACKDROP_COLORS} offsets={[0, 0.6]} />
-        <StarPattern color={colors.onArtworkAccent} opacity={0.06} tileSize={78} />
-      </View>
+    <Screen hasArtworkHeader backdrop={<PlayerBackdrop />}>
       <View style={{ paddingTop: insets.top }}>
         <ScreenHeader
           isOnArtwork

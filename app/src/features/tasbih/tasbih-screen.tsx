@@ -29,8 +29,7 @@ export function TasbihScreen({ navigation, route: { params } }: RouteProps<'Tasb
   }, [params, openPhrase]);
 
   return (
-    <Screen>
-      <LatticeBackdrop />
+    <Screen backdrop={<LatticeBackdrop />}>
       <ScreenHeader
         title={t('tasbih.title')}
         actionCount={2}

@@ -17,6 +17,8 @@ interface ScreenProps {
   hasArtworkHeader?: boolean;
   /** Omits the user's wallpaper and the width limit, for Quran text that lies directly on the background. */
   hasPlainBackground?: boolean;
+  /** Drawn behind the content across the whole window, including the safe area insets. */
+  backdrop?: ReactNode;
   children: ReactNode;
 }
 
@@ -34,6 +36,7 @@ function useStatusBarStyle(statusBarStyle: 'light' | 'dark'): void {
 export function Screen({
   hasArtworkHeader = false,
   hasPlainBackground = false,
+  backdrop,
   children,
 }: ScreenProps): ReactNode {
   const { colors, colorScheme } = useTheme();
@@ -52,6 +55,7 @@ export function Screen({
     // Android draws edge to edge and does not resize the window for the keyboard, so both platforms pad.
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
       {isStandard && <WallpaperImage />}
+      {backdrop}
       <View style={[styles.fill, padding]}>
         <View style={[styles.fill, isStandard && CONTENT_COLUMN_STYLE]}>
           {children}
