@@ -40,7 +40,7 @@ export function NotificationPreview(): ReactNode {
   return (
     <View aria-hidden style={styles.illustration}>
       <Sky name={skyName} />
-      <Skyline name={skyName} />
+      <Skyline name={skyName} hasMoon={false} />
       {schedule && <NotificationCard schedule={schedule} />}
     </View>
   );

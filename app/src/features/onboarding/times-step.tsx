@@ -73,7 +73,7 @@ export function TimesStep({
   return (
     <SkyScreen
       skyName="fajr"
-      artwork={!hasLargeText && <Skyline name="fajr" />}
+      artwork={!hasLargeText && <Skyline name="fajr" hasMoon={false} />}
       header={
         <View style={styles.header}>
           <IconButton
@@ -83,12 +83,12 @@ export function TimesStep({
             label={t('common.back')}
             onPress={goBack}
           />
+<View style={styles.stepIndicator}><StepIndicator step="times" isOnArtwork /></View>
         </View>
       }
       footer={
         <ScreenFooter>
           {!hasLargeText && madhabChoice}
-          <StepIndicator step="times" />
           <Button label={t('common.continue')} onPress={onComplete} />
           {!hasLargeText && importButton}
         </ScreenFooter>
@@ -123,9 +123,10 @@ export function TimesStep({
 }
 
 const useStyles = createStylesHook(({ hasLargeText }) => ({
-  header: { height: hasLargeText ? MIN_TARGET_SIZE : 116, alignItems: 'flex-start', paddingHorizontal: 8 },
+  header: { height: hasLargeText ? MIN_TARGET_SIZE : 116, flexDirection: 'row', paddingHorizontal: 8 },
+  stepIndicator: { flex: 1, height: MIN_TARGET_SIZE, justifyContent: 'center', marginEnd: MIN_TARGET_SIZE },
   titles: { gap: 2, paddingTop: 6 },
   methods: { gap: 8 },
-  madhabRow: hasLargeText ? { gap: 4 } : { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  madhabRow: hasLargeText ? { gap: 4 } : { flexDirection: 'row', alignItems: 'center', gap: GAP, marginBottom: 8 },
   madhabControl: hasLargeText ? {} : { flexGrow: 1, width: 0 },
 }));

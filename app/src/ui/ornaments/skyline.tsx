@@ -72,10 +72,12 @@ interface SkylineProps {
   sunAltitude?: number;
   /** In degrees: 0 is new, 90 is lit on the right and 180 is full. The default is a crescent. */
   moonElongation?: number;
+  /** Pass false if the parent is too short for the moon, or covers it. */
+  hasMoon?: boolean;
 }
 
 /** A mosque and the sun or moon of a prayer period, along the bottom of its parent. */
-export function Skyline({ name, sunAltitude, moonElongation = 300 }: SkylineProps): ReactNode {
+export function Skyline({ name, sunAltitude, moonElongation = 300, hasMoon = true }: SkylineProps): ReactNode {
   const { isRightToLeft } = useTheme();
   const { isColumn, width } = useSkyLayout();
   const glowId = useId();
@@ -105,9 +107,9 @@ export function Skyline({ name, sunAltitude, moonElongation = 300 }: SkylineProp
             {!isNight && <Circle cx={sun.x} cy={sunY} r={25} fill={SUN_COLOR} />}
           </G>
         )}
-        {isNight && (
+        {isNight && <Path d={STAR_PATH} stroke={SUN_COLOR} strokeWidth={1.6} strokeLinecap="round" opacity={0.6} />}
+        {isNight && hasMoon && (
           <G fill={SUN_COLOR}>
-            <Path d={STAR_PATH} stroke={SUN_COLOR} strokeWidth={1.6} strokeLinecap="round" opacity={0.6} />
             <Circle cx={MOON.x} cy={MOON.y} r={MOON.radius} opacity={0.1} />
             {/* The mirrored skyline must not turn a waxing moon into a waning one. */}
             <Path d={createMoonPath(isRightToLeft ? 360 - moonElongation : moonElongation)} />
