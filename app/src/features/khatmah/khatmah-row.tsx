@@ -1,7 +1,7 @@
 import { toVerseReference } from '@remembrance/content/quran/positions';
 import { useAtomValue } from 'jotai/react';
 import { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
-import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
+import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -29,7 +29,7 @@ export function KhatmahRow(): ReactNode {
   if (progress === null) {
     return (
       <ListRow
-        icon={CalendarCheckIcon}
+        icon={BookOpenTextIcon}
         title={t('khatmah.title')}
         subtitle={t('khatmah.invitation')}
         onPress={openPlan}

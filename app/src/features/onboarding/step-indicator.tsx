@@ -7,7 +7,13 @@ import { onboardingStepsAtom } from '../../state/settings/onboarding';
 import type { OnboardingStep } from '../../state/settings/settings';
 import { createStylesHook } from '../../ui/theme';
 
-export function StepIndicator({ step, isOnArtwork }: { step: OnboardingStep; isOnArtwork?: boolean }): ReactNode {
+export function StepIndicator({
+  step,
+  isOnArtwork,
+}: {
+  step: OnboardingStep;
+  isOnArtwork?: boolean;
+}): ReactNode {
   const { t } = useLocale();
   const styles = useStyles();
   const steps = useAtomValue(onboardingStepsAtom);

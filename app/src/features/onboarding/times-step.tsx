@@ -83,7 +83,9 @@ export function TimesStep({
             label={t('common.back')}
             onPress={goBack}
           />
-<View style={styles.stepIndicator}><StepIndicator step="times" isOnArtwork /></View>
+          <View style={styles.stepIndicator}>
+            <StepIndicator step="times" isOnArtwork />
+          </View>
         </View>
       }
       footer={
@@ -127,6 +129,8 @@ const useStyles = createStylesHook(({ hasLargeText }) => ({
   stepIndicator: { flex: 1, height: MIN_TARGET_SIZE, justifyContent: 'center', marginEnd: MIN_TARGET_SIZE },
   titles: { gap: 2, paddingTop: 6 },
   methods: { gap: 8 },
-  madhabRow: hasLargeText ? { gap: 4 } : { flexDirection: 'row', alignItems: 'center', gap: GAP, marginBottom: 8 },
+  madhabRow: hasLargeText
+    ? { gap: 4 }
+    : { flexDirection: 'row', alignItems: 'center', gap: GAP, marginBottom: 8 },
   madhabControl: hasLargeText ? {} : { flexGrow: 1, width: 0 },
 }));

@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai/react';
-import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
+import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { MoonIcon } from 'phosphor-react-native/src/icons/Moon';
@@ -50,7 +50,7 @@ export function RamadanScreen({ sightingPrompt, fastLog, ...alarmSlots }: Ramada
             onPress={() => navigation.navigate('RamadanTimetable')}
           />
           <ListRow
-            icon={BookOpenIcon}
+            icon={BookOpenTextIcon}
             title={t('ramadan.khatmah')}
             subtitle={t('ramadan.khatmahHint')}
             onPress={() => navigation.navigate('Khatmah')}

@@ -11,10 +11,12 @@ import { formatCalendarName } from '../../state/calendar/format-calendar';
 import { locationAtom } from '../../state/location/location';
 import { useLocale } from '../../state/settings/locale';
 import { prayerSettingsAtom, updatePrayerSettingsAtom } from '../../state/settings/settings';
+import { ChoiceGrid, ChoiceTile } from '../../ui/controls/choice-tile';
 import { ChoiceRow } from '../../ui/lists/choice-row';
 import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
 import { Sheet } from '../../ui/sheets/sheet';
+import { Text } from '../../ui/text/text';
 
 /** The calendar in use, with a sheet to choose another. */
 export function HijriCalendarSection(): ReactNode {
@@ -57,16 +59,17 @@ export function HijriCalendarSection(): ReactNode {
             onSelect={() => selectCalendar(countryCalendarId, 'country')}
           />
         </ListSection>
-        <ListSection>
+        <ChoiceGrid label={t('hijriCalendar.title')}>
           {[UMM_AL_QURA_ID, ...nationalIds].map((calendarId) => (
-            <ChoiceRow
+            <ChoiceTile
               key={calendarId}
-              title={formatName(calendarId)}
               isSelected={hijriCalendarSource === 'user' && calendarId === hijriCalendarId}
               onSelect={() => selectCalendar(calendarId, 'user')}
-            />
+            >
+              <Text>{formatName(calendarId)}</Text>
+            </ChoiceTile>
           ))}
-        </ListSection>
+        </ChoiceGrid>
       </Sheet>
     </>
   );

@@ -22,7 +22,7 @@ export function ChoiceTile({ isSelected, onSelect, children }: ChoiceTileProps):
       onPress={() => onSelect()}
       style={[styles.tile, isSelected && styles.selectedTile]}
     >
-      {children}
+      <View style={styles.label}>{children}</View>
       <ChoiceMark isSelected={isSelected} />
     </Touchable>
   );
@@ -44,12 +44,12 @@ const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
     minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     paddingHorizontal: 14,
     borderRadius: CONTROL_RADIUS,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  label: { flex: 1, alignItems: 'flex-start' },
   selectedTile: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
 }));

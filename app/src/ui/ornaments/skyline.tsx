@@ -77,7 +77,12 @@ interface SkylineProps {
 }
 
 /** A mosque and the sun or moon of a prayer period, along the bottom of its parent. */
-export function Skyline({ name, sunAltitude, moonElongation = 300, hasMoon = true }: SkylineProps): ReactNode {
+export function Skyline({
+  name,
+  sunAltitude,
+  moonElongation = 300,
+  hasMoon = true,
+}: SkylineProps): ReactNode {
   const { isRightToLeft } = useTheme();
   const { isColumn, width } = useSkyLayout();
   const glowId = useId();
@@ -107,7 +112,9 @@ export function Skyline({ name, sunAltitude, moonElongation = 300, hasMoon = tru
             {!isNight && <Circle cx={sun.x} cy={sunY} r={25} fill={SUN_COLOR} />}
           </G>
         )}
-        {isNight && <Path d={STAR_PATH} stroke={SUN_COLOR} strokeWidth={1.6} strokeLinecap="round" opacity={0.6} />}
+        {isNight && (
+          <Path d={STAR_PATH} stroke={SUN_COLOR} strokeWidth={1.6} strokeLinecap="round" opacity={0.6} />
+        )}
         {isNight && hasMoon && (
           <G fill={SUN_COLOR}>
             <Circle cx={MOON.x} cy={MOON.y} r={MOON.radius} opacity={0.1} />

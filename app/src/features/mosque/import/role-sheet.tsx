@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { PRAYER_NAMES, type PrayerTimeName } from '../../../domain/prayer/prayer-times';
 import { isSameRole } from '../../../domain/timetable-import/import-draft';
@@ -49,12 +48,10 @@ export function RoleSheet({ isVisible, column, onSelect, onClose }: RoleSheetPro
               onClose();
             }}
           >
-            <Text style={styles.label}>{formatRole(role, t)}</Text>
+            <Text>{formatRole(role, t)}</Text>
           </ChoiceTile>
         ))}
       </ChoiceGrid>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ label: { flex: 1, paddingVertical: 4 } });
