@@ -18,7 +18,7 @@ export interface SheetProps {
   subtitle?: string;
   /** Requests that `isVisible` become false. */
   onClose: () => void;
-  /** Called once the sheet is gone. iOS presents no other sheet, picker or share sheet before then. */
+  /** Called once the sheet is dismissed. iOS presents no other sheet, picker or share sheet before then. */
   onDismissed?: () => void;
   /** Keeps the height constant when the length of `children` changes. */
   isFullHeight?: boolean;
