@@ -24,3 +24,12 @@ it('shows the Arabic when every text is turned off', async () => {
 
   expect(store.get(readerSettingsAtom).showsArabic).toBe(true);
 });
+
+it('shows Urdu readers the meaning but no Latin transliteration by default', async () => {
+  const { store } = await createTestStore({ displaySettings: { language: 'ur' } });
+
+  expect(store.get(readerSettingsAtom)).toMatchObject({
+    showsTranslation: true,
+    showsTransliteration: false,
+  });
+});

@@ -14,6 +14,7 @@ import { ProgressRing } from '../../../ui/feedback/progress-ring';
 import { Icon } from '../../../ui/icons/icon';
 import { createGradient } from '../../../ui/ornaments/gradient';
 import { StarPattern } from '../../../ui/ornaments/star-pattern';
+import { useContentWidth } from '../../../ui/screen/content-width';
 import { ArabicText } from '../../../ui/text/arabic-text';
 import { Text } from '../../../ui/text/text';
 import { createStylesHook, useTheme } from '../../../ui/theme';
@@ -33,6 +34,9 @@ const STARS_PATH = 'M18 62h.1M44 70h.1M71 61h.1M88 73h.1M109 64h.1M134 72h.1M156
 
 /** The light last color lies outside the tile, so that it stays clear of the white text. */
 const SKY_OFFSETS = [0, 0.75, 1.25];
+
+/** On a narrower screen the calligraphy shrinks, to stay on one line. */
+const FULL_CALLIGRAPHY_WIDTH = 360;
 
 function TileArtwork({ skyName }: { skyName: SkyName }): ReactNode {
   const { colors } = useTheme();
@@ -58,6 +62,7 @@ export function CategoryTile({ categoryId }: { categoryId: RoutineId }): ReactNo
   const { t, formatDetails } = useLocale();
   const { isRightToLeft } = useTheme();
   const styles = useStyles();
+  const calligraphyScale = Math.min(1, useContentWidth() / FULL_CALLIGRAPHY_WIDTH);
   const navigation = useRootNavigation();
   const progress = useAtomValue(getProgressSummaryAtom(categoryId));
   const lastPrayer = useAtomValue(prayerScheduleAtom)?.period.previous;
@@ -77,7 +82,9 @@ export function CategoryTile({ categoryId }: { categoryId: RoutineId }): ReactNo
       style={[styles.tile, { backgroundImage }]}
     >
       <TileArtwork skyName={SKY_NAMES[categoryId]} />
-      <ArabicText color="onArtwork">{t(`adhkar.tiles.${categoryId}.calligraphy`)}</ArabicText>
+      <ArabicText color="onArtwork" scale={calligraphyScale}>
+        {t(`adhkar.tiles.${categoryId}.calligraphy`)}
+      </ArabicText>
       <View style={styles.footer}>
         <View style={styles.texts}>
           <Text weight="medium" color="onArtwork">
