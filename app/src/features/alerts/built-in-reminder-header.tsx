@@ -28,7 +28,7 @@ export function BuiltInReminderHeader({ reminder, title }: { reminder: Reminder;
   return (
     <View style={styles.card}>
       <Gradient colors={SKY_GRADIENTS[skyName]} offsets={SKY_STOP_OFFSETS} />
-      {!hasLargeText && <Skyline name={skyName} />}
+      {!hasLargeText && <Skyline name={skyName} hasMoon={false} />}
       <Text role="heading" variant="heading" color="onArtwork" style={styles.title}>
         {title}
       </Text>

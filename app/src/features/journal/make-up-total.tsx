@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../state/settings/locale';
-import type { IconComponent } from '../../ui/icons/icon';
-import { StarFrame } from '../../ui/ornaments/star-frame';
+import { Icon, type IconComponent } from '../../ui/icons/icon';
 import { HighlightCard } from '../../ui/surfaces/highlight-card';
 import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
@@ -35,7 +34,7 @@ export function MakeUpTotal({ count, icon, note }: MakeUpTotalProps): ReactNode 
           </Text>
         )}
       </View>
-      {!hasLargeText && <StarFrame icon={count > 0 ? icon : SealCheckIcon} size={92} />}
+      {!hasLargeText && <Icon icon={count > 0 ? icon : SealCheckIcon} size={56} weight="duotone" color="onArtworkAccent" />}
     </HighlightCard>
   );
 }

@@ -43,11 +43,11 @@ function OwedPrayerRow({ prayer, onPress }: { prayer: PrayerName; onPress: () =>
           icon={CheckIcon}
           size={20}
           weight="bold"
-          color={total > 0 ? 'onPrimary' : 'outline'}
+          color={total > 0 ? 'primary' : 'outline'}
           label={t('journal.makeUp.logOne', { prayer: title })}
           isDisabled={total === 0}
           onPress={() => guardPress(() => makeUpPrayer(prayer))}
-          style={total > 0 && { backgroundColor: colors.primary }}
+          style={total > 0 && { backgroundColor: colors.primaryContainer }}
         />
       }
     />

@@ -6,9 +6,10 @@ import type { ReactNode } from 'react';
 import { hasOffsets } from '../../domain/prayer/prayer-settings';
 import { answerMethodOfferAtom, methodOfferAtom } from '../../state/location/method-offer';
 import { formatMethod } from '../../state/prayer/format-prayer-settings';
-import { useTimesDescription } from '../../state/prayer/use-times-preview';
+import { useTimesPreview } from '../../state/prayer/use-times-preview';
 import { useLocale } from '../../state/settings/locale';
 import { prayerSettingsAtom } from '../../state/settings/settings';
+import { TimeStrip } from '../../ui/surfaces/time-strip';
 import { Text } from '../../ui/text/text';
 import { NoticeCard } from './notice-card';
 
@@ -19,18 +20,18 @@ export function MethodOfferCard(): ReactNode {
   const offer = useAtomValue(methodOfferAtom);
   const settings = useAtomValue(prayerSettingsAtom);
   const answerOffer = useSetAtom(answerMethodOfferAtom);
-  const describeTimes = useTimesDescription();
+  const previewTimes = useTimesPreview();
   if (offer === null) return null;
-  const times = describeTimes(offer.settings, ['fajr', 'asr', 'maghrib', 'isha']);
   return (
     <NoticeCard
       icon={AirplaneLandingIcon}
       title={t('travel.offerTitle', { country: getCountryName(offer.countryCode, language) })}
-      subtitle={[formatMethod(offer.settings.method, locale), times].join('\n')}
+      subtitle={formatMethod(offer.settings.method, locale)}
       acceptLabel={t('travel.useMethod')}
       declineLabel={t('travel.keepMethod')}
       onAnswer={answerOffer}
     >
+      <TimeStrip items={previewTimes(offer.settings)} />
       {hasOffsets(settings) && (
         <Text variant="caption" color="accentText">
           {t('travel.clearsOffsets')}
