@@ -51,3 +51,12 @@ test('a double tap on Back presses nothing on the previous screen', async ({ pag
 
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
 });
+
+test('a double tap on Close counts nothing behind the sheet', async ({ page, openApp, pressControl }) => {
+  await openApp('tasbih');
+  await pressControl(/^Reset/);
+
+  await doubleTap(page.getByRole('button', { name: 'Close' }));
+
+  await expect(page.getByLabel('Lifetime: 0')).toBeVisible();
+});

@@ -79,8 +79,7 @@ export function RootNavigator({ startsAtHome, onReady }: RootNavigatorProps): Re
           screenOptions={{ headerShown: false, orientation: getDefaultOrientation() }}
           layout={({ state, children }) => (
             <AdhanDock routeName={state.routes[state.index]?.name}>
-              {children}
-              <ScreenChangeGuard routeKey={state.routes[state.index]?.key} />
+              <ScreenChangeGuard routeKey={state.routes[state.index]?.key}>{children}</ScreenChangeGuard>
             </AdhanDock>
           )}
         >

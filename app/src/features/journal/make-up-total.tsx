@@ -34,7 +34,9 @@ export function MakeUpTotal({ count, icon, note }: MakeUpTotalProps): ReactNode 
           </Text>
         )}
       </View>
-      {!hasLargeText && <Icon icon={count > 0 ? icon : SealCheckIcon} size={56} weight="duotone" color="onArtworkAccent" />}
+      {!hasLargeText && (
+        <Icon icon={count > 0 ? icon : SealCheckIcon} size={56} weight="duotone" color="onArtworkAccent" />
+      )}
     </HighlightCard>
   );
 }

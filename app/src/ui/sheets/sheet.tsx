@@ -10,6 +10,7 @@ import { DoubleTapGuard } from '../screen/double-tap-guard';
 import { Text } from '../text/text';
 import { createStylesHook, useTheme } from '../theme';
 import { BORDER_WIDTH, GAP, SCREEN_MARGIN, SHEET_RADIUS } from '../tokens/layout';
+import { useReportSheetClose } from './sheet-close-context';
 import { useSheetMotion } from './use-sheet-motion';
 
 export interface SheetProps {
@@ -103,6 +104,7 @@ function useCloseOnBlur(isVisible: boolean, onClose: () => void): void {
 /** A modal bottom sheet. It closes by its button, the backdrop, a downward drag or Android's back button. */
 export function Sheet({ isVisible, onDismissed, ...panelProps }: SheetProps): ReactNode {
   useCloseOnBlur(isVisible, panelProps.onClose);
+  useReportSheetClose(isVisible);
   const wasVisible = useRef(false);
   const notifyDismissed = useEffectEvent(() => onDismissed?.());
   useEffect(() => {
