@@ -19,7 +19,7 @@ const SCENES: Record<SkyName, { color: string; sun?: { x: number; altitude: numb
   fajr: { color: '#2B2447' },
   sunrise: { color: '#27506F', sun: { x: 350, altitude: 20 } },
   dhuhr: { color: '#174A74', sun: { x: 336, altitude: 53 } },
-  asr: { color: '#53384A', sun: { x: 262, altitude: 26 } },
+  asr: { color: '#53384A', sun: { x: 346, altitude: 26 } },
   maghrib: { color: '#33203F', sun: { x: 222, altitude: -11 } },
   isha: { color: '#060C1A' },
 };
