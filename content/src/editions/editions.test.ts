@@ -43,6 +43,16 @@ describe('Saheeh International', () => {
   });
 });
 
+describe('the other bundled translations', () => {
+  it.each([
+    ['fr-hamidullah', 37, 61, 'doivent œuvrer ceux qui œuvrent'],
+    ['id-kemenag', 46, 3, 'dalam waktu yang ditentukan'],
+    ['tr-yazir', 33, 36, 'Resulüne âsi olursa'],
+  ])('have the corrected reading of %s at %d:%d', (editionId, surah, ayah, expectedText) => {
+    expect(getBundledEntry(editionId, surah, ayah)).toContain(expectedText);
+  });
+});
+
 describe('the transliteration', () => {
   it.each([
     ['follows the recitation', 1, 1, 'Bismillāhir-raḥmānir-raḥīm.'],
