@@ -1,3 +1,4 @@
+import { memoizeFunction } from '../domain/cache/memoize';
 import { getMinuteOfDay } from '../domain/calendar/local-time';
 import type { NumberFormatters } from './number-formatters';
 import type { Translator } from './translator';
@@ -33,7 +34,7 @@ export function createTimeFormatters(
 ): TimeFormatters {
   const dayPeriods = { am: t('calendar.am'), pm: t('calendar.pm') };
 
-  const toTimeParts = (minuteOfDay: number): TimeParts => {
+  const toTimeParts = memoizeFunction((minuteOfDay: number): TimeParts => {
     const hour = Math.floor(minuteOfDay / 60);
     const minute = padTwoDigits(minuteOfDay % 60);
     if (uses24HourClock)
@@ -42,7 +43,7 @@ export function createTimeFormatters(
       clock: formatDigits(`${hour % 12 || 12}${timeSeparator}${minute}`),
       dayPeriod: hour < 12 ? dayPeriods.am : dayPeriods.pm,
     };
-  };
+  });
 
   const formatMinuteOfDay = (minuteOfDay: number): string => {
     const { clock, dayPeriod } = toTimeParts(minuteOfDay);

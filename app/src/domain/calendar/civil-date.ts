@@ -31,11 +31,11 @@ export const toEpochDay = memoizeFunction((date: CivilDate): number => {
   return midnight.getTime() / millisecondsInDay;
 });
 
-export function fromEpochDay(epochDay: number): CivilDate {
+export const fromEpochDay = memoizeFunction((epochDay: number): CivilDate => {
   const midnight = new Date(epochDay * millisecondsInDay);
   const month = String(midnight.getUTCMonth() + 1).padStart(2, '0');
   return `${midnight.getUTCFullYear()}-${month}-${String(midnight.getUTCDate()).padStart(2, '0')}`;
-}
+});
 
 export function addCivilDays(date: CivilDate, dayCount: number): CivilDate {
   return fromEpochDay(toEpochDay(date) + dayCount);

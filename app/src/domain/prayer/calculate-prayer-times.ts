@@ -17,13 +17,7 @@ import { limitOffsets } from './limit-offsets';
 import { createMethodCalculator, type AdjacentDays } from './method-times';
 import { PRESET_METHODS } from './methods';
 import { getMethod, type PrayerSettings } from './prayer-settings';
-import {
-  mapPrayerTimeNames,
-  PRAYER_TIME_NAMES,
-  type PrayerLocation,
-  type PrayerTimeName,
-  type PrayerTimes,
-} from './prayer-times';
+import { mapPrayerTimeNames, PRAYER_TIME_NAMES, type PrayerLocation, type PrayerTimes } from './prayer-times';
 import { calculateSolarDay, getMeanNoonUtcMinute } from './solar-day';
 
 /** Returns the times of `date`, a date in the location's time zone. Results are memoized. */
@@ -104,8 +98,12 @@ export function createPrayerCalculator(
     const sources = getUsableSources(epochDay);
     const { date, imported } = sources;
     const starts = getStarts(sources);
-    const isImported = (name: PrayerTimeName): boolean => imported?.start[name] !== undefined;
-    const estimatedTimeNames = methodTimes.estimatedTimeNames.filter((name) => !isImported(name));
+    const importedTimeNames = imported
+      ? PRAYER_TIME_NAMES.filter((name) => imported.start[name] !== undefined)
+      : [];
+    const estimatedTimeNames = methodTimes.estimatedTimeNames.filter(
+      (name) => !importedTimeNames.includes(name),
+    );
     const suhoorEnd = imported?.start.fajr ?? Math.min(epochMinutes.fajr, starts.fajr);
     return {
       date,
@@ -115,11 +113,11 @@ export function createPrayerCalculator(
       suhoorEnd: toDate(suhoorEnd),
       imsak: toDate(suhoorEnd - settings.imsakMarginMinutes),
       appliedOffsets: mapPrayerTimeNames((name) =>
-        isImported(name) ? 0 : starts[name] - epochMinutes[name],
+        importedTimeNames.includes(name) ? 0 : starts[name] - epochMinutes[name],
       ),
       estimatedTimeNames,
       isEstimated: estimatedTimeNames.length > 0,
-      importedTimeNames: PRAYER_TIME_NAMES.filter(isImported),
+      importedTimeNames,
       iqamah: mosque ? getIqamahTimes(sources, getSources(epochDay + 1), mosque.iqamahRules, timeZone) : {},
       ...mapPrayerTimeNames((name) => toDate(starts[name])),
     };
