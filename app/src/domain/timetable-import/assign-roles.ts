@@ -23,11 +23,17 @@ interface PrayerColumns {
   iqamah?: MatchedColumn;
   /** True if another column could be the start. */
   isStartAmbiguous?: boolean;
+  /** True if several headers say iqamah, or if that of `iqamah` says start. */
+  isIqamahAmbiguous?: boolean;
 }
 
 function isHanafiAsr({ times, isRounded, label }: MatchedColumn): boolean {
   const offset = calculateMedian(times.map(({ minute, reference }) => minute - reference.hanafiAsr));
   return label !== 'iqamah' && !isRounded && Math.abs(offset) <= MAX_MARGIN_MINUTES / 2;
+}
+
+function hasOnlyRoundTimes({ times }: MatchedColumn): boolean {
+  return times.every(({ minute }) => minute % 5 === 0);
 }
 
 /** Of two Asr starts, keeps that of the user's madhab. */
@@ -38,22 +44,47 @@ function omitOtherAsr(columns: MatchedColumn[], { settings }: ImportContext): Ma
   return columns.filter((column) => column !== (settings.madhab === 'hanafi' ? shafiColumn : hanafiColumn));
 }
 
+/** True for an Iftar column that is no earlier than Maghrib, and for a second Asr column with the same times. */
+function isRedundant(column: MatchedColumn, prayerColumns: MatchedColumn[]): boolean {
+  const starts = prayerColumns.filter(({ label }) => label === undefined || label === 'start');
+  if (column.label === 'iftar') return starts.some(({ offset }) => offset <= column.offset);
+  return (
+    column.name === 'asr' &&
+    starts.includes(column) &&
+    starts.some(({ index, offset }) => index < column.index && Math.abs(offset - column.offset) <= 1)
+  );
+}
+
+/** A mosque can call the adhan after the start, so an earlier column with the prayer's name takes precedence. */
+function findStart(columns: MatchedColumn[]): MatchedColumn | undefined {
+  const labelledStart = columns.find(({ label }) => label === 'start');
+  if (labelledStart?.isAdhan) return columns.find((column) => column.isNamed || column === labelledStart);
+  return labelledStart ?? columns[0];
+}
+
 /** `columns` are one prayer's, the earliest first. */
 function splitColumns(name: PrayerName, columns: MatchedColumn[]): PrayerColumns {
   const marker = columns.find(({ label }) => label === 'imsak' || label === 'sunset');
-  const labelledIqamah = columns.find(({ label }) => label === 'iqamah');
+  const labelledIqamahs = columns.filter(({ label }) => label === 'iqamah');
+  const [labelledIqamah] = sortBy(labelledIqamahs, ({ index }) => index);
   const others = columns.filter((column) => column !== marker && column.label !== 'iqamah');
-  const first = others.find(({ label }) => label === 'start') ?? others[0];
-  if (first === undefined) return { name, start: marker, iqamah: labelledIqamah };
+  const first = findStart(others);
+  const hasSeveralIqamahs = labelledIqamahs.length > 1;
+  const markerColumns = { name, start: marker, iqamah: labelledIqamah, isIqamahAmbiguous: hasSeveralIqamahs };
+  if (first === undefined) return markerColumns;
 
   const followsMarker = marker !== undefined && first.offset - marker.offset >= MAX_IMSAK_MARGIN_MINUTES;
-  if (followsMarker && first.label === 'sabah') return { name, start: marker, iqamah: labelledIqamah };
-  const later = others.slice(others.indexOf(first) + 1).filter(({ label }) => label !== 'start');
+  if (followsMarker && first.label === 'sabah') return markerColumns;
+  const laterColumns = others.slice(others.indexOf(first) + 1);
+  const candidates = laterColumns.filter(({ label }) => label !== 'start');
+  const iqamah = labelledIqamah ?? candidates.at(-1) ?? laterColumns.find(hasOnlyRoundTimes);
   return {
     name,
     start: first,
-    iqamah: labelledIqamah ?? later.at(-1),
-    isStartAmbiguous: first.label !== 'start' && (followsMarker || later.length > (labelledIqamah ? 0 : 1)),
+    iqamah,
+    isIqamahAmbiguous: hasSeveralIqamahs || iqamah?.label === 'start',
+    isStartAmbiguous:
+      first.label !== 'start' && (followsMarker || candidates.length > (labelledIqamah ? 0 : 1)),
   };
 }
 
@@ -90,7 +121,8 @@ export function assignRoles(
   const sortedColumns = sortBy(columns, ({ offset }) => offset);
   const prayers = PRAYER_NAMES.map((name) => {
     const prayerColumns = sortedColumns.filter((column) => column.name === name);
-    return splitColumns(name, name === 'asr' ? omitOtherAsr(prayerColumns, context) : prayerColumns);
+    const distinctColumns = prayerColumns.filter((column) => !isRedundant(column, prayerColumns));
+    return splitColumns(name, name === 'asr' ? omitOtherAsr(distinctColumns, context) : distinctColumns);
   });
   const iqamahCount = prayers.filter(({ iqamah }) => iqamah !== undefined).length;
   const roundedCount = prayers.filter(looksLikeIqamah).length;
@@ -121,7 +153,12 @@ export function assignRoles(
         role: { kind: 'start', name },
         questionKind: findStartQuestionKind(prayer, start),
       });
-    if (iqamah) assignments.push({ index: iqamah.index, role: { kind: 'iqamah', name } });
+    if (iqamah)
+      assignments.push({
+        index: iqamah.index,
+        role: { kind: 'iqamah', name },
+        questionKind: prayer.isIqamahAmbiguous ? 'columnRole' : undefined,
+      });
   }
   const [sunrise] = sortBy(
     columns.filter(({ name }) => name === 'sunrise'),

@@ -49,7 +49,7 @@ export function chooseDatings(
   const columns = tokenizeColumns(table);
   const dayOffsets = listDayOffsets(columns, table.rows.length);
   const countFrom = (firstDate: CivilDate): Dating =>
-    dayOffsets.map((offset) => addCivilDays(firstDate, offset));
+    dayOffsets.map((offset) => (offset === null ? null : addCivilDays(firstDate, offset)));
 
   if (answeredFirstDate !== undefined) {
     const datings = listWrittenDatings(columns, [toDateParts(answeredFirstDate).year]);

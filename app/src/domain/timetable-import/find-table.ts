@@ -1,7 +1,9 @@
 import { normalizeDigits } from '@remembrance/content/text/normalize';
 import { minutesInHour } from 'date-fns/constants';
 
-import { calculateMedian } from '../math/statistics';
+import { calculateMedian, calculateShare } from '../math/statistics';
+import { readDateTokens } from './date-words';
+import { readHeaderHints } from './header-hints';
 import { MAX_TIMETABLE_DAY_COUNT, TimetableImportError, type Grid } from './import-types';
 import { parseTimeCell } from './parse-time-cell';
 
@@ -9,7 +11,6 @@ const MAX_COLUMN_COUNT = 60;
 const MAX_HEADER_ROW_COUNT = 3;
 /** Leaves room for titles, headers and notes between the days. */
 const MAX_FILLED_ROW_COUNT = 4 * MAX_TIMETABLE_DAY_COUNT;
-const DITTO_MARK = /^(["“”„″〃]+|''|,,|-?do-?)$/i;
 
 export interface TableRow {
   rowNumber: number;
@@ -24,6 +25,8 @@ export interface Table {
   headers: string[];
   /** The text above the headers. */
   title: string;
+  /** The rows without times that name one month. */
+  monthHeadings: { rowNumber: number; month: number }[];
 }
 
 function countFilledCells({ cells }: Pick<TableRow, 'cells'>): number {
@@ -43,14 +46,28 @@ function selectDayRows(rows: Omit<TableRow, 'minutes'>[], allowsBareDigits: bool
   return timeRows.filter((row) => countTimes(row) >= Math.min(4, usualTimeCount - 1));
 }
 
-function resolveDittoMarks(rows: TableRow[]): TableRow[] {
-  let previousMinutes: number[][] = [];
-  return rows.map((row) => {
-    previousMinutes = row.cells.map(
-      (cell, index) => (DITTO_MARK.test(cell) ? previousMinutes : row.minutes)[index] ?? [],
-    );
-    return { ...row, minutes: previousMinutes };
-  });
+/** Turns a grid with one row per prayer into one with one row per day. */
+function orientGrid(grid: Grid): Grid {
+  const isTransposed =
+    grid.length <= MAX_COLUMN_COUNT &&
+    calculateShare(grid, ([firstCell = '']) => readHeaderHints(firstCell).name !== undefined) > 0.5;
+  if (!isTransposed) return grid;
+  const rowCount = Math.max(...grid.map((cells) => cells.length));
+  if (rowCount > MAX_FILLED_ROW_COUNT) throw new TimetableImportError('tooManyDays');
+  return Array.from({ length: rowCount }, (_, index) => grid.map((cells) => cells[index] ?? ''));
+}
+
+function listMonthHeadings(
+  filledRows: Omit<TableRow, 'minutes'>[],
+  dayRows: TableRow[],
+): Table['monthHeadings'] {
+  const dayRowNumbers = new Set(dayRows.map(({ rowNumber }) => rowNumber));
+  return filledRows
+    .filter(({ rowNumber }) => !dayRowNumbers.has(rowNumber))
+    .flatMap(({ rowNumber, cells }) => {
+      const [month, otherMonth] = readDateTokens(cells.join(' ')).months;
+      return month === undefined || otherMonth !== undefined ? [] : [{ rowNumber, month }];
+    });
 }
 
 /** In a table that writes 17:05, and neither 5:05 nor a Dhuhr of 01:05, 05:05 is in the morning. */
@@ -76,7 +93,7 @@ export function fillMergedCells(cells: string[]): string[] {
 }
 
 export function findTable(grid: Grid): Table {
-  const filledRows = grid
+  const filledRows = orientGrid(grid)
     .map((cells, index) => ({
       rowNumber: index + 1,
       cells: cells.slice(0, MAX_COLUMN_COUNT).map((cell) => cell.trim()),
@@ -85,7 +102,7 @@ export function findTable(grid: Grid): Table {
   if (filledRows.length > MAX_FILLED_ROW_COUNT) throw new TimetableImportError('tooManyDays');
 
   const separatedRows = selectDayRows(filledRows, false);
-  const rows = resolveDittoMarks(separatedRows.length > 0 ? separatedRows : selectDayRows(filledRows, true));
+  const rows = separatedRows.length > 0 ? separatedRows : selectDayRows(filledRows, true);
   const [firstRow] = rows;
   if (firstRow === undefined) throw new TimetableImportError('noTimes');
   if (rows.length > MAX_TIMETABLE_DAY_COUNT) throw new TimetableImportError('tooManyDays');
@@ -108,5 +125,6 @@ export function findTable(grid: Grid): Table {
         .trim(),
     ),
     title: leadingRows.flatMap((row) => (headerRows.includes(row) ? [] : row.cells)).join(' '),
+    monthHeadings: listMonthHeadings(filledRows, rows),
   };
 }

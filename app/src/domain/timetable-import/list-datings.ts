@@ -72,12 +72,17 @@ export function listWrittenDatings(columns: TokenColumns, years: number[]): Dati
     : bestReadings.flatMap(({ series }) => years.map((year) => completeDates(series, year)));
 }
 
-/** Returns each row's days from the first row, by its day number if it has one. */
-export function listDayOffsets(columns: TokenColumns, rowCount: number): number[] {
-  const [days = []] = listDayNumberColumns(columns);
+/** Returns each row's days from the first day. In a table with day numbers, a row without one is no day. */
+export function listDayOffsets(columns: TokenColumns, rowCount: number): (number | null)[] {
+  const [rowDays] = listDayNumberColumns(columns);
+  if (rowDays === undefined) return Array.from({ length: rowCount }, (_, index) => index);
+  const days = rowDays.filter((day) => day !== undefined);
+  let index = -1;
   let offset = -1;
-  return Array.from({ length: rowCount }, (_, index) => {
-    const [previous = NaN, day = NaN, next = day + 1] = [days[index - 1], days[index], days[index + 1]];
+  return rowDays.map((day) => {
+    if (day === undefined) return null;
+    index++;
+    const [previous = NaN, next = day + 1] = [days[index - 1], days[index + 1]];
     const skipsDays = day >= previous && next === day + 1 && (index < 2 || days[index - 2] !== day - 2);
     offset += skipsDays ? day - previous : 1;
     return offset;
@@ -90,7 +95,8 @@ export function listFirstDates(
   { today, settings }: ImportContext,
 ): { gregorian: CivilDate[]; hijri: CivilDate[] } {
   const dayColumns = listDayNumberColumns(columns);
-  const firstDays = dayColumns.length > 0 ? dayColumns.map(([day = 1]) => day) : [1];
+  const firstDays =
+    dayColumns.length > 0 ? dayColumns.map((days) => days.find((day) => day !== undefined) ?? 1) : [1];
   const { year, month } = toDateParts(today);
   const hijriCalendar = createHijriCalendar(settings);
   const hijriMonthIndex = toMonthIndex(toHijriDate(today, hijriCalendar));

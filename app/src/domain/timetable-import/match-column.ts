@@ -17,6 +17,9 @@ export interface MatchedColumn {
   index: number;
   name: PrayerTimeName;
   label?: HeaderLabel;
+  /** True if the header names the prayer. */
+  isNamed: boolean;
+  isAdhan: boolean;
   times: SampleTime[];
   /** The median of the minutes after the calculated time. */
   offset: number;
@@ -65,6 +68,8 @@ export function matchColumn(samples: SampleRow[], index: number, hints: HeaderHi
     index,
     name,
     label: hints.label,
+    isNamed: hints.name === name,
+    isAdhan: hints.isAdhan,
     times,
     offset: calculateMedian(times.map(({ minute, reference }) => minute - reference.times[name])),
     isRounded,

@@ -26,9 +26,19 @@ export type DateSeries = (WrittenDate | null)[];
 /** The tokens of each row, for each column that holds no clock times. */
 export type TokenColumns = DateTokens[][];
 
-export function tokenizeColumns({ rows, headers }: Table): TokenColumns {
+/** Returns a column of months for a table that has several months, each under its own heading. */
+function tokenizeMonthHeadings({ rows, monthHeadings }: Table): TokenColumns {
+  const months = rows.map(
+    (row) => monthHeadings.findLast(({ rowNumber }) => rowNumber < row.rowNumber)?.month,
+  );
+  if (new Set(months).size < 2 || !months.every((month) => month !== undefined)) return [];
+  return [months.map((month) => ({ numbers: [], months: [month], isFriday: false }))];
+}
+
+export function tokenizeColumns(table: Table): TokenColumns {
+  const { rows, headers } = table;
   const readTokens = memoizeFunction(readDateTokens);
-  return headers
+  const columns = headers
     .map((_, index) => rows.map(({ cells }) => cells[index] ?? ''))
     .filter((cells) => calculateShare(cells, (cell) => /^.{1,3}:/.test(cell)) < 0.5)
     .map((cells) =>
@@ -37,6 +47,7 @@ export function tokenizeColumns({ rows, headers }: Table): TokenColumns {
         readTokens,
       ),
     );
+  return [...columns, ...tokenizeMonthHeadings(table)];
 }
 
 export function isYear(value: number): boolean {
@@ -75,11 +86,12 @@ const CELL_FORMATS: ((tokens: DateTokens) => WrittenDate | null)[] = [
 /** Returns the number of each row if the column counts the days of a month. */
 function readDayNumbers(column: DateTokens[]): (number | undefined)[] | null {
   const days = column.map(({ numbers }) => numbers[0]);
+  const writtenDays = days.filter((day) => day !== undefined);
   const consecutiveShare = calculateShare(
-    listPairs(days),
-    ([previous = NaN, day = NaN]) => day === previous + 1 || (day === 1 && previous >= 28),
+    listPairs(writtenDays),
+    ([previous, day]) => day === previous + 1 || (day === 1 && previous >= 28),
   );
-  return consecutiveShare >= MIN_SHARE ? days : null;
+  return consecutiveShare >= MIN_SHARE && writtenDays.length >= days.length / 2 ? days : null;
 }
 
 export function listDayNumberColumns(columns: TokenColumns): (number | undefined)[][] {

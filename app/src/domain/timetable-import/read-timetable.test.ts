@@ -6,25 +6,21 @@ import { PRAYER_NAMES, PRAYER_TIME_NAMES } from '../prayer/prayer-times';
 import { readTextGrid } from './read-text-grid';
 import { readTimetable } from './read-timetable';
 import {
+  addColumn,
   calculateDays,
   createContext,
   createGrid,
   formatMinute,
+  listFaults,
+  listRoles,
   LOCATIONS,
+  mapRows,
   parseMinute,
   shiftTime,
   toIqamahMinute,
 } from './test/create-timetable';
 
 const context = createContext();
-
-const mapRows = ([header, ...rows], mapRow) => [header, ...rows.map(mapRow)];
-const addColumn = ([header, ...rows], title, getCell) => [
-  [...header, title],
-  ...rows.map((row, index) => [...row, getCell(row, index)]),
-];
-const listRoles = ({ columns }) => columns.map(({ role }) => role && `${role.name} ${role.kind}`);
-const listFaults = ({ rows }) => rows.flatMap(({ date, fault }) => (fault ? [[date, fault]] : []));
 
 describe('dates', () => {
   it.each([

@@ -1,7 +1,11 @@
+import { minutesInHour } from 'date-fns/constants';
+
+import { listPairs } from '../collections/list-pairs';
 import { calculateShare } from '../math/statistics';
 import { assignRoles } from './assign-roles';
 import { chooseDatings } from './choose-dates';
-import { findTable, type Table } from './find-table';
+import { expandShorthand } from './expand-shorthand';
+import { findTable, type Table, type TableRow } from './find-table';
 import { readHeaderHints, type HeaderHints } from './header-hints';
 import {
   TimetableImportError,
@@ -22,6 +26,12 @@ const SAMPLE_ROW_COUNT = 62;
 
 type TimeColumn = Omit<ImportedColumn, 'role'> & { hints: HeaderHints };
 
+/** Read as times, the dates 01.03 and 02.03 are an hour apart. */
+function isDottedDateColumn(rows: TableRow[], index: number): boolean {
+  const values = rows.map(({ minutes }) => minutes[index]?.[0] ?? NaN);
+  return calculateShare(listPairs(values), ([previous, value]) => value - previous === minutesInHour) > 0.5;
+}
+
 /** Returns the columns in which most numbers are times. */
 function listTimeColumns({ rows, headers }: Table): TimeColumn[] {
   return headers.flatMap((header, index) => {
@@ -29,6 +39,7 @@ function listTimeColumns({ rows, headers }: Table): TimeColumn[] {
     const timeRows = numericRows.filter(({ minutes }) => minutes[index]?.length);
     const sampleText = timeRows[0]?.cells[index];
     if (sampleText === undefined || timeRows.length < 0.75 * numericRows.length) return [];
+    if (isDottedDateColumn(timeRows, index)) return [];
     return [{ index, header, sampleText, hints: readHeaderHints(header) }];
   });
 }
@@ -46,7 +57,9 @@ function fitsSun(timeColumns: TimeColumn[], matchedColumns: MatchedColumn[]): bo
     ({ hints }) => hints.name === 'sunrise' || hints.name === 'maghrib',
   );
   if (solarColumns.length > 0)
-    return solarColumns.every(({ index, hints }) => isInRangeAs(index, hints.name ?? ''));
+    return solarColumns.every(({ hints: { name = '' } }) =>
+      solarColumns.some(({ index }) => isInRangeAs(index, name)),
+    );
   return matchedColumns.length >= 0.7 * timeColumns.length && matchedColumns.length >= 2;
 }
 
@@ -57,7 +70,7 @@ export function readTimetable(
   answers: ImportAnswers = {},
 ): TimetableReading {
   const { firstDate, columnRoles = {} } = answers;
-  const table = findTable(grid);
+  const table = expandShorthand(findTable(grid));
   const getReference = createReferenceCalculator(context);
 
   const datings = chooseDatings(table, context, getReference, firstDate);

@@ -3,7 +3,7 @@ import { getMinuteOfDay } from '../../calendar/local-time';
 import { createPrayerCalculator } from '../../prayer/calculate-prayer-times';
 import { getDefaultPrayerSettings } from '../../prayer/prayer-settings';
 import { mapPrayerTimeNames, PRAYER_TIME_NAMES } from '../../prayer/prayer-times';
-import type { ImportContext } from '../import-types';
+import type { Grid, ImportContext, TimetableReading } from '../import-types';
 
 export const LOCATIONS = {
   london: { latitude: 51.51, longitude: -0.13, timeZone: 'Europe/London', countryCode: 'GB' },
@@ -58,3 +58,20 @@ export function createGrid(context = createContext(), firstDate = '2027-01-01', 
 export const parseMinute = (text: string) => Number(text.slice(0, 2)) * 60 + Number(text.slice(3));
 
 export const shiftTime = (text: string, minutes: number) => formatMinute(parseMinute(text) + minutes);
+
+export const mapRows = ([header = [], ...rows]: Grid, mapRow: (row: string[], index: number) => string[]) => [
+  header,
+  ...rows.map(mapRow),
+];
+
+export const addColumn = (
+  [header = [], ...rows]: Grid,
+  title: string,
+  getCell: (row: string[], index: number) => string,
+) => [[...header, title], ...rows.map((row, index) => [...row, getCell(row, index)])];
+
+export const listRoles = ({ columns }: TimetableReading) =>
+  columns.map(({ role }) => role && `${role.name} ${role.kind}`);
+
+export const listFaults = ({ rows }: TimetableReading) =>
+  rows.flatMap(({ date, fault }) => (fault ? [[date, fault]] : []));
