@@ -10,6 +10,7 @@ import { fillMergedCells, type Table } from './find-table';
 /** The share of rows that must follow a pattern, which allows for typing errors. */
 const MIN_SHARE = 0.8;
 const MARCH = 3;
+const MONTHS_OF_31_DAYS = [1, 3, 5, 7, 8, 10, 12];
 /** A spreadsheet's serial number of 1970-01-01. */
 const UNIX_EPOCH_SERIAL = 25_569;
 const YEAR_RANGE = { min: 2000, max: 2099 };
@@ -98,6 +99,14 @@ export function listDayNumberColumns(columns: TokenColumns): (number | undefined
   return columns.map(readDayNumbers).filter((days) => days !== null);
 }
 
+/** Returns the month of each row if `days` count from January to December, and no months otherwise. */
+function listImpliedMonths(days: (number | undefined)[]): number[] {
+  let month = 0;
+  const months = days.map((day) => (day === 1 ? ++month : month));
+  const longMonths = months.filter((_, index) => days[index] === 31);
+  return longMonths.join() === MONTHS_OF_31_DAYS.join() ? months : [];
+}
+
 /** Combines a column of days with one of months that changes only where a month begins. */
 function listSplitDateSeries(columns: TokenColumns): DateSeries[] {
   const yearColumn = columns.find((column) =>
@@ -109,7 +118,7 @@ function listSplitDateSeries(columns: TokenColumns): DateSeries[] {
     ),
   );
   return listDayNumberColumns(columns).flatMap((days) =>
-    monthColumns
+    [...monthColumns, listImpliedMonths(days)]
       .map((months) =>
         days.map((day, index) => createDate(day, months[index], yearColumn?.[index]?.numbers[0])),
       )

@@ -47,6 +47,13 @@ describe('dates', () => {
     expect([rows[0].date, questions]).toEqual(['2027-03-01', []]);
   });
 
+  it('skips the 29 February of a year’s day numbers that has none', () => {
+    const grid = mapRows(createGrid(context, '2027-01-01', 365), (row) => row.with(0, row[0].slice(8)));
+    grid.splice(60, 0, grid[59].with(0, '29'));
+
+    expect(readTimetable(grid, context).rows.at(-1).date).toBe('2027-12-31');
+  });
+
   const ramadanGrid = mapRows(createGrid(context, '2027-02-09', 29), (row, index) =>
     row.with(0, `${index + 1}`),
   );
