@@ -53,17 +53,19 @@ export function VerseEditionText({ edition, verse, scale, maxLength }: VerseEdit
       </Text>
     );
   }
+  const text = maxLength === undefined ? passage.text : truncateText(passage.text, maxLength);
   const isTranslation = edition.kind === 'translation';
   return (
     <ScriptText
       language={edition.language}
       color={isTranslation ? 'textSecondary' : 'accentText'}
       scale={scale}
+      plainText={text}
     >
       {isTranslation && (
         <NativeText style={styles.verseNumbers}>{`${formatVerseNumbers(passage)}  `}</NativeText>
       )}
-      {maxLength === undefined ? passage.text : truncateText(passage.text, maxLength)}
+      {text}
     </ScriptText>
   );
 }

@@ -42,9 +42,10 @@ function HighlightedText({ text, match }: { text: string; match?: VerseMatch }):
 function MatchedEditionText({ match, editionId }: { match: VerseMatch; editionId: string }): ReactNode {
   const editionText = useAtomValue(getEditionTextAtom(editionId)).value;
   if (editionText === undefined) return null;
+  const text = getVerseEntry(editionText, match);
   return (
-    <ScriptText language={getEdition(editionId).language} color="textSecondary" scale={0.94}>
-      <HighlightedText text={getVerseEntry(editionText, match)} match={match} />
+    <ScriptText language={getEdition(editionId).language} color="textSecondary" scale={0.94} plainText={text}>
+      <HighlightedText text={text} match={match} />
     </ScriptText>
   );
 }

@@ -12,6 +12,8 @@ import { useWordFit } from './use-word-fit';
 export interface ScriptTextProps extends Omit<TextProps, 'weight' | 'direction'> {
   /** The default is the interface language. */
   language?: TextLanguage;
+  /** The words of `children` that contain nested text elements, so that the widest one can be fitted. */
+  plainText?: string;
 }
 
 function TypesetText({
@@ -22,6 +24,7 @@ function TypesetText({
   scale = 1,
   scaling,
   style,
+  plainText,
   ...props
 }: ScriptTextProps & { language: TextLanguage }): ReactNode {
   const { fontFamily, direction, sizeFactor, lineHeightEm } = SCRIPT_TYPEFACES[script];
@@ -31,7 +34,8 @@ function TypesetText({
     { ...TEXT_VARIANTS[variant], fontSize, lineHeight: fontSize * lineHeightEm },
     { color, align, direction, scale, scaling },
   );
-  const { fittedStyle, onLayout } = useWordFit(props.children, textStyle, fontSize * scale);
+  const normalFontSize = fontSize * (scaling === 'none' ? scale : Math.min(scale, 1));
+  const { fittedStyle, onLayout } = useWordFit(plainText ?? props.children, textStyle, normalFontSize);
   // A phone does not measure a text again when its font arrives, so the family is set only then.
   const fontStyle = isFontReady ? { fontFamily } : { opacity: 0 };
   const overhangStyle =
