@@ -24,7 +24,7 @@ import { BuiltInReminderHeader } from './built-in-reminder-header';
 import { getTargetIcon } from './reminder-icons';
 import { ScheduleFields } from './schedule-fields';
 import { ToneRow } from './sound-row';
-import { useNextOccurrenceText } from './use-next-occurrence-text';
+import { useFormatNextOccurrence } from './use-format-next-occurrence';
 import { WeekdayPicker } from './weekday-picker';
 
 interface ReminderFieldsProps {
@@ -50,7 +50,8 @@ export function ReminderFields({ reminder, errors, onChange }: ReminderFieldsPro
   const { t } = useLocale();
   const navigation = useRootNavigation();
   const targetTitle = useTargetDescription(reminder.target)?.title ?? t('reminders.deletedTarget');
-  const nextOccurrenceText = useNextOccurrenceText(reminder);
+  const formatNextOccurrence = useFormatNextOccurrence();
+  const nextOccurrenceText = formatNextOccurrence(reminder);
   const isTooFrequent = useIsTooFrequent(reminder);
   const pendingLimit = useAtomValue(pendingLimitAtom);
   const isBuiltIn = isBuiltInReminder(reminder.id);

@@ -10,7 +10,7 @@ import { useLocale } from '../../state/settings/locale';
 import { AlertRow } from './alert-row';
 import { formatSchedule } from './format-schedule';
 import { getTargetIcon } from './reminder-icons';
-import { useNextOccurrenceText } from './use-next-occurrence-text';
+import { useFormatNextOccurrence } from './use-format-next-occurrence';
 
 export const ReminderRow = memo(function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
   const locale = useLocale();
@@ -18,7 +18,7 @@ export const ReminderRow = memo(function ReminderRow({ reminder }: { reminder: R
   const navigation = useRootNavigation();
   const saveReminder = useSetAtom(saveReminderAtom);
   const description = useTargetDescription(reminder.target);
-  const nextOccurrenceText = useNextOccurrenceText(reminder);
+  const formatNextOccurrence = useFormatNextOccurrence();
   const isTruncated = useAtomValue(appliedPlanAtom)?.truncatedSeriesKeys.includes(reminder.id);
 
   const showsNextOccurrence =
@@ -32,7 +32,7 @@ export const ReminderRow = memo(function ReminderRow({ reminder }: { reminder: R
       icon={getTargetIcon(reminder.target)}
       title={reminder.name || (description?.title ?? t('reminders.deletedTarget'))}
       scheduleText={formatSchedule(reminder, locale)}
-      nextOccurrenceText={showsNextOccurrence ? nextOccurrenceText : null}
+      nextOccurrenceText={showsNextOccurrence ? formatNextOccurrence(reminder) : null}
       warning={getWarning()}
       isEnabled={reminder.isEnabled}
       onPress={() => navigation.navigate('ReminderForm', { reminderId: reminder.id })}

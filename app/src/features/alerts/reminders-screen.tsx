@@ -22,7 +22,7 @@ import { SuhoorAlarmRow } from './suhoor-alarm-row';
 import { useRevealAddedRow } from './use-reveal-added-row';
 
 /** The built-in rows fill the first screen, so few of the user's rows are needed at first. */
-const INITIAL_ROW_COUNT = 3;
+const INITIAL_ROW_COUNT = 1;
 
 function BuiltInSections(): ReactNode {
   const { t } = useLocale();
