@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { use, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -101,8 +101,7 @@ function useCloseOnBlur(isVisible: boolean, onClose: () => void): void {
   );
 }
 
-/** A modal bottom sheet. It closes by its button, the backdrop, a downward drag or Android's back button. */
-export function Sheet({ isVisible, onDismissed, ...panelProps }: SheetProps): ReactNode {
+function SheetModal({ isVisible, onDismissed, ...panelProps }: SheetProps): ReactNode {
   useCloseOnBlur(isVisible, panelProps.onClose);
   useReportSheetClose(isVisible);
   const wasVisible = useRef(false);
@@ -127,6 +126,13 @@ export function Sheet({ isVisible, onDismissed, ...panelProps }: SheetProps): Re
       <SheetPanel {...panelProps} />
     </Modal>
   );
+}
+
+/** A modal bottom sheet. It closes by its button, the backdrop, a downward drag or Android's back button. */
+export function Sheet(props: SheetProps): ReactNode {
+  const [hasOpened, setHasOpened] = useState(props.isVisible);
+  if (props.isVisible && !hasOpened) setHasOpened(true);
+  return hasOpened && <SheetModal {...props} />;
 }
 
 const useStyles = createStylesHook(({ colors, isRightToLeft }) => ({
