@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Bookmark } from '../../state/quran/bookmarks';
-import { SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { LIST_DRAW_DISTANCE, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { BookmarkNote } from './bookmark-note';
 import { JuzRow, QuarterRow, SurahRow } from './index-rows';
 import { VersePreviewRow } from './verse-preview-row';
@@ -42,6 +42,7 @@ export function QuranList({ items, ...listProps }: QuranListProps): ReactNode {
       data={items}
       getItemType={(item) => item.kind}
       renderItem={renderItem}
+      drawDistance={LIST_DRAW_DISTANCE}
       overrideProps={OVERRIDE_PROPS}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

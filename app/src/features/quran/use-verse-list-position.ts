@@ -42,12 +42,10 @@ export function useVerseListPosition(
   const scrollToPosition = useEffectEvent(async (animated: boolean) => {
     const request = { isFinished: false };
     scrollRequestRef.current = request;
-    if (position.ayah === 1) listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    else
-      await listRef.current?.scrollToIndex({
-        index: position.ayah - 1,
-        animated: animated && !isMotionReduced,
-      });
+    await listRef.current?.scrollToIndex({
+      index: position.ayah - 1,
+      animated: animated && !isMotionReduced,
+    });
     request.isFinished = true;
   });
   const followPosition = useEffectEvent(() => {

@@ -12,7 +12,7 @@ import { useLocale } from '../../state/settings/locale';
 import { CONTENT_COLUMN_STYLE } from '../../ui/screen/content-width';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { useTheme } from '../../ui/theme';
-import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { GAP, LIST_DRAW_DISTANCE, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { findFirstHiddenIndex } from './mushaf/verse-marks';
 import { SurahBanner } from './surah-banner';
 import { SurahCard } from './surah-card';
@@ -71,21 +71,23 @@ export function VerseList({
       style={CONTENT_COLUMN_STYLE}
       data={verses}
       keyExtractor={toVerseKey}
+      drawDistance={LIST_DRAW_DISTANCE}
+      // As a header and a footer, the opening and the card would be mounted at any position.
       renderItem={({ item }) => (
-        <VerseRow
-          verse={item}
-          isSelected={isSameVerse(selectedVerse, item)}
-          isHighlighted={highlightedVerses.some((verse) => isSameVerse(verse, item))}
-          firstHiddenIndex={findFirstHiddenIndex(item, hiddenWords)}
-          onPress={onVersePress}
-        />
+        <>
+          {item.ayah === 1 && <SurahOpening surah={surah} />}
+          <VerseRow
+            verse={item}
+            isSelected={isSameVerse(selectedVerse, item)}
+            isHighlighted={highlightedVerses.some((verse) => isSameVerse(verse, item))}
+            firstHiddenIndex={findFirstHiddenIndex(item, hiddenWords)}
+            onPress={onVersePress}
+          />
+          {item.ayah === verses.length && surah < SURAH_COUNT && (
+            <NextSurahCard surah={surah + 1} onPress={() => onMove({ surah: surah + 1, ayah: 1 }, 'step')} />
+          )}
+        </>
       )}
-      ListHeaderComponent={<SurahOpening surah={surah} />}
-      ListFooterComponent={
-        surah < SURAH_COUNT ? (
-          <NextSurahCard surah={surah + 1} onPress={() => onMove({ surah: surah + 1, ayah: 1 }, 'step')} />
-        ) : null
-      }
     />
   );
 }

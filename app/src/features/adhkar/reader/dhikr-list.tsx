@@ -5,14 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
 import type { ReaderSession } from '../../../state/adhkar/reader-session';
-import { GAP, SCREEN_MARGIN } from '../../../ui/tokens/layout';
+import { GAP, LIST_DRAW_DISTANCE, SCREEN_MARGIN } from '../../../ui/tokens/layout';
 import type { CardHandlers } from './card-body';
 import { CompletionState } from './completion-state';
 import { DhikrCard } from './dhikr-card';
 import { useScrollSync } from './use-scroll-sync';
 
-// One card often fills the screen, so FlashList's defaults would mount cards that are far out of view.
-const DRAW_DISTANCE = 150;
+/** One card often fills the screen. */
 const OVERRIDE_PROPS = { initialDrawBatchSize: 1 };
 
 interface DhikrListProps extends CardHandlers {
@@ -59,7 +58,7 @@ export function DhikrList({ session, header, onTap, onOpenSheet }: DhikrListProp
       data={adhkar}
       keyExtractor={({ id }) => id}
       renderItem={renderCard}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={LIST_DRAW_DISTANCE}
       overrideProps={OVERRIDE_PROPS}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.cell}
