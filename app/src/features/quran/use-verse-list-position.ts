@@ -42,10 +42,13 @@ export function useVerseListPosition(
   const scrollToPosition = useEffectEvent(async (animated: boolean) => {
     const request = { isFinished: false };
     scrollRequestRef.current = request;
-    await listRef.current?.scrollToIndex({
-      index: position.ayah - 1,
-      animated: animated && !isMotionReduced,
-    });
+    // scrollToIndex settles over several frames, during which a scroll by the user is not reported.
+    if (position.ayah === 1) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    else
+      await listRef.current?.scrollToIndex({
+        index: position.ayah - 1,
+        animated: animated && !isMotionReduced,
+      });
     request.isFinished = true;
   });
   const followPosition = useEffectEvent(() => {
