@@ -55,20 +55,33 @@ it('collapses the last card above the completion state', async () => {
   expect(screen.getByText('May Allah accept it from you')).toBeOnTheScreen();
 });
 
-it('resets all counters, with an undo', async () => {
+it('resets all counters', async () => {
   await renderMyAdhkar([{ repeatTarget: 3 }], createCounterValue('entry-0', 2));
 
   await pressButton('Category options');
   await pressButton('Reset all counters');
+
   expect(getCounter('Entry 0')).toHaveAccessibilityValue({ text: '0 of 3' });
+});
+
+it('undoes a reset of all counters', async () => {
+  await renderMyAdhkar([{ repeatTarget: 3 }], createCounterValue('entry-0', 2));
+  await pressButton('Category options');
+  await pressButton('Reset all counters');
 
   await pressButton('Undo');
+
   expect(getCounter('Entry 0')).toHaveAccessibilityValue({ text: '2 of 3' });
 });
 
-it('keeps the screen awake only while the reader is open', async () => {
+it('keeps the screen awake while the reader is open', async () => {
   const { services } = await renderMyAdhkar([{}]);
+
   expect(services.screenWakeLock.lockCount).toBe(1);
+});
+
+it('releases the wake lock when the reader closes', async () => {
+  const { services } = await renderMyAdhkar([{}]);
 
   await pressButton('Back');
 

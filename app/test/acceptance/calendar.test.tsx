@@ -72,9 +72,14 @@ describe.each([
     ],
   },
 ])('the 29th on $date in $city', ({ date, nextDate, question, cases, ...location }) => {
+  it('asks nothing before Maghrib', async () => {
+    await renderAt(location, `${date}T17:00`);
+
+    expect(screen.queryByText(question)).toBeNull();
+  });
+
   it('shows the question on Home from Maghrib', async () => {
     const { services } = await renderAt(location, `${date}T17:00`);
-    expect(screen.queryByText(question)).toBeNull();
 
     await runAndSettle(() => services.clock.advanceBy(150 * 60_000));
 

@@ -53,19 +53,29 @@ describe('sharing', () => {
     });
   });
 
-  it('shrinks text that overflows, and shows it only once it fits', async () => {
-    await openShareScreen();
+  describe('text that overflows the image', () => {
     const getFontSize = () => StyleSheet.flatten(screen.getByText(VERSE_TRANSLATION).props.style).fontSize;
     const reportHeight = (height) =>
       fireEvent(screen.getByTestId('fitted-content'), 'layout', { nativeEvent: { layout: { height } } });
-    const initialFontSize = getFontSize();
 
-    await reportHeight(2000);
-    expect(screen.getByText(VERSE_TRANSLATION)).not.toBeVisible();
-    await reportHeight(100);
+    it('is hidden until it fits', async () => {
+      await openShareScreen();
 
-    expect(screen.getByText(VERSE_TRANSLATION)).toBeVisible();
-    expect(getFontSize()).toBeLessThan(initialFontSize);
+      await reportHeight(2000);
+
+      expect(screen.getByText(VERSE_TRANSLATION)).not.toBeVisible();
+    });
+
+    it('is shown at a smaller size once it fits', async () => {
+      await openShareScreen();
+      const initialFontSize = getFontSize();
+      await reportHeight(2000);
+
+      await reportHeight(100);
+
+      expect(screen.getByText(VERSE_TRANSLATION)).toBeVisible();
+      expect(getFontSize()).toBeLessThan(initialFontSize);
+    });
   });
 
   it('shares a disputed dhikr with its citation and graders, and without a hidden translation', async () => {

@@ -118,20 +118,30 @@ describe('an imported file', () => {
 });
 
 describe('truncated prayer settings', () => {
-  it('are reported on Home, which leads to their backup', async () => {
+  async function renderWithTruncatedSettings() {
     const device = await createTestDevice({
       account: createAccount(),
       prayerSettings: { offsets: { asr: 5 } },
     });
-    const expectedText = device.services.storage.entries.get('data/prayerSettings');
-    device.services.storage.entries.set('data/prayerSettings', expectedText.slice(0, 40));
+    const originalText = device.services.storage.entries.get('data/prayerSettings');
+    device.services.storage.entries.set('data/prayerSettings', originalText.slice(0, 40));
     const { services } = await renderDevice(device, '');
-    await screen.findByText('Your prayer settings were reset');
+    return { services, originalText };
+  }
+
+  it('are reported on Home', async () => {
+    await renderWithTruncatedSettings();
+
+    expect(await screen.findByText('Your prayer settings were reset')).toBeOnTheScreen();
+  });
+
+  it('are restored from the backup that Home offers', async () => {
+    const { services, originalText } = await renderWithTruncatedSettings();
 
     await pressButton('Restore from a backup');
     await restoreBackup('Restore the latest backup');
 
-    expect(services.storage.entries.get('data/prayerSettings')).toBe(expectedText);
+    expect(services.storage.entries.get('data/prayerSettings')).toBe(originalText);
   });
 });
 

@@ -29,22 +29,34 @@ const openDay = (name: RegExp) => fireEvent.press(getDay(name));
 const pressMark = (name: string) => pressByRole('checkbox', name);
 
 describe('Home', () => {
-  it('has only a way in for a user who has never logged, also in Ramadan', async () => {
+  it('has no marks for a user who has never logged, also in Ramadan', async () => {
     await renderApp({ now: IN_RAMADAN });
+
     expect(screen.queryByRole('checkbox')).toBeNull();
+  });
+
+  it('leads a user who has never logged to the empty journal', async () => {
+    await renderApp();
 
     await pressButton(/^Journal/);
 
     expect(screen.getByText('Your journal starts today')).toBeOnTheScreen();
   });
 
-  it('logs a prayer with one tap and undoes that with a second', async () => {
+  it('logs a prayer with one tap', async () => {
     await renderJournal({ days: FAJR_LOGGED });
 
     await pressMark('Prayed Asr');
+
     expect(screen.getByText('2 of 3 prayers this week')).toBeOnTheScreen();
+  });
+
+  it('removes a logged prayer with a second tap', async () => {
+    await renderJournal({ days: FAJR_LOGGED });
+    await pressMark('Prayed Asr');
 
     await pressMark('Asr on time');
+
     expect(screen.getByText('1 of 3 prayers this week')).toBeOnTheScreen();
   });
 
@@ -151,10 +163,17 @@ describe('the journal', () => {
     expect(getDay('Saturday, 9 January: Read 1 page.')).toBeOnTheScreen();
   });
 
+  it('says how to fill in an empty month', async () => {
+    await renderJournal({ link: 'journal', days: FAJR_LOGGED });
+
+    await pressButton('Previous month');
+
+    expect(screen.getByText('Tap any past day to fill it in')).toBeOnTheScreen();
+  });
+
   it('edits a day of an earlier, empty month', async () => {
     await renderJournal({ link: 'journal', days: FAJR_LOGGED });
     await pressButton('Previous month');
-    expect(screen.getByText('Tap any past day to fill it in')).toBeOnTheScreen();
 
     await openDay(/^Tuesday, 15 December/);
     await pressByRole('radio', 'Isha in congregation');
@@ -268,9 +287,14 @@ it('logs one made-up prayer for a double tap', async () => {
 });
 
 describe('fasts', () => {
-  it('counts a day not fasted until a make-up fast is logged', async () => {
+  it('counts a day not fasted', async () => {
     await renderJournal({ link: 'journal/make-up/fasts', days: { '2026-02-20': { fast: 'owed' } } });
+
     expect(screen.getByText('1')).toBeOnTheScreen();
+  });
+
+  it('takes a make-up fast off the days not fasted', async () => {
+    await renderJournal({ link: 'journal/make-up/fasts', days: { '2026-02-20': { fast: 'owed' } } });
 
     await pressMark('Fasted today');
 

@@ -83,9 +83,14 @@ describe('importing a timetable', () => {
     expect(screen.getByLabelText('Isha 6:34')).toBeOnTheScreen();
   });
 
-  it('names a row that cannot be right, whose day keeps the calculated times', async () => {
+  it('names an invalid row', async () => {
     await previewFile(createFaultyCsv());
+
     expect(screen.getByText('Row 10 (9 Jan)')).toBeOnTheScreen();
+  });
+
+  it('keeps the calculated times on the day of an invalid row', async () => {
+    await previewFile(createFaultyCsv());
 
     await applyImport();
 

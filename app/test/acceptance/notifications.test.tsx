@@ -137,12 +137,21 @@ describe("a prayer's row", () => {
 });
 
 describe('adhan settings', () => {
+  it('plays the preview of a voice', async () => {
+    const { services } = await renderApp({ link: 'settings/adhan', fakes: { bundledSounds } });
+    await pressButton(/^Isha/);
+    await pressButton(/^Voice/);
+
+    await pressButton('Play Madinah');
+
+    expect(services.audioPlayer.currentTrack?.uri).toContain('adhan_madinah_full.mp3');
+  });
+
   it('stops a preview when its sheet closes', async () => {
     const { services } = await renderApp({ link: 'settings/adhan', fakes: { bundledSounds } });
     await pressButton(/^Isha/);
     await pressButton(/^Voice/);
     await pressButton('Play Madinah');
-    expect(services.audioPlayer.currentTrack?.uri).toContain('adhan_madinah_full.mp3');
 
     await pressButton('Done');
 

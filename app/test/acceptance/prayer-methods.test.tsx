@@ -108,9 +108,14 @@ it('shows on Home the times before and after an upgrade changed the method', asy
   expect(screen.getByLabelText('Maghrib 6:03')).toBeOnTheScreen();
 });
 
-it('shows on Home, until it is closed, the times before an upgrade revised the method', async () => {
+it('shows on Home the times before an upgrade revised the method', async () => {
   await renderApp({ city: 'Bandung', storedValues: { retainedPrayerMethod: 'Kemenag' } });
+
   expect(screen.getByLabelText('Maghrib 6:15')).toBeOnTheScreen();
+});
+
+it('closes the notice of changed times', async () => {
+  await renderApp({ city: 'Bandung', storedValues: { retainedPrayerMethod: 'Kemenag' } });
 
   await pressButton('Close');
 

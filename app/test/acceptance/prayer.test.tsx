@@ -37,7 +37,7 @@ describe('first launch and settings', () => {
     expect(screen.getByRole('timer', { name: 'Maghrib in 1 hour, 3 minutes' })).toBeOnTheScreen();
   });
 
-  it('moves Asr later when the madhab changes to Hanafi under Umm al-Qura', async () => {
+  it('takes the method and the times from the position of the phone', async () => {
     const riyadh = { latitude: 24.6877, longitude: 46.7219 };
     await renderApp({
       isFirstLaunch: true,
@@ -46,13 +46,17 @@ describe('first launch and settings', () => {
       deviceTimeZone: 'Asia/Riyadh',
       fakes: { geolocation: { position: riyadh } },
     });
+
     await pressButton('Choose location');
     await pressButton(/Use my location/);
+
     expect(screen.getByText('Umm al-Qura')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Asr, 3:0\d PM/ })).toBeOnTheScreen();
+  });
 
-    await openTab('More');
-    await pressButton(/^Prayer times/);
+  it('moves Asr later when the madhab changes to Hanafi under Umm al-Qura', async () => {
+    await renderApp({ city: 'Riyadh', link: 'settings/prayer-times' });
+
     await pressByRole('radio', /^Hanafi/);
     await pressButton('Back');
     await openTab('Prayer');

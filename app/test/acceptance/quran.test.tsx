@@ -132,11 +132,18 @@ describe('verse reader', () => {
 });
 
 describe('mushaf', () => {
+  it('selects the verse of the reader', async () => {
+    await renderApp({ link: 'quran/2/255' });
+
+    await pressButton('Show mushaf pages');
+
+    expect(screen.getByRole('link', { name: /^Verse 255,/ })).toBeSelected();
+  });
+
   it('keeps the verse through a switch to the mushaf and back', async () => {
     await renderApp({ link: 'quran/2/255' });
 
     await pressButton('Show mushaf pages');
-    expect(screen.getByRole('link', { name: /^Verse 255,/ })).toBeSelected();
     await pressButton('Show verse by verse');
 
     expect(screen.getByText('Verse 255 of 286')).toBeOnTheScreen();

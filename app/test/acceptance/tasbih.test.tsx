@@ -76,9 +76,14 @@ it('selects an added phrase', async () => {
   expect(getCounter()).toHaveAccessibilityValue({ text: '0 of 7' });
 });
 
+it('shows the meaning of a built-in phrase', async () => {
+  await renderSession();
+
+  expect(screen.getByText(/^Glory be to Allah/)).toBeOnTheScreen();
+});
+
 it('keeps the totals of an edited phrase and drops its meaning', async () => {
   await renderSession();
-  expect(screen.getByText(/^Glory be to Allah/)).toBeOnTheScreen();
 
   await pressButton('Edit phrase');
   await enterText('Phrase', 'My phrase');
