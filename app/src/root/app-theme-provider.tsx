@@ -17,7 +17,9 @@ export function AppThemeProvider({ children }: { children: ReactNode }): ReactNo
   const { t, language, isRightToLeft } = useLocale();
   const typesetLanguage = useAtomValue(typesetLanguageAtom);
   const loadInterfaceFonts = useSetAtom(loadInterfaceFontsAtom);
-  useEffect(() => void loadInterfaceFonts(), [language, loadInterfaceFonts]);
+  useEffect(() => {
+    if (language !== typesetLanguage) void loadInterfaceFonts();
+  }, [language, typesetLanguage, loadInterfaceFonts]);
   const { theme, textScalePercent } = useAtomValue(displaySettingsAtom);
   const { accentId } = useAtomValue(appearanceAtom);
   const wallpaper = useAtomValue(wallpaperAtom);

@@ -75,6 +75,11 @@ export function App({ loadStore, deviceLocale, onFirstFrame }: AppProps): ReactN
   );
   useEffect(startLoading, [startLoading]);
 
+  useEffect(() => {
+    if (fontError !== null && typeof store === 'object')
+      store.get(servicesAtom).logger.logError('Loading FONT_SOURCES failed', fontError);
+  }, [fontError, store]);
+
   const isReady = store !== 'loading' && (areFontsLoaded || fontError !== null);
   useEffect(() => {
     if (isReady) onFirstFrame?.();
