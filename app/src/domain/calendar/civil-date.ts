@@ -43,5 +43,5 @@ export function addCivilDays(date: CivilDate, dayCount: number): CivilDate {
 
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getWeekday(date: CivilDate): number {
-  return new Date(`${date}T00:00:00Z`).getUTCDay();
+  return new Date(toEpochDay(date) * millisecondsInDay).getUTCDay();
 }

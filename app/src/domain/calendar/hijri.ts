@@ -1,5 +1,6 @@
 import { fromMonthIndex, toMonthIndex, type HijriMonth } from '@remembrance/content/hijri/month-run';
 
+import { memoizeFunction } from '../cache/memoize';
 import { fromEpochDay, toEpochDay, type CivilDate, type DateParts } from './civil-date';
 import type { HijriSettings } from './hijri-settings';
 import { getPredictedStartResolver, overrideMonthStarts, type MonthStartResolver } from './month-starts';
@@ -18,8 +19,19 @@ const MAX_ANNOUNCEMENT_DISTANCE_DAYS = 7;
 /** The user's months: the calendar's table, then the announcements, then the offset. */
 export interface HijriCalendar {
   getMonthStart: MonthStartResolver;
+  /** Memoized; `toHijriDate` calls it. */
+  getDate: (date: CivilDate) => DateParts;
   /** False while the start of `month` is only a prediction. */
   isAnnounced: (month: HijriMonth) => boolean;
+}
+
+function calculateHijriDate(epochDay: number, getMonthStart: MonthStartResolver): DateParts {
+  // The estimate is within one month of the result.
+  let monthIndex = UNIX_EPOCH_MONTH_INDEX + Math.round(epochDay / MEAN_MONTH_DAY_COUNT);
+  if (getMonthStart(monthIndex) > epochDay) monthIndex--;
+  else if (getMonthStart(monthIndex + 1) <= epochDay) monthIndex++;
+  const { year, month } = fromMonthIndex(monthIndex);
+  return { year, month, day: epochDay - getMonthStart(monthIndex) + 1 };
 }
 
 export function createHijriCalendar({
@@ -41,21 +53,17 @@ export function createHijriCalendar({
   const announcedStarts = new Map(
     announcements.map((announcement) => [toMonthIndex(announcement), toEpochDay(announcement.startDate)]),
   );
+  const getMonthStart = memoizeFunction((monthIndex: number) => getStart(monthIndex) - hijriOffset);
   return {
-    getMonthStart: (monthIndex) => getStart(monthIndex) - hijriOffset,
+    getMonthStart,
+    getDate: memoizeFunction((date) => calculateHijriDate(toEpochDay(date), getMonthStart)),
     isAnnounced: (month) => announcedStarts.get(toMonthIndex(month)) === getStart(toMonthIndex(month)),
   };
 }
 
 /** Returns the Hijri date of the daytime of `date`. Every Hijri date in the app comes from this function. */
-export function toHijriDate(date: CivilDate, { getMonthStart }: HijriCalendar): DateParts {
-  const epochDay = toEpochDay(date);
-  // The estimate is within one month of the result.
-  let monthIndex = UNIX_EPOCH_MONTH_INDEX + Math.round(epochDay / MEAN_MONTH_DAY_COUNT);
-  if (getMonthStart(monthIndex) > epochDay) monthIndex--;
-  else if (getMonthStart(monthIndex + 1) <= epochDay) monthIndex++;
-  const { year, month } = fromMonthIndex(monthIndex);
-  return { year, month, day: epochDay - getMonthStart(monthIndex) + 1 };
+export function toHijriDate(date: CivilDate, hijriCalendar: HijriCalendar): DateParts {
+  return hijriCalendar.getDate(date);
 }
 
 export function fromHijriDate(hijriDate: DateParts, { getMonthStart }: HijriCalendar): CivilDate {

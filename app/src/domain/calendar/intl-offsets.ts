@@ -8,6 +8,9 @@ import { memoizeFunction } from '../cache/memoize';
  */
 const SAMPLE_INTERVAL_MS = 4 * millisecondsInDay;
 
+/** Intl reports an unknown zone by throwing. The error's class and wording differ between V8, iOS and Android. */
+const UNKNOWN_ZONE_MESSAGE = /time ?zone/i;
+
 /** Returns a zone's minutes east of UTC at `timestamp`. */
 export type OffsetResolver = (timestamp: number) => number;
 
@@ -22,9 +25,9 @@ function createZoneFormat(timeZone: string): Intl.DateTimeFormat | undefined {
       hour12: false,
       timeZone,
     });
-  } catch {
-    // Throwing is how Intl reports an unknown `timeZone`.
-    return undefined;
+  } catch (error) {
+    if (UNKNOWN_ZONE_MESSAGE.test(String(error))) return undefined;
+    throw error;
   }
 }
 

@@ -66,6 +66,15 @@ it("uses the bundled rules when Intl rejects the name of the phone's zone", () =
   expect(getUtcOffsetMinutes(new Date('2027-01-09'), 'Asia/Kolkata')).toBe(330);
 });
 
+it('throws an Intl failure that is not about the zone', () => {
+  jest.spyOn(Intl, 'DateTimeFormat').mockImplementation(() => {
+    throw new Error('Locale data is missing');
+  });
+  setDeviceTimeZone('Asia/Kolkata');
+
+  expect(() => isSupportedTimeZone('Asia/Kolkata')).toThrow('Locale data is missing');
+});
+
 it('equals the IANA database for any zone and bundled instant', () => {
   const timestamps = fc.integer({ min: BUNDLED_INTERVAL.start, max: BUNDLED_INTERVAL.end - 1 });
   fc.assert(

@@ -1,5 +1,10 @@
-import { BUNDLED_INTERVAL, findTimeZoneRules } from '@remembrance/content/time-zones/time-zone-rules';
+import {
+  BUNDLED_INTERVAL,
+  findTimeZoneRules,
+  type TimeZoneRules,
+} from '@remembrance/content/time-zones/time-zone-rules';
 
+import { findFirstIndex } from '../math/binary-search';
 import { createIntlResolver, type OffsetResolver } from './intl-offsets';
 
 const FIXED_OFFSET_ZONE = /^UTC([+-])(0\d|1[0-4]):([0-5]\d)$/;
@@ -24,6 +29,12 @@ const LEGACY_NAMES: Record<string, string> = {
   'Pacific/Kanton': 'Pacific/Enderbury',
 };
 
+interface OffsetPeriod {
+  start: number;
+  end: number;
+  offsetMinutes: number;
+}
+
 const offsetResolvers = new Map<string, OffsetResolver | undefined>();
 let deviceTimeZone = '';
 
@@ -37,18 +48,31 @@ export function setDeviceTimeZone(timeZone: string): void {
   offsetResolvers.clear();
 }
 
+/** Returns the interval of constant offset that contains `timestamp`, cut to `BUNDLED_INTERVAL`. */
+function findOffsetPeriod({ transitions, offsetsMinutes }: TimeZoneRules, timestamp: number): OffsetPeriod {
+  const index = findFirstIndex(transitions.length, (candidate) => timestamp < Number(transitions[candidate]));
+  return {
+    start: transitions[index - 1] ?? BUNDLED_INTERVAL.start,
+    end: transitions[index] ?? BUNDLED_INTERVAL.end,
+    offsetMinutes: Number(offsetsMinutes[index]),
+  };
+}
+
 function createBundledResolver(timeZone: string): OffsetResolver | undefined {
   const rules = findTimeZoneRules(timeZone);
   if (rules === undefined) return undefined;
-  const { transitions, offsetsMinutes } = rules;
   let resolveWithIntl: OffsetResolver | undefined;
+  // Consecutive calls are mostly in one period.
+  let lastPeriod: OffsetPeriod | undefined;
   return (timestamp) => {
+    if (lastPeriod && timestamp >= lastPeriod.start && timestamp < lastPeriod.end)
+      return lastPeriod.offsetMinutes;
     if (timestamp < BUNDLED_INTERVAL.start || timestamp >= BUNDLED_INTERVAL.end) {
       resolveWithIntl ??= createIntlResolver(timeZone);
       if (resolveWithIntl) return resolveWithIntl(timestamp);
     }
-    const index = transitions.findIndex((transition) => timestamp < transition);
-    return Number(offsetsMinutes[index === -1 ? transitions.length : index]);
+    lastPeriod = findOffsetPeriod(rules, timestamp);
+    return lastPeriod.offsetMinutes;
   };
 }
 
@@ -71,7 +95,7 @@ function findOffsetResolver(timeZone: string): OffsetResolver | undefined {
 
 /** Returns the minutes east of UTC at `instant`. `timeZone` is an IANA name or "UTC+03:00". */
 export function getUtcOffsetMinutes(instant: Date, timeZone: string): number {
-  const resolveOffset = findOffsetResolver(timeZone);
+  const resolveOffset = offsetResolvers.get(timeZone) ?? findOffsetResolver(timeZone);
   if (resolveOffset === undefined) {
     throw new RangeError(`timeZone must be an IANA name or a fixed offset, received "${timeZone}"`);
   }

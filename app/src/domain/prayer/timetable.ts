@@ -1,6 +1,6 @@
 import { getMonthRange, type CalendarMonth } from '../calendar/calendar-month';
-import { addCivilDays, type DateParts } from '../calendar/civil-date';
-import { toHijriDate, type HijriCalendar } from '../calendar/hijri';
+import { fromEpochDay, toEpochDay, type DateParts } from '../calendar/civil-date';
+import { RAMADAN, toHijriDate, type HijriCalendar } from '../calendar/hijri';
 import { getLastTenNightNumber, getOccasionDay, type OccasionDay } from '../ramadan/occasions';
 import type { PrayerCalculator } from './calculate-prayer-times';
 import type { PrayerTimes } from './prayer-times';
@@ -19,13 +19,15 @@ export function createTimetable(
   calculateTimes: PrayerCalculator,
 ): TimetableDay[] {
   const { startDate, dayCount } = getMonthRange(month, hijriCalendar);
+  const startDay = toEpochDay(startDate);
   return Array.from({ length: dayCount }, (_, dayIndex) => {
-    const date = addCivilDays(startDate, dayIndex);
+    const date = fromEpochDay(startDay + dayIndex);
+    const hijriDate = toHijriDate(date, hijriCalendar);
     return {
-      hijriDate: toHijriDate(date, hijriCalendar),
+      hijriDate,
       times: calculateTimes(date),
       occasion: getOccasionDay(date, hijriCalendar),
-      nightNumber: getLastTenNightNumber(date, hijriCalendar),
+      nightNumber: hijriDate.month === RAMADAN ? getLastTenNightNumber(date, hijriCalendar) : null,
     };
   });
 }

@@ -1,3 +1,4 @@
+import { memoizeFunction } from '../cache/memoize';
 import { addCivilDays, type CivilDate } from '../calendar/civil-date';
 import {
   EID_AL_ADHA,
@@ -74,6 +75,10 @@ const OCCASION_RULES: OccasionRule[] = [
   ...MONTHS_WITH_THREE_WHITE_DAYS.map((month) => ({ ...WHITE_DAYS, month })),
 ];
 
+const listMonthRules = memoizeFunction((month: number) =>
+  OCCASION_RULES.filter((rule) => rule.month === month),
+);
+
 function createOccasion(
   { name, month, firstDay, lastDay }: OccasionRule,
   year: number,
@@ -89,9 +94,7 @@ function createOccasion(
 
 export function getOccasionDay(date: CivilDate, hijriCalendar: HijriCalendar): OccasionDay | null {
   const { year, month, day } = toHijriDate(date, hijriCalendar);
-  const rule = OCCASION_RULES.find(
-    (candidate) => candidate.month === month && candidate.firstDay <= day && day <= candidate.lastDay,
-  );
+  const rule = listMonthRules(month).find(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay);
   if (rule === undefined) return null;
   const isPredicted = !hijriCalendar.isAnnounced({ year, month });
   const isFastingUncertain = rule.isVoluntaryFast

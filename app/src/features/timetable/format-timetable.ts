@@ -1,3 +1,4 @@
+import { memoizeFunction } from '../../domain/cache/memoize';
 import type { CalendarMonth } from '../../domain/calendar/calendar-month';
 import {
   FRIDAY,
@@ -8,6 +9,7 @@ import {
 } from '../../domain/calendar/civil-date';
 import { PRAYER_TIME_NAMES, type PrayerTimeName, type PrayerTimes } from '../../domain/prayer/prayer-times';
 import type { TimetableDay } from '../../domain/prayer/timetable';
+import type { OccasionName } from '../../domain/ramadan/occasions';
 import type { Locale } from '../../i18n/locale';
 import { formatOccasionName } from '../../state/calendar/format-calendar';
 
@@ -41,10 +43,17 @@ export interface FormattedTimetable {
   legends: string[];
 }
 
-function formatOccasion({ nightNumber, occasion, times }: TimetableDay, locale: Locale): string | null {
-  if (nightNumber !== null) return locale.t('occasions.nightBegins', { number: nightNumber });
-  if (occasion !== null) return formatOccasionName(occasion, locale);
-  return times.isAwaitingAnnouncement ? locale.t('hijriCalendar.marks.unannounced') : null;
+function createOccasionFormatter(locale: Locale): (day: TimetableDay) => string | null {
+  // An occasion lasts up to ten days, and translation is slow.
+  const formatName = memoizeFunction((name: OccasionName) =>
+    formatOccasionName({ name, isExpected: false }, locale),
+  );
+  return ({ nightNumber, occasion, times }) => {
+    if (nightNumber !== null) return locale.t('occasions.nightBegins', { number: nightNumber });
+    if (occasion?.isExpected) return formatOccasionName(occasion, locale);
+    if (occasion) return formatName(occasion.name);
+    return times.isAwaitingAnnouncement ? locale.t('hijriCalendar.marks.unannounced') : null;
+  };
 }
 
 export function formatTimetable(
@@ -60,16 +69,16 @@ export function formatTimetable(
   // A Fajr that the user moved later is not the start of the fast. The grid has no room for an eighth time,
   // so the end of suhoor replaces imsak.
   const hasDelayedFajr = days.some(({ times }) => times.mayBeRamadan && times.fajr > times.suhoorEnd);
-  const ramadanColumn = hasDelayedFajr
-    ? ({ name: 'suhoorEnd', label: t('prayer.suhoorEnd') } as const)
-    : ({ name: 'imsak', label: t('prayer.imsak') } as const);
+  const ramadanColumnName = hasDelayedFajr ? 'suhoorEnd' : 'imsak';
   const fastBoundaries: ColumnName[] = [hasDelayedFajr ? 'suhoorEnd' : 'fajr', 'maghrib'];
-  const columns = [
-    ...(ramadanDayCount > 0 ? [ramadanColumn] : []),
+  const columns: { name: ColumnName; label: string }[] = [
+    ...(ramadanDayCount > 0
+      ? [{ name: ramadanColumnName, label: t(`prayer.${ramadanColumnName}`) } as const]
+      : []),
     ...PRAYER_TIME_NAMES.map((name) => ({ name, label: t(`prayer.names.${name}`) })),
   ];
   const shortTitles: Partial<Record<ColumnName, string>> = {
-    suhoorEnd: t('timetable.suhoor'),
+    suhoorEnd: hasDelayedFajr ? t('timetable.suhoor') : undefined,
     sunrise: t('timetable.sunrise'),
     maghrib: ramadanDayCount === days.length ? t('timetable.iftar') : undefined,
   };
@@ -77,10 +86,12 @@ export function formatTimetable(
   const formatCellTime = (name: ColumnName, times: PrayerTimes): string => {
     const isRamadanColumn = name === 'imsak' || name === 'suhoorEnd';
     if (isRamadanColumn && !times.mayBeRamadan) return '–';
-    const isEstimated = times.estimatedTimeNames.includes(isRamadanColumn ? 'fajr' : name);
+    const isEstimated =
+      times.isEstimated && times.estimatedTimeNames.includes(isRamadanColumn ? 'fajr' : name);
     return locale.formatTimeParts(times[name], timeZone).clock + (isEstimated ? '*' : '');
   };
 
+  const formatOccasion = createOccasionFormatter(locale);
   const rows = days.map((day): TimetableRow => {
     const { hijriDate, times } = day;
     const weekday = getWeekday(times.date);
@@ -94,7 +105,7 @@ export function formatTimetable(
         : locale.formatHijriDayAndMonth(hijriDate, 'short'),
       isFriday: weekday === FRIDAY,
       hasEstimates: times.isEstimated,
-      occasion: formatOccasion(day, locale),
+      occasion: formatOccasion(day),
       cells: columns.map(({ name, label }) => ({
         label,
         time: formatCellTime(name, times),

@@ -23,7 +23,10 @@ export function formatHijriDay(
   return isHijriDateExpected(date, hijriCalendar) ? t('occasions.expectedName', { name: text }) : text;
 }
 
-export function formatOccasionName({ name, isExpected }: OccasionDay, { t }: Locale): string {
+export function formatOccasionName(
+  { name, isExpected }: Pick<OccasionDay, 'name' | 'isExpected'>,
+  { t }: Locale,
+): string {
   const title = t(`occasions.names.${name}`);
   return isExpected ? t('occasions.expectedName', { name: title }) : title;
 }
