@@ -1,4 +1,5 @@
 import { CalculationParameters, Coordinates as AdhanCoordinates, PrayerTimes, Rounding } from 'adhan';
+import { millisecondsInSecond } from 'date-fns/constants';
 
 import type { Coordinates } from '../location/coordinates';
 import type { MethodParameters } from './method-parameters';
@@ -9,6 +10,11 @@ export const ADHAN_DIVERGENCE_DEGREES = 0.6;
 
 /** An angle that the sun never reaches, for which adhan returns its seasonal or night-portion bound. */
 export const UNREACHABLE_ANGLE = 90;
+
+/** adhan truncates to whole seconds, so the middle of the second is the unbiased value. */
+function toTimestamp(time: Date): number {
+  return time.getTime() + millisecondsInSecond / 2;
+}
 
 /**
  * Returns the timestamps of the events of `method` that adhan can calculate. It has only the standard horizon,
@@ -32,9 +38,9 @@ export function calculateAdhanEvents(
 
   const hasStandardHorizon = !(method.horizonAngle ?? method.horizonDipFactor ?? method.maghribAngle);
   return {
-    fajr: times.fajr.getTime(),
-    dhuhr: times.dhuhr.getTime(),
-    isha: times.isha.getTime(),
-    ...(hasStandardHorizon && { sunrise: times.sunrise.getTime(), maghrib: times.sunset.getTime() }),
+    fajr: toTimestamp(times.fajr),
+    dhuhr: toTimestamp(times.dhuhr),
+    isha: toTimestamp(times.isha),
+    ...(hasStandardHorizon && { sunrise: toTimestamp(times.sunrise), maghrib: toTimestamp(times.sunset) }),
   };
 }

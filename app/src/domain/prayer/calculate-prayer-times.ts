@@ -16,7 +16,7 @@ import {
 import { limitOffsets } from './limit-offsets';
 import { createMethodCalculator, type AdjacentDays } from './method-times';
 import { PRESET_METHODS } from './methods';
-import { getMethod, type PrayerSettings } from './prayer-settings';
+import { getMethod, hasOffsets, NO_OFFSETS, type PrayerSettings } from './prayer-settings';
 import { mapPrayerTimeNames, PRAYER_TIME_NAMES, type PrayerLocation, type PrayerTimes } from './prayer-times';
 import { calculateSolarDay, getMeanNoonUtcMinute } from './solar-day';
 
@@ -62,6 +62,7 @@ export function createPrayerCalculator(
   }
   const calculateMethodTimes = createMethodCalculator(location, getMethod(settings), settings);
   const hijriCalendar = createHijriCalendar(settings);
+  const appliesOffsets = hasOffsets(settings);
 
   const getMethodTimes = memoizeFunction((epochDay: number) =>
     calculateMethodTimes(
@@ -70,16 +71,21 @@ export function createPrayerCalculator(
     ),
   );
 
-  const getCertainty = memoizeFunction((date: CivilDate) => getRamadanCertainty(date, hijriCalendar));
-
   const getSources = memoizeFunction((epochDay: number): DaySources => {
-    const days = getAdjacentDays(getMethodTimes, epochDay);
+    const { epochMinutes } = getMethodTimes(epochDay);
     const date = fromEpochDay(epochDay);
-    const offsets = limitOffsets(settings.offsets, days, getCertainty(date) !== 'no');
+    const offsets = appliesOffsets
+      ? limitOffsets(
+          settings.offsets,
+          getMethodTimes,
+          epochDay,
+          getRamadanCertainty(date, hijriCalendar) !== 'no',
+        )
+      : undefined;
     const importedDay = mosque?.findDay(date);
     return {
       date,
-      calculated: mapPrayerTimeNames((name) => days.current.epochMinutes[name] + offsets[name]),
+      calculated: offsets ? mapPrayerTimeNames((name) => epochMinutes[name] + offsets[name]) : epochMinutes,
       imported: importedDay && toEpochMinutes(importedDay, date, timeZone),
     };
   });
@@ -101,25 +107,33 @@ export function createPrayerCalculator(
     const importedTimeNames = imported
       ? PRAYER_TIME_NAMES.filter((name) => imported.start[name] !== undefined)
       : [];
-    const estimatedTimeNames = methodTimes.estimatedTimeNames.filter(
-      (name) => !importedTimeNames.includes(name),
-    );
+    const estimatedTimeNames = imported
+      ? methodTimes.estimatedTimeNames.filter((name) => !importedTimeNames.includes(name))
+      : methodTimes.estimatedTimeNames;
+    const certainty = getRamadanCertainty(date, hijriCalendar);
     const suhoorEnd = imported?.start.fajr ?? Math.min(epochMinutes.fajr, starts.fajr);
     return {
       date,
       isRamadan: methodTimes.isRamadan,
-      mayBeRamadan: getCertainty(date) !== 'no',
-      isAwaitingAnnouncement: getCertainty(date) === 'maybe',
+      mayBeRamadan: certainty !== 'no',
+      isAwaitingAnnouncement: certainty === 'maybe',
       suhoorEnd: toDate(suhoorEnd),
       imsak: toDate(suhoorEnd - settings.imsakMarginMinutes),
-      appliedOffsets: mapPrayerTimeNames((name) =>
-        importedTimeNames.includes(name) ? 0 : starts[name] - epochMinutes[name],
-      ),
+      appliedOffsets: appliesOffsets
+        ? mapPrayerTimeNames((name) =>
+            importedTimeNames.includes(name) ? 0 : starts[name] - epochMinutes[name],
+          )
+        : NO_OFFSETS,
       estimatedTimeNames,
       isEstimated: estimatedTimeNames.length > 0,
       importedTimeNames,
       iqamah: mosque ? getIqamahTimes(sources, getSources(epochDay + 1), mosque.iqamahRules, timeZone) : {},
-      ...mapPrayerTimeNames((name) => toDate(starts[name])),
+      fajr: toDate(starts.fajr),
+      sunrise: toDate(starts.sunrise),
+      dhuhr: toDate(starts.dhuhr),
+      asr: toDate(starts.asr),
+      maghrib: toDate(starts.maghrib),
+      isha: toDate(starts.isha),
     };
   });
 

@@ -1,6 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
 import { memoizeFunction } from '../cache/memoize';
+import { findFirstIndex } from '../math/binary-search';
 import { clampNumber } from '../math/clamp-number';
 import type { Estimator, EstimatorContext } from './estimator';
 import { getMarginMs } from './method-parameters';
@@ -78,8 +79,10 @@ function findSummerSolstice(epochDay: number, latitude: number): number {
 /** Returns null where the true Isha is early enough all year. */
 function findSummer(context: EstimatorContext, solstice: number): Summer | null {
   const lacksDawn = (epochDay: number): boolean => context.getSolarDay(epochDay).angleExcess.fajr < 0;
-  const firstDay = solstice - countDays(solstice, -1, lacksDawn);
-  const lastDay = solstice + countDays(solstice, 1, lacksDawn);
+  const firstDay =
+    solstice - findFirstIndex(MAX_DAYS_FROM_SOLSTICE, (index) => !lacksDawn(solstice - 1 - index));
+  const lastDay =
+    solstice + findFirstIndex(MAX_DAYS_FROM_SOLSTICE, (index) => !lacksDawn(solstice + 1 + index));
 
   const reference = getDayMinutes(context, lacksDawn(solstice) ? firstDay - 1 : solstice);
   const { fajr, sunrise, maghrib, isha } = reference;

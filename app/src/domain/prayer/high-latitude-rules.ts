@@ -22,6 +22,9 @@ const DAWN_TOLERANCE_DEGREES = 0.02;
 /** Added to a timestamp, it turns rounding to the nearest minute into rounding up. */
 const HALF_MINUTE_MS = millisecondsInMinute / 2;
 
+/** Sunrise and sunset move by less than this in a day, even at the edge of polar day and night. */
+const MAX_DAILY_NIGHT_CHANGE_MS = 60 * millisecondsInMinute;
+
 type TwilightRule = (context: EstimatorContext, epochDay: number, name: TwilightName) => number | undefined;
 
 function getTwilightMs({ events }: SolarDay, name: TwilightName): number {
@@ -33,7 +36,7 @@ function toTwilightTimestamp({ events }: SolarDay, name: TwilightName, twilightM
 }
 
 /** Returns the length of the night that contains the day's Fajr or Isha. */
-export function getNightMs({ getSolarDay }: EstimatorContext, epochDay: number, name: TwilightName): number {
+function getNightMs({ getSolarDay }: EstimatorContext, epochDay: number, name: TwilightName): number {
   const eveningDay = name === 'fajr' ? epochDay - 1 : epochDay;
   return getSolarDay(eveningDay + 1).events.sunrise - getSolarDay(eveningDay).events.maghrib;
 }
@@ -41,6 +44,21 @@ export function getNightMs({ getSolarDay }: EstimatorContext, epochDay: number, 
 /** Authorities take the night from the sunrise and sunset of one date. */
 function getSameDateNightMs({ events }: SolarDay): number {
   return millisecondsInDay - (events.maghrib - events.sunrise);
+}
+
+/** Returns `portion` of the night that contains the day's Fajr or Isha if `twilightMs` is longer than that. */
+export function findTwilightLimitMs(
+  context: EstimatorContext,
+  epochDay: number,
+  name: TwilightName,
+  portion: number,
+  twilightMs: number,
+): number | undefined {
+  // Far from the limit, the adjacent day need not be calculated.
+  const minNightMs = getSameDateNightMs(context.getSolarDay(epochDay)) - MAX_DAILY_NIGHT_CHANGE_MS;
+  if (twilightMs <= portion * minNightMs) return undefined;
+  const limitMs = portion * getNightMs(context, epochDay, name);
+  return twilightMs > limitMs ? limitMs : undefined;
 }
 
 function getPrintedNightMs(day: SolarDay, method: MethodParameters): number {
@@ -55,18 +73,25 @@ function createPortionRule(getPortion: (angle: number) => number): TwilightRule 
     if (!('angle' in twilight)) return undefined;
     const day = context.getSolarDay(epochDay);
     const portion = Math.min(getPortion(twilight.angle), MAX_NIGHT_PORTIONS[name]);
-    const maxTwilightMs = portion * getNightMs(context, epochDay, name);
-    if (day.angleExcess[name] >= 0 && getTwilightMs(day, name) <= maxTwilightMs) return undefined;
+    const twilightMs = day.angleExcess[name] >= 0 ? getTwilightMs(day, name) : Infinity;
+    const limitMs = findTwilightLimitMs(context, epochDay, name, portion, twilightMs);
+    if (limitMs === undefined) return undefined;
     // Isha does not start before its portion of the night has passed.
-    return toTwilightTimestamp(day, name, maxTwilightMs) + (name === 'isha' ? HALF_MINUTE_MS : 0);
+    return toTwilightTimestamp(day, name, limitMs) + (name === 'isha' ? HALF_MINUTE_MS : 0);
   };
 }
 
 /** adhan has already applied the committee's limits to the events. */
 const applyMoonsightingRule: TwilightRule = (context, epochDay, name) => {
   const day = context.getSolarDay(epochDay);
-  const maxTwilightMs = MAX_NIGHT_PORTIONS[name] * getNightMs(context, epochDay, name);
-  if (getTwilightMs(day, name) > maxTwilightMs) return toTwilightTimestamp(day, name, maxTwilightMs);
+  const limitMs = findTwilightLimitMs(
+    context,
+    epochDay,
+    name,
+    MAX_NIGHT_PORTIONS[name],
+    getTwilightMs(day, name),
+  );
+  if (limitMs !== undefined) return toTwilightTimestamp(day, name, limitMs);
   const isEstimated = day.angleExcess[name] < 0 && day.latitude >= MAX_SEASONAL_TWILIGHT_LATITUDE;
   return isEstimated ? day.events[name] : undefined;
 };

@@ -1,4 +1,4 @@
-import type { MethodTimes, AdjacentDays } from './method-times';
+import type { MethodTimes } from './method-times';
 import { mapPrayerTimeNames, type PrayerTimeName } from './prayer-times';
 
 type Offsets = Record<PrayerTimeName, number>;
@@ -18,12 +18,13 @@ export function getApproachedTimeName(name: PrayerTimeName, offset: number): Pra
 }
 
 /**
- * Returns the part of `offsets` that applies to `days.current`. Maghrib never moves earlier if `mayBeRamadan`.
+ * Returns the part of `offsets` that applies to `epochDay`. Maghrib never moves earlier if `mayBeRamadan`.
  * Two times that would meet share the minutes between them in proportion to their offsets.
  */
 export function limitOffsets(
   offsets: Offsets,
-  days: AdjacentDays<MethodTimes>,
+  getMethodTimes: (epochDay: number) => MethodTimes,
+  epochDay: number,
   mayBeRamadan: boolean,
 ): Offsets {
   const requestedOffsets = mayBeRamadan ? { ...offsets, maghrib: Math.max(0, offsets.maghrib) } : offsets;
@@ -33,12 +34,12 @@ export function limitOffsets(
     if (offset === 0) return 0;
 
     const neighborName = getApproachedTimeName(name, offset);
-    let neighborDay = days.current;
-    if (name === 'fajr' && offset < 0) neighborDay = days.previous;
-    if (name === 'isha' && offset > 0) neighborDay = days.next;
+    let neighborDay = epochDay;
+    if (name === 'fajr' && offset < 0) neighborDay = epochDay - 1;
+    if (name === 'isha' && offset > 0) neighborDay = epochDay + 1;
 
-    const availableMinutes =
-      Math.abs(neighborDay.epochMinutes[neighborName] - days.current.epochMinutes[name]) - 1;
+    const neighborMinute = getMethodTimes(neighborDay).epochMinutes[neighborName];
+    const availableMinutes = Math.abs(neighborMinute - getMethodTimes(epochDay).epochMinutes[name]) - 1;
     const opposingMinutes = Math.max(0, -Math.sign(offset) * requestedOffsets[neighborName]);
     const requestedMinutes = Math.abs(offset) + opposingMinutes;
     return requestedMinutes <= availableMinutes

@@ -1,8 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { memoizeFunction } from '../cache/memoize';
-import { createEstimator, getNightMs, MAX_NIGHT_PORTIONS } from './high-latitude-rules';
-import { getMarginMs, resolveMethod, type Method, type MethodParameters } from './method-parameters';
+import { createEstimator, findTwilightLimitMs, MAX_NIGHT_PORTIONS } from './high-latitude-rules';
+import { getMarginMs, resolveMethod, type Method } from './method-parameters';
 import type { PrayerSettings } from './prayer-settings';
 import {
   mapPrayerTimeNames,
@@ -10,7 +9,7 @@ import {
   type PrayerLocation,
   type PrayerTimeName,
 } from './prayer-times';
-import { calculateSolarDay } from './solar-day';
+import { createSolarAlmanac } from './solar-almanac';
 
 /** Added to every Maghrib, which ends the fast, to cover the distance to the authority's reference point. */
 const MAGHRIB_SAFETY_MS = 15_000;
@@ -29,11 +28,6 @@ export interface MethodTimes {
   isRamadan: boolean;
 }
 
-function roundWithMargin(method: MethodParameters, name: PrayerTimeName, timestamp: number): number {
-  const marginMs = getMarginMs(method, name) + (name === 'maghrib' ? MAGHRIB_SAFETY_MS : 0);
-  return Math.round((timestamp + marginMs) / millisecondsInMinute);
-}
-
 /** The returned function calculates the day whose mean solar noon is on the UTC day `epochDay`. */
 export function createMethodCalculator(
   location: PrayerLocation,
@@ -41,17 +35,18 @@ export function createMethodCalculator(
   settings: Pick<PrayerSettings, 'madhab' | 'highLatitudeRule'>,
 ): (epochDay: number, isRamadan: boolean) => MethodTimes {
   const method = resolveMethod(baseMethod, location);
-  const getSolarDay = memoizeFunction((epochDay: number) =>
-    calculateSolarDay(epochDay, location, method, settings.madhab),
-  );
+  const getSolarDay = createSolarAlmanac(location, method, settings.madhab);
   const context = { location, method, getSolarDay };
   const estimateEvents = createEstimator(context, settings.highLatitudeRule);
+  const marginsMs = mapPrayerTimeNames(
+    (name) => getMarginMs(method, name) + (name === 'maghrib' ? MAGHRIB_SAFETY_MS : 0),
+  );
 
   return (epochDay, isRamadan) => {
     const { events, latitude } = getSolarDay(epochDay);
     const estimates = estimateEvents(epochDay);
     const epochMinutes = mapPrayerTimeNames((name) =>
-      roundWithMargin(method, name, estimates[name] ?? events[name]),
+      Math.round(((estimates[name] ?? events[name]) + marginsMs[name]) / millisecondsInMinute),
     );
     // Near polar night, Asr can fall within Dhuhr's margin.
     epochMinutes.asr = Math.max(epochMinutes.asr, epochMinutes.dhuhr + 1);
@@ -61,9 +56,15 @@ export function createMethodCalculator(
       const isha =
         (epochMinutes.maghrib + (isRamadan ? ramadanIntervalMinutes : intervalMinutes)) *
         millisecondsInMinute;
-      const latestIsha = events.maghrib + MAX_NIGHT_PORTIONS.isha * getNightMs(context, epochDay, 'isha');
-      if (isha > latestIsha) estimates.isha = latestIsha;
-      epochMinutes.isha = roundWithMargin(method, 'isha', estimates.isha ?? isha);
+      const limitMs = findTwilightLimitMs(
+        context,
+        epochDay,
+        'isha',
+        MAX_NIGHT_PORTIONS.isha,
+        isha - events.maghrib,
+      );
+      if (limitMs !== undefined) estimates.isha = events.maghrib + limitMs;
+      epochMinutes.isha = Math.round(((estimates.isha ?? isha) + marginsMs.isha) / millisecondsInMinute);
     }
 
     const estimatedTimeNames = PRAYER_TIME_NAMES.filter(

@@ -32,6 +32,8 @@ export interface SolarDay {
   events: Record<PrayerTimeName, number>;
   /** The degrees by which the sun passes the angle of each twilight; negative if it does not reach it. */
   angleExcess: Record<TwilightName, number>;
+  /** The degrees by which the sun that casts the noon shadow is south of the zenith; negative if north. */
+  zenithDistance: number;
   /** The latitude of the calculation, which differs from the location's in polar day and night. */
   latitude: number;
 }
@@ -93,6 +95,8 @@ function estimateEvent(
 /** Returns the timestamp at which the sun passes `altitude`, on the side of noon that `name` is on. */
 function calculateEvent(context: DayContext, name: PrayerTimeName, altitude: number): number {
   const firstEstimate = estimateEvent(context, name, altitude, context.noonPosition);
+  const instant = context.method.sunInstants?.[name];
+  if (instant && !instant.onlyValue) return firstEstimate;
   return estimateEvent(context, name, altitude, calculateSunPosition(firstEstimate));
 }
 
@@ -125,8 +129,8 @@ export function calculateSolarDay(
     isha: calculateAngleExcess(context, 'isha', depressions.isha),
   };
 
-  const noonAltitude =
-    90 - Math.abs(latitude - getMethodSunPosition(context, 'noonShadow', noonPosition).declination);
+  const zenithDistance = latitude - getMethodSunPosition(context, 'noonShadow', noonPosition).declination;
+  const noonAltitude = 90 - Math.abs(zenithDistance);
   const getAsrAltitude = method.hasRefractedAsr ? calculateRefractedAsrAltitude : calculateAsrAltitude;
   const altitudes = {
     fajr: -depressions.fajr,
@@ -148,5 +152,5 @@ export function calculateSolarDay(
       (canUseAdhan(method, name) ? adhanEvents[name] : undefined) ??
       calculateEvent(context, name, altitudes[name]),
   );
-  return { events, angleExcess, latitude };
+  return { events, angleExcess, zenithDistance, latitude };
 }
