@@ -7,11 +7,11 @@ export type SchedulingScope = 'missing' | 'all' | 'none';
 
 /**
  * Changes the pending notifications to `requests`, soonest first. Cancelling and scheduling alternate, so the
- * limit holds throughout, and a process that is suspended midway leaves no gap. Rejects with the first error,
- * after trying every request.
+ * limit holds throughout, and a process that is suspended midway leaves no gap. Logs each failure, and rejects
+ * with the first after trying every request.
  */
 export async function applyPlan(
-  { notifications, clock }: Services,
+  { notifications, clock, logger }: Services,
   requests: NotificationRequest[],
   scope: SchedulingScope,
 ): Promise<void> {
@@ -25,7 +25,10 @@ export async function applyPlan(
   for (const channel of channels.values()) await notifications.registerChannel(channel);
 
   const errors: unknown[] = [];
-  const recordError = (error: unknown): void => void errors.push(error);
+  const recordError = (error: unknown): void => {
+    logger.logWarning('Cancelling or scheduling a notification failed', error);
+    errors.push(error);
+  };
   // A time can pass while the earlier requests are scheduled, and iOS rejects a past date.
   const isPast = ({ trigger }: NotificationRequest): boolean =>
     trigger.type === 'date' && trigger.time <= clock.getNow();
