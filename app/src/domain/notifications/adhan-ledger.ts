@@ -1,8 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
-import type { CivilDate } from '../calendar/civil-date';
-import type { AlertOccurrence, AlertSeries } from './alert-series';
+import { addCivilDays, type CivilDate } from '../calendar/civil-date';
+import { listSeriesOccurrences, type AlertOccurrence, type AlertSeries } from './alert-series';
+import { parseNotificationTimestamp, parseSeriesKey } from './notification-id';
 import { getEarliestTriggerTime } from './notification-request';
 
 /** Longer than any change of time zone can move the prayer of one date. */
@@ -50,4 +51,38 @@ export function updateLedger(ledger: AdhanLedger, scheduled: AlertOccurrence[], 
     .filter(({ series }) => series.kind === 'adhan')
     .map(({ series, date, time }): [string, number] => [getLedgerKey(series, date), time.getTime()]);
   return Object.fromEntries([...deliveredEntries, ...pendingEntries]);
+}
+
+/**
+ * Returns the ledger of `pendingIds` that were scheduled without one. The next ID of each adhan is its pending
+ * entry, and shows that the adhan of the date before was delivered.
+ */
+export function inferLedger(
+  pendingIds: string[],
+  seriesList: AlertSeries[],
+  now: Date,
+  deviceTimeZone: string,
+): AdhanLedger {
+  const ledger: AdhanLedger = {};
+  for (const series of seriesList.filter(({ kind }) => kind === 'adhan')) {
+    const timestamps = pendingIds
+      .filter((id) => parseSeriesKey(id) === series.key)
+      .flatMap((id) => parseNotificationTimestamp(id) ?? [])
+      .filter((timestamp) => timestamp > now.getTime());
+    if (timestamps.length === 0) continue;
+
+    const nextTimestamp = Math.min(...timestamps);
+    // The pending adhan is of the date whose current time is within half a day of it.
+    const range = {
+      now: new Date(nextTimestamp - millisecondsInDay / 2),
+      dayCount: 1,
+      maxCount: 1,
+      deviceTimeZone,
+    };
+    for (const { date } of listSeriesOccurrences(series, range)) {
+      ledger[getLedgerKey(series, date)] = nextTimestamp;
+      ledger[getLedgerKey(series, addCivilDays(date, -1))] = now.getTime();
+    }
+  }
+  return ledger;
 }

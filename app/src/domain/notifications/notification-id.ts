@@ -31,6 +31,10 @@ export function createNotificationId(
   return `${timestamp - (timestamp % millisecondsInMinute)}_${seriesKey}_${hashText(fields + timestamp)}`;
 }
 
+export function parseSeriesKey(id: string): string {
+  return id.slice(id.indexOf('_') + 1, id.lastIndexOf('_'));
+}
+
 /** Returns the timestamp in the ID of a date trigger, or null for any other `id`. */
 export function parseNotificationTimestamp(id: string): number | null {
   const timestamp = Number.parseInt(id, 10);

@@ -1,7 +1,7 @@
 import { atom, type Getter } from 'jotai/vanilla';
 
 import { DEFAULT_TONE_ID } from '../../domain/alerts/tones';
-import { adhanLedgerSchema, updateLedger } from '../../domain/notifications/adhan-ledger';
+import { adhanLedgerSchema, inferLedger, updateLedger } from '../../domain/notifications/adhan-ledger';
 import type { AlertOccurrence } from '../../domain/notifications/alert-series';
 import { isMutedAt } from '../../domain/notifications/mute';
 import { PENDING_LIMITS, type NotificationContent } from '../../domain/notifications/notification-request';
@@ -22,14 +22,28 @@ export const appliedPlanAtom = atom<NotificationPlan | null>(null);
 
 export const hasSchedulingFailedAtom = atom(false);
 
+/** `adhanLedgerAtom` is this same object while no ledger is stored. */
+const MISSING_LEDGER = {};
+
 export const adhanLedgerAtom = createStoredAtom({
   key: 'adhanLedger',
   version: 1,
   schema: adhanLedgerSchema,
-  defaultValue: {},
+  defaultValue: MISSING_LEDGER,
   isBackedUp: false,
   // Prayer times reveal a GPS position.
   isDeviceOnly: true,
+});
+
+/** An older version scheduled adhans without a ledger, and the upgrade can move their times. */
+export const inferMissingLedgerAtom = atom(null, async (get, set) => {
+  if (get(adhanLedgerAtom) !== MISSING_LEDGER) return;
+  const { notifications, clock } = get(servicesAtom);
+  const pendingIds = await notifications.listPendingIds();
+  set(
+    adhanLedgerAtom,
+    inferLedger(pendingIds, get(alertSeriesAtom), clock.getNow(), get(deviceTimeZoneAtom)),
+  );
 });
 
 export const recordScheduledAdhansAtom = atom(null, (get, set, scheduled: AlertOccurrence[], now: Date) => {

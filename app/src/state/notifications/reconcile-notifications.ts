@@ -14,6 +14,7 @@ import {
   appliedPlanAtom,
   createCurrentPlan,
   hasSchedulingFailedAtom,
+  inferMissingLedgerAtom,
   recordScheduledAdhansAtom,
 } from './notification-plan';
 
@@ -51,6 +52,7 @@ async function registerActionButtons(get: Getter): Promise<void> {
 const runReconciliationAtom = atom(null, async (get, set) => {
   try {
     const permissions = await set(refreshAlertPermissionsAtom).finally(() => set(waitingRunAtom, null));
+    await set(inferMissingLedgerAtom);
     const scope = getSchedulingScope(get, permissions);
     const now = get(servicesAtom).clock.getNow();
     set(updateTravelPauseAtom, get(alertSeriesAtom));
