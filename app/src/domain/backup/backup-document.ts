@@ -6,7 +6,7 @@ import { BackupError } from './backup-error';
 import { validateRecordCounts } from './record-limits';
 
 /** Increase it when a backed-up key is added or changes its version, so that an older app cannot overwrite it. */
-export const BACKUP_SCHEMA_VERSION = 2;
+export const BACKUP_SCHEMA_VERSION = 3;
 
 export const FORMAT_NAME = 'remembrance-backup';
 

@@ -17,6 +17,8 @@ const announcementSchema = z.object({
   month: z.int().min(1).max(12),
   /** The date with a `hijriOffset` of 0, so that the offset moves every month alike. */
   startDate: storedDateSchema,
+  /** Where it was reported, if that country only shares Umm al-Qura with others. */
+  countryCode: z.string().optional(),
 });
 
 export const hijriSettingsSchema = z.object({
@@ -26,6 +28,8 @@ export const hijriSettingsSchema = z.object({
   hijriOffset: z.int().min(-MAX_HIJRI_OFFSET_DAYS).max(MAX_HIJRI_OFFSET_DAYS),
   /** Oldest first. */
   hijriAnnouncements: z.array(announcementSchema),
+  /** Those of other countries, which apply again on a return there. */
+  foreignAnnouncements: z.array(announcementSchema),
 });
 
 export type Announcement = z.infer<typeof announcementSchema>;
@@ -41,5 +45,26 @@ export function getDefaultHijriSettings(countryCode: string): HijriSettings {
     hijriCalendarSource: 'country',
     hijriOffset: 0,
     hijriAnnouncements: [],
+    foreignAnnouncements: [],
+  };
+}
+
+/**
+ * Returns the calendar and the announcements of `countryCode`. The countries that share Umm al-Qura announce their
+ * months separately, and a traveller keeps Eid and Arafah with the local one. A new announcement is of `countryCode`.
+ */
+export function selectCountryCalendar(settings: HijriSettings, countryCode: string): Partial<HijriSettings> {
+  const announcements = [...settings.hijriAnnouncements, ...settings.foreignAnnouncements].map(
+    (announcement) =>
+      announcement.calendarId === UMM_AL_QURA_ID
+        ? { ...announcement, countryCode: announcement.countryCode ?? countryCode }
+        : announcement,
+  );
+  const isLocal = (announcement: Announcement): boolean =>
+    (announcement.countryCode ?? countryCode) === countryCode;
+  return {
+    hijriCalendarId: getCountryCalendarId(countryCode),
+    hijriAnnouncements: announcements.filter(isLocal),
+    foreignAnnouncements: announcements.filter((announcement) => !isLocal(announcement)),
   };
 }

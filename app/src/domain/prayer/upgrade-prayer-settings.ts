@@ -25,15 +25,17 @@ const VERSION_1_METHOD_BY_COUNTRY: Record<string, PresetMethodId> = {
   US: 'ISNA',
 };
 
-/** Converts version 1, which stored no sources. Every setting counts as the user's until `completeUpgrade`. */
-export function migratePrayerSettings(value: unknown): unknown {
+/** Version 1 stored no sources, so each of its settings counts as the user's until `completeUpgrade`. */
+export function migratePrayerSettings(value: unknown, storedVersion: number): unknown {
   const settings = z.looseObject({}).parse(value);
+  if (storedVersion === 2) return { ...settings, foreignAnnouncements: [] };
   return {
     ...settings,
     hijriCalendarId: UMM_AL_QURA_ID,
     // An offset already corrects Umm al-Qura, so the country's calendar would move the date twice.
     hijriCalendarSource: settings.hijriOffset ? 'user' : 'country',
     hijriAnnouncements: [],
+    foreignAnnouncements: [],
     methodSource: 'user',
     madhabSource: 'user',
     isUpgradePending: true,

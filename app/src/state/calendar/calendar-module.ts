@@ -1,20 +1,20 @@
 import { atom } from 'jotai/vanilla';
 
-import { getCountryCalendarId } from '../../domain/calendar/hijri-settings';
+import { selectCountryCalendar } from '../../domain/calendar/hijri-settings';
 import type { StateModule } from '../core/state-module';
 import { locationAtom } from '../location/location';
 import { prayerSettingsAtom } from '../settings/settings';
 import { sightingSeriesAtom } from './sighting';
 
-/** Sets the calendar of the location's country, unless the user has chosen one. */
+/** Sets the calendar and the announcements of the location's country, unless the user has chosen a calendar. */
 const applyCountryCalendarAtom = atom(null, (get, set) => {
   const settings = get(prayerSettingsAtom);
   const location = get(locationAtom);
   if (location === null || settings.hijriCalendarSource === 'user') return;
   // The offset corrects the current calendar. Under another one it would move the date twice.
   if (settings.hijriOffset !== 0) return;
-  const hijriCalendarId = getCountryCalendarId(location.countryCode);
-  if (hijriCalendarId !== settings.hijriCalendarId) set(prayerSettingsAtom, { ...settings, hijriCalendarId });
+  const localSettings = { ...settings, ...selectCountryCalendar(settings, location.countryCode) };
+  if (JSON.stringify(localSettings) !== JSON.stringify(settings)) set(prayerSettingsAtom, localSettings);
 });
 
 export const calendarModule: StateModule = {

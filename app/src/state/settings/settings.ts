@@ -35,7 +35,7 @@ export const INITIAL_PRAYER_SETTINGS = getDefaultPrayerSettings('');
 
 export const prayerSettingsAtom = createStoredAtom({
   key: 'prayerSettings',
-  version: 2,
+  version: 3,
   schema: prayerSettingsSchema,
   migrate: migratePrayerSettings,
   defaultValue: INITIAL_PRAYER_SETTINGS,
