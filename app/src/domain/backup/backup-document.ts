@@ -22,6 +22,7 @@ const bodySchema = z.object({
     .refine(hasSupportedYear)
     .transform((instant) => new Date(instant).toISOString()),
   writeId: z.string().optional(),
+  gpsTimeZone: z.string().optional(),
   entries: z.record(z.string(), z.object({ version: z.int().positive(), value: z.unknown() })),
 });
 
@@ -37,6 +38,8 @@ export interface Backup {
   createdAt: string;
   /** Lets a device recognize its own upload after a lost response. */
   writeId?: string;
+  /** Set in GPS mode. It is all that a restore knows about where the backup was made. */
+  gpsTimeZone?: string;
   records: BackupRecord[];
 }
 
@@ -48,13 +51,12 @@ export interface ParsedBackup extends Backup {
 /** Returns the format of a backed-up storage key, or undefined for any other key. */
 export type FormatFinder = (key: string) => StoredFormat<unknown> | undefined;
 
-export function serializeBackup({ createdAt, writeId, records }: Backup): string {
+export function serializeBackup({ records, ...fields }: Backup): string {
   const entries = records.map(({ key, format, value }) => [key, { version: format.version, value }]);
   return JSON.stringify({
     format: FORMAT_NAME,
     schemaVersion: BACKUP_SCHEMA_VERSION,
-    createdAt,
-    writeId,
+    ...fields,
     entries: Object.fromEntries(entries),
   });
 }
@@ -97,7 +99,7 @@ function parseBody(text: string): z.infer<typeof bodySchema> {
 
 /** Throws a BackupError: `notBackup`, `damaged`, `nestedTooDeeply`, `tooManyItems` or `newerVersion`. */
 export function parseBackup(text: string, findFormat: FormatFinder): ParsedBackup {
-  const { createdAt, writeId, entries } = parseBody(text);
+  const { entries, ...fields } = parseBody(text);
   const knownEntries = Object.entries(entries).map(([key, entry]) => {
     const format = findFormat(key);
     if (format === undefined || entry.version > format.version) throw new BackupError('newerVersion');
@@ -105,5 +107,5 @@ export function parseBackup(text: string, findFormat: FormatFinder): ParsedBacku
   });
   validateRecordCounts(knownEntries);
   const entryTexts = knownEntries.map(({ key, entry }): [string, string] => [key, JSON.stringify(entry)]);
-  return { createdAt, writeId, ...decodeBackupEntries(entryTexts, findFormat) };
+  return { ...fields, ...decodeBackupEntries(entryTexts, findFormat) };
 }

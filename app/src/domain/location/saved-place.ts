@@ -49,7 +49,14 @@ export interface LocatedPlace extends SavedPlace {
   hasMosque: boolean;
 }
 
-function isNearby({ position }: LocatedPlace, location: UserLocation): boolean {
+export function createManualPlace(location: UserLocation): SavedPlace {
+  return {
+    id: `${location.latitude},${location.longitude}`,
+    manualPosition: placePositionSchema.parse(location),
+  };
+}
+
+export function isNearby(position: PlacePosition, location: UserLocation): boolean {
   return (
     position.countryCode === location.countryCode &&
     calculateDistanceKm(position, location) <= PLACE_RADIUS_KM
@@ -65,7 +72,7 @@ export function findSavedPlace(places: LocatedPlace[], location: UserLocation): 
     .filter((place) =>
       place.manualPosition && location.mode === 'manual'
         ? hasSameCoordinates(place.position, location)
-        : isNearby(place, location),
+        : isNearby(place.position, location),
     )
     .sort(
       (first, second) =>
@@ -85,7 +92,7 @@ export function findArrivalState(places: LocatedPlace[], location: UserLocation)
     ({ position, departureState }) => departureState && position.countryCode === location.countryCode,
   );
   const state = place?.departureState;
-  if (!state || isNearby(place, location)) return state;
+  if (!state || isNearby(place.position, location)) return state;
   return { ...state, settings: { ...state.settings, offsets: NO_OFFSETS } };
 }
 

@@ -6,6 +6,7 @@ import { localeAtom } from '../settings/locale';
 import { replacedInvalidKeysAtom } from '../storage/stored-atoms';
 import { runBackupAtom } from './back-up';
 import { createBackupAction } from './backup-action';
+import { listRecordsAtCurrentPlace } from './backup-place';
 import { hashRecoveryCopies } from './backup-records';
 import { baseHashesAtom, syncStateAtom } from './backup-state';
 import { replaceDataAtom } from './restore';
@@ -18,7 +19,7 @@ export const mergeBackupAtom = createBackupAction(async (get, set) => {
     const context = { baseHashes: get(baseHashesAtom), damagedKeys: get(replacedInvalidKeysAtom) };
     const syncState: SyncState = { ...INITIAL_SYNC_STATE, etag, recoveryHash: await hashRecoveryCopies(get) };
     return [
-      ...mergeRecords(localRecords, backup.records, context),
+      ...mergeRecords(localRecords, listRecordsAtCurrentPlace(get, backup), context),
       { ...syncStateAtom.definition, value: syncState },
     ];
   });

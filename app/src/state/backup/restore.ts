@@ -18,6 +18,7 @@ import { DATA_KEY_PREFIX } from '../storage/repository';
 import { listStorageChanges } from '../storage/storage-changes';
 import { backUpIfDueAtom } from './back-up';
 import { createBackupAction, runExclusively } from './backup-action';
+import { listRecordsAtCurrentPlace } from './backup-place';
 import { collectBackupRecords, hashEntries, hashRecoveryCopies, listBackedUpEntries } from './backup-records';
 import { cancelRequestsAtom } from './backup-requests';
 import {
@@ -98,7 +99,7 @@ export const replaceDataAtom = atom(
 
 export const restoreBackupAtom = createBackupAction(async (get, set, candidate: RestoreCandidate) => {
   await set(replaceDataAtom, async () => [
-    ...addMissingLocation(get, candidate.backup.records),
+    ...addMissingLocation(get, listRecordsAtCurrentPlace(get, candidate.backup)),
     ...(await createSyncRecords(get, candidate)),
   ]);
   if (get(isFirstLaunchAtom)) set(onboardingStepAtom, get(locationAtom) ? 'notifications' : 'location');

@@ -7,6 +7,7 @@ import { hashRecords } from '../../domain/backup/merge-records';
 import { INITIAL_SYNC_STATE } from '../../domain/backup/sync-state';
 import type { RemoteBackup } from '../../services/backup-services';
 import { servicesAtom } from '../core/services';
+import { gpsLocationAtom } from '../location/location';
 import { repositoryAtom } from '../storage/repository';
 import {
   collectBackupRecords,
@@ -69,7 +70,12 @@ async function uploadSnapshot(
   await get(repositoryAtom).flushWrites();
 
   try {
-    const text = serializeBackup({ createdAt: clock.getNow().toISOString(), writeId, records });
+    const text = serializeBackup({
+      createdAt: clock.getNow().toISOString(),
+      writeId,
+      gpsTimeZone: get(gpsLocationAtom)?.timeZone,
+      records,
+    });
     const etag = await sendRequest((store, token, options) =>
       store.writeBackup(token, text, expectedEtag, { ...options, isConflicting: get(hasDivergedAtom) }),
     );

@@ -2,6 +2,7 @@ import { atom } from 'jotai/vanilla';
 import { z } from 'zod';
 
 import {
+  createManualPlace,
   findSavedPlace,
   placePositionSchema,
   savedPlaceSchema,
@@ -78,10 +79,7 @@ export const ensurePlaceAtom = atom(null, (get, set, location: UserLocation): Sa
   if (existingPlace) return existingPlace;
   const place =
     location.mode === 'manual'
-      ? {
-          id: `${location.latitude},${location.longitude}`,
-          manualPosition: placePositionSchema.parse(location),
-        }
+      ? createManualPlace(location)
       : { id: get(servicesAtom).idGenerator.createId() };
   if (location.mode === 'gps') set(setGpsPlacePositionAtom, place.id, location);
   set(savedPlacesAtom, (places) => [place, ...places]);
