@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { hasSupportedYear } from '../storage/stored-date';
 import { decodeStoredEntry, type StoredFormat } from '../storage/stored-format';
 import { BackupError } from './backup-error';
+import { lineageSchema, type Lineage } from './lineage';
 import { validateRecordCounts } from './record-limits';
 
 /** Increase it when a backed-up key is added or changes its version, so that an older app cannot overwrite it. */
@@ -22,6 +23,7 @@ const bodySchema = z.object({
     .refine(hasSupportedYear)
     .transform((instant) => new Date(instant).toISOString()),
   writeId: z.string().optional(),
+  lineage: lineageSchema.optional(),
   gpsTimeZone: z.string().optional(),
   entries: z.record(z.string(), z.object({ version: z.int().positive(), value: z.unknown() })),
 });
@@ -38,6 +40,7 @@ export interface Backup {
   createdAt: string;
   /** Lets a device recognize its own upload after a lost response. */
   writeId?: string;
+  lineage?: Lineage;
   /** Set in GPS mode. It is all that a restore knows about where the backup was made. */
   gpsTimeZone?: string;
   records: BackupRecord[];
@@ -99,7 +102,7 @@ function parseBody(text: string): z.infer<typeof bodySchema> {
 
 /** Throws a BackupError: `notBackup`, `damaged`, `nestedTooDeeply`, `tooManyItems` or `newerVersion`. */
 export function parseBackup(text: string, findFormat: FormatFinder): ParsedBackup {
-  const { entries, ...fields } = parseBody(text);
+  const { entries, lineage, ...fields } = parseBody(text);
   const knownEntries = Object.entries(entries).map(([key, entry]) => {
     const format = findFormat(key);
     if (format === undefined || entry.version > format.version) throw new BackupError('newerVersion');
@@ -107,5 +110,7 @@ export function parseBackup(text: string, findFormat: FormatFinder): ParsedBacku
   });
   validateRecordCounts(knownEntries);
   const entryTexts = knownEntries.map(({ key, entry }): [string, string] => [key, JSON.stringify(entry)]);
-  return { ...fields, ...decodeBackupEntries(entryTexts, findFormat) };
+  const { records, invalidKeys } = decodeBackupEntries(entryTexts, findFormat);
+  // With a lineage, the omitted invalid entries would count as deleted.
+  return { ...fields, records, invalidKeys, ...(invalidKeys.length === 0 && { lineage }) };
 }

@@ -23,10 +23,21 @@ export function hashRecords(records: BackupRecord[]): RecordHashes {
   return Object.fromEntries(
     records
       .filter(
-        ({ key, format }) => format.prefersEditedValue ?? (key.includes('/') && format.merge === undefined),
+        ({ key, format }) => format.prefersEditedValue ?? (key.includes('/') || format.merge !== undefined),
       )
       .map(({ key, value }) => [key, hashValue(value)]),
   );
+}
+
+/** Leaves out each of `records` that is still as in `baseHashes`, and that `otherRecords` has edited or deleted. */
+export function removeOutdatedRecords(
+  records: BackupRecord[],
+  otherRecords: BackupRecord[],
+  baseHashes: RecordHashes,
+): BackupRecord[] {
+  const hashes = hashRecords(records);
+  const otherHashes = hashRecords(otherRecords);
+  return records.filter(({ key }) => hashes[key] !== baseHashes[key] || otherHashes[key] === baseHashes[key]);
 }
 
 function mergeValues(

@@ -1,9 +1,13 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
+import { lineageSchema } from './lineage';
+
 export const syncStateSchema = z.object({
   /** Of the remote document that the local data descends from. Without it, no remote document is overwritten. */
   etag: z.string().nullable(),
+  /** Of that document. Unlike `etag`, it outlasts a conflict. */
+  lineage: lineageSchema.optional(),
   /** Of the data in the remote document. Null while that is unknown, as after a failed upload. */
   dataHash: z.string().nullable(),
   /** Of the recovery copies that existed then. Another hash means that data has failed to load since. */

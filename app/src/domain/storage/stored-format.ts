@@ -11,8 +11,8 @@ export interface StoredFormat<Value> {
   /** Combines this device's value with a different one from the account. Without it, one of them is kept whole. */
   merge?(localValue: Value, remoteValue: Value): Value;
   /**
-   * If only the other device has edited the value, the account's value is kept, or is the first argument of `merge`.
-   * The default is true only for a collection without `merge`.
+   * If only one device has edited or deleted the value, a merge follows that device. The default is true for a
+   * collection and for a value with `merge`.
    */
   prefersEditedValue?: boolean;
   /** For a record that contains its ID. A record that is stored under another ID is invalid. */

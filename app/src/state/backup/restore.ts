@@ -47,9 +47,10 @@ function encodeRecords(records: BackupRecord[]): StorageEntry[] {
 async function createSyncRecords(get: Getter, candidate: RestoreCandidate): Promise<BackupRecord[]> {
   // Any other data replaces the account's document only when the user says so.
   if (candidate.source !== 'current') return [{ ...syncStateAtom.definition, value: INITIAL_SYNC_STATE }];
-  const { records, createdAt } = candidate.backup;
+  const { records, createdAt, lineage } = candidate.backup;
   const syncState: SyncState = {
     etag: candidate.etag,
+    lineage,
     dataHash: await hashEntries(get, encodeRecords(records)),
     recoveryHash: await hashRecoveryCopies(get),
     pendingWriteId: null,

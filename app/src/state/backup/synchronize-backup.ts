@@ -3,6 +3,7 @@ import type { Getter, Setter } from 'jotai/vanilla';
 import { parseBackup, serializeBackup, type BackupRecord } from '../../domain/backup/backup-document';
 import { BackupError, toBackupError } from '../../domain/backup/backup-error';
 import { haveSameData } from '../../domain/backup/compare-records';
+import type { Lineage } from '../../domain/backup/lineage';
 import { hashRecords } from '../../domain/backup/merge-records';
 import { INITIAL_SYNC_STATE } from '../../domain/backup/sync-state';
 import type { RemoteBackup } from '../../services/backup-services';
@@ -47,13 +48,24 @@ async function takeLocalSnapshot(get: Getter): Promise<LocalSnapshot> {
 }
 
 /** Records that the remote document with `etag` holds the data of `snapshot`. */
-function markSynchronized({ get, set }: SyncContext, snapshot: LocalSnapshot, etag: string): void {
+function markSynchronized(
+  { get, set }: SyncContext,
+  snapshot: LocalSnapshot,
+  etag: string,
+  lineage: Lineage | undefined,
+): void {
   const { records, dataHash, recoveryHash } = snapshot;
   const lastBackupAt = get(servicesAtom).clock.getNow().toISOString();
-  set(syncStateAtom, { etag, dataHash, recoveryHash, pendingWriteId: null, lastBackupAt });
+  set(syncStateAtom, { etag, lineage, dataHash, recoveryHash, pendingWriteId: null, lastBackupAt });
   set(baseHashesAtom, hashRecords(records));
   set(hasDivergedAtom, false);
   set(conflictAtom, null);
+}
+
+/** Returns undefined unless the local data descends from the document with `etag`. */
+function findLineage(get: Getter, etag: string | null): Lineage | undefined {
+  const syncState = get(syncStateAtom);
+  return etag !== null && etag === syncState.etag ? syncState.lineage : undefined;
 }
 
 /** Resolves to false if the remote document does not have `expectedEtag`. */
@@ -66,6 +78,10 @@ async function uploadSnapshot(
   const { clock, idGenerator } = get(servicesAtom);
   const { records, recoveryHash } = snapshot;
   const writeId = get(syncStateAtom).pendingWriteId ?? idGenerator.createId();
+  const parentLineage = findLineage(get, expectedEtag);
+  const lineage = parentLineage
+    ? { ...parentLineage, revision: parentLineage.revision + 1 }
+    : { id: writeId, revision: 0 };
   set(syncStateAtom, (state) => ({ ...state, dataHash: null, recoveryHash, pendingWriteId: writeId }));
   await get(repositoryAtom).flushWrites();
 
@@ -73,13 +89,14 @@ async function uploadSnapshot(
     const text = serializeBackup({
       createdAt: clock.getNow().toISOString(),
       writeId,
+      lineage,
       gpsTimeZone: get(gpsLocationAtom)?.timeZone,
       records,
     });
     const etag = await sendRequest((store, token, options) =>
       store.writeBackup(token, text, expectedEtag, { ...options, isConflicting: get(hasDivergedAtom) }),
     );
-    markSynchronized(context, snapshot, etag);
+    markSynchronized(context, snapshot, etag, lineage);
     return true;
   } catch (error) {
     if (toBackupError(error).code === 'etagMismatch') return false;
@@ -114,9 +131,10 @@ async function reconcileWithRemote(context: SyncContext, snapshot: LocalSnapshot
   if (remote !== null) {
     const comparison = compareWithRemote(get, snapshot, remote);
     // An identical upload would displace the previous backup.
-    if (comparison === 'identical') return markSynchronized(context, snapshot, remote.etag);
+    if (comparison === 'identical')
+      return markSynchronized(context, snapshot, remote.etag, findLineage(get, remote.etag));
     if (comparison !== 'ownUpload') {
-      set(syncStateAtom, INITIAL_SYNC_STATE);
+      set(syncStateAtom, ({ lineage, recoveryHash }) => ({ ...INITIAL_SYNC_STATE, lineage, recoveryHash }));
       set(hasDivergedAtom, true);
       return set(conflictAtom, comparison);
     }

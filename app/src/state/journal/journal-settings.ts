@@ -14,6 +14,7 @@ export const journalSettingsAtom = createStoredAtom({
   schema: journalSettingsSchema,
   defaultValue: DEFAULT_JOURNAL_SETTINGS,
   isBackedUp: true,
+  prefersEditedValue: false,
   merge: (local, remote) => ({ ...local, hasLogged: local.hasLogged || remote.hasLogged }),
 });
 

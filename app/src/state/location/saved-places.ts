@@ -28,6 +28,8 @@ export const savedPlacesAtom = createStoredAtom<SavedPlace[]>({
   schema: z.array(savedPlaceSchema),
   defaultValue: [],
   isBackedUp: true,
+  // Which place is the current one must agree with this device's prayer settings.
+  prefersEditedValue: false,
   merge: (localPlaces, remotePlaces) => mergeListsById(localPlaces, remotePlaces, ({ id }) => id),
 });
 

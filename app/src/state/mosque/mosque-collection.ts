@@ -7,7 +7,6 @@ export const mosqueCollection = createStoredCollection({
   version: 1,
   schema: mosqueSchema,
   isBackedUp: true,
-  prefersEditedValue: true,
   merge: mergeMosques,
   summary: { icon: 'mosque', getLabel: (t) => t('myMosque.backupLabel'), countItems: () => 1 },
 });

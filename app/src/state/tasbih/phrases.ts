@@ -37,7 +37,6 @@ export const storedPhrasesAtom = createStoredAtom({
   schema: storedPhrasesSchema,
   defaultValue: DEFAULT_PHRASES,
   isBackedUp: true,
-  prefersEditedValue: true,
   merge: (localPhrases, remotePhrases) => mergeListsById(localPhrases, remotePhrases, ({ id }) => id),
   summary: {
     icon: 'beads',

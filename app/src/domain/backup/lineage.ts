@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+/**
+ * Names a series of uploads that each descend from the one before. Only within one series does the absence of a
+ * record mean that it was deleted.
+ */
+export const lineageSchema = z.object({ id: z.string(), revision: z.int().nonnegative() });
+
+export type Lineage = z.infer<typeof lineageSchema>;
+
+/** False for an earlier revision, as after the server's database was restored. */
+export function isDescendant(lineage: Lineage | undefined, ancestor: Lineage | undefined): boolean {
+  return ancestor !== undefined && lineage?.id === ancestor.id && lineage.revision >= ancestor.revision;
+}
