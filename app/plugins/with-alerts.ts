@@ -7,6 +7,7 @@ import path from 'node:path';
 import { getToneFileName, TONE_IDS } from '../src/domain/alerts/tones';
 import { BASE_COLORS } from '../src/ui/tokens/colors';
 import { withKeepRules } from './with-keep-rules';
+import { withNotificationLimit } from './with-notification-limit';
 
 const SOUND_DIRECTORY = path.join(__dirname, '../assets/sounds');
 
@@ -56,6 +57,7 @@ const withAlerts: ConfigPlugin = (config) => {
     ],
     'expo-background-task',
     [withKeepRules, WORK_MANAGER_KEEP_RULES],
+    withNotificationLimit,
     withTimeSensitiveEntitlement,
     [AndroidConfig.Permissions.withPermissions, ['android.permission.SCHEDULE_EXACT_ALARM']],
   ]);

@@ -1,5 +1,13 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -75,6 +83,16 @@ it.each(['androidx.room.RoomDatabase', 'androidx.work.InputMerger'])(
     );
   },
 );
+
+it('dismisses old notifications on Android whenever the process starts', () => {
+  const [sourcePath] = readdirSync(resolveAppPath('android/app/src/main/java'), { recursive: true }).filter(
+    (filePath) => filePath.endsWith('MainApplication.kt'),
+  );
+
+  expect(readAppFile(`android/app/src/main/java/${sourcePath}`)).toMatch(
+    /fun onCreate\(\).*activeNotifications.*\.drop\(12\).*manager\.cancel/s,
+  );
+});
 
 it('sets the notification icon on Android', () => {
   expect(readAppFile('android/app/src/main/AndroidManifest.xml')).toContain('@drawable/notification_icon');

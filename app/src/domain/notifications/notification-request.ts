@@ -11,6 +11,9 @@ export type AlertPlatform = 'ios' | 'android';
 /** iOS discards the requests beyond 64. Android throws at 500 alarms, which other libraries share. */
 export const PENDING_LIMITS: Record<AlertPlatform, number> = { ios: 64, android: 450 };
 
+/** Android drops new notifications while about 50 are listed. */
+export const RETAINED_NOTIFICATION_COUNT = 12;
+
 /** Android fixes the sound of a channel at its creation, so each sound has its own channel. */
 export interface NotificationChannel {
   id: string;

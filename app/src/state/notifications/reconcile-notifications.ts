@@ -1,6 +1,7 @@
 import { atom, type Getter } from 'jotai/vanilla';
 
 import type { AlertPermissions } from '../../domain/alerts/alert-permissions';
+import { RETAINED_NOTIFICATION_COUNT } from '../../domain/notifications/notification-request';
 import { refreshAlertPermissionsAtom } from '../alerts/alert-permissions';
 import { updateTravelPauseAtom } from '../alerts/travel-pause';
 import { isForegroundAtom, readDeviceStateAtom } from '../core/device';
@@ -17,9 +18,6 @@ import {
   inferMissingLedgerAtom,
   recordScheduledAdhansAtom,
 } from './notification-plan';
-
-/** Android drops new notifications while about 50 are listed. */
-const RETAINED_NOTIFICATION_COUNT = 12;
 
 const queueAtom = atom(createSerialQueue);
 
