@@ -6,10 +6,17 @@ import { withKeepRules } from './with-keep-rules';
 const LAUNCH_RETURN_STATEMENT =
   '    return super.application(application, didFinishLaunchingWithOptions: launchOptions)\n  }\n';
 
-/** For downloads, as Apple requires, and device-only values. No installed library exposes the flag. */
+/**
+ * For downloads, as Apple requires, device-only values, and the app group's UserDefaults, where the widgets' city and
+ * times reveal a GPS position. No installed library exposes the flag.
+ */
 const BACKUP_EXCLUSION_STATEMENTS = `
-    for directoryName in ${JSON.stringify(EXCLUDED_DIRECTORIES)} {
-      var directoryUrl = URL.documentsDirectory.appendingPathComponent(directoryName)
+    var excludedUrls = ${JSON.stringify(EXCLUDED_DIRECTORIES)}.map { URL.documentsDirectory.appendingPathComponent($0) }
+    if let groupId = Bundle.main.object(forInfoDictionaryKey: "ExpoWidgetsAppGroupIdentifier") as? String,
+      let groupUrl = FileManager.default.containerURL(forSecurityApplicationGroupIdentifier: groupId) {
+      excludedUrls.append(groupUrl.appendingPathComponent("Library/Preferences"))
+    }
+    for var directoryUrl in excludedUrls {
       var resourceValues = URLResourceValues()
       resourceValues.isExcludedFromBackup = true
       try? FileManager.default.createDirectory(at: directoryUrl, withIntermediateDirectories: true)

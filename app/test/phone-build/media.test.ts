@@ -38,6 +38,13 @@ describe('iOS', () => {
       /"recitations","editions","device-only".*isExcludedFromBackup = true/s,
     );
   });
+
+  it("excludes the widgets' data from the device backup", () => {
+    expect(readSwiftClass('AppDelegate')).toMatch(
+      /"ExpoWidgetsAppGroupIdentifier".*"Library\/Preferences".*isExcludedFromBackup = true/s,
+    );
+    expect(readInfoPlist().ExpoWidgetsAppGroupIdentifier).toMatch(/^group\./);
+  });
 });
 
 describe('Android', () => {
