@@ -32,6 +32,13 @@ defineScene('prayer-offset-limited', async ({ openApp, pressControl, t }) => {
   await openApp('prayer', { ...RAMADAN, prayerSettings: { offsets: { maghrib: -10 } } });
   await pressControl(t('prayer.names.maghrib'));
 });
+defineScene('prayer-offset-planned-fast', async ({ openApp, pressControl, t }) => {
+  await openApp('prayer', {
+    prayerSettings: { offsets: { maghrib: -10 } },
+    storedValues: { journalPlannedFasts: [{ date: '2027-01-09', kind: 'fasted' }] },
+  });
+  await pressControl(t('prayer.names.maghrib'));
+});
 
 defineScene('timetable-gregorian', ({ openApp }) => openApp('timetable'));
 defineScene('timetable-ramadan', ({ openApp }) => openApp('timetable', RAMADAN));

@@ -1,9 +1,7 @@
-import { subMinutes } from 'date-fns/subMinutes';
-
 import type { CivilDate } from '../calendar/civil-date';
 import type { PrayerCalculator } from '../prayer/calculate-prayer-times';
 import type { PrayerPeriod } from '../prayer/prayer-period';
-import type { PrayerName, PrayerTimes } from '../prayer/prayer-times';
+import type { PrayerName } from '../prayer/prayer-times';
 import { getIslamicDay } from './islamic-day';
 
 /** The time that Home and the next-prayer widget lead with. */
@@ -15,11 +13,6 @@ export interface CountdownTarget {
   date: CivilDate;
 }
 
-/** Outside Ramadan the user's offset can move Maghrib earlier, which must not shorten a fast. */
-function getIftarTime({ maghrib, appliedOffsets }: PrayerTimes): Date {
-  return subMinutes(maghrib, Math.min(0, appliedOffsets.maghrib));
-}
-
 /** Returns the next start or end of a fast that is planned or may be in Ramadan, otherwise the next prayer. */
 export function getCountdownTarget(
   now: Date,
@@ -29,11 +22,11 @@ export function getCountdownTarget(
 ): CountdownTarget {
   const { previous, next } = period;
   const fastTimes = [calculateTimes(previous.date), calculateTimes(getIslamicDay(period).date)].find(
-    (times) => (times.mayBeRamadan || plannedFastDates.includes(times.date)) && now < getIftarTime(times),
+    (times) => (times.mayBeRamadan || plannedFastDates.includes(times.date)) && now < times.maghrib,
   );
   if (!fastTimes) return { kind: 'prayer', prayerName: next.name, time: next.time, date: next.date };
-  const { date, suhoorEnd } = fastTimes;
+  const { date, suhoorEnd, maghrib } = fastTimes;
   return now < suhoorEnd
     ? { kind: 'suhoorEnd', prayerName: 'fajr', time: suhoorEnd, date }
-    : { kind: 'iftar', prayerName: 'maghrib', time: getIftarTime(fastTimes), date };
+    : { kind: 'iftar', prayerName: 'maghrib', time: maghrib, date };
 }

@@ -6,7 +6,7 @@ import type { PlannedFast } from '../../domain/journal/fast-rules';
 import { isFasted } from '../../domain/journal/journal-day';
 import { getJournalDayAtom } from '../../state/journal/journal-days';
 import { logJournalDayAtom } from '../../state/journal/journal-records';
-import { todayFastKindAtom } from '../../state/journal/planned-fasts';
+import { todayFastKindAtom } from '../../state/journal/today-fast';
 import { todayAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { getApproachedTimeName } from '../../domain/prayer/limit-offsets';
 import { MAX_OFFSET_MINUTES } from '../../domain/prayer/prayer-settings';
 import type { PrayerTimeName, PrayerTimes } from '../../domain/prayer/prayer-times';
+import { plannedFastDatesAtom } from '../../state/journal/planned-fasts';
 import { useLocale } from '../../state/settings/locale';
 import { prayerSettingsAtom, setPrayerOffsetAtom } from '../../state/settings/settings';
 import { Banner } from '../../ui/feedback/banner';
@@ -21,12 +22,15 @@ export function OffsetEditor({ name, times, timeZone }: OffsetEditorProps): Reac
   const { t, formatTime, formatSignedNumber } = useLocale();
   const offset = useAtomValue(prayerSettingsAtom).offsets[name];
   const setOffset = useSetAtom(setPrayerOffsetAtom);
+  const isPlannedFast = useAtomValue(plannedFastDatesAtom).includes(times.date);
   const appliedOffset = times.appliedOffsets[name];
   const calculatedTime = formatTime(addMinutes(times[name], -appliedOffset), timeZone);
 
   const notices: string[] = [];
   if (name === 'maghrib' && offset < 0 && times.mayBeRamadan) {
     notices.push(t('prayer.offset.limitedByRamadan'));
+  } else if (name === 'maghrib' && offset < 0 && isPlannedFast) {
+    notices.push(t('prayer.offset.limitedByFast'));
   } else if (appliedOffset !== offset) {
     const neighbor = t(`prayer.names.${getApproachedTimeName(name, offset)}`);
     notices.push(

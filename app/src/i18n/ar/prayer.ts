@@ -91,6 +91,7 @@ export const prayer: ArabicCatalog<typeof english.prayer> = {
     calculated: 'الوقت المحسوب: {{time}}',
     limitedByOrder: 'اقتصر التعديل في هذا اليوم على {{minutes}} د حفاظًا على ترتيب {{prayer}} و{{neighbor}}.',
     limitedByRamadan: 'لا يُقدَّم المغرب في رمضان، لأنه وقت الإفطار.',
+    limitedByFast: 'لا يُقدَّم المغرب في يوم الصيام، لأنه وقت الإفطار.',
     earlyMaghrib: 'هذا الوقت قبل المغرب المحسوب. في الصيام يلزم الانتظار حتى {{time}}.',
     lateFajr: 'ينتهي السحور عند الفجر المحسوب ({{time}}) وإن أُخّر الأذان.',
   },

@@ -94,6 +94,7 @@ export const prayer = {
     limitedByOrder:
       'On this day the change is limited to {{minutes}} min, so that {{prayer}} and {{neighbor}} stay in order.',
     limitedByRamadan: 'In Ramadan, Maghrib is never moved earlier, because it ends the fast.',
+    limitedByFast: 'On a day you plan to fast, Maghrib is never moved earlier, because it ends the fast.',
     earlyMaghrib: 'This is earlier than the calculated Maghrib. If you are fasting, wait until {{time}}.',
     lateFajr: 'Suhoor still ends at the calculated Fajr, {{time}}.',
   },

@@ -5,7 +5,7 @@ import { JournalRow } from '../../features/journal/journal-row';
 import { TodayFastRow } from '../../features/journal/today-fast-row';
 import { KhatmahRow } from '../../features/khatmah/khatmah-row';
 import { hasLoggedAtom, isJournalEnabledAtom } from '../../state/journal/journal-settings';
-import { todayFastKindAtom } from '../../state/journal/planned-fasts';
+import { todayFastKindAtom } from '../../state/journal/today-fast';
 import { isKhatmahCurrentAtom } from '../../state/khatmah/khatmah';
 import { ListSection } from '../../ui/lists/list-section';
 

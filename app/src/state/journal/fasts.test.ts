@@ -1,5 +1,3 @@
-import { addMinutes } from 'date-fns/addMinutes';
-
 import { createAnnouncement } from '../../../test/create-test-calendar';
 import { createTestJournal } from '../../../test/create-test-journal';
 import { FAST_REMINDERS } from '../../domain/journal/journal-settings';
@@ -35,16 +33,17 @@ describe('a planned fast', () => {
     expect(deliverUntil('2027-01-12T00:00:00+02:00', 'Time for suhoor')).toEqual([]);
   });
 
-  it('counts down to the real Maghrib when an offset shows it earlier', async () => {
+  it('counts down to the real Maghrib despite a negative offset', async () => {
     const { store } = await createTestJournal({
       now: '2027-01-09T17:10:00+02:00',
       prayerSettings: { offsets: { maghrib: -5 } },
+      storedValues: { journalPlannedFasts: [{ date: '2027-01-09', kind: 'fasted' }] },
     });
     const { period, calculateTimes } = store.get(prayerScheduleAtom);
 
     expect(getCountdownTarget(store.get(nowAtom), period, calculateTimes, ['2027-01-09'])).toMatchObject({
       kind: 'iftar',
-      time: addMinutes(calculateTimes('2027-01-09').maghrib, 5),
+      time: new Date('2027-01-09T17:12:00+02:00'),
     });
   });
 

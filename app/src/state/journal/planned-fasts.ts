@@ -2,7 +2,6 @@ import { atom } from 'jotai/vanilla';
 import { z } from 'zod';
 
 import { addCivilDays, type CivilDate } from '../../domain/calendar/civil-date';
-import { getRamadanCertainty } from '../../domain/calendar/day-certainty';
 import { getPlanRestriction, plannedFastSchema, type PlannedFast } from '../../domain/journal/fast-rules';
 import { mergeListsById } from '../../domain/storage/merge-lists';
 import { requestNotificationPermissionAtom } from '../alerts/alert-permissions';
@@ -10,7 +9,6 @@ import { hijriCalendarAtom } from '../calendar/hijri-calendar';
 import { todayAtom } from '../prayer/today';
 import { createStoredAtom } from '../storage/stored-atoms';
 import { isJournalEnabledAtom } from './journal-settings';
-import { isLoggingOfferedAtom } from './prayer-log';
 
 export const storedPlannedFastsAtom = createStoredAtom<PlannedFast[]>({
   key: 'journalPlannedFasts',
@@ -29,14 +27,6 @@ export const plannedFastsAtom = atom((get) =>
 );
 
 export const plannedFastDatesAtom = atom((get) => get(plannedFastsAtom).map(({ date }) => date));
-
-/** The status that one tap gives to today's fast. Undefined unless today is planned or may be in Ramadan. */
-export const todayFastKindAtom = atom((get): PlannedFast['kind'] | undefined => {
-  if (!get(isLoggingOfferedAtom)) return undefined;
-  const today = get(todayAtom);
-  if (getRamadanCertainty(today, get(hijriCalendarAtom)) !== 'no') return 'fasted';
-  return get(plannedFastsAtom).find(({ date }) => date === today)?.kind;
-});
 
 /** Does nothing on a date with a `PlanRestriction`. Also discards the plans of past days. */
 export const planFastAtom = atom(null, (get, set, plan: PlannedFast) => {

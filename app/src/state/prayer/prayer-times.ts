@@ -5,15 +5,29 @@ import { createPrayerCalculator, type PrayerCalculator } from '../../domain/pray
 import { getPrayerPeriod, type PrayerPeriod } from '../../domain/prayer/prayer-period';
 import type { PrayerTimes } from '../../domain/prayer/prayer-times';
 import { nowAtom } from '../core/device';
+import { plannedFastDatesAtom } from '../journal/planned-fasts';
 import { locationAtom } from '../location/location';
 import { mosqueScheduleAtom } from '../mosque/mosque';
 import { prayerSettingsAtom } from '../settings/settings';
 import { todayAtom } from './today';
 
-/** Null without a location. Its identity changes only with the location, the prayer settings or the mosque. */
-export const prayerCalculatorAtom = atom((get) => {
+/**
+ * Null without a location. Its identity changes only with the location, the prayer settings, the mosque or, under a
+ * negative Maghrib offset, the planned fasts.
+ */
+export const prayerCalculatorAtom = atom((get): PrayerCalculator | null => {
   const location = get(locationAtom);
-  return location && createPrayerCalculator(location, get(prayerSettingsAtom), get(mosqueScheduleAtom));
+  if (location === null) return null;
+  const settings = get(prayerSettingsAtom);
+  const mosque = get(mosqueScheduleAtom);
+  const calculateTimes = createPrayerCalculator(location, settings, mosque);
+  if (settings.offsets.maghrib >= 0) return calculateTimes;
+
+  // An offset must not shorten a fast. The calculator itself knows only those of Ramadan.
+  const fastDates = get(plannedFastDatesAtom);
+  const fastSettings = { ...settings, offsets: { ...settings.offsets, maghrib: 0 } };
+  const calculateFastTimes = createPrayerCalculator(location, fastSettings, mosque);
+  return (date) => (fastDates.includes(date) ? calculateFastTimes(date) : calculateTimes(date));
 });
 
 export interface PrayerSchedule {
