@@ -9,10 +9,11 @@ async function doubleTap(control: Locator) {
   await control.hover();
   await control.evaluate(async (element, intervalMs) => {
     const { x, y, width, height } = element.getBoundingClientRect();
+    const [clientX, clientY] = [x + width / 2, y + height / 2];
     const pressCenter = () =>
       document
-        .elementFromPoint(x + width / 2, y + height / 2)
-        ?.dispatchEvent(new MouseEvent('click', { bubbles: true }));
+        .elementFromPoint(clientX, clientY)
+        ?.dispatchEvent(new MouseEvent('click', { bubbles: true, clientX, clientY }));
     const interval = new Promise((resolve) => setTimeout(resolve, intervalMs));
     pressCenter();
     await interval;
@@ -59,4 +60,20 @@ test('a double tap on Close counts nothing behind the sheet', async ({ page, ope
   await doubleTap(page.getByRole('button', { name: 'Close' }));
 
   await expect(page.getByLabel('Lifetime: 0')).toBeVisible();
+});
+
+test('a double tap on a topic opens none of the results that replace it', async ({ page, openApp }) => {
+  await openApp('adhkar/search');
+
+  await doubleTap(page.getByRole('button', { name: 'Debt' }));
+
+  await expect(page.getByRole('searchbox')).toHaveValue('Debt');
+});
+
+test('a double tap on a stepping arrow steps twice', async ({ page, openApp }) => {
+  await openApp('prayer');
+
+  await doubleTap(page.getByRole('button', { name: 'Next day' }));
+
+  await expect(page.getByText('Monday, 11 January')).toBeVisible();
 });

@@ -12,7 +12,6 @@ import { setLocationAtom } from '../../src/state/location/location';
 import { getCityLocation } from '../create-test-alerts';
 import { createAnnouncement } from '../create-test-calendar';
 import { ALL_ON_TIME, TODAY } from '../create-test-journal';
-import { pressRapidly } from '../press-rapidly';
 import { enterText, pressButton, pressByRole, relaunchApp, renderApp, runAndSettle } from '../render-app';
 import { restoreOnNewPhone } from '../restore-on-new-phone';
 
@@ -281,7 +280,9 @@ it('logs one made-up prayer for a double tap', async () => {
   const journalPrayerBalances = { fajr: { startingCount: 40, madeUpCount: 0 } };
   await renderJournal({ link: 'journal/make-up/prayers', storedValues: { journalPrayerBalances } });
 
-  await pressRapidly(screen.getByRole('button', { name: 'Made up one Fajr' }), 2);
+  const button = screen.getByRole('button', { name: 'Made up one Fajr' });
+  for (const timeStamp of [0, 100])
+    await fireEvent.press(button, { timeStamp, nativeEvent: { pageX: 350, pageY: 300 } });
 
   expect(screen.getByText('To make up: 39')).toBeOnTheScreen();
 });

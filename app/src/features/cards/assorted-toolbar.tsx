@@ -29,6 +29,7 @@ export function AssortedToolbar({ card, onStep }: { card: Card; onStep: (step: n
     size: 20,
     color: 'onArtwork',
     isDirectional: true,
+    isRepeatable: true,
     style: styles.roundButton,
   } as const;
   return (

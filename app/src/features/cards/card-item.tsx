@@ -13,18 +13,17 @@ import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
 import { CARD_PADDING } from '../../ui/tokens/layout';
 import { SurfaceCardText } from './card-text';
-import { LikeButton, type LikeButtonProps } from './like-button';
+import { LikeButton } from './like-button';
 
 interface CardItemProps {
   card: Card;
   title: string;
   banner?: ReactNode;
   footer?: ReactNode;
-  guardLikePress?: LikeButtonProps['guardPress'];
 }
 
 /** A card on Home or in a list, with like and share. */
-export function CardItem({ card, title, banner, footer, guardLikePress }: CardItemProps): ReactNode {
+export function CardItem({ card, title, banner, footer }: CardItemProps): ReactNode {
   const locale = useLocale();
   const { navigate } = useRootNavigation();
   const { hasLargeText } = useTheme();
@@ -38,7 +37,7 @@ export function CardItem({ card, title, banner, footer, guardLikePress }: CardIt
         <Text role="heading" variant="caption" weight="medium" color="accentText" style={styles.title}>
           {hasCitationInTitle ? locale.formatDetails([title, citation]) : title}
         </Text>
-        <LikeButton card={card} guardPress={guardLikePress} />
+        <LikeButton card={card} />
         <IconButton
           icon={ExportIcon}
           size={22}

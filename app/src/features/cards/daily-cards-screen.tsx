@@ -10,7 +10,6 @@ import { useRootNavigation } from '../../routes/root-routes';
 import { cardSettingsAtom, updateCardSettingsAtom } from '../../state/cards/card-settings';
 import { todayCardsAtom } from '../../state/cards/daily-cards';
 import { likedCardListAtom } from '../../state/cards/liked-cards';
-import { useDoubleTapGuard } from '../../state/core/use-double-tap-guard';
 import { todayAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
@@ -56,8 +55,6 @@ function LikedCards(): ReactNode {
   const { t } = useLocale();
   const { navigate } = useRootNavigation();
   const cards = useAtomValue(likedCardListAtom);
-  // Removing a card moves the like button of the next one to the touch position.
-  const guardLikePress = useDoubleTapGuard();
   if (cards.length === 0) {
     const action = {
       label: t('cards.browse'),
@@ -80,7 +77,7 @@ function LikedCards(): ReactNode {
       keyExtractor={getCardId}
       renderItem={({ item }) => (
         <View style={styles.item}>
-          <CardItem card={item} title={t(`cards.kinds.${item.kind}`)} guardLikePress={guardLikePress} />
+          <CardItem card={item} title={t(`cards.kinds.${item.kind}`)} />
         </View>
       )}
       contentContainerStyle={styles.list}

@@ -12,20 +12,13 @@ import { IconButton } from '../../ui/controls/icon-button';
 const SURFACE_COLORS = { idle: 'text', liked: 'accent' } as const;
 const ARTWORK_COLORS = { idle: 'onArtwork', liked: 'onArtworkAccent' } as const;
 
-export interface LikeButtonProps {
+interface LikeButtonProps {
   card: Card;
   isOnArtwork?: boolean;
-  /** Decides whether a press takes effect. */
-  guardPress?: (action: () => void) => void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function LikeButton({
-  card,
-  isOnArtwork = false,
-  guardPress = (action) => action(),
-  style,
-}: LikeButtonProps): ReactNode {
+export function LikeButton({ card, isOnArtwork = false, style }: LikeButtonProps): ReactNode {
   const { t } = useLocale();
   const isLiked = useAtomValue(likedCards.getRecordAtom(getCardId(card))) !== undefined;
   const toggleLike = useSetAtom(toggleCardLikeAtom);
@@ -37,7 +30,7 @@ export function LikeButton({
       weight={isLiked ? 'fill' : 'regular'}
       color={isLiked ? colors.liked : colors.idle}
       label={t(isLiked ? 'cards.unlike' : 'cards.like')}
-      onPress={() => guardPress(() => toggleLike(card))}
+      onPress={() => toggleLike(card)}
       style={style}
     />
   );

@@ -5,7 +5,6 @@ import { useState, type ReactNode } from 'react';
 
 import { MAX_STARTING_PRAYER_COUNT } from '../../domain/journal/make-up';
 import { PRAYER_NAMES, type PrayerName } from '../../domain/prayer/prayer-times';
-import { useDoubleTapGuard } from '../../state/core/use-double-tap-guard';
 import {
   getOwedPrayerCountAtom,
   makeUpPrayerAtom,
@@ -30,7 +29,6 @@ function OwedPrayerRow({ prayer, onPress }: { prayer: PrayerName; onPress: () =>
   const { colors } = useTheme();
   const total = useAtomValue(getOwedPrayerCountAtom(prayer));
   const makeUpPrayer = useSetAtom(makeUpPrayerAtom);
-  const guardPress = useDoubleTapGuard();
   const title = formatSalahName(prayer, t);
   return (
     <ListRow
@@ -46,7 +44,7 @@ function OwedPrayerRow({ prayer, onPress }: { prayer: PrayerName; onPress: () =>
           color={total > 0 ? 'primary' : 'outline'}
           label={t('journal.makeUp.logOne', { prayer: title })}
           isDisabled={total === 0}
-          onPress={() => guardPress(() => makeUpPrayer(prayer))}
+          onPress={() => makeUpPrayer(prayer)}
           style={total > 0 && { backgroundColor: colors.primaryContainer }}
         />
       }

@@ -82,12 +82,14 @@ export function RecallControls({
           variant="secondary"
           scaling="limited"
           label={t('memorization.recall.nextWord')}
+          isRepeatable
           onPress={onRevealWord}
           style={styles.button}
         />
         <Button
           scaling="limited"
           label={t('memorization.recall.showVerse')}
+          isRepeatable
           onPress={onRevealVerse}
           style={styles.button}
         />

@@ -14,7 +14,6 @@ import { dismissWeakVerseAtom, weakVersesAtom } from '../../state/memorization/w
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
 import { EmptyState } from '../../ui/feedback/empty-state';
-import { DoubleTapGuard } from '../../ui/screen/double-tap-guard';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { Card } from '../../ui/surfaces/card';
@@ -81,7 +80,6 @@ export function WeakVersesScreen(): ReactNode {
           }
         />
       )}
-      <DoubleTapGuard key={verses.length} />
     </Screen>
   );
 }

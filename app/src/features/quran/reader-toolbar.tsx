@@ -101,6 +101,7 @@ function PageControls({ position, onMove }: ReaderToolbarProps): ReactNode {
       color="textSecondary"
       label={t(offset === 1 ? 'quran.reader.nextPage' : 'quran.reader.previousPage')}
       isDisabled={!isValidPage(page + offset * facingPageCount, pagination)}
+      isRepeatable
       onPress={() => onMove(getPageStart(page + offset * facingPageCount, pagination), 'step')}
     />
   );

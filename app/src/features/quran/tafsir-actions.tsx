@@ -46,6 +46,7 @@ export function TafsirActions({ verse, onStep, onShareImage }: TafsirActionsProp
         isDirectional
         label={t(offset === 1 ? 'quran.tafsir.nextVerse' : 'quran.tafsir.previousVerse')}
         isDisabled={adjacentVerse === null}
+        isRepeatable
         onPress={() => adjacentVerse && onStep(adjacentVerse)}
         style={styles.stepButton}
       />

@@ -75,6 +75,7 @@ export function MiniPlayer(): ReactNode {
               weight="fill"
               color="onArtwork"
               label={t('player.next')}
+              isRepeatable
               onPress={playNextSurah}
             />
           )}

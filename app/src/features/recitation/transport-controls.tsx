@@ -28,6 +28,7 @@ function SkipButton({ direction }: { direction: -1 | 1 }): ReactNode {
   return (
     <Touchable
       aria-label={t(direction === 1 ? 'player.forward' : 'player.rewind')}
+      isRepeatable
       onPress={() => skipPosition(direction)}
       style={styles.skipButton}
     >
@@ -58,6 +59,7 @@ export function TransportControls(): ReactNode {
         weight="fill"
         color="onArtwork"
         label={t('player.previous')}
+        isRepeatable
         onPress={playPreviousSurah}
       />
       <PlayButton isLarge />
@@ -67,6 +69,7 @@ export function TransportControls(): ReactNode {
         weight="fill"
         color="onArtwork"
         label={t('player.next')}
+        isRepeatable
         onPress={playNextSurah}
       />
       <SkipButton direction={1} />

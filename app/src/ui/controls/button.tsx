@@ -6,7 +6,7 @@ import { Text, type TextProps } from '../text/text';
 import { useTheme } from '../theme';
 import type { ColorName } from '../tokens/colors';
 import { BUTTON_HEIGHT } from '../tokens/layout';
-import { Touchable } from './touchable';
+import { Touchable, type TouchableProps } from './touchable';
 
 const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
@@ -17,7 +17,7 @@ const VARIANTS = {
   plain: { background: null, foreground: 'primary' },
 } as const satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
 
-export interface ButtonProps extends Pick<TextProps, 'scaling'> {
+export interface ButtonProps extends Pick<TextProps, 'scaling'>, Pick<TouchableProps, 'isRepeatable'> {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
@@ -35,6 +35,7 @@ export function Button({
   icon,
   isDisabled,
   isBusy,
+  isRepeatable,
   scaling,
   style,
 }: ButtonProps): ReactNode {
@@ -44,6 +45,7 @@ export function Button({
     <Touchable
       onPress={isBusy ? undefined : () => onPress()}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       aria-label={label}
       aria-busy={isBusy}
       style={[styles.button, background && { backgroundColor: colors[background] }, style]}

@@ -3,9 +3,9 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconProps } from '../icons/icon';
 import { MIN_TARGET_SIZE } from '../tokens/layout';
-import { Touchable } from './touchable';
+import { Touchable, type TouchableProps } from './touchable';
 
-interface IconButtonProps extends IconProps {
+interface IconButtonProps extends IconProps, Pick<TouchableProps, 'isRepeatable'> {
   label: string;
   onPress: () => void;
   isDisabled?: boolean;
@@ -16,6 +16,7 @@ export function IconButton({
   label,
   onPress,
   isDisabled,
+  isRepeatable,
   style,
   size = 24,
   ...iconProps
@@ -25,6 +26,7 @@ export function IconButton({
       aria-label={label}
       onPress={() => onPress()}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       style={[styles.button, style]}
     >
       <Icon size={size} {...iconProps} />

@@ -39,6 +39,7 @@ export function PeriodSwitcher({
         isDirectional
         label={previousLabel}
         isDisabled={disabledStep === -1}
+        isRepeatable
         onPress={() => onStep(-1)}
       />
       <View accessible style={styles.titles}>
@@ -70,6 +71,7 @@ export function PeriodSwitcher({
         isDirectional
         label={nextLabel}
         isDisabled={disabledStep === 1}
+        isRepeatable
         onPress={() => onStep(1)}
       />
     </View>

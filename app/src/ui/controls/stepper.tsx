@@ -48,6 +48,7 @@ export function Stepper({
         color="primary"
         label={`${labels.decrease}: ${label}`}
         isDisabled={value <= min}
+        isRepeatable
         onPress={() => onChange(Math.max(min, value - step))}
       />
       {onValuePress ? (
@@ -68,6 +69,7 @@ export function Stepper({
         color="primary"
         label={`${labels.increase}: ${label}`}
         isDisabled={value >= max}
+        isRepeatable
         onPress={() => onChange(Math.min(max, value + step))}
       />
     </View>

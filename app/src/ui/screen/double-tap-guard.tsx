@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
+import { DOUBLE_TAP_INTERVAL_MS } from '../controls/use-double-tap-filter';
 
 /** Covers its parent briefly after mounting, so that the second press of a double tap reaches no control. */
 export function DoubleTapGuard(): ReactNode {

@@ -5,6 +5,7 @@ import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView,
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../controls/icon-button';
+import { useDoubleTapFilter } from '../controls/use-double-tap-filter';
 import { CONTENT_COLUMN_STYLE } from '../screen/content-width';
 import { DoubleTapGuard } from '../screen/double-tap-guard';
 import { Text } from '../text/text';
@@ -43,13 +44,14 @@ function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { translateY, dragHandlers } = useSheetMotion(onClose);
+  const handleBackdropPress = useDoubleTapFilter(onClose);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
       <Pressable
         aria-hidden
         accessible={false}
         tabIndex={-1}
-        onPress={onClose}
+        onPress={handleBackdropPress}
         style={[!isFullHeight && styles.growing, { minHeight: insets.top + GAP }]}
       />
       <Animated.View

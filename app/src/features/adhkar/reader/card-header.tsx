@@ -40,6 +40,7 @@ export function CardHeader({ dhikr, count, onTap, onOpenMenu }: CardHeaderProps)
       {/* A screen reader counts a card other than the current one through this button. */}
       <Touchable
         aria-label={locale.formatDetails([repetitions, name])}
+        isRepeatable
         onPress={onTap}
         style={styles.repetitions}
       >

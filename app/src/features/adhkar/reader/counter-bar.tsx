@@ -40,6 +40,7 @@ export function CounterBar({ session, onTap }: CounterBarProps): ReactNode {
         isDirectional
         label={t('adhkar.reader.undoCount')}
         isDisabled={!canUndo}
+        isRepeatable
         onPress={() => undoCount(session)}
         style={styles.sideButton}
       />
