@@ -49,7 +49,8 @@ export const backup = {
     message: 'Back up daily, restore on any phone.',
     signIn: 'Sign in with email',
     storedTitle: 'In your backup',
-    stored: 'Your adhkar, tasbih, reminders, bookmarks, khatmah, likes, chosen places and settings',
+    stored:
+      'Your journal, adhkar, tasbih, reminders, bookmarks, khatmah, memorization, likes, chosen places and settings',
     excludedTitle: 'Never in your backup',
     excluded: 'Your GPS position, photos and audio',
   },
