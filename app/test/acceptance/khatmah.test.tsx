@@ -46,6 +46,15 @@ describe('starting a plan', () => {
     expect(screen.getByText('Pages 1–11')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['2027-02-10', 'By the end of Ramadan'],
+    ['2027-03-05', 'In a number of days'],
+  ])('suggests on %s in Ramadan the goal "%s"', async (date, expectedGoal) => {
+    await renderApp({ link: 'khatmah', now: `${date}T10:00:00Z` });
+
+    expect(screen.getByRole('radio', { name: new RegExp(`^${expectedGoal}`) })).toBeChecked();
+  });
+
   it('starts a plan of a juz a day', async () => {
     await renderApp({ link: 'khatmah' });
 

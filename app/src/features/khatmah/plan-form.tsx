@@ -27,7 +27,15 @@ import { Text } from '../../ui/text/text';
 import { GAP } from '../../ui/tokens/layout';
 
 const DEFAULT_DAY_COUNT = 30;
-const SUGGESTED_DAY_COUNTS = [7, 15, DEFAULT_DAY_COUNT, 60];
+const MIN_SUGGESTED_DAY_COUNT = 7;
+const SUGGESTED_DAY_COUNTS = [MIN_SUGGESTED_DAY_COUNT, 15, DEFAULT_DAY_COUNT, 60];
+
+/** In Ramadan, the default plan ends with the month, unless too few of its days remain. */
+function getDefaultKind(daysToRamadanEnd: number): KhatmahGoal['kind'] {
+  return daysToRamadanEnd >= MIN_SUGGESTED_DAY_COUNT && daysToRamadanEnd <= DEFAULT_DAY_COUNT
+    ? 'ramadan'
+    : 'days';
+}
 
 /** `preview` is null while the typed number of days is invalid. */
 function PlanPreview({ preview }: { preview: KhatmahProgress | null }): ReactNode {
@@ -55,14 +63,15 @@ export function PlanForm({ reminderSection }: { reminderSection: ReactNode }): R
   const context = useAtomValue(khatmahContextAtom);
   const { today, hijriCalendar } = context;
   const startKhatmah = useSetAtom(startKhatmahAtom);
-  const [kind, setKind] = useState<KhatmahGoal['kind']>('days');
+  const previewGoal = (value: KhatmahGoal): KhatmahProgress =>
+    calculateProgress(createPlan(value, today), context);
+  const ramadanGoal = createRamadanGoal(today, hijriCalendar);
+  const daysToRamadanEnd = previewGoal(ramadanGoal).remainingDayCount;
+  const [kind, setKind] = useState(getDefaultKind(daysToRamadanEnd));
   const [dayCountText, setDayCountText] = useState(formatDigits(DEFAULT_DAY_COUNT));
 
   const dayCount = parseIntegerInput(dayCountText);
-  const ramadanGoal = createRamadanGoal(today, hijriCalendar);
   const goal = kind === 'ramadan' ? ramadanGoal : khatmahGoalSchema.safeParse({ kind, dayCount }).data;
-  const previewGoal = (value: KhatmahGoal): KhatmahProgress =>
-    calculateProgress(createPlan(value, today), context);
 
   return (
     <>
@@ -80,7 +89,7 @@ export function PlanForm({ reminderSection }: { reminderSection: ReactNode }): R
           />
           <ChoiceRow
             title={t('khatmah.byRamadan')}
-            subtitle={t('khatmah.dayCount', { count: previewGoal(ramadanGoal).remainingDayCount })}
+            subtitle={t('khatmah.dayCount', { count: daysToRamadanEnd })}
             isSelected={kind === 'ramadan'}
             onSelect={() => setKind('ramadan')}
           />
