@@ -93,6 +93,12 @@ describe('the Prayer tab', () => {
     expect(screen.getAllByRole('checkbox')).toHaveLength(3);
   });
 
+  it('has no mark beside tomorrow’s Fajr', async () => {
+    await renderApp({ link: 'prayer', now: '2027-01-09T22:00:00+02:00' });
+
+    expect(screen.queryByRole('checkbox', { name: /Fajr/ })).toBeNull();
+  });
+
   it('offers the after-prayer adhkar after a log', async () => {
     await renderApp({ link: 'prayer' });
 
@@ -310,6 +316,12 @@ describe('fasts', () => {
     await relaunchApp(services, { now: '2027-01-11T10:00:00+02:00' });
 
     expect(screen.getByRole('timer', { name: /^Iftar in/ })).toBeOnTheScreen();
+  });
+
+  it('offers the days of Shawwal during Ramadan', async () => {
+    await renderApp({ link: 'journal/fasts', now: IN_RAMADAN });
+
+    expect(screen.getByRole('button', { name: /^Friday, 12 March/ })).toBeOnTheScreen();
   });
 
   it('offers no plan on Eid or the days of Tashriq', async () => {

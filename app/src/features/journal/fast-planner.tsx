@@ -9,7 +9,7 @@ import { addCivilDays, type CivilDate } from '../../domain/calendar/civil-date';
 import { PLANNED_FAST_KINDS, type PlannedFast } from '../../domain/journal/fast-rules';
 import { listDates } from '../../domain/journal/journal-dates';
 import { cancelPlannedFastAtom, planFastAtom, plannedFastsAtom } from '../../state/journal/planned-fasts';
-import { islamicDayAtom } from '../../state/ramadan/islamic-day';
+import { islamicDayAtom, ramadanMonthAtom } from '../../state/ramadan/islamic-day';
 import { useLocale } from '../../state/settings/locale';
 import { PeriodSwitcher } from '../../ui/controls/period-switcher';
 import { ListSection } from '../../ui/lists/list-section';
@@ -19,11 +19,18 @@ import { formatDateRange } from './format-journal';
 
 const KIND_ICONS = { fasted: MoonIcon, makeUp: ClockCounterClockwiseIcon };
 
-/** Seven days at a time, from the first whose Maghrib is still to come. */
+/** Returns the first day whose Maghrib is still to come. It skips a current Ramadan, whose days take no plan. */
+function useFirstDate(): CivilDate {
+  const { date } = useAtomValue(islamicDayAtom);
+  const ramadan = useAtomValue(ramadanMonthAtom);
+  return date >= ramadan.firstDate ? addCivilDays(ramadan.lastDate, 1) : date;
+}
+
+/** Shows seven days at a time. */
 export function FastPlanner(): ReactNode {
   const locale = useLocale();
   const { t } = locale;
-  const firstDate = useAtomValue(islamicDayAtom).date;
+  const firstDate = useFirstDate();
   const plans = useAtomValue(plannedFastsAtom);
   const planFast = useSetAtom(planFastAtom);
   const cancelPlan = useSetAtom(cancelPlannedFastAtom);

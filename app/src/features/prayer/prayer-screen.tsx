@@ -146,7 +146,7 @@ export function PrayerScreen({
             trailingLabel={name === 'sunrise' ? undefined : getAlertLabel(name)}
             accessory={
               renderLogButton &&
-              (name === 'sunrise' ? null : renderLogButton({ prayer: name, date: times.date }))
+              (name === 'sunrise' ? null : renderLogButton({ prayer: name, date: getRowTimes(name).date }))
             }
             onPress={() => setSheet({ name, isVisible: true })}
           />
