@@ -1,4 +1,4 @@
-import { createTestDevice } from '../../../test/create-test-device';
+import { createAccount, createTestDevice } from '../../../test/create-test-device';
 import { EMPTY_MOSQUE } from '../../domain/mosque/mosque';
 import { NO_OFFSETS } from '../../domain/prayer/prayer-settings';
 import { locateDeviceAtom } from '../location/location';
@@ -6,7 +6,8 @@ import { mosqueAtom, updateMosqueAtom } from '../mosque/mosque';
 import { linkMosqueAtom, unlinkedMosquesAtom } from '../mosque/unlinked-mosques';
 import { prayerSettingsAtom, updatePrayerSettingsAtom } from '../settings/settings';
 import { exportBackupFileAtom } from './export-file';
-import { loadBackupFileAtom } from './restore-sources';
+import { mergeBackupAtom } from './merge-backup';
+import { loadBackupFileAtom, loadCurrentBackupAtom } from './restore-sources';
 
 const OFFSETS = { ...NO_OFFSETS, isha: 7 };
 const MOSQUE = { ...EMPTY_MOSQUE, iqamahRules: { asr: { kind: 'delay', minutes: 15 } } };
@@ -114,4 +115,34 @@ it('treats a time zone and its former name as one', async () => {
   await locateAt(device, DELHI);
 
   expect(readPlace(device)).toEqual([OFFSETS, MOSQUE]);
+});
+
+describe('the account’s backup of a GPS place', () => {
+  async function backUpInLondon() {
+    const account = createAccount();
+    const device = await createTestDevice({ account, city: null, deviceTimeZone: 'Europe/London' });
+    await locateAt(device, LONDON);
+    device.store.set(updatePrayerSettingsAtom, { offsets: OFFSETS });
+    device.store.set(updateMosqueAtom, MOSQUE);
+    await device.backUpNow();
+    return { account, device };
+  }
+
+  it('does not apply to a distant position in its time zone on the device that knows the place', async () => {
+    const { device } = await backUpInLondon();
+    await locateAt(device, LEEDS);
+
+    await device.restoreFrom(loadCurrentBackupAtom);
+
+    expect(readPlace(device)).toEqual([NO_OFFSETS, EMPTY_MOSQUE]);
+  });
+
+  it('does not give its mosque to another time zone in a merge', async () => {
+    const { account } = await backUpInLondon();
+    const { store } = await createTestDevice({ account, city: 'Makkah' });
+
+    await store.set(mergeBackupAtom);
+
+    expect(store.get(unlinkedMosquesAtom)).toMatchObject([{ mosque: MOSQUE }]);
+  });
 });
