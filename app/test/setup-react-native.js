@@ -7,6 +7,14 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// jest.spyOn cannot replace an export that SWC compiled, so these two modules are writable copies.
+jest.mock('react-native/Libraries/ReactNative/AppRegistryImpl', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/AppRegistryImpl'),
+}));
+jest.mock('react-native/Libraries/Utilities/Appearance', () => ({
+  ...jest.requireActual('react-native/Libraries/Utilities/Appearance'),
+}));
+
 // The preset's Modal never calls onDismiss, which iOS does after hiding it.
 jest.mock('react-native/Libraries/Modal/Modal', () => {
   const { Component, createElement } = require('react');
@@ -20,6 +28,14 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
     }
   }
   return { __esModule: true, default: Modal };
+});
+
+// No query reads a drawing, and its shapes would be a third of the components on a screen.
+jest.mock('react-native-svg', () => {
+  const shapeNames = ['Circle', 'Ellipse', 'G', 'Line', 'Path', 'Polygon', 'Polyline', 'Rect', 'Svg'];
+  const paintNames = ['ClipPath', 'Defs', 'LinearGradient', 'Mask', 'Pattern', 'RadialGradient', 'Stop'];
+  const hostComponents = Object.fromEntries([...shapeNames, ...paintNames].map((name) => [name, name]));
+  return { __esModule: true, default: 'Svg', ...hostComponents };
 });
 
 require('@shopify/flash-list/jestSetup');

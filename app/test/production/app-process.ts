@@ -45,7 +45,8 @@ export async function launchApp(phone, { launchUrl = null } = {}) {
     await act(async () => void (await action()));
     await act(() => jest.advanceTimersByTimeAsync(SETTLING_MS));
   };
-  // React Navigation gives each container to its developer tools through this map.
+  // React Navigation gives each container to its developer tools through a map that this import creates.
+  void require('@react-navigation/native').NavigationContainer;
   const registerContainer = jest.spyOn(globalThis.REACT_NAVIGATION_DEVTOOLS, 'set');
 
   const [RootComponent] = phone.registerRootComponent.mock.lastCall;

@@ -146,6 +146,7 @@ export function mockPhone() {
   };
   for (const [moduleName, createModule] of Object.entries(moduleFactories))
     jest.doMock(moduleName, createModule);
+  jest.dontMock('react-native-svg');
   mockAssetReferences();
   return phone;
 }
