@@ -31,7 +31,7 @@ export default defineConfig<VariantOptions>({
   use: {
     baseURL: previewUrl ?? EXPORT_URL,
     actionTimeout: 20_000,
-    deviceScaleFactor: 2,
+    deviceScaleFactor: process.env.CAPTURE_SCREENSHOTS ? 2 : 1,
     hasTouch: true,
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: {

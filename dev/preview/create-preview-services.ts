@@ -34,11 +34,14 @@ function createLiveServices(): FakeServices {
 
 /** With a `scenario`, the clock is fixed and nothing is kept across reloads. */
 export function createPreviewServices(scenario: Scenario | null): FakeServices {
-  const services = scenario
-    ? applyScenario(createFakeServices(browserContentReader), scenario)
-    : createLiveServices();
-  window.addEventListener('online', () => services.network.setOnline(true));
-  window.addEventListener('offline', () => services.network.setOnline(false));
-  document.addEventListener('visibilitychange', () => services.appLifecycle.setForeground(!document.hidden));
-  return services;
+  return scenario ? applyScenario(createFakeServices(browserContentReader), scenario) : createLiveServices();
+}
+
+/** Passes the browser's connectivity and visibility to the fakes of the running app. */
+export function forwardBrowserEvents(getFakes: () => FakeServices): void {
+  window.addEventListener('online', () => getFakes().network.setOnline(true));
+  window.addEventListener('offline', () => getFakes().network.setOnline(false));
+  document.addEventListener('visibilitychange', () =>
+    getFakes().appLifecycle.setForeground(!document.hidden),
+  );
 }

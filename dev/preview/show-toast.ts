@@ -2,10 +2,12 @@ import { BASE_COLORS } from '../../app/src/ui/tokens/colors';
 import { FONT_FAMILIES } from '../../app/src/ui/tokens/typography';
 
 const TOAST_DURATION_MS = 3000;
+const TOAST_CLASS_NAME = 'toast';
 
 /** Shows what the phone would show in a native toast. */
 export function showToast(message: string): void {
   const toast = document.createElement('div');
+  toast.className = TOAST_CLASS_NAME;
   toast.role = 'status';
   toast.textContent = message;
   Object.assign(toast.style, {
@@ -24,4 +26,8 @@ export function showToast(message: string): void {
   });
   document.body.append(toast);
   setTimeout(() => toast.remove(), TOAST_DURATION_MS);
+}
+
+export function removeToasts(): void {
+  document.querySelectorAll(`.${TOAST_CLASS_NAME}`).forEach((toast) => toast.remove());
 }

@@ -10,7 +10,7 @@ import type { Scenario } from '../../dev/scenario';
 export interface VariantOptions {
   language: Language;
   textScalePercent: number;
-  /** Keeps the page, and so its compiled bundle, between tests that store nothing in the browser. */
+  /** Keeps the page, and so its evaluated modules, between tests that store nothing in the browser. */
   reusesPage: boolean;
   /** Part of the message of a console error that the test causes on purpose. */
   expectedError: string | null;
@@ -45,6 +45,22 @@ async function createPhonePage(browser: Browser): Promise<Page> {
   return page;
 }
 
+async function loadApp(page: Page, path: string, scenarioJson: string) {
+  const initScript = await page.addInitScript(`window.scenario = ${scenarioJson}`);
+  await page.goto(`/${path}`);
+  await initScript.dispose();
+}
+
+function relaunchApp(page: Page, path: string, scenarioJson: string) {
+  return page.evaluate(
+    ([url, json]) => {
+      history.replaceState(null, '', url);
+      window.relaunchApp(JSON.parse(json));
+    },
+    [`/${path}`, scenarioJson],
+  );
+}
+
 /** Every test fails on an uncaught error or a console error, which includes a missing translation. */
 export const test = baseTest.extend<VariantOptions & AppFixtures>({
   language: ['en', { option: true }],
@@ -63,6 +79,7 @@ export const test = baseTest.extend<VariantOptions & AppFixtures>({
     });
     await provide(page);
     page.removeAllListeners();
+    await page.unrouteAll();
     if (reusesPage) reusedPage = page;
     else await page.close();
     expect(errors.filter((error) => expectedError === null || !error.includes(expectedError))).toEqual([]);
@@ -80,11 +97,9 @@ export const test = baseTest.extend<VariantOptions & AppFixtures>({
     provide(async (path, scenario = {}) => {
       const displaySettings = { language, textScalePercent, ...scenario.displaySettings };
       const fakes = { deviceLocale: { languageCodes: [language] }, ...scenario.fakes };
-      const initScript = await page.addInitScript(
-        `window.scenario = ${JSON.stringify({ ...scenario, displaySettings, fakes })}`,
-      );
-      await page.goto(`/${path}`);
-      await initScript.dispose();
+      const scenarioJson = JSON.stringify({ ...scenario, displaySettings, fakes });
+      if (page === reusedPage) await relaunchApp(page, path, scenarioJson);
+      else await loadApp(page, path, scenarioJson);
       await page.getByRole('button').first().waitFor();
     }),
 
