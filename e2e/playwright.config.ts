@@ -23,8 +23,6 @@ export default defineConfig<VariantOptions>({
   outputDir: '../test-results',
   fullyParallel: true,
   workers: 2,
-  // A test that passes on its retry is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'dot',
