@@ -47,11 +47,10 @@ defineScene('recovery-undo-bar', async ({ openApp, page, t }) => {
   ]);
   await openApp('cards/today', { storedValues: Object.fromEntries(likes) });
   await page.getByText(t('cards.tabs.liked'), { exact: true }).click();
-  for (let count = 0; count < 2; count++)
-    await page
-      .getByRole('button', { name: t('cards.unlike') })
-      .first()
-      .click();
+  await page
+    .getByRole('button', { name: t('cards.unlike') })
+    .first()
+    .click();
 });
 
 defineScene('recovery-home-paused', async ({ openApp, page, t }) => {

@@ -104,6 +104,16 @@ it('hides the bars after a tap on the margin', async () => {
   expect(screen.getAllByRole('button')).toEqual([screen.getByRole('button', { name: 'Show the controls' })]);
 });
 
+it('keeps the bars hidden when the second tap on "Full screen" hits the margin', async () => {
+  await renderMushaf('quran/1');
+  const nativeEvent = { pageX: 300, pageY: 80 };
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Full screen' }), { timeStamp: 0, nativeEvent });
+  await fireEvent.press(screen.getByTestId('mushaf-margin'), { timeStamp: 100, nativeEvent });
+
+  expect(screen.getByRole('button', { name: 'Show the controls' })).toBeOnTheScreen();
+});
+
 /** Each argument holds the x coordinates of the fingers at one moment. */
 async function pinchReader(start: number[], ...moves: number[][]) {
   const reader = screen.getByTestId('reader-pinch');

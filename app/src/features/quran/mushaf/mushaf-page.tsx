@@ -8,6 +8,7 @@ import type { VerseMarks } from '../../../domain/quran/reader-view';
 import { isSameVerse } from '../../../domain/quran/verse-reference';
 import { useLocale } from '../../../state/settings/locale';
 import { Touchable } from '../../../ui/controls/touchable';
+import { useDoubleTapFilter } from '../../../ui/controls/use-double-tap-filter';
 import { StarBadge } from '../../../ui/ornaments/star-badge';
 import { useReducedMotion } from '../../../ui/reduced-motion';
 import { FRAME_INSETS, IlluminatedFrame } from './illuminated-frame';
@@ -64,6 +65,7 @@ export const MushafPage = memo(function MushafPage({
   const { t, formatDigits } = useLocale();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const handleMarginPress = useDoubleTapFilter(onMarginPress);
   const typesetPage = useTypesetPage(page);
   const isFramed = isOpeningPage(page);
   const insets = isFramed ? FRAME_INSETS : NO_INSETS;
@@ -93,7 +95,7 @@ export const MushafPage = memo(function MushafPage({
             testID="mushaf-margin"
             accessible={false}
             tabIndex={-1}
-            onPress={onMarginPress}
+            onPress={handleMarginPress}
             style={[styles.page, { width: width * zoom }]}
           >
             <PageHead page={page} />
