@@ -10,14 +10,13 @@ async function doubleTap(control: Locator) {
   await control.evaluate(async (element, intervalMs) => {
     const { x, y, width, height } = element.getBoundingClientRect();
     const [clientX, clientY] = [x + width / 2, y + height / 2];
-    const pressCenter = () =>
-      document
-        .elementFromPoint(clientX, clientY)
-        ?.dispatchEvent(new MouseEvent('click', { bubbles: true, clientX, clientY }));
+    // An event has the time of its creation, so a slow render after the first does not delay the second.
+    const clicks = [0, 1].map(() => new MouseEvent('click', { bubbles: true, clientX, clientY }));
     const interval = new Promise((resolve) => setTimeout(resolve, intervalMs));
-    pressCenter();
-    await interval;
-    pressCenter();
+    for (const click of clicks) {
+      document.elementFromPoint(clientX, clientY)?.dispatchEvent(click);
+      await interval;
+    }
   }, PRESS_INTERVAL_MS);
 }
 
