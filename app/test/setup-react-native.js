@@ -38,6 +38,9 @@ jest.mock('react-native-svg', () => {
   return { __esModule: true, default: 'Svg', ...hostComponents };
 });
 
+// The preset's version is a jest.fn, which would record each of React's many calls.
+performance.now = Date.now;
+
 require('@shopify/flash-list/jestSetup');
 
 // These set their state from a timer after they mount, which no test can wrap in act().
