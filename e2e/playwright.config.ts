@@ -13,16 +13,13 @@ const previewUrl = process.env.PREVIEW_URL;
 const PHONE = { viewport: { width: 390, height: 844 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, textScalePercent: 200 };
 
-const createSceneProject = (name: string, options: object) => ({
-  name,
-  testDir: 'scenes',
-  use: { ...options, reusesPage: true },
-});
+const createSceneProject = (name: string, options: object) => ({ name, testDir: 'scenes', use: options });
 
 export default defineConfig<VariantOptions>({
   outputDir: '../test-results',
   fullyParallel: true,
-  workers: 2,
+  // A test often waits for a frame or a timer, so two workers would leave two cores idle at times.
+  workers: 3,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'dot',
@@ -30,6 +27,7 @@ export default defineConfig<VariantOptions>({
     baseURL: previewUrl ?? EXPORT_URL,
     actionTimeout: 20_000,
     deviceScaleFactor: process.env.CAPTURE_SCREENSHOTS ? 2 : 1,
+    screenshot: 'only-on-failure',
     hasTouch: true,
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: {
@@ -49,7 +47,7 @@ export default defineConfig<VariantOptions>({
   webServer: previewUrl
     ? undefined
     : {
-        command: `npm run export -w dev -- --no-minify && tsx e2e/support/start-preview.ts ${EXPORT_PORT}`,
+        command: `npm run export -w dev -- --no-minify --max-workers 2 && tsx e2e/support/start-preview.ts ${EXPORT_PORT}`,
         cwd: '..',
         url: EXPORT_URL,
         timeout: 600_000,

@@ -5,6 +5,8 @@ import { runQuery } from '../../dev/server/databases';
 import { expect, test } from '../support/fixtures';
 import { startBackend, type Backend } from '../support/start-backend';
 
+test.use({ reusesPage: false });
+
 let backend: Backend;
 test.describe.configure({ mode: 'default' });
 test.beforeAll(async () => {

@@ -6,6 +6,8 @@ import path from 'node:path';
 import { expect, test } from '../support/fixtures';
 import { startBackend, type Backend } from '../support/start-backend';
 
+test.use({ reusesPage: false });
+
 const IMPORT_SCRIPT_PATH = path.join(__dirname, '../../scripts/import-media/main.ts');
 
 let mediaDirectory: string;

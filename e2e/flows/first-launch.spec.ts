@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 
-test.use({ timezoneId: 'Africa/Cairo' });
+test.use({ timezoneId: 'Africa/Cairo', reusesPage: false });
 
 // Without `openApp` there is no scenario, so the preview follows the browser's clock and keeps its storage.
 test('the choices of a new user survive a reload', async ({ page, pressControl }) => {

@@ -55,14 +55,19 @@ test('opens at a verse that follows a much taller one', async ({ page, openApp }
   await expect(page.getByLabel(/^Verse 283,/)).toBeInViewport({ ratio: 0.95 });
 });
 
-test('enlarges the verses with a pinch', async ({ page, openApp, pressControl }) => {
-  await openApp('quran/2/255');
-  await page.getByLabel(/^Verse 255,/).waitFor();
+test.describe(() => {
+  // A pinch also zooms the browser's page, which would outlast the test.
+  test.use({ reusesPage: false });
 
-  await pinchOut(page);
-  await pressControl('Reading settings');
+  test('enlarges the verses with a pinch', async ({ page, openApp, pressControl }) => {
+    await openApp('quran/2/255');
+    await page.getByLabel(/^Verse 255,/).waitFor();
 
-  await expect(page.getByText('150%')).toBeVisible();
+    await pinchOut(page);
+    await pressControl('Reading settings');
+
+    await expect(page.getByText('150%')).toBeVisible();
+  });
 });
 
 test('shows the same page beside its facing page on a tablet in landscape', async ({ page, openApp }) => {

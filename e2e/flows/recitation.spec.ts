@@ -7,6 +7,8 @@ import { writeSampleMedia } from '../../dev/media/write-sample-media';
 import { expect, test } from '../support/fixtures';
 import { startBackend, type Backend } from '../support/start-backend';
 
+test.use({ reusesPage: false });
+
 let mediaDirectory: string;
 let backend: Backend;
 

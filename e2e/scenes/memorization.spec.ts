@@ -9,9 +9,12 @@ const LATER_SPANS = [getSurahSpan(1), getSurahSpan(18), getSurahSpan(36), getJuz
   [],
 );
 
+let fakesPromise: ReturnType<typeof createMadinahFakes> | undefined;
+
 async function openMemorization({ openApp }: SceneContext, mode = 'mushaf', link = 'memorization') {
+  fakesPromise ??= createMadinahFakes([562]);
   await openApp(link, {
-    fakes: await createMadinahFakes([562]),
+    fakes: await fakesPromise,
     storedValues: {
       memorizedSpans: addSpan(LATER_SPANS, getSurahSpan(67), '2027-01-09'),
       weakVerses: [3, 8].map((ayah) => ({ surah: 67, ayah })),

@@ -6,11 +6,12 @@ import type { Language } from '@remembrance/content/types/language';
 import { createLocale, type Locale } from '../../app/src/i18n/locale';
 import type { Translator } from '../../app/src/i18n/translator';
 import type { Scenario } from '../../dev/scenario';
+import { recordClicks, waitForDoubleTapInterval } from './double-tap-interval';
 
 export interface VariantOptions {
   language: Language;
   textScalePercent: number;
-  /** Keeps the page, and so its evaluated modules, between tests that store nothing in the browser. */
+  /** Keeps the page, and so its evaluated modules, between tests. Turn it off to change the browser's state. */
   reusesPage: boolean;
   /** Part of the message of a console error that the test causes on purpose. */
   expectedError: string | null;
@@ -37,6 +38,7 @@ async function createPhonePage(browser: Browser): Promise<Page> {
   const page = await browser.newPage();
   // Against `npm run dev`, a file change would otherwise reload the page during a test.
   if (process.env.PREVIEW_URL) await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+  await recordClicks(page);
   const session = await page.context().newCDPSession(page);
   const hasNotch = (page.viewportSize()?.height ?? 0) > 700;
   await session.send('Emulation.setSafeAreaInsetsOverride', {
@@ -65,11 +67,12 @@ function relaunchApp(page: Page, path: string, scenarioJson: string) {
 export const test = baseTest.extend<VariantOptions & AppFixtures>({
   language: ['en', { option: true }],
   textScalePercent: [100, { option: true }],
-  reusesPage: [false, { option: true }],
+  reusesPage: [true, { option: true }],
   expectedError: [null, { option: true }],
 
-  page: async ({ browser, reusesPage, expectedError }, provide) => {
-    const page = reusedPage ?? (await createPhonePage(browser));
+  page: async ({ browser, viewport, reusesPage, expectedError }, provide) => {
+    const page = (reusesPage && reusedPage) || (await createPhonePage(browser));
+    if (viewport !== null) await page.setViewportSize(viewport);
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(String(error.stack)));
     page.on('console', (message) => {
@@ -101,10 +104,12 @@ export const test = baseTest.extend<VariantOptions & AppFixtures>({
       if (page === reusedPage) await relaunchApp(page, path, scenarioJson);
       else await loadApp(page, path, scenarioJson);
       await page.getByRole('button').first().waitFor();
+      await waitForDoubleTapInterval(page);
     }),
 
   pressControl: ({ page }, provide) =>
     provide(async (name, role = 'button') => {
+      await waitForDoubleTapInterval(page);
       await page.locator('#root, [aria-modal="true"]').last().getByRole(role, { name }).first().click();
     }),
 });
