@@ -9,7 +9,7 @@ import {
   listSearchedTranslations,
 } from '../../src/search/index-files';
 import { listSearchedLanguages } from '../../src/search/language-rules';
-import { createWordIndex, type SearchField } from '../../src/search/word-index';
+import { createWordIndexFile, type SearchField } from '../../src/search/word-index';
 import { loadLanguagePack } from '../../src/text/language-packs';
 import { LANGUAGES, type Language } from '../../src/types/language';
 import { writeAsset } from '../assets';
@@ -47,6 +47,6 @@ export async function buildSearchIndexes(): Promise<void> {
       arabicField,
       ...listSearchedLanguages(language).flatMap((code) => adhkarFields.get(code)?.[documentIndex] ?? []),
     ]);
-    writeIndex(getAdhkarWordFileId(language), createWordIndex(documents, language));
+    writeIndex(getAdhkarWordFileId(language), createWordIndexFile(documents, language));
   }
 }

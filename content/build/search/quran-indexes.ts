@@ -1,9 +1,9 @@
 import type { PassageTranslation } from '../../src/adhkar/segments';
 import { listTerms, SYNONYM_EDITION_ID } from '../../src/search/english-synonyms';
-import type { RecitedTextIndex } from '../../src/search/index-files';
+import type { RecitedTextFile } from '../../src/search/index-files';
 import { splitWords } from '../../src/search/language-rules';
 import { createPhraseIndex } from '../../src/search/phrase-index';
-import { createWordIndex, type SearchField, type WordIndex } from '../../src/search/word-index';
+import { createWordIndexFile, type SearchField, type WordIndexFile } from '../../src/search/word-index';
 import type { EditionText } from '../../src/types/edition';
 import type { Language } from '../../src/types/language';
 
@@ -38,7 +38,7 @@ function createVerseDocument(text: string, variants: string[] = []): SearchField
 }
 
 /** An Uthmani spelling is indexed unless it is also a modern word: ملك must not find مالك. */
-export function createArabicIndex(modernTexts: string[], uthmaniTexts: string[]): RecitedTextIndex {
+export function createArabicIndex(modernTexts: string[], uthmaniTexts: string[]): RecitedTextFile {
   const modernWords = new Set(modernTexts.flatMap(splitWords));
   const documents = modernTexts.map((text, verseIndex) =>
     createVerseDocument(text, [
@@ -46,17 +46,17 @@ export function createArabicIndex(modernTexts: string[], uthmaniTexts: string[])
       ...splitWords(uthmaniTexts[verseIndex] ?? '').filter((word) => !modernWords.has(word)),
     ]),
   );
-  return { words: createWordIndex(documents, 'ar'), phrases: createPhraseIndex(modernTexts) };
+  return { words: createWordIndexFile(documents, 'ar'), phrases: createPhraseIndex(modernTexts) };
 }
 
-export function createTransliterationIndex(texts: EditionText): RecitedTextIndex {
+export function createTransliterationIndex(texts: EditionText): RecitedTextFile {
   const documents = texts.map((text) => createVerseDocument(text));
-  return { words: createWordIndex(documents, 'en'), phrases: createPhraseIndex(texts) };
+  return { words: createWordIndexFile(documents, 'en'), phrases: createPhraseIndex(texts) };
 }
 
-export function createTranslationIndex(translation: PassageTranslation, language: Language): WordIndex {
+export function createTranslationIndex(translation: PassageTranslation, language: Language): WordIndexFile {
   const documents = translation.text.map((text) =>
     createVerseDocument(text, translation.id === SYNONYM_EDITION_ID ? listTerms(splitWords(text)) : []),
   );
-  return createWordIndex(documents, language);
+  return createWordIndexFile(documents, language);
 }

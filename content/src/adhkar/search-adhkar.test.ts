@@ -15,7 +15,8 @@ const searchWordingIds = (query) => searchIds(query).map((id) => getDhikr(id).wo
 beforeAll(async () => {
   const index = await loadAdhkarIndex('en', nodeContentReader);
   const parseQuery = createQueryParser('en', [index.words]);
-  searchIds = (query) => searchAdhkar(index, parseQuery(query));
+  const ids = index.entries.map(({ id }) => id);
+  searchIds = (query) => searchAdhkar(index, parseQuery(query), ids);
 });
 
 it.each([

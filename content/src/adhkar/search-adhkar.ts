@@ -1,9 +1,9 @@
 import { readJsonFile, type ContentReader } from '../files/content-reader';
 import { ADHKAR_PHRASE_FILE_ID, getAdhkarWordFileId, type AdhkarPhraseFile } from '../search/index-files';
-import { getBestScore, listDocuments, rankDocuments } from '../search/match-words';
+import { countDocuments, getBestScore, listDocuments, rankDocuments } from '../search/match-words';
 import { findConsonants, findPhrase, findPhraseParts } from '../search/phrase-index';
 import type { SearchQuery } from '../search/search-query';
-import type { WordIndex } from '../search/word-index';
+import { toWordIndex, type WordIndex, type WordIndexFile } from '../search/word-index';
 import type { Language } from '../types/language';
 
 /** `topic` is a title or keyword; `context` is the category or surah; `text` is the Arabic or its meaning. */
@@ -19,52 +19,59 @@ export interface AdhkarIndex extends AdhkarPhraseFile {
 }
 
 export async function loadAdhkarIndex(language: Language, reader: ContentReader): Promise<AdhkarIndex> {
-  const [phraseFile, words] = await Promise.all([
+  const [phraseFile, wordFile] = await Promise.all([
     readJsonFile<AdhkarPhraseFile>(reader, ADHKAR_PHRASE_FILE_ID),
-    readJsonFile<WordIndex>(reader, getAdhkarWordFileId(language)),
+    readJsonFile<WordIndexFile>(reader, getAdhkarWordFileId(language)),
   ]);
-  return { ...phraseFile, words };
+  return { ...phraseFile, words: toWordIndex(wordFile) };
 }
 
 /** Returns the entries whose topic is a part of `query`: "exam" for "exam tomorrow". */
 function findPartialTopics(words: WordIndex, query: SearchQuery): number[] {
   if (query.words.length < 2) return [];
-  const ranking = rankDocuments(words, query, Math.ceil(query.words.length / 2));
-  return listDocuments(ranking, Math.max(MIN_TOPIC_SCORE, MIN_PARTIAL_SCORE_RATIO * getBestScore(ranking)));
+  const ranking = rankDocuments(words, query, {
+    maxMissingWordCount: Math.ceil(query.words.length / 2),
+    minWordScore: MIN_TOPIC_SCORE,
+  });
+  const minScore = Math.max(MIN_TOPIC_SCORE, MIN_PARTIAL_SCORE_RATIO * getBestScore(ranking));
+  return listDocuments(ranking).slice(0, countDocuments(ranking, minScore));
 }
 
 /** Returns document indexes, best first, with repetitions. */
 function rankEntries({ words, phrases }: AdhkarIndex, query: SearchQuery): number[] {
   const ranking = rankDocuments(words, query);
-  const topicMatches = listDocuments(ranking, MIN_TOPIC_SCORE);
-  const textMatches = listDocuments(ranking).slice(topicMatches.length);
-  const closeMatches = topicMatches.concat(findPhrase(phrases, query));
-  if (closeMatches.length > 0 || query.isStrict) return closeMatches.concat(textMatches);
-  if (textMatches.length > 0) return findPartialTopics(words, query).concat(textMatches);
+  const wordMatches = listDocuments(ranking);
+  const phraseMatches = findPhrase(phrases, query);
+  if (phraseMatches.length > 0) {
+    const topicCount = countDocuments(ranking, MIN_TOPIC_SCORE);
+    return wordMatches.slice(0, topicCount).concat(phraseMatches, wordMatches.slice(topicCount));
+  }
+  if (query.isStrict || getBestScore(ranking) >= MIN_TOPIC_SCORE) return wordMatches;
+  if (wordMatches.length > 0) return findPartialTopics(words, query).concat(wordMatches);
   return findConsonants(phrases, query.consonantKey).concat(
     findPartialTopics(words, query),
     findPhraseParts(phrases, query.consonantKey),
   );
 }
 
-interface SearchOptions {
-  isListed?: (id: string) => boolean;
-  /** Entries that come before the matches. */
-  leadingIds?: string[];
-}
-
-/** Returns the IDs of the catalog entries that match `query`, best first: of each wording, the best that `isListed`. */
-export function searchAdhkar(
+/**
+ * Returns the `items` whose catalog entry matches `query`, best first, and only the best of each wording.
+ * `items` is parallel to `index.entries`, and has undefined for an entry to leave out. The entries of `leadingIds`
+ * come before the matches.
+ */
+export function searchAdhkar<Item>(
   index: AdhkarIndex,
   query: SearchQuery,
-  { isListed, leadingIds = [] }: SearchOptions = {},
-): string[] {
-  const leadingIndexes = leadingIds.map((leadingId) => index.entries.findIndex(({ id }) => id === leadingId));
-  const idsByWordingId = new Map<string, string>();
+  items: readonly (Item | undefined)[],
+  leadingIds: string[] = [],
+): Item[] {
+  const { entries } = index;
+  const leadingIndexes = leadingIds.map((leadingId) => entries.findIndex(({ id }) => id === leadingId));
+  const itemsByWordingId = new Map<string | undefined, Item>();
   leadingIndexes.concat(rankEntries(index, query)).forEach((documentIndex) => {
-    const entry = index.entries[documentIndex];
-    if (entry && !idsByWordingId.has(entry.wordingId) && (isListed?.(entry.id) ?? true))
-      idsByWordingId.set(entry.wordingId, entry.id);
+    const item = items[documentIndex];
+    const wordingId = entries[documentIndex]?.wordingId;
+    if (item !== undefined && !itemsByWordingId.has(wordingId)) itemsByWordingId.set(wordingId, item);
   });
-  return [...idsByWordingId.values()];
+  return [...itemsByWordingId.values()];
 }

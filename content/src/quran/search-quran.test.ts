@@ -134,6 +134,11 @@ describe('references', () => {
 it.each(['', '(', '.*', '\\', 'a'.repeat(10_000), 'الله '.repeat(2000)])(
   'returns an empty result for invalid query %#',
   (query) => {
-    expect(search(query)).toMatchObject({ surahs: [], passage: [], verses: [], rangeViolation: null });
+    expect(search(query)).toMatchObject({
+      surahs: [],
+      passage: [],
+      verses: { verseIndexes: [] },
+      rangeViolation: null,
+    });
   },
 );

@@ -4,7 +4,7 @@ import type { SearchQuery } from '../search/search-query';
 import { loadLanguagePack } from '../text/language-packs';
 import type { Language } from '../types/language';
 import type { Pagination } from '../types/mushaf';
-import type { Surah, VerseMatch, VerseReference } from '../types/quran';
+import type { Surah, VerseReference } from '../types/quran';
 import { listNameKeys } from './search/name-index';
 import {
   createPassageIndex,
@@ -12,6 +12,7 @@ import {
   listEndingVerses,
   type PassageIndex,
 } from './search/named-passages';
+import { excludeVerses, NO_VERSES, type RankedVerses } from './search/ranked-verses';
 import { classifyWords, type ReferenceWords } from './search/reference-words';
 import { resolveReference, type RangeViolation } from './search/resolve-reference';
 import {
@@ -20,12 +21,7 @@ import {
   findSurahsByName,
   type SurahIndex,
 } from './search/search-surahs';
-import {
-  findVerseMatches,
-  isTranslatedText,
-  loadVerseSearchIndex,
-  type VerseSearchIndex,
-} from './search-verses';
+import { isTranslatedText, loadVerseSearchIndex, rankVerses, type VerseSearchIndex } from './search-verses';
 import { loadQuranMetadata } from './surahs';
 
 export interface QuranSearchIndex extends VerseSearchIndex {
@@ -38,7 +34,7 @@ export interface QuranSearchResult {
   /** The verses that the query names, by their numbers or by a popular name. */
   passage: VerseReference[];
   /** The other verses that have the words of the query. */
-  verses: VerseMatch[];
+  verses: RankedVerses;
   /** The query is a reference, or the name of a surah or passage. */
   isDirectMatch: boolean;
   rangeViolation: RangeViolation | null;
@@ -46,7 +42,7 @@ export interface QuranSearchResult {
 
 const MIN_ORDINARY_WORD_LENGTH = 4;
 
-const EMPTY_RESULT = { surahs: [], passage: [], verses: [], rangeViolation: null };
+const EMPTY_RESULT = { surahs: [], passage: [], verses: NO_VERSES, rangeViolation: null };
 
 export async function loadQuranSearchIndex(
   language: Language,
@@ -59,27 +55,17 @@ export async function loadQuranSearchIndex(
   return { ...verseIndex, surahs: createSurahIndex(language), passages: createPassageIndex() };
 }
 
-function findVersesOutside(
-  passage: VerseReference[],
-  index: QuranSearchIndex,
-  query: SearchQuery,
-): VerseMatch[] {
-  return findVerseMatches(index, { ...query, isStrict: true }).filter(
-    (match) => !passage.some(({ surah, ayah }) => surah === match.surah && ayah === match.ayah),
-  );
-}
-
 function searchText(index: QuranSearchIndex, query: SearchQuery, words: ReferenceWords): QuranSearchResult {
-  const { name, hasLabel } = words;
+  const { name, labels } = words;
   const mayBeName =
-    hasLabel('surah') || !(isTranslatedText(index, query) || hasWord(index.arabic.words, name));
+    labels.has('surah') || !(isTranslatedText(index, query) || hasWord(index.arabic.words, name));
   const nameKeys = listNameKeys(name);
   const { surahs, isWholeName } = findSurahsByName(index.surahs, nameKeys, mayBeName);
-  const passageNames = hasLabel('verse') ? index.passages.verseNames : index.passages.properNames;
+  const passageNames = labels.has('verse') ? index.passages.verseNames : index.passages.properNames;
   const passage =
-    hasLabel('last') && isWholeName
+    labels.has('last') && isWholeName
       ? surahs.slice(0, 1).flatMap(listEndingVerses)
-      : findNamedVerses(passageNames, nameKeys, mayBeName && hasLabel('verse'));
+      : findNamedVerses(passageNames, nameKeys, mayBeName && labels.has('verse'));
   // An ordinary word or the name of a passage is not the start of a surah's name.
   const keepsNames =
     isWholeName || name.length < MIN_ORDINARY_WORD_LENGTH || (mayBeName && passage.length === 0);
@@ -90,8 +76,11 @@ function searchText(index: QuranSearchIndex, query: SearchQuery, words: Referenc
   return {
     surahs: [...new Set(surahMatches)],
     passage,
-    verses: passage.length > 0 ? findVersesOutside(passage, index, query) : findVerseMatches(index, query),
-    isDirectMatch: isWholeName || hasLabel('surah') || passage.length > 0,
+    verses:
+      passage.length > 0
+        ? excludeVerses(rankVerses(index, { ...query, isStrict: true }), passage)
+        : rankVerses(index, query),
+    isDirectMatch: isWholeName || labels.has('surah') || passage.length > 0,
     rangeViolation: null,
   };
 }

@@ -6,18 +6,23 @@ import {
   ARABIC_INDEX_FILE_ID,
   getEditionIndexFileId,
   listSearchedTranslations,
-  type RecitedTextIndex,
+  type RecitedTextFile,
 } from '../search/index-files';
 import { findWordRanges } from '../search/match-ranges';
-import { findDocuments, listMatchedWords } from '../search/match-words';
+import { findDocuments, hasWord, listMatchedWords } from '../search/match-words';
 import { createQueryParser, type QueryParser, type SearchQuery } from '../search/search-query';
-import type { WordIndex } from '../search/word-index';
-import { getWordMatches } from '../search/word-matches';
+import { toWordIndex, type WordIndex, type WordIndexFile } from '../search/word-index';
 import type { EditionText } from '../types/edition';
 import type { Language } from '../types/language';
 import type { VerseMatch, VerseReference } from '../types/quran';
-import { VERSE_COUNT } from './quran-format';
 import { listReferences } from './search/list-references';
+import {
+  listMatches,
+  mergeSources,
+  NO_VERSES,
+  type RankedVerses,
+  type SourceMatches,
+} from './search/ranked-verses';
 import { findExactMatches, findLooseMatches, listRecitedRanges } from './search/recited-search';
 import { listSurahs } from './surahs';
 
@@ -26,7 +31,8 @@ const LATIN_LETTER = /[a-z]/;
 /** People quote other translations, so one word in this many may be missing from a loose match. */
 const WORDS_PER_MISSING_WORD = 3;
 
-interface RecitedSource extends RecitedTextIndex {
+interface RecitedSource extends RecitedTextFile {
+  words: WordIndex;
   editionId: VerseMatch['editionId'];
 }
 
@@ -47,22 +53,20 @@ export interface VerseSearchIndex {
   references: VerseReference[];
 }
 
-type SourceMatches = Pick<VerseMatch, 'editionId' | 'listRanges'> & { verseIndexes: number[] };
-
 export async function loadVerseSearchIndex(
   language: Language,
   reader: ContentReader,
 ): Promise<VerseSearchIndex> {
-  const readRecitedSource = async (editionId: string | null, fileId: string): Promise<RecitedSource> => ({
-    editionId,
-    ...(await readJsonFile<RecitedTextIndex>(reader, fileId)),
-  });
+  const readRecitedSource = async (editionId: string | null, fileId: string): Promise<RecitedSource> => {
+    const { words, phrases } = await readJsonFile<RecitedTextFile>(reader, fileId);
+    return { editionId, words: toWordIndex(words), phrases };
+  };
   const [arabic, transliteration, ...translations] = await Promise.all([
     readRecitedSource(null, ARABIC_INDEX_FILE_ID),
     readRecitedSource(TRANSLITERATION_EDITION.id, getEditionIndexFileId(TRANSLITERATION_EDITION.id)),
     ...listSearchedTranslations(language).map(async ({ id }) => ({
       editionId: id,
-      words: await readJsonFile<WordIndex>(reader, getEditionIndexFileId(id)),
+      words: toWordIndex(await readJsonFile<WordIndexFile>(reader, getEditionIndexFileId(id))),
       lowercaseTexts: (await readBundledText(id, reader)).map((text) => text.toLowerCase()),
     })),
   ]);
@@ -80,7 +84,7 @@ export async function loadVerseSearchIndex(
 /** Whether `query` has only ordinary words of a translation, which are not to be read as transliterated Arabic. */
 export function isTranslatedText({ translations }: VerseSearchIndex, query: SearchQuery): boolean {
   return translations.some(({ words }) =>
-    query.words.every((word) => getWordMatches(words, word).isExact && listSynonyms(word.text).length === 0),
+    query.words.every(({ text }) => hasWord(words, text) && listSynonyms(text).length === 0),
   );
 }
 
@@ -92,7 +96,7 @@ function searchTranslations(
 ): SourceMatches[] {
   const matches: SourceMatches[] = [];
   for (const { editionId, words, lowercaseTexts } of translations) {
-    const verseIndexes = findDocuments(words, query, maxMissingWordCount);
+    const verseIndexes = findDocuments(words, query, { maxMissingWordCount });
     if (verseIndexes.length === 0) continue;
     const phrase = query.input.toLowerCase();
     const phraseIndexes =
@@ -151,21 +155,14 @@ function searchSources(index: VerseSearchIndex, query: SearchQuery): SourceMatch
   return matches;
 }
 
-/** Returns each verse whose Arabic text, translation or transliteration matches `query`, best first. */
+/** Ranks the verses whose Arabic text, translation or transliteration matches `query`. */
+export function rankVerses(index: VerseSearchIndex, query: SearchQuery): RankedVerses {
+  const sources = searchSources(index, query);
+  return sources.length === 0 ? NO_VERSES : mergeSources(sources, index.references);
+}
+
 export function findVerseMatches(index: VerseSearchIndex, query: SearchQuery): VerseMatch[] {
-  const sourceMatches = searchSources(index, query);
-  if (sourceMatches.length === 0) return [];
-  const matches: VerseMatch[] = [];
-  const isListed = new Uint8Array(VERSE_COUNT);
-  for (const { editionId, verseIndexes, listRanges } of sourceMatches) {
-    verseIndexes.forEach((verseIndex) => {
-      const reference = index.references[verseIndex];
-      if (reference === undefined || isListed[verseIndex]) return;
-      isListed[verseIndex] = 1;
-      matches.push({ surah: reference.surah, ayah: reference.ayah, editionId, listRanges });
-    });
-  }
-  return matches;
+  return listMatches(rankVerses(index, query));
 }
 
 const loadEnglishIndex = createCachedLoader((reader) => loadVerseSearchIndex('en', reader));

@@ -3,11 +3,11 @@ import type { Edition } from '../types/edition';
 import type { Language } from '../types/language';
 import { listSearchedLanguages } from './language-rules';
 import type { PhraseIndex } from './phrase-index';
-import type { WordIndex } from './word-index';
+import type { WordIndexFile } from './word-index';
 
 /** The Arabic text of the Quran, or its transliteration. A document is a verse. */
-export interface RecitedTextIndex {
-  words: WordIndex;
+export interface RecitedTextFile {
+  words: WordIndexFile;
   phrases: PhraseIndex;
 }
 
@@ -20,12 +20,12 @@ export interface AdhkarPhraseFile {
 export const ARABIC_INDEX_FILE_ID = 'search/quran.json';
 export const ADHKAR_PHRASE_FILE_ID = 'search/adhkar.json';
 
-/** The file has a `WordIndex` for a translation, and a `RecitedTextIndex` for the transliteration. */
+/** The file has a `WordIndexFile` for a translation, and a `RecitedTextFile` for the transliteration. */
 export function getEditionIndexFileId(editionId: string): string {
   return `search/quran-${editionId}.json`;
 }
 
-/** The file has a `WordIndex`. */
+/** The file has a `WordIndexFile`. */
 export function getAdhkarWordFileId(language: Language): string {
   return `search/adhkar-${language}.json`;
 }

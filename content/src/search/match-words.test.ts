@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { findDocuments, getBestScore, listDocuments, rankDocuments } from './match-words';
+import { countDocuments, findDocuments, findItems, getBestScore, rankDocuments } from './match-words';
 import { createQueryParser } from './search-query';
 import { createWordIndex } from './word-index';
 
@@ -23,8 +23,24 @@ it('scores an exact match with the weight of its field', () => {
   expect(getBestScore(rankDocuments(index, parseFirstQuery('rain wind')))).toBe(20);
 });
 
-it('lists a document whose score equals minScore, and none below it', () => {
-  expect(listDocuments(rankDocuments(index, parseFirstQuery('rain')), 35)).toEqual([1, 3]);
+it('counts a document whose score equals minScore, and none below it', () => {
+  expect(countDocuments(rankDocuments(index, parseFirstQuery('rain')), 35)).toBe(2);
+});
+
+it('lists an item once, at the rank of its best word', () => {
+  const documents = ['rain', 'rainbow', 'rainbow rain'].map((text) => [{ text, weight: 100 }]);
+
+  expect(findItems(createWordIndex(documents, 'en'), parseFirstQuery('rain'), ['a', 'b', 'c'])).toEqual([
+    'a',
+    'c',
+    'b',
+  ]);
+});
+
+it('admits only a partial match that has a word with minWordScore', () => {
+  const partialMatch = { maxMissingWordCount: 1, minWordScore: 35 };
+
+  expect(findDocuments(index, parseFirstQuery('rain snow'), partialMatch)).toEqual([1, 3]);
 });
 
 it('reuses a word that the next keystroke does not change', () => {
@@ -48,8 +64,8 @@ it('finds the same documents whatever was searched before', () => {
   const parseQuery = createQueryParser('en', [index]);
   fc.assert(
     fc.property(queries, fc.nat(1), (input, maxMissingWordCount) => {
-      expect(findDocuments(index, parseQuery(input), maxMissingWordCount)).toEqual(
-        findDocuments(index, parseFirstQuery(input), maxMissingWordCount),
+      expect(findDocuments(index, parseQuery(input), { maxMissingWordCount })).toEqual(
+        findDocuments(index, parseFirstQuery(input), { maxMissingWordCount }),
       );
     }),
   );

@@ -37,24 +37,39 @@ export function createPhraseIndex(texts: readonly string[]): PhraseIndex {
   return { soundKeys, consonantKeys, postings };
 }
 
-/** Returns the documents whose entry of `keys` contains `key`, among those with the rarest trigram of `consonantKey`. */
-function findSubstring(
-  { postings }: PhraseIndex,
-  consonantKey: string,
-  keys: string[],
-  key: string,
-): number[] {
-  let candidates = '';
+/** The last search in each array of keys. A key that extends that search's key is only in its documents. */
+const lastSearches = new WeakMap<string[], { key: string; documentIndexes: number[] }>();
+
+/** Returns the shortest postings among the trigrams of `consonantKey`. */
+function findRarestPostings({ postings }: PhraseIndex, consonantKey: string): string {
+  let rarestPostings = '';
   for (let end = TRIGRAM_LENGTH; end <= consonantKey.length; end++) {
     const documents = postings[consonantKey.slice(end - TRIGRAM_LENGTH, end)];
-    if (documents === undefined) return [];
-    if (candidates === '' || documents.length < candidates.length) candidates = documents;
+    if (documents === undefined) return '';
+    if (rarestPostings === '' || documents.length < rarestPostings.length) rarestPostings = documents;
   }
-  const documentIndexes = [];
-  for (let offset = 0; offset < candidates.length; offset++) {
-    const documentIndex = candidates.charCodeAt(offset);
-    if (keys[documentIndex]?.includes(key)) documentIndexes.push(documentIndex);
+  return rarestPostings;
+}
+
+export function filterByKey(documentIndexes: number[], keys: string[], key: string): number[] {
+  return documentIndexes.filter((documentIndex) => keys[documentIndex]?.includes(key));
+}
+
+/** Returns the documents whose entry of `keys` contains `key`, whose consonants are `consonantKey`. Do not modify the result. */
+function findSubstring(index: PhraseIndex, consonantKey: string, keys: string[], key: string): number[] {
+  if (consonantKey.length < TRIGRAM_LENGTH) return [];
+  const lastSearch = lastSearches.get(keys);
+  let documentIndexes: number[] = [];
+  if (lastSearch && key.startsWith(lastSearch.key)) {
+    documentIndexes = filterByKey(lastSearch.documentIndexes, keys, key);
+  } else {
+    const candidates = findRarestPostings(index, consonantKey);
+    for (let offset = 0; offset < candidates.length; offset++) {
+      const documentIndex = candidates.charCodeAt(offset);
+      if (keys[documentIndex]?.includes(key)) documentIndexes.push(documentIndex);
+    }
   }
+  lastSearches.set(keys, { key, documentIndexes });
   return documentIndexes;
 }
 

@@ -1,8 +1,9 @@
 import type { Language } from '../types/language';
+import { findExactValues, findPrefixStart } from './dictionary';
 import { createWordAnalyzer, splitWords } from './language-rules';
-import { hasPrefix, listExactValues, type SortedIndex } from './sorted-index';
 import { toConsonantKey, toNameKey } from './spelling';
-import type { QueryWord } from './word-matches';
+import type { WordIndex } from './word-index';
+import { getNameKey, type QueryWord } from './word-matches';
 
 /** The longest verse has about 1,200 characters in Arabic and 1,400 in English. */
 const MAX_QUERY_LENGTH = 2000;
@@ -31,8 +32,8 @@ export interface SearchQuery {
 
 export type QueryParser = (input: string) => SearchQuery;
 
-function isKnownWord(forms: SortedIndex<number>, text: string, stems: string[]): boolean {
-  return hasPrefix(forms, text) || stems.some((stem) => listExactValues(forms, stem).length > 0);
+function isKnownWord({ forms }: WordIndex, text: string, stems: string[]): boolean {
+  return findPrefixStart(forms, text) !== -1 || stems.some((stem) => findExactValues(forms, stem).length > 0);
 }
 
 /**
@@ -40,18 +41,15 @@ function isKnownWord(forms: SortedIndex<number>, text: string, stems: string[]):
  * The parser reuses the words of its previous query, with their matches, so a keystroke looks up only the word that it changed.
  * An `input` above `MAX_QUERY_LENGTH` gives an empty query.
  */
-export function createQueryParser(
-  language: Language,
-  indexes: { forms: SortedIndex<number> }[],
-): QueryParser {
+export function createQueryParser(language: Language, indexes: WordIndex[]): QueryParser {
   const { fillerWords, listStems } = createWordAnalyzer(language);
   let previousWords: QueryWord[] = [];
   const parseWord = (text: string): QueryWord => {
     const previousWord = previousWords.find((word) => word.text === text);
     if (previousWord) return previousWord;
     const stems = listStems(text);
-    const isUnknown = !indexes.some(({ forms }) => isKnownWord(forms, text, stems));
-    return { text, stems, isUnknown, matchesByIndex: new Map() };
+    const isUnknown = !indexes.some((index) => isKnownWord(index, text, stems));
+    return { text, stems, isUnknown, nameKey: null, matchesByIndex: new Map() };
   };
   // A pasted verse ends with its number.
   const isTopicWord = (word: string, index: number, allWords: string[]): boolean =>
@@ -62,8 +60,10 @@ export function createQueryParser(
     const topicWords = allWords.filter(isTopicWord);
     const words = (topicWords.length > 0 ? topicWords : allWords).slice(0, MAX_WORD_COUNT).map(parseWord);
     previousWords = words;
-    const phrase = allWords.join(' ');
-    const soundKey = toNameKey(allWords.length > 1 ? phrase.replace(OPEN_ENDING, '') : phrase);
+    const soundKey =
+      allWords.length === 1 && words[0]
+        ? getNameKey(words[0])
+        : toNameKey(allWords.join(' ').replace(OPEN_ENDING, ''));
     return { input, allWords, words, soundKey, consonantKey: toConsonantKey(soundKey) };
   };
 }

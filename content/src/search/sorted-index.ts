@@ -17,8 +17,6 @@ export interface PrefixRange extends KeyRange {
 
 /** The letters of one alphabet differ only in these bits of their code. */
 const ALPHABET_MASK = 0xff;
-/** A shorter key is one error from too many others. */
-export const MIN_CORRECTED_LENGTH = 4;
 
 export function createSortedIndex<Value>(entries: [key: string, value: Value][]): SortedIndex<Value> {
   const sortedEntries = [...entries].sort(
@@ -120,17 +118,7 @@ export function listExactValues<Value>({ keys, values }: SortedIndex<Value>, key
   return values.slice(start, findExactEnd(keys, key, start));
 }
 
-export function hasPrefix({ keys }: SortedIndex<unknown>, prefix: string): boolean {
-  return keys[findLowerBound(keys, prefix)]?.startsWith(prefix) ?? false;
-}
-
 export function listPrefixValues<Value>({ keys, values }: SortedIndex<Value>, prefix: string): Value[] {
   const { start, end } = findPrefixRange(keys, prefix);
   return values.slice(start, end);
-}
-
-/** Returns the values whose key is one typing error from `key`. */
-export function listCorrectedValues<Value>({ keys, values }: SortedIndex<Value>, key: string): Value[] {
-  if (key.length < MIN_CORRECTED_LENGTH) return [];
-  return findCorrectedRanges(keys, key).flatMap(({ start, exactEnd }) => values.slice(start, exactEnd));
 }

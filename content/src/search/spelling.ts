@@ -45,7 +45,8 @@ const VARIABLE_LETTERS = new RegExp(
 );
 /** It equals ta marbuta, because the mushaf writes رحمة also as رحمت. */
 const FINAL_TA = /ت(?= |$)/g;
-const REPEATED_LETTERS = /(.)\1+/g;
+/** Each letter of a run but the last. */
+const REPEATED_LETTERS = /(.)(?=\1)/g;
 const VOWELS = /[aiuاوي\u09be-\u09c8]/g;
 
 /** Reduces the spellings and word breaks of `normalizedText` to one key: "yaseen" and "ya sin" give "iasin". */
@@ -53,7 +54,7 @@ export function toSoundKey(normalizedText: string): string {
   return normalizedText
     .replace(FINAL_TA, 'ه')
     .replace(VARIABLE_LETTERS, (letters) => SOUNDS[letters] ?? '')
-    .replace(REPEATED_LETTERS, '$1');
+    .replace(REPEATED_LETTERS, '');
 }
 
 /** Returns the sound key of a whole word or name, whose final h is optional: "baqarah" equals "bakara". */
@@ -66,9 +67,5 @@ export function toNameKey(normalizedText: string): string {
  * and t equals s, because the letter tha is written as either.
  */
 export function toConsonantKey(soundKey: string): string {
-  return soundKey
-    .replace(VOWELS, '')
-    .replaceAll('ت', 'ه')
-    .replaceAll('t', 's')
-    .replace(REPEATED_LETTERS, '$1');
+  return soundKey.replace(VOWELS, '').replaceAll('ت', 'ه').replaceAll('t', 's').replace(REPEATED_LETTERS, '');
 }

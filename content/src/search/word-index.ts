@@ -1,5 +1,7 @@
 import type { Language } from '../types/language';
+import { createDictionaryFile, toDictionary, type Dictionary, type DictionaryFile } from './dictionary';
 import { createWordAnalyzer, splitWords } from './language-rules';
+import { encodePostings, type Postings } from './postings';
 import { createSortedIndex, type SortedIndex } from './sorted-index';
 import { toNameKey } from './spelling';
 
@@ -10,15 +12,20 @@ export interface SearchField {
 }
 
 /** An inverted index that is plain JSON. A document or word is identified by its array index. */
-export interface WordIndex {
+export interface WordIndexFile {
   documentCount: number;
   words: string[];
-  /** For each word, two character codes for each of its documents: the document's index and the word's weight. */
-  postings: string[];
+  /** By word index. */
+  postings: Postings[];
   /** From each word and stem to the word's index. */
-  forms: SortedIndex<number>;
+  forms: DictionaryFile<number>;
   /** From `toNameKey` of each word to the word's index. */
   spellings: SortedIndex<number>;
+}
+
+/** A `WordIndexFile` that is ready for lookups. */
+export interface WordIndex extends WordIndexFile {
+  forms: Dictionary<number>;
 }
 
 /** Returns the highest weight of each word in `fields`. */
@@ -30,12 +37,14 @@ function collectWeights(fields: SearchField[]): Map<string, number> {
   return weights;
 }
 
-/** Indexes up to 65,536 `documents`. */
-export function createWordIndex(documents: SearchField[][], language: Language): WordIndex {
-  const postingsByWord = new Map<string, string>();
+export function createWordIndexFile(documents: SearchField[][], language: Language): WordIndexFile {
+  const postingsByWord = new Map<string, Map<number, number[]>>();
   documents.forEach((fields, documentIndex) => {
     collectWeights(fields).forEach((weight, word) => {
-      postingsByWord.set(word, (postingsByWord.get(word) ?? '') + String.fromCharCode(documentIndex, weight));
+      const postings = postingsByWord.get(word) ?? new Map<number, number[]>();
+      const documentIndexes = postings.get(weight) ?? [];
+      documentIndexes.push(documentIndex);
+      postingsByWord.set(word, postings.set(weight, documentIndexes));
     });
   });
   const words = [...postingsByWord.keys()];
@@ -43,12 +52,20 @@ export function createWordIndex(documents: SearchField[][], language: Language):
   return {
     documentCount: documents.length,
     words,
-    postings: [...postingsByWord.values()],
-    forms: createSortedIndex(
+    postings: [...postingsByWord.values()].map(encodePostings),
+    forms: createDictionaryFile(
       words.flatMap((word, wordIndex) =>
         listIndexKeys(word).map((key): [string, number] => [key, wordIndex]),
       ),
     ),
     spellings: createSortedIndex(words.map((word, wordIndex) => [toNameKey(word), wordIndex])),
   };
+}
+
+export function toWordIndex({ documentCount, words, postings, forms, spellings }: WordIndexFile): WordIndex {
+  return { documentCount, words, postings, forms: toDictionary(forms), spellings };
+}
+
+export function createWordIndex(documents: SearchField[][], language: Language): WordIndex {
+  return toWordIndex(createWordIndexFile(documents, language));
 }

@@ -1,4 +1,6 @@
-import { findLowerBound, listCorrectedValues, listExactValues, listPrefixValues } from './sorted-index';
+import { findCorrectedValues, findExactValues, findPrefixStart } from './dictionary';
+import { scoreDocuments, type DocumentScores, type WordFactors } from './postings';
+import { listExactValues, listPrefixValues } from './sorted-index';
 import { toNameKey } from './spelling';
 import type { WordIndex } from './word-index';
 
@@ -15,16 +17,8 @@ const MIN_RESPELLED_LENGTH = 5;
 const ABSENT_WORD_RARITY = 3;
 
 /** The matches of one query word in one index. */
-export interface WordMatches {
-  /** The best factor of each matching word, by the word's index. */
-  factors: Map<number, number>;
-  /** The documents that have a matching word. */
-  documentIndexes: number[];
-  /** By document index; 0 or absent for a document without a matching word. */
-  scores: Uint8Array;
+export interface WordMatches extends DocumentScores {
   rarity: number;
-  /** The index has the word as it was typed. */
-  isExact: boolean;
 }
 
 export interface QueryWord {
@@ -32,44 +26,49 @@ export interface QueryWord {
   stems: string[];
   /** No searched text has the word, so it may have a typing error. */
   isUnknown: boolean;
-  /** `toNameKey(text)`, once an index has needed it. */
-  nameKey?: string;
+  /** `toNameKey(text)`, once `getNameKey` has been called. */
+  nameKey: string | null;
   /** The cache of `getWordMatches`. */
   matchesByIndex: Map<WordIndex, WordMatches>;
 }
 
 const NO_MATCHES: WordMatches = {
-  factors: new Map(),
   documentIndexes: [],
   scores: new Uint8Array(0),
   rarity: ABSENT_WORD_RARITY,
-  isExact: false,
 };
 
-function addFactors(factors: Map<number, number>, wordIndexes: number[], factor: number): void {
+export function getNameKey(word: QueryWord): string {
+  word.nameKey ??= toNameKey(word.text);
+  return word.nameKey;
+}
+
+function addFactors(factors: WordFactors, wordIndexes: number[], factor: number): void {
   wordIndexes.forEach((wordIndex) => {
     if (!factors.has(wordIndex)) factors.set(wordIndex, factor);
   });
 }
 
-function findFactors({ words, forms, spellings }: WordIndex, word: QueryWord): Map<number, number> {
+/** Returns the best factor of each indexed word that matches `word`. */
+export function findFactors({ words, forms, spellings }: WordIndex, word: QueryWord): WordFactors {
   const { text, stems, isUnknown } = word;
-  const factors = new Map<number, number>();
+  const factors: WordFactors = new Map();
   const { keys, values } = forms;
-  let formIndex = findLowerBound(keys, text);
-  for (; keys[formIndex] === text; formIndex++) {
+  let formIndex = findPrefixStart(forms, text);
+  const hasPrefix = formIndex !== -1;
+  for (; hasPrefix && keys[formIndex] === text; formIndex++) {
     const wordIndex = values[formIndex] ?? 0;
     factors.set(wordIndex, words[wordIndex] === text ? MATCH_FACTORS.exact : MATCH_FACTORS.stem);
   }
-  stems.forEach((stem) => addFactors(factors, listExactValues(forms, stem), MATCH_FACTORS.stem));
+  stems.forEach((stem) => addFactors(factors, findExactValues(forms, stem), MATCH_FACTORS.stem));
   if (factors.size === 0 && (isUnknown || text.length >= MIN_RESPELLED_LENGTH)) {
-    word.nameKey ??= toNameKey(text);
+    const nameKey = getNameKey(word);
     const listValues =
-      isUnknown && word.nameKey.length >= MIN_RESPELLED_LENGTH ? listPrefixValues : listExactValues;
-    addFactors(factors, listValues(spellings, word.nameKey), MATCH_FACTORS.spelling);
+      isUnknown && nameKey.length >= MIN_RESPELLED_LENGTH ? listPrefixValues : listExactValues;
+    addFactors(factors, listValues(spellings, nameKey), MATCH_FACTORS.spelling);
   }
-  if (isUnknown) addFactors(factors, listCorrectedValues(forms, text), MATCH_FACTORS.correction);
-  if (text.length >= MIN_PREFIX_LENGTH + Number(text.startsWith(ARABIC_ARTICLE))) {
+  if (isUnknown) addFactors(factors, findCorrectedValues(forms, text), MATCH_FACTORS.correction);
+  if (hasPrefix && text.length >= MIN_PREFIX_LENGTH + Number(text.startsWith(ARABIC_ARTICLE))) {
     for (; keys[formIndex]?.startsWith(text); formIndex++) {
       const wordIndex = values[formIndex] ?? 0;
       if (!factors.has(wordIndex)) factors.set(wordIndex, MATCH_FACTORS.prefix);
@@ -81,22 +80,8 @@ function findFactors({ words, forms, spellings }: WordIndex, word: QueryWord): M
 function matchWord(index: WordIndex, word: QueryWord): WordMatches {
   const factors = findFactors(index, word);
   if (factors.size === 0) return NO_MATCHES;
-  const documentIndexes: number[] = [];
-  const scores = new Uint8Array(index.documentCount);
-  let isExact = false;
-  factors.forEach((factor, wordIndex) => {
-    if (factor === MATCH_FACTORS.exact) isExact = true;
-    const postings = index.postings[wordIndex] ?? '';
-    for (let offset = 0; offset < postings.length; offset += 2) {
-      const documentIndex = postings.charCodeAt(offset);
-      const score = (factor * postings.charCodeAt(offset + 1)) / 100;
-      const bestScore = scores[documentIndex] ?? 0;
-      if (bestScore === 0) documentIndexes.push(documentIndex);
-      if (score > bestScore) scores[documentIndex] = score;
-    }
-  });
-  const rarity = Math.log(1 + index.documentCount / documentIndexes.length);
-  return { factors, documentIndexes, scores, rarity, isExact };
+  const { documentIndexes, scores } = scoreDocuments(index.postings, factors, index.documentCount);
+  return { documentIndexes, scores, rarity: Math.log(1 + index.documentCount / documentIndexes.length) };
 }
 
 export function getWordMatches(index: WordIndex, word: QueryWord): WordMatches {

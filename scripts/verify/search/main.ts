@@ -1,5 +1,6 @@
 import { searchCities } from '@remembrance/content/cities/search-cities';
 import { nodeContentReader } from '@remembrance/content/files/node-content-reader';
+import { listMatches, NO_VERSES } from '@remembrance/content/quran/search/ranked-verses';
 
 import { calculateDistanceKm } from '../../../app/src/domain/location/coordinates';
 import type { SearchFunction } from '../../../app/src/state/search/search';
@@ -30,10 +31,10 @@ async function isAnswered(
       .some((city) => calculateDistanceKm(city, expected) <= MAX_CITY_DISTANCE_KM);
   }
   const { categories, adhkar, quran } = search(query);
-  const { surahs = [], passage = [], verses = [] } = quran ?? {};
+  const { surahs = [], passage = [], verses = NO_VERSES } = quran ?? {};
   if (kind === 'surah') return surahs.slice(0, MAX_RANKS.surah).some(({ number }) => number === expected);
   if (kind === 'verse')
-    return [...passage, ...verses].some(({ surah, ayah }) => `${surah}:${ayah}` === expected);
+    return [...passage, ...listMatches(verses)].some(({ surah, ayah }) => `${surah}:${ayah}` === expected);
   const ids = [...categories, ...adhkar.map(({ id }) => id)];
   return ids.slice(0, MAX_RANKS.dhikr).some((id) => new RegExp(expected).test(id));
 }

@@ -1,4 +1,5 @@
-import type { Surah, VerseMatch, VerseReference } from '@remembrance/content/types/quran';
+import type { RankedVerses } from '@remembrance/content/quran/search/ranked-verses';
+import type { Surah, VerseReference } from '@remembrance/content/types/quran';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,7 +15,8 @@ export type QuranListItem =
   | { kind: 'juz'; juz: number }
   | { kind: 'quarter'; quarter: number }
   | { kind: 'bookmark'; bookmark: Bookmark }
-  | { kind: 'verse'; verse: VerseReference; match?: VerseMatch };
+  | { kind: 'verse'; verse: VerseReference }
+  | { kind: 'match'; verses: RankedVerses; verseIndex: number };
 
 interface QuranListProps extends Pick<
   FlashListProps<QuranListItem>,
@@ -32,7 +34,9 @@ function renderItem({ item }: { item: QuranListItem }): ReactElement {
   if (item.kind === 'quarter') return <QuarterRow quarter={item.quarter} />;
   if (item.kind === 'bookmark')
     return <VersePreviewRow verse={item.bookmark} footer={<BookmarkNote bookmark={item.bookmark} />} />;
-  return <VersePreviewRow verse={item.verse} match={item.match} />;
+  if (item.kind === 'verse') return <VersePreviewRow verse={item.verse} />;
+  const match = item.verses.getMatch(item.verseIndex);
+  return <VersePreviewRow verse={match} match={match} />;
 }
 
 /** A list whose rows open the reader. */

@@ -29,7 +29,7 @@ function toListItems({ surahs, passage, verses }: QuranSearchResult): QuranListI
   return [
     ...surahs.map((surah) => ({ kind: 'surah', surah }) as const),
     ...passage.map((verse) => ({ kind: 'verse', verse }) as const),
-    ...verses.map((match) => ({ kind: 'verse', verse: match, match }) as const),
+    ...verses.verseIndexes.map((verseIndex) => ({ kind: 'match', verses, verseIndex }) as const),
   ];
 }
 

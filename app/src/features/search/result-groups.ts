@@ -1,4 +1,5 @@
-import type { VerseMatch, VerseReference } from '@remembrance/content/types/quran';
+import { NO_VERSES, type RankedVerses } from '@remembrance/content/quran/search/ranked-verses';
+import type { VerseReference } from '@remembrance/content/types/quran';
 
 import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
 import type { SearchTarget } from '../../state/search/recent-results';
@@ -11,7 +12,8 @@ export type GroupName = (typeof GROUP_NAMES)[number];
 export type ResultEntry =
   | { kind: 'row'; target: SearchTarget; subtitle?: string }
   | { kind: 'dhikr'; dhikr: ResolvedDhikr }
-  | { kind: 'verse'; verse: VerseReference; match?: VerseMatch };
+  | { kind: 'verse'; verse: VerseReference }
+  | { kind: 'match'; verses: RankedVerses; verseIndex: number };
 
 export interface ResultGroup {
   name: GroupName;
@@ -20,7 +22,7 @@ export interface ResultGroup {
 
 /** Returns the groups that have a result. The surah or passage that the query names comes first. */
 export function listResultGroups({ screens = [], categories, adhkar, quran }: SearchResult): ResultGroup[] {
-  const { surahs = [], passage = [], verses = [], isDirectMatch = false } = quran ?? {};
+  const { surahs = [], passage = [], verses = NO_VERSES, isDirectMatch = false } = quran ?? {};
   const entries: Record<GroupName, ResultEntry[]> = {
     screens: screens.map(({ name, term }) => ({
       kind: 'row',
@@ -32,7 +34,7 @@ export function listResultGroups({ screens = [], categories, adhkar, quran }: Se
     surahs: surahs.map(({ number }) => ({ kind: 'row', target: { kind: 'surah', surah: number } })),
     verses: [
       ...passage.map((verse) => ({ kind: 'verse', verse }) as const),
-      ...verses.map((match) => ({ kind: 'verse', verse: match, match }) as const),
+      ...verses.verseIndexes.map((verseIndex) => ({ kind: 'match', verses, verseIndex }) as const),
     ],
   };
   const leadingNames: GroupName[] = isDirectMatch ? [passage.length > 0 ? 'verses' : 'surahs'] : [];

@@ -52,6 +52,9 @@ export function ResultList({ groups, cards: { DhikrCard, VerseCard } }: ResultLi
     listGroupItems(group, group === groups.at(-1) || expandedNames.includes(group.name)),
   );
 
+  const renderVerse = (verse: VerseReference, match?: VerseMatch): ReactElement => (
+    <VerseCard verse={verse} match={match} onOpen={() => recordResult({ kind: 'verse', verse })} />
+  );
   const renderItem = ({ item }: { item: ListItem }): ReactElement => {
     switch (item.kind) {
       case 'title':
@@ -82,13 +85,11 @@ export function ResultList({ groups, cards: { DhikrCard, VerseCard } }: ResultLi
           <DhikrCard dhikr={item.dhikr} onOpen={() => recordResult({ kind: 'dhikr', id: item.dhikr.id })} />
         );
       case 'verse':
-        return (
-          <VerseCard
-            verse={item.verse}
-            match={item.match}
-            onOpen={() => recordResult({ kind: 'verse', verse: item.verse })}
-          />
-        );
+        return renderVerse(item.verse);
+      case 'match': {
+        const match = item.verses.getMatch(item.verseIndex);
+        return renderVerse(match, match);
+      }
     }
   };
   const resultCount = groups.reduce((count, { entries }) => count + entries.length, 0);

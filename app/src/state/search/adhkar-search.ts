@@ -1,7 +1,7 @@
 import { listCategoryKeywords } from '@remembrance/content/adhkar/localized-texts';
 import { FIELD_WEIGHTS, searchAdhkar, type AdhkarIndex } from '@remembrance/content/adhkar/search-adhkar';
 import { listSearchedLanguages } from '@remembrance/content/search/language-rules';
-import { findDocuments } from '@remembrance/content/search/match-words';
+import { findItems } from '@remembrance/content/search/match-words';
 import type { SearchQuery } from '@remembrance/content/search/search-query';
 import { createWordIndex, type WordIndex } from '@remembrance/content/search/word-index';
 import { atom, type Getter } from 'jotai/vanilla';
@@ -56,20 +56,19 @@ export function createAdhkarSearch(get: Getter, catalogIndex: AdhkarIndex): Adhk
     if (dhikr.userText === null && !uneditedByCatalogId.has(dhikr.original.id))
       uneditedByCatalogId.set(dhikr.original.id, dhikr);
   }
+  const catalogAdhkar = catalogIndex.entries.map(({ id }) => uneditedByCatalogId.get(id));
   return {
     wordIndexes: [catalogIndex.words, categoryIndex, ownIndex],
-    findCategories: (query) =>
-      findDocuments(categoryIndex, query).flatMap((index) => CATEGORY_IDS[index] ?? []),
+    findCategories: (query) => findItems(categoryIndex, query, CATEGORY_IDS),
     findAdhkar: (query) => {
-      const ownMatches = findDocuments(ownIndex, query).flatMap((index) => ownAdhkar[index] ?? []);
+      const ownMatches = findItems(ownIndex, query, ownAdhkar);
       const topicId = TOPIC_IDS.find((id) => id === query.input);
-      const catalogIds = searchAdhkar(catalogIndex, query, {
-        isListed: (id) => uneditedByCatalogId.has(id),
-        leadingIds: topicId && TOPIC_DHIKR_IDS[topicId],
-      });
-      const catalogMatches = catalogIds
-        .map((id) => uneditedByCatalogId.get(id))
-        .filter((dhikr) => dhikr !== undefined);
+      const catalogMatches = searchAdhkar(
+        catalogIndex,
+        query,
+        catalogAdhkar,
+        topicId && TOPIC_DHIKR_IDS[topicId],
+      );
       return ownMatches.length === 0 ? catalogMatches : [...new Set(ownMatches.concat(catalogMatches))];
     },
   };

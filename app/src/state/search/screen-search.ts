@@ -1,5 +1,5 @@
 import { listSearchedLanguages } from '@remembrance/content/search/language-rules';
-import { findDocuments } from '@remembrance/content/search/match-words';
+import { findItems } from '@remembrance/content/search/match-words';
 import type { SearchQuery } from '@remembrance/content/search/search-query';
 import { createWordIndex, type SearchField } from '@remembrance/content/search/word-index';
 import { atom } from 'jotai/vanilla';
@@ -51,9 +51,11 @@ export const screenSearchAtom = atom((get) => {
     documents.map(({ fields }) => fields),
     locale.language,
   );
-  const findScreens = (query: SearchQuery): ScreenMatch[] =>
-    findDocuments(wordIndex, query)
-      .flatMap((index) => documents[index]?.match ?? [])
-      .filter((match, index, matches) => matches.findIndex(({ name }) => name === match.name) === index);
+  const findScreens = (query: SearchQuery): ScreenMatch[] => {
+    const matchesByName = new Map<ScreenName, ScreenMatch>();
+    for (const { match } of findItems(wordIndex, query, documents))
+      if (!matchesByName.has(match.name)) matchesByName.set(match.name, match);
+    return [...matchesByName.values()];
+  };
   return { wordIndex, findScreens };
 });

@@ -1,11 +1,11 @@
 import { searchQuran, type QuranSearchResult } from '@remembrance/content/quran/search-quran';
+import { excludeVerses } from '@remembrance/content/quran/search/ranked-verses';
 import { splitWords } from '@remembrance/content/search/language-rules';
 import { createQueryParser } from '@remembrance/content/search/search-query';
 import { atom, type Getter } from 'jotai/vanilla';
 
 import type { CategoryId } from '../../domain/adhkar/categories';
 import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
-import { isSameVerse } from '../../domain/quran/verse-reference';
 import type { Resource, ResourceAtom } from '../core/resource-atom';
 import { paginationAtom } from '../quran/loaded-mushaf';
 import { languageAtom, localeAtom } from '../settings/locale';
@@ -33,7 +33,7 @@ const topicIdsByLabelAtom = atom((get) => {
 
 function addTopicVerses(result: QuranSearchResult, topicId: TopicId): QuranSearchResult {
   const passage = listTopicVerses(topicId);
-  const verses = result.verses.filter((match) => !passage.some((verse) => isSameVerse(verse, match)));
+  const verses = excludeVerses(result.verses, passage);
   return { ...result, surahs: [], passage, verses, isDirectMatch: false };
 }
 

@@ -1,6 +1,11 @@
-import { createCorrectionIndex, findCorrections, type CorrectionIndex } from '../../search/correction-index';
+import {
+  createDictionaryFile,
+  findCorrectedValues,
+  findExactValues,
+  toDictionary,
+  type Dictionary,
+} from '../../search/dictionary';
 import { splitWords } from '../../search/language-rules';
-import { createSortedIndex, listExactValues, type SortedIndex } from '../../search/sorted-index';
 import { toConsonantKey, toNameKey } from '../../search/spelling';
 import { classifyWords } from './reference-words';
 
@@ -9,8 +14,8 @@ const ARTICLE = /^(?:(?:[aeu]l|[ae](?:[cdstz]h|sy|dz|ts|[dnrstz])|আ[লনর�
 
 /** Finds a value by an Arabic name in any spelling. */
 export interface NameIndex<Value> {
-  names: CorrectionIndex<Value>;
-  consonants: SortedIndex<Value>;
+  names: Dictionary<Value>;
+  consonants: Dictionary<Value>;
 }
 
 /** Returns the keys of `normalizedName` with and without its article. */
@@ -28,15 +33,29 @@ export function createNameIndex<Value>(entries: [names: string[], value: Value][
     return [...new Set(keys)].map((key): [string, Value] => [key, value]);
   });
   return {
-    names: createCorrectionIndex(createSortedIndex(keyEntries)),
-    consonants: createSortedIndex(keyEntries.map(([key, value]) => [toConsonantKey(key), value])),
+    names: toDictionary(createDictionaryFile(keyEntries)),
+    consonants: toDictionary(
+      createDictionaryFile(keyEntries.map(([key, value]) => [toConsonantKey(key), value])),
+    ),
   };
+}
+
+/** Returns the values that `findValues` finds for each of `keys`. */
+export function findForEachKey<Value>(
+  dictionary: Dictionary<Value>,
+  keys: string[],
+  findValues: (dictionary: Dictionary<Value>, key: string) => Value[],
+): Value[] {
+  // Without a JIT, `flatMap` takes several times as long.
+  const values: Value[] = [];
+  keys.forEach((key) => values.push(...findValues(dictionary, key)));
+  return values;
 }
 
 /** Returns the values whose name differs from one of `keys` in one vowel, then in its vowels, then in one letter. */
 export function findSimilarNames<Value>({ names, consonants }: NameIndex<Value>, keys: string[]): Value[] {
-  const consonantMatches = keys.flatMap((key) => listExactValues(consonants, toConsonantKey(key)));
-  const corrections = keys.flatMap((key) => findCorrections(names, key));
+  const consonantMatches = findForEachKey(consonants, keys.map(toConsonantKey), findExactValues);
+  const corrections = findForEachKey(names, keys, findCorrectedValues);
   return corrections
     .filter((value) => consonantMatches.includes(value))
     .concat(consonantMatches, corrections);

@@ -1,7 +1,7 @@
-import { listExactValues } from '../../search/sorted-index';
+import { findExactValues } from '../../search/dictionary';
 import type { Surah, VerseReference } from '../../types/quran';
 import { listReferences } from './list-references';
-import { createNameIndex, findSimilarNames, type NameIndex } from './name-index';
+import { createNameIndex, findForEachKey, findSimilarNames, type NameIndex } from './name-index';
 
 type NamedPassage = [names: string, surah: number, firstAyah: number, lastAyah?: number];
 
@@ -61,7 +61,7 @@ export function findNamedVerses(
   keys: string[],
   includesSimilar: boolean,
 ): VerseReference[] {
-  const exactMatches = keys.flatMap((key) => listExactValues(nameIndex.names, key));
+  const exactMatches = findForEachKey(nameIndex.names, keys, findExactValues);
   const passages =
     includesSimilar && exactMatches.length === 0 ? findSimilarNames(nameIndex, keys) : exactMatches;
   return [...new Set(passages)].flat();

@@ -1,6 +1,12 @@
 import { findPhraseRange, findRecitedWordRanges } from '../../search/match-ranges';
 import { listMatchedWords } from '../../search/match-words';
-import { findConsonants, findPhrase, findPhraseParts, type PhraseIndex } from '../../search/phrase-index';
+import {
+  filterByKey,
+  findConsonants,
+  findPhrase,
+  findPhraseParts,
+  type PhraseIndex,
+} from '../../search/phrase-index';
 import type { SearchQuery } from '../../search/search-query';
 import type { WordIndex } from '../../search/word-index';
 import type { TextRange } from '../../types/quran';
@@ -10,10 +16,6 @@ const UTHMANI_MARKS = /[\u0653-\u065e\u0670\u0671\u06d6-\u06ed]/;
 
 // The find functions search the Arabic text or the transliteration. `wordMatches` are the verses with all words of
 // the query. Each returns verse indexes, best first, with repetitions.
-
-function filterByKey(verseIndexes: number[], keys: string[], key: string): number[] {
-  return verseIndexes.filter((verseIndex) => keys[verseIndex]?.includes(key));
-}
 
 function findWithAnyVowels(
   phrases: PhraseIndex,

@@ -40,21 +40,20 @@ const NUMBER_WORDS = {
   30: 'thirty الثلاثون الثلاثين',
 };
 
-function invertWordLists(wordLists: Record<string, string>): Map<string, string> {
-  return new Map(
-    Object.entries(wordLists).flatMap(([key, text]) => splitWords(text).map((word) => [word, key])),
-  );
+function invertWordLists<Key extends string>(wordLists: Record<Key, string>): Map<string, Key> {
+  const entries = Object.entries(wordLists) as [Key, string][];
+  return new Map(entries.flatMap(([key, text]) => splitWords(text).map((word) => [word, key])));
 }
 
 const LABELS_BY_WORD = invertWordLists(LABEL_WORDS);
 const NUMBERS_BY_WORD = invertWordLists(NUMBER_WORDS);
 
-function findLabel(word: string): string | undefined {
+function findLabel(word: string): Label | undefined {
   return SURAH_LABEL.test(word) ? 'surah' : LABELS_BY_WORD.get(word);
 }
 
 export interface ReferenceWords {
-  hasLabel: (label: Label) => boolean;
+  labels: Set<Label>;
   numbers: number[];
   /** The remaining words. */
   name: string;
@@ -81,5 +80,5 @@ export function classifyWords(normalizedWords: string[]): ReferenceWords {
   if (spelledNumber > 0) numbers.push(spelledNumber);
   // The Turkish name "Şûrâ" is also a label.
   const name = labels.length === words.length ? (words[0] ?? '') : nameWords.join(' ');
-  return { hasLabel: (label) => labels.includes(label), numbers, name };
+  return { labels: new Set(labels), numbers, name };
 }

@@ -66,13 +66,13 @@ function findNamedJuz(name: string, { index, surahIndex }: ReferenceContext): nu
 /** Several other words beside a number make the query a text, such as a pasted verse with the word حزب. */
 function findDivisionNumber(
   division: Division,
-  { hasLabel, numbers, name }: ReferenceWords,
+  { labels, numbers, name }: ReferenceWords,
   context: ReferenceContext,
 ): number | undefined {
   if (numbers.length > 0) return name.includes(' ') ? undefined : numbers[0];
   if (division !== 'juz') return undefined;
-  if (hasLabel('first')) return 1;
-  if (hasLabel('last')) return JUZ_COUNT;
+  if (labels.has('first')) return 1;
+  if (labels.has('last')) return JUZ_COUNT;
   return name === '' ? undefined : findNamedJuz(name, context);
 }
 
@@ -97,8 +97,8 @@ export function resolveReference(
   words: ReferenceWords,
   context: ReferenceContext,
 ): ResolvedReference | null {
-  const { hasLabel, numbers } = words;
-  const division = DIVISIONS.find(hasLabel);
+  const { labels, numbers } = words;
+  const division = DIVISIONS.find((kind) => labels.has(kind));
   if (division) {
     const number = findDivisionNumber(division, words, context);
     return number === undefined ? null : resolveDivision(division, number, context.pagination);
@@ -108,22 +108,22 @@ export function resolveReference(
   if (firstNumber === undefined) return null;
   const isRange = RANGE.test(normalizeDigits(query.input));
   const name = isRange ? words.name.replace(TRAILING_RANGE_WORD, '') : words.name;
-  const isVerseCount = hasLabel('first') || hasLabel('last');
+  const isVerseCount = labels.has('first') || labels.has('last');
   if (name === '') return isVerseCount ? null : resolveNumbers(numbers);
 
   const [surah] = findSurahsByName(
     context.surahIndex,
     listNameKeys(name),
-    hasLabel('surah') || !isTranslatedText(context.index, query),
+    labels.has('surah') || !isTranslatedText(context.index, query),
   ).surahs;
   if (surah === undefined) return null;
-  if (hasLabel('first')) return resolveVerses(surah, 1, firstNumber);
-  if (hasLabel('last'))
+  if (labels.has('first')) return resolveVerses(surah, 1, firstNumber);
+  if (labels.has('last'))
     return resolveVerses(surah, Math.max(1, surah.verseCount - firstNumber + 1), surah.verseCount);
   // "Al-Baqarah 2:255" has the surah's number too.
   if (numbers.length > (isRange ? 2 : 1)) return resolveNumbers(numbers);
   const verses = resolveVerses(surah, firstNumber, secondNumber);
   // The number in "Yasin 36" can be the surah's own.
-  if (isRange || hasLabel('verse') || firstNumber !== surah.number) return verses;
+  if (isRange || labels.has('verse') || firstNumber !== surah.number) return verses;
   return { surahs: [surah], passage: verses.passage ?? [] };
 }

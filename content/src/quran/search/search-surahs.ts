@@ -1,16 +1,24 @@
-import { findDocuments } from '../../search/match-words';
+import { findExactValues, findPrefixValues } from '../../search/dictionary';
+import { findItems } from '../../search/match-words';
 import { createQueryParser, type QueryParser, type SearchQuery } from '../../search/search-query';
-import { listExactValues, listPrefixValues } from '../../search/sorted-index';
 import { createWordIndex, type WordIndex } from '../../search/word-index';
 import { localizeText } from '../../text/localize-text';
 import type { Language } from '../../types/language';
 import type { Surah } from '../../types/quran';
-import { getSurah, listSurahs } from '../surahs';
-import { createNameIndex, findSimilarNames, listNameKeys, type NameIndex } from './name-index';
+import { listSurahs } from '../surahs';
+import {
+  createNameIndex,
+  findForEachKey,
+  findSimilarNames,
+  listNameKeys,
+  type NameIndex,
+} from './name-index';
 import { classifyWords } from './reference-words';
 import { SURAH_ALIASES } from './surah-aliases';
 
 export interface SurahIndex extends NameIndex<Surah> {
+  surahs: readonly Surah[];
+  /** A document is an element of `surahs`. */
   meanings: WordIndex;
   parseQuery: QueryParser;
 }
@@ -23,12 +31,14 @@ function listNames({ number, name }: Surah, language: Language): string[] {
 }
 
 export function createSurahIndex(language: Language): SurahIndex {
-  const meaningDocuments = listSurahs().map(({ meaning }) => [
+  const surahs = listSurahs();
+  const meaningDocuments = surahs.map(({ meaning }) => [
     { text: `${meaning} ${localizeText({ en: meaning }, language)}`, weight: 100 },
   ]);
   const meanings = createWordIndex(meaningDocuments, language);
   return {
-    ...createNameIndex(listSurahs().map((surah) => [listNames(surah, language), surah])),
+    ...createNameIndex(surahs.map((surah) => [listNames(surah, language), surah])),
+    surahs,
     meanings,
     parseQuery: createQueryParser(language, [meanings]),
   };
@@ -42,8 +52,8 @@ export interface SurahMatches {
 
 /** Returns the surahs with one of the name's `keys`, then those whose name starts with one, then those with a similar name. */
 export function findSurahsByName(index: SurahIndex, keys: string[], includesSimilar: boolean): SurahMatches {
-  const exactMatches = keys.flatMap((key) => listExactValues(index.names, key));
-  const prefixMatches = keys.flatMap((key) => listPrefixValues(index.names, key));
+  const prefixMatches = findForEachKey(index.names, keys, findPrefixValues);
+  const exactMatches = prefixMatches.length > 0 ? findForEachKey(index.names, keys, findExactValues) : [];
   const similarMatches = includesSimilar && exactMatches.length === 0 ? findSimilarNames(index, keys) : [];
   return {
     surahs: [...new Set(exactMatches.concat(prefixMatches, similarMatches))],
@@ -51,8 +61,8 @@ export function findSurahsByName(index: SurahIndex, keys: string[], includesSimi
   };
 }
 
-export function findSurahsByMeaning({ meanings }: SurahIndex, query: SearchQuery): Surah[] {
-  return findDocuments(meanings, query).map((surahIndex) => getSurah(surahIndex + 1));
+export function findSurahsByMeaning({ surahs, meanings }: SurahIndex, query: SearchQuery): Surah[] {
+  return findItems(meanings, query, surahs);
 }
 
 /** Searches only names and their meanings, which needs no file. */
