@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getFirstPhrase } from '../adhkar-reader';
 import { pressRapidly } from '../press-rapidly';
@@ -102,6 +102,25 @@ it('restores a deleted built-in phrase without its totals', async () => {
   await pressButton('Restore built-in phrases');
 
   expect(screen.getAllByText('Target 33 · Not started')).toHaveLength(8);
+});
+
+it('counts nothing for a double tap on the button that restores the phrases', async () => {
+  await renderApp({ link: 'tasbih', storedValues: { tasbihPhrases: [] } });
+  const nativeEvent = { pageX: 200, pageY: 500 };
+
+  await fireEvent.press(screen.getByLabelText('Restore built-in phrases'), { timeStamp: 0, nativeEvent });
+  await fireEvent.press(getCounter(), { timeStamp: 100, nativeEvent });
+
+  expect(screen.getByLabelText('Lifetime: 0')).toBeOnTheScreen();
+});
+
+it('counts each of several quick taps at one position', async () => {
+  await renderApp({ link: 'tasbih' });
+
+  for (const timeStamp of [0, 100, 200])
+    await fireEvent.press(getCounter(), { timeStamp, nativeEvent: { pageX: 200, pageY: 400 } });
+
+  expect(screen.getByLabelText('Lifetime: 3')).toBeOnTheScreen();
 });
 
 it('schedules a reminder that opens the phrase', async () => {

@@ -1,8 +1,16 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type PressableProps,
+} from 'react-native';
 
 import { getRoundProgress } from '../../domain/tasbih/tally';
 import { useLocale } from '../../state/settings/locale';
+import { useDoubleTapFilter } from '../../ui/controls/use-double-tap-filter';
 import { StatRow } from '../../ui/surfaces/stat-row';
 import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
@@ -17,7 +25,7 @@ const BASE_RING_WIDTH = 250;
 interface CountButtonProps {
   count: number;
   target: number;
-  onTap: () => void;
+  onTap: PressableProps['onPress'];
 }
 
 function CountButton({ count, target, onTap }: CountButtonProps): ReactNode {
@@ -62,15 +70,16 @@ export function CounterLayout({
 }: CounterLayoutProps): ReactNode {
   const { t } = useLocale();
   const { hasLargeText } = useTheme();
+  const handleTap = useDoubleTapFilter(onTap, { isRepeatable: true });
   return (
     // Without the bounce, a finger that slides during a tap still counts.
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <Pressable accessible={false} tabIndex={-1} onPress={onTap} style={styles.tapArea}>
+      <Pressable accessible={false} tabIndex={-1} onPress={handleTap} style={styles.tapArea}>
         <View style={styles.heading}>
           <PhraseHeading text={text} />
           {!hasLargeText && caption}
         </View>
-        <CountButton count={count} target={target} onTap={onTap} />
+        <CountButton count={count} target={target} onTap={handleTap} />
         <Text variant="caption" color="textSecondary" align="center">
           {t('tasbih.tapHint')}
         </Text>

@@ -19,7 +19,7 @@ export function Touchable({
   onPress,
   ...props
 }: TouchableProps): ReactNode {
-  const handlePress = useDoubleTapFilter(onPress, isRepeatable);
+  const handlePress = useDoubleTapFilter(onPress, { isRepeatable });
   return (
     <Pressable
       role={role}

@@ -27,7 +27,7 @@ function isDoubleTap(first: Tap, second: Tap): boolean {
 /** Wraps `onPress` to skip the second tap of a double tap, unless `isRepeatable` and both hit this control. */
 export function useDoubleTapFilter(
   onPress: PressHandler | null | undefined,
-  isRepeatable = false,
+  { isRepeatable = false } = {},
 ): PressHandler {
   const controlId = useId();
   return (event) => {
