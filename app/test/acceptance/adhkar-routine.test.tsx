@@ -175,8 +175,9 @@ describe('an extra tap', () => {
     await renderApp({ link: 'cards/today', storedValues: Object.fromEntries(likes) });
     await pressByRole('radio', 'Liked');
 
-    for (let tapCount = 0; tapCount < 2; tapCount++)
-      await fireEvent.press(screen.getAllByLabelText('Remove from liked')[0]);
+    const nativeEvent = { pageX: 300, pageY: 200 };
+    for (const timeStamp of [0, 150])
+      await fireEvent.press(screen.getAllByLabelText('Remove from liked')[0], { timeStamp, nativeEvent });
 
     expect(screen.getAllByLabelText('Remove from liked')).toHaveLength(1);
   });
