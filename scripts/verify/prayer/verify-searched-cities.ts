@@ -7,6 +7,7 @@ import {
   formatFigures,
   measureAgreement,
   readAuthorityCities,
+  replaceZenithWithDhuhr,
   type AuthorityCity,
 } from './verify-authority-times';
 
@@ -16,7 +17,7 @@ const MAX_DISTANCE_KM = 25;
 /** Prints the agreement with the authorities at the country, position and elevation that the city search gives. */
 export async function verifySearchedCities(): Promise<string[]> {
   const foundCities: AuthorityCity[] = [];
-  for (const city of readAuthorityCities()) {
+  for (const city of readAuthorityCities().map(replaceZenithWithDhuhr)) {
     const results = await searchCities(city.name, nodeContentReader);
     const match = results.find((result) => calculateDistanceKm(result, city.location) <= MAX_DISTANCE_KM);
     if (match)

@@ -7,9 +7,6 @@ import type { SunPosition } from './solar-geometry';
 /** The depression of the sun's center at sunrise and sunset at sea level, in degrees. */
 export const STANDARD_HORIZON_ANGLE = 0.833;
 
-/** About 6 km from east to west. */
-export const DEFAULT_MAGHRIB_SAFETY_SECONDS = 15;
-
 /** The hour of the date, in UT or local mean time, for which a table takes the sun's position. */
 export interface SunInstant {
   hour: number;
@@ -36,13 +33,8 @@ export interface MethodParameters {
   sunInstants?: Partial<Record<PrayerTimeName | 'noonShadow', SunInstant>>;
   /** Asr's shadows are those of the refracted sun. */
   hasRefractedAsr?: boolean;
-  /** Added before rounding to the nearest minute, so 30 rounds up. */
+  /** Added before rounding to the nearest minute, so 30 rounds up. See also `MAGHRIB_SAFETY_MS`. */
   marginSeconds: Partial<Record<PrayerTimeName, number>>;
-  /**
-   * Added to Maghrib, which ends the fast, to cover the distance to the authority's reference point and any horizon
-   * of its own. The default is `DEFAULT_MAGHRIB_SAFETY_SECONDS`.
-   */
-  maghribSafetySeconds?: number;
   /** The authority's own rule, which replaces the user's. */
   highLatitudeRule?: 'moonsighting' | 'diyanet' | 'quarter' | 'latitude45';
 }

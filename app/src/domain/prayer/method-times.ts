@@ -1,7 +1,7 @@
-import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import { createEstimator, findTwilightLimitMs, MAX_NIGHT_PORTIONS } from './high-latitude-rules';
-import { DEFAULT_MAGHRIB_SAFETY_SECONDS, getMarginMs, resolveMethod, type Method } from './method-parameters';
+import { getMarginMs, resolveMethod, type Method } from './method-parameters';
 import type { PrayerSettings } from './prayer-settings';
 import {
   mapPrayerTimeNames,
@@ -10,6 +10,9 @@ import {
   type PrayerTimeName,
 } from './prayer-times';
 import { createSolarAlmanac } from './solar-almanac';
+
+/** Added to every Maghrib, which ends the fast, to cover the distance to the authority's reference point. */
+const MAGHRIB_SAFETY_MS = 15_000;
 
 export interface AdjacentDays<Day> {
   previous: Day;
@@ -35,9 +38,8 @@ export function createMethodCalculator(
   const getSolarDay = createSolarAlmanac(location, method, settings.madhab);
   const context = { location, method, getSolarDay };
   const estimateEvents = createEstimator(context, settings.highLatitudeRule);
-  const safetyMs = (method.maghribSafetySeconds ?? DEFAULT_MAGHRIB_SAFETY_SECONDS) * millisecondsInSecond;
   const marginsMs = mapPrayerTimeNames(
-    (name) => getMarginMs(method, name) + (name === 'maghrib' ? safetyMs : 0),
+    (name) => getMarginMs(method, name) + (name === 'maghrib' ? MAGHRIB_SAFETY_MS : 0),
   );
 
   return (epochDay, isRamadan) => {

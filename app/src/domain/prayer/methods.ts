@@ -65,7 +65,6 @@ const DIYANET_EUROPE: Method = {
   fajrAngle: 18,
   isha: { angle: 16 },
   marginSeconds: { sunrise: -420, dhuhr: 300, asr: 240, maghrib: 420 },
-  maghribSafetySeconds: 15,
   sunInstants: repeatInstant(MIDNIGHT_UT),
   highLatitudeRule: 'diyanet',
 };
@@ -79,19 +78,12 @@ export const PRESET_METHODS: Record<PresetMethodId, Method> = {
     marginSeconds: { fajr: 31, sunrise: -28, dhuhr: 31, asr: 31, maghrib: 31 },
     sunInstants: { fajr: DECLINATION_AT_21_UT, asr: DECLINATION_AT_21_UT, noonShadow: DECLINATION_AT_21_UT },
   },
-  Egyptian: {
-    fajrAngle: 19.5,
-    isha: { angle: 17.5 },
-    marginSeconds: {},
-    maghribSafetySeconds: 5,
-    horizonAngle: 0.845,
-  },
+  Egyptian: { fajrAngle: 19.5, isha: { angle: 17.5 }, marginSeconds: {}, horizonAngle: 0.845 },
   // The published Dhuhr is the zenith itself, at which prayer is not yet due.
   Karachi: {
     fajrAngle: 18,
     isha: { angle: 18 },
     marginSeconds: { dhuhr: 60 },
-    maghribSafetySeconds: 10,
     sunInstants: FIXED_LOCAL_INSTANTS,
   },
   ISNA: {
@@ -160,18 +152,16 @@ export const PRESET_METHODS: Record<PresetMethodId, Method> = {
     fajrAngle: 18,
     isha: { angle: 17 },
     marginSeconds: { fajr: 30, sunrise: 30, dhuhr: 30, asr: 30, maghrib: 210, isha: 30 },
-    maghribSafetySeconds: 5,
     sunInstants: {
       ...repeatInstant({ hour: 12, clock: 'localMean', onlyValue: 'equationOfTimeMs' }),
       noonShadow: MID_AFTERNOON,
     },
   },
-  // The Institute's horizon for a town differs from that of the town's elevation by up to 40 seconds.
+  // Maghrib has 5 extra seconds, because the Institute's horizon for a town can differ from its elevation's.
   Tunisia: {
     fajrAngle: 18,
     isha: { angle: 18 },
-    marginSeconds: { dhuhr: 420, maghrib: 120 },
-    maghribSafetySeconds: 20,
+    marginSeconds: { dhuhr: 420, maghrib: 125 },
     horizonDipFactor: 0.0321,
     twilightDipFactor: 0.0321,
     sunInstants: { dhuhr: MIDNIGHT_UT, asr: MIDNIGHT_UT, noonShadow: MIDNIGHT_UT },
@@ -187,7 +177,6 @@ export const PRESET_METHODS: Record<PresetMethodId, Method> = {
     fajrAngle: 18,
     isha: { angle: 17 },
     marginSeconds: DIYANET_EUROPE.marginSeconds,
-    maghribSafetySeconds: 10,
     sunInstants: repeatInstant(MIDNIGHT_UT),
     variants: [{ minLatitude: 43, parameters: DIYANET_EUROPE }],
   },
@@ -220,7 +209,6 @@ export const PRESET_METHODS: Record<PresetMethodId, Method> = {
     fajrAngle: 18,
     isha: { angle: 17 },
     marginSeconds: { fajr: -120, sunrise: -120, dhuhr: 120, asr: 120, maghrib: 120, isha: 120 },
-    maghribSafetySeconds: 10,
     sunInstants: FIXED_LOCAL_INSTANTS,
     highLatitudeRule: 'latitude45',
   },
@@ -228,7 +216,6 @@ export const PRESET_METHODS: Record<PresetMethodId, Method> = {
     fajrAngle: 15,
     isha: { angle: 15 },
     marginSeconds: { sunrise: -180, dhuhr: 180, asr: 180, maghrib: 180 },
-    maghribSafetySeconds: 10,
     sunInstants: FIXED_LOCAL_INSTANTS,
     highLatitudeRule: 'quarter',
     variants: [
@@ -238,13 +225,7 @@ export const PRESET_METHODS: Record<PresetMethodId, Method> = {
       },
     ],
   },
-  Tehran: {
-    fajrAngle: 17.7,
-    isha: { angle: 14 },
-    marginSeconds: {},
-    maghribSafetySeconds: 5,
-    maghribAngle: 4.5,
-  },
+  Tehran: { fajrAngle: 17.7, isha: { angle: 14 }, marginSeconds: {}, maghribAngle: 4.5 },
   Maldives: {
     fajrAngle: 19.2,
     isha: { angle: 19.6 },
@@ -255,14 +236,12 @@ export const PRESET_METHODS: Record<PresetMethodId, Method> = {
     fajrAngle: 20.1,
     isha: { angle: 18.25 },
     marginSeconds: { fajr: 82, sunrise: 185, dhuhr: 80, asr: 81, maghrib: -82, isha: -19 },
-    maghribSafetySeconds: 10,
     horizonAngle: 1.5,
   },
   Kemenag: {
     fajrAngle: 20,
     isha: { angle: 18 },
     marginSeconds: { fajr: 150, sunrise: -150, dhuhr: 210, asr: 150, maghrib: 150, isha: 150 },
-    maghribSafetySeconds: 10,
     horizonAngle: 1,
     sunInstants: { noonShadow: MIDNIGHT_UT },
     variants: [
@@ -284,7 +263,6 @@ export const PRESET_METHODS: Record<PresetMethodId, Method> = {
     fajrAngle: 20,
     isha: { angle: 18 },
     marginSeconds: { dhuhr: 64 },
-    maghribSafetySeconds: 5,
     sunInstants: repeatInstant(MIDNIGHT_UT),
   },
 };
