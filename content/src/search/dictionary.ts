@@ -1,5 +1,5 @@
 import { createCorrectionIndex, findCorrections, type CorrectionIndex } from './correction-index';
-import { createSortedIndex, findLowerBound, type SortedIndex } from './sorted-index';
+import { createSortedIndex, findExactEnd, findLowerBound, type SortedIndex } from './sorted-index';
 
 /** A prefix of up to this many letters is found without a binary search. */
 const MAX_HASHED_PREFIX_LENGTH = 3;
@@ -50,10 +50,7 @@ export function findPrefixStart({ keys, starts }: Dictionary<unknown>, prefix: s
 
 export function findExactValues<Value>({ keys, values, starts }: Dictionary<Value>, key: string): Value[] {
   const start = starts.get(key);
-  if (start === undefined) return [];
-  let end = start;
-  while (keys[end] === key) end++;
-  return values.slice(start, end);
+  return start === undefined ? [] : values.slice(start, findExactEnd(keys, key, start));
 }
 
 export function findPrefixValues<Value>(dictionary: Dictionary<Value>, prefix: string): Value[] {

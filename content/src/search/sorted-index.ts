@@ -50,7 +50,7 @@ function findPrefixEnd(keys: string[], prefix: string, start: number, end: numbe
 }
 
 /** Returns the first index from `start` whose key is not `key`. */
-function findExactEnd(keys: string[], key: string, start: number): number {
+export function findExactEnd(keys: string[], key: string, start: number): number {
   let end = start;
   while (keys[end] === key) end++;
   return end;

@@ -95,7 +95,7 @@ function findOffsetResolver(timeZone: string): OffsetResolver | undefined {
 
 /** Returns the minutes east of UTC at `instant`. `timeZone` is an IANA name or "UTC+03:00". */
 export function getUtcOffsetMinutes(instant: Date, timeZone: string): number {
-  const resolveOffset = offsetResolvers.get(timeZone) ?? findOffsetResolver(timeZone);
+  const resolveOffset = findOffsetResolver(timeZone);
   if (resolveOffset === undefined) {
     throw new RangeError(`timeZone must be an IANA name or a fixed offset, received "${timeZone}"`);
   }
