@@ -1,6 +1,5 @@
-import { loadBundledLayout } from '@remembrance/content/quran/mushaf-pages';
 import { splitMushafWords } from '@remembrance/content/quran/quran-format';
-import { listVerses } from '@remembrance/content/quran/verses';
+import { getBundledLayout, listBundledVerses } from '@remembrance/content/quran/test/bundled-verses';
 
 /** Every token of the fake editions. */
 export const FAKE_GLYPH = '\ufc41\ufc42';
@@ -9,14 +8,14 @@ const FONT_FILE = { byteCount: 250_000 };
 
 /** Has the text of the first two surahs only. */
 function createDataFile(fields) {
-  const verses = [...listVerses(1), ...listVerses(2)].map(({ text }) =>
+  const verses = [...listBundledVerses(1), ...listBundledVerses(2)].map(({ text }) =>
     Array(splitMushafWords(text).length + 1)
       .fill(FAKE_GLYPH)
       .join('|'),
   );
   return {
     byteCount: 900_000,
-    text: JSON.stringify({ ...loadBundledLayout(), verses, basmala: null, ...fields }),
+    text: JSON.stringify({ ...getBundledLayout(), verses, basmala: null, ...fields }),
   };
 }
 
@@ -31,7 +30,7 @@ export function createMushafFakes() {
     'mushaf-indopak': {
       'pages.json': createDataFile({
         hasPageFonts: false,
-        pageStartIndexes: loadBundledLayout().pageStartIndexes.with(2, 11),
+        pageStartIndexes: getBundledLayout().pageStartIndexes.with(2, 11),
       }),
       'font.ttf': FONT_FILE,
     },

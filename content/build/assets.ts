@@ -10,13 +10,13 @@ export function writeAsset(fileId: string, text: string): void {
   writeFileSync(assetPath, text);
 }
 
-/** Writes the module that requires every asset, because Metro resolves only literal paths. */
+/** Writes the module that has a loader for every asset, because Metro resolves only literal paths. */
 export function writeAssetIndex(): void {
   mkdirSync(ASSET_DIRECTORY, { recursive: true });
   const entries = readdirSync(ASSET_DIRECTORY, { recursive: true, encoding: 'utf8' })
     .filter((relativePath) => relativePath.endsWith(ASSET_EXTENSION))
     .map((relativePath) => relativePath.replaceAll(path.sep, '/').slice(0, -ASSET_EXTENSION.length))
     .sort()
-    .map((fileId) => `  '${fileId}': require('./${fileId}${ASSET_EXTENSION}'),\n`);
+    .map((fileId) => `  '${fileId}': () => require('./${fileId}${ASSET_EXTENSION}'),\n`);
   writeFileSync(path.join(ASSET_DIRECTORY, 'index.js'), `module.exports = {\n${entries.join('')}};\n`);
 }

@@ -1,4 +1,4 @@
-import { getStandardText } from '../src/quran/verses';
+import { getBundledVerse } from '../src/quran/test/bundled-verses';
 import { findConsonantMismatch, resolveApostrophes } from './consonants';
 
 it.each([
@@ -6,9 +6,13 @@ it.each([
   ['a pausal ta marbuta', 'لَا قُوَّةَ', 'lā quwwah'],
   ['a tanwin', 'خَيْرًا مِنْهَا', 'khayran minhā'],
   ['a hyphen that splits a digraph', 'أَشْهَدُ', 'ash-hadu'],
-  ['Uthmani spelling', getStandardText(1, 1), 'Bismillāhir-raḥmānir-raḥīm'],
-  ['a nun that merges into the next word', getStandardText(112, 4), 'Wa lam yakul lahū kufuwan aḥad'],
-  ['the names of disjoined letters', getStandardText(2, 1), 'Alif lām mīm'],
+  ['Uthmani spelling', getBundledVerse(1, 1).standardText, 'Bismillāhir-raḥmānir-raḥīm'],
+  [
+    'a nun that merges into the next word',
+    getBundledVerse(112, 4).standardText,
+    'Wa lam yakul lahū kufuwan aḥad',
+  ],
+  ['the names of disjoined letters', getBundledVerse(2, 1).standardText, 'Alif lām mīm'],
 ])('accepts %s', (_, arabicText, transliteration) => {
   expect(findConsonantMismatch(arabicText, transliteration)).toBeNull();
 });

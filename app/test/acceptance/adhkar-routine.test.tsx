@@ -1,7 +1,7 @@
 import { getHadithDhikr, listAdhkar } from '@remembrance/content/adhkar/catalog';
 import { listPhraseMeanings } from '@remembrance/content/adhkar/localized-texts';
 import { getBundledEntry } from '@remembrance/content/editions/test/bundled-texts';
-import { getVerse } from '@remembrance/content/quran/verses';
+import { getBundledVerse } from '@remembrance/content/quran/test/bundled-verses';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ADVANCE_DELAY_MS } from '../../src/state/adhkar/reader-actions';
@@ -75,7 +75,7 @@ describe('the reader', () => {
 
     const meaning = await screen.findByText(getBundledEntry('en-sahih', 112, 3));
 
-    expect(meaning.parent).toHaveTextContent(new RegExp(`^${getVerse(112, 3).text}`));
+    expect(meaning.parent).toHaveTextContent(new RegExp(`^${getBundledVerse(112, 3).text}`));
   });
 
   it('hides the Arabic', async () => {

@@ -1,5 +1,5 @@
 import { getBundledEntry } from '@remembrance/content/editions/test/bundled-texts';
-import { getStandardText } from '@remembrance/content/quran/verses';
+import { getBundledVerse } from '@remembrance/content/quran/test/bundled-verses';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { PixelRatio, StyleSheet } from 'react-native';
 
@@ -23,7 +23,7 @@ describe('sharing', () => {
     await pressButton('Share as text');
 
     expect(services.shareSheet.sharedTexts).toEqual([
-      `﴿${getStandardText(2, 152)}﴾\n${VERSE_TRANSLATION}\n[Al-Baqarah 2:152]`,
+      `﴿${getBundledVerse(2, 152).standardText}﴾\n${VERSE_TRANSLATION}\n[Al-Baqarah 2:152]`,
     ]);
   });
 

@@ -34,10 +34,10 @@ it('says that a faulty verse is withheld', async () => {
 it('reads a translation again after a failed read', async () => {
   const { services } = await renderApp({
     link: 'quran/112',
-    fakes: { contentReader: { isUnreadable: true } },
+    fakes: { contentReader: { unreadableFileIds: ['editions/en-sahih.json'] } },
   });
   await screen.findByText('Saheeh International could not be opened.');
-  services.contentReader.isUnreadable = false;
+  services.contentReader.unreadableFileIds = [];
 
   await pressButton('Try again');
 

@@ -1,4 +1,4 @@
-import { getVerse } from '@remembrance/content/quran/verses';
+import { getBundledVerse } from '@remembrance/content/quran/test/bundled-verses';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addSpan } from '../../src/domain/memorization/memorized-spans';
@@ -71,7 +71,7 @@ describe('the player', () => {
 
     await runAndSettle(() => services.clock.advanceBy(15_000));
 
-    expect(screen.getByLabelText(`${getVerse(1, 2).text} 2`)).toBeOnTheScreen();
+    expect(screen.getByLabelText(`${getBundledVerse(1, 2).text} 2`)).toBeOnTheScreen();
     expect(await screen.findByText(/Lord of/)).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,4 @@
-import { getStandardText } from '@remembrance/content/quran/verses';
+import { getBundledVerse } from '@remembrance/content/quran/test/bundled-verses';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
@@ -75,7 +75,9 @@ describe('the page fonts', () => {
   it('gives screen readers the Unicode text', async () => {
     await renderMushaf('quran/2');
 
-    expect(screen.getByRole('link', { name: `Verse 2, ${getStandardText(2, 2)}` })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('link', { name: `Verse 2, ${getBundledVerse(2, 2).standardText}` }),
+    ).toBeOnTheScreen();
   });
 });
 

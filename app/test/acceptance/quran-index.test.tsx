@@ -1,20 +1,17 @@
-import { getVerse } from '@remembrance/content/quran/verses';
+import { getBundledVerse } from '@remembrance/content/quran/test/bundled-verses';
 import { screen } from '@testing-library/react-native';
 
 import { enterText, openTab, pressButton, pressByRole, relaunchApp, renderApp } from '../render-app';
 
 const SEARCH_LABEL = /^Surah(,| or) verse/;
 
-// The module cache lasts for the whole file, so this test comes first.
-it('loads no tafsir, search text or page layout at startup or for the surah list', async () => {
-  await renderApp();
+it('reads no tafsir or search index at startup or for the surah list', async () => {
+  const { services } = await renderApp();
   await openTab('Quran');
 
-  const loadedFiles = Object.keys(require.cache).flatMap(
-    (filePath) => filePath.split('generated/quran/')[1] ?? [],
-  );
-  expect(loadedFiles.filter((file) => /muyassar|jalalayn|search|page-layouts/.test(file))).toEqual([]);
-  expect(loadedFiles).toContain('metadata.json');
+  expect(
+    services.contentReader.readFileIds.filter((fileId) => /muyassar|jalalayn|search/.test(fileId)),
+  ).toEqual([]);
 });
 
 describe('Quran tab', () => {
@@ -64,7 +61,9 @@ describe('Quran tab', () => {
     await enterText(SEARCH_LABEL, 'الصمد');
 
     expect(screen.getByText('1 result')).toBeOnTheScreen();
-    expect(screen.getByText(getVerse(112, 2).text.split(' ')[1])).toHaveStyle({ backgroundColor: '#F6EBD2' });
+    expect(screen.getByText(getBundledVerse(112, 2).text.split(' ')[1])).toHaveStyle({
+      backgroundColor: '#F6EBD2',
+    });
   });
 
   it('gives the verse count for a reference past the end of a surah', async () => {

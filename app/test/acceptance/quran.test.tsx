@@ -1,5 +1,5 @@
 import { getBundledEntry } from '@remembrance/content/editions/test/bundled-texts';
-import { getBasmala, getStandardText, getVerse } from '@remembrance/content/quran/verses';
+import { getBundledVerse } from '@remembrance/content/quran/test/bundled-verses';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions, StyleSheet } from 'react-native';
 
@@ -22,7 +22,7 @@ describe('tafsir sheet', () => {
     await pressButton('Share');
 
     const [sharedText] = services.shareSheet.sharedTexts;
-    expect(sharedText).toContain(getStandardText(112, 4));
+    expect(sharedText).toContain(getBundledVerse(112, 4).standardText);
     expect(sharedText).toContain('Al-Ikhlas 112:4');
     expect(sharedText).toContain(`Tafsir al-Muyassar · Verse 4\n${getBundledEntry('ar-muyassar', 112, 4)}`);
   });
@@ -33,7 +33,7 @@ describe('tafsir sheet', () => {
     await pressButton(/^Verse 4,/);
     await pressButton('Copy');
 
-    expect(services.clipboard.text).toContain(getStandardText(112, 4));
+    expect(services.clipboard.text).toContain(getBundledVerse(112, 4).standardText);
   });
 
   it('shows the chosen tafsir', async () => {
@@ -78,7 +78,7 @@ describe('verse reader', () => {
   ])('shows the basmala of surah %d %d times', async (surah, expectedCount) => {
     await renderApp({ link: `quran/${surah}` });
 
-    expect(queryAllContaining(getBasmala())).toHaveLength(expectedCount);
+    expect(queryAllContaining(getBundledVerse(1, 1).text)).toHaveLength(expectedCount);
   });
 
   it('shows the transliteration in place of the translation when so set', async () => {
@@ -99,7 +99,7 @@ describe('verse reader', () => {
       storedValues: { quranReaderSettings: { ...DEFAULT_READER_SETTINGS, mode: 'verses' } },
     });
 
-    expect(queryAllContaining(getVerse(112, 1).text)).toHaveLength(1);
+    expect(queryAllContaining(getBundledVerse(112, 1).text)).toHaveLength(1);
     expect(queryAllContaining(getBundledEntry('en-sahih', 112, 1))).toHaveLength(0);
   });
 
@@ -111,7 +111,7 @@ describe('verse reader', () => {
       storedValues: { quranReaderSettings: { ...DEFAULT_READER_SETTINGS, textSizePercent: 200 } },
     });
 
-    const { fontSize } = StyleSheet.flatten(queryAllContaining(getVerse(112, 1).text)[0].props.style);
+    const { fontSize } = StyleSheet.flatten(queryAllContaining(getBundledVerse(112, 1).text)[0].props.style);
 
     expect(fontSize * widestWordEm).toBeLessThan(Dimensions.get('window').width - 2 * SCREEN_MARGIN);
   });

@@ -50,7 +50,7 @@ export async function buildEditionText(
   return editionText;
 }
 
-/** Reads the Quran's metadata and text from the generated files, so `buildQuran` must run first. */
+/** Reads the Quran's metadata from the generated files, so `buildQuran` must run first. */
 export async function buildBundledEditions(): Promise<void> {
   for (const edition of EDITIONS.filter(({ delivery }) => delivery === 'bundled')) {
     const editionText = await buildEditionText(edition, rejectImportFile);

@@ -1,6 +1,5 @@
-import { toVerseReference } from '../../src/quran/positions';
-import { getStandardText } from '../../src/quran/verses';
 import { resolveApostrophes } from '../consonants';
+import { readStandardTexts } from '../quran/sources';
 import { applyReplacements } from './clean-entry';
 
 /** From the Indonesian ministry's scheme to the app's, in the order of application. */
@@ -28,10 +27,13 @@ const REPLACEMENTS: [RegExp, string][] = [
 
 /** Throws if the consonants of an entry differ from those of its verse. */
 export function convertTransliteration(entries: string[]): string[] {
+  const standardTexts = readStandardTexts();
   return entries.map((entry, verseIndex) => {
     if (entry === '') return entry;
-    const { surah, ayah } = toVerseReference(verseIndex);
-    const text = resolveApostrophes(getStandardText(surah, ayah), applyReplacements(entry, REPLACEMENTS));
+    const text = resolveApostrophes(
+      String(standardTexts[verseIndex]),
+      applyReplacements(entry, REPLACEMENTS),
+    );
     // The scheme writes no hamza at the start of a word.
     return text.replace(/(^|[ -])’/g, '$1');
   });

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 
+import { PAGE_LAYOUTS_FILE_ID } from '../../src/quran/text-files';
 import { PAGE_COUNT } from '../../src/types/quran';
-import { writeGeneratedJson } from '../files';
+import { writeAsset } from '../assets';
 import { assertCount, resolveVerifiedSource, SOURCES } from '../quran/sources';
 import { createLayout } from './create-layout';
 import { loadFontMetrics } from './font-metrics';
@@ -22,5 +23,5 @@ export async function buildMushaf(): Promise<void> {
     verseTokens.map((tokens) => tokens.map(font.measureText)),
   );
   assertCount('pages', pages.length, PAGE_COUNT);
-  writeGeneratedJson('quran/page-layouts.json', pages);
+  writeAsset(PAGE_LAYOUTS_FILE_ID, JSON.stringify(pages));
 }

@@ -1,20 +1,19 @@
-import { VERSE_COUNT, type QuranMetadata } from '../../src/quran/quran-format';
-import { copyGeneratedFile, writeGeneratedJson, writeGeneratedText } from '../files';
+import { toVerseIndex } from '../../src/quran/positions';
+import { VERSE_COUNT } from '../../src/quran/quran-format';
+import { DISPLAY_TEXT_FILE_ID, getSurahFileId, type VerseEncodings } from '../../src/quran/text-files';
+import { writeAsset } from '../assets';
+import { copyGeneratedFile, writeGeneratedJson } from '../files';
 import { createMetadata } from './create-metadata';
-import { assertCount, readSourceJson, resolveVerifiedSource, SOURCES } from './sources';
+import { listEmbeddedReferences } from './embedded-references';
+import { assertCount, readSourceJson, readStandardTexts, resolveVerifiedSource, SOURCES } from './sources';
 
-/** Writes one file per surah, and a module of loaders, because Metro resolves only literal paths. */
-function writeVerses(encoding: string, entries: string[], { surahStartIndexes }: QuranMetadata): void {
-  assertCount(`${encoding} entries`, entries.length, VERSE_COUNT);
-  const loaders = surahStartIndexes.map((startIndex, surahIndex) => {
-    const fileName = `${surahIndex + 1}.json`;
-    writeGeneratedJson(
-      `quran/${encoding}/${fileName}`,
-      entries.slice(startIndex, surahStartIndexes[surahIndex + 1]),
-    );
-    return `  () => require('./${fileName}'),\n`;
-  });
-  writeGeneratedText(`quran/${encoding}/loaders.js`, `module.exports = [\n${loaders.join('')}];\n`);
+/** Reads the generated metadata, which must be written first. */
+function writeEmbeddedVerses(verses: VerseEncodings[]): void {
+  const entries = listEmbeddedReferences().map((reference) => [
+    `${reference.surah}:${reference.ayah}`,
+    verses[toVerseIndex(reference)],
+  ]);
+  writeGeneratedJson('quran/embedded-verses.json', Object.fromEntries(entries));
 }
 
 export function buildQuran(): void {
@@ -22,9 +21,17 @@ export function buildQuran(): void {
   writeGeneratedJson('quran/metadata.json', metadata);
 
   const displayTexts = readSourceJson(SOURCES.displayText);
-  const standardTexts = readSourceJson<{ text: string }[]>(SOURCES.standardText).map(({ text }) => text);
-  writeVerses('display', displayTexts, metadata);
-  writeVerses('standard', standardTexts, metadata);
+  const standardTexts = readStandardTexts();
+  assertCount('display texts', displayTexts.length, VERSE_COUNT);
+  assertCount('standard texts', standardTexts.length, VERSE_COUNT);
+  const verses = displayTexts.map((text, index): VerseEncodings => [text, String(standardTexts[index])]);
+
+  metadata.surahStartIndexes.forEach((startIndex, surahIndex, startIndexes) => {
+    const surahVerses = verses.slice(startIndex, startIndexes[surahIndex + 1]);
+    writeAsset(getSurahFileId(surahIndex + 1), JSON.stringify(surahVerses));
+  });
+  writeAsset(DISPLAY_TEXT_FILE_ID, JSON.stringify(displayTexts));
+  writeEmbeddedVerses(verses);
 
   copyGeneratedFile(resolveVerifiedSource(SOURCES.font), 'fonts/uthmanic-hafs.ttf');
 }

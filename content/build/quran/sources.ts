@@ -53,6 +53,11 @@ export function readSourceJson<Value = string[]>(source: Source): Value {
   return JSON.parse(readFileSync(resolveVerifiedSource(source), 'utf8'));
 }
 
+/** Returns each verse in standard Unicode, by verse index. */
+export function readStandardTexts(): string[] {
+  return readSourceJson<{ text: string }[]>(SOURCES.standardText).map(({ text }) => text);
+}
+
 export function assertCount(itemName: string, actualCount: number, expectedCount: number): void {
   if (actualCount !== expectedCount) {
     throw new Error(`Expected ${expectedCount} ${itemName}, received ${actualCount}`);

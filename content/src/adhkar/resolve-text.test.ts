@@ -1,4 +1,4 @@
-import { getBasmala, getStandardText, getVerse } from '../quran/verses';
+import { getBundledVerse } from '../quran/test/bundled-verses';
 import { normalizeSearchText } from '../text/normalize';
 import { getDhikr, listAllAdhkar } from './catalog';
 import { resolveDhikrText } from './resolve-text';
@@ -14,14 +14,14 @@ it('returns the text of a hadith entry for display and for sharing', () => {
 
 it('resolves a verse in both encodings, with its number', () => {
   expect(resolveDhikrText(getDhikr('morning-ayat-al-kursi'))).toMatchObject({
-    text: `${getVerse(2, 255).text}\u00a0٢٥٥`,
-    plainText: `${getStandardText(2, 255)}\u00a0(٢٥٥)`,
+    text: `${getBundledVerse(2, 255).text}\u00a0٢٥٥`,
+    plainText: `${getBundledVerse(2, 255).standardText}\u00a0(٢٥٥)`,
   });
 });
 
 it.each([
-  ['text', getBasmala()],
-  ['plainText', getStandardText(1, 1)],
+  ['text', getBundledVerse(1, 1).text],
+  ['plainText', getBundledVerse(1, 1).standardText],
 ])('puts the basmala before the %s of a passage that opens a surah', (field, basmala) => {
   expect(resolveDhikrText(getDhikr('morning-al-ikhlas'))[field].split('\n')[0]).toBe(basmala);
 });

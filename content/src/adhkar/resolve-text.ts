@@ -1,5 +1,5 @@
+import { getBasmala, getEmbeddedVerse } from '../quran/embedded-verses';
 import { hasOpeningBasmala } from '../quran/surahs';
-import { getBasmala, getStandardText, getVerse } from '../quran/verses';
 import { toArabicIndicDigits } from '../text/normalize';
 import type { Dhikr, DhikrText, QuranPassage } from '../types/adhkar';
 import type { Verse } from '../types/quran';
@@ -36,7 +36,15 @@ export function listPassageVerses(
 
 /** Returns the verses of `passage` for the Quran font. */
 export function listDisplayVerses(passage: QuranPassage): Verse[] {
-  return listPassageVerses(passage, (surah, ayah) => getVerse(surah, ayah).text, passage.firstWord?.text);
+  return listPassageVerses(
+    passage,
+    (surah, ayah) => getEmbeddedVerse(surah, ayah).text,
+    passage.firstWord?.text,
+  );
+}
+
+function getStandardText(surah: number, ayah: number): string {
+  return getEmbeddedVerse(surah, ayah).standardText;
 }
 
 function resolvePassage(passage: QuranPassage): DhikrText {
@@ -46,14 +54,15 @@ function resolvePassage(passage: QuranPassage): DhikrText {
     .map((verse) => `${verse.text}\u00a0(${toArabicIndicDigits(`${verse.ayah}`)})`)
     .join(' ');
   if (!hasBasmala(passage)) return { text, plainText, quran: { basmala: null, verses } };
+  const basmala = getBasmala();
   return {
-    text: `${getBasmala()}\n${text}`,
-    plainText: `${getStandardText(1, 1)}\n${plainText}`,
-    quran: { basmala: getBasmala(), verses },
+    text: `${basmala.text}\n${text}`,
+    plainText: `${basmala.standardText}\n${plainText}`,
+    quran: { basmala: basmala.text, verses },
   };
 }
 
-/** Returns the Arabic of `dhikr`. A Quran entry loads its surah. */
+/** Returns the Arabic of `dhikr`. */
 export function resolveDhikrText(dhikr: Dhikr): DhikrText {
   if (dhikr.kind === 'quran') return resolvePassage(dhikr.passage);
   return { text: dhikr.text, plainText: dhikr.text, quran: null };

@@ -1,6 +1,6 @@
 import { findConsonantMismatch } from '../../build/consonants';
 import { getBundledEntry, getBundledText } from '../editions/test/bundled-texts';
-import { getStandardText, getVerse } from '../quran/verses';
+import { getBundledVerse } from '../quran/test/bundled-verses';
 import { normalizeSearchText } from '../text/normalize';
 import { getDhikr, listAllAdhkar } from './catalog';
 import { sliceFromWord } from './resolve-text';
@@ -24,8 +24,13 @@ const getMeaning = (id) => getDhikrMeaning(getDhikr(id), 'en', translation);
 describe('segments', () => {
   it('are the basmala and then each verse of a surah', () => {
     expect(listSegments(getDhikr('morning-al-ikhlas'))).toEqual([
-      { kind: 'basmala', text: getVerse(1, 1).text },
-      ...[1, 2, 3, 4].map((ayah) => ({ kind: 'verse', ...getVerse(112, ayah) })),
+      { kind: 'basmala', text: getBundledVerse(1, 1).text },
+      ...[1, 2, 3, 4].map((ayah) => ({
+        kind: 'verse',
+        surah: 112,
+        ayah,
+        text: getBundledVerse(112, ayah).text,
+      })),
     ]);
   });
 
@@ -82,7 +87,7 @@ describe('an excerpt of a verse', () => {
   it('has the consonants of its Arabic in its transliteration', () => {
     const findMismatch = (dhikr) => {
       const { surah, firstAyah, firstWord } = dhikr.passage;
-      const arabicText = sliceFromWord(getStandardText(surah, firstAyah), firstWord.text);
+      const arabicText = sliceFromWord(getBundledVerse(surah, firstAyah).standardText, firstWord.text);
       return findConsonantMismatch(arabicText, listSegmentTransliterations(dhikr, quranTransliteration)[0]);
     };
 

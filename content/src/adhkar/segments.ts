@@ -1,5 +1,5 @@
 import { getVerseEntry } from '../editions/edition-text';
-import { getBasmala } from '../quran/verses';
+import { getBasmala } from '../quran/embedded-verses';
 import type { Dhikr, DhikrSegment, QuranDhikr, QuranPassage } from '../types/adhkar';
 import type { EditionText } from '../types/edition';
 import type { Language } from '../types/language';
@@ -64,7 +64,7 @@ export function listSegments(dhikr: Dhikr): DhikrSegment[] {
     }));
   }
   const verses = listDisplayVerses(dhikr.passage).map((verse): DhikrSegment => ({ kind: 'verse', ...verse }));
-  return hasBasmala(dhikr.passage) ? [{ kind: 'basmala', text: getBasmala() }, ...verses] : verses;
+  return hasBasmala(dhikr.passage) ? [{ kind: 'basmala', text: getBasmala().text }, ...verses] : verses;
 }
 
 /** Returns one transliteration for each segment of `listSegments`. A passage has none while its edition is null. */

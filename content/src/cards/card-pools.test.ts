@@ -5,7 +5,7 @@ import { nodeContentReader } from '../files/node-content-reader';
 import { isValidReference } from '../quran/positions';
 import { getBundledEntry } from '../editions/test/bundled-texts';
 import { loadVerseSearchIndex } from '../quran/search-verses';
-import { getStandardText } from '../quran/verses';
+import { getBundledVerse } from '../quran/test/bundled-verses';
 import { findPhrase } from '../search/phrase-index';
 import { normalizeSearchText } from '../text/normalize';
 import { CARD_KINDS } from '../types/cards';
@@ -18,7 +18,7 @@ const STATUS_CARDS = ALL_CARDS.filter(({ kind }) => kind === 'status');
 const CATALOG_IDS = ALL_CARDS.flatMap(({ catalogId }) => catalogId ?? []);
 
 function getCardText(card) {
-  if (card.kind === 'verse') return getStandardText(card.surah, card.ayah);
+  if (card.kind === 'verse') return getBundledVerse(card.surah, card.ayah).standardText;
   return card.text ?? resolveDhikrText(getDhikr(card.catalogId)).plainText;
 }
 

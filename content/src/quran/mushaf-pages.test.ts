@@ -1,13 +1,15 @@
-import { listPageLines, loadBundledLayout } from './mushaf-pages';
+import { listPageLines } from './mushaf-pages';
 import { getPageNumber, getQuarterStart } from './positions';
 import { splitMushafWords } from './quran-format';
 import { listSurahs } from './surahs';
-import { getVerse, listVerses } from './verses';
+import { getBundledLayout, getBundledVerse, listBundledVerses } from './test/bundled-verses';
 
-const listTokens = ({ surah, ayah }) => [...splitMushafWords(getVerse(surah, ayah).text), String(ayah)];
-const PAGES = Array.from({ length: 604 }, (_, index) =>
-  listPageLines(loadBundledLayout(), index + 1, listTokens),
-);
+const listTokens = ({ surah, ayah }) => [
+  ...splitMushafWords(getBundledVerse(surah, ayah).text),
+  String(ayah),
+];
+const LAYOUT = getBundledLayout();
+const PAGES = Array.from({ length: 604 }, (_, index) => listPageLines(LAYOUT, index + 1, listTokens));
 const SURAH_NUMBERS = listSurahs().map((surah) => surah.number);
 const listLines = (kind) => PAGES.flat().filter((line) => line.kind === kind);
 
@@ -20,10 +22,9 @@ it('contains every word and verse number once, in order', () => {
     .flatMap((line) => line.segments)
     .flatMap(({ words, ornament }) => (ornament ? [...words, ornament] : words))
     .map((token) => token.text);
-  const expectedTokens = SURAH_NUMBERS.flatMap((surah) => listVerses(surah)).flatMap(({ text, ayah }) => [
-    text,
-    ayah,
-  ]);
+  const expectedTokens = SURAH_NUMBERS.flatMap((surah) => listBundledVerses(surah)).flatMap(
+    ({ text, ayah }) => [text, ayah],
+  );
 
   expect(actualTokens.join(' ').split(/\s/)).toEqual(expectedTokens.join(' ').split(/\s/));
 });
@@ -50,6 +51,6 @@ it('starts each hizb quarter at a hizb mark or a surah', () => {
   const quarterStarts = Array.from({ length: 240 }, (_, index) => getQuarterStart(index + 1));
 
   expect(
-    quarterStarts.filter(({ surah, ayah }) => ayah > 1 && !getVerse(surah, ayah).text.startsWith('۞')),
+    quarterStarts.filter(({ surah, ayah }) => ayah > 1 && !getBundledVerse(surah, ayah).text.startsWith('۞')),
   ).toEqual([]);
 });

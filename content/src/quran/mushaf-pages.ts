@@ -1,3 +1,4 @@
+import type { ContentReader } from '../files/content-reader';
 import {
   WIDTH_UNITS_PER_EM,
   type LineLayout,
@@ -9,16 +10,18 @@ import type { VerseReference } from '../types/quran';
 import { getNumberedItem } from './get-numbered-item';
 import { toVerseReference } from './positions';
 import { loadQuranMetadata } from './surahs';
+import { PAGE_LAYOUTS_FILE_ID } from './text-files';
 
 /** Returns the words of `verse` and then its ornament. */
 export type ListVerseTokens = (verse: VerseReference) => string[];
 
-/** Returns the pages of the Madinah mushaf, measured in the bundled Quran font. */
-export function loadBundledLayout(): MushafLayout {
-  return {
-    pageStartIndexes: loadQuranMetadata().pageStartIndexes,
-    pages: require('../../generated/quran/page-layouts.json'),
-  };
+export function parseBundledLayout(json: string): MushafLayout {
+  return { pageStartIndexes: loadQuranMetadata().pageStartIndexes, pages: JSON.parse(json) };
+}
+
+/** Reads the pages of the Madinah mushaf, measured in the bundled Quran font. */
+export async function readBundledLayout(reader: ContentReader): Promise<MushafLayout> {
+  return parseBundledLayout(await reader.readText(PAGE_LAYOUTS_FILE_ID));
 }
 
 /** Returns a function that reads one token for each of `widthsEm`, grouped by verse. */

@@ -4,7 +4,7 @@ import { getBundledEntry } from '../editions/test/bundled-texts';
 import { nodeContentReader } from '../files/node-content-reader';
 import { toVerseReference } from './positions';
 import { findVerseMatches, loadVerseSearchIndex, searchVerses } from './search-verses';
-import { getStandardText, getVerse } from './verses';
+import { getBundledVerse } from './test/bundled-verses';
 
 const toVerseKey = ({ surah, ayah }) => `${surah}:${ayah}`;
 const listVerseKeys = async (query) => (await searchVerses(query, nodeContentReader)).map(toVerseKey);
@@ -12,7 +12,8 @@ const listVerseKeys = async (query) => (await searchVerses(query, nodeContentRea
 async function listHighlights(query, verseKey) {
   const matches = await searchVerses(query, nodeContentReader);
   const { surah, ayah, editionId, listRanges } = matches.find((match) => toVerseKey(match) === verseKey);
-  const text = editionId === null ? getVerse(surah, ayah).text : getBundledEntry(editionId, surah, ayah);
+  const text =
+    editionId === null ? getBundledVerse(surah, ayah).text : getBundledEntry(editionId, surah, ayah);
   return listRanges(text).map(({ start, end }) => text.slice(start, end));
 }
 
@@ -72,8 +73,8 @@ it('ranks the verse with the exact phrase first', async () => {
 });
 
 it.each([
-  ['display text', (surah, ayah) => getVerse(surah, ayah).text],
-  ['standard text', getStandardText],
+  ['display text', (surah, ayah) => getBundledVerse(surah, ayah).text],
+  ['standard text', (surah, ayah) => getBundledVerse(surah, ayah).standardText],
   ['translation', (surah, ayah) => getBundledEntry('en-sahih', surah, ayah)],
 ])('finds a verse from the first words of its %s', (_name, getText) =>
   fc.assert(
@@ -105,7 +106,7 @@ it.each([
 
 describe('listRanges', () => {
   it('selects the Uthmani words of a modern query', async () => {
-    const expectedText = getVerse(2, 21).text.split(' ').slice(0, 2).join(' ');
+    const expectedText = getBundledVerse(2, 21).text.split(' ').slice(0, 2).join(' ');
 
     expect(await listHighlights('يا أيها الناس', '2:21')).toEqual([expectedText]);
   });

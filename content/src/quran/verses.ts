@@ -1,33 +1,35 @@
-import type { Verse } from '../types/quran';
+import { createCachedLoader, readJsonFile, type ContentReader } from '../files/content-reader';
+import type { EditionText } from '../types/edition';
+import type { ArabicVerse, VerseReference } from '../types/quran';
 import { getNumberedItem } from './get-numbered-item';
-import { getSurah } from './surahs';
+import { toVerseIndex } from './positions';
+import { SURAH_COUNT } from './quran-format';
+import { DISPLAY_TEXT_FILE_ID, getSurahFileId, parseSurahFile } from './text-files';
 
-const SURAH_LOADERS: Record<'display' | 'standard', () => (() => string[])[]> = {
-  display: () => require('../../generated/quran/display/loaders.js'),
-  standard: () => require('../../generated/quran/standard/loaders.js'),
-};
+const SURAH_LOADERS = Array.from({ length: SURAH_COUNT }, (_, index) =>
+  createCachedLoader(async (reader) =>
+    parseSurahFile(index + 1, await reader.readText(getSurahFileId(index + 1))),
+  ),
+);
 
-/** Loads `surah` in `encoding`, and no other surah. */
-function getVerseText(encoding: keyof typeof SURAH_LOADERS, surah: number, ayah: number): string {
-  const loadSurah = getNumberedItem(SURAH_LOADERS[encoding](), surah, 'surah');
-  return getNumberedItem(loadSurah(), ayah, 'ayah');
+/** Reads `surah` on the first call, and no other surah. */
+export async function loadSurahVerses(surah: number, reader: ContentReader): Promise<ArabicVerse[]> {
+  return getNumberedItem(SURAH_LOADERS, surah, 'surah')(reader);
 }
 
-export function getVerse(surah: number, ayah: number): Verse {
-  return { surah, ayah, text: getVerseText('display', surah, ayah) };
+export async function getVerse(surah: number, ayah: number, reader: ContentReader): Promise<ArabicVerse> {
+  return getNumberedItem(await loadSurahVerses(surah, reader), ayah, 'ayah');
 }
 
-/** Returns the verses of `surah` from `firstAyah` to `lastAyah`, inclusive. */
-export function listVerses(surah: number, firstAyah = 1, lastAyah = getSurah(surah).verseCount): Verse[] {
-  return Array.from({ length: lastAyah - firstAyah + 1 }, (_, index) => getVerse(surah, firstAyah + index));
+/** Reads the display text of all verses as one file, for a list whose rows come from any surah. */
+export function readDisplayText(reader: ContentReader): Promise<EditionText> {
+  return readJsonFile(reader, DISPLAY_TEXT_FILE_ID);
 }
 
-/** Returns the basmala in the display encoding. */
-export function getBasmala(): string {
-  return getVerse(1, 1).text;
-}
-
-/** Returns the verse in standard Unicode, for any font: sharing, copying, notifications and widgets. */
-export function getStandardText(surah: number, ayah: number): string {
-  return getVerseText('standard', surah, ayah);
+/** Returns the verse of `reference` from `verses`, which must be consecutive and include it. */
+export function selectVerse(verses: readonly ArabicVerse[], reference: VerseReference): ArabicVerse {
+  const verse = verses[0] && verses[toVerseIndex(reference) - toVerseIndex(verses[0])];
+  if (verse?.surah !== reference.surah || verse.ayah !== reference.ayah)
+    throw new RangeError(`verses must include ${reference.surah}:${reference.ayah}`);
+  return verse;
 }

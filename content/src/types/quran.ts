@@ -13,6 +13,12 @@ export interface Verse extends VerseReference {
   text: string;
 }
 
+/** A verse in both encodings. */
+export interface ArabicVerse extends Verse {
+  /** Standard Unicode, for any font: sharing, copying, screen readers, notifications and widgets. */
+  standardText: string;
+}
+
 export interface Surah {
   number: number;
   /** Without the word "Surah". */

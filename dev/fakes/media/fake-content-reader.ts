@@ -6,6 +6,8 @@ import type { FakeMediaFiles } from './fake-media-files';
 export class FakeContentReader implements ContentReader {
   /** Makes every read reject. */
   isUnreadable = false;
+  /** Makes the reads of these files reject. */
+  unreadableFileIds: string[] = [];
   readFileIds: string[] = [];
 
   constructor(
@@ -15,6 +17,8 @@ export class FakeContentReader implements ContentReader {
 
   async readText(fileId: string): Promise<string> {
     if (this.isUnreadable) throw new Error('Read failed: isUnreadable is true');
+    if (this.unreadableFileIds.includes(fileId))
+      throw new Error(`Read failed: fileId=${fileId} is unreadable`);
     this.readFileIds.push(fileId);
     return this.mediaFiles.readText(fileId) ?? this.bundledContent.readText(fileId);
   }

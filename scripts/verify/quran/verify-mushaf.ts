@@ -1,6 +1,7 @@
 import { MUSHAF_DATA_FILE_NAME } from '@remembrance/content/quran/mushaf-files';
 import { toVerseIndex } from '@remembrance/content/quran/positions';
 import { splitMushafWords } from '@remembrance/content/quran/quran-format';
+import { getBundledLayout, listAllBundledVerses } from '@remembrance/content/quran/test/bundled-verses';
 import type { MushafData } from '@remembrance/content/types/mushaf';
 import { isDeepStrictEqual } from 'node:util';
 
@@ -50,7 +51,10 @@ function verifyLayout(printedPages: TypesetPage[]): string[] {
     readReferenceJson('quran/madina-v2/corpus.json'),
     readReferenceJson('quran/madina-v2/v2.json'),
   );
-  const bundledPages = printedPages.map((_, index) => typesetBundledPage(index + 1));
+  const bundledLayout = getBundledLayout();
+  const bundledPages = printedPages.map((page, index) =>
+    typesetBundledPage(bundledLayout, index + 1, page.verses),
+  );
   const actualLayouts = [printedPages, bundledPages].map(listTokenLines);
   const failedVerses = verses.filter(({ surah, ayah, page, lines, tokens }, verseIndex) => {
     const expectedLines = lines
@@ -92,6 +96,9 @@ async function buildMadinahData(): Promise<MushafData> {
 export async function verifyMushaf(): Promise<string[]> {
   const data = await buildMadinahData();
   console.log(`print-glyphs-in-font: ${data.verses.join('').match(GLYPH_CODE_PATTERN)?.length}`);
-  const printedPages = data.pages.map((_, index) => typesetEditionPage(data, index + 1, `p${index + 1}`));
+  const verses = listAllBundledVerses();
+  const printedPages = data.pages.map((_, index) =>
+    typesetEditionPage(data, index + 1, verses, `p${index + 1}`),
+  );
   return [...verifyLayout(printedPages), ...verifyFit(printedPages)];
 }

@@ -5,8 +5,9 @@ import {
   loadVerseSearchIndex,
   type VerseSearchIndex,
 } from '@remembrance/content/quran/search-verses';
-import { getStandardText, getVerse } from '@remembrance/content/quran/verses';
+import { getVerse } from '@remembrance/content/quran/verses';
 import { normalizeSearchText } from '@remembrance/content/text/normalize';
+import type { ArabicVerse } from '@remembrance/content/types/quran';
 
 import { readReferenceJson } from '../read-reference';
 
@@ -27,13 +28,16 @@ function toLetters(text: string): string {
   return normalizeSearchText(removeLayoutCharacters(text)).replaceAll('ء', '');
 }
 
-const CHECKS: Record<string, (verse: ReferenceVerse, searchIndex: VerseSearchIndex) => boolean> = {
-  'identical-verses': ({ sora, aya_no, aya_text }) =>
-    removeLayoutCharacters(getVerse(sora, aya_no).text) === removeLayoutCharacters(aya_text),
+const CHECKS: Record<
+  string,
+  (reference: ReferenceVerse, verse: ArabicVerse, searchIndex: VerseSearchIndex) => boolean
+> = {
+  'identical-verses': ({ aya_text }, { text }) =>
+    removeLayoutCharacters(text) === removeLayoutCharacters(aya_text),
   // The two encodings use different code points for their marks.
-  'shared-verses-with-identical-letters': ({ sora, aya_no, aya_text }) =>
-    toLetters(getStandardText(sora, aya_no)) === toLetters(aya_text),
-  'pasted-verses-found': ({ sora, aya_no, aya_text }, searchIndex) =>
+  'shared-verses-with-identical-letters': ({ aya_text }, { standardText }) =>
+    toLetters(standardText) === toLetters(aya_text),
+  'pasted-verses-found': ({ sora, aya_no, aya_text }, _verse, searchIndex) =>
     findVerseMatches(searchIndex, searchIndex.parseQuery(aya_text)).some(
       ({ surah, ayah }) => surah === sora && ayah === aya_no,
     ),
@@ -44,9 +48,15 @@ export async function verifyVerses(): Promise<string[]> {
   if (verses.length !== VERSE_COUNT)
     return [`Expected ${VERSE_COUNT} reference verses, received ${verses.length}`];
   const searchIndex = await loadVerseSearchIndex('en', nodeContentReader);
+  const versePairs = await Promise.all(
+    verses.map(
+      async (reference) =>
+        [reference, await getVerse(reference.sora, reference.aya_no, nodeContentReader)] as const,
+    ),
+  );
   return Object.entries(CHECKS).flatMap(([checkName, isCorrect]) => {
-    const failedVerses = verses.filter((verse) => !isCorrect(verse, searchIndex));
+    const failedVerses = versePairs.filter(([reference, verse]) => !isCorrect(reference, verse, searchIndex));
     console.log(`${checkName}: ${verses.length - failedVerses.length}`);
-    return failedVerses.map(({ sora, aya_no }) => `${checkName} fails at ${sora}:${aya_no}`);
+    return failedVerses.map(([{ sora, aya_no }]) => `${checkName} fails at ${sora}:${aya_no}`);
   });
 }

@@ -1,4 +1,4 @@
-import { getVerse } from '@remembrance/content/quran/verses';
+import { getEmbeddedVerse } from '@remembrance/content/quran/embedded-verses';
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import type { ReactNode } from 'react';
@@ -23,7 +23,7 @@ function AccentPreview({ accentId }: { accentId: AccentId }): ReactNode {
   return (
     <View style={useStyles().preview}>
       <StarPattern color={colors.accent} opacity={0.14} />
-      <QuranPassage verses={[getVerse(1, 2)]} align="center" />
+      <QuranPassage verses={[getEmbeddedVerse(1, 2)]} align="center" />
       <StarDivider />
       <Text variant="caption" weight="medium" color="accentText" align="center">
         {t(`appearance.accent.names.${accentId}`)}

@@ -2,9 +2,10 @@ import type { Card } from '@remembrance/content/types/cards';
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { describeCard } from '../../state/cards/describe-card';
+import { useCardDescription } from '../../state/cards/use-card-description';
 import { usePassageTranslation } from '../../state/editions/passage-editions';
 import { useLocale } from '../../state/settings/locale';
+import { Banner } from '../../ui/feedback/banner';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { BORDER_WIDTH, CARD_PADDING, CARD_RADIUS, GAP } from '../../ui/tokens/layout';
 import { ArtworkCardText } from './card-text';
@@ -19,7 +20,9 @@ export function AssortedCard({ card, panelColor }: { card: Card; panelColor: str
   const { width, height } = useWindowDimensions();
   const showsMeaning = !locale.readsArabic;
   const translation = usePassageTranslation(showsMeaning);
-  const textProps = { description: describeCard(card, locale, translation), showsMeaning };
+  const { value: description, errorBanner } = useCardDescription(card, translation);
+  if (description === undefined) return errorBanner && <Banner {...errorBanner} />;
+  const textProps = { description, showsMeaning };
 
   if (hasLargeText) {
     return (

@@ -4,10 +4,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRootNavigation } from '../../routes/root-routes';
-import { describeCard } from '../../state/cards/describe-card';
+import { useCardDescription } from '../../state/cards/use-card-description';
 import { usePassageTranslation } from '../../state/editions/passage-editions';
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
+import { Banner } from '../../ui/feedback/banner';
 import { useCardStyle } from '../../ui/surfaces/card';
 import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
@@ -27,11 +28,15 @@ export function CardItem({ card, title, banner, footer }: CardItemProps): ReactN
   const locale = useLocale();
   const { navigate } = useRootNavigation();
   const { hasLargeText } = useTheme();
-  const description = describeCard(card, locale, usePassageTranslation(!locale.readsArabic));
+  const cardStyle = useCardStyle();
+  const translation = usePassageTranslation(!locale.readsArabic);
+  const { value: description, errorBanner } = useCardDescription(card, translation);
+  if (description === undefined)
+    return errorBanner ? <Banner {...errorBanner} /> : <View style={styles.placeholder} />;
   const { citation } = description;
   const hasCitationInTitle = card.kind === 'verse' && citation !== null && !hasLargeText;
   return (
-    <View style={[useCardStyle(), styles.card]}>
+    <View style={[cardStyle, styles.card]}>
       {banner}
       <View style={styles.header}>
         <Text role="heading" variant="caption" weight="medium" color="accentText" style={styles.title}>
@@ -59,6 +64,8 @@ export function CardItem({ card, title, banner, footer }: CardItemProps): ReactN
 }
 
 const styles = StyleSheet.create({
+  // About a card's height, so that a list mounts only one screen of loading cards.
+  placeholder: { height: 240 },
   card: { padding: 0, overflow: 'hidden' },
   header: {
     flexDirection: 'row',

@@ -1,6 +1,5 @@
 import { toVerseIndex, toVerseReference } from '@remembrance/content/quran/positions';
 import { splitMushafWords } from '@remembrance/content/quran/quran-format';
-import { getVerse } from '@remembrance/content/quran/verses';
 import type { VerseReference } from '@remembrance/content/types/quran';
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { useMemo, useRef, useState } from 'react';
@@ -9,6 +8,7 @@ import type { VerseSpan } from '../../domain/memorization/memorized-spans';
 import type { HiddenWords } from '../../domain/quran/reader-view';
 import { isSameVerse } from '../../domain/quran/verse-reference';
 import { addWeakVerseAtom, removeWeakVersesAtom, weakVersesAtom } from '../../state/memorization/weak-verses';
+import { useVerse } from '../../state/quran/use-quran-text';
 
 interface Recall {
   /** Undefined once every verse is revealed. */
@@ -16,6 +16,7 @@ interface Recall {
   /** Marks `verse` as weak, also after it is revealed. */
   recordHelp: (verse: VerseReference) => void;
   toggleWeakVerse: (verse: VerseReference) => void;
+  /** Does nothing until the text of the verse is loaded. */
   revealWord: () => void;
   /** Reveals every verse up to `lastVerse`. Those that needed no help are no longer weak. */
   revealVerses: (lastVerse: VerseReference) => void;
@@ -31,6 +32,7 @@ export function useRecall({ start, end }: VerseSpan): Recall {
   const weakVerses = useAtomValue(weakVersesAtom);
   const addWeakVerse = useSetAtom(addWeakVerseAtom);
   const removeWeakVerses = useSetAtom(removeWeakVersesAtom);
+  const currentVerse = useVerse(toVerseReference(Math.min(verseIndex, end - 1))).value;
 
   const hiddenWords = useMemo(() => {
     if (verseIndex >= end) return undefined;
@@ -55,9 +57,9 @@ export function useRecall({ start, end }: VerseSpan): Recall {
       else recordHelp(verse);
     },
     revealWord() {
-      const verse = toVerseReference(verseIndex);
-      const wordCount = splitMushafWords(getVerse(verse.surah, verse.ayah).text).length;
-      recordHelp(verse);
+      if (currentVerse === undefined) return;
+      const wordCount = splitMushafWords(currentVerse.text).length;
+      recordHelp(toVerseReference(verseIndex));
       if (wordIndex + 1 < wordCount) setCursor({ verseIndex, wordIndex: wordIndex + 1 });
       else hideFromVerse(verseIndex + 1);
     },

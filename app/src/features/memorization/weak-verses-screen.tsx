@@ -1,4 +1,4 @@
-import { getVerse } from '@remembrance/content/quran/verses';
+import { getVerseEntry } from '@remembrance/content/editions/edition-text';
 import type { VerseReference } from '@remembrance/content/types/quran';
 import { FlashList } from '@shopify/flash-list';
 import { useAtomValue, useSetAtom } from 'jotai/react';
@@ -11,8 +11,11 @@ import { toVerseKey } from '../../domain/quran/verse-reference';
 import { useRootNavigation } from '../../routes/root-routes';
 import { getPassageSpan } from '../../state/memorization/verse-spans';
 import { dismissWeakVerseAtom, weakVersesAtom } from '../../state/memorization/weak-verses';
+import { displayTextAtom } from '../../state/quran/quran-text';
+import { useQuranText } from '../../state/quran/use-quran-text';
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
+import { Banner } from '../../ui/feedback/banner';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
@@ -23,7 +26,7 @@ import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { formatSpan } from './format-span';
 import { PracticeChips } from './practice-chips';
 
-function WeakVerseCard({ verse }: { verse: VerseReference }): ReactNode {
+function WeakVerseCard({ verse, text }: { verse: VerseReference; text: string }): ReactNode {
   const locale = useLocale();
   const dismissVerse = useSetAtom(dismissWeakVerseAtom);
   const { surah, ayah } = verse;
@@ -43,11 +46,31 @@ function WeakVerseCard({ verse }: { verse: VerseReference }): ReactNode {
           onPress={() => dismissVerse(verse)}
         />
       </View>
-      <QuranPassage verses={[getVerse(surah, ayah)]} scale={0.88} />
+      <QuranPassage verses={[{ ayah, text }]} scale={0.88} />
       <View style={styles.chips}>
         <PracticeChips passage={passage} />
       </View>
     </Card>
+  );
+}
+
+function WeakVerseList({ verses }: { verses: readonly VerseReference[] }): ReactNode {
+  const { t } = useLocale();
+  const { value: displayText, errorBanner } = useQuranText(displayTextAtom);
+  if (displayText === undefined)
+    return <ScreenScrollView>{errorBanner && <Banner {...errorBanner} />}</ScreenScrollView>;
+  return (
+    <FlashList
+      data={verses}
+      keyExtractor={toVerseKey}
+      contentContainerStyle={styles.list}
+      renderItem={({ item }) => <WeakVerseCard verse={item} text={getVerseEntry(displayText, item)} />}
+      ListHeaderComponent={
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('memorization.weak.explanation')}
+        </Text>
+      }
+    />
   );
 }
 
@@ -68,17 +91,7 @@ export function WeakVersesScreen(): ReactNode {
           />
         </ScreenScrollView>
       ) : (
-        <FlashList
-          data={verses}
-          keyExtractor={toVerseKey}
-          contentContainerStyle={styles.list}
-          renderItem={({ item }) => <WeakVerseCard verse={item} />}
-          ListHeaderComponent={
-            <Text variant="caption" color="textSecondary" align="center">
-              {t('memorization.weak.explanation')}
-            </Text>
-          }
-        />
+        <WeakVerseList verses={verses} />
       )}
     </Screen>
   );

@@ -1,5 +1,4 @@
-import { getStandardText } from '@remembrance/content/quran/verses';
-import type { VerseReference } from '@remembrance/content/types/quran';
+import type { ArabicVerse } from '@remembrance/content/types/quran';
 
 import type { Locale } from '../../i18n/locale';
 import type { Commentary } from '../../state/editions/commentary';
@@ -14,10 +13,6 @@ export function formatTafsirTitle(locale: Locale, { edition, passage }: Commenta
 }
 
 /** Returns the verse in standard Unicode with its reference, for use outside the app. */
-export function formatVerseQuotation(locale: Locale, verse: VerseReference, translations: string[]): string {
-  return [
-    `﴿${getStandardText(verse.surah, verse.ayah)}﴾`,
-    ...translations,
-    `[${formatVerseTitle(locale, verse)}]`,
-  ].join('\n');
+export function formatVerseQuotation(locale: Locale, verse: ArabicVerse, translations: string[]): string {
+  return [`﴿${verse.standardText}﴾`, ...translations, `[${formatVerseTitle(locale, verse)}]`].join('\n');
 }

@@ -1,6 +1,5 @@
 import { splitMushafWords } from '@remembrance/content/quran/quran-format';
-import { getVerse } from '@remembrance/content/quran/verses';
-import type { VerseReference } from '@remembrance/content/types/quran';
+import type { Verse } from '@remembrance/content/types/quran';
 import { Fragment, type ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 
@@ -12,21 +11,21 @@ import { createStylesHook } from '../../ui/theme';
 const INVISIBLE_COLOR = '#FFFFFF00';
 
 interface HiddenVerseTextProps {
-  verse: VerseReference;
+  verse: Verse;
   firstHiddenIndex: number;
   scale: number;
 }
 
 /** A verse whose words from `firstHiddenIndex` are drawn as rules, so that revealing one moves no other. */
 export function HiddenVerseText({
-  verse: { surah, ayah },
+  verse: { ayah, text },
   firstHiddenIndex,
   scale,
 }: HiddenVerseTextProps): ReactNode {
   const styles = useStyles();
   return (
     <ArabicText aria-hidden variant="quran" scale={scale}>
-      {splitMushafWords(getVerse(surah, ayah).text).map((word, index) => (
+      {splitMushafWords(text).map((word, index) => (
         <Fragment key={index}>
           {index > 0 && ' '}
           {index < firstHiddenIndex ? (

@@ -9,7 +9,11 @@ import {
   readerModeAtom,
   updateMushafSettingsAtom,
 } from '../../state/quran/mushaf-settings';
+import { getSurahVersesAtom } from '../../state/quran/quran-text';
 import { readerSettingsAtom, updateReaderSettingsAtom } from '../../state/quran/reader-settings';
+import { useQuranText } from '../../state/quran/use-quran-text';
+import { Banner } from '../../ui/feedback/banner';
+import { ScreenScrollView } from '../../ui/screen/screen';
 import type { PageOptions } from './mushaf/mushaf-page';
 import { MushafPager } from './mushaf/mushaf-pager';
 import { PinchView } from './pinch-view';
@@ -35,15 +39,21 @@ function MushafView(props: ReaderViewProps & PageOptions): ReactNode {
 function VersesView(props: ReaderViewProps): ReactNode {
   const { textSizePercent } = useAtomValue(readerSettingsAtom);
   const updateSettings = useSetAtom(updateReaderSettingsAtom);
+  const { surah } = props.position;
+  const { value: verses, errorBanner } = useQuranText(getSurahVersesAtom(surah));
+  if (errorBanner)
+    return (
+      <ScreenScrollView>
+        <Banner {...errorBanner} />
+      </ScreenScrollView>
+    );
   return (
     <PinchView
       percent={textSizePercent}
       range={TEXT_SIZE_PERCENT}
       onChange={(percent) => updateSettings({ textSizePercent: percent })}
     >
-      <VerseEditionsGate>
-        <VerseList key={props.position.surah} {...props} />
-      </VerseEditionsGate>
+      <VerseEditionsGate>{verses && <VerseList key={surah} verses={verses} {...props} />}</VerseEditionsGate>
     </PinchView>
   );
 }

@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import { copyTextAtom, shareTextAtom } from '../../state/core/sharing';
 import { useCommentary } from '../../state/editions/commentary';
 import { useVerseTranslations } from '../../state/editions/verse-translations';
+import { useVerse } from '../../state/quran/use-quran-text';
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
 import { createStylesHook } from '../../ui/theme';
@@ -31,10 +32,12 @@ export function TafsirActions({ verse, onStep, onShareImage }: TafsirActionsProp
   const copyText = useSetAtom(copyTextAtom);
   const shareText = useSetAtom(shareTextAtom);
   const commentary = useCommentary(verse);
-  const quotation = formatVerseQuotation(locale, verse, useVerseTranslations(verse));
-  const sharedText = commentary.passage
-    ? `${quotation}\n\n${formatTafsirTitle(locale, commentary)}\n${commentary.passage.text}`
-    : quotation;
+  const translations = useVerseTranslations(verse);
+  const arabicVerse = useVerse(verse).value;
+  const quotation = arabicVerse && formatVerseQuotation(locale, arabicVerse, translations);
+  const commentarySuffix = commentary.passage
+    ? `\n\n${formatTafsirTitle(locale, commentary)}\n${commentary.passage.text}`
+    : '';
 
   const renderStepButton = (offset: 1 | -1): ReactNode => {
     const adjacentVerse = getAdjacentVerse(verse, offset);
@@ -57,8 +60,18 @@ export function TafsirActions({ verse, onStep, onShareImage }: TafsirActionsProp
     <View style={styles.actions}>
       {renderStepButton(-1)}
       <BookmarkButton verse={verse} />
-      <IconButton icon={CopyIcon} label={t('common.copy')} onPress={() => void copyText(quotation)} />
-      <IconButton icon={ExportIcon} label={t('common.share')} onPress={() => void shareText(sharedText)} />
+      <IconButton
+        icon={CopyIcon}
+        label={t('common.copy')}
+        isDisabled={!quotation}
+        onPress={() => quotation && void copyText(quotation)}
+      />
+      <IconButton
+        icon={ExportIcon}
+        label={t('common.share')}
+        isDisabled={!quotation}
+        onPress={() => quotation && void shareText(quotation + commentarySuffix)}
+      />
       <IconButton icon={ImageIcon} label={t('common.shareImage')} onPress={onShareImage} />
       {renderStepButton(1)}
     </View>

@@ -1,4 +1,3 @@
-import { getVerse } from '@remembrance/content/quran/verses';
 import type { VerseReference } from '@remembrance/content/types/quran';
 import { useAtomValue } from 'jotai/react';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
@@ -8,8 +7,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { truncateText } from '../../domain/adhkar/truncate-text';
 import { readableTranslationsAtom, shownTranslationsAtom } from '../../state/editions/edition-choices';
+import { useVerse } from '../../state/quran/use-quran-text';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
+import { Banner } from '../../ui/feedback/banner';
 import { Icon } from '../../ui/icons/icon';
 import { Card, useCardStyle } from '../../ui/surfaces/card';
 import { ArabicText } from '../../ui/text/arabic-text';
@@ -55,7 +56,8 @@ export function TafsirVerseCard({
   const [isExpanded, setIsExpanded] = useState(false);
   // A user who hides the translation in the reader taps a verse to see it.
   const translations = useAtomValue(readsArabic ? shownTranslationsAtom : readableTranslationsAtom);
-  const displayVerse = getVerse(verse.surah, verse.ayah);
+  const { value: displayVerse, errorBanner } = useVerse(verse);
+  if (displayVerse === undefined) return errorBanner && <Banner {...errorBanner} />;
   const isCollapsible = isCompact || displayVerse.text.length > MAX_SHORT_VERSE_LENGTH;
   const isCollapsed = isCollapsible && !isExpanded;
   const shownTranslations = isCollapsed ? translations.slice(0, isCompact ? 0 : 1) : translations;

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { VerseReference } from '@remembrance/content/types/quran';
+import type { ArabicVerse, VerseReference } from '@remembrance/content/types/quran';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 
@@ -14,10 +14,10 @@ const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 15, minimumViewTi
 const INITIAL_SCROLL_DURATION_MS = 200;
 
 type ListProps = Pick<
-  FlashListProps<VerseReference>,
+  FlashListProps<ArabicVerse>,
   'initialScrollIndex' | 'getItemType' | 'onLoad' | 'viewabilityConfig' | 'onViewableItemsChanged'
 > & {
-  ref: RefObject<FlashListRef<VerseReference> | null>;
+  ref: RefObject<FlashListRef<ArabicVerse> | null>;
 };
 
 /**
@@ -29,7 +29,7 @@ export function useVerseListPosition(
   layoutKey: string,
   onMove: MoveToVerse,
 ): ListProps {
-  const listRef = useRef<FlashListRef<VerseReference>>(null);
+  const listRef = useRef<FlashListRef<ArabicVerse>>(null);
   /** The last scroll that this hook started, until the user scrolls away from its verse. */
   const scrollRequestRef = useRef<{ isFinished: boolean } | null>({ isFinished: false });
   const [initialAyah] = useState(position.ayah);
@@ -71,7 +71,7 @@ export function useVerseListPosition(
     const positionCandidates = request === null ? [firstVerse] : verses;
     if (positionCandidates.some((verse) => isSameVerse(verse, position))) return;
     scrollRequestRef.current = null;
-    onMove(firstVerse, 'scroll');
+    onMove({ surah: firstVerse.surah, ayah: firstVerse.ayah }, 'scroll');
   };
 
   return {

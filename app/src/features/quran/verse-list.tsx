@@ -1,8 +1,9 @@
+import { getBasmala } from '@remembrance/content/quran/embedded-verses';
 import { SURAH_COUNT } from '@remembrance/content/quran/quran-format';
 import { getSurah, hasOpeningBasmala } from '@remembrance/content/quran/surahs';
-import { getBasmala } from '@remembrance/content/quran/verses';
+import type { ArabicVerse } from '@remembrance/content/types/quran';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ReaderViewProps } from '../../domain/quran/reader-view';
@@ -27,7 +28,7 @@ const SurahOpening = memo(function SurahOpening({ surah }: { surah: number }): R
       <SurahBanner surah={surah} />
       {hasOpeningBasmala(surah) && (
         <ArabicText variant="quran" align="center" scale={scale}>
-          {getBasmala()}
+          {getBasmala().text}
         </ArabicText>
       )}
     </View>
@@ -48,22 +49,19 @@ function NextSurahCard({ surah, onPress }: { surah: number; onPress: () => void 
   );
 }
 
-/** The verses of `position.surah`. Give it that surah as its `key`. */
+/** `verses` are those of `position.surah`. Give it that surah as its `key`. */
 export function VerseList({
+  verses,
   position,
   selectedVerse,
   highlightedVerses = [],
   hiddenWords,
   onMove,
   onVersePress,
-}: ReaderViewProps): ReactNode {
+}: ReaderViewProps & { verses: ArabicVerse[] }): ReactNode {
   const { surah } = position;
   const layoutKey = [useVerseScale(), useTheme().textScale, useWindowDimensions().width].join();
   const positionProps = useVerseListPosition(position, layoutKey, onMove);
-  const verses = useMemo(
-    () => Array.from({ length: getSurah(surah).verseCount }, (_, index) => ({ surah, ayah: index + 1 })),
-    [surah],
-  );
 
   return (
     <FlashList

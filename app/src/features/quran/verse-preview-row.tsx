@@ -1,6 +1,5 @@
 import { getVerseEntry } from '@remembrance/content/editions/edition-text';
 import { getEdition } from '@remembrance/content/editions/editions';
-import { getVerse } from '@remembrance/content/quran/verses';
 import type { VerseMatch, VerseReference } from '@remembrance/content/types/quran';
 import { useAtomValue } from 'jotai/react';
 import { Fragment, type ReactNode } from 'react';
@@ -10,8 +9,11 @@ import { useRootNavigation } from '../../routes/root-routes';
 import { shownTranslationsAtom } from '../../state/editions/edition-choices';
 import { getEditionTextAtom } from '../../state/editions/edition-texts';
 import { formatVerseTitle } from '../../state/quran/format-titles';
+import { displayTextAtom } from '../../state/quran/quran-text';
+import { useQuranText } from '../../state/quran/use-quran-text';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
+import { Banner } from '../../ui/feedback/banner';
 import { useCardStyle } from '../../ui/surfaces/card';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { ScriptText } from '../../ui/text/script-text';
@@ -65,6 +67,14 @@ export function VersePreviewRow({ verse, match, footer, onOpen }: VersePreviewRo
   const cardStyle = useCardStyle();
   const navigation = useRootNavigation();
   const [translation] = useAtomValue(shownTranslationsAtom);
+  const juzAndPage = useJuzAndPage(verse);
+  const { value: displayText, errorBanner } = useQuranText(displayTextAtom);
+  if (displayText === undefined)
+    return (
+      <View style={[styles.row, !errorBanner && styles.placeholder]}>
+        {errorBanner && <Banner {...errorBanner} />}
+      </View>
+    );
   const { surah, ayah } = verse;
   const openReader = (): void => {
     navigation.navigate('QuranReader', { surah, ayah });
@@ -78,12 +88,12 @@ export function VersePreviewRow({ verse, match, footer, onOpen }: VersePreviewRo
             {formatVerseTitle(locale, verse)}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {useJuzAndPage(verse)}
+            {juzAndPage}
           </Text>
         </View>
         <ArabicText variant="quran" scale={hasLargeText ? 1 : 0.8}>
           <HighlightedText
-            text={getVerse(surah, ayah).text}
+            text={getVerseEntry(displayText, verse)}
             match={match?.editionId === null ? match : undefined}
           />
         </ArabicText>
@@ -103,6 +113,8 @@ export function VersePreviewRow({ verse, match, footer, onOpen }: VersePreviewRo
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: { marginHorizontal: SCREEN_MARGIN, marginTop: 10, padding: 0, overflow: 'hidden' },
+  // About a row's height, so that a list mounts only one screen of loading rows.
+  placeholder: { height: 200 },
   verse: { gap: 4, padding: CARD_PADDING, paddingTop: 12 },
   title: { paddingEnd: 24 },
   bookmark: { position: 'absolute', top: 8, end: 2 },

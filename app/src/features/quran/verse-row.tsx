@@ -1,6 +1,5 @@
 import { isSajdaVerse } from '@remembrance/content/quran/positions';
-import { getVerse } from '@remembrance/content/quran/verses';
-import type { VerseReference } from '@remembrance/content/types/quran';
+import type { ArabicVerse, VerseReference } from '@remembrance/content/types/quran';
 import { useAtomValue } from 'jotai/react';
 import { BookmarkSimpleIcon } from 'phosphor-react-native/src/icons/BookmarkSimple';
 import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
@@ -24,7 +23,7 @@ import { useVerseScale } from './use-verse-scale';
 import { VerseEditionText } from './verse-edition-text';
 
 interface VerseRowProps {
-  verse: VerseReference;
+  verse: ArabicVerse;
   isSelected: boolean;
   isHighlighted: boolean;
   /** Infinity if no word is hidden. A verse with a hidden word has no translation or transliteration. */
@@ -75,14 +74,14 @@ export const VerseRow = memo(function VerseRow({
         .join(', ')}
       aria-selected={backgroundColor !== undefined}
       accessibilityHint={t('quran.reader.verseHint')}
-      onPress={() => onPress(verse)}
+      onPress={() => onPress({ surah, ayah })}
       style={[styles.row, { backgroundColor }]}
     >
       {bookmarkLabel !== null && <VerseTag icon={BookmarkSimpleIcon} label={bookmarkLabel} />}
       {isHidden ? (
         <HiddenVerseText verse={verse} firstHiddenIndex={firstHiddenIndex} scale={scale} />
       ) : (
-        <QuranPassage verses={[getVerse(surah, ayah)]} scale={scale} />
+        <QuranPassage verses={[verse]} scale={scale} />
       )}
       {!isHidden &&
         editions.map((edition) => (

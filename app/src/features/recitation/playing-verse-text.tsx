@@ -1,15 +1,17 @@
 import { getVerseEntry } from '@remembrance/content/editions/edition-text';
+import { getBasmala } from '@remembrance/content/quran/embedded-verses';
 import { getSurah, hasOpeningBasmala } from '@remembrance/content/quran/surahs';
-import { getBasmala, getVerse } from '@remembrance/content/quran/verses';
 import type { Edition } from '@remembrance/content/types/edition';
-import type { VerseReference } from '@remembrance/content/types/quran';
+import type { Verse, VerseReference } from '@remembrance/content/types/quran';
 import { useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { shownTranslationsAtom } from '../../state/editions/edition-choices';
 import { getEditionTextAtom } from '../../state/editions/edition-texts';
+import { useVerse } from '../../state/quran/use-quran-text';
 import { currentAyahAtom } from '../../state/recitation/playing-verse';
+import { Banner } from '../../ui/feedback/banner';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { QuranPassage } from '../../ui/text/quran-passage';
 import { ScriptText } from '../../ui/text/script-text';
@@ -24,9 +26,8 @@ function Translation({ edition, verse }: { edition: Edition; verse: VerseReferen
   );
 }
 
-function VerseText({ surah, ayah }: VerseReference): ReactNode {
+function VerseText({ verse }: { verse: Verse }): ReactNode {
   const [translation] = useAtomValue(shownTranslationsAtom);
-  const verse = getVerse(surah, ayah);
   return (
     <>
       <QuranPassage verses={[verse]} color="onArtwork" ornamentColor="onArtworkAccent" align="center" />
@@ -38,6 +39,10 @@ function VerseText({ surah, ayah }: VerseReference): ReactNode {
 /** The verse at the player's position, with its translation. A long one scrolls, so the controls stay in place. */
 export function PlayingVerseText({ surah, height }: { surah: number; height: number }): ReactNode {
   const ayah = useAtomValue(currentAyahAtom);
+  const { value: verse, errorBanner } = useVerse({
+    surah,
+    ayah: Math.min(ayah ?? 1, getSurah(surah).verseCount),
+  });
   return (
     <ScrollView
       key={ayah}
@@ -47,11 +52,12 @@ export function PlayingVerseText({ surah, height }: { surah: number; height: num
     >
       {ayah === null && hasOpeningBasmala(surah) ? (
         <ArabicText variant="quran" color="onArtwork" align="center">
-          {getBasmala()}
+          {getBasmala().text}
         </ArabicText>
       ) : (
-        <VerseText surah={surah} ayah={Math.min(ayah ?? 1, getSurah(surah).verseCount)} />
+        verse && <VerseText verse={verse} />
       )}
+      {errorBanner && <Banner {...errorBanner} />}
     </ScrollView>
   );
 }

@@ -4,9 +4,8 @@ import type { PassageTranslation } from '@remembrance/content/adhkar/segments';
 import { EDITION_LANGUAGES } from '@remembrance/content/editions/edition-languages';
 import { getVerseEntry } from '@remembrance/content/editions/edition-text';
 import { isValidReference } from '@remembrance/content/quran/positions';
-import { getSurah } from '@remembrance/content/quran/surahs';
-import { getStandardText, getVerse } from '@remembrance/content/quran/verses';
-import type { Card, CatalogCard, VerseCard } from '@remembrance/content/types/cards';
+import type { Card, CatalogCard, TextCard, VerseCard } from '@remembrance/content/types/cards';
+import type { ArabicVerse } from '@remembrance/content/types/quran';
 
 import type { Locale } from '../../i18n/locale';
 import {
@@ -14,8 +13,12 @@ import {
   describePlainText,
   type WordingDescription,
 } from '../adhkar/dhikr-descriptions';
+import { formatVerseTitle } from '../quran/format-titles';
 
 export type CardDescription = WordingDescription;
+
+/** A card that has the text of its verse, if it refers to one. */
+export type LoadedCard = (VerseCard & ArabicVerse) | CatalogCard | TextCard;
 
 /** False for a reference, from a feed or a backup, to a verse or an entry that the app does not have. */
 export function hasCardContent(card: Card): boolean {
@@ -24,19 +27,19 @@ export function hasCardContent(card: Card): boolean {
 }
 
 function describeVerse(
-  { surah, ayah }: VerseCard,
-  { t, localize }: Locale,
+  { surah, ayah, text, standardText }: ArabicVerse,
+  locale: Locale,
   translation: PassageTranslation | null,
 ): CardDescription {
-  const verse = getVerse(surah, ayah);
+  const verse = { surah, ayah, text };
   const meaning = translation ? getVerseEntry(translation.text, verse) : '';
   return {
-    text: `﴿${getStandardText(surah, ayah)}﴾`,
+    text: `﴿${standardText}﴾`,
     isQuran: true,
     meaning: meaning || null,
     meaningLanguage: getTranslationLanguage(translation),
     segments: [{ ...verse, meaning }],
-    citation: t('quran.verseTitle', { name: localize(getSurah(surah).name), surah, ayah }),
+    citation: formatVerseTitle(locale, verse),
   };
 }
 
@@ -54,7 +57,7 @@ function describeCatalogEntry(
 
 /** Throws unless `hasCardContent(card)`. A Quran passage has a meaning only with a `translation`. */
 export function describeCard(
-  card: Card,
+  card: LoadedCard,
   locale: Locale,
   translation: PassageTranslation | null = null,
 ): CardDescription {

@@ -4,7 +4,9 @@ import { z } from 'zod';
 
 import { cardSchema, getCardId } from '../../domain/cards/card';
 import { sortBy } from '../../domain/collections/sort-by';
+import type { Locale } from '../../i18n/locale';
 import { servicesAtom } from '../core/services';
+import { formatVerseTitle } from '../quran/format-titles';
 import { localeAtom } from '../settings/locale';
 import { createDeleteAction } from '../storage/deleted-records';
 import { createStoredCollection } from '../storage/stored-atoms';
@@ -26,14 +28,16 @@ export const likedCardListAtom = atom((get) => {
   return sortBy(records, ({ likedAt }) => -Date.parse(likedAt)).map(({ card }) => card);
 });
 
+/** The list of deleted records has no Quran font, so it names a passage by its citation. */
+function formatDeletedTitle(card: Card, locale: Locale): string {
+  if (card.kind === 'verse') return formatVerseTitle(locale, card);
+  const { isQuran, citation, text } = describeCard(card, locale);
+  return (isQuran ? citation : null) ?? text;
+}
+
 const deleteLikeAtom = createDeleteAction(likedCards, (get, { card }) => {
   const locale = get(localeAtom);
-  const description = describeCard(card, locale);
-  return {
-    message: locale.t('backup.deletions.likeRemoved'),
-    // The list has no Quran font, so it names a passage by its citation.
-    title: (description.isQuran ? description.citation : null) ?? description.text,
-  };
+  return { message: locale.t('backup.deletions.likeRemoved'), title: formatDeletedTitle(card, locale) };
 });
 
 export const toggleCardLikeAtom = atom(null, (get, set, card: Card) => {

@@ -28,3 +28,25 @@ export function createResourceAtom<Value>(load: (get: Getter) => Promise<Value>)
     (_get, set) => set(attemptAtom, (attempt) => attempt + 1),
   );
 }
+
+/**
+ * Creates an atom whose value is `combineValues` of those of `sourceAtoms`. It has no loading state if they are all
+ * loaded. Setting it loads the failed ones again.
+ */
+export function combineResourceAtoms<Values extends unknown[], Value>(
+  sourceAtoms: { [Index in keyof Values]: ResourceAtom<Values[Index]> },
+  combineValues: (...values: Values) => Value,
+): ResourceAtom<Value> {
+  return atom(
+    (get): Resource<Value> => {
+      const resources = sourceAtoms.map((sourceAtom) => get(sourceAtom));
+      const failure = resources.find((resource) => resource.status === 'failed');
+      if (failure) return failure;
+      if (resources.some(({ status }) => status === 'loading')) return LOADING;
+      return { status: 'loaded', value: combineValues(...(resources.map(({ value }) => value) as Values)) };
+    },
+    (get, set) => {
+      for (const sourceAtom of sourceAtoms) if (get(sourceAtom).status === 'failed') set(sourceAtom);
+    },
+  );
+}

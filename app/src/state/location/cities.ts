@@ -1,25 +1,13 @@
 import { loadCityTable } from '@remembrance/content/cities/cities';
 import { loadGeography } from '@remembrance/content/cities/find-place';
 import { loadCityDirectory } from '@remembrance/content/cities/search-cities';
-import type { ContentReader } from '@remembrance/content/files/content-reader';
 
-import { createResourceAtom, type ResourceAtom } from '../core/resource-atom';
-import { servicesAtom } from '../core/services';
+import { createContentAtom } from '../core/content-atom';
 
-function createCityDataAtom<Value>(load: (reader: ContentReader) => Promise<Value>): ResourceAtom<Value> {
-  return createResourceAtom((get) => {
-    const { contentReader, logger } = get(servicesAtom);
-    return load(contentReader).catch((error: unknown) => {
-      logger.logError('Reading the bundled cities failed', error);
-      throw error;
-    });
-  });
-}
-
-export const cityTableAtom = createCityDataAtom(loadCityTable);
+export const cityTableAtom = createContentAtom('the city table', loadCityTable);
 
 /** The cities with their search index. */
-export const cityDirectoryAtom = createCityDataAtom(loadCityDirectory);
+export const cityDirectoryAtom = createContentAtom('the city directory', loadCityDirectory);
 
 /** The cities with the country borders. */
-export const geographyAtom = createCityDataAtom(loadGeography);
+export const geographyAtom = createContentAtom('the geography', loadGeography);

@@ -1,5 +1,5 @@
 import { getDhikrInstruction } from '@remembrance/content/adhkar/localized-texts';
-import { getVerse } from '@remembrance/content/quran/verses';
+import { getEmbeddedVerse } from '@remembrance/content/quran/embedded-verses';
 import type { QuranPassage as Passage } from '@remembrance/content/types/adhkar';
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { memo, type ReactNode } from 'react';
@@ -30,7 +30,7 @@ function SurahOpening({ passage, onOpen }: { passage: Passage; onOpen: () => voi
   return (
     <>
       <QuranPassage
-        verses={[0, 1].map((offset) => getVerse(passage.surah, passage.firstAyah + offset))}
+        verses={[0, 1].map((offset) => getEmbeddedVerse(passage.surah, passage.firstAyah + offset))}
         align="center"
       />
       <Button variant="secondary" icon={BookOpenIcon} label={t('adhkar.reader.readSurah')} onPress={onOpen} />

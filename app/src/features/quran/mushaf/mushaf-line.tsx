@@ -1,4 +1,6 @@
+import { selectVerse } from '@remembrance/content/quran/verses';
 import type { LineSegment, TextLine } from '@remembrance/content/types/mushaf';
+import type { ArabicVerse } from '@remembrance/content/types/quran';
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -15,6 +17,7 @@ import { findFirstHiddenIndex, getSpokenText } from './verse-marks';
 
 interface MushafLineProps extends VerseMarks {
   line: TextLine;
+  verses: ArabicVerse[];
   fontFamily: string;
   metrics: LineMetrics;
 }
@@ -22,6 +25,7 @@ interface MushafLineProps extends VerseMarks {
 /** Screen readers get the whole verse from its first segment and skip the others. */
 function VerseSegment({
   segment,
+  verses,
   fontFamily,
   metrics: { fontSize, lineHeight },
   selectedVerse,
@@ -45,7 +49,7 @@ function VerseSegment({
       role="link"
       accessible={isVerseStart}
       aria-hidden={!isVerseStart}
-      aria-label={`${t('quran.verse', { ayah })}, ${getSpokenText(segment, firstHiddenIndex)}`}
+      aria-label={`${t('quran.verse', { ayah })}, ${getSpokenText(selectVerse(verses, segment), firstHiddenIndex)}`}
       aria-selected={backgroundColor !== undefined}
       onPress={() => onVersePress({ surah, ayah })}
       style={[styles.segment, { flexGrow: gapCount, height: lineHeight, backgroundColor }]}

@@ -9,11 +9,15 @@ import { isSameVerse } from '../../../domain/quran/verse-reference';
 import { useLocale } from '../../../state/settings/locale';
 import { Touchable } from '../../../ui/controls/touchable';
 import { useDoubleTapFilter } from '../../../ui/controls/use-double-tap-filter';
+import { Banner } from '../../../ui/feedback/banner';
 import { StarBadge } from '../../../ui/ornaments/star-badge';
 import { useReducedMotion } from '../../../ui/reduced-motion';
+import { useTheme } from '../../../ui/theme';
+import { SCREEN_MARGIN } from '../../../ui/tokens/layout';
 import { FRAME_INSETS, IlluminatedFrame } from './illuminated-frame';
 import { PAGE_HEAD_HEIGHT, PageHead } from './page-head';
 import { PageLines } from './page-lines';
+import type { TypesetPage } from './typeset-page';
 import { useTypesetPage } from './use-typeset-page';
 
 const NO_INSETS = { horizontal: 0, vertical: 0 };
@@ -52,7 +56,8 @@ function HorizontalPanView({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export const MushafPage = memo(function MushafPage({
+function LoadedPage({
+  typesetPage,
   page,
   width,
   height,
@@ -61,12 +66,11 @@ export const MushafPage = memo(function MushafPage({
   hasPageNumber = false,
   onMarginPress,
   ...marks
-}: MushafPageProps): ReactNode {
+}: MushafPageProps & { typesetPage: TypesetPage }): ReactNode {
   const { t, formatDigits } = useLocale();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const handleMarginPress = useDoubleTapFilter(onMarginPress);
-  const typesetPage = useTypesetPage(page);
   const isFramed = isOpeningPage(page);
   const insets = isFramed ? FRAME_INSETS : NO_INSETS;
   const marginHeight = PAGE_HEAD_HEIGHT + BOTTOM_PADDING + (hasPageNumber ? PAGE_NUMBER_SIZE : 0);
@@ -88,34 +92,47 @@ export const MushafPage = memo(function MushafPage({
   const Frame = isFramed ? IlluminatedFrame : Fragment;
   const PanView = zoom > 1 ? HorizontalPanView : Fragment;
   return (
-    <View style={{ width, height }}>
-      <ScrollView ref={scrollViewRef} alwaysBounceVertical={false} contentContainerStyle={styles.fill}>
-        <PanView>
-          <Pressable
-            testID="mushaf-margin"
-            accessible={false}
-            tabIndex={-1}
-            onPress={handleMarginPress}
-            style={[styles.page, { width: width * zoom }]}
-          >
-            <PageHead page={page} />
-            <View style={styles.body}>
-              <Frame>
-                <PageLines typesetPage={typesetPage} metrics={metrics} isFramed={isFramed} {...marks} />
-              </Frame>
-            </View>
-            {hasPageNumber && (
-              <Touchable
-                aria-label={t('quran.reader.showControls')}
-                onPress={onMarginPress}
-                style={styles.pageNumber}
-              >
-                <StarBadge label={formatDigits(page)} size={PAGE_NUMBER_SIZE} />
-              </Touchable>
-            )}
-          </Pressable>
-        </PanView>
-      </ScrollView>
+    <ScrollView ref={scrollViewRef} alwaysBounceVertical={false} contentContainerStyle={styles.fill}>
+      <PanView>
+        <Pressable
+          testID="mushaf-margin"
+          accessible={false}
+          tabIndex={-1}
+          onPress={handleMarginPress}
+          style={[styles.page, { width: width * zoom }]}
+        >
+          <PageHead page={page} />
+          <View style={styles.body}>
+            <Frame>
+              <PageLines typesetPage={typesetPage} metrics={metrics} isFramed={isFramed} {...marks} />
+            </Frame>
+          </View>
+          {hasPageNumber && (
+            <Touchable
+              aria-label={t('quran.reader.showControls')}
+              onPress={onMarginPress}
+              style={styles.pageNumber}
+            >
+              <StarBadge label={formatDigits(page)} size={PAGE_NUMBER_SIZE} />
+            </Touchable>
+          )}
+        </Pressable>
+      </PanView>
+    </ScrollView>
+  );
+}
+
+export const MushafPage = memo(function MushafPage(props: MushafPageProps): ReactNode {
+  const { value: typesetPage, errorBanner } = useTypesetPage(props.page);
+  const direction = useTheme().isRightToLeft ? 'rtl' : 'ltr';
+  return (
+    <View style={{ width: props.width, height: props.height }}>
+      {typesetPage && <LoadedPage typesetPage={typesetPage} {...props} />}
+      {errorBanner && (
+        <View style={{ direction, padding: SCREEN_MARGIN }}>
+          <Banner {...errorBanner} />
+        </View>
+      )}
     </View>
   );
 });

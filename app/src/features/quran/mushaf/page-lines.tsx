@@ -1,4 +1,4 @@
-import { getStandardText } from '@remembrance/content/quran/verses';
+import { getBasmala } from '@remembrance/content/quran/embedded-verses';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,7 +20,7 @@ interface PageLinesProps extends VerseMarks {
 
 export function PageLines({ typesetPage, metrics, isFramed, ...marks }: PageLinesProps): ReactNode {
   const { colors } = useTheme();
-  const { lines, fontFamily, basmala } = typesetPage;
+  const { lines, verses, fontFamily, basmala } = typesetPage;
   const { fontSize, lineWidth, lineHeight } = metrics;
   return lines.map((line, index) => (
     <View
@@ -33,12 +33,12 @@ export function PageLines({ typesetPage, metrics, isFramed, ...marks }: PageLine
     >
       {line.kind === 'banner' && <SurahBanner surah={line.surah} height={lineHeight - 2 * BANNER_MARGIN} />}
       {line.kind === 'basmala' && (
-        <View accessible aria-label={getStandardText(1, 1)}>
+        <View accessible aria-label={getBasmala().standardText}>
           <MushafText {...basmala} width={lineWidth} fontSize={fontSize} color={colors.text} />
         </View>
       )}
       {line.kind === 'text' && (
-        <MushafLine line={line} fontFamily={fontFamily} metrics={metrics} {...marks} />
+        <MushafLine line={line} verses={verses} fontFamily={fontFamily} metrics={metrics} {...marks} />
       )}
     </View>
   ));

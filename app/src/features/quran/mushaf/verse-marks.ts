@@ -1,7 +1,6 @@
 import { toVerseIndex } from '@remembrance/content/quran/positions';
 import { splitMushafWords } from '@remembrance/content/quran/quran-format';
-import { getStandardText, getVerse } from '@remembrance/content/quran/verses';
-import type { VerseReference } from '@remembrance/content/types/quran';
+import type { ArabicVerse, VerseReference } from '@remembrance/content/types/quran';
 
 import type { HiddenWords } from '../../../domain/quran/reader-view';
 
@@ -15,7 +14,7 @@ export function findFirstHiddenIndex(verse: VerseReference, hiddenWords: HiddenW
 }
 
 /** Returns the words that are not hidden, as Unicode text. */
-export function getSpokenText({ surah, ayah }: VerseReference, firstHiddenIndex: number): string {
-  if (firstHiddenIndex === Infinity) return getStandardText(surah, ayah);
-  return splitMushafWords(getVerse(surah, ayah).text).slice(0, firstHiddenIndex).join(' ');
+export function getSpokenText({ text, standardText }: ArabicVerse, firstHiddenIndex: number): string {
+  if (firstHiddenIndex === Infinity) return standardText;
+  return splitMushafWords(text).slice(0, firstHiddenIndex).join(' ');
 }

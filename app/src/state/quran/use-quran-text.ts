@@ -1,0 +1,31 @@
+import { selectVerse } from '@remembrance/content/quran/verses';
+import type { ArabicVerse, VerseReference } from '@remembrance/content/types/quran';
+import { useAtom } from 'jotai/react';
+
+import type { ResourceAtom } from '../core/resource-atom';
+import { useLocale } from '../settings/locale';
+import { getSurahVersesAtom } from './quran-text';
+
+export interface QuranText<Value> {
+  /** Undefined until it is loaded. */
+  value: Value | undefined;
+  /** After a failed read, the props of a `Banner` that offers a retry. */
+  errorBanner: { tone: 'error'; message: string; action: { label: string; onPress: () => void } } | null;
+}
+
+export function useQuranText<Value>(textAtom: ResourceAtom<Value>): QuranText<Value> {
+  const { t } = useLocale();
+  const [{ status, value }, reloadText] = useAtom(textAtom);
+  if (status !== 'failed') return { value, errorBanner: null };
+  const message = t('editions.unreadable', { name: t('common.tabs.Quran') });
+  return {
+    value,
+    errorBanner: { tone: 'error', message, action: { label: t('common.retry'), onPress: reloadText } },
+  };
+}
+
+/** Loads the surah of `reference`. */
+export function useVerse(reference: VerseReference): QuranText<ArabicVerse> {
+  const { value: verses, errorBanner } = useQuranText(getSurahVersesAtom(reference.surah));
+  return { value: verses && selectVerse(verses, reference), errorBanner };
+}
