@@ -1,3 +1,5 @@
+import { EMPTY_MOSQUE } from '../../app/src/domain/mosque/mosque';
+import { getDefaultPrayerSettings, NO_OFFSETS } from '../../app/src/domain/prayer/prayer-settings';
 import { defineScene } from '../support/define-scene';
 
 defineScene('location-namesakes', async ({ openApp, page }) => {
@@ -14,4 +16,13 @@ defineScene('home-remote-position', async ({ openApp, page, pressControl, t }) =
   await openApp('location', { fakes: { geolocation: { position: { latitude: 25.3, longitude: 34.6 } } } });
   await pressControl(t('location.useGps'));
   await page.getByRole('searchbox', { name: t('location.search') }).waitFor({ state: 'hidden' });
+});
+defineScene('home-restored-place', async ({ openApp, page, t }) => {
+  const settings = { ...getDefaultPrayerSettings('EG'), offsets: { ...NO_OFFSETS, fajr: -2, isha: 7 } };
+  const storedValues = {
+    savedPlaces: [{ id: 'restored', departureState: { settings, isOfferPending: false } }],
+    'mosques/restored': { ...EMPTY_MOSQUE, iqamahRules: { asr: { kind: 'delay', minutes: 15 } } },
+  };
+  await openApp('', { storedValues });
+  await page.getByRole('button', { name: t('myMosque.unlinked.accept') }).scrollIntoViewIfNeeded();
 });

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { getDefaultPrayerSettings, NO_OFFSETS } from '../../src/domain/prayer/prayer-settings';
+import { prayerSettingsAtom } from '../../src/state/settings/settings';
 import { enterText, pressButton, renderApp } from '../render-app';
 
 it('fills both fields from a pasted pair of coordinates', async () => {
@@ -49,4 +51,18 @@ it('searches after a retry when the cities could not be read', async () => {
   await pressButton('Try again');
 
   expect(screen.getByRole('button', { name: /^Dahab ?Egypt/ })).toBeOnTheScreen();
+});
+
+it.each([
+  ['Use here', 7],
+  ['Not here', 0],
+])('answers the question about a restored place with "%s"', async (label, expectedOffset) => {
+  const settings = { ...getDefaultPrayerSettings('EG'), offsets: { ...NO_OFFSETS, isha: 7 } };
+  const savedPlaces = [{ id: 'restored', departureState: { settings, isOfferPending: false } }];
+  const { loadStore } = await renderApp({ storedValues: { savedPlaces } });
+
+  await pressButton(label);
+
+  expect((await loadStore()).get(prayerSettingsAtom).offsets.isha).toBe(expectedOffset);
+  expect(screen.queryByText('Are these settings for Cairo?')).toBeNull();
 });

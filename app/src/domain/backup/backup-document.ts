@@ -41,7 +41,7 @@ export interface Backup {
   /** Lets a device recognize its own upload after a lost response. */
   writeId?: string;
   lineage?: Lineage;
-  /** Set in GPS mode. It is all that a restore knows about where the backup was made. */
+  /** Set only in GPS mode. */
   gpsTimeZone?: string;
   records: BackupRecord[];
 }

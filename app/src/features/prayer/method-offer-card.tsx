@@ -5,22 +5,26 @@ import type { ReactNode } from 'react';
 
 import { hasOffsets } from '../../domain/prayer/prayer-settings';
 import { answerMethodOfferAtom, methodOfferAtom } from '../../state/location/method-offer';
+import { linkOfferAtom } from '../../state/mosque/link-offer';
 import { formatMethod } from '../../state/prayer/format-prayer-settings';
 import { useTimesPreview } from '../../state/prayer/use-times-preview';
 import { useLocale } from '../../state/settings/locale';
 import { prayerSettingsAtom } from '../../state/settings/settings';
 import { TimeStrip } from '../../ui/surfaces/time-strip';
 import { Text } from '../../ui/text/text';
+import { LinkOfferCard } from './link-offer-card';
 import { NoticeCard } from './notice-card';
 
-/** Offers the method of a country that the user has just entered. */
+/** Offers the method of a country that the user has just entered. A restored place, which has its own, comes first. */
 export function MethodOfferCard(): ReactNode {
   const locale = useLocale();
   const { t, language } = locale;
   const offer = useAtomValue(methodOfferAtom);
+  const linkOffer = useAtomValue(linkOfferAtom);
   const settings = useAtomValue(prayerSettingsAtom);
   const answerOffer = useSetAtom(answerMethodOfferAtom);
   const previewTimes = useTimesPreview();
+  if (linkOffer) return <LinkOfferCard offer={linkOffer} />;
   if (offer === null) return null;
   return (
     <NoticeCard

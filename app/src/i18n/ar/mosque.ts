@@ -14,6 +14,10 @@ export const myMosque: ArabicCatalog<typeof english.myMosque> = {
   unlinked: {
     title: 'من نسختك الاحتياطية',
     hint: 'لا تحفظ النسخة الاحتياطية موقعك الجغرافي، فيلزم اختيار المسجد الذي يخص هذا المكان.',
+    question: 'هل تخص هذه الإعدادات {{city}}؟',
+    accept: 'استخدامها هنا',
+    decline: 'ليست لهذا المكان',
+    declined: 'تبقى محفوظة في «مسجدي»',
   },
   ending: {
     title: 'ينتهي جدول مسجدك في {{date}}',

@@ -11,6 +11,10 @@ export const myMosque = {
   unlinked: {
     title: 'From your backup',
     hint: 'A backup never holds your GPS position. Choose the mosque that belongs to this place.',
+    question: 'Are these settings for {{city}}?',
+    accept: 'Use here',
+    decline: 'Not here',
+    declined: 'They stay in My mosque for later',
   },
   ending: {
     title: 'Your mosque’s timetable ends on {{date}}',

@@ -10,6 +10,7 @@ import { servicesAtom } from '../core/services';
 import { reloadForDirectionAtom } from '../launch/reload';
 import { clearUndoStackAtom } from '../core/undo';
 import { locationAtom, manualLocationAtom } from '../location/location';
+import { answeredPlaceIdsAtom } from '../mosque/link-offer';
 import { localeAtom } from '../settings/locale';
 import { onboardingStepAtom } from '../settings/settings';
 import { writeAtomicallyAtom } from '../storage/atomic-write';
@@ -103,6 +104,7 @@ export const restoreBackupAtom = createBackupAction(async (get, set, candidate: 
     ...addMissingLocation(get, listRecordsAtCurrentPlace(get, candidate.backup)),
     ...(await createSyncRecords(get, candidate)),
   ]);
+  set(answeredPlaceIdsAtom, []);
   if (get(isFirstLaunchAtom)) set(onboardingStepAtom, get(locationAtom) ? 'notifications' : 'location');
   void set(backUpIfDueAtom);
   get(servicesAtom).toast.showMessage(get(localeAtom).t('backup.restore.done'), 'success');

@@ -1,6 +1,8 @@
 import { atom } from 'jotai/vanilla';
 
 import { findSavedPlace, placeSettingsSchema } from '../../domain/location/saved-place';
+import { needsUpgrade } from '../../domain/location/user-location';
+import { hasOffsets } from '../../domain/prayer/prayer-settings';
 import { prayerSettingsAtom } from '../settings/settings';
 import { locationAtom } from './location';
 import { restorePlaceSettingsAtom } from './place-settings';
@@ -10,6 +12,13 @@ import { locatedPlacesAtom, savedPlacesAtom, setDepartureStateAtom } from './sav
 export const currentPlaceAtom = atom((get) => {
   const location = get(locationAtom);
   return location ? findSavedPlace(get(locatedPlacesAtom), location) : undefined;
+});
+
+/** A GPS location that has offsets and no place yet. With a place, this device recognizes its own backup of them. */
+export const unsavedLocationAtom = atom((get) => {
+  const location = get(locationAtom);
+  if (location?.mode !== 'gps' || needsUpgrade(location) || get(currentPlaceAtom)) return null;
+  return hasOffsets(get(prayerSettingsAtom)) ? location : null;
 });
 
 /**

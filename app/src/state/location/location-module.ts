@@ -3,10 +3,10 @@ import { isForegroundAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
 import type { StateModule } from '../core/state-module';
 import { INITIAL_PRAYER_SETTINGS, prayerSettingsAtom } from '../settings/settings';
-import { currentPlaceAtom, reconcilePlaceSettingsAtom } from './current-place';
+import { currentPlaceAtom, reconcilePlaceSettingsAtom, unsavedLocationAtom } from './current-place';
 import { gpsLocationAtom, locationAtom, manualLocationAtom, refreshPositionAtom } from './location';
 import { needsLocationUpgradeAtom, upgradeLocationsAtom } from './location-upgrade';
-import { gpsPlacePositionsAtom, savedPlacesAtom } from './saved-places';
+import { ensurePlaceAtom, gpsPlacePositionsAtom, savedPlacesAtom } from './saved-places';
 import { savedCitiesAtom, unofferedCountryCodeAtom } from './travel';
 
 export const locationModule: StateModule = {
@@ -31,6 +31,12 @@ export const locationModule: StateModule = {
     store.sub(currentPlaceAtom, () => store.set(reconcilePlaceSettingsAtom));
   },
   startDeferredSubscriptions(store) {
+    const savePlace = (): void => {
+      const location = store.get(unsavedLocationAtom);
+      if (location) store.set(ensurePlaceAtom, location);
+    };
+    savePlace();
+    store.sub(unsavedLocationAtom, savePlace);
     // A restored backup can be of an older version.
     store.sub(needsLocationUpgradeAtom, () => {
       store.set(upgradeLocationsAtom).catch((error: unknown) => {

@@ -17,6 +17,7 @@ import {
 import { answerMethodOfferAtom, methodOfferAtom } from '../location/method-offer';
 import { prayerSettingsAtom, updatePrayerSettingsAtom } from '../settings/settings';
 import { repositoryAtom } from '../storage/repository';
+import { answerLinkOfferAtom } from './link-offer';
 import { mosqueAtom, updateMosqueAtom } from './mosque';
 import { linkMosqueAtom, unlinkedMosquesAtom } from './unlinked-mosques';
 
@@ -230,10 +231,11 @@ describe('a GPS place', () => {
   it.each([
     ['a timetable', createMosque('Leeds')],
     ['only an iqamah', IQAMAH_MOSQUE],
-  ])('regains a mosque with %s at the first fix after a restore', async (_title, mosque) => {
+  ])('regains a mosque with %s that the user confirms after a restore', async (_title, mosque) => {
     const { store, receiveFix } = await restoreOnNewDevice(await createGpsDevice(mosque));
-
     await receiveFix(LEEDS, locateDeviceAtom);
+
+    store.set(answerLinkOfferAtom, true);
 
     expect([store.get(prayerSettingsAtom), store.get(mosqueAtom)]).toMatchObject([HOME_SETTINGS, mosque]);
   });

@@ -1,16 +1,10 @@
 import { atom } from 'jotai/vanilla';
 
 import { EMPTY_MOSQUE, type Mosque } from '../../domain/mosque/mosque';
-import { getDateRange, matchesSun } from '../../domain/mosque/stored-timetable';
-import { createPrayerCalculator } from '../../domain/prayer/calculate-prayer-times';
-import {
-  getDefaultPrayerSettings,
-  hasOffsets,
-  NO_OFFSETS,
-  type PrayerSettings,
-} from '../../domain/prayer/prayer-settings';
+import { hasOffsets, NO_OFFSETS, type PrayerSettings } from '../../domain/prayer/prayer-settings';
 import { locationAtom } from '../location/location';
 import { gpsPlacePositionsAtom, savedPlacesAtom, setGpsPlacePositionAtom } from '../location/saved-places';
+import { prayerSettingsAtom } from '../settings/settings';
 import { mosqueAtom } from './mosque';
 import { mosqueCollection } from './mosque-collection';
 
@@ -19,11 +13,9 @@ export interface UnlinkedMosque {
   placeId: string;
   mosque: Mosque;
   offsets: PrayerSettings['offsets'];
-  /** True if the backup was made at its place. */
-  wasCurrent: boolean;
 }
 
-/** Empty while the current place has a mosque of its own. */
+/** The most recently used first. Empty while the current place has a mosque of its own. */
 export const unlinkedMosquesAtom = atom((get): UnlinkedMosque[] => {
   if (get(mosqueAtom) !== EMPTY_MOSQUE) return [];
   return get(savedPlacesAtom)
@@ -32,25 +24,16 @@ export const unlinkedMosquesAtom = atom((get): UnlinkedMosque[] => {
       const mosque = get(mosqueCollection.getRecordAtom(id));
       const offsets = departureState?.settings.offsets ?? NO_OFFSETS;
       if (!mosque && !hasOffsets({ offsets })) return [];
-      return [
-        { placeId: id, mosque: mosque ?? EMPTY_MOSQUE, offsets, wasCurrent: departureState === undefined },
-      ];
+      return [{ placeId: id, mosque: mosque ?? EMPTY_MOSQUE, offsets }];
     });
 });
 
-/** Gives the mosque's place the current position. */
+/** Gives the mosque's place the current position, and applies its settings. */
 export const linkMosqueAtom = atom(null, (get, set, { placeId }: UnlinkedMosque) => {
   const location = get(locationAtom);
-  if (location) set(setGpsPlacePositionAtom, placeId, location);
-});
-
-/** The unlinked mosque whose timetable is of the current location or, without a timetable, that was current. */
-export const matchingMosqueAtom = atom((get) => {
-  const location = get(locationAtom);
-  if (location === null) return undefined;
-  return get(unlinkedMosquesAtom).find(({ mosque: { timetable }, wasCurrent }) => {
-    if (getDateRange(timetable) === null) return wasCurrent;
-    const calculateTimes = createPrayerCalculator(location, getDefaultPrayerSettings(location.countryCode));
-    return matchesSun(timetable, calculateTimes, location.timeZone);
-  });
+  if (location === null) return;
+  // Offsets without a mosque do not take precedence over a place that is already saved here.
+  const placeSettings = get(savedPlacesAtom).find(({ id }) => id === placeId)?.departureState?.settings;
+  set(prayerSettingsAtom, (settings) => ({ ...settings, ...placeSettings }));
+  set(setGpsPlacePositionAtom, placeId, location);
 });
