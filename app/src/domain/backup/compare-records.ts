@@ -1,18 +1,5 @@
-import { isRecord } from '../storage/stored-format';
+import { toCanonicalJson } from '../storage/canonical-json';
 import type { BackupRecord } from './backup-document';
-
-/** Returns the same JSON for equal values, whatever the order of their fields. */
-export function toCanonicalJson(value: unknown): string {
-  return JSON.stringify(value, (_name, part: unknown) =>
-    isRecord(part)
-      ? Object.fromEntries(
-          Object.keys(part)
-            .sort()
-            .map((name) => [name, part[name]]),
-        )
-      : part,
-  );
-}
 
 function serializeNonDefaultValues(records: BackupRecord[]): string {
   const lines = records.flatMap(({ key, format, value }) => {

@@ -1,5 +1,7 @@
 import type { CivilDate } from '../calendar/civil-date';
-import { PRAYER_NAMES, type PrayerName } from '../prayer/prayer-times';
+import type { PrayerName } from '../prayer/prayer-times';
+import { mergeListsById } from '../storage/merge-lists';
+import { mergeFields, mergeValues } from '../storage/merge-values';
 
 export const PRAYER_STATUSES = ['onTime', 'congregation', 'madeUp', 'missed'] as const;
 
@@ -56,20 +58,27 @@ export function isPrayed(status: PrayerStatus | undefined): boolean {
   return status !== undefined && status !== 'missed';
 }
 
-/** Keeps what either side has recorded. In a conflict `local` has priority, unless only `remote` has the prayer prayed. */
-export function mergeDays(local: JournalDay, remote: JournalDay): JournalDay {
-  const mergePrayer = (prayer: PrayerName): PrayerStatus | undefined =>
-    isPrayed(local.prayers[prayer])
-      ? local.prayers[prayer]
-      : (remote.prayers[prayer] ?? local.prayers[prayer]);
+/** Where both sides have changed a status, `local` has priority, unless only `remote` has the prayer as prayed. */
+export function mergeDays(
+  local: JournalDay,
+  remote: JournalDay,
+  base = createEmptyDay(local.date),
+): JournalDay {
   return {
     date: local.date,
-    prayers: Object.fromEntries(PRAYER_NAMES.map((prayer) => [prayer, mergePrayer(prayer)])),
-    fast: local.fast ?? remote.fast,
-    activities: [...new Set([...local.activities, ...remote.activities])],
+    prayers: mergeFields(local.prayers, remote.prayers, base.prayers, (localStatus, remoteStatus) =>
+      isPrayed(localStatus) ? localStatus : remoteStatus,
+    ),
+    fast: mergeValues(local.fast, remote.fast, base.fast),
+    activities: mergeListsById(local.activities, remote.activities, (activity) => activity, base.activities),
     // Both sides can include the same pages, so a sum would grow with each merge.
-    readPageCount: Math.max(local.readPageCount, remote.readPageCount),
-    revisedPageCount: Math.max(local.revisedPageCount, remote.revisedPageCount),
-    isPaused: local.isPaused || remote.isPaused,
+    readPageCount: mergeValues(local.readPageCount, remote.readPageCount, base.readPageCount, Math.max),
+    revisedPageCount: mergeValues(
+      local.revisedPageCount,
+      remote.revisedPageCount,
+      base.revisedPageCount,
+      Math.max,
+    ),
+    isPaused: mergeValues(local.isPaused, remote.isPaused, base.isPaused),
   };
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { CivilDate } from '../calendar/civil-date';
 import { PRAYER_NAMES, type PrayerName } from '../prayer/prayer-times';
+import { mergeFields } from '../storage/merge-values';
 import type { JournalDay } from './journal-day';
 
 /** Each is about 80 years. */
@@ -24,14 +25,19 @@ export function countRemaining({ startingCount, madeUpCount }: PrayerBalance): n
   return Math.max(0, startingCount - madeUpCount);
 }
 
-export function mergePrayerBalances(local: PrayerBalances, remote: PrayerBalances): PrayerBalances {
-  const mergeBalance = (prayer: PrayerName): PrayerBalance => {
-    const balances = [getPrayerBalance(local, prayer), getPrayerBalance(remote, prayer)];
-    return {
-      startingCount: Math.max(...balances.map(({ startingCount }) => startingCount)),
-      madeUpCount: Math.max(...balances.map(({ madeUpCount }) => madeUpCount)),
-    };
-  };
+/** A count that both sides have changed takes the larger value. */
+export function mergePrayerBalances(
+  local: PrayerBalances,
+  remote: PrayerBalances,
+  base: PrayerBalances = {},
+): PrayerBalances {
+  const mergeBalance = (prayer: PrayerName): PrayerBalance =>
+    mergeFields(
+      getPrayerBalance(local, prayer),
+      getPrayerBalance(remote, prayer),
+      getPrayerBalance(base, prayer),
+      Math.max,
+    );
   return Object.fromEntries(PRAYER_NAMES.map((prayer) => [prayer, mergeBalance(prayer)]));
 }
 

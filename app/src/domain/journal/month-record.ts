@@ -115,11 +115,20 @@ export function updateMonthRecord(
   return newRow === emptyRow ? otherRows : [...otherRows, newRow].sort();
 }
 
-export function mergeMonthRecords(localRecord: MonthRecord, remoteRecord: MonthRecord): MonthRecord {
-  return remoteRecord
-    .map(decodeDay)
-    .reduce(
-      (record, remoteDay) => updateMonthRecord(record, remoteDay.date, (day) => mergeDays(day, remoteDay)),
-      localRecord,
-    );
+function readDay(record: MonthRecord, date: CivilDate): JournalDay {
+  const row = findRow(record, date);
+  return row === undefined ? createEmptyDay(date) : decodeDay(row);
+}
+
+export function mergeMonthRecords(
+  local: MonthRecord,
+  remote: MonthRecord,
+  base: MonthRecord = [],
+): MonthRecord {
+  const dates = new Set([...local, ...remote].map((row) => decodeDay(row).date));
+  return [...dates].reduce(
+    (record, date) =>
+      updateMonthRecord(record, date, (day) => mergeDays(day, readDay(remote, date), readDay(base, date))),
+    local,
+  );
 }

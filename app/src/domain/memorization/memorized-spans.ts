@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { CivilDate } from '../calendar/civil-date';
 import { sumBy } from '../math/statistics';
+import { isEqualJson } from '../storage/canonical-json';
+import { mergeListsById } from '../storage/merge-lists';
 import { storedDateSchema } from '../storage/stored-date';
 
 /** Zero-based verse indexes in the whole Quran. `end` is exclusive. */
@@ -60,13 +62,41 @@ export function addSpan(
   return spliceSpans(spans, newSpan, flattenSpans([newSpan, ...clipSpans(spans, newSpan)]));
 }
 
-/** Keeps every verse of both lists, with the schedule of its latest revision. */
-export function mergeSpans(localSpans: MemorizedSpan[], remoteSpans: MemorizedSpan[]): MemorizedSpan[] {
-  return flattenSpans(
-    [...remoteSpans, ...localSpans].sort((first, second) =>
-      (first.revisedDate ?? '').localeCompare(second.revisedDate ?? ''),
-    ),
+function splitIntoVerses(spans: MemorizedSpan[]): MemorizedSpan[] {
+  return spans.flatMap((span) =>
+    Array.from({ length: span.end - span.start }, (_, offset) => ({
+      ...span,
+      start: span.start + offset,
+      end: span.start + offset + 1,
+    })),
   );
+}
+
+/** Joins the consecutive ones of the sorted `spans` that have the same schedule. */
+function joinSpans(spans: MemorizedSpan[]): MemorizedSpan[] {
+  const joinedSpans: MemorizedSpan[] = [];
+  for (const span of spans) {
+    const last = joinedSpans.at(-1);
+    if (last && isEqualJson(span, { ...last, start: last.end, end: span.end })) last.end = span.end;
+    else joinedSpans.push({ ...span });
+  }
+  return joinedSpans;
+}
+
+/** Merges verse by verse. One that both sides have changed takes the schedule of its latest revision. */
+export function mergeSpans(
+  localSpans: MemorizedSpan[],
+  remoteSpans: MemorizedSpan[],
+  baseSpans: MemorizedSpan[] = [],
+): MemorizedSpan[] {
+  const verses = mergeListsById(
+    splitIntoVerses(localSpans),
+    splitIntoVerses(remoteSpans),
+    ({ start }) => start,
+    splitIntoVerses(baseSpans),
+    (local, remote) => ((remote.revisedDate ?? '') > (local.revisedDate ?? '') ? remote : local),
+  );
+  return joinSpans(verses.sort((first, second) => first.start - second.start));
 }
 
 export function countVerses(spans: VerseSpan[]): number {

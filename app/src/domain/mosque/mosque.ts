@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { CONGREGATION_NAMES, type CongregationName } from '../prayer/jumuah';
+import { CONGREGATION_NAMES } from '../prayer/jumuah';
+import { mergeFields } from '../storage/merge-values';
 import { iqamahRulesSchema } from './iqamah-rule';
 import { mergeTimetables, storedTimetableSchema } from './stored-timetable';
 
@@ -24,18 +25,11 @@ export function isEmptyMosque(mosque: Mosque): boolean {
   return Object.values(mosque).every((record) => Object.values(record).every((value) => value === undefined));
 }
 
-function mergeByCongregation<Value>(
-  preferred: Partial<Record<CongregationName, Value>>,
-  other: Partial<Record<CongregationName, Value>>,
-): Partial<Record<CongregationName, Value>> {
-  return Object.fromEntries(CONGREGATION_NAMES.map((name) => [name, preferred[name] ?? other[name]]));
-}
-
-/** Has each rule, alert and day of both. */
-export function mergeMosques(preferred: Mosque, other: Mosque): Mosque {
+/** Merges each rule, alert and day on its own. */
+export function mergeMosques(local: Mosque, remote: Mosque, base = EMPTY_MOSQUE): Mosque {
   return {
-    iqamahRules: mergeByCongregation(preferred.iqamahRules, other.iqamahRules),
-    alertLeadMinutes: mergeByCongregation(preferred.alertLeadMinutes, other.alertLeadMinutes),
-    timetable: mergeTimetables(preferred.timetable, other.timetable),
+    iqamahRules: mergeFields(local.iqamahRules, remote.iqamahRules, base.iqamahRules),
+    alertLeadMinutes: mergeFields(local.alertLeadMinutes, remote.alertLeadMinutes, base.alertLeadMinutes),
+    timetable: mergeTimetables(local.timetable, remote.timetable, base.timetable),
   };
 }

@@ -6,6 +6,7 @@ import { addCivilDays, type CivilDate } from '../calendar/civil-date';
 import { toInstant } from '../calendar/local-time';
 import type { PrayerCalculator } from '../prayer/calculate-prayer-times';
 import { PRAYER_NAMES, PRAYER_TIME_NAMES, type PrayerTimeName } from '../prayer/prayer-times';
+import { mergeFields } from '../storage/merge-values';
 import { storedDateSchema } from '../storage/stored-date';
 import { MAX_TIMETABLE_DAY_COUNT, type ImportedRow } from '../timetable-import/import-types';
 import type { MosqueDay } from './mosque-day';
@@ -56,9 +57,13 @@ function hasMinutes(minutes: MosqueDay['start']): boolean {
   return Object.keys(minutes).length > 0;
 }
 
-/** Has the dates of both. Past MAX_TIMETABLE_DAY_COUNT, the earliest days are dropped. */
-export function mergeTimetables(preferred: StoredTimetable, other: StoredTimetable): StoredTimetable {
-  const entries = Object.entries({ ...other, ...preferred }).sort(([firstDate], [secondDate]) =>
+/** Has the dates of both, but for those of `base` that one has removed. Past MAX_TIMETABLE_DAY_COUNT, the earliest days are dropped. */
+export function mergeTimetables(
+  preferred: StoredTimetable,
+  other: StoredTimetable,
+  base: StoredTimetable = {},
+): StoredTimetable {
+  const entries = Object.entries(mergeFields(preferred, other, base)).sort(([firstDate], [secondDate]) =>
     firstDate < secondDate ? -1 : 1,
   );
   return Object.fromEntries(entries.slice(-MAX_TIMETABLE_DAY_COUNT));

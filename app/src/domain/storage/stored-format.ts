@@ -8,8 +8,13 @@ export interface StoredFormat<Value> {
   defaultValue: Value;
   /** Converts a value stored at `storedVersion`, which is lower than `version`, to the current format. */
   migrate?: (value: unknown, storedVersion: number) => unknown;
-  /** Combines this device's value with a different one from the account. Without it, one of them is kept whole. */
-  merge?(localValue: Value, remoteValue: Value): Value;
+  /**
+   * Combines this device's value with the account's when both have changed. Without it, one of them is kept whole.
+   * `baseValue` is their common ancestor, if it is known.
+   */
+  merge?(localValue: Value, remoteValue: Value, baseValue?: Value): Value;
+  /** For a collection whose records have items: what `merge` receives and returns for an absent record. */
+  emptyRecord?: Value;
   /**
    * If only one device has edited or deleted the value, a merge follows that device. The default is true for a
    * collection and for a value with `merge`.

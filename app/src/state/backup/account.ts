@@ -7,6 +7,7 @@ import { runBackupAtom } from './back-up';
 import { createBackupAction, runExclusively } from './backup-action';
 import { cancelRequestsAtom } from './backup-requests';
 import { requireToken, resetSessionAtom, sessionAtom } from './backup-state';
+import { writeBaseCopies } from './base-copies';
 import { challengeAtom, type SignInChallenge } from './sign-in-challenge';
 import { addSignedOutToken, revokeSignedOutTokens } from './token-revocation';
 
@@ -44,6 +45,7 @@ const removeSessionAtom = atom(null, (get, set) => {
   return runExclusively(get, async () => {
     await get(servicesAtom).sessionStore.removeSession();
     set(resetSessionAtom, null);
+    await writeBaseCopies(get, []);
   });
 });
 

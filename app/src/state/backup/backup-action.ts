@@ -5,6 +5,7 @@ import { isOnlineAtom } from '../core/device';
 import { createSerialQueue } from '../core/serial-queue';
 import { servicesAtom } from '../core/services';
 import { backupErrorAtom, resetSessionAtom } from './backup-state';
+import { writeBaseCopies } from './base-copies';
 
 export type ActionResult<Value> =
   { value: Value; error?: undefined } | { value?: undefined; error: BackupError };
@@ -30,6 +31,7 @@ async function discardRevokedSession(get: Getter, set: Setter, error: BackupErro
   await sessionStore
     .removeSession()
     .catch((cause: unknown) => logger.logWarning('removeSession failed', cause));
+  await writeBaseCopies(get, []);
 }
 
 function logFailure(get: Getter, error: BackupError): void {

@@ -29,6 +29,7 @@ import {
   hasDivergedAtom,
   syncStateAtom,
 } from './backup-state';
+import { writeBaseCopies } from './base-copies';
 import { isFirstLaunchAtom } from './first-launch';
 import { listRollbackChanges } from './rollback-copies';
 
@@ -106,6 +107,8 @@ export const restoreBackupAtom = createBackupAction(async (get, set, candidate: 
   ]);
   set(answeredPlaceIdsAtom, []);
   if (get(isFirstLaunchAtom)) set(onboardingStepAtom, get(locationAtom) ? 'notifications' : 'location');
+  if (candidate.source === 'current')
+    await runExclusively(get, () => writeBaseCopies(get, candidate.backup.records));
   void set(backUpIfDueAtom);
   get(servicesAtom).toast.showMessage(get(localeAtom).t('backup.restore.done'), 'success');
   await set(reloadForDirectionAtom, get(localeAtom).isRightToLeft);

@@ -2,8 +2,8 @@ import { atom, type Getter } from 'jotai/vanilla';
 import { z } from 'zod';
 
 import { decodeBackupEntries, type ParsedBackup } from '../../domain/backup/backup-document';
-import { toCanonicalJson } from '../../domain/backup/compare-records';
 import { isPastRetention } from '../../domain/backup/retention';
+import { toCanonicalJson } from '../../domain/storage/canonical-json';
 import { encodeStoredValue } from '../../domain/storage/stored-format';
 import type { StorageEntry } from '../../services/device-services';
 import { servicesAtom } from '../core/services';

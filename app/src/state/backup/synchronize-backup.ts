@@ -25,6 +25,7 @@ import {
   syncStateAtom,
   type BackupConflict,
 } from './backup-state';
+import { writeBaseCopies } from './base-copies';
 import { isFirstLaunchAtom } from './first-launch';
 import { countItems } from './item-counts';
 
@@ -48,18 +49,19 @@ async function takeLocalSnapshot(get: Getter): Promise<LocalSnapshot> {
 }
 
 /** Records that the remote document with `etag` holds the data of `snapshot`. */
-function markSynchronized(
+async function markSynchronized(
   { get, set }: SyncContext,
   snapshot: LocalSnapshot,
   etag: string,
   lineage: Lineage | undefined,
-): void {
+): Promise<void> {
   const { records, dataHash, recoveryHash } = snapshot;
   const lastBackupAt = get(servicesAtom).clock.getNow().toISOString();
   set(syncStateAtom, { etag, lineage, dataHash, recoveryHash, pendingWriteId: null, lastBackupAt });
   set(baseHashesAtom, hashRecords(records));
   set(hasDivergedAtom, false);
   set(conflictAtom, null);
+  await writeBaseCopies(get, records);
 }
 
 /** Returns undefined unless the local data descends from the document with `etag`. */
@@ -96,7 +98,7 @@ async function uploadSnapshot(
     const etag = await sendRequest((store, token, options) =>
       store.writeBackup(token, text, expectedEtag, { ...options, isConflicting: get(hasDivergedAtom) }),
     );
-    markSynchronized(context, snapshot, etag, lineage);
+    await markSynchronized(context, snapshot, etag, lineage);
     return true;
   } catch (error) {
     if (toBackupError(error).code === 'etagMismatch') return false;
@@ -104,21 +106,27 @@ async function uploadSnapshot(
   }
 }
 
-/** Returns 'ownUpload' if `remote` is an upload of this device whose response was lost. */
-function compareWithRemote(
-  get: Getter,
-  snapshot: LocalSnapshot,
-  { text, etag }: RemoteBackup,
-): BackupConflict | 'identical' | 'ownUpload' {
+type Comparison =
+  | { kind: 'identical'; lineage: Lineage | undefined }
+  /** An upload of this device whose response was lost. */
+  | { kind: 'ownUpload' }
+  | { kind: 'conflict'; conflict: BackupConflict };
+
+function compareWithRemote(get: Getter, snapshot: LocalSnapshot, { text, etag }: RemoteBackup): Comparison {
   const syncState = get(syncStateAtom);
-  if (etag === syncState.etag && snapshot.dataHash === syncState.dataHash) return 'identical';
+  if (etag === syncState.etag && snapshot.dataHash === syncState.dataHash)
+    return { kind: 'identical', lineage: syncState.lineage };
   try {
-    const { createdAt, writeId, records, invalidKeys } = parseBackup(text, createFormatFinder(get));
-    if (invalidKeys.length === 0 && haveSameData(snapshot.records, records)) return 'identical';
-    if (writeId === syncState.pendingWriteId) return 'ownUpload';
-    return { etag, summary: { createdAt, itemCounts: countItems(get, records) } };
+    const { createdAt, writeId, lineage, records, invalidKeys } = parseBackup(text, createFormatFinder(get));
+    if (invalidKeys.length === 0 && haveSameData(snapshot.records, records))
+      return { kind: 'identical', lineage };
+    if (writeId === syncState.pendingWriteId) return { kind: 'ownUpload' };
+    return {
+      kind: 'conflict',
+      conflict: { etag, summary: { createdAt, itemCounts: countItems(get, records) } },
+    };
   } catch (error) {
-    return { etag, error: toBackupError(error) };
+    return { kind: 'conflict', conflict: { etag, error: toBackupError(error) } };
   }
 }
 
@@ -131,12 +139,12 @@ async function reconcileWithRemote(context: SyncContext, snapshot: LocalSnapshot
   if (remote !== null) {
     const comparison = compareWithRemote(get, snapshot, remote);
     // An identical upload would displace the previous backup.
-    if (comparison === 'identical')
-      return markSynchronized(context, snapshot, remote.etag, findLineage(get, remote.etag));
-    if (comparison !== 'ownUpload') {
+    if (comparison.kind === 'identical')
+      return markSynchronized(context, snapshot, remote.etag, comparison.lineage);
+    if (comparison.kind === 'conflict') {
       set(syncStateAtom, ({ lineage, recoveryHash }) => ({ ...INITIAL_SYNC_STATE, lineage, recoveryHash }));
       set(hasDivergedAtom, true);
-      return set(conflictAtom, comparison);
+      return set(conflictAtom, comparison.conflict);
     }
   }
   if (!(await uploadSnapshot(context, snapshot, remote?.etag ?? null))) throw new BackupError('etagMismatch');

@@ -19,6 +19,7 @@ export const journalMonths = createStoredCollection({
   isBackedUp: true,
   getRecordId: getRecordMonthId,
   merge: mergeMonthRecords,
+  emptyRecord: [],
   summary: { icon: 'calendar', getLabel: (t) => t('journal.backupLabel'), countItems: (rows) => rows.length },
 });
 

@@ -16,7 +16,7 @@ export const storedPlannedFastsAtom = createStoredAtom<PlannedFast[]>({
   schema: z.array(plannedFastSchema),
   defaultValue: [],
   isBackedUp: true,
-  merge: (localFasts, remoteFasts) => mergeListsById(localFasts, remoteFasts, ({ date }) => date),
+  merge: (local, remote, base) => mergeListsById(local, remote, ({ date }) => date, base),
 });
 
 /** Leaves out a plan whose date a later announcement has made an Eid, a day of Tashriq or a day of Ramadan. */

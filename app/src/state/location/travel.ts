@@ -13,8 +13,8 @@ export const savedCitiesAtom = createStoredAtom<UserLocation[]>({
   schema: z.array(userLocationSchema),
   defaultValue: [],
   isBackedUp: true,
-  merge: (localCities, remoteCities) =>
-    mergeListsById(localCities, remoteCities, (city) => `${city.latitude},${city.longitude}`),
+  merge: (local, remote, base) =>
+    mergeListsById(local, remote, (city) => `${city.latitude},${city.longitude}`, base),
   summary: {
     icon: 'mapPin',
     getLabel: (t) => t('backup.summary.items.cities'),

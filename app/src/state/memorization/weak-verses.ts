@@ -9,8 +9,12 @@ import { verseReferenceSchema } from '../quran/verse-reference-schema';
 import { localeAtom } from '../settings/locale';
 import { createStoredAtom } from '../storage/stored-atoms';
 
-function mergeVerses(firstVerses: VerseReference[], secondVerses: VerseReference[]): VerseReference[] {
-  return mergeListsById(firstVerses, secondVerses, toVerseKey).sort(
+function mergeVerses(
+  firstVerses: VerseReference[],
+  secondVerses: VerseReference[],
+  baseVerses?: VerseReference[],
+): VerseReference[] {
+  return mergeListsById(firstVerses, secondVerses, toVerseKey, baseVerses).sort(
     (first, second) => first.surah - second.surah || first.ayah - second.ayah,
   );
 }

@@ -1,4 +1,4 @@
-import { mergeMosques, mosqueSchema } from '../../domain/mosque/mosque';
+import { EMPTY_MOSQUE, mergeMosques, mosqueSchema } from '../../domain/mosque/mosque';
 import { createStoredCollection } from '../storage/stored-atoms';
 
 /** The ID of a record is that of its saved place. */
@@ -8,5 +8,6 @@ export const mosqueCollection = createStoredCollection({
   schema: mosqueSchema,
   isBackedUp: true,
   merge: mergeMosques,
+  emptyRecord: EMPTY_MOSQUE,
   summary: { icon: 'mosque', getLabel: (t) => t('myMosque.backupLabel'), countItems: () => 1 },
 });

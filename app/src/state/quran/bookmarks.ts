@@ -29,11 +29,14 @@ function mergeNotes(localNote = '', remoteNote = ''): string {
     : joinedNote;
 }
 
-function mergeBookmarks(localBookmarks: Bookmark[], remoteBookmarks: Bookmark[]): Bookmark[] {
-  const remoteNotes = new Map(remoteBookmarks.map((bookmark) => [toVerseKey(bookmark), bookmark.note]));
-  return mergeListsById(localBookmarks, remoteBookmarks, toVerseKey).map((bookmark) => ({
-    ...bookmark,
-    note: mergeNotes(bookmark.note, remoteNotes.get(toVerseKey(bookmark))) || undefined,
+function mergeBookmarks(
+  localBookmarks: Bookmark[],
+  remoteBookmarks: Bookmark[],
+  baseBookmarks?: Bookmark[],
+): Bookmark[] {
+  return mergeListsById(localBookmarks, remoteBookmarks, toVerseKey, baseBookmarks, (local, remote) => ({
+    ...local,
+    note: mergeNotes(local.note, remote.note) || undefined,
   }));
 }
 

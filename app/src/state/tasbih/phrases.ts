@@ -37,7 +37,7 @@ export const storedPhrasesAtom = createStoredAtom({
   schema: storedPhrasesSchema,
   defaultValue: DEFAULT_PHRASES,
   isBackedUp: true,
-  merge: (localPhrases, remotePhrases) => mergeListsById(localPhrases, remotePhrases, ({ id }) => id),
+  merge: (local, remote, base) => mergeListsById(local, remote, ({ id }) => id, base),
   summary: {
     icon: 'beads',
     getLabel: (t) => t('backup.summary.items.tasbihPhrases'),
