@@ -61,6 +61,10 @@ export interface DownloaderTask {
 export interface Downloader {
   /** True if the operating system holds a task with `requiresWifi` by itself. Otherwise it ignores that field. */
   waitsForWifi: boolean;
+  /** Without `waitsForWifi`, whether the whole queue may use mobile data. It is true at each launch. */
+  readonly allowsMobileData: boolean;
+  /** Stops every task, paused ones too, and changes `allowsMobileData` at once. Resolves when tasks can start. */
+  resetQueue(options: { allowsMobileData: boolean }): Promise<void>;
   /** Sets the texts of the notification that Android 14 shows during a download. */
   setNotificationTexts(texts: { title: string; body: string }): void;
   startTask(task: { taskId: string; url: string; destinationUri: string; requiresWifi?: boolean }): void;

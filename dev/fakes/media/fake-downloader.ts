@@ -18,10 +18,16 @@ export interface FakeTask extends DownloaderTask, TaskRequest {
 export class FakeDownloader extends ListenerSet<DownloadEvent> implements Downloader {
   tasks: FakeTask[] = [];
   waitsForWifi = false;
+  allowsMobileData = true;
   notificationTitle = '';
 
   constructor(private readonly mediaFiles: FakeMediaFiles) {
     super();
+  }
+
+  async resetQueue({ allowsMobileData }: { allowsMobileData: boolean }): Promise<void> {
+    this.tasks = [];
+    this.allowsMobileData = allowsMobileData;
   }
 
   setNotificationTexts({ title }: { title: string }): void {

@@ -15,6 +15,7 @@ const METHOD_NAMES = [
   'resumeTask',
   'stopTask',
   'completeHandler',
+  'setAllowsCellularAccess',
   'addListener',
   'removeListeners',
 ];
@@ -80,6 +81,22 @@ it.each([
   DeviceEventEmitter.emit('downloadFailed', { id: TASK.taskId, errorCode });
 
   expect(events).toEqual([{ type: expectedType, taskId: TASK.taskId }]);
+});
+
+it('stops its tasks before it replaces the session with one that refuses mobile data', async () => {
+  const { downloader, nativeModule } = createTestDownloader();
+  const calls = [];
+  for (const name of ['stopTask', 'setAllowsCellularAccess'])
+    nativeModule[name].mockImplementation((value) => calls.push([name, value]));
+  downloader.startTask(TASK);
+
+  await downloader.resetQueue({ allowsMobileData: false });
+
+  expect(calls).toEqual([
+    ['stopTask', TASK.taskId],
+    ['setAllowsCellularAccess', false],
+  ]);
+  expect(downloader.allowsMobileData).toBe(false);
 });
 
 it('stops a failed task', () => {

@@ -21,6 +21,12 @@ const EXCEPTION_ERROR_CODE = -1;
 /** Android collapses the notifications of the tasks of one group into one. */
 const TASK_METADATA = { groupId: 'downloads' };
 
+/**
+ * iOS invalidates a session asynchronously, and the library reports no end of that. It finds a task by a number that
+ * the next session can reuse, so a late cancellation would fail a new task.
+ */
+const SESSION_RESET_DELAY_MS = 1000;
+
 function getTaskState({ state }: NativeTask): DownloaderTask['state'] {
   if (state === 'DONE') return 'done';
   return state === 'PAUSED' ? 'paused' : 'running';
@@ -30,6 +36,8 @@ export function createDownloader(): Downloader {
   const tasks = new Map<string, NativeTask>();
   const listeners = new Set<(event: DownloadEvent) => void>();
   const emitEvent = (event: DownloadEvent): void => listeners.forEach((listener) => listener(event));
+
+  let allowsMobileData = true;
 
   const endTask = (taskId: string, type: DownloadOutcome): void => {
     tasks.delete(taskId);
@@ -54,8 +62,21 @@ export function createDownloader(): Downloader {
   };
 
   return {
-    // iOS has the setting only for the whole session, and changing it cancels every running task.
     waitsForWifi: Platform.OS === 'android',
+    get allowsMobileData() {
+      return allowsMobileData;
+    },
+    async resetQueue(options) {
+      // The library runs these calls in order. The setting replaces the session, and is not stored.
+      const stops = [...tasks.values()].map((task) => task.stop());
+      tasks.clear();
+      allowsMobileData = options.allowsMobileData;
+      setConfig({ allowsCellularAccess: allowsMobileData });
+      await Promise.all([
+        ...stops,
+        new Promise<void>((resolve) => setTimeout(resolve, SESSION_RESET_DELAY_MS)),
+      ]);
+    },
     setNotificationTexts({ title, body }) {
       const texts = {
         groupTitle: title,

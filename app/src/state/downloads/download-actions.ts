@@ -19,6 +19,7 @@ import {
 } from './downloads';
 import { storeMissingTimingsAtom } from './offline-timings';
 import { reconcileDownloadsAtom } from './reconcile-downloads';
+import { needsQueueReset } from './wifi';
 
 function listDownloads(get: Getter, references: RecordingReference[]): Download[] {
   return references.flatMap((reference) => get(getDownloadAtom(reference)) ?? []);
@@ -41,6 +42,7 @@ export const startDownloadsAtom = atom(null, (get, set, requests: DownloadReques
     return;
   }
   for (const request of newRequests) set(startTaskAtom, request);
+  if (needsQueueReset(get)) void set(reconcileDownloadsAtom);
   void set(storeMissingTimingsAtom);
 });
 

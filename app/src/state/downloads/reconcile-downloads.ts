@@ -1,5 +1,6 @@
 import { atom } from 'jotai/vanilla';
 
+import { sortBy } from '../../domain/collections/sort-by';
 import { isFailedStatus, type Download } from '../../domain/downloads/download';
 import { getPartialPath, PARTIAL_DIRECTORY } from '../../domain/downloads/download-paths';
 import type { DownloaderTask } from '../../services/media-services';
@@ -14,7 +15,7 @@ import {
   startTaskAtom,
 } from './download-tasks';
 import { downloadCollection, getDownloadAtom, getReceivedByteCountAtom, isDownloaded } from './downloads';
-import { isHeldForWifi, isOnWifiAtom } from './wifi';
+import { isHeldForWifi, isOnWifiAtom, needsQueueReset } from './wifi';
 
 /** Handles a download whose task finished, failed or was dropped while JavaScript was not running. */
 const recoverDownloadAtom = atom(null, (get, set, download: Download) => {
@@ -63,9 +64,13 @@ const applyTaskListAtom = atom(null, (get, set, downloads: Download[], tasks: Do
 
 /** Makes the downloader's tasks and the partial files agree with the stored queue and the network. */
 export const reconcileDownloadsAtom = atom(null, async (get, set) => {
-  const downloads = get(downloadCollection.recordsAtom);
+  // The tasks start in this order. By ID, surah 100 would precede surah 2.
+  const downloads = sortBy(get(downloadCollection.recordsAtom), ({ surah }) => surah);
   const { downloader, network } = get(servicesAtom);
   const [tasks, isOnWifi] = await Promise.all([downloader.listTasks(), network.isOnWifi()]);
   set(isOnWifiAtom, isOnWifi);
-  set(applyTaskListAtom, downloads, tasks);
+  // Only the foreground can start the tasks again.
+  const resetsQueue = needsQueueReset(get) && get(isForegroundAtom);
+  if (resetsQueue) await downloader.resetQueue({ allowsMobileData: !downloader.allowsMobileData });
+  set(applyTaskListAtom, downloads, resetsQueue ? [] : tasks);
 });

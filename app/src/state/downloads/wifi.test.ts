@@ -1,7 +1,9 @@
 import { createTestPlayer } from '../../../test/create-test-player';
 import { flushPromises } from '../../../test/create-test-store';
-import { allowMobileDataAtom, startDownloadsAtom } from './download-actions';
+import { allowMobileDataAtom, pauseDownloadsAtom, startDownloadsAtom } from './download-actions';
 import { getDownloadRequestsAtom } from './download-summary';
+import { getDownloadStatusAtom } from './downloads';
+import { reconcileDownloadsAtom } from './reconcile-downloads';
 
 async function startWifiDownloads({ hasWifi, waitsForWifi = false }) {
   const player = await createTestPlayer({ fakes: { network: { hasWifi }, downloader: { waitsForWifi } } });
@@ -57,3 +59,70 @@ it.each([false, true])(
     expect(downloader.tasks).toMatchObject(Array(2).fill({ state: 'running', requiresWifi: false }));
   },
 );
+
+describe('a queue that has one mobile data setting for all its tasks', () => {
+  async function startThirdSurah({ store, runAction }) {
+    await runAction(startDownloadsAtom, store.get(getDownloadRequestsAtom('alafasy')).slice(2, 3));
+  }
+
+  async function setWifi({ network }, hasWifi: boolean) {
+    network.setWifi(hasWifi);
+    await flushPromises();
+  }
+
+  it('refuses mobile data while it runs the downloads that need Wi-Fi', async () => {
+    const { downloader } = await startWifiDownloads({ hasWifi: true });
+
+    expect([downloader.allowsMobileData, listStates(downloader)]).toEqual([false, ['running', 'running']]);
+  });
+
+  it('refuses it again after a launch has restored the default', async () => {
+    const { downloader, runAction } = await startWifiDownloads({ hasWifi: true });
+    downloader.allowsMobileData = true;
+
+    await runAction(reconcileDownloadsAtom);
+
+    expect([downloader.allowsMobileData, listStates(downloader)]).toEqual([false, ['running', 'running']]);
+  });
+
+  it('runs only a single surah that is requested on mobile data', async () => {
+    const player = await startWifiDownloads({ hasWifi: true });
+    await setWifi(player, false);
+
+    await startThirdSurah(player);
+
+    expect(player.downloader).toMatchObject({ allowsMobileData: true, tasks: [{ requiresWifi: undefined }] });
+  });
+
+  it('keeps the progress of its tasks when a single surah is added on Wi-Fi', async () => {
+    const player = await startWifiDownloads({ hasWifi: true });
+    player.downloader.receiveBytes(player.downloader.tasks[0], 100);
+
+    await startThirdSurah(player);
+
+    expect(player.downloader.tasks.map((task) => task.receivedByteCount)).toEqual([100, 0, 0]);
+  });
+
+  it('allows mobile data for running downloads once the user agrees', async () => {
+    const { downloader, runAction, requests } = await startWifiDownloads({ hasWifi: true });
+
+    await runAction(allowMobileDataAtom, requests);
+
+    expect([downloader.allowsMobileData, listStates(downloader)]).toEqual([true, ['running', 'running']]);
+  });
+
+  it('leaves a paused download paused through a reset', async () => {
+    const player = await startWifiDownloads({ hasWifi: true });
+    await player.runAction(pauseDownloadsAtom, player.requests);
+
+    await startThirdSurah(player);
+
+    expect(player.store.get(getDownloadStatusAtom(player.requests[0]))).toBe('paused');
+  });
+
+  it('is not reset where each task has its own setting', async () => {
+    const { downloader } = await startWifiDownloads({ hasWifi: true, waitsForWifi: true });
+
+    expect(downloader.allowsMobileData).toBe(true);
+  });
+});
