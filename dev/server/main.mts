@@ -10,10 +10,12 @@ const consoleMailer: Mailer = {
   sendCode: async ({ email, code }) => console.log(`Sign-in code for ${email}: ${code}`),
 };
 
-/** Retries in the background while PostgreSQL is unreachable, which the server reports. */
-async function createDatabaseWithRetry(): Promise<void> {
-  await createDevDatabaseIfMissing().catch(() => {
-    setTimeout(createDatabaseWithRetry, DATABASE_RETRY_DELAY_MS).unref();
+/** Retries in the background while PostgreSQL is unreachable or refuses, and prints each new cause once. */
+async function createDatabaseWithRetry(lastMessage?: string): Promise<void> {
+  await createDevDatabaseIfMissing().catch((error: unknown) => {
+    const message = `createDevDatabaseIfMissing failed and will be retried: ${String(error)}`;
+    if (message !== lastMessage) console.warn(message);
+    setTimeout(createDatabaseWithRetry, DATABASE_RETRY_DELAY_MS, message).unref();
   });
 }
 

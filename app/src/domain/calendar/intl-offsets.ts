@@ -8,26 +8,29 @@ import { memoizeFunction } from '../cache/memoize';
  */
 const SAMPLE_INTERVAL_MS = 4 * millisecondsInDay;
 
-/** Intl reports an unknown zone by throwing. The error's class and wording differ between V8, iOS and Android. */
-const UNKNOWN_ZONE_MESSAGE = /time ?zone/i;
-
 /** Returns a zone's minutes east of UTC at `timestamp`. */
 export type OffsetResolver = (timestamp: number) => number;
 
+function createFormat(timeZone: string): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat('en-US', {
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+    hour12: false,
+    timeZone,
+  });
+}
+
+/** Intl reports an unknown zone by throwing, with a class and a wording that differ between V8, iOS and Android. */
 function createZoneFormat(timeZone: string): Intl.DateTimeFormat | undefined {
   try {
-    return new Intl.DateTimeFormat('en-US', {
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-      hour12: false,
-      timeZone,
-    });
-  } catch (error) {
-    if (UNKNOWN_ZONE_MESSAGE.test(String(error))) return undefined;
-    throw error;
+    return createFormat(timeZone);
+  } catch {
+    // Every runtime has UTC, so this throws again for any cause but `timeZone`.
+    createFormat('UTC');
+    return undefined;
   }
 }
 

@@ -66,6 +66,17 @@ it("uses the bundled rules when Intl rejects the name of the phone's zone", () =
   expect(getUtcOffsetMinutes(new Date('2027-01-09'), 'Asia/Kolkata')).toBe(330);
 });
 
+it('uses the bundled rules whatever the wording of the rejection', () => {
+  const { DateTimeFormat } = Intl;
+  jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    if (options.timeZone === 'Asia/Kolkata') throw new Error('Invalid name');
+    return new DateTimeFormat(locale, options);
+  });
+  setDeviceTimeZone('Asia/Kolkata');
+
+  expect(getUtcOffsetMinutes(new Date('2027-01-09'), 'Asia/Kolkata')).toBe(330);
+});
+
 it('throws an Intl failure that is not about the zone', () => {
   jest.spyOn(Intl, 'DateTimeFormat').mockImplementation(() => {
     throw new Error('Locale data is missing');
