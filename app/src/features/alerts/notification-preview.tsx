@@ -3,6 +3,7 @@ import { useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatAdhanBody, notificationCityAtom } from '../../state/alerts/notification-city';
 import { installedIconIdAtom } from '../../state/appearance/app-icon';
 import { formatSalahName } from '../../state/prayer/format-prayer-name';
 import { prayerScheduleAtom, type PrayerSchedule } from '../../state/prayer/prayer-times';
@@ -15,7 +16,9 @@ import { Text } from '../../ui/text/text';
 import { CARD_PADDING, GAP, SHEET_RADIUS } from '../../ui/tokens/layout';
 
 function NotificationCard({ schedule: { location, period } }: { schedule: PrayerSchedule }): ReactNode {
-  const { t, localize, formatTime, formatDetails } = useLocale();
+  const locale = useLocale();
+  const { t, formatTime, formatDetails } = locale;
+  const city = useAtomValue(notificationCityAtom);
   const iconId = useAtomValue(installedIconIdAtom);
   const prayer = formatSalahName(period.next.name, t);
   return (
@@ -26,7 +29,7 @@ function NotificationCard({ schedule: { location, period } }: { schedule: Prayer
           {formatDetails([prayer, formatTime(period.next.time, location.timeZone)])}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {t('adhan.notificationBody', { prayer, city: localize(location.cityName) })}
+          {formatAdhanBody(prayer, city, locale)}
         </Text>
       </View>
     </Card>

@@ -120,7 +120,7 @@ export const alerts: ArabicCatalog<typeof english.alerts> = {
     title: 'كان هذا آخر أذان مجدول',
     body: 'يلزم فتح التطبيق ليُرفع الأذان التالي.',
   },
-  travelNotice: 'تغيّرت المنطقة الزمنية فلم تعد مواقيت {{city}} صالحة. يكفي فتح التطبيق لتحديث موقعك.',
+  travelNotice: 'تغيّرت المنطقة الزمنية فلم تعد مواقيت الصلاة صالحة. يكفي فتح التطبيق لتحديث موقعك.',
 };
 
 export const adhan: ArabicCatalog<typeof english.adhan> = {
@@ -128,6 +128,11 @@ export const adhan: ArabicCatalog<typeof english.adhan> = {
   label: 'أذان {{prayer}}',
   notificationBody: 'حان الآن موعد صلاة {{prayer}} بتوقيت {{city}}.',
   lateNotificationBody: 'دخل وقت صلاة {{prayer}} بتوقيت {{city}}.',
+  noCity: {
+    body: 'حان الآن موعد صلاة {{prayer}}.',
+    lateBody: 'دخل وقت صلاة {{prayer}}.',
+    advanceBody: 'الموعد الساعة {{time}}.',
+  },
   prayers: 'الصلوات',
   mode: 'التنبيه',
   modeLabel: 'التنبيه: {{mode}}',

@@ -123,7 +123,7 @@ export const alerts = {
     body: 'Open the app to hear the next one.',
   },
   travelNotice:
-    'Your time zone has changed, so the times of {{city}} no longer apply. Open the app to update your location.',
+    'Your time zone has changed, so your prayer times no longer apply. Open the app to update your location.',
 } as const;
 
 export const adhan = {
@@ -131,6 +131,11 @@ export const adhan = {
   label: '{{prayer}} adhan',
   notificationBody: 'It is time for {{prayer}} in {{city}}.',
   lateNotificationBody: '{{prayer}} has begun in {{city}}.',
+  noCity: {
+    body: 'It is time for {{prayer}}.',
+    lateBody: '{{prayer}} has begun.',
+    advanceBody: 'It begins at {{time}}.',
+  },
   prayers: 'Prayers',
   mode: 'Alert',
   modeLabel: 'Alert: {{mode}}',

@@ -9,9 +9,9 @@ import type { AlertSeries } from '../../domain/notifications/alert-series';
 import { createChannel, type NotificationChannel } from '../../domain/notifications/notification-request';
 import type { PrayerCalculator } from '../../domain/prayer/calculate-prayer-times';
 import { PRAYER_NAMES, type PrayerName } from '../../domain/prayer/prayer-times';
+import { formatAdhanBody, formatAdvanceBody, notificationCityAtom } from '../alerts/notification-city';
 import { createToneChannel } from '../alerts/tone-channel';
 import { servicesAtom } from '../core/services';
-import { locationAtom } from '../location/location';
 import { formatIqamah, formatSalahName, formatSalahNameOnDate } from '../prayer/format-prayer-name';
 import { prayerCalculatorAtom } from '../prayer/prayer-times';
 import { timeZoneAtom } from '../prayer/today';
@@ -20,7 +20,7 @@ import { adhanSettingsAtom, getPrayerVoiceAtom } from './adhan-settings';
 
 interface PrayerContext {
   prayer: PrayerName;
-  city: string;
+  city: string | null;
   calculateTimes: PrayerCalculator;
 }
 
@@ -61,12 +61,10 @@ function createAdhanSeries(get: Getter, { prayer, city, calculateTimes }: Prayer
       const times = calculateTimes(date);
       const time = times[prayer];
       const prayerName = formatSalahNameOnDate(prayer, date, t);
-      const bodyKey = triggerTime > time ? 'adhan.lateNotificationBody' : 'adhan.notificationBody';
+      const sentence = formatAdhanBody(prayerName, city, locale, triggerTime > time);
       return {
         title: formatDetails([prayerName, formatTime(time, timeZone)]),
-        body: [t(bodyKey, { prayer: prayerName, city }), formatIqamah(prayer, times, timeZone, locale)]
-          .filter(Boolean)
-          .join('\n'),
+        body: [sentence, formatIqamah(prayer, times, timeZone, locale)].filter(Boolean).join('\n'),
         link: createAdhanLink({ prayer, time }),
         channel,
         prayerReference: { prayer, date },
@@ -81,7 +79,8 @@ function createAdvanceSeries(
 ): AlertSeries | null {
   const { mode, toneId, advanceMinutes } = get(adhanSettingsAtom)[prayer];
   if (mode === 'off' || advanceMinutes === 0) return null;
-  const { t, formatTime, formatDetails, formatSpokenDuration } = get(localeAtom);
+  const locale = get(localeAtom);
+  const { t, formatTime, formatSpokenDuration } = locale;
   const timeZone = get(timeZoneAtom);
   const duration = formatSpokenDuration(advanceMinutes);
   const channel = createToneChannel(t, mode === 'silent' ? 'silent' : toneId);
@@ -98,7 +97,7 @@ function createAdvanceSeries(
         prayer: formatSalahNameOnDate(prayer, date, t),
         duration,
       }),
-      body: formatDetails([formatTime(addMinutes(time, advanceMinutes), timeZone), city]),
+      body: formatAdvanceBody(formatTime(addMinutes(time, advanceMinutes), timeZone), city, locale),
       link: 'prayer',
       channel,
     }),
@@ -107,11 +106,10 @@ function createAdvanceSeries(
 
 /** The adhan and the advance reminder of each prayer. */
 export const adhanSeriesAtom = atom((get): AlertSeries[] => {
-  const location = get(locationAtom);
   const calculateTimes = get(prayerCalculatorAtom);
-  if (location === null || calculateTimes === null) return [];
+  if (calculateTimes === null) return [];
 
-  const city = get(localeAtom).localize(location.cityName);
+  const city = get(notificationCityAtom);
   return PRAYER_NAMES.flatMap((prayer) => {
     const context = { prayer, city, calculateTimes };
     return [createAdhanSeries(get, context), createAdvanceSeries(get, context)].filter(

@@ -41,14 +41,13 @@ export const updateTravelPauseAtom = atom(null, (get, set, seriesList: AlertSeri
 
 export const travelNoticeSeriesAtom = atom((get): AlertSeries[] => {
   const time = get(travelNoticeTimeAtom);
-  const location = get(gpsLocationAtom);
-  if (time === null || location === null) return [];
-  const { t, localize } = get(localeAtom);
+  if (time === null || get(gpsLocationAtom) === null) return [];
+  const { t } = get(localeAtom);
   return [
     createFeatureSeries(t, {
       key: 'travel-notice',
       title: t('alerts.problems.pausedForTravel.title'),
-      body: t('alerts.travelNotice', { city: localize(location.cityName) }),
+      body: t('alerts.travelNotice'),
       link: 'prayer',
       recurrence: { type: 'once', time: new Date(time) },
     }),

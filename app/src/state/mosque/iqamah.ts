@@ -12,6 +12,7 @@ import {
 } from '../../domain/prayer/jumuah';
 import { adhanSettingsAtom } from '../adhan/adhan-settings';
 import { requestNotificationPermissionAtom } from '../alerts/alert-permissions';
+import { formatAdvanceBody, notificationCityAtom } from '../alerts/notification-city';
 import { createToneChannel } from '../alerts/tone-channel';
 import { locationAtom } from '../location/location';
 import { formatSalahName } from '../prayer/format-prayer-name';
@@ -36,7 +37,9 @@ export const iqamahSeriesAtom = atom((get) => {
   const location = get(locationAtom);
   const calculateTimes = get(prayerCalculatorAtom);
   if (location === null || calculateTimes === null) return [];
-  const { t, localize, formatTime, formatDetails, formatSpokenDuration } = get(localeAtom);
+  const locale = get(localeAtom);
+  const { t, formatTime, formatSpokenDuration } = locale;
+  const city = get(notificationCityAtom);
 
   return CONGREGATION_NAMES.flatMap((name): AlertSeries[] => {
     const leadMinutes = get(mosqueAtom).alertLeadMinutes[name];
@@ -59,10 +62,7 @@ export const iqamahSeriesAtom = atom((get) => {
         },
         createContent: (time) => ({
           title: t(name === 'jumuah' ? 'iqamah.jumuahNotificationTitle' : 'iqamah.notificationTitle', values),
-          body: formatDetails([
-            formatTime(addMinutes(time, leadMinutes), location.timeZone),
-            localize(location.cityName),
-          ]),
+          body: formatAdvanceBody(formatTime(addMinutes(time, leadMinutes), location.timeZone), city, locale),
           link: 'prayer',
           channel: createToneChannel(t, mode === 'silent' ? 'silent' : toneId),
         }),
