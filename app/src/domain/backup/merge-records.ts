@@ -53,10 +53,11 @@ export function createMergeBase(hashes: RecordHashes, copies: BackupRecord[]): M
   return { hashes, records: new Map(validCopies.map((record) => [record.key, record])) };
 }
 
-/** Returns undefined if the common ancestor is unknown, or had no such record. */
+/** Returns undefined if the common ancestor is unknown. */
 function findBaseValue(record: RecordIdentity, { base, hasCommonBase }: MergeContext): unknown {
   if (!hasCommonBase || !prefersEditedValue(record)) return undefined;
-  return record.key in base.hashes ? base.records.get(record.key)?.value : record.format.defaultValue;
+  const { key, format } = record;
+  return key in base.hashes ? base.records.get(key)?.value : (format.emptyRecord ?? format.defaultValue);
 }
 
 /** Combines two values of which neither is known to be the older. Undefined is an absent record. */

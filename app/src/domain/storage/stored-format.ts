@@ -13,7 +13,7 @@ export interface StoredFormat<Value> {
    * `baseValue` is their common ancestor, if it is known.
    */
   merge?(localValue: Value, remoteValue: Value, baseValue?: Value): Value;
-  /** For a collection whose records have items: what `merge` receives and returns for an absent record. */
+  /** For a collection: what `merge` receives and returns for an absent record. */
   emptyRecord?: Value;
   /**
    * If only one device has edited or deleted the value, a merge follows that device. The default is true for a

@@ -30,6 +30,13 @@ export function addToTally(tally: Tally, step: 1 | -1): Tally {
   return { ...addToLifetime(tally, step), sessionCount: tally.sessionCount + step };
 }
 
+/** Without `base`, both tallies can include the same earlier taps, so the larger one stays. */
+export function mergeTallies(local: Tally, remote: Tally, base?: Tally): Tally {
+  const [smaller, larger] = remote.lifetimeCount > local.lifetimeCount ? [local, remote] : [remote, local];
+  const addedCount = base ? Math.max(0, smaller.lifetimeCount - base.lifetimeCount) : 0;
+  return { ...larger, lifetimeCount: larger.lifetimeCount + addedCount };
+}
+
 export function getRoundProgress(tapCount: number, target: number): RoundProgress {
   if (tapCount <= 0) return { count: 0, roundCount: 0, countedBeadCount: 0 };
   const count = ((tapCount - 1) % target) + 1;

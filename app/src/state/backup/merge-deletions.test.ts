@@ -2,6 +2,7 @@ import { createBackedUpDevice, createTestDevice } from '../../../test/create-tes
 import { personalEntries } from '../adhkar/records';
 import { journalMonths } from '../journal/journal-records';
 import { storedPhrasesAtom } from '../tasbih/phrases';
+import { tallies } from '../tasbih/tallies';
 import { signOutAtom } from './account';
 import { conflictAtom } from './backup-state';
 import { mergeBackupAtom } from './merge-backup';
@@ -108,6 +109,24 @@ it('keeps a deletion after a device has found its own data in the other one’s 
   await mergeInto(otherDevice, device);
 
   expect(otherDevice.listEntryTexts()).toEqual(['New']);
+});
+
+it('counts each tasbih tap of both devices once through a merge on each', async () => {
+  const { device, otherDevice } = await createDevicePair();
+  const tallyAtom = tallies.getRecordAtom('a');
+  const addTaps = ({ store }, tapCount: number) =>
+    store.set(tallyAtom, (tally) => ({
+      sessionCount: 0,
+      lifetimeCount: (tally?.lifetimeCount ?? 0) + tapCount,
+    }));
+  addTaps(device, 100);
+  addTaps(otherDevice, 33);
+  await mergeInto(device, otherDevice);
+  addTaps(otherDevice, 7);
+
+  await mergeInto(otherDevice, device);
+
+  expect(otherDevice.store.get(tallyAtom).lifetimeCount).toBe(140);
 });
 
 describe('the copies of the common ancestor', () => {

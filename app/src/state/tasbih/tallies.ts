@@ -1,7 +1,13 @@
 import { atom } from 'jotai/vanilla';
 
 import type { TasbihPhrase } from '../../domain/tasbih/phrase';
-import { addToTally, EMPTY_TALLY, getTallyProgress, tallySchema } from '../../domain/tasbih/tally';
+import {
+  addToTally,
+  EMPTY_TALLY,
+  getTallyProgress,
+  mergeTallies,
+  tallySchema,
+} from '../../domain/tasbih/tally';
 import { createAtomFamily } from '../core/atom-family';
 import { servicesAtom } from '../core/services';
 import { createStoredCollection } from '../storage/stored-atoms';
@@ -12,9 +18,8 @@ export const tallies = createStoredCollection({
   version: 1,
   schema: tallySchema,
   isBackedUp: true,
-  // Both tallies can include the same earlier taps, so their sum could count those twice.
-  merge: (localTally, remoteTally) =>
-    remoteTally.lifetimeCount > localTally.lifetimeCount ? remoteTally : localTally,
+  merge: mergeTallies,
+  emptyRecord: EMPTY_TALLY,
   summary: {
     icon: 'beads',
     getLabel: (t) => t('backup.summary.items.tasbihCount'),
