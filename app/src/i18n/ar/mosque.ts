@@ -16,7 +16,7 @@ export const myMosque: ArabicCatalog<typeof english.myMosque> = {
     hint: 'لا تحفظ النسخة الاحتياطية موقعك الجغرافي، فيلزم اختيار المسجد الذي يخص هذا المكان.',
     question: 'هل تخص هذه الإعدادات {{city}}؟',
     accept: 'استخدامها هنا',
-    decline: 'ليست لهذا المكان',
+    decline: 'لمكان آخر',
     declined: 'تبقى محفوظة في «مسجدي»',
   },
   ending: {
