@@ -5,8 +5,10 @@ import { useColorScheme, View } from 'react-native';
 
 import { appearanceAtom } from '../state/appearance/appearance';
 import { wallpaperAtom } from '../state/appearance/wallpaper';
+import { useServices } from '../state/core/services';
 import { useLocale } from '../state/settings/locale';
 import { displaySettingsAtom } from '../state/settings/settings';
+import { FontLoggerContext } from '../ui/text/script-fonts';
 import { ThemeProvider } from '../ui/theme';
 import { ACCENTS, BASE_COLORS } from '../ui/tokens/colors';
 import { createControlLabels } from './control-labels';
@@ -15,6 +17,7 @@ import { loadInterfaceFontsAtom, typesetLanguageAtom } from './fonts';
 /** Builds the theme from the user's settings. */
 export function AppThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const { t, language, isRightToLeft } = useLocale();
+  const { logger } = useServices();
   const typesetLanguage = useAtomValue(typesetLanguageAtom);
   const loadInterfaceFonts = useSetAtom(loadInterfaceFontsAtom);
   useEffect(() => {
@@ -44,7 +47,7 @@ export function AppThemeProvider({ children }: { children: ReactNode }): ReactNo
           backgroundColor: BASE_COLORS[colorScheme].background,
         }}
       >
-        {children}
+        <FontLoggerContext value={logger}>{children}</FontLoggerContext>
       </View>
     </ThemeProvider>
   );

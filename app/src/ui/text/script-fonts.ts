@@ -4,6 +4,7 @@ import { NotoSansBengali_400Regular } from '@expo-google-fonts/noto-sans-bengali
 import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-devanagari/400Regular';
 import { Onest_400Regular } from '@expo-google-fonts/onest/400Regular';
 import { useFonts } from 'expo-font';
+import { createContext, use, useEffect } from 'react';
 
 import { SCRIPT_TYPEFACES, type ScriptName } from '../tokens/scripts';
 
@@ -16,6 +17,11 @@ const FONT_SOURCES: Partial<Record<ScriptName, number>> = {
   devanagari: NotoSansDevanagari_400Regular,
 };
 
+/** Receives the failure of a font. The design system cannot import the logger. */
+export const FontLoggerContext = createContext<{ logError(message: string, cause: unknown): void } | null>(
+  null,
+);
+
 /**
  * Loads the fonts of `scripts` on mount only, so give the component a `key` that changes with them. Returns false
  * while they load. After a failure it returns true, and the system's font for the script draws the text.
@@ -26,5 +32,10 @@ export function useScriptFonts(scripts: ScriptName[]): boolean {
     return source === undefined ? [] : [[SCRIPT_TYPEFACES[script].fontFamily, source] as const];
   });
   const [isLoaded, error] = useFonts(Object.fromEntries(fontEntries));
+  const logger = use(FontLoggerContext);
+  const scriptNames = scripts.join();
+  useEffect(() => {
+    if (error !== null) logger?.logError(`Loading the fonts of scripts=${scriptNames} failed`, error);
+  }, [error, logger, scriptNames]);
   return isLoaded || error !== null;
 }
