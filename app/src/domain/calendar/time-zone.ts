@@ -83,7 +83,7 @@ function createOffsetResolver(timeZone: string): OffsetResolver | undefined {
     return () => (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
   }
   // Intl can reject the name that the system reports, and a zone can be newer than the bundled rules.
-  return toCurrentTimeZoneName(timeZone) === toCurrentTimeZoneName(deviceTimeZone)
+  return isSameTimeZone(timeZone, deviceTimeZone)
     ? (createIntlResolver(deviceTimeZone) ?? createBundledResolver(timeZone))
     : (createBundledResolver(timeZone) ?? createIntlResolver(timeZone));
 }
@@ -109,6 +109,11 @@ export function isSupportedTimeZone(timeZone: string): boolean {
 /** Returns "Asia/Kolkata" for "Asia/Calcutta", and `timeZone` itself when it was not renamed. */
 export function toCurrentTimeZoneName(timeZone: string): string {
   return Object.keys(LEGACY_NAMES).find((name) => LEGACY_NAMES[name] === timeZone) ?? timeZone;
+}
+
+/** True also for a zone's current and former name. */
+export function isSameTimeZone(first: string, second: string): boolean {
+  return toCurrentTimeZoneName(first) === toCurrentTimeZoneName(second);
 }
 
 /** Returns the identifier of the zone that is always `offsetMinutes` east of UTC. */

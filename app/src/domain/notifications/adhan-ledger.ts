@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { addCivilDays, type CivilDate } from '../calendar/civil-date';
@@ -8,6 +8,9 @@ import { getEarliestTriggerTime } from './notification-request';
 
 /** Longer than any change of time zone can move the prayer of one date. */
 const RETENTION_MS = 3 * millisecondsInDay;
+
+/** An adhan that sounded at most this long before the time at a traveller's destination counts there too. */
+const TRAVEL_TOLERANCE_MS = 10 * millisecondsInMinute;
 
 /**
  * The trigger timestamp of each scheduled or recently delivered adhan, by "<date>/<series key>". A past timestamp
@@ -51,6 +54,21 @@ export function updateLedger(ledger: AdhanLedger, scheduled: AlertOccurrence[], 
     .filter(({ series }) => series.kind === 'adhan')
     .map(({ series, date, time }): [string, number] => [getLedgerKey(series, date), time.getTime()]);
   return Object.fromEntries([...deliveredEntries, ...pendingEntries]);
+}
+
+/** For after travel. Removes each delivery that was too early for the destination, whose adhans are in `seriesList`. */
+export function removeEarlyDeliveries(
+  ledger: AdhanLedger,
+  seriesList: AlertSeries[],
+  now: Date,
+): AdhanLedger {
+  const isEarlyDelivery = ([key, timestamp]: [string, number]): boolean => {
+    const [date = '', seriesKey] = key.split('/');
+    const recurrence = seriesList.find((series) => series.key === seriesKey)?.recurrence;
+    const time = recurrence?.type === 'solar' ? recurrence.getTime(date) : null;
+    return timestamp <= now.getTime() && time !== null && time.getTime() - timestamp > TRAVEL_TOLERANCE_MS;
+  };
+  return Object.fromEntries(Object.entries(ledger).filter((entry) => !isEarlyDelivery(entry)));
 }
 
 /**

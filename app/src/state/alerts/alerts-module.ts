@@ -10,6 +10,7 @@ import { servicesAtom } from '../core/services';
 import type { StateModule } from '../core/state-module';
 import { alertSeriesAtom, readSeriesAtoms } from '../notifications/alert-series';
 import { handleActionAtom } from '../notifications/handle-action';
+import { ledgerOriginAtom } from '../notifications/ledger-travel';
 import { actionButtonsAtom } from '../notifications/notification-actions';
 import {
   adhanLedgerAtom,
@@ -47,6 +48,7 @@ export const alertsModule: StateModule = {
     adhanSettingsAtom.definition,
     adhanMuteEndAtom.definition,
     adhanLedgerAtom.definition,
+    ledgerOriginAtom.definition,
     snoozeAtom.definition,
     travelNoticeTimeAtom.definition,
     reminderCollection.definition,

@@ -10,6 +10,7 @@ import { servicesAtom } from '../core/services';
 import { repositoryAtom } from '../storage/repository';
 import { alertSeriesAtom } from './alert-series';
 import { applyPlan, type SchedulingScope } from './apply-plan';
+import { applyTravelToLedgerAtom } from './ledger-travel';
 import { actionButtonsAtom } from './notification-actions';
 import {
   appliedPlanAtom,
@@ -49,11 +50,13 @@ async function registerActionButtons(get: Getter): Promise<void> {
 
 const runReconciliationAtom = atom(null, async (get, set) => {
   try {
+    // A change of the permissions requests a run. It must join this one, so `waitingRunAtom` is cleared only afterwards.
     const permissions = await set(refreshAlertPermissionsAtom).finally(() => set(waitingRunAtom, null));
     await set(inferMissingLedgerAtom);
     const scope = getSchedulingScope(get, permissions);
     const now = get(servicesAtom).clock.getNow();
     set(updateTravelPauseAtom, get(alertSeriesAtom));
+    set(applyTravelToLedgerAtom, now);
     const plan = createCurrentPlan(get, now, permissions.allowsExactAlarms);
     // Recorded first: the soonest requests are replaced first, and the process can end before the last one is.
     set(recordScheduledAdhansAtom, scope === 'none' ? [] : plan.occurrences, now);
