@@ -1,4 +1,5 @@
 import { createTestAlerts, isAdhan } from '../../../test/create-test-alerts';
+import { getWidgetContent } from '../../domain/widgets/widget-snapshot';
 import { refreshAppStore } from '../create-app-store';
 import { locateDeviceAtom } from '../location/location';
 import { alertProblemAtom } from './alert-status';
@@ -46,6 +47,30 @@ it('reports the pause when the app opens without a fix', async () => {
 
 it('keeps the adhans of a city that the user chose', async () => {
   const { deliverUntil } = await travelWithAppClosed({ usesGps: false });
+
+  expect(deliverUntil(NEXT_DAY).filter(isAdhan)).toHaveLength(5);
+});
+
+it.each(['NextPrayerWidget', 'PrayerTimesWidget'])(
+  'shows no time of the previous city in %s',
+  async (name) => {
+    const { widgets, clock } = await travelWithAppClosed();
+
+    expect(getWidgetContent(widgets.snapshot, name, clock.getNow()).kind).toBe('prompt');
+  },
+);
+
+it('keeps the adhans when the phone renames its time zone', async () => {
+  const { store, geolocation, appLifecycle, clock, deliverUntil } = await createTestAlerts({
+    now: '2027-01-09T23:00:00Z',
+    deviceTimeZone: 'Asia/Calcutta',
+  });
+  geolocation.position = { latitude: 19.07, longitude: 72.88 };
+  await store.set(locateDeviceAtom);
+  appLifecycle.setForeground(false);
+
+  clock.timeZone = 'Asia/Kolkata';
+  await refreshAppStore(store, 'background');
 
   expect(deliverUntil(NEXT_DAY).filter(isAdhan)).toHaveLength(5);
 });

@@ -3,9 +3,9 @@ import { z } from 'zod';
 
 import type { AlertSeries } from '../../domain/notifications/alert-series';
 import { getEarliestTriggerTime } from '../../domain/notifications/notification-request';
-import { deviceTimeZoneAtom, isForegroundAtom } from '../core/device';
+import { isForegroundAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
-import { gpsLocationAtom } from '../location/location';
+import { gpsLocationAtom, hasLeftTimeZoneAtom } from '../location/location';
 import { localeAtom } from '../settings/locale';
 import { createStoredAtom } from '../storage/stored-atoms';
 import { createFeatureSeries } from './feature-series';
@@ -17,12 +17,6 @@ export const travelNoticeTimeAtom = createStoredAtom({
   schema: z.iso.datetime().nullable(),
   defaultValue: null,
   isBackedUp: false,
-});
-
-/** True in GPS mode from a change of the device's time zone until the next fix. */
-const hasLeftTimeZoneAtom = atom((get) => {
-  const location = get(gpsLocationAtom);
-  return location !== null && location.followsDeviceTimeZone && location.timeZone !== get(deviceTimeZoneAtom);
 });
 
 /** While true, no alert that follows the prayer times is scheduled, because they are those of the previous city. */

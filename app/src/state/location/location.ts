@@ -2,6 +2,7 @@ import { findPlace, loadGeography } from '@remembrance/content/cities/find-place
 import type { City } from '@remembrance/content/types/city';
 import { atom, type Getter } from 'jotai/vanilla';
 
+import { isSameTimeZone } from '../../domain/calendar/time-zone';
 import type { Coordinates } from '../../domain/location/coordinates';
 import { addSavedCity, applySavedTimeZone } from '../../domain/location/saved-cities';
 import {
@@ -39,12 +40,20 @@ export const gpsLocationAtom = createStoredAtom({
 /** The result of the latest GPS request. Its position can be up to 5 km from `gpsLocationAtom`. */
 export const latestFixAtom = atom<PositionResult | null>(null);
 
+/** True in GPS mode from a change of the device's time zone until the next fix. */
+export const hasLeftTimeZoneAtom = atom((get) => {
+  const location = get(gpsLocationAtom);
+  return (
+    location?.followsDeviceTimeZone === true && !isSameTimeZone(location.timeZone, get(deviceTimeZoneAtom))
+  );
+});
+
 /** True when GPS mode has lost its permission, or has no fix although the device's time zone has changed. */
 export const isPositionStaleAtom = atom((get) => {
   const location = get(gpsLocationAtom);
   const error = get(latestFixAtom)?.error;
   if (location === null || error === undefined) return false;
-  return error === 'permissionDenied' || location.timeZone !== get(deviceTimeZoneAtom);
+  return error === 'permissionDenied' || !isSameTimeZone(location.timeZone, get(deviceTimeZoneAtom));
 });
 
 /** The location of the prayer times, or null until the user sets one. */
@@ -100,13 +109,11 @@ export const refreshPositionAtom = atom(null, async (get, set) => {
   const previousLocation = get(gpsLocationAtom);
   if (position === undefined || previousLocation === null) return;
 
-  const { countryCode, timeZone, followsDeviceTimeZone } = previousLocation;
-  // `isPositionStaleAtom` needs the stored `timeZone` to be the device's at the latest fix.
-  const hasNewTimeZone = followsDeviceTimeZone && timeZone !== get(deviceTimeZoneAtom);
-  if (!hasNewTimeZone && !exceedsRecalculationDistance(previousLocation, position)) return;
+  if (!get(hasLeftTimeZoneAtom) && !exceedsRecalculationDistance(previousLocation, position)) return;
 
   const location = await resolveGpsLocation(get, position);
   if (location === null || get(gpsLocationAtom) !== previousLocation) return;
+  const { countryCode, timeZone, followsDeviceTimeZone } = previousLocation;
   // A time zone that the user chose applies until the country changes.
   const keepsTimeZone = !followsDeviceTimeZone && countryCode === location.countryCode;
   set(setLocationAtom, keepsTimeZone ? { ...location, timeZone, followsDeviceTimeZone } : location);

@@ -38,6 +38,8 @@ export interface WidgetInputs {
   locale: Locale;
   /** Null without a location. */
   prayerContext: PrayerWidgetContext | null;
+  /** The times of `prayerContext` are those of the previous city. */
+  hasLeftTimeZone: boolean;
 }
 
 function formatRemembranceWidget(
@@ -77,9 +79,11 @@ function createRemembranceTimeline(inputs: WidgetInputs): WidgetEntry[] {
 }
 
 function createPrayerTimelines(inputs: WidgetInputs): Omit<Timelines, 'RemembranceWidget'> {
-  const { today, timeZone, locale, prayerContext } = inputs;
-  if (prayerContext === null) {
-    const content = createPrompt(locale.t('widgets.prompts.chooseLocation'), 'location');
+  const { today, timeZone, locale, prayerContext, hasLeftTimeZone } = inputs;
+  if (prayerContext === null || hasLeftTimeZone) {
+    const content = hasLeftTimeZone
+      ? createPrompt(locale.t('widgets.prompts.refresh'), 'prayer')
+      : createPrompt(locale.t('widgets.prompts.chooseLocation'), 'location');
     const timeline = [{ startTimestamp: 0, content }];
     return { NextPrayerWidget: timeline, PrayerTimesWidget: timeline };
   }

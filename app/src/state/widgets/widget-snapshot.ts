@@ -3,7 +3,7 @@ import { atom } from 'jotai/vanilla';
 import type { WidgetName } from '../../domain/widgets/widget-snapshot';
 import { hijriCalendarAtom } from '../calendar/hijri-calendar';
 import { servicesAtom } from '../core/services';
-import { locationAtom } from '../location/location';
+import { hasLeftTimeZoneAtom, locationAtom } from '../location/location';
 import { prayerCalculatorAtom } from '../prayer/prayer-times';
 import { timeZoneAtom, todayAtom } from '../prayer/today';
 import { localeAtom } from '../settings/locale';
@@ -33,6 +33,7 @@ export const widgetInputsAtom = atom((get): WidgetInputs => ({
   timeZone: get(timeZoneAtom),
   locale: get(localeAtom),
   prayerContext: get(prayerContextAtom),
+  hasLeftTimeZone: get(hasLeftTimeZoneAtom),
 }));
 
 export const widgetSnapshotAtom = atom((get) => createWidgetSnapshot(get(widgetInputsAtom)));
