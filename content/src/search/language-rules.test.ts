@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { normalizeSearchText } from '../text/normalize';
 import { splitWords } from './language-rules';
 
@@ -8,6 +10,15 @@ it('normalizes each Latin and Arabic character as normalizeSearchText does', () 
 
   expect(characters.map((character) => splitWords(character).join(' '))).toEqual(
     characters.map(normalizeSearchText),
+  );
+});
+
+it('normalizes Arabic words as normalizeSearchText does', () => {
+  const texts = fc.string({ unit: fc.constantFrom(...'ءآأؤإئابةلهوىي '), maxLength: 8 });
+  fc.assert(
+    fc.property(texts, (text) => {
+      expect(splitWords(text).join(' ')).toBe(normalizeSearchText(text));
+    }),
   );
 });
 

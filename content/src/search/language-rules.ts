@@ -3,6 +3,7 @@ import type { Language } from '../types/language';
 
 /** The patterns apply to normalized words. */
 interface LanguageRules {
+  isLatin: boolean;
   /** Words that do not narrow a search, separated by spaces. */
   fillerWords: string;
   prefix?: RegExp;
@@ -10,6 +11,9 @@ interface LanguageRules {
   ambiguousPrefix?: RegExp;
   removeSuffix: (word: string) => string;
 }
+
+/** No rule removes an affix from a shorter word. */
+const MIN_INFLECTED_LENGTH = 3;
 
 const BRITISH_ENDING = /(?<=...)our$/;
 
@@ -21,6 +25,7 @@ const MALAY_AFFIXES = {
 
 const LANGUAGE_RULES: Record<Language, LanguageRules> = {
   en: {
+    isLatin: true,
     fillerWords:
       'dua duas duaa doa dhikr zikr zikir adhkar azkar athkar supplication supplications invocation ' +
       'a an the of for to in into on at by with from about against and or when while during upon if what ' +
@@ -35,6 +40,7 @@ const LANGUAGE_RULES: Record<Language, LanguageRules> = {
         .replace(BRITISH_ENDING, 'or'),
   },
   ar: {
+    isLatin: false,
     fillerWords:
       'دعاء الدعاء دعا أدعية الأدعية ذكر الذكر أذكار الأذكار ما ماذا يقال يقول يقوله أقول نقول عند عندما ' +
       'حين أثناء وقت إذا في من إلى على عن مع أو و يا لمن سورة',
@@ -44,30 +50,36 @@ const LANGUAGE_RULES: Record<Language, LanguageRules> = {
       word.replace(/(?<=..)ت(?:ه|ها|هم|ك|كم|ي|نا)?$/, 'ه').replace(/(?<=...)(?:ون|ين|ها|هم|كم|ي|ا)$/, ''),
   },
   id: {
+    isLatin: true,
     fillerWords:
       'dzikir surat bacaan untuk ketika saat waktu agar supaya yang dan atau di ke dari pada mau akan hendak saya tentang',
     ...MALAY_AFFIXES,
   },
   ur: {
+    isLatin: false,
     fillerWords: 'دعائیں کی کا کے کو سے میں پر اور یا لیے لئے ہے ہیں کیا جب پڑھنے والی ہونے کرنے سورت',
     removeSuffix: (word) => word.replace(/(?<=..)(?:[نت][اي])$|(?<=...)(?:ون|ين|ي)$/, ''),
   },
   tr: {
+    isLatin: true,
     fillerWords:
       'duası dualar duaları zikri zikirler zikirleri için ile ve veya bir bu ne nasıl okunacak okunan okunur karşı hakkında suresi',
     removeSuffix: (word) =>
       word.replace(/(?<=...)(?:l[ae]r[i]?|[dt][ae]n?|n?[iu]n|s?[iu]|y?[ae]|[aeiu]?rken|m[ae]k)$/, ''),
   },
   fr: {
+    isLatin: true,
     fillerWords:
       'doua douaa douas invocations le la les un une de du des au aux à en pour contre quand lors lorsque dans sur et ou que qui se je mon ma mes dire sourate verset',
     removeSuffix: (word) => word.replace(/(?<=....)(?:ant|[ei]r|ee?s?|ies?|[sx])$/, ''),
   },
   bn: {
+    isLatin: false,
     fillerWords: 'দোয়া দোআ দুআ দুয়া জিকির যিকির আমল জন্য সময় এবং ও বা এর কি থেকে পড়ার করার আমার সূরা',
     removeSuffix: (word) => word.replace(/(?<=..)(?:যের|দের|ের|কে|তে|র|ে)$/, ''),
   },
   ms: {
+    isLatin: true,
     fillerWords:
       'bacaan untuk ketika semasa apabila bila waktu agar supaya yang dan atau di ke dari daripada pada hendak nak saya tentang',
     ...MALAY_AFFIXES,
@@ -79,11 +91,18 @@ const ELISION = /(^|\s)(?:[cdjlmnst]|qu)['’]/gi;
 
 /** Words of the Latin and Arabic letters that normalization only lowercases, as most queries are. */
 const PLAIN_WORDS = /^[A-Za-zءابت-غف-وي]+(?: [A-Za-zءابت-غف-وي]+)*$/;
+/** Arabic words without marks, in which normalization only replaces `VARIANT_LETTERS`. */
+const ARABIC_WORDS = /^[ء-غف-ي]+(?: [ء-غف-ي]+)*$/;
+const VARIANT_LETTERS = 'آأؤإئةى';
+const VARIANT_LETTER = new RegExp(`[${VARIANT_LETTERS}]`, 'g');
+const BASE_LETTERS = new Map([...VARIANT_LETTERS].map((letter) => [letter, normalizeSearchText(letter)]));
 
 /** Returns the normalized words of `text`. */
 export function splitWords(text: string): string[] {
   if (PLAIN_WORDS.test(text)) return text.toLowerCase().split(' ');
-  const normalizedText = normalizeSearchText(text.replace(ELISION, '$1'));
+  const normalizedText = ARABIC_WORDS.test(text)
+    ? text.replace(VARIANT_LETTER, (letter) => BASE_LETTERS.get(letter) ?? letter)
+    : normalizeSearchText(text.replace(ELISION, '$1'));
   return normalizedText === '' ? [] : normalizedText.split(' ');
 }
 
@@ -102,9 +121,13 @@ export interface WordAnalyzer {
 
 export function createWordAnalyzer(language: Language): WordAnalyzer {
   const ruleSets = listSearchedLanguages(language).map((code) => LANGUAGE_RULES[code]);
+  const latinRuleSets = ruleSets.filter(({ isLatin }) => isLatin);
+  const otherRuleSets = ruleSets.filter(({ isLatin }) => !isLatin);
   const listStems = (word: string): string[] => {
+    if (word.length < MIN_INFLECTED_LENGTH) return [];
+    const endsInLatin = word.charAt(word.length - 1) <= 'z';
     const stems = new Set<string>();
-    for (const { prefix, removeSuffix } of ruleSets) {
+    for (const { prefix, removeSuffix } of endsInLatin ? latinRuleSets : otherRuleSets) {
       stems.add(removeSuffix(word));
       if (prefix?.test(word)) stems.add(removeSuffix(word.replace(prefix, '')));
     }
