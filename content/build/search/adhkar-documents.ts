@@ -73,8 +73,10 @@ export function createAdhkarPhraseFile(
   transliteration: EditionText,
 ): AdhkarPhraseFile {
   const adhkar = listAllAdhkar();
+  const wordingIds = adhkar.map(({ wordingId }) => wordingId);
   return {
-    entries: adhkar.map(({ id, wordingId }) => ({ id, wordingId })),
+    ids: adhkar.map(({ id }) => id),
+    wordingIndexes: wordingIds.map((wordingId) => wordingIds.indexOf(wordingId)),
     phrases: createPhraseIndex(
       adhkar.map(
         (dhikr) => `${getArabicText(dhikr, modernTexts)} ${getDhikrTransliteration(dhikr, transliteration)}`,

@@ -16,6 +16,7 @@ import { writeAsset } from '../assets';
 import { readSourceJson, SOURCES } from '../quran/sources';
 import { createAdhkarPhraseFile, listArabicFields, listLanguageFields } from './adhkar-documents';
 import { createArabicIndex, createTranslationIndex, createTransliterationIndex } from './quran-indexes';
+import { storeWords } from './store-words';
 
 function writeIndex(fileId: string, index: object): void {
   writeAsset(fileId, JSON.stringify(index));
@@ -47,6 +48,6 @@ export async function buildSearchIndexes(): Promise<void> {
       arabicField,
       ...listSearchedLanguages(language).flatMap((code) => adhkarFields.get(code)?.[documentIndex] ?? []),
     ]);
-    writeIndex(getAdhkarWordFileId(language), createWordIndexFile(documents, language));
+    writeIndex(getAdhkarWordFileId(language), storeWords(createWordIndexFile(documents, language), language));
   }
 }

@@ -15,8 +15,7 @@ const searchWordingIds = (query) => searchIds(query).map((id) => getDhikr(id).wo
 beforeAll(async () => {
   const index = await loadAdhkarIndex('en', nodeContentReader);
   const parseQuery = createQueryParser('en', [index.words]);
-  const ids = index.entries.map(({ id }) => id);
-  searchIds = (query) => searchAdhkar(index, parseQuery(query), ids);
+  searchIds = (query) => searchAdhkar(index, parseQuery(query), index.ids);
 });
 
 it.each([

@@ -1,8 +1,14 @@
 import { readJsonFile, type ContentReader } from '../files/content-reader';
 import { ADHKAR_PHRASE_FILE_ID, getAdhkarWordFileId, type AdhkarPhraseFile } from '../search/index-files';
 import { countDocuments, getBestScore, listDocuments, rankDocuments } from '../search/match-words';
-import { findConsonants, findPhrase, findPhraseParts } from '../search/phrase-index';
-import type { SearchQuery } from '../search/search-query';
+import {
+  findConsonants,
+  findPhrase,
+  findPhraseParts,
+  MIN_CONSONANT_KEY_LENGTH,
+} from '../search/phrase-index';
+import { getConsonantKey, type SearchQuery } from '../search/search-query';
+import { countStoredDocuments, findStoredWord, type DocumentList } from '../search/stored-words';
 import { toWordIndex, type WordIndex, type WordIndexFile } from '../search/word-index';
 import type { Language } from '../types/language';
 
@@ -26,52 +32,83 @@ export async function loadAdhkarIndex(language: Language, reader: ContentReader)
   return { ...phraseFile, words: toWordIndex(wordFile) };
 }
 
+/** The entries that have all words of a query. The first `topicCount` have `MIN_TOPIC_SCORE`. */
+interface FullMatches {
+  documents: DocumentList;
+  topicCount: number;
+}
+
+const NO_MATCHES: FullMatches = { documents: '', topicCount: 0 };
+
+function toDocumentList(documentIndexes: number[]): DocumentList {
+  return String.fromCharCode(...documentIndexes);
+}
+
+function findFullMatches(words: WordIndex, query: SearchQuery): FullMatches {
+  const onlyWord = query.words.length === 1 ? query.words[0] : undefined;
+  const storedWord = onlyWord && findStoredWord(words.storedWords, onlyWord.text);
+  if (storedWord)
+    return { documents: storedWord[0], topicCount: countStoredDocuments(storedWord, MIN_TOPIC_SCORE) };
+  const ranking = rankDocuments(words, query);
+  if (ranking.length === 0) return NO_MATCHES;
+  return {
+    documents: toDocumentList(listDocuments(ranking)),
+    topicCount: countDocuments(ranking, MIN_TOPIC_SCORE),
+  };
+}
+
 /** Returns the entries whose topic is a part of `query`: "exam" for "exam tomorrow". */
-function findPartialTopics(words: WordIndex, query: SearchQuery): number[] {
-  if (query.words.length < 2) return [];
+function findPartialTopics(words: WordIndex, query: SearchQuery): DocumentList {
+  if (query.words.length < 2) return '';
   const ranking = rankDocuments(words, query, {
     maxMissingWordCount: Math.ceil(query.words.length / 2),
     minWordScore: MIN_TOPIC_SCORE,
   });
   const minScore = Math.max(MIN_TOPIC_SCORE, MIN_PARTIAL_SCORE_RATIO * getBestScore(ranking));
-  return listDocuments(ranking).slice(0, countDocuments(ranking, minScore));
+  return toDocumentList(listDocuments(ranking).slice(0, countDocuments(ranking, minScore)));
 }
 
-/** Returns document indexes, best first, with repetitions. */
-function rankEntries({ words, phrases }: AdhkarIndex, query: SearchQuery): number[] {
-  const ranking = rankDocuments(words, query);
-  const wordMatches = listDocuments(ranking);
+/** The result has repetitions. */
+function rankEntries({ words, phrases }: AdhkarIndex, query: SearchQuery): DocumentList {
+  const { documents, topicCount } = findFullMatches(words, query);
   const phraseMatches = findPhrase(phrases, query);
-  if (phraseMatches.length > 0) {
-    const topicCount = countDocuments(ranking, MIN_TOPIC_SCORE);
-    return wordMatches.slice(0, topicCount).concat(phraseMatches, wordMatches.slice(topicCount));
-  }
-  if (query.isStrict || getBestScore(ranking) >= MIN_TOPIC_SCORE) return wordMatches;
-  if (wordMatches.length > 0) return findPartialTopics(words, query).concat(wordMatches);
-  return findConsonants(phrases, query.consonantKey).concat(
-    findPartialTopics(words, query),
-    findPhraseParts(phrases, query.consonantKey),
+  if (phraseMatches.length > 0)
+    return documents.slice(0, topicCount) + toDocumentList(phraseMatches) + documents.slice(topicCount);
+  if (query.isStrict || topicCount > 0) return documents;
+  const partialMatches = findPartialTopics(words, query);
+  if (documents !== '' || query.text.length < MIN_CONSONANT_KEY_LENGTH) return partialMatches + documents;
+  const consonantKey = getConsonantKey(query);
+  return (
+    toDocumentList(findConsonants(phrases, consonantKey)) +
+    partialMatches +
+    toDocumentList(findPhraseParts(phrases, consonantKey))
   );
 }
 
 /**
  * Returns the `items` whose catalog entry matches `query`, best first, and only the best of each wording.
- * `items` is parallel to `index.entries`, and has undefined for an entry to leave out. The entries of `leadingIds`
+ * `items` is parallel to `index.ids`, and has undefined for an entry to leave out. The entries of `leadingIds`
  * come before the matches.
  */
 export function searchAdhkar<Item>(
   index: AdhkarIndex,
   query: SearchQuery,
   items: readonly (Item | undefined)[],
-  leadingIds: string[] = [],
+  leadingIds?: string[],
 ): Item[] {
-  const { entries } = index;
-  const leadingIndexes = leadingIds.map((leadingId) => entries.findIndex(({ id }) => id === leadingId));
-  const itemsByWordingId = new Map<string | undefined, Item>();
-  leadingIndexes.concat(rankEntries(index, query)).forEach((documentIndex) => {
+  const { ids, wordingIndexes } = index;
+  const leadingDocuments = leadingIds ? toDocumentList(leadingIds.map((id) => ids.indexOf(id))) : '';
+  const documents = leadingDocuments + rankEntries(index, query);
+  if (documents === '') return [];
+  const matches: Item[] = [];
+  const isWordingListed = new Array<boolean | undefined>(ids.length);
+  for (let rank = 0; rank < documents.length; rank++) {
+    const documentIndex = documents.charCodeAt(rank);
     const item = items[documentIndex];
-    const wordingId = entries[documentIndex]?.wordingId;
-    if (item !== undefined && !itemsByWordingId.has(wordingId)) itemsByWordingId.set(wordingId, item);
-  });
-  return [...itemsByWordingId.values()];
+    const wordingIndex = wordingIndexes[documentIndex] ?? documentIndex;
+    if (item === undefined || isWordingListed[wordingIndex]) continue;
+    isWordingListed[wordingIndex] = true;
+    matches.push(item);
+  }
+  return matches;
 }

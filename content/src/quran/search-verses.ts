@@ -10,7 +10,7 @@ import {
 } from '../search/index-files';
 import { findWordRanges } from '../search/match-ranges';
 import { findDocuments, hasWord, listMatchedWords } from '../search/match-words';
-import { createQueryParser, type QueryParser, type SearchQuery } from '../search/search-query';
+import { createQueryParser, getSoundKey, type QueryParser, type SearchQuery } from '../search/search-query';
 import { toWordIndex, type WordIndex, type WordIndexFile } from '../search/word-index';
 import type { EditionText } from '../types/edition';
 import type { Language } from '../types/language';
@@ -118,8 +118,9 @@ function searchTranslations(
 
 /** Returns the text in the script of `query`, or null if `query` is not recited Arabic. */
 function selectRecitedSource(index: VerseSearchIndex, query: SearchQuery): RecitedSource | null {
-  if (ARABIC_LETTER.test(query.soundKey)) return index.arabic;
-  return LATIN_LETTER.test(query.soundKey) && !isTranslatedText(index, query) ? index.transliteration : null;
+  const soundKey = getSoundKey(query);
+  if (ARABIC_LETTER.test(soundKey)) return index.arabic;
+  return LATIN_LETTER.test(soundKey) && !isTranslatedText(index, query) ? index.transliteration : null;
 }
 
 /** The Arabic text ranks above the translations, and the transliteration below them. */

@@ -11,9 +11,11 @@ export interface RecitedTextFile {
   phrases: PhraseIndex;
 }
 
-/** The part of the adhkar index that all languages share. A document is an element of `entries`. */
+/** The part of the adhkar index that all languages share. A document is an element of `ids`. */
 export interface AdhkarPhraseFile {
-  entries: { id: string; wordingId: string }[];
+  ids: string[];
+  /** For each document, the index of the first one with its wording. */
+  wordingIndexes: number[];
   phrases: PhraseIndex;
 }
 

@@ -114,11 +114,14 @@ export function findDocuments(index: WordIndex, query: SearchQuery, partialMatch
 
 /** Returns each of `items` that matches `query`, best first. `items` has one element for each document of `index`. */
 export function findItems<Item>(index: WordIndex, query: SearchQuery, items: readonly Item[]): Item[] {
-  const documentIndexes = findDocuments(index, query);
-  if (documentIndexes.length === 0) return [];
-  return [...new Set(documentIndexes)]
-    .map((documentIndex) => items[documentIndex])
-    .filter((item) => item !== undefined);
+  const ranking = rankDocuments(index, query);
+  if (ranking === EMPTY_RANKING) return [];
+  const matches = new Set<Item>();
+  ranking.forEach((sortKey) => {
+    const item = items[sortKey & DOCUMENT_MASK];
+    if (item !== undefined) matches.add(item);
+  });
+  return [...matches];
 }
 
 /** Returns the indexed words that match a word of `query`. */

@@ -1,12 +1,12 @@
 import { normalizeSearchText } from '../text/normalize';
-import type { SearchQuery } from './search-query';
+import { getConsonantKey, getSoundKey, type SearchQuery } from './search-query';
 import { toConsonantKey, toSoundKey } from './spelling';
 
 const TRIGRAM_LENGTH = 3;
 
 // A shorter key occurs by chance across word boundaries.
 const MIN_SOUND_KEY_LENGTH = 6;
-const MIN_CONSONANT_KEY_LENGTH = 5;
+export const MIN_CONSONANT_KEY_LENGTH = 5;
 const MIN_PART_LENGTH = 7;
 /** This many consonants identify a phrase without its vowels. */
 const DISTINCT_CONSONANT_COUNT = 9;
@@ -74,10 +74,13 @@ function findSubstring(index: PhraseIndex, consonantKey: string, keys: string[],
 }
 
 /** Returns the documents that have the phrase of `query`. */
-export function findPhrase(index: PhraseIndex, { soundKey, consonantKey }: SearchQuery): number[] {
-  if (consonantKey.length >= DISTINCT_CONSONANT_COUNT) return findConsonants(index, consonantKey);
-  return soundKey.length < MIN_SOUND_KEY_LENGTH
-    ? []
+export function findPhrase(index: PhraseIndex, query: SearchQuery): number[] {
+  if (query.text.length < MIN_SOUND_KEY_LENGTH) return [];
+  const soundKey = getSoundKey(query);
+  if (soundKey.length < MIN_SOUND_KEY_LENGTH) return [];
+  const consonantKey = getConsonantKey(query);
+  return consonantKey.length >= DISTINCT_CONSONANT_COUNT
+    ? findConsonants(index, consonantKey)
     : findSubstring(index, consonantKey, index.soundKeys, soundKey);
 }
 

@@ -2,6 +2,7 @@ import type { Language } from '../types/language';
 import { findExactValues, findPrefixStart } from './dictionary';
 import { createWordAnalyzer, splitWords } from './language-rules';
 import { toConsonantKey, toNameKey } from './spelling';
+import { findStoredWord } from './stored-words';
 import type { WordIndex } from './word-index';
 import { getNameKey, type QueryWord } from './word-matches';
 
@@ -22,10 +23,13 @@ export interface SearchQuery {
   input: string;
   /** Normalized. */
   allWords: string[];
+  /** `allWords`, separated by spaces. */
+  text: string;
   /** Without filler words and numbers, unless there are no others. */
   words: QueryWord[];
-  soundKey: string;
-  consonantKey: string;
+  /** The caches of `getSoundKey` and `getConsonantKey`. */
+  soundKey: string | null;
+  consonantKey: string | null;
   /** The query has a direct answer, so texts that only resemble it, or have only a part of it, are left out. */
   isStrict?: boolean;
 }
@@ -43,10 +47,16 @@ function isKnownWord({ forms }: WordIndex, text: string, stems: string[]): boole
  */
 export function createQueryParser(language: Language, indexes: WordIndex[]): QueryParser {
   const { fillerWords, listStems } = createWordAnalyzer(language);
+  const storedWords = indexes.find((index) => index.storedWords)?.storedWords;
   let previousWords: QueryWord[] = [];
   const parseWord = (text: string): QueryWord => {
     const previousWord = previousWords.find((word) => word.text === text);
     if (previousWord) return previousWord;
+    const storedWord = findStoredWord(storedWords, text);
+    if (storedWord) {
+      const [, , nameKey, stems] = storedWord;
+      return { text, stems, isUnknown: false, nameKey, matchesByIndex: new Map() };
+    }
     const stems = listStems(text);
     const isUnknown = !indexes.some((index) => isKnownWord(index, text, stems));
     return { text, stems, isUnknown, nameKey: null, matchesByIndex: new Map() };
@@ -60,10 +70,19 @@ export function createQueryParser(language: Language, indexes: WordIndex[]): Que
     const topicWords = allWords.filter(isTopicWord);
     const words = (topicWords.length > 0 ? topicWords : allWords).slice(0, MAX_WORD_COUNT).map(parseWord);
     previousWords = words;
-    const soundKey =
-      allWords.length === 1 && words[0]
-        ? getNameKey(words[0])
-        : toNameKey(allWords.join(' ').replace(OPEN_ENDING, ''));
-    return { input, allWords, words, soundKey, consonantKey: toConsonantKey(soundKey) };
+    return { input, allWords, text: allWords.join(' '), words, soundKey: null, consonantKey: null };
   };
+}
+
+/** The key is never longer than `query.text`. */
+export function getSoundKey(query: SearchQuery): string {
+  const { allWords, text, words } = query;
+  query.soundKey ??=
+    allWords.length === 1 && words[0] ? getNameKey(words[0]) : toNameKey(text.replace(OPEN_ENDING, ''));
+  return query.soundKey;
+}
+
+export function getConsonantKey(query: SearchQuery): string {
+  query.consonantKey ??= toConsonantKey(getSoundKey(query));
+  return query.consonantKey;
 }

@@ -4,6 +4,7 @@ import { createWordAnalyzer, splitWords } from './language-rules';
 import { encodePostings, type Postings } from './postings';
 import { createSortedIndex, type SortedIndex } from './sorted-index';
 import { toNameKey } from './spelling';
+import type { StoredWords } from './stored-words';
 
 export interface SearchField {
   text: string;
@@ -21,6 +22,8 @@ export interface WordIndexFile {
   forms: DictionaryFile<number>;
   /** From `toNameKey` of each word to the word's index. */
   spellings: SortedIndex<number>;
+  /** Query words that need no lookup in the fields above. */
+  storedWords?: StoredWords;
 }
 
 /** A `WordIndexFile` that is ready for lookups. */
@@ -62,8 +65,9 @@ export function createWordIndexFile(documents: SearchField[][], language: Langua
   };
 }
 
-export function toWordIndex({ documentCount, words, postings, forms, spellings }: WordIndexFile): WordIndex {
-  return { documentCount, words, postings, forms: toDictionary(forms), spellings };
+export function toWordIndex(file: WordIndexFile): WordIndex {
+  const { documentCount, words, postings, forms, spellings, storedWords } = file;
+  return { documentCount, words, postings, forms: toDictionary(forms), spellings, storedWords };
 }
 
 export function createWordIndex(documents: SearchField[][], language: Language): WordIndex {

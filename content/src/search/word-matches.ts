@@ -2,6 +2,7 @@ import { findCorrectedValues, findExactValues, findPrefixStart } from './diction
 import { scoreDocuments, type DocumentScores, type WordFactors } from './postings';
 import { listExactValues, listPrefixValues } from './sorted-index';
 import { toNameKey } from './spelling';
+import { decodeStoredScores, findStoredWord } from './stored-words';
 import type { WordIndex } from './word-index';
 
 /** The percentage of a word's weight that each kind of match gets. */
@@ -77,11 +78,19 @@ export function findFactors({ words, forms, spellings }: WordIndex, word: QueryW
   return factors;
 }
 
+function toWordMatches(
+  { documentCount }: WordIndex,
+  { documentIndexes, scores }: DocumentScores,
+): WordMatches {
+  return { documentIndexes, scores, rarity: Math.log(1 + documentCount / documentIndexes.length) };
+}
+
 function matchWord(index: WordIndex, word: QueryWord): WordMatches {
+  const storedWord = findStoredWord(index.storedWords, word.text);
+  if (storedWord) return toWordMatches(index, decodeStoredScores(storedWord, index.documentCount));
   const factors = findFactors(index, word);
   if (factors.size === 0) return NO_MATCHES;
-  const { documentIndexes, scores } = scoreDocuments(index.postings, factors, index.documentCount);
-  return { documentIndexes, scores, rarity: Math.log(1 + index.documentCount / documentIndexes.length) };
+  return toWordMatches(index, scoreDocuments(index.postings, factors, index.documentCount));
 }
 
 export function getWordMatches(index: WordIndex, word: QueryWord): WordMatches {

@@ -56,7 +56,7 @@ export function createAdhkarSearch(get: Getter, catalogIndex: AdhkarIndex): Adhk
     if (dhikr.userText === null && !uneditedByCatalogId.has(dhikr.original.id))
       uneditedByCatalogId.set(dhikr.original.id, dhikr);
   }
-  const catalogAdhkar = catalogIndex.entries.map(({ id }) => uneditedByCatalogId.get(id));
+  const catalogAdhkar = catalogIndex.ids.map((id) => uneditedByCatalogId.get(id));
   return {
     wordIndexes: [catalogIndex.words, categoryIndex, ownIndex],
     findCategories: (query) => findItems(categoryIndex, query, CATEGORY_IDS),

@@ -1,7 +1,7 @@
 import { searchQuran, type QuranSearchResult } from '@remembrance/content/quran/search-quran';
 import { excludeVerses } from '@remembrance/content/quran/search/ranked-verses';
 import { splitWords } from '@remembrance/content/search/language-rules';
-import { createQueryParser } from '@remembrance/content/search/search-query';
+import { createQueryParser, getSoundKey } from '@remembrance/content/search/search-query';
 import { atom, type Getter } from 'jotai/vanilla';
 
 import type { CategoryId } from '../../domain/adhkar/categories';
@@ -45,7 +45,7 @@ function getAdhkarSearch(get: Getter): Resource<SearchFunction> {
   const parseQuery = createQueryParser(get(languageAtom), wordIndexes);
   const search: SearchFunction = (input) => {
     const parsedQuery = parseQuery(input);
-    const topicId = topicIds.get(parsedQuery.allWords.join(' '));
+    const topicId = topicIds.get(parsedQuery.text);
     const query = topicId ? parseQuery(topicId) : parsedQuery;
     return { categories: findCategories(query), adhkar: findAdhkar(query) };
   };
@@ -70,11 +70,11 @@ function getFullSearch(get: Getter): Resource<SearchFunction> {
     const query = parseQuery(input);
     const screens = findScreens(query);
     query.isStrict = screens.length > 0;
-    const topicId = topicIds.get(query.allWords.join(' '));
+    const topicId = topicIds.get(query.text);
     const adhkarQuery = topicId ? parseQuery(topicId) : query;
     const quran = searchQuran(quranIndex.value, query, pagination);
     // Numbers alone are a reference, not the verse numbers inside a dhikr.
-    if (query.soundKey === '') return { categories: [], adhkar: [], screens: [], quran };
+    if (getSoundKey(query) === '') return { categories: [], adhkar: [], screens: [], quran };
     return {
       categories: findCategories(adhkarQuery),
       adhkar: findAdhkar(adhkarQuery),

@@ -1,0 +1,32 @@
+import { createQueryParser } from '../../src/search/search-query';
+import { createStoredWord, type StoredWords } from '../../src/search/stored-words';
+import { toWordIndex, type WordIndexFile } from '../../src/search/word-index';
+import { getNameKey, getWordMatches } from '../../src/search/word-matches';
+import type { Language } from '../../src/types/language';
+
+/** Five of six prefixes have fewer matches. Storing them too would double the size of the file. */
+const MIN_STORED_MATCH_COUNT = 8;
+
+/** Returns each start of `key`, including `key`. */
+function listPrefixes(key: string): string[] {
+  return Array.from(key, (_, index) => key.slice(0, index + 1));
+}
+
+/**
+ * Adds the `storedWords` of each frequent word, stem and prefix of `file`. None of them is corrected, so their
+ * matches do not depend on the other indexes that a query runs on.
+ */
+export function storeWords(file: WordIndexFile, language: Language): WordIndexFile {
+  const index = toWordIndex(file);
+  const parseQuery = createQueryParser(language, [index]);
+  const prefixes = new Set(file.forms.keys.flatMap(listPrefixes));
+  const storedWords: StoredWords = {};
+  for (const prefix of prefixes) {
+    for (const word of parseQuery(prefix).words) {
+      const matches = getWordMatches(index, word);
+      if (matches.documentIndexes.length >= MIN_STORED_MATCH_COUNT)
+        storedWords[word.text] = createStoredWord(matches, getNameKey(word), word.stems);
+    }
+  }
+  return { ...file, storedWords };
+}
