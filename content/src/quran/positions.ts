@@ -1,19 +1,13 @@
+import { findLowerBound } from '../search/sorted-index';
 import type { Pagination } from '../types/mushaf';
 import type { VerseReference } from '../types/quran';
 import { getNumberedItem } from './get-numbered-item';
 import { QUARTERS_PER_HIZB, VERSE_COUNT } from './quran-format';
 import { listSurahs, loadQuranMetadata } from './surahs';
 
-/** Returns the one-based number of the section that contains `verseIndex`, by binary search. */
+/** Returns the one-based number of the section that contains `verseIndex`. */
 function findSectionNumber(startIndexes: number[], verseIndex: number): number {
-  let low = 0;
-  let high = startIndexes.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (Number(startIndexes[middle]) <= verseIndex) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+  return findLowerBound(startIndexes, verseIndex + 1);
 }
 
 export function isValidReference({ surah, ayah }: VerseReference): boolean {

@@ -26,12 +26,17 @@ export function createSortedIndex<Value>(entries: [key: string, value: Value][])
 }
 
 /** Returns the first index from `start` to `end` whose key is not less than `key`. */
-export function findLowerBound(keys: string[], key: string, start = 0, end = keys.length): number {
+export function findLowerBound<Key extends string | number>(
+  keys: Key[],
+  key: Key,
+  start = 0,
+  end = keys.length,
+): number {
   let low = start;
   let high = end;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if ((keys[middle] ?? '') < key) low = middle + 1;
+    if ((keys[middle] ?? key) < key) low = middle + 1;
     else high = middle;
   }
   return low;
