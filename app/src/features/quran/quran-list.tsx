@@ -1,10 +1,10 @@
-import type { RankedVerses } from '@remembrance/content/quran/search/ranked-verses';
-import type { Surah, VerseReference } from '@remembrance/content/types/quran';
+import type { Surah } from '@remembrance/content/types/quran';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Bookmark } from '../../state/quran/bookmarks';
+import type { VerseItem } from '../../state/search/verse-items';
 import { LIST_DRAW_DISTANCE, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { BookmarkNote } from './bookmark-note';
 import { JuzRow, QuarterRow, SurahRow } from './index-rows';
@@ -15,8 +15,7 @@ export type QuranListItem =
   | { kind: 'juz'; juz: number }
   | { kind: 'quarter'; quarter: number }
   | { kind: 'bookmark'; bookmark: Bookmark }
-  | { kind: 'verse'; verse: VerseReference }
-  | { kind: 'match'; verses: RankedVerses; verseIndex: number };
+  | VerseItem;
 
 interface QuranListProps extends Pick<
   FlashListProps<QuranListItem>,

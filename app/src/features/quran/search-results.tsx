@@ -11,6 +11,7 @@ import { StyleSheet } from 'react-native';
 import { paginationAtom } from '../../state/quran/loaded-mushaf';
 import { formatRangeViolation } from '../../state/search/format-range-violation';
 import { quranIndexAtom } from '../../state/search/search-indexes';
+import { listVerseItems } from '../../state/search/verse-items';
 import { useLocale } from '../../state/settings/locale';
 import { Banner } from '../../ui/feedback/banner';
 import { EmptyState } from '../../ui/feedback/empty-state';
@@ -25,12 +26,8 @@ interface SearchResultsProps {
   onClear: () => void;
 }
 
-function toListItems({ surahs, passage, verses }: QuranSearchResult): QuranListItem[] {
-  return [
-    ...surahs.map((surah) => ({ kind: 'surah', surah }) as const),
-    ...passage.map((verse) => ({ kind: 'verse', verse }) as const),
-    ...verses.verseIndexes.map((verseIndex) => ({ kind: 'match', verses, verseIndex }) as const),
-  ];
+function toListItems(result: QuranSearchResult): QuranListItem[] {
+  return [...result.surahs.map((surah) => ({ kind: 'surah', surah }) as const), ...listVerseItems(result)];
 }
 
 function LoadedResults({

@@ -1,9 +1,7 @@
-import { NO_VERSES, type RankedVerses } from '@remembrance/content/quran/search/ranked-verses';
-import type { VerseReference } from '@remembrance/content/types/quran';
-
 import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
 import type { SearchTarget } from '../../state/search/recent-results';
 import type { SearchResult } from '../../state/search/search';
+import { listVerseItems, type VerseItem } from '../../state/search/verse-items';
 
 const GROUP_NAMES = ['screens', 'categories', 'adhkar', 'surahs', 'verses'] as const;
 
@@ -12,8 +10,7 @@ export type GroupName = (typeof GROUP_NAMES)[number];
 export type ResultEntry =
   | { kind: 'row'; target: SearchTarget; subtitle?: string }
   | { kind: 'dhikr'; dhikr: ResolvedDhikr }
-  | { kind: 'verse'; verse: VerseReference }
-  | { kind: 'match'; verses: RankedVerses; verseIndex: number };
+  | VerseItem;
 
 export interface ResultGroup {
   name: GroupName;
@@ -22,7 +19,7 @@ export interface ResultGroup {
 
 /** Returns the groups that have a result. The surah or passage that the query names comes first. */
 export function listResultGroups({ screens = [], categories, adhkar, quran }: SearchResult): ResultGroup[] {
-  const { surahs = [], passage = [], verses = NO_VERSES, isDirectMatch = false } = quran ?? {};
+  const { surahs = [], passage = [], isDirectMatch = false } = quran ?? {};
   const entries: Record<GroupName, ResultEntry[]> = {
     screens: screens.map(({ name, term }) => ({
       kind: 'row',
@@ -32,10 +29,7 @@ export function listResultGroups({ screens = [], categories, adhkar, quran }: Se
     categories: categories.map((id) => ({ kind: 'row', target: { kind: 'category', id } })),
     adhkar: adhkar.map((dhikr) => ({ kind: 'dhikr', dhikr })),
     surahs: surahs.map(({ number }) => ({ kind: 'row', target: { kind: 'surah', surah: number } })),
-    verses: [
-      ...passage.map((verse) => ({ kind: 'verse', verse }) as const),
-      ...verses.verseIndexes.map((verseIndex) => ({ kind: 'match', verses, verseIndex }) as const),
-    ],
+    verses: quran ? listVerseItems(quran) : [],
   };
   const leadingNames: GroupName[] = isDirectMatch ? [passage.length > 0 ? 'verses' : 'surahs'] : [];
   return [...new Set([...leadingNames, ...GROUP_NAMES])]
