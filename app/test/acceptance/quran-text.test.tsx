@@ -36,7 +36,7 @@ describe('the files of the Arabic text', () => {
     expect(listQuranFileIds(services)).toEqual(['quran/surahs/67.json']);
   });
 
-  it('are read for the surahs of a mushaf page and its neighbors', async () => {
+  it('are read for the surahs of a mushaf page and of the adjacent pages', async () => {
     const { services } = await renderApp({ link: 'quran/2/255', storedValues: MUSHAF_VALUES });
 
     expect(listQuranFileIds(services)).toEqual(['quran/page-layouts.json', 'quran/surahs/2.json']);
@@ -67,6 +67,15 @@ describe('after a failed read of the Arabic text', () => {
     await retryReading(services);
 
     expect(screen.getByRole('link', { name: `Verse 2, ${VERSE.standardText}` })).toBeOnTheScreen();
+  });
+
+  it('still names a bookmark', async () => {
+    await renderApp({ storedValues: { quranBookmarks: [REFERENCE] }, fakes });
+    await openTab('Quran');
+
+    await pressByRole('radio', 'Bookmarks');
+
+    expect(screen.getByText(/111:2/)).toBeOnTheScreen();
   });
 
   it('shows a bookmark on a retry', async () => {

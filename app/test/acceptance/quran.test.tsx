@@ -27,6 +27,15 @@ describe('tafsir sheet', () => {
     expect(sharedText).toContain(`Tafsir al-Muyassar · Verse 4\n${getBundledEntry('ar-muyassar', 112, 4)}`);
   });
 
+  it('offers a long translation instead of cutting it', async () => {
+    await renderApp({ link: 'quran/5' });
+
+    await pressButton(/^Verse 1,/);
+
+    const card = screen.getByRole('button', { expanded: false, name: /Show the translation$/ });
+    expect(card).not.toHaveTextContent(/O you who/);
+  });
+
   it('copies the verse in standard Unicode', async () => {
     const { services } = await renderApp({ link: 'quran/112' });
 

@@ -1,3 +1,5 @@
+import { getDhikr } from '@remembrance/content/adhkar/catalog';
+import { getHadithMeaning } from '@remembrance/content/adhkar/localized-texts';
 import { screen } from '@testing-library/react-native';
 
 import { enterText, pressButton, relaunchApp, renderApp } from '../render-app';
@@ -43,4 +45,12 @@ it('searches after a retry of a failed read', async () => {
   await enterText(SEARCH_LABEL, 'Yaseen');
 
   expect(screen.getByText('Surah Yasin')).toBeOnTheScreen();
+});
+
+it('shows the meaning of a result whole', async () => {
+  await renderApp({ link: 'search' });
+
+  await enterText(SEARCH_LABEL, 'leaving a gathering');
+
+  expect(screen.getByText(getHadithMeaning(getDhikr('daily-life-gathering'), 'en'))).toBeOnTheScreen();
 });

@@ -1,3 +1,5 @@
+import { findPassage } from '@remembrance/content/editions/edition-text';
+import type { Edition } from '@remembrance/content/types/edition';
 import type { VerseReference } from '@remembrance/content/types/quran';
 import { useAtomValue } from 'jotai/react';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
@@ -7,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { truncateText } from '../../domain/adhkar/truncate-text';
 import { readableTranslationsAtom, shownTranslationsAtom } from '../../state/editions/edition-choices';
+import { getEditionTextAtom } from '../../state/editions/edition-texts';
 import { useVerse } from '../../state/quran/use-quran-text';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
@@ -21,7 +24,8 @@ import { VerseEditionText } from './verse-edition-text';
 /** About two lines of the display text, counting its marks. */
 const MAX_SHORT_VERSE_LENGTH = 110;
 const MAX_OPENING_LENGTH = 26;
-const MAX_TRANSLATION_OPENING_LENGTH = 68;
+/** About four lines, or two in a compact sheet. */
+const MAX_SHORT_TRANSLATION_LENGTHS = { regular: 160, compact: 68 };
 
 /** The ellipsis is its own text, because the Quran font has no punctuation. */
 function VerseOpening({ text }: { text: string }): ReactNode {
@@ -43,6 +47,26 @@ function VerseOpening({ text }: { text: string }): ReactNode {
   );
 }
 
+interface ShortTranslationProps {
+  edition: Edition;
+  verse: VerseReference;
+  maxLength: number;
+}
+
+/** The whole translation, or a hint to expand the card. A cut can reverse its meaning: "there is no god…". */
+function ShortTranslation({ edition, verse, maxLength }: ShortTranslationProps): ReactNode {
+  const { t } = useLocale();
+  const editionText = useAtomValue(getEditionTextAtom(edition.id)).value;
+  const passage = editionText && findPassage(editionText, verse);
+  return passage && passage.text.length > maxLength ? (
+    <Text variant="caption" weight="medium" color="primary" scaling="limited">
+      {t('editions.showTranslation')}
+    </Text>
+  ) : (
+    <VerseEditionText edition={edition} verse={verse} />
+  );
+}
+
 /** The verse above its tafsir. Unless it is short and the sheet is tall, it shows its opening until it is pressed. */
 export function TafsirVerseCard({
   verse,
@@ -57,27 +81,29 @@ export function TafsirVerseCard({
   // A user who hides the translation in the reader taps a verse to see it.
   const translations = useAtomValue(readsArabic ? shownTranslationsAtom : readableTranslationsAtom);
   const { value: displayVerse, errorBanner } = useVerse(verse);
-  if (displayVerse === undefined) return errorBanner && <Banner {...errorBanner} />;
+  if (errorBanner) return <Banner {...errorBanner} />;
+  if (displayVerse === undefined) return <Card style={styles.loadingCard} />;
   const isCollapsible = isCompact || displayVerse.text.length > MAX_SHORT_VERSE_LENGTH;
-  const isCollapsed = isCollapsible && !isExpanded;
-  const shownTranslations = isCollapsed ? translations.slice(0, isCompact ? 0 : 1) : translations;
-  const texts = (
-    <View style={styles.texts}>
-      {isCollapsed ? (
+  const texts =
+    isCollapsible && !isExpanded ? (
+      <View style={styles.texts}>
         <VerseOpening text={displayVerse.text} />
-      ) : (
+        {translations[0] && (
+          <ShortTranslation
+            edition={translations[0]}
+            verse={verse}
+            maxLength={MAX_SHORT_TRANSLATION_LENGTHS[isCompact ? 'compact' : 'regular']}
+          />
+        )}
+      </View>
+    ) : (
+      <View style={styles.texts}>
         <QuranPassage verses={[displayVerse]} scale={0.88} />
-      )}
-      {shownTranslations.map((edition) => (
-        <VerseEditionText
-          key={edition.id}
-          edition={edition}
-          verse={verse}
-          maxLength={isCollapsed ? MAX_TRANSLATION_OPENING_LENGTH : undefined}
-        />
-      ))}
-    </View>
-  );
+        {translations.map((edition) => (
+          <VerseEditionText key={edition.id} edition={edition} verse={verse} />
+        ))}
+      </View>
+    );
   if (!isCollapsible) return <Card style={styles.card}>{texts}</Card>;
   return (
     <Touchable
@@ -94,6 +120,8 @@ export function TafsirVerseCard({
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingTop: 6, paddingBottom: 10 },
+  // About the height of a short verse with its translation, so that the controls below barely move.
+  loadingCard: { height: 110 },
   opening: { direction: 'rtl', flexDirection: 'row', alignItems: 'center', gap: 6 },
   openingText: { flexShrink: 1 },
   openingCaret: { flexGrow: 1, alignItems: 'flex-end' },

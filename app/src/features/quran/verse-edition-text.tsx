@@ -5,7 +5,6 @@ import { useAtom, useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 
-import { truncateText } from '../../domain/adhkar/truncate-text';
 import { getEditionTextAtom } from '../../state/editions/edition-texts';
 import { useLocale } from '../../state/settings/locale';
 import { Banner } from '../../ui/feedback/banner';
@@ -35,12 +34,10 @@ function formatVerseNumbers({ firstAyah, lastAyah }: EditionPassage): string {
 interface VerseEditionTextProps extends Pick<ScriptTextProps, 'scale'> {
   edition: Edition;
   verse: VerseReference;
-  /** Shows only the opening words, within this many characters. */
-  maxLength?: number;
 }
 
 /** A verse in a translation or the transliteration, or a note that it is withheld. Nothing until it is loaded. */
-export function VerseEditionText({ edition, verse, scale, maxLength }: VerseEditionTextProps): ReactNode {
+export function VerseEditionText({ edition, verse, scale }: VerseEditionTextProps): ReactNode {
   const { t, localize } = useLocale();
   const styles = useStyles();
   const editionText = useAtomValue(getEditionTextAtom(edition.id)).value;
@@ -53,7 +50,7 @@ export function VerseEditionText({ edition, verse, scale, maxLength }: VerseEdit
       </Text>
     );
   }
-  const text = maxLength === undefined ? passage.text : truncateText(passage.text, maxLength);
+  const { text } = passage;
   const isTranslation = edition.kind === 'translation';
   return (
     <ScriptText

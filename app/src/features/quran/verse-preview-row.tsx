@@ -69,12 +69,7 @@ export function VersePreviewRow({ verse, match, footer, onOpen }: VersePreviewRo
   const [translation] = useAtomValue(shownTranslationsAtom);
   const juzAndPage = useJuzAndPage(verse);
   const { value: displayText, errorBanner } = useQuranText(displayTextAtom);
-  if (displayText === undefined)
-    return (
-      <View style={[styles.row, !errorBanner && styles.placeholder]}>
-        {errorBanner && <Banner {...errorBanner} />}
-      </View>
-    );
+  if (displayText === undefined && !errorBanner) return <View style={[styles.row, styles.placeholder]} />;
   const { surah, ayah } = verse;
   const openReader = (): void => {
     navigation.navigate('QuranReader', { surah, ayah });
@@ -91,18 +86,21 @@ export function VersePreviewRow({ verse, match, footer, onOpen }: VersePreviewRo
             {juzAndPage}
           </Text>
         </View>
-        <ArabicText variant="quran" scale={hasLargeText ? 1 : 0.8}>
-          <HighlightedText
-            text={getVerseEntry(displayText, verse)}
-            match={match?.editionId === null ? match : undefined}
-          />
-        </ArabicText>
+        {displayText && (
+          <ArabicText variant="quran" scale={hasLargeText ? 1 : 0.8}>
+            <HighlightedText
+              text={getVerseEntry(displayText, verse)}
+              match={match?.editionId === null ? match : undefined}
+            />
+          </ArabicText>
+        )}
         {match?.editionId ? (
           <MatchedEditionText match={match} editionId={match.editionId} />
         ) : (
           translation && <VerseEditionText edition={translation} verse={verse} scale={0.94} />
         )}
       </Touchable>
+      {errorBanner && <Banner {...errorBanner} />}
       {footer}
       <View style={styles.bookmark}>
         <BookmarkButton verse={verse} />

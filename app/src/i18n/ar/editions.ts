@@ -18,5 +18,6 @@ export const editions: ArabicCatalog<typeof english.editions> = {
   chooseTafsir: 'اختيار التفسير',
   getTafsir: 'تنزيل التفسير بلغتك',
   showVerse: 'عرض الآية كاملة',
+  showTranslation: 'عرض الترجمة',
   hideVerse: 'طيّ الآية',
 };

@@ -15,5 +15,6 @@ export const editions = {
   chooseTafsir: 'Choose a tafsir',
   getTafsir: 'Get the tafsir in your language',
   showVerse: 'Show the whole verse',
+  showTranslation: 'Show the translation',
   hideVerse: 'Show less of the verse',
 } as const;

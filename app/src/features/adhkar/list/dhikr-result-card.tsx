@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
-import { truncateText } from '../../../domain/adhkar/truncate-text';
 import { useRootNavigation } from '../../../routes/root-routes';
 import { describeDhikr } from '../../../state/adhkar/dhikr-descriptions';
 import { readerSettingsAtom } from '../../../state/adhkar/reader-settings';
@@ -17,7 +16,8 @@ import { Text } from '../../../ui/text/text';
 import { CARD_PADDING, SCREEN_MARGIN } from '../../../ui/tokens/layout';
 import { DhikrExcerpt } from '../dhikr-excerpt';
 
-const MAX_MEANING_LENGTH = 84;
+/** A longer meaning is left out, because a cut can reverse it: "there is no god…". */
+const MAX_MEANING_LENGTH = 200;
 
 /** A search result, which opens the reader at `dhikr`. */
 export function DhikrResultCard({ dhikr, onOpen }: { dhikr: ResolvedDhikr; onOpen: () => void }): ReactNode {
@@ -50,9 +50,9 @@ export function DhikrResultCard({ dhikr, onOpen }: { dhikr: ResolvedDhikr; onOpe
         </Text>
       </View>
       <DhikrExcerpt dhikr={dhikr} reservedWidth={2 * CARD_PADDING} numberOfLines={2} />
-      {showsTranslation && meaning !== null && (
+      {showsTranslation && meaning !== null && meaning.length <= MAX_MEANING_LENGTH && (
         <ScriptText language={meaningLanguage} variant="caption" color="textSecondary">
-          {truncateText(meaning, MAX_MEANING_LENGTH)}
+          {meaning}
         </ScriptText>
       )}
     </Touchable>
