@@ -66,6 +66,10 @@ describe('surah names', () => {
   it('does not read an English word as a misspelled name', () => {
     expect(search('milk').surahs).toEqual([]);
   });
+
+  it.each(['tarawih', 'shaytan', 'hidayah'])('does not match "%s" by its few consonants', (query) => {
+    expect(search(query).surahs).toEqual([]);
+  });
 });
 
 describe('references', () => {

@@ -52,9 +52,18 @@ export function findForEachKey<Value>(
   return values;
 }
 
+/** The consonants of a key that is mostly vowels match unrelated names: those of "tarawih" give Al-Isra and At-Tur. */
+function hasFewVowels(key: string): boolean {
+  return key.length <= 2 * toConsonantKey(key).length + 1;
+}
+
 /** Returns the values whose name differs from one of `keys` in one vowel, then in its vowels, then in one letter. */
 export function findSimilarNames<Value>({ names, consonants }: NameIndex<Value>, keys: string[]): Value[] {
-  const consonantMatches = findForEachKey(consonants, keys.map(toConsonantKey), findExactValues);
+  const consonantMatches = findForEachKey(
+    consonants,
+    keys.filter(hasFewVowels).map(toConsonantKey),
+    findExactValues,
+  );
   const corrections = findForEachKey(names, keys, findCorrectedValues);
   return corrections
     .filter((value) => consonantMatches.includes(value))
