@@ -33,13 +33,13 @@ export interface PositionChange {
   verse: VerseReference;
   /** The recent position that `verse` replaces. */
   replacedVerse: VerseReference | null;
-  /** False for a verse that was only opened. It goes last, so that looking it up displaces no other reading. */
+  /** False for a verse that was only opened. It is added last, and only if that displaces no other position. */
   hasMoved: boolean;
   /** A reading that began at a shortcut never changes `lastReadVerseAtom`. */
   isShortcut: boolean;
 }
 
-/** Records a position, and returns the recent position that already stood for it, if there is one. */
+/** Records a position. For a verse that was only opened, returns the recent position on its page, if there is one. */
 export const recordPositionAtom = atom(
   null,
   (get, set, change: PositionChange): VerseReference | undefined => {
@@ -52,10 +52,10 @@ export const recordPositionAtom = atom(
     const isOnSamePage = (recent: VerseReference): boolean => getPageNumber(recent) === getPageNumber(verse);
     if (!hasMoved && verses.some(isOnSamePage)) return verses.find(isOnSamePage);
 
-    const otherVerses = verses
-      .filter((recent) => !isSameVerse(replacedVerse, recent) && !isOnSamePage(recent))
-      .slice(0, maxCount - 1);
-    const newVerses = hasMoved ? [verse, ...otherVerses] : [...otherVerses, verse];
+    const otherVerses = verses.filter(
+      (recent) => !isSameVerse(replacedVerse, recent) && !isOnSamePage(recent),
+    );
+    const newVerses = (hasMoved ? [verse, ...otherVerses] : [...otherVerses, verse]).slice(0, maxCount);
     if (!isShortcut) set(lastReadVerseAtom, newVerses.shift() ?? null);
     set(earlierVersesAtom, newVerses);
     return undefined;
