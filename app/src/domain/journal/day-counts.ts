@@ -58,11 +58,20 @@ export function calculateTotals(days: JournalDay[]): JournalTotals {
   };
 }
 
-/** Counts the prayers that have begun or are logged. A paused day and a day without any log are left out. */
-export function countDuePrayers(days: JournalDay[], latestPrayer: PrayerReference): number {
+/**
+ * Counts the prayers that have begun or are logged. A paused day and a day without any log are left out. On
+ * `partlyPausedDates`, only logged prayers count.
+ */
+export function countDuePrayers(
+  days: JournalDay[],
+  latestPrayer: PrayerReference,
+  partlyPausedDates: CivilDate[],
+): number {
+  const isDue = (reference: PrayerReference): boolean =>
+    !partlyPausedDates.includes(reference.date) && hasPrayerBegun(reference, latestPrayer);
   return days
     .filter(({ isPaused, prayers }) => !isPaused && Object.values(prayers).some(Boolean))
     .flatMap(({ date, prayers }) =>
-      PRAYER_NAMES.filter((prayer) => prayers[prayer] ?? hasPrayerBegun({ date, prayer }, latestPrayer)),
+      PRAYER_NAMES.filter((prayer) => prayers[prayer] ?? isDue({ date, prayer })),
     ).length;
 }

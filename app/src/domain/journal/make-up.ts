@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { CivilDate } from '../calendar/civil-date';
 import { PRAYER_NAMES, type PrayerName } from '../prayer/prayer-times';
 import { mergeFields } from '../storage/merge-values';
-import type { JournalDay } from './journal-day';
+import { isFasted, type JournalDay } from './journal-day';
 
 /** Each is about 80 years. */
 export const MAX_STARTING_PRAYER_COUNT = 30_000;
@@ -46,12 +46,23 @@ export function listMissedDates(days: JournalDay[], prayer: PrayerName): CivilDa
 }
 
 /**
- * `days` are in date order, because a make-up fast settles only a day before it. A paused day is counted here
- * once the user has marked it.
+ * `days` are in date order, because a make-up fast settles only a day before it. A paused day is owed once the user
+ * has marked it, and settles none.
  */
 export function countOwedFasts(days: JournalDay[], startingCount: number): number {
-  return days.reduce((count, { fast }) => {
+  return days.reduce((count, { fast, isPaused }) => {
     if (fast === 'owed') return count + 1;
-    return fast === 'makeUp' ? Math.max(0, count - 1) : count;
+    return fast === 'makeUp' && !isPaused ? Math.max(0, count - 1) : count;
   }, startingCount);
+}
+
+/** Returns, in order, the paused dates and `interruptedDates` whose fast is neither counted nor marked. */
+export function listUnansweredFastDates(days: JournalDay[], interruptedDates: CivilDate[]): CivilDate[] {
+  const dates = new Set(interruptedDates);
+  for (const { date, fast, isPaused } of days) {
+    const isAnswered = isFasted(fast) ? !isPaused : fast !== undefined;
+    if (isAnswered) dates.delete(date);
+    else if (isPaused) dates.add(date);
+  }
+  return [...dates].sort();
 }

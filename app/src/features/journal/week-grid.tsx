@@ -13,7 +13,7 @@ import {
 import { PRAYER_NAMES } from '../../domain/prayer/prayer-times';
 import { hijriCalendarAtom } from '../../state/calendar/hijri-calendar';
 import { optionalPrayersAtom } from '../../state/journal/journal-settings';
-import { latestPrayerAtom } from '../../state/journal/prayer-log';
+import { isLoggingOfferedAtom, latestPrayerAtom } from '../../state/journal/prayer-log';
 import { formatSalahName } from '../../state/prayer/format-prayer-name';
 import { todayAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
@@ -70,6 +70,7 @@ function DayColumn({ day, optionalPrayers, onPress }: DayColumnProps): ReactNode
   const locale = useLocale();
   const today = useAtomValue(todayAtom);
   const latestPrayer = useAtomValue(latestPrayerAtom);
+  const isLoggingOffered = useAtomValue(isLoggingOfferedAtom);
   const { date, isPaused } = day;
   const headings = [
     locale.formatWeekday(getWeekday(date), 'short'),
@@ -101,7 +102,8 @@ function DayColumn({ day, optionalPrayers, onPress }: DayColumnProps): ReactNode
       </View>
       <ColumnCells
         prayerCells={PRAYER_NAMES.map((prayer) => {
-          const unloggedKind = isSamePrayer({ date, prayer }, latestPrayer) ? 'current' : 'upcoming';
+          const isCurrent = isLoggingOffered && isSamePrayer({ date, prayer }, latestPrayer);
+          const unloggedKind = isCurrent ? 'current' : 'upcoming';
           return (
             <PrayerMark key={prayer} kind={day.prayers[prayer] ?? (isPaused ? 'paused' : unloggedKind)} />
           );

@@ -52,7 +52,7 @@ export const journal = {
   emptyMonth: 'Tap any past day to fill it in',
   pause: {
     title: 'Pause the journal',
-    message: 'From today until you resume, days are left out of every count.',
+    message: 'From now until you resume, days are left out of every count.',
     mute: 'Mute the adhan',
     muteHint: 'And your reminders, until you resume or {{date}} at the latest',
     confirm: 'Pause',

@@ -1,6 +1,7 @@
 import { atom } from 'jotai/vanilla';
 
-import { daytimeResumeDateAtom, resumeJournalAtom } from './journal-pause';
+import { interruptedFastDatesAtom } from './interrupted-fasts';
+import { resumeJournalAtom } from './journal-pause';
 import { journalMonths } from './journal-records';
 import { updateJournalSettingsAtom } from './journal-settings';
 import { prayerBalancesAtom, startingFastCountAtom } from './make-up';
@@ -17,7 +18,7 @@ export const setJournalEnabledAtom = atom(null, (_get, set, isEnabled: boolean) 
 export const eraseJournalAtom = atom(null, (get, set) => {
   set(resumeJournalAtom);
   for (const monthId of get(journalMonths.idsAtom)) set(journalMonths.getRecordAtom(monthId), undefined);
-  set(daytimeResumeDateAtom, null);
+  set(interruptedFastDatesAtom, []);
   set(countedPagesAtom, null);
   set(prayerBalancesAtom, {});
   set(startingFastCountAtom, 0);

@@ -1,6 +1,7 @@
 import type { StateModule } from '../core/state-module';
 import { fastReminderSeriesAtom } from './fast-reminders';
-import { daytimeResumeDateAtom, journalPauseAtom } from './journal-pause';
+import { interruptedFastDatesAtom } from './interrupted-fasts';
+import { journalPauseAtom } from './journal-pause';
 import { journalMonths } from './journal-records';
 import { journalSettingsAtom } from './journal-settings';
 import { prayerBalancesAtom, startingFastCountAtom } from './make-up';
@@ -13,7 +14,7 @@ export const journalModule: StateModule = {
     journalSettingsAtom.definition,
     journalMonths.definition,
     journalPauseAtom.definition,
-    daytimeResumeDateAtom.definition,
+    interruptedFastDatesAtom.definition,
     countedPagesAtom.definition,
     prayerBalancesAtom.definition,
     startingFastCountAtom.definition,

@@ -16,7 +16,7 @@ async function createPausedJournal({ mutesAdhan = false, ...scenario } = {}) {
   return app;
 }
 
-it('covers the days from its start until the day before it ends', async () => {
+it('covers the days between the one on which it starts and the one on which it ends', async () => {
   const { store, openAppAt, readDay } = await createPausedJournal();
   await openAppAt('2027-01-11T12:00:00+02:00');
 
@@ -24,7 +24,7 @@ it('covers the days from its start until the day before it ends', async () => {
 
   expect(['08', '09', '10', '11'].map((day) => readDay(`2027-01-${day}`).isPaused)).toEqual([
     false,
-    true,
+    false,
     true,
     false,
   ]);
@@ -33,8 +33,9 @@ it('covers the days from its start until the day before it ends', async () => {
 it('leaves a missed prayer of a paused day out of the prayers to make up', async () => {
   const prayers = { fajr: 'missed' };
 
-  const { store } = await createPausedJournal({
+  const { store } = await createTestJournal({
     days: { '2027-01-02': { prayers, isPaused: true }, [TODAY]: { prayers } },
+    storedValues: { journalPause: { startDate: TODAY, muteEnd: null } },
   });
 
   expect(store.get(owedPrayerTotalAtom)).toBe(0);

@@ -1,13 +1,13 @@
-import { atom, type Getter } from 'jotai/vanilla';
+import { atom } from 'jotai/vanilla';
 import { z } from 'zod';
 
-import type { CivilDate } from '../../domain/calendar/civil-date';
 import { isRamadan } from '../../domain/calendar/hijri';
 import {
   countOwedFasts,
   countRemaining,
   getPrayerBalance,
   listMissedDates,
+  listUnansweredFastDates,
   MAX_STARTING_FAST_COUNT,
   mergePrayerBalances,
   prayerBalancesSchema,
@@ -22,8 +22,8 @@ import { pushUndoAtom } from '../core/undo';
 import { formatSalahName } from '../prayer/format-prayer-name';
 import { localeAtom } from '../settings/locale';
 import { createStoredAtom } from '../storage/stored-atoms';
-import { getJournalDayAtom } from './journal-days';
-import { daytimeResumeDateAtom, isInCurrentPause } from './journal-pause';
+import { interruptedFastDatesAtom } from './interrupted-fasts';
+import { isInCurrentPause, isJournalPausedAtom } from './journal-pause';
 import { journalMonths, logJournalDayAtom } from './journal-records';
 import { setPrayerStatusAtom } from './prayer-log';
 
@@ -49,19 +49,21 @@ const getDecodedMonthAtom = createAtomFamily((monthId: string) =>
   atom((get) => get(journalMonths.getRecordAtom(monthId))?.map(decodeDay) ?? []),
 );
 
-/** In date order. It reads every month, so only the journal's own screens may depend on it. */
+/**
+ * In date order, with the current pause applied. It reads every month, so only the journal's own screens may depend
+ * on it.
+ */
 const storedDaysAtom = atom((get) =>
-  get(journalMonths.idsAtom).flatMap((monthId) => get(getDecodedMonthAtom(monthId))),
+  get(journalMonths.idsAtom)
+    .flatMap((monthId) => get(getDecodedMonthAtom(monthId)))
+    .map((day) => (isInCurrentPause(get, day.date) ? { ...day, isPaused: true } : day)),
 );
-
-function readMissedDates(get: Getter, prayer: PrayerName): CivilDate[] {
-  return listMissedDates(get(storedDaysAtom), prayer).filter((date) => !isInCurrentPause(get, date));
-}
 
 export const getOwedPrayerCountAtom = createAtomFamily((prayer: PrayerName) =>
   atom(
     (get) =>
-      readMissedDates(get, prayer).length + countRemaining(getPrayerBalance(get(prayerBalancesAtom), prayer)),
+      listMissedDates(get(storedDaysAtom), prayer).length +
+      countRemaining(getPrayerBalance(get(prayerBalancesAtom), prayer)),
   ),
 );
 
@@ -86,7 +88,7 @@ export const setPrayerBalanceAtom = atom(null, (get, set, prayer: PrayerName, re
 export const makeUpPrayerAtom = atom(null, (get, set, prayer: PrayerName) => {
   const { t } = get(localeAtom);
   const message = t('journal.prayerFacts.madeUp', { prayer: formatSalahName(prayer, t) });
-  const [date] = readMissedDates(get, prayer);
+  const [date] = listMissedDates(get(storedDaysAtom), prayer);
   const balance = getPrayerBalance(get(prayerBalancesAtom), prayer);
   if (date !== undefined) {
     set(setPrayerStatusAtom, { date, prayer }, 'madeUp');
@@ -104,12 +106,9 @@ export const owedFastCountAtom = atom((get) =>
 
 /** The days of Ramadan in an ended pause for which the user has not said whether they are to be made up. */
 export const pausedRamadanDatesAtom = atom((get) => {
-  const resumeDate = get(daytimeResumeDateAtom);
-  const pausedDays = get(storedDaysAtom).filter(({ date, isPaused }) => isPaused && date !== resumeDate);
-  if (resumeDate !== null) pausedDays.push(get(getJournalDayAtom(resumeDate)));
-  return pausedDays
-    .filter(({ date, fast }) => fast === undefined && isRamadan(date, get(hijriCalendarAtom)))
-    .map(({ date }) => date);
+  if (get(isJournalPausedAtom)) return [];
+  const dates = listUnansweredFastDates(get(storedDaysAtom), get(interruptedFastDatesAtom));
+  return dates.filter((date) => isRamadan(date, get(hijriCalendarAtom)));
 });
 
 export const markPausedRamadanDaysAtom = atom(null, (get, set, fast: 'owed' | 'notOwed') => {

@@ -18,6 +18,7 @@ import { formatSalahNameOnDate } from '../prayer/format-prayer-name';
 import { prayerScheduleAtom } from '../prayer/prayer-times';
 import { todayAtom } from '../prayer/today';
 import { localeAtom } from '../settings/locale';
+import { interruptedFastDatesAtom } from './interrupted-fasts';
 import { currentWeekAtom, getJournalDayAtom, getJournalDaysAtom } from './journal-days';
 import { isJournalPausedAtom } from './journal-pause';
 import { logJournalDayAtom } from './journal-records';
@@ -37,7 +38,7 @@ export const weekCountsAtom = atom((get) => {
   const days = get(getJournalDaysAtom(get(currentWeekAtom)));
   return {
     prayedCount: calculateTotals(days).prayedCount,
-    dueCount: countDuePrayers(days, get(latestPrayerAtom)),
+    dueCount: countDuePrayers(days, get(latestPrayerAtom), get(interruptedFastDatesAtom)),
   };
 });
 
