@@ -43,9 +43,6 @@ const DEFAULT_METHODS: Record<string, PresetMethodId> = {
   US: 'ISNA',
 };
 
-/** The authorities whose tables have the Hanafi Asr. */
-export const HANAFI_METHODS: readonly PresetMethodId[] = ['Karachi', 'Kazakhstan', 'Russia'];
-
 interface Region {
   /** Separated by spaces. */
   countryCodes: string;

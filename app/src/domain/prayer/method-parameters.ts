@@ -51,6 +51,8 @@ export interface Method extends MethodParameters {
   variants?: MethodVariant[];
   /** True if the method was not checked against an authority's own timetable. */
   isApproximate?: boolean;
+  /** True if the authority's tables have the Hanafi Asr, which is then the default in its countries. */
+  hasHanafiAsr?: boolean;
 }
 
 export function getMarginMs({ marginSeconds }: MethodParameters, name: PrayerTimeName): number {

@@ -85,6 +85,7 @@ export const PRESET_METHODS: Record<PresetMethodId, Method> = {
     isha: { angle: 18 },
     marginSeconds: { dhuhr: 60 },
     sunInstants: FIXED_LOCAL_INSTANTS,
+    hasHanafiAsr: true,
   },
   ISNA: {
     fajrAngle: 15,
@@ -210,6 +211,7 @@ export const PRESET_METHODS: Record<PresetMethodId, Method> = {
     isha: { angle: 17 },
     marginSeconds: { fajr: -120, sunrise: -120, dhuhr: 120, asr: 120, maghrib: 120, isha: 120 },
     sunInstants: FIXED_LOCAL_INSTANTS,
+    hasHanafiAsr: true,
     highLatitudeRule: 'latitude45',
   },
   Kazakhstan: {
@@ -217,6 +219,7 @@ export const PRESET_METHODS: Record<PresetMethodId, Method> = {
     isha: { angle: 15 },
     marginSeconds: { sunrise: -180, dhuhr: 180, asr: 180, maghrib: 180 },
     sunInstants: FIXED_LOCAL_INSTANTS,
+    hasHanafiAsr: true,
     highLatitudeRule: 'quarter',
     variants: [
       {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { getDefaultHijriSettings, hijriSettingsSchema } from '../calendar/hijri-settings';
 import { settingSourceSchema } from '../settings/setting-source';
-import { getDefaultMethod, HANAFI_METHODS } from './country-methods';
+import { getDefaultMethod } from './country-methods';
 import type { Method } from './method-parameters';
 import { PRESET_METHOD_IDS, PRESET_METHODS } from './methods';
 import { mapPrayerTimeNames } from './prayer-times';
@@ -41,7 +41,7 @@ export function getDefaultPrayerSettings(countryCode: string): PrayerSettings {
     method,
     methodSource: 'country',
     customAngles: { fajr: 18, isha: 17 },
-    madhab: HANAFI_METHODS.includes(method) ? 'hanafi' : 'shafi',
+    madhab: PRESET_METHODS[method].hasHanafiAsr ? 'hanafi' : 'shafi',
     madhabSource: 'country',
     highLatitudeRule: 'angle',
     offsets: { ...NO_OFFSETS },
