@@ -27,22 +27,22 @@ export const adhanSettingsSchema = z.record(z.enum(PRAYER_NAMES), adhanSettingSc
 export type AdhanSetting = z.infer<typeof adhanSettingSchema>;
 export type AdhanSettings = Record<PrayerName, AdhanSetting>;
 
-const DEFAULT_SETTING: AdhanSetting = {
-  mode: 'adhan',
-  voiceId: null,
-  toneId: DEFAULT_TONE_ID,
-  fullLength: true,
-  soundsWhenSilent: false,
-  advanceMinutes: 0,
-};
+function createAdhanSettings({ soundsWhenSilent }: Pick<AdhanSetting, 'soundsWhenSilent'>): AdhanSettings {
+  const setting: AdhanSetting = {
+    mode: 'adhan',
+    voiceId: null,
+    toneId: DEFAULT_TONE_ID,
+    fullLength: true,
+    soundsWhenSilent,
+    advanceMinutes: 0,
+  };
+  return { fajr: setting, dhuhr: setting, asr: setting, maghrib: setting, isha: setting };
+}
 
-export const DEFAULT_ADHAN_SETTINGS: AdhanSettings = {
-  fajr: DEFAULT_SETTING,
-  dhuhr: DEFAULT_SETTING,
-  asr: DEFAULT_SETTING,
-  maghrib: DEFAULT_SETTING,
-  isha: DEFAULT_SETTING,
-};
+/** As in version 1, whose users have nothing stored, on the phone or in a backup, unless they changed an alert. */
+export const DEFAULT_ADHAN_SETTINGS = createAdhanSettings({ soundsWhenSilent: true });
+
+export const NEW_INSTALL_ADHAN_SETTINGS = createAdhanSettings({ soundsWhenSilent: false });
 
 /** Version 1 had no `soundsWhenSilent`: an adhan sounded in silent mode, and a tone did not. */
 export function migrateAdhanSettings(value: unknown): unknown {

@@ -6,9 +6,9 @@ import {
   adhanSettingsSchema,
   DEFAULT_ADHAN_SETTINGS,
   migrateAdhanSettings,
+  NEW_INSTALL_ADHAN_SETTINGS,
   type AdhanMode,
   type AdhanSetting,
-  type AdhanSettings,
 } from '../../domain/adhan/adhan-settings';
 import { resolveVoice } from '../../domain/adhan/adhan-voices';
 import { PRAYER_NAMES, type PrayerName } from '../../domain/prayer/prayer-times';
@@ -17,23 +17,20 @@ import { servicesAtom } from '../core/services';
 import { onboardingStepAtom } from '../settings/settings';
 import { createStoredAtom } from '../storage/stored-atoms';
 
-/** A user of version 1 who never changed a prayer's alert has nothing stored, on the phone or in a backup. */
-const UNSTORED_SETTINGS = migrateAdhanSettings(DEFAULT_ADHAN_SETTINGS) as AdhanSettings;
-
 export const adhanSettingsAtom = createStoredAtom({
   key: 'adhanSettings',
   version: 2,
   schema: adhanSettingsSchema,
-  defaultValue: UNSTORED_SETTINGS,
+  defaultValue: DEFAULT_ADHAN_SETTINGS,
   migrate: migrateAdhanSettings,
   isBackedUp: true,
 });
 
-/** Stores the defaults once a first launch has passed its language step, where a backup can be restored instead. */
+/** Acts once a first launch has passed its language step, where a backup can be restored instead. */
 export const storeNewInstallDefaultsAtom = atom(null, (get, set) => {
   const step = get(onboardingStepAtom);
-  if (step !== 'language' && step !== 'complete' && get(adhanSettingsAtom) === UNSTORED_SETTINGS)
-    set(adhanSettingsAtom, DEFAULT_ADHAN_SETTINGS);
+  if (step !== 'language' && step !== 'complete' && !get(adhanSettingsAtom.isStoredAtom))
+    set(adhanSettingsAtom, NEW_INSTALL_ADHAN_SETTINGS);
 });
 
 export const updateAdhanSettingAtom = atom(

@@ -2,7 +2,7 @@ import { getDefaultPrayerSettings } from '../../domain/prayer/prayer-settings';
 import { isForegroundAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
 import type { StateModule } from '../core/state-module';
-import { INITIAL_PRAYER_SETTINGS, prayerSettingsAtom } from '../settings/settings';
+import { prayerSettingsAtom } from '../settings/settings';
 import { currentPlaceAtom, reconcilePlaceSettingsAtom, unsavedLocationAtom } from './current-place';
 import { gpsLocationAtom, locationAtom, manualLocationAtom, refreshPositionAtom } from './location';
 import { needsLocationUpgradeAtom, upgradeLocationsAtom } from './location-upgrade';
@@ -22,7 +22,7 @@ export const locationModule: StateModule = {
     // A location has no settings when they are unreadable, or absent from a restored backup.
     const replaceMissingSettings = (): void => {
       const location = store.get(locationAtom);
-      if (location !== null && store.get(prayerSettingsAtom) === INITIAL_PRAYER_SETTINGS) {
+      if (location !== null && !store.get(prayerSettingsAtom.isStoredAtom)) {
         store.set(prayerSettingsAtom, getDefaultPrayerSettings(location.countryCode));
       }
     };

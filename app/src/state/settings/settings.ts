@@ -30,15 +30,12 @@ export const updateDisplaySettingsAtom = atom(null, (_get, set, changes: Partial
   set(displaySettingsAtom, (settings) => ({ ...settings, ...changes })),
 );
 
-/** `prayerSettingsAtom` is this same object while no readable settings are stored. */
-export const INITIAL_PRAYER_SETTINGS = getDefaultPrayerSettings('');
-
 export const prayerSettingsAtom = createStoredAtom({
   key: 'prayerSettings',
   version: 3,
   schema: prayerSettingsSchema,
   migrate: migratePrayerSettings,
-  defaultValue: INITIAL_PRAYER_SETTINGS,
+  defaultValue: getDefaultPrayerSettings(''),
   isBackedUp: true,
 });
 

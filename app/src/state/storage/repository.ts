@@ -42,6 +42,12 @@ export class Repository {
     return value;
   }
 
+  /** Returns false if `key` has no text, or one of which no part is valid. */
+  hasValue<Value>(key: string, format: StoredFormat<Value>): boolean {
+    const value = this.readValue(key, format);
+    return this.hasInvalidText(key) ? value !== format.defaultValue : this.texts.has(key);
+  }
+
   /** Returns true if the current text at `key` has been read and has an invalid part. */
   hasInvalidText(key: string): boolean {
     return this.invalidTexts.has(key) && this.invalidTexts.get(key) === this.texts.get(key);

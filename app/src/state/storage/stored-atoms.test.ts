@@ -7,7 +7,7 @@ import { createAppStore, createStoreLoader } from '../create-app-store';
 import { locationAtom } from '../location/location';
 import { displaySettingsAtom, updateDisplaySettingsAtom } from '../settings/settings';
 import { hasUnsavedChangesAtom } from './repository';
-import { createStoredCollection } from './stored-atoms';
+import { createStoredAtom, createStoredCollection } from './stored-atoms';
 import { WRITE_RETRY_DELAY_MS } from './write-queue';
 
 const notes = createStoredCollection({
@@ -22,6 +22,38 @@ async function createStoreWithTexts(texts: Record<string, string>) {
   for (const [key, text] of Object.entries(texts)) services.storage.entries.set(`data/${key}`, text);
   return { services, store: await createAppStore(services) };
 }
+
+describe('isStoredAtom', () => {
+  const createCountsAtom = () =>
+    createStoredAtom({
+      key: 'counts',
+      version: 1,
+      schema: z.object({ first: z.int(), second: z.int() }),
+      defaultValue: { first: 0, second: 0 },
+      isBackedUp: false,
+    });
+
+  it.each([
+    ['no text', {}, false],
+    ['an unreadable text', { counts: '{"vers' }, false],
+    ['a partly valid text', { counts: '{"version":1,"value":{"first":1}}' }, true],
+    ['a text that equals the default', { counts: '{"version":1,"value":{"first":0,"second":0}}' }, true],
+  ])('with %s', async (_description, texts, expected) => {
+    const { store } = await createStoreWithTexts(texts);
+
+    expect(store.get(createCountsAtom().isStoredAtom)).toBe(expected);
+  });
+
+  it('becomes true with the first write', async () => {
+    const { store } = await createStoreWithTexts({});
+    const countsAtom = createCountsAtom();
+    store.sub(countsAtom.isStoredAtom, () => undefined);
+
+    store.set(countsAtom, { first: 1, second: 0 });
+
+    expect(store.get(countsAtom.isStoredAtom)).toBe(true);
+  });
+});
 
 describe('a stored value', () => {
   it('is read by the next launch', async () => {

@@ -65,6 +65,12 @@ function createKeyAtom<Value>(
   );
 }
 
+type StoredValueAtom<Value> = StoredAtom<Value> & {
+  definition: StoredDefinition;
+  /** False while the atom reads its default because its key has no readable value. */
+  isStoredAtom: Atom<boolean>;
+};
+
 /** Creates an atom whose JSON value is stored under one key. List its `definition` in a state module. */
 export function createStoredAtom<Value>({
   key,
@@ -72,9 +78,15 @@ export function createStoredAtom<Value>({
   isDeviceOnly,
   summary,
   ...format
-}: StoredOptions<Value>): StoredAtom<Value> & { definition: StoredDefinition } {
+}: StoredOptions<Value>): StoredValueAtom<Value> {
   const definition: StoredDefinition = { key, kind: 'value', format, isBackedUp, isDeviceOnly, summary };
-  return Object.assign(createKeyAtom(key, format), { definition });
+  const valueAtom = createKeyAtom(key, format);
+  const isStoredAtom = atom((get) => {
+    // A write changes valueAtom, not repositoryAtom.
+    get(valueAtom);
+    return get(repositoryAtom).hasValue(key, format);
+  });
+  return Object.assign(valueAtom, { definition, isStoredAtom });
 }
 
 /** The keys whose invalid text has been overwritten, until the user acknowledges the loss. */
