@@ -38,7 +38,7 @@ export class WriteAheadLog {
       await this.storage.writeEntries([[COMMIT_KEY, 'true']]);
     } catch (error) {
       // A write that rejects may still have stored the commit key.
-      await this.applyChanges([]);
+      await this.clearLog();
       throw error;
     }
   }
@@ -46,12 +46,7 @@ export class WriteAheadLog {
   /** Writes committed `changes` to their own keys and clears the log. The write queue retries a failure. */
   async applyChanges(changes: StorageChange[]): Promise<void> {
     for (const [key, text] of changes) this.writeQueue.enqueueWrite(key, text);
-    // Enqueued last in the same batch, so the commit key outlasts every change.
-    this.writeQueue.enqueueWrite(COMMIT_KEY, null);
-    // Entries without a commit key have no effect, and the next launch removes them.
-    await this.removeEntries().catch((error: unknown) =>
-      this.logger.logWarning('Clearing the write-ahead log failed', error),
-    );
+    await this.clearLog();
   }
 
   /** Returns the changes of an interrupted run: none if it had not committed, and null if there was no such run. */
@@ -62,6 +57,15 @@ export class WriteAheadLog {
     return entries
       .filter(([key]) => key.startsWith(CHANGE_KEY_PREFIX))
       .map(([key, text]) => [key.slice(CHANGE_KEY_PREFIX.length), text === REMOVAL_TEXT ? null : text]);
+  }
+
+  /** Removes the commit key after every write that is already enqueued, then the other entries. Never rejects. */
+  private async clearLog(): Promise<void> {
+    this.writeQueue.enqueueWrite(COMMIT_KEY, null);
+    // Entries without a commit key have no effect, and the next launch removes them.
+    await this.removeEntries().catch((error: unknown) =>
+      this.logger.logWarning('Clearing the write-ahead log failed', error),
+    );
   }
 
   private async removeEntries(): Promise<void> {
