@@ -9,7 +9,7 @@ import { plannedFastDatesAtom } from '../journal/planned-fasts';
 import { locationAtom } from '../location/location';
 import { mosqueScheduleAtom } from '../mosque/mosque';
 import { prayerSettingsAtom } from '../settings/settings';
-import { todayAtom } from './today';
+import { timeZoneAtom, todayAtom } from './today';
 
 /**
  * Null without a location. Its identity changes only with the location, the prayer settings, the mosque or, under a
@@ -37,30 +37,20 @@ export interface PrayerSchedule {
   period: PrayerPeriod;
 }
 
-const scheduleAtCurrentMinuteAtom = atom((get): PrayerSchedule | null => {
-  const location = get(locationAtom);
+/** The latest of the six times that has begun. It is a number, so its dependents do not recompute every minute. */
+const periodStartMsAtom = atom((get) => {
   const calculateTimes = get(prayerCalculatorAtom);
-  if (location === null || calculateTimes === null) return null;
-  const period = getPrayerPeriod(get(nowAtom), location.timeZone, calculateTimes);
-  return { location, calculateTimes, todayTimes: calculateTimes(get(todayAtom)), period };
+  if (calculateTimes === null) return null;
+  const { name, previous } = getPrayerPeriod(get(nowAtom), get(timeZoneAtom), calculateTimes);
+  return calculateTimes(previous.date)[name].getTime();
 });
 
-function isSameSchedule(first: PrayerSchedule | null, second: PrayerSchedule | null): boolean {
-  // The calculator memoizes its results, so equal times are identical objects.
-  return (
-    first?.todayTimes === second?.todayTimes &&
-    first?.period.name === second?.period.name &&
-    first?.period.next.time === second?.period.next.time
-  );
-}
-
-/** jotai's `selectAtom` would do this, but it rethrows a first error even after its source has recovered. */
-const scheduleCacheAtom = atom((): { schedule: PrayerSchedule | null } => ({ schedule: null }));
-
 /** Null without a location. Changes at midnight, at each of the six times, and with the calculator. */
-export const prayerScheduleAtom = atom((get) => {
-  const cache = get(scheduleCacheAtom);
-  const schedule = get(scheduleAtCurrentMinuteAtom);
-  if (!isSameSchedule(cache.schedule, schedule)) cache.schedule = schedule;
-  return cache.schedule;
+export const prayerScheduleAtom = atom((get): PrayerSchedule | null => {
+  const location = get(locationAtom);
+  const calculateTimes = get(prayerCalculatorAtom);
+  const periodStartMs = get(periodStartMsAtom);
+  if (location === null || calculateTimes === null || periodStartMs === null) return null;
+  const period = getPrayerPeriod(new Date(periodStartMs), location.timeZone, calculateTimes);
+  return { location, calculateTimes, todayTimes: calculateTimes(get(todayAtom)), period };
 });
