@@ -1,3 +1,4 @@
+import type { Logger } from '../services/device-services';
 import type { Services } from '../services/services';
 import { createNativeAlertServices } from './alert/create-native-alert-services';
 import { createNativeAppearanceServices } from './appearance/create-native-appearance-services';
@@ -7,13 +8,13 @@ import { createNativeMediaServices } from './media/create-native-media-services'
 import { createNativeWidgetServices } from './widget/create-native-widget-services';
 
 /** `apiUrl` is the backend's origin. Only a development build can lack one. */
-export function createNativeServices(apiUrl: string | undefined): Services {
+export function createNativeServices(apiUrl: string | undefined, logger: Logger): Services {
   return {
-    ...createNativeDeviceServices(),
+    ...createNativeDeviceServices(logger),
     ...createNativeAlertServices(),
     ...createNativeAppearanceServices(),
     ...createNativeBackupServices(apiUrl),
-    ...createNativeMediaServices(apiUrl),
+    ...createNativeMediaServices(apiUrl, logger),
     ...createNativeWidgetServices(),
   };
 }

@@ -5,6 +5,7 @@ import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
+import { FakeLogger } from '../../../../dev/fakes/device/fake-outputs';
 import { createChannel, type NotificationRequest } from '../../domain/notifications/notification-request';
 import { alertPermissions } from './alert-permissions';
 import { registerBackgroundRefresh } from './background-refresh';
@@ -217,7 +218,7 @@ describe('Android', () => {
 
 describe('background refresh', () => {
   async function runTask(refreshState: () => Promise<void>) {
-    await registerBackgroundRefresh(refreshState);
+    await registerBackgroundRefresh(new FakeLogger(), refreshState);
     return jest.mocked(defineTask).mock.calls[0]![1]({} as never);
   }
 
@@ -227,8 +228,6 @@ describe('background refresh', () => {
   });
 
   it('reports a failed refresh to the system', async () => {
-    jest.spyOn(console, 'error').mockImplementation();
-
     expect(await runTask(() => Promise.reject(new Error('Storage is locked')))).toBe(
       BackgroundTaskResult.Failed,
     );

@@ -1,19 +1,19 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
-import { consoleLogger } from '../../services/console-logger';
+import type { Logger } from '../../services/device-services';
 
 const TASK_NAME = 'refresh-app-state';
 const MINIMUM_INTERVAL_MINUTES = 3 * 60;
 
 /** Call while the entry module loads: the system starts the task without mounting a component. */
-export function registerBackgroundRefresh(refreshState: () => Promise<void>): Promise<void> {
+export function registerBackgroundRefresh(logger: Logger, refreshState: () => Promise<void>): Promise<void> {
   defineTask(TASK_NAME, async () => {
     try {
       await refreshState();
       return BackgroundTaskResult.Success;
     } catch (error) {
-      consoleLogger.logError(`Background task "${TASK_NAME}" failed`, error);
+      logger.logError(`Background task "${TASK_NAME}" failed`, error);
       return BackgroundTaskResult.Failed;
     }
   });

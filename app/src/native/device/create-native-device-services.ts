@@ -3,11 +3,10 @@ import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
 
-import { consoleLogger } from '../../services/console-logger';
-import type { DeviceServices } from '../../services/device-services';
+import type { DeviceServices, Logger } from '../../services/device-services';
 import { appLifecycle } from './app-lifecycle';
 import { compass } from './compass';
-import { geolocation } from './geolocation';
+import { createGeolocation } from './geolocation';
 import { haptics } from './haptics';
 import { layoutDirection } from './layout-direction';
 import { clock, deviceLocale } from './localization';
@@ -18,14 +17,14 @@ import { storage } from './storage';
 
 const TOAST_DURATION_SECONDS = 3;
 
-export function createNativeDeviceServices(): DeviceServices {
+export function createNativeDeviceServices(logger: Logger): DeviceServices {
   return {
     storage,
     clock,
     appLifecycle,
     deviceLocale,
     layoutDirection,
-    geolocation,
+    geolocation: createGeolocation(logger),
     compass,
     haptics,
     shareSheet,
@@ -42,6 +41,6 @@ export function createNativeDeviceServices(): DeviceServices {
     },
     systemLinks: { openAppSettings: () => Linking.openSettings(), openUrl: (url) => Linking.openURL(url) },
     idGenerator: { createId: randomUUID },
-    logger: consoleLogger,
+    logger,
   };
 }

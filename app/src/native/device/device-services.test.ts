@@ -7,8 +7,9 @@ import { shareAsync } from 'expo-sharing';
 import { I18nManager, PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
+import { FakeLogger } from '../../../../dev/fakes/device/fake-outputs';
 import { compass } from './compass';
-import { geolocation, POSITION_TIMEOUT_MS } from './geolocation';
+import { createGeolocation, POSITION_TIMEOUT_MS } from './geolocation';
 import { layoutDirection } from './layout-direction';
 import { clock, deviceLocale } from './localization';
 import { shareSheet } from './share-sheet';
@@ -43,6 +44,7 @@ afterEach(() => {
 });
 
 describe('geolocation', () => {
+  const geolocation = createGeolocation(new FakeLogger());
   const requestPosition = () => geolocation.getPosition({ canRequestPermission: true });
 
   it('returns the coordinates of a fix', async () => {

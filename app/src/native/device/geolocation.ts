@@ -1,7 +1,6 @@
 import * as Location from 'expo-location';
 
-import { consoleLogger } from '../../services/console-logger';
-import type { Geolocation, PositionResult } from '../../services/device-services';
+import type { Geolocation, Logger, PositionResult } from '../../services/device-services';
 
 /** getCurrentPositionAsync has no timeout. A satellite fix without a network can take this long. */
 export const POSITION_TIMEOUT_MS = 30_000;
@@ -16,18 +15,20 @@ function waitForPosition(): Promise<PositionResult> {
   });
 }
 
-export const geolocation: Geolocation = {
-  async getPosition({ canRequestPermission }) {
-    try {
-      // iOS reports a denied permission while services are off, so services are checked first.
-      if (!(await Location.hasServicesEnabledAsync())) return { error: 'servicesDisabled' };
-      const permission = canRequestPermission
-        ? await Location.requestForegroundPermissionsAsync()
-        : await Location.getForegroundPermissionsAsync();
-      return permission.granted ? await waitForPosition() : { error: 'permissionDenied' };
-    } catch (error) {
-      consoleLogger.logWarning('getPosition failed', error);
-      return { error: 'unavailable' };
-    }
-  },
-};
+export function createGeolocation(logger: Logger): Geolocation {
+  return {
+    async getPosition({ canRequestPermission }) {
+      try {
+        // iOS reports a denied permission while services are off, so services are checked first.
+        if (!(await Location.hasServicesEnabledAsync())) return { error: 'servicesDisabled' };
+        const permission = canRequestPermission
+          ? await Location.requestForegroundPermissionsAsync()
+          : await Location.getForegroundPermissionsAsync();
+        return permission.granted ? await waitForPosition() : { error: 'permissionDenied' };
+      } catch (error) {
+        logger.logWarning('getPosition failed', error);
+        return { error: 'unavailable' };
+      }
+    },
+  };
+}

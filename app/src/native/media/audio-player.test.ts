@@ -1,5 +1,6 @@
 import { createAudioPlaylist, setAudioModeAsync } from 'expo-audio';
 
+import { FakeLogger } from '../../../../dev/fakes/device/fake-outputs';
 import { createAudioPlayer } from './audio-player';
 
 jest.mock('expo-audio', () => ({
@@ -31,7 +32,7 @@ function playQueue({ titles = ['first', 'second', 'third', 'fourth'], startPosit
     seekTo: jest.fn(async () => undefined),
   };
   jest.mocked(createAudioPlaylist).mockReturnValue(playlist);
-  const player = createAudioPlayer();
+  const player = createAudioPlayer(new FakeLogger());
   const statuses = [];
   const tracks = titles.map((title) => ({ uri: `file:///${title}.mp3`, title, subtitle: 'Reciter' }));
   player.playQueue({ tracks, startIndex: 1, startPositionMs, rate: 1.5, isLooping: true }, (status) =>

@@ -1,5 +1,6 @@
 import { setAudioModeAsync, type AudioMode } from 'expo-audio';
 
+import type { Logger } from '../../services/device-services';
 import type { AudioPlayer } from '../../services/media-services';
 import { PlaylistSession } from './playlist-session';
 
@@ -11,7 +12,7 @@ const AUDIO_MODE: Partial<AudioMode> = {
 };
 
 /** Uses a new playlist for each queue, because an Android playlist cannot recover from an error. */
-export function createAudioPlayer(): AudioPlayer {
+export function createAudioPlayer(logger: Logger): AudioPlayer {
   let session: PlaylistSession | undefined;
 
   const stopPlayback = (): void => {
@@ -22,7 +23,7 @@ export function createAudioPlayer(): AudioPlayer {
   return {
     playQueue(queue, onStatus) {
       stopPlayback();
-      session = new PlaylistSession(queue, onStatus, setAudioModeAsync(AUDIO_MODE));
+      session = new PlaylistSession(queue, onStatus, setAudioModeAsync(AUDIO_MODE), logger);
     },
     pausePlayback: () => session?.pausePlayback(),
     resumePlayback: () => session?.resumePlayback(),

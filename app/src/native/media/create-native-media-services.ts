@@ -1,3 +1,4 @@
+import type { Logger } from '../../services/device-services';
 import { createHttpMediaSource } from '../../services/http-media-source';
 import type { MediaServices } from '../../services/media-services';
 import { createAudioPlayer } from './audio-player';
@@ -7,11 +8,11 @@ import { fileFetcher } from './file-fetcher';
 import { fontRegistry } from './font-registry';
 import { mediaFiles } from './media-files';
 
-export function createNativeMediaServices(apiUrl: string | undefined): MediaServices {
+export function createNativeMediaServices(apiUrl: string | undefined, logger: Logger): MediaServices {
   return {
     // Without an origin every request fails, as with an unreachable server.
     mediaSource: createHttpMediaSource(apiUrl ?? ''),
-    audioPlayer: createAudioPlayer(),
+    audioPlayer: createAudioPlayer(logger),
     downloader: createDownloader(),
     fileFetcher,
     fontRegistry,

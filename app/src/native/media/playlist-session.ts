@@ -11,7 +11,7 @@ import {
   type AudioQueue,
   type AudioStatus,
 } from '../../domain/player/audio-queue';
-import { consoleLogger } from '../../services/console-logger';
+import type { Logger } from '../../services/device-services';
 import { isAudioAvailable } from './is-audio-available';
 
 /** One queue on a native playlist, from its creation to its release. */
@@ -33,6 +33,7 @@ export class PlaylistSession {
     private readonly queue: AudioQueue,
     private readonly onStatus: (status: AudioStatus) => void,
     private readonly audioModePromise: Promise<void>,
+    private readonly logger: Logger,
   ) {
     this.status = { state: 'buffering', trackIndex: queue.startIndex, positionMs: queue.startPositionMs };
     this.playlist = createAudioPlaylist({
@@ -99,7 +100,7 @@ export class PlaylistSession {
   }
 
   private reportFailure(message: string, cause: unknown): void {
-    consoleLogger.logWarning(message, cause);
+    this.logger.logWarning(message, cause);
     this.reportStatus({ state: 'failed' });
   }
 
@@ -173,7 +174,7 @@ export class PlaylistSession {
     const track = this.queue.tracks[trackIndex];
     if (track === undefined || this.isCheckingSkippedTrack) return;
     this.isCheckingSkippedTrack = true;
-    if (!(await isAudioAvailable(track.uri)))
+    if (!(await isAudioAvailable(track.uri, this.logger)))
       this.reportStatus({ state: 'failed', trackIndex, positionMs: 0 });
     this.isCheckingSkippedTrack = false;
   }

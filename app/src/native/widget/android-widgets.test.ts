@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppRegistry, NativeModules, Platform } from 'react-native';
 
+import { FakeLogger } from '../../../../dev/fakes/device/fake-outputs';
 import { createTestSnapshot, SNAPSHOT_NOW } from '../../../test/create-test-snapshot';
 import { fileSystemMock, fileTexts } from '../../../test/file-system-mock';
 import { WIDGET_NAMES } from '../../domain/widgets/widget-snapshot';
@@ -23,7 +24,7 @@ jest.replaceProperty(Platform, 'OS', 'android');
 const { androidWidgets, registerAndroidWidgetHandler } = require('./android-widgets');
 
 const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
-registerAndroidWidgetHandler(async () => undefined);
+registerAndroidWidgetHandler(new FakeLogger(), async () => undefined);
 const runHeadlessTask = registerHeadlessTask.mock.calls[0][1]();
 
 /** Returns the light and dark trees that a refresh by Android passes to the native renderer. */

@@ -13,7 +13,7 @@ import {
   type WidgetName,
   type WidgetSnapshot,
 } from '../../domain/widgets/widget-snapshot';
-import { consoleLogger } from '../../services/console-logger';
+import type { Logger } from '../../services/device-services';
 import type { HomeScreenWidgets } from '../../services/widget-services';
 import { renderAndroidWidget } from '../../widgets/android/render-android-widget';
 import { deviceOnlyStorage } from '../backup/device-only-storage';
@@ -22,12 +22,12 @@ import { deviceOnlyStorage } from '../backup/device-only-storage';
 const SNAPSHOT_KEY = 'widgets/snapshot-v1';
 
 /** Resolves to null for a missing or unreadable snapshot, so that a prompt replaces the previous image. */
-async function readSnapshot(): Promise<WidgetSnapshot | null> {
+async function readSnapshot(logger: Logger): Promise<WidgetSnapshot | null> {
   try {
     const [entry] = await deviceOnlyStorage.readEntries(SNAPSHOT_KEY);
     return entry ? (JSON.parse(entry[1]) as WidgetSnapshot) : null;
   } catch (error) {
-    consoleLogger.logWarning(`Reading key=${SNAPSHOT_KEY} failed`, error);
+    logger.logWarning(`Reading key=${SNAPSHOT_KEY} failed`, error);
     return null;
   }
 }
@@ -61,12 +61,10 @@ export const androidWidgets: HomeScreenWidgets = {
  * Registers the headless task that Android starts when a widget is added, resized or due for a refresh. The task
  * draws the widget, then awaits `onRedraw`.
  */
-export function registerAndroidWidgetHandler(onRedraw: () => Promise<void>): void {
+export function registerAndroidWidgetHandler(logger: Logger, onRedraw: () => Promise<void>): void {
   registerWidgetTaskHandler(async ({ widgetAction, widgetInfo, renderWidget }) => {
     if (widgetAction === 'WIDGET_DELETED') return;
-    renderWidget(renderCurrentContent(await readSnapshot(), widgetInfo));
-    await onRedraw().catch((error: unknown) =>
-      consoleLogger.logError('onRedraw of the widget task failed', error),
-    );
+    renderWidget(renderCurrentContent(await readSnapshot(logger), widgetInfo));
+    await onRedraw().catch((error: unknown) => logger.logError('onRedraw of the widget task failed', error));
   });
 }
