@@ -21,6 +21,9 @@ import { deviceOnlyStorage } from '../backup/device-only-storage';
 /** Change the version with the shape of WidgetSnapshot: after an update, the handler can run before the app. */
 const SNAPSHOT_KEY = 'widgets/snapshot-v1';
 
+/** Version 1.0.0 stored the snapshot here in AsyncStorage, which the system backs up. */
+const LEGACY_SNAPSHOT_KEY = 'widgets/snapshot-v1';
+
 /** Resolves to null for a missing or unreadable snapshot, so that a prompt replaces the previous image. */
 async function readSnapshot(logger: Logger): Promise<WidgetSnapshot | null> {
   try {
@@ -40,9 +43,9 @@ function renderCurrentContent(snapshot: WidgetSnapshot | null, widgetInfo: Widge
 export const androidWidgets: HomeScreenWidgets = {
   platform: 'android',
   async writeSnapshot(snapshot) {
-    // The city and the times reveal the GPS position, so the snapshot must leave AsyncStorage, which is backed up.
+    // The city and the times reveal the GPS position, so no copy may stay in a storage that is backed up.
     await deviceOnlyStorage.writeEntries([[SNAPSHOT_KEY, JSON.stringify(snapshot)]]);
-    await AsyncStorage.removeItem('widgets/snapshot-v1');
+    await AsyncStorage.removeItem(LEGACY_SNAPSHOT_KEY);
     await Promise.all(
       WIDGET_NAMES.map((widgetName) =>
         requestWidgetUpdate({
