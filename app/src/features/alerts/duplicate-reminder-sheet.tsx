@@ -8,7 +8,6 @@ import { useTargetDescription } from '../../state/reminders/reminder-targets';
 import { saveReminderAtom } from '../../state/reminders/reminders';
 import { useLocale } from '../../state/settings/locale';
 import { ConfirmSheet } from '../../ui/sheets/confirm-sheet';
-import { useLeaveForm } from '../../ui/sheets/discard-guard';
 import { formatSchedule } from './format-schedule';
 
 interface DuplicateReminderSheetProps {
@@ -16,15 +15,20 @@ interface DuplicateReminderSheetProps {
   reminder: Reminder;
   isVisible: boolean;
   onClose: () => void;
+  /** Called after `reminder` has been turned on. */
+  onEnabled: () => void;
 }
 
 /** Offers to open an existing reminder, or to turn it on, in place of adding it again. */
-export function DuplicateReminderSheet({ reminder, ...sheetProps }: DuplicateReminderSheetProps): ReactNode {
+export function DuplicateReminderSheet({
+  reminder,
+  onEnabled,
+  ...sheetProps
+}: DuplicateReminderSheetProps): ReactNode {
   const locale = useLocale();
   const { t, formatDetails } = locale;
   const { toast } = useServices();
   const navigation = useRootNavigation();
-  const leaveForm = useLeaveForm();
   const saveReminder = useSetAtom(saveReminderAtom);
   const targetTitle = useTargetDescription(reminder.target)?.title ?? t('reminders.deletedTarget');
 
@@ -32,7 +36,7 @@ export function DuplicateReminderSheet({ reminder, ...sheetProps }: DuplicateRem
   const enableReminder = (): void => {
     saveReminder({ ...reminder, isEnabled: true });
     toast.showMessage(t('common.saved'), 'success');
-    leaveForm();
+    onEnabled();
   };
   return (
     <ConfirmSheet

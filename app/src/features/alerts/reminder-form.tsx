@@ -1,6 +1,6 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 
 import { getDefaultSchedule, isBuiltInReminder } from '../../domain/reminders/default-reminders';
 import {
@@ -17,7 +17,7 @@ import { IconButton } from '../../ui/controls/icon-button';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { ConfirmSheet } from '../../ui/sheets/confirm-sheet';
-import { DiscardGuard, useLeaveForm } from '../../ui/sheets/discard-guard';
+import { DiscardGuard, type DiscardGuardHandle } from '../../ui/sheets/discard-guard';
 import { DuplicateReminderSheet } from './duplicate-reminder-sheet';
 import { PermissionBanner } from './permission-banner';
 import { ReminderFields } from './reminder-fields';
@@ -32,7 +32,7 @@ interface ReminderFormProps {
 export function ReminderForm({ initialReminder, target, isNew }: ReminderFormProps): ReactNode {
   const { t } = useLocale();
   const { toast } = useServices();
-  const leaveForm = useLeaveForm();
+  const guardRef = useRef<DiscardGuardHandle>(null);
   const saveReminder = useSetAtom(saveReminderAtom);
   const deleteReminder = useSetAtom(deleteReminderAtom);
   const [changes, setChanges] = useState<Partial<Reminder>>({});
@@ -57,7 +57,7 @@ export function ReminderForm({ initialReminder, target, isNew }: ReminderFormPro
     }
     saveReminder(reminder);
     toast.showMessage(t(reminder.isEnabled ? 'common.saved' : 'reminders.form.savedOff'), 'success');
-    leaveForm();
+    guardRef.current?.leaveForm();
   };
 
   const canDelete = !isNew && !isBuiltInReminder(reminder.id);
@@ -92,9 +92,13 @@ export function ReminderForm({ initialReminder, target, isNew }: ReminderFormPro
           reminder={duplicate}
           isVisible={isOfferingDuplicate}
           onClose={() => setIsOfferingDuplicate(false)}
+          onEnabled={() => guardRef.current?.leaveForm()}
         />
       )}
-      <DiscardGuard hasChanges={JSON.stringify(reminder) !== JSON.stringify(initialReminder)} />
+      <DiscardGuard
+        ref={guardRef}
+        hasChanges={JSON.stringify(reminder) !== JSON.stringify(initialReminder)}
+      />
       <ConfirmSheet
         isVisible={isConfirmingDelete}
         title={t('reminders.form.deleteTitle')}
@@ -104,7 +108,7 @@ export function ReminderForm({ initialReminder, target, isNew }: ReminderFormPro
         onClose={() => setIsConfirmingDelete(false)}
         onConfirm={() => {
           deleteReminder(reminder.id);
-          leaveForm();
+          guardRef.current?.leaveForm();
         }}
       />
     </Screen>

@@ -1,5 +1,5 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Coordinates } from '../../domain/location/coordinates';
@@ -15,7 +15,7 @@ import { Button } from '../../ui/controls/button';
 import { PUNCTUATION_KEYBOARD_TYPE, TextField } from '../../ui/controls/text-field';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
-import { DiscardGuard, useLeaveForm } from '../../ui/sheets/discard-guard';
+import { DiscardGuard, type DiscardGuardHandle } from '../../ui/sheets/discard-guard';
 import { Text } from '../../ui/text/text';
 import { createStylesHook } from '../../ui/theme';
 import { GAP } from '../../ui/tokens/layout';
@@ -28,7 +28,7 @@ const AXES = ['latitude', 'longitude'] as const;
 export function CoordinatesScreen(): ReactNode {
   const { t } = useLocale();
   const styles = useStyles();
-  const leaveForm = useLeaveForm();
+  const guardRef = useRef<DiscardGuardHandle>(null);
   const setLocation = useSetAtom(setLocationAtom);
   const geography = useAtomValue(geographyAtom).value;
   const [texts, setTexts] = useState({ latitude: '', longitude: '' });
@@ -59,7 +59,7 @@ export function CoordinatesScreen(): ReactNode {
     setWasSubmitted(true);
     if (typedLocation === null) return;
     setLocation(typedLocation.location);
-    leaveForm();
+    guardRef.current?.leaveForm();
   };
 
   return (
@@ -98,7 +98,7 @@ export function CoordinatesScreen(): ReactNode {
       <ScreenFooter>
         <Button label={t('common.save')} onPress={saveLocation} />
       </ScreenFooter>
-      <DiscardGuard hasChanges={texts.latitude !== '' || texts.longitude !== ''} />
+      <DiscardGuard ref={guardRef} hasChanges={texts.latitude !== '' || texts.longitude !== ''} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 
 import { findTextError, parseTarget } from '../../domain/adhkar/form-fields';
 import { getTextDirection } from '../../domain/adhkar/text-direction';
@@ -9,7 +9,7 @@ import { Button } from '../../ui/controls/button';
 import { CountField } from '../../ui/controls/count-field';
 import { RecitedTextField } from '../../ui/controls/recited-text-field';
 import { ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
-import { DiscardGuard, useLeaveForm } from '../../ui/sheets/discard-guard';
+import { DiscardGuard, type DiscardGuardHandle } from '../../ui/sheets/discard-guard';
 
 const TARGET_PRESETS = [10, 33, 34, 100, 1000];
 
@@ -20,7 +20,7 @@ interface PhraseFormProps {
 
 export function PhraseForm({ initialFields, onSave }: PhraseFormProps): ReactNode {
   const { t, formatDigits } = useLocale();
-  const leaveForm = useLeaveForm();
+  const guardRef = useRef<DiscardGuardHandle>(null);
   const [text, setText] = useState(initialFields.text);
   const [targetInput, setTargetInput] = useState(formatDigits(initialFields.target));
   const [saveStatus, setSaveStatus] = useState<'editing' | 'rejected' | 'saved'>('editing');
@@ -30,7 +30,7 @@ export function PhraseForm({ initialFields, onSave }: PhraseFormProps): ReactNod
     if (target === null || findTextError(text, MAX_PHRASE_LENGTH) !== null) return setSaveStatus('rejected');
     setSaveStatus('saved');
     onSave({ text: text.trim(), target });
-    leaveForm();
+    guardRef.current?.leaveForm();
   };
 
   return (
@@ -60,7 +60,10 @@ export function PhraseForm({ initialFields, onSave }: PhraseFormProps): ReactNod
       <ScreenFooter>
         <Button label={t('common.save')} isDisabled={saveStatus === 'saved'} onPress={submitForm} />
       </ScreenFooter>
-      <DiscardGuard hasChanges={text !== initialFields.text || target !== initialFields.target} />
+      <DiscardGuard
+        ref={guardRef}
+        hasChanges={text !== initialFields.text || target !== initialFields.target}
+      />
     </>
   );
 }

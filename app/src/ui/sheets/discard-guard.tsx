@@ -1,25 +1,36 @@
-import { useNavigation, usePreventRemove, useRoute, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 
 import { useTheme } from '../theme';
 import { ConfirmSheet } from './confirm-sheet';
 
-/** The route keys of the forms that `useLeaveForm` is closing. */
-const savedRouteKeys = new Set<string>();
+export interface DiscardGuardHandle {
+  /** Pops the screen without the question, once the form has been saved. */
+  leaveForm: () => void;
+}
 
-/**
- * Asks before a back button or gesture leaves a form while `hasChanges` is true. A form that has been saved
- * leaves with `useLeaveForm`.
- */
-export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
+interface DiscardGuardProps {
+  hasChanges: boolean;
+  ref?: Ref<DiscardGuardHandle>;
+}
+
+/** Asks before a back button or gesture leaves a form while `hasChanges` is true. */
+export function DiscardGuard({ hasChanges, ref }: DiscardGuardProps): ReactNode {
   const navigation = useNavigation();
-  const route = useRoute();
   const { labels } = useTheme();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const isSavedRef = useRef(false);
+
+  useImperativeHandle(ref, () => ({
+    leaveForm() {
+      isSavedRef.current = true;
+      navigation.goBack();
+    },
+  }));
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
     // An action that was already offered to this screen is not prevented again.
-    if (savedRouteKeys.has(route.key)) navigation.dispatch(action);
+    if (isSavedRef.current) navigation.dispatch(action);
     else setBlockedAction(action);
   });
 
@@ -35,15 +46,4 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactNode
       onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
     />
   );
-}
-
-/** Returns a function that pops the current screen without the question of DiscardGuard. */
-export function useLeaveForm(): () => void {
-  const navigation = useNavigation();
-  const route = useRoute();
-  return () => {
-    savedRouteKeys.add(route.key);
-    navigation.goBack();
-    savedRouteKeys.delete(route.key);
-  };
 }

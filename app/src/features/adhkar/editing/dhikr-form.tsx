@@ -12,7 +12,7 @@ import { RecitedTextField } from '../../../ui/controls/recited-text-field';
 import { TextField } from '../../../ui/controls/text-field';
 import { Banner } from '../../../ui/feedback/banner';
 import { ScreenFooter, ScreenScrollView } from '../../../ui/screen/screen';
-import { DiscardGuard, useLeaveForm } from '../../../ui/sheets/discard-guard';
+import { DiscardGuard, type DiscardGuardHandle } from '../../../ui/sheets/discard-guard';
 import { ColorPicker } from './color-picker';
 
 const TARGET_PRESETS = [1, 3, 7, 10, 33, 100];
@@ -25,7 +25,7 @@ interface DhikrFormProps {
 
 export function DhikrForm({ initialFields, notice, onSave }: DhikrFormProps): ReactNode {
   const { t, formatDigits } = useLocale();
-  const leaveForm = useLeaveForm();
+  const guardRef = useRef<DiscardGuardHandle>(null);
   const initialInput = {
     ...initialFields,
     title: initialFields.title ?? '',
@@ -46,7 +46,7 @@ export function DhikrForm({ initialFields, notice, onSave }: DhikrFormProps): Re
     setSaveStatus(fields ? 'saved' : 'rejected');
     if (fields) {
       onSave(fields);
-      leaveForm();
+      guardRef.current?.leaveForm();
     } else {
       const fieldRefs = { text: textRef, title: titleRef, repeatTarget: targetRef, note: noteRef };
       fieldRefs[invalidField].current?.focus();
@@ -105,7 +105,7 @@ export function DhikrForm({ initialFields, notice, onSave }: DhikrFormProps): Re
       <ScreenFooter>
         <Button label={t('common.save')} isDisabled={saveStatus === 'saved'} onPress={submitForm} />
       </ScreenFooter>
-      <DiscardGuard hasChanges={JSON.stringify(input) !== JSON.stringify(initialInput)} />
+      <DiscardGuard ref={guardRef} hasChanges={JSON.stringify(input) !== JSON.stringify(initialInput)} />
     </>
   );
 }
