@@ -27,7 +27,7 @@ export function findTextFaults(): string[] {
     const overflows =
       element.scrollWidth > element.clientWidth + 1 ||
       element.scrollHeight > element.clientHeight + tolerance;
-    // An excerpt is allowed in a control, which leads to the whole text.
+    // An excerpt is allowed in a control, which opens the whole text.
     if (overflows && style.overflow !== 'visible' && !element.closest('[tabindex="0"]'))
       faults.add(`Truncated: "${description}"`);
 

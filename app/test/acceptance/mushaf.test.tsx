@@ -25,7 +25,7 @@ describe('the page fonts', () => {
     );
   });
 
-  it('registers only the fonts of the page and its neighbors', async () => {
+  it('registers only the fonts of the page and the adjacent pages', async () => {
     const { services } = await renderMushaf('quran/2');
 
     expect(new Set(services.fontRegistry.fontFamilies)).toEqual(

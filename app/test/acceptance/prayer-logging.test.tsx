@@ -14,7 +14,7 @@ describe('Home', () => {
     expect(screen.queryByRole('checkbox')).toBeNull();
   });
 
-  it('leads a user who has never logged to the empty journal', async () => {
+  it('opens the empty journal for a user who has never logged', async () => {
     await renderApp();
 
     await pressButton(/^Journal/);

@@ -125,7 +125,7 @@ describe('verse reader', () => {
     expect(fontSize * widestWordEm).toBeLessThan(Dimensions.get('window').width - 2 * SCREEN_MARGIN);
   });
 
-  it('leads from the end of a surah to the next', async () => {
+  it('navigates from the end of a surah to the next', async () => {
     await renderApp({ link: 'quran/112' });
 
     await pressButton(/^Next surah/);

@@ -42,14 +42,14 @@ describe.each([
         ...options,
       });
 
-    it('leads with Maghrib, not iftar, on the afternoon of the eve', async () => {
+    it('counts down to Maghrib, not iftar, on the afternoon of the eve', async () => {
       const { services } = await renderAt(eve, '17:00');
 
       expect(getCountdown(/^Maghrib in/)).toBeOnTheScreen();
       expect(readWidget(services).title).toBe('Maghrib');
     });
 
-    it('leads with suhoor from the Maghrib of the eve, without the iftar supplication', async () => {
+    it('counts down to suhoor from the Maghrib of the eve, without the iftar supplication', async () => {
       const { services } = await renderAt(eve, '18:00');
 
       expect(getCountdown(/^Suhoor ends in/)).toBeOnTheScreen();
@@ -57,7 +57,7 @@ describe.each([
       expect(screen.queryByText(IFTAR_SUPPLICATION)).toBeNull();
     });
 
-    it('leads with iftar on the morning of a fasting day', async () => {
+    it('counts down to iftar on the morning of a fasting day', async () => {
       const { services } = await renderAt(firstDay, '09:00');
 
       expect(getCountdown(/^Iftar in 8 hours/)).toBeOnTheScreen();
@@ -73,7 +73,7 @@ describe.each([
       expect(getCountdown(/^Isha in/)).toBeOnTheScreen();
     });
 
-    it('announces Eid and leads with Fajr before midnight on its eve', async () => {
+    it('announces Eid and counts down to Fajr before midnight on its eve', async () => {
       const { services } = await renderAt(lastDay, '23:30');
 
       expect(screen.getByLabelText(/^Eid al-Fitr, Tomorrow · No fasting/)).toBeOnTheScreen();
@@ -81,7 +81,7 @@ describe.each([
       expect(readWidget(services).title).toBe('Fajr');
     });
 
-    it('marks Eid and leads with no iftar on it', async () => {
+    it('marks Eid and has no iftar countdown on it', async () => {
       const { services } = await renderAt(eid, '16:00');
 
       expect(screen.getByLabelText(/^Eid al-Fitr, Today · No fasting/)).toBeOnTheScreen();

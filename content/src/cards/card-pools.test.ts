@@ -45,7 +45,7 @@ it('refers only to existing verses', () => {
   expect(VERSE_CARDS.filter((card) => !isValidReference(card))).toEqual([]);
 });
 
-it('has no verse whose translation runs into a neighbouring verse', () => {
+it('has no verse whose translation runs into an adjacent verse', () => {
   const isIncomplete = (text) => !/[.?!]["\]]*$/.test(text) || text.split('"').length % 2 === 0;
 
   expect(

@@ -131,7 +131,7 @@ describe('getLeadingEvent', () => {
     ['the next prayer after sunrise', `${SATURDAY}T09:00`, { kind: 'prayer', prayerName: 'dhuhr' }],
     ['iftar before an iqamah in Ramadan', `${RAMADAN_DATE}T06:40`, { kind: 'iftar' }],
     ['a Jumu‘ah that is held before Dhuhr', `${FRIDAY}T11:00`, { time: new Date(`${FRIDAY}T12:00Z`) }],
-  ])('leads with %s', (_title, instant, expectedEvent) => {
+  ])('selects %s', (_title, instant, expectedEvent) => {
     const now = new Date(`${instant}Z`);
     const period = getPrayerPeriod(now, LONDON.timeZone, calculateTimes);
 

@@ -33,14 +33,14 @@ export function limitOffsets(
     const offset = requestedOffsets[name];
     if (offset === 0) return 0;
 
-    const neighborName = getApproachedTimeName(name, offset);
-    let neighborDay = epochDay;
-    if (name === 'fajr' && offset < 0) neighborDay = epochDay - 1;
-    if (name === 'isha' && offset > 0) neighborDay = epochDay + 1;
+    const adjacentName = getApproachedTimeName(name, offset);
+    let adjacentDay = epochDay;
+    if (name === 'fajr' && offset < 0) adjacentDay = epochDay - 1;
+    if (name === 'isha' && offset > 0) adjacentDay = epochDay + 1;
 
-    const neighborMinute = getMethodTimes(neighborDay).epochMinutes[neighborName];
-    const availableMinutes = Math.abs(neighborMinute - getMethodTimes(epochDay).epochMinutes[name]) - 1;
-    const opposingMinutes = Math.max(0, -Math.sign(offset) * requestedOffsets[neighborName]);
+    const adjacentMinute = getMethodTimes(adjacentDay).epochMinutes[adjacentName];
+    const availableMinutes = Math.abs(adjacentMinute - getMethodTimes(epochDay).epochMinutes[name]) - 1;
+    const opposingMinutes = Math.max(0, -Math.sign(offset) * requestedOffsets[adjacentName]);
     const requestedMinutes = Math.abs(offset) + opposingMinutes;
     return requestedMinutes <= availableMinutes
       ? offset

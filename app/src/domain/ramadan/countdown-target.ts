@@ -4,7 +4,7 @@ import type { PrayerPeriod } from '../prayer/prayer-period';
 import type { PrayerName } from '../prayer/prayer-times';
 import { getIslamicDay } from './islamic-day';
 
-/** The time that Home and the next-prayer widget lead with. */
+/** The time that Home and the next-prayer widget count down to. */
 export interface CountdownTarget {
   kind: 'prayer' | 'suhoorEnd' | 'iftar';
   /** The prayer that `time` derives from. */

@@ -22,7 +22,7 @@ export function getOccasionNotice(
 
   const occasion = getOccasionDay(date, hijriCalendar);
   const nextOccasion = isNight ? null : getOccasionDay(addCivilDays(date, 1), hijriCalendar);
-  // The day before Arafah has an occasion of its own, the first ten days, which gives way.
+  // On the day before Arafah, Arafah takes precedence over that day's own occasion, the first ten days.
   const prefersNext =
     occasion === null ? nextOccasion?.name !== 'whiteDays' : nextOccasion?.name === 'arafah';
   const shownOccasion = prefersNext ? nextOccasion : occasion;

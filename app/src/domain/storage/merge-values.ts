@@ -4,8 +4,8 @@ import { isEqualJson } from './canonical-json';
 export type ConflictResolver<Value> = (local: Value, remote: Value) => Value;
 
 /**
- * A three-way merge, in which undefined is an absent value. A side that still equals `base` yields to the other. An
- * edit takes precedence over a deletion. Two edits go to `resolveConflict`, which keeps `local` by default.
+ * A three-way merge, in which undefined is an absent value. If one side still equals `base`, the other is returned.
+ * An edit takes precedence over a deletion. Two edits go to `resolveConflict`, which keeps `local` by default.
  */
 export function mergeValues<Value>(
   local: Value,

@@ -79,7 +79,7 @@ function expandRelativeIqamahs(row: TableRow, hints: HeaderHints[]): TableRow {
   return { ...row, minutes };
 }
 
-/** Gives times to the cells of `table` that have one only by their column or their neighbours. */
+/** Gives times to the cells of `table` that have one only by their column or adjacent cells. */
 export function expandShorthand(table: Table): Table {
   const hints = table.headers.map(readHeaderHints);
   const rows = fillRepeatedCells(table.rows, hints)

@@ -22,7 +22,7 @@ function countTimeCells(grid: Grid): number {
   return grid.flat().filter((cell) => parseTimeCell(cell, true).length > 0).length;
 }
 
-/** Splits CSV, TSV or pasted text with the separator that yields the most times. */
+/** Splits CSV, TSV or pasted text with the separator that produces the most times. */
 export function readTextGrid(text: string): Grid {
   if (text.length > MAX_TIMETABLE_BYTES) throw new TimetableImportError('tooLarge');
   const normalizedText = text.replace(/\r\n?/g, '\n');

@@ -33,7 +33,7 @@ function getDistinctText(dhikr: ResolvedDhikr): string {
     : text;
 }
 
-/** The opening of a dhikr, for a row that leads to the whole text. */
+/** The opening of a dhikr, for a row that opens the whole text. */
 export function DhikrExcerpt({
   dhikr,
   reservedWidth,

@@ -17,7 +17,7 @@ import { HighlightCard } from '../../ui/surfaces/highlight-card';
 import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
 
-/** Leads from Home to the category for this time of day. */
+/** Links from Home to the category for this time of day. */
 export function SuggestedAdhkarCard(): ReactNode {
   const { t, formatDetails } = useLocale();
   const { hasLargeText } = useTheme();

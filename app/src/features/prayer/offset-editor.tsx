@@ -32,12 +32,12 @@ export function OffsetEditor({ name, times, timeZone }: OffsetEditorProps): Reac
   } else if (name === 'maghrib' && offset < 0 && isPlannedFast) {
     notices.push(t('prayer.offset.limitedByFast'));
   } else if (appliedOffset !== offset) {
-    const neighbor = t(`prayer.names.${getApproachedTimeName(name, offset)}`);
+    const adjacentPrayer = t(`prayer.names.${getApproachedTimeName(name, offset)}`);
     notices.push(
       t('prayer.offset.limitedByOrder', {
         minutes: formatSignedNumber(appliedOffset),
         prayer: t(`prayer.names.${name}`),
-        neighbor,
+        adjacentPrayer,
       }),
     );
   }

@@ -15,7 +15,7 @@ import { BookmarkButton } from './bookmark-button';
 import { ReaderSettingsSheet } from './reader-settings-sheet';
 import { useJuzAndPage } from './use-juz-and-page';
 
-/** In the mushaf, the button stands for any bookmark on the page. */
+/** In the mushaf, the button applies to any bookmark on the page. */
 function PositionBookmarkButton({ position }: { position: VerseReference }): ReactNode {
   const isMushaf = useAtomValue(readerModeAtom) === 'mushaf';
   const pagination = useAtomValue(paginationAtom);

@@ -19,7 +19,7 @@ interface SurahCardProps {
   onPress: () => void;
 }
 
-/** The highlighted card that leads into a surah. */
+/** The highlighted card that opens a surah. */
 export function SurahCard({ surah, caption, details, onPress }: SurahCardProps): ReactNode {
   const { t, localize, readsArabic } = useLocale();
   const { hasLargeText } = useTheme();

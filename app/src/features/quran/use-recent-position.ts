@@ -8,7 +8,7 @@ import { recordPositionAtom } from '../../state/quran/recent-positions';
 
 interface RecordedPosition {
   position: ReaderPosition;
-  /** The recent position that stands for this reading. */
+  /** The recent position that this reading updates. */
   verse: VerseReference;
   /** The user read up to `verse`, rather than looked it up. */
   wasRead: boolean;

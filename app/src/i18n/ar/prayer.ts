@@ -89,7 +89,8 @@ export const prayer: ArabicCatalog<typeof english.prayer> = {
     resetDone: 'أُلغيت التعديلات',
     title: 'تعديل الوقت',
     calculated: 'الوقت المحسوب: {{time}}',
-    limitedByOrder: 'اقتصر التعديل في هذا اليوم على {{minutes}} د حفاظًا على ترتيب {{prayer}} و{{neighbor}}.',
+    limitedByOrder:
+      'اقتصر التعديل في هذا اليوم على {{minutes}} د حفاظًا على ترتيب {{prayer}} و{{adjacentPrayer}}.',
     limitedByRamadan: 'لا يُقدَّم المغرب في رمضان، لأنه وقت الإفطار.',
     limitedByFast: 'لا يُقدَّم المغرب في يوم الصيام، لأنه وقت الإفطار.',
     earlyMaghrib: 'هذا الوقت قبل المغرب المحسوب. في الصيام يلزم الانتظار حتى {{time}}.',

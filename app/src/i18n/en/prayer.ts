@@ -92,7 +92,7 @@ export const prayer = {
     title: 'Adjust time',
     calculated: 'Calculated: {{time}}',
     limitedByOrder:
-      'On this day the change is limited to {{minutes}} min, so that {{prayer}} and {{neighbor}} stay in order.',
+      'On this day the change is limited to {{minutes}} min, so that {{prayer}} and {{adjacentPrayer}} stay in order.',
     limitedByRamadan: 'In Ramadan, Maghrib is never moved earlier, because it ends the fast.',
     limitedByFast: 'On a day you plan to fast, Maghrib is never moved earlier, because it ends the fast.',
     earlyMaghrib: 'This is earlier than the calculated Maghrib. If you are fasting, wait until {{time}}.',

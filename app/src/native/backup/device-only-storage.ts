@@ -4,7 +4,7 @@ import { DEVICE_ONLY_DIRECTORY } from '../../domain/storage/excluded-directories
 import type { KeyValueStorage, StorageEntry } from '../../services/device-services';
 import { toStorageError } from '../device/storage-error';
 
-/** A key contains no period, so one stands for its slash. */
+/** A key contains no period, so a file name encodes each slash as a period. */
 function getFile(key: string): File {
   return new File(Paths.document, DEVICE_ONLY_DIRECTORY, key.replaceAll('/', '.'));
 }

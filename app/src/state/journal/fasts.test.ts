@@ -137,7 +137,7 @@ describe('the summary of Ramadan', () => {
     ['2027-03-09', false],
     ['2027-03-10', true],
     ['2027-03-20', false],
-  ])('leads the journal on %s, with Eid unannounced: %s', async (date, isShown) => {
+  ])('is at the top of the journal on %s, with Eid unannounced: %s', async (date, isShown) => {
     const { store } = await createTestJournal({ now: `${date}T10:00:00Z`, days });
 
     expect(store.get(recentRamadanAtom) !== null).toBe(isShown);

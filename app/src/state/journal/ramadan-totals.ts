@@ -10,7 +10,7 @@ import { createAtomFamily } from '../core/atom-family';
 import { hijriTodayAtom, todayAtom } from '../prayer/today';
 import { getJournalDaysAtom } from './journal-days';
 
-/** The last day of Shawwal on which the summary of Ramadan leads the journal. */
+/** The last day of Shawwal on which the summary of Ramadan is at the top of the journal. */
 const LAST_SUMMARY_DAY = 7;
 
 /** The totals of the Ramadan of a Hijri year that are above 0. */

@@ -39,7 +39,7 @@ function isSuccessor(plan: KhatmahPlan | null, previousPlan: KhatmahPlan | null)
   );
 }
 
-/** A finished plan yields to one that began after it. Otherwise the further plan stays. */
+/** A plan that began after a finished one replaces it. Otherwise the plan with more progress is kept. */
 function mergePlans(localPlan: KhatmahPlan | null, remotePlan: KhatmahPlan | null): KhatmahPlan | null {
   if (isSuccessor(localPlan, remotePlan)) return localPlan;
   return isSuccessor(remotePlan, localPlan) ? remotePlan : selectFurtherPlan(localPlan, remotePlan);

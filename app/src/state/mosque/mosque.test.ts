@@ -79,7 +79,7 @@ describe('a timetable that ends on 31 January', () => {
     );
   });
 
-  it('gives way to the calculation', async () => {
+  it('is replaced by calculated times after that date', async () => {
     const { store } = await createTestAlerts({ now: '2027-02-01T10:00:00Z', storedValues });
 
     expect(store.get(prayerScheduleAtom).todayTimes.importedTimeNames).toEqual([]);

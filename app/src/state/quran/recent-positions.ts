@@ -9,7 +9,7 @@ import { verseReferenceSchema } from './verse-reference-schema';
 
 const MAX_EARLIER_VERSE_COUNT = 2;
 
-/** Where "continue reading" leads. */
+/** The verse that "continue reading" opens. */
 export const lastReadVerseAtom = createStoredAtom({
   key: 'quranLastReadVerse',
   version: 1,

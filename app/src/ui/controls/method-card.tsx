@@ -16,7 +16,7 @@ interface MethodCardProps {
   onSelect: () => void;
 }
 
-/** A calculation method with its times. Fajr and Isha stand out, because methods differ most in them. */
+/** A calculation method with its times. Fajr and Isha are emphasized, because methods differ most in them. */
 export function MethodCard({ title, note, times, isSelected, onSelect }: MethodCardProps): ReactNode {
   const cardStyle = useCardStyle();
   const styles = useStyles();

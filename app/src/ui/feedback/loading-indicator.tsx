@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useTheme } from '../theme';
 
-/** Stands in for content that is being read. `label` is for screen readers. */
+/** A placeholder for content that is being read. `label` is for screen readers. */
 export function LoadingIndicator({ label }: { label: string }): ReactNode {
   const { colors } = useTheme();
   return <ActivityIndicator accessible aria-label={label} color={colors.primary} style={styles.indicator} />;

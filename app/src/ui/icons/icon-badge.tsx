@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { createStylesHook } from '../theme';
 import { Icon, type IconComponent } from './icon';
 
-/** The duotone icon on a tinted square that leads a list row. */
+/** The duotone icon on a tinted square at the start of a list row. */
 export function IconBadge({
   icon,
   isDestructive = false,

@@ -26,7 +26,7 @@ type MushafPagerProps = ReaderViewProps & PageOptions;
  * A spread is one page, or two facing pages. Horizontal offsets under a right-to-left layout differ between iOS
  * and Android, and FlatList and FlashList correct them by the app's direction rather than their own. So this is a
  * ScrollView that is always left to right, with the last spread at offset 0, which mounts only the current spread
- * and its neighbors.
+ * and the adjacent ones.
  */
 function SpreadList({
   size,
@@ -50,7 +50,7 @@ function SpreadList({
   const selectIfOnPage = (verse: VerseReference | null, page: number): VerseReference | null =>
     verse && getPageNumber(verse, pagination) === page ? verse : null;
 
-  // The neighbors render in a deferred pass, so that they do not delay the current spread.
+  // The adjacent spreads render in a deferred pass, so that they do not delay the current spread.
   const deferredSpread = useDeferredValue(size.height > 0 ? currentSpread : null);
   const mountedSpreads = [currentSpread + 1, currentSpread, currentSpread - 1]
     .filter(isValidSpread)
