@@ -33,24 +33,46 @@ async function expectUserValues(page) {
   expect(storedValues).toEqual(Object.values(USER_VALUES));
 }
 
-test('a reinstalled app restores its data from the real server', async ({ page, openApp, pressControl }) => {
-  const email = `${randomUUID()}@example.com`;
-  await openApp('backup', { apiUrl: backend.origin, storedValues: USER_VALUES });
-  await signIn({ page, pressControl }, email);
-  await expect(page.getByText('Today, 4:09 PM')).toBeVisible();
+test.describe('with a backup on the real server', () => {
+  let email: string;
 
-  await page.evaluate(() => localStorage.clear());
-  await openApp('backup', { apiUrl: backend.origin });
-  await signIn({ page, pressControl }, email);
-  await expect(page.getByLabel('My Adhkar: 3 in the backup, 0 on this phone')).toBeVisible();
-  await pressControl('Restore this backup');
-  await pressControl('Restore to this phone');
+  test.beforeEach(async ({ page, openApp, pressControl }) => {
+    email = `${randomUUID()}@example.com`;
+    await openApp('backup', { apiUrl: backend.origin, storedValues: USER_VALUES });
+    await signIn({ page, pressControl }, email);
+    await page.getByText('Today, 4:09 PM').waitFor();
+    await page.evaluate(() => localStorage.clear());
+    await openApp('backup', { apiUrl: backend.origin });
+  });
 
-  await expectUserValues(page);
-  await pressControl(/^Back$/);
-  await pressControl('Adhkar', 'tab');
-  await pressControl(/^My Adhkar/);
-  await expect(page.getByText('Test entry')).toBeVisible();
+  async function restoreBackup({ page, pressControl }) {
+    await signIn({ page, pressControl }, email);
+    await pressControl('Restore this backup');
+    await pressControl('Restore to this phone');
+  }
+
+  test('a reinstalled app compares it with the phone', async ({ page, pressControl }) => {
+    await signIn({ page, pressControl }, email);
+
+    await expect(page.getByLabel('My Adhkar: 3 in the backup, 0 on this phone')).toBeVisible();
+  });
+
+  test('a reinstalled app restores its data', async ({ page, pressControl }) => {
+    await restoreBackup({ page, pressControl });
+
+    await expectUserValues(page);
+  });
+
+  test('My Adhkar lists a restored entry', async ({ page, pressControl }) => {
+    await restoreBackup({ page, pressControl });
+    await page.getByRole('button', { name: /^Undo the last restore/ }).waitFor();
+
+    await pressControl(/^Back$/);
+    await pressControl('Adhkar', 'tab');
+    await pressControl(/^My Adhkar/);
+
+    await expect(page.getByText('Test entry')).toBeVisible();
+  });
 });
 
 test('an exported file restores the data without an account', async ({ page, openApp, pressControl }) => {
