@@ -64,6 +64,12 @@ defineScene('journal-pause-sheet', async ({ openApp, pressControl, t }) => {
   await openApp('journal', SHABAN);
   await pressControl(t('journal.pause.title'));
 });
+defineScene('journal-pause-started', async ({ openApp, page, pressControl, t }) => {
+  await openApp('journal', SHABAN);
+  await pressControl(t('journal.pause.title'));
+  await pressControl(t('journal.pause.confirm'));
+  await page.getByText(t('journal.pause.active')).waitFor();
+});
 defineScene('journal-paused', ({ openApp }) => openApp('journal', PAUSED));
 defineScene('journal-resumed', async ({ openApp, pressControl, t }) => {
   await openApp('journal', PAUSED);
