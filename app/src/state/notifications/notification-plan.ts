@@ -22,14 +22,11 @@ export const appliedPlanAtom = atom<NotificationPlan | null>(null);
 
 export const hasSchedulingFailedAtom = atom(false);
 
-/** `adhanLedgerAtom` is this same object while no ledger is stored. */
-const MISSING_LEDGER = {};
-
 export const adhanLedgerAtom = createStoredAtom({
   key: 'adhanLedger',
   version: 1,
   schema: adhanLedgerSchema,
-  defaultValue: MISSING_LEDGER,
+  defaultValue: {},
   isBackedUp: false,
   // Prayer times reveal a GPS position.
   isDeviceOnly: true,
@@ -37,7 +34,7 @@ export const adhanLedgerAtom = createStoredAtom({
 
 /** An older version scheduled adhans without a ledger, and the upgrade can move their times. */
 export const inferMissingLedgerAtom = atom(null, async (get, set) => {
-  if (get(adhanLedgerAtom) !== MISSING_LEDGER) return;
+  if (get(adhanLedgerAtom.isStoredAtom)) return;
   const { notifications, clock } = get(servicesAtom);
   const pendingIds = await notifications.listPendingIds();
   set(
