@@ -2,9 +2,11 @@ import { DEFAULT_READER_SETTINGS } from '../../app/src/domain/quran/reader-setti
 import { MANIFEST_RECITERS } from '@remembrance/content/media/media-manifest';
 
 import { getAudioPath } from '../../app/src/domain/downloads/download-paths';
+import { MAX_CONTENT_WIDTH } from '../../app/src/ui/tokens/layout';
 import { getFakeRecordingSize } from '../../dev/fakes/media/fake-media-source';
 import type { Scenario } from '../../dev/scenario';
 import { defineScene, type SceneContext } from '../support/define-scene';
+import { expect } from '../support/fixtures';
 
 const { id: reciterId, name: reciterName } = MANIFEST_RECITERS[1];
 const OFFLINE = { network: { isConnected: false } };
@@ -34,6 +36,43 @@ defineScene('recitation-player', async (context) => {
   await context.pressControl(context.t('player.sleep.title'));
   await context.pressControl(context.t('calendar.minuteCount', { count: 30 }), 'radio');
   await context.page.getByRole('dialog').waitFor({ state: 'detached' });
+  const seekBarBox = await context.page.getByRole('slider').boundingBox();
+  expect(seekBarBox.width).toBeLessThan(MAX_CONTENT_WIDTH);
+});
+
+/** Plays Ayat al-Kursi from `elapsedMs`. Each verse of the fake server lasts 10 seconds. */
+async function playLongVerse(
+  { openApp, pressControl, page, t }: SceneContext,
+  elapsedMs: number,
+  displaySettings = {},
+) {
+  await openApp('player', {
+    displaySettings,
+    storedValues: {
+      ...SAVED_PLAYBACK,
+      recitationTrack: { reciterId, reciterName, surah: 2, durationMs: 2_860_000 },
+      recitationPositionMs: 2_540_000 + elapsedMs,
+    },
+  });
+  await pressControl(new RegExp(`^${t('player.play')}$`));
+  await page.getByText(t('quran.reader.versePosition', { ayah: 255, verseCount: 286 })).waitFor();
+}
+
+defineScene('recitation-player-long-verse', async (context) => {
+  await playLongVerse(context, 0);
+  await expect(context.page.getByTestId('overflow-bottom').first()).toBeVisible();
+  await expect(context.page.getByRole('button', { name: context.t('player.pause') })).toBeInViewport();
+  await expect(context.page.getByTestId('overflow-top')).toHaveCount(0);
+});
+defineScene('recitation-player-long-verse-end', async (context) => {
+  await playLongVerse(context, 9700);
+  await expect(context.page.getByTestId('overflow-bottom')).toHaveCount(0);
+});
+defineScene('recitation-player-large-text', async (context) => {
+  const { page, t } = context;
+  await page.setViewportSize({ width: 390, height: 844 });
+  await playLongVerse(context, 5000, { textScalePercent: 160 });
+  await expect(page.getByRole('button', { name: t('player.sleep.title') })).toBeInViewport({ ratio: 1 });
 });
 defineScene('recitation-player-buffering', (context) =>
   startPlayback(context, 'player', { audioPlayer: { isStalled: true } }),

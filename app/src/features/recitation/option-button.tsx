@@ -4,7 +4,7 @@ import { Touchable } from '../../ui/controls/touchable';
 import { Icon, type IconComponent } from '../../ui/icons/icon';
 import { Text } from '../../ui/text/text';
 import { createStylesHook } from '../../ui/theme';
-import { CONTROL_RADIUS, GAP } from '../../ui/tokens/layout';
+import { CONTROL_RADIUS } from '../../ui/tokens/layout';
 
 interface OptionButtonProps {
   icon: IconComponent;
@@ -34,9 +34,12 @@ export function OptionButton({ icon, title, value, onPress }: OptionButtonProps)
 
 const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
   button: {
-    ...(hasLargeText
-      ? { width: '100%', flexDirection: 'row', gap: GAP, paddingHorizontal: GAP }
-      : { flexGrow: 1, width: 0, gap: 4, paddingHorizontal: 4 }),
+    flexGrow: 1,
+    // Large titles keep their own widths, and their row wraps if it must.
+    width: hasLargeText ? undefined : 0,
+    maxWidth: '100%',
+    gap: 4,
+    paddingHorizontal: 4,
     alignItems: 'center',
     paddingVertical: 10,
     borderRadius: CONTROL_RADIUS,

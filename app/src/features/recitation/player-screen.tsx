@@ -1,4 +1,3 @@
-import { getSurah } from '@remembrance/content/quran/surahs';
 import { useAtomValue } from 'jotai/react';
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { HeadphonesIcon } from 'phosphor-react-native/src/icons/Headphones';
@@ -10,42 +9,29 @@ import type { RecitationTrack } from '../../domain/recitation/recitation-track';
 import { useRootNavigation } from '../../routes/root-routes';
 import { getDownloadRequestsAtom } from '../../state/downloads/download-summary';
 import { trackAtom } from '../../state/recitation/playback';
-import { currentAyahAtom, hasTimingsAtom } from '../../state/recitation/playing-verse';
+import { currentAyahAtom } from '../../state/recitation/playing-verse';
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { Gradient } from '../../ui/ornaments/gradient';
 import { StarPattern } from '../../ui/ornaments/star-pattern';
+import { CONTENT_COLUMN_STYLE } from '../../ui/screen/content-width';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { useTheme } from '../../ui/theme';
 import { HIGHLIGHT_GRADIENT } from '../../ui/tokens/colors';
 import { DownloadButton } from './download-button';
-import { PlayingVerseText } from './playing-verse-text';
+import { PlayerText } from './player-text';
 import { RepeatOption } from './repeat-option';
 import { SeekBar } from './seek-bar';
 import { SleepTimerOption } from './sleep-timer-option';
 import { SpeedOption } from './speed-option';
-import { SurahMedallion } from './surah-medallion';
 import { TrackDetails } from './track-details';
 import { TransportControls } from './transport-controls';
 
 const BACKDROP_COLORS = [HIGHLIGHT_GRADIENT[1], HIGHLIGHT_GRADIENT[0]];
-/** The height of the header, the details and the controls. The verse takes what is left. */
-const CONTROLS_HEIGHT = 470;
-const MIN_VERSE_HEIGHT = 160;
-const MIN_MEDALLION_SIZE = 120;
-
-/** The playing verse or, for a recording without timings, the name of the surah. */
-function TrackText({ surah }: { surah: number }): ReactNode {
-  const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
-  const hasTimings = useAtomValue(hasTimingsAtom);
-  const freeHeight = height - insets.top - insets.bottom - CONTROLS_HEIGHT;
-  if (hasTimings) return <PlayingVerseText surah={surah} height={Math.max(freeHeight, MIN_VERSE_HEIGHT)} />;
-  const size = Math.min(width * 0.78, freeHeight);
-  return size >= MIN_MEDALLION_SIZE && <SurahMedallion arabicName={getSurah(surah).name.ar} size={size} />;
-}
+/** In a shorter window, the details follow the transport controls, which would otherwise be out of view. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
 
 function HeaderActions({ track: { reciterId, surah } }: { track: RecitationTrack }): ReactNode {
   const { t } = useLocale();
@@ -98,12 +84,13 @@ function PlayerBackdrop(): ReactNode {
 export function PlayerScreen(): ReactNode {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const track = useAtomValue(trackAtom);
   if (track === null) return <EmptyPlayer />;
 
   return (
     <Screen hasArtworkHeader backdrop={<PlayerBackdrop />}>
-      <View style={{ paddingTop: insets.top }}>
+      <View style={[CONTENT_COLUMN_STYLE, { paddingTop: insets.top }]}>
         <ScreenHeader
           isOnArtwork
           title={t('player.title')}
@@ -111,13 +98,12 @@ export function PlayerScreen(): ReactNode {
           actions={<HeaderActions track={track} />}
         />
       </View>
-      <ScreenScrollView alwaysBounceVertical={false}>
-        <View style={styles.artwork}>
-          <TrackText surah={track.surah} />
-          <TrackDetails track={track} />
-        </View>
+      <ScreenScrollView alwaysBounceVertical={false} contentContainerStyle={CONTENT_COLUMN_STYLE}>
+        <PlayerText surah={track.surah} />
+        {isTallWindow && <TrackDetails track={track} />}
         <SeekBar durationMs={track.durationMs} />
         <TransportControls />
+        {!isTallWindow && <TrackDetails track={track} />}
         <View style={styles.options}>
           <SpeedOption />
           <RepeatOption surah={track.surah} />
@@ -130,6 +116,5 @@ export function PlayerScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: HIGHLIGHT_GRADIENT[0] },
-  artwork: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly', gap: 12 },
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 8 },
+  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
 });

@@ -1,20 +1,29 @@
 import { getVerseEntry } from '@remembrance/content/editions/edition-text';
 import { getBasmala } from '@remembrance/content/quran/embedded-verses';
+import { SURAH_COUNT } from '@remembrance/content/quran/quran-format';
 import { getSurah, hasOpeningBasmala } from '@remembrance/content/quran/surahs';
 import type { Edition } from '@remembrance/content/types/edition';
 import type { Verse, VerseReference } from '@remembrance/content/types/quran';
 import { useAtomValue } from 'jotai/react';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
 
+import { countVisibleLines } from '../../domain/recitation/visible-lines';
 import { shownTranslationsAtom } from '../../state/editions/edition-choices';
 import { getEditionTextAtom } from '../../state/editions/edition-texts';
+import { getSurahVersesAtom } from '../../state/quran/quran-text';
 import { useVerse } from '../../state/quran/use-quran-text';
 import { currentAyahAtom } from '../../state/recitation/playing-verse';
 import { Banner } from '../../ui/feedback/banner';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { QuranPassage } from '../../ui/text/quran-passage';
-import { ScriptText } from '../../ui/text/script-text';
+import { getScriptMetrics, ScriptText } from '../../ui/text/script-text';
+import { useTextStyle, type TextMetrics } from '../../ui/text/text';
+import { ARABIC_TEXT_VARIANTS } from '../../ui/tokens/typography';
+import { calculateEdgeHeight, FollowingScrollView } from './following-scroll-view';
+
+function useLineHeight(metrics: TextMetrics): number {
+  return useTextStyle(metrics, {}).lineHeight ?? metrics.lineHeight;
+}
 
 function Translation({ edition, verse }: { edition: Edition; verse: VerseReference }): ReactNode {
   const editionText = useAtomValue(getEditionTextAtom(edition.id)).value;
@@ -26,43 +35,64 @@ function Translation({ edition, verse }: { edition: Edition; verse: VerseReferen
   );
 }
 
-function VerseText({ verse }: { verse: Verse }): ReactNode {
-  const [translation] = useAtomValue(shownTranslationsAtom);
+/** The Arabic and the translation scroll separately, so that the recited part of both is visible. */
+function VerseText({ verse, height }: { verse: Verse; height: number }): ReactNode {
+  const [edition] = useAtomValue(shownTranslationsAtom);
+  const [arabicLineCount, setArabicLineCount] = useState(0);
+  const [translationLineCount, setTranslationLineCount] = useState(0);
+  const arabicLineHeight = useLineHeight(ARABIC_TEXT_VARIANTS.quran);
+  const translationLineHeight = useLineHeight(getScriptMetrics(edition?.language.script ?? 'latin'));
+  const edgeHeight =
+    calculateEdgeHeight(arabicLineHeight) + (edition ? calculateEdgeHeight(translationLineHeight) : 0);
+  const visibleLineCounts = countVisibleLines(
+    height - edgeHeight,
+    { lineCount: arabicLineCount, lineHeight: arabicLineHeight },
+    { lineCount: edition ? translationLineCount : 0, lineHeight: translationLineHeight },
+  );
   return (
     <>
-      <QuranPassage verses={[verse]} color="onArtwork" ornamentColor="onArtworkAccent" align="center" />
-      {translation && <Translation edition={translation} verse={verse} />}
+      <FollowingScrollView
+        testID="playing-arabic"
+        lineHeight={arabicLineHeight}
+        visibleLineCount={visibleLineCounts.arabic}
+        onLineCountChange={setArabicLineCount}
+      >
+        <QuranPassage verses={[verse]} color="onArtwork" ornamentColor="onArtworkAccent" align="center" />
+      </FollowingScrollView>
+      {edition && (
+        <FollowingScrollView
+          testID="playing-translation"
+          lineHeight={translationLineHeight}
+          visibleLineCount={visibleLineCounts.translation}
+          onLineCountChange={setTranslationLineCount}
+        >
+          <Translation edition={edition} verse={verse} />
+        </FollowingScrollView>
+      )}
     </>
   );
 }
 
-/** The verse at the player's position, with its translation. A long one scrolls, so the controls stay in place. */
+/** Reads the text of the surahs before and after `surah`, so that a change of track shows its verse at once. */
+function usePreloadedAdjacentSurahs(surah: number): void {
+  useAtomValue(getSurahVersesAtom(Math.max(surah - 1, 1)));
+  useAtomValue(getSurahVersesAtom(Math.min(surah + 1, SURAH_COUNT)));
+}
+
+/** The verse at the player's position, with its translation, in at most `height`. */
 export function PlayingVerseText({ surah, height }: { surah: number; height: number }): ReactNode {
   const ayah = useAtomValue(currentAyahAtom);
   const { value: verse, errorBanner } = useVerse({
     surah,
     ayah: Math.min(ayah ?? 1, getSurah(surah).verseCount),
   });
-  return (
-    <ScrollView
-      key={ayah}
-      nestedScrollEnabled
-      style={[styles.viewport, { height }]}
-      contentContainerStyle={styles.content}
-    >
-      {ayah === null && hasOpeningBasmala(surah) ? (
-        <ArabicText variant="quran" color="onArtwork" align="center">
-          {getBasmala().text}
-        </ArabicText>
-      ) : (
-        verse && <VerseText verse={verse} />
-      )}
-      {errorBanner && <Banner {...errorBanner} />}
-    </ScrollView>
-  );
+  usePreloadedAdjacentSurahs(surah);
+  if (ayah === null && hasOpeningBasmala(surah))
+    return (
+      <ArabicText variant="quran" color="onArtwork" align="center">
+        {getBasmala().text}
+      </ArabicText>
+    );
+  if (errorBanner) return <Banner {...errorBanner} />;
+  return verse && <VerseText key={`${verse.surah}:${verse.ayah}`} verse={verse} height={height} />;
 }
-
-const styles = StyleSheet.create({
-  viewport: { alignSelf: 'stretch' },
-  content: { flexGrow: 1, justifyContent: 'center', gap: 12, paddingHorizontal: 8 },
-});

@@ -6,7 +6,7 @@ import { SCRIPT_TYPEFACES, type TextLanguage } from '../tokens/scripts';
 import { TEXT_VARIANTS } from '../tokens/typography';
 import { createOverhangStyle } from './arabic-text';
 import { useScriptFonts } from './script-fonts';
-import { useTextStyle, type TextProps } from './text';
+import { useTextStyle, type TextMetrics, type TextProps } from './text';
 import { useWordFit } from './use-word-fit';
 
 export interface ScriptTextProps extends Omit<TextProps, 'weight' | 'direction'> {
@@ -16,9 +16,19 @@ export interface ScriptTextProps extends Omit<TextProps, 'weight' | 'direction'>
   plainText?: string;
 }
 
+/** Returns the metrics of a text `variant` in `script`, for `useTextStyle`. */
+export function getScriptMetrics(
+  script: TextLanguage['script'],
+  variant: TextProps['variant'] = 'body',
+): TextMetrics {
+  const { sizeFactor, lineHeightEm } = SCRIPT_TYPEFACES[script];
+  const fontSize = TEXT_VARIANTS[variant].fontSize * sizeFactor;
+  return { ...TEXT_VARIANTS[variant], fontSize, lineHeight: fontSize * lineHeightEm };
+}
+
 function TypesetText({
   language: { code, script },
-  variant = 'body',
+  variant,
   color,
   align,
   scale = 1,
@@ -27,14 +37,11 @@ function TypesetText({
   plainText,
   ...props
 }: ScriptTextProps & { language: TextLanguage }): ReactNode {
-  const { fontFamily, direction, sizeFactor, lineHeightEm } = SCRIPT_TYPEFACES[script];
+  const { fontFamily, direction } = SCRIPT_TYPEFACES[script];
   const isFontReady = useScriptFonts([script]);
-  const fontSize = TEXT_VARIANTS[variant].fontSize * sizeFactor;
-  const textStyle = useTextStyle(
-    { ...TEXT_VARIANTS[variant], fontSize, lineHeight: fontSize * lineHeightEm },
-    { color, align, direction, scale, scaling },
-  );
-  const normalFontSize = fontSize * (scaling === 'none' ? scale : Math.min(scale, 1));
+  const metrics = getScriptMetrics(script, variant);
+  const textStyle = useTextStyle(metrics, { color, align, direction, scale, scaling });
+  const normalFontSize = metrics.fontSize * (scaling === 'none' ? scale : Math.min(scale, 1));
   const { fittedStyle, onLayout } = useWordFit(plainText ?? props.children, textStyle, normalFontSize);
   // A phone does not measure a text again when its font arrives, so the family is set only then.
   const fontStyle = isFontReady ? { fontFamily } : { opacity: 0 };

@@ -21,7 +21,7 @@ export interface TextProps extends Omit<NativeTextProps, 'onLayout'> {
   scaling?: keyof typeof TEXT_SCALE_LIMITS;
 }
 
-interface TextMetrics {
+export interface TextMetrics {
   font: keyof typeof FONT_FAMILIES;
   fontSize: number;
   lineHeight: number;
