@@ -1,6 +1,7 @@
 import { DEFAULT_MUSHAF_SETTINGS } from '../../app/src/domain/quran/mushaf-settings';
 import { DEFAULT_READER_SETTINGS } from '../../app/src/domain/quran/reader-settings';
 import { defineScene, type SceneContext } from '../support/define-scene';
+import { expect } from '../support/fixtures';
 import { createMadinahFakes } from '../support/madinah-files';
 
 const PAGE_LINKS = { 1: '1', 76: '3/195', 562: '67', 604: '112' };
@@ -30,6 +31,17 @@ defineScene('quran-print-full-screen', async (context) => {
 defineScene('quran-print-settings', async (context) => {
   await openPrintedPage(context, 562);
   await context.pressControl(context.t('quran.reader.settings'));
+});
+defineScene('quran-opening-spread', async ({ openApp, page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openApp('quran/1', {
+    storedValues: { quranReaderSettings: { ...DEFAULT_READER_SETTINGS, mode: 'mushaf' } },
+  });
+  const getFirstWord = (pageNumber: number) =>
+    page.getByTestId(`mushaf-page-${pageNumber}`).getByTestId('mushaf-line').locator('[dir]').first();
+  const fontSize = await getFirstWord(2).evaluate((word) => getComputedStyle(word).fontSize);
+  await expect(getFirstWord(1)).toHaveCSS('font-size', fontSize);
+  await expect(page.getByTestId('mushaf-spine').last()).toBeInViewport();
 });
 defineScene('quran-hizb', async ({ openApp, pressControl, t }) => {
   await openApp('quran');

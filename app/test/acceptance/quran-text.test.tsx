@@ -61,6 +61,12 @@ describe('after a failed read of the Arabic text', () => {
     expect(screen.getByText(VERSE.text, { exact: false })).toBeOnTheScreen();
   });
 
+  it('keeps the head of the mushaf page', async () => {
+    await renderApp({ link: 'quran/67', storedValues: MUSHAF_VALUES, fakes });
+
+    expect(screen.getByTestId('mushaf-page-562')).toHaveTextContent(/^Al-Mulk.*Juz 29/);
+  });
+
   it('shows the mushaf page on a retry', async () => {
     const { services } = await renderApp({ link: 'quran/111', storedValues: MUSHAF_VALUES, fakes });
 

@@ -1,4 +1,4 @@
-import { calculatePageWidth, countFacingPages } from './page-metrics';
+import { calculatePageWidth, countFacingPages, GUTTER_WIDTH } from './page-metrics';
 
 it.each([
   ['a 320x568 phone with the plan bar and the player', { width: 320, height: 270 }],
@@ -9,7 +9,11 @@ it.each([
 });
 
 it('narrows the page to fit the height of a tablet', () => {
-  expect(calculatePageWidth({ width: 820, height: 1000 }, 1)).toBeCloseTo(580);
+  expect(calculatePageWidth({ width: 820, height: 1000 }, 1)).toBeCloseTo(610);
+});
+
+it('leaves room for the gutter between two pages that fill the width', () => {
+  expect(2 * calculatePageWidth({ width: 900, height: 800 }, 2)).toBe(900 - GUTTER_WIDTH);
 });
 
 it.each([

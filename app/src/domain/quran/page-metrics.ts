@@ -5,6 +5,9 @@ import { calculatePageWidthEm, type LineMetrics, type WordSpacing } from './line
 /** On each side of a mushaf page, in points. */
 export const PAGE_MARGIN = 12;
 
+/** Between two facing pages, in addition to their margins. */
+export const GUTTER_WIDTH = 64;
+
 /** Below this height the marks of adjacent lines touch. */
 const MIN_LINE_HEIGHT_EM = 1.6;
 const MAX_LINE_HEIGHT_EM = 2.3;
@@ -13,7 +16,7 @@ const MAX_LINE_HEIGHT_EM = 2.3;
 const MIN_TABLET_SIDE = 500;
 
 /** The width over the height of a whole page with its head and its number. */
-const PAGE_ASPECT_RATIO = 0.58;
+const PAGE_ASPECT_RATIO = 0.61;
 
 export interface Size {
   width: number;
@@ -29,9 +32,14 @@ export function countFacingPages(windowSize: Size): 1 | 2 {
   return isTabletSize(windowSize) && windowSize.width > windowSize.height ? 2 : 1;
 }
 
+/** Returns one page's share of the container's width, which a zoomed page can fill. */
+export function calculateMaxPageWidth(containerSize: Size, facingPageCount: number): number {
+  return (containerSize.width - GUTTER_WIDTH * (facingPageCount - 1)) / facingPageCount;
+}
+
 /** On a phone a page takes the full width, and scrolls if it must. A tablet shows whole pages. */
 export function calculatePageWidth(containerSize: Size, facingPageCount: number): number {
-  const fullWidth = containerSize.width / facingPageCount;
+  const fullWidth = calculateMaxPageWidth(containerSize, facingPageCount);
   return isTabletSize(containerSize)
     ? Math.min(fullWidth, containerSize.height * PAGE_ASPECT_RATIO)
     : fullWidth;
@@ -50,5 +58,14 @@ export function calculateLineMetrics(
     spacing,
     lineWidth: width,
     lineHeight: Math.min(lineHeight, fontSize * MAX_LINE_HEIGHT_EM),
+  };
+}
+
+/** Returns `metrics` at a type size and a line height that also fit the page of `facingMetrics`. */
+export function matchLineMetrics(metrics: LineMetrics, facingMetrics: LineMetrics): LineMetrics {
+  return {
+    ...metrics,
+    fontSize: Math.min(metrics.fontSize, facingMetrics.fontSize),
+    lineHeight: Math.min(metrics.lineHeight, facingMetrics.lineHeight),
   };
 }

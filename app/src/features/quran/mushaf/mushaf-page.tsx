@@ -3,9 +3,16 @@ import type { VerseReference } from '@remembrance/content/types/quran';
 import { Fragment, memo, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
-import { calculateLineMetrics, PAGE_MARGIN } from '../../../domain/quran/page-metrics';
+import type { LineMetrics } from '../../../domain/quran/line-fit';
+import {
+  calculateLineMetrics,
+  matchLineMetrics,
+  PAGE_MARGIN,
+  type Size,
+} from '../../../domain/quran/page-metrics';
 import type { VerseMarks } from '../../../domain/quran/reader-view';
 import { isSameVerse } from '../../../domain/quran/verse-reference';
+import type { QuranText } from '../../../state/quran/use-quran-text';
 import { useLocale } from '../../../state/settings/locale';
 import { Touchable } from '../../../ui/controls/touchable';
 import { useDoubleTapFilter } from '../../../ui/controls/use-double-tap-filter';
@@ -13,7 +20,6 @@ import { Banner } from '../../../ui/feedback/banner';
 import { StarBadge } from '../../../ui/ornaments/star-badge';
 import { useReducedMotion } from '../../../ui/reduced-motion';
 import { useTheme } from '../../../ui/theme';
-import { SCREEN_MARGIN } from '../../../ui/tokens/layout';
 import { FRAME_INSETS, IlluminatedFrame } from './illuminated-frame';
 import { PAGE_HEAD_HEIGHT, PageHead } from './page-head';
 import { PageLines } from './page-lines';
@@ -36,8 +42,12 @@ export interface PageOptions extends VerseMarks {
 
 interface MushafPageProps extends PageOptions {
   page: number;
+  /** At a zoom of 1. */
   width: number;
+  /** A zoomed page grows to this width, and pans beyond it. */
+  maxWidth: number;
   height: number;
+  hasFacingPage: boolean;
   /** A page that is taller than `height` scrolls to this verse. */
   currentVerse: VerseReference | null;
 }
@@ -56,17 +66,43 @@ function HorizontalPanView({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-function LoadedPage({
-  typesetPage,
+function calculatePageMetrics(
+  { lines, spacing }: TypesetPage,
+  facingPage: TypesetPage | undefined,
+  textSize: Size,
+): LineMetrics {
+  const metrics = calculateLineMetrics(lines, spacing, textSize);
+  if (facingPage === undefined) return metrics;
+  return matchLineMetrics(metrics, calculateLineMetrics(facingPage.lines, facingPage.spacing, textSize));
+}
+
+/** Returns the line to scroll to for `verse`. The two lines above its own can be the banner and the basmala. */
+function findTopLineIndex({ lines }: TypesetPage, verse: VerseReference): number {
+  const lineIndex = lines.findIndex(
+    (line) => line.kind === 'text' && line.segments.some((segment) => isSameVerse(verse, segment)),
+  );
+  return Math.max(0, lineIndex - 2);
+}
+
+interface PageViewProps extends Omit<MushafPageProps, 'hasFacingPage' | 'maxWidth'> {
+  /** The text of a facing page with which this one shares its metrics. */
+  facingText?: QuranText<TypesetPage>;
+}
+
+/** The head, the frame and the number do not wait for the text. */
+function PageView({
   page,
   width,
   height,
   currentVerse,
+  facingText,
   zoom = 1,
   hasPageNumber = false,
   onMarginPress,
   ...marks
-}: MushafPageProps & { typesetPage: TypesetPage }): ReactNode {
+}: PageViewProps): ReactNode {
+  const { value: typesetPage, errorBanner } = useTypesetPage(page);
+  const direction = useTheme().isRightToLeft ? 'rtl' : 'ltr';
   const { t, formatDigits } = useLocale();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -74,16 +110,20 @@ function LoadedPage({
   const isFramed = isOpeningPage(page);
   const insets = isFramed ? FRAME_INSETS : NO_INSETS;
   const marginHeight = PAGE_HEAD_HEIGHT + BOTTOM_PADDING + (hasPageNumber ? PAGE_NUMBER_SIZE : 0);
-  const metrics = calculateLineMetrics(typesetPage.lines, typesetPage.spacing, {
+  const textSize = {
     width: width * zoom - 2 * (PAGE_MARGIN + insets.horizontal),
     height: height - marginHeight - 2 * insets.vertical,
-  });
+  };
+  const isFacingTextLoading = facingText !== undefined && !facingText.value && !facingText.errorBanner;
+  const metrics =
+    typesetPage && !isFacingTextLoading
+      ? calculatePageMetrics(typesetPage, facingText?.value, textSize)
+      : null;
 
-  const currentLineIndex = typesetPage.lines.findIndex(
-    (line) => line.kind === 'text' && line.segments.some((segment) => isSameVerse(currentVerse, segment)),
-  );
-  // The two lines above it can be the banner and the basmala of its surah.
-  const scrollOffset = currentVerse && Math.max(0, currentLineIndex - 2) * metrics.lineHeight;
+  const overflowsHeight =
+    typesetPage && metrics && metrics.lineHeight > textSize.height / typesetPage.lines.length;
+  const scrollOffset =
+    overflowsHeight && currentVerse ? findTopLineIndex(typesetPage, currentVerse) * metrics.lineHeight : null;
   useEffect(() => {
     if (scrollOffset !== null)
       scrollViewRef.current?.scrollTo({ y: scrollOffset, animated: !isMotionReduced });
@@ -104,7 +144,14 @@ function LoadedPage({
           <PageHead page={page} />
           <View style={styles.body}>
             <Frame>
-              <PageLines typesetPage={typesetPage} metrics={metrics} isFramed={isFramed} {...marks} />
+              {typesetPage && metrics && (
+                <PageLines typesetPage={typesetPage} metrics={metrics} isFramed={isFramed} {...marks} />
+              )}
+              {errorBanner && (
+                <View style={{ direction }}>
+                  <Banner {...errorBanner} />
+                </View>
+              )}
             </Frame>
           </View>
           {hasPageNumber && (
@@ -122,17 +169,24 @@ function LoadedPage({
   );
 }
 
-export const MushafPage = memo(function MushafPage(props: MushafPageProps): ReactNode {
-  const { value: typesetPage, errorBanner } = useTypesetPage(props.page);
-  const direction = useTheme().isRightToLeft ? 'rtl' : 'ltr';
+/** Pages 1 and 2 have centered lines of different lengths, so each alone would have its own type size. */
+function OpeningSpreadPage(props: PageViewProps): ReactNode {
+  const facingText = useTypesetPage(props.page === 1 ? 2 : 1);
+  return <PageView {...props} facingText={facingText} />;
+}
+
+export const MushafPage = memo(function MushafPage({
+  hasFacingPage,
+  maxWidth,
+  ...props
+}: MushafPageProps): ReactNode {
+  const Page = hasFacingPage && isOpeningPage(props.page) ? OpeningSpreadPage : PageView;
   return (
-    <View style={{ width: props.width, height: props.height }}>
-      {typesetPage && <LoadedPage typesetPage={typesetPage} {...props} />}
-      {errorBanner && (
-        <View style={{ direction, padding: SCREEN_MARGIN }}>
-          <Banner {...errorBanner} />
-        </View>
-      )}
+    <View
+      testID={`mushaf-page-${props.page}`}
+      style={{ width: props.width * (props.zoom ?? 1), maxWidth, height: props.height }}
+    >
+      <Page {...props} />
     </View>
   );
 });

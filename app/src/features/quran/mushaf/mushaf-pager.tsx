@@ -2,6 +2,7 @@ import { getPageNumber, getPageStart } from '@remembrance/content/quran/position
 import type { VerseReference } from '@remembrance/content/types/quran';
 import { useAtomValue } from 'jotai/react';
 import {
+  Fragment,
   useDeferredValue,
   useEffect,
   useEffectEvent,
@@ -12,15 +13,31 @@ import {
 } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { calculatePageWidth, countFacingPages, type Size } from '../../../domain/quran/page-metrics';
+import {
+  calculateMaxPageWidth,
+  calculatePageWidth,
+  countFacingPages,
+  GUTTER_WIDTH,
+  type Size,
+} from '../../../domain/quran/page-metrics';
 import type { ReaderViewProps } from '../../../domain/quran/reader-view';
 import { paginationAtom } from '../../../state/quran/loaded-mushaf';
 import { createStylesHook } from '../../../ui/theme';
+import { BORDER_WIDTH, GAP } from '../../../ui/tokens/layout';
 import { useIsOnScreen } from '../use-is-on-screen';
 import { MushafPage, type PageOptions } from './mushaf-page';
 import { useMushafLoading } from './use-mushaf-loading';
 
 type MushafPagerProps = ReaderViewProps & PageOptions;
+
+function Gutter(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.gutter}>
+      <View testID="mushaf-spine" style={styles.spine} />
+    </View>
+  );
+}
 
 /**
  * A spread is one page, or two facing pages. Horizontal offsets under a right-to-left layout differ between iOS
@@ -100,17 +117,23 @@ function SpreadList({
       <View style={{ width: toOffset(Math.max(...mountedSpreads)) }} />
       {mountedSpreads.map((spread) => (
         <View key={spread} aria-hidden={spread !== currentSpread} style={[styles.spread, size]}>
-          {Array.from({ length: facingPageCount }, (_, index) => toFirstPage(spread) + index).map((page) => (
-            <MushafPage
-              key={page}
-              page={page}
-              width={calculatePageWidth(size, facingPageCount)}
-              height={size.height}
-              currentVerse={selectIfOnPage(position, page)}
-              selectedVerse={selectIfOnPage(selectedVerse, page)}
-              {...pageOptions}
-            />
-          ))}
+          {Array.from({ length: facingPageCount }, (_, index) => toFirstPage(spread) + index).map(
+            (page, index) => (
+              <Fragment key={page}>
+                {index > 0 && <Gutter />}
+                <MushafPage
+                  page={page}
+                  width={calculatePageWidth(size, facingPageCount)}
+                  maxWidth={calculateMaxPageWidth(size, facingPageCount)}
+                  height={size.height}
+                  hasFacingPage={facingPageCount > 1}
+                  currentVerse={selectIfOnPage(position, page)}
+                  selectedVerse={selectIfOnPage(selectedVerse, page)}
+                  {...pageOptions}
+                />
+              </Fragment>
+            ),
+          )}
         </View>
       ))}
     </ScrollView>
@@ -140,7 +163,9 @@ export function MushafPager(props: MushafPagerProps): ReactNode {
   );
 }
 
-const useStyles = createStylesHook(() => ({
+const useStyles = createStylesHook(({ colors }) => ({
   pager: { flex: 1, direction: 'ltr' },
   spread: { flexDirection: 'row-reverse', justifyContent: 'center' },
+  gutter: { width: GUTTER_WIDTH, alignItems: 'center', paddingVertical: GAP },
+  spine: { flex: 1, width: BORDER_WIDTH, backgroundColor: colors.accent, opacity: 0.4 },
 }));
