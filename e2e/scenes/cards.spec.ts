@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { getCardId } from '../../app/src/domain/cards/card';
 import { DEFAULT_CARD_SETTINGS, type CardSettings } from '../../app/src/domain/cards/card-settings';
+import { MAX_CONTENT_WIDTH } from '../../app/src/ui/tokens/layout';
 import { listCards } from '../../content/src/cards/card-pools';
 import type { Card } from '../../content/src/types/cards';
 import { defineScene, type SceneContext } from '../support/define-scene';
@@ -58,7 +59,13 @@ defineScene('cards-liked-empty', async ({ openApp, pressControl, t }) => {
   await pressControl(t('cards.tabs.liked'), 'radio');
 });
 
-defineScene('cards-assorted', ({ openApp }) => openApp('cards'));
+defineScene('cards-assorted', async ({ openApp, page, t }) => {
+  await openApp('cards');
+  const artworkBox = await page.getByTestId('card-artwork').last().boundingBox();
+  const shareButtonBox = await page.getByRole('button', { name: t('common.share') }).boundingBox();
+  expect(artworkBox.width).toBeLessThanOrEqual(MAX_CONTENT_WIDTH);
+  expect(shareButtonBox.width).toBeLessThan(artworkBox.width);
+});
 defineScene('cards-assorted-long', ({ openApp }) =>
   openApp('cards', {
     storedValues: {

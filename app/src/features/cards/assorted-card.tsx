@@ -8,6 +8,7 @@ import { useLocale } from '../../state/settings/locale';
 import { Banner } from '../../ui/feedback/banner';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { BORDER_WIDTH, CARD_PADDING, CARD_RADIUS, GAP } from '../../ui/tokens/layout';
+import { useArtworkWidth } from './assorted-backdrop';
 import { ArtworkCardText } from './card-text';
 import { FittedBox } from './fitted-box';
 import { PORTRAIT_SIZE, TEXT_AREAS } from './text-areas';
@@ -17,7 +18,8 @@ export function AssortedCard({ card, panelColor }: { card: Card; panelColor: str
   const locale = useLocale();
   const { hasLargeText, textScale } = useTheme();
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
+  const width = useArtworkWidth();
+  const { height } = useWindowDimensions();
   const showsMeaning = !locale.readsArabic;
   const translation = usePassageTranslation(showsMeaning);
   const { value: description, errorBanner } = useCardDescription(card, translation);
@@ -38,6 +40,7 @@ export function AssortedCard({ card, panelColor }: { card: Card; panelColor: str
   return (
     <View style={styles.centered}>
       <FittedBox
+        key={artworkScale}
         width={TEXT_AREAS.portrait.width * artworkScale}
         height={TEXT_AREAS.portrait.height * artworkScale}
         maxScale={textScale * 1.1}

@@ -19,10 +19,10 @@ import { Screen } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
 import { Sheet } from '../../ui/sheets/sheet';
 import { BASE_COLORS } from '../../ui/tokens/colors';
+import { AssortedBackdrop, useArtworkWidth } from './assorted-backdrop';
 import { AssortedCard } from './assorted-card';
 import { AssortedToolbar } from './assorted-toolbar';
 import { BackgroundOptions } from './background-options';
-import { CardBackground } from './card-background';
 import { useCardSwipe } from './use-card-swipe';
 
 /** Darkens the artwork under the status bar and the header. */
@@ -46,6 +46,7 @@ export function AssortedCardsScreen(): ReactNode {
   const { t } = useLocale();
   const { navigate } = useRootNavigation();
   const insets = useSafeAreaInsets();
+  const artworkWidth = useArtworkWidth();
   const { card, cardNumber, cardCount } = useAtomValue(assortedCardAtom);
   const stepCard = useSetAtom(stepAssortedCardAtom);
   const settings = useAtomValue(cardSettingsAtom);
@@ -78,24 +79,26 @@ export function AssortedCardsScreen(): ReactNode {
   );
 
   return (
-    <Screen hasArtworkHeader backdrop={<CardBackground artwork={background.portrait} />}>
-      <View style={{ paddingTop: insets.top }}>
-        <HeaderScrim />
-        <ScreenHeader
-          isOnArtwork
-          title={t('cards.title')}
-          subtitle={position}
-          actions={actions}
-          actionCount={2}
-        />
+    <Screen hasArtworkHeader backdrop={<AssortedBackdrop backgroundId={settings.backgroundId} />}>
+      <View style={[styles.column, { width: artworkWidth }]}>
+        <View style={{ paddingTop: insets.top }}>
+          <HeaderScrim />
+          <ScreenHeader
+            isOnArtwork
+            title={t('cards.title')}
+            subtitle={position}
+            actions={actions}
+            actionCount={2}
+          />
+        </View>
+        <View style={styles.swipeArea} {...swipeHandlers}>
+          <Animated.View style={[styles.card, { opacity, transform: [{ translateX }] }]}>
+            <AssortedCard key={cardNumber} card={card} panelColor={background.baseColor} />
+          </Animated.View>
+        </View>
+        <Announcement message={position} isAlert={false} />
+        <AssortedToolbar card={card} onStep={stepCard} />
       </View>
-      <View style={styles.swipeArea} {...swipeHandlers}>
-        <Animated.View style={[styles.card, { opacity, transform: [{ translateX }] }]}>
-          <AssortedCard key={cardNumber} card={card} panelColor={background.baseColor} />
-        </Animated.View>
-      </View>
-      <Announcement message={position} isAlert={false} />
-      <AssortedToolbar card={card} onStep={stepCard} />
       <Sheet
         isVisible={isSheetVisible}
         title={t('cards.background')}
@@ -115,6 +118,7 @@ export function AssortedCardsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  column: { flex: 1, alignSelf: 'center' },
   headerScrim: { position: 'absolute', top: 0, bottom: -50, width: '100%', pointerEvents: 'none' },
   swipeArea: { flex: 1, overflow: 'hidden' },
   card: { flex: 1 },

@@ -3,7 +3,7 @@ import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useRootNavigation } from '../../routes/root-routes';
 import { useLocale } from '../../state/settings/locale';
@@ -13,9 +13,10 @@ import { Icon } from '../../ui/icons/icon';
 import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { BORDER_WIDTH, BUTTON_HEIGHT, GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { useArtworkWidth } from './assorted-backdrop';
 import { LikeButton } from './like-button';
 
-/** The window width that holds the share button's label at a text scale of 1. */
+/** The width that holds the share button's label at a text scale of 1. */
 const MIN_LABELLED_WIDTH = 320;
 
 /** Like and share, between the buttons that are the alternative to swiping. */
@@ -23,7 +24,7 @@ export function AssortedToolbar({ card, onStep }: { card: Card; onStep: (step: n
   const { t } = useLocale();
   const { navigate } = useRootNavigation();
   const { textScale } = useTheme();
-  const showsLabel = useWindowDimensions().width >= MIN_LABELLED_WIDTH * textScale;
+  const showsLabel = useArtworkWidth() >= MIN_LABELLED_WIDTH * textScale;
   const styles = useStyles();
   const stepButtonProps = {
     size: 20,
