@@ -6,6 +6,7 @@ import { useLocale } from '../state/settings/locale';
 import { hasUnsavedChangesAtom, retrySaveAtom } from '../state/storage/repository';
 import { Banner } from '../ui/feedback/banner';
 import { BottomDock } from '../ui/screen/bottom-dock';
+import { CONTENT_COLUMN_STYLE } from '../ui/screen/content-width';
 import { GAP } from '../ui/tokens/layout';
 
 /** Shows a banner below `children` for as long as a write to storage keeps failing. */
@@ -14,7 +15,7 @@ export function UnsavedChangesNotice({ children }: { children: ReactNode }): Rea
   const hasUnsavedChanges = useAtomValue(hasUnsavedChangesAtom);
   const retrySave = useSetAtom(retrySaveAtom);
   const banner = (
-    <View style={{ padding: GAP }}>
+    <View style={[CONTENT_COLUMN_STYLE, { padding: GAP }]}>
       <Banner
         tone="error"
         scaling="limited"

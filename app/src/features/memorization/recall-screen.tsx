@@ -17,6 +17,7 @@ import { paginationAtom } from '../../state/quran/loaded-mushaf';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
 import { IconButton } from '../../ui/controls/icon-button';
+import { CONTENT_COLUMN_STYLE } from '../../ui/screen/content-width';
 import { DoubleTapGuard } from '../../ui/screen/double-tap-guard';
 import { Screen } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
@@ -118,20 +119,22 @@ export function RecallScreen({ span, isRevision, QuranView, modeButton }: Recall
         onVersePress={handleVersePress}
       />
       <View style={styles.bar}>
-        {nextVerse && !hasLargeText && (
-          <Text variant="caption" color="textSecondary" align="center">
-            {t(`memorization.recall.${nextIndex === span.start ? 'instruction' : 'markInstruction'}`)}
-          </Text>
-        )}
-        {nextVerse && (
-          <RecallControls
-            verse={nextVerse}
-            onHear={() => recall.recordHelp(nextVerse)}
-            onRevealWord={revealWord}
-            onRevealVerse={() => revealVerses(nextVerse)}
-          />
-        )}
-        {!nextVerse && (isRevision ? <RatingControls span={span} /> : <PracticeEndControls span={span} />)}
+        <View style={styles.controls}>
+          {nextVerse && !hasLargeText && (
+            <Text variant="caption" color="textSecondary" align="center">
+              {t(`memorization.recall.${nextIndex === span.start ? 'instruction' : 'markInstruction'}`)}
+            </Text>
+          )}
+          {nextVerse && (
+            <RecallControls
+              verse={nextVerse}
+              onHear={() => recall.recordHelp(nextVerse)}
+              onRevealWord={revealWord}
+              onRevealVerse={() => revealVerses(nextVerse)}
+            />
+          )}
+          {!nextVerse && (isRevision ? <RatingControls span={span} /> : <PracticeEndControls span={span} />)}
+        </View>
       </View>
       {!nextVerse && <DoubleTapGuard />}
     </Screen>
@@ -139,12 +142,6 @@ export function RecallScreen({ span, isRevision, QuranView, modeButton }: Recall
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  bar: {
-    gap: 6,
-    paddingHorizontal: 16,
-    paddingTop: 6,
-    paddingBottom: 8,
-    borderTopWidth: BORDER_WIDTH,
-    borderColor: colors.border,
-  },
+  bar: { borderTopWidth: BORDER_WIDTH, borderColor: colors.border },
+  controls: { ...CONTENT_COLUMN_STYLE, gap: 6, paddingHorizontal: 16, paddingTop: 6, paddingBottom: 8 },
 }));

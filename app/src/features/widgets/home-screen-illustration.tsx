@@ -10,6 +10,9 @@ import { WidgetPreview } from './widget-preview';
 /** The screen width from which two app icons fit beside a square widget. */
 const TWO_ICON_MIN_WIDTH = 360;
 
+/** In a wider illustration, the app icons would stretch the square widget beside them. */
+const MAX_ILLUSTRATION_WIDTH = 390;
+
 function AppIconRow({ iconCount }: { iconCount: number }): ReactNode {
   const styles = useStyles();
   return (
@@ -51,6 +54,9 @@ export function HomeScreenIllustration({
 
 const useStyles = createStylesHook(({ colors, colorScheme }) => ({
   wallpaper: {
+    width: '100%',
+    maxWidth: MAX_ILLUSTRATION_WIDTH,
+    alignSelf: 'center',
     gap: 20,
     paddingHorizontal: 14,
     paddingTop: 16,

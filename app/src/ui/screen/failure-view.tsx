@@ -4,6 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { EmptyState } from '../feedback/empty-state';
 import { useTheme } from '../theme';
+import { CONTENT_COLUMN_STYLE } from './content-width';
 import { ScreenScrollView } from './screen';
 
 interface FailureViewProps {
@@ -19,7 +20,7 @@ export function FailureView({ title, message, retryLabel, onRetry, children }: F
   const { colors } = useTheme();
   return (
     <SafeAreaView style={{ flex: 1, backgroundColor: colors.background }}>
-      <ScreenScrollView>
+      <ScreenScrollView contentContainerStyle={CONTENT_COLUMN_STYLE}>
         <EmptyState
           icon={WarningCircleIcon}
           title={title}

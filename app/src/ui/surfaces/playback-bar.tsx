@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Touchable } from '../controls/touchable';
+import { CONTENT_COLUMN_STYLE } from '../screen/content-width';
 import { Text } from '../text/text';
 import { createStylesHook } from '../theme';
 import { HIGHLIGHT_GRADIENT } from '../tokens/colors';
@@ -30,24 +31,26 @@ export function PlaybackBar({
 }: PlaybackBarProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.bar}>
-      <Touchable aria-label={label} onPress={() => onPress()} style={styles.texts}>
-        <Text weight="medium" color="onArtwork" scaling="limited" numberOfLines={1}>
-          {title}
-        </Text>
-        <Text
-          variant="caption"
-          color={hasError ? 'onArtworkAccent' : 'onArtworkSecondary'}
-          scaling="limited"
-          numberOfLines={hasError ? undefined : 1}
-          aria-live={hasError ? 'polite' : 'off'}
-        >
-          {subtitle}
-        </Text>
-      </Touchable>
-      <View style={styles.controls}>{controls}</View>
-      <View aria-hidden style={styles.progress}>
-        {progress}
+    <View style={CONTENT_COLUMN_STYLE}>
+      <View style={styles.bar}>
+        <Touchable aria-label={label} onPress={() => onPress()} style={styles.texts}>
+          <Text weight="medium" color="onArtwork" scaling="limited" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text
+            variant="caption"
+            color={hasError ? 'onArtworkAccent' : 'onArtworkSecondary'}
+            scaling="limited"
+            numberOfLines={hasError ? undefined : 1}
+            aria-live={hasError ? 'polite' : 'off'}
+          >
+            {subtitle}
+          </Text>
+        </Touchable>
+        <View style={styles.controls}>{controls}</View>
+        <View aria-hidden style={styles.progress}>
+          {progress}
+        </View>
       </View>
     </View>
   );
