@@ -14,7 +14,7 @@ import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icons/icon';
 import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
-import { MIN_TARGET_SIZE } from '../../ui/tokens/layout';
+import { GAP, MIN_TARGET_SIZE } from '../../ui/tokens/layout';
 import { preventNameBreaks } from './prevent-name-breaks';
 
 function useStatusText(verseCount: number): string {
@@ -41,17 +41,19 @@ export function TrackDetails({ track }: { track: RecitationTrack }): ReactNode {
   const reciterName = localize(track.reciterName);
   return (
     <View style={styles.details}>
-      <Text role="heading" variant="heading" color="onArtwork" align="center">
-        {formatSurahTitle(track.surah, locale)}
-      </Text>
-      <Text
-        role={hasError ? 'alert' : undefined}
-        aria-live={hasError ? 'polite' : 'off'}
-        color="onArtworkAccent"
-        align="center"
-      >
-        {statusText}
-      </Text>
+      <View style={hasLargeText && styles.titleRow}>
+        <Text role="heading" variant="heading" color="onArtwork" align="center">
+          {formatSurahTitle(track.surah, locale)}
+        </Text>
+        <Text
+          role={hasError ? 'alert' : undefined}
+          aria-live={hasError ? 'polite' : 'off'}
+          color="onArtworkAccent"
+          align="center"
+        >
+          {statusText}
+        </Text>
+      </View>
       <Touchable
         aria-label={t('recitation.changeReciter', { name: reciterName })}
         onPress={() => navigate('Reciters')}
@@ -68,13 +70,22 @@ export function TrackDetails({ track }: { track: RecitationTrack }): ReactNode {
 
 const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
   details: { alignItems: 'center' },
+  // Leaves a line more to the verse.
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: GAP,
+    maxWidth: '100%',
+  },
   reciter: {
     minHeight: MIN_TARGET_SIZE,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    marginTop: 14,
+    marginTop: hasLargeText ? 6 : 14,
     paddingHorizontal: hasLargeText ? 12 : 18,
     paddingVertical: 4,
     borderRadius: MIN_TARGET_SIZE / 2,
