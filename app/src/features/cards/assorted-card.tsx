@@ -13,6 +13,9 @@ import { ArtworkCardText } from './card-text';
 import { FittedBox } from './fitted-box';
 import { PORTRAIT_SIZE, TEXT_AREAS } from './text-areas';
 
+/** In a short window, the artwork's text area reaches under the header and the toolbar. */
+const MAX_TEXT_HEIGHT_FRACTION = 0.55;
+
 /** The words of a full-screen card, fitted to the artwork's text area. Large text scrolls in a panel instead. */
 export function AssortedCard({ card, panelColor }: { card: Card; panelColor: string }): ReactNode {
   const locale = useLocale();
@@ -40,9 +43,9 @@ export function AssortedCard({ card, panelColor }: { card: Card; panelColor: str
   return (
     <View style={styles.centered}>
       <FittedBox
-        key={artworkScale}
+        key={`${width}x${height}`}
         width={TEXT_AREAS.portrait.width * artworkScale}
-        height={TEXT_AREAS.portrait.height * artworkScale}
+        height={Math.min(TEXT_AREAS.portrait.height * artworkScale, height * MAX_TEXT_HEIGHT_FRACTION)}
         maxScale={textScale * 1.1}
       >
         {(scale) => <ArtworkCardText {...textProps} scale={scale} />}
