@@ -1,3 +1,4 @@
+import { MAX_CONTENT_WIDTH } from '../../app/src/ui/tokens/layout';
 import { defineScene } from '../support/define-scene';
 import { expect, test } from '../support/fixtures';
 
@@ -11,4 +12,6 @@ defineScene('crash', async ({ openApp, page, t }) => {
     fakes: { compass: { subscribe: null } },
   });
   await expect(page.getByText(t('common.crashTitle'))).toBeVisible();
+  const retryButtonBox = await page.getByRole('button', { name: t('common.retry') }).boundingBox();
+  expect(retryButtonBox.width).toBeLessThan(MAX_CONTENT_WIDTH);
 });

@@ -1,7 +1,7 @@
 import { DEFAULT_MUSHAF_SETTINGS } from '../../app/src/domain/quran/mushaf-settings';
 import { DEFAULT_READER_SETTINGS } from '../../app/src/domain/quran/reader-settings';
 import { defineScene, type SceneContext } from '../support/define-scene';
-import { expect } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { createMadinahFakes } from '../support/madinah-files';
 
 const PAGE_LINKS = { 1: '1', 76: '3/195', 562: '67', 604: '112' };
@@ -32,6 +32,21 @@ defineScene('quran-print-settings', async (context) => {
   await openPrintedPage(context, 562);
   await context.pressControl(context.t('quran.reader.settings'));
 });
+
+test.describe('after a failed read', () => {
+  test.use({ expectedError: 'Reading the page layouts failed' });
+
+  defineScene('quran-page-unreadable', async ({ openApp, page, t }) => {
+    await openApp('quran/1', {
+      fakes: { contentReader: { unreadableFileIds: ['quran/page-layouts.json'] } },
+      storedValues: { quranReaderSettings: { ...DEFAULT_READER_SETTINGS, mode: 'mushaf' } },
+    });
+    await expect(
+      page.getByTestId('mushaf-page-1').getByRole('button', { name: t('common.retry') }),
+    ).toBeVisible();
+  });
+});
+
 defineScene('quran-opening-spread', async ({ openApp, page }) => {
   await page.setViewportSize({ width: 1180, height: 820 });
   await openApp('quran/1', {

@@ -28,7 +28,12 @@ async function startPlayback({ openApp, page, t }: SceneContext, link: string, f
   await page.getByRole('button', { name: t('player.play'), exact: true }).click();
 }
 
-defineScene('recitation-mini-player', (context) => startPlayback(context, 'quran'));
+defineScene('recitation-mini-player', async (context) => {
+  await startPlayback(context, 'quran');
+  const pauseButton = context.page.getByRole('button', { name: context.t('player.pause'), exact: true });
+  const distanceFromCenter = (await pauseButton.boundingBox()).x - context.page.viewportSize().width / 2;
+  expect(Math.abs(distanceFromCenter)).toBeLessThan(MAX_CONTENT_WIDTH / 2);
+});
 defineScene('recitation-mini-player-offline', (context) => startPlayback(context, 'quran', OFFLINE));
 
 defineScene('recitation-player', async (context) => {

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import path from 'node:path';
 
 import { defineScene } from '../support/define-scene';
+import { expect } from '../support/fixtures';
 
 const SCENE_NAMES = {
   NextPrayerWidget: 'next-prayer',
@@ -28,7 +29,11 @@ for (const [widgetName, sceneName] of Object.entries(SCENE_NAMES)) {
 }
 
 defineScene('widgets-suhoor-ios', ({ openApp }) => openApp('widgets', { now: '2027-02-09T21:00:18Z' }));
-defineScene('widgets-no-location', ({ openApp }) => openApp('widgets', { city: null }));
+defineScene('widgets-no-location', async ({ openApp, page }) => {
+  await openApp('widgets', { city: null });
+  const { width, height } = await page.locator('div[role=img]').first().boundingBox();
+  expect(height / width).toBeLessThan(1.2);
+});
 defineScene('widgets-after-isha-estimated', async ({ openApp, pressControl, t }) => {
   await openApp('widgets', {
     city: 'Tromso',
