@@ -1,4 +1,4 @@
-import { calculatePageWidth, countFacingPages, GUTTER_WIDTH } from './page-metrics';
+import { calculateLineOffset, calculatePageWidth, countFacingPages, GUTTER_WIDTH } from './page-metrics';
 
 it.each([
   ['a 320x568 phone with the plan bar and the player', { width: 320, height: 270 }],
@@ -22,4 +22,11 @@ it.each([
   [1180, 820, 2],
 ])('a %dx%d window shows %d facing pages', (width, height, expectedCount) => {
   expect(countFacingPages({ width, height })).toBe(expectedCount);
+});
+
+it.each([
+  ['two lines above it in a tall view', 500, 400],
+  ['no line above it on a rotated phone with the player', 190, 560],
+])('scrolls to a line with %s', (_description, height, expectedOffset) => {
+  expect(calculateLineOffset(7, 80, height)).toBe(expectedOffset);
 });

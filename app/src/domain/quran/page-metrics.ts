@@ -1,5 +1,6 @@
 import type { MushafLine } from '@remembrance/content/types/mushaf';
 
+import { clampNumber } from '../math/clamp-number';
 import { calculatePageWidthEm, type LineMetrics, type WordSpacing } from './line-fit';
 
 /** On each side of a mushaf page, in points. */
@@ -11,6 +12,10 @@ export const GUTTER_WIDTH = 64;
 /** Below this height the marks of adjacent lines touch. */
 const MIN_LINE_HEIGHT_EM = 1.6;
 const MAX_LINE_HEIGHT_EM = 2.3;
+
+/** The two lines above a verse can be the banner and the basmala of its surah. */
+const MAX_PRECEDING_LINE_COUNT = 2;
+const MIN_VERSE_LINE_COUNT = 2;
 
 /** No phone has this much room in both directions. */
 const MIN_TABLET_SIDE = 500;
@@ -68,4 +73,10 @@ export function matchLineMetrics(metrics: LineMetrics, facingMetrics: LineMetric
     fontSize: Math.min(metrics.fontSize, facingMetrics.fontSize),
     lineHeight: Math.min(metrics.lineHeight, facingMetrics.lineHeight),
   };
+}
+
+/** Returns the scroll offset that shows the line at `lineIndex`, below as many preceding lines as `height` allows. */
+export function calculateLineOffset(lineIndex: number, lineHeight: number, height: number): number {
+  const spareLineCount = Math.floor(height / lineHeight) - MIN_VERSE_LINE_COUNT;
+  return Math.max(0, lineIndex - clampNumber(spareLineCount, 0, MAX_PRECEDING_LINE_COUNT)) * lineHeight;
 }

@@ -6,6 +6,7 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import type { LineMetrics } from '../../../domain/quran/line-fit';
 import {
   calculateLineMetrics,
+  calculateLineOffset,
   matchLineMetrics,
   PAGE_MARGIN,
   type Size,
@@ -76,12 +77,10 @@ function calculatePageMetrics(
   return matchLineMetrics(metrics, calculateLineMetrics(facingPage.lines, facingPage.spacing, textSize));
 }
 
-/** Returns the line to scroll to for `verse`. The two lines above its own can be the banner and the basmala. */
-function findTopLineIndex({ lines }: TypesetPage, verse: VerseReference): number {
-  const lineIndex = lines.findIndex(
+function findLineIndex({ lines }: TypesetPage, verse: VerseReference): number {
+  return lines.findIndex(
     (line) => line.kind === 'text' && line.segments.some((segment) => isSameVerse(verse, segment)),
   );
-  return Math.max(0, lineIndex - 2);
 }
 
 interface PageViewProps extends Omit<MushafPageProps, 'hasFacingPage' | 'maxWidth'> {
@@ -123,7 +122,9 @@ function PageView({
   const overflowsHeight =
     typesetPage && metrics && metrics.lineHeight > textSize.height / typesetPage.lines.length;
   const scrollOffset =
-    overflowsHeight && currentVerse ? findTopLineIndex(typesetPage, currentVerse) * metrics.lineHeight : null;
+    overflowsHeight && currentVerse
+      ? calculateLineOffset(findLineIndex(typesetPage, currentVerse), metrics.lineHeight, height)
+      : null;
   useEffect(() => {
     if (scrollOffset !== null)
       scrollViewRef.current?.scrollTo({ y: scrollOffset, animated: !isMotionReduced });
