@@ -95,7 +95,9 @@ describe('today', () => {
   it('counts down to an Isha after midnight', async () => {
     await renderApp({ city: 'Reykjavik', now: '2027-06-22T00:20:00Z', link: 'prayer' });
 
-    expect(screen.getByRole('button', { name: /^Isha, 12:53 AM, Estimated, Next prayer/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /^Isha, 12:53 AM, 21 June, Estimated, Next prayer/ }),
+    ).toBeOnTheScreen();
   });
 
   it('moves to the next prayer at the minute that the current one starts', async () => {

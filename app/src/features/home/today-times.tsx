@@ -6,6 +6,7 @@ import { formatPrayerName } from '../../state/prayer/format-prayer-name';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { useLocale } from '../../state/settings/locale';
 import { TimeStrip } from '../../ui/surfaces/time-strip';
+import { useLeadingEvent } from './use-leading-event';
 
 export interface TodayTimesProps {
   schedule: PrayerSchedule;
@@ -13,19 +14,34 @@ export interface TodayTimesProps {
   renderLogButton?: (reference: PrayerReference) => ReactNode;
 }
 
-/** Today's five prayers, with the current one marked. At night, the current or next one is another date's. */
+/**
+ * Today's five prayers. At night, the current or next one is another date's. The highlight is on the next prayer, as
+ * on the Prayer tab, except while the headline is about the current one.
+ */
 export function TodayTimes({ schedule, renderLogButton }: TodayTimesProps): ReactNode {
-  const { t, formatTimeParts } = useLocale();
-  const { todayTimes, period, location } = schedule;
+  const { t, formatTimeParts, formatDayAndMonth } = useLocale();
+  const { todayTimes, period, location, calculateTimes } = schedule;
+  const { previous, next } = period;
+  const today = todayTimes.date;
+  const { kind } = useLeadingEvent(schedule);
+  const highlighted = kind === 'iqamah' || kind === 'fajrEnd' ? previous : next;
+  const hasLogButtons = renderLogButton !== undefined;
+  // Tomorrow's Fajr would hide the log of today's.
+  const occurrences = hasLogButtons && next.date > today ? [previous] : [previous, next];
+
   const items = PRAYER_NAMES.map((name) => {
-    const occurrence = [period.previous, period.next].find((prayer) => prayer.name === name);
+    const date = occurrences.find((occurrence) => occurrence.name === name)?.date ?? today;
     const isCurrent = name === period.name;
+    const isNext = name === next.name && date === next.date;
+    const nextLabel = isNext ? t('prayer.next') : undefined;
     return {
-      label: formatPrayerName(name, todayTimes.date, t),
-      time: formatTimeParts(occurrence?.time ?? todayTimes[name], location.timeZone).clock,
-      isHighlighted: isCurrent,
-      statusLabel: isCurrent ? t('prayer.current') : undefined,
-      accessory: renderLogButton?.({ prayer: name, date: todayTimes.date }),
+      label: formatPrayerName(name, date, t),
+      time: formatTimeParts(calculateTimes(date)[name], location.timeZone).clock,
+      isHighlighted: name === highlighted.name && date === highlighted.date,
+      isCurrent,
+      statusLabel: isCurrent ? t('prayer.current') : nextLabel,
+      accessory: renderLogButton?.({ prayer: name, date }),
+      note: hasLogButtons && date !== today ? formatDayAndMonth(date, 'short') : undefined,
     };
   });
   return <TimeStrip items={items} />;

@@ -10,12 +10,11 @@ import { Touchable } from '../../ui/controls/touchable';
 import { Sheet } from '../../ui/sheets/sheet';
 import { PrayerLogChoices } from './prayer-log-choices';
 import { MARK_TARGET_STYLE, PrayerMark } from './prayer-mark';
-import { useListedPrayer, usePrayerLog } from './use-prayer-log';
+import { usePrayerLog } from './use-prayer-log';
 
 /** The mark beside a prayer's time. A press logs the prayer or undoes that; a long press offers every status. */
-export function PrayerLogButton(listedPrayer: PrayerReference): ReactNode {
+export function PrayerLogButton(reference: PrayerReference): ReactNode {
   const { t, formatWeekdayAndDate } = useLocale();
-  const reference = useListedPrayer(listedPrayer);
   const { prayerName, status, canLog } = usePrayerLog(reference);
   const isCurrent = isSamePrayer(reference, useAtomValue(latestPrayerAtom));
   const togglePrayer = useSetAtom(togglePrayerAtom);
@@ -49,7 +48,7 @@ export function PrayerLogButton(listedPrayer: PrayerReference): ReactNode {
         subtitle={formatWeekdayAndDate(reference.date)}
         onClose={closeSheet}
       >
-        <PrayerLogChoices listedPrayer={listedPrayer} onChosen={closeSheet} />
+        <PrayerLogChoices reference={reference} onChosen={closeSheet} />
       </Sheet>
     </>
   );

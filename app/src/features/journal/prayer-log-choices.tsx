@@ -12,20 +12,20 @@ import { Text } from '../../ui/text/text';
 import { createStylesHook } from '../../ui/theme';
 import { CONTROL_RADIUS } from '../../ui/tokens/layout';
 import { StatusChoiceMark } from './prayer-mark';
-import { useListedPrayer, usePrayerLog } from './use-prayer-log';
+import { usePrayerLog } from './use-prayer-log';
 
 interface PrayerLogChoicesProps {
-  listedPrayer: PrayerReference;
+  reference: PrayerReference;
   onChosen?: () => void;
 }
 
 /** The four statuses of a prayer that has begun, for a sheet. Pressing the selected one removes it. */
-export function PrayerLogChoices({ listedPrayer, onChosen }: PrayerLogChoicesProps): ReactNode {
+export function PrayerLogChoices({ reference, onChosen }: PrayerLogChoicesProps): ReactNode {
   const { t } = useLocale();
   const styles = useStyles();
   const cardStyle = useCardStyle();
   const isOffered = useAtomValue(isLoggingOfferedAtom);
-  const { status, canLog, toggleStatus } = usePrayerLog(useListedPrayer(listedPrayer));
+  const { status, canLog, toggleStatus } = usePrayerLog(reference);
   if (!isOffered || !canLog) return null;
   return (
     <View role="radiogroup" aria-label={t('journal.chooseStatus')} style={styles.choices}>

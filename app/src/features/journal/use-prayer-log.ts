@@ -6,7 +6,6 @@ import type { PrayerReference } from '../../domain/notifications/notification-re
 import { getJournalDayAtom } from '../../state/journal/journal-days';
 import { latestPrayerAtom, setPrayerStatusAtom } from '../../state/journal/prayer-log';
 import { formatSalahNameOnDate } from '../../state/prayer/format-prayer-name';
-import { todayAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
 
 interface PrayerLog {
@@ -29,13 +28,4 @@ export function usePrayerLog(reference: PrayerReference): PrayerLog {
     canLog: status !== undefined || hasPrayerBegun(reference, latestPrayer),
     toggleStatus: (choice) => setStatus(reference, choice === status ? undefined : choice),
   };
-}
-
-/** Returns the prayer that an entry in a list of times logs. From midnight to Fajr, today's Isha logs yesterday's. */
-export function useListedPrayer(listedPrayer: PrayerReference): PrayerReference {
-  const today = useAtomValue(todayAtom);
-  const latestPrayer = useAtomValue(latestPrayerAtom);
-  return listedPrayer.date === today && listedPrayer.prayer === latestPrayer.prayer
-    ? latestPrayer
-    : listedPrayer;
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { CivilDate } from '../../domain/calendar/civil-date';
 import type { PrayerTimeName, PrayerTimes } from '../../domain/prayer/prayer-times';
 import { formatIqamah, formatPrayerName } from '../../state/prayer/format-prayer-name';
 import { formatOffset } from '../../state/prayer/format-prayer-settings';
@@ -11,6 +12,7 @@ import { PRAYER_ICONS } from '../../ui/icons/prayer-icons';
 import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { CONTROL_RADIUS, GAP, MIN_TARGET_SIZE } from '../../ui/tokens/layout';
+import type { PrayerRowStatus } from './list-prayer-rows';
 
 const STATUS_COLORS = {
   past: 'textSecondary',
@@ -19,12 +21,11 @@ const STATUS_COLORS = {
   upcoming: 'text',
 } as const;
 
-export type PrayerRowStatus = keyof typeof STATUS_COLORS;
-
 interface PrayerRowProps {
   name: PrayerTimeName;
   times: PrayerTimes;
-  isTomorrow: boolean;
+  /** The date in the list's heading. A row of another date names its own. */
+  listDate: CivilDate;
   timeZone: string;
   status: PrayerRowStatus;
   trailing: ReactNode;
@@ -38,7 +39,7 @@ interface PrayerRowProps {
 export function PrayerRow({
   name,
   times,
-  isTomorrow,
+  listDate,
   timeZone,
   status,
   trailing,
@@ -47,14 +48,15 @@ export function PrayerRow({
   onPress,
 }: PrayerRowProps): ReactNode {
   const locale = useLocale();
-  const { t, formatTime, formatTimeParts, formatDetails } = locale;
+  const { t, formatTime, formatTimeParts, formatDayAndMonth, formatDetails } = locale;
   const { hasLargeText } = useTheme();
   const styles = useStyles();
   const title = formatPrayerName(name, times.date, t);
   const { clock, dayPeriod } = formatTimeParts(times[name], timeZone);
   const notes = [
     status === 'current' && t('prayer.current'),
-    isTomorrow && t('calendar.tomorrow'),
+    times.date < listDate && formatDayAndMonth(times.date),
+    times.date > listDate && t('calendar.tomorrow'),
     times.estimatedTimeNames.includes(name) && t('prayer.estimated'),
     times.appliedOffsets[name] !== 0 && formatOffset(times.appliedOffsets[name], locale),
     formatIqamah(name, times, timeZone, locale),

@@ -5,12 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { addCivilDays, type CivilDate } from '../../domain/calendar/civil-date';
 import type { PrayerReference } from '../../domain/notifications/notification-request';
 import { getNightTimes } from '../../domain/prayer/night-times';
-import {
-  PRAYER_TIME_NAMES,
-  type PrayerName,
-  type PrayerTimeName,
-  type PrayerTimes,
-} from '../../domain/prayer/prayer-times';
+import type { PrayerName, PrayerTimeName, PrayerTimes } from '../../domain/prayer/prayer-times';
 import { getIslamicDay } from '../../domain/ramadan/islamic-day';
 import { useRootNavigation } from '../../routes/root-routes';
 import { formatPrayerName } from '../../state/prayer/format-prayer-name';
@@ -28,13 +23,14 @@ import { useTheme } from '../../ui/theme';
 import { GAP } from '../../ui/tokens/layout';
 import { DaySwitcher } from './day-switcher';
 import { DaytimeIntervalsSection } from './daytime-intervals-section';
+import { listPrayerRows } from './list-prayer-rows';
 import { MadhabControl } from './madhab-control';
 import { MethodOfferCard } from './method-offer-card';
 import { MethodUpgradeCard } from './method-upgrade-card';
 import { OffsetEditor } from './offset-editor';
 import { OffsetsBanner } from './offsets-banner';
 import { PrayerHeader } from './prayer-header';
-import { PrayerRow, type PrayerRowStatus } from './prayer-row';
+import { PrayerRow } from './prayer-row';
 import { StalePositionBanner } from './stale-position-banner';
 import { SunArc } from './sun-arc';
 import { TimeOriginText } from './time-origin-text';
@@ -82,12 +78,13 @@ export function PrayerScreen({
   notice,
   footer,
 }: PrayerScreenProps): ReactNode {
-  const { t, formatTime } = useLocale();
+  const { t, formatTime, formatDetails, formatWeekdayAndDate } = useLocale();
   const { hasLargeText } = useTheme();
   const navigation = useRootNavigation();
   const [dayOffset, setDayOffset] = useDayOffset(schedule.todayTimes.date);
-  const [sheet, setSheet] = useState<{ name: PrayerTimeName; isVisible: boolean }>({
+  const [sheet, setSheet] = useState<{ name: PrayerTimeName; date: CivilDate; isVisible: boolean }>({
     name: 'fajr',
+    date: schedule.todayTimes.date,
     isVisible: false,
   });
 
@@ -103,19 +100,9 @@ export function PrayerScreen({
     value: formatTime(time, timeZone),
   });
 
-  /** Today's list shows the next prayer's coming time, even when another date lists it. */
-  const getRowTimes = (name: PrayerTimeName): typeof times =>
-    dayOffset === 0 && name === period.next.name ? calculateTimes(period.next.date) : times;
-  const sheetTimes = getRowTimes(sheet.name);
+  const sheetTimes = calculateTimes(sheet.date);
+  const sheetTime = formatTime(sheetTimes[sheet.name], timeZone);
   const isSheetTimeCalculated = !sheetTimes.importedTimeNames.includes(sheet.name);
-
-  const getRowStatus = (name: PrayerTimeName): PrayerRowStatus => {
-    if (dayOffset !== 0) return 'upcoming';
-    if (name === period.next.name) return 'next';
-    if (name === period.previous.name && name === period.name && times.date === period.previous.date)
-      return 'current';
-    return times[name] <= calculateTimes(period.previous.date)[period.name] ? 'past' : 'upcoming';
-  };
 
   return (
     <SkyScreen
@@ -134,21 +121,21 @@ export function PrayerScreen({
         onStep={(dayCount) => setDayOffset(dayOffset + dayCount)}
       />
       <View style={styles.rows}>
-        {PRAYER_TIME_NAMES.map((name) => (
+        {listPrayerRows(schedule, dayOffset).map(({ name, times: rowTimes, status }) => (
           <PrayerRow
-            key={name}
+            key={`${name}/${rowTimes.date}`}
             name={name}
-            times={getRowTimes(name)}
-            isTomorrow={getRowTimes(name).date > times.date}
+            times={rowTimes}
+            listDate={times.date}
             timeZone={timeZone}
-            status={getRowStatus(name)}
+            status={status}
             trailing={name !== 'sunrise' && renderAlertIcon(name)}
             trailingLabel={name === 'sunrise' ? undefined : getAlertLabel(name)}
             accessory={
               renderLogButton &&
-              (name === 'sunrise' ? null : renderLogButton({ prayer: name, date: getRowTimes(name).date }))
+              (name === 'sunrise' ? null : renderLogButton({ prayer: name, date: rowTimes.date }))
             }
-            onPress={() => setSheet({ name, isVisible: true })}
+            onPress={() => setSheet({ name, date: rowTimes.date, isVisible: true })}
           />
         ))}
       </View>
@@ -191,7 +178,9 @@ export function PrayerScreen({
       <Sheet
         isVisible={sheet.isVisible}
         title={formatPrayerName(sheet.name, sheetTimes.date, t)}
-        subtitle={formatTime(sheetTimes[sheet.name], timeZone)}
+        subtitle={
+          sheet.date === times.date ? sheetTime : formatDetails([sheetTime, formatWeekdayAndDate(sheet.date)])
+        }
         onClose={() => setSheet({ ...sheet, isVisible: false })}
       >
         {sheet.name !== 'sunrise' && renderLogChoices({ prayer: sheet.name, date: sheetTimes.date })}

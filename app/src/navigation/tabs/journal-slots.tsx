@@ -4,20 +4,20 @@ import { PrayerLogButton } from '../../features/journal/prayer-log-button';
 import { PrayerLogChoices } from '../../features/journal/prayer-log-choices';
 import { ErrorBoundary } from '../error-boundary';
 
-type ListedPrayer = ComponentProps<typeof PrayerLogButton>;
+type PrayerReference = ComponentProps<typeof PrayerLogButton>;
 
-export function renderLogButton(listedPrayer: ListedPrayer): ReactNode {
+export function renderLogButton(reference: PrayerReference): ReactNode {
   return (
     <ErrorBoundary>
-      <PrayerLogButton {...listedPrayer} />
+      <PrayerLogButton {...reference} />
     </ErrorBoundary>
   );
 }
 
-export function renderLogChoices(listedPrayer: ListedPrayer): ReactNode {
+export function renderLogChoices(reference: PrayerReference): ReactNode {
   return (
     <ErrorBoundary>
-      <PrayerLogChoices listedPrayer={listedPrayer} />
+      <PrayerLogChoices reference={reference} />
     </ErrorBoundary>
   );
 }

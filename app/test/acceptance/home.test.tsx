@@ -1,0 +1,29 @@
+import { screen } from '@testing-library/react-native';
+
+import { DEFAULT_ACCENT } from '../../src/ui/tokens/colors';
+import { renderApp } from '../render-app';
+
+const HIGHLIGHTED = { color: DEFAULT_ACCENT.light.accentText };
+
+describe('the times on Home', () => {
+  it('highlight the next prayer, which the headline counts down to', async () => {
+    await renderApp({ now: '2027-01-09T13:00:00+02:00' });
+
+    expect(screen.getByText('Asr')).toHaveStyle(HIGHLIGHTED);
+    expect(screen.getByText('Dhuhr')).not.toHaveStyle(HIGHLIGHTED);
+  });
+
+  it('highlight the current prayer while the headline names it', async () => {
+    await renderApp({ now: '2027-01-09T05:40:00+02:00' });
+
+    expect(screen.getByText('Fajr')).toHaveStyle(HIGHLIGHTED);
+    expect(screen.getByText('Dhuhr')).not.toHaveStyle(HIGHLIGHTED);
+  });
+
+  it('name the current and the next prayer to a screen reader', async () => {
+    await renderApp();
+
+    expect(screen.getByLabelText('Asr 2:53, Now')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Maghrib 5:12, Next prayer')).toBeOnTheScreen();
+  });
+});
