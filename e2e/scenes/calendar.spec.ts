@@ -28,3 +28,7 @@ defineScene('calendar-home-answered', async ({ openApp, page }) => {
   await openApp('', { city: 'Kuala Lumpur', now: '2027-02-07T13:00:00Z' });
   await page.getByRole('radio').first().click();
 });
+defineScene('calendar-home-eid-answered', async ({ openApp, page }) => {
+  await openApp('', { city: 'Jakarta', now: '2027-03-10T06:15:00+07:00' });
+  await page.getByRole('radio').last().click();
+});

@@ -135,6 +135,28 @@ describe('without an answer', () => {
 });
 
 describe('an answer', () => {
+  it('replaces the question on Home with a row below the greeting', async () => {
+    await renderAt(KUALA_LUMPUR, '2027-03-10T08:00');
+
+    await pressByRole('radio', /^Wednesday/);
+
+    expect(screen.queryByText('Has Eid been announced?')).toBeNull();
+    expect(screen.getAllByText(/Eid Mubarak|^Eid on/).map(({ children }) => children.join(''))).toEqual([
+      'Today · No fasting. Eid Mubarak!',
+      'Eid on 10 Mar',
+    ]);
+  });
+
+  it('can be changed from its row on Home', async () => {
+    await renderAt(KUALA_LUMPUR, '2027-03-09T10:00');
+    await pressByRole('radio', /^Eid is today/);
+
+    await pressButton(/^Eid on 9 Mar/);
+    await pressByRole('radio', /^One more fast/);
+
+    expect(screen.getByRole('button', { name: /^Today, 30 Ramadan/ })).toBeOnTheScreen();
+  });
+
   it('can be changed in the calendar after a relaunch', async () => {
     const { services } = await renderAt(KUALA_LUMPUR, '2027-03-09T10:00');
     await pressByRole('radio', /^Eid is today/);

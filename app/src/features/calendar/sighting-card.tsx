@@ -27,7 +27,7 @@ export function SightingCard({
   onAnswer,
 }: {
   sighting: Sighting;
-  onAnswer?: () => void;
+  onAnswer?: (startDate: CivilDate) => void;
 }): ReactNode {
   const { t, formatDayAndMonth, formatWeekday, formatWeekdayAndDate } = useLocale();
   const { hasLargeText } = useTheme();
@@ -84,7 +84,7 @@ export function SightingCard({
             isHighlighted={date === startDate}
             isSelected={isAnnounced && date === startDate}
             onSelect={() => {
-              onAnswer?.();
+              onAnswer?.(date);
               setMonthStart(sighting, date);
             }}
           />

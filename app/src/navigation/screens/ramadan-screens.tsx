@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { PermissionBanner } from '../../features/alerts/permission-banner';
 import { SuhoorSoundRow } from '../../features/alerts/suhoor-alarm-row';
 import { CalendarScreen } from '../../features/calendar/calendar-screen';
-import { SightingPrompt } from '../../features/calendar/sighting-prompt';
+import { SightingAnswerRow, SightingPrompt } from '../../features/calendar/sighting-prompt';
 import { TodayFastCard } from '../../features/journal/today-fast-row';
 import { LocationGate } from '../../features/location/location-gate';
 import { ComingOccasions } from '../../features/ramadan/coming-occasions';
@@ -23,7 +23,12 @@ function CalendarRoute(): ReactNode {
 function RamadanRoute(): ReactNode {
   return (
     <RamadanScreen
-      sightingPrompt={<SightingPrompt />}
+      sightingPrompt={
+        <>
+          <SightingPrompt />
+          <SightingAnswerRow />
+        </>
+      }
       fastLog={<TodayFastCard />}
       permissionBanner={<PermissionBanner />}
       soundRow={<SuhoorSoundRow />}

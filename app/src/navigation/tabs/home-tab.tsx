@@ -5,7 +5,7 @@ import { SuggestedAdhkarCard } from '../../features/adhkar/suggested-adhkar-card
 import { AlertProblemLine } from '../../features/alerts/alert-problem-line';
 import { BackupNoticeBanner } from '../../features/backup/backup-notice-banner';
 import { DamageNoticeCard } from '../../features/backup/damage-notice-card';
-import { SightingPrompt } from '../../features/calendar/sighting-prompt';
+import { SightingAnswerRow, SightingPrompt } from '../../features/calendar/sighting-prompt';
 import { DailyCardSection } from '../../features/cards/daily-card-section';
 import { HomeScreen } from '../../features/home/home-screen';
 import { HomeTiles } from '../../features/home/home-tiles';
@@ -38,6 +38,7 @@ export function HomeTab(): ReactNode {
         <BackupNoticeBanner />
         <SightingPrompt />
         <OccasionSection />
+        <SightingAnswerRow />
         <SuggestedAdhkarCard />
         <DailyPracticeCard position="aboveShortcuts" />
         <QuranShortcuts />
