@@ -3,36 +3,41 @@ import { useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getLeadingEvent } from '../../domain/prayer/leading-event';
 import { nowAtom } from '../../state/core/device';
-import { plannedFastDatesAtom } from '../../state/journal/planned-fasts';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { useLocale } from '../../state/settings/locale';
 import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
 import { formatEventNote, formatEventTitle } from './format-leading-event';
+import { useLeadingEvent } from './use-leading-event';
 
-function DurationPart({ value, unit }: { value: string; unit: string }): ReactNode {
+function DurationPart({ value, unit, scale }: { value: string; unit: string; scale: number }): ReactNode {
   return (
-    <>
-      <Text variant="display" color="onArtwork">
+    <View style={styles.durationPart}>
+      <Text variant="display" scale={scale} color="onArtwork">
         {value}
       </Text>
-      <Text variant="heading" weight="regular" color="onArtwork" style={styles.unit}>
+      <Text variant="heading" weight="regular" scale={scale} color="onArtwork">
         {unit}
       </Text>
-    </>
+    </View>
   );
 }
 
 /** Counts down to the event of `getLeadingEvent`. */
-export function NextPrayerCountdown({ schedule }: { schedule: PrayerSchedule }): ReactNode {
+export function NextPrayerCountdown({
+  schedule,
+  isCompact,
+}: {
+  schedule: PrayerSchedule;
+  isCompact: boolean;
+}): ReactNode {
   const locale = useLocale();
   const { t, usesNativeDigits, formatDigits, formatTime, formatSpokenDuration, formatDetails } = locale;
   const { hasLargeText } = useTheme();
   const now = useAtomValue(nowAtom);
-  const plannedFastDates = useAtomValue(plannedFastDatesAtom);
-  const event = getLeadingEvent(now, schedule.period, schedule.calculateTimes, plannedFastDates);
+  const event = useLeadingEvent(schedule);
+  const scale = isCompact ? 0.85 : 1;
 
   const totalMinutes = differenceInMinutes(event.time, now, { roundingMethod: 'ceil' });
   const hours = Math.floor(totalMinutes / 60);
@@ -52,12 +57,14 @@ export function NextPrayerCountdown({ schedule }: { schedule: PrayerSchedule }):
         {title}
       </Text>
       <View style={styles.duration}>
-        {hours > 0 && <DurationPart value={formatDigits(hours)} unit={t('calendar.hourUnit')} />}
-        <DurationPart value={formatDigits(minutes)} unit={t('calendar.minuteUnit')} />
+        {hours > 0 && (
+          <DurationPart value={formatDigits(hours)} unit={t('calendar.hourUnit')} scale={scale} />
+        )}
+        <DurationPart value={formatDigits(minutes)} unit={t('calendar.minuteUnit')} scale={scale} />
       </View>
       <Text color="onArtwork">{hasLargeText ? time : formatDetails(details)}</Text>
       {hasLargeText && note !== null && (
-        <Text variant="label" color="onArtwork" style={styles.note}>
+        <Text variant="label" color="onArtwork">
           {note}
         </Text>
       )}
@@ -66,8 +73,6 @@ export function NextPrayerCountdown({ schedule }: { schedule: PrayerSchedule }):
 }
 
 const styles = StyleSheet.create({
-  duration: { flexDirection: 'row', alignItems: 'baseline', gap: 4, marginVertical: -3 },
-  unit: { marginEnd: 4 },
-  // The rest of the width holds the sun or the crescent.
-  note: { maxWidth: '76%' },
+  duration: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginVertical: -3 },
+  durationPart: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
 });

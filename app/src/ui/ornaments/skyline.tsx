@@ -10,26 +10,70 @@ const WIDTH = 390;
 const HEIGHT = 300;
 
 const HORIZON_Y = 262;
-/** The distance from the horizon of a sun at the zenith. */
-const ZENITH_HEIGHT = 160;
-const MOON = { x: 308, y: 160, radius: 17 };
+const MOON_RADIUS = 17;
+/** Below this, the sky is too light for text. */
+const TEXT_BOTTOM_Y = 200;
+/** The least distance between text and the sun or the moon. */
+const TEXT_GAP = 4;
 
-/** The silhouette's color in each period, with the sun's position and usual altitude in degrees by day. */
-const SCENES: Record<SkyName, { color: string; sun?: { x: number; altitude: number } }> = {
+/** Where the sun and the moon are drawn. */
+interface Orbit {
+  x: number;
+  moonY: number;
+  /** The sun's `y` at an altitude of 90 degrees. */
+  zenithY: number;
+  sunRadius: number;
+  glowRadius: number;
+}
+
+/** Beside a header's text. */
+const SIDE_ORBIT: Orbit = { x: 350, moonY: 154, zenithY: 102, sunRadius: 25, glowRadius: 64 };
+/** Below large text, which needs the whole width. */
+const LOW_ORBIT: Orbit = { x: 206, moonY: 196, zenithY: 196, sunRadius: 20, glowRadius: 36 };
+/** The glow of the sun after it has set. */
+const AFTERGLOW = { x: 222, glowRadius: 84 };
+
+/** The silhouette's color in each period, with the sun's usual altitude in degrees by day. */
+const SCENES: Record<SkyName, { color: string; sunAltitude?: number }> = {
   fajr: { color: '#2B2447' },
-  sunrise: { color: '#27506F', sun: { x: 350, altitude: 20 } },
-  dhuhr: { color: '#174A74', sun: { x: 336, altitude: 53 } },
-  asr: { color: '#53384A', sun: { x: 346, altitude: 26 } },
-  maghrib: { color: '#33203F', sun: { x: 222, altitude: -11 } },
+  sunrise: { color: '#27506F', sunAltitude: 20 },
+  dhuhr: { color: '#174A74', sunAltitude: 53 },
+  asr: { color: '#53384A', sunAltitude: 26 },
+  maghrib: { color: '#33203F', sunAltitude: -11 },
   isha: { color: '#060C1A' },
 };
 
-/** Around the mosque, where no header has text. */
-const STAR_PATH = 'M236 176h.1M262 150h.1M274 196h.1M338 188h.1M352 144h.1M378 166h.1M222 214h.1M384 206h.1';
+/** Around the mosque, outside the area that `useSkylineClearance` leaves for text. */
+const LOW_STAR_PATH = 'M160 212h.1M230 208h.1M272 210h.1M336 204h.1M384 206h.1';
+const SIDE_STAR_PATH = 'M334 184h.1M382 142h.1M374 116h.1';
+
+interface SkylineClearance {
+  /** The distance of text from the skyline's bottom. */
+  bottom: number;
+  /** The width at the skyline's end that the sun and the moon occupy above `bottom`. */
+  end: number;
+  /** The height of that strip. */
+  endHeight: number;
+}
+
+/** Returns the space, in points, that text over a Skyline must leave to it. */
+export function useSkylineClearance(): SkylineClearance {
+  const { hasLargeText } = useTheme();
+  const { width } = useSkyLayout();
+  const scale = Math.max(width / WIDTH, 1);
+  const { x, zenithY, sunRadius } = hasLargeText ? LOW_ORBIT : SIDE_ORBIT;
+  const orbitTopY = zenithY - sunRadius - TEXT_GAP;
+  if (hasLargeText) return { bottom: (HEIGHT - orbitTopY) * scale, end: 0, endHeight: 0 };
+  return {
+    bottom: (HEIGHT - TEXT_BOTTOM_Y) * scale,
+    end: (WIDTH - x + sunRadius + TEXT_GAP) * scale,
+    endHeight: (TEXT_BOTTOM_Y - orbitTopY) * scale,
+  };
+}
 
 /** Returns the lit part of the moon: the limb on its lit side, then back along the terminator. */
-function createMoonPath(elongation: number): string {
-  const { x, y, radius } = MOON;
+function createMoonPath({ x, moonY: y }: Orbit, elongation: number): string {
+  const radius = MOON_RADIUS;
   const cosine = Math.cos((elongation * Math.PI) / 180);
   const isRightLit = elongation < 180;
   const isGibbous = cosine < 0;
@@ -83,13 +127,17 @@ export function Skyline({
   moonElongation = 300,
   hasMoon = true,
 }: SkylineProps): ReactNode {
-  const { isRightToLeft } = useTheme();
+  const { isRightToLeft, hasLargeText } = useTheme();
   const { isColumn, width } = useSkyLayout();
   const glowId = useId();
-  const { color, sun } = SCENES[name];
-  const altitude = sunAltitude ?? sun?.altitude ?? 0;
-  const sunY = HORIZON_Y - ZENITH_HEIGHT * Math.sin((altitude * Math.PI) / 180);
-  const isNight = sun === undefined || name === 'maghrib';
+  const { color, sunAltitude: usualAltitude } = SCENES[name];
+  const orbit = hasLargeText ? LOW_ORBIT : SIDE_ORBIT;
+  const hasSun = usualAltitude !== undefined;
+  const isNight = !hasSun || name === 'maghrib';
+  const altitude = sunAltitude ?? usualAltitude ?? 0;
+  const { x: sunX, glowRadius } = isNight ? AFTERGLOW : orbit;
+  const sunY = HORIZON_Y - (HORIZON_Y - orbit.zenithY) * Math.sin((altitude * Math.PI) / 180);
+  const starPath = hasLargeText ? LOW_STAR_PATH : LOW_STAR_PATH + SIDE_STAR_PATH;
   return (
     <View
       aria-hidden
@@ -106,20 +154,20 @@ export function Skyline({
             <Stop offset={1} stopColor={SUN_COLOR} stopOpacity={0} />
           </RadialGradient>
         </Defs>
-        {sun && (
+        {hasSun && (
           <G>
-            <Circle cx={sun.x} cy={sunY} r={84} fill={`url(#${glowId})`} />
-            {!isNight && <Circle cx={sun.x} cy={sunY} r={25} fill={SUN_COLOR} />}
+            <Circle cx={sunX} cy={sunY} r={glowRadius} fill={`url(#${glowId})`} />
+            {!isNight && <Circle testID="sun" cx={sunX} cy={sunY} r={orbit.sunRadius} fill={SUN_COLOR} />}
           </G>
         )}
         {isNight && (
-          <Path d={STAR_PATH} stroke={SUN_COLOR} strokeWidth={1.6} strokeLinecap="round" opacity={0.6} />
+          <Path d={starPath} stroke={SUN_COLOR} strokeWidth={1.6} strokeLinecap="round" opacity={0.6} />
         )}
         {isNight && hasMoon && (
           <G fill={SUN_COLOR}>
-            <Circle cx={MOON.x} cy={MOON.y} r={MOON.radius} opacity={0.1} />
+            <Circle testID="moon" cx={orbit.x} cy={orbit.moonY} r={MOON_RADIUS} opacity={0.1} />
             {/* The mirrored skyline must not turn a waxing moon into a waning one. */}
-            <Path d={createMoonPath(isRightToLeft ? 360 - moonElongation : moonElongation)} />
+            <Path d={createMoonPath(orbit, isRightToLeft ? 360 - moonElongation : moonElongation)} />
           </G>
         )}
         <Path d={DISTANT_CITY_PATH} fill={color} opacity={0.35} />
