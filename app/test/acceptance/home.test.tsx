@@ -27,3 +27,19 @@ describe('the times on Home', () => {
     expect(screen.getByLabelText('Maghrib 5:12, Next prayer')).toBeOnTheScreen();
   });
 });
+
+describe('an evening of Ramadan', () => {
+  it('counts down to Isha below the end of suhoor', async () => {
+    // Isha is at 6:57.
+    await renderApp({ now: '2027-02-08T18:43:00+02:00' });
+
+    expect(screen.getByRole('timer', { name: /^Suhoor ends in .*, Isha in 14 minutes$/ })).toBeOnTheScreen();
+    expect(screen.getByText('Isha in 14 min')).toBeOnTheScreen();
+  });
+
+  it('counts down only to the end of suhoor from Isha', async () => {
+    await renderApp({ now: '2027-02-08T18:57:00+02:00' });
+
+    expect(screen.getByRole('timer', { name: /^Suhoor ends in/ })).not.toHaveTextContent(/Isha/);
+  });
+});

@@ -1,12 +1,18 @@
 import { getNameOnDate } from '../../domain/prayer/jumuah';
 import { findPendingIqamah, type LeadingEvent } from '../../domain/prayer/leading-event';
 import { getNightTimes } from '../../domain/prayer/night-times';
+import type { PrayerPeriod } from '../../domain/prayer/prayer-period';
 import type { Locale } from '../../i18n/locale';
 import { formatIqamah, formatPrayerName, formatSalahName } from '../../state/prayer/format-prayer-name';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 
 function isJumuah({ prayerName, date }: LeadingEvent): boolean {
   return getNameOnDate(prayerName, date) === 'jumuah';
+}
+
+/** True from Maghrib until Isha on the evening before a fast, when Isha has a countdown of its own. */
+export function hasIshaCountdown({ kind }: LeadingEvent, { next }: PrayerPeriod): boolean {
+  return kind === 'suhoorEnd' && next.name === 'isha';
 }
 
 export function formatEventTitle(event: LeadingEvent, { t }: Locale): string {
@@ -47,7 +53,7 @@ export function formatEventNote(
   }
   if (estimatedTimeNames.includes(event.prayerName)) return t('prayer.estimated');
   if (period.name === 'fajr') return t('prayer.sunriseAt', { time: formatTime(sunrise) });
-  if (next.name !== event.prayerName) return nextPrayerText;
+  if (next.name !== event.prayerName && !hasIshaCountdown(event, period)) return nextPrayerText;
   if (event.kind === 'suhoorEnd' && imsak < event.time)
     return t('ramadan.imsakAt', { time: formatTime(imsak) });
   if (isJumuah(event) && iqamah.dhuhr && iqamah.dhuhr > event.time) {

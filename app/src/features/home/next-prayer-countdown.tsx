@@ -8,7 +8,8 @@ import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { useLocale } from '../../state/settings/locale';
 import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
-import { formatEventNote, formatEventTitle } from './format-leading-event';
+import { formatEventNote, formatEventTitle, hasIshaCountdown } from './format-leading-event';
+import { IshaCountdown } from './isha-countdown';
 import { useLeadingEvent } from './use-leading-event';
 
 function DurationPart({ value, unit, scale }: { value: string; unit: string; scale: number }): ReactNode {
@@ -39,20 +40,27 @@ export function NextPrayerCountdown({
   const event = useLeadingEvent(schedule);
   const scale = isCompact ? 0.85 : 1;
 
-  const totalMinutes = differenceInMinutes(event.time, now, { roundingMethod: 'ceil' });
+  const countMinutesUntil = (instant: Date): number =>
+    differenceInMinutes(instant, now, { roundingMethod: 'ceil' });
+  const totalMinutes = countMinutesUntil(event.time);
   const hours = Math.floor(totalMinutes / 60);
   const minutes = String(totalMinutes % 60).padStart(hours > 0 && !usesNativeDigits ? 2 : 1, '0');
   const title = formatEventTitle(event, locale);
   const time = formatTime(event.time, schedule.location.timeZone);
   const note = formatEventNote(now, event, schedule, locale);
   const details = note === null ? [time] : [time, note];
+  const isha = hasIshaCountdown(event, schedule.period) && {
+    title: t('prayer.countdown', { prayer: t('prayer.names.isha') }),
+    totalMinutes: countMinutesUntil(schedule.period.next.time),
+  };
+  const labelParts = [
+    `${title} ${formatSpokenDuration(totalMinutes)}`,
+    ...details,
+    ...(isha ? [`${isha.title} ${formatSpokenDuration(isha.totalMinutes)}`] : []),
+  ];
 
   return (
-    <View
-      accessible
-      role="timer"
-      aria-label={`${title} ${formatSpokenDuration(totalMinutes)}, ${details.join(', ')}`}
-    >
+    <View accessible role="timer" aria-label={labelParts.join(', ')}>
       <Text variant="headline" weight="regular" color="onArtwork" scaling="limited">
         {title}
       </Text>
@@ -68,6 +76,7 @@ export function NextPrayerCountdown({
           {note}
         </Text>
       )}
+      {isha && <IshaCountdown {...isha} />}
     </View>
   );
 }
