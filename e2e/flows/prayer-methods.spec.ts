@@ -64,8 +64,9 @@ for (const { city, timeZone, date, utcOffset, times, hasTimesStep } of OFFICIAL_
 
     await test.step('read the Prayer tab', async () => {
       await pressControl('Prayer', 'tab');
+      // Before Fajr, the row marked "Now" is yesterday's Isha.
       for (const pattern of patterns) {
-        await expect(page.getByRole('button', { name: new RegExp(`^${pattern}`) })).toBeVisible();
+        await expect(page.getByRole('button', { name: new RegExp(`^${pattern}(?!, Now)`) })).toBeVisible();
       }
     });
 
