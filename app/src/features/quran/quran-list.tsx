@@ -1,6 +1,6 @@
 import type { Surah } from '@remembrance/content/types/quran';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Bookmark } from '../../state/quran/bookmarks';
@@ -40,12 +40,15 @@ function renderItem({ item }: { item: QuranListItem }): ReactElement {
 
 /** A list whose rows open the reader. */
 export function QuranList({ items, ...listProps }: QuranListProps): ReactNode {
+  const [hasScrolled, setHasScrolled] = useState(false);
   return (
     <FlashList
       data={items}
       getItemType={(item) => item.kind}
       renderItem={renderItem}
-      drawDistance={LIST_DRAW_DISTANCE}
+      // At the top, FlashList itself mounts rows for as far below the viewport as the header is high.
+      drawDistance={hasScrolled ? LIST_DRAW_DISTANCE : 0}
+      onScroll={() => setHasScrolled(true)}
       overrideProps={OVERRIDE_PROPS}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
