@@ -20,6 +20,7 @@ import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Touchable } from '../../ui/controls/touchable';
 import { ProgressBar } from '../../ui/feedback/progress-bar';
+import { useContentWidth } from '../../ui/screen/content-width';
 import { Text } from '../../ui/text/text';
 import { createStylesHook } from '../../ui/theme';
 import { GAP, MIN_TARGET_SIZE } from '../../ui/tokens/layout';
@@ -78,6 +79,7 @@ export function KhatmahReaderBar({ position, isPinned, onMove }: KhatmahReaderBa
   const locale = useLocale();
   const { t } = locale;
   const styles = useStyles();
+  const width = useContentWidth() - 2 * GAP;
   const progress = useAtomValue(khatmahProgressAtom);
   const page = getPageNumber(position, useAtomValue(paginationAtom));
   const discardHeardPages = useSetAtom(discardHeardPagesAtom);
@@ -87,7 +89,7 @@ export function KhatmahReaderBar({ position, isPinned, onMove }: KhatmahReaderBa
   const hasHeardPages = heardPageCount > 0;
   if (!isPinned && !hasHeardPages && page !== progress.nextPage) return null;
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, { width }]}>
       <View style={styles.status}>
         <Text variant="caption" scaling="limited" aria-live="polite">
           {hasHeardPages
@@ -121,7 +123,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: GAP,
+    alignSelf: 'center',
     marginBottom: 2,
     paddingStart: 14,
     borderRadius: 14,

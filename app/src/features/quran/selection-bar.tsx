@@ -6,6 +6,7 @@ import type { Passage } from '../../domain/recitation/passage-sequence';
 import { formatPassageVerses } from '../../state/recitation/format-sequence';
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
+import { CONTENT_COLUMN_STYLE } from '../../ui/screen/content-width';
 import { Text } from '../../ui/text/text';
 import { createStylesHook } from '../../ui/theme';
 import { BORDER_WIDTH } from '../../ui/tokens/layout';
@@ -47,7 +48,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopWidth: BORDER_WIDTH,
     borderColor: colors.border,
   },
-  heading: { flexDirection: 'row', alignItems: 'center', marginEnd: -8 },
+  heading: { ...CONTENT_COLUMN_STYLE, flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  actions: { ...CONTENT_COLUMN_STYLE, flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 }));
