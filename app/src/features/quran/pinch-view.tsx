@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { Animated, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import { scalePercent, type PercentRange } from '../../domain/quran/mushaf-settings';
 
@@ -21,7 +21,7 @@ function measureSpan({ nativeEvent }: GestureResponderEvent): number {
  * It uses the responder system, because react-native-gesture-handler loads and starts Reanimated.
  */
 export function PinchView({ percent, range, onChange, children }: PinchViewProps): ReactNode {
-  const [previewScale] = useState(() => new Animated.Value(1));
+  const [previewScale, setPreviewScale] = useState(1);
   const pinchRef = useRef({ startSpan: 0, scale: 1 });
 
   const startPinch = (event: GestureResponderEvent): boolean => {
@@ -34,10 +34,10 @@ export function PinchView({ percent, range, onChange, children }: PinchViewProps
     if (span === 0) return;
     const scale = span / pinchRef.current.startSpan;
     pinchRef.current.scale = scale;
-    previewScale.setValue(scalePercent(percent, scale, { ...range, step: 1 }) / percent);
+    setPreviewScale(scalePercent(percent, scale, { ...range, step: 1 }) / percent);
   };
   const endPinch = (): void => {
-    previewScale.setValue(1);
+    setPreviewScale(1);
     onChange(scalePercent(percent, pinchRef.current.scale, range));
   };
 
@@ -53,9 +53,7 @@ export function PinchView({ percent, range, onChange, children }: PinchViewProps
       onResponderRelease={endPinch}
       onResponderTerminate={endPinch}
     >
-      <Animated.View style={[styles.content, { transform: [{ scale: previewScale }] }]}>
-        {children}
-      </Animated.View>
+      <View style={[styles.content, { transform: [{ scale: previewScale }] }]}>{children}</View>
     </View>
   );
 }

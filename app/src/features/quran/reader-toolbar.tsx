@@ -40,29 +40,31 @@ interface JumpButtonProps {
 
 function JumpButton({ title, valueText, fieldLabel, max, onJump, children }: JumpButtonProps): ReactNode {
   const { t } = useLocale();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [sheet, setSheet] = useState<{ isVisible: boolean } | null>(null);
   return (
     <>
       <Touchable
         aria-label={title}
         aria-valuetext={valueText}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={() => setSheet({ isVisible: true })}
         style={useStyles().jumpButton}
       >
         {children}
       </Touchable>
-      <NumberSheet
-        isVisible={isSheetVisible}
-        title={title}
-        label={fieldLabel}
-        rangeMessage={t('quran.reader.numberRange', { min: 1, max })}
-        submitLabel={t('quran.reader.go')}
-        min={1}
-        max={max}
-        parseNumber={parseIntegerInput}
-        onSubmit={onJump}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      {sheet && (
+        <NumberSheet
+          {...sheet}
+          title={title}
+          label={fieldLabel}
+          rangeMessage={t('quran.reader.numberRange', { min: 1, max })}
+          submitLabel={t('quran.reader.go')}
+          min={1}
+          max={max}
+          parseNumber={parseIntegerInput}
+          onSubmit={onJump}
+          onClose={() => setSheet({ isVisible: false })}
+        />
+      )}
     </>
   );
 }

@@ -35,10 +35,8 @@ function MushafView(props: ReaderViewProps & PageOptions): ReactNode {
   );
 }
 
-/** The verses of one surah, whose text size a pinch changes. */
-function VersesView(props: ReaderViewProps): ReactNode {
-  const { textSizePercent } = useAtomValue(readerSettingsAtom);
-  const updateSettings = useSetAtom(updateReaderSettingsAtom);
+/** Reads the Arabic of the surah while the gate reads its translations. */
+function SurahVerses(props: ReaderViewProps): ReactNode {
   const { surah } = props.position;
   const { value: verses, errorBanner } = useQuranText(getSurahVersesAtom(surah));
   if (errorBanner)
@@ -48,12 +46,21 @@ function VersesView(props: ReaderViewProps): ReactNode {
       </ScreenScrollView>
     );
   return (
+    <VerseEditionsGate>{verses && <VerseList key={surah} verses={verses} {...props} />}</VerseEditionsGate>
+  );
+}
+
+/** The verses of one surah, whose text size a pinch changes. */
+function VersesView(props: ReaderViewProps): ReactNode {
+  const { textSizePercent } = useAtomValue(readerSettingsAtom);
+  const updateSettings = useSetAtom(updateReaderSettingsAtom);
+  return (
     <PinchView
       percent={textSizePercent}
       range={TEXT_SIZE_PERCENT}
       onChange={(percent) => updateSettings({ textSizePercent: percent })}
     >
-      <VerseEditionsGate>{verses && <VerseList key={surah} verses={verses} {...props} />}</VerseEditionsGate>
+      <SurahVerses {...props} />
     </PinchView>
   );
 }
