@@ -36,6 +36,15 @@ describe('the files of the Arabic text', () => {
     expect(listQuranFileIds(services)).toEqual(['quran/surahs/67.json']);
   });
 
+  it('are read for the surahs of the bookmarks', async () => {
+    const quranBookmarks = [REFERENCE, { surah: 3, ayah: 1 }, { surah: 3, ayah: 2 }];
+    const { services } = await renderApp({ link: 'quran', storedValues: { quranBookmarks } });
+
+    await pressByRole('radio', 'Bookmarks');
+
+    expect(listQuranFileIds(services)).toEqual(['quran/surahs/111.json', 'quran/surahs/3.json']);
+  });
+
   it('are read for the surahs of a mushaf page and of the adjacent pages', async () => {
     const { services } = await renderApp({ link: 'quran/2/255', storedValues: MUSHAF_VALUES });
 

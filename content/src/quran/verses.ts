@@ -21,7 +21,7 @@ export async function getVerse(surah: number, ayah: number, reader: ContentReade
   return getNumberedItem(await loadSurahVerses(surah, reader), ayah, 'ayah');
 }
 
-/** Reads the display text of all verses as one file, for a list whose rows come from any surah. */
+/** Reads the display text of all verses as one file, for search results, which come from any surah. */
 export function readDisplayText(reader: ContentReader): Promise<EditionText> {
   return readJsonFile(reader, DISPLAY_TEXT_FILE_ID);
 }

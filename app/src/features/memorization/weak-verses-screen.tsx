@@ -1,5 +1,4 @@
-import { getVerseEntry } from '@remembrance/content/editions/edition-text';
-import type { VerseReference } from '@remembrance/content/types/quran';
+import type { Verse, VerseReference } from '@remembrance/content/types/quran';
 import { FlashList } from '@shopify/flash-list';
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
@@ -11,8 +10,7 @@ import { toVerseKey } from '../../domain/quran/verse-reference';
 import { useRootNavigation } from '../../routes/root-routes';
 import { getPassageSpan } from '../../state/memorization/verse-spans';
 import { dismissWeakVerseAtom, weakVersesAtom } from '../../state/memorization/weak-verses';
-import { displayTextAtom } from '../../state/quran/quran-text';
-import { useQuranText } from '../../state/quran/use-quran-text';
+import { useVerses } from '../../state/quran/use-quran-text';
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Banner } from '../../ui/feedback/banner';
@@ -26,7 +24,7 @@ import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { formatSpan } from './format-span';
 import { PracticeChips } from './practice-chips';
 
-function WeakVerseCard({ verse, text }: { verse: VerseReference; text: string }): ReactNode {
+function WeakVerseCard({ verse }: { verse: Verse }): ReactNode {
   const locale = useLocale();
   const dismissVerse = useSetAtom(dismissWeakVerseAtom);
   const { surah, ayah } = verse;
@@ -43,10 +41,10 @@ function WeakVerseCard({ verse, text }: { verse: VerseReference; text: string })
           size={18}
           color="textSecondary"
           label={locale.t('memorization.weak.remove', { verse: title })}
-          onPress={() => dismissVerse(verse)}
+          onPress={() => dismissVerse({ surah, ayah })}
         />
       </View>
-      <QuranPassage verses={[{ ayah, text }]} scale={0.88} />
+      <QuranPassage verses={[verse]} scale={0.88} />
       <View style={styles.chips}>
         <PracticeChips passage={passage} />
       </View>
@@ -54,17 +52,17 @@ function WeakVerseCard({ verse, text }: { verse: VerseReference; text: string })
   );
 }
 
-function WeakVerseList({ verses }: { verses: readonly VerseReference[] }): ReactNode {
+function WeakVerseList({ references }: { references: readonly VerseReference[] }): ReactNode {
   const { t } = useLocale();
-  const { value: displayText, errorBanner } = useQuranText(displayTextAtom);
-  if (displayText === undefined)
+  const { value: verses, errorBanner } = useVerses(references);
+  if (verses === undefined)
     return <ScreenScrollView>{errorBanner && <Banner {...errorBanner} />}</ScreenScrollView>;
   return (
     <FlashList
       data={verses}
       keyExtractor={toVerseKey}
       contentContainerStyle={styles.list}
-      renderItem={({ item }) => <WeakVerseCard verse={item} text={getVerseEntry(displayText, item)} />}
+      renderItem={({ item }) => <WeakVerseCard verse={item} />}
       ListHeaderComponent={
         <Text variant="caption" color="textSecondary" align="center">
           {t('memorization.weak.explanation')}
@@ -91,7 +89,7 @@ export function WeakVersesScreen(): ReactNode {
           />
         </ScreenScrollView>
       ) : (
-        <WeakVerseList verses={verses} />
+        <WeakVerseList references={verses} />
       )}
     </Screen>
   );

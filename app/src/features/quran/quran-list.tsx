@@ -8,13 +8,13 @@ import type { VerseItem } from '../../state/search/verse-items';
 import { LIST_DRAW_DISTANCE, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { BookmarkNote } from './bookmark-note';
 import { JuzRow, QuarterRow, SurahRow } from './index-rows';
-import { VersePreviewRow } from './verse-preview-row';
+import { VersePreviewRow, VerseResultRow } from './verse-preview-row';
 
 export type QuranListItem =
   | { kind: 'surah'; surah: Surah }
   | { kind: 'juz'; juz: number }
   | { kind: 'quarter'; quarter: number }
-  | { kind: 'bookmark'; bookmark: Bookmark }
+  | { kind: 'bookmark'; bookmark: Bookmark; text: string | undefined }
   | VerseItem;
 
 interface QuranListProps extends Pick<
@@ -32,10 +32,16 @@ function renderItem({ item }: { item: QuranListItem }): ReactElement {
   if (item.kind === 'juz') return <JuzRow juz={item.juz} />;
   if (item.kind === 'quarter') return <QuarterRow quarter={item.quarter} />;
   if (item.kind === 'bookmark')
-    return <VersePreviewRow verse={item.bookmark} footer={<BookmarkNote bookmark={item.bookmark} />} />;
-  if (item.kind === 'verse') return <VersePreviewRow verse={item.verse} />;
+    return (
+      <VersePreviewRow
+        verse={item.bookmark}
+        text={item.text}
+        footer={<BookmarkNote bookmark={item.bookmark} />}
+      />
+    );
+  if (item.kind === 'verse') return <VerseResultRow verse={item.verse} />;
   const match = item.verses.getMatch(item.verseIndex);
-  return <VersePreviewRow verse={match} match={match} />;
+  return <VerseResultRow verse={match} match={match} />;
 }
 
 /** A list whose rows open the reader. */

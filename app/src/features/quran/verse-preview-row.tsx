@@ -10,10 +10,8 @@ import { shownTranslationsAtom } from '../../state/editions/edition-choices';
 import { getEditionTextAtom } from '../../state/editions/edition-texts';
 import { formatVerseTitle } from '../../state/quran/format-titles';
 import { displayTextAtom } from '../../state/quran/quran-text';
-import { useQuranText } from '../../state/quran/use-quran-text';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
-import { Banner } from '../../ui/feedback/banner';
 import { useCardStyle } from '../../ui/surfaces/card';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { ScriptText } from '../../ui/text/script-text';
@@ -54,22 +52,21 @@ function MatchedEditionText({ match, editionId }: { match: VerseMatch; editionId
 
 interface VersePreviewRowProps {
   verse: VerseReference;
+  /** The display text of `verse`, or undefined if it could not be read. */
+  text: string | undefined;
   match?: VerseMatch;
   footer?: ReactNode;
   onOpen?: () => void;
 }
 
 /** A bookmark or search result, which opens the reader at `verse`. */
-export function VersePreviewRow({ verse, match, footer, onOpen }: VersePreviewRowProps): ReactNode {
+export function VersePreviewRow({ verse, text, match, footer, onOpen }: VersePreviewRowProps): ReactNode {
   const locale = useLocale();
   const { hasLargeText } = useTheme();
   const styles = useStyles();
   const cardStyle = useCardStyle();
   const navigation = useRootNavigation();
   const [translation] = useAtomValue(shownTranslationsAtom);
-  const juzAndPage = useJuzAndPage(verse);
-  const { value: displayText, errorBanner } = useQuranText(displayTextAtom);
-  if (displayText === undefined && !errorBanner) return <View style={[styles.row, styles.placeholder]} />;
   const { surah, ayah } = verse;
   const openReader = (): void => {
     navigation.navigate('QuranReader', { surah, ayah });
@@ -83,15 +80,12 @@ export function VersePreviewRow({ verse, match, footer, onOpen }: VersePreviewRo
             {formatVerseTitle(locale, verse)}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {juzAndPage}
+            {useJuzAndPage(verse)}
           </Text>
         </View>
-        {displayText && (
+        {text !== undefined && (
           <ArabicText variant="quran" scale={hasLargeText ? 1 : 0.8}>
-            <HighlightedText
-              text={getVerseEntry(displayText, verse)}
-              match={match?.editionId === null ? match : undefined}
-            />
+            <HighlightedText text={text} match={match?.editionId === null ? match : undefined} />
           </ArabicText>
         )}
         {match?.editionId ? (
@@ -100,7 +94,6 @@ export function VersePreviewRow({ verse, match, footer, onOpen }: VersePreviewRo
           translation && <VerseEditionText edition={translation} verse={verse} scale={0.94} />
         )}
       </Touchable>
-      {errorBanner && <Banner {...errorBanner} />}
       {footer}
       <View style={styles.bookmark}>
         <BookmarkButton verse={verse} />
@@ -109,10 +102,14 @@ export function VersePreviewRow({ verse, match, footer, onOpen }: VersePreviewRo
   );
 }
 
+/** A search result. `quranIndexAtom` has loaded its text. */
+export function VerseResultRow(props: Omit<VersePreviewRowProps, 'text'>): ReactNode {
+  const displayText = useAtomValue(displayTextAtom).value;
+  return <VersePreviewRow {...props} text={displayText && getVerseEntry(displayText, props.verse)} />;
+}
+
 const useStyles = createStylesHook(({ colors }) => ({
   row: { marginHorizontal: SCREEN_MARGIN, marginTop: 10, padding: 0, overflow: 'hidden' },
-  // About a row's height, so that a list mounts only one screen of loading rows.
-  placeholder: { height: 200 },
   verse: { gap: 4, padding: CARD_PADDING, paddingTop: 12 },
   title: { paddingEnd: 24 },
   bookmark: { position: 'absolute', top: 8, end: 2 },

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { DhikrResultCard } from '../../features/adhkar/list/dhikr-result-card';
-import { VersePreviewRow } from '../../features/quran/verse-preview-row';
+import { VerseResultRow } from '../../features/quran/verse-preview-row';
 import type { ResultCards } from '../../features/search/result-list';
 import { SearchScreen } from '../../features/search/search-screen';
 import type { SearchRoutes } from '../../routes/search-routes';
 import type { ScreenDefinitions } from '../screen-definitions';
 
 function getResultCards(): ResultCards {
-  return { DhikrCard: DhikrResultCard, VerseCard: VersePreviewRow };
+  return { DhikrCard: DhikrResultCard, VerseCard: VerseResultRow };
 }
 
 function SearchRoute(): ReactNode {

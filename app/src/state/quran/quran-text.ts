@@ -1,9 +1,9 @@
 import { readBundledLayout } from '@remembrance/content/quran/mushaf-pages';
 import { getPageStart, toVerseReference } from '@remembrance/content/quran/positions';
 import { VERSE_COUNT } from '@remembrance/content/quran/quran-format';
-import { loadSurahVerses, readDisplayText } from '@remembrance/content/quran/verses';
+import { loadSurahVerses, readDisplayText, selectVerse } from '@remembrance/content/quran/verses';
 import type { Pagination } from '@remembrance/content/types/mushaf';
-import type { ArabicVerse } from '@remembrance/content/types/quran';
+import type { ArabicVerse, VerseReference } from '@remembrance/content/types/quran';
 
 import { createAtomFamily } from '../core/atom-family';
 import { createContentAtom } from '../core/content-atom';
@@ -13,10 +13,18 @@ export const getSurahVersesAtom = createAtomFamily((surah: number) =>
   createContentAtom(`surah=${surah}`, (reader) => loadSurahVerses(surah, reader)),
 );
 
-/** The display text of all verses. A list of verses from any surah reads it, so that no row waits for its own file. */
+/** The display text of all verses, so that a search result does not wait for its surah. */
 export const displayTextAtom = createContentAtom('the display text', readDisplayText);
 
 export const bundledLayoutAtom = createContentAtom('the page layouts', readBundledLayout);
+
+/** Creates an atom of the verse of each of `references`, which loads only their surahs. */
+export function createVersesAtom(references: readonly VerseReference[]): ResourceAtom<ArabicVerse[]> {
+  return combineResourceAtoms(
+    references.map(({ surah }) => getSurahVersesAtom(surah)),
+    (...surahs) => references.map((reference, index) => selectVerse(surahs[index] ?? [], reference)),
+  );
+}
 
 /** Creates an atom of all verses of the surahs that are on `page`. */
 export function createPageSurahsAtom(page: number, pagination: Pagination): ResourceAtom<ArabicVerse[]> {

@@ -1,10 +1,11 @@
 import { selectVerse } from '@remembrance/content/quran/verses';
 import type { ArabicVerse, VerseReference } from '@remembrance/content/types/quran';
 import { useAtom } from 'jotai/react';
+import { useMemo } from 'react';
 
 import type { ResourceAtom } from '../core/resource-atom';
 import { useLocale } from '../settings/locale';
-import { getSurahVersesAtom } from './quran-text';
+import { createVersesAtom, getSurahVersesAtom } from './quran-text';
 
 export interface QuranText<Value> {
   /** Undefined until it is loaded. */
@@ -28,4 +29,9 @@ export function useQuranText<Value>(textAtom: ResourceAtom<Value>): QuranText<Va
 export function useVerse(reference: VerseReference): QuranText<ArabicVerse> {
   const { value: verses, errorBanner } = useQuranText(getSurahVersesAtom(reference.surah));
   return { value: verses && selectVerse(verses, reference), errorBanner };
+}
+
+/** Loads the surahs of all `references` together, so that no row of their list waits. Pass a stable array. */
+export function useVerses(references: readonly VerseReference[]): QuranText<ArabicVerse[]> {
+  return useQuranText(useMemo(() => createVersesAtom(references), [references]));
 }

@@ -3,8 +3,9 @@ import type { ContentReader } from '@remembrance/content/files/content-reader';
 import { loadQuranSearchIndex } from '@remembrance/content/quran/search-quran';
 import type { Language } from '@remembrance/content/types/language';
 
-import { createResourceAtom, type ResourceAtom } from '../core/resource-atom';
+import { combineResourceAtoms, createResourceAtom, type ResourceAtom } from '../core/resource-atom';
 import { servicesAtom } from '../core/services';
+import { displayTextAtom } from '../quran/quran-text';
 import { languageAtom } from '../settings/locale';
 
 function createIndexAtom<Index>(
@@ -22,4 +23,8 @@ function createIndexAtom<Index>(
 
 export const adhkarIndexAtom = createIndexAtom(loadAdhkarIndex);
 
-export const quranIndexAtom = createIndexAtom(loadQuranSearchIndex);
+/** Waits for the display text too, which the rows of the results show. */
+export const quranIndexAtom = combineResourceAtoms(
+  [createIndexAtom(loadQuranSearchIndex), displayTextAtom],
+  (index, _displayText) => index,
+);
