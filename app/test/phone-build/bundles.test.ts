@@ -3,7 +3,7 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const EXPORT_DIRECTORY = path.join(__dirname, '../../../.cache/phone-export');
-const MAX_BYTECODE_BYTES = 14_000_000;
+const MAX_BYTECODE_BYTES = 9_500_000;
 
 const readJson = (relativePath: string) =>
   JSON.parse(readFileSync(path.join(EXPORT_DIRECTORY, relativePath), 'utf8'));
@@ -22,7 +22,11 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     expect(projectSources.filter((source) => /(^|\/)(dev|test|e2e)\/|\.test\./.test(source))).toEqual([]);
   });
 
-  it('has at most 14 MB of Hermes bytecode', () => {
+  it('does not contain the major cities, which are for tests and the preview', () => {
+    expect(projectSources.filter((source) => source.includes('major-cities'))).toEqual([]);
+  });
+
+  it('has at most 9.5 MB of Hermes bytecode', () => {
     expect(bundle).toMatch(/\.hbc$/);
     expect(statSync(path.join(EXPORT_DIRECTORY, bundle)).size).toBeLessThanOrEqual(MAX_BYTECODE_BYTES);
   });
