@@ -2,7 +2,7 @@ import { getSurah } from '@remembrance/content/quran/surahs';
 
 import { DEFAULT_READER_SETTINGS } from '../../app/src/domain/quran/reader-settings';
 import { defineScene, type SceneContext } from '../support/define-scene';
-import { expect } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 
 function createScenario(settings = {}) {
   return {
@@ -87,4 +87,19 @@ defineScene('quran-bookmark-note', async ({ openApp, pressControl, t }) => {
   await openApp('quran', createScenario());
   await pressControl(t('quran.sections.bookmarks'), 'radio');
   await pressControl('Read its tafsir');
+});
+
+test.describe(() => {
+  test.use({ expectedError: 'Reading surah=96 failed' });
+  const fakes = { contentReader: { unreadableFileIds: ['quran/surahs/96.json'] } };
+
+  defineScene('quran-verses-unreadable', async ({ openApp, page }) => {
+    await openApp('quran/96', { ...createScenario(), fakes });
+    await expect(page.getByRole('alert').first()).toBeInViewport();
+  });
+  defineScene('quran-bookmarks-unreadable', async ({ openApp, page, pressControl, t }) => {
+    await openApp('quran', { ...createScenario(), fakes });
+    await pressControl(t('quran.sections.bookmarks'), 'radio');
+    await page.getByRole('alert').first().scrollIntoViewIfNeeded();
+  });
 });
