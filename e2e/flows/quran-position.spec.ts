@@ -55,6 +55,20 @@ test('opens at a verse that follows a much taller one', async ({ page, openApp }
   await expect(page.getByLabel(/^Verse 283,/)).toBeInViewport({ ratio: 0.95 });
 });
 
+test('moves by the scrolled distance above the opened verse', async ({ page, openApp }) => {
+  await openApp('quran/2/255');
+  await page.waitForTimeout(SCROLL_SETTLE_MS);
+  const verse = page.getByLabel(/^Verse 255,/);
+  const getTop = () => verse.evaluate((element) => element.getBoundingClientRect().top);
+  const initialTop = await getTop();
+
+  await verse.hover();
+  await page.mouse.wheel(0, -100);
+  await page.waitForTimeout(SCROLL_SETTLE_MS);
+
+  expect((await getTop()) - initialTop).toBeCloseTo(100, -1);
+});
+
 test.describe(() => {
   // A pinch also zooms the browser's page, which would outlast the test.
   test.use({ reusesPage: false });
