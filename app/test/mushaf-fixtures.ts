@@ -1,10 +1,16 @@
 import { splitMushafWords } from '@remembrance/content/quran/quran-format';
-import { getBundledLayout, listBundledVerses } from '@remembrance/content/quran/test/bundled-verses';
+import { loadQuranMetadata } from '@remembrance/content/quran/surahs';
+import { getWholeText, listBundledVerses } from '@remembrance/content/quran/test/bundled-verses';
 
 /** Every token of the fake editions. */
 export const FAKE_GLYPH = '\ufc41\ufc42';
 
 const FONT_FILE = { byteCount: 250_000 };
+
+const LAYOUT = {
+  pageStartIndexes: loadQuranMetadata().pageStartIndexes,
+  pages: Object.values(getWholeText().pageLayouts),
+};
 
 /** Has the text of the first two surahs only. */
 function createDataFile(fields) {
@@ -15,7 +21,7 @@ function createDataFile(fields) {
   );
   return {
     byteCount: 900_000,
-    text: JSON.stringify({ ...getBundledLayout(), verses, basmala: null, ...fields }),
+    text: JSON.stringify({ ...LAYOUT, verses, basmala: null, ...fields }),
   };
 }
 
@@ -30,7 +36,7 @@ export function createMushafFakes() {
     'mushaf-indopak': {
       'pages.json': createDataFile({
         hasPageFonts: false,
-        pageStartIndexes: getBundledLayout().pageStartIndexes.with(2, 11),
+        pageStartIndexes: LAYOUT.pageStartIndexes.with(2, 11),
       }),
       'font.ttf': FONT_FILE,
     },

@@ -3,7 +3,6 @@ import { buildLanguagePacks } from './build-language-packs';
 import { buildCities } from './cities/build-cities';
 import { buildBundledEditions } from './editions/build-edition-text';
 import { buildHijri } from './hijri/build-hijri';
-import { buildMushaf } from './mushaf/build-mushaf';
 import { buildQuran } from './quran/build-quran';
 import { buildSearchIndexes } from './search/build-search-indexes';
 import { buildTimeZones } from './time-zones/build-time-zones';
@@ -12,10 +11,9 @@ async function main(): Promise<void> {
   buildCities();
   buildTimeZones();
   buildHijri();
-  buildQuran();
+  await buildQuran();
   buildLanguagePacks();
   await buildBundledEditions();
-  await buildMushaf();
   await buildSearchIndexes();
   writeAssetIndex();
 }

@@ -34,11 +34,11 @@ defineScene('quran-print-settings', async (context) => {
 });
 
 test.describe('after a failed read', () => {
-  test.use({ expectedError: 'Reading the page layouts failed' });
+  test.use({ expectedError: 'Reading surah=1 failed' });
 
   defineScene('quran-page-unreadable', async ({ openApp, page, t }) => {
     await openApp('quran/1', {
-      fakes: { contentReader: { unreadableFileIds: ['quran/page-layouts.json'] } },
+      fakes: { contentReader: { unreadableFileIds: ['quran/surahs/1.json'] } },
       storedValues: { quranReaderSettings: { ...DEFAULT_READER_SETTINGS, mode: 'mushaf' } },
     });
     await expect(

@@ -48,7 +48,7 @@ describe('the files of the Arabic text', () => {
   it('are read for the surahs of a mushaf page and of the adjacent pages', async () => {
     const { services } = await renderApp({ link: 'quran/2/255', storedValues: MUSHAF_VALUES });
 
-    expect(listQuranFileIds(services)).toEqual(['quran/page-layouts.json', 'quran/surahs/2.json']);
+    expect(listQuranFileIds(services)).toEqual(['quran/surahs/2.json']);
   });
 });
 

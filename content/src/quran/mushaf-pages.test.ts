@@ -1,15 +1,17 @@
 import { listPageLines } from './mushaf-pages';
 import { getPageNumber, getQuarterStart } from './positions';
 import { splitMushafWords } from './quran-format';
-import { listSurahs } from './surahs';
-import { getBundledLayout, getBundledVerse, listBundledVerses } from './test/bundled-verses';
+import { listSurahs, loadQuranMetadata } from './surahs';
+import { getBundledVerse, getWholeText, listBundledVerses } from './test/bundled-verses';
 
 const listTokens = ({ surah, ayah }) => [
   ...splitMushafWords(getBundledVerse(surah, ayah).text),
   String(ayah),
 ];
-const LAYOUT = getBundledLayout();
-const PAGES = Array.from({ length: 604 }, (_, index) => listPageLines(LAYOUT, index + 1, listTokens));
+const { pageLayouts } = getWholeText();
+const PAGES = Array.from({ length: 604 }, (_, index) =>
+  listPageLines(loadQuranMetadata(), index + 1, pageLayouts[index + 1], listTokens),
+);
 const SURAH_NUMBERS = listSurahs().map((surah) => surah.number);
 const listLines = (kind) => PAGES.flat().filter((line) => line.kind === kind);
 

@@ -1,28 +1,16 @@
-import type { ContentReader } from '../files/content-reader';
 import {
   WIDTH_UNITS_PER_EM,
   type LineLayout,
   type LineSegment,
-  type MushafLayout,
   type MushafLine,
+  type Pagination,
 } from '../types/mushaf';
 import type { VerseReference } from '../types/quran';
 import { getNumberedItem } from './get-numbered-item';
 import { toVerseReference } from './positions';
-import { loadQuranMetadata } from './surahs';
-import { PAGE_LAYOUTS_FILE_ID } from './text-files';
 
 /** Returns the words of `verse` and then its ornament. */
 export type ListVerseTokens = (verse: VerseReference) => string[];
-
-export function parseBundledLayout(json: string): MushafLayout {
-  return { pageStartIndexes: loadQuranMetadata().pageStartIndexes, pages: JSON.parse(json) };
-}
-
-/** Reads the pages of the Madinah mushaf, measured in the bundled Quran font. */
-export async function readBundledLayout(reader: ContentReader): Promise<MushafLayout> {
-  return parseBundledLayout(await reader.readText(PAGE_LAYOUTS_FILE_ID));
-}
 
 /** Returns a function that reads one token for each of `widthsEm`, grouped by verse. */
 function createSegmentReader(
@@ -53,14 +41,16 @@ function createSegmentReader(
   };
 }
 
-/** Returns the lines of `page` from top to bottom. */
+/** Returns the lines of `page` from top to bottom. `pageLayout` is its element of `MushafLayout.pages`. */
 export function listPageLines(
-  layout: MushafLayout,
+  { pageStartIndexes }: Pagination,
   page: number,
+  pageLayout: string | undefined,
   listVerseTokens: ListVerseTokens,
 ): MushafLine[] {
-  const lineLayouts: LineLayout[] = JSON.parse(getNumberedItem(layout.pages, page, 'page'));
-  const firstVerseIndex = getNumberedItem(layout.pageStartIndexes, page, 'page');
+  if (pageLayout === undefined) throw new RangeError(`page=${page} has no pageLayout`);
+  const lineLayouts: LineLayout[] = JSON.parse(pageLayout);
+  const firstVerseIndex = getNumberedItem(pageStartIndexes, page, 'page');
   const readSegments = createSegmentReader(firstVerseIndex, listVerseTokens);
   return lineLayouts.map(([kind, value]): MushafLine => {
     if (kind === 'banner' || kind === 'basmala') return { kind, surah: value };

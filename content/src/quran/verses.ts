@@ -4,7 +4,7 @@ import type { ArabicVerse, VerseReference } from '../types/quran';
 import { getNumberedItem } from './get-numbered-item';
 import { toVerseIndex } from './positions';
 import { SURAH_COUNT } from './quran-format';
-import { DISPLAY_TEXT_FILE_ID, getSurahFileId, parseSurahFile } from './text-files';
+import { DISPLAY_TEXT_FILE_ID, getSurahFileId, parseSurahFile, type SurahText } from './text-files';
 
 const SURAH_LOADERS = Array.from({ length: SURAH_COUNT }, (_, index) =>
   createCachedLoader(async (reader) =>
@@ -13,12 +13,12 @@ const SURAH_LOADERS = Array.from({ length: SURAH_COUNT }, (_, index) =>
 );
 
 /** Reads `surah` on the first call, and no other surah. */
-export async function loadSurahVerses(surah: number, reader: ContentReader): Promise<ArabicVerse[]> {
+export async function loadSurahText(surah: number, reader: ContentReader): Promise<SurahText> {
   return getNumberedItem(SURAH_LOADERS, surah, 'surah')(reader);
 }
 
 export async function getVerse(surah: number, ayah: number, reader: ContentReader): Promise<ArabicVerse> {
-  return getNumberedItem(await loadSurahVerses(surah, reader), ayah, 'ayah');
+  return getNumberedItem((await loadSurahText(surah, reader)).verses, ayah, 'ayah');
 }
 
 /** Reads the display text of all verses as one file, for search results, which come from any surah. */

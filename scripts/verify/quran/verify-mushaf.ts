@@ -1,7 +1,7 @@
 import { MUSHAF_DATA_FILE_NAME } from '@remembrance/content/quran/mushaf-files';
 import { toVerseIndex } from '@remembrance/content/quran/positions';
 import { splitMushafWords } from '@remembrance/content/quran/quran-format';
-import { getBundledLayout, listAllBundledVerses } from '@remembrance/content/quran/test/bundled-verses';
+import { getWholeText, listAllBundledVerses } from '@remembrance/content/quran/test/bundled-verses';
 import type { MushafData } from '@remembrance/content/types/mushaf';
 import { isDeepStrictEqual } from 'node:util';
 
@@ -51,10 +51,8 @@ function verifyLayout(printedPages: TypesetPage[]): string[] {
     readReferenceJson('quran/madina-v2/corpus.json'),
     readReferenceJson('quran/madina-v2/v2.json'),
   );
-  const bundledLayout = getBundledLayout();
-  const bundledPages = printedPages.map((page, index) =>
-    typesetBundledPage(bundledLayout, index + 1, page.verses),
-  );
+  const text = getWholeText();
+  const bundledPages = printedPages.map((_, index) => typesetBundledPage(index + 1, text));
   const actualLayouts = [printedPages, bundledPages].map(listTokenLines);
   const failedVerses = verses.filter(({ surah, ayah, page, lines, tokens }, verseIndex) => {
     const expectedLines = lines

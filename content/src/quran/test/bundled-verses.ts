@@ -3,27 +3,31 @@ import { readFileSync } from 'node:fs';
 import { getAssetPath } from '../../files/node-content-reader';
 import type { ArabicVerse } from '../../types/quran';
 import { getNumberedItem } from '../get-numbered-item';
-import { parseBundledLayout } from '../mushaf-pages';
 import { listSurahs } from '../surahs';
-import { getSurahFileId, PAGE_LAYOUTS_FILE_ID, parseSurahFile } from '../text-files';
+import { getSurahFileId, joinSurahs, parseSurahFile, type SurahText } from '../text-files';
 
-const versesBySurah: Record<number, ArabicVerse[]> = {};
-
-const readAsset = (fileId: string) => readFileSync(getAssetPath(fileId), 'utf8');
+const textsBySurah: Record<number, SurahText> = {};
 
 /** Reads synchronously, so that a test can use the text at module level. */
+function getSurahText(surah: number): SurahText {
+  return (textsBySurah[surah] ??= parseSurahFile(
+    surah,
+    readFileSync(getAssetPath(getSurahFileId(surah)), 'utf8'),
+  ));
+}
+
+export function getWholeText(): SurahText {
+  return joinSurahs(listSurahs().map(({ number }) => getSurahText(number)));
+}
+
 export function listBundledVerses(surah: number): ArabicVerse[] {
-  return (versesBySurah[surah] ??= parseSurahFile(surah, readAsset(getSurahFileId(surah))));
+  return getSurahText(surah).verses;
 }
 
 export function listAllBundledVerses(): ArabicVerse[] {
-  return listSurahs().flatMap(({ number }) => listBundledVerses(number));
+  return getWholeText().verses;
 }
 
 export function getBundledVerse(surah: number, ayah: number): ArabicVerse {
   return getNumberedItem(listBundledVerses(surah), ayah, 'ayah');
-}
-
-export function getBundledLayout() {
-  return parseBundledLayout(readAsset(PAGE_LAYOUTS_FILE_ID));
 }

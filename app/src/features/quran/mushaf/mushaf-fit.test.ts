@@ -1,12 +1,11 @@
-import { getBundledLayout, listAllBundledVerses } from '@remembrance/content/quran/test/bundled-verses';
+import { getWholeText } from '@remembrance/content/quran/test/bundled-verses';
 
 import { fitLine } from '../../../domain/quran/line-fit';
 import { calculateLineMetrics, PAGE_MARGIN } from '../../../domain/quran/page-metrics';
 import { typesetBundledPage } from './typeset-page';
 
-const LAYOUT = getBundledLayout();
-const VERSES = listAllBundledVerses();
-const PAGES = Array.from({ length: 604 }, (_, index) => typesetBundledPage(LAYOUT, index + 1, VERSES));
+const TEXT = getWholeText();
+const PAGES = Array.from({ length: 604 }, (_, index) => typesetBundledPage(index + 1, TEXT));
 
 describe.each([320, 360, 390, 430])('all 604 pages in the bundled font at %d points', (screenWidth) => {
   const pageWidth = screenWidth - 2 * PAGE_MARGIN;

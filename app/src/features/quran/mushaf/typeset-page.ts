@@ -2,13 +2,10 @@ import { getBasmala } from '@remembrance/content/quran/embedded-verses';
 import { listPageLines } from '@remembrance/content/quran/mushaf-pages';
 import { toVerseIndex } from '@remembrance/content/quran/positions';
 import { splitMushafWords } from '@remembrance/content/quran/quran-format';
+import { loadQuranMetadata } from '@remembrance/content/quran/surahs';
+import type { SurahText } from '@remembrance/content/quran/text-files';
 import { selectVerse } from '@remembrance/content/quran/verses';
-import {
-  TOKEN_SEPARATOR,
-  type MushafData,
-  type MushafLayout,
-  type MushafLine,
-} from '@remembrance/content/types/mushaf';
+import { TOKEN_SEPARATOR, type MushafData, type MushafLine } from '@remembrance/content/types/mushaf';
 import type { ArabicVerse } from '@remembrance/content/types/quran';
 
 import { PAGE_FONT_SPACING, TEXT_FONT_SPACING, type WordSpacing } from '../../../domain/quran/line-fit';
@@ -30,9 +27,9 @@ function getBundledBasmala(): TypesetPage['basmala'] {
 }
 
 /** Sets a page of the Madinah mushaf in the bundled Quran font. */
-export function typesetBundledPage(layout: MushafLayout, page: number, verses: ArabicVerse[]): TypesetPage {
+export function typesetBundledPage(page: number, { verses, pageLayouts }: SurahText): TypesetPage {
   return {
-    lines: listPageLines(layout, page, (verse) => [
+    lines: listPageLines(loadQuranMetadata(), page, pageLayouts[page], (verse) => [
       ...splitMushafWords(selectVerse(verses, verse).text),
       formatVerseOrnament(verse.ayah),
     ]),
@@ -50,7 +47,7 @@ export function typesetEditionPage(
   fontFamily: string,
 ): TypesetPage {
   return {
-    lines: listPageLines(data, page, (verse) =>
+    lines: listPageLines(data, page, data.pages[page - 1], (verse) =>
       String(data.verses[toVerseIndex(verse)]).split(TOKEN_SEPARATOR),
     ),
     verses,

@@ -5,14 +5,13 @@ import { useMemo } from 'react';
 
 import { combineResourceAtoms, type ResourceAtom } from '../../../state/core/resource-atom';
 import { getPageFontFamilyAtom, mushafDataAtom } from '../../../state/quran/loaded-mushaf';
-import { bundledLayoutAtom, createPageSurahsAtom } from '../../../state/quran/quran-text';
+import { createPageSurahsAtom } from '../../../state/quran/quran-text';
 import { useQuranText, type QuranText } from '../../../state/quran/use-quran-text';
 import { typesetBundledPage, typesetEditionPage, type TypesetPage } from './typeset-page';
 
 function createBundledPageAtom(page: number): ResourceAtom<TypesetPage> {
-  return combineResourceAtoms(
-    [bundledLayoutAtom, createPageSurahsAtom(page, loadQuranMetadata())],
-    (layout, verses) => typesetBundledPage(layout, page, verses),
+  return combineResourceAtoms([createPageSurahsAtom(page, loadQuranMetadata())], (text) =>
+    typesetBundledPage(page, text),
   );
 }
 
@@ -21,7 +20,7 @@ function createEditionPageAtom(
   page: number,
   fontFamily: string,
 ): ResourceAtom<TypesetPage> {
-  return combineResourceAtoms([createPageSurahsAtom(page, data)], (verses) =>
+  return combineResourceAtoms([createPageSurahsAtom(page, data)], ({ verses }) =>
     typesetEditionPage(data, page, verses, fontFamily),
   );
 }
