@@ -11,6 +11,7 @@ import { consoleLogger } from './src/services/console-logger';
 import { createStoreLoader, refreshAppStore } from './src/state/create-app-store';
 import { handleActionAtom } from './src/state/notifications/handle-action';
 import { refreshAlertsAtom } from './src/state/notifications/reconcile-notifications';
+import { refreshWidgetsAfterTravel } from './src/state/widgets/widgets-module';
 
 void preventAutoHideAsync();
 
@@ -25,7 +26,11 @@ void registerBackgroundRefresh(services.logger, async () => {
 });
 void registerActionTask(async (response) => (await loadStore()).set(handleActionAtom, response));
 // The widget task is the only periodic one that Android runs without a network.
-registerAndroidWidgetHandler(services.logger, async () => (await loadStore()).set(refreshAlertsAtom));
+registerAndroidWidgetHandler(services.logger, async () => {
+  const store = await loadStore();
+  await store.set(refreshAlertsAtom);
+  await refreshWidgetsAfterTravel(store);
+});
 
 registerRootComponent(() =>
   createElement(App, { loadStore, deviceLocale: services.deviceLocale, onFirstFrame: hide }),

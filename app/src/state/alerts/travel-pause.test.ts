@@ -1,7 +1,9 @@
 import { createTestAlerts, isAdhan } from '../../../test/create-test-alerts';
 import { getWidgetContent } from '../../domain/widgets/widget-snapshot';
 import { refreshAppStore } from '../create-app-store';
+import { readDeviceStateAtom } from '../core/device';
 import { locateDeviceAtom } from '../location/location';
+import { refreshWidgetsAfterTravel } from '../widgets/widgets-module';
 import { alertProblemAtom } from './alert-status';
 
 const NEXT_DAY = '2027-01-10T23:00:00Z';
@@ -59,6 +61,17 @@ it.each(['NextPrayerWidget', 'PrayerTimesWidget'])(
     expect(getWidgetContent(widgets.snapshot, name, clock.getNow()).kind).toBe('prompt');
   },
 );
+
+it("hides the previous city's times in the offline widget task too", async () => {
+  const { store, widgets, clock } = await createTestAlerts();
+  await store.set(locateDeviceAtom);
+  clock.timeZone = 'Europe/London';
+  store.set(readDeviceStateAtom);
+
+  await refreshWidgetsAfterTravel(store);
+
+  expect(getWidgetContent(widgets.snapshot, 'NextPrayerWidget', clock.getNow()).kind).toBe('prompt');
+});
 
 it('keeps the adhans when the phone renames its time zone', async () => {
   const { store, geolocation, appLifecycle, clock, deliverUntil } = await createTestAlerts({

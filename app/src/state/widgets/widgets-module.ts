@@ -3,11 +3,17 @@ import type { Store } from 'jotai/vanilla';
 import type { Unsubscribe } from '../../services/device-services';
 import { servicesAtom } from '../core/services';
 import type { StateModule } from '../core/state-module';
+import { hasLeftTimeZoneAtom } from '../location/location';
 import { countdownContentAtom, isCountdownEnabledAtom, synchronizeCountdownAtom } from './countdown';
 import { widgetInputsAtom, widgetSnapshotAtom } from './widget-snapshot';
 
 async function writeSnapshot(store: Store): Promise<void> {
   await store.get(servicesAtom).widgets.writeSnapshot(store.get(widgetSnapshotAtom));
+}
+
+/** For a task that does not run `refreshState`: replaces the previous city's times with a prompt. */
+export async function refreshWidgetsAfterTravel(store: Store): Promise<void> {
+  if (store.get(hasLeftTimeZoneAtom)) await writeSnapshot(store);
 }
 
 export const widgetsModule: StateModule = {
