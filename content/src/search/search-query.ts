@@ -4,7 +4,7 @@ import { createWordAnalyzer, splitWords } from './language-rules';
 import { toConsonantKey, toNameKey } from './spelling';
 import { findStoredWord } from './stored-words';
 import type { WordIndex } from './word-index';
-import { getNameKey, type QueryWord } from './word-matches';
+import { getNameKey, MIN_PREFIX_LENGTH, type QueryWord } from './word-matches';
 
 /** The longest verse has about 1,200 characters in Arabic and 1,400 in English. */
 const MAX_QUERY_LENGTH = 2000;
@@ -25,7 +25,7 @@ export interface SearchQuery {
   allWords: string[];
   /** `allWords`, separated by spaces. */
   text: string;
-  /** Without filler words and numbers, unless there are no others. */
+  /** Without filler words, numbers and the first letters of a last word, unless there are no others. */
   words: QueryWord[];
   /** The caches of `getSoundKey` and `getConsonantKey`. */
   soundKey: string | null;
@@ -64,10 +64,18 @@ export function createQueryParser(language: Language, indexes: WordIndex[]): Que
   // A pasted verse ends with its number.
   const isTopicWord = (word: string, index: number, allWords: string[]): boolean =>
     !fillerWords.has(word) && !NUMBER.test(word) && !(HONORIFICS.has(word) && index < allWords.length - 1);
+  // It is too short to match as a prefix, so it would empty the results while the user is still typing it.
+  const isUnfinished = (word: string): boolean =>
+    word.length === 1 ||
+    (word.length < MIN_PREFIX_LENGTH &&
+      indexes.every(({ forms }) => findExactValues(forms, word).length === 0));
   return (typedInput) => {
     const input = typedInput.length > MAX_QUERY_LENGTH ? '' : typedInput.trim();
     const allWords = splitWords(input);
     const topicWords = allWords.filter(isTopicWord);
+    const lastWord = allWords[allWords.length - 1] ?? '';
+    if (topicWords.length > 1 && topicWords[topicWords.length - 1] === lastWord && isUnfinished(lastWord))
+      topicWords.pop();
     const words = (topicWords.length > 0 ? topicWords : allWords).slice(0, MAX_WORD_COUNT).map(parseWord);
     previousWords = words;
     return { input, allWords, text: allWords.join(' '), words, soundKey: null, consonantKey: null };

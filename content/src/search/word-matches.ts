@@ -9,7 +9,7 @@ import type { WordIndex } from './word-index';
 const MATCH_FACTORS = { exact: 100, stem: 90, spelling: 80, correction: 60, prefix: 50 };
 
 /** A prefix that starts with the article needs one more letter. */
-const MIN_PREFIX_LENGTH = 3;
+export const MIN_PREFIX_LENGTH = 3;
 const ARABIC_ARTICLE = 'ال';
 /** Shorter words often sound like an unrelated word: "ship" and "sheep". */
 const MIN_RESPELLED_LENGTH = 5;
