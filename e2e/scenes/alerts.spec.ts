@@ -1,3 +1,5 @@
+import { getCategoryTitle } from '@remembrance/content/adhkar/localized-texts';
+
 import { DEFAULT_ADHAN_SETTINGS } from '../../app/src/domain/adhan/adhan-settings';
 import { MAX_USER_REMINDER_COUNT } from '../../app/src/domain/reminders/reminder';
 import {
@@ -172,9 +174,9 @@ defineScene('alerts-form-delete', async (context) => {
   await context.pressControl(/Read Al-Kahf|قراءة سورة الكهف/);
   await context.pressControl(context.t('reminders.form.delete'));
 });
-defineScene('alerts-form-morning', async ({ openApp, pressControl, t }) => {
+defineScene('alerts-form-morning', async ({ openApp, pressControl, language }) => {
   await openApp('reminders');
-  await pressControl(t('adhkar.titles.morning'));
+  await pressControl(getCategoryTitle('morning', language));
 });
 defineScene('alerts-form-night', async (context) => {
   await openReminders(context);
@@ -195,6 +197,8 @@ defineScene('alerts-target-phrases', async (context) => {
   await context.pressControl(context.t('reminders.kinds.tasbih'));
 });
 defineScene('alerts-target-adhkar', (context) =>
-  openDhikrTargets(context, context.t('adhkar.titles.morning')),
+  openDhikrTargets(context, getCategoryTitle('morning', context.language)),
 );
-defineScene('alerts-target-empty', (context) => openDhikrTargets(context, context.t('adhkar.titles.mine')));
+defineScene('alerts-target-empty', (context) =>
+  openDhikrTargets(context, getCategoryTitle('mine', context.language)),
+);

@@ -1,4 +1,4 @@
-import type { CategoryId } from '../domain/adhkar/categories';
+import type { CategoryId } from '@remembrance/content/types/adhkar';
 
 export type AdhkarRoutes = {
   /** Opens at `dhikrId`, or at the first unfinished dhikr. */

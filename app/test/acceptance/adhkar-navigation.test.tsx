@@ -1,6 +1,7 @@
+import { getCategoryTitle } from '@remembrance/content/adhkar/localized-texts';
+import { CATEGORY_IDS } from '@remembrance/content/types/adhkar';
 import { screen } from '@testing-library/react-native';
 
-import { adhkar as messages } from '../../src/i18n/en/adhkar';
 import { createEntryValues } from '../adhkar-fixtures';
 import { chooseCardAction, getCounter, getTitle, renderCard } from '../adhkar-reader';
 import { enterText, pressButton, renderApp, runAndSettle } from '../render-app';
@@ -8,7 +9,7 @@ import { enterText, pressButton, renderApp, runAndSettle } from '../render-app';
 it('lists every category', async () => {
   await renderApp({ link: 'adhkar' });
 
-  const titles = Object.values(messages.titles);
+  const titles = CATEGORY_IDS.map((id) => getCategoryTitle(id, 'en'));
   const name = new RegExp(`^(${titles.join('|')})`);
   expect(screen.getAllByRole('button', { name })).toHaveLength(titles.length);
 });

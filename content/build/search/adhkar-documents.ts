@@ -1,20 +1,25 @@
 import { listAllAdhkar } from '../../src/adhkar/catalog';
-import { getDhikrTitle, listCategoryKeywords, listDhikrKeywords } from '../../src/adhkar/localized-texts';
+import {
+  getCategoryTitle,
+  getDhikrTitle,
+  listCategoryKeywords,
+  listDhikrKeywords,
+} from '../../src/adhkar/localized-texts';
 import { listPassageVerses, resolveDhikrText } from '../../src/adhkar/resolve-text';
 import { FIELD_WEIGHTS } from '../../src/adhkar/search-adhkar';
 import { getDhikrMeaning, getDhikrTransliteration, type PassageTranslation } from '../../src/adhkar/segments';
 import { getVerseEntry } from '../../src/editions/edition-text';
 import { getSurah } from '../../src/quran/surahs';
 import type { AdhkarPhraseFile } from '../../src/search/index-files';
-import { createWordAnalyzer, splitWords } from '../../src/search/language-rules';
+import { createWordAnalyzer, listSearchedLanguages, splitWords } from '../../src/search/language-rules';
 import { createPhraseIndex } from '../../src/search/phrase-index';
 import type { SearchField } from '../../src/search/word-index';
 import { localizeText } from '../../src/text/localize-text';
-import type { Dhikr } from '../../src/types/adhkar';
+import { CATEGORY_IDS, PERSONAL_CATEGORY_ID, type Dhikr } from '../../src/types/adhkar';
 import type { EditionText } from '../../src/types/edition';
 import type { Language } from '../../src/types/language';
 
-// Each function returns one element for each entry of `listAllAdhkar`.
+// A list of fields has one element for each entry of `listAllAdhkar`.
 
 /** What a title or keyword loses for each further word in it, and a keyword for each keyword before it. */
 const PENALTY_PER_WORD = 4;
@@ -64,6 +69,20 @@ export function listLanguageFields(
         weight: FIELD_WEIGHTS.context,
       },
       { text: getDhikrMeaning(dhikr, language, translation), weight: FIELD_WEIGHTS.text },
+    ];
+  });
+}
+
+/** Returns a document for each of `CATEGORY_IDS`. */
+export function listCategoryDocuments(language: Language): SearchField[][] {
+  return CATEGORY_IDS.map((id) => {
+    const keywords =
+      id === PERSONAL_CATEGORY_ID
+        ? []
+        : listSearchedLanguages(language).flatMap((code) => listCategoryKeywords(id, code));
+    return [
+      { text: getCategoryTitle(id, language), weight: FIELD_WEIGHTS.topic },
+      { text: keywords.join(' '), weight: FIELD_WEIGHTS.context },
     ];
   });
 }

@@ -14,7 +14,12 @@ import { loadLanguagePack } from '../../src/text/language-packs';
 import { LANGUAGES, type Language } from '../../src/types/language';
 import { writeAsset } from '../assets';
 import { readSourceJson, SOURCES } from '../quran/sources';
-import { createAdhkarPhraseFile, listArabicFields, listLanguageFields } from './adhkar-documents';
+import {
+  createAdhkarPhraseFile,
+  listArabicFields,
+  listCategoryDocuments,
+  listLanguageFields,
+} from './adhkar-documents';
 import { createArabicIndex, createTranslationIndex, createTransliterationIndex } from './quran-indexes';
 import { storeWords } from './store-words';
 
@@ -28,7 +33,8 @@ export async function buildSearchIndexes(): Promise<void> {
   const transliteration = await readBundledText(TRANSLITERATION_EDITION.id, nodeContentReader);
   writeIndex(ARABIC_INDEX_FILE_ID, createArabicIndex(modernTexts, readSourceJson(SOURCES.displayText)));
   writeIndex(getEditionIndexFileId(TRANSLITERATION_EDITION.id), createTransliterationIndex(transliteration));
-  writeIndex(ADHKAR_PHRASE_FILE_ID, createAdhkarPhraseFile(modernTexts, transliteration));
+  const adhkarPhraseFile = createAdhkarPhraseFile(modernTexts, transliteration);
+  writeIndex(ADHKAR_PHRASE_FILE_ID, adhkarPhraseFile);
 
   const adhkarFields = new Map<Language, SearchField[][]>();
   for (const language of LANGUAGES) {
@@ -44,10 +50,12 @@ export async function buildSearchIndexes(): Promise<void> {
 
   const arabicFields = listArabicFields(modernTexts);
   for (const language of LANGUAGES) {
-    const documents = arabicFields.map((arabicField, documentIndex) => [
+    const entryDocuments = arabicFields.map((arabicField, documentIndex) => [
       arabicField,
       ...listSearchedLanguages(language).flatMap((code) => adhkarFields.get(code)?.[documentIndex] ?? []),
     ]);
-    writeIndex(getAdhkarWordFileId(language), storeWords(createWordIndexFile(documents, language), language));
+    const documents = [...entryDocuments, ...listCategoryDocuments(language)];
+    const wordFile = createWordIndexFile(documents, language);
+    writeIndex(getAdhkarWordFileId(language), storeWords(wordFile, adhkarPhraseFile.phrases, language));
   }
 }

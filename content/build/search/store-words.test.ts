@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { loadAdhkarIndex, searchAdhkar } from '../../src/adhkar/search-adhkar';
 import { nodeContentReader } from '../../src/files/node-content-reader';
+import { createPhraseIndex } from '../../src/search/phrase-index';
 import { createQueryParser } from '../../src/search/search-query';
 import { createWordIndexFile } from '../../src/search/word-index';
 import { LANGUAGES } from '../../src/types/language';
@@ -9,15 +10,17 @@ import { storeWords } from './store-words';
 
 function listStoredTexts(texts: string[]) {
   const documents = texts.map((text) => [{ text, weight: 100 }]);
-  return Object.keys(storeWords(createWordIndexFile(documents, 'en'), 'en').storedWords);
+  return Object.keys(
+    storeWords(createWordIndexFile(documents, 'en'), createPhraseIndex(texts), 'en').storedWords,
+  );
 }
 
 it('stores a frequent word and its prefixes of three or more letters', () => {
-  expect(listStoredTexts(Array(8).fill('storm'))).toEqual(['sto', 'stor', 'storm']);
+  expect(listStoredTexts(Array(4).fill('storm'))).toEqual(['sto', 'stor', 'storm']);
 });
 
-it('does not store a word with fewer than 8 matches', () => {
-  expect(listStoredTexts(Array(7).fill('storm'))).toEqual([]);
+it('does not store a word with fewer than 4 matches', () => {
+  expect(listStoredTexts(Array(3).fill('storm'))).toEqual([]);
 });
 
 it.each(LANGUAGES)('finds the same adhkar with and without storedWords in %s', async (language) => {

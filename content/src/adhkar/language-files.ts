@@ -3,6 +3,8 @@ import type { Language } from '../types/language';
 
 /** The value type of each file in `content/adhkar/languages/<language>/`. Each file maps an ID to a value. */
 export interface LanguageFileValues {
+  /** By category ID: its title. */
+  categories: string;
   /** By `titleId`. */
   titles: string;
   /** By `instructionId`. */
@@ -21,6 +23,7 @@ type FileLoaders = { [Name in LanguageFileName]?: () => Record<string, LanguageF
 
 const FILE_LOADERS: Partial<Record<Language, FileLoaders>> = {
   en: {
+    categories: () => require('../../adhkar/languages/en/categories.json'),
     titles: () => require('../../adhkar/languages/en/titles.json'),
     instructions: () => require('../../adhkar/languages/en/instructions.json'),
     virtues: () => require('../../adhkar/languages/en/virtues.json'),
@@ -28,6 +31,7 @@ const FILE_LOADERS: Partial<Record<Language, FileLoaders>> = {
     keywords: () => require('../../adhkar/languages/en/keywords.json'),
   },
   ar: {
+    categories: () => require('../../adhkar/languages/ar/categories.json'),
     titles: () => require('../../adhkar/languages/ar/titles.json'),
     instructions: () => require('../../adhkar/languages/ar/instructions.json'),
     virtues: () => require('../../adhkar/languages/ar/virtues.json'),

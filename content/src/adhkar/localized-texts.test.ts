@@ -1,4 +1,4 @@
-import { ADHKAR_CATEGORY_IDS } from '../types/adhkar';
+import { ADHKAR_CATEGORY_IDS, CATEGORY_IDS } from '../types/adhkar';
 import { getDhikr, listAllAdhkar } from './catalog';
 import { loadLanguageFile } from './language-files';
 import {
@@ -19,6 +19,7 @@ describe.each([
   ['ar', /^[^a-z]+$/i],
 ])('the files of %s', (language, script) => {
   describe.each([
+    ['categories', CATEGORY_IDS],
     ['titles', listKeys(catalog, 'titleId')],
     ['instructions', listKeys(catalog, 'instructionId')],
     ['virtues', listKeys(catalog, 'virtueId')],

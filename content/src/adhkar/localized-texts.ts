@@ -1,4 +1,4 @@
-import type { AdhkarCategoryId, Dhikr, HadithDhikr } from '../types/adhkar';
+import type { AdhkarCategoryId, CategoryId, Dhikr, HadithDhikr } from '../types/adhkar';
 import type { Language } from '../types/language';
 import { loadLanguageFile, type LanguageFileName, type LanguageFileValues } from './language-files';
 
@@ -13,6 +13,10 @@ function getLocalizedValue<Name extends LanguageFileName>(
   const value = loadLanguageFile(fileName, language)[id] ?? loadLanguageFile(fileName, 'en')[id];
   if (value === undefined) throw new RangeError(`id must be a key of en/${fileName}.json, received ${id}`);
   return value;
+}
+
+export function getCategoryTitle(categoryId: CategoryId, language: Language): string {
+  return getLocalizedValue('categories', categoryId, language);
 }
 
 export function getDhikrTitle({ titleId }: Dhikr, language: Language): string {

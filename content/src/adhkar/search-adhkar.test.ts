@@ -3,19 +3,22 @@ import fc from 'fast-check';
 import { getBundledText } from '../editions/test/bundled-texts';
 import { nodeContentReader } from '../files/node-content-reader';
 import { createQueryParser } from '../search/search-query';
+import { CATEGORY_IDS } from '../types/adhkar';
 import { getDhikr, listAllAdhkar } from './catalog';
-import { getDhikrTitle } from './localized-texts';
+import { getCategoryTitle, getDhikrTitle } from './localized-texts';
 import { resolveDhikrText } from './resolve-text';
 import { loadAdhkarIndex, searchAdhkar } from './search-adhkar';
 import { getDhikrMeaning, getDhikrTransliteration } from './segments';
 
 let searchIds;
+let searchCategories;
 const searchWordingIds = (query) => searchIds(query).map((id) => getDhikr(id).wordingId);
 
 beforeAll(async () => {
   const index = await loadAdhkarIndex('en', nodeContentReader);
   const parseQuery = createQueryParser('en', [index.words]);
-  searchIds = (query) => searchAdhkar(index, parseQuery(query), index.ids);
+  searchIds = (query) => searchAdhkar(index, parseQuery(query), index.ids).adhkar;
+  searchCategories = (query) => searchAdhkar(index, parseQuery(query), index.ids).categories;
 });
 
 it.each([
@@ -48,6 +51,10 @@ it.each([
   ['a word that is also the end of اللهم', 'هم', /worry|sorrow/],
 ])('leads with the topic of a query with %s', (_, query, expectedPattern) => {
   expect(searchIds(query)[0]).toMatch(expectedPattern);
+});
+
+it.each(CATEGORY_IDS)('finds the category %s by its title', (categoryId) => {
+  expect(searchCategories(getCategoryTitle(categoryId, 'en'))).toContain(categoryId);
 });
 
 it('ranks a title match above a text match', () => {

@@ -1,6 +1,6 @@
 import { readJsonFile, type ContentReader } from '../files/content-reader';
 import { ADHKAR_PHRASE_FILE_ID, getAdhkarWordFileId, type AdhkarPhraseFile } from '../search/index-files';
-import { countDocuments, getBestScore, listDocuments, rankDocuments } from '../search/match-words';
+import { countDocuments, getBestScore, rankDocuments } from '../search/match-words';
 import {
   findConsonants,
   findPhrase,
@@ -8,8 +8,14 @@ import {
   MIN_CONSONANT_KEY_LENGTH,
 } from '../search/phrase-index';
 import { getConsonantKey, type SearchQuery } from '../search/search-query';
-import { countStoredDocuments, findStoredWord, type DocumentList } from '../search/stored-words';
+import {
+  countStoredDocuments,
+  findStoredWord,
+  toDocumentList,
+  type DocumentList,
+} from '../search/stored-words';
 import { toWordIndex, type WordIndex, type WordIndexFile } from '../search/word-index';
+import { CATEGORY_IDS, type CategoryId } from '../types/adhkar';
 import type { Language } from '../types/language';
 
 /** `topic` is a title or keyword; `context` is the category or surah; `text` is the Arabic or its meaning. */
@@ -40,19 +46,15 @@ interface FullMatches {
 
 const NO_MATCHES: FullMatches = { documents: '', topicCount: 0 };
 
-function toDocumentList(documentIndexes: number[]): DocumentList {
-  return String.fromCharCode(...documentIndexes);
-}
-
 function findFullMatches(words: WordIndex, query: SearchQuery): FullMatches {
   const onlyWord = query.words.length === 1 ? query.words[0] : undefined;
   const storedWord = onlyWord && findStoredWord(words.storedWords, onlyWord.text);
   if (storedWord)
-    return { documents: storedWord[0], topicCount: countStoredDocuments(storedWord, MIN_TOPIC_SCORE) };
+    return { documents: storedWord.documents, topicCount: countStoredDocuments(storedWord, MIN_TOPIC_SCORE) };
   const ranking = rankDocuments(words, query);
   if (ranking.length === 0) return NO_MATCHES;
   return {
-    documents: toDocumentList(listDocuments(ranking)),
+    documents: toDocumentList(ranking),
     topicCount: countDocuments(ranking, MIN_TOPIC_SCORE),
   };
 }
@@ -65,15 +67,18 @@ function findPartialTopics(words: WordIndex, query: SearchQuery): DocumentList {
     minWordScore: MIN_TOPIC_SCORE,
   });
   const minScore = Math.max(MIN_TOPIC_SCORE, MIN_PARTIAL_SCORE_RATIO * getBestScore(ranking));
-  return toDocumentList(listDocuments(ranking).slice(0, countDocuments(ranking, minScore)));
+  return toDocumentList(ranking).slice(0, countDocuments(ranking, minScore));
 }
 
 /** The result has repetitions. */
 function rankEntries({ words, phrases }: AdhkarIndex, query: SearchQuery): DocumentList {
+  const storedWord = findStoredWord(words.storedWords, query.text);
+  if (storedWord?.phraseMatches === '') return storedWord.documents;
+
   const { documents, topicCount } = findFullMatches(words, query);
-  const phraseMatches = findPhrase(phrases, query);
-  if (phraseMatches.length > 0)
-    return documents.slice(0, topicCount) + toDocumentList(phraseMatches) + documents.slice(topicCount);
+  const phraseMatches = storedWord?.phraseMatches ?? toDocumentList(findPhrase(phrases, query));
+  if (phraseMatches !== '')
+    return documents.slice(0, topicCount) + phraseMatches + documents.slice(topicCount);
   if (query.isStrict || topicCount > 0) return documents;
   const partialMatches = findPartialTopics(words, query);
   if (documents !== '' || query.text.length < MIN_CONSONANT_KEY_LENGTH) return partialMatches + documents;
@@ -85,8 +90,14 @@ function rankEntries({ words, phrases }: AdhkarIndex, query: SearchQuery): Docum
   );
 }
 
+/** Both lists are best first. */
+export interface AdhkarMatches<Item> {
+  categories: CategoryId[];
+  adhkar: Item[];
+}
+
 /**
- * Returns the `items` whose catalog entry matches `query`, best first, and only the best of each wording.
+ * Returns the categories that match `query`, and the `items` whose catalog entry does, only the best of each wording.
  * `items` is parallel to `index.ids`, and has undefined for an entry to leave out. The entries of `leadingIds`
  * come before the matches.
  */
@@ -95,20 +106,28 @@ export function searchAdhkar<Item>(
   query: SearchQuery,
   items: readonly (Item | undefined)[],
   leadingIds?: string[],
-): Item[] {
+): AdhkarMatches<Item> {
   const { ids, wordingIndexes } = index;
   const leadingDocuments = leadingIds ? toDocumentList(leadingIds.map((id) => ids.indexOf(id))) : '';
   const documents = leadingDocuments + rankEntries(index, query);
-  if (documents === '') return [];
-  const matches: Item[] = [];
+  const categories: CategoryId[] = [];
+  const adhkar: Item[] = [];
+  if (documents === '') return { categories, adhkar };
+
   const isWordingListed = new Array<boolean | undefined>(ids.length);
   for (let rank = 0; rank < documents.length; rank++) {
     const documentIndex = documents.charCodeAt(rank);
-    const item = items[documentIndex];
-    const wordingIndex = wordingIndexes[documentIndex] ?? documentIndex;
-    if (item === undefined || isWordingListed[wordingIndex]) continue;
-    isWordingListed[wordingIndex] = true;
-    matches.push(item);
+    const wordingIndex = wordingIndexes[documentIndex];
+    if (wordingIndex === undefined) {
+      // The documents of the categories follow those of the entries.
+      const categoryId = CATEGORY_IDS[documentIndex - ids.length];
+      if (categoryId !== undefined && !categories.includes(categoryId)) categories.push(categoryId);
+    } else if (!isWordingListed[wordingIndex]) {
+      const item = items[documentIndex];
+      if (item === undefined) continue;
+      isWordingListed[wordingIndex] = true;
+      adhkar.push(item);
+    }
   }
-  return matches;
+  return { categories, adhkar };
 }

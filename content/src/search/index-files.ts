@@ -27,7 +27,7 @@ export function getEditionIndexFileId(editionId: string): string {
   return `search/quran-${editionId}.json`;
 }
 
-/** The file has a `WordIndexFile`. */
+/** The file has a `WordIndexFile`, whose documents are the entries of the `AdhkarPhraseFile` and then `CATEGORY_IDS`. */
 export function getAdhkarWordFileId(language: Language): string {
   return `search/adhkar-${language}.json`;
 }

@@ -93,7 +93,7 @@ export function getBestScore(ranking: Ranking): number {
 }
 
 /** Returns the document indexes of `ranking`, best first, with repetitions. */
-export function listDocuments(ranking: Ranking): number[] {
+function listDocuments(ranking: Ranking): number[] {
   if (ranking === EMPTY_RANKING) return [];
   const documentIndexes: number[] = [];
   ranking.forEach((sortKey) => documentIndexes.push(sortKey & DOCUMENT_MASK));

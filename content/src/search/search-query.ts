@@ -54,7 +54,7 @@ export function createQueryParser(language: Language, indexes: WordIndex[]): Que
     if (previousWord) return previousWord;
     const storedWord = findStoredWord(storedWords, text);
     if (storedWord) {
-      const [, , nameKey, stems] = storedWord;
+      const { nameKey, stems } = storedWord;
       return { text, stems, isUnknown: false, nameKey, matchesByIndex: new Map() };
     }
     const stems = listStems(text);

@@ -1,7 +1,7 @@
-import { countStoredDocuments, createStoredWord, decodeStoredScores, findStoredWord } from './stored-words';
+import { countStoredDocuments, decodeStoredScores, encodeStoredScores, findStoredWord } from './stored-words';
 
 const scores = Uint8Array.of(20, 0, 100, 35, 20);
-const storedWord = createStoredWord({ documentIndexes: [4, 3, 2, 0], scores }, 'rain', []);
+const storedWord = encodeStoredScores({ documentIndexes: [4, 3, 2, 0], scores });
 
 it('decodes the scores, with the documents ordered by score, then by index', () => {
   expect(decodeStoredScores(storedWord, scores.length)).toEqual({ documentIndexes: [2, 3, 0, 4], scores });

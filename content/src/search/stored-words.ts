@@ -6,30 +6,39 @@ const SCORE_OFFSET = 32;
 /** Document indexes as character codes, best first. */
 export type DocumentList = string;
 
-/**
- * What the build calculated for one query word: its matches, each once, and the `QueryWord` fields that need regular
- * expressions. `scores` is parallel to `documents`. It is a tuple because an index has thousands.
- */
-export type StoredWord = [documents: DocumentList, scores: string, nameKey: string, stems: string[]];
+interface StoredScores {
+  /** Each document once. */
+  documents: DocumentList;
+  /** Parallel to `documents`. */
+  scoreCodes: string;
+}
+
+/** What the build calculated for one query word. */
+export interface StoredWord extends StoredScores {
+  /** The result of `findPhrase` for a query of this word alone. */
+  phraseMatches: DocumentList;
+  /** The `QueryWord` fields that need regular expressions. */
+  nameKey: string;
+  stems: string[];
+}
 
 /** By the text of the query word. */
 export type StoredWords = Record<string, StoredWord>;
 
+/** `fromCharCode` takes the low 16 bits of each number, which in a `Ranking` are its document index. */
+export function toDocumentList(documents: number[] | Int32Array): DocumentList {
+  return Reflect.apply(String.fromCharCode, null, documents);
+}
+
 /** Orders the documents by score, then by index. */
-export function createStoredWord(
-  { documentIndexes, scores }: DocumentScores,
-  nameKey: string,
-  stems: string[],
-): StoredWord {
+export function encodeStoredScores({ documentIndexes, scores }: DocumentScores): StoredScores {
   const matches = documentIndexes
     .map((documentIndex) => ({ documentIndex, score: scores[documentIndex] ?? 0 }))
     .sort((first, second) => second.score - first.score || first.documentIndex - second.documentIndex);
-  return [
-    String.fromCharCode(...matches.map(({ documentIndex }) => documentIndex)),
-    String.fromCharCode(...matches.map(({ score }) => score + SCORE_OFFSET)),
-    nameKey,
-    stems,
-  ];
+  return {
+    documents: toDocumentList(matches.map(({ documentIndex }) => documentIndex)),
+    scoreCodes: String.fromCharCode(...matches.map(({ score }) => score + SCORE_OFFSET)),
+  };
 }
 
 export function findStoredWord(storedWords: StoredWords | undefined, text: string): StoredWord | undefined {
@@ -38,7 +47,7 @@ export function findStoredWord(storedWords: StoredWords | undefined, text: strin
 }
 
 export function decodeStoredScores(
-  [documents, scoreCodes]: StoredWord,
+  { documents, scoreCodes }: StoredScores,
   documentCount: number,
 ): DocumentScores {
   const documentIndexes: number[] = [];
@@ -52,7 +61,7 @@ export function decodeStoredScores(
 }
 
 /** Returns how many of the documents have at least `minScore`. */
-export function countStoredDocuments([, scoreCodes]: StoredWord, minScore: number): number {
+export function countStoredDocuments({ scoreCodes }: StoredScores, minScore: number): number {
   let count = 0;
   while (count < scoreCodes.length && scoreCodes.charCodeAt(count) - SCORE_OFFSET >= minScore) count++;
   return count;

@@ -31,6 +31,11 @@ export const ADHKAR_CATEGORY_IDS = [
 
 export type AdhkarCategoryId = (typeof ADHKAR_CATEGORY_IDS)[number];
 
+export const PERSONAL_CATEGORY_ID = 'mine';
+export const CATEGORY_IDS = [...ADHKAR_CATEGORY_IDS, PERSONAL_CATEGORY_ID] as const;
+
+export type CategoryId = (typeof CATEGORY_IDS)[number];
+
 export const SIX_BOOK_IDS = ['bukhari', 'muslim', 'abudawud', 'tirmidhi', 'nasai', 'ibnmajah'] as const;
 
 export type SixBookId = (typeof SIX_BOOK_IDS)[number];

@@ -1,9 +1,4 @@
-import { ADHKAR_CATEGORY_IDS } from '@remembrance/content/types/adhkar';
-
-export const PERSONAL_CATEGORY_ID = 'mine';
-export const CATEGORY_IDS = [...ADHKAR_CATEGORY_IDS, PERSONAL_CATEGORY_ID] as const;
-
-export type CategoryId = (typeof CATEGORY_IDS)[number];
+import { CATEGORY_IDS, type CategoryId } from '@remembrance/content/types/adhkar';
 
 export function isCategoryId(id: string): id is CategoryId {
   return CATEGORY_IDS.some((categoryId) => categoryId === id);

@@ -1,6 +1,10 @@
-import type { Dhikr, QuranPassage } from '@remembrance/content/types/adhkar';
+import {
+  PERSONAL_CATEGORY_ID,
+  type Dhikr,
+  type QuranPassage,
+  type CategoryId,
+} from '@remembrance/content/types/adhkar';
 
-import { PERSONAL_CATEGORY_ID, type CategoryId } from './categories';
 import type { EditableFields, Override, PersonalEntry } from './dhikr-records';
 
 const MAX_CARD_WORD_COUNT = 200;

@@ -1,3 +1,4 @@
+import { getCategoryTitle } from '@remembrance/content/adhkar/localized-texts';
 import { useAtomValue } from 'jotai/react';
 import { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
@@ -19,7 +20,7 @@ import { useTheme } from '../../ui/theme';
 
 /** Links from Home to the category for this time of day. */
 export function SuggestedAdhkarCard(): ReactNode {
-  const { t, formatDetails } = useLocale();
+  const { t, formatDetails, language } = useLocale();
   const { hasLargeText } = useTheme();
   const navigation = useRootNavigation();
   const categoryId = useAtomValue(suggestedCategoryIdAtom);
@@ -33,7 +34,7 @@ export function SuggestedAdhkarCard(): ReactNode {
         </ProgressRing>
         <View style={styles.texts}>
           <Text variant="headline" color="onArtwork">
-            {t(`adhkar.titles.${categoryId}`)}
+            {getCategoryTitle(categoryId, language)}
           </Text>
           <Text variant="caption" color="onArtworkSecondary">
             {isComplete

@@ -1,4 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
+import { getCategoryTitle } from '@remembrance/content/adhkar/localized-texts';
 import { getSurah } from '@remembrance/content/quran/surahs';
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
@@ -32,7 +33,7 @@ function RecordedRow({
 }
 
 function DhikrRow({ dhikrId }: { dhikrId: string }): ReactNode {
-  const { t, language } = useLocale();
+  const { language } = useLocale();
   const { navigate } = useRootNavigation();
   const dhikr = useAtomValue(getDhikrAtom(dhikrId));
   if (dhikr === null) return null;
@@ -42,7 +43,7 @@ function DhikrRow({ dhikrId }: { dhikrId: string }): ReactNode {
       target={{ kind: 'dhikr', id: dhikrId }}
       icon={CATEGORY_ICONS[categoryId]}
       title={findTitle(dhikr, language) ?? truncateText(getPlainText(dhikr), MAX_EXCERPT_LENGTH)}
-      subtitle={t(`adhkar.titles.${categoryId}`)}
+      subtitle={getCategoryTitle(categoryId, language)}
       onOpen={() => navigate('AdhkarCategory', { categoryId, dhikrId })}
     />
   );
@@ -76,7 +77,7 @@ export function TargetRow({ target, subtitle }: { target: SearchTarget; subtitle
         <RecordedRow
           target={target}
           icon={CATEGORY_ICONS[target.id]}
-          title={t(`adhkar.titles.${target.id}`)}
+          title={getCategoryTitle(target.id, locale.language)}
           onOpen={() => navigate('AdhkarCategory', { categoryId: target.id })}
         />
       );

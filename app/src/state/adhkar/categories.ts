@@ -1,6 +1,7 @@
+import { getCategoryTitle } from '@remembrance/content/adhkar/localized-texts';
+import { CATEGORY_IDS, type CategoryId } from '@remembrance/content/types/adhkar';
 import { atom } from 'jotai/vanilla';
 
-import { CATEGORY_IDS, type CategoryId } from '../../domain/adhkar/categories';
 import { createAtomFamily } from '../core/atom-family';
 import { localeAtom } from '../settings/locale';
 
@@ -10,8 +11,8 @@ export interface Category {
 }
 
 export const categoriesAtom = atom((get): Category[] => {
-  const { t } = get(localeAtom);
-  return CATEGORY_IDS.map((id) => ({ id, title: t(`adhkar.titles.${id}`) }));
+  const { language } = get(localeAtom);
+  return CATEGORY_IDS.map((id) => ({ id, title: getCategoryTitle(id, language) }));
 });
 
 /** The atom's value is null for an unknown `id`. */

@@ -1,6 +1,6 @@
+import { CATEGORY_IDS, type CategoryId } from '@remembrance/content/types/adhkar';
 import { atom, type Getter, type Setter } from 'jotai/vanilla';
 
-import { CATEGORY_IDS, type CategoryId } from '../../domain/adhkar/categories';
 import {
   getActivityPeriodKey,
   getCurrentCount,

@@ -1,3 +1,4 @@
+import { getCategoryTitle } from '@remembrance/content/adhkar/localized-texts';
 import { getMeaningLanguage } from '@remembrance/content/adhkar/meaning-language';
 import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
 import {
@@ -6,11 +7,11 @@ import {
   listSegments,
   type PassageTranslation,
 } from '@remembrance/content/adhkar/segments';
-import type { Dhikr } from '@remembrance/content/types/adhkar';
+import type { Dhikr, CategoryId } from '@remembrance/content/types/adhkar';
 import type { EditionLanguage } from '@remembrance/content/types/edition';
 import { atom } from 'jotai/vanilla';
 
-import { isCategoryId, type CategoryId } from '../../domain/adhkar/categories';
+import { isCategoryId } from '../../domain/adhkar/categories';
 import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
 import type { CardSegment } from '../../domain/cards/paginate-segments';
 import type { Locale } from '../../i18n/locale';
@@ -75,7 +76,7 @@ export function describeDhikr(
     dhikr.userText === null
       ? describeCatalogWording(dhikr.original, locale, translation)
       : describePlainText(dhikr.userText);
-  return { ...wording, id, categoryId, repeatTarget, title: locale.t(`adhkar.titles.${categoryId}`) };
+  return { ...wording, id, categoryId, repeatTarget, title: getCategoryTitle(categoryId, locale.language) };
 }
 
 /** The atom's value is empty for an unknown `categoryId`. */

@@ -1,9 +1,12 @@
 import { listAdhkar } from '@remembrance/content/adhkar/catalog';
 import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
-import type { AdhkarCategoryId } from '@remembrance/content/types/adhkar';
+import {
+  PERSONAL_CATEGORY_ID,
+  type AdhkarCategoryId,
+  type CategoryId,
+} from '@remembrance/content/types/adhkar';
 import { atom } from 'jotai/vanilla';
 
-import { PERSONAL_CATEGORY_ID, type CategoryId } from '../../domain/adhkar/categories';
 import {
   MAX_PERSONAL_ENTRY_COUNT,
   type EditableFields,

@@ -1,6 +1,6 @@
+import { PERSONAL_CATEGORY_ID, type CategoryId } from '@remembrance/content/types/adhkar';
 import { atom, type Getter } from 'jotai/vanilla';
 
-import { PERSONAL_CATEGORY_ID, type CategoryId } from '../../domain/adhkar/categories';
 import type { Scope } from '../../domain/adhkar/reader-settings';
 import { getUneditedOriginal, type ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
 import { createAtomFamily } from '../core/atom-family';

@@ -1,8 +1,8 @@
 import { findCategoryId } from '@remembrance/content/adhkar/catalog';
 import { ENTRY_COUNTS } from '@remembrance/content/adhkar/entry-counts';
+import { PERSONAL_CATEGORY_ID, type CategoryId } from '@remembrance/content/types/adhkar';
 import { atom } from 'jotai/vanilla';
 
-import { PERSONAL_CATEGORY_ID, type CategoryId } from '../../domain/adhkar/categories';
 import { createAtomFamily } from '../core/atom-family';
 import { isDhikrDone } from './counts';
 import { getDueAdhkarAtom } from './listed-adhkar';

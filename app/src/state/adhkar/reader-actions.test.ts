@@ -1,10 +1,11 @@
 import { listAdhkar } from '@remembrance/content/adhkar/catalog';
+import { CATEGORY_IDS, type CategoryId } from '@remembrance/content/types/adhkar';
 import fc from 'fast-check';
 
 import { createCounterValue, createEntryValues } from '../../../test/adhkar-fixtures';
 import { createTestJournal } from '../../../test/create-test-journal';
 import { createTestStore } from '../../../test/create-test-store';
-import { CATEGORY_IDS, ROUTINE_IDS, type CategoryId } from '../../domain/adhkar/categories';
+import { ROUTINE_IDS } from '../../domain/adhkar/categories';
 import { undoLastChangeAtom } from '../core/undo';
 import { markAllDoneAtom, readCount } from './counts';
 import { getProgressAtom, getProgressSummaryAtom } from './progress';

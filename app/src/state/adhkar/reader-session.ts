@@ -1,6 +1,6 @@
+import type { CategoryId } from '@remembrance/content/types/adhkar';
 import { atom, type Atom, type Getter, type PrimitiveAtom } from 'jotai/vanilla';
 
-import type { CategoryId } from '../../domain/adhkar/categories';
 import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
 import { isDhikrDone } from './counts';
 import { isDhikrDue, isDhikrListed } from './listed-adhkar';

@@ -1,6 +1,7 @@
+import type { CategoryId } from '@remembrance/content/types/adhkar';
 import { atom } from 'jotai/vanilla';
 
-import { isRoutineId, type CategoryId, type RoutineId } from '../../domain/adhkar/categories';
+import { isRoutineId, type RoutineId } from '../../domain/adhkar/categories';
 import {
   DEFAULT_READER_SETTINGS,
   readerSettingsSchema,

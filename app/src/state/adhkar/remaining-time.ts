@@ -1,8 +1,8 @@
 import { estimateDurationSeconds, estimateTextSeconds } from '@remembrance/content/adhkar/duration';
+import { PERSONAL_CATEGORY_ID, type CategoryId } from '@remembrance/content/types/adhkar';
 import { secondsInMinute } from 'date-fns/constants';
 import { atom, type Atom } from 'jotai/vanilla';
 
-import { PERSONAL_CATEGORY_ID, type CategoryId } from '../../domain/adhkar/categories';
 import type { Scope } from '../../domain/adhkar/reader-settings';
 import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
 import { createAtomFamily } from '../core/atom-family';

@@ -1,11 +1,10 @@
 import { findDhikr, listAdhkar } from '@remembrance/content/adhkar/catalog';
 import { getDhikrTitle } from '@remembrance/content/adhkar/localized-texts';
 import { resolveDhikrText } from '@remembrance/content/adhkar/resolve-text';
-import type { Dhikr } from '@remembrance/content/types/adhkar';
+import { PERSONAL_CATEGORY_ID, type Dhikr, type CategoryId } from '@remembrance/content/types/adhkar';
 import type { Language } from '@remembrance/content/types/language';
 import { atom, type Getter } from 'jotai/vanilla';
 
-import { PERSONAL_CATEGORY_ID, type CategoryId } from '../../domain/adhkar/categories';
 import type { PersonalEntry } from '../../domain/adhkar/dhikr-records';
 import { applyOrder } from '../../domain/adhkar/order';
 import {

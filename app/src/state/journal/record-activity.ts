@@ -1,7 +1,7 @@
+import type { CategoryId } from '@remembrance/content/types/adhkar';
 import { atom } from 'jotai/vanilla';
 import { z } from 'zod';
 
-import type { CategoryId } from '../../domain/adhkar/categories';
 import { RECORDED_ROUTINES, setActivity } from '../../domain/journal/journal-day';
 import { storedDateSchema } from '../../domain/storage/stored-date';
 import { prayerScheduleAtom } from '../prayer/prayer-times';

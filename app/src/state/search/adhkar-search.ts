@@ -1,38 +1,27 @@
-import { listCategoryKeywords } from '@remembrance/content/adhkar/localized-texts';
-import { FIELD_WEIGHTS, searchAdhkar, type AdhkarIndex } from '@remembrance/content/adhkar/search-adhkar';
-import { listSearchedLanguages } from '@remembrance/content/search/language-rules';
+import {
+  FIELD_WEIGHTS,
+  searchAdhkar,
+  type AdhkarIndex,
+  type AdhkarMatches,
+} from '@remembrance/content/adhkar/search-adhkar';
 import { findItems } from '@remembrance/content/search/match-words';
 import type { SearchQuery } from '@remembrance/content/search/search-query';
 import { createWordIndex, type WordIndex } from '@remembrance/content/search/word-index';
-import { atom, type Getter } from 'jotai/vanilla';
+import { CATEGORY_IDS } from '@remembrance/content/types/adhkar';
+import type { Getter } from 'jotai/vanilla';
 
-import { CATEGORY_IDS, PERSONAL_CATEGORY_ID, type CategoryId } from '../../domain/adhkar/categories';
 import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
-import { categoriesAtom } from '../adhkar/categories';
 import { isDhikrHidden } from '../adhkar/listed-adhkar';
 import { getCategoryAdhkarAtom } from '../adhkar/resolved-adhkar';
 import { languageAtom } from '../settings/locale';
-import { TOPIC_DHIKR_IDS, TOPIC_IDS } from './topics';
+import { TOPIC_DHIKR_IDS } from './topics';
 
 export interface AdhkarSearch {
   wordIndexes: WordIndex[];
-  findCategories: (query: SearchQuery) => CategoryId[];
-  findAdhkar: (query: SearchQuery) => ResolvedDhikr[];
+  findAdhkar: (query: SearchQuery) => AdhkarMatches<ResolvedDhikr>;
 }
 
-/** A document is an element of `CATEGORY_IDS`. */
-const categoryIndexAtom = atom((get) => {
-  const language = get(languageAtom);
-  const listKeywords = (id: CategoryId): string[] =>
-    id === PERSONAL_CATEGORY_ID
-      ? []
-      : listSearchedLanguages(language).flatMap((code) => listCategoryKeywords(id, code));
-  const documents = get(categoriesAtom).map(({ id, title }) => [
-    { text: title, weight: FIELD_WEIGHTS.topic },
-    { text: listKeywords(id).join(' '), weight: FIELD_WEIGHTS.context },
-  ]);
-  return createWordIndex(documents, language);
-});
+const DHIKR_IDS_BY_TOPIC = new Map(Object.entries(TOPIC_DHIKR_IDS));
 
 /** Returns the words of `dhikr` that the user wrote. */
 function getOwnText({ title, userText, note }: ResolvedDhikr): string {
@@ -41,7 +30,6 @@ function getOwnText({ title, userText, note }: ResolvedDhikr): string {
 
 /** Searches what the reader shows: no deleted or hidden entry, and the user's wording in place of the catalog's. */
 export function createAdhkarSearch(get: Getter, catalogIndex: AdhkarIndex): AdhkarSearch {
-  const categoryIndex = get(categoryIndexAtom);
   const adhkar = CATEGORY_IDS.flatMap((id) => get(getCategoryAdhkarAtom(id))).filter(
     (dhikr) => !isDhikrHidden(get, dhikr),
   );
@@ -58,18 +46,12 @@ export function createAdhkarSearch(get: Getter, catalogIndex: AdhkarIndex): Adhk
   }
   const catalogAdhkar = catalogIndex.ids.map((id) => uneditedByCatalogId.get(id));
   return {
-    wordIndexes: [catalogIndex.words, categoryIndex, ownIndex],
-    findCategories: (query) => findItems(categoryIndex, query, CATEGORY_IDS),
+    wordIndexes: [catalogIndex.words, ownIndex],
     findAdhkar: (query) => {
+      const matches = searchAdhkar(catalogIndex, query, catalogAdhkar, DHIKR_IDS_BY_TOPIC.get(query.input));
       const ownMatches = findItems(ownIndex, query, ownAdhkar);
-      const topicId = TOPIC_IDS.find((id) => id === query.input);
-      const catalogMatches = searchAdhkar(
-        catalogIndex,
-        query,
-        catalogAdhkar,
-        topicId && TOPIC_DHIKR_IDS[topicId],
-      );
-      return ownMatches.length === 0 ? catalogMatches : [...new Set(ownMatches.concat(catalogMatches))];
+      if (ownMatches.length === 0) return matches;
+      return { ...matches, adhkar: [...new Set(ownMatches.concat(matches.adhkar))] };
     },
   };
 }

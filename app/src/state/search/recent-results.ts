@@ -1,8 +1,8 @@
 import { SURAH_COUNT } from '@remembrance/content/quran/quran-format';
+import { CATEGORY_IDS } from '@remembrance/content/types/adhkar';
 import { atom } from 'jotai/vanilla';
 import { z } from 'zod';
 
-import { CATEGORY_IDS } from '../../domain/adhkar/categories';
 import { getDhikrAtom } from '../adhkar/resolved-adhkar';
 import { verseReferenceSchema } from '../quran/verse-reference-schema';
 import { createStoredAtom } from '../storage/stored-atoms';

@@ -2,9 +2,9 @@ import { searchQuran, type QuranSearchResult } from '@remembrance/content/quran/
 import { excludeVerses } from '@remembrance/content/quran/search/ranked-verses';
 import { splitWords } from '@remembrance/content/search/language-rules';
 import { createQueryParser, getSoundKey } from '@remembrance/content/search/search-query';
+import type { CategoryId } from '@remembrance/content/types/adhkar';
 import { atom, type Getter } from 'jotai/vanilla';
 
-import type { CategoryId } from '../../domain/adhkar/categories';
 import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
 import type { Resource, ResourceAtom } from '../core/resource-atom';
 import { paginationAtom } from '../quran/loaded-mushaf';
@@ -41,13 +41,12 @@ function getAdhkarSearch(get: Getter): Resource<SearchFunction> {
   const adhkarIndex = get(adhkarIndexAtom);
   if (adhkarIndex.status !== 'loaded') return adhkarIndex;
   const topicIds = get(topicIdsByLabelAtom);
-  const { wordIndexes, findCategories, findAdhkar } = createAdhkarSearch(get, adhkarIndex.value);
+  const { wordIndexes, findAdhkar } = createAdhkarSearch(get, adhkarIndex.value);
   const parseQuery = createQueryParser(get(languageAtom), wordIndexes);
   const search: SearchFunction = (input) => {
     const parsedQuery = parseQuery(input);
     const topicId = topicIds.get(parsedQuery.text);
-    const query = topicId ? parseQuery(topicId) : parsedQuery;
-    return { categories: findCategories(query), adhkar: findAdhkar(query) };
+    return findAdhkar(topicId ? parseQuery(topicId) : parsedQuery);
   };
   return { status: 'loaded', value: search };
 }
@@ -59,7 +58,7 @@ function getFullSearch(get: Getter): Resource<SearchFunction> {
   if (quranIndex.status !== 'loaded') return quranIndex;
   const topicIds = get(topicIdsByLabelAtom);
   const pagination = get(paginationAtom);
-  const { wordIndexes, findCategories, findAdhkar } = createAdhkarSearch(get, adhkarIndex.value);
+  const { wordIndexes, findAdhkar } = createAdhkarSearch(get, adhkarIndex.value);
   const { wordIndex, findScreens } = get(screenSearchAtom);
   const parseQuery = createQueryParser(get(languageAtom), [
     ...wordIndexes,
@@ -76,8 +75,7 @@ function getFullSearch(get: Getter): Resource<SearchFunction> {
     // Numbers alone are a reference, not the verse numbers inside a dhikr.
     if (getSoundKey(query) === '') return { categories: [], adhkar: [], screens: [], quran };
     return {
-      categories: findCategories(adhkarQuery),
-      adhkar: findAdhkar(adhkarQuery),
+      ...findAdhkar(adhkarQuery),
       screens,
       quran: topicId ? addTopicVerses(quran, topicId) : quran,
     };

@@ -1,7 +1,8 @@
+import { getCategoryTitle } from '@remembrance/content/adhkar/localized-texts';
+import { PERSONAL_CATEGORY_ID } from '@remembrance/content/types/adhkar';
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { useState, type ReactNode } from 'react';
 
-import { PERSONAL_CATEGORY_ID } from '../../../domain/adhkar/categories';
 import { MAX_PERSONAL_ENTRY_COUNT, type EditableFields } from '../../../domain/adhkar/dhikr-records';
 import { useRootNavigation } from '../../../routes/root-routes';
 import { addEntryAtom, canAddEntryAtom, updateDhikrAtom } from '../../../state/adhkar/edits';
@@ -42,14 +43,17 @@ export function AddDhikrScreen(): ReactNode {
 }
 
 export function EditDhikrScreen({ dhikrId }: { dhikrId: string }): ReactNode {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const dhikr = useAtomValue(getDhikrAtom(dhikrId));
   const updateDhikr = useSetAtom(updateDhikrAtom);
   if (dhikr === null) return <MissingTargetScreen />;
   const { title, repeatTarget, color, note } = dhikr;
   return (
     <Screen>
-      <ScreenHeader title={t('adhkar.form.editTitle')} subtitle={t(`adhkar.titles.${dhikr.categoryId}`)} />
+      <ScreenHeader
+        title={t('adhkar.form.editTitle')}
+        subtitle={getCategoryTitle(dhikr.categoryId, language)}
+      />
       <DhikrForm
         initialFields={{ title, text: getPlainText(dhikr), repeatTarget, color, note }}
         notice={dhikr.userText === null ? t('adhkar.form.citationNotice') : undefined}

@@ -1,3 +1,5 @@
+import { getCategoryTitle } from '@remembrance/content/adhkar/localized-texts';
+import type { CategoryId } from '@remembrance/content/types/adhkar';
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { useCallback, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
@@ -5,7 +7,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import type { CategoryId } from '../../../domain/adhkar/categories';
 import { useRootNavigation } from '../../../routes/root-routes';
 import { moveDhikrAtom } from '../../../state/adhkar/edits';
 import { getCategoryAdhkarAtom } from '../../../state/adhkar/resolved-adhkar';
@@ -30,7 +31,7 @@ export function OrderScreen({
   categoryId: CategoryId;
   dhikrId?: string;
 }): ReactNode {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const navigation = useRootNavigation();
   const { haptics } = useServices();
   const adhkar = useAtomValue(getCategoryAdhkarAtom(categoryId));
@@ -63,7 +64,7 @@ export function OrderScreen({
 
   return (
     <Screen>
-      <ScreenHeader title={t('adhkar.menu.reorder')} subtitle={t(`adhkar.titles.${categoryId}`)} />
+      <ScreenHeader title={t('adhkar.menu.reorder')} subtitle={getCategoryTitle(categoryId, language)} />
       <Text variant="caption" color="textSecondary" align="center" scaling="limited" style={styles.content}>
         {t('adhkar.order.hint')}
       </Text>

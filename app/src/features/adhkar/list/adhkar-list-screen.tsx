@@ -1,8 +1,9 @@
+import { PERSONAL_CATEGORY_ID } from '@remembrance/content/types/adhkar';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PERSONAL_CATEGORY_ID, ROUTINE_IDS } from '../../../domain/adhkar/categories';
+import { ROUTINE_IDS } from '../../../domain/adhkar/categories';
 import { useRootNavigation } from '../../../routes/root-routes';
 import { useLocale } from '../../../state/settings/locale';
 import { IconButton } from '../../../ui/controls/icon-button';

@@ -1,7 +1,8 @@
+import { getCategoryTitle } from '@remembrance/content/adhkar/localized-texts';
+import type { CategoryId } from '@remembrance/content/types/adhkar';
 import { useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 
-import type { CategoryId } from '../../../domain/adhkar/categories';
 import { useRootNavigation } from '../../../routes/root-routes';
 import { getProgressSummaryAtom } from '../../../state/adhkar/progress';
 import { useLocale } from '../../../state/settings/locale';
@@ -17,7 +18,7 @@ export function CategoryRow({
   categoryId: CategoryId;
   subtitle?: string;
 }): ReactNode {
-  const { t, formatNumber } = useLocale();
+  const { t, formatNumber, language } = useLocale();
   const { hasLargeText } = useTheme();
   const navigation = useRootNavigation();
   const progress = useAtomValue(getProgressSummaryAtom(categoryId));
@@ -29,7 +30,7 @@ export function CategoryRow({
   return (
     <ListRow
       icon={CATEGORY_ICONS[categoryId]}
-      title={t(`adhkar.titles.${categoryId}`)}
+      title={getCategoryTitle(categoryId, language)}
       subtitle={subtitle}
       value={progress.totalCount === 0 ? undefined : status}
       onPress={() => navigation.navigate('AdhkarCategory', { categoryId })}

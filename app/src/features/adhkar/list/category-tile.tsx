@@ -1,3 +1,4 @@
+import { getCategoryTitle } from '@remembrance/content/adhkar/localized-texts';
 import { useAtomValue } from 'jotai/react';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactNode } from 'react';
@@ -59,7 +60,7 @@ function TileArtwork({ skyName }: { skyName: SkyName }): ReactNode {
 
 /** One of the four daily categories, with the sky gradient of its time of day. */
 export function CategoryTile({ categoryId }: { categoryId: RoutineId }): ReactNode {
-  const { t, formatDetails } = useLocale();
+  const { t, formatDetails, language } = useLocale();
   const { isRightToLeft } = useTheme();
   const styles = useStyles();
   const calligraphyScale = Math.min(1, useContentWidth() / FULL_CALLIGRAPHY_WIDTH);
@@ -77,7 +78,7 @@ export function CategoryTile({ categoryId }: { categoryId: RoutineId }): ReactNo
   });
   return (
     <Touchable
-      aria-label={formatDetails([t(`adhkar.titles.${categoryId}`), status])}
+      aria-label={formatDetails([getCategoryTitle(categoryId, language), status])}
       onPress={() => navigation.navigate('AdhkarCategory', { categoryId })}
       style={[styles.tile, { backgroundImage }]}
     >

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { PERSONAL_CATEGORY_ID, type CategoryId } from '@remembrance/content/types/adhkar';
 import { useAtomValue } from 'jotai/react';
 import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { EyeClosedIcon } from 'phosphor-react-native/src/icons/EyeClosed';
@@ -6,7 +7,7 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { TextAaIcon } from 'phosphor-react-native/src/icons/TextAa';
 import { use, type ReactElement, type ReactNode } from 'react';
 
-import { isRoutineId, PERSONAL_CATEGORY_ID, type CategoryId } from '../../../domain/adhkar/categories';
+import { isRoutineId } from '../../../domain/adhkar/categories';
 import { useRootNavigation } from '../../../routes/root-routes';
 import type { ReaderSession } from '../../../state/adhkar/reader-session';
 import { getScopeAtom, hidesDisputedAtom } from '../../../state/adhkar/reader-settings';

@@ -1,3 +1,5 @@
+import { getCategoryTitle } from '@remembrance/content/adhkar/localized-texts';
+import { PERSONAL_CATEGORY_ID, type CategoryId } from '@remembrance/content/types/adhkar';
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { ArrowsDownUpIcon } from 'phosphor-react-native/src/icons/ArrowsDownUp';
@@ -8,7 +10,7 @@ import { EyeClosedIcon } from 'phosphor-react-native/src/icons/EyeClosed';
 import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
 import type { ReactNode } from 'react';
 
-import { isRoutineId, PERSONAL_CATEGORY_ID, type CategoryId } from '../../../domain/adhkar/categories';
+import { isRoutineId } from '../../../domain/adhkar/categories';
 import { useRootNavigation } from '../../../routes/root-routes';
 import { markAllDoneAtom, resetCountsAtom } from '../../../state/adhkar/counts';
 import { getScopeAtom, selectScopeAtom } from '../../../state/adhkar/reader-settings';
@@ -33,7 +35,7 @@ export function CategoryMenu({
   onRestore,
   ...sheetProps
 }: CategoryMenuProps): ReactNode {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const { navigate } = useRootNavigation();
   const otherScope = useAtomValue(getScopeAtom(categoryId)) === 'all' ? 'essentials' : 'all';
   const otherScopeMinutes = useAtomValue(getScopeMinutesAtoms(categoryId)[otherScope]);
@@ -81,7 +83,7 @@ export function CategoryMenu({
   ];
   return (
     <ActionSheet
-      title={t(`adhkar.titles.${categoryId}`)}
+      title={getCategoryTitle(categoryId, language)}
       actions={actions.filter((action) => action !== false)}
       {...sheetProps}
     />

@@ -1,3 +1,4 @@
+import { PERSONAL_CATEGORY_ID } from '@remembrance/content/types/adhkar';
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { ArrowsDownUpIcon } from 'phosphor-react-native/src/icons/ArrowsDownUp';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
@@ -9,7 +10,6 @@ import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactNode } from 'react';
 
-import { PERSONAL_CATEGORY_ID } from '../../../domain/adhkar/categories';
 import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
 import { useRootNavigation } from '../../../routes/root-routes';
 import { describeDhikr } from '../../../state/adhkar/dhikr-descriptions';

@@ -1,7 +1,7 @@
+import { PERSONAL_CATEGORY_ID, type CategoryId } from '@remembrance/content/types/adhkar';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
 
-import { PERSONAL_CATEGORY_ID, type CategoryId } from '../../../domain/adhkar/categories';
 import { useRootNavigation } from '../../../routes/root-routes';
 import { useLocale } from '../../../state/settings/locale';
 import { EmptyState } from '../../../ui/feedback/empty-state';

@@ -1,3 +1,4 @@
+import { getCategoryTitle } from '@remembrance/content/adhkar/localized-texts';
 import { useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -26,7 +27,7 @@ export function ReaderHeader({
   actions: ReactNode;
 }): ReactNode {
   const { categoryId } = session;
-  const { t, formatDetails } = useLocale();
+  const { t, formatDetails, language } = useLocale();
   const { hasLargeText } = useTheme();
   const progress = useAtomValue(getProgressAtom(categoryId));
   const minutes = useAtomValue(getRemainingMinutesAtom(categoryId));
@@ -39,7 +40,7 @@ export function ReaderHeader({
   return (
     <>
       <ScreenHeader
-        title={t(`adhkar.titles.${categoryId}`)}
+        title={getCategoryTitle(categoryId, language)}
         subtitle={formatDetails(details)}
         actions={actions}
       />

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
+import { getCategoryTitle } from '@remembrance/content/adhkar/localized-texts';
+import type { CategoryId } from '@remembrance/content/types/adhkar';
 import { useAtomValue } from 'jotai/react';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CategoryId } from '../../../domain/adhkar/categories';
 import { createReaderSession } from '../../../state/adhkar/reader-session';
 import { useScreenWakeLock } from '../../../state/core/use-screen-wake-lock';
 import { useLocale } from '../../../state/settings/locale';
@@ -24,7 +25,7 @@ interface ReaderScreenProps {
 }
 
 export function ReaderScreen({ categoryId, dhikrId, playbackBar }: ReaderScreenProps): ReactNode {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const [session, setSession] = useState(() => createReaderSession(categoryId, dhikrId));
   const [restartCount, setRestartCount] = useState(0);
   const adhkar = useAtomValue(session.adhkarAtom);
@@ -67,7 +68,7 @@ export function ReaderScreen({ categoryId, dhikrId, playbackBar }: ReaderScreenP
         />
       ) : (
         <Screen>
-          <ScreenHeader title={t(`adhkar.titles.${categoryId}`)} />
+          <ScreenHeader title={getCategoryTitle(categoryId, language)} />
           {banner}
           <EmptyCategory categoryId={categoryId} onRestore={() => openSheet('restore')} />
         </Screen>

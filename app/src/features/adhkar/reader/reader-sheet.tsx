@@ -1,6 +1,6 @@
+import { PERSONAL_CATEGORY_ID, type CategoryId } from '@remembrance/content/types/adhkar';
 import type { ReactNode } from 'react';
 
-import { PERSONAL_CATEGORY_ID, type CategoryId } from '../../../domain/adhkar/categories';
 import type { ResolvedDhikr } from '../../../domain/adhkar/resolved-dhikr';
 import type { SheetProps } from '../../../ui/sheets/sheet';
 import { CategoryMenu } from './category-menu';
