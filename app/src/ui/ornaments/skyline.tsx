@@ -14,7 +14,7 @@ const MOON_RADIUS = 17;
 /** Below this, the sky is too light for text. */
 const TEXT_BOTTOM_Y = 200;
 /** The least distance between text and the sun or the moon. */
-const TEXT_GAP = 4;
+const TEXT_GAP = 8;
 
 /** Where the sun and the moon are drawn. */
 interface Orbit {
