@@ -7,6 +7,7 @@ import type { Verse, VerseReference } from '@remembrance/content/types/quran';
 import { useAtomValue } from 'jotai/react';
 import { useState, type ReactNode } from 'react';
 
+import { toVerseKey } from '../../domain/quran/verse-reference';
 import { countVisibleLines } from '../../domain/recitation/visible-lines';
 import { shownTranslationsAtom } from '../../state/editions/edition-choices';
 import { getEditionTextAtom } from '../../state/editions/edition-texts';
@@ -94,5 +95,5 @@ export function PlayingVerseText({ surah, height }: { surah: number; height: num
       </ArabicText>
     );
   if (errorBanner) return <Banner {...errorBanner} />;
-  return verse && <VerseText key={`${verse.surah}:${verse.ayah}`} verse={verse} height={height} />;
+  return verse && <VerseText key={toVerseKey(verse)} verse={verse} height={height} />;
 }

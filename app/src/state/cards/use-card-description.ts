@@ -4,16 +4,16 @@ import { selectVerse } from '@remembrance/content/quran/verses';
 import type { Card } from '@remembrance/content/types/cards';
 import { useMemo } from 'react';
 
-import { combineResourceAtoms, type ResourceAtom } from '../core/resource-atom';
+import { combineResourceAtoms, createLoadedAtom, type ResourceAtom } from '../core/resource-atom';
 import { getSurahVersesAtom } from '../quran/quran-text';
 import { useQuranText, type QuranText } from '../quran/use-quran-text';
 import { useLocale } from '../settings/locale';
 import { describeCard, type CardDescription, type LoadedCard } from './describe-card';
 
 function createLoadedCardAtom(card: Card): ResourceAtom<LoadedCard> {
-  if (card.kind !== 'verse') return combineResourceAtoms([], () => card);
+  if (card.kind !== 'verse') return createLoadedAtom(card);
   const embeddedVerse = findEmbeddedVerse(card.surah, card.ayah);
-  if (embeddedVerse) return combineResourceAtoms([], () => ({ ...card, ...embeddedVerse }));
+  if (embeddedVerse) return createLoadedAtom({ ...card, ...embeddedVerse });
   return combineResourceAtoms([getSurahVersesAtom(card.surah)], (verses) => ({
     ...card,
     ...selectVerse(verses, card),

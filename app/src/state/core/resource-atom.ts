@@ -29,6 +29,14 @@ export function createResourceAtom<Value>(load: (get: Getter) => Promise<Value>)
   );
 }
 
+/** Creates a resource atom of a `value` that needs no loading. */
+export function createLoadedAtom<Value>(value: Value): ResourceAtom<Value> {
+  return atom(
+    (): Resource<Value> => ({ status: 'loaded', value }),
+    () => undefined,
+  );
+}
+
 /**
  * Creates an atom whose value is `combineValues` of those of `sourceAtoms`. It has no loading state if they are all
  * loaded. Setting it loads the failed ones again.

@@ -1,8 +1,8 @@
+import type { AdhkarMatches } from '@remembrance/content/adhkar/search-adhkar';
 import { searchQuran, type QuranSearchResult } from '@remembrance/content/quran/search-quran';
 import { excludeVerses } from '@remembrance/content/quran/search/ranked-verses';
 import { splitWords } from '@remembrance/content/search/language-rules';
 import { createQueryParser, getSoundKey } from '@remembrance/content/search/search-query';
-import type { CategoryId } from '@remembrance/content/types/adhkar';
 import { atom, type Getter } from 'jotai/vanilla';
 
 import type { ResolvedDhikr } from '../../domain/adhkar/resolved-dhikr';
@@ -17,9 +17,7 @@ import { listTopicVerses, TOPIC_IDS, type TopicId } from './topics';
 export type SearchScope = 'all' | 'adhkar';
 
 /** The scope 'adhkar' has no `screens` or `quran`. */
-export interface SearchResult {
-  categories: CategoryId[];
-  adhkar: ResolvedDhikr[];
+export interface SearchResult extends AdhkarMatches<ResolvedDhikr> {
   screens?: ScreenMatch[];
   quran?: QuranSearchResult;
 }
