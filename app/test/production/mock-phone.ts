@@ -35,7 +35,10 @@ function createAssetModule() {
     file.writeSync(new Uint8Array(readFileSync(assetPath)));
     return { localUri: file.uri };
   };
-  return { Asset: { fromModule: (assetPath) => ({ downloadAsync: () => copyAsset(assetPath) }) } };
+  // The path also serves as the name of Android's raw resource, which has no scheme.
+  const scheme = require('react-native').Platform.OS === 'android' ? '' : 'file://';
+  const fromModule = (assetPath) => ({ uri: scheme + assetPath, downloadAsync: () => copyAsset(assetPath) });
+  return { Asset: { fromModule } };
 }
 
 /** Acts as a backend that has only its catalog of reciters. */
@@ -114,6 +117,7 @@ export function mockPhone() {
       digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
     }),
     'expo-file-system': () => (phone.fileSystem ??= jest.requireActual('expo-file-system')),
+    'expo-file-system/legacy': () => ({ readAsStringAsync: async (uri) => readFileSync(uri, 'utf8') }),
     'expo-font': () => ({ useFonts: () => [true, null], loadAsync: async () => undefined }),
     'expo-keep-awake': () => ({
       activateKeepAwakeAsync: async () => undefined,
