@@ -35,3 +35,10 @@ it('names the period after sunrise without making sunrise a prayer', () => {
     next: { name: 'dhuhr' },
   });
 });
+
+it.each([
+  ['sunrise', '2027-01-09T08:00+03:00', '2027-01-09T07:00+03:00'],
+  ['Isha', '2027-01-10T01:00+03:00', '2027-01-09T19:09+03:00'],
+])('starts the period at %s', (_name, now, expectedStart) => {
+  expect(getPeriodAt(now).start).toEqual(new Date(expectedStart));
+});

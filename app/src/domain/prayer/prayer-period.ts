@@ -16,6 +16,8 @@ export interface PrayerOccurrence {
 export interface PrayerPeriod {
   /** The latest of the six times that has begun. */
   name: PrayerTimeName;
+  /** The time of `name`. */
+  start: Date;
   /** The latest prayer that has begun. Its `date` is the day of worship, which starts at Fajr. */
   previous: PrayerOccurrence;
   next: PrayerOccurrence;
@@ -33,6 +35,7 @@ export function getPrayerPeriod(now: Date, timeZone: string, calculateTimes: Pra
   if (previous === undefined || next === undefined) {
     throw new RangeError(`No prayer within two days of now=${now.toISOString()} in timeZone=${timeZone}`);
   }
-  const isAfterSunrise = previous.name === 'fajr' && now >= calculateTimes(previous.date).sunrise;
-  return { name: isAfterSunrise ? 'sunrise' : previous.name, previous, next };
+  const times = calculateTimes(previous.date);
+  const name = previous.name === 'fajr' && now >= times.sunrise ? 'sunrise' : previous.name;
+  return { name, start: times[name], previous, next };
 }

@@ -25,11 +25,10 @@ export function listPrayerRows(
   }
 
   const { previous, next } = period;
-  const periodStart = calculateTimes(previous.date)[period.name];
   const getStatus = (name: PrayerTimeName, times: PrayerTimes): PrayerRowStatus => {
     if (name === next.name && times.date === next.date) return 'next';
     if (name === previous.name && name === period.name && times.date === previous.date) return 'current';
-    return times[name] <= periodStart ? 'past' : 'upcoming';
+    return times[name] <= period.start ? 'past' : 'upcoming';
   };
   return [
     ...[previous, next].filter(({ date }) => date < todayTimes.date),

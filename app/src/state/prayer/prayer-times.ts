@@ -41,8 +41,7 @@ export interface PrayerSchedule {
 const periodStartMsAtom = atom((get) => {
   const calculateTimes = get(prayerCalculatorAtom);
   if (calculateTimes === null) return null;
-  const { name, previous } = getPrayerPeriod(get(nowAtom), get(timeZoneAtom), calculateTimes);
-  return calculateTimes(previous.date)[name].getTime();
+  return getPrayerPeriod(get(nowAtom), get(timeZoneAtom), calculateTimes).start.getTime();
 });
 
 /** Null without a location. Changes at midnight, at each of the six times, and with the calculator. */
