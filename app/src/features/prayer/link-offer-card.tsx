@@ -5,20 +5,20 @@ import type { ReactNode } from 'react';
 import { getDateRange } from '../../domain/mosque/stored-timetable';
 import { hasOffsets } from '../../domain/prayer/prayer-settings';
 import { locationAtom } from '../../state/location/location';
-import { answerLinkOfferAtom } from '../../state/mosque/link-offer';
-import type { UnlinkedMosque } from '../../state/mosque/unlinked-mosques';
+import { answerLinkOfferAtom, linkOfferAtom } from '../../state/mosque/link-offer';
 import { formatOffsets } from '../../state/prayer/format-prayer-settings';
 import { useLocale } from '../../state/settings/locale';
 import { Text } from '../../ui/text/text';
 import { NoticeCard } from './notice-card';
 
 /** Asks whether the offsets and the mosque of a restored GPS place belong to the current location. */
-export function LinkOfferCard({ offer }: { offer: UnlinkedMosque }): ReactNode {
+export function LinkOfferCard(): ReactNode {
   const locale = useLocale();
   const { t, localize, formatDetails } = locale;
+  const offer = useAtomValue(linkOfferAtom);
   const location = useAtomValue(locationAtom);
   const answerOffer = useSetAtom(answerLinkOfferAtom);
-  if (location === null) return null;
+  if (!offer || location === null) return null;
   const contents = [
     hasOffsets(offer) && formatOffsets(offer.offsets, locale),
     Object.values(offer.mosque.iqamahRules).some(Boolean) && t('iqamah.title'),

@@ -12,10 +12,9 @@ import { useLocale } from '../../state/settings/locale';
 import { prayerSettingsAtom } from '../../state/settings/settings';
 import { TimeStrip } from '../../ui/surfaces/time-strip';
 import { Text } from '../../ui/text/text';
-import { LinkOfferCard } from './link-offer-card';
 import { NoticeCard } from './notice-card';
 
-/** Offers the method of a country that the user has just entered. A restored place, which has its own, comes first. */
+/** Offers the method of a country that the user has just entered. */
 export function MethodOfferCard(): ReactNode {
   const locale = useLocale();
   const { t, language } = locale;
@@ -24,8 +23,8 @@ export function MethodOfferCard(): ReactNode {
   const settings = useAtomValue(prayerSettingsAtom);
   const answerOffer = useSetAtom(answerMethodOfferAtom);
   const previewTimes = useTimesPreview();
-  if (linkOffer) return <LinkOfferCard offer={linkOffer} />;
-  if (offer === null) return null;
+  // A restored place has its own method, so its offer is answered first.
+  if (offer === null || linkOffer) return null;
   return (
     <NoticeCard
       icon={AirplaneLandingIcon}

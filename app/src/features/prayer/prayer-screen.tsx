@@ -23,6 +23,7 @@ import { useTheme } from '../../ui/theme';
 import { GAP } from '../../ui/tokens/layout';
 import { DaySwitcher } from './day-switcher';
 import { DaytimeIntervalsSection } from './daytime-intervals-section';
+import { LinkOfferCard } from './link-offer-card';
 import { listPrayerRows } from './list-prayer-rows';
 import { MadhabControl } from './madhab-control';
 import { MethodOfferCard } from './method-offer-card';
@@ -113,6 +114,7 @@ export function PrayerScreen({
       {notice}
       <StalePositionBanner />
       <MethodUpgradeCard />
+      <LinkOfferCard />
       <MethodOfferCard />
       <TimetableEndCard />
       <DaySwitcher

@@ -10,6 +10,7 @@ import { DailyCardSection } from '../../features/cards/daily-card-section';
 import { HomeScreen } from '../../features/home/home-screen';
 import { HomeTiles } from '../../features/home/home-tiles';
 import { HomeAfterPrayerOffer } from '../../features/journal/after-prayer-offer';
+import { LinkOfferCard } from '../../features/prayer/link-offer-card';
 import { MethodOfferCard } from '../../features/prayer/method-offer-card';
 import { MethodUpgradeCard } from '../../features/prayer/method-upgrade-card';
 import { StalePositionBanner } from '../../features/prayer/stale-position-banner';
@@ -33,6 +34,7 @@ export function HomeTab(): ReactNode {
         <AlertProblemLine showsOnlyBlocking />
         <StalePositionBanner />
         <MethodUpgradeCard />
+        <LinkOfferCard />
         <MethodOfferCard />
         <TimetableEndCard />
         <BackupNoticeBanner />
