@@ -3,6 +3,7 @@ import { getEdition } from '@remembrance/content/editions/editions';
 import { DEFAULT_READER_SETTINGS } from '../../app/src/domain/quran/reader-settings';
 import { createSampleEditionFiles } from '../../dev/fakes/media/sample-edition-files';
 import { defineScene, type SceneContext } from '../support/define-scene';
+import { expect } from '../support/fixtures';
 
 const mediaSource = {
   editionFiles: createSampleEditionFiles([
@@ -58,4 +59,11 @@ defineScene('editions-tafsir-long-verse', openTafsirSheet);
 defineScene('editions-tafsir-choices', async (context) => {
   await openTafsirSheet(context);
   await context.pressControl(context.localize(getEdition('ar-muyassar').name));
+});
+
+defineScene('editions-tafsir-actions', async (context) => {
+  const { page, t } = context;
+  await openTafsirSheet(context);
+  for (const name of [t('recitation.playFromHere'), t('recitation.selectVerses')])
+    await expect(page.getByRole('dialog').getByRole('button', { name })).toBeInViewport({ ratio: 1 });
 });

@@ -15,7 +15,7 @@ import { TafsirCommentary } from './tafsir-commentary';
 import { TafsirVerseCard } from './tafsir-verse-card';
 import { useJuzAndPage } from './use-juz-and-page';
 
-/** In points at a text scale of 1. In a lower window, the tafsir would start below the middle of the sheet. */
+/** In points at a text scale of 1. In a lower window, a whole verse can push what follows it out of view. */
 const MIN_REGULAR_HEIGHT = 720;
 
 export interface TafsirSheetProps {
@@ -52,10 +52,10 @@ export function TafsirSheet({
       onDismissed={runDeferredAction}
       footer={<TafsirActions verse={verse} onStep={onStep} onShareImage={shareImage} />}
     >
+      {isCompact && playbackActions}
       <TafsirVerseCard verse={verse} isCompact={isCompact} />
       {!isCompact && playbackActions}
       <TafsirCommentary verse={verse} onChangeTafsir={() => setIsChoosing(true)} />
-      {isCompact && playbackActions}
       <Sheet
         isVisible={isChoosing}
         title={locale.t('editions.chooseTafsir')}

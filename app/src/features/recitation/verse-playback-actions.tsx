@@ -3,7 +3,7 @@ import { useAtomValue, useSetAtom } from 'jotai/react';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { RepeatIcon } from 'phosphor-react-native/src/icons/Repeat';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Passage } from '../../domain/recitation/passage-sequence';
 import { findRecording } from '../../domain/recitation/reciter';
@@ -11,7 +11,12 @@ import { playSurahAtom } from '../../state/recitation/playback-actions';
 import { selectedReciterAtom } from '../../state/recitation/reciters';
 import { useLocale } from '../../state/settings/locale';
 import { Chip } from '../../ui/controls/chip';
+import { IconButton } from '../../ui/controls/icon-button';
+import { useTheme } from '../../ui/theme';
 import { VerseRepeatSheet } from './verse-repeat-sheet';
+
+/** In points at a text scale of 1. In a narrower window, two chips would take two rows from the tafsir. */
+const MIN_TWO_CHIP_WIDTH = 360;
 
 interface VersePlaybackActionsProps extends VerseReference {
   /** Starts a selection on the page at this verse. */
@@ -30,6 +35,8 @@ export function VersePlaybackActions({
   const { t } = useLocale();
   const reciter = useAtomValue(selectedReciterAtom);
   const playSurah = useSetAtom(playSurahAtom);
+  const isNarrow = useWindowDimensions().width / useTheme().textScale < MIN_TWO_CHIP_WIDTH;
+  const canPlay = findRecording(reciter, surah)?.hasTimings === true;
 
   const playFromVerse = (): void => {
     playSurah(surah, ayah);
@@ -39,22 +46,20 @@ export function VersePlaybackActions({
     onSelect();
     onStarted();
   };
+  const playProps = { icon: PlayIcon, label: t('recitation.playFromHere'), onPress: playFromVerse };
+  const selectProps = { icon: RepeatIcon, label: t('recitation.selectVerses'), onPress: startSelection };
+  if (canPlay && isNarrow) {
+    return (
+      <View style={styles.narrowRow}>
+        <Chip {...playProps} style={styles.narrowChip} />
+        <IconButton {...selectProps} color="accentText" />
+      </View>
+    );
+  }
   return (
     <View style={styles.row}>
-      {findRecording(reciter, surah)?.hasTimings && (
-        <Chip
-          icon={PlayIcon}
-          label={t('recitation.playFromHere')}
-          onPress={playFromVerse}
-          style={styles.chip}
-        />
-      )}
-      <Chip
-        icon={RepeatIcon}
-        label={t('recitation.selectVerses')}
-        onPress={startSelection}
-        style={styles.chip}
-      />
+      {canPlay && <Chip {...playProps} style={styles.chip} />}
+      <Chip {...selectProps} style={styles.chip} />
     </View>
   );
 }
@@ -83,4 +88,6 @@ export function RepeatChip({ passage, onStarted }: { passage: Passage; onStarted
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   chip: { flexGrow: 1 },
+  narrowRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  narrowChip: { flex: 1 },
 });
