@@ -4,7 +4,8 @@ import { readTextGrid } from '../timetable-import/read-text-grid';
 import { readTimetable } from '../timetable-import/read-timetable';
 import { createContext, LOCATIONS } from '../timetable-import/test/create-timetable';
 import { createPrayerCalculator } from './calculate-prayer-times';
-import { mapPrayerTimeNames, PRAYER_NAMES } from './prayer-times';
+import { NO_OFFSETS } from './prayer-settings';
+import { mapPrayerTimeNames, PRAYER_NAMES, PRAYER_TIME_NAMES } from './prayer-times';
 import { createTimetableCalendar } from './timetable-calendar';
 import { createTimetableCsv } from './timetable-csv';
 
@@ -37,6 +38,48 @@ describe.each([
     expect(DATES.map(createPrayerCalculator(location, settings, mosque)).map(pickTimes)).toEqual(
       days.map(pickTimes),
     );
+  });
+});
+
+describe('a CSV with a Fajr that an offset delays', () => {
+  function exportAndImport(context, offsetMinutes: number, iqamahRules = {}) {
+    const { location } = context;
+    const settings = { ...context.settings, offsets: { ...NO_OFFSETS, fajr: offsetMinutes } };
+    const days = DATES.map(
+      createPrayerCalculator(location, settings, { iqamahRules, findDay: () => undefined }),
+    );
+    const grid = readTextGrid(createTimetableCsv(days, location.timeZone));
+    const { rows, questions } = readTimetable(grid, { ...context, settings });
+    const timetable = mergeRows({}, rows);
+    const mosque = { iqamahRules: {}, findDay: (date) => findTimetableDay(timetable, date) };
+    return { grid, questions, importedDays: DATES.map(createPrayerCalculator(location, settings, mosque)) };
+  }
+
+  it('has the dawn as the start, and the delayed time as the adhan', () => {
+    const { grid } = exportAndImport(createContext(DATES[0], LOCATIONS.cairo), 20);
+
+    expect(grid.slice(0, 2).map((row) => row.slice(0, 3))).toEqual([
+      ['Date', 'Fajr start', 'Fajr adhan'],
+      ['2027-03-01', '04:55', '05:15'],
+    ]);
+  });
+
+  describe.each([
+    [1, {}],
+    [30, {}],
+    [10, { fajr: DELAY_RULE }],
+  ])('by %i minutes, with the iqamahs %j', (offsetMinutes, iqamahRules) => {
+    it.each(Object.keys(LOCATIONS))('ends suhoor at the calculated Fajr once imported in %s', (cityName) => {
+      const context = createContext(DATES[0], LOCATIONS[cityName]);
+      const calculatedDays = DATES.map(createPrayerCalculator(context.location, context.settings));
+
+      const { questions, importedDays } = exportAndImport(context, offsetMinutes, iqamahRules);
+
+      expect(questions).toEqual([]);
+      expect(importedDays).toMatchObject(
+        calculatedDays.map(({ fajr }) => ({ suhoorEnd: fajr, importedTimeNames: PRAYER_TIME_NAMES })),
+      );
+    });
   });
 });
 
