@@ -57,6 +57,16 @@ export function createFaultyCsv() {
   return createMosqueCsv(days);
 }
 
+/** Fajr is 12 minutes after the calculated one. */
+export function createLateFajrCsv() {
+  const days = createMosqueDays();
+  for (const { times } of days) {
+    times.start.fajr += 16;
+    times.iqamah.fajr += 15;
+  }
+  return createMosqueCsv(days);
+}
+
 /** Has day numbers without a month, and one Fajr column, which holds the iqamah. */
 export function createAmbiguousCsv() {
   const lines = createMosqueDays().map(({ times: { start, iqamah } }, index) =>

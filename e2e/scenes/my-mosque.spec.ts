@@ -1,6 +1,7 @@
 import {
   createAmbiguousCsv,
   createFaultyCsv,
+  createLateFajrCsv,
   createMosqueValues,
   createStoredTimetable,
   createUndatedCsv,
@@ -39,6 +40,7 @@ defineScene('my-mosque-import-paste', async ({ openApp, pressControl, page, t })
   await page.getByLabel(t('timetableImport.pasteLabel')).fill(createAmbiguousCsv());
 });
 defineScene('my-mosque-import-question', (context) => previewFile(context, createUndatedCsv()));
+defineScene('my-mosque-import-late-fajr', (context) => previewFile(context, createLateFajrCsv()));
 defineScene('my-mosque-import-faults', (context) => previewFile(context, createFaultyCsv()));
 defineScene('my-mosque-import-times', async (context) => {
   await previewFile(context, createFaultyCsv());

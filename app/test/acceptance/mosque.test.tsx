@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   createAmbiguousCsv,
   createFaultyCsv,
+  createLateFajrCsv,
   createMosqueCsv,
   createMosqueValues,
   createStoredTimetable,
@@ -62,6 +63,12 @@ it('shows Duha on the Prayer tab once it is turned on', async () => {
 });
 
 describe('importing a timetable', () => {
+  it('says how much later a late Fajr ends suhoor', async () => {
+    await previewFile(createLateFajrCsv());
+
+    expect(screen.getByText(/suhoor ends up to 12 minutes after the calculated Fajr/)).toBeOnTheScreen();
+  });
+
   it('uses pasted text', async () => {
     await renderApp({ link: 'mosque/import' });
     await pressButton('Paste text');

@@ -21,7 +21,7 @@ import {
 } from './prayer-times';
 
 /** A Fajr that is later than the current one, or the country's, by more than this may be an iqamah time. */
-const MAX_UNCONFIRMED_FAJR_DELAY_MINUTES = 5;
+export const MAX_UNCONFIRMED_FAJR_DELAY_MINUTES = 5;
 
 /** Methods diverge with the seasons, so the end of suhoor is compared on these days after the fitted one. */
 const SEASON_DAY_OFFSETS = [0, 61, 122, 183, 244, 305];

@@ -98,17 +98,20 @@ function looksLikeIqamah({ start, iqamah }: PrayerColumns): boolean {
   );
 }
 
+/** True if no convention starts Fajr as late as this column does. */
+function isAfterLatestFajr({ times }: MatchedColumn): boolean {
+  const offset = calculateMedian(times.map(({ minute, reference }) => minute - reference.latestFajr));
+  return offset > MAX_MARGIN_MINUTES / 2;
+}
+
 function findFajrQuestionKind(
-  { label, isRounded, offset, times }: MatchedColumn,
+  { label, isRounded, offset }: MatchedColumn,
   { location }: ImportContext,
 ): RoleAssignment['questionKind'] {
   if (label === 'start') return undefined;
   if (label === 'imsak' && offset < -MAX_MARGIN_MINUTES / 2) return 'columnRole';
   const hasOneMethod = listRegionalMethods(location.countryCode).length === 1;
-  const isLate = hasOneMethod
-    ? offset > MAX_MARGIN_MINUTES
-    : calculateMedian(times.map(({ minute, reference }) => minute - reference.latestFajr)) >
-      MAX_MARGIN_MINUTES / 2;
+  const isLate = hasOneMethod && offset > MAX_MARGIN_MINUTES;
   return (isRounded && offset > 2) || isLate ? 'fajrOrIqamah' : undefined;
 }
 
@@ -138,6 +141,8 @@ export function assignRoles(
     if (prayer.isStartAmbiguous || isOnlyPair) return 'columnRole';
     const mayBeIqamah = mayHaveOnlyIqamah && start.label !== 'start' && start.offset > MAX_MARGIN_MINUTES / 2;
     if (prayer.name !== 'fajr') return mayBeIqamah ? 'columnRole' : undefined;
+    // Suhoor ends at this column, so its header alone is not believed.
+    if (isAfterLatestFajr(start)) return 'fajrOrIqamah';
     if (prayer.iqamah !== undefined && start.label !== 'imsak') return undefined;
     return mayBeIqamah ? 'fajrOrIqamah' : findFajrQuestionKind(start, context);
   }

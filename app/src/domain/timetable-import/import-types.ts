@@ -64,6 +64,8 @@ export interface TimetableReading {
   columns: ImportedColumn[];
   rows: ImportedRow[];
   questions: ImportQuestion[];
+  /** The most by which the Fajr of a row without a fault follows the calculated one, or 0. */
+  maxFajrDelayMinutes: number;
 }
 
 export type ImportErrorCode =

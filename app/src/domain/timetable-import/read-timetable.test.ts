@@ -116,6 +116,34 @@ describe('columns', () => {
     ]);
   });
 
+  const createLateFajrGrid = (title: string, delayMinutes: number) => {
+    const [header, ...rows] = mapRows(createGrid(), (row) => row.with(1, shiftTime(row[1], delayMinutes)));
+    return [header.with(1, title), ...rows];
+  };
+
+  it.each([
+    ['is headed as the adhan', createLateFajrGrid('Fajr adhan', 40)],
+    [
+      'has an iqamah',
+      addColumn(createLateFajrGrid('Fajr', 40), 'Fajr iqamah', (row) => shiftTime(row[1], 15)),
+    ],
+  ])('asks about a Fajr after the dawn of every convention, even if it %s', (_title, grid) => {
+    expect(readTimetable(grid, context).questions).toEqual([{ kind: 'fajrOrIqamah', columnIndex: 1 }]);
+  });
+
+  it.each([
+    [15, 15],
+    [-15, 0],
+  ])(
+    'reports a Fajr that is %i minutes from the calculated one as a delay of %i',
+    (minutes, expectedDelay) => {
+      expect(readTimetable(createLateFajrGrid('Fajr begins', minutes), context)).toMatchObject({
+        questions: [],
+        maxFajrDelayMinutes: expectedDelay,
+      });
+    },
+  );
+
   it('applies the user’s role for a column', () => {
     const reading = readTimetable(roundedFajrGrid, context, {
       columnRoles: { 1: { kind: 'iqamah', name: 'fajr' } },

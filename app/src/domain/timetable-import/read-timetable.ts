@@ -13,13 +13,14 @@ import {
   type ImportAnswers,
   type ImportContext,
   type ImportedColumn,
+  type ImportedRow,
   type ImportQuestion,
   type TimetableReading,
 } from './import-types';
 import { listDates } from './list-datings';
 import { matchColumn, type MatchedColumn } from './match-column';
 import { readRows } from './read-rows';
-import { createReferenceCalculator, isInRange } from './reference-day';
+import { createReferenceCalculator, isInRange, type ReferenceCalculator } from './reference-day';
 import { sampleRows } from './sample-rows';
 
 const SAMPLE_ROW_COUNT = 62;
@@ -61,6 +62,15 @@ function fitsSun(timeColumns: TimeColumn[], matchedColumns: MatchedColumn[]): bo
       solarColumns.some(({ index }) => isInRangeAs(index, name)),
     );
   return matchedColumns.length >= 0.7 * timeColumns.length && matchedColumns.length >= 2;
+}
+
+function calculateMaxFajrDelay(rows: ImportedRow[], getReference: ReferenceCalculator): number {
+  const delays = rows.map(({ date, times: { start }, fault }) =>
+    date === null || fault !== null || start.fajr === undefined
+      ? 0
+      : start.fajr - getReference(date).times.fajr,
+  );
+  return Math.max(0, ...delays);
 }
 
 /** Reads a mosque's timetable. Throws a TimetableImportError if no day of `grid` can be used. */
@@ -114,5 +124,6 @@ export function readTimetable(
       kind: 'firstDate',
       suggestions: datings.flatMap((option) => listDates(option).slice(0, 1)),
     });
-  return { columns, rows: readRows(table, dating, columns, getReference, context), questions };
+  const rows = readRows(table, dating, columns, getReference, context);
+  return { columns, rows, questions, maxFajrDelayMinutes: calculateMaxFajrDelay(rows, getReference) };
 }

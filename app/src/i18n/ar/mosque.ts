@@ -85,6 +85,8 @@ export const timetableImport: ArabicCatalog<typeof english.timetableImport> = {
     otherRole: 'غير ذلك',
     unanswered: 'تلزم الإجابة عن الأسئلة أعلاه للمتابعة.',
   },
+  laterSuhoor:
+    'بهذا الجدول ينتهي السحور بعد الفجر المحسوب بمدة تصل إلى {{duration}}. يُرجى التأكد من المسجد أن هذا وقت دخول الفجر.',
   faultCount_zero: 'لا صفوف خاطئة',
   faultCount_one: 'صف واحد لا يصح',
   faultCount_two: 'صفّان لا يصحّان',

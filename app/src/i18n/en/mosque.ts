@@ -78,6 +78,8 @@ export const timetableImport = {
     otherRole: 'Something else',
     unanswered: 'Answer the questions above to continue.',
   },
+  laterSuhoor:
+    'With this timetable, suhoor ends up to {{duration}} after the calculated Fajr. Check with the mosque that this is the start of Fajr.',
   faultCount_one: '{{count}} row cannot be right',
   faultCount_other: '{{count}} rows cannot be right',
   faultsHint: 'Those days keep the calculated times, or those of an earlier import.',

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import type { CivilDate } from '../../../domain/calendar/civil-date';
+import { MAX_UNCONFIRMED_FAJR_DELAY_MINUTES } from '../../../domain/prayer/fit-prayer-settings';
 import {
   getQuestionKey,
   setColumnRole,
@@ -8,6 +9,7 @@ import {
 } from '../../../domain/timetable-import/import-draft';
 import type { ImportAnswers, ImportQuestion } from '../../../domain/timetable-import/import-types';
 import { useLocale } from '../../../state/settings/locale';
+import { Banner } from '../../../ui/feedback/banner';
 import { ListRow } from '../../../ui/lists/list-row';
 import { ListSection } from '../../../ui/lists/list-section';
 import { FaultSection } from './fault-section';
@@ -23,10 +25,10 @@ export interface ImportReviewProps {
 
 /** What the user answers or corrects: the questions, the faulty rows, the first date and the columns. */
 export function ImportReview({ draft, onAnswer }: ImportReviewProps): ReactNode {
-  const { t, formatDigits } = useLocale();
+  const { t, formatDigits, formatSpokenDuration } = useLocale();
   const [sheet, setSheet] = useState<{ columnIndex?: number; isVisible: boolean }>({ isVisible: false });
   const { answers, askedQuestions, context } = draft;
-  const { columns, rows } = draft.reading;
+  const { columns, rows, maxFajrDelayMinutes } = draft.reading;
   const firstDate = rows.find(({ date }) => date !== null)?.date ?? context.today;
   const sheetColumn = columns.find(({ index }) => index === sheet.columnIndex);
   const answerFirstDate = (date: CivilDate): void => onAnswer({ ...answers, firstDate: date });
@@ -63,6 +65,11 @@ export function ImportReview({ draft, onAnswer }: ImportReviewProps): ReactNode 
   return (
     <>
       {askedQuestions.map(renderQuestion)}
+      {maxFajrDelayMinutes > MAX_UNCONFIRMED_FAJR_DELAY_MINUTES && (
+        <Banner
+          message={t('timetableImport.laterSuhoor', { duration: formatSpokenDuration(maxFajrDelayMinutes) })}
+        />
+      )}
       <FaultSection rows={rows} />
       {askedQuestions.every(({ kind }) => kind !== 'firstDate') && (
         <ListSection>
