@@ -1,4 +1,5 @@
 import { getMajorCity } from '@remembrance/content/cities/major-cities';
+import * as v from 'valibot';
 
 import { createCityLocation } from '../app/src/domain/location/user-location';
 import { applyUserChanges, getDefaultPrayerSettings } from '../app/src/domain/prayer/prayer-settings';
@@ -17,7 +18,7 @@ function storeValue({ storage }: FakeServices, key: string, value: unknown): voi
   if (definition === undefined) throw new Error(`No state module defines the storage key "${key}"`);
   storage.entries.set(
     DATA_KEY_PREFIX + key,
-    encodeStoredValue(definition.format.schema.parse(value), definition.format),
+    encodeStoredValue(v.parse(definition.format.schema, value), definition.format),
   );
 }
 

@@ -1,4 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { integerSchema, isoDateSchema, isoInstantSchema } from './primitive-schemas';
 
 /** The key of the feed under `/media/`. */
 export const DAILY_FEED_KEY = 'feed/daily.json';
@@ -6,48 +8,48 @@ export const MAX_DAILY_FEED_BYTES = 256 * 1024;
 const MAX_FEED_CARD_COUNT = 400;
 export const MAX_FEED_TEXT_LENGTH = 600;
 
-const textSchema = z.string().trim().min(1).max(MAX_FEED_TEXT_LENGTH);
-const sourceSchema = z.string().trim().min(1).max(100);
+const textSchema = v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxCodePoints(MAX_FEED_TEXT_LENGTH));
+const sourceSchema = v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxCodePoints(100));
 
 const sharedFields = {
-  date: z.iso.date(),
+  date: isoDateSchema,
   /** The key of the card's background under `/media/`. */
-  imageKey: z
-    .string()
-    .regex(/^bg\/[\w-]{1,64}\.(jpg|png|webp)$/, 'Expected bg/<name>.jpg, .png or .webp')
-    .optional(),
+  imageKey: v.optional(
+    v.pipe(v.string(), v.regex(/^bg\/[\w-]{1,64}\.(jpg|png|webp)$/, 'Expected bg/<name>.jpg, .png or .webp')),
+  ),
 };
 
-const feedCardSchema = z.discriminatedUnion('kind', [
+const feedCardSchema = v.variant('kind', [
   // A verse is a reference, so Quran text always comes from the app's own copy.
-  z.object({
+  v.object({
     ...sharedFields,
-    kind: z.literal('verse'),
-    surah: z.int().min(1).max(114),
-    ayah: z.int().min(1).max(286),
+    kind: v.literal('verse'),
+    surah: v.pipe(integerSchema, v.minValue(1), v.maxValue(114)),
+    ayah: v.pipe(integerSchema, v.minValue(1), v.maxValue(286)),
   }),
-  z.object({
+  v.object({
     ...sharedFields,
-    kind: z.enum(['dhikr', 'dua', 'status']),
+    kind: v.picklist(['dhikr', 'dua', 'status']),
     /** In Arabic. */
     text: textSchema,
     /** In English. */
-    translation: textSchema.optional(),
-    source: z.object({ en: sourceSchema, ar: sourceSchema }).catchall(sourceSchema).optional(),
+    translation: v.optional(textSchema),
+    source: v.optional(v.objectWithRest({ en: sourceSchema, ar: sourceSchema }, sourceSchema)),
   }),
 ]);
 
-export type FeedCard = z.infer<typeof feedCardSchema>;
+export type FeedCard = v.InferOutput<typeof feedCardSchema>;
 
-export const feedCardsSchema = z
-  .array(feedCardSchema)
-  .min(1)
-  .max(MAX_FEED_CARD_COUNT)
-  .refine(
+export const feedCardsSchema = v.pipe(
+  v.array(feedCardSchema),
+  v.nonEmpty(),
+  v.maxLength(MAX_FEED_CARD_COUNT),
+  v.check(
     (cards) => new Set(cards.map(({ date, kind }) => `${date}/${kind}`)).size === cards.length,
     'Expected at most one card of each kind per date',
-  );
+  ),
+);
 
-export const dailyFeedSchema = z.object({ publishedAt: z.iso.datetime(), cards: feedCardsSchema });
+export const dailyFeedSchema = v.object({ publishedAt: isoInstantSchema, cards: feedCardsSchema });
 
-export type DailyFeed = z.infer<typeof dailyFeedSchema>;
+export type DailyFeed = v.InferOutput<typeof dailyFeedSchema>;

@@ -1,27 +1,29 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { integerSchema } from './primitive-schemas';
 
 /** The key of the edition catalog under `/media/`. */
 export const EDITION_CATALOG_KEY = 'editions/catalog.json';
 
 /** Safe as one segment of a path. */
-const pathSegmentSchema = z.string().regex(/^[a-z0-9][a-z0-9.-]{0,59}$/);
+const pathSegmentSchema = v.pipe(v.string(), v.regex(/^[a-z0-9][a-z0-9.-]{0,59}$/));
 
-const editionFileSchema = z.object({
+const editionFileSchema = v.object({
   name: pathSegmentSchema,
-  byteCount: z.int().positive(),
-  sha256: z.string().regex(/^[0-9a-f]{64}$/),
+  byteCount: v.pipe(integerSchema, v.minValue(1)),
+  sha256: v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/)),
 });
 
-export type EditionFile = z.infer<typeof editionFileSchema>;
+export type EditionFile = v.InferOutput<typeof editionFileSchema>;
 
-export const publishedEditionSchema = z.object({
+export const publishedEditionSchema = v.object({
   id: pathSegmentSchema,
-  files: z.array(editionFileSchema).min(1),
+  files: v.pipe(v.array(editionFileSchema), v.nonEmpty()),
 });
 
-export type PublishedEdition = z.infer<typeof publishedEditionSchema>;
+export type PublishedEdition = v.InferOutput<typeof publishedEditionSchema>;
 
-export const editionCatalogSchema = z.object({ editions: z.array(publishedEditionSchema) });
+export const editionCatalogSchema = v.object({ editions: v.array(publishedEditionSchema) });
 
 /**
  * Returns the file's ID, which is its key under `/media/` and its path on a phone. It contains the checksum, so a

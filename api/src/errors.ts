@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 /** The HTTP status of each error code. */
 export const API_ERROR_STATUSES = {
@@ -20,9 +20,9 @@ export const API_ERROR_STATUSES = {
 
 export type ApiErrorCode = keyof typeof API_ERROR_STATUSES;
 
-export const errorResponseSchema = z.object({
-  code: z.enum(Object.keys(API_ERROR_STATUSES) as ApiErrorCode[]),
-  message: z.string(),
+export const errorResponseSchema = v.object({
+  code: v.picklist(Object.keys(API_ERROR_STATUSES) as ApiErrorCode[]),
+  message: v.string(),
 });
 
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+export type ErrorResponse = v.InferOutput<typeof errorResponseSchema>;

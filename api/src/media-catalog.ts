@@ -1,43 +1,48 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { integerSchema } from './primitive-schemas';
 
 /** A media key is a path below /media/. The catalog and the daily feed are the only files that change. */
 export const CATALOG_KEY = 'catalog.json';
 
 /** Safe as a directory name and inside an Android resource name. */
-const mediaIdSchema = z.string().regex(/^[a-z][a-z0-9_]{0,39}$/);
+const mediaIdSchema = v.pipe(v.string(), v.regex(/^[a-z][a-z0-9_]{0,39}$/));
 
-const nameSchema = z.string().min(1).max(80);
+const nameSchema = v.pipe(v.string(), v.nonEmpty(), v.maxCodePoints(80));
 /** Names by language code. */
-const mediaNameSchema = z.object({ en: nameSchema, ar: nameSchema }).catchall(nameSchema);
+const mediaNameSchema = v.objectWithRest({ en: nameSchema, ar: nameSchema }, nameSchema);
 
-const recordingSchema = z.object({
-  surah: z.int().min(1).max(114),
-  byteCount: z.int().positive(),
-  durationMs: z.int().positive(),
-  hasTimings: z.boolean(),
+const recordingSchema = v.object({
+  surah: v.pipe(integerSchema, v.minValue(1), v.maxValue(114)),
+  byteCount: v.pipe(integerSchema, v.minValue(1)),
+  durationMs: v.pipe(integerSchema, v.minValue(1)),
+  hasTimings: v.boolean(),
 });
 
-export const reciterSchema = z.object({
+export const reciterSchema = v.object({
   id: mediaIdSchema,
   name: mediaNameSchema,
-  style: z.enum(['murattal', 'mujawwad', 'muallim']),
+  style: v.picklist(['murattal', 'mujawwad', 'muallim']),
   /** In surah order. */
-  recordings: z.array(recordingSchema),
+  recordings: v.array(recordingSchema),
 });
 
-export const catalogVoiceSchema = z.object({ id: mediaIdSchema, name: mediaNameSchema, isFajr: z.boolean() });
+export const catalogVoiceSchema = v.object({ id: mediaIdSchema, name: mediaNameSchema, isFajr: v.boolean() });
 
-export const mediaCatalogSchema = z.object({
-  reciters: z.array(reciterSchema),
-  adhanVoices: z.array(catalogVoiceSchema),
+export const mediaCatalogSchema = v.object({
+  reciters: v.array(reciterSchema),
+  adhanVoices: v.array(catalogVoiceSchema),
 });
 
-export type MediaCatalog = z.infer<typeof mediaCatalogSchema>;
+export type MediaCatalog = v.InferOutput<typeof mediaCatalogSchema>;
 
 /** Element 0 is verse 1. */
-export const verseTimingsSchema = z
-  .array(z.object({ startMs: z.int().nonnegative(), endMs: z.int().positive() }))
-  .min(1);
+export const verseTimingsSchema = v.pipe(
+  v.array(
+    v.object({ startMs: v.pipe(integerSchema, v.minValue(0)), endMs: v.pipe(integerSchema, v.minValue(1)) }),
+  ),
+  v.nonEmpty(),
+);
 
 function getSurahKey(reciterId: string, surah: number): string {
   return `recitations/${reciterId}/${String(surah).padStart(3, '0')}`;

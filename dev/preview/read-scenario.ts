@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { displaySettingsSchema } from '../../app/src/domain/settings/display-settings';
 import type { Scenario } from '../scenario';
 
@@ -12,7 +14,7 @@ function parseValue(text: string): unknown {
 export function readScenario(search: string): Scenario | null {
   const parameters = new URLSearchParams(search);
   const values = [...parameters].map(([name, text]) => [name, parseValue(text)] as const);
-  const displaySettings = displaySettingsSchema.partial().parse(Object.fromEntries(values));
+  const displaySettings = v.parse(v.partial(displaySettingsSchema), Object.fromEntries(values));
 
   const fakes: Record<string, Record<string, unknown>> = {};
   for (const [name, value] of values) {

@@ -2,6 +2,7 @@ import { CATALOG_KEY, mediaCatalogSchema, type MediaCatalog } from '@remembrance
 import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import * as v from 'valibot';
 
 import type { Recording } from '../../app/src/domain/recitation/reciter';
 import type { ReciterEntry, VoiceEntry } from './manifest';
@@ -10,7 +11,7 @@ import { replaceFile } from './publish-file';
 export async function readCatalog(mediaDirectory: string): Promise<MediaCatalog> {
   const catalogPath = path.join(mediaDirectory, CATALOG_KEY);
   if (!existsSync(catalogPath)) return { reciters: [], adhanVoices: [] };
-  return mediaCatalogSchema.parse(JSON.parse(await readFile(catalogPath, 'utf8')));
+  return v.parse(mediaCatalogSchema, JSON.parse(await readFile(catalogPath, 'utf8')));
 }
 
 function writeCatalog(mediaDirectory: string, catalog: MediaCatalog): Promise<void> {

@@ -1,22 +1,24 @@
 import type { verseTimingsSchema } from '@remembrance/api/media-catalog';
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { finiteNumberSchema, integerSchema } from '../../app/src/domain/storage/primitive-schemas';
 
 /** Timings that end further than this from the end of the audio belong to another recording. */
 const MAX_OVERRUN_MS = 2000;
 const MAX_TRAILING_AUDIO_MS = 30_000;
 
-const sourceTimingsSchema = z.array(
-  z.object({ ayah: z.int(), start_time: z.number(), end_time: z.number() }),
+const sourceTimingsSchema = v.array(
+  v.object({ ayah: integerSchema, start_time: finiteNumberSchema, end_time: finiteNumberSchema }),
 );
 
 /** Converts the source's timings, in which an optional verse 0 is the basmala. Throws unless they fit the audio. */
 export function convertTimings(
   sourceValue: unknown,
   { verseCount, durationMs }: { verseCount: number; durationMs: number },
-): z.infer<typeof verseTimingsSchema> {
-  const result = sourceTimingsSchema.safeParse(sourceValue);
+): v.InferOutput<typeof verseTimingsSchema> {
+  const result = v.safeParse(sourceTimingsSchema, sourceValue);
   if (!result.success) throw new TypeError('Expected an array of { ayah, start_time, end_time }');
-  const verses = result.data
+  const verses = result.output
     .filter(({ ayah }) => ayah !== 0)
     .sort((first, second) => first.ayah - second.ayah);
   if (verses.length !== verseCount || verses.some(({ ayah }, index) => ayah !== index + 1))

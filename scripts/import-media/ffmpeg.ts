@@ -1,12 +1,15 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 
-const probeSchema = z.object({
-  format: z.object({ format_name: z.string(), duration: z.coerce.number().positive() }),
-  streams: z.array(z.unknown()).min(1),
+const probeSchema = v.object({
+  format: v.object({
+    format_name: v.string(),
+    duration: v.pipe(v.unknown(), v.toNumber(), v.finite(), v.gtValue(0)),
+  }),
+  streams: v.pipe(v.array(v.unknown()), v.nonEmpty()),
 });
 
 async function runProgram(
@@ -59,8 +62,8 @@ export async function probeAudio(filePath: string): Promise<{ isMp3: boolean; du
     'a',
     filePath,
   ]);
-  const result = probeSchema.safeParse(JSON.parse(String(stdout)));
+  const result = v.safeParse(probeSchema, JSON.parse(String(stdout)));
   if (!result.success) throw new Error(`${filePath} has no audio stream`);
-  const { format_name: formatName, duration } = result.data.format;
+  const { format_name: formatName, duration } = result.output.format;
   return { isMp3: formatName === 'mp3', durationMs: Math.round(duration * 1000) };
 }

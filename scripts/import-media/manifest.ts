@@ -1,44 +1,58 @@
 import { catalogVoiceSchema, reciterSchema } from '@remembrance/api/media-catalog';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { finiteNumberSchema, nonArraySchema } from '../../app/src/domain/storage/primitive-schemas';
 
 const sourceFields = {
   /** An HTTP URL, or a path relative to the manifest. */
-  source: z.string().min(1),
-  licence: z.string().min(1),
-  credit: z.string().min(1),
-  creditUrl: z.url(),
+  source: v.pipe(v.string(), v.nonEmpty()),
+  licence: v.pipe(v.string(), v.nonEmpty()),
+  credit: v.pipe(v.string(), v.nonEmpty()),
+  creditUrl: v.pipe(v.string(), v.trim(), v.url()),
 };
 
-const surahTemplateSchema = z.string().regex(/\{surah(:3)?\}/, 'Expected {surah} or {surah:3} in the source');
+const surahTemplateSchema = v.pipe(
+  v.string(),
+  v.regex(/\{surah(:3)?\}/, 'Expected {surah} or {surah:3} in the source'),
+);
 
-const manifestReciterSchema = z.strictObject({
-  ...reciterSchema.omit({ recordings: true }).shape,
+const manifestReciterSchema = v.strictObject({
+  ...v.omit(reciterSchema, ['recordings']).entries,
   ...sourceFields,
   source: surahTemplateSchema,
-  timingsSource: surahTemplateSchema.optional(),
+  timingsSource: v.optional(surahTemplateSchema),
 });
 
-const manifestVoiceSchema = z.strictObject({
-  ...catalogVoiceSchema.shape,
+const manifestVoiceSchema = v.strictObject({
+  ...catalogVoiceSchema.entries,
   ...sourceFields,
-  startSeconds: z.number().nonnegative().optional(),
-  endSeconds: z.number().positive().optional(),
+  startSeconds: v.optional(v.pipe(finiteNumberSchema, v.minValue(0))),
+  endSeconds: v.optional(v.pipe(finiteNumberSchema, v.gtValue(0))),
 });
 
-function hasUniqueIds(entries: { id: string }[]): boolean {
+function hasUniqueIds<Entry extends { id: string }>(entries: Entry[]): boolean {
   return new Set(entries.map(({ id }) => id)).size === entries.length;
 }
 
-const manifestSchema = z.strictObject({
-  reciters: z.array(manifestReciterSchema).refine(hasUniqueIds, 'Expected unique ids').default([]),
-  adhanVoices: z.array(manifestVoiceSchema).refine(hasUniqueIds, 'Expected unique ids').default([]),
-});
+const manifestSchema = v.pipe(
+  nonArraySchema,
+  v.strictObject({
+    reciters: v.optional(
+      v.pipe(v.array(manifestReciterSchema), v.check(hasUniqueIds, 'Expected unique ids')),
+      [],
+    ),
+    adhanVoices: v.optional(
+      v.pipe(v.array(manifestVoiceSchema), v.check(hasUniqueIds, 'Expected unique ids')),
+      [],
+    ),
+  }),
+);
 
-export type ReciterEntry = z.infer<typeof manifestReciterSchema>;
-export type VoiceEntry = z.infer<typeof manifestVoiceSchema>;
-export type Manifest = z.infer<typeof manifestSchema>;
+export type ReciterEntry = v.InferOutput<typeof manifestReciterSchema>;
+export type VoiceEntry = v.InferOutput<typeof manifestVoiceSchema>;
+export type Manifest = v.InferOutput<typeof manifestSchema>;
 
 export function isHttpUrl(source: string): boolean {
   return /^https?:\/\//.test(source);
@@ -52,17 +66,20 @@ export function fillSurahTemplate(template: string, surah: number): string {
 
 /** Returns the validated manifest, with every local source as an absolute path. */
 export async function readManifest(manifestPath: string): Promise<Manifest> {
-  const result = manifestSchema.safeParse(JSON.parse(await readFile(manifestPath, 'utf8')));
-  if (!result.success) throw new Error(`${manifestPath} is invalid:\n${z.prettifyError(result.error)}`);
+  const result = v.safeParse(manifestSchema, JSON.parse(await readFile(manifestPath, 'utf8')));
+  if (!result.success) throw new Error(`${manifestPath} is invalid:\n${v.summarize(result.issues)}`);
 
   const resolveSource = (source: string): string =>
     isHttpUrl(source) ? source : path.resolve(path.dirname(manifestPath), source);
   return {
-    reciters: result.data.reciters.map((reciter) => ({
+    reciters: result.output.reciters.map((reciter) => ({
       ...reciter,
       source: resolveSource(reciter.source),
       timingsSource: reciter.timingsSource && resolveSource(reciter.timingsSource),
     })),
-    adhanVoices: result.data.adhanVoices.map((voice) => ({ ...voice, source: resolveSource(voice.source) })),
+    adhanVoices: result.output.adhanVoices.map((voice) => ({
+      ...voice,
+      source: resolveSource(voice.source),
+    })),
   };
 }

@@ -9,6 +9,7 @@ import type { Edition } from '@remembrance/content/types/edition';
 import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import * as v from 'valibot';
 
 import { calculateSha256 } from '../../content/build/checksum';
 import { buildEditionFiles } from '../../content/build/editions/build-edition-files';
@@ -19,7 +20,7 @@ import { publishFile, replaceFile } from './publish-file';
 export async function listPublishedEditions(mediaDirectory: string): Promise<PublishedEdition[]> {
   const catalogPath = path.join(mediaDirectory, EDITION_CATALOG_KEY);
   if (!existsSync(catalogPath)) return [];
-  return editionCatalogSchema.parse(JSON.parse(await readFile(catalogPath, 'utf8'))).editions;
+  return v.parse(editionCatalogSchema, JSON.parse(await readFile(catalogPath, 'utf8'))).editions;
 }
 
 /** Writes every file of `edition`, and then lists it in the edition catalog. */
@@ -36,7 +37,7 @@ export async function publishEdition(
     files.push(file);
   }
   const editions = upsertEntry(await listPublishedEditions(mediaDirectory), { id: edition.id, files });
-  const catalogText = JSON.stringify(editionCatalogSchema.parse({ editions }));
+  const catalogText = JSON.stringify(v.parse(editionCatalogSchema, { editions }));
   await replaceFile(path.join(mediaDirectory, EDITION_CATALOG_KEY), (outputPath) =>
     writeFile(outputPath, catalogText),
   );

@@ -2,6 +2,7 @@ import { DAILY_FEED_KEY, dailyFeedSchema, MAX_FEED_TEXT_LENGTH } from '@remembra
 import { existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import * as v from 'valibot';
 
 import { addCivilDays } from '../../app/src/domain/calendar/civil-date';
 import { MAX_IMAGE_BYTES, publishFeed } from './publish-feed';
@@ -30,7 +31,7 @@ afterEach(() => rmSync(directory, { recursive: true }));
 it('writes a feed that the app accepts', async () => {
   await publishCards([CARD]);
 
-  const feed = dailyFeedSchema.parse(JSON.parse(readFileSync(getMediaPath(DAILY_FEED_KEY), 'utf8')));
+  const feed = v.parse(dailyFeedSchema, JSON.parse(readFileSync(getMediaPath(DAILY_FEED_KEY), 'utf8')));
   expect(feed).toEqual({ publishedAt: NOW.toISOString(), cards: [CARD] });
 });
 
@@ -47,12 +48,12 @@ const OVERSIZED_CARDS = Array.from({ length: 300 }, (_, index) => ({
 }));
 
 it.each([
-  ['no cards', [], 'Too small'],
-  ['an impossible date', [{ ...CARD, date: '2025-02-30' }], '[0].date'],
+  ['no cards', [], 'Invalid length'],
+  ['an impossible date', [{ ...CARD, date: '2025-02-30' }], 'at 0.date'],
   ['two cards of one kind on a date', [CARD, CARD], 'at most one card of each kind'],
-  ['a verse given as text', [{ ...CARD, kind: 'verse' }], '[0].surah'],
+  ['a verse given as text', [{ ...CARD, kind: 'verse' }], 'at 0.surah'],
   ['a verse beyond its surah', [{ date: CARD.date, kind: 'verse', surah: 1, ayah: 8 }], '1:8'],
-  ['an imageKey outside bg/', [{ ...CARD, imageKey: '../12.jpg' }], '[0].imageKey'],
+  ['an imageKey outside bg/', [{ ...CARD, imageKey: '../12.jpg' }], 'at 0.imageKey'],
   ['a missing image', [{ ...CARD, imageKey: 'bg/13.jpg' }], '13.jpg'],
   ['too many bytes', OVERSIZED_CARDS, 'the limit is'],
 ])('publishes nothing for %s', async (_name, cards, expectedMessage) => {

@@ -9,7 +9,7 @@ import { isValidReference } from '@remembrance/content/quran/positions';
 import { existsSync } from 'node:fs';
 import { copyFile, readFile, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { publishFile, replaceFile } from '../import-media/publish-file';
 
@@ -23,15 +23,15 @@ const IMAGE_SIGNATURES: Record<string, RegExp> = {
 };
 
 async function readCards(cardsPath: string): Promise<FeedCard[]> {
-  const result = feedCardsSchema.safeParse(JSON.parse(await readFile(cardsPath, 'utf8')));
-  if (!result.success) throw new Error(`${cardsPath} is invalid:\n${z.prettifyError(result.error)}`);
-  for (const card of result.data) {
+  const result = v.safeParse(feedCardsSchema, JSON.parse(await readFile(cardsPath, 'utf8')));
+  if (!result.success) throw new Error(`${cardsPath} is invalid:\n${v.summarize(result.issues)}`);
+  for (const card of result.output) {
     if (card.kind === 'verse' && !isValidReference(card))
       throw new RangeError(
         `The card for ${card.date} refers to ${card.surah}:${card.ayah}, which is not a verse`,
       );
   }
-  return result.data;
+  return result.output;
 }
 
 async function validateImage(sourcePath: string, publishedPath: string): Promise<void> {

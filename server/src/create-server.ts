@@ -1,7 +1,6 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import fastify, { type FastifyInstance } from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
 
 import { registerAccountRoutes } from './auth/account-routes';
 import { verifyAuthSecret } from './auth/auth-secret';
@@ -14,6 +13,7 @@ import { Database, DatabaseUnavailableError } from './database/database';
 import { scheduleCleanup } from './database/schedule-cleanup';
 import { registerErrorHandlers } from './http/error-handlers';
 import { LOG_SERIALIZERS, SingleLineLogController } from './http/logging';
+import { compileValidator } from './http/validation';
 import { registerMediaRoutes } from './media/media-routes';
 
 /** For every route but PUT /v1/backup. */
@@ -54,7 +54,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   });
   server.addHook('onClose', () => database.closePool());
   scheduleCleanup(server, database);
-  server.setValidatorCompiler(validatorCompiler);
+  server.setValidatorCompiler(compileValidator);
   registerErrorHandlers(server);
 
   if (corsOrigin !== undefined) {

@@ -1,5 +1,5 @@
 import { errorResponseSchema } from '@remembrance/api/errors';
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 import { BackupError } from '../domain/backup/backup-error';
 import { sendHttpRequest, type HttpRequest, type HttpResponse } from './http-request';
@@ -16,9 +16,12 @@ function getRetryAfterSeconds({ headers }: HttpResponse): number {
 }
 
 /** A body in another format comes from a proxy whose upstream server is down. */
-export function parseResponseBody<Body>(response: HttpResponse, schema: z.ZodType<Body>): Body {
+export function parseResponseBody<Body>(
+  response: HttpResponse,
+  schema: v.GenericSchema<unknown, Body>,
+): Body {
   try {
-    return schema.parse(JSON.parse(response.body));
+    return v.parse(schema, JSON.parse(response.body));
   } catch (cause) {
     throw new BackupError('serverUnavailable', { cause, retryAfterSeconds: getRetryAfterSeconds(response) });
   }

@@ -7,6 +7,7 @@ import {
   mediaCatalogSchema,
   verseTimingsSchema,
 } from '@remembrance/api/media-catalog';
+import * as v from 'valibot';
 
 import { sendHttpRequest } from './http-request';
 import { MediaConnectionError, type MediaSource } from './media-services';
@@ -44,12 +45,13 @@ export function createHttpMediaSource(apiUrl: string): MediaSource {
     getMediaUrl,
     getRecitationUrl: ({ reciterId, surah }) => getMediaUrl(getRecitationKey(reciterId, surah)),
     listReciters: async () =>
-      mediaCatalogSchema.parse(await fetchJson(CATALOG_KEY, MAX_CATALOG_BYTES)).reciters,
+      v.parse(mediaCatalogSchema, await fetchJson(CATALOG_KEY, MAX_CATALOG_BYTES)).reciters,
     listEditions: async () =>
-      editionCatalogSchema.parse(await fetchJson(EDITION_CATALOG_KEY, MAX_CATALOG_BYTES, { editions: [] }))
+      v.parse(editionCatalogSchema, await fetchJson(EDITION_CATALOG_KEY, MAX_CATALOG_BYTES, { editions: [] }))
         .editions,
     fetchVerseTimings: async ({ reciterId, surah }) =>
-      verseTimingsSchema.parse(await fetchJson(getTimingsKey(reciterId, surah), MAX_TIMINGS_BYTES)),
-    fetchDailyFeed: async () => dailyFeedSchema.parse(await fetchJson(DAILY_FEED_KEY, MAX_DAILY_FEED_BYTES)),
+      v.parse(verseTimingsSchema, await fetchJson(getTimingsKey(reciterId, surah), MAX_TIMINGS_BYTES)),
+    fetchDailyFeed: async () =>
+      v.parse(dailyFeedSchema, await fetchJson(DAILY_FEED_KEY, MAX_DAILY_FEED_BYTES)),
   };
 }

@@ -1,4 +1,5 @@
 import { versionedDocumentSchema } from '@remembrance/api/backup';
+import * as v from 'valibot';
 
 import { BackupError, type BackupErrorCode } from '../../../app/src/domain/backup/backup-error';
 import type { BackupStore, RemoteBackup, WriteOptions } from '../../../app/src/services/backup-services';
@@ -13,7 +14,7 @@ export interface FakeBackup extends RemoteBackup {
 }
 
 function getSchemaVersion(text: string): number {
-  return versionedDocumentSchema.parse(JSON.parse(text)).schemaVersion;
+  return v.parse(versionedDocumentSchema, JSON.parse(text)).schemaVersion;
 }
 
 function toRemoteBackup(backup: FakeBackup | undefined): RemoteBackup | null {

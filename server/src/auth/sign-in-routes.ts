@@ -1,10 +1,10 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import { challengeRequestSchema, sessionRequestSchema } from '@remembrance/api/sign-in';
 import type { FastifyInstance } from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import type { Database } from '../database/database';
 import { ApiError } from '../http/api-error';
+import type { ValibotTypeProvider } from '../http/validation';
 import { createChallenge, deleteChallenge, verifyChallenge } from './challenges';
 import { limitRequestsPerIp } from './ip-rate-limit';
 import type { Mailer } from './mailer';
@@ -21,7 +21,7 @@ export async function registerSignInRoutes(
   { database, authSecret, mailer }: SignInOptions,
 ): Promise<void> {
   await limitRequestsPerIp(scope, database, authSecret);
-  const routes = scope.withTypeProvider<ZodTypeProvider>();
+  const routes = scope.withTypeProvider<ValibotTypeProvider>();
 
   routes.post(
     '/v1/sign-in-challenges',

@@ -5,14 +5,14 @@ import {
   type BackupHistory,
 } from '@remembrance/api/backup';
 import type { FastifyInstance, FastifyReply } from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { IncomingHttpHeaders } from 'node:http';
 import { finished, Readable } from 'node:stream';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { getSession, requireSession } from '../auth/sessions';
 import type { Database } from '../database/database';
 import { ApiError } from '../http/api-error';
+import type { ValibotTypeProvider } from '../http/validation';
 import { deriveDocumentKey, encryptDocument } from './document-cipher';
 import { parseDocument } from './parse-document';
 import { findCurrentBackup, listPreviousBackups, readDocument, type StoredBackup } from './read-backups';
@@ -74,7 +74,7 @@ export async function registerBackupRoutes(
   scope.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, body, done) =>
     done(null, body),
   );
-  const routes = scope.withTypeProvider<ZodTypeProvider>();
+  const routes = scope.withTypeProvider<ValibotTypeProvider>();
 
   routes.get('/v1/backup', async (request, reply) =>
     sendBackup(reply, await findCurrentBackup(database, getSession(request).accountId)),
@@ -84,7 +84,7 @@ export async function registerBackupRoutes(
     '/v1/backup',
     {
       bodyLimit: MAX_BACKUP_BYTES,
-      schema: { querystring: writeBackupQuerySchema, body: z.instanceof(Buffer) },
+      schema: { querystring: writeBackupQuerySchema, body: v.instance(Buffer) },
       preParsing: async (request, reply) => startTransfer(reply, getMaxBodyByteCount(request.headers)),
     },
     async (request, reply) => {

@@ -1,30 +1,35 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { DEFAULT_TONE_ID, TONE_IDS } from '../alerts/tones';
 import type { NotificationChannel } from '../notifications/notification-request';
 import { PRAYER_NAMES, type PrayerName } from '../prayer/prayer-times';
+import { anyObjectSchema, integerSchema, nonArraySchema } from '../storage/primitive-schemas';
 
 export const ADHAN_MODES = ['adhan', 'tone', 'silent', 'off'] as const;
 export const ADVANCE_REMINDER_RANGE = { min: 0, max: 60, step: 5 };
 
 export type AdhanMode = (typeof ADHAN_MODES)[number];
 
-const adhanSettingSchema = z.object({
-  mode: z.enum(ADHAN_MODES),
+const adhanSettingSchema = v.object({
+  mode: v.picklist(ADHAN_MODES),
   /** Null, or a voice that this build lacks, selects the prayer's first voice. */
-  voiceId: z.string().max(100).nullable(),
-  toneId: z.enum(TONE_IDS),
+  voiceId: v.nullable(v.pipe(v.string(), v.maxCodePoints(100))),
+  toneId: v.picklist(TONE_IDS),
   /** On Android, the notification plays the whole recording instead of its clip. */
-  fullLength: z.boolean(),
+  fullLength: v.boolean(),
   /** On Android, the adhan or tone plays at the alarm volume, also in silent mode. */
-  soundsWhenSilent: z.boolean(),
+  soundsWhenSilent: v.boolean(),
   /** The minutes between the advance reminder and the prayer, or 0 for no reminder. */
-  advanceMinutes: z.int().min(ADVANCE_REMINDER_RANGE.min).max(ADVANCE_REMINDER_RANGE.max),
+  advanceMinutes: v.pipe(
+    integerSchema,
+    v.minValue(ADVANCE_REMINDER_RANGE.min),
+    v.maxValue(ADVANCE_REMINDER_RANGE.max),
+  ),
 });
 
-export const adhanSettingsSchema = z.record(z.enum(PRAYER_NAMES), adhanSettingSchema);
+export const adhanSettingsSchema = v.strictObject(v.entriesFromList(PRAYER_NAMES, adhanSettingSchema));
 
-export type AdhanSetting = z.infer<typeof adhanSettingSchema>;
+export type AdhanSetting = v.InferOutput<typeof adhanSettingSchema>;
 export type AdhanSettings = Record<PrayerName, AdhanSetting>;
 
 function createAdhanSettings({ soundsWhenSilent }: Pick<AdhanSetting, 'soundsWhenSilent'>): AdhanSettings {
@@ -46,7 +51,8 @@ export const NEW_INSTALL_ADHAN_SETTINGS = createAdhanSettings({ soundsWhenSilent
 
 /** Version 1 had no `soundsWhenSilent`: an adhan sounded in silent mode, and a tone did not. */
 export function migrateAdhanSettings(value: unknown): unknown {
-  const settings = z.record(z.string(), z.looseObject({}).catch({})).parse(value);
+  const version1Schema = v.pipe(nonArraySchema, v.record(v.string(), v.fallback(anyObjectSchema, {})));
+  const settings = v.parse(version1Schema, value);
   return Object.fromEntries(
     Object.entries(settings).map(([prayer, setting]) => [
       prayer,

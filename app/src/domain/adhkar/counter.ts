@@ -1,25 +1,26 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { addCivilDays, type CivilDate } from '../calendar/civil-date';
 import type { PrayerOccurrence } from '../prayer/prayer-period';
+import { integerSchema, isoInstantSchema } from '../storage/primitive-schemas';
 import { CLOCK_DAWN_HOUR } from './suggestion';
 
 /** Shorter than the interval from Maghrib to Isha. */
 const IDLE_TIMEOUT_MINUTES = 45;
 
-export const counterSchema = z.object({
+export const counterSchema = v.object({
   /** Identifies the period of the last tap. In any other period the count is 0. */
-  periodKey: z.string(),
-  count: z.int().positive(),
+  periodKey: v.string(),
+  count: v.pipe(integerSchema, v.minValue(1)),
 });
 
-export type Counter = z.infer<typeof counterSchema>;
+export type Counter = v.InferOutput<typeof counterSchema>;
 
-export const counterActivitySchema = z.object({ periodKey: z.string(), countedAt: z.iso.datetime() });
+export const counterActivitySchema = v.object({ periodKey: v.string(), countedAt: isoInstantSchema });
 
 /** The period and the minute of the last tap in a category. */
-export type CounterActivity = z.infer<typeof counterActivitySchema>;
+export type CounterActivity = v.InferOutput<typeof counterActivitySchema>;
 
 /** Returns a period key that changes at each prayer. */
 export function getPrayerPeriodKey({ date, name }: Pick<PrayerOccurrence, 'name' | 'date'>): string {

@@ -1,5 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { integerSchema, nonArraySchema } from '../storage/primitive-schemas';
 import { targetSchema } from './form-fields';
 
 export const MAX_PERSONAL_ENTRY_COUNT = 1000;
@@ -13,28 +14,32 @@ export const DHIKR_COLORS = ['green', 'blue', 'purple', 'rose', 'orange'] as con
 
 export type DhikrColor = (typeof DHIKR_COLORS)[number];
 
-const editableFieldsSchema = z.object({
+const editableFieldsSchema = v.object({
   /** Absent if the user has written none. */
-  title: z.string().min(1).max(MAX_TITLE_LENGTH).optional(),
-  text: z.string().min(1).max(MAX_LONG_TEXT_LENGTH),
+  title: v.optional(v.pipe(v.string(), v.nonEmpty(), v.maxCodePoints(MAX_TITLE_LENGTH))),
+  text: v.pipe(v.string(), v.nonEmpty(), v.maxCodePoints(MAX_LONG_TEXT_LENGTH)),
   repeatTarget: targetSchema,
-  color: z.enum(DHIKR_COLORS).nullable(),
-  note: z.string().max(MAX_NOTE_LENGTH),
+  color: v.nullable(v.picklist(DHIKR_COLORS)),
+  note: v.pipe(v.string(), v.maxCodePoints(MAX_NOTE_LENGTH)),
 });
 
 /** The user's changes to a catalog entry. An absent field follows the catalog. */
-export const overrideSchema = editableFieldsSchema.extend({ isDeleted: z.boolean() }).partial();
+export const overrideSchema = v.pipe(
+  nonArraySchema,
+  v.partial(v.object({ ...editableFieldsSchema.entries, isDeleted: v.boolean() })),
+);
 
 /** An entry of My Adhkar. */
-export const personalEntrySchema = editableFieldsSchema.extend({
+export const personalEntrySchema = v.object({
+  ...editableFieldsSchema.entries,
   /** Increases with each addition, and orders the entries that the user has not moved. */
-  sequenceNumber: z.int().nonnegative(),
+  sequenceNumber: v.pipe(integerSchema, v.minValue(0)),
   /** The catalog entry that this one copies. Its current text replaces `text` until `isEdited` is true. */
-  origin: z.object({ id: z.string(), isEdited: z.boolean() }).nullable(),
+  origin: v.nullable(v.object({ id: v.string(), isEdited: v.boolean() })),
 });
 
-export const orderSchema = z.array(z.string());
+export const orderSchema = v.array(v.string());
 
-export type EditableFields = z.infer<typeof editableFieldsSchema>;
-export type Override = z.infer<typeof overrideSchema>;
-export type PersonalEntry = z.infer<typeof personalEntrySchema>;
+export type EditableFields = v.InferOutput<typeof editableFieldsSchema>;
+export type Override = v.InferOutput<typeof overrideSchema>;
+export type PersonalEntry = v.InferOutput<typeof personalEntrySchema>;

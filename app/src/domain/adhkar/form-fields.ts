@@ -1,10 +1,11 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { parseIntegerInput } from '../input/parse-number-input';
+import { integerSchema } from '../storage/primitive-schemas';
 
 export const TARGET_RANGE = { min: 1, max: 9999 };
 
-export const targetSchema = z.int().min(TARGET_RANGE.min).max(TARGET_RANGE.max);
+export const targetSchema = v.pipe(integerSchema, v.minValue(TARGET_RANGE.min), v.maxValue(TARGET_RANGE.max));
 
 export type TextError = 'empty' | 'tooLong';
 
@@ -12,7 +13,8 @@ const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{Cc}]/u;
 
 /** Returns the repeat target that `input` spells, or null if it is not an integer in TARGET_RANGE. */
 export function parseTarget(input: string): number | null {
-  return targetSchema.safeParse(parseIntegerInput(input)).data ?? null;
+  const target = parseIntegerInput(input);
+  return v.is(targetSchema, target) ? target : null;
 }
 
 /** Returns the number of code points in `input` without its surrounding white space, which is not stored. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 export const ACCENT_IDS = [
   'gold',
@@ -45,14 +45,14 @@ export const NATIVE_ICON_NAMES = {
   dusk: 'Dusk',
 } as const satisfies Record<AppIconId, string | null>;
 
-export const appearanceSchema = z.object({
-  accentId: z.enum(ACCENT_IDS),
+export const appearanceSchema = v.object({
+  accentId: v.picklist(ACCENT_IDS),
   /** "photo" is the photo on this phone, whose file is in no backup. */
-  backgroundId: z.enum(['none', 'photo', ...BACKGROUND_IDS]),
-  iconId: z.enum(APP_ICON_IDS),
+  backgroundId: v.picklist(['none', 'photo', ...BACKGROUND_IDS]),
+  iconId: v.picklist(APP_ICON_IDS),
 });
 
-export type Appearance = z.infer<typeof appearanceSchema>;
+export type Appearance = v.InferOutput<typeof appearanceSchema>;
 
 export const DEFAULT_APPEARANCE: Appearance = {
   accentId: 'gold',

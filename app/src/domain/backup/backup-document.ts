@@ -1,5 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { integerSchema, isoTimestampSchema, nonArraySchema } from '../storage/primitive-schemas';
 import { hasSupportedYear } from '../storage/stored-date';
 import { decodeStoredEntry, type StoredFormat } from '../storage/stored-format';
 import { BackupError } from './backup-error';
@@ -15,17 +16,24 @@ export const FORMAT_NAME = 'remembrance-backup';
 const MAX_DEPTH = 64;
 
 /** Every version of the document has these fields. */
-const headerSchema = z.object({ format: z.literal(FORMAT_NAME), schemaVersion: z.int().positive() });
+const headerSchema = v.object({
+  format: v.literal(FORMAT_NAME),
+  schemaVersion: v.pipe(integerSchema, v.minValue(1)),
+});
 
-const bodySchema = z.object({
-  createdAt: z.iso
-    .datetime({ offset: true })
-    .refine(hasSupportedYear)
-    .transform((instant) => new Date(instant).toISOString()),
-  writeId: z.string().optional(),
-  lineage: lineageSchema.optional(),
-  gpsTimeZone: z.string().optional(),
-  entries: z.record(z.string(), z.object({ version: z.int().positive(), value: z.unknown() })),
+const bodySchema = v.object({
+  createdAt: v.pipe(
+    isoTimestampSchema,
+    v.check(hasSupportedYear),
+    v.transform((instant) => new Date(instant).toISOString()),
+  ),
+  writeId: v.optional(v.string()),
+  lineage: v.optional(lineageSchema),
+  gpsTimeZone: v.optional(v.string()),
+  entries: v.pipe(
+    nonArraySchema,
+    v.record(v.string(), v.object({ version: v.pipe(integerSchema, v.minValue(1)), value: v.unknown() })),
+  ),
 });
 
 /** A valid stored value, or one record of a stored collection. */
@@ -86,12 +94,13 @@ function exceedsDepth(value: unknown, maxDepth: number): boolean {
   return maxDepth === 0 || Object.values(value).some((part) => exceedsDepth(part, maxDepth - 1));
 }
 
-function parseBody(text: string): z.infer<typeof bodySchema> {
+function parseBody(text: string): v.InferOutput<typeof bodySchema> {
   try {
     const json: unknown = JSON.parse(text);
     if (exceedsDepth(json, MAX_DEPTH))
       throw new RangeError(`The document has more than ${MAX_DEPTH} nesting levels`);
-    if (headerSchema.parse(json).schemaVersion <= BACKUP_SCHEMA_VERSION) return bodySchema.parse(json);
+    if (v.parse(headerSchema, json).schemaVersion <= BACKUP_SCHEMA_VERSION)
+      return v.parse(bodySchema, json, { abortEarly: true });
   } catch (cause) {
     // JSON.parse also throws a RangeError when the nesting overflows its stack.
     if (cause instanceof RangeError) throw new BackupError('nestedTooDeeply', { cause });

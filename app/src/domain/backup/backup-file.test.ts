@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { BACKUP_SCHEMA_VERSION, serializeBackup } from './backup-document';
 import { parseBackupFile } from './backup-file';
 
-const NOTES_FORMAT = { version: 2, schema: z.array(z.string()), defaultValue: [], migrate: (note) => [note] };
+const NOTES_FORMAT = { version: 2, schema: v.array(v.string()), defaultValue: [], migrate: (note) => [note] };
 const CREATED_AT = '2027-01-09T14:09:18.000Z';
 
 const serializeNotes = (value) =>

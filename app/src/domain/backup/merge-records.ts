@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { isEqualJson, toCanonicalJson } from '../storage/canonical-json';
 import { hashText } from '../text/hash-text';
 import type { BackupRecord } from './backup-document';
@@ -73,10 +75,11 @@ function combineValues(record: RecordIdentity, context: MergeContext): unknown {
 
   const value = format.merge(preferredValue, otherValue, findBaseValue(record, context));
   if (isEqualJson(value, format.emptyRecord)) return undefined;
-  const { success, data, error } = format.schema.safeParse(value);
+  const result = v.safeParse(format.schema, value);
   // Both values are valid, so only a limit on size can reject their union.
-  if (!success) throw new BackupError('tooManyItems', { cause: error, definitionKey: key });
-  return data;
+  if (!result.success)
+    throw new BackupError('tooManyItems', { cause: v.summarize(result.issues), definitionKey: key });
+  return result.output;
 }
 
 function mergeRecord(record: RecordIdentity, context: MergeContext): unknown {

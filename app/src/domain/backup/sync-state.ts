@@ -1,24 +1,25 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { isoInstantSchema } from '../storage/primitive-schemas';
 import { lineageSchema } from './lineage';
 
-export const syncStateSchema = z.object({
+export const syncStateSchema = v.object({
   /** Of the remote document that the local data descends from. Without it, no remote document is overwritten. */
-  etag: z.string().nullable(),
+  etag: v.nullable(v.string()),
   /** Of that document. Unlike `etag`, it outlasts a conflict. */
-  lineage: lineageSchema.optional(),
+  lineage: v.optional(lineageSchema),
   /** Of the data in the remote document. Null while that is unknown, as after a failed upload. */
-  dataHash: z.string().nullable(),
+  dataHash: v.nullable(v.string()),
   /** Of the recovery copies that existed then. Another hash means that data has failed to load since. */
-  recoveryHash: z.string().nullable(),
+  recoveryHash: v.nullable(v.string()),
   /** The `writeId` of the uploads that have had no response. */
-  pendingWriteId: z.string().nullable(),
+  pendingWriteId: v.nullable(v.string()),
   /** When the remote document was last known to equal the local data. */
-  lastBackupAt: z.iso.datetime().nullable(),
+  lastBackupAt: v.nullable(isoInstantSchema),
 });
 
-export type SyncState = z.infer<typeof syncStateSchema>;
+export type SyncState = v.InferOutput<typeof syncStateSchema>;
 
 export const INITIAL_SYNC_STATE: SyncState = {
   etag: null,

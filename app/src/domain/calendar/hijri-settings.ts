@@ -1,7 +1,8 @@
 import { loadNationalCalendars } from '@remembrance/content/hijri/national-calendars';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { settingSourceSchema } from '../settings/setting-source';
+import { integerSchema } from '../storage/primitive-schemas';
 import { storedDateSchema } from '../storage/stored-date';
 
 export const MAX_HIJRI_OFFSET_DAYS = 2;
@@ -11,29 +12,29 @@ export const UMM_AL_QURA_ID = 'UmmAlQura';
 export const HIJRI_CALENDAR_IDS = [UMM_AL_QURA_ID, ...Object.keys(loadNationalCalendars())];
 
 /** The start of a month as the user reported it. It applies only under the calendar `calendarId`. */
-const announcementSchema = z.object({
-  calendarId: z.enum(HIJRI_CALENDAR_IDS),
-  year: z.int().min(1300).max(1600),
-  month: z.int().min(1).max(12),
+const announcementSchema = v.object({
+  calendarId: v.picklist(HIJRI_CALENDAR_IDS),
+  year: v.pipe(integerSchema, v.minValue(1300), v.maxValue(1600)),
+  month: v.pipe(integerSchema, v.minValue(1), v.maxValue(12)),
   /** The date with a `hijriOffset` of 0, so that the offset moves every month alike. */
   startDate: storedDateSchema,
   /** Where it was reported, if that country only shares Umm al-Qura with others. */
-  countryCode: z.string().optional(),
+  countryCode: v.optional(v.string()),
 });
 
-export const hijriSettingsSchema = z.object({
-  hijriCalendarId: z.enum(HIJRI_CALENDAR_IDS),
+export const hijriSettingsSchema = v.object({
+  hijriCalendarId: v.picklist(HIJRI_CALENDAR_IDS),
   /** With "country", `hijriCalendarId` follows the location. */
   hijriCalendarSource: settingSourceSchema,
-  hijriOffset: z.int().min(-MAX_HIJRI_OFFSET_DAYS).max(MAX_HIJRI_OFFSET_DAYS),
+  hijriOffset: v.pipe(integerSchema, v.minValue(-MAX_HIJRI_OFFSET_DAYS), v.maxValue(MAX_HIJRI_OFFSET_DAYS)),
   /** Oldest first. */
-  hijriAnnouncements: z.array(announcementSchema),
+  hijriAnnouncements: v.array(announcementSchema),
   /** Those of other countries, which apply again on a return there. */
-  foreignAnnouncements: z.array(announcementSchema),
+  foreignAnnouncements: v.array(announcementSchema),
 });
 
-export type Announcement = z.infer<typeof announcementSchema>;
-export type HijriSettings = z.infer<typeof hijriSettingsSchema>;
+export type Announcement = v.InferOutput<typeof announcementSchema>;
+export type HijriSettings = v.InferOutput<typeof hijriSettingsSchema>;
 
 export function getCountryCalendarId(countryCode: string): string {
   return HIJRI_CALENDAR_IDS.includes(countryCode) ? countryCode : UMM_AL_QURA_ID;

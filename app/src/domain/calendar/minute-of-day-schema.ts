@@ -1,4 +1,6 @@
 import { minutesInDay } from 'date-fns/constants';
-import { z } from 'zod';
+import * as v from 'valibot';
 
-export const minuteOfDaySchema = z.int().min(0).lt(minutesInDay);
+import { integerSchema } from '../storage/primitive-schemas';
+
+export const minuteOfDaySchema = v.pipe(integerSchema, v.minValue(0), v.ltValue(minutesInDay));

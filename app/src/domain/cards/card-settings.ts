@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { BACKGROUND_IDS } from '../appearance/appearance';
 
@@ -12,13 +12,13 @@ export const IMAGE_SIZES: Record<ImageFormat, { width: number; height: number }>
   story: { width: 1080, height: 1920 },
 };
 
-export const cardSettingsSchema = z.object({
-  backgroundId: z.enum(BACKGROUND_IDS),
-  imageFormat: z.enum(IMAGE_FORMATS),
-  isNotificationEnabled: z.boolean(),
+export const cardSettingsSchema = v.object({
+  backgroundId: v.picklist(BACKGROUND_IDS),
+  imageFormat: v.picklist(IMAGE_FORMATS),
+  isNotificationEnabled: v.boolean(),
 });
 
-export type CardSettings = z.infer<typeof cardSettingsSchema>;
+export type CardSettings = v.InferOutput<typeof cardSettingsSchema>;
 
 export const DEFAULT_CARD_SETTINGS: CardSettings = {
   backgroundId: 'mihrab',

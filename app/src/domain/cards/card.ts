@@ -1,19 +1,20 @@
 import type { Card } from '@remembrance/content/types/cards';
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { integerSchema } from '../storage/primitive-schemas';
 import { hashText } from '../text/hash-text';
 import { localizedTextSchema } from '../text/localized-text-schema';
 
-const imageKey = z.string().optional();
+const imageKey = v.optional(v.string());
 
-export const cardSchema: z.ZodType<Card> = z.union([
-  z.object({ kind: z.literal('verse'), surah: z.int(), ayah: z.int(), imageKey }),
-  z.object({ kind: z.enum(['dhikr', 'dua']), catalogId: z.string() }),
-  z.object({
-    kind: z.enum(['dhikr', 'dua', 'status']),
-    text: z.string(),
-    translation: z.string().optional(),
-    source: localizedTextSchema.optional(),
+export const cardSchema: v.GenericSchema<unknown, Card> = v.union([
+  v.object({ kind: v.literal('verse'), surah: integerSchema, ayah: integerSchema, imageKey }),
+  v.object({ kind: v.picklist(['dhikr', 'dua']), catalogId: v.string() }),
+  v.object({
+    kind: v.picklist(['dhikr', 'dua', 'status']),
+    text: v.string(),
+    translation: v.optional(v.string()),
+    source: v.optional(localizedTextSchema),
     imageKey,
   }),
 ]);

@@ -1,22 +1,23 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { RecordingReference } from '../recitation/reciter';
+import { integerSchema } from '../storage/primitive-schemas';
 
 /** Downloads leave this much free, so that the phone can still store the user's data. */
 const RESERVED_BYTE_COUNT = 50_000_000;
 
 /** An unfinished download. A finished one has no record: its file is the evidence. */
-export const downloadSchema = z.object({
-  reciterId: z.string(),
-  surah: z.int(),
-  byteCount: z.int().positive(),
+export const downloadSchema = v.object({
+  reciterId: v.string(),
+  surah: integerSchema,
+  byteCount: v.pipe(integerSchema, v.minValue(1)),
   /** Unique to one attempt, so that a late event of an earlier attempt matches no record. */
-  taskId: z.string(),
-  status: z.enum(['active', 'paused', 'unavailable', 'storageFull']),
-  requiresWifi: z.boolean().optional(),
+  taskId: v.string(),
+  status: v.picklist(['active', 'paused', 'unavailable', 'storageFull']),
+  requiresWifi: v.optional(v.boolean()),
 });
 
-export type Download = z.infer<typeof downloadSchema>;
+export type Download = v.InferOutput<typeof downloadSchema>;
 
 export type DownloadRequest = Pick<Download, 'reciterId' | 'surah' | 'byteCount' | 'requiresWifi'>;
 

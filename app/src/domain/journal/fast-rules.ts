@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { getWeekday, type CivilDate } from '../calendar/civil-date';
 import { getForbiddenFastCertainty, getRamadanCertainty } from '../calendar/day-certainty';
@@ -13,9 +13,9 @@ const WEEKDAY_REMINDERS: Partial<Record<number, FastReminder>> = { 1: 'monday', 
 /** The status that a planned fast takes when it is logged. "fasted" is a voluntary fast. */
 export const PLANNED_FAST_KINDS = ['fasted', 'makeUp'] as const;
 
-export const plannedFastSchema = z.object({ date: storedDateSchema, kind: z.enum(PLANNED_FAST_KINDS) });
+export const plannedFastSchema = v.object({ date: storedDateSchema, kind: v.picklist(PLANNED_FAST_KINDS) });
 
-export type PlannedFast = z.infer<typeof plannedFastSchema>;
+export type PlannedFast = v.InferOutput<typeof plannedFastSchema>;
 
 /** "unannounced" means that an announcement could make the day a day of Ramadan, an Eid or a day of Tashriq. */
 export type PlanRestriction = 'ramadan' | 'forbidden' | 'unannounced';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { OPTIONAL_PRAYERS } from './journal-day';
 
@@ -7,15 +7,15 @@ export const FAST_REMINDERS = ['arafah', 'ashura', 'whiteDays', 'monday', 'thurs
 
 export type FastReminder = (typeof FAST_REMINDERS)[number];
 
-export const journalSettingsSchema = z.object({
-  isEnabled: z.boolean(),
+export const journalSettingsSchema = v.object({
+  isEnabled: v.boolean(),
   /** True once the user has logged a prayer or a fast. Until then Home has no marks. */
-  hasLogged: z.boolean(),
-  optionalPrayers: z.array(z.enum(OPTIONAL_PRAYERS)),
-  fastReminders: z.array(z.enum(FAST_REMINDERS)),
+  hasLogged: v.boolean(),
+  optionalPrayers: v.array(v.picklist(OPTIONAL_PRAYERS)),
+  fastReminders: v.array(v.picklist(FAST_REMINDERS)),
 });
 
-export type JournalSettings = z.infer<typeof journalSettingsSchema>;
+export type JournalSettings = v.InferOutput<typeof journalSettingsSchema>;
 
 export const DEFAULT_JOURNAL_SETTINGS: JournalSettings = {
   isEnabled: true,

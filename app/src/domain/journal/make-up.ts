@@ -1,8 +1,9 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { CivilDate } from '../calendar/civil-date';
 import { PRAYER_NAMES, type PrayerName } from '../prayer/prayer-times';
 import { mergeFields } from '../storage/merge-values';
+import { integerSchema, nonArraySchema } from '../storage/primitive-schemas';
 import { isFasted, type JournalDay } from './journal-day';
 
 /** Each is about 80 years. */
@@ -10,12 +11,18 @@ export const MAX_STARTING_PRAYER_COUNT = 30_000;
 export const MAX_STARTING_FAST_COUNT = 2500;
 
 /** The prayers from before the journal. Two counts, so that a merge does not bring back those made up. */
-const prayerBalanceSchema = z.object({ startingCount: z.int().min(0), madeUpCount: z.int().min(0) });
+const prayerBalanceSchema = v.object({
+  startingCount: v.pipe(integerSchema, v.minValue(0)),
+  madeUpCount: v.pipe(integerSchema, v.minValue(0)),
+});
 
-export const prayerBalancesSchema = z.partialRecord(z.enum(PRAYER_NAMES), prayerBalanceSchema);
+export const prayerBalancesSchema = v.pipe(
+  nonArraySchema,
+  v.record(v.picklist(PRAYER_NAMES), prayerBalanceSchema),
+);
 
-export type PrayerBalance = z.infer<typeof prayerBalanceSchema>;
-export type PrayerBalances = z.infer<typeof prayerBalancesSchema>;
+export type PrayerBalance = v.InferOutput<typeof prayerBalanceSchema>;
+export type PrayerBalances = v.InferOutput<typeof prayerBalancesSchema>;
 
 export function getPrayerBalance(balances: PrayerBalances, prayer: PrayerName): PrayerBalance {
   return balances[prayer] ?? { startingCount: 0, madeUpCount: 0 };

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import * as v from 'valibot';
 
 import { PRAYER_NAMES } from '../prayer/prayer-times';
 import {
@@ -42,7 +43,7 @@ it('reads a stored row', () => {
 it('stores any day as a valid row that reads back unchanged', () => {
   fc.assert(
     fc.property(dayArbitrary, (day) => {
-      expect(monthRecordSchema.parse(createRecord([day])).map(decodeDay)).toEqual([day]);
+      expect(v.parse(monthRecordSchema, createRecord([day])).map(decodeDay)).toEqual([day]);
     }),
   );
 });
@@ -59,7 +60,7 @@ it.each([
   ['an unknown code', ['2027-01-09,z----,-,,0,0,-']],
   ['days of two months', ['2027-01-09,t----,-,,0,0,-', '2027-02-09,t----,-,,0,0,-']],
 ])('rejects %s', (_description, record) => {
-  expect(monthRecordSchema.safeParse(record).success).toBe(false);
+  expect(v.is(monthRecordSchema, record)).toBe(false);
 });
 
 describe('a merge', () => {

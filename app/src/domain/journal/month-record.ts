@@ -1,7 +1,8 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { CivilDate } from '../calendar/civil-date';
 import { PRAYER_NAMES } from '../prayer/prayer-times';
+import { hasCalendarDate } from '../storage/primitive-schemas';
 import { hasSupportedYear } from '../storage/stored-date';
 import {
   ACTIVITIES,
@@ -39,24 +40,26 @@ export function getMonthId(dateOrRow: string): string {
   return dateOrRow.slice(0, 7);
 }
 
-const rowSchema = z.templateLiteral([
-  z.iso.date(),
-  z.string().regex(/^,[-tcmx]{5},[-fmon],[SWTmeas]{0,7},\d{1,6},\d{1,6},[-p]$/),
-]);
+const rowSchema = v.pipe(
+  v.string(),
+  v.regex(/^\d{4}-\d\d-\d\d,[-tcmx]{5},[-fmon],[SWTmeas]{0,7},\d{1,6},\d{1,6},[-p]$/),
+  v.check(hasCalendarDate),
+);
 
 /**
  * The days of one Gregorian month, each as a row of comma-separated fields: date, five prayers, fast, activities,
  * pages read, pages revised, pause. Example: "2027-01-09,tcc--,f,Wme,12,0,-". Startup reads every stored text, and a day as a JSON
  * object is eight times as long.
  */
-export const monthRecordSchema = z
-  .array(rowSchema)
-  .min(1)
-  .max(31)
-  .refine((rows) => {
+export const monthRecordSchema = v.pipe(
+  v.array(rowSchema),
+  v.nonEmpty(),
+  v.maxLength(31),
+  v.check((rows) => {
     const monthId = getRecordMonthId(rows);
     return hasSupportedYear(monthId) && rows.every((row) => row.startsWith(monthId));
-  });
+  }),
+);
 
 export type MonthRecord = string[];
 

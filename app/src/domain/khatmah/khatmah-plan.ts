@@ -1,24 +1,31 @@
 import { PAGE_COUNT } from '@remembrance/content/types/quran';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { CivilDate } from '../calendar/civil-date';
 import type { HijriCalendar } from '../calendar/hijri';
 import { getRamadanMonth } from '../ramadan/ramadan-month';
+import { integerSchema } from '../storage/primitive-schemas';
 import { storedDateSchema } from '../storage/stored-date';
 
 /** One page a day. */
 export const MAX_KHATMAH_DAY_COUNT = PAGE_COUNT;
 
-const verseCountSchema = z.int().min(0);
+const verseCountSchema = v.pipe(integerSchema, v.minValue(0));
 
-export const khatmahGoalSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('days'), dayCount: z.int().min(1).max(MAX_KHATMAH_DAY_COUNT) }),
-  z.object({ kind: z.literal('ramadan'), hijriYear: z.int().min(1400).max(1600) }),
-  z.object({ kind: z.literal('dailyJuz') }),
+export const khatmahGoalSchema = v.variant('kind', [
+  v.object({
+    kind: v.literal('days'),
+    dayCount: v.pipe(integerSchema, v.minValue(1), v.maxValue(MAX_KHATMAH_DAY_COUNT)),
+  }),
+  v.object({
+    kind: v.literal('ramadan'),
+    hijriYear: v.pipe(integerSchema, v.minValue(1400), v.maxValue(1600)),
+  }),
+  v.object({ kind: v.literal('dailyJuz') }),
 ]);
 
 /** Progress is counted in verses from the start of the Quran, so it holds in every mushaf. */
-export const khatmahPlanSchema = z.object({
+export const khatmahPlanSchema = v.object({
   goal: khatmahGoalSchema,
   startDate: storedDateSchema,
   readVerseCount: verseCountSchema,
@@ -29,11 +36,11 @@ export const khatmahPlanSchema = z.object({
   /** How far a recitation went on from `readVerseCount` with no page on screen. The user may count it. */
   heardVerseCount: verseCountSchema,
   /** Replaces the goal's date once the user has extended the plan. */
-  extendedEndDate: storedDateSchema.nullable(),
+  extendedEndDate: v.nullable(storedDateSchema),
 });
 
-export type KhatmahGoal = z.infer<typeof khatmahGoalSchema>;
-export type KhatmahPlan = z.infer<typeof khatmahPlanSchema>;
+export type KhatmahGoal = v.InferOutput<typeof khatmahGoalSchema>;
+export type KhatmahPlan = v.InferOutput<typeof khatmahPlanSchema>;
 
 /** The verses of one page, as verse indexes. `end` is exclusive. */
 export interface PageRange {

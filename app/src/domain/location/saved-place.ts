@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { NO_OFFSETS, prayerSettingsSchema } from '../prayer/prayer-settings';
 import { calculateDistanceKm, hasSameCoordinates } from './coordinates';
@@ -7,41 +7,37 @@ import { userLocationSchema, type UserLocation } from './user-location';
 /** Over this distance, prayer times differ by about a minute. */
 const PLACE_RADIUS_KM = 25;
 
-export const placePositionSchema = userLocationSchema.pick({
-  latitude: true,
-  longitude: true,
-  countryCode: true,
-});
+export const placePositionSchema = v.pick(userLocationSchema, ['latitude', 'longitude', 'countryCode']);
 
 /** The prayer settings that belong to a place. The calendar and the imsak margin belong to the user. */
-export const placeSettingsSchema = prayerSettingsSchema.pick({
-  method: true,
-  methodSource: true,
-  customAngles: true,
-  madhab: true,
-  madhabSource: true,
-  highLatitudeRule: true,
-  offsets: true,
-});
+export const placeSettingsSchema = v.pick(prayerSettingsSchema, [
+  'method',
+  'methodSource',
+  'customAngles',
+  'madhab',
+  'madhabSource',
+  'highLatitudeRule',
+  'offsets',
+]);
 
-const departureStateSchema = z.object({
+const departureStateSchema = v.object({
   settings: placeSettingsSchema,
   /** True if the offer of the country's method had no answer yet. */
-  isOfferPending: z.boolean(),
+  isOfferPending: v.boolean(),
 });
 
-export const savedPlaceSchema = z.object({
+export const savedPlaceSchema = v.object({
   /** The coordinates of a manual location, or a random ID for a GPS location. */
-  id: z.string().min(1),
+  id: v.pipe(v.string(), v.nonEmpty()),
   /** Absent for a GPS location, because a saved place is backed up. */
-  manualPosition: placePositionSchema.optional(),
+  manualPosition: v.optional(placePositionSchema),
   /** Absent for the current place, whose state is in the prayer settings. */
-  departureState: departureStateSchema.optional(),
+  departureState: v.optional(departureStateSchema),
 });
 
-export type PlacePosition = z.infer<typeof placePositionSchema>;
-export type DepartureState = z.infer<typeof departureStateSchema>;
-export type SavedPlace = z.infer<typeof savedPlaceSchema>;
+export type PlacePosition = v.InferOutput<typeof placePositionSchema>;
+export type DepartureState = v.InferOutput<typeof departureStateSchema>;
+export type SavedPlace = v.InferOutput<typeof savedPlaceSchema>;
 
 /** A saved place whose position is stored on this device. */
 export interface LocatedPlace extends SavedPlace {
@@ -52,7 +48,7 @@ export interface LocatedPlace extends SavedPlace {
 export function createManualPlace(location: UserLocation): SavedPlace {
   return {
     id: `${location.latitude},${location.longitude}`,
-    manualPosition: placePositionSchema.parse(location),
+    manualPosition: v.parse(placePositionSchema, location),
   };
 }
 

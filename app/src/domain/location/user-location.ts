@@ -1,30 +1,31 @@
 import type { City, Place } from '@remembrance/content/types/city';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { isSupportedTimeZone } from '../calendar/time-zone';
+import { finiteNumberSchema } from '../storage/primitive-schemas';
 import { localizedTextSchema } from '../text/localized-text-schema';
 import { calculateDistanceKm, hasSameCoordinates, type Coordinates } from './coordinates';
 
 const RECALCULATION_DISTANCE_KM = 5;
 
-export const userLocationSchema = z.object({
-  mode: z.enum(['gps', 'manual']),
-  latitude: z.number().min(-90).max(90),
-  longitude: z.number().min(-180).max(180),
+export const userLocationSchema = v.object({
+  mode: v.picklist(['gps', 'manual']),
+  latitude: v.pipe(finiteNumberSchema, v.minValue(-90), v.maxValue(90)),
+  longitude: v.pipe(finiteNumberSchema, v.minValue(-180), v.maxValue(180)),
   /** Absent from a location that an older version stored, until `upgradeLocation` adds it. */
-  elevationMeters: z.number().min(-500).max(9000).optional(),
+  elevationMeters: v.optional(v.pipe(finiteNumberSchema, v.minValue(-500), v.maxValue(9000))),
   cityName: localizedTextSchema,
   /** True when the coordinates are those of the city, not of the user. */
-  isCityCenter: z.boolean(),
+  isCityCenter: v.boolean(),
   /** True when the position is far from the city, or across a border from it. */
-  isRemote: z.boolean().optional(),
-  countryCode: z.string(),
-  timeZone: z.string().refine(isSupportedTimeZone),
+  isRemote: v.optional(v.boolean()),
+  countryCode: v.string(),
+  timeZone: v.pipe(v.string(), v.check(isSupportedTimeZone)),
   /** When true, `timeZone` is updated whenever the device's time zone changes. */
-  followsDeviceTimeZone: z.boolean(),
+  followsDeviceTimeZone: v.boolean(),
 });
 
-export type UserLocation = z.infer<typeof userLocationSchema>;
+export type UserLocation = v.InferOutput<typeof userLocationSchema>;
 
 export function createCityLocation(city: City): UserLocation {
   return {

@@ -1,9 +1,10 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { CivilDate } from '../calendar/civil-date';
 import { sumBy } from '../math/statistics';
 import { isEqualJson } from '../storage/canonical-json';
 import { mergeListsById } from '../storage/merge-lists';
+import { integerSchema } from '../storage/primitive-schemas';
 import { storedDateSchema } from '../storage/stored-date';
 
 /** Zero-based verse indexes in the whole Quran. `end` is exclusive. */
@@ -13,19 +14,20 @@ export interface VerseSpan {
 }
 
 /** Memorized verses that share one schedule. A list of them is sorted and has no overlap. */
-export const memorizedSpanSchema = z
-  .object({
-    start: z.int().nonnegative(),
-    end: z.int(),
+export const memorizedSpanSchema = v.pipe(
+  v.object({
+    start: v.pipe(integerSchema, v.minValue(0)),
+    end: integerSchema,
     dueDate: storedDateSchema,
     /** Null until the first revision. */
-    revisedDate: storedDateSchema.nullable(),
+    revisedDate: v.nullable(storedDateSchema),
     /** Returns on `dueDate` even if other spans have been due for longer. */
-    hasPriority: z.boolean(),
-  })
-  .refine(({ start, end }) => start < end);
+    hasPriority: v.boolean(),
+  }),
+  v.check(({ start, end }) => start < end),
+);
 
-export type MemorizedSpan = z.infer<typeof memorizedSpanSchema>;
+export type MemorizedSpan = v.InferOutput<typeof memorizedSpanSchema>;
 
 /** Returns the parts of `spans` that lie within the second argument. */
 export function clipSpans<Span extends VerseSpan>(spans: Span[], { start, end }: VerseSpan): Span[] {

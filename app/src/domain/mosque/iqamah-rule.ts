@@ -1,16 +1,23 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { minuteOfDaySchema } from '../calendar/minute-of-day-schema';
 import { CONGREGATION_NAMES } from '../prayer/jumuah';
+import { integerSchema, nonArraySchema } from '../storage/primitive-schemas';
 
 export const MAX_IQAMAH_DELAY_MINUTES = 120;
 
-const iqamahRuleSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('delay'), minutes: z.int().min(0).max(MAX_IQAMAH_DELAY_MINUTES) }),
-  z.object({ kind: z.literal('fixed'), minuteOfDay: minuteOfDaySchema }),
+const iqamahRuleSchema = v.variant('kind', [
+  v.object({
+    kind: v.literal('delay'),
+    minutes: v.pipe(integerSchema, v.minValue(0), v.maxValue(MAX_IQAMAH_DELAY_MINUTES)),
+  }),
+  v.object({ kind: v.literal('fixed'), minuteOfDay: minuteOfDaySchema }),
 ]);
 
-export const iqamahRulesSchema = z.partialRecord(z.enum(CONGREGATION_NAMES), iqamahRuleSchema.optional());
+export const iqamahRulesSchema = v.pipe(
+  nonArraySchema,
+  v.record(v.picklist(CONGREGATION_NAMES), v.optional(iqamahRuleSchema)),
+);
 
-export type IqamahRule = z.infer<typeof iqamahRuleSchema>;
-export type IqamahRules = z.infer<typeof iqamahRulesSchema>;
+export type IqamahRule = v.InferOutput<typeof iqamahRuleSchema>;
+export type IqamahRules = v.InferOutput<typeof iqamahRulesSchema>;

@@ -1,23 +1,27 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { CONGREGATION_NAMES } from '../prayer/jumuah';
 import { mergeFields } from '../storage/merge-values';
+import { integerSchema, nonArraySchema } from '../storage/primitive-schemas';
 import { iqamahRulesSchema } from './iqamah-rule';
 import { mergeTimetables, storedTimetableSchema } from './stored-timetable';
 
 export const MAX_ALERT_LEAD_MINUTES = 60;
 
-export const mosqueSchema = z.object({
+export const mosqueSchema = v.object({
   iqamahRules: iqamahRulesSchema,
   /** The minutes from each alert to its iqamah. */
-  alertLeadMinutes: z.partialRecord(
-    z.enum(CONGREGATION_NAMES),
-    z.int().min(1).max(MAX_ALERT_LEAD_MINUTES).optional(),
+  alertLeadMinutes: v.pipe(
+    nonArraySchema,
+    v.record(
+      v.picklist(CONGREGATION_NAMES),
+      v.optional(v.pipe(integerSchema, v.minValue(1), v.maxValue(MAX_ALERT_LEAD_MINUTES))),
+    ),
   ),
   timetable: storedTimetableSchema,
 });
 
-export type Mosque = z.infer<typeof mosqueSchema>;
+export type Mosque = v.InferOutput<typeof mosqueSchema>;
 
 export const EMPTY_MOSQUE: Mosque = { iqamahRules: {}, alertLeadMinutes: {}, timetable: {} };
 

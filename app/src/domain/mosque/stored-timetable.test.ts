@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { addCivilDays } from '../calendar/civil-date';
 import {
   findEndDate,
@@ -18,7 +20,7 @@ const createRow = (date: string, { start = { fajr: 380 }, iqamah = {}, fault = n
 it('stores a partial day with times on both sides of midnight', () => {
   const times = { start: { fajr: -5, isha: 1445 }, iqamah: { fajr: 0 } };
 
-  const timetable = storedTimetableSchema.parse(mergeRows({}, [createRow(DATE, times)]));
+  const timetable = v.parse(storedTimetableSchema, mergeRows({}, [createRow(DATE, times)]));
 
   expect(findTimetableDay(timetable, DATE)).toEqual(times);
 });

@@ -1,12 +1,13 @@
 import { daysInWeek } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { addCivilDays, type CivilDate } from '../calendar/civil-date';
 import { toInstant } from '../calendar/local-time';
 import type { PrayerCalculator } from '../prayer/calculate-prayer-times';
 import { PRAYER_NAMES, PRAYER_TIME_NAMES, type PrayerTimeName } from '../prayer/prayer-times';
 import { mergeFields } from '../storage/merge-values';
+import { nonArraySchema } from '../storage/primitive-schemas';
 import { storedDateSchema } from '../storage/stored-date';
 import { MAX_TIMETABLE_DAY_COUNT, type ImportedRow } from '../timetable-import/import-types';
 import type { MosqueDay } from './mosque-day';
@@ -18,12 +19,12 @@ const MAX_SOLAR_MARGIN_MINUTES = 8;
  * By date, the six starts and five iqamahs of a `MosqueDay`, separated by commas. The first screen needs the
  * timetable, so each day is a text that is decoded on use.
  */
-export const storedTimetableSchema = z.record(
-  storedDateSchema,
-  z.string().regex(/^((-?\d{1,4})?,){10}(-?\d{1,4})?$/),
+export const storedTimetableSchema = v.pipe(
+  nonArraySchema,
+  v.record(storedDateSchema, v.pipe(v.string(), v.regex(/^((-?\d{1,4})?,){10}(-?\d{1,4})?$/))),
 );
 
-export type StoredTimetable = z.infer<typeof storedTimetableSchema>;
+export type StoredTimetable = v.InferOutput<typeof storedTimetableSchema>;
 
 export interface DateRange {
   first: CivilDate;

@@ -1,7 +1,8 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { addCivilDays, type CivilDate } from '../calendar/civil-date';
+import { integerSchema, nonArraySchema } from '../storage/primitive-schemas';
 import { listSeriesOccurrences, type AlertOccurrence, type AlertSeries } from './alert-series';
 import { parseNotificationTimestamp, parseSeriesKey } from './notification-id';
 import { getEarliestTriggerTime } from './notification-request';
@@ -16,9 +17,9 @@ const TRAVEL_TOLERANCE_MS = 10 * millisecondsInMinute;
  * The trigger timestamp of each scheduled or recently delivered adhan, by "<date>/<series key>". A past timestamp
  * means that the adhan was delivered.
  */
-export const adhanLedgerSchema = z.record(z.string(), z.int());
+export const adhanLedgerSchema = v.pipe(nonArraySchema, v.record(v.string(), integerSchema));
 
-export type AdhanLedger = z.infer<typeof adhanLedgerSchema>;
+export type AdhanLedger = v.InferOutput<typeof adhanLedgerSchema>;
 
 function getLedgerKey(series: AlertSeries, date: CivilDate): string {
   return `${date}/${series.key}`;

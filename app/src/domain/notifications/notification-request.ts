@@ -1,7 +1,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { PRAYER_NAMES } from '../prayer/prayer-times';
+import { isoDateSchema } from '../storage/primitive-schemas';
 
 /** Leaves time to schedule a request before its trigger is past. */
 const MIN_TRIGGER_LEAD_MS = 5000;
@@ -26,9 +27,9 @@ export interface NotificationChannel {
 }
 
 /** One prayer of the timetable of `date`, a CivilDate. */
-export const prayerReferenceSchema = z.object({ prayer: z.enum(PRAYER_NAMES), date: z.iso.date() });
+export const prayerReferenceSchema = v.object({ prayer: v.picklist(PRAYER_NAMES), date: isoDateSchema });
 
-export type PrayerReference = z.infer<typeof prayerReferenceSchema>;
+export type PrayerReference = v.InferOutput<typeof prayerReferenceSchema>;
 
 export interface NotificationContent {
   title: string;

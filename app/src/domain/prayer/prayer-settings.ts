@@ -1,7 +1,8 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { getDefaultHijriSettings, hijriSettingsSchema } from '../calendar/hijri-settings';
 import { settingSourceSchema } from '../settings/setting-source';
+import { finiteNumberSchema, integerSchema } from '../storage/primitive-schemas';
 import { getDefaultMethod } from './country-methods';
 import type { Method } from './method-parameters';
 import { PRESET_METHOD_IDS, PRESET_METHODS } from './methods';
@@ -14,25 +15,29 @@ export const CUSTOM_ANGLE_RANGE = { min: 10, max: 21 };
 export const MADHABS = ['shafi', 'hanafi'] as const;
 export const HIGH_LATITUDE_RULES = ['angle', 'seventh', 'middle'] as const;
 
-const offsetSchema = z.int().min(-MAX_OFFSET_MINUTES).max(MAX_OFFSET_MINUTES);
-const angleSchema = z.number().min(CUSTOM_ANGLE_RANGE.min).max(CUSTOM_ANGLE_RANGE.max);
+const offsetSchema = v.pipe(integerSchema, v.minValue(-MAX_OFFSET_MINUTES), v.maxValue(MAX_OFFSET_MINUTES));
+const angleSchema = v.pipe(
+  finiteNumberSchema,
+  v.minValue(CUSTOM_ANGLE_RANGE.min),
+  v.maxValue(CUSTOM_ANGLE_RANGE.max),
+);
 
-export const prayerSettingsSchema = z.object({
-  method: z.enum([...PRESET_METHOD_IDS, 'Custom']),
+export const prayerSettingsSchema = v.object({
+  method: v.picklist([...PRESET_METHOD_IDS, 'Custom']),
   methodSource: settingSourceSchema,
   /** Used when `method` is "Custom". */
-  customAngles: z.object({ fajr: angleSchema, isha: angleSchema }),
-  madhab: z.enum(MADHABS),
+  customAngles: v.object({ fajr: angleSchema, isha: angleSchema }),
+  madhab: v.picklist(MADHABS),
   madhabSource: settingSourceSchema,
-  highLatitudeRule: z.enum(HIGH_LATITUDE_RULES),
-  offsets: z.object(mapPrayerTimeNames(() => offsetSchema)),
-  ...hijriSettingsSchema.shape,
-  imsakMarginMinutes: z.int().min(0).max(MAX_IMSAK_MARGIN_MINUTES),
+  highLatitudeRule: v.picklist(HIGH_LATITUDE_RULES),
+  offsets: v.object(mapPrayerTimeNames(() => offsetSchema)),
+  ...hijriSettingsSchema.entries,
+  imsakMarginMinutes: v.pipe(integerSchema, v.minValue(0), v.maxValue(MAX_IMSAK_MARGIN_MINUTES)),
   /** Set on settings from version 1 until `completeUpgrade`, which needs the country, has run. */
-  isUpgradePending: z.literal(true).optional(),
+  isUpgradePending: v.optional(v.literal(true)),
 });
 
-export type PrayerSettings = z.infer<typeof prayerSettingsSchema>;
+export type PrayerSettings = v.InferOutput<typeof prayerSettingsSchema>;
 
 /** `countryCode` is ISO 3166-1 alpha-2. A country without its own method gets MWL. */
 export function getDefaultPrayerSettings(countryCode: string): PrayerSettings {

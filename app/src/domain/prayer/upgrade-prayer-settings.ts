@@ -1,6 +1,7 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { UMM_AL_QURA_ID } from '../calendar/hijri-settings';
+import { anyObjectSchema } from '../storage/primitive-schemas';
 import type { PresetMethodId } from './methods';
 import { applyCountryDefaults, hasOffsets, type PrayerSettings } from './prayer-settings';
 
@@ -27,7 +28,7 @@ const VERSION_1_METHOD_BY_COUNTRY: Record<string, PresetMethodId> = {
 
 /** Version 1 stored no sources, so each of its settings counts as the user's until `completeUpgrade`. */
 export function migratePrayerSettings(value: unknown, storedVersion: number): unknown {
-  const settings = z.looseObject({}).parse(value);
+  const settings = v.parse(anyObjectSchema, value);
   if (storedVersion === 2) return { ...settings, foreignAnnouncements: [] };
   return {
     ...settings,

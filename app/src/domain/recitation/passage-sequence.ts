@@ -1,42 +1,45 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { integerSchema } from '../storage/primitive-schemas';
 import { getVerseRange, type TimeRange, type VerseTimings } from './verse-timings';
 
 /** Consecutive verses of one surah. */
-export const passageSchema = z.object({
-  surah: z.int().min(1).max(114),
-  firstAyah: z.int().positive(),
-  lastAyah: z.int().positive(),
+export const passageSchema = v.object({
+  surah: v.pipe(integerSchema, v.minValue(1), v.maxValue(114)),
+  firstAyah: v.pipe(integerSchema, v.minValue(1)),
+  lastAyah: v.pipe(integerSchema, v.minValue(1)),
 });
 
-const stepSchema = passageSchema.extend({
+const stepSchema = v.object({
+  ...passageSchema.entries,
   /** Null repeats until the user stops it. */
-  passCount: z.int().positive().nullable(),
+  passCount: v.nullable(v.pipe(integerSchema, v.minValue(1))),
   /** Starts a passage from verse 1 at the start of the file. */
-  hasBasmala: z.boolean(),
+  hasBasmala: v.boolean(),
   /** Follows each pass with a silence of the same length. */
-  hasPause: z.boolean(),
+  hasPause: v.boolean(),
   /** A whole surah plays without timings. */
-  isWholeSurah: z.boolean(),
+  isWholeSurah: v.boolean(),
 });
 
 /** Passages that play in order: a repeated range, a drill, or verses from several surahs. */
-export const passageSequenceSchema = z
-  .object({
+export const passageSequenceSchema = v.pipe(
+  v.object({
     /** Chosen by the caller, to recognize its own sequence. */
-    id: z.string(),
-    steps: z.array(stepSchema),
-    stepIndex: z.int().nonnegative(),
+    id: v.string(),
+    steps: v.array(stepSchema),
+    stepIndex: v.pipe(integerSchema, v.minValue(0)),
     /** Starts at 1 in each step. */
-    passNumber: z.int().positive(),
+    passNumber: v.pipe(integerSchema, v.minValue(1)),
     /** The pause replays the passage muted, because a phone suspends timeouts in the background. */
-    isMuted: z.boolean(),
-  })
-  .refine(({ steps, stepIndex }) => stepIndex < steps.length);
+    isMuted: v.boolean(),
+  }),
+  v.check(({ steps, stepIndex }) => stepIndex < steps.length),
+);
 
-export type Passage = z.infer<typeof passageSchema>;
-export type SequenceStep = z.infer<typeof stepSchema>;
-export type PassageSequence = z.infer<typeof passageSequenceSchema>;
+export type Passage = v.InferOutput<typeof passageSchema>;
+export type SequenceStep = v.InferOutput<typeof stepSchema>;
+export type PassageSequence = v.InferOutput<typeof passageSequenceSchema>;
 export type StepRequest = Passage & Partial<Omit<SequenceStep, 'isWholeSurah'>>;
 
 export interface SequenceRequest {

@@ -1,15 +1,17 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { finiteNumberSchema } from '../storage/primitive-schemas';
 
 export const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5, 2];
 
-export const recitationSettingsSchema = z.object({
+export const recitationSettingsSchema = v.object({
   /** Null, or an id that the catalog lacks, selects the catalog's first reciter. */
-  reciterId: z.string().nullable(),
-  rate: z.number().min(0.5).max(2),
-  repeatsSurah: z.boolean(),
+  reciterId: v.nullable(v.string()),
+  rate: v.pipe(finiteNumberSchema, v.minValue(0.5), v.maxValue(2)),
+  repeatsSurah: v.boolean(),
 });
 
-export type RecitationSettings = z.infer<typeof recitationSettingsSchema>;
+export type RecitationSettings = v.InferOutput<typeof recitationSettingsSchema>;
 
 export const DEFAULT_RECITATION_SETTINGS: RecitationSettings = {
   reciterId: null,

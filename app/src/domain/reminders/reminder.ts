@@ -1,9 +1,10 @@
 import { minutesInDay } from 'date-fns/constants';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { REMINDER_SOUND_IDS } from '../alerts/tones';
 import { minuteOfDaySchema } from '../calendar/minute-of-day-schema';
 import { PRAYER_TIME_NAMES } from '../prayer/prayer-times';
+import { integerSchema } from '../storage/primitive-schemas';
 
 export const MAX_USER_REMINDER_COUNT = 50;
 export const MAX_REMINDER_NAME_LENGTH = 60;
@@ -18,52 +19,57 @@ export const PHRASE_KINDS = ['istighfar', 'salawat', 'glorification'] as const;
 const NIGHT_TIME_NAMES = ['lastThird', 'midnight'] as const;
 
 /** Negative before the prayer. */
-const offsetMinutesSchema = z.int().min(-MAX_REMINDER_OFFSET_MINUTES).max(MAX_REMINDER_OFFSET_MINUTES);
+const offsetMinutesSchema = v.pipe(
+  integerSchema,
+  v.minValue(-MAX_REMINDER_OFFSET_MINUTES),
+  v.maxValue(MAX_REMINDER_OFFSET_MINUTES),
+);
 
-const targetSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.enum(ITEM_KINDS), id: z.string().min(1) }),
-  z.object({ kind: z.enum([...PHRASE_KINDS, ...NIGHT_TIME_NAMES, 'kahf', 'custom']) }),
+const targetSchema = v.variant('kind', [
+  v.object({ kind: v.picklist(ITEM_KINDS), id: v.pipe(v.string(), v.nonEmpty()) }),
+  v.object({ kind: v.picklist([...PHRASE_KINDS, ...NIGHT_TIME_NAMES, 'kahf', 'custom']) }),
 ]);
 
-const scheduleSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('time'), minuteOfDay: minuteOfDaySchema }),
-  z.object({
-    type: z.literal('interval'),
-    intervalMinutes: z.literal(INTERVAL_MINUTES_OPTIONS),
+const scheduleSchema = v.variant('type', [
+  v.object({ type: v.literal('time'), minuteOfDay: minuteOfDaySchema }),
+  v.object({
+    type: v.literal('interval'),
+    intervalMinutes: v.picklist(INTERVAL_MINUTES_OPTIONS),
     startMinute: minuteOfDaySchema,
     /** Inclusive. A value below `startMinute` is on the following day. */
     endMinute: minuteOfDaySchema,
   }),
-  z.object({
-    type: z.literal('prayer'),
-    prayer: z.enum(PRAYER_TIME_NAMES),
+  v.object({
+    type: v.literal('prayer'),
+    prayer: v.picklist(PRAYER_TIME_NAMES),
     offsetMinutes: offsetMinutesSchema,
   }),
-  z.object({
-    type: z.literal('night'),
-    nightTime: z.enum(NIGHT_TIME_NAMES),
-    leadMinutes: z.int().min(0).max(MAX_REMINDER_OFFSET_MINUTES),
+  v.object({
+    type: v.literal('night'),
+    nightTime: v.picklist(NIGHT_TIME_NAMES),
+    leadMinutes: v.pipe(integerSchema, v.minValue(0), v.maxValue(MAX_REMINDER_OFFSET_MINUTES)),
   }),
 ]);
 
-export const reminderSchema = z.object({
-  id: z.string().min(1),
+export const reminderSchema = v.object({
+  id: v.pipe(v.string(), v.nonEmpty()),
   /** Empty to use the name of `target` in the current language. */
-  name: z.string().max(MAX_REMINDER_NAME_LENGTH),
+  name: v.pipe(v.string(), v.maxCodePoints(MAX_REMINDER_NAME_LENGTH)),
   target: targetSchema,
   schedule: scheduleSchema,
   /** 0 is Sunday. A night belongs to the weekday of the Maghrib that starts it. */
-  weekdays: z
-    .array(z.int().min(0).max(6))
-    .min(1)
-    .refine((weekdays) => new Set(weekdays).size === weekdays.length),
-  soundId: z.enum(REMINDER_SOUND_IDS),
-  isEnabled: z.boolean(),
+  weekdays: v.pipe(
+    v.array(v.pipe(integerSchema, v.minValue(0), v.maxValue(6))),
+    v.nonEmpty(),
+    v.check((weekdays) => new Set(weekdays).size === weekdays.length),
+  ),
+  soundId: v.picklist(REMINDER_SOUND_IDS),
+  isEnabled: v.boolean(),
   /** Epoch milliseconds; orders the user's reminders. */
-  createdAt: z.int().min(0),
+  createdAt: v.pipe(integerSchema, v.minValue(0)),
 });
 
-export type Reminder = z.infer<typeof reminderSchema>;
+export type Reminder = v.InferOutput<typeof reminderSchema>;
 export type ItemKind = (typeof ITEM_KINDS)[number];
 export type PhraseKind = (typeof PHRASE_KINDS)[number];
 export type ReminderTarget = Reminder['target'];
@@ -84,10 +90,10 @@ export function getWindowMinutes({ startMinute, endMinute }: ScheduleOfType<'int
 export function validateReminder({ name, target, schedule, weekdays }: Reminder): ReminderErrors {
   const errors: ReminderErrors = {};
   if (target.kind === 'custom' && name.trim() === '') errors.name = 'nameRequired';
-  if (!reminderSchema.shape.name.safeParse(name.trim()).success) errors.name = 'nameTooLong';
+  if (!v.is(reminderSchema.entries.name, name.trim())) errors.name = 'nameTooLong';
   if (schedule.type === 'interval' && getWindowMinutes(schedule) < schedule.intervalMinutes)
     errors.schedule = 'windowTooShort';
-  if (!reminderSchema.shape.weekdays.safeParse(weekdays).success) errors.weekdays = 'weekdayRequired';
+  if (!v.is(reminderSchema.entries.weekdays, weekdays)) errors.weekdays = 'weekdayRequired';
   return errors;
 }
 

@@ -1,23 +1,29 @@
 import { LANGUAGES } from '@remembrance/content/types/language';
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { anyObjectSchema, integerSchema } from '../storage/primitive-schemas';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export const TIME_FORMATS = ['system', '12', '24'] as const;
 export const DIGIT_STYLES = ['native', 'western'] as const;
 export const TEXT_SCALE_PERCENT_RANGE = { min: 90, max: 200, step: 10 };
 
-export const displaySettingsSchema = z.object({
+export const displaySettingsSchema = v.object({
   /** Null until the user chooses; the device's language applies meanwhile. */
-  language: z.enum(LANGUAGES).nullable(),
+  language: v.nullable(v.picklist(LANGUAGES)),
   /** Applies to a language that has digits of its own. Null until the user chooses; the country decides meanwhile. */
-  digitStyle: z.enum(DIGIT_STYLES).nullable(),
-  timeFormat: z.enum(TIME_FORMATS),
-  theme: z.enum(THEME_PREFERENCES),
-  textScalePercent: z.int().min(TEXT_SCALE_PERCENT_RANGE.min).max(TEXT_SCALE_PERCENT_RANGE.max),
-  isHijriDateVisible: z.boolean(),
+  digitStyle: v.nullable(v.picklist(DIGIT_STYLES)),
+  timeFormat: v.picklist(TIME_FORMATS),
+  theme: v.picklist(THEME_PREFERENCES),
+  textScalePercent: v.pipe(
+    integerSchema,
+    v.minValue(TEXT_SCALE_PERCENT_RANGE.min),
+    v.maxValue(TEXT_SCALE_PERCENT_RANGE.max),
+  ),
+  isHijriDateVisible: v.boolean(),
 });
 
-export type DisplaySettings = z.infer<typeof displaySettingsSchema>;
+export type DisplaySettings = v.InferOutput<typeof displaySettingsSchema>;
 
 export const DEFAULT_DISPLAY_SETTINGS: DisplaySettings = {
   language: null,
@@ -30,6 +36,6 @@ export const DEFAULT_DISPLAY_SETTINGS: DisplaySettings = {
 
 /** Version 1 stored its default digit style as "arabicIndic". */
 export function migrateDisplaySettings(value: unknown): unknown {
-  const settings = z.looseObject({}).parse(value);
+  const settings = v.parse(anyObjectSchema, value);
   return { ...settings, digitStyle: settings.digitStyle === 'western' ? 'western' : null };
 }

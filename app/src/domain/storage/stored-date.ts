@@ -1,4 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { isoDateSchema } from './primitive-schemas';
 
 /** A device whose clock has been reset reports the Unix epoch, which is in 1969 west of Greenwich. */
 const MIN_YEAR = 1969;
@@ -11,4 +13,4 @@ export function hasSupportedYear(isoText: string): boolean {
 }
 
 /** For every stored date that is used in a calculation. */
-export const storedDateSchema = z.iso.date().refine(hasSupportedYear);
+export const storedDateSchema = v.pipe(isoDateSchema, v.check(hasSupportedYear));

@@ -1,15 +1,16 @@
 import fc from 'fast-check';
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { finiteNumberSchema, integerSchema, nonArraySchema } from './primitive-schemas';
 import { decodeStoredValue } from './stored-format';
 
 const FORMAT = {
   version: 2,
-  schema: z.object({
-    name: z.string(),
-    limits: z.object({ min: z.number(), max: z.number() }),
-    ids: z.array(z.int()),
-    counts: z.record(z.string(), z.int()),
+  schema: v.object({
+    name: v.string(),
+    limits: v.object({ min: finiteNumberSchema, max: finiteNumberSchema }),
+    ids: v.array(integerSchema),
+    counts: v.pipe(nonArraySchema, v.record(v.string(), integerSchema)),
   }),
   defaultValue: { name: '', limits: { min: 0, max: 9 }, ids: [], counts: {} },
   migrate: ({ title, ...fields }) => ({ ...fields, name: title }),
@@ -26,8 +27,24 @@ it('resets only the invalid field', () => {
   expect(decodeValue({ ...VALUE, limits: { min: 1, max: 'x' } })).toEqual({
     value: { ...VALUE, limits: { min: 1, max: 9 } },
     isValid: false,
-    error: expect.any(z.ZodError),
+    error: expect.objectContaining({ message: expect.stringContaining('limits.max') }),
   });
+});
+
+it('resets only the field that has an array in place of an object', () => {
+  expect(decodeValue({ ...VALUE, limits: [1, 2] }).value).toEqual({ ...VALUE, limits: { min: 0, max: 9 } });
+});
+
+it('resets a strict object that has an unknown key', () => {
+  const schema = v.object({ name: v.string(), limits: v.strictObject({ min: v.number() }) });
+  const format = { version: 1, schema, defaultValue: { name: '', limits: { min: 0 } } };
+  const text = JSON.stringify({ version: 1, value: { name: 'a', limits: { min: 1, step: 2 } } });
+
+  expect(decodeStoredValue(text, format).value).toEqual({ name: 'a', limits: { min: 0 } });
+});
+
+it('removes an invalid record entry whose key is a member of Object.prototype', () => {
+  expect(decodeValue({ ...VALUE, counts: { a: 1, toString: null } }).value).toEqual(VALUE);
 });
 
 it('removes only the invalid array element', () => {
@@ -36,7 +53,11 @@ it('removes only the invalid array element', () => {
 
 it('removes any number of invalid array elements in one pass', () => {
   const validateId = jest.fn((id) => id > 0);
-  const format = { version: 1, schema: z.array(z.int().refine(validateId)), defaultValue: [] };
+  const format = {
+    version: 1,
+    schema: v.array(v.pipe(integerSchema, v.check(validateId))),
+    defaultValue: [],
+  };
   const ids = Array.from({ length: 200 }, (_, index) => index % 2);
 
   decodeStoredValue(JSON.stringify({ version: 1, value: ids }), format);
@@ -63,7 +84,7 @@ it('does not interpret a higher version', () => {
 it('returns a valid value for any JSON in any field', () => {
   fc.assert(
     fc.property(fc.constantFrom(...Object.keys(VALUE)), fc.jsonValue(), (key, fieldValue) => {
-      expect(FORMAT.schema.safeParse(decodeValue({ ...VALUE, [key]: fieldValue }).value).success).toBe(true);
+      expect(v.is(FORMAT.schema, decodeValue({ ...VALUE, [key]: fieldValue }).value)).toBe(true);
     }),
   );
 });

@@ -1,10 +1,12 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { integerSchema } from './primitive-schemas';
 
 /** How one stored value is validated and upgraded. */
 export interface StoredFormat<Value> {
   /** Starts at 1. Increase it with any change to `schema` that rejects older values, and extend `migrate`. */
   version: number;
-  schema: z.ZodType<Value>;
+  schema: v.GenericSchema<unknown, Value>;
   defaultValue: Value;
   /** Converts a value stored at `storedVersion`, which is lower than `version`, to the current format. */
   migrate?: (value: unknown, storedVersion: number) => unknown;
@@ -36,7 +38,7 @@ export interface DecodedValue<Value> {
   error?: unknown;
 }
 
-const envelopeSchema = z.object({ version: z.int().positive(), value: z.unknown() });
+const envelopeSchema = v.object({ version: v.pipe(integerSchema, v.minValue(1)), value: v.unknown() });
 
 export function encodeStoredValue<Value>(value: Value, { version }: StoredFormat<Value>): string {
   return JSON.stringify({ version, value });
@@ -44,6 +46,18 @@ export function encodeStoredValue<Value>(value: Value, { version }: StoredFormat
 
 export function isRecord(value: unknown): value is Record<PropertyKey, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+/** Returns the keys that lead to the part of a value that `issue` rejects. */
+function getInvalidPath({ type, expected, path }: v.GenericIssue): PropertyKey[] {
+  const items: v.IssuePathItem[] = path ?? [];
+  const keys = items.map(({ key }) => key as PropertyKey);
+  // valibot reads an array as an object that lacks its fields, but the array itself is invalid.
+  const arrayDepth = items.findIndex((item) => item.type === 'object' && Array.isArray(item.input));
+  if (arrayDepth !== -1) return keys.slice(0, arrayDepth);
+  // A strict object reports only its first unknown key, so removing the keys would take one pass for each.
+  const isUnknownKey = type === 'strict_object' && expected === 'never';
+  return isUnknownKey ? keys.slice(0, -1) : keys;
 }
 
 /** Replaces each part of `value` at one of `paths` with its default, or removes the element or entry containing it. */
@@ -55,7 +69,7 @@ function resetPaths(value: unknown, defaultValue: unknown, paths: PropertyKey[][
 
   const repairedValue = { ...value };
   for (const key of invalidKeys) {
-    if (key in defaultValue) {
+    if (Object.hasOwn(defaultValue, key)) {
       const fieldPaths = paths.filter((path) => path[0] === key).map((path) => path.slice(1));
       repairedValue[key] = resetPaths(value[key], defaultValue[key], fieldPaths);
     } else {
@@ -67,21 +81,21 @@ function resetPaths(value: unknown, defaultValue: unknown, paths: PropertyKey[][
 
 /** Returns the valid parts of `value`. It recurses because a repair can violate a rule of the whole value. */
 function parseValidParts<Value>(value: unknown, format: StoredFormat<Value>): DecodedValue<Value> {
-  const result = format.schema.safeParse(value);
-  if (result.success) return { value: result.data, isValid: true };
-  const invalidPaths = result.error.issues.map((issue) => issue.path);
+  const result = v.safeParse(format.schema, value);
+  if (result.success) return { value: result.output, isValid: true };
+  const invalidPaths = result.issues.map(getInvalidPath);
   const repairedValue = resetPaths(value, format.defaultValue, invalidPaths);
   const isUnchanged = JSON.stringify(repairedValue) === JSON.stringify(value);
   return {
     value: isUnchanged ? format.defaultValue : parseValidParts(repairedValue, format).value,
     isValid: false,
-    error: result.error,
+    error: new Error(v.summarize(result.issues)),
   };
 }
 
 export function decodeStoredValue<Value>(text: string, format: StoredFormat<Value>): DecodedValue<Value> {
   try {
-    const { version, value } = envelopeSchema.parse(JSON.parse(text));
+    const { version, value } = v.parse(envelopeSchema, JSON.parse(text));
     if (version > format.version)
       throw new RangeError(`version must be at most ${format.version}, received ${version}`);
     return parseValidParts(

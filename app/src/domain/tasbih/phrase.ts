@@ -1,5 +1,5 @@
 import type { EditionLanguage } from '@remembrance/content/types/edition';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { targetSchema } from '../adhkar/form-fields';
 
@@ -7,16 +7,16 @@ export const MAX_PHRASE_COUNT = 50;
 export const MAX_PHRASE_LENGTH = 500;
 export const DEFAULT_PHRASE_TARGET = 33;
 
-const storedPhraseSchema = z.object({
-  id: z.string(),
+const storedPhraseSchema = v.object({
+  id: v.string(),
   /** Null while the phrase has the wording of the catalog entry `id`. */
-  text: z.string().min(1).max(MAX_PHRASE_LENGTH).nullable(),
+  text: v.nullable(v.pipe(v.string(), v.nonEmpty(), v.maxCodePoints(MAX_PHRASE_LENGTH))),
   target: targetSchema,
 });
 
-export const storedPhrasesSchema = z.array(storedPhraseSchema).max(MAX_PHRASE_COUNT);
+export const storedPhrasesSchema = v.pipe(v.array(storedPhraseSchema), v.maxLength(MAX_PHRASE_COUNT));
 
-export type StoredPhrase = z.infer<typeof storedPhraseSchema>;
+export type StoredPhrase = v.InferOutput<typeof storedPhraseSchema>;
 
 export interface TasbihPhrase {
   id: string;

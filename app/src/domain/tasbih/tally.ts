@@ -1,16 +1,23 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { integerSchema } from '../storage/primitive-schemas';
 
 export const BEAD_COUNT = 33;
 
-export const tallySchema = z.object({
+export const tallySchema = v.object({
   /** The taps since the last reset. */
-  sessionCount: z.int().nonnegative(),
-  lifetimeCount: z.int().nonnegative(),
+  sessionCount: v.pipe(integerSchema, v.minValue(0)),
+  lifetimeCount: v.pipe(integerSchema, v.minValue(0)),
   /** The part of the session that was counted towards earlier targets. */
-  earlier: z.object({ tapCount: z.int().nonnegative(), roundCount: z.int().nonnegative() }).optional(),
+  earlier: v.optional(
+    v.object({
+      tapCount: v.pipe(integerSchema, v.minValue(0)),
+      roundCount: v.pipe(integerSchema, v.minValue(0)),
+    }),
+  ),
 });
 
-export type Tally = z.infer<typeof tallySchema>;
+export type Tally = v.InferOutput<typeof tallySchema>;
 
 export const EMPTY_TALLY: Tally = { sessionCount: 0, lifetimeCount: 0 };
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 /** Keeps the text of every language, also one that this version does not offer. */
-export const localizedTextSchema = z.object({ en: z.string(), ar: z.string() }).catchall(z.string());
+export const localizedTextSchema = v.objectWithRest({ en: v.string(), ar: v.string() }, v.string());

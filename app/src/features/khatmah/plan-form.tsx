@@ -2,6 +2,7 @@ import { JUZ_COUNT } from '@remembrance/content/quran/quran-format';
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import * as v from 'valibot';
 
 import { parseIntegerInput } from '../../domain/input/parse-number-input';
 import {
@@ -71,7 +72,9 @@ export function PlanForm({ reminderSection }: { reminderSection: ReactNode }): R
   const [dayCountText, setDayCountText] = useState(formatDigits(DEFAULT_DAY_COUNT));
 
   const dayCount = parseIntegerInput(dayCountText);
-  const goal = kind === 'ramadan' ? ramadanGoal : khatmahGoalSchema.safeParse({ kind, dayCount }).data;
+  const goalResult = v.safeParse(khatmahGoalSchema, { kind, dayCount });
+  const enteredGoal = goalResult.success ? goalResult.output : undefined;
+  const goal = kind === 'ramadan' ? ramadanGoal : enteredGoal;
 
   return (
     <>

@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
+import * as v from 'valibot';
 
 import { prayerReferenceSchema } from '../../domain/notifications/notification-request';
 import type { ActionResponse } from '../../services/alert-services';
@@ -42,7 +43,7 @@ async function reportAction(
   const response = {
     actionId: actionIdentifier,
     notificationId: request.identifier,
-    prayerReference: prayerReferenceSchema.parse(data.prayerReference),
+    prayerReference: v.parse(prayerReferenceSchema, data.prayerReference),
   };
   const pressKey = `${request.identifier}/${actionIdentifier}`;
   if (!completionsByPress.has(pressKey)) completionsByPress.set(pressKey, listener(response));

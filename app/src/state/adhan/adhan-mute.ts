@@ -1,12 +1,13 @@
 import { addHours } from 'date-fns/addHours';
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { CivilDate } from '../../domain/calendar/civil-date';
 import { toInstant } from '../../domain/calendar/local-time';
 import { isMutedAt } from '../../domain/notifications/mute';
 import { getNextOccurrence, type Recurrence } from '../../domain/notifications/recurrence';
 import { PRAYER_NAMES } from '../../domain/prayer/prayer-times';
+import { isoInstantSchema } from '../../domain/storage/primitive-schemas';
 import { deviceTimeZoneAtom, nowAtom } from '../core/device';
 import { prayerCalculatorAtom } from '../prayer/prayer-times';
 import { timeZoneAtom } from '../prayer/today';
@@ -16,7 +17,7 @@ import { createStoredAtom } from '../storage/stored-atoms';
 export const adhanMuteEndAtom = createStoredAtom({
   key: 'adhanMuteEnd',
   version: 1,
-  schema: z.iso.datetime().nullable(),
+  schema: v.nullable(isoInstantSchema),
   defaultValue: null,
   isBackedUp: false,
 });

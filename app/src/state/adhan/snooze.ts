@@ -1,11 +1,12 @@
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { getSoundUsage } from '../../domain/adhan/adhan-settings';
 import { getPrayerEnd, getSnoozeTime, SNOOZE_MINUTES } from '../../domain/adhan/prayer-end';
 import { WAKING_TONE_ID } from '../../domain/alerts/tones';
 import type { AlertSeries } from '../../domain/notifications/alert-series';
 import { prayerReferenceSchema, type PrayerReference } from '../../domain/notifications/notification-request';
+import { isoInstantSchema } from '../../domain/storage/primitive-schemas';
 import { createToneChannel } from '../alerts/tone-channel';
 import { servicesAtom } from '../core/services';
 import type { NotificationAction } from '../core/state-module';
@@ -20,7 +21,7 @@ import { adhanSettingsAtom } from './adhan-settings';
 export const snoozeAtom = createStoredAtom({
   key: 'prayerSnooze',
   version: 1,
-  schema: prayerReferenceSchema.extend({ time: z.iso.datetime() }).nullable(),
+  schema: v.nullable(v.object({ ...prayerReferenceSchema.entries, time: isoInstantSchema })),
   defaultValue: null,
   isBackedUp: false,
 });

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { counterActivitySchema, counterSchema } from '../../domain/adhkar/counter';
 import {
   MAX_PERSONAL_ENTRY_COUNT,
@@ -45,7 +47,7 @@ export const counters = createStoredCollection({
 export const afterPrayerActivityAtom = createStoredAtom({
   key: 'afterPrayerActivity',
   version: 1,
-  schema: counterActivitySchema.nullable(),
+  schema: v.nullable(counterActivitySchema),
   defaultValue: null,
   isBackedUp: false,
 });

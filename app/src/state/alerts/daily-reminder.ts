@@ -1,5 +1,5 @@
 import { atom, type Atom, type Getter } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { getWeekday } from '../../domain/calendar/civil-date';
 import { getCivilDate, getMinuteOfDay } from '../../domain/calendar/local-time';
@@ -9,12 +9,12 @@ import { ALL_WEEKDAYS } from '../../domain/notifications/recurrence';
 import { deviceTimeZoneAtom, nowAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
 
-export const dailyReminderSchema = z.object({
-  isEnabled: z.boolean(),
+export const dailyReminderSchema = v.object({
+  isEnabled: v.boolean(),
   minuteOfDay: minuteOfDaySchema,
 });
 
-export type DailyReminder = z.infer<typeof dailyReminderSchema>;
+export type DailyReminder = v.InferOutput<typeof dailyReminderSchema>;
 
 /**
  * Creates the recurrence of a daily task's reminder, which is null while `minuteAtom` is. A daily trigger cannot skip

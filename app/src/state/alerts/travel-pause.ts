@@ -1,8 +1,9 @@
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { AlertSeries } from '../../domain/notifications/alert-series';
 import { getEarliestTriggerTime } from '../../domain/notifications/notification-request';
+import { isoInstantSchema } from '../../domain/storage/primitive-schemas';
 import { isForegroundAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
 import { gpsLocationAtom, hasLeftTimeZoneAtom } from '../location/location';
@@ -14,7 +15,7 @@ import { createFeatureSeries } from './feature-series';
 export const travelNoticeTimeAtom = createStoredAtom({
   key: 'travelNoticeTime',
   version: 1,
-  schema: z.iso.datetime().nullable(),
+  schema: v.nullable(isoInstantSchema),
   defaultValue: null,
   isBackedUp: false,
 });

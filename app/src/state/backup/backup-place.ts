@@ -1,4 +1,5 @@
 import type { Getter } from 'jotai/vanilla';
+import * as v from 'valibot';
 
 import type { Backup, BackupRecord } from '../../domain/backup/backup-document';
 import {
@@ -53,7 +54,7 @@ export function listRecordsAtCurrentPlace(get: Getter, backup: Backup): BackupRe
   const backupPlace = findOtherPlace(get, backup);
   if (settings === undefined || backupPlace === undefined) return records;
 
-  const departureState = { settings: placeSettingsSchema.parse(settings), isOfferPending: false };
+  const departureState = { settings: v.parse(placeSettingsSchema, settings), isOfferPending: false };
   const otherPlaces = findValue(records, savedPlacesAtom)?.filter(({ id }) => id !== backupPlace.id) ?? [];
   const changedRecords = [
     { ...prayerSettingsAtom.definition, value: { ...settings, offsets: NO_OFFSETS } },

@@ -1,10 +1,11 @@
 import { atom, type Getter } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { BackupError } from '../../domain/backup/backup-error';
 import type { BackupSummary } from '../../domain/backup/backup-summary';
 import type { RecordHashes } from '../../domain/backup/merge-records';
 import { INITIAL_SYNC_STATE, syncStateSchema } from '../../domain/backup/sync-state';
+import { nonArraySchema } from '../../domain/storage/primitive-schemas';
 import type { BackupSession } from '../../services/backup-services';
 import { createStoredAtom } from '../storage/stored-atoms';
 
@@ -24,7 +25,7 @@ export const syncStateAtom = createStoredAtom({
 export const baseHashesAtom = createStoredAtom<RecordHashes>({
   key: 'backupBaseHashes',
   version: 1,
-  schema: z.record(z.string(), z.string()),
+  schema: v.pipe(nonArraySchema, v.record(v.string(), v.string())),
   defaultValue: {},
   isBackedUp: false,
 });
@@ -33,7 +34,7 @@ export const baseHashesAtom = createStoredAtom<RecordHashes>({
 export const hasDivergedAtom = createStoredAtom({
   key: 'backupHasDiverged',
   version: 1,
-  schema: z.boolean(),
+  schema: v.boolean(),
   defaultValue: false,
   isBackedUp: false,
 });

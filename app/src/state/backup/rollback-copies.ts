@@ -1,9 +1,10 @@
 import { atom, type Getter } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { decodeBackupEntries, type ParsedBackup } from '../../domain/backup/backup-document';
 import { isPastRetention } from '../../domain/backup/retention';
 import { toCanonicalJson } from '../../domain/storage/canonical-json';
+import { isoInstantSchema } from '../../domain/storage/primitive-schemas';
 import { encodeStoredValue } from '../../domain/storage/stored-format';
 import type { StorageEntry } from '../../services/device-services';
 import { servicesAtom } from '../core/services';
@@ -13,21 +14,21 @@ import { createStoredAtom } from '../storage/stored-atoms';
 import { runExclusively } from './backup-action';
 import { collectBackupRecords, createFormatFinder, hashEntries, listBackedUpEntries } from './backup-records';
 
-const rollbackCopySchema = z.object({
-  createdAt: z.iso.datetime(),
+const rollbackCopySchema = v.object({
+  createdAt: isoInstantSchema,
   /** Outside DATA_KEY_PREFIX, so a launch does not load the copy. One key per record fits Android's 2 MB row limit. */
-  keyPrefix: z.string(),
-  dataHash: z.string().nullable(),
+  keyPrefix: v.string(),
+  dataHash: v.nullable(v.string()),
 });
 
 /** The data that one restore replaced. */
-export type RollbackCopy = z.infer<typeof rollbackCopySchema>;
+export type RollbackCopy = v.InferOutput<typeof rollbackCopySchema>;
 
 /** Newest first. Version 1 was the time of a single copy. */
 export const rollbackCopiesAtom = createStoredAtom({
   key: 'rollbackCreatedAt',
   version: 2,
-  schema: z.array(rollbackCopySchema),
+  schema: v.array(rollbackCopySchema),
   defaultValue: [],
   migrate: (createdAt) => (createdAt === null ? [] : [{ createdAt, keyPrefix: 'rollback/', dataHash: null }]),
   isBackedUp: false,

@@ -1,10 +1,11 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { addSeconds } from 'date-fns/addSeconds';
 import { atom, type Getter } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { toBackupError } from '../../domain/backup/backup-error';
 import { normalizeEmailInput } from '../../domain/backup/sign-in-input';
+import { isoInstantSchema } from '../../domain/storage/primitive-schemas';
 import {
   CODE_LENGTH,
   CODE_LIFETIME_MINUTES,
@@ -18,21 +19,21 @@ import { createBackupAction } from './backup-action';
 
 export { CODE_LENGTH, CODE_LIFETIME_MINUTES };
 
-const challengeSchema = z.object({
-  id: z.string(),
-  email: z.string(),
-  mailedAt: z.iso.datetime(),
+const challengeSchema = v.object({
+  id: v.string(),
+  email: v.string(),
+  mailedAt: isoInstantSchema,
   /** True once the user has left the code screen. */
-  isDismissed: z.boolean(),
+  isDismissed: v.boolean(),
 });
 
-export type SignInChallenge = z.infer<typeof challengeSchema>;
+export type SignInChallenge = v.InferOutput<typeof challengeSchema>;
 
 /** Of the latest mailed code. It is stored because the system can end the app while the user reads the mail. */
 export const challengeAtom = createStoredAtom({
   key: 'signInChallenge',
   version: 1,
-  schema: challengeSchema.nullable(),
+  schema: v.nullable(challengeSchema),
   defaultValue: null,
   isBackedUp: false,
   isDeviceOnly: true,

@@ -1,5 +1,6 @@
 import { getMajorCity } from '@remembrance/content/cities/major-cities';
 import fc from 'fast-check';
+import * as v from 'valibot';
 
 import { createMergeSide, mergeRecords } from '../../domain/backup/merge-records';
 import { createCityLocation } from '../../domain/location/user-location';
@@ -72,7 +73,7 @@ describe.each(VALUE_BUILDERS)('a merge of %s', (_title, key, createValue) => {
   const { format } = STATE_MODULES.flatMap((module) => module.storedDefinitions).find(
     (definition) => definition.key === getDefinitionKey(key),
   );
-  const createValidValue = (ids: number[]) => format.schema.parse(createValue(ids));
+  const createValidValue = (ids: number[]) => v.parse(format.schema, createValue(ids));
 
   function mergeItems(idLists: number[][], hasCommonBase: boolean) {
     const [local, remote, base] = idLists

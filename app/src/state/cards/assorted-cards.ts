@@ -1,14 +1,15 @@
 import { getPoolCard, listCards } from '@remembrance/content/cards/card-pools';
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { integerSchema } from '../../domain/storage/primitive-schemas';
 import { createStoredAtom } from '../storage/stored-atoms';
 
 /** Stored, so that each visit continues from the last card. */
 export const assortedCardIndexAtom = createStoredAtom({
   key: 'assortedCardIndex',
   version: 1,
-  schema: z.int().nonnegative(),
+  schema: v.pipe(integerSchema, v.minValue(0)),
   defaultValue: 0,
   isBackedUp: false,
 });

@@ -1,10 +1,11 @@
 import { addDays } from 'date-fns/addDays';
 import { isAfter } from 'date-fns/isAfter';
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { cardSchema } from '../../domain/cards/card';
 import { chooseNotificationTime } from '../../domain/cards/notification-time';
+import { isoInstantSchema } from '../../domain/storage/primitive-schemas';
 import { deviceTimeZoneAtom } from '../core/device';
 import { servicesAtom } from '../core/services';
 import { createStoredAtom, createStoredCollection } from '../storage/stored-atoms';
@@ -14,16 +15,16 @@ import { hasCardContent } from './describe-card';
 export const feedCards = createStoredCollection({
   key: 'feedCards',
   version: 1,
-  schema: z.array(cardSchema),
+  schema: v.array(cardSchema),
   isBackedUp: false,
 });
 
 export const feedStatusAtom = createStoredAtom({
   key: 'feedStatus',
   version: 1,
-  schema: z.object({
-    publishedAt: z.iso.datetime().nullable(),
-    notificationTime: z.iso.datetime().nullable(),
+  schema: v.object({
+    publishedAt: v.nullable(isoInstantSchema),
+    notificationTime: v.nullable(isoInstantSchema),
   }),
   defaultValue: { publishedAt: null, notificationTime: null },
   isBackedUp: false,

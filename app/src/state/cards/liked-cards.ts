@@ -1,9 +1,10 @@
 import type { Card } from '@remembrance/content/types/cards';
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { cardSchema, getCardId } from '../../domain/cards/card';
 import { sortBy } from '../../domain/collections/sort-by';
+import { isoInstantSchema } from '../../domain/storage/primitive-schemas';
 import type { Locale } from '../../i18n/locale';
 import { servicesAtom } from '../core/services';
 import { formatVerseTitle } from '../quran/format-titles';
@@ -16,7 +17,7 @@ import { describeCard, hasCardContent } from './describe-card';
 export const likedCards = createStoredCollection({
   key: 'likedCards',
   version: 1,
-  schema: z.object({ card: cardSchema, likedAt: z.iso.datetime() }),
+  schema: v.object({ card: cardSchema, likedAt: isoInstantSchema }),
   isBackedUp: true,
   getRecordId: ({ card }) => getCardId(card),
   summary: { icon: 'heart', getLabel: (t) => t('backup.summary.items.likes'), countItems: () => 1 },

@@ -1,4 +1,5 @@
 import { atom, type Getter } from 'jotai/vanilla';
+import * as v from 'valibot';
 
 import { getReciterDirectory, getTimingsPath } from '../../domain/downloads/download-paths';
 import { findRecording, type RecordingReference } from '../../domain/recitation/reciter';
@@ -20,7 +21,7 @@ export function readStoredTimings(get: Getter, reference: RecordingReference): V
   const text = mediaFiles.readText(getTimingsPath(reference));
   if (text === null) return null;
   try {
-    return verseTimingsSchema.parse(JSON.parse(text));
+    return v.parse(verseTimingsSchema, JSON.parse(text));
   } catch (error) {
     logger.logWarning(`Invalid timings at path=${getTimingsPath(reference)}`, error);
     mediaFiles.deleteFile(getTimingsPath(reference));

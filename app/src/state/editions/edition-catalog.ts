@@ -1,7 +1,7 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { atom } from 'jotai/vanilla';
 import { useEffect } from 'react';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { publishedEditionSchema } from '../../services/media-services';
 import { isOnlineAtom } from '../core/device';
@@ -12,7 +12,7 @@ import { createStoredAtom } from '../storage/stored-atoms';
 export const editionCatalogAtom = createStoredAtom({
   key: 'editionCatalog',
   version: 1,
-  schema: z.array(publishedEditionSchema),
+  schema: v.array(publishedEditionSchema),
   defaultValue: [],
   isBackedUp: false,
 });

@@ -1,7 +1,7 @@
 import { getEdition } from '@remembrance/content/editions/editions';
 import { atom, type Getter } from 'jotai/vanilla';
 import { atomWithDefault } from 'jotai/vanilla/utils';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { downloadSchema, type DownloadStatus } from '../../domain/downloads/download';
 import { getEditionDirectory } from '../../domain/downloads/download-paths';
@@ -19,7 +19,7 @@ import { editionCatalogAtom } from './edition-catalog';
 export const editionDownloadCollection = createStoredCollection({
   key: 'editionDownloads',
   version: 1,
-  schema: publishedEditionSchema.extend({ status: z.nullable(downloadSchema.shape.status) }),
+  schema: v.object({ ...publishedEditionSchema.entries, status: v.nullable(downloadSchema.entries.status) }),
   isBackedUp: false,
 });
 

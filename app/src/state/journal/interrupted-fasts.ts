@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { CivilDate } from '../../domain/calendar/civil-date';
 import { isFasted, setMembership } from '../../domain/journal/journal-day';
@@ -12,7 +12,7 @@ import { updateJournalDayAtom } from './journal-records';
 export const interruptedFastDatesAtom = createStoredAtom<CivilDate[]>({
   key: 'journalDaytimeResumeDate',
   version: 2,
-  schema: z.array(storedDateSchema),
+  schema: v.array(storedDateSchema),
   // Version 1, which named the key, was the date on which the latest pause ended, or null.
   migrate: (date) => (date === null ? [] : [date]),
   defaultValue: [],

@@ -1,9 +1,10 @@
 import { atom, type Getter } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { addCivilDays, type CivilDate } from '../../domain/calendar/civil-date';
 import { toInstant } from '../../domain/calendar/local-time';
 import { isMutedAt } from '../../domain/notifications/mute';
+import { isoInstantSchema } from '../../domain/storage/primitive-schemas';
 import { storedDateSchema } from '../../domain/storage/stored-date';
 import { adhanMuteEndAtom, muteEndAtom, unmuteAdhanAtom } from '../adhan/adhan-mute';
 import { prayerScheduleAtom } from '../prayer/prayer-times';
@@ -22,7 +23,7 @@ const MAX_MUTE_DAY_COUNT = 15;
 export const journalPauseAtom = createStoredAtom({
   key: 'journalPause',
   version: 1,
-  schema: z.object({ startDate: storedDateSchema, muteEnd: z.iso.datetime().nullable() }).nullable(),
+  schema: v.nullable(v.object({ startDate: storedDateSchema, muteEnd: v.nullable(isoInstantSchema) })),
   defaultValue: null,
   isBackedUp: true,
   prefersEditedValue: true,

@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { isRamadan } from '../../domain/calendar/hijri';
 import {
@@ -16,6 +16,7 @@ import {
 import { decodeDay } from '../../domain/journal/month-record';
 import { sumBy } from '../../domain/math/statistics';
 import { PRAYER_NAMES, type PrayerName } from '../../domain/prayer/prayer-times';
+import { integerSchema } from '../../domain/storage/primitive-schemas';
 import { hijriCalendarAtom } from '../calendar/hijri-calendar';
 import { createAtomFamily } from '../core/atom-family';
 import { pushUndoAtom } from '../core/undo';
@@ -39,7 +40,7 @@ export const prayerBalancesAtom = createStoredAtom({
 export const startingFastCountAtom = createStoredAtom({
   key: 'journalStartingFastCount',
   version: 1,
-  schema: z.int().min(0).max(MAX_STARTING_FAST_COUNT),
+  schema: v.pipe(integerSchema, v.minValue(0), v.maxValue(MAX_STARTING_FAST_COUNT)),
   defaultValue: 0,
   isBackedUp: true,
   merge: (localCount, remoteCount) => Math.max(localCount, remoteCount),

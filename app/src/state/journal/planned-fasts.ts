@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { addCivilDays, type CivilDate } from '../../domain/calendar/civil-date';
 import { getPlanRestriction, plannedFastSchema, type PlannedFast } from '../../domain/journal/fast-rules';
@@ -13,7 +13,7 @@ import { isJournalEnabledAtom } from './journal-settings';
 export const storedPlannedFastsAtom = createStoredAtom<PlannedFast[]>({
   key: 'journalPlannedFasts',
   version: 1,
-  schema: z.array(plannedFastSchema),
+  schema: v.array(plannedFastSchema),
   defaultValue: [],
   isBackedUp: true,
   merge: (local, remote, base) => mergeListsById(local, remote, ({ date }) => date, base),

@@ -1,8 +1,9 @@
 import type { CategoryId } from '@remembrance/content/types/adhkar';
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { RECORDED_ROUTINES, setActivity } from '../../domain/journal/journal-day';
+import { integerSchema } from '../../domain/storage/primitive-schemas';
 import { storedDateSchema } from '../../domain/storage/stored-date';
 import { prayerScheduleAtom } from '../prayer/prayer-times';
 import { todayAtom } from '../prayer/today';
@@ -14,7 +15,7 @@ import { isJournalEnabledAtom } from './journal-settings';
 export const countedPagesAtom = createStoredAtom({
   key: 'journalCountedPages',
   version: 1,
-  schema: z.object({ date: storedDateSchema, pages: z.array(z.int()) }).nullable(),
+  schema: v.nullable(v.object({ date: storedDateSchema, pages: v.array(integerSchema) })),
   defaultValue: null,
   isBackedUp: false,
 });

@@ -2,25 +2,26 @@ import { VERSE_COUNT } from '@remembrance/content/quran/quran-format';
 import { loadQuranMetadata } from '@remembrance/content/quran/surahs';
 import { PAGE_COUNT } from '@remembrance/content/types/quran';
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { khatmahPlanSchema, selectFurtherPlan, type KhatmahPlan } from '../../domain/khatmah/khatmah-plan';
 import { calculateProgress, type KhatmahContext } from '../../domain/khatmah/khatmah-progress';
 import { countPages } from '../../domain/khatmah/portion-end';
+import { integerSchema } from '../../domain/storage/primitive-schemas';
 import { hijriCalendarAtom } from '../calendar/hijri-calendar';
 import { todayAtom } from '../prayer/today';
 import { paginationAtom } from '../quran/loaded-mushaf';
 import { createStoredAtom } from '../storage/stored-atoms';
 import { createDivisions, getPageRange } from './quran-divisions';
 
-const pageCountSchema = z.int().min(0).max(PAGE_COUNT);
-const version1Schema = z
-  .looseObject({ readPageCount: pageCountSchema, dayStartPageCount: pageCountSchema })
-  .nullable();
+const pageCountSchema = v.pipe(integerSchema, v.minValue(0), v.maxValue(PAGE_COUNT));
+const version1Schema = v.nullable(
+  v.looseObject({ readPageCount: pageCountSchema, dayStartPageCount: pageCountSchema }),
+);
 
 /** Version 1 counted pages of the 1405 AH print. The same verses stay read, though 56 are now on another page. */
 function migratePlan(value: unknown): unknown {
-  const plan = version1Schema.parse(value);
+  const plan = v.parse(version1Schema, value);
   const pagination = { pageStartIndexes: loadQuranMetadata().pageStartIndexes1405 };
   return (
     plan && {
@@ -48,11 +49,14 @@ function mergePlans(localPlan: KhatmahPlan | null, remotePlan: KhatmahPlan | nul
 export const khatmahPlanAtom = createStoredAtom({
   key: 'khatmahPlan',
   version: 2,
-  schema: khatmahPlanSchema
-    .refine(
-      (plan) => Math.max(plan.readVerseCount, plan.dayStartVerseCount, plan.heardVerseCount) <= VERSE_COUNT,
-    )
-    .nullable(),
+  schema: v.nullable(
+    v.pipe(
+      khatmahPlanSchema,
+      v.check(
+        (plan) => Math.max(plan.readVerseCount, plan.dayStartVerseCount, plan.heardVerseCount) <= VERSE_COUNT,
+      ),
+    ),
+  ),
   defaultValue: null,
   migrate: migratePlan,
   isBackedUp: true,

@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { StateModule } from '../core/state-module';
 import { createStoredAtom } from '../storage/stored-atoms';
@@ -11,7 +11,7 @@ import { createStoredAtom } from '../storage/stored-atoms';
 export const isReloadingAtom = createStoredAtom({
   key: 'isReloading',
   version: 1,
-  schema: z.boolean(),
+  schema: v.boolean(),
   defaultValue: false,
   isBackedUp: false,
 });
@@ -22,7 +22,7 @@ export const wasReloadedAtom = atom(false);
 export const lastOpenedDeliveryIdAtom = createStoredAtom({
   key: 'lastOpenedDeliveryId',
   version: 1,
-  schema: z.string().nullable(),
+  schema: v.nullable(v.string()),
   defaultValue: null,
   isBackedUp: false,
   // The ID of an adhan contains its time, which reveals a GPS position.

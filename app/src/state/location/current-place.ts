@@ -1,4 +1,5 @@
 import { atom } from 'jotai/vanilla';
+import * as v from 'valibot';
 
 import { findSavedPlace, placeSettingsSchema } from '../../domain/location/saved-place';
 import { needsUpgrade } from '../../domain/location/user-location';
@@ -29,7 +30,7 @@ export const reconcilePlaceSettingsAtom = atom(null, (get, set) => {
   const location = get(locationAtom);
   if (location === null || get(currentPlaceAtom)?.departureState === undefined) return;
   const backupPlace = get(savedPlacesAtom).find(({ departureState }) => departureState === undefined);
-  const settings = placeSettingsSchema.parse(get(prayerSettingsAtom));
+  const settings = v.parse(placeSettingsSchema, get(prayerSettingsAtom));
   if (backupPlace) set(setDepartureStateAtom, backupPlace, { settings, isOfferPending: false });
   set(restorePlaceSettingsAtom, location);
 });

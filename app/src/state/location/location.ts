@@ -1,6 +1,7 @@
 import { findPlace, loadGeography } from '@remembrance/content/cities/find-place';
 import type { City } from '@remembrance/content/types/city';
 import { atom, type Getter } from 'jotai/vanilla';
+import * as v from 'valibot';
 
 import { isSameTimeZone } from '../../domain/calendar/time-zone';
 import type { Coordinates } from '../../domain/location/coordinates';
@@ -21,7 +22,7 @@ import { savedCitiesAtom } from './travel';
 
 export type { PositionError };
 
-const LOCATION_FORMAT = { version: 1, schema: userLocationSchema.nullable(), defaultValue: null };
+const LOCATION_FORMAT = { version: 1, schema: v.nullable(userLocationSchema), defaultValue: null };
 
 export const manualLocationAtom = createStoredAtom({
   ...LOCATION_FORMAT,

@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { applyCountryDefaults, NO_OFFSETS, type PrayerSettings } from '../../domain/prayer/prayer-settings';
 import { prayerSettingsAtom } from '../settings/settings';
@@ -17,7 +17,7 @@ export interface MethodOffer {
 export const declinedCountryCodesAtom = createStoredAtom<string[]>({
   key: 'declinedMethodCountryCodes',
   version: 1,
-  schema: z.array(z.string()),
+  schema: v.array(v.string()),
   defaultValue: [],
   isBackedUp: false,
   isDeviceOnly: true,

@@ -1,4 +1,5 @@
 import { atom } from 'jotai/vanilla';
+import * as v from 'valibot';
 
 import {
   findArrivalState,
@@ -41,7 +42,7 @@ const enterCountryAtom = atom(null, (get, set, countryCode: string, isFirstLocat
  * mode. They return to the place of that backup, which need not be that of `location`.
  */
 const enterFirstLocationAtom = atom(null, (get, set, location: UserLocation) => {
-  const settings = placeSettingsSchema.parse(get(prayerSettingsAtom));
+  const settings = v.parse(placeSettingsSchema, get(prayerSettingsAtom));
   const backupPlace =
     get(savedPlacesAtom).find(({ departureState }) => departureState === undefined) ??
     (hasOffsets(settings) ? { id: get(servicesAtom).idGenerator.createId() } : undefined);
@@ -57,7 +58,7 @@ export const switchPlaceSettingsAtom = atom(
   (get, set, previousLocation: UserLocation | null, location: UserLocation) => {
     if (previousLocation === null) return set(enterFirstLocationAtom, location);
 
-    const settings = placeSettingsSchema.parse(get(prayerSettingsAtom));
+    const settings = v.parse(placeSettingsSchema, get(prayerSettingsAtom));
     // A saved copy of inherited settings would miss later changes, and could hide a nearby place with offsets.
     if (!isTransientLocation(get(locatedPlacesAtom), previousLocation, settings)) {
       const previousPlace = set(ensurePlaceAtom, previousLocation);

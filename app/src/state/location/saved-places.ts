@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import {
   createManualPlace,
@@ -14,6 +14,7 @@ import {
 import type { UserLocation } from '../../domain/location/user-location';
 import { hasOffsets } from '../../domain/prayer/prayer-settings';
 import { mergeListsById } from '../../domain/storage/merge-lists';
+import { nonArraySchema } from '../../domain/storage/primitive-schemas';
 import { servicesAtom } from '../core/services';
 import { mosqueCollection } from '../mosque/mosque-collection';
 import { createStoredAtom } from '../storage/stored-atoms';
@@ -25,7 +26,7 @@ const MAX_RECENT_PLACE_COUNT = 100;
 export const savedPlacesAtom = createStoredAtom<SavedPlace[]>({
   key: 'savedPlaces',
   version: 1,
-  schema: z.array(savedPlaceSchema),
+  schema: v.array(savedPlaceSchema),
   defaultValue: [],
   isBackedUp: true,
   // Which place is the current one must agree with this device's prayer settings.
@@ -37,7 +38,7 @@ export const savedPlacesAtom = createStoredAtom<SavedPlace[]>({
 export const gpsPlacePositionsAtom = createStoredAtom<Record<string, PlacePosition>>({
   key: 'gpsPlacePositions',
   version: 1,
-  schema: z.record(z.string(), placePositionSchema),
+  schema: v.pipe(nonArraySchema, v.record(v.string(), placePositionSchema)),
   defaultValue: {},
   isBackedUp: false,
   isDeviceOnly: true,
@@ -56,7 +57,7 @@ export const locatedPlacesAtom = atom((get) =>
 export const setGpsPlacePositionAtom = atom(null, (_get, set, placeId: string, location: UserLocation) =>
   set(gpsPlacePositionsAtom, (positions) => ({
     ...positions,
-    [placeId]: placePositionSchema.parse(location),
+    [placeId]: v.parse(placePositionSchema, location),
   })),
 );
 

@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { removeSavedCity } from '../../domain/location/saved-cities';
 import { userLocationSchema, type UserLocation } from '../../domain/location/user-location';
@@ -10,7 +10,7 @@ import { createStoredAtom } from '../storage/stored-atoms';
 export const savedCitiesAtom = createStoredAtom<UserLocation[]>({
   key: 'savedCities',
   version: 1,
-  schema: z.array(userLocationSchema),
+  schema: v.array(userLocationSchema),
   defaultValue: [],
   isBackedUp: true,
   merge: (local, remote, base) =>
@@ -30,7 +30,7 @@ export const removeSavedCityAtom = atom(null, (_get, set, city: UserLocation) =>
 export const unofferedCountryCodeAtom = createStoredAtom({
   key: 'unofferedCountryCode',
   version: 1,
-  schema: z.string().nullable(),
+  schema: v.nullable(v.string()),
   defaultValue: null,
   isBackedUp: false,
   isDeviceOnly: true,

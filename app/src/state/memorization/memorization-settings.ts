@@ -1,27 +1,31 @@
 import { isValidReference } from '@remembrance/content/quran/positions';
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { MAX_DRILL_PASS_COUNT } from '../../domain/memorization/drill';
 import { MAX_DAILY_PAGE_COUNT } from '../../domain/memorization/revision';
 import { passageSchema } from '../../domain/recitation/passage-sequence';
+import { integerSchema } from '../../domain/storage/primitive-schemas';
 import { createStoredAtom } from '../storage/stored-atoms';
 
-const settingsSchema = z.object({
+const settingsSchema = v.object({
   /** Null follows the amount that is memorized. */
-  dailyPageCount: z.int().min(1).max(MAX_DAILY_PAGE_COUNT).nullable(),
-  passCount: z.int().min(1).max(MAX_DRILL_PASS_COUNT),
-  hasPause: z.boolean(),
+  dailyPageCount: v.nullable(v.pipe(integerSchema, v.minValue(1), v.maxValue(MAX_DAILY_PAGE_COUNT))),
+  passCount: v.pipe(integerSchema, v.minValue(1), v.maxValue(MAX_DRILL_PASS_COUNT)),
+  hasPause: v.boolean(),
   /** The passage of the latest drill. */
-  drillPassage: passageSchema
-    .refine(
-      ({ surah, firstAyah, lastAyah }) =>
-        firstAyah <= lastAyah && isValidReference({ surah, ayah: lastAyah }),
-    )
-    .nullable(),
+  drillPassage: v.nullable(
+    v.pipe(
+      passageSchema,
+      v.check(
+        ({ surah, firstAyah, lastAyah }) =>
+          firstAyah <= lastAyah && isValidReference({ surah, ayah: lastAyah }),
+      ),
+    ),
+  ),
 });
 
-type MemorizationSettings = z.infer<typeof settingsSchema>;
+type MemorizationSettings = v.InferOutput<typeof settingsSchema>;
 
 export const memorizationSettingsAtom = createStoredAtom<MemorizationSettings>({
   key: 'memorizationSettings',

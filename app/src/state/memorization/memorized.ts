@@ -1,7 +1,7 @@
 import { JUZ_COUNT, VERSE_COUNT } from '@remembrance/content/quran/quran-format';
 import { listSurahs } from '@remembrance/content/quran/surahs';
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import {
   addSpan,
@@ -25,7 +25,12 @@ import { getJuzSpan, getSurahSpan, measurePages } from './verse-spans';
 export const memorizedSpansAtom = createStoredAtom<MemorizedSpan[]>({
   key: 'memorizedSpans',
   version: 1,
-  schema: z.array(memorizedSpanSchema.refine(({ end }) => end <= VERSE_COUNT)),
+  schema: v.array(
+    v.pipe(
+      memorizedSpanSchema,
+      v.check(({ end }) => end <= VERSE_COUNT),
+    ),
+  ),
   defaultValue: [],
   isBackedUp: true,
   merge: mergeSpans,

@@ -1,6 +1,6 @@
 import type { VerseReference } from '@remembrance/content/types/quran';
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { isSameVerse, toVerseKey } from '../../domain/quran/verse-reference';
 import { mergeListsById } from '../../domain/storage/merge-lists';
@@ -23,7 +23,7 @@ function mergeVerses(
 export const weakVersesAtom = createStoredAtom({
   key: 'weakVerses',
   version: 1,
-  schema: z.array(verseReferenceSchema),
+  schema: v.array(verseReferenceSchema),
   defaultValue: [],
   isBackedUp: true,
   merge: mergeVerses,

@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { EMPTY_MOSQUE } from '../../domain/mosque/mosque';
 import { getDateRange, matchesSun } from '../../domain/mosque/stored-timetable';
@@ -17,7 +17,7 @@ import { linkMosqueAtom, unlinkedMosquesAtom, type UnlinkedMosque } from './unli
 export const answeredPlaceIdsAtom = createStoredAtom<string[]>({
   key: 'answeredPlaceIds',
   version: 1,
-  schema: z.array(z.string()),
+  schema: v.array(v.string()),
   defaultValue: [],
   isBackedUp: false,
   isDeviceOnly: true,

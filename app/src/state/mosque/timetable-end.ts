@@ -1,5 +1,6 @@
 import { daysInWeek } from 'date-fns/constants';
 import { atom } from 'jotai/vanilla';
+import * as v from 'valibot';
 
 import { DEFAULT_TONE_ID } from '../../domain/alerts/tones';
 import { addCivilDays, type CivilDate } from '../../domain/calendar/civil-date';
@@ -19,7 +20,7 @@ const NOTIFICATION_MINUTE_OF_DAY = 10 * 60;
 export const dismissedEndDateAtom = createStoredAtom({
   key: 'dismissedTimetableEndDate',
   version: 1,
-  schema: storedDateSchema.nullable(),
+  schema: v.nullable(storedDateSchema),
   defaultValue: null,
   isBackedUp: false,
 });

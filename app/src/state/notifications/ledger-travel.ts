@@ -1,9 +1,10 @@
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { isSameTimeZone } from '../../domain/calendar/time-zone';
 import { exceedsRecalculationDistance } from '../../domain/location/user-location';
 import { removeEarlyDeliveries } from '../../domain/notifications/adhan-ledger';
+import { finiteNumberSchema } from '../../domain/storage/primitive-schemas';
 import { deviceTimeZoneAtom } from '../core/device';
 import { locationAtom } from '../location/location';
 import { isForeignTimeZoneAtom } from '../prayer/today';
@@ -15,7 +16,9 @@ import { adhanLedgerAtom } from './notification-plan';
 export const ledgerOriginAtom = createStoredAtom({
   key: 'adhanLedgerOrigin',
   version: 1,
-  schema: z.object({ latitude: z.number(), longitude: z.number(), deviceTimeZone: z.string() }).nullable(),
+  schema: v.nullable(
+    v.object({ latitude: finiteNumberSchema, longitude: finiteNumberSchema, deviceTimeZone: v.string() }),
+  ),
   defaultValue: null,
   isBackedUp: false,
   isDeviceOnly: true,

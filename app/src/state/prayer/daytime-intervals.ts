@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { createStoredAtom } from '../storage/stored-atoms';
 
@@ -6,7 +6,7 @@ import { createStoredAtom } from '../storage/stored-atoms';
 export const showsDaytimeIntervalsAtom = createStoredAtom({
   key: 'showsDaytimeIntervals',
   version: 1,
-  schema: z.boolean(),
+  schema: v.boolean(),
   defaultValue: false,
   isBackedUp: true,
 });

@@ -1,5 +1,6 @@
 import { subMinutes } from 'date-fns/subMinutes';
 import { atom } from 'jotai/vanilla';
+import * as v from 'valibot';
 
 import { findRevisionShifts } from '../../domain/prayer/method-revision';
 import { prayerSettingsSchema } from '../../domain/prayer/prayer-settings';
@@ -12,7 +13,7 @@ import { prayerScheduleAtom } from './prayer-times';
 export const retainedMethodAtom = createStoredAtom({
   key: 'retainedPrayerMethod',
   version: 1,
-  schema: prayerSettingsSchema.shape.method.nullable(),
+  schema: v.nullable(prayerSettingsSchema.entries.method),
   defaultValue: null,
   isBackedUp: false,
 });

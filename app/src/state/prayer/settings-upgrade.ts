@@ -1,4 +1,5 @@
 import { atom } from 'jotai/vanilla';
+import * as v from 'valibot';
 
 import { hasOffsets, prayerSettingsSchema } from '../../domain/prayer/prayer-settings';
 import { completeUpgrade } from '../../domain/prayer/upgrade-prayer-settings';
@@ -12,7 +13,7 @@ import { retainedMethodAtom } from './method-revision';
 export const replacedDefaultsAtom = createStoredAtom({
   key: 'replacedPrayerDefaults',
   version: 1,
-  schema: prayerSettingsSchema.pick({ method: true, madhab: true }).nullable(),
+  schema: v.nullable(v.pick(prayerSettingsSchema, ['method', 'madhab'])),
   defaultValue: null,
   isBackedUp: false,
 });

@@ -1,8 +1,9 @@
+import { isValidReference } from '@remembrance/content/quran/positions';
 import type { VerseReference } from '@remembrance/content/types/quran';
 import { useAtomValue } from 'jotai/react';
 import { atom } from 'jotai/vanilla';
 import { useMemo } from 'react';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { isSameVerse, toVerseKey } from '../../domain/quran/verse-reference';
 import { mergeListsById } from '../../domain/storage/merge-lists';
@@ -14,11 +15,15 @@ import { verseReferenceSchema } from './verse-reference-schema';
 
 export const MAX_BOOKMARK_NOTE_LENGTH = 500;
 
-const bookmarkSchema = verseReferenceSchema.safeExtend({
-  note: z.string().min(1).max(MAX_BOOKMARK_NOTE_LENGTH).optional(),
-});
+const bookmarkSchema = v.pipe(
+  v.object({
+    ...verseReferenceSchema.entries,
+    note: v.optional(v.pipe(v.string(), v.nonEmpty(), v.maxCodePoints(MAX_BOOKMARK_NOTE_LENGTH))),
+  }),
+  v.check((bookmark) => isValidReference(bookmark)),
+);
 
-export type Bookmark = z.infer<typeof bookmarkSchema>;
+export type Bookmark = v.InferOutput<typeof bookmarkSchema>;
 
 /** Returns `localNote` if the two notes together would exceed MAX_BOOKMARK_NOTE_LENGTH. */
 function mergeNotes(localNote = '', remoteNote = ''): string {
@@ -44,7 +49,7 @@ function mergeBookmarks(
 export const bookmarksAtom = createStoredAtom({
   key: 'quranBookmarks',
   version: 1,
-  schema: z.array(bookmarkSchema),
+  schema: v.array(bookmarkSchema),
   defaultValue: [],
   isBackedUp: true,
   merge: mergeBookmarks,

@@ -1,7 +1,7 @@
 import { getPageNumber } from '@remembrance/content/quran/positions';
 import type { VerseReference } from '@remembrance/content/types/quran';
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { isSameVerse } from '../../domain/quran/verse-reference';
 import { createStoredAtom } from '../storage/stored-atoms';
@@ -13,7 +13,7 @@ const MAX_EARLIER_VERSE_COUNT = 2;
 export const lastReadVerseAtom = createStoredAtom({
   key: 'quranLastReadVerse',
   version: 1,
-  schema: verseReferenceSchema.nullable(),
+  schema: v.nullable(verseReferenceSchema),
   defaultValue: null,
   isBackedUp: true,
   prefersEditedValue: true,
@@ -23,7 +23,7 @@ export const lastReadVerseAtom = createStoredAtom({
 export const earlierVersesAtom = createStoredAtom({
   key: 'quranEarlierVerses',
   version: 1,
-  schema: z.array(verseReferenceSchema).max(MAX_EARLIER_VERSE_COUNT),
+  schema: v.pipe(v.array(verseReferenceSchema), v.maxLength(MAX_EARLIER_VERSE_COUNT)),
   defaultValue: [],
   isBackedUp: true,
   prefersEditedValue: true,

@@ -1,4 +1,9 @@
 import { isValidReference } from '@remembrance/content/quran/positions';
-import { z } from 'zod';
+import * as v from 'valibot';
 
-export const verseReferenceSchema = z.object({ surah: z.int(), ayah: z.int() }).refine(isValidReference);
+import { integerSchema } from '../../domain/storage/primitive-schemas';
+
+export const verseReferenceSchema = v.pipe(
+  v.object({ surah: integerSchema, ayah: integerSchema }),
+  v.check(isValidReference),
+);

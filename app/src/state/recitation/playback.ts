@@ -1,10 +1,11 @@
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { AudioOptions } from '../../domain/player/audio-queue';
 import { CLOSED_PLAYBACK, type LoadError, type PlaybackState } from '../../domain/player/playback-state';
 import { passageSequenceSchema, type PassageSequence } from '../../domain/recitation/passage-sequence';
 import { recitationTrackSchema, type RecitationTrack } from '../../domain/recitation/recitation-track';
+import { finiteNumberSchema } from '../../domain/storage/primitive-schemas';
 import { isOnlineAtom } from '../core/device';
 import { createStoredAtom } from '../storage/stored-atoms';
 import { recitationSettingsAtom } from './recitation-settings';
@@ -15,7 +16,7 @@ const POSITION_SAVE_INTERVAL_MS = 5000;
 const savedTrackAtom = createStoredAtom<RecitationTrack | null>({
   key: 'recitationTrack',
   version: 1,
-  schema: recitationTrackSchema.nullable(),
+  schema: v.nullable(recitationTrackSchema),
   defaultValue: null,
   isBackedUp: false,
 });
@@ -23,7 +24,7 @@ const savedTrackAtom = createStoredAtom<RecitationTrack | null>({
 const savedPositionMsAtom = createStoredAtom({
   key: 'recitationPositionMs',
   version: 1,
-  schema: z.number().nonnegative(),
+  schema: v.pipe(finiteNumberSchema, v.minValue(0)),
   defaultValue: 0,
   isBackedUp: false,
 });
@@ -31,7 +32,7 @@ const savedPositionMsAtom = createStoredAtom({
 const savedSequenceAtom = createStoredAtom<PassageSequence | null>({
   key: 'recitationSequence',
   version: 1,
-  schema: passageSequenceSchema.nullable(),
+  schema: v.nullable(passageSequenceSchema),
   defaultValue: null,
   isBackedUp: false,
 });

@@ -1,9 +1,10 @@
 import { MANIFEST_RECITERS } from '@remembrance/content/media/media-manifest';
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { mergeReciters } from '../../domain/recitation/merge-reciters';
 import type { Reciter } from '../../domain/recitation/reciter';
+import { finiteNumberSchema } from '../../domain/storage/primitive-schemas';
 import { reciterSchema } from '../../services/media-services';
 import { createAtomFamily } from '../core/atom-family';
 import { servicesAtom } from '../core/services';
@@ -15,7 +16,7 @@ import { recitationSettingsAtom } from './recitation-settings';
 export const catalogAtom = createStoredAtom<Reciter[]>({
   key: 'reciterCatalog',
   version: 1,
-  schema: z.array(reciterSchema),
+  schema: v.array(reciterSchema),
   defaultValue: [],
   isBackedUp: false,
 });
@@ -23,7 +24,7 @@ export const catalogAtom = createStoredAtom<Reciter[]>({
 export const catalogTimestampAtom = createStoredAtom({
   key: 'reciterCatalogTimestamp',
   version: 1,
-  schema: z.number(),
+  schema: finiteNumberSchema,
   defaultValue: 0,
   isBackedUp: false,
 });

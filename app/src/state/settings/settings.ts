@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import {
   applyUserChanges,
@@ -53,7 +53,7 @@ export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
 export const onboardingStepAtom = createStoredAtom<OnboardingStep | 'complete'>({
   key: 'onboardingStep',
   version: 1,
-  schema: z.enum([...ONBOARDING_STEPS, 'complete']),
+  schema: v.picklist([...ONBOARDING_STEPS, 'complete']),
   defaultValue: 'language',
   isBackedUp: false,
 });

@@ -1,8 +1,9 @@
 import { atom, type Getter, type WritableAtom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { isPastRetention } from '../../domain/backup/retention';
 import { sortBy } from '../../domain/collections/sort-by';
+import { isoInstantSchema } from '../../domain/storage/primitive-schemas';
 import { decodeStoredValue, encodeStoredValue, exceedsRecordLimit } from '../../domain/storage/stored-format';
 import { hashText } from '../../domain/text/hash-text';
 import { servicesAtom } from '../core/services';
@@ -11,16 +12,16 @@ import { localeAtom } from '../settings/locale';
 import { createStoredCollection, type StoredCollection } from './stored-atoms';
 import { definitionFinderAtom } from './stored-definitions';
 
-const deletedRecordSchema = z.object({
-  collectionKey: z.string(),
-  id: z.string(),
+const deletedRecordSchema = v.object({
+  collectionKey: v.string(),
+  id: v.string(),
   /** The stored text, which has its own version. */
-  text: z.string(),
-  title: z.string(),
-  deletedAt: z.iso.datetime(),
+  text: v.string(),
+  title: v.string(),
+  deletedAt: isoInstantSchema,
 });
 
-export type DeletedRecord = z.infer<typeof deletedRecordSchema>;
+export type DeletedRecord = v.InferOutput<typeof deletedRecordSchema>;
 
 /** A restore can bring back another version of a deleted record, whose deletion must not replace this one. */
 export function getDeletionId({ collectionKey, id, title }: DeletedRecord): string {

@@ -1,4 +1,5 @@
 import { atom } from 'jotai/vanilla';
+import * as v from 'valibot';
 
 import { decodeStoredEntry, encodeStoredValue, type StoredFormat } from '../../domain/storage/stored-format';
 import type { Logger, StorageEntry } from '../../services/device-services';
@@ -58,7 +59,8 @@ export class Repository {
    * Throws for a value that the next launch would reject.
    */
   writeValue<Value>(key: string, format: StoredFormat<Value>, value: Value): void {
-    format.schema.parse(value);
+    const { issues } = v.safeParse(format.schema, value);
+    if (issues) throw new Error(`The value for key=${key} is invalid: ${v.summarize(issues)}`);
     if (this.hasInvalidText(key))
       this.writeQueue.enqueueWrite(RECOVERY_KEY_PREFIX + key, this.texts.get(key) ?? null);
     const text = value === undefined ? null : encodeStoredValue(value, format);

@@ -1,7 +1,8 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { createScenarioServices } from '../../../../dev/scenario';
 import { createTestStore, flushPromises } from '../../../test/create-test-store';
+import { integerSchema } from '../../domain/storage/primitive-schemas';
 import { StorageFullError } from '../../domain/storage/storage-full-error';
 import { createAppStore, createStoreLoader } from '../create-app-store';
 import { locationAtom } from '../location/location';
@@ -13,7 +14,7 @@ import { WRITE_RETRY_DELAY_MS } from './write-queue';
 const notes = createStoredCollection({
   key: 'notes',
   version: 1,
-  schema: z.object({ text: z.string() }),
+  schema: v.object({ text: v.string() }),
   isBackedUp: true,
 });
 
@@ -28,7 +29,7 @@ describe('isStoredAtom', () => {
     createStoredAtom({
       key: 'counts',
       version: 1,
-      schema: z.object({ first: z.int(), second: z.int() }),
+      schema: v.object({ first: integerSchema, second: integerSchema }),
       defaultValue: { first: 0, second: 0 },
       isBackedUp: false,
     });

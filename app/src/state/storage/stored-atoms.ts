@@ -1,5 +1,5 @@
 import { atom, type Atom, type SetStateAction, type Setter, type WritableAtom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { SummaryIconName } from '../../domain/backup/backup-summary';
 import type { StoredFormat } from '../../domain/storage/stored-format';
@@ -93,7 +93,7 @@ export function createStoredAtom<Value>({
 export const replacedInvalidKeysAtom = createStoredAtom<string[]>({
   key: 'replacedInvalidKeys',
   version: 1,
-  schema: z.array(z.string()),
+  schema: v.array(v.string()),
   defaultValue: [],
   isBackedUp: false,
 });
@@ -117,7 +117,7 @@ export function createStoredCollection<Value>({
 }: CollectionOptions<Value>): StoredCollection<Value> {
   const format: StoredFormat<Value | undefined> = {
     ...options,
-    schema: schema.optional(),
+    schema: v.optional(schema),
     defaultValue: undefined,
   };
   const keyPrefix = `${key}/`;

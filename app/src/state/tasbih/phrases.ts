@@ -5,7 +5,7 @@ import { getMeaningLanguage } from '@remembrance/content/adhkar/meaning-language
 import type { HadithDhikr } from '@remembrance/content/types/adhkar';
 import type { Language } from '@remembrance/content/types/language';
 import { atom, type Getter } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { mergeListsById } from '../../domain/storage/merge-lists';
 import {
@@ -48,7 +48,7 @@ export const storedPhrasesAtom = createStoredAtom({
 export const selectedPhraseIdAtom = createStoredAtom({
   key: 'selectedTasbihPhraseId',
   version: 1,
-  schema: z.string().nullable(),
+  schema: v.nullable(v.string()),
   defaultValue: null,
   isBackedUp: false,
 });

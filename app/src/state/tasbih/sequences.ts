@@ -1,6 +1,7 @@
 import { atom, type Getter, type Setter } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { integerSchema } from '../../domain/storage/primitive-schemas';
 import {
   getSequencePosition,
   locateNextTap,
@@ -18,7 +19,7 @@ import { getTallyAtom, tallies } from './tallies';
 export const sequenceTapCounts = createStoredCollection({
   key: 'tasbihSequenceTapCounts',
   version: 1,
-  schema: z.int().nonnegative(),
+  schema: v.pipe(integerSchema, v.minValue(0)),
   isBackedUp: true,
   merge: (localCount, remoteCount) => Math.max(localCount, remoteCount),
 });

@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { getWidgetContent } from '../../domain/widgets/widget-snapshot';
 import { nowAtom } from '../core/device';
@@ -12,7 +12,7 @@ import { widgetSnapshotAtom } from './widget-snapshot';
 export const isCountdownEnabledAtom = createStoredAtom({
   key: 'isCountdownEnabled',
   version: 1,
-  schema: z.boolean(),
+  schema: v.boolean(),
   defaultValue: false,
   isBackedUp: true,
 });
