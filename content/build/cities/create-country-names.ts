@@ -1,4 +1,4 @@
-const LANGUAGE_CODES = ['en', 'ar', 'id', 'ur', 'tr', 'fr', 'bn', 'ms'];
+import { LANGUAGES } from '../../src/types/language';
 
 /** The short CLDR names of these regions are the ones in common use. */
 const SHORT_NAME_CODES = ['PS', 'HK', 'MO'];
@@ -9,7 +9,7 @@ export type CountryNames = Record<string, Record<string, string>>;
 /** Returns the names of the Unicode CLDR, as Node has them. */
 export function createCountryNames(countryCodes: Set<string>): CountryNames {
   const countryNames: CountryNames = {};
-  for (const language of LANGUAGE_CODES) {
+  for (const language of LANGUAGES) {
     const longNames = new Intl.DisplayNames(language, { type: 'region' });
     const shortNames = new Intl.DisplayNames(language, { type: 'region', style: 'short' });
     for (const code of countryCodes) {

@@ -23,7 +23,8 @@ const MALAY_AFFIXES = {
   removeSuffix: (word: string) => word.replace(/(?<=....)(?:k?an|nya|lah|[km]u)$/, ''),
 };
 
-const LANGUAGE_RULES: Record<Language, LanguageRules> = {
+/** The words of a language without rules are searched as they are written. */
+const LANGUAGE_RULES: Partial<Record<Language, LanguageRules>> = {
   en: {
     isLatin: true,
     fillerWords:
@@ -120,7 +121,7 @@ export interface WordAnalyzer {
 }
 
 export function createWordAnalyzer(language: Language): WordAnalyzer {
-  const ruleSets = listSearchedLanguages(language).map((code) => LANGUAGE_RULES[code]);
+  const ruleSets = listSearchedLanguages(language).flatMap((code) => LANGUAGE_RULES[code] ?? []);
   const latinRuleSets = ruleSets.filter(({ isLatin }) => isLatin);
   const otherRuleSets = ruleSets.filter(({ isLatin }) => !isLatin);
   const listStems = (word: string): string[] => {

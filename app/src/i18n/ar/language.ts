@@ -2,7 +2,7 @@ import { createNameList } from '../calendar-names';
 import { DECIMAL_POINT, type LanguageDefinition } from '../language-definition';
 import { arabicCatalog } from './catalog';
 
-export const arabic: LanguageDefinition = {
+export const definition: LanguageDefinition = {
   isRightToLeft: true,
   readsArabic: true,
   defaultTranslationId: 'en-sahih',

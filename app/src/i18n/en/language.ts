@@ -2,7 +2,7 @@ import { createNameList } from '../calendar-names';
 import { DECIMAL_POINT, type LanguageDefinition } from '../language-definition';
 import { englishCatalog } from './catalog';
 
-export const english: LanguageDefinition = {
+export const definition: LanguageDefinition = {
   isRightToLeft: false,
   readsArabic: false,
   defaultTranslationId: 'en-sahih',

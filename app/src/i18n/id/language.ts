@@ -2,7 +2,7 @@ import { createNameList } from '../calendar-names';
 import { DECIMAL_COMMA, type LanguageDefinition } from '../language-definition';
 import catalog from './catalog.json';
 
-export const indonesian: LanguageDefinition = {
+export const definition: LanguageDefinition = {
   isRightToLeft: false,
   readsArabic: false,
   defaultTranslationId: 'id-kemenag',

@@ -2,7 +2,7 @@ import { createNameList } from '../calendar-names';
 import { DECIMAL_POINT, type LanguageDefinition } from '../language-definition';
 import catalog from './catalog.json';
 
-export const malay: LanguageDefinition = {
+export const definition: LanguageDefinition = {
   isRightToLeft: false,
   readsArabic: false,
   defaultTranslationId: 'ms-basmeih',

@@ -2,7 +2,7 @@ import { createNameList } from '../calendar-names';
 import { DECIMAL_POINT, type LanguageDefinition } from '../language-definition';
 import catalog from './catalog.json';
 
-export const urdu: LanguageDefinition = {
+export const definition: LanguageDefinition = {
   isRightToLeft: true,
   readsArabic: false,
   defaultTranslationId: 'ur-jalandhry',
