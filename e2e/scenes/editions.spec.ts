@@ -45,6 +45,19 @@ defineScene('editions-download-states', async ({ openApp, pressControl, page, lo
   await chooseEdition('es-garcia');
 });
 
+async function openWaitingTranslations({ openApp, page, t }: SceneContext) {
+  const { storedValues } = createScenario({ translationIds: ['ru-kuliev'], showsTranslation: true });
+  await openApp('translations', { storedValues, fakes: { mediaSource, network: { hasWifi: false } } });
+  await page.getByRole('button', { name: t('downloads.wifi.useMobileData') }).waitFor();
+}
+
+defineScene('editions-waiting-for-wifi', openWaitingTranslations);
+
+defineScene('editions-waiting-row', async (context) => {
+  await openWaitingTranslations(context);
+  await context.page.getByText(context.t('downloads.wifi.waiting')).last().scrollIntoViewIfNeeded();
+});
+
 defineScene('editions-two-translations', async ({ openApp, page, t }) => {
   const translationIds = ['bn-muhiuddin', 'ur-jalandhry'];
   await openApp(

@@ -25,6 +25,19 @@ it('shows Urdu below English in its own font and direction, offline', async () =
   });
 });
 
+it('downloads a translation that waits for Wi-Fi once the user allows mobile data', async () => {
+  await renderApp({
+    link: 'translations',
+    storedValues: chooseTranslations('ru-kuliev'),
+    fakes: { mediaSource, network: { hasWifi: false } },
+  });
+  await screen.findByText(/^Waiting for Wi-Fi · /);
+
+  await pressButton('Use mobile data');
+
+  expect(await screen.findByText(/^Downloaded · /)).toBeOnTheScreen();
+});
+
 it('says that a faulty verse is withheld', async () => {
   await renderApp({ link: 'quran/13', storedValues: chooseTranslations('bn-muhiuddin') });
 

@@ -24,7 +24,7 @@ export function EditionDownloadButton({ edition }: { edition: Edition }): ReactN
   const startDownload = useSetAtom(startEditionDownloadAtom);
   const pauseDownload = useSetAtom(pauseEditionDownloadAtom);
   if (status === 'ready' || status === 'notOffered') return null;
-  const action = NEXT_ACTION_BY_STATUS[status];
+  const action = status === 'waitingForWifi' ? 'download' : NEXT_ACTION_BY_STATUS[status];
   return (
     <DownloadActionButton
       action={action}

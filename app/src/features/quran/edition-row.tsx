@@ -39,6 +39,8 @@ function formatStatus(
   switch (status) {
     case 'active':
       return progress;
+    case 'waitingForWifi':
+      return formatDetails([t('downloads.wifi.waiting'), total]);
     case 'paused':
       return formatDetails([t('downloads.status.paused'), progress]);
     case 'unavailable':

@@ -16,6 +16,7 @@ import { ScriptText } from '../../ui/text/script-text';
 import { Text } from '../../ui/text/text';
 import { EditionCatalogNotice } from './edition-catalog-notice';
 import { EditionRow } from './edition-row';
+import { EditionWifiBanner } from './edition-wifi-banner';
 
 function TranslationSection({ title, editions }: { title: string; editions: Edition[] }): ReactNode {
   const { localize } = useLocale();
@@ -57,6 +58,7 @@ export function TranslationsScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={t('editions.translations')} />
       <ScreenScrollView>
+        <EditionWifiBanner />
         <Text color="textSecondary" style={styles.hint}>
           {t('editions.hint')}
         </Text>

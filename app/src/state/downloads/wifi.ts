@@ -5,7 +5,7 @@ import { servicesAtom } from '../core/services';
 import { activeDownloadsAtom, getDownloadAtom } from './downloads';
 import { createRecordingAtomFamily } from './recording-atom-family';
 
-/** Updated by each reconciliation of the downloads. */
+/** Updated by each reconciliation of the downloads, and before editions resume. */
 export const isOnWifiAtom = atom(false);
 
 export function isWaitingForWifi(get: Getter, download: Download | undefined): boolean {

@@ -2,7 +2,7 @@ import type { Scenario } from '../../../../dev/scenario';
 import { createTestStore, flushPromises } from '../../../test/create-test-store';
 import { refreshEditionCatalogAtom } from './edition-catalog';
 import { pauseEditionDownloadAtom, removeEditionAtom, startEditionDownloadAtom } from './edition-downloads';
-import { getEditionStateAtom } from './edition-files';
+import { editionDownloadCollection, getEditionStateAtom } from './edition-files';
 import { fetchEditionFileAtom } from './fetch-edition-file';
 
 const EDITION_ID = 'ru-kuliev';
@@ -155,4 +155,19 @@ it('reads a file offline once it was fetched on demand', async () => {
 
   expect(await services.contentReader.readText(fileId)).toBe('7');
   expect(store.get(stateAtom)).toMatchObject({ status: 'remote', storedByteCount: 100 });
+});
+
+it('lets a download of version 1 use mobile data', async () => {
+  const files = [{ name: '0.json', byteCount: 100, sha256: 'a'.repeat(64) }];
+  const record = { id: EDITION_ID, files, status: 'paused' };
+  const text = JSON.stringify({ version: 1, value: record });
+
+  const { store } = await createStore({
+    storage: { entries: new Map([[`data/editionDownloads/${EDITION_ID}`, text]]) },
+  });
+
+  expect(store.get(editionDownloadCollection.getRecordAtom(EDITION_ID))).toEqual({
+    ...record,
+    requiresWifi: false,
+  });
 });

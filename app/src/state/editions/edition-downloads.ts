@@ -6,6 +6,7 @@ import { DEFAULT_MUSHAF_ID } from '../../domain/quran/mushaf-settings';
 import { sumByteCounts } from '../../domain/recitation/reciter';
 import type { PublishedEdition } from '../../services/media-services';
 import { servicesAtom } from '../core/services';
+import { isOnWifiAtom } from '../downloads/wifi';
 import { unloadMushafAtom } from '../quran/loaded-mushaf';
 import { mushafSettingsAtom, updateMushafSettingsAtom } from '../quran/mushaf-settings';
 import { readerSettingsAtom, updateReaderSettingsAtom } from '../quran/reader-settings';
@@ -35,30 +36,44 @@ const fetchWithRetryAtom = atom(null, async (get, set, editionId: string, fileNa
   }
 });
 
-/** Downloads the files that the phone lacks, so it also resumes and retries. Supersedes an earlier call. */
-export const startEditionDownloadAtom = atom(null, async (get, set, editionId: string) => {
+/**
+ * Downloads the files that the phone lacks, so it also resumes and retries. Supersedes an earlier call. With
+ * `requiresWifi`, the record stays active but no request starts off Wi-Fi.
+ */
+const runDownloadAtom = atom(null, async (get, set, editionId: string, requiresWifi: boolean) => {
   const files = get(getEditionFilesAtom(editionId));
   if (files === undefined) return;
   const recordAtom = editionDownloadCollection.getRecordAtom(editionId);
-  const download = { id: editionId, files, status: 'active' as const };
+  const download = { id: editionId, files, status: 'active' as const, requiresWifi };
   if (!hasSpaceToFinish(get, download)) return set(recordAtom, { ...download, status: 'storageFull' });
 
   set(recordAtom, download);
   const isCurrent = (): boolean => get(recordAtom) === download;
+  const canRequest = (): boolean => isCurrent() && (!requiresWifi || get(isOnWifiAtom));
   const queue = listMissingFiles(get, editionId, files);
   const drainQueue = async (): Promise<void> => {
-    for (let file = queue.shift(); file && isCurrent(); file = queue.shift())
+    for (let file = queue.shift(); file && canRequest(); file = queue.shift())
       await set(fetchWithRetryAtom, editionId, file.name);
   };
   try {
     await Promise.all(Array.from({ length: CONCURRENT_REQUEST_COUNT }, drainQueue));
-    if (isCurrent()) set(recordAtom, { ...download, status: null });
+    const isComplete = listMissingFiles(get, editionId, files).length === 0;
+    if (isCurrent() && isComplete) set(recordAtom, { ...download, status: null });
   } catch (error) {
     get(servicesAtom).logger.logWarning(`Downloading editionId=${editionId} failed`, error);
     const status = hasSpaceToFinish(get, download) ? 'unavailable' : 'storageFull';
     if (isCurrent()) set(recordAtom, { ...download, status });
   }
 });
+
+/** For a download that the user has asked for, which may use mobile data. */
+export const startEditionDownloadAtom = atom(null, (_get, set, editionId: string) =>
+  set(runDownloadAtom, editionId, false),
+);
+
+export const startWifiDownloadAtom = atom(null, (_get, set, editionId: string) =>
+  set(runDownloadAtom, editionId, true),
+);
 
 /** The pending requests finish, and no other starts. */
 export const pauseEditionDownloadAtom = atom(null, (_get, set, editionId: string) =>
@@ -88,7 +103,7 @@ export const removeEditionAtom = atom(null, (get, set, editionId: string) => {
 
 /** Continues the downloads that the network, the server or the end of the app has stopped. */
 export const resumeEditionDownloadsAtom = atom(null, (get, set) => {
-  for (const { id, status } of get(editionDownloadCollection.recordsAtom)) {
-    if (status === 'active' || status === 'unavailable') void set(startEditionDownloadAtom, id);
+  for (const { id, status, requiresWifi } of get(editionDownloadCollection.recordsAtom)) {
+    if (status === 'active' || status === 'unavailable') void set(runDownloadAtom, id, requiresWifi);
   }
 });

@@ -6,9 +6,11 @@ import * as v from 'valibot';
 import { downloadSchema, type DownloadStatus } from '../../domain/downloads/download';
 import { getEditionDirectory } from '../../domain/downloads/download-paths';
 import { sumByteCounts } from '../../domain/recitation/reciter';
+import { isRecord } from '../../domain/storage/stored-format';
 import { getEditionFileId, publishedEditionSchema, type EditionFile } from '../../services/media-services';
 import { createAtomFamily } from '../core/atom-family';
 import { servicesAtom } from '../core/services';
+import { isOnWifiAtom } from '../downloads/wifi';
 import { createStoredCollection } from '../storage/stored-atoms';
 import { editionCatalogAtom } from './edition-catalog';
 
@@ -18,8 +20,14 @@ import { editionCatalogAtom } from './edition-catalog';
  */
 export const editionDownloadCollection = createStoredCollection({
   key: 'editionDownloads',
-  version: 1,
-  schema: v.object({ ...publishedEditionSchema.entries, status: v.nullable(downloadSchema.entries.status) }),
+  version: 2,
+  schema: v.object({
+    ...publishedEditionSchema.entries,
+    status: v.nullable(downloadSchema.entries.status),
+    requiresWifi: v.boolean(),
+  }),
+  // Version 1 has no requiresWifi.
+  migrate: (record) => (isRecord(record) ? { ...record, requiresWifi: false } : record),
   isBackedUp: false,
 });
 
@@ -43,10 +51,16 @@ export const getEditionFilesAtom = createAtomFamily((editionId: string) =>
 );
 
 export interface EditionState {
-  status: DownloadStatus | 'notOffered';
+  status: DownloadStatus | 'notOffered' | 'waitingForWifi';
   /** Both counts are 0 for a bundled edition. */
   byteCount: number;
   storedByteCount: number;
+}
+
+function getDownloadStatus(get: Getter, editionId: string): EditionState['status'] {
+  const record = get(editionDownloadCollection.getRecordAtom(editionId));
+  if (record?.status === 'active' && record.requiresWifi && !get(isOnWifiAtom)) return 'waitingForWifi';
+  return record?.status ?? 'remote';
 }
 
 export const getEditionStateAtom = createAtomFamily((editionId: string) =>
@@ -58,9 +72,8 @@ export const getEditionStateAtom = createAtomFamily((editionId: string) =>
 
     const byteCount = sumByteCounts(files);
     const missingByteCount = sumByteCounts(listMissingFiles(get, editionId, files));
-    const downloadStatus = get(editionDownloadCollection.getRecordAtom(editionId))?.status ?? 'remote';
     return {
-      status: missingByteCount === 0 ? 'ready' : downloadStatus,
+      status: missingByteCount === 0 ? 'ready' : getDownloadStatus(get, editionId),
       byteCount,
       storedByteCount: byteCount - missingByteCount,
     };

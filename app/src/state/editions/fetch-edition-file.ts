@@ -44,7 +44,7 @@ export const fetchEditionFileAtom = atom(null, async (get, set, editionId: strin
 
   set(
     editionDownloadCollection.getRecordAtom(editionId),
-    (record) => record ?? { id: editionId, files, status: null },
+    (record) => record ?? { id: editionId, files, status: null, requiresWifi: false },
   );
   const pendingRequests = get(pendingRequestsAtom);
   const request =

@@ -5,7 +5,7 @@ import { DEFAULT_MUSHAF_ID } from '../../domain/quran/mushaf-settings';
 import { mushafSettingsAtom } from '../quran/mushaf-settings';
 import { readerSettingsAtom } from '../quran/reader-settings';
 import { refreshEditionCatalogAtom } from './edition-catalog';
-import { startEditionDownloadAtom } from './edition-downloads';
+import { startWifiDownloadAtom } from './edition-downloads';
 import { getEditionStatusAtom } from './edition-files';
 
 /** The chosen editions that have no download. A backup has the user's choices, but not their files. */
@@ -20,7 +20,7 @@ export const missingChoicesAtom = atom((get) => {
 /** An edition that the stored catalog lacks starts at the next call, once the fetched catalog has it. */
 export const downloadMissingChoicesAtom = atom(null, (get, set) => {
   for (const { id, status } of get(missingChoicesAtom)) {
-    if (status === 'remote') void set(startEditionDownloadAtom, id);
+    if (status === 'remote') void set(startWifiDownloadAtom, id);
     else void set(refreshEditionCatalogAtom);
   }
 });

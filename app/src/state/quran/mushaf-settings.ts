@@ -23,12 +23,12 @@ export const updateMushafSettingsAtom = atom(null, (_get, set, changes: Partial<
   set(mushafSettingsAtom, (settings) => ({ ...settings, ...changes })),
 );
 
-/** The chosen edition, or the default if the choice is neither on the phone nor being downloaded. */
+/** The chosen edition, or the default if the choice is neither on the phone nor being downloaded now. */
 export const mushafIdAtom = atom((get) => {
   const { editionId } = get(mushafSettingsAtom);
   if (editionId === DEFAULT_MUSHAF_ID) return editionId;
   const status = get(getEditionStatusAtom(editionId));
-  return status === 'remote' || status === 'notOffered' ? DEFAULT_MUSHAF_ID : editionId;
+  return ['remote', 'notOffered', 'waitingForWifi'].includes(status) ? DEFAULT_MUSHAF_ID : editionId;
 });
 
 export const readerModeAtom = atom(

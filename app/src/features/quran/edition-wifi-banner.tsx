@@ -1,0 +1,26 @@
+import { useAtomValue, useSetAtom } from 'jotai/react';
+import { WifiHighIcon } from 'phosphor-react-native/src/icons/WifiHigh';
+import type { ReactNode } from 'react';
+
+import { sumByteCounts } from '../../domain/recitation/reciter';
+import { formatByteCount } from '../../i18n/format-byte-count';
+import { startWaitingEditionsAtom, waitingEditionsAtom } from '../../state/editions/waiting-editions';
+import { useLocale } from '../../state/settings/locale';
+import { Banner } from '../../ui/feedback/banner';
+
+/** Shown while a restored translation, tafsir or mushaf waits for Wi-Fi. */
+export function EditionWifiBanner(): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
+  const editions = useAtomValue(waitingEditionsAtom);
+  const startDownloads = useSetAtom(startWaitingEditionsAtom);
+  if (editions.length === 0) return null;
+  return (
+    <Banner
+      icon={WifiHighIcon}
+      title={t('downloads.wifi.waiting')}
+      message={t('downloads.wifi.remaining', { size: formatByteCount(sumByteCounts(editions), locale) })}
+      action={{ label: t('downloads.wifi.useMobileData'), onPress: () => startDownloads() }}
+    />
+  );
+}
