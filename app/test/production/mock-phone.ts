@@ -21,7 +21,7 @@ function createStorageModule(entries: Map<string, string>) {
 }
 
 /** Acts as Metro, which turns a required asset into a reference. Here the reference is the file's path. */
-function mockAssetReferences() {
+export function mockAssetReferences() {
   for (const entry of readdirSync(ASSET_DIRECTORY, { recursive: true, withFileTypes: true })) {
     const assetPath = path.join(entry.parentPath, entry.name);
     if (entry.isFile() && !entry.name.endsWith('.js')) jest.doMock(assetPath, () => assetPath);

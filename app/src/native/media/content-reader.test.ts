@@ -2,14 +2,15 @@ import { Asset } from 'expo-asset';
 import { File, Paths } from 'expo-file-system';
 import { readAsStringAsync } from 'expo-file-system/legacy';
 
+import { mockAssetReferences } from '../../../test/production/mock-phone';
 import { contentReader } from './content-reader';
 import { mediaFiles } from './media-files';
 
 jest.mock('expo-asset', () => ({ Asset: { fromModule: jest.fn() } }));
-// Metro turns a required asset into a number.
-jest.mock('../../../../content/generated/assets/quran/surahs/96.json.txt', () => 1);
 
 const SURAH_FILE_ID = 'quran/surahs/96.json';
+
+beforeAll(mockAssetReferences);
 
 it('reads an Android raw resource on full storage', async () => {
   const resources = { quran_surahs_96json: 'verses' };
