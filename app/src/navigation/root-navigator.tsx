@@ -12,6 +12,7 @@ import { Dimensions } from 'react-native';
 import { AdhanDock } from '../features/alerts/adhan-dock';
 import type { RootRoutes, StackRoutes } from '../routes/root-routes';
 import { onboardingStepAtom } from '../state/settings/settings';
+import { getStatusBarStyle, StatusBarStyleContext } from '../ui/screen/status-bar-style';
 import { useTheme } from '../ui/theme';
 import { LINKING } from './linking';
 import { OnboardingFlow } from './onboarding-flow';
@@ -57,7 +58,7 @@ interface RootNavigatorProps {
 }
 
 export function RootNavigator({ startsAtHome, onReady }: RootNavigatorProps): ReactNode {
-  const { isRightToLeft } = useTheme();
+  const { colorScheme, isRightToLeft } = useTheme();
   const navigationRef = useNavigationContainerRef<RootRoutes>();
   const [isReady, setIsReady] = useState(false);
   useSignInResumption(navigationRef, isReady);
@@ -76,7 +77,14 @@ export function RootNavigator({ startsAtHome, onReady }: RootNavigatorProps): Re
     >
       <PickerProvider>
         <Stack.Navigator
-          screenOptions={{ headerShown: false, orientation: getDefaultOrientation() }}
+          screenOptions={{
+            headerShown: false,
+            orientation: getDefaultOrientation(),
+            statusBarStyle: getStatusBarStyle(colorScheme),
+          }}
+          screenLayout={({ options, children }) => (
+            <StatusBarStyleContext value={options.statusBarStyle}>{children}</StatusBarStyleContext>
+          )}
           layout={({ state, children }) => (
             <AdhanDock routeName={state.routes[state.index]?.name}>
               <ScreenChangeGuard routeKey={state.routes[state.index]?.key}>{children}</ScreenChangeGuard>

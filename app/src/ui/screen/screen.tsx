@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { createContext, use, useEffect, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { WallpaperImage } from '../backgrounds/wallpaper-image';
 import { useTheme } from '../theme';
 import { GAP, SCREEN_MARGIN } from '../tokens/layout';
 import { CONTENT_COLUMN_STYLE } from './content-width';
+import { StatusBarStyle } from './status-bar-style';
 
 /** A bar, such as the undo bar, that the focused screen shows below its content. */
 export const ScreenBarContext = createContext<ReactNode>(null);
@@ -22,14 +23,10 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** iOS takes the style from the native stack's top screen, and ignores the StatusBar component. */
-function useStatusBarStyle(statusBarStyle: 'light' | 'dark'): void {
-  const navigation = useNavigation();
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    // The tabs share one screen of their parent stack.
-    if (isFocused) (navigation.getParent() ?? navigation).setOptions({ statusBarStyle });
-  }, [navigation, isFocused, statusBarStyle]);
+/** A separate component, so that a change of focus does not render the screen's views again. */
+function ScreenBar(): ReactNode {
+  const bar = use(ScreenBarContext);
+  return useIsFocused() && bar;
 }
 
 /** The root of every screen: background, safe areas, status bar style and keyboard avoidance. */
@@ -41,9 +38,6 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   const insets = useSafeAreaInsets();
-  useStatusBarStyle(hasArtworkHeader || colorScheme === 'dark' ? 'light' : 'dark');
-  const isFocused = useIsFocused();
-  const bar = use(ScreenBarContext);
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const isStandard = !hasArtworkHeader && !hasPlainBackground;
   const padding = {
@@ -54,12 +48,13 @@ export function Screen({
   return (
     // Android draws edge to edge and does not resize the window for the keyboard, so both platforms pad.
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
+      <StatusBarStyle colorScheme={hasArtworkHeader ? 'dark' : colorScheme} />
       {isStandard && <WallpaperImage />}
       {backdrop}
       <View style={[styles.fill, padding]}>
         <View style={[styles.fill, isStandard && CONTENT_COLUMN_STYLE]}>
           {children}
-          {isFocused && bar}
+          <ScreenBar />
         </View>
       </View>
     </KeyboardAvoidingView>
