@@ -42,17 +42,20 @@ export function ListRow({
       {hasCaret && <Caret />}
     </>
   );
+  const style = [styles.row, trailing !== undefined && styles.besideTrailing];
+  const row = onPress ? (
+    <Touchable onPress={() => onPress()} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible style={style}>
+      {content}
+    </View>
+  );
+  if (trailing === undefined) return row;
   return (
     <View style={styles.container}>
-      {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.row}>
-          {content}
-        </Touchable>
-      ) : (
-        <View accessible style={styles.row}>
-          {content}
-        </View>
-      )}
+      {row}
       {trailing}
     </View>
   );
@@ -60,6 +63,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   container: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  row: { ...ROW_STYLE, flex: 1 },
+  row: ROW_STYLE,
+  besideTrailing: { flex: 1 },
   value: { maxWidth: '45%' },
 });
