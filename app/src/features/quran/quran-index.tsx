@@ -38,7 +38,7 @@ export function QuranIndex({ planCards }: { planCards: ReactNode }): ReactNode {
   return (
     <QuranList
       items={items}
-      ListHeaderComponent={
+      header={
         <View style={styles.header}>
           <RecentPositions />
           {planCards}
@@ -49,11 +49,7 @@ export function QuranIndex({ planCards }: { planCards: ReactNode }): ReactNode {
             onChange={setSection}
           />
           {errorBanner && <Banner {...errorBanner} />}
-        </View>
-      }
-      ListEmptyComponent={
-        <View style={styles.empty}>
-          {!isLoading && (
+          {items.length === 0 && !isLoading && (
             <EmptyState
               isCompact
               icon={BookmarkSimpleIcon}
@@ -70,5 +66,4 @@ export function QuranIndex({ planCards }: { planCards: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: GAP, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 4 },
-  empty: { paddingHorizontal: SCREEN_MARGIN },
 });

@@ -1,11 +1,12 @@
 import type { Surah } from '@remembrance/content/types/quran';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Bookmark } from '../../state/quran/bookmarks';
 import type { VerseItem } from '../../state/search/verse-items';
-import { LIST_DRAW_DISTANCE, SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { useDrawDistance } from '../../ui/lists/use-draw-distance';
+import { SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { BookmarkNote } from './bookmark-note';
 import { JuzRow, QuarterRow, SurahRow } from './index-rows';
 import { VersePreviewRow, VerseResultRow } from './verse-preview-row';
@@ -17,17 +18,17 @@ export type QuranListItem =
   | { kind: 'bookmark'; bookmark: Bookmark; text: string | undefined }
   | VerseItem;
 
-interface QuranListProps extends Pick<
-  FlashListProps<QuranListItem>,
-  'ListHeaderComponent' | 'ListEmptyComponent'
-> {
-  items: QuranListItem[];
+/** Below a ListHeaderComponent, FlashList would mount a whole screen of rows, of which half are out of view. */
+interface HeaderItem {
+  kind: 'header';
+  element: ReactElement;
 }
 
 /** One screen of surahs. FlashList's default of 2 takes a render and a layout for each pair of rows. */
 const OVERRIDE_PROPS = { initialDrawBatchSize: 10 };
 
-function renderItem({ item }: { item: QuranListItem }): ReactElement {
+function renderItem({ item }: { item: HeaderItem | QuranListItem }): ReactElement {
+  if (item.kind === 'header') return item.element;
   if (item.kind === 'surah') return <SurahRow surah={item.surah} />;
   if (item.kind === 'juz') return <JuzRow juz={item.juz} />;
   if (item.kind === 'quarter') return <QuarterRow quarter={item.quarter} />;
@@ -45,22 +46,18 @@ function renderItem({ item }: { item: QuranListItem }): ReactElement {
 }
 
 /** A list whose rows open the reader. */
-export function QuranList({ items, ...listProps }: QuranListProps): ReactNode {
-  const [hasScrolled, setHasScrolled] = useState(false);
+export function QuranList({ header, items }: { header: ReactElement; items: QuranListItem[] }): ReactNode {
   return (
-    <FlashList
-      data={items}
+    <FlashList<HeaderItem | QuranListItem>
+      {...useDrawDistance()}
+      data={[{ kind: 'header', element: header }, ...items]}
       getItemType={(item) => item.kind}
       renderItem={renderItem}
-      // At the top, FlashList itself mounts rows for as far below the viewport as the header is high.
-      drawDistance={hasScrolled ? LIST_DRAW_DISTANCE : 0}
-      onScroll={() => setHasScrolled(true)}
       overrideProps={OVERRIDE_PROPS}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
-      {...listProps}
     />
   );
 }

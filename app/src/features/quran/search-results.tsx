@@ -65,7 +65,7 @@ function LoadedResults({
     <QuranList
       key={query}
       items={items}
-      ListHeaderComponent={
+      header={
         <Text variant="caption" weight="medium" color="textSecondary" style={styles.count}>
           {locale.t('quran.search.resultCount', { count: items.length })}
         </Text>

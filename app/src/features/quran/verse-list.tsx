@@ -10,10 +10,11 @@ import type { ReaderViewProps } from '../../domain/quran/reader-view';
 import { isSameVerse, toVerseKey } from '../../domain/quran/verse-reference';
 import { formatSurahDetails } from '../../state/quran/format-titles';
 import { useLocale } from '../../state/settings/locale';
+import { useDrawDistance } from '../../ui/lists/use-draw-distance';
 import { CONTENT_COLUMN_STYLE } from '../../ui/screen/content-width';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { useTheme } from '../../ui/theme';
-import { GAP, LIST_DRAW_DISTANCE, SCREEN_MARGIN } from '../../ui/tokens/layout';
+import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { findFirstHiddenIndex } from './mushaf/verse-marks';
 import { SurahBanner } from './surah-banner';
 import { SurahCard } from './surah-card';
@@ -62,14 +63,15 @@ export function VerseList({
   const { surah } = position;
   const layoutKey = [useVerseScale(), useTheme().textScale, useWindowDimensions().width].join();
   const positionProps = useVerseListPosition(position, layoutKey, onMove);
+  const drawDistanceProps = useDrawDistance();
 
   return (
     <FlashList
       {...positionProps}
+      {...drawDistanceProps}
       style={CONTENT_COLUMN_STYLE}
       data={verses}
       keyExtractor={toVerseKey}
-      drawDistance={LIST_DRAW_DISTANCE}
       // As a header and a footer, the opening and the card would be mounted at any position.
       renderItem={({ item }) => (
         <>
