@@ -14,7 +14,7 @@ export function UnsavedChangesNotice({ children }: { children: ReactNode }): Rea
   const { t } = useLocale();
   const hasUnsavedChanges = useAtomValue(hasUnsavedChangesAtom);
   const retrySave = useSetAtom(retrySaveAtom);
-  const banner = (
+  const banner = hasUnsavedChanges ? (
     <View style={[CONTENT_COLUMN_STYLE, { padding: GAP }]}>
       <Banner
         tone="error"
@@ -24,6 +24,6 @@ export function UnsavedChangesNotice({ children }: { children: ReactNode }): Rea
         action={{ label: t('common.save'), onPress: retrySave }}
       />
     </View>
-  );
-  return <BottomDock content={hasUnsavedChanges ? banner : null}>{children}</BottomDock>;
+  ) : null;
+  return <BottomDock content={banner}>{children}</BottomDock>;
 }

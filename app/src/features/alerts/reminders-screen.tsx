@@ -41,19 +41,43 @@ function BuiltInSections(): ReactNode {
   );
 }
 
+function EmptyReminders(): ReactNode {
+  const { t } = useLocale();
+  const navigation = useRootNavigation();
+  return (
+    <Card>
+      <EmptyState
+        isCompact
+        icon={BellIcon}
+        title={t('reminders.emptyTitle')}
+        message={t('reminders.emptyMessage')}
+        action={{
+          icon: PlusIcon,
+          label: t('common.add'),
+          onPress: () => navigation.navigate('ReminderForm'),
+        }}
+      />
+    </Card>
+  );
+}
+
 export function RemindersScreen(): ReactNode {
   const { t } = useLocale();
   const navigation = useRootNavigation();
   const userReminders = useAtomValue(userRemindersAtom);
   const revealProps = useRevealAddedRow<Reminder>(userReminders.length);
-  const addAction = {
-    icon: PlusIcon,
-    label: t('reminders.add'),
-    onPress: (): void => navigation.navigate('ReminderForm'),
-  };
   return (
     <Screen>
-      <ScreenHeader title={t('reminders.title')} actions={<IconButton {...addAction} />} />
+      <ScreenHeader
+        title={t('reminders.title')}
+        actions={
+          <IconButton
+            icon={PlusIcon}
+            label={t('reminders.add')}
+            onPress={() => navigation.navigate('ReminderForm')}
+          />
+        }
+      />
       <FlatList
         {...revealProps}
         data={userReminders}
@@ -69,17 +93,7 @@ export function RemindersScreen(): ReactNode {
             <SectionTitle title={t('reminders.sections.user')} />
           </View>
         }
-        ListEmptyComponent={
-          <Card>
-            <EmptyState
-              isCompact
-              icon={BellIcon}
-              title={t('reminders.emptyTitle')}
-              message={t('reminders.emptyMessage')}
-              action={{ ...addAction, label: t('common.add') }}
-            />
-          </Card>
-        }
+        ListEmptyComponent={EmptyReminders}
         ListFooterComponent={StatusLink}
         ListFooterComponentStyle={styles.footer}
         initialNumToRender={INITIAL_ROW_COUNT}

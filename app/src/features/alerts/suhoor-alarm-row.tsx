@@ -30,6 +30,32 @@ export function SuhoorSoundRow(): ReactNode {
   );
 }
 
+function SuhoorAlarmFields(): ReactNode {
+  const { t } = useLocale();
+  const alarm = useAtomValue(suhoorAlarmAtom);
+  const updateAlarm = useSetAtom(updateSuhoorAlarmAtom);
+  return (
+    <>
+      <ListSection footer={t('alerts.suhoor.hint')}>
+        <SwitchRow
+          title={t('reminders.form.enabled')}
+          value={alarm.isEnabled}
+          onChange={(isEnabled) => updateAlarm({ isEnabled })}
+        />
+        <StepperRow
+          {...SUHOOR_LEAD_RANGE}
+          title={t('alerts.suhoor.lead')}
+          value={alarm.leadMinutes}
+          valueText={t('calendar.minutesShort', { minutes: alarm.leadMinutes })}
+          onChange={(leadMinutes) => updateAlarm({ leadMinutes })}
+        />
+        <SuhoorSoundRow />
+      </ListSection>
+      {alarm.isEnabled && <PermissionBanner />}
+    </>
+  );
+}
+
 export function SuhoorAlarmRow(): ReactNode {
   const { t, formatSpokenDuration } = useLocale();
   const alarm = useAtomValue(suhoorAlarmAtom);
@@ -39,7 +65,6 @@ export function SuhoorAlarmRow(): ReactNode {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const title = t('alerts.suhoor.title');
   const leadText = t('alerts.suhoor.leadSummary', { duration: formatSpokenDuration(alarm.leadMinutes) });
-  const setEnabled = (isEnabled: boolean): void => updateAlarm({ isEnabled });
   return (
     <>
       <AlertRow
@@ -53,21 +78,10 @@ export function SuhoorAlarmRow(): ReactNode {
         }
         isEnabled={alarm.isEnabled}
         onPress={() => setIsSheetVisible(true)}
-        onToggle={setEnabled}
+        onToggle={(isEnabled) => updateAlarm({ isEnabled })}
       />
       <Sheet isVisible={isSheetVisible} title={title} onClose={() => setIsSheetVisible(false)}>
-        <ListSection footer={t('alerts.suhoor.hint')}>
-          <SwitchRow title={t('reminders.form.enabled')} value={alarm.isEnabled} onChange={setEnabled} />
-          <StepperRow
-            {...SUHOOR_LEAD_RANGE}
-            title={t('alerts.suhoor.lead')}
-            value={alarm.leadMinutes}
-            valueText={t('calendar.minutesShort', { minutes: alarm.leadMinutes })}
-            onChange={(leadMinutes) => updateAlarm({ leadMinutes })}
-          />
-          <SuhoorSoundRow />
-        </ListSection>
-        {alarm.isEnabled && <PermissionBanner />}
+        <SuhoorAlarmFields />
       </Sheet>
     </>
   );
