@@ -28,6 +28,7 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/with-device.ts',
     './plugins/with-appearance.ts',
+    './plugins/with-fonts.ts',
     './plugins/with-alerts.ts',
     './plugins/with-media.ts',
     './plugins/with-widgets.ts',

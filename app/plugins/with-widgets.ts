@@ -37,13 +37,6 @@ const ANDROID_OPTIONS: Record<
   },
 };
 
-/** An Android widget selects a font by its file name. */
-const ANDROID_FONT_PATHS = [
-  require.resolve('@expo-google-fonts/readex-pro/400Regular/ReadexPro_400Regular.ttf'),
-  require.resolve('@expo-google-fonts/readex-pro/500Medium/ReadexPro_500Medium.ttf'),
-  require.resolve('@expo-google-fonts/amiri/400Regular/Amiri_400Regular.ttf'),
-];
-
 const english = createLocale({ language: 'en' });
 
 /** The texts of the system's widget picker. iOS looks one up by its English text, Android by `resourceName`. */
@@ -102,7 +95,6 @@ const withWidgets: ConfigPlugin = (config) =>
     [
       'react-native-android-widget',
       {
-        fonts: ANDROID_FONT_PATHS,
         widgets: WIDGET_NAMES.map((name): AndroidWidget => ({
           name,
           label: `@string/${name}_label`,

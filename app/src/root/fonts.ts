@@ -8,7 +8,7 @@ import { ReadexPro_400Regular } from '@expo-google-fonts/readex-pro/400Regular';
 import { ReadexPro_500Medium } from '@expo-google-fonts/readex-pro/500Medium';
 import { ReadexPro_600SemiBold } from '@expo-google-fonts/readex-pro/600SemiBold';
 import { EDITION_LANGUAGES } from '@remembrance/content/editions/edition-languages';
-import uthmanicHafs from '@remembrance/content/fonts/uthmanic-hafs.ttf';
+import uthmanicHafs from '@remembrance/content/fonts/UthmanicHafs.ttf';
 import type { Language } from '@remembrance/content/types/language';
 import { loadAsync } from 'expo-font';
 import { atom } from 'jotai/vanilla';

@@ -55,5 +55,5 @@ export async function buildQuran(): Promise<void> {
   writeAsset(DISPLAY_TEXT_FILE_ID, JSON.stringify(displayTexts));
   writeEmbeddedVerses(verses);
 
-  copyGeneratedFile(resolveVerifiedSource(SOURCES.font), 'fonts/uthmanic-hafs.ttf');
+  copyGeneratedFile(resolveVerifiedSource(SOURCES.font), 'fonts/UthmanicHafs.ttf');
 }
