@@ -91,8 +91,33 @@ it('shows the track on the lock screen with next and previous buttons', async ()
   expect(playlist.setActiveForLockScreen).toHaveBeenCalledWith(
     true,
     { title: 'second', artist: 'Reciter' },
-    { showNextTrack: true, showPreviousTrack: true },
+    { showNextTrack: true, showPreviousTrack: true, isLiveStream: false },
   );
+});
+
+it('shows the lock-screen controls while the track still loads', async () => {
+  const { playlist, emitStatus } = playQueue();
+
+  await emitStatus({ isLoaded: false });
+
+  expect(playlist.setActiveForLockScreen).toHaveBeenCalledTimes(1);
+});
+
+it('shows no lock-screen controls for a queue that stopped at once', async () => {
+  const { player, playlist, emitStatus } = playQueue();
+
+  player.stopPlayback();
+  await emitStatus();
+
+  expect(playlist.setActiveForLockScreen).not.toHaveBeenCalled();
+});
+
+it('updates the lock screen on a skip', async () => {
+  const { player, playlist } = await startPlaying();
+
+  player.skipToTrack(0, 0);
+
+  expect(playlist.updateLockScreenMetadata).toHaveBeenCalledWith({ title: 'first', artist: 'Reciter' });
 });
 
 it('updates the lock screen when the track changes', async () => {

@@ -24,7 +24,6 @@ export class PlaylistSession {
   private isPlayPending = true;
   private previousTrackIndex = 0;
   private hasTrackLoaded = false;
-  private hasLockScreenControls = false;
   private pendingSeekCount = 0;
   private isCheckingSkippedTrack = false;
   private isReleased = false;
@@ -43,6 +42,9 @@ export class PlaylistSession {
     this.playlist.addListener('playlistStatusUpdate', (status) => this.handleNativeStatus(status));
     if (queue.startIndex > 0) this.playlist.skipTo(queue.startIndex);
     this.setOptions(queue);
+    this.showLockScreenControls().catch((error: unknown) =>
+      this.reportFailure('showLockScreenControls failed', error),
+    );
   }
 
   pausePlayback(): void {
@@ -76,6 +78,7 @@ export class PlaylistSession {
     this.isPlayPending = true;
     this.playlist.pause();
     this.playlist.skipTo(trackIndex);
+    this.playlist.updateLockScreenMetadata(this.getMetadata(trackIndex));
     this.reportStatus({ state: 'buffering', trackIndex, positionMs });
   }
 
@@ -128,21 +131,20 @@ export class PlaylistSession {
     this.hasTrackLoaded = true;
     if (this.status.positionMs > 0) await this.seekTo(this.status.positionMs);
     await this.audioModePromise;
-    if (this.isReleased) return;
-    this.showLockScreenControls();
-    if (this.status.state !== 'paused') this.playlist.play();
+    if (!this.isReleased && this.status.state !== 'paused') this.playlist.play();
   }
 
-  private showLockScreenControls(): void {
-    const metadata = this.getMetadata(this.status.trackIndex);
+  /** Does not wait for the track: Android cannot start this foreground service once the phone is locked. */
+  private async showLockScreenControls(): Promise<void> {
+    await this.audioModePromise;
+    if (this.isReleased) return;
     const canSkip = this.queue.tracks.length > 1;
-    if (this.hasLockScreenControls) this.playlist.updateLockScreenMetadata(metadata);
-    else
-      this.playlist.setActiveForLockScreen(true, metadata, {
-        showNextTrack: canSkip,
-        showPreviousTrack: canSkip,
-      });
-    this.hasLockScreenControls = true;
+    this.playlist.setActiveForLockScreen(true, this.getMetadata(this.status.trackIndex), {
+      showNextTrack: canSkip,
+      showPreviousTrack: canSkip,
+      // A track that has not loaded has no duration, as a live stream has none.
+      isLiveStream: false,
+    });
   }
 
   private forwardStatus(nativeStatus: AudioPlaylistStatus): void {
