@@ -5,6 +5,7 @@ import { Announcement } from '../feedback/announcement';
 import { useTheme } from '../theme';
 import type { ColorName } from '../tokens/colors';
 import { FONT_FAMILIES, MIN_FONT_SIZE, TEXT_SCALE_LIMITS, TEXT_VARIANTS } from '../tokens/typography';
+import { addDirectionMark } from './direction-mark';
 import { useWordFit } from './use-word-fit';
 
 export interface TextProps extends Omit<NativeTextProps, 'onLayout'> {
@@ -96,7 +97,8 @@ export function Text({
     },
   );
   const { fittedStyle, onLayout } = useWordFit(children, textStyle, metrics.fontSize * scale);
-  const descenderStyle = textStyle.writingDirection === 'rtl' && createDescenderStyle(fittedStyle);
+  const textDirection = textStyle.writingDirection === 'rtl' ? 'rtl' : 'ltr';
+  const descenderStyle = textDirection === 'rtl' && createDescenderStyle(fittedStyle);
   const isAlert = props.role === 'alert';
   const isAnnounced = isAlert || props['aria-live'] === 'polite';
   return (
@@ -107,7 +109,9 @@ export function Text({
         style={[fittedStyle, descenderStyle, style]}
         {...props}
       >
-        {typeof children === 'string' ? applyLigatureFont(children) : children}
+        {typeof children === 'string'
+          ? applyLigatureFont(addDirectionMark(children, textDirection))
+          : children}
       </NativeText>
       {isAnnounced && typeof children === 'string' && <Announcement message={children} isAlert={isAlert} />}
     </>
