@@ -67,3 +67,18 @@ export async function probeAudio(filePath: string): Promise<{ isMp3: boolean; du
   const { format_name: formatName, duration } = result.output.format;
   return { isMp3: formatName === 'mp3', durationMs: Math.round(duration * 1000) };
 }
+
+/** The frames of a constant bitrate differ by at most a padding byte. The last frame can be cut short. */
+export async function hasConstantBitrate(filePath: string): Promise<boolean> {
+  const { stdout } = await runProgram('ffprobe', [
+    '-of',
+    'default=noprint_wrappers=1:nokey=1',
+    '-show_entries',
+    'packet=size',
+    '-select_streams',
+    'a',
+    filePath,
+  ]);
+  const frameSizes = new Set(String(stdout).trim().split('\n').slice(0, -1).map(Number));
+  return Math.max(...frameSizes) - Math.min(...frameSizes) <= 1;
+}

@@ -6,13 +6,16 @@ import path from 'node:path';
 
 import type { Recording } from '../../app/src/domain/recitation/reciter';
 import { convertTimings } from './convert-timings';
-import { probeAudio, runFfmpeg } from './ffmpeg';
+import { hasConstantBitrate, probeAudio, runFfmpeg } from './ffmpeg';
 import type { ImportContext } from './import-context';
 import { fillSurahTemplate, type ReciterEntry } from './manifest';
 import { processSource } from './process-source';
 import { publishFile } from './publish-file';
 
-/** Publishes one surah. An MP3 is copied unchanged, so that it matches its timings; other audio is converted. */
+/**
+ * Publishes one surah. An MP3 of a constant bitrate is copied unchanged. Other audio is converted to one, because
+ * the phones' players only estimate a position in a variable bitrate, and would seek to another verse.
+ */
 export async function importAudio(
   reciter: ReciterEntry,
   surah: number,
@@ -21,7 +24,8 @@ export async function importAudio(
   const audioPath = path.join(context.mediaDirectory, getRecitationKey(reciter.id, surah));
   await publishFile(audioPath, (outputPath) =>
     processSource(fillSurahTemplate(reciter.source, surah), context, async (sourcePath) => {
-      if ((await probeAudio(sourcePath)).isMp3) await copyFile(sourcePath, outputPath);
+      const { isMp3 } = await probeAudio(sourcePath);
+      if (isMp3 && (await hasConstantBitrate(sourcePath))) await copyFile(sourcePath, outputPath);
       else await runFfmpeg(sourcePath, ['-b:a', '128k', outputPath]);
     }),
   );

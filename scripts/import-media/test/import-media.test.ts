@@ -5,15 +5,19 @@ import path from 'node:path';
 
 import { measureLoudnessLufs, TARGET_LOUDNESS_LUFS } from '../adhan-audio';
 import { readCatalog } from '../catalog-file';
-import { probeAudio } from '../ffmpeg';
+import { hasConstantBitrate, probeAudio } from '../ffmpeg';
 import { importMedia } from '../import-media';
 import { SourceServer } from './source-server';
 
-function createAudio(expression: string, seconds: number, format: string) {
+function createAudio(expression: string, seconds: number, format: string, encoderArguments: string[] = []) {
   const input = `aevalsrc='sin(2*PI*440*t)*${expression}':s=16000:d=${seconds}`;
-  return execFileSync('ffmpeg', ['-v', 'error', '-f', 'lavfi', '-i', input, '-f', format, '-'], {
-    maxBuffer: Infinity,
-  });
+  return execFileSync(
+    'ffmpeg',
+    ['-v', 'error', '-f', 'lavfi', '-i', input, ...encoderArguments, '-f', format, '-'],
+    {
+      maxBuffer: Infinity,
+    },
+  );
 }
 
 const TONE = createAudio('0.5', 4, 'mp3');
@@ -77,6 +81,16 @@ describe('recitations', () => {
     expect(await readRecordings()).toEqual([
       { surah: 112, byteCount: TONE.length, durationMs: expect.closeTo(4000, -3), hasTimings: true },
     ]);
+  });
+
+  it('converts an MP3 of a variable bitrate to a constant one', async () => {
+    const variableTone = createAudio('random(0)*lt(t,2)', 4, 'mp3', ['-q:a', '2']);
+    server.bodiesByPath['/112.mp3'] = variableTone;
+
+    await importSurahs(112);
+
+    expect(readPublishedAudio().equals(variableTone)).toBe(false);
+    expect(await hasConstantBitrate(resolvePath('media/recitations/tones/112.mp3'))).toBe(true);
   });
 
   it('lists a failure and imports the rest', async () => {
