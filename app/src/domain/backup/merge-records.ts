@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { isEqualJson, toCanonicalJson } from '../storage/canonical-json';
+import { describeIssues } from '../storage/describe-issues';
 import { hashText } from '../text/hash-text';
 import type { BackupRecord } from './backup-document';
 import { BackupError } from './backup-error';
@@ -78,7 +79,7 @@ function combineValues(record: RecordIdentity, context: MergeContext): unknown {
   const result = v.safeParse(format.schema, value);
   // Both values are valid, so only a limit on size can reject their union.
   if (!result.success)
-    throw new BackupError('tooManyItems', { cause: v.summarize(result.issues), definitionKey: key });
+    throw new BackupError('tooManyItems', { cause: describeIssues(result.issues), definitionKey: key });
   return result.output;
 }
 

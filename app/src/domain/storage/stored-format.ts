@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { describeIssues } from './describe-issues';
 import { integerSchema } from './primitive-schemas';
 
 /** How one stored value is validated and upgraded. */
@@ -89,7 +90,7 @@ function parseValidParts<Value>(value: unknown, format: StoredFormat<Value>): De
   return {
     value: isUnchanged ? format.defaultValue : parseValidParts(repairedValue, format).value,
     isValid: false,
-    error: new Error(v.summarize(result.issues)),
+    error: new Error(`Invalid ${describeIssues(result.issues)}`),
   };
 }
 

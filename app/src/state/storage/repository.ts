@@ -1,6 +1,7 @@
 import { atom } from 'jotai/vanilla';
 import * as v from 'valibot';
 
+import { describeIssues } from '../../domain/storage/describe-issues';
 import { decodeStoredEntry, encodeStoredValue, type StoredFormat } from '../../domain/storage/stored-format';
 import type { Logger, StorageEntry } from '../../services/device-services';
 import { createInjectedAtom } from '../core/injected-atom';
@@ -60,7 +61,7 @@ export class Repository {
    */
   writeValue<Value>(key: string, format: StoredFormat<Value>, value: Value): void {
     const { issues } = v.safeParse(format.schema, value);
-    if (issues) throw new Error(`The value for key=${key} is invalid: ${v.summarize(issues)}`);
+    if (issues) throw new Error(`The value for key=${key} is invalid: ${describeIssues(issues)}`);
     if (this.hasInvalidText(key))
       this.writeQueue.enqueueWrite(RECOVERY_KEY_PREFIX + key, this.texts.get(key) ?? null);
     const text = value === undefined ? null : encodeStoredValue(value, format);
