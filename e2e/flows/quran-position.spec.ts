@@ -95,3 +95,16 @@ test('shows the same page beside its facing page on a tablet in landscape', asyn
   await expect(page.getByRole('heading', { name: 'Surah Al-Mulk' })).toBeInViewport();
   await expect(page.getByRole('link', { name: /^Verse 8,/ })).toHaveCount(2);
 });
+
+for (const ayah of [103, 255, 283]) {
+  test(`keeps 2:${ayah} when the phone rotates`, async ({ page, openApp }) => {
+    await openApp(`quran/2/${ayah}`);
+    await page.waitForTimeout(SCROLL_SETTLE_MS);
+
+    await page.setViewportSize({ width: 844, height: 390 });
+    await page.waitForTimeout(SCROLL_SETTLE_MS);
+
+    await expect(page.getByText(`Verse ${ayah} of 286`)).toBeVisible();
+    await expect(page.getByLabel(new RegExp(`^Verse ${ayah},`))).toBeInViewport();
+  });
+}

@@ -22,7 +22,7 @@ type ListProps = Pick<
 
 /**
  * Returns the props that keep a list of a surah's verses at `position`, and that report the user's scrolling to
- * `onMove`. `layoutKey` must change with whatever changes the height of the rows.
+ * `onMove`. `layoutKey` must change with the size of the text.
  */
 export function useVerseListPosition(
   position: ReaderPosition,
@@ -34,10 +34,12 @@ export function useVerseListPosition(
   const scrollRequestRef = useRef<{ isFinished: boolean } | null>({ isFinished: false });
   const [initialAyah] = useState(position.ayah);
   const isInitialScrollRef = useRef(initialAyah > 1);
-  const [isLoaded, setIsLoaded] = useState(false);
+  const [loadedWidth, setLoadedWidth] = useState<number>();
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
-  const isReady = isLoaded && isFocused;
+  const isReady = loadedWidth !== undefined && isFocused;
+
+  const getListWidth = (): number | undefined => listRef.current?.getWindowSize().width;
 
   const scrollToPosition = useEffectEvent(async (animated: boolean) => {
     const request = { isFinished: false };
@@ -67,6 +69,8 @@ export function useVerseListPosition(
     const [firstVerse] = verses;
     const request = scrollRequestRef.current;
     if (!isReady || request?.isFinished === false || firstVerse === undefined) return;
+    // A rotation can move the rows before the list gets its new key.
+    if (getListWidth() !== loadedWidth) return;
     // The last verses cannot reach the top, so a requested verse stays the position while it is viewable.
     const positionCandidates = request === null ? [firstVerse] : verses;
     if (positionCandidates.some((verse) => isSameVerse(verse, position))) return;
@@ -79,7 +83,7 @@ export function useVerseListPosition(
     initialScrollIndex: initialAyah > 1 ? initialAyah - 1 : undefined,
     // FlashList estimates heights by type, and misses initialScrollIndex if the estimate above it changes.
     getItemType: ({ ayah }) => (ayah < initialAyah ? 'earlier' : 'later'),
-    onLoad: () => setIsLoaded(true),
+    onLoad: () => setLoadedWidth(getListWidth()),
     viewabilityConfig: VIEWABILITY_CONFIG,
     onViewableItemsChanged: ({ viewableItems }) =>
       reportViewableVerses(viewableItems.map((token) => token.item)),

@@ -4,7 +4,7 @@ import { getSurah, hasOpeningBasmala } from '@remembrance/content/quran/surahs';
 import type { ArabicVerse } from '@remembrance/content/types/quran';
 import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ReaderViewProps } from '../../domain/quran/reader-view';
 import { isSameVerse, toVerseKey } from '../../domain/quran/verse-reference';
@@ -50,7 +50,7 @@ function NextSurahCard({ surah, onPress }: { surah: number; onPress: () => void 
   );
 }
 
-/** `verses` are those of `position.surah`. Give it that surah as its `key`. */
+/** `verses` are those of `position.surah`. Give it a `key` that changes with that surah and with its width. */
 export function VerseList({
   verses,
   position,
@@ -61,7 +61,7 @@ export function VerseList({
   onVersePress,
 }: ReaderViewProps & { verses: ArabicVerse[] }): ReactNode {
   const { surah } = position;
-  const layoutKey = [useVerseScale(), useTheme().textScale, useWindowDimensions().width].join();
+  const layoutKey = [useVerseScale(), useTheme().textScale].join();
   const positionProps = useVerseListPosition(position, layoutKey, onMove);
   const drawDistanceProps = useDrawDistance();
 
