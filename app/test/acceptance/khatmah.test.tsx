@@ -115,12 +115,12 @@ describe('progress', () => {
     expect(screen.getByText('19 pages left today')).toBeOnTheScreen();
   });
 
-  it('counts one page after a double tap on "Mark as read"', async () => {
+  it('counts one page after a double tap on its button', async () => {
     const { services } = await renderWithPlan(0, { link: 'quran/1' });
 
-    await fireEvent.press(screen.getByText('Mark as read'));
+    await fireEvent.press(screen.getByText(/^Mark page \d read$/));
     await runAndSettle(() => services.clock.advanceBy(200));
-    await fireEvent.press(screen.getByText('Mark as read'));
+    await fireEvent.press(screen.getByText(/^Mark page \d read$/));
 
     expect(screen.getByText('20 pages left today')).toBeOnTheScreen();
   });

@@ -61,7 +61,10 @@ function ActionButton({ page, progress, onMove }: ActionButtonProps): ReactNode 
       return { label: t('khatmah.returnToPage', { page: nextPage }), runAction };
     }
     const isLastPage = nextPage === progress.totalPageCount;
-    return { label: t(isLastPage ? 'khatmah.finish' : 'khatmah.markPage'), runAction: markAndAdvance };
+    return {
+      label: isLastPage ? t('khatmah.finish') : t('khatmah.markPage', { page }),
+      runAction: markAndAdvance,
+    };
   };
   const { label, runAction } = getAction();
 

@@ -156,7 +156,7 @@ export const khatmah: ArabicCatalog<typeof english.khatmah> = {
   todayMarked: 'سُجّل وِرد اليوم',
   lastPage: 'آخر صفحة مقروءة',
   printedNote: 'تُحتسب الصفحات عند متابعة القراءة من موضع الختمة. والقراءة من مصحف ورقي تُسجَّل أعلاه.',
-  markPage: 'قرأتُها',
+  markPage: 'قرأتُ الصفحة {{page}}',
   finish: 'ختمتُ',
   returnToPage: 'إلى الصفحة {{page}}',
   end: 'حذف هذه الختمة',

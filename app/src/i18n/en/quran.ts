@@ -130,7 +130,7 @@ export const khatmah = {
   lastPage: 'Last page read',
   printedNote:
     'Pages count as you read on from the plan’s next page. If you read from a printed mushaf, record it above.',
-  markPage: 'Mark as read',
+  markPage: 'Mark page {{page}} read',
   finish: 'Finish',
   returnToPage: 'Go to page {{page}}',
   end: 'End this plan',
