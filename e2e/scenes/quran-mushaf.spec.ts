@@ -28,6 +28,11 @@ defineScene('quran-print-full-screen', async (context) => {
   await openPrintedPage(context, 562);
   await context.pressControl(context.t('quran.reader.fullScreen'));
 });
+defineScene('quran-print-playing', async (context) => {
+  await openPrintedPage(context, 562);
+  await context.pressControl(context.t('quran.reader.listen'));
+  await expect(context.page.getByRole('button', { name: context.t('player.next') })).toBeInViewport();
+});
 defineScene('quran-print-settings', async (context) => {
   await openPrintedPage(context, 562);
   await context.pressControl(context.t('quran.reader.settings'));

@@ -13,6 +13,7 @@ import { countFacingPages } from '../../domain/quran/page-metrics';
 import type { ReaderViewProps } from '../../domain/quran/reader-view';
 import { paginationAtom } from '../../state/quran/loaded-mushaf';
 import { readerModeAtom } from '../../state/quran/mushaf-settings';
+import { isPlayerInUseAtom } from '../../state/recitation/playback';
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Touchable } from '../../ui/controls/touchable';
@@ -25,6 +26,9 @@ import { BORDER_WIDTH, MIN_TARGET_SIZE } from '../../ui/tokens/layout';
 import { ListenButton } from './listen-button';
 import { PageSlider } from './mushaf/page-slider';
 import { ReaderModeButton } from './reader-mode-button';
+
+/** In points. A rotated phone is lower. */
+const MIN_TWO_BAR_WINDOW_HEIGHT = 480;
 
 type ReaderToolbarProps = Pick<ReaderViewProps, 'position' | 'onMove'>;
 
@@ -124,14 +128,19 @@ function PageControls({ position, onMove }: ReaderToolbarProps): ReactNode {
   );
 }
 
+/** So that the text keeps its height, `playbackBar` replaces a stacked slider, and in a low window the toolbar. */
 export function ReaderToolbar({
+  playbackBar,
   onFullScreen,
   ...props
-}: ReaderToolbarProps & { onFullScreen: () => void }): ReactNode {
+}: ReaderToolbarProps & { playbackBar: ReactNode; onFullScreen: () => void }): ReactNode {
   const { t } = useLocale();
   const styles = useStyles();
   const isMushaf = useAtomValue(readerModeAtom) === 'mushaf';
   const { width, height } = useWindowDimensions();
+  const isPlayerInUse = useAtomValue(isPlayerInUseAtom);
+  if (isPlayerInUse && height < MIN_TWO_BAR_WINDOW_HEIGHT) return playbackBar;
+
   const isLandscape = width > height;
   const sliderRow = isMushaf && (
     <View style={[styles.sliderRow, isLandscape ? styles.inlineSlider : styles.stackedSlider]}>
@@ -147,13 +156,14 @@ export function ReaderToolbar({
   );
   return (
     <>
-      {!isLandscape && sliderRow}
+      {!isLandscape && !isPlayerInUse && sliderRow}
       <View style={[styles.toolbar, !isMushaf && styles.bordered]}>
         <ReaderModeButton />
         {isMushaf ? <PageControls {...props} /> : <VerseControls {...props} />}
         {isLandscape && sliderRow}
         <ListenButton position={props.position} />
       </View>
+      {playbackBar}
     </>
   );
 }
