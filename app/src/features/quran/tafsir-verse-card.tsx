@@ -31,7 +31,7 @@ const MAX_SHORT_TRANSLATION_LENGTHS = { regular: 160, compact: 68 };
 function VerseOpening({ text }: { text: string }): ReactNode {
   const opening = truncateText(text, MAX_OPENING_LENGTH);
   return (
-    <View style={styles.opening}>
+    <View style={[styles.opening, { direction: 'rtl' }]}>
       <ArabicText variant="quran" scale={0.88} scaling="none" style={styles.openingText}>
         {opening.replace('…', '')}
       </ArabicText>
@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingTop: 6, paddingBottom: 10 },
   // About the height of a short verse with its translation, so that the controls below barely move.
   loadingCard: { height: 110 },
-  opening: { direction: 'rtl', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  opening: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   openingText: { flexShrink: 1 },
   openingCaret: { flexGrow: 1, alignItems: 'flex-end' },
   texts: { alignSelf: 'stretch', gap: 4 },
