@@ -1,6 +1,7 @@
 import { DEFAULT_READER_SETTINGS } from '../../app/src/domain/quran/reader-settings';
 import { countVerses, createKhatmahPlan } from '../../app/test/create-khatmah-plan';
 import { defineScene } from '../support/define-scene';
+import { expect } from '../support/fixtures';
 
 function createScenario(readPageCount: number, planFields = {}) {
   const khatmahPlan = createKhatmahPlan(readPageCount, {
@@ -19,6 +20,15 @@ defineScene('khatmah-plan', ({ openApp }) => openApp('khatmah', createScenario(2
 defineScene('khatmah-reader', async ({ openApp, pressControl, t }) => {
   await openApp('khatmah', createScenario(212));
   await pressControl(t('khatmah.continue', { page: 213 }));
+});
+defineScene('khatmah-undo', async ({ openApp, pressControl, page, t }) => {
+  await openApp('khatmah', createScenario(212));
+  const footerButton = page.getByRole('button').last();
+  const initialBox = await footerButton.boundingBox();
+  await pressControl(t('khatmah.markToday'));
+  await page.getByRole('button', { name: t('common.undo') }).waitFor();
+  expect((await footerButton.boundingBox())?.y).toBe(initialBox?.y);
+  await expect(footerButton).not.toHaveText(t('common.undo'));
 });
 defineScene('khatmah-reminder', async ({ openApp, pressControl, page, t }) => {
   await openApp('khatmah', createScenario(212));

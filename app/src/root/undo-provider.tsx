@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { clearUndoStackAtom, undoLastChangeAtom, undoStackAtom } from '../state/core/undo';
 import { useLocale } from '../state/settings/locale';
 import { UndoBar } from '../ui/feedback/undo-bar';
-import { ScreenBarContext } from '../ui/screen/screen';
+import { ScreenBarContext } from '../ui/screen/screen-bar';
 
 function UndoStackBar(): ReactNode {
   const { t } = useLocale();

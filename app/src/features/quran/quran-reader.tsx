@@ -7,6 +7,7 @@ import { isSameVerse } from '../../domain/quran/verse-reference';
 import type { Passage } from '../../domain/recitation/passage-sequence';
 import { useScreenWakeLock } from '../../state/core/use-screen-wake-lock';
 import { Screen } from '../../ui/screen/screen';
+import { ScreenBarSlot } from '../../ui/screen/screen-bar';
 import { ReaderHeader } from './reader-header';
 import { ReaderTheme } from './reader-theme';
 import { ReaderToolbar } from './reader-toolbar';
@@ -81,10 +82,15 @@ export function QuranReader({
         {!isFullScreen && <ReaderHeader position={position} />}
         {!isFullScreen && renderPlanBar?.(position, moveToVerse)}
         <ReaderView {...viewProps} hasPageNumber={isFullScreen} onMarginPress={toggleFullScreen} />
+        <ScreenBarSlot />
         {hasToolbar && (
-          <ReaderToolbar position={position} onMove={moveToVerse} onFullScreen={toggleFullScreen} />
+          <ReaderToolbar
+            position={position}
+            playbackBar={playbackBar}
+            onMove={moveToVerse}
+            onFullScreen={toggleFullScreen}
+          />
         )}
-        {hasToolbar && playbackBar}
         {selection && (
           <SelectionBar passage={selection.passage} onClose={clearSelection}>
             {renderSelectionActions(selection.passage, clearSelection)}

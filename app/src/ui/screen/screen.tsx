@@ -1,6 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import { createContext, use, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,10 +7,8 @@ import { WallpaperImage } from '../backgrounds/wallpaper-image';
 import { useTheme } from '../theme';
 import { GAP, SCREEN_MARGIN } from '../tokens/layout';
 import { CONTENT_COLUMN_STYLE } from './content-width';
+import { ScreenBarHost, ScreenBarSlot } from './screen-bar';
 import { StatusBarStyle } from './status-bar-style';
-
-/** A bar, such as the undo bar, that the focused screen shows below its content. */
-export const ScreenBarContext = createContext<ReactNode>(null);
 
 interface ScreenProps {
   /** The content draws dark artwork under the status bar and applies the top and side insets and the width limit itself. */
@@ -21,12 +18,6 @@ interface ScreenProps {
   /** Drawn behind the content across the whole window, including the safe area insets. */
   backdrop?: ReactNode;
   children: ReactNode;
-}
-
-/** A separate component, so that a change of focus does not render the screen's views again. */
-function ScreenBar(): ReactNode {
-  const bar = use(ScreenBarContext);
-  return useIsFocused() && bar;
 }
 
 /** The root of every screen: background, safe areas, status bar style and keyboard avoidance. */
@@ -53,8 +44,7 @@ export function Screen({
       {backdrop}
       <View style={[styles.fill, padding]}>
         <View style={[styles.fill, isStandard && CONTENT_COLUMN_STYLE]}>
-          {children}
-          <ScreenBar />
+          <ScreenBarHost>{children}</ScreenBarHost>
         </View>
       </View>
     </KeyboardAvoidingView>
@@ -74,7 +64,12 @@ export function ScreenScrollView({ contentContainerStyle, ...props }: ScrollView
 
 /** Holds a screen's primary button below the scrolling body and above the keyboard. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.footer}>{children}</View>;
+  return (
+    <>
+      <ScreenBarSlot />
+      <View style={styles.footer}>{children}</View>
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
