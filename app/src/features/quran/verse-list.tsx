@@ -63,7 +63,7 @@ export function VerseList({
   const { surah } = position;
   const layoutKey = [useVerseScale(), useTheme().textScale].join();
   const positionProps = useVerseListPosition(position, layoutKey, onMove);
-  const drawDistanceProps = useDrawDistance();
+  const drawDistanceProps = useDrawDistance(position.cause === 'scroll');
 
   return (
     <FlashList
