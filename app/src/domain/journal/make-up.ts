@@ -54,11 +54,11 @@ export function listMissedDates(days: JournalDay[], prayer: PrayerName): CivilDa
 
 /**
  * `days` are in date order, because a make-up fast settles only a day before it. A paused day is owed once the user
- * has marked it, and settles none.
+ * has marked it, and settles none. A day in `exemptDates` is not owed, although it is marked.
  */
-export function countOwedFasts(days: JournalDay[], startingCount: number): number {
-  return days.reduce((count, { fast, isPaused }) => {
-    if (fast === 'owed') return count + 1;
+export function countOwedFasts(days: JournalDay[], startingCount: number, exemptDates: CivilDate[]): number {
+  return days.reduce((count, { date, fast, isPaused }) => {
+    if (fast === 'owed') return exemptDates.includes(date) ? count : count + 1;
     return fast === 'makeUp' && !isPaused ? Math.max(0, count - 1) : count;
   }, startingCount);
 }

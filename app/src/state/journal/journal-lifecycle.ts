@@ -5,6 +5,7 @@ import { resumeJournalAtom } from './journal-pause';
 import { journalMonths } from './journal-records';
 import { updateJournalSettingsAtom } from './journal-settings';
 import { prayerBalancesAtom, startingFastCountAtom } from './make-up';
+import { owedFastOriginsAtom } from './owed-fast-origins';
 import { storedPlannedFastsAtom } from './planned-fasts';
 import { countedPagesAtom } from './record-activity';
 
@@ -22,6 +23,7 @@ export const eraseJournalAtom = atom(null, (get, set) => {
   set(countedPagesAtom, null);
   set(prayerBalancesAtom, {});
   set(startingFastCountAtom, 0);
+  set(owedFastOriginsAtom, []);
   set(storedPlannedFastsAtom, []);
   set(updateJournalSettingsAtom, { hasLogged: false });
 });

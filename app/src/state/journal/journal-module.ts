@@ -5,6 +5,7 @@ import { journalPauseAtom } from './journal-pause';
 import { journalMonths } from './journal-records';
 import { journalSettingsAtom } from './journal-settings';
 import { prayerBalancesAtom, startingFastCountAtom } from './make-up';
+import { owedFastOriginsAtom } from './owed-fast-origins';
 import { storedPlannedFastsAtom } from './planned-fasts';
 import { prayedAction } from './prayer-log';
 import { countedPagesAtom } from './record-activity';
@@ -18,6 +19,7 @@ export const journalModule: StateModule = {
     countedPagesAtom.definition,
     prayerBalancesAtom.definition,
     startingFastCountAtom.definition,
+    owedFastOriginsAtom.definition,
     storedPlannedFastsAtom.definition,
   ],
   alertSeriesAtom: fastReminderSeriesAtom,

@@ -1,8 +1,10 @@
-import { atom } from 'jotai/vanilla';
+import { atom, type Getter } from 'jotai/vanilla';
 
 import type { CivilDate } from '../../domain/calendar/civil-date';
-import type { JournalDay } from '../../domain/journal/journal-day';
+import type { FastStatus, JournalDay } from '../../domain/journal/journal-day';
 import {
+  decodeDay,
+  findRow,
   getMonthId,
   getRecordMonthId,
   mergeMonthRecords,
@@ -11,6 +13,7 @@ import {
 } from '../../domain/journal/month-record';
 import { createStoredCollection } from '../storage/stored-atoms';
 import { hasLoggedAtom, isJournalEnabledAtom, updateJournalSettingsAtom } from './journal-settings';
+import { updateOwedFastOriginAtom } from './owed-fast-origins';
 
 export const journalMonths = createStoredCollection({
   key: 'journalMonths',
@@ -23,15 +26,23 @@ export const journalMonths = createStoredCollection({
   summary: { icon: 'calendar', getLabel: (t) => t('journal.backupLabel'), countItems: (rows) => rows.length },
 });
 
+function getFastStatus(get: Getter, date: CivilDate): FastStatus | undefined {
+  const row = findRow(get(journalMonths.getRecordAtom(getMonthId(date))) ?? [], date);
+  return row === undefined ? undefined : decodeDay(row).fast;
+}
+
 /** Records nothing while the journal is turned off. */
 export const updateJournalDayAtom = atom(
   null,
   (get, set, date: CivilDate, changeDay: (day: JournalDay) => JournalDay) => {
     if (!get(isJournalEnabledAtom)) return;
+    const oldFast = getFastStatus(get, date);
     set(journalMonths.getRecordAtom(getMonthId(date)), (record) => {
       const newRecord = updateMonthRecord(record ?? [], date, changeDay);
       return newRecord.length > 0 ? newRecord : undefined;
     });
+    const newFast = getFastStatus(get, date);
+    if ((oldFast === 'owed') !== (newFast === 'owed')) set(updateOwedFastOriginAtom, date, newFast);
   },
 );
 

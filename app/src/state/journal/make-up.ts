@@ -26,6 +26,7 @@ import { createStoredAtom } from '../storage/stored-atoms';
 import { interruptedFastDatesAtom } from './interrupted-fasts';
 import { isInCurrentPause, isJournalPausedAtom } from './journal-pause';
 import { journalMonths, logJournalDayAtom } from './journal-records';
+import { exemptFastDatesAtom } from './owed-fast-origins';
 import { setPrayerStatusAtom } from './prayer-log';
 
 export const prayerBalancesAtom = createStoredAtom({
@@ -102,7 +103,7 @@ export const makeUpPrayerAtom = atom(null, (get, set, prayer: PrayerName) => {
 });
 
 export const owedFastCountAtom = atom((get) =>
-  countOwedFasts(get(storedDaysAtom), get(startingFastCountAtom)),
+  countOwedFasts(get(storedDaysAtom), get(startingFastCountAtom), get(exemptFastDatesAtom)),
 );
 
 /** The days of Ramadan in an ended pause for which the user has not said whether they are to be made up. */
