@@ -2,13 +2,13 @@ import { addCivilDays } from '../calendar/civil-date';
 import { getRamadanCertainty } from '../calendar/day-certainty';
 import type { HijriCalendar } from '../calendar/hijri';
 import type { IslamicDay } from './islamic-day';
-import { getLastTenNightNumber, getOccasionDay, type OccasionDay } from './occasions';
+import { FAST_ONLY_OCCASIONS, getLastTenNightNumber, getOccasionDay, type OccasionDay } from './occasions';
 
 export type OccasionNotice =
   | { kind: 'night'; nightNumber: number; hasBegun: boolean }
   | ({ kind: 'day'; hasBegun: boolean } & OccasionDay);
 
-/** Returns the one occasion that Home marks. A yearly occasion is also announced during the day before it. */
+/** Returns the one occasion that Home marks. Most are also announced during the day before. */
 export function getOccasionNotice(
   { date, isNight }: IslamicDay,
   hijriCalendar: HijriCalendar,
@@ -22,9 +22,16 @@ export function getOccasionNotice(
 
   const occasion = getOccasionDay(date, hijriCalendar);
   const nextOccasion = isNight ? null : getOccasionDay(addCivilDays(date, 1), hijriCalendar);
+  // The day before the six days or the white days can be an Eid or a day of Tashriq.
+  const announcesNext = nextOccasion !== null && !FAST_ONLY_OCCASIONS.includes(nextOccasion.name);
   // On the day before Arafah, Arafah takes precedence over that day's own occasion, the first ten days.
-  const prefersNext =
-    occasion === null ? nextOccasion?.name !== 'whiteDays' : nextOccasion?.name === 'arafah';
+  const prefersNext = occasion === null ? announcesNext : nextOccasion?.name === 'arafah';
   const shownOccasion = prefersNext ? nextOccasion : occasion;
   return shownOccasion && { kind: 'day', hasBegun: !prefersNext, ...shownOccasion };
+}
+
+/** Returns the Eid that `notice` marks, from the Maghrib that starts it. Eid al-Fitr must have been announced. */
+export function findCurrentEid(notice: OccasionNotice | null): OccasionDay | null {
+  if (notice?.kind !== 'day' || !notice.hasBegun || notice.isFastingUncertain) return null;
+  return notice.name === 'eidAlFitr' || notice.name === 'eidAlAdha' ? notice : null;
 }

@@ -26,7 +26,7 @@ describe('getOccasionDay', () => {
     [9, 1, 'tasua'],
     [10, 1, 'ashura'],
     [1, 10, 'eidAlFitr'],
-    [2, 10, 'sixOfShawwal'],
+    [3, 10, 'sixOfShawwal'],
     [7, 10, 'sixOfShawwal'],
     [1, 12, 'firstTenOfDhulHijjah'],
     [8, 12, 'firstTenOfDhulHijjah'],
@@ -34,7 +34,7 @@ describe('getOccasionDay', () => {
     [10, 12, 'eidAlAdha'],
     [11, 12, 'tashriq'],
     [13, 12, 'tashriq'],
-    [14, 12, 'whiteDays'],
+    [15, 12, 'whiteDays'],
     [12, 8, undefined],
     [13, 8, 'whiteDays'],
     [15, 8, 'whiteDays'],
@@ -46,11 +46,16 @@ describe('getOccasionDay', () => {
 
   it.each([
     ['1 Shawwal, which may be 30 Ramadan', toDate(1, 10)],
-    ['2 Shawwal, which may be Eid', toDate(2, 10)],
     ['Arafah after a month of 30 days, which may be Eid', toDate(9, 12, 1447)],
-    ['14 Dhul-Hijjah, which may be a day of Tashriq', toDate(14, 12)],
   ])('leaves fasting uncertain on a predicted %s', (_description, date) => {
     expect(getOccasionDay(date, ummAlQura).isFastingUncertain).toBe(true);
+  });
+
+  it.each([
+    ['2 Shawwal, which may be Eid', toDate(2, 10)],
+    ['14 Dhul-Hijjah, which may be a day of Tashriq', toDate(14, 12)],
+  ])('names no fast on a predicted %s', (_description, date) => {
+    expect(getOccasionDay(date, ummAlQura)).toBeNull();
   });
 
   it('is certain of 2 Shawwal once Eid is announced', () => {
@@ -83,6 +88,12 @@ describe('getOccasionNotice', () => {
       expect(names.filter((name) => VOLUNTARY_FASTS.includes(name))).toEqual([]);
     },
   );
+
+  it.each(['2027-03-10', '2027-05-20'])('marks nothing on %s, a possible Eid or day of Tashriq', (date) => {
+    const notices = [true, false].map((isNight) => getOccasionNotice({ date, isNight }, ummAlQura));
+
+    expect(notices).toEqual([null, null]);
+  });
 
   it('announces Arafah during the day before it', () => {
     expect(getOccasionNotice({ date: '2027-05-14', isNight: false }, ummAlQura)).toMatchObject({

@@ -57,6 +57,9 @@ const WHITE_DAYS = { name: 'whiteDays', firstDay: 13, lastDay: 15, isVoluntaryFa
 
 export const FIRST_OF_LAST_TEN_NIGHTS = 21;
 
+/** These names mean only a fast, so they suggest one even without their note. */
+export const FAST_ONLY_OCCASIONS: OccasionName[] = ['sixOfShawwal', 'whiteDays'];
+
 /** The first rule that contains a day names it. Ramadan has no white days, because they are voluntary fasts. */
 const OCCASION_RULES: OccasionRule[] = [
   { name: 'newYear', month: MUHARRAM, firstDay: 1, lastDay: 1 },
@@ -92,6 +95,7 @@ function createOccasion(
   };
 }
 
+/** A day that may be an Eid or a day of Tashriq has none of `FAST_ONLY_OCCASIONS`. */
 export function getOccasionDay(date: CivilDate, hijriCalendar: HijriCalendar): OccasionDay | null {
   const { year, month, day } = toHijriDate(date, hijriCalendar);
   const rule = listMonthRules(month).find(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay);
@@ -100,6 +104,7 @@ export function getOccasionDay(date: CivilDate, hijriCalendar: HijriCalendar): O
   const isFastingUncertain = rule.isVoluntaryFast
     ? getForbiddenFastCertainty(date, hijriCalendar) !== 'no'
     : isPredicted && (rule.name === 'ramadanStart' || rule.name === 'eidAlFitr');
+  if (isFastingUncertain && FAST_ONLY_OCCASIONS.includes(rule.name)) return null;
   const isExpected = isFastingUncertain || (isPredicted && rule.firstDay === rule.lastDay);
   return { name: rule.name, date, isExpected, isFastingUncertain };
 }
