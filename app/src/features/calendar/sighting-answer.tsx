@@ -12,27 +12,20 @@ interface SightingAnswerProps {
   label: string;
   /** Names the date, because "today" and "tomorrow" are ambiguous around midnight. */
   caption: string;
-  isHighlighted: boolean;
   isSelected: boolean;
   onSelect: () => void;
 }
 
-export function SightingAnswer({
-  label,
-  caption,
-  isHighlighted,
-  isSelected,
-  onSelect,
-}: SightingAnswerProps): ReactNode {
+export function SightingAnswer({ label, caption, isSelected, onSelect }: SightingAnswerProps): ReactNode {
   const styles = useStyles();
-  const color = isHighlighted ? 'artworkPanel' : 'onArtwork';
+  const color = isSelected ? 'artworkPanel' : 'onArtwork';
   return (
     <Touchable
       role="radio"
       aria-label={`${label}, ${caption}`}
       aria-checked={isSelected}
       onPress={() => onSelect()}
-      style={[styles.answer, isHighlighted && styles.highlighted]}
+      style={[styles.answer, isSelected && styles.selected]}
     >
       <Text weight="medium" color={color} align="center">
         {label}
@@ -56,9 +49,11 @@ const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
     paddingHorizontal: 10,
     paddingVertical: 6,
     borderRadius: BUTTON_HEIGHT / 2,
+    borderWidth: 1,
+    borderColor: colors.onArtworkAccent,
     backgroundColor: colors.artworkOverlay,
   },
-  highlighted: { backgroundColor: colors.onArtworkAccent },
+  selected: { backgroundColor: colors.onArtworkAccent },
   captionRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4 },
   caption: { flexShrink: 1 },
 }));

@@ -81,7 +81,6 @@ export function SightingCard({
             key={date}
             label={formatAnswer(date)}
             caption={formatCaption(date)}
-            isHighlighted={date === startDate}
             isSelected={isAnnounced && date === startDate}
             onSelect={() => {
               onAnswer?.(date);
