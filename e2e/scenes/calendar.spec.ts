@@ -24,6 +24,13 @@ defineScene('calendar-home-unanswered', async ({ openApp, page }) => {
   await openApp('', { city: 'Riyadh', now: '2027-03-09T07:00:00Z' });
   await page.getByRole('radio').last().scrollIntoViewIfNeeded();
 });
+defineScene('calendar-home-second-possible-eid', ({ openApp }) =>
+  openApp('', { city: 'London', now: '2027-03-10T07:20:00Z' }),
+);
+defineScene('calendar-eid-answered', async ({ openApp, page }) => {
+  await openApp('calendar', { city: 'London', now: '2027-03-09T07:20:00Z' });
+  await page.getByRole('radio').first().click();
+});
 defineScene('calendar-home-answered', async ({ openApp, page }) => {
   await openApp('', { city: 'Kuala Lumpur', now: '2027-02-07T13:00:00Z' });
   await page.getByRole('radio').first().click();

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { DEFAULT_SUHOOR_ALARM } from '../../src/domain/alerts/suhoor-alarm';
 import { getWidgetContent } from '../../src/domain/widgets/widget-snapshot';
@@ -19,7 +20,9 @@ const renderAt = ({ city, utcOffset }, localTime, options = {}) =>
 /** Moves the clock to `instant` without running the app's timers, then relaunches the app. */
 async function reopenAt(services, instant) {
   services.clock.setNow(instant);
-  const hasSoundedAlarm = services.notifications.listDelivered().some(({ link }) => link === 'ramadan');
+  const hasSoundedAlarm = services.notifications
+    .listDelivered()
+    .some(({ title }) => title === 'Time for suhoor');
   const widget = getWidgetContent(services.widgets.snapshot, 'PrayerTimesWidget', new Date(instant));
   await relaunchApp(services);
   return { hasSoundedAlarm, widgetDate: widget.hijriDate };
@@ -122,7 +125,20 @@ describe('without an answer', () => {
   it('recommends no fast on the second day that may be Eid', async () => {
     await renderAt(RIYADH, '2027-03-10T10:00');
 
-    expect(screen.getByLabelText(/^Six days of Shawwal, .*Check your local announcement$/)).toBeOnTheScreen();
+    expect(screen.queryByText(/Six days of Shawwal/)).toBeNull();
+  });
+
+  it('gives the expected date no fill of its own', async () => {
+    await renderAt(RIYADH, '2027-02-06T21:00');
+
+    const [earlyAnswer, expectedAnswer] = screen.getAllByRole('radio');
+    expect(expectedAnswer).toHaveStyle(StyleSheet.flatten(earlyAnswer.props.style));
+  });
+
+  it('does not celebrate the expected Eid', async () => {
+    await renderAt(RIYADH, '2027-03-09T10:00');
+
+    expect(screen.queryByText('عيد مبارك')).toBeNull();
   });
 
   it('still takes the answer on that second day', async () => {
@@ -135,7 +151,7 @@ describe('without an answer', () => {
 });
 
 describe('an answer', () => {
-  it('replaces the question on Home with a row below the greeting', async () => {
+  it('replaces the question on Home with the Eid card alone', async () => {
     await renderAt(KUALA_LUMPUR, '2027-03-10T08:00');
 
     await pressByRole('radio', /^Wednesday/);
@@ -143,15 +159,32 @@ describe('an answer', () => {
     expect(screen.queryByText('Has Eid been announced?')).toBeNull();
     expect(screen.getAllByText(/Eid Mubarak|^Eid on/).map(({ children }) => children.join(''))).toEqual([
       'Today · No fasting. Eid Mubarak!',
-      'Eid on 10 Mar',
     ]);
   });
 
   it('can be changed from its row on Home', async () => {
     await renderAt(KUALA_LUMPUR, '2027-03-09T10:00');
+    await pressByRole('radio', /^One more fast/);
+
+    await pressButton(/^Eid on 10 Mar/);
     await pressByRole('radio', /^Eid is today/);
 
-    await pressButton(/^Eid on 9 Mar/);
+    expect(screen.getByRole('button', { name: /^Today, 1 Shawwal/ })).toBeOnTheScreen();
+  });
+
+  it('is confirmed in the calendar without a reference to the calendar', async () => {
+    await renderAt(KUALA_LUMPUR, '2027-03-09T10:00', { link: 'calendar' });
+
+    await pressByRole('radio', /^Eid is today/);
+
+    expect(screen.getByText('Eid is on Tuesday, 9 March.')).toBeOnTheScreen();
+  });
+
+  it('can be changed from the Eid card', async () => {
+    await renderAt(KUALA_LUMPUR, '2027-03-09T10:00');
+    await pressByRole('radio', /^Eid is today/);
+
+    await pressButton('Edit date');
     await pressByRole('radio', /^One more fast/);
 
     expect(screen.getByRole('button', { name: /^Today, 30 Ramadan/ })).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import { ARAFAH_ID, IFTAR_ID, LAYLAT_AL_QADR_ID } from '@remembrance/content/adh
 import { listSegments } from '@remembrance/content/adhkar/segments';
 import { screen } from '@testing-library/react-native';
 
+import { DEFAULT_SUHOOR_ALARM } from '../../src/domain/alerts/suhoor-alarm';
 import { addCivilDays } from '../../src/domain/calendar/civil-date';
 import { getCivilDate } from '../../src/domain/calendar/local-time';
 import { getWidgetContent } from '../../src/domain/widgets/widget-snapshot';
@@ -50,7 +51,7 @@ describe.each([
     });
 
     it('counts down to suhoor from the Maghrib of the eve, without the iftar supplication', async () => {
-      const { services } = await renderAt(eve, '18:00');
+      const { services } = await renderAt(eve, '17:45');
 
       expect(getCountdown(/^Suhoor ends in/)).toBeOnTheScreen();
       expect(readWidget(services).title).toBe('Suhoor ends');
@@ -67,7 +68,7 @@ describe.each([
     it('offers the iftar supplication, and no further suhoor, at the Maghrib of the last day', async () => {
       const { services } = await renderAt(lastDay, '17:55');
 
-      await runAndSettle(() => services.clock.advanceBy(10 * 60_000));
+      await runAndSettle(() => services.clock.advanceBy(30 * 60_000));
 
       expect(screen.getByText(IFTAR_SUPPLICATION)).toBeOnTheScreen();
       expect(getCountdown(/^Isha in/)).toBeOnTheScreen();
@@ -173,6 +174,64 @@ describe('suhoor', () => {
   });
 });
 
+describe('an opened suhoor alarm', () => {
+  it.each([
+    ['Ramadan', '2027-02-12', { suhoorAlarm: { ...DEFAULT_SUHOOR_ALARM, isEnabled: true } }],
+    ['a planned fast', '2027-01-11', { journalPlannedFasts: [{ date: '2027-01-11', kind: 'fasted' }] }],
+  ])('of %s shows the time left, whatever screen was open', async (_description, date, storedValues) => {
+    const { services } = await renderApp({ now: toWinterInstant(date, '04:00'), link: 'more', storedValues });
+    await pressButton(/^Reminders/);
+    await runAndSettle(() => services.clock.advanceBy(45 * 60_000));
+
+    await runAndSettle(() => services.notifications.openNotification(listSuhoorAlarms(services)[0]));
+
+    expect(getCountdown(/^Suhoor ends in \d+ minutes/)).toBeOnTheScreen();
+  });
+});
+
+describe('the Ramadan row on Home', () => {
+  it.each([
+    ['2027-02-07', '20:00', 'Ramadan, night 1'],
+    ['2027-02-12', '12:00', 'Ramadan, day 5'],
+  ])('on %s at %s reads "%s"', async (date, time, expectedTitle) => {
+    await renderApp({ now: toWinterInstant(date, time) });
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it.each(['2027-02-06', '2027-02-07', '2027-03-09'])('is absent at noon on %s', async (date) => {
+    await renderApp({ now: toWinterInstant(date, '12:00') });
+
+    expect(screen.queryByText('Suhoor alarm off')).toBeNull();
+  });
+
+  it('leads to the suhoor alarm and shows its state', async () => {
+    await renderApp({ now: toWinterInstant('2027-02-12', '12:00') });
+
+    await pressButton(/Suhoor alarm off$/);
+    await pressByRole('switch', 'Suhoor alarm');
+    await pressButton('Back');
+
+    expect(screen.getByText('Suhoor alarm on')).toBeOnTheScreen();
+  });
+});
+
+describe('the Eid card', () => {
+  it.each(['2027-03-09', '2027-05-16'])('shares a greeting on %s', async (date) => {
+    await renderApp({ now: `${date}T06:00:00Z`, prayerSettings: { hijriAnnouncements } });
+
+    await pressButton('Share a greeting');
+
+    expect(screen.getByText('Eid Mubarak', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('is absent during the last fast', async () => {
+    await renderApp({ now: toWinterInstant('2027-03-08', '12:00'), prayerSettings: { hijriAnnouncements } });
+
+    expect(screen.queryByText('عيد مبارك')).toBeNull();
+  });
+});
+
 describe('occasions on Home', () => {
   it.each([
     ['2027-02-27T15:00:00+02:00', 'Night 21 begins at Maghrib, The last ten nights'],
@@ -213,7 +272,11 @@ describe('occasions in the timetable', () => {
   });
 
   it('marks 13 Dhul-Hijjah as a day of Tashriq, not a white day', async () => {
-    await renderApp({ now: '2027-05-10T10:00:00Z', link: 'timetable?calendar=hijri' });
+    await renderApp({
+      now: '2027-05-10T10:00:00Z',
+      link: 'timetable?calendar=hijri',
+      prayerSettings: { hijriAnnouncements },
+    });
 
     expect(screen.getByLabelText(/^Wednesday, 19 May, .*Days of Tashriq$/)).toBeOnTheScreen();
     expect(screen.getAllByText(/^White days/)).toHaveLength(2);

@@ -2,6 +2,7 @@ import type { CivilDate } from '../calendar/civil-date';
 import type { PrayerCalculator } from '../prayer/calculate-prayer-times';
 import type { PrayerPeriod } from '../prayer/prayer-period';
 import type { PrayerName } from '../prayer/prayer-times';
+import { isFastDay } from './iftar';
 import { getIslamicDay } from './islamic-day';
 
 /** The time that Home and the next-prayer widget count down to. */
@@ -22,7 +23,7 @@ export function getCountdownTarget(
 ): CountdownTarget {
   const { previous, next } = period;
   const fastTimes = [calculateTimes(previous.date), calculateTimes(getIslamicDay(period).date)].find(
-    (times) => (times.mayBeRamadan || plannedFastDates.includes(times.date)) && now < times.maghrib,
+    (times) => isFastDay(times, plannedFastDates) && now < times.maghrib,
   );
   if (!fastTimes) return { kind: 'prayer', prayerName: next.name, time: next.time, date: next.date };
   const { date, suhoorEnd, maghrib } = fastTimes;

@@ -1,5 +1,5 @@
 import { getHadithDhikr } from '@remembrance/content/adhkar/catalog';
-import { AFTER_ADHAN_ID } from '@remembrance/content/adhkar/entry-ids';
+import { AFTER_ADHAN_ID, IFTAR_ID } from '@remembrance/content/adhkar/entry-ids';
 import { getHadithMeaning } from '@remembrance/content/adhkar/localized-texts';
 import { useAtomValue, useSetAtom } from 'jotai/react';
 import { PlayCircleIcon } from 'phosphor-react-native/src/icons/PlayCircle';
@@ -18,6 +18,7 @@ import {
 import { getPrayerVoiceAtom } from '../../state/adhan/adhan-settings';
 import { formatCitation } from '../../state/adhkar/format-citation';
 import { stopSoundAtom } from '../../state/player/sound';
+import { isIftarTimeAtom } from '../../state/ramadan/iftar';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
 import { Banner } from '../../ui/feedback/banner';
@@ -60,14 +61,14 @@ function AdhanPlayButton({ call }: { call: AdhanCall }): ReactNode {
   );
 }
 
-function SupplicationCard(): ReactNode {
+function SupplicationCard({ dhikrId, title }: { dhikrId: string; title: string }): ReactNode {
   const locale = useLocale();
-  const { t, language, readsArabic } = locale;
-  const dhikr = getHadithDhikr(AFTER_ADHAN_ID);
+  const { language, readsArabic } = locale;
+  const dhikr = getHadithDhikr(dhikrId);
   return (
     <Card style={styles.supplication}>
       <Text role="heading" variant="caption" weight="medium" color="accentText" align="center">
-        {t('adhan.supplication')}
+        {title}
       </Text>
       <ArabicText align="center">{dhikr.text}</ArabicText>
       <StarDivider />
@@ -94,6 +95,8 @@ export function AdhanScreen({ linkParameters, fallback }: AdhanScreenProps): Rea
   const { t } = useLocale();
   const formatOccurrence = useFormatOccurrence();
   const formatAdhanName = useAtomValue(adhanNameFormatterAtom);
+  // By the clock, not by the link: yesterday's notification can be opened during today's fast.
+  const isIftarTime = useAtomValue(isIftarTimeAtom);
   const adhanCall = parseAdhanLink(linkParameters);
   if (adhanCall === null) return fallback;
 
@@ -114,7 +117,10 @@ export function AdhanScreen({ linkParameters, fallback }: AdhanScreenProps): Rea
       <View style={styles.controls}>
         <AdhanPlayButton call={adhanCall} />
       </View>
-      <SupplicationCard />
+      {isIftarTime && prayer === 'maghrib' && (
+        <SupplicationCard dhikrId={IFTAR_ID} title={t('ramadan.iftarSupplication')} />
+      )}
+      <SupplicationCard dhikrId={AFTER_ADHAN_ID} title={t('adhan.supplication')} />
     </SkyScreen>
   );
 }

@@ -7,6 +7,7 @@ import type { CivilDate } from '../../domain/calendar/civil-date';
 import { useRootNavigation } from '../../routes/root-routes';
 import { currentSightingAtom } from '../../state/calendar/sighting';
 import { todayAtom } from '../../state/prayer/today';
+import { islamicDayAtom } from '../../state/ramadan/islamic-day';
 import { useLocale } from '../../state/settings/locale';
 import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
@@ -34,15 +35,22 @@ export function SightingPrompt(): ReactNode {
   return <SightingCard sighting={sighting} onAnswer={confirmAnswer} />;
 }
 
+interface SightingAnswerRowProps {
+  /** For a screen with the Eid card, which has the same link. */
+  isHiddenOnEid?: boolean;
+}
+
 /** The answer to a SightingPrompt, until midnight. It opens the calendar, where a wrong tap can be corrected. */
-export function SightingAnswerRow(): ReactNode {
+export function SightingAnswerRow({ isHiddenOnEid }: SightingAnswerRowProps): ReactNode {
   const { t, formatDayAndMonth } = useLocale();
   const navigation = useRootNavigation();
   const sighting = useAtomValue(currentSightingAtom);
   const today = useAtomValue(todayAtom);
   const answerDate = useAtomValue(answerDateAtom);
+  const islamicDay = useAtomValue(islamicDayAtom);
   if (!sighting?.isAnnounced || answerDate !== today) return null;
   const { name, startDate } = sighting;
+  if (isHiddenOnEid && name === 'eid' && startDate === islamicDay.date) return null;
   return (
     <ListSection>
       <ListRow

@@ -1,3 +1,4 @@
+import { useAtomValue } from 'jotai/react';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactNode } from 'react';
@@ -6,6 +7,7 @@ import { View } from 'react-native';
 import { formatLocationName } from '../../i18n/format-location-name';
 import { useRootNavigation } from '../../routes/root-routes';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
+import { hasIftarHeadlineAtom } from '../../state/ramadan/iftar';
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Touchable } from '../../ui/controls/touchable';
@@ -15,6 +17,7 @@ import { useSkyLayout } from '../../ui/screen/content-width';
 import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { GAP, MIN_TARGET_SIZE, SCREEN_MARGIN, SHEET_RADIUS } from '../../ui/tokens/layout';
+import { IftarHeadline } from './iftar-headline';
 import { NextPrayerCountdown } from './next-prayer-countdown';
 import { TodayDates } from './today-dates';
 
@@ -61,6 +64,7 @@ export function HomeHeader({ schedule }: { schedule: PrayerSchedule | null }): R
   const styles = useStyles();
   const isCompact = useSkyLayout().width < MIN_REGULAR_WIDTH && !hasLargeText;
   const clearance = useSkylineClearance();
+  const Headline = useAtomValue(hasIftarHeadlineAtom) ? IftarHeadline : NextPrayerCountdown;
   return (
     <View style={[styles.header, { paddingBottom: clearance.bottom - SHEET_RADIUS }]}>
       <View style={styles.topRow}>
@@ -82,7 +86,7 @@ export function HomeHeader({ schedule }: { schedule: PrayerSchedule | null }): R
         }}
       >
         {schedule ? (
-          <NextPrayerCountdown schedule={schedule} isCompact={isCompact} />
+          <Headline schedule={schedule} isCompact={isCompact} />
         ) : (
           <View style={styles.prompt}>
             <Text variant="heading" color="onArtwork">

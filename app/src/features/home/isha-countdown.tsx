@@ -6,7 +6,7 @@ import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { CONTROL_RADIUS } from '../../ui/tokens/layout';
 
-/** The second countdown of an evening before a fast, on which the headline is the end of suhoor. */
+/** The second countdown of an evening on which the headline is iftar or the end of suhoor. */
 export function IshaCountdown({ title, totalMinutes }: { title: string; totalMinutes: number }): ReactNode {
   const { t, formatDigits } = useLocale();
   const { hasLargeText } = useTheme();

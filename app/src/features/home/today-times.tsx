@@ -1,9 +1,11 @@
+import { useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 
 import type { PrayerReference } from '../../domain/notifications/notification-request';
 import { PRAYER_NAMES } from '../../domain/prayer/prayer-times';
 import { formatPrayerName } from '../../state/prayer/format-prayer-name';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
+import { hasIftarHeadlineAtom } from '../../state/ramadan/iftar';
 import { useLocale } from '../../state/settings/locale';
 import { TimeStrip } from '../../ui/surfaces/time-strip';
 import { useLeadingEvent } from './use-leading-event';
@@ -24,7 +26,8 @@ export function TodayTimes({ schedule, renderLogButton }: TodayTimesProps): Reac
   const { previous, next } = period;
   const today = todayTimes.date;
   const { kind } = useLeadingEvent(schedule);
-  const highlighted = kind === 'iqamah' || kind === 'fajrEnd' ? previous : next;
+  const hasIftarHeadline = useAtomValue(hasIftarHeadlineAtom);
+  const highlighted = hasIftarHeadline || kind === 'iqamah' || kind === 'fajrEnd' ? previous : next;
   const hasLogButtons = renderLogButton !== undefined;
   // Tomorrow's Fajr would hide the log of today's.
   const occurrences = hasLogButtons && next.date > today ? [previous] : [previous, next];

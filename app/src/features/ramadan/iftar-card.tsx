@@ -26,7 +26,7 @@ export function IftarCard(): ReactNode {
       style={[useCardStyle(), useStyles().card]}
     >
       <Text weight="medium" color="accentText" align="center">
-        {t('ramadan.iftarTime')}
+        {t('ramadan.iftarSupplication')}
       </Text>
       <ArabicText align="center" scale={0.92}>
         {dhikr.text}
@@ -37,7 +37,7 @@ export function IftarCard(): ReactNode {
         </ScriptText>
       )}
       <Text variant="label" color="accentText" align="center">
-        {formatDetails([t('ramadan.iftarSupplication'), ...citations])}
+        {formatDetails(citations)}
       </Text>
     </Touchable>
   );

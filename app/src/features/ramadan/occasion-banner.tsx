@@ -10,7 +10,7 @@ import type { CivilDate } from '../../domain/calendar/civil-date';
 import type { OccasionNotice } from '../../domain/ramadan/occasion-notice';
 import type { Locale } from '../../i18n/locale';
 import { useRootNavigation } from '../../routes/root-routes';
-import { formatOccasionNote } from '../../state/calendar/format-calendar';
+import { formatOccasionDayLabel, formatOccasionNote } from '../../state/calendar/format-calendar';
 import { todayAtom } from '../../state/prayer/today';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
@@ -39,8 +39,7 @@ function describeNotice(notice: OccasionNotice, today: CivilDate, locale: Locale
       supplication: { dhikrId: LAYLAT_AL_QADR_ID, label: t('occasions.laylatAlQadrSupplication') },
     };
   }
-  const day = notice.date > today ? 'tomorrow' : 'today';
-  const dayLabel = t(notice.isExpected ? `occasions.expectedDay.${day}` : `calendar.${day}`);
+  const dayLabel = formatOccasionDayLabel(notice, today, locale);
   // Eid's note says "No fasting", which must not appear during a fast.
   const isLastFast = notice.name === 'eidAlFitr' && !notice.hasBegun;
   return {

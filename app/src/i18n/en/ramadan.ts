@@ -24,7 +24,13 @@ export const ramadan = {
   khatmah: 'Khatmah',
   khatmahHint: 'Finish the Quran in Ramadan',
   calendarHint: 'Set the day that was announced',
-  iftarTime: 'Time to break your fast',
+  homeRow: {
+    day: 'Ramadan, day {{day}}',
+    night: 'Ramadan, night {{day}}',
+    alarmOn: 'Suhoor alarm on',
+    alarmOff: 'Suhoor alarm off',
+  },
+  iftarTime: 'Time for iftar',
   iftarSupplication: 'Supplication for iftar',
 } as const;
 
@@ -67,6 +73,8 @@ export const occasions = {
   checkAnnouncement: 'Check your local announcement',
   laylatAlQadrSupplication: 'Supplication for Laylat al-Qadr',
   arafahSupplication: 'Supplication for Arafah',
+  shareGreeting: 'Share a greeting',
+  editDate: 'Edit date',
   lastTenNights: 'The last ten nights',
   fromMaghrib: 'From Maghrib, {{date}}',
   night: 'Night {{number}} of Ramadan',
@@ -102,7 +110,7 @@ export const sighting = {
     startsOn: 'First fast {{date}}',
     expectedOn: 'Expected {{date}}',
     chooseDay: 'Choose the first day of fasting, and the rest of the month will follow it.',
-    answered: 'The first fast is on {{date}}. You can change this in the calendar.',
+    answered: 'The first fast is on {{date}}.',
   },
   eid: {
     question: 'Has Eid been announced?',
@@ -111,7 +119,7 @@ export const sighting = {
     startsOn: 'Eid on {{date}}',
     expectedOn: 'Eid expected {{date}}',
     chooseDay: 'Choose the day of Eid, and the rest of the month will follow it.',
-    answered: 'Eid is on {{date}}. You can change this in the calendar.',
+    answered: 'Eid is on {{date}}.',
   },
   suhoorBody: 'Check the announcement. If today is a fast, suhoor ends at {{time}}.',
   timesStayOn: 'Until you answer, Home shows the times of suhoor and iftar.',

@@ -17,8 +17,10 @@ import { StalePositionBanner } from '../../features/prayer/stale-position-banner
 import { TimetableEndCard } from '../../features/prayer/timetable-end-card';
 import { QuranShortcuts } from '../../features/quran/quran-shortcuts';
 import { OccasionSection } from '../../features/ramadan/occasion-section';
+import { RamadanRow } from '../../features/ramadan/ramadan-row';
 import { hasLoggedAtom } from '../../state/journal/journal-settings';
 import { isLoggingOfferedAtom } from '../../state/journal/prayer-log';
+import { lastOpenedDeliveryIdAtom } from '../../state/launch/launch-links';
 import { IsolatedSections } from '../error-boundary';
 import { DailyPracticeCard } from './daily-practice-card';
 import { renderLogButton } from './journal-slots';
@@ -26,8 +28,13 @@ import { renderLogButton } from './journal-slots';
 export function HomeTab(): ReactNode {
   const hasLogged = useAtomValue(hasLoggedAtom);
   const isLoggingOffered = useAtomValue(isLoggingOfferedAtom);
+  // The key discards the scroll position, which could hide the countdown that the suhoor alarm opens.
+  const deliveryId = useAtomValue(lastOpenedDeliveryIdAtom);
   return (
-    <HomeScreen renderLogButton={hasLogged && isLoggingOffered ? renderLogButton : undefined}>
+    <HomeScreen
+      key={deliveryId}
+      renderLogButton={hasLogged && isLoggingOffered ? renderLogButton : undefined}
+    >
       <IsolatedSections>
         <HomeAfterPrayerOffer />
         <DamageNoticeCard />
@@ -40,8 +47,9 @@ export function HomeTab(): ReactNode {
         <BackupNoticeBanner />
         <SightingPrompt />
         <OccasionSection />
-        <SightingAnswerRow />
+        <SightingAnswerRow isHiddenOnEid />
         <SuggestedAdhkarCard />
+        <RamadanRow />
         <DailyPracticeCard position="aboveShortcuts" />
         <QuranShortcuts />
         <HomeTiles />

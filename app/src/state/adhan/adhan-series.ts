@@ -9,9 +9,11 @@ import type { AlertSeries } from '../../domain/notifications/alert-series';
 import { createChannel, type NotificationChannel } from '../../domain/notifications/notification-request';
 import type { PrayerCalculator } from '../../domain/prayer/calculate-prayer-times';
 import { PRAYER_NAMES, type PrayerName } from '../../domain/prayer/prayer-times';
+import { isFastDay } from '../../domain/ramadan/iftar';
 import { formatAdhanBody, formatAdvanceBody, notificationCityAtom } from '../alerts/notification-city';
 import { createToneChannel } from '../alerts/tone-channel';
 import { servicesAtom } from '../core/services';
+import { plannedFastDatesAtom } from '../journal/planned-fasts';
 import { formatIqamah, formatSalahName, formatSalahNameOnDate } from '../prayer/format-prayer-name';
 import { prayerCalculatorAtom } from '../prayer/prayer-times';
 import { timeZoneAtom } from '../prayer/today';
@@ -48,6 +50,7 @@ function createAdhanSeries(get: Getter, { prayer, city, calculateTimes }: Prayer
   const { t, formatTime, formatDetails } = locale;
   const timeZone = get(timeZoneAtom);
   const channel = getAdhanChannel(get, prayer);
+  const plannedFastDates = get(plannedFastDatesAtom);
   return {
     key: prayer,
     kind: 'adhan',
@@ -61,9 +64,11 @@ function createAdhanSeries(get: Getter, { prayer, city, calculateTimes }: Prayer
       const times = calculateTimes(date);
       const time = times[prayer];
       const prayerName = formatSalahNameOnDate(prayer, date, t);
+      const isIftar = prayer === 'maghrib' && isFastDay(times, plannedFastDates);
+      const names = isIftar ? [prayerName, t('ramadan.boundaries.iftar')] : [prayerName];
       const sentence = formatAdhanBody(prayerName, city, locale, triggerTime > time);
       return {
-        title: formatDetails([prayerName, formatTime(time, timeZone)]),
+        title: formatDetails([...names, formatTime(time, timeZone)]),
         body: [sentence, formatIqamah(prayer, times, timeZone, locale)].filter(Boolean).join('\n'),
         link: createAdhanLink({ prayer, time }),
         channel,

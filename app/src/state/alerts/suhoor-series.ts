@@ -9,6 +9,9 @@ import { localeAtom } from '../settings/locale';
 import { suhoorAlarmAtom } from './suhoor-alarm';
 import { createToneChannel } from './tone-channel';
 
+/** Home leads with the time left for suhoor, and asks about an awaited announcement. */
+const HOME_LINK = '/';
+
 /** `isEnabled` applies to Ramadan. A planned fast always has the alarm. */
 export const suhoorSeriesAtom = atom((get): AlertSeries[] => {
   const { isEnabled, leadMinutes, soundId } = get(suhoorAlarmAtom);
@@ -37,7 +40,7 @@ export const suhoorSeriesAtom = atom((get): AlertSeries[] => {
       const body = t(isAwaitingAnnouncement ? 'sighting.suhoorBody' : 'alerts.suhoor.notificationBody', {
         time: formatTime(suhoorEnd, timeZone),
       });
-      return { title, body, link: plannedDates.includes(date) ? 'journal/fasts' : 'ramadan', channel };
+      return { title, body, link: HOME_LINK, channel };
     },
   };
   return [series];

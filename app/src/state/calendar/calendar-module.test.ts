@@ -97,6 +97,6 @@ it('makes the suhoor alarm conditional on the day that may be Eid', async () => 
 
   services.clock.setNow('2027-03-11T10:00:00Z');
 
-  const alarms = services.notifications.listDelivered().filter(({ link }) => link === 'ramadan');
+  const alarms = services.notifications.listDelivered().filter(({ title }) => title === 'Time for suhoor');
   expect(alarms.map(({ body }) => body.includes('If today is a fast'))).toEqual([false, true]);
 });

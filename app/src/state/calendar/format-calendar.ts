@@ -34,3 +34,13 @@ export function formatOccasionName(
 export function formatOccasionNote({ name, isFastingUncertain }: OccasionDay, { t }: Locale): string {
   return t(isFastingUncertain ? 'occasions.checkAnnouncement' : `occasions.notes.${name}`);
 }
+
+/** Writes "Today" or "Tomorrow" for an occasion on one of those days, marked if it is only expected. */
+export function formatOccasionDayLabel(
+  { date, isExpected }: OccasionDay,
+  today: CivilDate,
+  { t }: Locale,
+): string {
+  const day = date > today ? 'tomorrow' : 'today';
+  return t(isExpected ? `occasions.expectedDay.${day}` : `calendar.${day}`);
+}

@@ -29,11 +29,3 @@ export const fastTimesAtom = atom((get) => {
   const times = schedule.calculateTimes(get(islamicDayAtom).date);
   return times.mayBeRamadan ? times : schedule.calculateTimes(get(ramadanMonthAtom).firstDate);
 });
-
-/** True from the Maghrib that may end a fast of Ramadan until Isha. */
-export const isIftarTimeAtom = atom((get) => {
-  const schedule = get(prayerScheduleAtom);
-  return (
-    schedule?.period.name === 'maghrib' && schedule.calculateTimes(schedule.period.previous.date).mayBeRamadan
-  );
-});
