@@ -4,6 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { addSpan } from '../../src/domain/memorization/memorized-spans';
 import { DEFAULT_READER_SETTINGS } from '../../src/domain/quran/reader-settings';
 import { getJuzSpan, getSurahSpan } from '../../src/state/memorization/verse-spans';
+import { doubleTap } from '../double-tap';
 import { enterText, pressButton, pressByRole, relaunchApp, renderApp, runAndSettle } from '../render-app';
 import { restoreOnNewPhone } from '../restore-on-new-phone';
 
@@ -122,6 +123,15 @@ describe('reciting from memory', () => {
     expect(hiddenCounts).toEqual([15, 14, 11]);
   });
 
+  it('reveals one verse for a double tap', async () => {
+    await startRecall();
+    await screen.findAllByLabelText(/^Verse 1\b/);
+
+    await doubleTap(screen.getByRole('button', { name: 'Show verse' }));
+
+    expect(countHiddenWords()).toBe(11);
+  });
+
   it('plays only the hidden verse', async () => {
     const { services } = await startRecall();
     await pressButton('Show verse');
@@ -186,6 +196,16 @@ describe('revising', () => {
 
     expect(screen.getByRole('button', { name: 'Juz 1 · 100% memorized' })).toBeOnTheScreen();
     expect(screen.getByText('Al-Fatihah 1 to Al-Baqarah 16')).toBeOnTheScreen();
+  });
+
+  it('marks a juz with a double tap', async () => {
+    await renderApp({ link: 'memorization' });
+    await pressButton('Mark what you know');
+    await pressByRole('radio', 'Juz');
+
+    await doubleTap(screen.getByRole('checkbox', { name: /Juz 1\b/ }));
+
+    expect(screen.getByRole('checkbox', { name: /Juz 1\b/ })).toBeChecked();
   });
 
   it('shows when a rated passage returns', async () => {

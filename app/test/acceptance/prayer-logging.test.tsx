@@ -4,6 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createScenarioServices } from '../../../dev/scenario';
 import { createAppStore, refreshAppStore } from '../../src/state/create-app-store';
 import { TODAY } from '../create-test-journal';
+import { doubleTap } from '../double-tap';
 import { FAJR_LOGGED, getDay, IN_RAMADAN, pressMark, renderJournal } from '../journal-screens';
 import { openTab, pressButton, pressByRole, renderApp } from '../render-app';
 
@@ -42,6 +43,22 @@ describe('Home', () => {
     await pressMark('Asr on time');
 
     expect(screen.getByText('1 of 3 prayers this week')).toBeOnTheScreen();
+  });
+
+  it('logs a prayer with a double tap', async () => {
+    await renderJournal({ days: FAJR_LOGGED });
+
+    await doubleTap(screen.getByLabelText('Prayed Asr'));
+
+    expect(screen.getByLabelText('Asr on time')).toBeChecked();
+  });
+
+  it('logs the fast with a double tap', async () => {
+    await renderJournal({ now: IN_RAMADAN });
+
+    await doubleTap(screen.getByLabelText('Fasted today'));
+
+    expect(screen.getByLabelText('Fasted today')).toBeChecked();
   });
 
   it('offers every status on a long press', async () => {

@@ -36,6 +36,7 @@ export function PrayerLogButton(reference: PrayerReference): ReactNode {
         aria-label={t(status ? `journal.prayerFacts.${status}` : 'journal.logPrayer', { prayer: prayerName })}
         accessibilityActions={[{ name: 'chooseStatus', label: t('journal.chooseStatus') }]}
         onAccessibilityAction={openSheet}
+        isRepeatable={false}
         onPress={() => togglePrayer(reference)}
         onLongPress={openSheet}
         style={MARK_TARGET_STYLE}

@@ -34,6 +34,7 @@ export function TodayFastRow({ kind }: Pick<PlannedFast, 'kind'>): ReactNode {
             role="checkbox"
             aria-checked={isFasted(fast)}
             aria-label={t('journal.fasts.logToday')}
+            isRepeatable={false}
             onPress={() => logDay(today, (day) => ({ ...day, fast: isFasted(day.fast) ? undefined : kind }))}
             style={MARK_TARGET_STYLE}
           >

@@ -44,7 +44,13 @@ function DivisionRow({ number, isJuz }: { number: number; isJuz: boolean }): Rea
   const verseCount = countVerses([span]);
   const description = isJuz ? formatSpan(span, locale) : t('quran.verseCount', { count: verseCount });
   return (
-    <Touchable role="checkbox" aria-checked={isMemorized} onPress={toggleMemorized} style={ROW_STYLE}>
+    <Touchable
+      role="checkbox"
+      aria-checked={isMemorized}
+      isRepeatable={false}
+      onPress={toggleMemorized}
+      style={ROW_STYLE}
+    >
       {!hasLargeText && <StarBadge label={locale.formatDigits(number)} size={38} />}
       <RowContent
         title={isJuz ? t('quran.juz', { juz: number }) : locale.localize(getSurah(number).name)}

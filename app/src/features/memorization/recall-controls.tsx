@@ -89,7 +89,6 @@ export function RecallControls({
         <Button
           scaling="limited"
           label={t('memorization.recall.showVerse')}
-          isRepeatable
           onPress={onRevealVerse}
           style={styles.button}
         />
