@@ -1,3 +1,4 @@
+import { listAdhkar } from '@remembrance/content/adhkar/catalog';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getFirstPhrase } from '../adhkar-reader';
@@ -156,9 +157,22 @@ it.each([
   expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(expectedName);
 });
 
+it.each([
+  ['After prayer', 'after-prayer', 4],
+  ['Before sleep', 'sleep', 3],
+])('labels the sequence "%s" with the counts of its category', async (name, categoryId, stepCount) => {
+  const adhkar = listAdhkar(categoryId);
+  const firstIndex = adhkar.findIndex(({ id }) => id === `${categoryId}-subhanallah`);
+  const counts = adhkar.slice(firstIndex, firstIndex + stepCount).map(({ repeatTarget }) => repeatTarget);
+
+  await renderApp({ link: 'tasbih' });
+
+  expect(screen.getByRole('radio', { name: `${name} · ${counts.join(', ')}` })).toBeOnTheScreen();
+});
+
 it('moves a sequence to its second phrase after 33 taps', async () => {
   await renderApp({ link: 'tasbih' });
-  await pressByRole('radio', '33, 33, 34');
+  await pressByRole('radio', 'Before sleep · 33, 33, 34');
 
   await pressRapidly(getCounter(), 33);
 

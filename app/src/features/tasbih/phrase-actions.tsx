@@ -14,7 +14,7 @@ import { decrementTallyAtom, resetSessionAtom } from '../../state/tasbih/tallies
 import type { SheetAction } from '../../ui/sheets/action-sheet';
 import { ConfirmSheet } from '../../ui/sheets/confirm-sheet';
 import { CounterActions } from './counter-actions';
-import { formatPhraseLabel } from './format-phrase';
+import { formatPhraseLabel, formatSequenceLabel } from './format-phrase';
 
 const MAX_TITLE_LENGTH = 36;
 
@@ -68,12 +68,12 @@ export function PhraseActions({ phrase }: { phrase: TasbihPhrase }): ReactNode {
 }
 
 export function SequenceActions({ sequenceId }: { sequenceId: SequenceId }): ReactNode {
-  const { t } = useLocale();
+  const locale = useLocale();
   const decrementSequence = useSetAtom(decrementSequenceAtom);
   const resetSequence = useSetAtom(resetSequenceAtom);
   return (
     <CounterActions
-      menuTitle={t('tasbih.sequenceTitle', { counts: t(`tasbih.sequences.${sequenceId}`) })}
+      menuTitle={formatSequenceLabel(sequenceId, locale)}
       onUndo={() => decrementSequence(sequenceId)}
       onReset={() => resetSequence(sequenceId)}
     />

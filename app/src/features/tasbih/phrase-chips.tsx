@@ -12,7 +12,7 @@ import { IconButton } from '../../ui/controls/icon-button';
 import { useContentWidth } from '../../ui/screen/content-width';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { BORDER_WIDTH, SCREEN_MARGIN } from '../../ui/tokens/layout';
-import { formatPhraseLabel } from './format-phrase';
+import { formatPhraseLabel, formatSequenceLabel } from './format-phrase';
 
 /** The row's margins and its add button. */
 const RESERVED_WIDTH = 104;
@@ -21,9 +21,10 @@ const RESERVED_WIDTH = 104;
 const CHARACTER_WIDTH = 9.2;
 
 export const PhraseChips = memo(function PhraseChips({ selectedId }: { selectedId: string }): ReactNode {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const styles = useStyles();
-  const { textScale } = useTheme();
+  const { textScale, hasLargeText } = useTheme();
   const maxWidth = useContentWidth() - RESERVED_WIDTH;
   const navigation = useRootNavigation();
   const phrases = useAtomValue(tasbihPhrasesAtom);
@@ -38,7 +39,11 @@ export const PhraseChips = memo(function PhraseChips({ selectedId }: { selectedI
       animated: false,
     });
   const chips = [
-    ...SEQUENCE_IDS.map((id) => ({ id, label: t(`tasbih.sequences.${id}`) })),
+    // With large text the counts would wrap the chip, so only the menu's title has them.
+    ...SEQUENCE_IDS.map((id) => ({
+      id,
+      label: hasLargeText ? t(`tasbih.sequenceNames.${id}`) : formatSequenceLabel(id, locale),
+    })),
     ...phrases.map((phrase) => ({
       id: phrase.id,
       label: formatPhraseLabel(phrase, maxWidth / (CHARACTER_WIDTH * textScale), t),

@@ -92,7 +92,8 @@ export const adhkar: ArabicCatalog<typeof english.adhkar> = {
     description: 'شاشة معتمة تعدّ باللمس',
     exit: 'إنهاء العدّ دون نظر',
     tapHint: 'لمسة في أي مكان للعدّ',
-    swipeHint: 'سحبة إلى الأعلى لإتمام الذكر',
+    swipeHint: 'سحبة إلى الأعلى من الدائرة لإتمام الذكر',
+    moreText: 'للنص بقية',
   },
   sources: {
     title: 'التخريج',
@@ -202,7 +203,7 @@ export const tasbih: ArabicCatalog<typeof english.tasbih> = {
     'praise-salawat': 'الصلاة على النبي',
   },
   sequences: { 'sequence-takbir': '33، 33، 34', 'sequence-tahlil': '33، 33، 33، 1' },
-  sequenceTitle: 'تسبيح متتابع: {{counts}}',
+  sequenceNames: { 'sequence-takbir': 'قبل النوم', 'sequence-tahlil': 'بعد الصلاة' },
   step: 'التسبيحة',
   menu: 'خيارات المسبحة',
   allPhrases: 'كل التسابيح',

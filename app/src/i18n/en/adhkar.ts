@@ -77,7 +77,8 @@ export const adhkar = {
     description: 'A dark screen that counts by touch',
     exit: 'Leave eyes-free mode',
     tapHint: 'Tap anywhere to count',
-    swipeHint: 'Swipe up when you have said them all',
+    swipeHint: 'Swipe up from the circle when you have said them all',
+    moreText: 'Scroll for more',
   },
   sources: {
     title: 'Sources',
@@ -198,7 +199,7 @@ export const tasbih = {
     'praise-salawat': 'Salawat',
   },
   sequences: { 'sequence-takbir': '33, 33, 34', 'sequence-tahlil': '33, 33, 33, 1' },
-  sequenceTitle: 'Sequence: {{counts}}',
+  sequenceNames: { 'sequence-takbir': 'Before sleep', 'sequence-tahlil': 'After prayer' },
   step: 'Step',
   menu: 'Tasbih options',
   allPhrases: 'All phrases',
