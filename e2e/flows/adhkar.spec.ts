@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 import { getDhikr, listAdhkar } from '@remembrance/content/adhkar/catalog';
 import { getDhikrTitle } from '@remembrance/content/adhkar/localized-texts';
+import { getEmbeddedVerse } from '@remembrance/content/quran/embedded-verses';
 
+import { GAP, SHEET_RADIUS } from '../../app/src/ui/tokens/layout';
 import { expect, test } from '../support/fixtures';
 import { swipeBetween, swipeLeft } from '../support/swipe';
 
@@ -73,13 +75,90 @@ test('a swipe finishes a card of three repetitions', async ({ openApp, page }) =
   await expect(page.getByRole('button', { name: 'Done: Surah al-Ikhlas' })).toBeVisible();
 });
 
-test('a swipe up finishes a dhikr in eyes-free mode', async ({ openApp, page, pressControl }) => {
+for (const [area, startY] of [
+  ['ring', 680],
+  ['hints', 790],
+] as const) {
+  test(`a swipe up from the ${area} finishes a dhikr in eyes-free mode`, async ({
+    openApp,
+    page,
+    pressControl,
+  }) => {
+    await openApp('adhkar/sleep');
+    await pressControl('Eyes-free mode');
+
+    await swipeBetween(page, { x: 195, y: startY }, { x: 195, y: 500 });
+
+    await expect(page.getByRole('button', { name: 'Done: Surah al-Ikhlas' })).toBeVisible();
+  });
+}
+
+test('a drag on a long text in eyes-free mode scrolls to its end and counts nothing', async ({
+  openApp,
+  page,
+  pressControl,
+}) => {
+  await openApp('adhkar/sleep');
+  await pressControl('Eyes-free mode');
+  await expect(page.getByText('Scroll for more')).toBeVisible();
+
+  await swipeBetween(page, { x: 195, y: 540 }, { x: 195, y: 150 });
+
+  await expect(page.getByText('Scroll for more')).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Count: Surah al-Ikhlas' })).toHaveAttribute(
+    'aria-valuetext',
+    '0 of 3',
+  );
+});
+
+test('a tap on a long text counts in eyes-free mode', async ({ openApp, page, pressControl }) => {
   await openApp('adhkar/sleep');
   await pressControl('Eyes-free mode');
 
-  await swipeBetween(page, { x: 195, y: 720 }, { x: 195, y: 500 });
+  await page.getByText(/^Say, "He is Allah/).tap();
 
-  await expect(page.getByRole('button', { name: 'Done: Surah al-Ikhlas' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Count: Surah al-Ikhlas' })).toHaveAttribute(
+    'aria-valuetext',
+    '1 of 3',
+  );
+});
+
+test('a swipe up on a text that fits finishes it in eyes-free mode', async ({
+  openApp,
+  page,
+  pressControl,
+}) => {
+  await openApp('adhkar/sleep?dhikrId=sleep-subhanallah');
+  await pressControl('Eyes-free mode');
+  await page.getByText('of 33').waitFor();
+
+  await swipeBetween(page, { x: 195, y: 330 }, { x: 195, y: 150 });
+
+  await expect(page.getByRole('button', { name: /^Done: / })).toBeVisible();
+});
+
+test('the reader opens with a whole line of Arabic on a small phone with 200% text', async ({
+  openApp,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp('adhkar/morning', { displaySettings: { textScalePercent: 200 } });
+
+  const firstLineBottom = await page
+    .getByText(getEmbeddedVerse(2, 255).text)
+    .evaluate((verse) => verse.getBoundingClientRect().top + parseFloat(getComputedStyle(verse).lineHeight));
+
+  const counterBox = await page.getByRole('button', { name: /^Count: / }).boundingBox();
+  expect(firstLineBottom).toBeLessThan(counterBox!.y - GAP);
+});
+
+test('the counter bar has round corners on a tablet', async ({ openApp, page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+
+  await openApp('adhkar/morning');
+
+  const bar = page.getByRole('button', { name: /^Count: / }).locator('..');
+  await expect(bar).toHaveCSS('border-radius', `${SHEET_RADIUS}px`);
 });
 
 test('the counter follows the card that is scrolled into view', async ({ openApp, page }) => {

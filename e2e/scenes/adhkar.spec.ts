@@ -40,9 +40,18 @@ defineScene('adhkar-search-no-result', async ({ openApp, page }) => {
 
 defineScene('adhkar-reader', ({ openApp }) => openApp('adhkar/evening', IN_PROGRESS));
 defineScene('adhkar-reader-quran', ({ openApp }) => openApp('adhkar/morning?dhikrId=morning-al-ikhlas'));
-defineScene('adhkar-reader-essentials', async ({ openApp, pressControl, t }) => {
+defineScene('adhkar-reader-essentials', async ({ openApp, page, pressControl, t }) => {
   await openApp('adhkar/after-prayer');
-  await pressControl(t('adhkar.scopes.essentials'), 'radio');
+  await pressControl(t('adhkar.reader.categoryMenu'));
+  await pressControl(t('adhkar.scopes.show.essentials'));
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+});
+defineScene('adhkar-reader-opening', ({ openApp }) => openApp('adhkar/morning'));
+defineScene('adhkar-reader-waiting', async ({ openApp, page, pressControl, t }) => {
+  await openApp('adhkar/morning');
+  await pressControl(t('adhkar.reader.markDone'));
+  await page.evaluate('fakes.clock.advanceBy(500)');
+  await expect(page.getByText(t('adhkar.reader.sayFirst'))).toBeInViewport();
 });
 defineScene('adhkar-reader-long-surah', ({ openApp }) => openApp('adhkar/sleep?dhikrId=sleep-as-sajdah'));
 defineScene('adhkar-reader-ruqyah', async ({ openApp, pressControl, t }) => {
@@ -70,6 +79,20 @@ defineScene('adhkar-eyes-free', async ({ openApp, page, pressControl, t }) => {
       ...createCounterValue('sleep-subhanallah', 21),
     },
   });
+  await pressControl(t('adhkar.reader.categoryMenu'));
+  await pressControl(t('adhkar.eyesFree.title'));
+  await page.getByText(t('adhkar.eyesFree.swipeHint')).waitFor();
+});
+defineScene('adhkar-eyes-free-long-text', async ({ openApp, page, pressControl, t }) => {
+  await openApp('adhkar/morning');
+  await pressControl(t('adhkar.reader.categoryMenu'));
+  await pressControl(t('adhkar.eyesFree.title'));
+  await page.getByText(t('adhkar.eyesFree.swipeHint')).waitFor();
+});
+defineScene('adhkar-eyes-free-waiting', async ({ openApp, page, pressControl, t }) => {
+  await openApp('adhkar/morning');
+  await pressControl(t('adhkar.reader.markDone'));
+  await page.evaluate('fakes.clock.advanceBy(500)');
   await pressControl(t('adhkar.reader.categoryMenu'));
   await pressControl(t('adhkar.eyesFree.title'));
   await page.getByText(t('adhkar.eyesFree.swipeHint')).waitFor();

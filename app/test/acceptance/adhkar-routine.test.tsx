@@ -49,6 +49,15 @@ describe('the reader', () => {
     expect(screen.getByText(`${essentialCount} left · about 5 min`)).toBeOnTheScreen();
   });
 
+  it('names the essentials in the header after the menu selects them with 200% text', async () => {
+    await renderApp({ link: 'adhkar/evening', displaySettings: { textScalePercent: 200 } });
+
+    await pressButton('Category options');
+    await pressButton(/^Show the essentials only/);
+
+    expect(screen.getByText(/^Essentials · \d+ adhkar$/)).toBeOnTheScreen();
+  });
+
   it('continues a count at a tap anywhere in eyes-free mode', async () => {
     await renderMyAdhkar([{ repeatTarget: 33 }], createCounterValue('entry-0', 20));
     await pressButton('Category options');

@@ -24,9 +24,10 @@ import { ReaderHeader } from './reader-header';
 import type { OpenSheet } from './reader-sheet';
 import { ScopeSwitch } from './scope-switch';
 
-function renderListHeader(categoryId: CategoryId): ReactElement | null {
+/** With large text the scope switch would push the first dhikr out of view, so only the menu has the scope. */
+function renderListHeader(categoryId: CategoryId, hasLargeText: boolean): ReactElement | null {
   if (categoryId === 'ruqyah-quran') return <RuqyahListenButton />;
-  return isRoutineId(categoryId) ? <ScopeSwitch routineId={categoryId} /> : null;
+  return isRoutineId(categoryId) && !hasLargeText ? <ScopeSwitch routineId={categoryId} /> : null;
 }
 
 interface CardListScreenProps extends Pick<CardHandlers, 'onTap'> {
@@ -84,7 +85,7 @@ export function CardListScreen({
         <DhikrList
           key={`${scope}/${hidesDisputed}`}
           session={session}
-          header={renderListHeader(categoryId)}
+          header={renderListHeader(categoryId, hasLargeText)}
           onTap={onTap}
           onOpenSheet={onOpenSheet}
         />

@@ -1,3 +1,4 @@
+import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMedium';
 import type { ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 
@@ -5,6 +6,7 @@ import { getLongPassage, type ResolvedDhikr } from '../../../domain/adhkar/resol
 import type { Locale } from '../../../i18n/locale';
 import { useCount } from '../../../state/adhkar/use-count';
 import { useLocale } from '../../../state/settings/locale';
+import { Icon } from '../../../ui/icons/icon';
 import { Text } from '../../../ui/text/text';
 import { createStylesHook, useTheme } from '../../../ui/theme';
 import { CARD_RADIUS } from '../../../ui/tokens/layout';
@@ -42,7 +44,7 @@ export function CountButton({ dhikr, isReading, onPress }: CountButtonProps): Re
   const { strong } = useCardColors(dhikr.color);
   const { colorScheme, hasLargeText } = useTheme();
   // A solid light color would be too bright at night.
-  const isTinted = colorScheme === 'dark' || isReading;
+  const isTinted = colorScheme === 'dark';
   const color = isTinted ? 'text' : 'onPrimary';
   const backgroundColor = isTinted ? strong + TINT_ALPHA_HEX : strong;
 
@@ -52,11 +54,29 @@ export function CountButton({ dhikr, isReading, onPress }: CountButtonProps): Re
     return t(isReading ? 'adhkar.reader.sayFirst' : 'adhkar.reader.tapToCount');
   };
 
+  const pressableProps = {
+    ...getCounterAccessibility(dhikr, count, locale),
+    'aria-busy': isReading,
+    onPress,
+  };
+  if (isReading) {
+    return (
+      <Pressable {...pressableProps} style={[styles.button, styles.waiting]}>
+        {!hasLargeText && <Icon icon={HourglassMediumIcon} size={20} color="textSecondary" />}
+        <Text
+          variant={hasLargeText ? 'caption' : 'body'}
+          align="center"
+          scaling="limited"
+          style={styles.waitingHint}
+        >
+          {getHint()}
+        </Text>
+      </Pressable>
+    );
+  }
   return (
     <Pressable
-      {...getCounterAccessibility(dhikr, count, locale)}
-      aria-busy={isReading}
-      onPress={onPress}
+      {...pressableProps}
       style={({ pressed }) => [styles.button, { backgroundColor }, pressed && styles.pressed]}
     >
       <View style={styles.track}>
@@ -101,6 +121,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: CARD_RADIUS,
     overflow: 'hidden',
   },
+  waiting: { paddingHorizontal: 6, borderWidth: 2, borderStyle: 'dashed', borderColor: colors.outline },
+  waitingHint: { flexShrink: 1 },
   pressed: { opacity: 0.85 },
   track: { position: 'absolute', inset: 0, flexDirection: 'row' },
   fill: { backgroundColor: colors.onArtwork, opacity: 0.13 },

@@ -3,7 +3,7 @@ import { atom } from 'jotai/vanilla';
 import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { findUndoTarget, markDoneAtom, undoCountAtom } from '../../../state/adhkar/reader-actions';
@@ -12,7 +12,15 @@ import { useLocale } from '../../../state/settings/locale';
 import { IconButton } from '../../../ui/controls/icon-button';
 import { Text } from '../../../ui/text/text';
 import { createStylesHook } from '../../../ui/theme';
-import { BORDER_WIDTH, BUTTON_HEIGHT, CARD_RADIUS, GAP } from '../../../ui/tokens/layout';
+import {
+  BORDER_WIDTH,
+  BUTTON_HEIGHT,
+  CARD_RADIUS,
+  GAP,
+  MAX_CONTENT_WIDTH,
+  SCREEN_MARGIN,
+  SHEET_RADIUS,
+} from '../../../ui/tokens/layout';
 import type { CardHandlers } from './card-body';
 import { COUNT_BUTTON_HEIGHT, CountButton } from './count-button';
 
@@ -20,11 +28,16 @@ interface CounterBarProps extends Pick<CardHandlers, 'onTap'> {
   session: ReaderSession;
 }
 
-/** The undo, count and done buttons for the current dhikr. It extends into the bottom safe area. */
+/**
+ * The undo, count and done buttons for the current dhikr. It extends into the bottom safe area, or
+ * floats in a window that is wider than the content.
+ */
 export function CounterBar({ session, onTap }: CounterBarProps): ReactNode {
   const { t } = useLocale();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFloating = useWindowDimensions().width > MAX_CONTENT_WIDTH;
+  const dockedStyle = { marginBottom: -insets.bottom, paddingBottom: insets.bottom + GAP };
   const dhikr = useAtomValue(session.currentDhikrAtom);
   const isReading = useAtomValue(session.pauseAtom)?.reason === 'reading';
   const canUndo = useAtomValue(
@@ -33,7 +46,7 @@ export function CounterBar({ session, onTap }: CounterBarProps): ReactNode {
   const undoCount = useSetAtom(undoCountAtom);
   const markDone = useSetAtom(markDoneAtom);
   return (
-    <View style={[styles.bar, { marginBottom: -insets.bottom, paddingBottom: insets.bottom + GAP }]}>
+    <View style={[styles.bar, isFloating ? styles.floating : dockedStyle]}>
       <IconButton
         icon={ArrowUUpLeftIcon}
         color="primary"
@@ -75,6 +88,13 @@ const useStyles = createStylesHook(({ colors, colorScheme }) => ({
     borderTopWidth: BORDER_WIDTH,
     borderColor: colors.border,
     backgroundColor: colors.surface,
+  },
+  floating: {
+    marginHorizontal: SCREEN_MARGIN,
+    marginVertical: GAP,
+    paddingBottom: GAP,
+    borderWidth: BORDER_WIDTH,
+    borderRadius: SHEET_RADIUS,
   },
   sideButton: {
     width: BUTTON_HEIGHT,

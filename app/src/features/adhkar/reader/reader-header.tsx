@@ -32,10 +32,13 @@ export function ReaderHeader({
   const progress = useAtomValue(getProgressAtom(categoryId));
   const minutes = useAtomValue(getRemainingMinutesAtom(categoryId));
   const scope = useAtomValue(getScopeAtom(categoryId));
+  const isEssentials = scope === 'essentials';
+  // Large text leaves room for two details.
+  const showsMinutes = minutes > 0 && !(isEssentials && hasLargeText);
   const details = [
-    scope === 'essentials' && !hasLargeText && t('adhkar.scopes.essentials'),
+    isEssentials && t('adhkar.scopes.essentials'),
     formatProgress(progress, t),
-    minutes > 0 && formatRemainingTime(minutes, t),
+    showsMinutes && formatRemainingTime(minutes, t),
   ].filter((detail) => detail !== false);
   return (
     <>
