@@ -60,6 +60,21 @@ defineScene('journal-day', async ({ openApp, page, t }) => {
     .first()
     .click();
 });
+defineScene('journal-day-first', async ({ openApp, pressControl, t }) => {
+  await openApp('journal');
+  await pressControl(t('journal.firstDay.action'));
+});
+defineScene('journal-day-choices', async ({ openApp, page, pressControl, t }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp('journal', { displaySettings: { textScalePercent: 200 } });
+  await pressControl(t('journal.firstDay.action'));
+  await pressControl(t('journal.notLogged'));
+});
+defineScene('journal-day-fast', async ({ openApp, pressControl, t }) => {
+  await openApp('journal');
+  await pressControl(t('journal.firstDay.action'));
+  await pressControl(t('journal.fasts.statuses.makeUp'), 'radio');
+});
 defineScene('journal-pause-sheet', async ({ openApp, pressControl, t }) => {
   await openApp('journal', SHABAN);
   await pressControl(t('journal.pause.title'));
@@ -83,6 +98,11 @@ defineScene('journal-ramadan-summary', ({ openApp }) => {
   return openApp('journal', { now: '2027-03-10T10:00:00Z', storedValues: createJournalValues(days) });
 });
 defineScene('journal-owed-prayers', ({ openApp }) => openApp('journal/make-up/prayers', SHABAN));
+defineScene('journal-owed-prayers-empty', ({ openApp }) => openApp('journal/make-up/prayers'));
+defineScene('journal-earlier-prayers', async ({ openApp, pressControl, t }) => {
+  await openApp('journal/make-up/prayers');
+  await pressControl(t('journal.makeUp.addEarlier'));
+});
 defineScene('journal-owed-fasts', ({ openApp }) =>
   openApp('journal/make-up/fasts', { storedValues: { journalStartingFastCount: 3 } }),
 );

@@ -8,6 +8,7 @@ import { setLocationAtom } from '../../src/state/location/location';
 import { getCityLocation } from '../create-test-alerts';
 import { createAnnouncement } from '../create-test-calendar';
 import { ALL_ON_TIME } from '../create-test-journal';
+import { doubleTap } from '../double-tap';
 import { FAJR_LOGGED, getDay, IN_RAMADAN, pressMark, renderJournal } from '../journal-screens';
 import { enterText, pressButton, pressByRole, relaunchApp, renderApp, runAndSettle } from '../render-app';
 import { restoreOnNewPhone } from '../restore-on-new-phone';
@@ -144,6 +145,7 @@ describe('the journal', () => {
 
 it('counts down a starting balance of prayers that is typed in Arabic-Indic digits', async () => {
   await renderJournal({ link: 'journal/make-up/prayers' });
+  await pressButton('Add earlier prayers');
   await pressButton(/^Fajr/);
   await enterText('Starting balance', '٤٠');
   await pressButton('Save');
@@ -157,11 +159,18 @@ it('logs one made-up prayer for a double tap', async () => {
   const journalPrayerBalances = { fajr: { startingCount: 40, madeUpCount: 0 } };
   await renderJournal({ link: 'journal/make-up/prayers', storedValues: { journalPrayerBalances } });
 
-  const button = screen.getByRole('button', { name: 'Made up one Fajr' });
-  for (const timeStamp of [0, 100])
-    await fireEvent.press(button, { timeStamp, nativeEvent: { pageX: 350, pageY: 300 } });
+  await doubleTap(screen.getByRole('button', { name: 'Made up one Fajr' }));
 
   expect(screen.getByText('To make up: 39')).toBeOnTheScreen();
+});
+
+it('offers "Made up one" only for a prayer that is owed', async () => {
+  await renderJournal({
+    link: 'journal/make-up/prayers',
+    days: { '2027-01-08': { prayers: { asr: 'missed' } } },
+  });
+
+  expect(screen.getByRole('button', { name: /^Made up one/ })).toHaveAccessibleName('Made up one Asr');
 });
 
 describe('fasts', () => {

@@ -19,14 +19,12 @@ interface PrayerLogChoicesProps {
   onChosen?: () => void;
 }
 
-/** The four statuses of a prayer that has begun, for a sheet. Pressing the selected one removes it. */
-export function PrayerLogChoices({ reference, onChosen }: PrayerLogChoicesProps): ReactNode {
+/** The four statuses of a prayer, each with its name. Pressing the selected one removes it. */
+export function LabelledStatusChoices({ reference, onChosen }: PrayerLogChoicesProps): ReactNode {
   const { t } = useLocale();
   const styles = useStyles();
   const cardStyle = useCardStyle();
-  const isOffered = useAtomValue(isLoggingOfferedAtom);
-  const { status, canLog, toggleStatus } = usePrayerLog(reference);
-  if (!isOffered || !canLog) return null;
+  const { status, toggleStatus } = usePrayerLog(reference);
   return (
     <View role="radiogroup" aria-label={t('journal.chooseStatus')} style={styles.choices}>
       {PRAYER_STATUSES.map((choice) => (
@@ -48,6 +46,13 @@ export function PrayerLogChoices({ reference, onChosen }: PrayerLogChoicesProps)
       ))}
     </View>
   );
+}
+
+/** The statuses of a prayer that has begun, for its sheet, while logging is offered. */
+export function PrayerLogChoices(props: PrayerLogChoicesProps): ReactNode {
+  const isOffered = useAtomValue(isLoggingOfferedAtom);
+  const { canLog } = usePrayerLog(props.reference);
+  return isOffered && canLog && <LabelledStatusChoices {...props} />;
 }
 
 const useStyles = createStylesHook(({ colors, textScale }) => ({

@@ -13,7 +13,7 @@ import { BORDER_WIDTH, MIN_TARGET_SIZE } from '../../ui/tokens/layout';
 /** Without a status: "current" is the latest prayer, "open" has begun before it, "upcoming" has not begun. */
 type PrayerMarkKind = PrayerStatus | 'current' | 'open' | 'upcoming' | 'paused';
 
-const CHOICE_SIZE = 34;
+export const CHOICE_SIZE = 34;
 const ICON_SIZE_FRACTION = 0.58;
 
 export const MARK_TARGET_STYLE: ViewStyle = {
@@ -54,8 +54,8 @@ export function StatusChoiceMark({
   const styles = useStyles();
   if (isSelected) return <PrayerMark kind={status} size={CHOICE_SIZE} />;
   return (
-    <View style={[styles.mark, styles.upcoming, styles.choice]}>
-      <Icon icon={ICONS[status].icon} size={CHOICE_SIZE * ICON_SIZE_FRACTION} color="outline" />
+    <View style={[styles.mark, styles.open, styles.choice]}>
+      <Icon icon={ICONS[status].icon} size={CHOICE_SIZE * ICON_SIZE_FRACTION} color="textSecondary" />
     </View>
   );
 }

@@ -1,47 +1,38 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
+import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { PRAYER_STATUSES } from '../../domain/journal/journal-day';
 import type { PrayerReference } from '../../domain/notifications/notification-request';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
-import { CONTROL_ROW_STYLE, ControlRowContent } from '../../ui/lists/control-row-content';
-import { createStylesHook } from '../../ui/theme';
-import { MARK_TARGET_STYLE, StatusChoiceMark } from './prayer-mark';
+import { Icon } from '../../ui/icons/icon';
+import { ListRow } from '../../ui/lists/list-row';
+import { ROW_STYLE, RowContent } from '../../ui/lists/row-content';
+import { GAP } from '../../ui/tokens/layout';
+import { LabelledStatusChoices } from './prayer-log-choices';
+import { PrayerMark } from './prayer-mark';
 import { usePrayerLog } from './use-prayer-log';
 
-/** One prayer of a day, with its four statuses as icons. Pressing the selected one removes it. */
+/** One prayer of a day, with its status. It expands to the four statuses. */
 export function PrayerStatusRow(reference: PrayerReference): ReactNode {
   const { t } = useLocale();
-  const styles = useStyles();
-  const { prayerName, status, canLog, toggleStatus } = usePrayerLog(reference);
-  const unloggedText = t(canLog ? 'journal.notLogged' : 'journal.notBegun');
+  const { prayerName, status, canLog } = usePrayerLog(reference);
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (!canLog) return <ListRow title={prayerName} subtitle={t('journal.notBegun')} />;
   return (
-    <View style={CONTROL_ROW_STYLE}>
-      <ControlRowContent
-        title={prayerName}
-        subtitle={status ? t(`journal.statuses.${status}`) : unloggedText}
-      />
-      {canLog && (
-        <View style={styles.choices}>
-          {PRAYER_STATUSES.map((choice) => (
-            <Touchable
-              key={choice}
-              role="radio"
-              aria-checked={choice === status}
-              aria-label={t(`journal.prayerFacts.${choice}`, { prayer: prayerName })}
-              onPress={() => toggleStatus(choice)}
-              style={MARK_TARGET_STYLE}
-            >
-              <StatusChoiceMark status={choice} isSelected={choice === status} />
-            </Touchable>
-          ))}
-        </View>
-      )}
+    <View style={isExpanded && styles.expanded}>
+      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={ROW_STYLE}>
+        <RowContent
+          title={prayerName}
+          subtitle={t(status ? `journal.statuses.${status}` : 'journal.notLogged')}
+        />
+        {status && <PrayerMark kind={status} />}
+        <Icon icon={isExpanded ? CaretUpIcon : CaretDownIcon} size={20} color="textSecondary" />
+      </Touchable>
+      {isExpanded && <LabelledStatusChoices reference={reference} onChosen={() => setIsExpanded(false)} />}
     </View>
   );
 }
 
-const useStyles = createStylesHook(({ hasLargeText }) => ({
-  choices: { flexDirection: 'row', gap: hasLargeText ? 14 : 0 },
-}));
+const styles = StyleSheet.create({ expanded: { paddingBottom: GAP } });

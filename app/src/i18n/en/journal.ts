@@ -74,8 +74,10 @@ export const journal = {
     none: 'Nothing to make up',
     remaining: 'To make up: {{total}}',
     logOne: 'Made up one {{prayer}}',
-    prayersFooter:
-      'Only prayers that you mark as missed are counted. Tap a prayer to set its starting balance.',
+    logOneShort: 'Made up one',
+    prayersHint: 'Prayers that you mark as missed are counted here.',
+    addEarlier: 'Add earlier prayers',
+    earlierPrayers: 'Earlier prayers',
     fastsFooter: 'Days of Ramadan that you mark as not fasted are counted until you log a make-up fast.',
     startingBalance: 'Starting balance',
     startingBalanceHint: 'From before you began the journal',
