@@ -14,9 +14,10 @@ import { getProgressAtom } from './progress';
 
 export const suggestedCategoryIdAtom = atom((get): AdhkarCategoryId => {
   const now = get(nowAtom);
-  const period = get(prayerScheduleAtom)?.period;
-  if (period === undefined) return suggestCategoryByClock(getMinuteOfDay(now, get(timeZoneAtom)));
-  if (isAfterPrayerTime(now, period) && !get(getProgressAtom('after-prayer')).isComplete)
+  const schedule = get(prayerScheduleAtom);
+  if (schedule === null) return suggestCategoryByClock(getMinuteOfDay(now, get(timeZoneAtom)));
+  const { period, calculateTimes } = schedule;
+  if (isAfterPrayerTime(now, period, calculateTimes) && !get(getProgressAtom('after-prayer')).isComplete)
     return 'after-prayer';
-  return suggestCategoryByPeriod(now, period);
+  return suggestCategoryByPeriod(now, period, calculateTimes);
 });
