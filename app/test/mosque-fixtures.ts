@@ -2,9 +2,11 @@ import { getMajorCity } from '@remembrance/content/cities/major-cities';
 
 import { EMPTY_MOSQUE, type Mosque } from '../src/domain/mosque/mosque';
 import { mergeRows } from '../src/domain/mosque/stored-timetable';
+import type { PrayerSettings } from '../src/domain/prayer/prayer-settings';
 import {
   calculateDays,
   createContext,
+  createGrid,
   formatMinute,
   toIqamahMinute,
 } from '../src/domain/timetable-import/test/create-timetable';
@@ -65,6 +67,12 @@ export function createLateFajrCsv() {
     times.iqamah.fajr += 15;
   }
   return createMosqueCsv(days);
+}
+
+/** London in May 2027, by the default settings with `settingChanges`. */
+export function createLondonMayCsv(settingChanges: Partial<PrayerSettings>) {
+  const context = createContext('2027-05-01', getMajorCity('London'), settingChanges);
+  return createGrid(context, '2027-05-01').join('\n');
 }
 
 /** Has day numbers without a month, and one Fajr column, which holds the iqamah. */

@@ -6,7 +6,7 @@ import type { ColumnRole, ImportContext } from './import-types';
 import type { MatchedColumn } from './match-column';
 
 /** A start time is at most this far from the calculated one of the same convention. */
-const MAX_MARGIN_MINUTES = 12;
+export const MAX_MARGIN_MINUTES = 12;
 /** An imsak that is only a precaution precedes Fajr by less. */
 const MAX_IMSAK_MARGIN_MINUTES = 15;
 

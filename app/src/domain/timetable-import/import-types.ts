@@ -66,6 +66,8 @@ export interface TimetableReading {
   questions: ImportQuestion[];
   /** The most by which the Fajr of a row without a fault follows the calculated one, or 0. */
   maxFajrDelayMinutes: number;
+  /** The madhab whose Asr the timetable follows. Undefined if it has no Asr start, or one that fits neither. */
+  asrMadhab?: PrayerSettings['madhab'];
 }
 
 export type ImportErrorCode =

@@ -5,6 +5,7 @@ import { calculateShare } from '../math/statistics';
 import { assignRoles } from './assign-roles';
 import { chooseDatings } from './choose-dates';
 import { expandShorthand } from './expand-shorthand';
+import { findAsrMadhab } from './find-asr-madhab';
 import { findTable, type Table, type TableRow } from './find-table';
 import { readHeaderHints, type HeaderHints } from './header-hints';
 import {
@@ -125,5 +126,11 @@ export function readTimetable(
       suggestions: datings.flatMap((option) => listDates(option).slice(0, 1)),
     });
   const rows = readRows(table, dating, columns, getReference, context);
-  return { columns, rows, questions, maxFajrDelayMinutes: calculateMaxFajrDelay(rows, getReference) };
+  return {
+    columns,
+    rows,
+    questions,
+    maxFajrDelayMinutes: calculateMaxFajrDelay(rows, getReference),
+    asrMadhab: findAsrMadhab(rows, getReference),
+  };
 }

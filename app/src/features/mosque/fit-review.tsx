@@ -1,3 +1,4 @@
+import { useAtomValue } from 'jotai/react';
 import { SunHorizonIcon } from 'phosphor-react-native/src/icons/SunHorizon';
 import { Fragment, useMemo, useState, type ReactNode } from 'react';
 
@@ -5,11 +6,12 @@ import { calculatePrayerTimes } from '../../domain/prayer/calculate-prayer-times
 import { fitPrayerSettings, type FitRequest } from '../../domain/prayer/fit-prayer-settings';
 import type { PrayerSettings } from '../../domain/prayer/prayer-settings';
 import type { PrayerName } from '../../domain/prayer/prayer-times';
+import { hasActiveTimetableAtom } from '../../state/mosque/timetable';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
 import { Banner } from '../../ui/feedback/banner';
 import { ListRow } from '../../ui/lists/list-row';
-import { ListSection } from '../../ui/lists/list-section';
+import { ListSection, SectionFooter } from '../../ui/lists/list-section';
 import { SwitchRow } from '../../ui/lists/switch-row';
 import { ScreenFooter, ScreenScrollView } from '../../ui/screen/screen';
 import { ComparisonTable } from './comparison-table';
@@ -28,6 +30,7 @@ export function FitReview({
   onApply,
 }: FitReviewProps): ReactNode {
   const { t, formatTime, formatSpokenDuration } = useLocale();
+  const hasActiveTimetable = useAtomValue(hasActiveTimetableAtom);
   const [confirmedNames, setConfirmedNames] = useState<PrayerName[]>([]);
   const { settings, fastShortenings, unexplainedNames } = useMemo(
     () => fitPrayerSettings({ date, location, currentSettings, mosqueTimes, confirmedNames }),
@@ -51,6 +54,7 @@ export function FitReview({
   return (
     <>
       <ScreenScrollView>
+        {hasActiveTimetable && <SectionFooter text={t('myMosque.inUse')} />}
         {fastShortenings.map(({ name, minutes }) => (
           <Fragment key={name}>
             <Banner

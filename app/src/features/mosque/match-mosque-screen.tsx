@@ -1,10 +1,12 @@
-import { useAtom } from 'jotai/react';
+import { useAtom, useAtomValue } from 'jotai/react';
 import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
 import { useState, type ReactNode } from 'react';
 
+import type { CivilDate } from '../../domain/calendar/civil-date';
 import type { MosqueTimes } from '../../domain/prayer/fit-prayer-settings';
 import type { PrayerSettings } from '../../domain/prayer/prayer-settings';
 import { useRootNavigation } from '../../routes/root-routes';
+import { endDeviationAtom } from '../../state/mosque/timetable-end';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { useLocale } from '../../state/settings/locale';
 import { prayerSettingsAtom } from '../../state/settings/settings';
@@ -17,9 +19,10 @@ import { MosqueTimesForm, type TimeTexts } from './mosque-times-form';
 
 type Step =
   | { name: 'entry' }
-  | { name: 'review'; mosqueTimes: MosqueTimes }
-  | { name: 'applied'; previousSettings: PrayerSettings };
+  | { name: 'review'; date: CivilDate; mosqueTimes: MosqueTimes }
+  | { name: 'applied'; date: CivilDate; previousSettings: PrayerSettings };
 
+/** Starts from the last day of a timetable that the calculation differs from, and otherwise from typed times. */
 export function MatchMosqueScreen({
   schedule: { location, todayTimes, calculateTimes },
 }: {
@@ -29,18 +32,26 @@ export function MatchMosqueScreen({
   const navigation = useRootNavigation();
   const [settings, setSettings] = useAtom(prayerSettingsAtom);
   // The typed times keep their date if midnight passes.
-  const [date] = useState(todayTimes.date);
+  const [entryDate] = useState(todayTimes.date);
   const [texts, setTexts] = useState<TimeTexts>({});
-  const [step, setStep] = useState<Step>({ name: 'entry' });
+  const deviation = useAtomValue(endDeviationAtom);
+  const [firstStep] = useState<Step>(
+    deviation
+      ? { name: 'review', date: deviation.date, mosqueTimes: deviation.mosqueTimes }
+      : { name: 'entry' },
+  );
+  const [step, setStep] = useState(firstStep);
+  const date = step.name === 'entry' ? entryDate : step.date;
+  const hasTypedTimes = Object.values(texts).some(Boolean);
 
   const applySettings = (fittedSettings: PrayerSettings): void => {
-    setStep({ name: 'applied', previousSettings: settings });
+    setStep({ name: 'applied', date, previousSettings: settings });
     setSettings(fittedSettings);
   };
 
   const restoreSettings = (previousSettings: PrayerSettings): void => {
     setSettings(previousSettings);
-    setStep({ name: 'entry' });
+    setStep(hasTypedTimes ? { name: 'entry' } : firstStep);
   };
 
   return (
@@ -52,7 +63,7 @@ export function MatchMosqueScreen({
           timeZone={location.timeZone}
           texts={texts}
           onChangeTexts={setTexts}
-          onSubmit={(mosqueTimes) => setStep({ name: 'review', mosqueTimes })}
+          onSubmit={(mosqueTimes) => setStep({ name: 'review', date, mosqueTimes })}
         />
       )}
       {step.name === 'review' && (
@@ -79,7 +90,7 @@ export function MatchMosqueScreen({
           />
         </ScreenScrollView>
       )}
-      <DiscardGuard hasChanges={step.name !== 'applied' && Object.values(texts).some(Boolean)} />
+      <DiscardGuard hasChanges={step.name !== 'applied' && hasTypedTimes} />
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ import {
   removeTimetableAtom,
   timetableRangeAtom,
 } from '../../state/mosque/timetable';
+import { endDeviationAtom } from '../../state/mosque/timetable-end';
 import { formatPrayerName } from '../../state/prayer/format-prayer-name';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { timesSourceLabelAtom } from '../../state/prayer/times-source';
@@ -26,6 +27,7 @@ import { HighlightCard } from '../../ui/surfaces/highlight-card';
 import { TimeStrip } from '../../ui/surfaces/time-strip';
 import { Text } from '../../ui/text/text';
 import { formatDateRange } from './format-date-range';
+import { formatDeviation } from './format-deviation';
 import { IqamahSection } from './iqamah-section';
 import { UnlinkedMosquesSection } from './unlinked-mosques-section';
 
@@ -41,6 +43,7 @@ export function MyMosqueScreen({ schedule, alertNotice }: MyMosqueScreenProps): 
   const { navigate } = useRootNavigation();
   const range = useAtomValue(timetableRangeAtom);
   const hasActiveTimetable = useAtomValue(hasActiveTimetableAtom);
+  const deviation = useAtomValue(endDeviationAtom);
   const sourceLabel = useAtomValue(timesSourceLabelAtom);
   const removeTimetable = useSetAtom(removeTimetableAtom);
   const { location, todayTimes } = schedule;
@@ -77,11 +80,11 @@ export function MyMosqueScreen({ schedule, alertNotice }: MyMosqueScreenProps): 
             subtitle={t('timetableImport.subtitle')}
             onPress={() => navigate('TimetableImport')}
           />
-          {!hasActiveTimetable && (
+          {(!hasActiveTimetable || deviation !== null) && (
             <ListRow
               icon={SlidersHorizontalIcon}
               title={t('mosque.title')}
-              subtitle={t('mosque.subtitle')}
+              subtitle={deviation ? formatDeviation(deviation, locale) : t('mosque.subtitle')}
               onPress={() => navigate('MosqueSettings')}
             />
           )}

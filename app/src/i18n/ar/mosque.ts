@@ -24,6 +24,7 @@ export const myMosque: ArabicCatalog<typeof english.myMosque> = {
     message: 'تعود المواقيت بعد ذلك اليوم إلى الحساب.',
     endedTitle: 'انتهى جدول مسجدك في {{date}}',
     endedMessage: 'عادت المواقيت إلى الحساب.',
+    deviation: 'بعد {{date}} تختلف المواقيت المحسوبة عن مواقيت مسجدك: {{differences}}',
     importNext: 'استيراد التالي',
   },
 };
@@ -87,6 +88,8 @@ export const timetableImport: ArabicCatalog<typeof english.timetableImport> = {
   },
   laterSuhoor:
     'بهذا الجدول ينتهي السحور بعد الفجر المحسوب بمدة تصل إلى {{duration}}. يُرجى التأكد من المسجد أن هذا وقت دخول الفجر.',
+  keepMadhab: 'حساب العصر على مذهب الجدول',
+  keepMadhabHint: '{{madhab}}. لما بعد انتهائه، وللأيام التي لا يشملها.',
   faultCount_zero: 'لا صفوف خاطئة',
   faultCount_one: 'صف واحد لا يصح',
   faultCount_two: 'صفّان لا يصحّان',

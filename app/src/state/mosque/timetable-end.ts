@@ -6,11 +6,15 @@ import { DEFAULT_TONE_ID } from '../../domain/alerts/tones';
 import { addCivilDays, type CivilDate } from '../../domain/calendar/civil-date';
 import { toInstant } from '../../domain/calendar/local-time';
 import { findEndDate } from '../../domain/mosque/stored-timetable';
+import { findTimetableDeviation } from '../../domain/mosque/timetable-deviation';
 import type { AlertSeries } from '../../domain/notifications/alert-series';
 import { storedDateSchema } from '../../domain/storage/stored-date';
 import { createToneChannel } from '../alerts/tone-channel';
+import { locationAtom } from '../location/location';
+import { prayerCalculatorAtom } from '../prayer/prayer-times';
 import { timeZoneAtom, todayAtom } from '../prayer/today';
 import { localeAtom } from '../settings/locale';
+import { prayerSettingsAtom } from '../settings/settings';
 import { createStoredAtom } from '../storage/stored-atoms';
 import { mosqueAtom } from './mosque';
 
@@ -34,6 +38,15 @@ export const noticeEndDateAtom = atom((get): CivilDate | null => {
   const endDate = get(endDateAtom);
   if (endDate === undefined || endDate === get(dismissedEndDateAtom)) return null;
   return get(todayAtom) >= addCivilDays(endDate, -NOTICE_DAY_COUNT) ? endDate : null;
+});
+
+/** How the times move when the timetable ends, until a week after that. Null if they hardly move. */
+export const endDeviationAtom = atom((get) => {
+  const endDate = get(endDateAtom);
+  const location = get(locationAtom);
+  const calculateTimes = get(prayerCalculatorAtom);
+  if (endDate === undefined || location === null || calculateTimes === null) return null;
+  return findTimetableDeviation(calculateTimes(endDate), location, get(prayerSettingsAtom));
 });
 
 /** Reaches a user who only hears the adhan and does not open the app. */

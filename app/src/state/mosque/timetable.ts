@@ -1,11 +1,13 @@
 import { atom } from 'jotai/vanilla';
 
 import { getDateRange, mergeRows } from '../../domain/mosque/stored-timetable';
+import type { PrayerSettings } from '../../domain/prayer/prayer-settings';
 import type { ImportedRow } from '../../domain/timetable-import/import-types';
 import { pushUndoAtom } from '../core/undo';
 import { currentPlaceAtom } from '../location/current-place';
 import { todayAtom } from '../prayer/today';
 import { localeAtom } from '../settings/locale';
+import { updatePrayerSettingsAtom } from '../settings/settings';
 import { mosqueAtom, updateMosqueAtom, updatePlaceMosqueAtom } from './mosque';
 
 /** Null if the current place has no timetable. */
@@ -17,8 +19,13 @@ export const hasActiveTimetableAtom = atom((get) => {
   return range !== null && range.last >= get(todayAtom);
 });
 
-export const saveImportedRowsAtom = atom(null, (get, set, rows: ImportedRow[]) =>
-  set(updateMosqueAtom, { timetable: mergeRows(get(mosqueAtom).timetable, rows) }),
+/** With `madhab`, Asr is calculated by it on the days that the timetable lacks. */
+export const saveImportedRowsAtom = atom(
+  null,
+  (get, set, rows: ImportedRow[], madhab?: PrayerSettings['madhab']) => {
+    set(updateMosqueAtom, { timetable: mergeRows(get(mosqueAtom).timetable, rows) });
+    if (madhab) set(updatePrayerSettingsAtom, { madhab });
+  },
 );
 
 export const removeTimetableAtom = atom(null, (get, set) => {

@@ -1,11 +1,13 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { getDateRange, mergeRows, type DateRange } from '../../../domain/mosque/stored-timetable';
+import type { PrayerSettings } from '../../../domain/prayer/prayer-settings';
 import { useLocale } from '../../../state/settings/locale';
 import { Button } from '../../../ui/controls/button';
 import { DoubleTapGuard } from '../../../ui/screen/double-tap-guard';
-import { SectionTitle } from '../../../ui/lists/list-section';
+import { ListSection, SectionTitle } from '../../../ui/lists/list-section';
+import { SwitchRow } from '../../../ui/lists/switch-row';
 import { ScreenFooter } from '../../../ui/screen/screen';
 import { HighlightCard } from '../../../ui/surfaces/highlight-card';
 import { Text } from '../../../ui/text/text';
@@ -18,7 +20,8 @@ interface ImportPreviewProps extends ImportReviewProps {
   /** Says why the latest answer was refused. */
   failureBanner: ReactNode;
   onStartOver: () => void;
-  onApply: (range: DateRange) => void;
+  /** `madhab` is the timetable's, if it is to replace the user's. */
+  onApply: (range: DateRange, madhab: PrayerSettings['madhab'] | undefined) => void;
 }
 
 export function ImportPreview({
@@ -30,7 +33,9 @@ export function ImportPreview({
 }: ImportPreviewProps): ReactNode {
   const locale = useLocale();
   const { t } = locale;
-  const { rows, columns, questions } = draft.reading;
+  const { rows, columns, questions, asrMadhab } = draft.reading;
+  const [adoptsMadhab, setAdoptsMadhab] = useState(true);
+  const otherMadhab = asrMadhab === draft.context.settings.madhab ? undefined : asrMadhab;
   const timetable = useMemo(() => mergeRows({}, rows), [rows]);
   const range = getDateRange(timetable);
   const hasIqamah = columns.some(({ role }) => role?.kind === 'iqamah');
@@ -51,6 +56,18 @@ export function ImportPreview({
         )}
       </HighlightCard>
       <ImportReview draft={draft} onAnswer={onAnswer} />
+      {otherMadhab && (
+        <ListSection>
+          <SwitchRow
+            title={t('timetableImport.keepMadhab')}
+            subtitle={t('timetableImport.keepMadhabHint', {
+              madhab: t(`settings.calculation.madhabs.${otherMadhab}`),
+            })}
+            value={adoptsMadhab}
+            onChange={setAdoptsMadhab}
+          />
+        </ListSection>
+      )}
       <Button variant="plain" label={t('timetableImport.startOver')} onPress={onStartOver} />
       <SectionTitle title={t(hasIqamah ? 'timetableImport.timesWithIqamah' : 'timetableImport.times')} />
     </View>
@@ -77,7 +94,7 @@ export function ImportPreview({
         <Button
           label={t('timetableImport.apply')}
           isDisabled={questions.length > 0 || range === null}
-          onPress={() => range && onApply(range)}
+          onPress={() => range && onApply(range, adoptsMadhab ? otherMadhab : undefined)}
         />
       </ScreenFooter>
       <DoubleTapGuard />

@@ -1,11 +1,9 @@
 import { useSetAtom } from 'jotai/react';
-import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
 import { useState, type ReactNode } from 'react';
 
 import type { UserLocation } from '../../../domain/location/user-location';
 import type { DateRange } from '../../../domain/mosque/stored-timetable';
 import { formatLocationName } from '../../../i18n/format-location-name';
-import { useRootNavigation } from '../../../routes/root-routes';
 import {
   answerImportAtom,
   readTimetableFileAtom,
@@ -14,18 +12,17 @@ import {
 } from '../../../state/mosque/read-import';
 import { saveImportedRowsAtom } from '../../../state/mosque/timetable';
 import { useLocale } from '../../../state/settings/locale';
-import { EmptyState } from '../../../ui/feedback/empty-state';
-import { Screen, ScreenScrollView } from '../../../ui/screen/screen';
+import { Screen } from '../../../ui/screen/screen';
 import { ScreenHeader } from '../../../ui/screen/screen-header';
 import { DiscardGuard } from '../../../ui/sheets/discard-guard';
 import { FailureBanner } from './failure-banner';
 import { ImportPreview } from './import-preview';
+import { ImportSaved } from './import-saved';
 import { ImportSource } from './import-source';
 
 export function ImportScreen({ location }: { location: UserLocation }): ReactNode {
   const locale = useLocale();
-  const { t, localize, formatDate } = locale;
-  const navigation = useRootNavigation();
+  const { t, localize } = locale;
   const readFile = useSetAtom(readTimetableFileAtom);
   const readText = useSetAtom(readTimetableTextAtom);
   const answerImport = useSetAtom(answerImportAtom);
@@ -46,21 +43,7 @@ export function ImportScreen({ location }: { location: UserLocation }): ReactNod
   const failureBanner = failure && <FailureBanner failure={failure} city={localize(location.cityName)} />;
 
   function renderStep(): ReactNode {
-    if (savedRange) {
-      return (
-        <ScreenScrollView>
-          <EmptyState
-            icon={MosqueIcon}
-            title={t('timetableImport.appliedTitle')}
-            message={t('timetableImport.appliedMessage', {
-              first: formatDate(savedRange.first),
-              last: formatDate(savedRange.last),
-            })}
-            action={{ label: t('common.done'), onPress: navigation.goBack }}
-          />
-        </ScreenScrollView>
-      );
-    }
+    if (savedRange) return <ImportSaved range={savedRange} />;
     if (draft) {
       return (
         <ImportPreview
@@ -68,8 +51,8 @@ export function ImportScreen({ location }: { location: UserLocation }): ReactNod
           failureBanner={failureBanner}
           onAnswer={(answers) => void showResult(answerImport(draft, answers))}
           onStartOver={() => setResult({})}
-          onApply={(range) => {
-            saveRows(draft.reading.rows);
+          onApply={(range, madhab) => {
+            saveRows(draft.reading.rows, madhab);
             setSavedRange(range);
           }}
         />
