@@ -54,6 +54,48 @@ describe('Home', () => {
   });
 });
 
+describe('a fixed iqamah of Isha at 6:00 PM in London', () => {
+  const storedValues = createMosqueValues(
+    { iqamahRules: { isha: { kind: 'fixed', minuteOfDay: 1080 } } },
+    'London',
+  );
+  const openPrayerTab = (date: string) =>
+    renderApp({ link: 'prayer', city: 'London', now: `${date}T10:00:00Z`, storedValues });
+
+  it('has no warning while it follows the adhan', async () => {
+    await openPrayerTab('2027-01-11');
+
+    expect(screen.queryByText('Iqamah needs updating')).toBeNull();
+  });
+
+  it('has a warning in its row once the adhan is later', async () => {
+    await openPrayerTab('2027-02-02');
+
+    expect(screen.getByRole('button', { name: /^Isha, 6:\d\d PM, Iqamah needs updating/ })).toBeOnTheScreen();
+  });
+
+  it('is corrected from its row', async () => {
+    await openPrayerTab('2027-02-02');
+    await pressButton(/Iqamah needs updating/);
+
+    await pickDateTime('Fixed time', '19:00');
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: /^Isha, 6:\d\d PM, Iqamah 7:00 PM/ })).toBeOnTheScreen();
+  });
+});
+
+it('warns on Friday of a Jumu‘ah time that the clock change has left behind', async () => {
+  const storedValues = createMosqueValues(
+    { iqamahRules: { jumuah: { kind: 'fixed', minuteOfDay: 720 } } },
+    'London',
+  );
+
+  await renderApp({ link: 'prayer', city: 'London', now: '2027-04-02T09:00:00Z', storedValues });
+
+  expect(screen.getByText('Mosque time needs updating')).toBeOnTheScreen();
+});
+
 it('shows Duha on the Prayer tab once it is turned on', async () => {
   await renderApp({ link: 'prayer' });
 

@@ -74,6 +74,11 @@ export function hasUsableImport(
   );
 }
 
+/** True if the user's rule for `name` gives no time within the prayer's on the date of `times`. */
+export function hasOutdatedRule(name: PrayerName, times: PrayerTimes, rules: IqamahRules): boolean {
+  return rules[getNameOnDate(name, times.date)] !== undefined && times.iqamah[name] === undefined;
+}
+
 function applyRule(rule: IqamahRule, start: number, timeZone: string): number | undefined {
   if (rule.kind === 'delay') return start + rule.minutes;
   const instant = findNearestInstant([rule.minuteOfDay], new Date(start * millisecondsInMinute), timeZone);

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { getMinuteOfDay } from '../../domain/calendar/local-time';
 import { MAX_IQAMAH_DELAY_MINUTES, type IqamahRule } from '../../domain/mosque/iqamah-rule';
 import { MAX_ALERT_LEAD_MINUTES } from '../../domain/mosque/mosque';
+import { hasOutdatedRule } from '../../domain/mosque/mosque-times';
 import { findTimetableDay } from '../../domain/mosque/stored-timetable';
 import { getNameOnDate } from '../../domain/prayer/jumuah';
 import type { PrayerName, PrayerTimes } from '../../domain/prayer/prayer-times';
@@ -47,7 +48,6 @@ export function IqamahEditor({ prayer, times }: { prayer: PrayerName; times: Pra
   const name = getNameOnDate(prayer, times.date);
   const rule = iqamahRules[name];
   const leadMinutes = alertLeadMinutes[name] ?? 0;
-  const iqamah = times.iqamah[prayer];
   const isImported = findTimetableDay(timetable, times.date)?.iqamah[prayer] !== undefined;
   const title = t(name === 'jumuah' ? 'iqamah.jumuahTitle' : 'iqamah.title');
 
@@ -55,7 +55,7 @@ export function IqamahEditor({ prayer, times }: { prayer: PrayerName; times: Pra
     <>
       <SectionTitle title={title} />
       {rule && isImported && name !== 'jumuah' && <Banner message={t('iqamah.importedNotice')} />}
-      {rule && !iqamah && (
+      {hasOutdatedRule(prayer, times, iqamahRules) && (
         <Banner message={t('iqamah.outsidePrayerTime', { date: formatDayAndMonth(times.date) })} />
       )}
       <SegmentedControl

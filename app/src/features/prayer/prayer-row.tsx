@@ -1,7 +1,9 @@
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { CivilDate } from '../../domain/calendar/civil-date';
+import { getNameOnDate } from '../../domain/prayer/jumuah';
 import type { PrayerTimeName, PrayerTimes } from '../../domain/prayer/prayer-times';
 import { formatIqamah, formatPrayerName } from '../../state/prayer/format-prayer-name';
 import { formatOffset } from '../../state/prayer/format-prayer-settings';
@@ -28,6 +30,8 @@ interface PrayerRowProps {
   listDate: CivilDate;
   timeZone: string;
   status: PrayerRowStatus;
+  /** True if the iqamah that the user set is outside the prayer's time. */
+  isIqamahOutdated: boolean;
   trailing: ReactNode;
   /** Describes `trailing` to a screen reader. */
   trailingLabel?: string;
@@ -42,6 +46,7 @@ export function PrayerRow({
   listDate,
   timeZone,
   status,
+  isIqamahOutdated,
   trailing,
   trailingLabel,
   accessory,
@@ -61,10 +66,14 @@ export function PrayerRow({
     times.appliedOffsets[name] !== 0 && formatOffset(times.appliedOffsets[name], locale),
     formatIqamah(name, times, timeZone, locale),
   ].filter((note) => typeof note === 'string');
+  const warning =
+    isIqamahOutdated &&
+    t(getNameOnDate(name, times.date) === 'jumuah' ? 'iqamah.jumuahOutdated' : 'iqamah.outdated');
   const label = [
     title,
     formatTime(times[name], timeZone),
     ...notes,
+    warning,
     status === 'next' && t('prayer.next'),
     trailingLabel,
   ].filter(Boolean);
@@ -72,10 +81,22 @@ export function PrayerRow({
     color: STATUS_COLORS[status],
     weight: status === 'past' ? 'regular' : 'medium',
   } as const;
-  const notesText = notes.length > 0 && (
-    <Text variant="label" color={textProps.color}>
-      {formatDetails(notes)}
-    </Text>
+  const notesText = (
+    <>
+      {notes.length > 0 && (
+        <Text variant="label" color={textProps.color}>
+          {formatDetails(notes)}
+        </Text>
+      )}
+      {warning !== false && (
+        <View style={styles.warning}>
+          <Icon icon={WarningCircleIcon} size={14} weight="fill" color="accentText" />
+          <Text variant="label" weight="medium" color="accentText" style={styles.warningText}>
+            {warning}
+          </Text>
+        </View>
+      )}
+    </>
   );
   return (
     <View style={[styles.container, status === 'next' && styles.nextRow]}>
@@ -128,5 +149,7 @@ const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
     alignItems: 'baseline',
     gap: 4,
   },
+  warning: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  warningText: { flexShrink: 1 },
   trailing: { minWidth: 22, alignItems: 'flex-end' },
 }));

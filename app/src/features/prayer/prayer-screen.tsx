@@ -1,13 +1,16 @@
+import { useAtomValue } from 'jotai/react';
 import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { addCivilDays, type CivilDate } from '../../domain/calendar/civil-date';
+import { hasOutdatedRule } from '../../domain/mosque/mosque-times';
 import type { PrayerReference } from '../../domain/notifications/notification-request';
 import { getNightTimes } from '../../domain/prayer/night-times';
 import type { PrayerName, PrayerTimeName, PrayerTimes } from '../../domain/prayer/prayer-times';
 import { getIslamicDay } from '../../domain/ramadan/islamic-day';
 import { useRootNavigation } from '../../routes/root-routes';
+import { mosqueAtom } from '../../state/mosque/mosque';
 import { formatPrayerName } from '../../state/prayer/format-prayer-name';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { useLocale } from '../../state/settings/locale';
@@ -45,7 +48,7 @@ interface PrayerScreenProps {
   getAlertLabel: (name: PrayerName) => string;
   /** Returns the settings that a prayer's sheet shows below the offset. */
   renderAlertSettings: (name: PrayerName) => ReactNode;
-  /** Returns the last section of a prayer's sheet. */
+  /** Returns the last section of a prayer's sheet, or the first if the iqamah is outdated. */
   renderIqamahSettings: (name: PrayerName, times: PrayerTimes) => ReactNode;
   /** Returns the journal's control beside a prayer's row. */
   renderLogButton?: (reference: PrayerReference) => ReactNode;
@@ -56,6 +59,14 @@ interface PrayerScreenProps {
   /** Shown above the times. */
   notice: ReactNode;
   footer: ReactNode;
+}
+
+interface SheetState {
+  name: PrayerTimeName;
+  date: CivilDate;
+  isVisible: boolean;
+  /** Set when the sheet opens, so that correcting the iqamah does not move its controls. */
+  isIqamahFirst?: boolean;
 }
 
 /** The days from `today` to the shown date. It returns to 0 when `today` changes, as the tab stays mounted. */
@@ -82,8 +93,9 @@ export function PrayerScreen({
   const { t, formatTime, formatDetails, formatWeekdayAndDate } = useLocale();
   const { hasLargeText } = useTheme();
   const navigation = useRootNavigation();
+  const { iqamahRules } = useAtomValue(mosqueAtom);
   const [dayOffset, setDayOffset] = useDayOffset(schedule.todayTimes.date);
-  const [sheet, setSheet] = useState<{ name: PrayerTimeName; date: CivilDate; isVisible: boolean }>({
+  const [sheet, setSheet] = useState<SheetState>({
     name: 'fajr',
     date: schedule.todayTimes.date,
     isVisible: false,
@@ -101,9 +113,13 @@ export function PrayerScreen({
     value: formatTime(time, timeZone),
   });
 
+  const isIqamahOutdated = (name: PrayerTimeName, rowTimes: PrayerTimes): boolean =>
+    dayOffset >= 0 && name !== 'sunrise' && hasOutdatedRule(name, rowTimes, iqamahRules);
+
   const sheetTimes = calculateTimes(sheet.date);
   const sheetTime = formatTime(sheetTimes[sheet.name], timeZone);
   const isSheetTimeCalculated = !sheetTimes.importedTimeNames.includes(sheet.name);
+  const iqamahSettings = sheet.name !== 'sunrise' && renderIqamahSettings(sheet.name, sheetTimes);
 
   return (
     <SkyScreen
@@ -131,13 +147,21 @@ export function PrayerScreen({
             listDate={times.date}
             timeZone={timeZone}
             status={status}
+            isIqamahOutdated={isIqamahOutdated(name, rowTimes)}
             trailing={name !== 'sunrise' && renderAlertIcon(name)}
             trailingLabel={name === 'sunrise' ? undefined : getAlertLabel(name)}
             accessory={
               renderLogButton &&
               (name === 'sunrise' ? null : renderLogButton({ prayer: name, date: rowTimes.date }))
             }
-            onPress={() => setSheet({ name, date: rowTimes.date, isVisible: true })}
+            onPress={() =>
+              setSheet({
+                name,
+                date: rowTimes.date,
+                isVisible: true,
+                isIqamahFirst: isIqamahOutdated(name, rowTimes),
+              })
+            }
           />
         ))}
       </View>
@@ -185,12 +209,13 @@ export function PrayerScreen({
         }
         onClose={() => setSheet({ ...sheet, isVisible: false })}
       >
+        {sheet.isIqamahFirst && iqamahSettings}
         {sheet.name !== 'sunrise' && renderLogChoices({ prayer: sheet.name, date: sheetTimes.date })}
         <TimeOriginText name={sheet.name} times={sheetTimes} location={schedule.location} />
         {isSheetTimeCalculated && sheet.name === 'asr' && <MadhabControl date={sheetTimes.date} />}
         {isSheetTimeCalculated && <OffsetEditor name={sheet.name} times={sheetTimes} timeZone={timeZone} />}
         {sheet.name !== 'sunrise' && renderAlertSettings(sheet.name)}
-        {sheet.name !== 'sunrise' && renderIqamahSettings(sheet.name, sheetTimes)}
+        {!sheet.isIqamahFirst && iqamahSettings}
       </Sheet>
     </SkyScreen>
   );
