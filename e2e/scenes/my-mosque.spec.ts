@@ -2,6 +2,8 @@ import {
   createAmbiguousCsv,
   createFaultyCsv,
   createLateFajrCsv,
+  createLondonMayCsv,
+  createMosqueCsv,
   createMosqueValues,
   createStoredTimetable,
   createUndatedCsv,
@@ -15,9 +17,29 @@ const storedValues = createMosqueValues({
 });
 const FRIDAY_AT_ASR = { now: '2027-01-29T13:20:00Z', storedValues };
 
-async function previewFile({ openApp, pressControl, t }: SceneContext, pickedText: string) {
-  await openApp('mosque/import', { fakes: { backupFiles: { pickedText, pickedFileName: 'timetable.csv' } } });
+const LONDON_IN_MAY = { city: 'London', now: '2027-05-10T09:00:00Z' };
+const OUTDATED_IQAMAH = {
+  city: 'London',
+  now: '2027-02-02T13:00:00Z',
+  storedValues: createMosqueValues({ iqamahRules: { isha: { kind: 'fixed', minuteOfDay: 1080 } } }, 'London'),
+};
+
+async function previewFile({ openApp, pressControl, t }: SceneContext, pickedText: string, scenario = {}) {
+  await openApp('mosque/import', {
+    ...scenario,
+    fakes: { backupFiles: { pickedText, pickedFileName: 'timetable.csv' } },
+  });
   await pressControl(t('timetableImport.chooseFile'));
+}
+
+async function saveOtherMethod(context: SceneContext) {
+  await previewFile(context, createLondonMayCsv({ method: 'MWL' }), LONDON_IN_MAY);
+  await context.pressControl(context.t('timetableImport.apply'));
+}
+
+async function expandColumns(context: SceneContext) {
+  await previewFile(context, createMosqueCsv());
+  await context.pressControl(context.t('timetableImport.columnCount', { count: 8 }));
 }
 
 defineScene('my-mosque-home', ({ openApp }) => openApp('', FRIDAY_AT_ASR));
@@ -33,11 +55,28 @@ defineScene('my-mosque-iqamah', async ({ openApp, pressControl, t }) => {
   await openApp('mosque', { storedValues });
   await pressControl(t('prayer.names.asr'));
 });
+defineScene('my-mosque-iqamah-outdated', async ({ openApp, page, t }) => {
+  await openApp('prayer', OUTDATED_IQAMAH);
+  await page.getByText(t('iqamah.outdated')).scrollIntoViewIfNeeded();
+});
+defineScene('my-mosque-iqamah-outdated-sheet', async ({ openApp, page, t }) => {
+  await openApp('prayer', OUTDATED_IQAMAH);
+  await page.getByText(t('iqamah.outdated')).click();
+});
 defineScene('my-mosque-import-refused', (context) => previewFile(context, '%PDF-1.7'));
 defineScene('my-mosque-import-paste', async ({ openApp, pressControl, page, t }) => {
   await openApp('mosque/import');
   await pressControl(t('timetableImport.paste'));
   await page.getByLabel(t('timetableImport.pasteLabel')).fill(createAmbiguousCsv());
+});
+defineScene('my-mosque-import-review', (context) => previewFile(context, createMosqueCsv()));
+defineScene('my-mosque-import-madhab', (context) =>
+  previewFile(context, createLondonMayCsv({ madhab: 'hanafi' }), LONDON_IN_MAY),
+);
+defineScene('my-mosque-import-deviation', saveOtherMethod);
+defineScene('my-mosque-import-match', async (context) => {
+  await saveOtherMethod(context);
+  await context.pressControl(context.t('mosque.title'));
 });
 defineScene('my-mosque-import-question', (context) => previewFile(context, createUndatedCsv()));
 defineScene('my-mosque-import-late-fajr', (context) => previewFile(context, createLateFajrCsv()));
@@ -49,8 +88,9 @@ defineScene('my-mosque-import-times', async (context) => {
     .nth(1)
     .scrollIntoViewIfNeeded();
 });
+defineScene('my-mosque-import-columns', expandColumns);
 defineScene('my-mosque-import-column', async (context) => {
-  await previewFile(context, createFaultyCsv());
+  await expandColumns(context);
   await context.pressControl('Zuhr');
 });
 defineScene('my-mosque-import-saved', async (context) => {

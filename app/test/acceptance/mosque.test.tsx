@@ -122,8 +122,22 @@ describe('importing a timetable', () => {
     expect(screen.getByLabelText('Isha 6:40')).toBeOnTheScreen();
   });
 
+  it('folds the columns into one row', async () => {
+    await previewFile(createMosqueCsv());
+
+    expect(screen.getByRole('button', { name: /^8 columns recognized/ })).toBeCollapsed();
+    expect(screen.queryByText('Isha start')).toBeNull();
+  });
+
+  it('names a column that is not used while the columns are folded', async () => {
+    await previewFile(createMosqueCsv().replace('Isha Jamaat', 'Midnight'));
+
+    expect(screen.getByText('Not used: Midnight')).toBeOnTheScreen();
+  });
+
   it('keeps the calculated time of a column that the user leaves out', async () => {
     await previewFile(createMosqueCsv());
+    await pressButton(/^8 columns recognized/);
     await pressButton(/Isha start$/);
     await pressByRole('radio', 'Not used');
 

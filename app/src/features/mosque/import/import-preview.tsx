@@ -55,20 +55,20 @@ export function ImportPreview({
           </Text>
         )}
       </HighlightCard>
-      <ImportReview draft={draft} onAnswer={onAnswer} />
-      {otherMadhab && (
-        <ListSection>
-          <SwitchRow
-            title={t('timetableImport.keepMadhab')}
-            subtitle={t('timetableImport.keepMadhabHint', {
-              madhab: t(`settings.calculation.madhabs.${otherMadhab}`),
-            })}
-            value={adoptsMadhab}
-            onChange={setAdoptsMadhab}
-          />
-        </ListSection>
-      )}
-      <Button variant="plain" label={t('timetableImport.startOver')} onPress={onStartOver} />
+      <ImportReview draft={draft} onAnswer={onAnswer}>
+        {otherMadhab && (
+          <ListSection>
+            <SwitchRow
+              title={t('timetableImport.keepMadhab')}
+              subtitle={t('timetableImport.keepMadhabHint', {
+                madhab: t(`settings.calculation.madhabs.${otherMadhab}`),
+              })}
+              value={adoptsMadhab}
+              onChange={setAdoptsMadhab}
+            />
+          </ListSection>
+        )}
+      </ImportReview>
       <SectionTitle title={t(hasIqamah ? 'timetableImport.timesWithIqamah' : 'timetableImport.times')} />
     </View>
   );
@@ -82,6 +82,14 @@ export function ImportPreview({
         keyExtractor={({ rowNumber }) => String(rowNumber)}
         renderItem={({ item }) => <PreviewTableRow row={item} />}
         ListHeaderComponent={header}
+        ListFooterComponent={
+          <Button
+            variant="plain"
+            label={t('timetableImport.startOver')}
+            onPress={onStartOver}
+            style={styles.startOver}
+          />
+        }
         contentContainerStyle={styles.content}
       />
       <ScreenFooter>
@@ -105,4 +113,5 @@ export function ImportPreview({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: GAP },
   header: { gap: GAP },
+  startOver: { marginTop: GAP },
 });

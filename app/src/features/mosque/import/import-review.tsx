@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import type { CivilDate } from '../../../domain/calendar/civil-date';
 import { MAX_UNCONFIRMED_FAJR_DELAY_MINUTES } from '../../../domain/prayer/fit-prayer-settings';
@@ -12,6 +12,7 @@ import { useLocale } from '../../../state/settings/locale';
 import { Banner } from '../../../ui/feedback/banner';
 import { ListRow } from '../../../ui/lists/list-row';
 import { ListSection } from '../../../ui/lists/list-section';
+import { ColumnsSummaryRow } from './columns-summary-row';
 import { FaultSection } from './fault-section';
 import { FirstDateRow } from './first-date-row';
 import { formatColumnTitle, formatRole } from './format-import';
@@ -23,10 +24,11 @@ export interface ImportReviewProps {
   onAnswer: (answers: ImportAnswers) => void;
 }
 
-/** What the user answers or corrects: the questions, the faulty rows, the first date and the columns. */
-export function ImportReview({ draft, onAnswer }: ImportReviewProps): ReactNode {
+/** What the user answers or corrects: the questions, the faulty rows, `children`, the first date and the columns. */
+export function ImportReview({ draft, onAnswer, children }: PropsWithChildren<ImportReviewProps>): ReactNode {
   const { t, formatDigits, formatSpokenDuration } = useLocale();
   const [sheet, setSheet] = useState<{ columnIndex?: number; isVisible: boolean }>({ isVisible: false });
+  const [areColumnsExpanded, setAreColumnsExpanded] = useState(false);
   const { answers, askedQuestions, context } = draft;
   const { columns, rows, maxFajrDelayMinutes } = draft.reading;
   const firstDate = rows.find(({ date }) => date !== null)?.date ?? context.today;
@@ -71,21 +73,26 @@ export function ImportReview({ draft, onAnswer }: ImportReviewProps): ReactNode 
         />
       )}
       <FaultSection rows={rows} />
-      {askedQuestions.every(({ kind }) => kind !== 'firstDate') && (
-        <ListSection>
+      {children}
+      <ListSection footer={areColumnsExpanded ? t('timetableImport.columnsHint') : undefined}>
+        {askedQuestions.every(({ kind }) => kind !== 'firstDate') && (
           <FirstDateRow title={t('timetableImport.firstDate')} date={firstDate} onChange={answerFirstDate} />
-        </ListSection>
-      )}
-      <ListSection title={t('timetableImport.columns')} footer={t('timetableImport.columnsHint')}>
-        {columns.map((column) => (
-          <ListRow
-            key={column.index}
-            title={formatColumnTitle(column, t)}
-            subtitle={t('timetableImport.sample', { time: formatDigits(column.sampleText) })}
-            value={formatRole(column.role, t)}
-            onPress={() => setSheet({ columnIndex: column.index, isVisible: true })}
-          />
-        ))}
+        )}
+        <ColumnsSummaryRow
+          columns={columns}
+          isExpanded={areColumnsExpanded}
+          onPress={() => setAreColumnsExpanded(!areColumnsExpanded)}
+        />
+        {areColumnsExpanded &&
+          columns.map((column) => (
+            <ListRow
+              key={column.index}
+              title={formatColumnTitle(column, t)}
+              subtitle={t('timetableImport.sample', { time: formatDigits(column.sampleText) })}
+              value={formatRole(column.role, t)}
+              onPress={() => setSheet({ columnIndex: column.index, isVisible: true })}
+            />
+          ))}
       </ListSection>
       {sheetColumn && (
         <RoleSheet
