@@ -1,4 +1,5 @@
 import { defineScene } from '../support/define-scene';
+import { expect } from '../support/fixtures';
 
 const PERIOD_TIMES = {
   fajr: '03:40',
@@ -20,6 +21,13 @@ defineScene('home-other-time-zone', ({ openApp }) =>
 );
 
 defineScene('prayer-today', ({ openApp }) => openApp('prayer'));
+defineScene('prayer-tablet-portrait', async ({ openApp, page }) => {
+  await page.setViewportSize({ width: 744, height: 1133 });
+  await openApp('prayer', { now: '2027-01-09T06:30:00Z' });
+  const countdownY = (await page.getByRole('timer').last().boundingBox())?.y;
+  expect(countdownY).toBeGreaterThan(1133 / 3);
+  expect(countdownY).toBeLessThan(1133 * 0.55);
+});
 defineScene('prayer-ramadan-night', ({ openApp }) => openApp('prayer', { now: '2027-02-10T20:00:00Z' }));
 defineScene('prayer-estimated', ({ openApp }) => openApp('prayer', POLAR_NIGHT));
 defineScene('prayer-other-day', async ({ openApp, pressControl, page, t }) => {

@@ -15,22 +15,30 @@ import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Touchable } from '../../ui/controls/touchable';
 import { Icon } from '../../ui/icons/icon';
+import { useSkyLayout } from '../../ui/screen/content-width';
 import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { SecondsCountdown } from './seconds-countdown';
+import { SunArch, useHasSunArch } from './sun-arch';
 
-/** With large text it collapses to two lines, which leaves the screen to the times. */
-export function PrayerHeader({ schedule: { location, period } }: { schedule: PrayerSchedule }): ReactNode {
+/** Fills a tall column. Elsewhere, large text collapses it to two lines, which leaves the screen to the times. */
+export function PrayerHeader({ schedule }: { schedule: PrayerSchedule }): ReactNode {
   const { t, localize } = useLocale();
   const styles = useStyles();
   const navigation = useRootNavigation();
   const { hasLargeText } = useTheme();
   const sourceLabel = useAtomValue(timesSourceLabelAtom);
   const timeZoneLabel = useAtomValue(foreignTimeZoneLabelAtom);
+  const { isColumn } = useSkyLayout();
+  const hasSunArch = useHasSunArch();
+  const { location, period } = schedule;
+  const countdownTitle = t('prayer.countdown', {
+    prayer: formatPrayerName(period.next.name, period.next.date, t),
+  });
   const cityName = formatLocationName(location, { t, localize });
   return (
-    <View style={styles.header}>
+    <View style={hasSunArch ? styles.tallColumn : [styles.header, isColumn && styles.shortColumn]}>
       <View style={styles.topRow}>
         <Touchable
           aria-label={t('location.change', { city: cityName })}
@@ -69,10 +77,16 @@ export function PrayerHeader({ schedule: { location, period } }: { schedule: Pra
           />
         </View>
       </View>
-      <SecondsCountdown
-        title={t('prayer.countdown', { prayer: formatPrayerName(period.next.name, period.next.date, t) })}
-        target={period.next.time}
-      />
+      {hasSunArch ? (
+        <SunArch schedule={schedule} countdownTitle={countdownTitle} />
+      ) : (
+        <SecondsCountdown
+          title={countdownTitle}
+          target={period.next.time}
+          scale={hasLargeText ? 0.5 : 0.7}
+          isSingleLine={hasLargeText}
+        />
+      )}
     </View>
   );
 }
@@ -80,6 +94,9 @@ export function PrayerHeader({ schedule: { location, period } }: { schedule: Pra
 const useStyles = createStylesHook(({ hasLargeText }) => ({
   // The gap holds the top of the sun's arc, which large text omits.
   header: hasLargeText ? { paddingBottom: 20 } : { gap: 46, paddingTop: 4, paddingBottom: 44 },
+  // The arc is at the bottom of a short column, and the countdown stays within it.
+  shortColumn: hasLargeText ? {} : { flexGrow: 1, justifyContent: 'space-between' },
+  tallColumn: { flexGrow: 1, paddingTop: 4 },
   topRow: {
     flexDirection: 'row',
     paddingStart: SCREEN_MARGIN,

@@ -37,6 +37,7 @@ import { PrayerHeader } from './prayer-header';
 import { PrayerRow } from './prayer-row';
 import { StalePositionBanner } from './stale-position-banner';
 import { SunArc } from './sun-arc';
+import { useHasSunArch } from './sun-arch';
 import { TimeOriginText } from './time-origin-text';
 import { TimetableEndCard } from './timetable-end-card';
 
@@ -48,7 +49,7 @@ interface PrayerScreenProps {
   getAlertLabel: (name: PrayerName) => string;
   /** Returns the settings that a prayer's sheet shows below the offset. */
   renderAlertSettings: (name: PrayerName) => ReactNode;
-  /** Returns the last section of a prayer's sheet, or the first if the iqamah is outdated. */
+  /** Returns the section after those, or before them if the iqamah is outdated. */
   renderIqamahSettings: (name: PrayerName, times: PrayerTimes) => ReactNode;
   /** Returns the journal's control beside a prayer's row. */
   renderLogButton?: (reference: PrayerReference) => ReactNode;
@@ -92,6 +93,7 @@ export function PrayerScreen({
 }: PrayerScreenProps): ReactNode {
   const { t, formatTime, formatDetails, formatWeekdayAndDate } = useLocale();
   const { hasLargeText } = useTheme();
+  const hasSunArch = useHasSunArch();
   const navigation = useRootNavigation();
   const { iqamahRules } = useAtomValue(mosqueAtom);
   const [dayOffset, setDayOffset] = useDayOffset(schedule.todayTimes.date);
@@ -124,7 +126,7 @@ export function PrayerScreen({
   return (
     <SkyScreen
       skyName={period.name}
-      artwork={!hasLargeText && <SunArc times={todayTimes} />}
+      artwork={!hasLargeText && !hasSunArch && <SunArc times={todayTimes} />}
       header={<PrayerHeader schedule={schedule} />}
     >
       {notice}
@@ -209,11 +211,11 @@ export function PrayerScreen({
         }
         onClose={() => setSheet({ ...sheet, isVisible: false })}
       >
-        {sheet.isIqamahFirst && iqamahSettings}
         {sheet.name !== 'sunrise' && renderLogChoices({ prayer: sheet.name, date: sheetTimes.date })}
         <TimeOriginText name={sheet.name} times={sheetTimes} location={schedule.location} />
         {isSheetTimeCalculated && sheet.name === 'asr' && <MadhabControl date={sheetTimes.date} />}
         {isSheetTimeCalculated && <OffsetEditor name={sheet.name} times={sheetTimes} timeZone={timeZone} />}
+        {sheet.isIqamahFirst && iqamahSettings}
         {sheet.name !== 'sunrise' && renderAlertSettings(sheet.name)}
         {!sheet.isIqamahFirst && iqamahSettings}
       </Sheet>

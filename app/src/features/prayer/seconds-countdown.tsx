@@ -1,20 +1,28 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useSecondsUntil } from '../../state/core/use-seconds-until';
 import { useLocale } from '../../state/settings/locale';
 import { Text } from '../../ui/text/text';
-import { createStylesHook, useTheme } from '../../ui/theme';
 import { SCREEN_MARGIN } from '../../ui/tokens/layout';
 
 const ZERO_DURATION = '0:00:00';
+/** At a scale of 1. */
+const DIGIT_WIDTH = 39;
+const COLON_WIDTH = 17;
+
+interface SecondsCountdownProps {
+  title: string;
+  target: Date;
+  /** The size of the digits, relative to the display type. */
+  scale: number;
+  isSingleLine?: boolean;
+}
 
 /** Each character has a fixed width, because the font's digits are proportional and would shift each second. */
-export function SecondsCountdown({ title, target }: { title: string; target: Date }): ReactNode {
+export function SecondsCountdown({ title, target, scale, isSingleLine }: SecondsCountdownProps): ReactNode {
   const { formatClockDuration, formatDigits, formatSpokenDuration } = useLocale();
-  const { hasLargeText } = useTheme();
-  const styles = useStyles();
   const seconds = useSecondsUntil(target, useIsFocused());
   // Without its hours, "1:19" would read as 1 hour 19 minutes.
   const duration = formatClockDuration(seconds).padStart(ZERO_DURATION.length, formatDigits(ZERO_DURATION));
@@ -23,7 +31,7 @@ export function SecondsCountdown({ title, target }: { title: string; target: Dat
       accessible
       role="timer"
       aria-label={`${title} ${formatSpokenDuration(Math.ceil(seconds / 60))}`}
-      style={hasLargeText && styles.singleLine}
+      style={isSingleLine && styles.singleLine}
     >
       <Text color="onArtwork" align="center" scaling="limited">
         {title}
@@ -33,11 +41,11 @@ export function SecondsCountdown({ title, target }: { title: string; target: Dat
           <Text
             key={index}
             variant="display"
-            scale={hasLargeText ? 0.5 : 0.7}
+            scale={scale}
             scaling="none"
             color="onArtwork"
             align="center"
-            style={character === ':' ? styles.colon : styles.digit}
+            style={{ width: Math.round((character === ':' ? COLON_WIDTH : DIGIT_WIDTH) * scale) }}
           >
             {character}
           </Text>
@@ -47,7 +55,7 @@ export function SecondsCountdown({ title, target }: { title: string; target: Dat
   );
 }
 
-const useStyles = createStylesHook(({ hasLargeText }) => ({
+const styles = StyleSheet.create({
   singleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -56,6 +64,4 @@ const useStyles = createStylesHook(({ hasLargeText }) => ({
     paddingHorizontal: SCREEN_MARGIN,
   },
   characters: { direction: 'ltr', flexDirection: 'row', justifyContent: 'center' },
-  digit: { width: hasLargeText ? 20 : 27 },
-  colon: { width: hasLargeText ? 9 : 12 },
-}));
+});

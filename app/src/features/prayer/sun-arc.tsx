@@ -9,6 +9,7 @@ import { useSkyLayout } from '../../ui/screen/content-width';
 import { useTheme } from '../../ui/theme';
 import { SUN_COLOR } from '../../ui/tokens/colors';
 import { SCREEN_MARGIN, SHEET_RADIUS } from '../../ui/tokens/layout';
+import { getDayProgress, isSunUp } from './sun-progress';
 
 const ARC_HEIGHT = 140;
 const HALO_RADIUS = 18;
@@ -21,8 +22,7 @@ export function SunArc({ times }: { times: PrayerTimes }): ReactNode {
   const now = useAtomValue(nowAtom);
 
   const getArcPoint = (time: Date): { cx: number; cy: number } => {
-    const progress =
-      (time.getTime() - times.sunrise.getTime()) / (times.maghrib.getTime() - times.sunrise.getTime());
+    const progress = getDayProgress(time, times);
     return {
       cx: SCREEN_MARGIN + (isRightToLeft ? 1 - progress : progress) * (width - 2 * SCREEN_MARGIN),
       cy: HEIGHT - 4 * ARC_HEIGHT * progress * (1 - progress),
@@ -36,7 +36,7 @@ export function SunArc({ times }: { times: PrayerTimes }): ReactNode {
         <Path d={arcPath} fill="none" stroke={colors.onArtwork} strokeOpacity={0.45} strokeDasharray="2 5" />
         <Circle {...getArcPoint(times.dhuhr)} r={3.5} fill={colors.onArtwork} />
         <Circle {...getArcPoint(times.asr)} r={3.5} fill={colors.onArtwork} />
-        {now >= times.sunrise && now < times.maghrib && (
+        {isSunUp(now, times) && (
           <>
             <Circle {...getArcPoint(now)} r={HALO_RADIUS} fill={SUN_COLOR} opacity={0.3} />
             <Circle {...getArcPoint(now)} r={11} fill={SUN_COLOR} />
