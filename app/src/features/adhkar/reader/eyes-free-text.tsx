@@ -54,20 +54,20 @@ export const EyesFreeText = memo(function EyesFreeText({
   const hasTextBelow = isMeasured && overflowHeight - Math.max(scrollOffset, 0) > VERTICAL_PADDING;
   return (
     <View style={styles.container} {...(isTextFitting && swipeHandlers)}>
-      {/* Only an ancestor of the pressed view can take over its touch. */}
-      <Pressable accessible={false} tabIndex={-1} onPress={onTap} style={styles.container}>
-        <ScrollView
-          // Without the bounce, a text that fits leaves the swipe to its parent.
-          alwaysBounceVertical={false}
-          scrollEventThrottle={16}
-          onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-          onContentSizeChange={(_width, height) => setContentHeight(height)}
-          onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.y)}
-          contentContainerStyle={styles.content}
-        >
+      <ScrollView
+        // Without the bounce, a text that fits leaves the swipe to its parent.
+        alwaysBounceVertical={false}
+        scrollEventThrottle={16}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.y)}
+        contentContainerStyle={styles.growing}
+      >
+        {/* iOS does not scroll a view whose ancestor is pressed. */}
+        <Pressable accessible={false} tabIndex={-1} onPress={onTap} style={styles.content}>
           {text}
-        </ScrollView>
-      </Pressable>
+        </Pressable>
+      </ScrollView>
       {hasTextBelow && <MoreTextHint />}
     </View>
   );
@@ -75,6 +75,7 @@ export const EyesFreeText = memo(function EyesFreeText({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, flexShrink: 1 },
+  growing: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     justifyContent: 'center',
