@@ -1,11 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { PERSONAL_CATEGORY_ID, type CategoryId } from '@remembrance/content/types/adhkar';
 import { useAtomValue } from 'jotai/react';
 import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { EyeClosedIcon } from 'phosphor-react-native/src/icons/EyeClosed';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { TextAaIcon } from 'phosphor-react-native/src/icons/TextAa';
-import { use, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { isRoutineId } from '../../../domain/adhkar/categories';
 import { useRootNavigation } from '../../../routes/root-routes';
@@ -14,7 +13,7 @@ import { getScopeAtom, hidesDisputedAtom } from '../../../state/adhkar/reader-se
 import { useLocale } from '../../../state/settings/locale';
 import { IconButton } from '../../../ui/controls/icon-button';
 import { Screen } from '../../../ui/screen/screen';
-import { ScreenBarContext } from '../../../ui/screen/screen-bar';
+import { ScreenBarSlot } from '../../../ui/screen/screen-bar';
 import { useTheme } from '../../../ui/theme';
 import type { CardHandlers } from './card-body';
 import { CounterBar } from './counter-bar';
@@ -52,8 +51,6 @@ export function CardListScreen({
   const { navigate } = useRootNavigation();
   const scope = useAtomValue(getScopeAtom(categoryId));
   const hidesDisputed = useAtomValue(hidesDisputedAtom);
-  const isFocused = useIsFocused();
-  const screenBar = use(ScreenBarContext);
   const isPersonal = categoryId === PERSONAL_CATEGORY_ID;
   const actions = (
     <>
@@ -77,22 +74,19 @@ export function CardListScreen({
     </>
   );
   return (
-    // The undo bar goes above the counter: below it, Undo would appear at the touch position.
-    <ScreenBarContext value={null}>
-      <Screen>
-        <ReaderHeader session={session} actions={actions} />
-        {banner}
-        <DhikrList
-          key={`${scope}/${hidesDisputed}`}
-          session={session}
-          header={renderListHeader(categoryId, hasLargeText)}
-          onTap={onTap}
-          onOpenSheet={onOpenSheet}
-        />
-        {playbackBar}
-        {isFocused && screenBar}
-        <CounterBar session={session} onTap={onTap} />
-      </Screen>
-    </ScreenBarContext>
+    <Screen>
+      <ReaderHeader session={session} actions={actions} />
+      {banner}
+      <DhikrList
+        key={`${scope}/${hidesDisputed}`}
+        session={session}
+        header={renderListHeader(categoryId, hasLargeText)}
+        onTap={onTap}
+        onOpenSheet={onOpenSheet}
+      />
+      {playbackBar}
+      <ScreenBarSlot />
+      <CounterBar session={session} onTap={onTap} />
+    </Screen>
   );
 }
