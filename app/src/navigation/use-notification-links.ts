@@ -24,7 +24,8 @@ export function useNotificationLinks(navigation: NavigationContainerRef<RootRout
       const state = getStateFromPath(link, LINKING.config);
       const target = state?.routes.at(-1);
       if (state === undefined || target === undefined) return;
-      // Navigating to the open screen would keep its scroll position, however old.
+      // Navigating to a tab or to the open screen would keep its scroll position, however old.
+      if (target.name === 'Tabs') return navigation.resetRoot(state);
       const action =
         target.name === navigation.getCurrentRoute()?.name
           ? StackActions.replace(target.name, target.params)

@@ -20,7 +20,6 @@ import { OccasionSection } from '../../features/ramadan/occasion-section';
 import { RamadanRow } from '../../features/ramadan/ramadan-row';
 import { hasLoggedAtom } from '../../state/journal/journal-settings';
 import { isLoggingOfferedAtom } from '../../state/journal/prayer-log';
-import { lastOpenedDeliveryIdAtom } from '../../state/launch/launch-links';
 import { IsolatedSections } from '../error-boundary';
 import { DailyPracticeCard } from './daily-practice-card';
 import { renderLogButton } from './journal-slots';
@@ -28,13 +27,8 @@ import { renderLogButton } from './journal-slots';
 export function HomeTab(): ReactNode {
   const hasLogged = useAtomValue(hasLoggedAtom);
   const isLoggingOffered = useAtomValue(isLoggingOfferedAtom);
-  // The key discards the scroll position, which could hide the countdown that the suhoor alarm opens.
-  const deliveryId = useAtomValue(lastOpenedDeliveryIdAtom);
   return (
-    <HomeScreen
-      key={deliveryId}
-      renderLogButton={hasLogged && isLoggingOffered ? renderLogButton : undefined}
-    >
+    <HomeScreen renderLogButton={hasLogged && isLoggingOffered ? renderLogButton : undefined}>
       <IsolatedSections>
         <HomeAfterPrayerOffer />
         <DamageNoticeCard />
