@@ -188,6 +188,13 @@ describe('fasts', () => {
     expect(screen.queryByText('1')).toBeNull();
   });
 
+  it('offers no make-up fast on a day that may be Eid', async () => {
+    await renderApp({ link: 'journal/make-up/fasts', city: 'London', now: '2027-03-10T07:20:00Z' });
+
+    expect(screen.getByRole('heading', { name: 'Fasts to make up' })).toBeOnTheScreen();
+    expect(screen.queryByText('Make-up fast today')).toBeNull();
+  });
+
   it('gives a planned day the iftar countdown', async () => {
     const { services } = await renderApp({ link: 'journal/fasts' });
 

@@ -4,7 +4,7 @@ import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/Clock
 import { MoonIcon } from 'phosphor-react-native/src/icons/Moon';
 import { useState, type ReactNode } from 'react';
 
-import { listFastChoices } from '../../domain/journal/fast-rules';
+import { getPlanRestriction } from '../../domain/journal/fast-rules';
 import { MAX_STARTING_FAST_COUNT } from '../../domain/journal/make-up';
 import { useRootNavigation } from '../../routes/root-routes';
 import { hijriCalendarAtom } from '../../state/calendar/hijri-calendar';
@@ -24,7 +24,7 @@ import { useRamadanCountdown } from './use-ramadan-countdown';
 export function OwedFastsScreen(): ReactNode {
   const { t, formatNumber } = useLocale();
   const { navigate } = useRootNavigation();
-  const todayChoices = listFastChoices(useAtomValue(todayAtom), useAtomValue(hijriCalendarAtom));
+  const canFastToday = getPlanRestriction(useAtomValue(todayAtom), useAtomValue(hijriCalendarAtom)) === null;
   const [startingCount, setStartingCount] = useAtom(startingFastCountAtom);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
@@ -33,7 +33,7 @@ export function OwedFastsScreen(): ReactNode {
       <JournalGate>
         <MakeUpTotal icon={MoonIcon} count={useAtomValue(owedFastCountAtom)} note={useRamadanCountdown()} />
         <ListSection footer={t('journal.makeUp.fastsFooter')}>
-          {todayChoices.includes('makeUp') && <TodayFastRow kind="makeUp" />}
+          {canFastToday && <TodayFastRow kind="makeUp" />}
           <ListRow
             icon={CalendarPlusIcon}
             title={t('journal.fasts.plan')}
