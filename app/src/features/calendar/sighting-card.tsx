@@ -14,12 +14,9 @@ import { Icon } from '../../ui/icons/icon';
 import { Gradient } from '../../ui/ornaments/gradient';
 import { Text } from '../../ui/text/text';
 import { createStylesHook, useTheme } from '../../ui/theme';
-import { SKY_GRADIENTS } from '../../ui/tokens/colors';
+import { DUSK_GRADIENT } from '../../ui/tokens/colors';
 import { CARD_PADDING, CARD_RADIUS, GAP } from '../../ui/tokens/layout';
 import { SightingAnswer } from './sighting-answer';
-
-/** The sky of Maghrib without its horizon color, on which white text has too little contrast. */
-const DUSK_GRADIENT = SKY_GRADIENTS.maghrib.slice(0, 2);
 
 /** Asks which of its two dates was announced for `sighting`. An answer can be changed. */
 export function SightingCard({
@@ -101,7 +98,7 @@ const useStyles = createStylesHook(({ hasLargeText }) => ({
     padding: CARD_PADDING,
     borderRadius: CARD_RADIUS,
     overflow: 'hidden',
-    backgroundColor: SKY_GRADIENTS.maghrib[0],
+    backgroundColor: DUSK_GRADIENT[0],
   },
   heading: { flexDirection: 'row', gap: GAP },
   texts: { flex: 1, gap: 4 },

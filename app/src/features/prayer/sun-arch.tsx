@@ -6,7 +6,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { nowAtom } from '../../state/core/device';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { useLocale } from '../../state/settings/locale';
-import { Skyline } from '../../ui/ornaments/skyline';
+import { GROUND_HEIGHT_RATIO, Skyline } from '../../ui/ornaments/skyline';
 import { useSkyLayout } from '../../ui/screen/content-width';
 import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
@@ -16,10 +16,6 @@ import { SecondsCountdown } from './seconds-countdown';
 import { getDayProgress, isSunUp } from './sun-progress';
 
 const MIN_WINDOW_HEIGHT = 600;
-/** The height of the Skyline's ground, as a fraction of its width. */
-const GROUND_HEIGHT_RATIO = 30 / 390;
-/** Hides the Skyline's own sun. */
-const NADIR_ALTITUDE = -90;
 /** The top of the arch, as a fraction of the height. */
 const APEX_FRACTION = 0.14;
 const HALO_RADIUS = 28;
@@ -86,7 +82,7 @@ export function SunArch({
           </Svg>
         </View>
       )}
-      <Skyline name={period.name} sunAltitude={NADIR_ALTITUDE} hasMoon={false} />
+      <Skyline name={period.name} hasSun={false} hasMoon={false} />
       <View style={styles.countdown}>
         <SecondsCountdown
           title={countdownTitle}

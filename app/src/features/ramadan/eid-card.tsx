@@ -15,13 +15,10 @@ import { StarPattern } from '../../ui/ornaments/star-pattern';
 import { ArabicText } from '../../ui/text/arabic-text';
 import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
-import { SKY_GRADIENTS } from '../../ui/tokens/colors';
+import { DUSK_GRADIENT } from '../../ui/tokens/colors';
 import { CARD_PADDING, CARD_RADIUS, GAP } from '../../ui/tokens/layout';
 
 const GREETING: TextCard = { kind: 'status', text: 'عيد مبارك', translation: 'Eid Mubarak' };
-
-/** The dusk of the announcement card, which this card follows. The green belongs to the suggested adhkar. */
-const DUSK_GRADIENT = SKY_GRADIENTS.maghrib.slice(0, 2);
 
 export function EidCard({ eid }: { eid: OccasionDay }): ReactNode {
   const locale = useLocale();
@@ -75,7 +72,7 @@ const styles = StyleSheet.create({
     paddingTop: 4,
     borderRadius: CARD_RADIUS,
     overflow: 'hidden',
-    backgroundColor: SKY_GRADIENTS.maghrib[0],
+    backgroundColor: DUSK_GRADIENT[0],
   },
   title: { marginTop: 8 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },

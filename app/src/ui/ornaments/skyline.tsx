@@ -9,6 +9,10 @@ import { SUN_COLOR, type SkyName } from '../tokens/colors';
 const WIDTH = 390;
 const HEIGHT = 300;
 
+const GROUND_HEIGHT = 30;
+/** As a fraction of the skyline's width. */
+export const GROUND_HEIGHT_RATIO = GROUND_HEIGHT / WIDTH;
+
 const HORIZON_Y = 262;
 const MOON_RADIUS = 17;
 /** Below this, the sky is too light for text. */
@@ -116,6 +120,8 @@ interface SkylineProps {
   sunAltitude?: number;
   /** In degrees: 0 is new, 90 is lit on the right and 180 is full. The default is a crescent. */
   moonElongation?: number;
+  /** Pass false if the parent draws its own sun. */
+  hasSun?: boolean;
   /** Pass false if the parent is too short for the moon, or covers it. */
   hasMoon?: boolean;
 }
@@ -125,6 +131,7 @@ export function Skyline({
   name,
   sunAltitude,
   moonElongation = 300,
+  hasSun = true,
   hasMoon = true,
 }: SkylineProps): ReactNode {
   const { isRightToLeft, hasLargeText } = useTheme();
@@ -132,8 +139,8 @@ export function Skyline({
   const glowId = useId();
   const { color, sunAltitude: usualAltitude } = SCENES[name];
   const orbit = hasLargeText ? LOW_ORBIT : SIDE_ORBIT;
-  const hasSun = usualAltitude !== undefined;
-  const isNight = !hasSun || name === 'maghrib';
+  const hasSunlight = usualAltitude !== undefined;
+  const isNight = !hasSunlight || name === 'maghrib';
   const altitude = sunAltitude ?? usualAltitude ?? 0;
   const { x: sunX, glowRadius } = isNight ? AFTERGLOW : orbit;
   const sunY = HORIZON_Y - (HORIZON_Y - orbit.zenithY) * Math.sin((altitude * Math.PI) / 180);
@@ -154,7 +161,7 @@ export function Skyline({
             <Stop offset={1} stopColor={SUN_COLOR} stopOpacity={0} />
           </RadialGradient>
         </Defs>
-        {hasSun && (
+        {hasSun && hasSunlight && (
           <G>
             <Circle cx={sunX} cy={sunY} r={glowRadius} fill={`url(#${glowId})`} />
             {!isNight && <Circle testID="sun" cx={sunX} cy={sunY} r={orbit.sunRadius} fill={SUN_COLOR} />}
@@ -171,7 +178,7 @@ export function Skyline({
           </G>
         )}
         <Path d={DISTANT_CITY_PATH} fill={color} opacity={0.35} />
-        <Path d={`M0 270h${WIDTH}v30H0z`} fill={color} />
+        <Path d={`M0 ${HEIGHT - GROUND_HEIGHT}H${WIDTH}V${HEIGHT}H0z`} fill={color} />
         <Path d={MOSQUE_PATH} fill={color} />
       </Svg>
     </View>

@@ -127,6 +127,9 @@ export const SKY_GRADIENTS = {
   isha: ['#070D1F', '#111F40', '#27446B'],
 } as const;
 
+/** The sky of Maghrib without its horizon color, on which white text has too little contrast. */
+export const DUSK_GRADIENT = SKY_GRADIENTS.maghrib.slice(0, 2);
+
 export const SKY_STOP_OFFSETS = [0, 0.62, 1] as const;
 export const SUN_COLOR = '#FFE6B0';
 
