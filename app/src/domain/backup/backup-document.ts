@@ -8,7 +8,7 @@ import { lineageSchema, type Lineage } from './lineage';
 import { validateRecordCounts } from './record-limits';
 
 /** Increase it when a backed-up key is added or changes its version, so that an older app cannot overwrite it. */
-export const BACKUP_SCHEMA_VERSION = 4;
+export const BACKUP_SCHEMA_VERSION = 5;
 
 export const FORMAT_NAME = 'remembrance-backup';
 
