@@ -14,3 +14,10 @@ export function createAnnouncement(month: number, startDate: string, calendarId 
 export function createTestCalendar(settings: Partial<HijriSettings> = {}) {
   return createHijriCalendar({ ...getDefaultHijriSettings('SA'), ...settings });
 }
+
+/** The starts of Ramadan, Shawwal and Dhul-Hijjah. */
+export const ANNOUNCEMENTS_OF_1448 = [
+  createAnnouncement(9, '2027-02-08'),
+  createAnnouncement(10, '2027-03-09'),
+  createAnnouncement(12, '2027-05-07'),
+];

@@ -104,7 +104,7 @@ export function mockPhone() {
     'expo-asset': createAssetModule,
     'expo-audio': () => ({
       setAudioModeAsync: async () => undefined,
-      createAudioPlaylist: () => ({ addListener: createSubscription }),
+      createAudioPlaylist: () => ({ addListener: createSubscription, setActiveForLockScreen: jest.fn() }),
     }),
     'expo-background-task': () => ({
       registerTaskAsync: jest.fn(),
