@@ -1,11 +1,12 @@
 import type { Surah } from '@remembrance/content/types/quran';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Bookmark } from '../../state/quran/bookmarks';
 import type { VerseItem } from '../../state/search/verse-items';
 import { useDrawDistance } from '../../ui/lists/use-draw-distance';
+import { useTabScrollRef } from '../../ui/screen/use-tab-scroll-ref';
 import { SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { BookmarkNote } from './bookmark-note';
 import { JuzRow, QuarterRow, SurahRow } from './index-rows';
@@ -47,9 +48,12 @@ function renderItem({ item }: { item: HeaderItem | QuranListItem }): ReactElemen
 
 /** A list whose rows open the reader. */
 export function QuranList({ header, items }: { header: ReactElement; items: QuranListItem[] }): ReactNode {
+  const listRef = useTabScrollRef<FlashListRef<HeaderItem | QuranListItem>>();
+  const drawDistanceProps = useDrawDistance();
   return (
-    <FlashList<HeaderItem | QuranListItem>
-      {...useDrawDistance()}
+    <FlashList
+      ref={listRef}
+      {...drawDistanceProps}
       data={[{ kind: 'header', element: header }, ...items]}
       getItemType={(item) => item.kind}
       renderItem={renderItem}

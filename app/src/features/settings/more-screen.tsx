@@ -27,10 +27,12 @@ import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { TabHeader } from '../../ui/screen/screen-header';
+import { useTabScrollRef } from '../../ui/screen/use-tab-scroll-ref';
 
 export function MoreScreen(): ReactNode {
   const { t, localize } = useLocale();
   const { navigate } = useRootNavigation();
+  const scrollRef = useTabScrollRef();
   const location = useAtomValue(locationAtom);
   const timesSourceLabel = useAtomValue(timesSourceLabelAtom);
   const hijriLabel = useAtomValue(hijriTodayLabelAtom);
@@ -38,7 +40,7 @@ export function MoreScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title={t('common.tabs.More')} />
-      <ScreenScrollView>
+      <ScreenScrollView ref={scrollRef}>
         <ListSection title={t('settings.sections.worship')}>
           <ListRow icon={AlarmIcon} title={t('reminders.title')} onPress={() => navigate('Reminders')} />
           <ListRow icon={NotebookIcon} title={t('journal.title')} onPress={() => navigate('Journal')} />

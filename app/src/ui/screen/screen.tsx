@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { use, type ComponentProps, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { WallpaperImage } from '../backgrounds/wallpaper-image';
@@ -52,7 +52,10 @@ export function Screen({
 }
 
 /** The scrolling body of a screen, with the standard margin and gap. */
-export function ScreenScrollView({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
+export function ScreenScrollView({
+  contentContainerStyle,
+  ...props
+}: ComponentProps<typeof ScrollView>): ReactNode {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

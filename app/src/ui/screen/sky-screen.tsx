@@ -9,6 +9,7 @@ import { SKY_GRADIENTS, type SkyName } from '../tokens/colors';
 import { GAP, SCREEN_MARGIN, SHEET_RADIUS } from '../tokens/layout';
 import { useSkyLayout } from './content-width';
 import { Screen } from './screen';
+import { useTabScrollRef } from './use-tab-scroll-ref';
 
 interface SkyScreenProps {
   skyName: SkyName;
@@ -25,6 +26,7 @@ export function SkyScreen({ skyName, artwork, header, footer, children }: SkyScr
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isColumn, width } = useSkyLayout();
+  const scrollRef = useTabScrollRef();
   const sideInset = Math.max(insets.left, insets.right);
   const sky = (
     <View style={[styles.sky, isColumn && [styles.growing, { paddingStart: sideInset }]]}>
@@ -46,6 +48,7 @@ export function SkyScreen({ skyName, artwork, header, footer, children }: SkyScr
         )}
         <View style={[styles.bodyColumn, { paddingEnd: sideInset }]}>
           <ScrollView
+            ref={scrollRef}
             bounces={false}
             showsVerticalScrollIndicator={false}
             contentContainerStyle={styles.growing}

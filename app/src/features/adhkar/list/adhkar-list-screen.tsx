@@ -13,6 +13,7 @@ import { ListSection } from '../../../ui/lists/list-section';
 import { DeferredContent } from '../../../ui/screen/deferred-content';
 import { Screen, ScreenScrollView } from '../../../ui/screen/screen';
 import { TabHeader } from '../../../ui/screen/screen-header';
+import { useTabScrollRef } from '../../../ui/screen/use-tab-scroll-ref';
 import { CategoryRow } from './category-row';
 import { CategoryTile } from './category-tile';
 
@@ -29,6 +30,7 @@ const GROUPS = [
 export function AdhkarListScreen(): ReactNode {
   const { t } = useLocale();
   const navigation = useRootNavigation();
+  const scrollRef = useTabScrollRef();
   const [firstSection, ...otherSections] = GROUPS.map(({ name, categoryIds }) => (
     <ListSection key={name} title={t(`adhkar.groups.${name}`)}>
       {categoryIds.map((categoryId) => (
@@ -48,7 +50,7 @@ export function AdhkarListScreen(): ReactNode {
           />
         }
       />
-      <ScreenScrollView>
+      <ScreenScrollView ref={scrollRef}>
         <View style={styles.tiles}>
           {ROUTINE_IDS.map((categoryId) => (
             <CategoryTile key={categoryId} categoryId={categoryId} />
