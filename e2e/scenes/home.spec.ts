@@ -71,3 +71,7 @@ for (const [state, now] of Object.entries({
   defineScene(`home-log-${state}`, ({ openApp }) => openApp('', { ...ISHA_LOGGED, now }));
   defineScene(`prayer-log-${state}`, ({ openApp }) => openApp('prayer', { ...ISHA_LOGGED, now }));
 }
+
+defineScene('home-muted', ({ openApp }) =>
+  openApp('', { now: '2027-01-09T19:00:00Z', storedValues: { adhanMuteEnd: '2027-01-20T00:00:00.000Z' } }),
+);

@@ -9,7 +9,6 @@ import { StyleSheet } from 'react-native';
 import { getCivilDate } from '../../domain/calendar/local-time';
 import type { NotificationPlan } from '../../domain/notifications/plan-notifications';
 import { useRootNavigation } from '../../routes/root-routes';
-import { activeMuteEndAtom } from '../../state/adhan/adhan-mute';
 import { alertPermissionsAtom } from '../../state/alerts/alert-permissions';
 import { alertProblemAtom, nextAlertAtom } from '../../state/alerts/alert-status';
 import { sendTestAlertAtom } from '../../state/alerts/test-alert';
@@ -144,14 +143,13 @@ export function AlertStatusScreen(): ReactNode {
   const permissions = useAtomValue(alertPermissionsAtom);
   const plan = useAtomValue(appliedPlanAtom);
   const hasNextAlert = useAtomValue(nextAlertAtom) !== null;
-  const muteEnd = useAtomValue(activeMuteEndAtom);
   const sendTestAlert = useSetAtom(sendTestAlertAtom);
   return (
     <Screen>
       <ScreenHeader title={t('alerts.status.title')} />
       <ScreenScrollView>
         <StatusSummary />
-        {muteEnd && <MuteBanner muteEnd={muteEnd} />}
+        <MuteBanner />
         {permissions && <PhoneChecks permissions={permissions} />}
         {plan && hasNextAlert && <ScheduleEnd plan={plan} />}
       </ScreenScrollView>

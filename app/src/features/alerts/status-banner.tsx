@@ -31,7 +31,7 @@ export function StatusBanner(): ReactNode {
 
   if (problem !== null) return <PermissionBanner />;
   if (!hasLocation) return <LocationBanner />;
-  if (muteEnd !== null) return <MuteBanner muteEnd={muteEnd} />;
+  if (muteEnd !== null) return <MuteBanner />;
   if (nextAlert === null) return <Banner title={t('alerts.noneTitle')} message={t('alerts.noneMessage')} />;
 
   const { series, time } = nextAlert;

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { SuggestedAdhkarCard } from '../../features/adhkar/suggested-adhkar-card';
 import { AlertProblemLine } from '../../features/alerts/alert-problem-line';
+import { MuteBanner } from '../../features/alerts/mute-banner';
 import { BackupNoticeBanner } from '../../features/backup/backup-notice-banner';
 import { DamageNoticeCard } from '../../features/backup/damage-notice-card';
 import { SightingAnswerRow, SightingPrompt } from '../../features/calendar/sighting-prompt';
@@ -33,6 +34,7 @@ export function HomeTab(): ReactNode {
         <HomeAfterPrayerOffer />
         <DamageNoticeCard />
         <AlertProblemLine showsOnlyBlocking />
+        <MuteBanner />
         <StalePositionBanner />
         <MethodUpgradeCard />
         <LinkOfferCard />
