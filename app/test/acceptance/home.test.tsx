@@ -20,6 +20,12 @@ describe('the times on Home', () => {
     expect(screen.getByText('Dhuhr')).not.toHaveStyle(HIGHLIGHTED);
   });
 
+  it("date yesterday's Isha after midnight", async () => {
+    await renderApp({ now: '2027-01-10T02:00:00+02:00' });
+
+    expect(screen.getByLabelText('Isha 6:34, Now, 9 Jan')).toBeOnTheScreen();
+  });
+
   it('name the current and the next prayer to a screen reader', async () => {
     await renderApp();
 
@@ -42,4 +48,10 @@ describe('an evening of Ramadan', () => {
 
     expect(screen.getByRole('timer', { name: /^Suhoor ends in/ })).not.toHaveTextContent(/Isha/);
   });
+});
+
+it('says on Home that the adhan is muted', async () => {
+  await renderApp({ storedValues: { adhanMuteEnd: '2027-01-20T00:00:00.000Z' } });
+
+  expect(screen.getByText('The adhan is muted')).toBeOnTheScreen();
 });

@@ -44,7 +44,7 @@ export function TodayTimes({ schedule, renderLogButton }: TodayTimesProps): Reac
       isCurrent,
       statusLabel: isCurrent ? t('prayer.current') : nextLabel,
       accessory: renderLogButton?.({ prayer: name, date }),
-      note: hasLogButtons && date !== today ? formatDayAndMonth(date, 'short') : undefined,
+      note: date === today ? undefined : formatDayAndMonth(date, 'short'),
     };
   });
   return <TimeStrip items={items} />;
