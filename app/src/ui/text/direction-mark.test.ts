@@ -4,8 +4,8 @@ it('marks a right-to-left text that starts with a Latin day period', () => {
   expect(addDirectionMark('5:30 AM تا 6:45 PM', 'rtl')).toBe('\u200f5:30 AM تا 6:45 PM');
 });
 
-it('marks a left-to-right text that starts with Arabic', () => {
-  expect(addDirectionMark('القاهرة · 33 times', 'ltr')).toBe('\u200eالقاهرة · 33 times');
+it.each(['القاهرة · 33 times', 'القاهرة · ৩৩ বার'])('marks the left-to-right text %s', (text) => {
+  expect(addDirectionMark(text, 'ltr')).toBe(`\u200e${text}`);
 });
 
 it.each([
