@@ -1,6 +1,6 @@
 import type { Surah } from '@remembrance/content/types/quran';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Bookmark } from '../../state/quran/bookmarks';
@@ -49,11 +49,13 @@ function renderItem({ item }: { item: HeaderItem | QuranListItem }): ReactElemen
 /** A list whose rows open the reader. */
 export function QuranList({ header, items }: { header: ReactElement; items: QuranListItem[] }): ReactNode {
   const listRef = useTabScrollRef<FlashListRef<HeaderItem | QuranListItem>>();
-  const drawDistanceProps = useDrawDistance();
+  const [hasScrolled, setHasScrolled] = useState(false);
+  const drawDistanceProps = useDrawDistance(hasScrolled);
   return (
     <FlashList
       ref={listRef}
       {...drawDistanceProps}
+      onScroll={() => setHasScrolled(true)}
       data={[{ kind: 'header', element: header }, ...items]}
       getItemType={(item) => item.kind}
       renderItem={renderItem}

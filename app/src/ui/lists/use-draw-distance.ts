@@ -9,7 +9,7 @@ const INITIAL_DRAW_DISTANCE = 1;
  * Returns the props with which a FlashList mounts only the rows that touch its viewport, until the first drag.
  * `hasScrolled` reports a scroll without a drag, by a wheel or a screen reader.
  */
-export function useDrawDistance(hasScrolled = false): {
+export function useDrawDistance(hasScrolled: boolean): {
   drawDistance: number;
   onScrollBeginDrag: () => void;
 } {
