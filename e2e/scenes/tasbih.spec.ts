@@ -19,7 +19,7 @@ defineScene('tasbih-long-phrase', async ({ openApp, page, t }) => {
   await openApp('tasbih?phraseId=praise-salawat', {
     storedValues: { appearance: { ...DEFAULT_APPEARANCE, backgroundId: 'dunes' } },
   });
-  await page.getByText(t('tasbih.rounds')).scrollIntoViewIfNeeded();
+  await page.getByText(t('tasbih.rounds'), { exact: true }).scrollIntoViewIfNeeded();
   await expect(page.getByRole('radio', { checked: true })).toBeInViewport({ ratio: 0.95 });
   await page.getByText(resolveDhikrText(getDhikr('praise-salawat')).text).scrollIntoViewIfNeeded();
 });
