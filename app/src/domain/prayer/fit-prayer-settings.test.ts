@@ -42,6 +42,16 @@ it('prefers the method of the country on a tie', () => {
   expect(fitTimes(CURRENT, { currentSettings: { ...MWL, method: 'Custom' } }).settings.method).toBe('MWL');
 });
 
+it('adopts a method that needs offsets when it wins by a clear margin', () => {
+  const offsets = { ...NO_OFFSETS, dhuhr: 4, asr: 4 };
+  const mosqueTimes = calculateMosqueTimes({ method: 'France12', offsets });
+
+  expect(fitTimes(mosqueTimes, { confirmedNames: ['fajr'] }).settings).toMatchObject({
+    method: 'France12',
+    offsets,
+  });
+});
+
 it('keeps the times that were not entered', () => {
   const dhuhr = addMinutes(CURRENT.dhuhr, 4);
 
@@ -186,6 +196,12 @@ describe('with the defaults of a city', () => {
     const { settings } = fitInCity('Cairo', DATE, { isha: '18:44' });
 
     expect(settings).toMatchObject({ method: 'Egyptian', offsets: { ...NO_OFFSETS, isha: 10 } });
+  });
+
+  it('keeps the current method when another needs only 2 minutes less of offsets', () => {
+    const clockTimes = { fajr: '06:20', dhuhr: '12:14', asr: '13:56', maghrib: '16:17', isha: '17:55' };
+
+    expect(fitInCity('London', '2027-01-11', clockTimes).settings.method).toBe('MoonsightingCommittee');
   });
 
   it('keeps the only method of a country', () => {

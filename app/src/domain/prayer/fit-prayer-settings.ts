@@ -29,6 +29,9 @@ const SEASON_DAY_OFFSETS = [0, 61, 122, 183, 244, 305];
 /** Offsets up to this total are rounding differences, so the method is the mosque's own. */
 const MAX_ROUNDING_TOTAL_MINUTES = 5;
 
+/** Methods diverge with the seasons, so a smaller gain on one day does not justify replacing the current one. */
+const METHOD_CHANGE_PENALTY_MINUTES = 10;
+
 /** Ramadan ignores a negative Maghrib offset, so a lower one puts iftar well after the mosque's. */
 const MIN_PREFERRED_MAGHRIB_OFFSET = -2;
 
@@ -120,6 +123,13 @@ function risksLateSuhoor(request: FitRequest, { settings, totalOffsetMinutes }: 
   );
 }
 
+/** The total offset of `candidate`, plus a penalty if it has a new method that does not fit within rounding. */
+function calculateCost({ currentSettings }: FitRequest, { settings, totalOffsetMinutes }: Candidate): number {
+  const isUncertainChange =
+    settings.method !== currentSettings.method && totalOffsetMinutes > MAX_ROUNDING_TOTAL_MINUTES;
+  return totalOffsetMinutes + (isUncertainChange ? METHOD_CHANGE_PENALTY_MINUTES : 0);
+}
+
 /** Fits the entered times of `names` while every other prayer keeps its current time. */
 function fitTimes(
   request: FitRequest,
@@ -147,7 +157,7 @@ function fitTimes(
       (first, second) =>
         first.unmatchedNames.length - second.unmatchedNames.length ||
         Number(first.delaysIftar) - Number(second.delaysIftar) ||
-        first.totalOffsetMinutes - second.totalOffsetMinutes,
+        calculateCost(request, first) - calculateCost(request, second),
     )
     .find((candidate) => !risksLateSuhoor(request, candidate));
 
