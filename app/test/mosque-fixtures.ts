@@ -1,6 +1,7 @@
 import { getMajorCity } from '@remembrance/content/cities/major-cities';
 
 import { EMPTY_MOSQUE, type Mosque } from '../src/domain/mosque/mosque';
+import type { MosqueDay } from '../src/domain/mosque/mosque-day';
 import { mergeRows } from '../src/domain/mosque/stored-timetable';
 import type { PrayerSettings } from '../src/domain/prayer/prayer-settings';
 import {
@@ -33,7 +34,7 @@ export function createMosqueCsv(days = createMosqueDays()) {
   ].join('\n');
 }
 
-export function createStoredTimetable(days = createMosqueDays()) {
+export function createStoredTimetable(days: { date: string; times: MosqueDay }[] = createMosqueDays()) {
   return mergeRows(
     {},
     days.map((day, index) => ({ ...day, rowNumber: index + 1, fault: null })),
@@ -73,6 +74,15 @@ export function createLateFajrCsv() {
 export function createLondonMayCsv(settingChanges: Partial<PrayerSettings>) {
   const context = createContext('2027-05-01', getMajorCity('London'), settingChanges);
   return createGrid(context, '2027-05-01').join('\n');
+}
+
+/** London in May 2027 at 18° with the middle-of-the-night rule, which "Match my mosque" cannot reproduce. */
+export function createUnmatchableCsv() {
+  return createLondonMayCsv({
+    method: 'Custom',
+    customAngles: { fajr: 18, isha: 18 },
+    highLatitudeRule: 'middle',
+  });
 }
 
 /** Has day numbers without a month, and one Fajr column, which holds the iqamah. */

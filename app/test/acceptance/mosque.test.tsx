@@ -228,3 +228,17 @@ it.each([
     { fileName, text: expect.stringContaining(expectedText) },
   ]);
 });
+
+it('names the rule as the source of an iqamah whose imported time is before the start', async () => {
+  const timetable = createStoredTimetable([
+    { date: '2027-01-09', times: { start: {}, iqamah: { asr: 14 * 60 } } },
+  ]);
+  const storedValues = createMosqueValues({
+    timetable,
+    iqamahRules: { asr: { kind: 'delay', minutes: 10 } },
+  });
+
+  await renderApp({ link: 'mosque', now: '2027-01-09T10:00:00Z', storedValues });
+
+  expect(screen.getByRole('button', { name: /^Asr.*10 min after the adhan.*3:03 PM/ })).toBeOnTheScreen();
+});

@@ -103,6 +103,11 @@ describe('iqamah', () => {
       { start: {}, iqamah: { dhuhr: 745 }, offsets: { dhuhr: 30 } },
       undefined,
     ],
+    [
+      'comes from the rule when the imported time is before the start',
+      { start: { dhuhr: 735 }, iqamah: { dhuhr: 725 }, iqamahRules: { dhuhr: createDelayRule(10) } },
+      '12:25',
+    ],
   ])('%s', (_title, mosque, expectedTime) => {
     expect(formatClock(createCalculator(mosque)(SATURDAY).iqamah.dhuhr)).toBe(expectedTime);
   });

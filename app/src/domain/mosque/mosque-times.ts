@@ -1,4 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import type { CivilDate } from '../calendar/civil-date';
 import { findNearestInstant, toInstant } from '../calendar/local-time';
@@ -79,6 +80,20 @@ export function hasOutdatedRule(name: PrayerName, times: PrayerTimes, rules: Iqa
   return rules[getNameOnDate(name, times.date)] !== undefined && times.iqamah[name] === undefined;
 }
 
+/** True if the iqamah of `name` in `times` is the one of `day`, the timetable's row for that date. */
+export function usesImportedIqamah(
+  name: PrayerName,
+  times: PrayerTimes,
+  day: MosqueDay | undefined,
+  timeZone: string,
+): boolean {
+  const iqamah = times.iqamah[name];
+  const importedMinute = day?.iqamah[name];
+  if (iqamah === undefined || importedMinute === undefined) return false;
+  const difference = differenceInMinutes(iqamah, toInstant(times.date, importedMinute, timeZone));
+  return Math.abs(difference) <= IQAMAH_ROUNDING_MINUTES;
+}
+
 function applyRule(rule: IqamahRule, start: number, timeZone: string): number | undefined {
   if (rule.kind === 'delay') return start + rule.minutes;
   const instant = findNearestInstant([rule.minuteOfDay], new Date(start * millisecondsInMinute), timeZone);
@@ -87,7 +102,7 @@ function applyRule(rule: IqamahRule, start: number, timeZone: string): number | 
 
 /**
  * Returns the iqamah of each prayer of `day` that has one within its time. An imported iqamah precedes a rule,
- * except for Jumu‘ah, whose row in a timetable often repeats the Dhuhr of other days.
+ * unless it is before the start or is for Jumu‘ah, whose row in a timetable often repeats the Dhuhr of other days.
  */
 export function getIqamahTimes(
   day: DaySources,
@@ -110,10 +125,9 @@ export function getIqamahTimes(
     const rule = rules[congregationName];
     const importedMinute = day.imported?.iqamah[name];
     const earliestMinute = starts[name] - (isJumuah ? MAX_JUMUAH_LEAD_MINUTES : 0);
-    if (importedMinute !== undefined && !(isJumuah && rule)) {
-      const isTooEarly = importedMinute < earliestMinute - IQAMAH_ROUNDING_MINUTES;
-      return isTooEarly ? undefined : Math.max(importedMinute, earliestMinute);
-    }
+    const hasValidImport =
+      importedMinute !== undefined && importedMinute >= earliestMinute - IQAMAH_ROUNDING_MINUTES;
+    if (hasValidImport && !(isJumuah && rule)) return Math.max(importedMinute, earliestMinute);
     const minute = rule && applyRule(rule, starts[name], timeZone);
     return minute !== undefined && minute >= earliestMinute && minute < ends[name] ? minute : undefined;
   }

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { getMinuteOfDay } from '../../domain/calendar/local-time';
 import { MAX_IQAMAH_DELAY_MINUTES, type IqamahRule } from '../../domain/mosque/iqamah-rule';
 import { MAX_ALERT_LEAD_MINUTES } from '../../domain/mosque/mosque';
-import { hasOutdatedRule } from '../../domain/mosque/mosque-times';
+import { hasOutdatedRule, usesImportedIqamah } from '../../domain/mosque/mosque-times';
 import { findTimetableDay } from '../../domain/mosque/stored-timetable';
 import { getNameOnDate } from '../../domain/prayer/jumuah';
 import type { PrayerName, PrayerTimes } from '../../domain/prayer/prayer-times';
@@ -48,13 +48,15 @@ export function IqamahEditor({ prayer, times }: { prayer: PrayerName; times: Pra
   const name = getNameOnDate(prayer, times.date);
   const rule = iqamahRules[name];
   const leadMinutes = alertLeadMinutes[name] ?? 0;
-  const isImported = findTimetableDay(timetable, times.date)?.iqamah[prayer] !== undefined;
+  const day = findTimetableDay(timetable, times.date);
+  const isImported = day?.iqamah[prayer] !== undefined;
+  const isRuleOverridden = rule && name !== 'jumuah' && usesImportedIqamah(prayer, times, day, timeZone);
   const title = t(name === 'jumuah' ? 'iqamah.jumuahTitle' : 'iqamah.title');
 
   return (
     <>
       <SectionTitle title={title} />
-      {rule && isImported && name !== 'jumuah' && <Banner message={t('iqamah.importedNotice')} />}
+      {isRuleOverridden && <Banner message={t('iqamah.importedNotice')} />}
       {hasOutdatedRule(prayer, times, iqamahRules) && (
         <Banner message={t('iqamah.outsidePrayerTime', { date: formatDayAndMonth(times.date) })} />
       )}

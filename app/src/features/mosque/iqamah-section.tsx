@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai/react';
 import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
 import { useState, type ReactNode } from 'react';
 
+import { usesImportedIqamah } from '../../domain/mosque/mosque-times';
 import { findTimetableDay } from '../../domain/mosque/stored-timetable';
 import {
   CONGREGATION_NAMES,
@@ -37,9 +38,11 @@ function IqamahRow({ name, times, timeZone, onPress }: IqamahRowProps): ReactNod
   const formatMinutes = (minutes: number): string => t('calendar.minutesShort', { minutes });
 
   function describeSource(): string | undefined {
-    const isImported = findTimetableDay(timetable, times.date)?.iqamah[prayer] !== undefined;
-    if (isImported && !(name === 'jumuah' && rule)) return t('iqamah.importedSummary');
-    if (rule?.kind !== 'delay') return rule && t('iqamah.kinds.fixed');
+    const day = findTimetableDay(timetable, times.date);
+    if (!rule) return day?.iqamah[prayer] === undefined ? undefined : t('iqamah.importedSummary');
+    if (name !== 'jumuah' && usesImportedIqamah(prayer, times, day, timeZone))
+      return t('iqamah.importedSummary');
+    if (rule.kind === 'fixed') return t('iqamah.kinds.fixed');
     return rule.minutes === 0
       ? t('iqamah.noDelay')
       : t('iqamah.delaySummary', { duration: formatMinutes(rule.minutes) });
