@@ -96,8 +96,8 @@ export const timetableImport: ArabicCatalog<typeof english.timetableImport> = {
   },
   laterSuhoor:
     'بهذا الجدول ينتهي السحور بعد الفجر المحسوب بمدة تصل إلى {{duration}}. يُرجى التأكد من المسجد أن هذا وقت دخول الفجر.',
-  keepMadhab: 'حساب العصر على مذهب الجدول',
-  keepMadhabHint: '{{madhab}}. لما بعد انتهائه، وللأيام التي لا يشملها.',
+  adoptMadhab: 'حساب العصر على مذهب الجدول',
+  adoptMadhabHint: '{{madhab}}. لما بعد انتهائه، وللأيام التي لا يشملها.',
   faultCount_zero: 'لا صفوف خاطئة',
   faultCount_one: 'صف واحد لا يصح',
   faultCount_two: 'صفّان لا يصحّان',

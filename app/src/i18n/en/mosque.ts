@@ -86,8 +86,8 @@ export const timetableImport = {
   },
   laterSuhoor:
     'With this timetable, suhoor ends up to {{duration}} after the calculated Fajr. Check with the mosque that this is the start of Fajr.',
-  keepMadhab: 'Calculate Asr like this timetable',
-  keepMadhabHint: '{{madhab}}. For the days after it ends, and any that it lacks.',
+  adoptMadhab: 'Calculate Asr like this timetable',
+  adoptMadhabHint: '{{madhab}}. For the days after it ends, and any that it lacks.',
   faultCount_one: '{{count}} row cannot be right',
   faultCount_other: '{{count}} rows cannot be right',
   faultsHint: 'Those days keep the calculated times, or those of an earlier import.',

@@ -34,8 +34,10 @@ export function ImportPreview({
   const locale = useLocale();
   const { t } = locale;
   const { rows, columns, questions, asrMadhab } = draft.reading;
-  const [adoptsMadhab, setAdoptsMadhab] = useState(true);
-  const otherMadhab = asrMadhab === draft.context.settings.madhab ? undefined : asrMadhab;
+  const userMadhab = draft.context.settings.madhab;
+  // For a Hanafi user, the other madhab moves Asr before its time, so adopting it is opt-in.
+  const [adoptsMadhab, setAdoptsMadhab] = useState(userMadhab !== 'hanafi');
+  const otherMadhab = asrMadhab === userMadhab ? undefined : asrMadhab;
   const timetable = useMemo(() => mergeRows({}, rows), [rows]);
   const range = getDateRange(timetable);
   const hasIqamah = columns.some(({ role }) => role?.kind === 'iqamah');
@@ -59,8 +61,8 @@ export function ImportPreview({
         {otherMadhab && (
           <ListSection>
             <SwitchRow
-              title={t('timetableImport.keepMadhab')}
-              subtitle={t('timetableImport.keepMadhabHint', {
+              title={t('timetableImport.adoptMadhab')}
+              subtitle={t('timetableImport.adoptMadhabHint', {
                 madhab: t(`settings.calculation.madhabs.${otherMadhab}`),
               })}
               value={adoptsMadhab}
