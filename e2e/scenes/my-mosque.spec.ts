@@ -7,6 +7,7 @@ import {
   createMosqueValues,
   createStoredTimetable,
   createUndatedCsv,
+  createUnmatchableCsv,
 } from '../../app/test/mosque-fixtures';
 import { defineScene, type SceneContext } from '../support/define-scene';
 
@@ -74,6 +75,16 @@ defineScene('my-mosque-import-madhab', (context) =>
   previewFile(context, createLondonMayCsv({ madhab: 'hanafi' }), LONDON_IN_MAY),
 );
 defineScene('my-mosque-import-deviation', saveOtherMethod);
+defineScene('my-mosque-import-unmatchable', async (context) => {
+  await previewFile(context, createUnmatchableCsv(), LONDON_IN_MAY);
+  await context.pressControl(context.t('timetableImport.apply'));
+});
+defineScene('my-mosque-deviation', ({ openApp }) => {
+  const timetable = createStoredTimetable([
+    { date: '2027-05-31', times: { start: { fajr: 65 }, iqamah: {} } },
+  ]);
+  return openApp('mosque', { ...LONDON_IN_MAY, storedValues: createMosqueValues({ timetable }, 'London') });
+});
 defineScene('my-mosque-import-match', async (context) => {
   await saveOtherMethod(context);
   await context.pressControl(context.t('mosque.title'));

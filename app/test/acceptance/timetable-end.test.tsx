@@ -1,19 +1,27 @@
 import { screen } from '@testing-library/react-native';
 
-import { NO_OFFSETS, type PrayerSettings } from '../../src/domain/prayer/prayer-settings';
-import { createLondonMayCsv } from '../mosque-fixtures';
+import {
+  getDefaultPrayerSettings,
+  NO_OFFSETS,
+  type PrayerSettings,
+} from '../../src/domain/prayer/prayer-settings';
+import { createLondonMayCsv, createUnmatchableCsv } from '../mosque-fixtures';
 import { openTab, pressButton, pressByRole, renderApp } from '../render-app';
 
 /** Previews the timetable on its last day, 31 May. */
-async function previewTimetable(settingChanges: Partial<PrayerSettings>) {
+async function previewFile(pickedText: string, storedValues = {}) {
   await renderApp({
     link: 'mosque/import',
     city: 'London',
     now: '2027-05-31T09:00:00Z',
-    fakes: { backupFiles: { pickedText: createLondonMayCsv(settingChanges) } },
+    storedValues,
+    fakes: { backupFiles: { pickedText } },
   });
   await pressButton('Choose a file');
 }
+
+const previewTimetable = (settingChanges: Partial<PrayerSettings>) =>
+  previewFile(createLondonMayCsv(settingChanges));
 
 async function openFirstOfJune() {
   await pressButton('Done');
@@ -39,6 +47,46 @@ describe('after a timetable with a Hanafi Asr', () => {
     await openFirstOfJune();
 
     expect(screen.getByRole('button', { name: /^Asr, 5:18 PM/ })).toBeOnTheScreen();
+  });
+});
+
+describe('after a timetable with the earlier Asr, a Hanafi user’s Asr', () => {
+  beforeEach(() =>
+    previewFile(createLondonMayCsv({ madhab: 'shafi' }), {
+      prayerSettings: { ...getDefaultPrayerSettings('GB'), madhab: 'hanafi', madhabSource: 'user' },
+    }),
+  );
+
+  it('is Hanafi again', async () => {
+    await pressButton('Use this timetable');
+
+    await openFirstOfJune();
+
+    expect(screen.getByRole('button', { name: /^Asr, 6:31 PM/ })).toBeOnTheScreen();
+  });
+
+  it('follows the timetable’s madhab if they chose that', async () => {
+    await pressByRole('switch', 'Calculate Asr like this timetable');
+    await pressButton('Use this timetable');
+
+    await openFirstOfJune();
+
+    expect(screen.getByRole('button', { name: /^Asr, 5:18 PM/ })).toBeOnTheScreen();
+  });
+});
+
+describe('a timetable that no settings reproduce', () => {
+  beforeEach(async () => {
+    await previewFile(createUnmatchableCsv());
+    await pressButton('Use this timetable');
+  });
+
+  it('says how far the times move when it ends', () => {
+    expect(screen.getByText(/^After 31 May, .* Fajr \+119 min/)).toBeOnTheScreen();
+  });
+
+  it('offers no match', () => {
+    expect(screen.queryByRole('button', { name: 'Match my mosque' })).toBeNull();
   });
 });
 

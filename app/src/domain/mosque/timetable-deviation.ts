@@ -18,11 +18,13 @@ const MAX_IGNORED_DEVIATION_MINUTES = 5;
 export interface TimetableDeviation {
   date: CivilDate;
   mosqueTimes: MosqueTimes;
-  /** The calculated time minus the imported one. 0 where that is small, or where no settings reproduce the time. */
+  /** The calculated time minus the imported one. 0 where that is small. */
   minutes: Record<PrayerTimeName, number>;
+  /** True if fitting the settings to `mosqueTimes` can remove at least one of the deviations. */
+  isMatchable: boolean;
 }
 
-/** Returns null if fitting `currentSettings` to the imported ones of `times` would gain little. */
+/** Returns null if `currentSettings` give nearly the imported ones of `times`. */
 export function findTimetableDeviation(
   times: PrayerTimes,
   location: FitRequest['location'],
@@ -33,6 +35,12 @@ export function findTimetableDeviation(
     PRAYER_NAMES.filter((name) => importedTimeNames.includes(name)).map((name) => [name, times[name]]),
   );
   const calculatedTimes = calculatePrayerTimes(date, location, currentSettings);
+  const minutes = mapPrayerTimeNames((name) => {
+    const deviation = differenceInMinutes(calculatedTimes[name], times[name]);
+    return Math.abs(deviation) > MAX_IGNORED_DEVIATION_MINUTES ? deviation : 0;
+  });
+  if (!hasOffsets({ offsets: minutes })) return null;
+
   const { unexplainedNames } = fitPrayerSettings({
     date,
     location,
@@ -40,10 +48,6 @@ export function findTimetableDeviation(
     mosqueTimes,
     confirmedNames: PRAYER_NAMES,
   });
-  const minutes = mapPrayerTimeNames((name) => {
-    if (name === 'sunrise' || unexplainedNames.includes(name)) return 0;
-    const deviation = differenceInMinutes(calculatedTimes[name], times[name]);
-    return Math.abs(deviation) > MAX_IGNORED_DEVIATION_MINUTES ? deviation : 0;
-  });
-  return hasOffsets({ offsets: minutes }) ? { date, mosqueTimes, minutes } : null;
+  const isMatchable = PRAYER_NAMES.some((name) => minutes[name] !== 0 && !unexplainedNames.includes(name));
+  return { date, mosqueTimes, minutes, isMatchable };
 }

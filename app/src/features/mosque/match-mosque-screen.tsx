@@ -22,7 +22,7 @@ type Step =
   | { name: 'review'; date: CivilDate; mosqueTimes: MosqueTimes }
   | { name: 'applied'; date: CivilDate; previousSettings: PrayerSettings };
 
-/** Starts from the last day of a timetable that the calculation differs from, and otherwise from typed times. */
+/** Starts from the last day of a timetable whose deviation is matchable, and otherwise from typed times. */
 export function MatchMosqueScreen({
   schedule: { location, todayTimes, calculateTimes },
 }: {
@@ -36,7 +36,7 @@ export function MatchMosqueScreen({
   const [texts, setTexts] = useState<TimeTexts>({});
   const deviation = useAtomValue(endDeviationAtom);
   const [firstStep] = useState<Step>(
-    deviation
+    deviation?.isMatchable
       ? { name: 'review', date: deviation.date, mosqueTimes: deviation.mosqueTimes }
       : { name: 'entry' },
   );

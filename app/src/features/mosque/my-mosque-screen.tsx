@@ -19,6 +19,7 @@ import { formatPrayerName } from '../../state/prayer/format-prayer-name';
 import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { timesSourceLabelAtom } from '../../state/prayer/times-source';
 import { useLocale } from '../../state/settings/locale';
+import { Banner } from '../../ui/feedback/banner';
 import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
@@ -64,6 +65,7 @@ export function MyMosqueScreen({ schedule, alertNotice }: MyMosqueScreenProps): 
           />
         </HighlightCard>
         {alertNotice}
+        {deviation && !deviation.isMatchable && <Banner message={formatDeviation(deviation, locale)} />}
         <UnlinkedMosquesSection />
         <ListSection>
           {range && (
@@ -80,11 +82,11 @@ export function MyMosqueScreen({ schedule, alertNotice }: MyMosqueScreenProps): 
             subtitle={t('timetableImport.subtitle')}
             onPress={() => navigate('TimetableImport')}
           />
-          {(!hasActiveTimetable || deviation !== null) && (
+          {(!hasActiveTimetable || deviation?.isMatchable) && (
             <ListRow
               icon={SlidersHorizontalIcon}
               title={t('mosque.title')}
-              subtitle={deviation ? formatDeviation(deviation, locale) : t('mosque.subtitle')}
+              subtitle={deviation?.isMatchable ? formatDeviation(deviation, locale) : t('mosque.subtitle')}
               onPress={() => navigate('MosqueSettings')}
             />
           )}

@@ -11,18 +11,19 @@ import { EmptyState } from '../../../ui/feedback/empty-state';
 import { ScreenScrollView } from '../../../ui/screen/screen';
 import { formatDeviation } from '../format-deviation';
 
-/** The last step of an import. Offers "Match my mosque" if the times would move when the timetable ends. */
+/** The last step of an import. Warns if the times would move when the timetable ends. */
 export function ImportSaved({ range }: { range: DateRange }): ReactNode {
   const locale = useLocale();
   const { t, formatDate } = locale;
   const navigation = useRootNavigation();
   const deviation = useAtomValue(endDeviationAtom);
+  const matchAction = { label: t('mosque.title'), onPress: () => navigation.replace('MosqueSettings') };
   return (
     <ScreenScrollView>
       {deviation && (
         <Banner
           message={formatDeviation(deviation, locale)}
-          action={{ label: t('mosque.title'), onPress: () => navigation.replace('MosqueSettings') }}
+          action={deviation.isMatchable ? matchAction : undefined}
         />
       )}
       <EmptyState
