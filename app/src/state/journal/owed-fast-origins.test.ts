@@ -1,6 +1,9 @@
 import { getMajorCity } from '@remembrance/content/cities/major-cities';
 
+import { createAccount, createTestDevice } from '../../../test/create-test-device';
 import { createTestJournal } from '../../../test/create-test-journal';
+import { mergeBackupAtom } from '../backup/merge-backup';
+import { loadCurrentBackupAtom } from '../backup/restore-sources';
 import { setMonthStartAtom } from '../calendar/hijri-calendar';
 import { chooseCityAtom } from '../location/location';
 import { updatePrayerSettingsAtom } from '../settings/settings';
@@ -12,15 +15,21 @@ import { owedFastOriginsAtom } from './owed-fast-origins';
 const RAMADAN = { year: 1448, month: 9 };
 const SHAWWAL = { year: 1448, month: 10 };
 
-async function createJournal(scenario = {}) {
-  const { store } = await createTestJournal({ city: 'London', now: '2027-03-10T10:00:00Z', ...scenario });
+const SCENARIO = { city: 'London', now: '2027-03-10T10:00:00Z' };
+
+function createActions(store) {
   return {
     store,
     logFast: (date: string, fast) => store.set(logJournalDayAtom, date, (day) => ({ ...day, fast })),
-    announceStart: (month, date: string) => store.set(setMonthStartAtom, month, date),
+    announceStart: (month, date: string | null) => store.set(setMonthStartAtom, month, date),
     chooseCity: (cityName: string) => store.set(chooseCityAtom, getMajorCity(cityName)),
     getOwedCount: () => store.get(owedFastCountAtom),
   };
+}
+
+async function createJournal(scenario = {}) {
+  const { store } = await createTestJournal({ ...SCENARIO, ...scenario });
+  return createActions(store);
 }
 
 describe('a day marked as not fasted', () => {
@@ -84,6 +93,93 @@ describe('a day marked as not fasted', () => {
       expect(getOwedCount()).toBe(1);
     },
   );
+
+  it('is owed again when the answer is removed', async () => {
+    const { logFast, announceStart, getOwedCount } = await createJournal();
+    logFast('2027-03-09', 'owed');
+    announceStart(SHAWWAL, '2027-03-09');
+
+    announceStart(SHAWWAL, null);
+
+    expect(getOwedCount()).toBe(1);
+  });
+
+  it('is owed again when the answer for Eid moves the start of Ramadan back to it', async () => {
+    const { logFast, announceStart, getOwedCount } = await createJournal();
+    logFast('2027-02-08', 'owed');
+    announceStart(RAMADAN, '2027-02-09');
+
+    announceStart(SHAWWAL, '2027-03-09');
+
+    expect(getOwedCount()).toBe(1);
+  });
+
+  it('in Cairo stays owed when London announces it as Eid under a chosen calendar', async () => {
+    const { store, logFast, announceStart, chooseCity, getOwedCount } = await createJournal({
+      city: 'Cairo',
+    });
+    store.set(updatePrayerSettingsAtom, { hijriCalendarSource: 'user' });
+    logFast('2027-03-09', 'owed');
+    announceStart(SHAWWAL, '2027-03-10');
+    chooseCity('London');
+
+    announceStart(SHAWWAL, '2027-03-09');
+
+    expect(getOwedCount()).toBe(1);
+  });
+
+  it('stays owed when an offset has moved it out of Ramadan and Eid is announced', async () => {
+    const { store, logFast, announceStart, getOwedCount } = await createJournal();
+    announceStart(RAMADAN, '2027-02-07');
+    logFast('2027-02-07', 'owed');
+    store.set(updatePrayerSettingsAtom, { hijriOffset: -1 });
+
+    announceStart(SHAWWAL, '2027-03-09');
+
+    expect(getOwedCount()).toBe(1);
+  });
+
+  it.each([-1, 1])('stays exempt under a later offset of %i', async (hijriOffset) => {
+    const { store, logFast, announceStart, getOwedCount } = await createJournal();
+    logFast('2027-03-09', 'owed');
+    announceStart(SHAWWAL, '2027-03-09');
+
+    store.set(updatePrayerSettingsAtom, { hijriOffset });
+
+    expect(getOwedCount()).toBe(0);
+  });
+
+  it('is owed again when the answer is corrected under a later offset', async () => {
+    const { store, logFast, announceStart, getOwedCount } = await createJournal();
+    logFast('2027-03-09', 'owed');
+    announceStart(SHAWWAL, '2027-03-09');
+    store.set(updatePrayerSettingsAtom, { hijriOffset: -1 });
+
+    announceStart(SHAWWAL, '2027-03-10');
+
+    expect(getOwedCount()).toBe(1);
+  });
+
+  it.each([
+    ['2027-03-09', 0],
+    ['2027-03-10', 1],
+  ])('on another phone with Eid on %s counts as %i after "Keep both"', async (eidDate, expectedCount) => {
+    const account = createAccount();
+    const firstDevice = await createTestDevice({ ...SCENARIO, account });
+    const secondDevice = await createTestDevice({ ...SCENARIO, account });
+    const { logFast, announceStart } = createActions(firstDevice.store);
+    logFast('2027-03-08', 'fasted');
+    await firstDevice.backUpNow();
+    await secondDevice.restoreFrom(loadCurrentBackupAtom);
+    logFast('2027-03-09', 'owed');
+    announceStart(SHAWWAL, eidDate);
+    await firstDevice.backUpNow();
+    secondDevice.addEntry('Second phone');
+
+    await secondDevice.store.set(mergeBackupAtom);
+
+    expect(secondDevice.store.get(owedFastCountAtom)).toBe(expectedCount);
+  });
 
   it('stays owed if its origin is unknown', async () => {
     const { announceStart, getOwedCount } = await createJournal({ days: { '2027-03-09': { fast: 'owed' } } });
