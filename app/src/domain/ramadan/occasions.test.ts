@@ -114,6 +114,19 @@ describe('getOccasionNotice', () => {
 });
 
 describe('listComingOccasions', () => {
+  it.each([
+    ['sixOfShawwal', '2027-03-10', '2027-03-11'],
+    ['whiteDays', '2027-05-20', '2027-05-21'],
+  ])('starts %s after %s, a possible Eid or day of Tashriq', (name, today, firstDate) => {
+    expect(listComingOccasions(today, ummAlQura)[0]).toMatchObject({ name, firstDate });
+  });
+
+  it('starts the six days on 2 Shawwal once Eid is announced', () => {
+    const hijriCalendar = createTestCalendar({ hijriAnnouncements: [createAnnouncement(10, '2027-03-09')] });
+
+    expect(listComingOccasions('2027-03-10', hijriCalendar)[0].firstDate).toBe('2027-03-10');
+  });
+
   it('lists each of the eleven occasions once, in order, with none that has ended', () => {
     fc.assert(
       fc.property(dateArbitrary, calendarArbitrary, (today, hijriCalendar) => {

@@ -82,17 +82,18 @@ const listMonthRules = memoizeFunction((month: number) =>
   OCCASION_RULES.filter((rule) => rule.month === month),
 );
 
+/** Each of `FAST_ONLY_OCCASIONS` starts after the days that may be an Eid or a day of Tashriq. */
 function createOccasion(
   { name, month, firstDay, lastDay }: OccasionRule,
   year: number,
   hijriCalendar: HijriCalendar,
 ): Occasion {
-  return {
-    name,
-    firstDate: fromHijriDate({ year, month, day: firstDay }, hijriCalendar),
-    lastDate: fromHijriDate({ year, month, day: lastDay }, hijriCalendar),
-    isExpected: !hijriCalendar.isAnnounced({ year, month }),
-  };
+  let firstDate = fromHijriDate({ year, month, day: firstDay }, hijriCalendar);
+  const lastDate = fromHijriDate({ year, month, day: lastDay }, hijriCalendar);
+  while (FAST_ONLY_OCCASIONS.includes(name) && getForbiddenFastCertainty(firstDate, hijriCalendar) !== 'no') {
+    firstDate = addCivilDays(firstDate, 1);
+  }
+  return { name, firstDate, lastDate, isExpected: !hijriCalendar.isAnnounced({ year, month }) };
 }
 
 /** A day that may be an Eid or a day of Tashriq has none of `FAST_ONLY_OCCASIONS`. */
