@@ -26,6 +26,7 @@ interface Schedule {
 /** Its pages are those of `KhatmahContext.divisions`. */
 export interface KhatmahProgress extends Schedule {
   readVerseCount: number;
+  /** Excludes a partly read page, which is `nextPage`. */
   readPageCount: number;
   totalPageCount: number;
   nextPage: number;
@@ -94,13 +95,12 @@ export function calculateProgress(plan: KhatmahPlan, context: KhatmahContext): K
     verseCount > readVerseCount ? getPageBefore(verseCount) - nextPage + 1 : 0;
 
   const isComplete = readVerseCount === pageBoundaries.at(-1);
-  const maxReadPageCount = isComplete ? totalPageCount : totalPageCount - 1;
   const firstPage = getPageAfter(countVersesBefore(plan, context.today));
   const lastPage = getPageBefore(schedule.portionEnd);
   return {
     ...schedule,
     readVerseCount,
-    readPageCount: Math.min(Math.round(countPages(readVerseCount, pageBoundaries)), maxReadPageCount),
+    readPageCount: Math.floor(countPages(readVerseCount, pageBoundaries)),
     totalPageCount,
     nextPage,
     heardPageCount: countPagesUpTo(plan.heardVerseCount),

@@ -64,7 +64,7 @@ export const khatmahPlanAtom = createStoredAtom({
   summary: {
     icon: 'book',
     getLabel: (t) => t('backup.summary.items.khatmahPages'),
-    countItems: (plan) => Math.round(countPages(plan?.readVerseCount ?? 0, createDivisions().pageBoundaries)),
+    countItems: (plan) => Math.floor(countPages(plan?.readVerseCount ?? 0, createDivisions().pageBoundaries)),
   },
 });
 
