@@ -77,7 +77,7 @@ export const backup = {
     message: 'It differs from this phone. Daily backup is paused until you choose what to keep.',
     firstLaunchMessage: 'Restore it to bring your adhkar, reminders and settings to this phone.',
     merge: 'Keep both',
-    mergeHint: 'Combines what you saved on both.\nThis phone keeps its settings.',
+    mergeHint: 'Combines what you saved on both.\nSettings you changed on this phone stay.',
     merged: 'Kept both',
     restore: 'Restore this backup',
     replace: 'Keep this phone’s data',
