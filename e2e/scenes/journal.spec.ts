@@ -103,6 +103,17 @@ defineScene('journal-earlier-prayers', async ({ openApp, pressControl, t }) => {
   await openApp('journal/make-up/prayers');
   await pressControl(t('journal.makeUp.addEarlier'));
 });
+defineScene('journal-earlier-total', async ({ openApp, page, pressControl, t }) => {
+  const journalPrayerBalances = { fajr: { startingCount: 350, madeUpCount: 0 } };
+  await openApp('journal/make-up/prayers', { storedValues: { journalPrayerBalances } });
+  await pressControl(t('journal.makeUp.earlierPrayers'));
+  await pressControl(t('journal.makeUp.remaining', { total: 350 }));
+  await page.getByRole('textbox').waitFor();
+});
+defineScene('journal-fast-before-fajr', async ({ openApp, page, t }) => {
+  await openApp('journal', { ...SHABAN, city: 'London', now: '2027-02-13T00:30:00Z' });
+  await page.getByRole('button', { name: t('journal.fasts.yesterday.fasted') }).scrollIntoViewIfNeeded();
+});
 defineScene('journal-owed-fasts', ({ openApp }) =>
   openApp('journal/make-up/fasts', { storedValues: { journalStartingFastCount: 3 } }),
 );

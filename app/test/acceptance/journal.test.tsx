@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DEFAULT_READER_SETTINGS } from '../../src/domain/quran/reader-settings';
 import { markAllDoneAtom } from '../../src/state/adhkar/counts';
+import { getJournalDayAtom } from '../../src/state/journal/journal-days';
 import { recordRevisedPagesAtom } from '../../src/state/journal/record-activity';
 import { recordPageReadAtom } from '../../src/state/khatmah/khatmah-actions';
 import { setLocationAtom } from '../../src/state/location/location';
@@ -147,12 +148,22 @@ it('counts down a starting balance of prayers that is typed in Arabic-Indic digi
   await renderJournal({ link: 'journal/make-up/prayers' });
   await pressButton('Add earlier prayers');
   await pressButton(/^Fajr/);
-  await enterText('Starting balance', '٤٠');
+  await enterText('Total left from before the journal', '٤٠');
   await pressButton('Save');
 
   await pressButton('Made up one Fajr');
 
   expect(screen.getByText('To make up: 39')).toBeOnTheScreen();
+});
+
+it('shows the earlier prayers that are left in the field that replaces them', async () => {
+  const journalPrayerBalances = { fajr: { startingCount: 360, madeUpCount: 10 } };
+  await renderJournal({ link: 'journal/make-up/prayers', storedValues: { journalPrayerBalances } });
+
+  await pressButton(/^Earlier prayers/);
+  await pressButton(/^Fajr/);
+
+  expect(screen.getByLabelText('Total left from before the journal')).toHaveDisplayValue('350');
 });
 
 it('logs one made-up prayer for a double tap', async () => {
@@ -186,6 +197,38 @@ describe('fasts', () => {
     await pressMark('Fasted today');
 
     expect(screen.queryByText('1')).toBeNull();
+  });
+
+  it('shows the starting balance in the field that replaces it', async () => {
+    await renderJournal({ link: 'journal/make-up/fasts', storedValues: { journalStartingFastCount: 12 } });
+
+    await pressButton(/^Starting balance/);
+
+    expect(screen.getByDisplayValue('12')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['2027-02-13T00:30:00Z', 'Fasted yesterday', '2027-02-12'],
+    ['2027-02-13T06:30:00Z', 'Fasted today', '2027-02-13'],
+  ])('at %s, "%s" logs %s', async (now, label, expectedDate) => {
+    const store = await (await renderJournal({ link: 'journal', city: 'London', now })).loadStore();
+
+    await pressMark(label);
+
+    expect(store.get(getJournalDayAtom(expectedDate)).fast).toBe('fasted');
+  });
+
+  it('names the day of the fast between midnight and Fajr', async () => {
+    await renderJournal({ link: 'journal', city: 'London', now: '2027-02-13T00:30:00Z' });
+
+    expect(screen.getByText(/12 Feb.*Not logged/)).toBeOnTheScreen();
+  });
+
+  it('offers no make-up fast before the Fajr that follows a possible Eid', async () => {
+    await renderApp({ link: 'journal/make-up/fasts', city: 'London', now: '2027-03-11T00:30:00Z' });
+
+    expect(screen.getByRole('heading', { name: 'Fasts to make up' })).toBeOnTheScreen();
+    expect(screen.queryByText(/^Make-up fast/)).toBeNull();
   });
 
   it('offers no make-up fast on a day that may be Eid', async () => {

@@ -9,7 +9,7 @@ import { MAX_STARTING_FAST_COUNT } from '../../domain/journal/make-up';
 import { useRootNavigation } from '../../routes/root-routes';
 import { hijriCalendarAtom } from '../../state/calendar/hijri-calendar';
 import { owedFastCountAtom, startingFastCountAtom } from '../../state/journal/make-up';
-import { todayAtom } from '../../state/prayer/today';
+import { fastDateAtom } from '../../state/journal/today-fast';
 import { useLocale } from '../../state/settings/locale';
 import { ListRow } from '../../ui/lists/list-row';
 import { ListSection } from '../../ui/lists/list-section';
@@ -24,7 +24,8 @@ import { useRamadanCountdown } from './use-ramadan-countdown';
 export function OwedFastsScreen(): ReactNode {
   const { t, formatNumber } = useLocale();
   const { navigate } = useRootNavigation();
-  const canFastToday = getPlanRestriction(useAtomValue(todayAtom), useAtomValue(hijriCalendarAtom)) === null;
+  const canLogMakeUp =
+    getPlanRestriction(useAtomValue(fastDateAtom), useAtomValue(hijriCalendarAtom)) === null;
   const [startingCount, setStartingCount] = useAtom(startingFastCountAtom);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
@@ -33,7 +34,7 @@ export function OwedFastsScreen(): ReactNode {
       <JournalGate>
         <MakeUpTotal icon={MoonIcon} count={useAtomValue(owedFastCountAtom)} note={useRamadanCountdown()} />
         <ListSection footer={t('journal.makeUp.fastsFooter')}>
-          {canFastToday && <TodayFastRow kind="makeUp" />}
+          {canLogMakeUp && <TodayFastRow kind="makeUp" />}
           <ListRow
             icon={CalendarPlusIcon}
             title={t('journal.fasts.plan')}
@@ -51,6 +52,8 @@ export function OwedFastsScreen(): ReactNode {
       <StartingBalanceSheet
         isVisible={isSheetVisible}
         title={t('journal.makeUp.fasts')}
+        label={t('journal.makeUp.startingBalance')}
+        count={startingCount}
         max={MAX_STARTING_FAST_COUNT}
         onSubmit={setStartingCount}
         onClose={() => setIsSheetVisible(false)}

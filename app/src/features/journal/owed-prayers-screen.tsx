@@ -81,6 +81,8 @@ export function OwedPrayersScreen(): ReactNode {
       <StartingBalanceSheet
         isVisible={visibleSheet === 'balance'}
         title={formatSalahName(editedPrayer, t)}
+        label={t('journal.makeUp.earlierTotal')}
+        count={countEarlierPrayers(editedPrayer)}
         max={MAX_STARTING_PRAYER_COUNT}
         onSubmit={(count) => setBalance(editedPrayer, count)}
         onClose={closeSheet}

@@ -102,6 +102,7 @@ export const journal = {
     prayersHint: 'تُحسب هنا الصلوات المسجّلة فائتةً.',
     addEarlier: 'إضافة فوائت سابقة',
     earlierPrayers: 'الفوائت السابقة',
+    earlierTotal: 'إجمالي المتبقي من قبل بدء السجل',
     fastsFooter: 'تُحسب أيام رمضان المسجّلة إفطارًا إلى أن يُسجَّل قضاؤها.',
     startingBalance: 'الرصيد السابق',
     startingBalanceHint: 'ما كان قبل بدء السجل',
@@ -109,6 +110,8 @@ export const journal = {
   },
   fasts: {
     today: { fasted: 'صيام اليوم', makeUp: 'صيام قضاء اليوم' },
+    yesterday: { fasted: 'صيام أمس', makeUp: 'صيام قضاء أمس' },
+    logYesterday: 'صمت أمس',
     logToday: 'صمت اليوم',
     statuses: { fasted: 'صيام', makeUp: 'صيام قضاء', owed: 'لم أصم', notOwed: 'لا يُحسب للقضاء' },
     untilRamadan_zero: '{{count}} يوم على رمضان',

@@ -78,6 +78,7 @@ export const journal = {
     prayersHint: 'Prayers that you mark as missed are counted here.',
     addEarlier: 'Add earlier prayers',
     earlierPrayers: 'Earlier prayers',
+    earlierTotal: 'Total left from before the journal',
     fastsFooter: 'Days of Ramadan that you mark as not fasted are counted until you log a make-up fast.',
     startingBalance: 'Starting balance',
     startingBalanceHint: 'From before you began the journal',
@@ -85,6 +86,8 @@ export const journal = {
   },
   fasts: {
     today: { fasted: 'Today’s fast', makeUp: 'Make-up fast today' },
+    yesterday: { fasted: 'Yesterday’s fast', makeUp: 'Make-up fast yesterday' },
+    logYesterday: 'Fasted yesterday',
     logToday: 'Fasted today',
     statuses: { fasted: 'Fasted', makeUp: 'Make-up fast', owed: 'Not fasted', notOwed: 'Fast not counted' },
     untilRamadan_one: '{{count}} day until Ramadan',

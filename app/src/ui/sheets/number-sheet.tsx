@@ -7,6 +7,8 @@ import { useDeferredAction } from './use-deferred-action';
 
 interface NumberFormProps {
   label: string;
+  /** The field's text each time the sheet opens. Empty by default. */
+  initialText?: string;
   /** States the valid range. It is the field's hint, and its error after invalid input. */
   rangeMessage: string;
   submitLabel: string;
@@ -18,6 +20,7 @@ interface NumberFormProps {
 
 function NumberForm({
   label,
+  initialText = '',
   rangeMessage,
   submitLabel,
   min,
@@ -25,7 +28,7 @@ function NumberForm({
   parseNumber,
   onSubmit,
 }: NumberFormProps): ReactNode {
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialText);
   const [rejectedText, setRejectedText] = useState<string | null>(null);
   const submitText = (): void => {
     const value = parseNumber(text);
@@ -43,6 +46,7 @@ function NumberForm({
         onSubmitEditing={submitText}
         inputMode="numeric"
         autoFocus
+        selectTextOnFocus
       />
       <Button label={submitLabel} onPress={submitText} />
     </>
