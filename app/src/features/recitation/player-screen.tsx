@@ -1,14 +1,14 @@
 import { useAtomValue } from 'jotai/react';
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { HeadphonesIcon } from 'phosphor-react-native/src/icons/Headphones';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { RecitationTrack } from '../../domain/recitation/recitation-track';
 import { useRootNavigation } from '../../routes/root-routes';
 import { getDownloadRequestsAtom } from '../../state/downloads/download-summary';
-import { trackAtom } from '../../state/recitation/playback';
+import { playbackErrorAtom, trackAtom } from '../../state/recitation/playback';
 import { currentAyahAtom } from '../../state/recitation/playing-verse';
 import { useLocale } from '../../state/settings/locale';
 import { IconButton } from '../../ui/controls/icon-button';
@@ -18,8 +18,10 @@ import { StarPattern } from '../../ui/ornaments/star-pattern';
 import { CONTENT_COLUMN_STYLE } from '../../ui/screen/content-width';
 import { Screen, ScreenScrollView } from '../../ui/screen/screen';
 import { ScreenHeader } from '../../ui/screen/screen-header';
+import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
 import { HIGHLIGHT_GRADIENT } from '../../ui/tokens/colors';
+import { GAP } from '../../ui/tokens/layout';
 import { DownloadButton } from './download-button';
 import { PlayerText } from './player-text';
 import { RepeatOption } from './repeat-option';
@@ -81,10 +83,48 @@ function PlayerBackdrop(): ReactNode {
   );
 }
 
+function PlaybackError(): ReactNode {
+  const { t } = useLocale();
+  const error = useAtomValue(playbackErrorAtom);
+  if (error === null) return null;
+  return (
+    <Text role="alert" aria-live="polite" color="onArtworkAccent" align="center">
+      {t(`recitation.errors.${error}`)}
+    </Text>
+  );
+}
+
+/** The verse gives up height, so that the controls and the error are in view without scrolling. */
+function PlayerBody({ track }: { track: RecitationTrack }): ReactNode {
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [controlsHeight, setControlsHeight] = useState(0);
+  return (
+    <ScreenScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={CONTENT_COLUMN_STYLE}
+      onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+    >
+      <PlayerText surah={track.surah} availableHeight={viewportHeight - controlsHeight - 2 * GAP} />
+      <View style={styles.controls} onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}>
+        {isTallWindow && <TrackDetails track={track} />}
+        <PlaybackError />
+        <SeekBar durationMs={track.durationMs} />
+        <TransportControls />
+      </View>
+      {!isTallWindow && <TrackDetails track={track} />}
+      <View style={styles.options}>
+        <SpeedOption />
+        <RepeatOption surah={track.surah} />
+        <SleepTimerOption />
+      </View>
+    </ScreenScrollView>
+  );
+}
+
 export function PlayerScreen(): ReactNode {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
-  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const track = useAtomValue(trackAtom);
   if (track === null) return <EmptyPlayer />;
 
@@ -98,23 +138,13 @@ export function PlayerScreen(): ReactNode {
           actions={<HeaderActions track={track} />}
         />
       </View>
-      <ScreenScrollView alwaysBounceVertical={false} contentContainerStyle={CONTENT_COLUMN_STYLE}>
-        <PlayerText surah={track.surah} />
-        {isTallWindow && <TrackDetails track={track} />}
-        <SeekBar durationMs={track.durationMs} />
-        <TransportControls />
-        {!isTallWindow && <TrackDetails track={track} />}
-        <View style={styles.options}>
-          <SpeedOption />
-          <RepeatOption surah={track.surah} />
-          <SleepTimerOption />
-        </View>
-      </ScreenScrollView>
+      <PlayerBody track={track} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: HIGHLIGHT_GRADIENT[0] },
+  controls: { gap: GAP },
   options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
 });

@@ -26,6 +26,12 @@ function useLineHeight(metrics: TextMetrics): number {
   return useTextStyle(metrics, {}).lineHeight ?? metrics.lineHeight;
 }
 
+/** Returns the height of a verse that shows one line of Arabic and no translation. */
+export function useMinVerseHeight(): number {
+  const lineHeight = useLineHeight(ARABIC_TEXT_VARIANTS.quran);
+  return lineHeight + calculateEdgeHeight(lineHeight);
+}
+
 function Translation({ edition, verse }: { edition: Edition; verse: VerseReference }): ReactNode {
   const editionText = useAtomValue(getEditionTextAtom(edition.id)).value;
   if (editionText === undefined) return null;
@@ -38,11 +44,15 @@ function Translation({ edition, verse }: { edition: Edition; verse: VerseReferen
 
 /** The Arabic and the translation scroll separately, so that the recited part of both is visible. */
 function VerseText({ verse, height }: { verse: Verse; height: number }): ReactNode {
-  const [edition] = useAtomValue(shownTranslationsAtom);
+  const [firstEdition] = useAtomValue(shownTranslationsAtom);
   const [arabicLineCount, setArabicLineCount] = useState(0);
   const [translationLineCount, setTranslationLineCount] = useState(0);
   const arabicLineHeight = useLineHeight(ARABIC_TEXT_VARIANTS.quran);
-  const translationLineHeight = useLineHeight(getScriptMetrics(edition?.language.script ?? 'latin'));
+  const translationLineHeight = useLineHeight(getScriptMetrics(firstEdition?.language.script ?? 'latin'));
+  const minHeightWithTranslation =
+    useMinVerseHeight() + translationLineHeight + calculateEdgeHeight(translationLineHeight);
+  // `height` is 0 before the first layout.
+  const edition = height === 0 || height >= minHeightWithTranslation ? firstEdition : undefined;
   const edgeHeight =
     calculateEdgeHeight(arabicLineHeight) + (edition ? calculateEdgeHeight(translationLineHeight) : 0);
   const visibleLineCounts = countVisibleLines(

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import type { RecitationTrack } from '../../domain/recitation/recitation-track';
 import { useRootNavigation } from '../../routes/root-routes';
 import { formatSurahTitle } from '../../state/recitation/format-surah-title';
-import { playbackErrorAtom, playbackStatusAtom } from '../../state/recitation/playback';
+import { playbackStatusAtom } from '../../state/recitation/playback';
 import { currentAyahAtom } from '../../state/recitation/playing-verse';
 import { useLocale } from '../../state/settings/locale';
 import { Touchable } from '../../ui/controls/touchable';
@@ -19,10 +19,8 @@ import { preventNameBreaks } from './prevent-name-breaks';
 
 function useStatusText(verseCount: number): string {
   const { t } = useLocale();
-  const error = useAtomValue(playbackErrorAtom);
   const state = useAtomValue(playbackStatusAtom);
   const ayah = useAtomValue(currentAyahAtom);
-  if (error !== null) return t(`recitation.errors.${error}`);
   if (state === 'buffering') return t('recitation.loading');
   if (ayah === null) return t('quran.verseCount', { count: verseCount });
   return t('quran.reader.versePosition', { ayah, verseCount });
@@ -37,7 +35,6 @@ export function TrackDetails({ track }: { track: RecitationTrack }): ReactNode {
   const styles = useStyles();
   const { verseCount } = getSurah(track.surah);
   const statusText = useStatusText(verseCount);
-  const hasError = useAtomValue(playbackErrorAtom) !== null;
   const reciterName = localize(track.reciterName);
   return (
     <View style={styles.details}>
@@ -45,12 +42,7 @@ export function TrackDetails({ track }: { track: RecitationTrack }): ReactNode {
         <Text role="heading" variant="heading" color="onArtwork" align="center">
           {formatSurahTitle(track.surah, locale)}
         </Text>
-        <Text
-          role={hasError ? 'alert' : undefined}
-          aria-live={hasError ? 'polite' : 'off'}
-          color="onArtworkAccent"
-          align="center"
-        >
+        <Text color="onArtworkAccent" align="center">
           {statusText}
         </Text>
       </View>
