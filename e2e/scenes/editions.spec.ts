@@ -58,6 +58,13 @@ defineScene('editions-waiting-row', async (context) => {
   await context.page.getByText(context.t('downloads.wifi.waiting')).last().scrollIntoViewIfNeeded();
 });
 
+defineScene('editions-waiting-reader-settings', async ({ openApp, pressControl, page, t }) => {
+  const { storedValues } = createScenario({ translationIds: ['ru-kuliev'], showsTranslation: true });
+  await openApp('quran/112', { storedValues, fakes: { mediaSource, network: { hasWifi: false } } });
+  await pressControl(t('quran.reader.settings'));
+  await page.getByRole('button', { name: t('downloads.wifi.useMobileData') }).waitFor();
+});
+
 defineScene('editions-two-translations', async ({ openApp, page, t }) => {
   const translationIds = ['bn-muhiuddin', 'ur-jalandhry'];
   await openApp(

@@ -66,7 +66,9 @@ async function playLongVerse(
 defineScene('recitation-player-long-verse', async (context) => {
   await playLongVerse(context, 0);
   await expect(context.page.getByTestId('overflow-bottom').first()).toBeVisible();
-  await expect(context.page.getByRole('button', { name: context.t('player.pause') })).toBeInViewport();
+  await expect(context.page.getByRole('button', { name: context.t('player.pause') })).toBeInViewport({
+    ratio: 1,
+  });
   await expect(context.page.getByTestId('overflow-top')).toHaveCount(0);
 });
 defineScene('recitation-player-long-verse-end', async (context) => {
@@ -78,6 +80,20 @@ defineScene('recitation-player-large-text', async (context) => {
   await page.setViewportSize({ width: 390, height: 844 });
   await playLongVerse(context, 5000, { textScalePercent: 160 });
   await expect(page.getByRole('button', { name: t('player.sleep.title') })).toBeInViewport({ ratio: 1 });
+});
+defineScene('recitation-player-split-screen', async (context) => {
+  const { page, t } = context;
+  await page.setViewportSize({ width: 390, height: 400 });
+  await playLongVerse(context, 0);
+  await expect(page.getByRole('button', { name: t('player.pause') })).toBeInViewport({ ratio: 1 });
+});
+defineScene('recitation-player-connection-lost', async (context) => {
+  const { page, t } = context;
+  await playLongVerse(context, 0);
+  await page.evaluate(() => window.fakes.network.setOnline(false));
+  await page.evaluate(() => window.fakes.clock.advanceBy(31_000));
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: t('common.retry') })).toBeInViewport({ ratio: 1 });
 });
 defineScene('recitation-player-buffering', (context) =>
   startPlayback(context, 'player', { audioPlayer: { isStalled: true } }),
@@ -139,6 +155,15 @@ defineScene('recitation-downloads-progress', async ({ openApp, pressControl, pag
   });
   // An accessible name has plain spaces where the text has non-breaking ones.
   await pressControl(new RegExp(t('downloads.actions.pause', { name: '.+' }).replace(/\s/g, ' ')));
+});
+defineScene('recitation-downloads-cancel', async ({ openApp, pressControl, page, t }) => {
+  await openApp(`reciters/${reciterId}`);
+  await pressControl(t('downloads.downloadAll'));
+  await page.getByRole('button', { name: t('downloads.confirmDownload.confirm'), exact: true }).click();
+  await page.waitForFunction(() => window.fakes.downloader.tasks.length > 0);
+  await page.evaluate(() => window.fakes.downloader.advanceTask(window.fakes.downloader.tasks[0], 0.5));
+  await pressControl(t('downloads.cancelAll'));
+  await page.getByText(t('downloads.confirmCancel.message')).waitFor();
 });
 defineScene('recitation-downloads-delete', async ({ openApp, pressControl, t }) => {
   await openApp(`reciters/${reciterId}`, { fakes: { mediaFiles: { files: createFiles([1, 2]) } } });

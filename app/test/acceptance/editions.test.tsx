@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createSampleEditionFiles, getSampleEntry } from '../../../dev/fakes/media/sample-edition-files';
 import { DEFAULT_READER_SETTINGS } from '../../src/domain/quran/reader-settings';
-import { pressButton, pressByRole, renderApp } from '../render-app';
+import { pressButton, pressByRole, renderApp, runAndSettle } from '../render-app';
 
 const mediaSource = { editionFiles: createSampleEditionFiles(['ru-kuliev', 'en-mukhtasar']) };
 
@@ -36,6 +36,32 @@ it('downloads a translation that waits for Wi-Fi once the user allows mobile dat
   await pressButton('Use mobile data');
 
   expect(await screen.findByText(/^Downloaded · /)).toBeOnTheScreen();
+});
+
+it('does not offer mobile data for a translation without a connection', async () => {
+  const { services } = await renderApp({
+    link: 'translations',
+    storedValues: chooseTranslations('ru-kuliev'),
+    fakes: { mediaSource, network: { hasWifi: false } },
+  });
+  await screen.findByText('Use mobile data');
+
+  await runAndSettle(() => services.network.setOnline(false));
+
+  expect(screen.getByText('Waiting for Wi-Fi')).toBeOnTheScreen();
+  expect(screen.queryByText('Use mobile data')).toBeNull();
+});
+
+it('says in the reading settings that a translation waits for Wi-Fi', async () => {
+  await renderApp({
+    link: 'quran/112',
+    storedValues: chooseTranslations('ru-kuliev'),
+    fakes: { mediaSource, network: { hasWifi: false } },
+  });
+
+  await pressButton('Reading settings');
+
+  expect(await screen.findByText('Waiting for Wi-Fi')).toBeOnTheScreen();
 });
 
 it('says that a faulty verse is withheld', async () => {

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { sumByteCounts } from '../../domain/recitation/reciter';
 import { formatByteCount } from '../../i18n/format-byte-count';
+import { isOnlineAtom } from '../../state/core/device';
 import { startWaitingEditionsAtom, waitingEditionsAtom } from '../../state/editions/waiting-editions';
 import { useLocale } from '../../state/settings/locale';
 import { Banner } from '../../ui/feedback/banner';
@@ -13,6 +14,7 @@ export function EditionWifiBanner(): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const editions = useAtomValue(waitingEditionsAtom);
+  const isOnline = useAtomValue(isOnlineAtom);
   const startDownloads = useSetAtom(startWaitingEditionsAtom);
   if (editions.length === 0) return null;
   return (
@@ -20,7 +22,9 @@ export function EditionWifiBanner(): ReactNode {
       icon={WifiHighIcon}
       title={t('downloads.wifi.waiting')}
       message={t('downloads.wifi.remaining', { size: formatByteCount(sumByteCounts(editions), locale) })}
-      action={{ label: t('downloads.wifi.useMobileData'), onPress: () => startDownloads() }}
+      action={
+        isOnline ? { label: t('downloads.wifi.useMobileData'), onPress: () => startDownloads() } : undefined
+      }
     />
   );
 }

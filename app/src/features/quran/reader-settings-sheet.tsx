@@ -29,6 +29,7 @@ import { StepperRow } from '../../ui/lists/stepper-row';
 import { SwitchRow } from '../../ui/lists/switch-row';
 import { Sheet, type SheetProps } from '../../ui/sheets/sheet';
 import { useDeferredAction } from '../../ui/sheets/use-deferred-action';
+import { EditionWifiBanner } from './edition-wifi-banner';
 import { MushafChoices } from './mushaf/mushaf-choices';
 
 export function ReaderSettingsSheet(sheetProps: Pick<SheetProps, 'isVisible' | 'onClose'>): ReactNode {
@@ -61,6 +62,7 @@ export function ReaderSettingsSheet(sheetProps: Pick<SheetProps, 'isVisible' | '
         value={mode}
         onChange={(value) => updateSettings({ mode: value })}
       />
+      <EditionWifiBanner />
       {mode === 'mushaf' ? (
         <ListSection>
           <StepperRow

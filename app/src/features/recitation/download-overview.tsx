@@ -1,21 +1,14 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
-import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
 import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
-import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
 import { WifiHighIcon } from 'phosphor-react-native/src/icons/WifiHigh';
-import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DownloadRequest } from '../../domain/downloads/download';
 import { sumByteCounts } from '../../domain/recitation/reciter';
 import { formatByteCount } from '../../i18n/format-byte-count';
-import {
-  allowMobileDataAtom,
-  pauseDownloadsAtom,
-  removeDownloadsAtom,
-  resumeDownloadsAtom,
-} from '../../state/downloads/download-actions';
+import { isOnlineAtom } from '../../state/core/device';
+import { allowMobileDataAtom } from '../../state/downloads/download-actions';
 import {
   getDownloadRequestsAtom,
   getDownloadSummaryAtom,
@@ -23,13 +16,13 @@ import {
 } from '../../state/downloads/download-summary';
 import { useLocale } from '../../state/settings/locale';
 import { Button } from '../../ui/controls/button';
-import { Chip } from '../../ui/controls/chip';
 import { Banner } from '../../ui/feedback/banner';
 import { ProgressBar } from '../../ui/feedback/progress-bar';
 import { HighlightCard } from '../../ui/surfaces/highlight-card';
 import { Text } from '../../ui/text/text';
 import { GAP } from '../../ui/tokens/layout';
 import { DownloadAllSheet } from './download-all-sheet';
+import { QueueActions } from './queue-actions';
 
 function ProgressCard({ ready, requests }: Record<'ready' | 'requests', DownloadRequest[]>): ReactNode {
   const locale = useLocale();
@@ -70,6 +63,7 @@ function WifiBanner({ reciterId }: { reciterId: string }): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const requests = useAtomValue(getRequestsWaitingForWifiAtom(reciterId));
+  const isOnline = useAtomValue(isOnlineAtom);
   const allowMobileData = useSetAtom(allowMobileDataAtom);
   if (requests.length === 0) return null;
   return (
@@ -77,7 +71,11 @@ function WifiBanner({ reciterId }: { reciterId: string }): ReactNode {
       icon={WifiHighIcon}
       title={t('downloads.wifi.waiting')}
       message={t('downloads.wifi.remaining', { size: formatByteCount(sumByteCounts(requests), locale) })}
-      action={{ label: t('downloads.wifi.useMobileData'), onPress: () => allowMobileData(requests) }}
+      action={
+        isOnline
+          ? { label: t('downloads.wifi.useMobileData'), onPress: () => allowMobileData(requests) }
+          : undefined
+      }
     />
   );
 }
@@ -86,23 +84,10 @@ function WifiBanner({ reciterId }: { reciterId: string }): ReactNode {
 export function DownloadOverview({ reciterId }: { reciterId: string }): ReactNode {
   const { t } = useLocale();
   const requests = useAtomValue(getDownloadRequestsAtom(reciterId));
-  const { remote, active, paused, failed, ready } = useAtomValue(getDownloadSummaryAtom(reciterId));
-  const pauseDownloads = useSetAtom(pauseDownloadsAtom);
-  const resumeDownloads = useSetAtom(resumeDownloadsAtom);
-  const removeDownloads = useSetAtom(removeDownloadsAtom);
+  const { remote, active, failed, ready } = useAtomValue(getDownloadSummaryAtom(reciterId));
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   const missing = [...failed, ...remote];
-  const bulkActions = [
-    { targets: active, icon: PauseIcon, label: t('downloads.pauseAll'), runAction: pauseDownloads },
-    { targets: paused, icon: ArrowDownIcon, label: t('downloads.resumeAll'), runAction: resumeDownloads },
-    {
-      targets: [...active, ...paused, ...failed],
-      icon: XIcon,
-      label: t('downloads.cancelAll'),
-      runAction: removeDownloads,
-    },
-  ].filter(({ targets }) => targets.length > 1);
   return (
     <View style={styles.overview}>
       <ProgressCard ready={ready} requests={requests} />
@@ -114,18 +99,7 @@ export function DownloadOverview({ reciterId }: { reciterId: string }): ReactNod
           onPress={() => setIsSheetVisible(true)}
         />
       )}
-      {bulkActions.length > 0 && (
-        <View style={styles.chips}>
-          {bulkActions.map(({ targets, runAction, ...chipProps }) => (
-            <Chip
-              key={chipProps.label}
-              {...chipProps}
-              onPress={() => runAction(targets)}
-              style={styles.chip}
-            />
-          ))}
-        </View>
-      )}
+      <QueueActions reciterId={reciterId} />
       <WifiBanner reciterId={reciterId} />
       <DownloadAllSheet
         requests={missing}
@@ -139,6 +113,4 @@ export function DownloadOverview({ reciterId }: { reciterId: string }): ReactNod
 const styles = StyleSheet.create({
   overview: { gap: GAP, paddingTop: 4, paddingBottom: 8 },
   progress: { marginTop: GAP },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  chip: { flexGrow: 1 },
 });

@@ -125,6 +125,12 @@ export const downloads: ArabicCatalog<typeof english.downloads> = {
     free: 'المتاح',
     confirm: 'تنزيل',
   },
+  confirmCancel: {
+    title: 'إلغاء التنزيلات؟',
+    message: 'ستُحذف السور التي لم يكتمل تنزيلها، وتبقى المكتملة على الهاتف.',
+    confirm: 'إلغاء التنزيلات',
+    keep: 'إبقاء التنزيلات',
+  },
   confirmDelete: {
     title: 'حذف تلاوة {{name}}؟',
     allTitle: 'حذف تنزيلات هذا القارئ؟',

@@ -118,6 +118,12 @@ export const downloads = {
     free: 'Available',
     confirm: 'Download',
   },
+  confirmCancel: {
+    title: 'Cancel the downloads?',
+    message: 'Partly downloaded surahs will be deleted. Finished ones stay on this phone.',
+    confirm: 'Cancel downloads',
+    keep: 'Keep downloads',
+  },
   confirmDelete: {
     title: 'Delete {{name}}?',
     allTitle: 'Delete this reciter’s downloads?',

@@ -86,6 +86,11 @@ export const removeDownloadsAtom = atom(null, (get, set, references: RecordingRe
   set(invalidateFilePathsAtom);
 });
 
+/** Cancels the unfinished downloads among `references`, and keeps those that have finished meanwhile. */
+export const cancelDownloadsAtom = atom(null, (get, set, references: RecordingReference[]) =>
+  set(removeDownloadsAtom, listDownloads(get, references)),
+);
+
 /** Retries the downloads that failed because of the network or the server. */
 export const retryUnavailableDownloadsAtom = atom(null, (get, set) => {
   const downloads = get(downloadCollection.recordsAtom);

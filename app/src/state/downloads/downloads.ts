@@ -6,7 +6,7 @@ import {
   type Download,
   type DownloadStatus,
 } from '../../domain/downloads/download';
-import { getAudioPath, getReciterDirectory } from '../../domain/downloads/download-paths';
+import { getAudioPath, getPartialPath, getReciterDirectory } from '../../domain/downloads/download-paths';
 import type { RecordingReference } from '../../domain/recitation/reciter';
 import { createAtomFamily } from '../core/atom-family';
 import { servicesAtom } from '../core/services';
@@ -31,6 +31,14 @@ export function getDownloadAtom(reference: RecordingReference): StoredAtom<Downl
 
 /** Separate from the records, so that a progress event writes no storage and renders one row. */
 export const getReceivedByteCountAtom = createRecordingAtomFamily(() => atom(0));
+
+/** After a restart, a paused download reports no progress, so its partial file also counts. */
+export function hasPartialData(get: Getter, reference: RecordingReference): boolean {
+  const download = get(getDownloadAtom(reference));
+  if (download === undefined) return false;
+  if (get(getReceivedByteCountAtom(reference)) > 0) return true;
+  return (get(servicesAtom).mediaFiles.getByteCount(getPartialPath(download.taskId)) ?? 0) > 0;
+}
 
 const fileRevisionAtom = atom(0);
 
