@@ -62,6 +62,7 @@ it('says in the reading settings that a translation waits for Wi-Fi', async () =
   await pressButton('Reading settings');
 
   expect(await screen.findByText('Waiting for Wi-Fi')).toBeOnTheScreen();
+  expect(screen.getByText(/Kuliev · .+ left to download/)).toBeOnTheScreen();
 });
 
 it('says that a faulty verse is withheld', async () => {
