@@ -12,19 +12,19 @@ const ACCENT_ALPHA = '1F';
 const PRIMARY_ALPHA = '18';
 
 /**
- * Returns the background color of a playing, selected or highlighted verse, otherwise undefined. When the recitation
- * advances, only the two affected verses render again.
+ * `backgroundColor` is defined for a playing, selected or highlighted verse. When the recitation advances, only
+ * the two affected verses render again.
  */
 export function useVerseHighlight(
   { surah, ayah }: VerseReference,
   isSelected: boolean,
   isHighlighted: boolean,
-): string | undefined {
+): { isPlaying: boolean; backgroundColor?: string } {
   const { colors } = useTheme();
   const isPlaying = useAtomValue(
     useMemo(() => atom((get) => isSameVerse(get(playingVerseAtom), { surah, ayah })), [surah, ayah]),
   );
-  if (isPlaying) return colors.accent + ACCENT_ALPHA;
-  if (isSelected) return colors.primary + PRIMARY_ALPHA;
-  return isHighlighted ? colors.accent + ACCENT_ALPHA : undefined;
+  if (isPlaying) return { isPlaying, backgroundColor: colors.accent + ACCENT_ALPHA };
+  if (isSelected) return { isPlaying, backgroundColor: colors.primary + PRIMARY_ALPHA };
+  return { isPlaying, backgroundColor: isHighlighted ? colors.accent + ACCENT_ALPHA : undefined };
 }

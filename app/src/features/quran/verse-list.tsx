@@ -4,7 +4,7 @@ import { getSurah, hasOpeningBasmala } from '@remembrance/content/quran/surahs';
 import type { ArabicVerse } from '@remembrance/content/types/quran';
 import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { ReaderViewProps } from '../../domain/quran/reader-view';
 import { isSameVerse, toVerseKey } from '../../domain/quran/verse-reference';
@@ -18,14 +18,18 @@ import { GAP, SCREEN_MARGIN } from '../../ui/tokens/layout';
 import { findFirstHiddenIndex } from './mushaf/verse-marks';
 import { SurahBanner } from './surah-banner';
 import { SurahCard } from './surah-card';
+import { usePassageFollowing } from './use-passage-following';
 import { useVerseListPosition } from './use-verse-list-position';
 import { useVerseScale } from './use-verse-scale';
 import { VerseRow } from './verse-row';
 
-const SurahOpening = memo(function SurahOpening({ surah }: { surah: number }): ReactNode {
+const SurahOpening = memo(function SurahOpening({
+  surah,
+  onLayout,
+}: { surah: number } & Pick<ViewProps, 'onLayout'>): ReactNode {
   const scale = useVerseScale();
   return (
-    <View style={styles.opening}>
+    <View style={styles.opening} onLayout={onLayout}>
       <SurahBanner surah={surah} />
       {hasOpeningBasmala(surah) && (
         <ArabicText variant="quran" align="center" scale={scale}>
@@ -63,6 +67,7 @@ export function VerseList({
   const { surah } = position;
   const layoutKey = [useVerseScale(), useTheme().textScale].join();
   const positionProps = useVerseListPosition(position, layoutKey, onMove);
+  const { onOpeningLayout, onPassageLayout } = usePassageFollowing(positionProps.ref);
   const drawDistanceProps = useDrawDistance(position.cause === 'scroll');
 
   return (
@@ -75,13 +80,14 @@ export function VerseList({
       // As a header and a footer, the opening and the card would be mounted at any position.
       renderItem={({ item }) => (
         <>
-          {item.ayah === 1 && <SurahOpening surah={surah} />}
+          {item.ayah === 1 && <SurahOpening surah={surah} onLayout={onOpeningLayout} />}
           <VerseRow
             verse={item}
             isSelected={isSameVerse(selectedVerse, item)}
             isHighlighted={highlightedVerses.some((verse) => isSameVerse(verse, item))}
             firstHiddenIndex={findFirstHiddenIndex(item, hiddenWords)}
             onPress={onVersePress}
+            onPassageLayout={onPassageLayout}
           />
           {item.ayah === verses.length && surah < SURAH_COUNT && (
             <NextSurahCard surah={surah + 1} onPress={() => onMove({ surah: surah + 1, ayah: 1 }, 'step')} />

@@ -4,7 +4,7 @@ import { useAtomValue } from 'jotai/react';
 import { BookmarkSimpleIcon } from 'phosphor-react-native/src/icons/BookmarkSimple';
 import { MosqueIcon } from 'phosphor-react-native/src/icons/Mosque';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type LayoutRectangle } from 'react-native';
 
 import { verseEditionsAtom } from '../../state/editions/edition-choices';
 import { useVerseTranslations } from '../../state/editions/verse-translations';
@@ -29,6 +29,8 @@ interface VerseRowProps {
   /** Infinity if no word is hidden. A verse with a hidden word has no translation or transliteration. */
   firstHiddenIndex: number;
   onPress: (verse: VerseReference) => void;
+  /** Called only for the playing verse, with the layout of its Arabic in the row. */
+  onPassageLayout: (verse: VerseReference, layout: LayoutRectangle) => void;
 }
 
 function VerseTag({ icon, label }: { icon: IconComponent; label: string }): ReactNode {
@@ -48,11 +50,12 @@ export const VerseRow = memo(function VerseRow({
   isHighlighted,
   firstHiddenIndex,
   onPress,
+  onPassageLayout,
 }: VerseRowProps): ReactNode {
   const { t } = useLocale();
   const styles = useStyles();
   const editions = useAtomValue(verseEditionsAtom);
-  const backgroundColor = useVerseHighlight(verse, isSelected, isHighlighted);
+  const { isPlaying, backgroundColor } = useVerseHighlight(verse, isSelected, isHighlighted);
   const isHidden = firstHiddenIndex !== Infinity;
   const { surah, ayah } = verse;
   const translations = useVerseTranslations(verse);
@@ -61,6 +64,11 @@ export const VerseRow = memo(function VerseRow({
   const scale = useVerseScale();
   // A translation follows the size setting at half its rate, so that it stays both legible and secondary.
   const editionScale = (1 + scale) / 2;
+  const passage = isHidden ? (
+    <HiddenVerseText verse={verse} firstHiddenIndex={firstHiddenIndex} scale={scale} />
+  ) : (
+    <QuranPassage verses={[verse]} scale={scale} />
+  );
   return (
     <Touchable
       aria-label={[
@@ -78,10 +86,12 @@ export const VerseRow = memo(function VerseRow({
       style={[styles.row, { backgroundColor }]}
     >
       {bookmarkLabel !== null && <VerseTag icon={BookmarkSimpleIcon} label={bookmarkLabel} />}
-      {isHidden ? (
-        <HiddenVerseText verse={verse} firstHiddenIndex={firstHiddenIndex} scale={scale} />
+      {isPlaying ? (
+        <View key={ayah} onLayout={(event) => onPassageLayout(verse, event.nativeEvent.layout)}>
+          {passage}
+        </View>
       ) : (
-        <QuranPassage verses={[verse]} scale={scale} />
+        passage
       )}
       {!isHidden &&
         editions.map((edition) => (

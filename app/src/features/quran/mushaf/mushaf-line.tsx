@@ -38,7 +38,7 @@ function VerseSegment({
   const styles = useStyles();
   const { surah, ayah, words, firstWordIndex, ornament } = segment;
   const isHighlighted = highlightedVerses.some((verse) => isSameVerse(verse, segment));
-  const backgroundColor = useVerseHighlight(segment, isSameVerse(selectedVerse, segment), isHighlighted);
+  const { backgroundColor } = useVerseHighlight(segment, isSameVerse(selectedVerse, segment), isHighlighted);
   const ornamentColor = useIsBookmarked(segment) ? colors.primary : colors.accentText;
   const firstHiddenIndex = findFirstHiddenIndex(segment, hiddenWords);
   const isVerseStart = firstWordIndex === 0;
