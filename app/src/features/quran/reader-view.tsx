@@ -1,6 +1,5 @@
 import { useAtomValue, useSetAtom } from 'jotai/react';
-import type { ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReducer, type ReactNode } from 'react';
 
 import { ZOOM_PERCENT } from '../../domain/quran/mushaf-settings';
 import { TEXT_SIZE_PERCENT } from '../../domain/quran/reader-settings';
@@ -14,7 +13,6 @@ import { getSurahVersesAtom } from '../../state/quran/quran-text';
 import { readerSettingsAtom, updateReaderSettingsAtom } from '../../state/quran/reader-settings';
 import { useQuranText } from '../../state/quran/use-quran-text';
 import { Banner } from '../../ui/feedback/banner';
-import { useContentWidth } from '../../ui/screen/content-width';
 import { ScreenScrollView } from '../../ui/screen/screen';
 import type { PageOptions } from './mushaf/mushaf-page';
 import { MushafPager } from './mushaf/mushaf-pager';
@@ -41,9 +39,7 @@ function MushafView(props: ReaderViewProps & PageOptions): ReactNode {
 function SurahVerses(props: ReaderViewProps): ReactNode {
   const { surah } = props.position;
   const { value: verses, errorBanner } = useQuranText(getSurahVersesAtom(surah));
-  const { left, right } = useSafeAreaInsets();
-  // FlashList loses its position when its width changes.
-  const listKey = [surah, useContentWidth(), left, right].join();
+  const [resizeCount, countResize] = useReducer((count: number) => count + 1, 0);
   if (errorBanner)
     return (
       <ScreenScrollView>
@@ -51,7 +47,11 @@ function SurahVerses(props: ReaderViewProps): ReactNode {
       </ScreenScrollView>
     );
   return (
-    <VerseEditionsGate>{verses && <VerseList key={listKey} verses={verses} {...props} />}</VerseEditionsGate>
+    <VerseEditionsGate>
+      {verses && (
+        <VerseList key={`${surah}/${resizeCount}`} onResize={countResize} verses={verses} {...props} />
+      )}
+    </VerseEditionsGate>
   );
 }
 

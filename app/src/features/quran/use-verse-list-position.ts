@@ -15,7 +15,12 @@ const INITIAL_SCROLL_DURATION_MS = 200;
 
 type ListProps = Pick<
   FlashListProps<ArabicVerse>,
-  'initialScrollIndex' | 'getItemType' | 'onLoad' | 'viewabilityConfig' | 'onViewableItemsChanged'
+  | 'initialScrollIndex'
+  | 'getItemType'
+  | 'onLoad'
+  | 'onCommitLayoutEffect'
+  | 'viewabilityConfig'
+  | 'onViewableItemsChanged'
 > & {
   ref: RefObject<FlashListRef<ArabicVerse> | null>;
 };
@@ -27,7 +32,7 @@ type ListProps = Pick<
 export function useVerseListPosition(
   position: ReaderPosition,
   layoutKey: string,
-  onMove: MoveToVerse,
+  { onMove, onResize }: { onMove: MoveToVerse; onResize: () => void },
 ): ListProps {
   const listRef = useRef<FlashListRef<ArabicVerse>>(null);
   /** The last scroll that this hook started, until the user scrolls away from its verse. */
@@ -40,6 +45,7 @@ export function useVerseListPosition(
   const isReady = loadedWidth !== undefined && isFocused;
 
   const getListWidth = (): number | undefined => listRef.current?.getWindowSize().width;
+  const hasResized = (): boolean => isReady && getListWidth() !== loadedWidth;
 
   const scrollToPosition = useEffectEvent(async (animated: boolean) => {
     const request = { isFinished: false };
@@ -68,9 +74,7 @@ export function useVerseListPosition(
   const reportViewableVerses = (verses: VerseReference[]): void => {
     const [firstVerse] = verses;
     const request = scrollRequestRef.current;
-    if (!isReady || request?.isFinished === false || firstVerse === undefined) return;
-    // A rotation can move the rows before the list gets its new key.
-    if (getListWidth() !== loadedWidth) return;
+    if (!isReady || hasResized() || request?.isFinished === false || firstVerse === undefined) return;
     // The last verses cannot reach the top, so a requested verse stays the position while it is viewable.
     const positionCandidates = request === null ? [firstVerse] : verses;
     if (positionCandidates.some((verse) => isSameVerse(verse, position))) return;
@@ -84,6 +88,9 @@ export function useVerseListPosition(
     // FlashList estimates heights by type, and misses initialScrollIndex if the estimate above it changes.
     getItemType: ({ ayah }) => (ayah < initialAyah ? 'earlier' : 'later'),
     onLoad: () => setLoadedWidth(getListWidth()),
+    onCommitLayoutEffect() {
+      if (hasResized()) onResize();
+    },
     viewabilityConfig: VIEWABILITY_CONFIG,
     onViewableItemsChanged: ({ viewableItems }) =>
       reportViewableVerses(viewableItems.map((token) => token.item)),

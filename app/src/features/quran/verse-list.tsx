@@ -54,7 +54,13 @@ function NextSurahCard({ surah, onPress }: { surah: number; onPress: () => void 
   );
 }
 
-/** `verses` are those of `position.surah`. Give it a `key` that changes with that surah and with its width. */
+interface VerseListProps extends ReaderViewProps {
+  /** Those of `position.surah`. Change the list's `key` with that surah. */
+  verses: ArabicVerse[];
+  /** Must change the list's `key`, because FlashList loses its position at another width. */
+  onResize: () => void;
+}
+
 export function VerseList({
   verses,
   position,
@@ -63,10 +69,11 @@ export function VerseList({
   hiddenWords,
   onMove,
   onVersePress,
-}: ReaderViewProps & { verses: ArabicVerse[] }): ReactNode {
+  onResize,
+}: VerseListProps): ReactNode {
   const { surah } = position;
   const layoutKey = [useVerseScale(), useTheme().textScale].join();
-  const positionProps = useVerseListPosition(position, layoutKey, onMove);
+  const positionProps = useVerseListPosition(position, layoutKey, { onMove, onResize });
   const { onOpeningLayout, onPassageLayout } = usePassageFollowing(positionProps.ref);
   const drawDistanceProps = useDrawDistance(position.cause === 'scroll');
 
