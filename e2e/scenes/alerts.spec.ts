@@ -101,7 +101,7 @@ defineScene('alerts-adhan-settings', ({ openApp }) => {
 defineScene('alerts-mute-date', async ({ openApp, pressControl, page, t }) => {
   await openApp('settings/adhan', { storedValues: { adhanMuteEnd: '2027-01-09T22:00:00.000Z' } });
   await pressControl(t('adhan.mute.date'));
-  await page.getByText(t('adhan.mute.active')).scrollIntoViewIfNeeded();
+  await page.getByText(t('adhan.mute.active')).last().scrollIntoViewIfNeeded();
 });
 defineScene('alerts-adhan', ({ openApp }) =>
   openApp(`adhan/maghrib/${Date.parse(MAGHRIB)}`, { now: MAGHRIB, fakes: { bundledSounds } }),
