@@ -3,7 +3,12 @@ import * as v from 'valibot';
 import { DEFAULT_TONE_ID, TONE_IDS } from '../alerts/tones';
 import type { NotificationChannel } from '../notifications/notification-request';
 import { PRAYER_NAMES, type PrayerName } from '../prayer/prayer-times';
-import { anyObjectSchema, integerSchema, nonArraySchema } from '../storage/primitive-schemas';
+import {
+  anyObjectSchema,
+  integerSchema,
+  limitCodePoints,
+  nonArraySchema,
+} from '../storage/primitive-schemas';
 
 export const ADHAN_MODES = ['adhan', 'tone', 'silent', 'off'] as const;
 export const ADVANCE_REMINDER_RANGE = { min: 0, max: 60, step: 5 };
@@ -13,7 +18,7 @@ export type AdhanMode = (typeof ADHAN_MODES)[number];
 const adhanSettingSchema = v.object({
   mode: v.picklist(ADHAN_MODES),
   /** Null, or a voice that this build lacks, selects the prayer's first voice. */
-  voiceId: v.nullable(v.pipe(v.string(), v.maxCodePoints(100))),
+  voiceId: v.nullable(v.pipe(v.string(), limitCodePoints(100))),
   toneId: v.picklist(TONE_IDS),
   /** On Android, the notification plays the whole recording instead of its clip. */
   fullLength: v.boolean(),

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { integerSchema, nonArraySchema } from '../storage/primitive-schemas';
+import { integerSchema, limitCodePoints, nonArraySchema } from '../storage/primitive-schemas';
 import { targetSchema } from './form-fields';
 
 export const MAX_PERSONAL_ENTRY_COUNT = 1000;
@@ -16,11 +16,11 @@ export type DhikrColor = (typeof DHIKR_COLORS)[number];
 
 const editableFieldsSchema = v.object({
   /** Absent if the user has written none. */
-  title: v.optional(v.pipe(v.string(), v.nonEmpty(), v.maxCodePoints(MAX_TITLE_LENGTH))),
-  text: v.pipe(v.string(), v.nonEmpty(), v.maxCodePoints(MAX_LONG_TEXT_LENGTH)),
+  title: v.optional(v.pipe(v.string(), v.nonEmpty(), limitCodePoints(MAX_TITLE_LENGTH))),
+  text: v.pipe(v.string(), v.nonEmpty(), limitCodePoints(MAX_LONG_TEXT_LENGTH)),
   repeatTarget: targetSchema,
   color: v.nullable(v.picklist(DHIKR_COLORS)),
-  note: v.pipe(v.string(), v.maxCodePoints(MAX_NOTE_LENGTH)),
+  note: v.pipe(v.string(), limitCodePoints(MAX_NOTE_LENGTH)),
 });
 
 /** The user's changes to a catalog entry. An absent field follows the catalog. */

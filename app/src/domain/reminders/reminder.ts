@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { REMINDER_SOUND_IDS } from '../alerts/tones';
 import { minuteOfDaySchema } from '../calendar/minute-of-day-schema';
 import { PRAYER_TIME_NAMES } from '../prayer/prayer-times';
-import { integerSchema } from '../storage/primitive-schemas';
+import { integerSchema, limitCodePoints } from '../storage/primitive-schemas';
 
 export const MAX_USER_REMINDER_COUNT = 50;
 export const MAX_REMINDER_NAME_LENGTH = 60;
@@ -54,7 +54,7 @@ const scheduleSchema = v.variant('type', [
 export const reminderSchema = v.object({
   id: v.pipe(v.string(), v.nonEmpty()),
   /** Empty to use the name of `target` in the current language. */
-  name: v.pipe(v.string(), v.maxCodePoints(MAX_REMINDER_NAME_LENGTH)),
+  name: v.pipe(v.string(), limitCodePoints(MAX_REMINDER_NAME_LENGTH)),
   target: targetSchema,
   schedule: scheduleSchema,
   /** 0 is Sunday. A night belongs to the weekday of the Maghrib that starts it. */

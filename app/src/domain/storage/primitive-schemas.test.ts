@@ -7,6 +7,7 @@ import {
   isoDateSchema,
   isoInstantSchema,
   isoTimestampSchema,
+  limitCodePoints,
 } from './primitive-schemas';
 
 it.each([
@@ -66,4 +67,13 @@ it('keeps the unknown fields of an object', () => {
 
 it('does not accept an array as an object', () => {
   expect(v.is(anyObjectSchema, [])).toBe(false);
+});
+
+it.each([
+  ['ab', true],
+  ['abc', false],
+  ['𐐀𐐀', true],
+  ['𐐀𐐀a', false],
+])('limits %s to two code points: %s', (text, isValid) => {
+  expect(v.is(v.pipe(v.string(), limitCodePoints(2)), text)).toBe(isValid);
 });

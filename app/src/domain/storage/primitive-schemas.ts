@@ -32,3 +32,11 @@ export const nonArraySchema = v.custom<unknown>(
 
 /** Keeps every field unchecked, for a migration. */
 export const anyObjectSchema = v.pipe(nonArraySchema, v.looseObject({}));
+
+/** `v.maxCodePoints` reads every character of every text, which is slow without a JIT. */
+export function limitCodePoints(maxCount: number): v.CheckAction<string, string> {
+  return v.check(
+    (text) => text.length <= maxCount || [...text].length <= maxCount,
+    `Expected at most ${maxCount} code points`,
+  );
+}

@@ -2,6 +2,7 @@ import type { EditionLanguage } from '@remembrance/content/types/edition';
 import * as v from 'valibot';
 
 import { targetSchema } from '../adhkar/form-fields';
+import { limitCodePoints } from '../storage/primitive-schemas';
 
 export const MAX_PHRASE_COUNT = 50;
 export const MAX_PHRASE_LENGTH = 500;
@@ -10,7 +11,7 @@ export const DEFAULT_PHRASE_TARGET = 33;
 const storedPhraseSchema = v.object({
   id: v.string(),
   /** Null while the phrase has the wording of the catalog entry `id`. */
-  text: v.nullable(v.pipe(v.string(), v.nonEmpty(), v.maxCodePoints(MAX_PHRASE_LENGTH))),
+  text: v.nullable(v.pipe(v.string(), v.nonEmpty(), limitCodePoints(MAX_PHRASE_LENGTH))),
   target: targetSchema,
 });
 

@@ -7,6 +7,7 @@ import * as v from 'valibot';
 
 import { isSameVerse, toVerseKey } from '../../domain/quran/verse-reference';
 import { mergeListsById } from '../../domain/storage/merge-lists';
+import { limitCodePoints } from '../../domain/storage/primitive-schemas';
 import { servicesAtom } from '../core/services';
 import { pushUndoAtom } from '../core/undo';
 import { localeAtom } from '../settings/locale';
@@ -18,7 +19,7 @@ export const MAX_BOOKMARK_NOTE_LENGTH = 500;
 const bookmarkSchema = v.pipe(
   v.object({
     ...verseReferenceSchema.entries,
-    note: v.optional(v.pipe(v.string(), v.nonEmpty(), v.maxCodePoints(MAX_BOOKMARK_NOTE_LENGTH))),
+    note: v.optional(v.pipe(v.string(), v.nonEmpty(), limitCodePoints(MAX_BOOKMARK_NOTE_LENGTH))),
   }),
   v.check((bookmark) => isValidReference(bookmark)),
 );
