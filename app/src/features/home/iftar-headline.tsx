@@ -1,4 +1,3 @@
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useAtomValue } from 'jotai/react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { useLocale } from '../../state/settings/locale';
 import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
+import { describeIshaCountdown } from './describe-isha-countdown';
 import { IshaCountdown } from './isha-countdown';
 
 /** Replaces the countdown just after the Maghrib that ends a fast. */
@@ -21,7 +21,7 @@ export function IftarHeadline({
   isCompact: boolean;
 }): ReactNode {
   const locale = useLocale();
-  const { t, formatTime, formatSpokenDuration, formatDetails } = locale;
+  const { t, formatTime, formatDetails } = locale;
   const { hasLargeText } = useTheme();
   const now = useAtomValue(nowAtom);
   const { period, location, calculateTimes } = schedule;
@@ -38,9 +38,8 @@ export function IftarHeadline({
     findPendingIqamah(now, period, calculateTimes) &&
       formatIqamah('maghrib', times, location.timeZone, locale),
   ].filter((detail) => detail !== null);
-  const ishaTitle = t('prayer.countdown', { prayer: t('prayer.names.isha') });
-  const ishaMinutes = differenceInMinutes(period.next.time, now, { roundingMethod: 'ceil' });
-  const label = [title, ...details, `${ishaTitle} ${formatSpokenDuration(ishaMinutes)}`].join(', ');
+  const isha = describeIshaCountdown(now, period, locale);
+  const label = [title, ...details, isha.label].join(', ');
 
   return (
     <View accessible role="timer" aria-label={label} style={styles.headline}>
@@ -48,7 +47,7 @@ export function IftarHeadline({
         {title}
       </Text>
       <Text color="onArtwork">{formatDetails(details)}</Text>
-      <IshaCountdown title={ishaTitle} totalMinutes={ishaMinutes} />
+      <IshaCountdown {...isha} />
     </View>
   );
 }

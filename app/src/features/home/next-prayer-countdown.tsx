@@ -8,6 +8,7 @@ import type { PrayerSchedule } from '../../state/prayer/prayer-times';
 import { useLocale } from '../../state/settings/locale';
 import { Text } from '../../ui/text/text';
 import { useTheme } from '../../ui/theme';
+import { describeIshaCountdown } from './describe-isha-countdown';
 import { formatEventNote, formatEventTitle, hasIshaCountdown } from './format-leading-event';
 import { IshaCountdown } from './isha-countdown';
 import { useLeadingEvent } from './use-leading-event';
@@ -40,23 +41,19 @@ export function NextPrayerCountdown({
   const event = useLeadingEvent(schedule);
   const scale = isCompact ? 0.85 : 1;
 
-  const countMinutesUntil = (instant: Date): number =>
-    differenceInMinutes(instant, now, { roundingMethod: 'ceil' });
-  const totalMinutes = countMinutesUntil(event.time);
+  const totalMinutes = differenceInMinutes(event.time, now, { roundingMethod: 'ceil' });
   const hours = Math.floor(totalMinutes / 60);
   const minutes = String(totalMinutes % 60).padStart(hours > 0 && !usesNativeDigits ? 2 : 1, '0');
   const title = formatEventTitle(event, locale);
   const time = formatTime(event.time, schedule.location.timeZone);
   const note = formatEventNote(now, event, schedule, locale);
   const details = note === null ? [time] : [time, note];
-  const isha = hasIshaCountdown(event, schedule.period) && {
-    title: t('prayer.countdown', { prayer: t('prayer.names.isha') }),
-    totalMinutes: countMinutesUntil(schedule.period.next.time),
-  };
+  const isha =
+    hasIshaCountdown(event, schedule.period) && describeIshaCountdown(now, schedule.period, locale);
   const labelParts = [
     `${title} ${formatSpokenDuration(totalMinutes)}`,
     ...details,
-    ...(isha ? [`${isha.title} ${formatSpokenDuration(isha.totalMinutes)}`] : []),
+    ...(isha ? [isha.label] : []),
   ];
 
   return (
